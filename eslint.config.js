@@ -1,0 +1,75 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
+import i18next from 'eslint-plugin-i18next';
+import globals from 'globals';
+
+const PHYSICAL_STYLE_PROPERTY =
+  '/^(left|right|(margin|padding)(Left|Right)|border(Top|Bottom)?(Left|Right)(Width|Color|Radius))$/';
+
+/** Rejects imports of the named workspaces, by package name or by relative path. */
+function restrictWorkspaceImports(workspaceNames, paths = []) {
+  const names = workspaceNames.join('|');
+  const pattern = {
+    regex: `^(@hanjip/|(\\.\\./)+)(${names})(/|$)`,
+    message: 'Imports point one way: dev -> app, server -> domain.',
+  };
+  return { 'no-restricted-imports': ['error', { paths, patterns: [pattern] }] };
+}
+
+export default defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', 'dev/.data/']),
+  expoConfig,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      // The resolver of eslint-plugin-import does not read package.json "exports".
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['domain/src/**'], rules: restrictWorkspaceImports(['app', 'server', 'dev']) },
+  {
+    files: ['server/src/**'],
+    rules: { ...restrictWorkspaceImports(['app', 'dev']), 'no-console': 'error' },
+  },
+  {
+    files: ['app/*.js', 'app/src/**'],
+    plugins: { i18next },
+    rules: {
+      ...restrictWorkspaceImports(['server', 'dev']),
+      'no-console': 'error',
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': {
+            include: [
+              'accessibilityHint',
+              'accessibilityLabel',
+              'aria-label',
+              'label',
+              'message',
+              'placeholder',
+              'subtitle',
+              'title',
+            ],
+          },
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `CallExpression[callee.object.name='StyleSheet'] Property[key.name=${PHYSICAL_STYLE_PROPERTY}]`,
+          message: 'Use the start/end property so that the layout mirrors for right-to-left text.',
+        },
+      ],
+    },
+  },
+  { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
+]);
