@@ -1,0 +1,58 @@
+import {
+  addDays,
+  addMonths,
+  differenceInCalendarDays,
+  getDaysInMonth,
+  lightFormat,
+  parseISO,
+} from 'date-fns';
+
+// A calendar date is a 'YYYY-MM-DD' string and a period is a 'YYYY-MM' string. Both compare
+// correctly with < and >. Date objects exist only inside these functions.
+
+const DATE_FORMAT = 'yyyy-MM-dd';
+
+// Constructing an Intl.DateTimeFormat costs far more than using one.
+const formattersByTimeZone = new Map();
+
+function getDateFormatter(timeZone) {
+  if (!formattersByTimeZone.has(timeZone)) {
+    const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
+    formattersByTimeZone.set(timeZone, new Intl.DateTimeFormat('en-US', options));
+  }
+  return formattersByTimeZone.get(timeZone);
+}
+
+/**
+ * Returns the calendar date of `instant` in the IANA `timeZone`, or on this device without one.
+ * It uses neither `formatToParts` nor the 'longOffset' time zone name, which Hermes lacks.
+ */
+export function getLocalDate(instant, timeZone) {
+  if (timeZone === undefined) return lightFormat(new Date(instant), DATE_FORMAT);
+
+  const [month, day, year] = getDateFormatter(timeZone).format(new Date(instant)).match(/\d+/g);
+  return `${year}-${month}-${day}`;
+}
+
+export function getPeriod(date) {
+  return date.slice(0, 7);
+}
+
+export function addPeriods(period, count) {
+  return lightFormat(addMonths(parseISO(period), count), 'yyyy-MM');
+}
+
+export function addCalendarDays(date, count) {
+  return lightFormat(addDays(parseISO(date), count), DATE_FORMAT);
+}
+
+/** Negative when `toDate` is before `fromDate`. */
+export function countDaysBetween(fromDate, toDate) {
+  return differenceInCalendarDays(parseISO(toDate), parseISO(fromDate));
+}
+
+/** Returns `dayOfMonth` in `period`, or the period's last day if it is shorter. */
+export function calculateDueDate(period, dayOfMonth) {
+  const day = Math.min(dayOfMonth, getDaysInMonth(parseISO(period)));
+  return `${period}-${String(day).padStart(2, '0')}`;
+}

@@ -1,0 +1,1 @@
+export const EXPENSE_CATEGORIES = ['rent-other', 'utilities', 'groceries', 'household', 'other'];

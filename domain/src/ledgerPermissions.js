@@ -1,0 +1,14 @@
+// The server enforces these rules, and the app uses them to show only the permitted actions.
+
+/** Whether `member` may edit, delete or restore `expense`. */
+export function canChangeExpense(member, expense) {
+  return member.isManager || member.id === expense.createdByMemberId;
+}
+
+/** Whether `member` may record or undo a settlement from `sender` to `receiver`. */
+export function canChangeSettlement(member, { sender, receiver }) {
+  return (
+    member.isManager ||
+    [sender, receiver].some(({ id, role }) => id === member.id || role === 'guest')
+  );
+}

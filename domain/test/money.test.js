@@ -1,0 +1,116 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+
+import fc from 'fast-check';
+
+import {
+  CURRENCY_CODES,
+  getCurrencyDecimals,
+  MAX_AMOUNT_MINOR,
+  parseAmountInput,
+  parsePercentInput,
+  toDecimalString,
+} from '../src/money.js';
+
+describe('currencies', () => {
+  it('takes decimal counts from ISO 4217', () => {
+    assert.deepEqual(['KRW', 'PKR', 'USD', 'KWD'].map(getCurrencyDecimals), [0, 2, 2, 3]);
+  });
+
+  it('excludes metals, funds and test codes', () => {
+    const codes = ['XAU', 'XXX', 'CLF', 'XOF'];
+
+    assert.deepEqual(
+      codes.filter((code) => CURRENCY_CODES.includes(code)),
+      ['XOF'],
+    );
+  });
+});
+
+describe('parseAmountInput', () => {
+  const acceptedCases = [
+    ['EUR', '15,38', 1538],
+    ['EUR', '1.234,5 €', 123450],
+    ['KRW', '15,380', 15380],
+    ['INR', '1,50,000.50', 15000050],
+    ['KRW', '४५००००', 450000],
+    ['KRW', '৪৫০০০০', 450000],
+    ['KRW', '۴۵۰۰۰۰', 450000],
+    ['KRW', '₩450,000', 450000],
+    ['KRW', '450 000원', 450000],
+    ['KRW', '\u2066KRW 450,000\u2069', 450000],
+    ['KRW', '3,000,000,000', 3000000000],
+    ['PKR', 'Rs. ۱٬۲۰۰٫۵۰', 120050],
+    ['USD', 'US$1.15', 115],
+    ['USD', '1,234', 123400],
+    ['USD', '.5', 50],
+    ['USD', '12.', 1200],
+    ['KWD', '1.234', 1234],
+    ['KRW', '0', 0],
+  ];
+  for (const [currency, text, amountMinor] of acceptedCases) {
+    it(`reads ${currency} "${text}" as ${amountMinor}`, () => {
+      assert.deepEqual(parseAmountInput(text, currency), { amountMinor });
+    });
+  }
+
+  const rejectedCases = [
+    ['KRW', ' ', 'amount_required'],
+    ['KRW', '100.5', 'amount_no_decimals'],
+    ['USD', '1.005', 'amount_too_many_decimals'],
+    ['KRW', '15,38', 'amount_invalid'],
+    ['EUR', '0,125', 'amount_invalid'],
+    ['KRW', '-500', 'amount_invalid'],
+    ['KRW', '5만', 'amount_invalid'],
+    ['USD', '1e3', 'amount_invalid'],
+    ['USD', '1$5', 'amount_invalid'],
+    ['USD', '.', 'amount_invalid'],
+    ['KRW', '100,000,000,001', 'amount_too_large'],
+  ];
+  for (const [currency, text, errorCode] of rejectedCases) {
+    it(`rejects ${currency} "${text}" with ${errorCode}`, () => {
+      assert.deepEqual(parseAmountInput(text, currency), { errorCode });
+    });
+  }
+
+  it('inverts toDecimalString for every currency', () => {
+    const amounts = fc.integer({ min: 0, max: MAX_AMOUNT_MINOR });
+    const property = fc.property(
+      amounts,
+      fc.constantFrom(...CURRENCY_CODES),
+      (amountMinor, currency) => {
+        const text = toDecimalString(amountMinor, currency);
+        assert.deepEqual(parseAmountInput(text, currency), { amountMinor });
+      },
+    );
+
+    fc.assert(property, { seed: 1, numRuns: 1000 });
+  });
+});
+
+describe('parsePercentInput', () => {
+  const cases = [
+    ['1.13', { basisPoints: 113 }],
+    ['33,33 %', { basisPoints: 3333 }],
+    ['१००', { basisPoints: 10000 }],
+    ['', { errorCode: 'percent_required' }],
+    ['half', { errorCode: 'percent_invalid' }],
+    ['33.333', { errorCode: 'percent_too_many_decimals' }],
+    ['100.01', { errorCode: 'percent_too_large' }],
+  ];
+  for (const [text, expectedResult] of cases) {
+    it(`returns ${JSON.stringify(expectedResult)} for "${text}"`, () => {
+      assert.deepEqual(parsePercentInput(text), expectedResult);
+    });
+  }
+});
+
+describe('toDecimalString', () => {
+  it('keeps the sign of an amount below one major unit', () => {
+    assert.equal(toDecimalString(-5, 'USD'), '-0.05');
+  });
+
+  it('writes no separator for a currency without decimals', () => {
+    assert.equal(toDecimalString(3_000_000_000, 'KRW'), '3000000000');
+  });
+});
