@@ -1,0 +1,36 @@
+import {
+  SkeletonCard,
+  SkeletonFields,
+  SkeletonGroup,
+  SkeletonHeading,
+  SkeletonRows,
+  SkeletonSummary,
+} from './parts';
+
+export function ListSkeleton({ hasSummary = false, rowCount = 4, leading }) {
+  return (
+    <SkeletonGroup>
+      {hasSummary && <SkeletonSummary />}
+      {hasSummary && <SkeletonHeading />}
+      <SkeletonRows rowCount={rowCount} leading={leading} />
+    </SkeletonGroup>
+  );
+}
+
+export function DetailSkeleton() {
+  return (
+    <SkeletonGroup>
+      <SkeletonCard />
+      <SkeletonHeading />
+      <SkeletonRows leading="circle" />
+    </SkeletonGroup>
+  );
+}
+
+export function FormSkeleton({ fieldCount = 4 }) {
+  return (
+    <SkeletonGroup>
+      <SkeletonFields fieldCount={fieldCount} />
+    </SkeletonGroup>
+  );
+}

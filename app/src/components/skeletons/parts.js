@@ -1,0 +1,101 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { colors, radii, sizes, spacing, tones } from '../../config/theme';
+import { Card, RowGroup } from '../ui';
+
+const LEADING_RADII = { circle: radii.pill, tile: 14 };
+
+function renderTimes(count, renderElement) {
+  return Array.from({ length: count }, (_, index) => renderElement(index));
+}
+
+/** Pulses its children as one. Reanimated does not start the repetition under reduced motion. */
+export function SkeletonGroup({ children, style }) {
+  const { t } = useTranslation();
+  const opacity = useSharedValue(1);
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true));
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.group, animatedStyle, style]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+export function SkeletonBlock({ width = '100%', height = 14, radius = 7, style }) {
+  return <View style={[styles.block, { width, height, borderRadius: radius }, style]} />;
+}
+
+export function SkeletonSummary({ height = 126 }) {
+  return <SkeletonBlock height={height} radius={radii.xl} style={styles.tinted} />;
+}
+
+export function SkeletonHeading() {
+  return <SkeletonBlock width="40%" height={16} style={[styles.tinted, styles.heading]} />;
+}
+
+export function SkeletonRows({ rowCount = 3, leading = 'tile', hasTrailing = true }) {
+  return (
+    <RowGroup>
+      {renderTimes(rowCount, (index) => (
+        <View key={index} style={styles.row}>
+          {leading !== 'none' && (
+            <SkeletonBlock width={44} height={44} radius={LEADING_RADII[leading]} />
+          )}
+          <View style={styles.rowLines}>
+            <SkeletonBlock width={index % 2 === 0 ? '70%' : '55%'} />
+            <SkeletonBlock width="40%" height={10} />
+          </View>
+          {hasTrailing && <SkeletonBlock width={60} />}
+        </View>
+      ))}
+    </RowGroup>
+  );
+}
+
+export function SkeletonCard({ lineCount = 3 }) {
+  return (
+    <Card>
+      <SkeletonBlock width="45%" height={20} />
+      {renderTimes(lineCount, (index) => (
+        <SkeletonBlock key={index} width={index === lineCount - 1 ? '65%' : '100%'} />
+      ))}
+    </Card>
+  );
+}
+
+export function SkeletonFields({ fieldCount = 3 }) {
+  return renderTimes(fieldCount, (index) => (
+    <View key={index} style={styles.field}>
+      <SkeletonBlock width="30%" height={12} />
+      <SkeletonBlock height={sizes.control} radius={radii.md} />
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.md },
+  block: { backgroundColor: colors.border },
+  tinted: { backgroundColor: tones.success.border },
+  heading: { marginTop: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  rowLines: { flex: 1, gap: spacing.sm },
+  field: { gap: spacing.sm },
+});

@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radii, sizes, spacing, tones } from '../../config/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextSlot } from './TextSlot';
+import { Touchable } from './Touchable';
+
+export function Banner({
+  tone = 'info',
+  icon,
+  title,
+  message,
+  trailing,
+  actionLabel,
+  onAction,
+  style,
+}) {
+  return (
+    <View style={[styles.banner, { backgroundColor: tones[tone].background }, style]}>
+      {icon ? <Icon name={icon} size={18} color={tone} /> : null}
+      <View
+        accessible
+        role={tone === 'danger' ? 'alert' : undefined}
+        aria-live="polite"
+        style={styles.body}
+      >
+        <TextSlot content={title} variant="labelStrong" color={tone} />
+        <TextSlot content={message} variant={title ? 'caption' : 'label'} color={tone} />
+      </View>
+      <TextSlot content={trailing} variant="labelStrong" color={tone} />
+      {actionLabel ? (
+        <Touchable onPress={() => onAction()} style={styles.action}>
+          <Text variant="labelStrong" color={tone} align="center" style={styles.actionLabel}>
+            {actionLabel}
+          </Text>
+        </Touchable>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    borderRadius: radii.md,
+  },
+  body: { flex: 1, gap: 2, paddingVertical: spacing.md },
+  action: {
+    minWidth: sizes.touchTarget,
+    maxWidth: '40%',
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,46 @@
+import { useContext } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+
+import { colors } from '../../config/theme';
+import { useAdapters } from '../../hooks/useAdapters';
+import { IsInsideSheetContext } from './contexts';
+
+/** An unstyled input. Inside a sheet it is the sheet's input, which lifts it above the keyboard. */
+export function BaseInput({ onFocus, onBlur, onFocusChange, style, ...inputProps }) {
+  const { SheetTextInput } = useAdapters();
+  const Input = useContext(IsInsideSheetContext) ? SheetTextInput : TextInput;
+
+  function handleFocus(event) {
+    onFocusChange?.(true);
+    onFocus?.(event);
+  }
+
+  function handleBlur(event) {
+    onFocusChange?.(false);
+    onBlur?.(event);
+  }
+
+  return (
+    <Input
+      placeholderTextColor={colors.textSecondary}
+      selectionColor={colors.primary}
+      cursorColor={colors.primaryDark}
+      maxFontSizeMultiplier={2}
+      onFocus={handleFocus}
+      onBlur={handleBlur}
+      {...inputProps}
+      style={[styles.input, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minWidth: 0,
+    padding: 0,
+    color: colors.text,
+    includeFontPadding: false,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

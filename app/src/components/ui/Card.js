@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, shadows, spacing, tones } from '../../config/theme';
+import { Touchable } from './Touchable';
+
+export function Card({ variant = 'surface', tone, padding = spacing.lg, style, ...viewProps }) {
+  const Container = viewProps.onPress ? Touchable : View;
+  return (
+    <Container
+      {...viewProps}
+      style={[
+        styles.card,
+        styles[variant],
+        { paddingHorizontal: padding, paddingVertical: padding },
+        tone && { borderWidth: 1.5, borderColor: tones[tone].border },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.lg, gap: spacing.md },
+  surface: { backgroundColor: colors.surface, ...shadows.card },
+  outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  tinted: { backgroundColor: colors.background },
+});

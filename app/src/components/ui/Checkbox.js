@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../config/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextSlot } from './TextSlot';
+import { Touchable } from './Touchable';
+
+export function Checkbox({
+  isChecked,
+  onChange,
+  label,
+  description,
+  isDisabled = false,
+  children,
+  style,
+}) {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      accessibilityHint={description}
+      disabled={isDisabled}
+      onPress={() => onChange(!isChecked)}
+      style={[styles.row, isDisabled && styles.disabled, style]}
+    >
+      <Icon
+        name={isChecked ? 'check-circle' : 'circle-outline'}
+        size={26}
+        color={isChecked ? 'primaryDark' : 'textSecondary'}
+      />
+      {children ?? (
+        <View style={styles.body}>
+          <Text variant="bodyStrong">{label}</Text>
+          <TextSlot content={description} variant="caption" color="textSecondary" />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  body: { flex: 1 },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../config/theme';
+import { Text } from './Text';
+import { TextSlot } from './TextSlot';
+
+export function DetailRow({ label, value, isEmphasized = false, style }) {
+  return (
+    <View style={[styles.row, style]}>
+      <Text
+        variant={isEmphasized ? 'bodyStrong' : 'body'}
+        color={isEmphasized ? 'text' : 'textSecondary'}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      <View style={styles.value}>
+        <TextSlot content={value} variant="bodyStrong" align="end" />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  label: { flexShrink: 1 },
+  value: { maxWidth: '62%', alignItems: 'flex-end' },
+});

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '../../config/theme';
+import { FieldError } from './FieldError';
+import { TextSlot } from './TextSlot';
+
+/** The label above a control and the hint or error below it. */
+export function Field({ label, hint, error, counter, children, style }) {
+  return (
+    <View style={[styles.field, style]}>
+      <TextSlot content={label} variant="label" color="textSecondary" />
+      {children}
+      {error || hint || counter ? (
+        <View style={styles.footer}>
+          <View style={styles.message}>
+            {error ? (
+              <FieldError message={error} />
+            ) : (
+              <TextSlot content={hint} variant="caption" color="textSecondary" />
+            )}
+          </View>
+          <TextSlot content={counter} variant="small" color="textSecondary" />
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+/** The box that TextField and SelectField draw around their value. */
+export const fieldBoxStyles = StyleSheet.create({
+  box: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.md,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceInput,
+  },
+  focused: { borderColor: colors.primaryDark, backgroundColor: colors.surface },
+  invalid: { borderColor: colors.danger },
+  disabled: { opacity: 0.6 },
+});
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  footer: { flexDirection: 'row', gap: spacing.md },
+  message: { flex: 1 },
+});

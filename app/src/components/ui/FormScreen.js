@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, spacing } from '../../config/theme';
+import { OfflineBanner } from './OfflineBanner';
+import { ScreenHeader } from './ScreenHeader';
+
+// Room below the focused input for the rest of its box and its error message.
+const FIELD_CLEARANCE = 56;
+
+/** A form whose `footer` rides on the keyboard, with the focused field scrolled above both. */
+export function FormScreen({ title, subtitle, actions, onBack, onClose, footer, children, style }) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }, style]}>
+      <ScreenHeader
+        title={title}
+        subtitle={subtitle}
+        actions={actions}
+        onBack={onBack}
+        onClose={onBack ? undefined : (onClose ?? navigation.goBack)}
+        isOnSurface
+      />
+      <OfflineBanner />
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + FIELD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={styles.footer}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.lg,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,124 @@
+import { FlashList } from '@shopify/flash-list';
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '../../config/theme';
+import { Button } from './Button';
+import { ScreenLayoutContext } from './contexts';
+import { Divider } from './Divider';
+import { PullToRefresh } from './PullToRefresh';
+import { SectionHeader } from './SectionHeader';
+
+const LAYOUT_INSIDE_LIST = { needsMargin: false, bottomPadding: 0 };
+
+function getItemId(item) {
+  return item.id;
+}
+
+/** Pairs each item with its position in its section: a run of items with the same title. */
+function createRows(items, getSectionTitle) {
+  const titles = items.map((item) => getSectionTitle?.(item));
+  return items.map((item, index) => ({
+    item,
+    sectionTitle: titles[index],
+    isFirst: index === 0 || titles[index] !== titles[index - 1],
+    isLast: index === items.length - 1 || titles[index] !== titles[index + 1],
+  }));
+}
+
+function JoinedRow({ isFirst, isLast, children }) {
+  return (
+    <View style={[styles.joinedRow, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+      {!isFirst && <Divider />}
+      {children}
+    </View>
+  );
+}
+
+function NextPageStatus({ query }) {
+  const { t } = useTranslation();
+  if (query.isFetchingNextPage) {
+    return <ActivityIndicator aria-label={t('common.loading')} color={colors.primaryDark} />;
+  }
+  if (query.isFetchNextPageError) {
+    return <Button label={t('common.retry')} variant="text" onPress={query.fetchNextPage} />;
+  }
+  return null;
+}
+
+/** A virtualised list. A `query` gives it pull to refresh and, if it is infinite, paging. */
+export function List({
+  items,
+  renderItem,
+  getKey = getItemId,
+  getSectionTitle,
+  isJoined = true,
+  header,
+  footer,
+  empty,
+  query,
+  onRefresh = query?.refetch,
+  ...listProps
+}) {
+  const { bottomPadding } = useContext(ScreenLayoutContext);
+
+  function fetchNextPage() {
+    if (query?.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+  }
+
+  function renderRow({ item: { item, sectionTitle, isFirst, isLast } }) {
+    // FlashList recycles cells; the key keeps one item's local state from reaching another item.
+    const key = getKey(item);
+    return (
+      <View style={(isLast || !isJoined) && styles.spaced}>
+        {isFirst && sectionTitle ? (
+          <SectionHeader title={sectionTitle} style={styles.spaced} />
+        ) : null}
+        {isJoined ? (
+          <JoinedRow key={key} isFirst={isFirst} isLast={isLast}>
+            {renderItem(item)}
+          </JoinedRow>
+        ) : (
+          <View key={key}>{renderItem(item)}</View>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <ScreenLayoutContext value={LAYOUT_INSIDE_LIST}>
+      <FlashList
+        data={createRows(items, getSectionTitle)}
+        keyExtractor={(row) => String(getKey(row.item))}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          header ? <View style={[styles.stack, styles.spaced]}>{header}</View> : null
+        }
+        ListEmptyComponent={empty ? <View>{empty}</View> : null}
+        ListFooterComponent={
+          <View style={styles.stack}>
+            {query && <NextPageStatus query={query} />}
+            {footer}
+          </View>
+        }
+        refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+        onEndReached={fetchNextPage}
+        onEndReachedThreshold={0.5}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom: bottomPadding }}
+        {...listProps}
+      />
+    </ScreenLayoutContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.md },
+  spaced: { paddingBottom: spacing.md },
+  joinedRow: { paddingHorizontal: spacing.lg, backgroundColor: colors.surface },
+  firstRow: { paddingTop: 2, borderTopStartRadius: radii.lg, borderTopEndRadius: radii.lg },
+  lastRow: { paddingBottom: 2, borderBottomStartRadius: radii.lg, borderBottomEndRadius: radii.lg },
+});

@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../config/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextSlot } from './TextSlot';
+import { Touchable } from './Touchable';
+
+export function ListRow({
+  title,
+  titleAccessory,
+  titleColor,
+  titleLines = 2,
+  subtitle,
+  leading,
+  trailing,
+  hasChevron = false,
+  children,
+  style,
+  ...containerProps
+}) {
+  const Container = containerProps.onPress ? Touchable : View;
+  return (
+    <Container {...containerProps} style={[styles.row, style]}>
+      {leading}
+      <View style={styles.body}>
+        <View style={styles.titleLine}>
+          <Text
+            variant="bodyStrong"
+            color={titleColor}
+            numberOfLines={titleLines}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {titleAccessory}
+        </View>
+        <TextSlot content={subtitle} variant="caption" color="textSecondary" />
+        {children}
+      </View>
+      {trailing ? (
+        <View style={styles.trailing}>
+          <TextSlot content={trailing} color="textSecondary" align="end" />
+        </View>
+      ) : null}
+      {hasChevron && <Icon name="chevron-right" size={20} color="textSecondary" />}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  body: { flex: 1, gap: 2 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  title: { flexShrink: 1 },
+  trailing: { maxWidth: '50%', alignItems: 'flex-end', gap: 2 },
+});

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, getColor, radii } from '../../config/theme';
+import { clampProgress } from '../../utils/clampProgress';
+
+/** Without `label` the bar is decorative, and screen readers skip it. */
+export function ProgressBar({ progress, color = 'primary', label, height = 6, style }) {
+  const percentage = Math.round(clampProgress(progress) * 100);
+  const accessibilityProps = label && {
+    accessible: true,
+    role: 'progressbar',
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': percentage,
+  };
+
+  return (
+    <View {...accessibilityProps} style={[styles.track, { height }, style]}>
+      <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: getColor(color) }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.surfaceMuted },
+  fill: { borderRadius: radii.pill },
+});

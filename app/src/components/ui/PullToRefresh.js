@@ -1,0 +1,22 @@
+import { RefreshControl } from 'react-native';
+
+import { colors } from '../../config/theme';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePendingAction } from '../../hooks/usePendingAction';
+
+/** A `refreshControl` that spins until the promise returned by `onRefresh` settles. */
+export function PullToRefresh({ onRefresh, ...refreshControlProps }) {
+  const { isPending, runAction } = usePendingAction(onRefresh);
+  // An offline refetch stays paused until the connection returns, so the spinner would not stop.
+  const isOnline = useIsOnline();
+
+  return (
+    <RefreshControl
+      refreshing={isPending && isOnline}
+      onRefresh={runAction}
+      tintColor={colors.primaryDark}
+      colors={[colors.primaryDark]}
+      {...refreshControlProps}
+    />
+  );
+}

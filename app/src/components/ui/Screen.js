@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, sizes, spacing } from '../../config/theme';
+import { ScreenLayoutContext } from './contexts';
+import { OfflineBanner } from './OfflineBanner';
+import { PullToRefresh } from './PullToRefresh';
+import { ScreenHeader } from './ScreenHeader';
+
+const FLOATING_BUTTON_CLEARANCE = sizes.control + spacing.lg;
+
+/**
+ * The frame of a screen. A screen with tabs uses it twice: around the navigator with `hasTabBar`,
+ * which leaves the bottom inset to the tab bar, and inside each tab with `isTab`.
+ */
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  header,
+  footer,
+  floatingButton,
+  onRefresh,
+  background = 'mint',
+  isScrollable = false,
+  isTab = false,
+  hasTabBar = false,
+  children,
+  style,
+}) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const bottomInset = isTab || hasTabBar ? 0 : insets.bottom;
+  const bodyInset = footer ? 0 : bottomInset;
+  const bottomPadding = bodyInset + spacing.xl + (floatingButton ? FLOATING_BUTTON_CLEARANCE : 0);
+  const layout = useMemo(
+    () => ({ needsMargin: !isScrollable, bottomPadding }),
+    [isScrollable, bottomPadding],
+  );
+
+  return (
+    <View style={[styles.fill, styles[background], !isTab && { paddingTop: insets.top }, style]}>
+      {header}
+      {title !== undefined && (
+        <ScreenHeader
+          title={title}
+          subtitle={subtitle}
+          actions={actions}
+          onBack={navigation.goBack}
+          isOnSurface={background === 'surface'}
+        />
+      )}
+      {!isTab && <OfflineBanner />}
+      <View style={styles.fill}>
+        <ScreenLayoutContext value={layout}>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+              contentContainerStyle={[styles.scrollContent, { paddingBottom: bottomPadding }]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </ScreenLayoutContext>
+        {floatingButton ? (
+          <View style={[styles.floatingLayer, { bottom: bodyInset + spacing.lg }]}>
+            {floatingButton}
+          </View>
+        ) : null}
+      </View>
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.lg }]}>{footer}</View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  mint: { backgroundColor: colors.background },
+  surface: { backgroundColor: colors.surface },
+  scrollContent: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen },
+  floatingLayer: {
+    position: 'absolute',
+    start: spacing.screen,
+    end: spacing.screen,
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+});

@@ -1,0 +1,65 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '../../config/theme';
+import { Amount } from './Amount';
+import { TextSlot } from './TextSlot';
+
+export function SummaryCard({
+  label,
+  amountMinor,
+  currency,
+  title,
+  caption,
+  trailing,
+  actions,
+  children,
+  style,
+}) {
+  return (
+    <LinearGradient
+      colors={[colors.primaryDark, colors.primaryDarker]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={[styles.card, style]}
+    >
+      <View style={styles.circle} />
+      <View style={styles.summary}>
+        <View style={styles.figures}>
+          <TextSlot content={label} color="onDarkSecondary" />
+          {title ? (
+            <TextSlot content={title} variant="headline" color="onDark" />
+          ) : (
+            <Amount
+              amountMinor={amountMinor}
+              currency={currency}
+              variant="display"
+              color="onDark"
+              isAnimated
+            />
+          )}
+          <TextSlot content={caption} color="onDarkSecondary" />
+        </View>
+        {trailing}
+      </View>
+      {children}
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.xl, padding: spacing.xl, gap: spacing.lg, overflow: 'hidden' },
+  circle: {
+    position: 'absolute',
+    top: -80,
+    end: -50,
+    width: 190,
+    height: 190,
+    borderRadius: radii.pill,
+    backgroundColor: colors.onDarkGlow,
+  },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  figures: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

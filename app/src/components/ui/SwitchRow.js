@@ -1,0 +1,47 @@
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { colors } from '../../config/theme';
+import { IconTile } from './IconTile';
+import { ListRow } from './ListRow';
+
+/** The whole row is the control; the Switch only displays `value`. */
+export function SwitchRow({
+  label,
+  description,
+  icon,
+  tone,
+  value,
+  onChange,
+  isDisabled = false,
+  style,
+}) {
+  return (
+    <ListRow
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={description}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+      title={label}
+      subtitle={description}
+      leading={icon ? <IconTile icon={icon} tone={tone} /> : null}
+      trailing={
+        <View aria-hidden style={styles.indicator}>
+          <Switch
+            value={value}
+            disabled={isDisabled}
+            thumbColor={colors.surface}
+            trackColor={{ false: colors.borderStrong, true: colors.primary }}
+            ios_backgroundColor={colors.borderStrong}
+          />
+        </View>
+      }
+      style={style}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});

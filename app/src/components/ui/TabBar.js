@@ -1,0 +1,107 @@
+import { CommonActions } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '../../config/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const MAX_BADGE_COUNT = 99;
+
+function Tab({ title, iconName, badgeCount, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const color = isSelected ? 'primaryDark' : 'textSecondary';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={badgeCount ? t('common.tabWithUnread', { title, count: badgeCount }) : title}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View style={[styles.iconPill, isSelected && styles.selectedPill]}>
+        <Icon name={iconName} color={color} />
+        {badgeCount ? (
+          <View style={styles.badge}>
+            <Text
+              variant="smallStrong"
+              color="onDark"
+              allowFontScaling={false}
+              style={styles.badgeText}
+            >
+              {formatNumber(Math.min(badgeCount, MAX_BADGE_COUNT))}
+            </Text>
+          </View>
+        ) : null}
+      </View>
+      <Text
+        variant={isSelected ? 'smallStrong' : 'small'}
+        color={color}
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The `tabBar` of a bottom-tabs navigator. `options.tabBarBadge` is an unread count. */
+export function TabBar({ state, descriptors, navigation, insets }) {
+  function selectTab(route) {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (event.defaultPrevented) return;
+    navigation.dispatch({ ...CommonActions.navigate(route.name, route.params), target: state.key });
+  }
+
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+    >
+      {state.routes.map((route, index) => {
+        const { title, tabBarIconName, tabBarBadge } = descriptors[route.key].options;
+        return (
+          <Tab
+            key={route.key}
+            title={title}
+            iconName={tabBarIconName}
+            badgeCount={tabBarBadge}
+            isSelected={index === state.index}
+            onPress={() => selectTab(route)}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', paddingTop: spacing.sm, backgroundColor: colors.surface },
+  tab: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', gap: 2 },
+  iconPill: {
+    width: 56,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  selectedPill: { backgroundColor: colors.primarySoft },
+  badge: {
+    position: 'absolute',
+    top: -3,
+    start: 31,
+    minWidth: 18,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.danger,
+  },
+  badgeText: { lineHeight: 18 },
+});

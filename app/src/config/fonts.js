@@ -1,0 +1,62 @@
+import { Montserrat_400Regular } from '@expo-google-fonts/montserrat/400Regular';
+import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
+import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
+import { Montserrat_900Black } from '@expo-google-fonts/montserrat/900Black';
+import { NotoSansArabic_400Regular } from '@expo-google-fonts/noto-sans-arabic/400Regular';
+import { NotoSansArabic_600SemiBold } from '@expo-google-fonts/noto-sans-arabic/600SemiBold';
+import { NotoSansBengali_400Regular } from '@expo-google-fonts/noto-sans-bengali/400Regular';
+import { NotoSansBengali_600SemiBold } from '@expo-google-fonts/noto-sans-bengali/600SemiBold';
+import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
+import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
+import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
+import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
+
+export const FONT_ASSETS = {
+  Montserrat_400Regular,
+  Montserrat_600SemiBold,
+  Montserrat_700Bold,
+  Montserrat_900Black,
+  NotoSansArabic_400Regular,
+  NotoSansArabic_600SemiBold,
+  NotoSansBengali_400Regular,
+  NotoSansBengali_600SemiBold,
+  Poppins_400Regular,
+  Poppins_500Medium,
+  Poppins_600SemiBold,
+  Poppins_700Bold,
+  Pretendard_400Regular: require('../../assets/fonts/Pretendard-Regular.otf'),
+  Pretendard_600SemiBold: require('../../assets/fonts/Pretendard-SemiBold.otf'),
+};
+
+export const WORDMARK_FONT_FAMILY = 'Montserrat_900Black';
+
+/** Font families by weight for amounts and codes. Poppins has no glyph for the won sign. */
+export const NUMERIC_FONT_FAMILIES = {
+  regular: 'Montserrat_400Regular',
+  medium: 'Montserrat_600SemiBold',
+  semibold: 'Montserrat_600SemiBold',
+  bold: 'Montserrat_700Bold',
+};
+
+const POPPINS_FAMILIES = {
+  regular: 'Poppins_400Regular',
+  medium: 'Poppins_500Medium',
+  semibold: 'Poppins_600SemiBold',
+  bold: 'Poppins_700Bold',
+};
+
+function createTwoWeightFamilies(typefaceName) {
+  const regular = `${typefaceName}_400Regular`;
+  const semibold = `${typefaceName}_600SemiBold`;
+  return { regular, medium: regular, semibold, bold: semibold };
+}
+
+/** `lineHeightRatio` leaves room for the marks that a script stacks above and below its letters. */
+export const TYPEFACES_BY_LANGUAGE = {
+  en: { families: POPPINS_FAMILIES, lineHeightRatio: 1.42 },
+  ko: { families: createTwoWeightFamilies('Pretendard'), lineHeightRatio: 1.42 },
+  hi: { families: POPPINS_FAMILIES, lineHeightRatio: 1.6 },
+  ne: { families: POPPINS_FAMILIES, lineHeightRatio: 1.6 },
+  bn: { families: createTwoWeightFamilies('NotoSansBengali'), lineHeightRatio: 1.6 },
+  ur: { families: createTwoWeightFamilies('NotoSansArabic'), lineHeightRatio: 1.8 },
+};

@@ -1,0 +1,117 @@
+import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
+import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IsInsideSheetContext } from '../components/ui/contexts';
+import { colors, radii, spacing } from '../config/theme';
+
+// The library's own backdrop, background and handle have accessibility labels in English only.
+function SheetBackdrop({ style, ...backdropProps }) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.dismiss')}
+      accessibilityHint={null}
+      style={[style, styles.backdrop]}
+    />
+  );
+}
+
+function SheetBackground({ style }) {
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
+}
+
+/**
+ * A bottom sheet that is open for as long as it is mounted. After it unmounts, the library keeps
+ * the last rendered content on screen until the closing animation ends.
+ */
+export function BaseSheet({ label, onClose, children, ...modalProps }) {
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef(null);
+  const isMountedRef = useRef(false);
+
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
+    isMountedRef.current = true;
+    Keyboard.dismiss();
+    modal.present();
+    return () => {
+      isMountedRef.current = false;
+      modal.dismiss();
+    };
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  // A dismissal that ends after unmounting must not close a sheet that was opened since.
+  function handleDismiss() {
+    if (isMountedRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      topInset={insets.top + spacing.xxl}
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      {...modalProps}
+    >
+      <IsInsideSheetContext value>
+        <View
+          role="dialog"
+          aria-label={label}
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={styles.dialog}
+        >
+          {children}
+        </View>
+      </IsInsideSheetContext>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    pointerEvents: 'none',
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: { alignItems: 'center', paddingTop: 10, paddingBottom: spacing.md },
+  handleIndicator: {
+    width: 40,
+    height: 4,
+    borderRadius: radii.pill,
+    backgroundColor: colors.borderStrong,
+  },
+  dialog: { flex: 1 },
+});

@@ -1,0 +1,176 @@
+import 'dayjs/locale/bn';
+import 'dayjs/locale/hi';
+import 'dayjs/locale/ko';
+import 'dayjs/locale/ne';
+import 'dayjs/locale/ur';
+
+import { addPeriods, getPeriod } from '@hanjip/domain/dates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { I18nManager, StyleSheet, View } from 'react-native';
+import DateTimePicker from 'react-native-ui-datepicker';
+
+import { Button, IconButton, MonthSwitcher, Text } from '../components/ui';
+import { colors, radii } from '../config/theme';
+import { useDirection } from '../hooks/useDirection';
+import { useFormatters } from '../hooks/useFormatters';
+import { getDeviceDate } from '../utils/deviceDate';
+import { Sheet } from './Sheet';
+
+const MONTHS_PER_YEAR = 12;
+const OPPOSITE_DIRECTIONS = { ltr: 'rtl', rtl: 'ltr' };
+
+/** Limits a date or period string to bounds of the same format. Either bound is optional. */
+function clampToRange(value, min, max) {
+  if (min && value < min) return min;
+  return max && value > max ? max : value;
+}
+
+function DayCell({ day, isSelected }) {
+  const { formatNumber } = useFormatters();
+  return (
+    <View
+      style={[
+        styles.day,
+        day.isToday && styles.today,
+        isSelected && styles.selectedDay,
+        day.isDisabled && styles.disabledDay,
+      ]}
+    >
+      <Text
+        variant={isSelected ? 'bodyStrong' : 'body'}
+        color={isSelected ? 'onPrimary' : 'text'}
+        align="center"
+        maxFontSizeMultiplier={1.3}
+      >
+        {formatNumber(day.number)}
+      </Text>
+    </View>
+  );
+}
+
+function renderWeekday(weekday) {
+  return (
+    <Text
+      variant="small"
+      color="textSecondary"
+      align="center"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
+      {weekday.name.short}
+    </Text>
+  );
+}
+
+/** The library draws the grid of one month. Its own header has English-only accessibility labels. */
+function Calendar({ value, minDate, maxDate, onSelect }) {
+  const { t, i18n } = useTranslation();
+  const direction = useDirection();
+  const minPeriod = minDate ? getPeriod(minDate) : undefined;
+  const maxPeriod = maxDate ? getPeriod(maxDate) : undefined;
+  const [period, setPeriod] = useState(
+    getPeriod(clampToRange(value || getDeviceDate(), minDate, maxDate)),
+  );
+  // The library reverses its rows when the phone's system language is written right to left.
+  const gridDirection = I18nManager.isRTL ? OPPOSITE_DIRECTIONS[direction] : direction;
+
+  function addYears(yearCount) {
+    setPeriod(clampToRange(addPeriods(period, yearCount * MONTHS_PER_YEAR), minPeriod, maxPeriod));
+  }
+
+  function renderDay(day) {
+    const date = `${period}-${String(day.number).padStart(2, '0')}`;
+    return <DayCell day={day} isSelected={date === value} />;
+  }
+
+  return (
+    <View>
+      <View style={styles.header}>
+        <IconButton
+          icon="chevron-double-left"
+          variant="plain"
+          label={t('common.previousYear')}
+          isDisabled={period === minPeriod}
+          onPress={() => addYears(-1)}
+        />
+        <MonthSwitcher
+          period={period}
+          onChange={setPeriod}
+          minPeriod={minPeriod}
+          maxPeriod={maxPeriod}
+          style={styles.monthSwitcher}
+        />
+        <IconButton
+          icon="chevron-double-right"
+          variant="plain"
+          label={t('common.nextYear')}
+          isDisabled={period === maxPeriod}
+          onPress={() => addYears(1)}
+        />
+      </View>
+      <View style={{ direction: gridDirection }}>
+        <DateTimePicker
+          key={period}
+          mode="single"
+          hideHeader
+          locale={i18n.language}
+          date={`${period}-15`}
+          minDate={minDate}
+          maxDate={maxDate}
+          weekdaysHeight={32}
+          components={{ Day: renderDay, Weekday: renderWeekday }}
+          onChange={({ date }) => onSelect(getDeviceDate(date))}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** `value`, `minDate`, `maxDate` and the argument of `onSelect` are YYYY-MM-DD strings. */
+export function DatePickerSheet({ isOpen, onClose, title, value, onSelect, minDate, maxDate }) {
+  const { t } = useTranslation();
+  const today = getDeviceDate();
+  const isTodaySelectable = clampToRange(today, minDate, maxDate) === today;
+
+  function selectDate(date) {
+    onClose();
+    onSelect(date);
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={title}
+      headerAction={
+        isTodaySelectable && (
+          <Button
+            label={t('common.today')}
+            variant="secondary"
+            size="small"
+            onPress={() => selectDate(today)}
+          />
+        )
+      }
+    >
+      <Calendar value={value} minDate={minDate} maxDate={maxDate} onSelect={selectDate} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  monthSwitcher: { flex: 1 },
+  day: {
+    width: 40,
+    height: 40,
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 1.5,
+    borderColor: colors.transparent,
+  },
+  today: { borderColor: colors.primaryDark },
+  selectedDay: { borderColor: colors.primary, backgroundColor: colors.primary },
+  disabledDay: { opacity: 0.3 },
+});

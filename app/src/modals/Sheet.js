@@ -1,0 +1,28 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../config/theme';
+import { BaseSheet } from './BaseSheet';
+import { SheetHeader } from './SheetHeader';
+
+/** A sheet as tall as its content, which scrolls when that exceeds the screen. */
+export function Sheet({ isOpen, onClose, title, subtitle, headerAction, children }) {
+  const insets = useSafeAreaInsets();
+  if (!isOpen) return null;
+
+  return (
+    <BaseSheet label={title} onClose={onClose}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
+          {title ? <SheetHeader title={title} subtitle={subtitle} action={headerAction} /> : null}
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BaseSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
+});
