@@ -1,0 +1,111 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../config/theme';
+import { useRequestForm } from '../../hooks/useRequestForm';
+import { toAmountInput } from '../../utils/amountInput';
+import { getDeviceDate } from '../../utils/deviceDate';
+import { createSplitRows, parseSplitRows } from '../../utils/splitRows';
+import { DiscardGuard, FormAmountField, FormDateField, FormTextField } from '../form';
+import { SplitEditor } from '../split/SplitEditor';
+import { SplitSubmitButton } from '../split/SplitSubmitButton';
+import { FormScreen } from '../ui';
+import { CategoryField } from './CategoryField';
+import { PayerField } from './PayerField';
+
+function createDefaultValues({ space, members, ownMember }, expense) {
+  const split = expense && { splitMode: expense.splitMode, participants: expense.shares };
+  return {
+    amountMinor: toAmountInput(expense?.amountMinor, space.currency),
+    title: expense?.title ?? '',
+    category: expense?.category ?? 'other',
+    expenseDate: expense?.expenseDate ?? getDeviceDate(),
+    payerMemberId: expense?.payerMemberId ?? ownMember.id,
+    splitMode: expense?.splitMode ?? 'equal',
+    participants: createSplitRows({ members, currency: space.currency, split }),
+  };
+}
+
+/**
+ * The form for a new expense, or for `expense` when given. `identity` is the part of the request
+ * that the user does not edit (`id` or `version`), and `banner` goes above the fields.
+ */
+export function ExpenseForm({ title, household, expense, schema, identity, banner, onSubmit }) {
+  const { t } = useTranslation();
+  const titleInputRef = useRef(null);
+  const { currency } = household.space;
+  const form = useRequestForm({
+    defaultValues: createDefaultValues(household, expense),
+    schema,
+    buildRequest: (values, { parseAmount }) => ({
+      ...values,
+      ...identity,
+      amountMinor: parseAmount('amountMinor', currency),
+      participants: parseSplitRows({
+        rows: values.participants,
+        splitMode: values.splitMode,
+        currency,
+      }),
+    }),
+    onSubmit,
+  });
+
+  return (
+    <FormScreen
+      title={title}
+      footer={<SplitSubmitButton form={form} currency={currency} label={t('expenses.save')} />}
+    >
+      {banner}
+      <View style={styles.fields}>
+        <FormAmountField
+          form={form}
+          name="amountMinor"
+          label={t('expenses.amount')}
+          currency={currency}
+          isHero
+          autoFocus={!expense}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => titleInputRef.current.focus()}
+        />
+        <FormTextField
+          ref={titleInputRef}
+          form={form}
+          name="title"
+          label={t('expenses.title')}
+          placeholder={t('expenses.titlePlaceholder')}
+          icon="pencil-outline"
+          isLabelHidden
+          returnKeyType="done"
+        />
+        <CategoryField form={form} />
+        <View style={styles.pair}>
+          <PayerField
+            form={form}
+            household={household}
+            isLabelHidden
+            hasChevron={false}
+            style={styles.pairItem}
+          />
+          <FormDateField
+            form={form}
+            name="expenseDate"
+            label={t('expenses.date')}
+            isLabelHidden
+            hasChevron={false}
+            style={styles.pairItem}
+          />
+        </View>
+      </View>
+      <SplitEditor form={form} household={household} />
+      <DiscardGuard form={form} />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  pairItem: { flexGrow: 1, flexBasis: 150 },
+});

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../config/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getPayerLabel } from '../../utils/expenseLabels';
+import { Amount, Badge, Icon, ListRow, Text } from '../ui';
+import { CategoryTile } from './CategoryTile';
+
+/** Says how the expense changed the user's own balance. */
+function OwnEffect({ expense, household }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { ownMember, space } = household;
+  const isPayer = expense.payerMemberId === ownMember.id;
+  const shareMinor = expense.shares.find((share) => share.memberId === ownMember.id)?.shareMinor;
+  const effectMinor = (isPayer ? expense.amountMinor : 0) - (shareMinor ?? 0);
+  const amount = formatMoney(Math.abs(effectMinor), space.currency);
+
+  function getCaption() {
+    if (effectMinor > 0) return { text: t('expenses.youLent', { amount }), color: 'primaryDark' };
+    if (effectMinor < 0) return { text: t('expenses.youOwe', { amount }), color: 'danger' };
+    const text = isPayer ? t('expenses.ownExpense') : t('expenses.notInvolved');
+    return { text, color: 'textSecondary' };
+  }
+
+  const { text, color } = getCaption();
+  return (
+    <Text variant="small" color={color} align="end">
+      {text}
+    </Text>
+  );
+}
+
+function ExpenseStatus({ expense, household }) {
+  const { t } = useTranslation();
+  if (expense.queueEntry) {
+    const badgeProps = expense.queueEntry.rejection
+      ? { tone: 'danger', icon: 'alert-circle-outline', label: t('expenses.needsAttention') }
+      : { tone: 'warning', icon: 'cloud-upload-outline', label: t('expenses.pendingSync') };
+    return (
+      <View style={styles.status}>
+        <Badge {...badgeProps} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.status}>
+      {expense.recurringBillId && <Icon name="repeat" size={14} color="textSecondary" />}
+      <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.payer}>
+        {getPayerLabel(t, household, expense.payerMemberId)}
+      </Text>
+    </View>
+  );
+}
+
+export function ExpenseRow({ expense, household }) {
+  const navigation = useNavigation();
+  const { space } = household;
+  return (
+    <ListRow
+      title={expense.title}
+      subtitle={<ExpenseStatus expense={expense} household={household} />}
+      leading={<CategoryTile category={expense.category} />}
+      trailing={
+        <View style={styles.amounts}>
+          <Amount amountMinor={expense.amountMinor} currency={space.currency} align="end" />
+          <OwnEffect expense={expense} household={household} />
+        </View>
+      }
+      hasChevron={false}
+      onPress={() =>
+        navigation.navigate('ExpenseDetail', { spaceId: space.id, expenseId: expense.id })
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  payer: { flexShrink: 1 },
+  amounts: { flexShrink: 1, alignItems: 'flex-end' },
+});

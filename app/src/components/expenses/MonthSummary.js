@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../config/theme';
+import { Amount, Card, MonthSwitcher, Text } from '../ui';
+import { CategoryBreakdown } from './CategoryBreakdown';
+
+function MonthTotals({ space, totals }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.totals}>
+      <View style={styles.total}>
+        <Text variant="caption" color="textSecondary">
+          {space.kind === 'property' ? t('expenses.houseTotal') : t('expenses.groupTotal')}
+        </Text>
+        <Amount variant="headline" amountMinor={totals.totalMinor} currency={space.currency} />
+      </View>
+      <View style={styles.ownShare}>
+        <Text variant="caption" color="textSecondary" align="end">
+          {t('expenses.yourShare')}
+        </Text>
+        <Amount
+          variant="heading"
+          align="end"
+          amountMinor={totals.ownShareMinor}
+          currency={space.currency}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** `totals` is undefined until the month has loaded. */
+export function MonthSummary({ space, period, onChangePeriod, totals, queuedCount }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <MonthSwitcher period={period} onChange={onChangePeriod} />
+      {totals && <MonthTotals space={space} totals={totals} />}
+      {totals?.totalMinor > 0 && (
+        <CategoryBreakdown categoryTotals={totals.categoryTotals} currency={space.currency} />
+      )}
+      {totals && queuedCount > 0 && (
+        <Text variant="small" color="warning">
+          {t('expenses.excludesPending', { count: queuedCount })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  total: { flex: 3 },
+  ownShare: { flex: 2 },
+});

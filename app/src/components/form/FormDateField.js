@@ -1,0 +1,37 @@
+import { useState } from 'react';
+
+import { useDateLabel } from '../../hooks/useDateLabel';
+import { DatePickerSheet } from '../../modals/DatePickerSheet';
+import { SelectField } from '../ui';
+import { FormField } from './FormField';
+
+/** A YYYY-MM-DD date, or null while none is chosen. */
+export function FormDateField({ form, name, label, minDate, maxDate, ...selectFieldProps }) {
+  const getDateLabel = useDateLabel();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <FormField form={form} name={name}>
+      {({ value, onChange, error }) => (
+        <>
+          <SelectField
+            label={label}
+            icon="calendar-outline"
+            value={value ? getDateLabel(value) : undefined}
+            error={error}
+            onPress={() => setIsPickerOpen(true)}
+            {...selectFieldProps}
+          />
+          <DatePickerSheet
+            isOpen={isPickerOpen}
+            onClose={() => setIsPickerOpen(false)}
+            title={label}
+            value={value}
+            onSelect={onChange}
+            minDate={minDate}
+            maxDate={maxDate}
+          />
+        </>
+      )}
+    </FormField>
+  );
+}

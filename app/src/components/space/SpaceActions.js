@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet } from '../../modals/ActionSheet';
+import { IconButton } from '../ui';
+
+const MENU_ENTRIES = [
+  { routeName: 'Deposits', icon: 'safe-square-outline', tone: 'success', isPropertyOnly: true },
+  { routeName: 'Maintenance', icon: 'wrench-outline', tone: 'orange', isPropertyOnly: true },
+  { routeName: 'Bills', icon: 'repeat', tone: 'warning' },
+  { routeName: 'Activity', icon: 'history', tone: 'purple' },
+  { routeName: 'BankDetails', icon: 'bank-outline', tone: 'info' },
+  { routeName: 'Import', icon: 'tray-arrow-down', tone: 'teal', isManagerOnly: true },
+  { routeName: 'Export', icon: 'tray-arrow-up', tone: 'teal' },
+  { routeName: 'SpaceSettings', icon: 'cog-outline', tone: 'neutral' },
+];
+
+/** The Members button and the menu in the header of a property or friend group. */
+export function SpaceActions({ space }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const openScreen = (routeName) => navigation.navigate(routeName, { spaceId: space.id });
+
+  const actions = MENU_ENTRIES.filter((entry) => !entry.isPropertyOnly || space.kind === 'property')
+    .filter((entry) => !entry.isManagerOnly || space.member.isManager)
+    .map(({ routeName, icon, tone }) => ({
+      label: t(`space.menu.${routeName}`),
+      icon,
+      tone,
+      onPress: () => openScreen(routeName),
+    }));
+
+  return (
+    <>
+      <IconButton
+        icon="account-plus-outline"
+        label={t('space.members')}
+        onPress={() => openScreen('Members')}
+      />
+      <IconButton
+        icon="dots-horizontal"
+        label={t('space.more')}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <ActionSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={space.name}
+        actions={actions}
+      />
+    </>
+  );
+}

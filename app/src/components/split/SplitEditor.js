@@ -1,0 +1,84 @@
+import { SPLIT_MODES } from '@hanjip/domain/splits';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../config/theme';
+import { useSplitPreview } from '../../hooks/useSplitPreview';
+import { setRowsIncluded } from '../../utils/splitRows';
+import { Button, SegmentedControl } from '../ui';
+import { SplitRow } from './SplitRow';
+import { UsualSplitButton } from './UsualSplitButton';
+
+/** With fewer rows than this, ticking each one is quicker than "Select everyone". */
+const SELECT_ALL_MIN_ROW_COUNT = 7;
+
+/** Edits the `splitMode` and `participants` (split rows) of `form`. */
+export function SplitEditor({ form, household, splitModes = SPLIT_MODES }) {
+  const { t } = useTranslation();
+  const { currency } = household.space;
+  const { rows, splitMode, participants } = useSplitPreview(form, currency);
+  const participantsByMemberId = new Map(participants.map((entry) => [entry.memberId, entry]));
+  const isEveryoneIncluded = participants.length === rows.length;
+
+  const setIncluded = useCallback(
+    (memberIds, isIncluded) =>
+      form.setFieldValue('participants', (current) =>
+        setRowsIncluded(current, memberIds, isIncluded),
+      ),
+    [form],
+  );
+  const updateRow = useCallback(
+    (memberId, changes) =>
+      form.setFieldValue('participants', (current) =>
+        current.map((row) => (row.memberId === memberId ? { ...row, ...changes } : row)),
+      ),
+    [form],
+  );
+
+  return (
+    <View style={styles.editor}>
+      <SegmentedControl
+        label={t('split.label')}
+        options={splitModes.map((mode) => ({ value: mode, label: t(`split.modes.${mode}`) }))}
+        value={splitMode}
+        onChange={(mode) => form.setFieldValue('splitMode', mode)}
+      />
+      {rows.length >= SELECT_ALL_MIN_ROW_COUNT && (
+        <Button
+          variant="text"
+          size="small"
+          label={isEveryoneIncluded ? t('split.selectNone') : t('split.selectAll')}
+          onPress={() =>
+            setIncluded(
+              rows.map((row) => row.memberId),
+              !isEveryoneIncluded,
+            )
+          }
+        />
+      )}
+      <View>
+        {rows.map(({ memberId, isIncluded, percentText, shareText }) => (
+          <SplitRow
+            key={memberId}
+            member={household.getMember(memberId)}
+            name={household.getMemberLabel(memberId)}
+            currency={currency}
+            splitMode={splitMode}
+            isIncluded={isIncluded}
+            text={splitMode === 'percent' ? percentText : shareText}
+            shareMinor={participantsByMemberId.get(memberId)?.shareMinor}
+            errorCode={participantsByMemberId.get(memberId)?.errorCode}
+            onToggle={setIncluded}
+            onChangeText={updateRow}
+          />
+        ))}
+      </View>
+      <UsualSplitButton form={form} household={household} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: { gap: spacing.sm },
+});

@@ -1,0 +1,5 @@
+import { selectIsOnline, useConnectionStore } from '../stores/connectionStore';
+
+export function useIsOnline() {
+  return useConnectionStore(selectIsOnline);
+}

@@ -1,0 +1,54 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+
+import { useSpacesQuery } from '../queries/currentSpace';
+import { invalidateForEvent, refetchQueries } from '../queries/invalidation';
+import { createRealtimeClient } from '../services/realtimeClient';
+import { setServerReachable, useConnectionStore } from '../stores/connectionStore';
+import { useSessionStore } from '../stores/sessionStore';
+import { useAdapters } from './useAdapters';
+
+// Events are not replayed, so opening the socket and joining a space refetch what could have changed.
+function handleOpen() {
+  setServerReachable(true);
+  refetchQueries({ queryKey: ['account'] });
+}
+
+function handleEvent(event) {
+  if (event.type === 'joined') refetchQueries({ queryKey: ['space', event.spaceId] });
+  else invalidateForEvent(event);
+}
+
+/** Keeps the signed-in account's queries current from the server's events. */
+export function useRealtime() {
+  const { apiUrl, WebSocket } = useAdapters();
+  const token = useSessionStore((state) => state.token);
+  const hasNetwork = useConnectionStore((state) => state.hasNetwork);
+  const isServerReachable = useConnectionStore((state) => state.isServerReachable);
+  const spaces = useSpacesQuery().data;
+  const client = useMemo(
+    () =>
+      createRealtimeClient({ apiUrl, WebSocket, token, onOpen: handleOpen, onEvent: handleEvent }),
+    [apiUrl, WebSocket, token],
+  );
+
+  useEffect(() => {
+    client.setSpaceIds(spaces?.map((space) => space.id) ?? []);
+  }, [client, spaces]);
+
+  useEffect(() => {
+    if (!hasNetwork || !token) return undefined;
+    client.connect();
+    // The system can drop a background app's socket without a close event.
+    const unsubscribe = focusManager.subscribe((isFocused) => isFocused && client.connect());
+    return () => {
+      unsubscribe();
+      client.close();
+    };
+  }, [client, hasNetwork, token]);
+
+  // After a failed request, the next socket that opens shows that the server is reachable again.
+  useEffect(() => {
+    if (hasNetwork && !isServerReachable) client.reconnectWithBackoff();
+  }, [client, hasNetwork, isServerReachable]);
+}

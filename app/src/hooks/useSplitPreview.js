@@ -1,0 +1,16 @@
+import { useStore } from '@tanstack/react-form';
+
+import { previewSplit } from '../utils/splitRows';
+
+/** Follows the split fields of `form`, and no others. */
+export function useSplitPreview(form, currency) {
+  const rows = useStore(form.store, (state) => state.values.participants);
+  const splitMode = useStore(form.store, (state) => state.values.splitMode);
+  const amountText = useStore(form.store, (state) => state.values.amountMinor);
+  const payerMemberId = useStore(form.store, (state) => state.values.payerMemberId);
+  return {
+    rows,
+    splitMode,
+    ...previewSplit({ rows, splitMode, currency, amountText, payerMemberId }),
+  };
+}

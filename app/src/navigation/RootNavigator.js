@@ -1,0 +1,43 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { AccountServices } from '../components/AccountServices';
+import { useInviteLinks } from '../hooks/useInviteLinks';
+import { useSessionStore } from '../stores/sessionStore';
+import { FIRST_PROFILE_SCREENS, SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS } from './screens';
+
+const Stack = createStackNavigator();
+
+function selectScreens({ token, profile }) {
+  if (!token) return SIGNED_OUT_SCREENS;
+  return profile ? SIGNED_IN_SCREENS : FIRST_PROFILE_SCREENS;
+}
+
+export function RootNavigator() {
+  const screens = useSessionStore(selectScreens);
+  const isSignedIn = screens === SIGNED_IN_SCREENS;
+  const isMotionReduced = useReducedMotion();
+  useInviteLinks(isSignedIn);
+
+  return (
+    <>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          cardStyle: styles.card,
+          ...(isMotionReduced && { animation: 'none' }),
+        }}
+      >
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+      {isSignedIn && <AccountServices />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});

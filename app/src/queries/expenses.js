@@ -1,0 +1,91 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { apiClient } from '../services/apiClient';
+import { showSuccess } from '../services/feedback';
+import { getSpaceQueryKey } from './queryKeys';
+import { useApiMutation } from './useApiMutation';
+import { usePagedQuery } from './usePagedQuery';
+
+const SEARCH_CACHE_TIME_MS = 60_000;
+
+function getExpensePath(spaceId, expenseId) {
+  return `/spaces/${spaceId}/expenses/${expenseId}`;
+}
+
+function getExpenseQueryKey(spaceId, expenseId) {
+  return getSpaceQueryKey(spaceId, 'expenses', 'detail', expenseId);
+}
+
+export function useExpensesQuery(spaceId, period) {
+  return usePagedQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'expenses', 'list', { period }),
+    path: `/spaces/${spaceId}/expenses`,
+    params: { period },
+  });
+}
+
+export function useExpenseSearchQuery(spaceId, filter) {
+  return usePagedQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'expenses', 'list', filter),
+    path: `/spaces/${spaceId}/expenses`,
+    params: filter,
+    // Each typed prefix is its own query, so results are dropped from memory and storage soon.
+    ...(filter.search && { gcTime: SEARCH_CACHE_TIME_MS }),
+  });
+}
+
+/** Starts from the row in a cached list, so that the expense opens at once and offline. */
+export function useExpenseQuery(spaceId, expenseId) {
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: getExpenseQueryKey(spaceId, expenseId),
+    queryFn: () => apiClient.get(getExpensePath(spaceId, expenseId)),
+    initialData: () =>
+      queryClient
+        .getQueriesData({ queryKey: getSpaceQueryKey(spaceId, 'expenses', 'list') })
+        .flatMap(([, data]) => data?.pages ?? [])
+        .flatMap((page) => page.items)
+        .find((expense) => expense.id === expenseId),
+    initialDataUpdatedAt: 0,
+  });
+}
+
+export function useUsualSplitQuery(spaceId) {
+  return useQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'expenses', 'usualSplit'),
+    queryFn: () => apiClient.get(`/spaces/${spaceId}/usual-split`),
+  });
+}
+
+export function useUpdateExpenseMutation(spaceId, expenseId) {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    spaceId,
+    eventType: 'expense.changed',
+    handledErrorCodes: ['expense_version_conflict'],
+    mutationFn: (request) => apiClient.put(getExpensePath(spaceId, expenseId), request),
+    onSuccess: (expense) =>
+      queryClient.setQueryData(getExpenseQueryKey(spaceId, expenseId), expense),
+  });
+}
+
+export function useDeleteExpenseMutation(spaceId, { onSuccess }) {
+  return useApiMutation({
+    spaceId,
+    eventType: 'expense.changed',
+    mutationFn: ({ id, version }) =>
+      apiClient.delete(getExpensePath(spaceId, id), { params: { version } }),
+    onSuccess,
+  });
+}
+
+export function useRestoreExpenseMutation(spaceId) {
+  const { t } = useTranslation();
+  return useApiMutation({
+    spaceId,
+    eventType: 'expense.changed',
+    mutationFn: (expenseId) => apiClient.post(`${getExpensePath(spaceId, expenseId)}/restore`),
+    onSuccess: () => showSuccess(t('expenses.restored')),
+  });
+}

@@ -1,0 +1,45 @@
+import { queryClient } from '../services/queryClient';
+
+const OVERVIEW = ['home', 'dashboard', 'deletionBlockers'];
+const STATEMENTS = ['moveOut', 'departureBlockers', ...OVERVIEW];
+const LEDGER = ['balances', 'settlementPlan', 'activity', 'space', ...STATEMENTS];
+const MEMBERSHIP = ['spaces', 'space', 'members', 'invites', 'tenancies', 'bankDetails'];
+const PRIVATE_RECORDS = ['charges', 'deposits', 'maintenance'];
+
+/** The space and account resources that each realtime event outdates. */
+const RESOURCES_BY_EVENT_TYPE = {
+  'space.changed': [...MEMBERSHIP, ...PRIVATE_RECORDS, ...OVERVIEW],
+  'member.changed': [...MEMBERSHIP, ...PRIVATE_RECORDS, ...LEDGER, 'bills'],
+  'membership.changed': ['spaces', 'space', 'notifications', ...OVERVIEW],
+  'invite.changed': ['space', 'invites'],
+  'expense.changed': ['expenses', ...LEDGER],
+  'settlement.changed': ['settlements', ...LEDGER],
+  'bill.changed': ['bills', 'home'],
+  'tenancy.changed': ['tenancies', 'members', 'charges', 'deposits', ...STATEMENTS],
+  'charge.changed': ['charges', 'tenancies', ...STATEMENTS],
+  'deposit.changed': ['deposits', ...STATEMENTS],
+  'announcement.created': ['announcements'],
+  'announcement.changed': ['announcements'],
+  'chat.message': ['messages'],
+  'maintenance.changed': ['maintenance', 'dashboard'],
+  'notification.created': ['notifications'],
+};
+
+/**
+ * Refetches the matching queries that are on screen and marks the others stale. A request in flight
+ * is cancelled first, because its response can predate the change.
+ */
+export async function refetchQueries(filters) {
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
+
+export function invalidateForEvent({ type, spaceId }) {
+  const resources = RESOURCES_BY_EVENT_TYPE[type] ?? [];
+  return refetchQueries({
+    predicate: ({ queryKey: [scope, ...path] }) =>
+      scope === 'account'
+        ? resources.includes(path[0])
+        : path[0] === spaceId && resources.includes(path[1]),
+  });
+}

@@ -1,0 +1,71 @@
+import { updateExpenseSchema } from '@hanjip/domain/schemas/expenseSchemas';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExpenseForm } from '../components/expenses/ExpenseForm';
+import { FormLoader } from '../components/form';
+import { Banner } from '../components/ui';
+import { useHousehold } from '../hooks/useHousehold';
+import { combineQueries } from '../queries/combineQueries';
+import { useExpenseQuery, useUpdateExpenseMutation } from '../queries/expenses';
+import { showSuccess } from '../services/feedback';
+
+function EditExpenseForm({ household, initialExpense, onSaved }) {
+  const { t } = useTranslation();
+  // The version that the form was filled from. A refetch must not replace it, or saving would
+  // silently overwrite another member's edit.
+  const [expense, setExpense] = useState(initialExpense);
+  const [hasConflict, setHasConflict] = useState(false);
+  const updateMutation = useUpdateExpenseMutation(household.space.id, expense.id);
+
+  function showNewerVersion(error) {
+    if (error.code !== 'expense_version_conflict') return;
+    setExpense(error.details.expense);
+    setHasConflict(true);
+  }
+
+  async function saveExpense(request) {
+    await updateMutation.mutateAsync(request, { onError: showNewerVersion });
+    showSuccess(t('expenses.updated'));
+    onSaved();
+  }
+
+  return (
+    <ExpenseForm
+      key={expense.version}
+      title={t('expenses.edit')}
+      household={household}
+      expense={expense}
+      schema={updateExpenseSchema}
+      identity={{ version: expense.version }}
+      banner={
+        hasConflict && (
+          <Banner
+            tone="warning"
+            title={t('expenses.conflictTitle')}
+            message={t('expenses.conflictMessage')}
+          />
+        )
+      }
+      onSubmit={saveExpense}
+    />
+  );
+}
+
+export function EditExpenseScreen({ navigation, route }) {
+  const { spaceId, expenseId } = route.params;
+  const { t } = useTranslation();
+  const query = combineQueries(useHousehold(spaceId), useExpenseQuery(spaceId, expenseId));
+
+  return (
+    <FormLoader title={t('expenses.edit')} query={query}>
+      {([household, expense]) => (
+        <EditExpenseForm
+          household={household}
+          initialExpense={expense}
+          onSaved={navigation.goBack}
+        />
+      )}
+    </FormLoader>
+  );
+}

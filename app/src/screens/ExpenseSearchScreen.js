@@ -1,0 +1,113 @@
+import { MAX_EXPENSE_TITLE_LENGTH } from '@hanjip/domain/schemas/expenseSchemas';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ExpenseRow } from '../components/expenses/ExpenseRow';
+import { ListSkeleton } from '../components/skeletons';
+import {
+  Amount,
+  ChipGroup,
+  DetailRow,
+  EmptyState,
+  List,
+  QueryState,
+  RowGroup,
+  Screen,
+  TextField,
+} from '../components/ui';
+import { getCategoryOptions } from '../config/expenseCategories';
+import { spacing } from '../config/theme';
+import { useDateLabel } from '../hooks/useDateLabel';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
+import { useHousehold } from '../hooks/useHousehold';
+import { useExpenseSearchQuery } from '../queries/expenses';
+
+const SEARCH_DELAY_MS = 250;
+const ALL_CATEGORIES = 'all';
+
+function SearchResults({ household, results, query }) {
+  const { t } = useTranslation();
+  const getDateLabel = useDateLabel();
+  return (
+    <List
+      query={query}
+      items={results.items}
+      renderItem={(expense) => <ExpenseRow expense={expense} household={household} />}
+      getSectionTitle={(expense) => getDateLabel(expense.expenseDate)}
+      header={
+        results.expenseCount > 0 && (
+          <RowGroup>
+            <DetailRow
+              label={t('expenses.resultCount', { count: results.expenseCount })}
+              value={
+                <Amount amountMinor={results.totalMinor} currency={household.space.currency} />
+              }
+            />
+          </RowGroup>
+        )
+      }
+      empty={
+        <EmptyState
+          illustration="search"
+          title={t('expenses.noResultsTitle')}
+          message={t('expenses.noResultsMessage')}
+          isCompact
+        />
+      }
+    />
+  );
+}
+
+export function ExpenseSearchScreen({ route }) {
+  const { spaceId } = route.params;
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const [category, setCategory] = useState(ALL_CATEGORIES);
+  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const householdQuery = useHousehold(spaceId);
+  const searchQuery = useExpenseSearchQuery(spaceId, {
+    search: search || undefined,
+    category: category === ALL_CATEGORIES ? undefined : category,
+  });
+
+  return (
+    <Screen title={t('expenses.search')} subtitle={householdQuery.data?.space.name}>
+      <View style={styles.filters}>
+        <TextField
+          label={t('expenses.search')}
+          placeholder={t('expenses.searchPlaceholder')}
+          icon="magnify"
+          value={searchText}
+          onChangeText={setSearchText}
+          maxLength={MAX_EXPENSE_TITLE_LENGTH}
+          returnKeyType="search"
+          autoCorrect={false}
+          autoFocus
+          isLabelHidden
+        />
+        <ChipGroup
+          label={t('expenses.category')}
+          options={[
+            { value: ALL_CATEGORIES, label: t('expenses.allCategories') },
+            ...getCategoryOptions(t),
+          ]}
+          value={category}
+          onChange={setCategory}
+        />
+      </View>
+      <QueryState
+        queries={[householdQuery, searchQuery]}
+        skeleton={<ListSkeleton leading="tile" />}
+      >
+        {([household, results]) => (
+          <SearchResults household={household} results={results} query={searchQuery} />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+});

@@ -1,0 +1,39 @@
+import { i18n } from '../config/i18n';
+import { useConnectionStore } from '../stores/connectionStore';
+
+const CONNECTION_ERROR_CODE = 'connection_failed';
+
+/** A failed request. `status` is undefined when no response arrived. */
+export class ApiError extends Error {
+  constructor({ code, message, details = {}, status }) {
+    super(message);
+    this.name = 'ApiError';
+    this.code = code;
+    this.details = details;
+    this.status = status;
+  }
+}
+
+/** A response without the API's error body comes from a proxy, so the server was not reached. */
+export function toApiError({ response, message }) {
+  const body = response?.data?.error;
+  if (body?.code) return new ApiError({ ...body, status: response.status });
+  return new ApiError({ code: CONNECTION_ERROR_CODE, message, status: response?.status });
+}
+
+export function isConnectionError(error) {
+  return error?.code === CONNECTION_ERROR_CODE;
+}
+
+/** Whether the same request can succeed later without a change. */
+export function isTransientError(error) {
+  return isConnectionError(error) || error.status === 429 || error.status >= 500;
+}
+
+/** Translates an error's `code`, interpolating its `details`. */
+export function getErrorMessage(error) {
+  if (isConnectionError(error) && !useConnectionStore.getState().hasNetwork) {
+    return i18n.t('errors.offline');
+  }
+  return i18n.t([`errors.${error.code}`, 'errors.unknown'], { replace: error.details });
+}

@@ -1,0 +1,22 @@
+import { DEFAULT_LANGUAGE, LANGUAGES } from '@hanjip/domain/languages';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+
+import { i18n } from '../config/i18n';
+
+const STORAGE_KEY = 'hanjip.language';
+
+function getDeviceLanguage() {
+  const languageCodes = getLocales().map((locale) => locale.languageCode);
+  return languageCodes.find((code) => LANGUAGES.includes(code)) ?? DEFAULT_LANGUAGE;
+}
+
+/** Applies the last chosen language, or the device's on the first launch. */
+export async function restoreLanguage() {
+  await i18n.changeLanguage((await AsyncStorage.getItem(STORAGE_KEY)) ?? getDeviceLanguage());
+}
+
+export async function changeLanguage(language) {
+  await i18n.changeLanguage(language);
+  await AsyncStorage.setItem(STORAGE_KEY, language);
+}

@@ -1,0 +1,75 @@
+import { i18n } from '../config/i18n';
+import { getAccountQueryKey } from '../queries/queryKeys';
+import { setServerReachable } from '../stores/connectionStore';
+import {
+  closeExpenseQueue,
+  deleteExpenseQueue,
+  openExpenseQueue,
+} from '../stores/expenseQueueStore';
+import { useSessionStore } from '../stores/sessionStore';
+import { configureApiClient } from './apiClient';
+import { showErrorMessage } from './feedback';
+import { changeLanguage, restoreLanguage } from './language';
+import { queryClient } from './queryClient';
+import { closeQueryCache, deleteQueryCache, openQueryCache } from './queryPersistence';
+
+const STORAGE_KEY = 'hanjip.session';
+const NO_SESSION = { token: null, profile: null };
+
+let secureStorage;
+
+async function activateSession({ token, profile }) {
+  const isNewAccount = profile && profile.id !== useSessionStore.getState().profile?.id;
+  if (isNewAccount) await Promise.all([openQueryCache(profile.id), openExpenseQueue(profile.id)]);
+  if (profile) await changeLanguage(profile.language);
+  useSessionStore.setState({ token, profile });
+}
+
+async function clearSession() {
+  useSessionStore.setState(NO_SESSION);
+  setServerReachable(true);
+  await Promise.all([secureStorage.removeItem(STORAGE_KEY), deleteQueryCache()]);
+}
+
+/** Signs out but keeps unsent expenses for the account's next sign-in. */
+async function expireSession() {
+  await Promise.all([clearSession(), closeExpenseQueue()]);
+  showErrorMessage(i18n.t('errors.session_ended'));
+}
+
+/** Loads the language, session, cache and queue from the device. Makes no network request. */
+export async function restoreSession(adapters) {
+  secureStorage = adapters.secureStorage;
+  configureApiClient({ apiUrl: adapters.apiUrl, onSessionExpired: expireSession });
+  await restoreLanguage();
+  const stored = await secureStorage.getItem(STORAGE_KEY);
+  if (stored) await activateSession(JSON.parse(stored));
+}
+
+/** Unloads the account from memory and leaves everything that restoreSession reads. */
+export function unloadSession() {
+  useSessionStore.setState(NO_SESSION);
+  setServerReachable(true);
+  closeQueryCache();
+  closeExpenseQueue();
+}
+
+/** Stores the response of a sign-in. `profile` is null on the first one. */
+export async function startSession({ token, profile }) {
+  await secureStorage.setItem(STORAGE_KEY, JSON.stringify({ token, profile }));
+  await activateSession({ token, profile });
+}
+
+export async function saveProfile(profile) {
+  // A read in flight would bring back the previous profile.
+  await queryClient.cancelQueries({ queryKey: getAccountQueryKey('profile') });
+  const { token } = useSessionStore.getState();
+  if (token) await startSession({ token, profile });
+}
+
+/** Removes the session, cache and unsent expenses from the device. */
+export async function endSession() {
+  const { profile } = useSessionStore.getState();
+  await clearSession();
+  if (profile) await deleteExpenseQueue(profile.id);
+}

@@ -1,0 +1,95 @@
+import { getTextDirection } from './languages.js';
+import { getCurrencyDecimals, toDecimalString } from './money.js';
+
+const MINUS_SIGN = '\u2212';
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
+const BASIS_POINTS_PER_UNIT = 10_000;
+
+/** Caches by argument, because constructing an Intl formatter costs far more than using one. */
+function memoize(createValue) {
+  const values = new Map();
+  return (key) => {
+    if (!values.has(key)) values.set(key, createValue(key));
+    return values.get(key);
+  };
+}
+
+function getSign(amountMinor, isSigned) {
+  if (amountMinor < 0) return MINUS_SIGN;
+  return isSigned && amountMinor > 0 ? '+' : '';
+}
+
+function createNumberFormatters(language) {
+  const numberFormat = new Intl.NumberFormat(language);
+  const percentFormat = new Intl.NumberFormat(language, {
+    style: 'percent',
+    maximumFractionDigits: 2,
+  });
+  const getCurrencyFormat = memoize(
+    (currency) =>
+      new Intl.NumberFormat(language, {
+        style: 'currency',
+        currency,
+        currencyDisplay: 'narrowSymbol',
+        minimumFractionDigits: getCurrencyDecimals(currency),
+        maximumFractionDigits: getCurrencyDecimals(currency),
+      }),
+  );
+
+  /** Keeps the characters of an amount, code or account number in order in right-to-left text. */
+  function isolateLeftToRight(text) {
+    if (getTextDirection(language) === 'ltr') return text;
+    return `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
+  }
+
+  return {
+    isolateLeftToRight,
+    formatNumber: (value) => numberFormat.format(value),
+    formatPercent: (basisPoints) =>
+      isolateLeftToRight(percentFormat.format(basisPoints / BASIS_POINTS_PER_UNIT)),
+    formatMoney(amountMinor, currency, { isSigned = false } = {}) {
+      const magnitude = toDecimalString(Math.abs(amountMinor), currency);
+      const text = getCurrencyFormat(currency).format(magnitude);
+      return isolateLeftToRight(getSign(amountMinor, isSigned) + text);
+    },
+    getCurrencySymbol: (currency) =>
+      getCurrencyFormat(currency)
+        .formatToParts(0)
+        .find((part) => part.type === 'currency').value,
+  };
+}
+
+function createDateFormatters(language) {
+  /** A calendar date has no time zone: it is parsed and formatted as UTC, so it never shifts. */
+  function createCalendarFormatter(options) {
+    const format = new Intl.DateTimeFormat(language, { ...options, timeZone: 'UTC' });
+    return (date) => format.format(new Date(`${date}T12:00:00Z`));
+  }
+  function createPeriodFormatter(options) {
+    const formatCalendarDate = createCalendarFormatter(options);
+    return (period) => formatCalendarDate(`${period}-01`);
+  }
+  function createInstantFormatter(options) {
+    const format = new Intl.DateTimeFormat(language, options);
+    return (instant) => format.format(new Date(instant));
+  }
+
+  const day = { month: 'short', day: 'numeric' };
+  const time = { hour: 'numeric', minute: '2-digit' };
+  return {
+    formatDate: createCalendarFormatter(day),
+    formatWeekdayDate: createCalendarFormatter({ ...day, weekday: 'short' }),
+    formatFullDate: createCalendarFormatter({ ...day, year: 'numeric' }),
+    formatPeriod: createPeriodFormatter({ month: 'long', year: 'numeric' }),
+    formatMonth: createPeriodFormatter({ month: 'long' }),
+    formatTime: createInstantFormatter(time),
+    formatDateTime: createInstantFormatter({ ...day, ...time }),
+  };
+}
+
+/** Returns the number, money and date formatters of `language`, for the app and for notifications. */
+export const createFormatters = memoize((language) => ({
+  ...createNumberFormatters(language),
+  ...createDateFormatters(language),
+}));
