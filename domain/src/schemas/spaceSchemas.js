@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { CURRENCY_CODES } from '../money.js';
+import { bankDetailsSchema, createTextSchema, describeIssue, idSchema } from './commonSchemas.js';
+
+export const MAX_SPACE_NAME_LENGTH = 60;
+export const MAX_RENT_DAY = 31;
+export const MAX_REMINDER_LEAD_DAYS = 14;
+
+export const SPACE_DEFAULTS = {
+  currency: 'KRW',
+  rentDay: 1,
+  reminderLeadDays: 3,
+  timeZone: 'Asia/Seoul',
+};
+
+// Abbreviations ('IST') and offsets ('+09:00') mean different zones to Intl and to PostgreSQL.
+const IANA_TIME_ZONE_PATTERN = /^(UTC|[A-Za-z]+(\/[A-Za-z0-9_+-]+){1,2})$/;
+
+export function isValidTimeZone(timeZone) {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return IANA_TIME_ZONE_PATTERN.test(timeZone);
+  } catch {
+    return false;
+  }
+}
+
+const nameSchema = createTextSchema({ min: 1, max: MAX_SPACE_NAME_LENGTH });
+const currencySchema = z.enum(CURRENCY_CODES);
+const rentDaySchema = z.int().min(1).max(MAX_RENT_DAY);
+const reminderLeadDaysSchema = z.int().min(0).max(MAX_REMINDER_LEAD_DAYS);
+const timeZoneSchema = z
+  .string()
+  .refine(
+    isValidTimeZone,
+    describeIssue('time_zone_unsupported', 'timeZone must be an IANA time zone name'),
+  );
+
+export const createSpaceSchema = z.object({
+  id: idSchema,
+  kind: z.enum(['property', 'friend_group']),
+  name: nameSchema,
+  currency: currencySchema.default(SPACE_DEFAULTS.currency),
+  rentDay: rentDaySchema.default(SPACE_DEFAULTS.rentDay),
+  reminderLeadDays: reminderLeadDaysSchema.default(SPACE_DEFAULTS.reminderLeadDays),
+  timeZone: timeZoneSchema.default(SPACE_DEFAULTS.timeZone),
+  isResident: z.boolean().default(false),
+});
+
+/** An omitted field keeps its value; `bankDetails: null` removes the details. */
+export const updateSpaceSchema = z
+  .object({
+    name: nameSchema,
+    currency: currencySchema,
+    rentDay: rentDaySchema,
+    reminderLeadDays: reminderLeadDaysSchema,
+    timeZone: timeZoneSchema,
+    bankDetails: bankDetailsSchema.nullable(),
+  })
+  .partial();

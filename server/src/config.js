@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { DEFAULT_LIMITS } from './limits.js';
+
+function createIntegerSchema({ min, max }) {
+  const error = `must be an integer from ${min} to ${max}`;
+  return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
+}
+
+const databaseVariablesSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, { error: 'must be a postgres:// URL' }),
+});
+
+const serverVariablesSchema = databaseVariablesSchema.extend({
+  PORT: createIntegerSchema({ min: 0, max: 65_535 }),
+  TRUST_PROXY: createIntegerSchema({ min: 0, max: 10 }).default(0),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.string().includes('@', { error: 'must contain an email address' }),
+  AUTH_SECRET: z.string().min(32, { error: 'must have at least 32 characters' }),
+  UPLOAD_DIRECTORY: z.string(),
+  PUSH_SENDER_MODULE: z.string().optional(),
+  REQUESTS_PER_MINUTE: createIntegerSchema({ min: 1, max: 1_000_000_000 }).default(
+    DEFAULT_LIMITS.requestsPerMinute,
+  ),
+});
+
+/** Throws an error that names each missing or invalid variable, and never includes its value. */
+function parseVariables(schema, environment) {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(variables);
+  if (result.success) {
+    return result.data;
+  }
+  const problems = result.error.issues.map(({ path: [name], message }) =>
+    name in variables ? `${name} ${message}` : `${name} is not set`,
+  );
+  throw new Error(`Invalid configuration: ${problems.join('; ')}`);
+}
+
+export function readDatabaseUrl(environment) {
+  return parseVariables(databaseVariablesSchema, environment).DATABASE_URL;
+}
+
+export function readConfig(environment) {
+  const variables = parseVariables(serverVariablesSchema, environment);
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    port: variables.PORT,
+    trustProxy: variables.TRUST_PROXY,
+    smtpUrl: variables.SMTP_URL,
+    mailFrom: variables.MAIL_FROM,
+    authSecret: variables.AUTH_SECRET,
+    uploadDirectory: variables.UPLOAD_DIRECTORY,
+    pushSenderModule: variables.PUSH_SENDER_MODULE,
+    requestsPerMinute: variables.REQUESTS_PER_MINUTE,
+  };
+}

@@ -1,0 +1,74 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { createApp } from './http/createApp.js';
+import { drainHttpServer } from './http/drainHttpServer.js';
+import { createRateLimiters } from './http/rateLimits.js';
+import { runDueJobs, scheduleDueJobs } from './jobs/dueJobs.js';
+import { startJobQueue, stopJobQueue } from './jobs/jobQueue.js';
+import { QUEUE_WORKERS } from './jobs/queueWorkers.js';
+import { DEFAULT_LIMITS } from './limits.js';
+import { startRealtime } from './realtime/startRealtime.js';
+
+/**
+ * Creates one server instance on a migrated database. Instances share no state but the database.
+ *
+ * @param pool From createPool(). The caller ends it after close().
+ * @param clock `{ now() }`: the source of all business time.
+ * @param mailer `{ sendMail({ to, subject, text }) }`.
+ * @param pushSender `{ send(deviceToken, { type, title, body }) }`, or undefined for no push.
+ * @param trustProxy The number of reverse proxies in front of the server.
+ * @param limits Overrides of DEFAULT_LIMITS.
+ */
+export async function createServer({
+  pool,
+  clock,
+  mailer,
+  pushSender,
+  logger,
+  authSecret,
+  uploadDirectory,
+  trustProxy = 0,
+  limits: limitOverrides,
+}) {
+  const limits = { ...DEFAULT_LIMITS, ...limitOverrides };
+  const context = {
+    pool,
+    clock,
+    mailer,
+    pushSender,
+    logger,
+    authSecret,
+    uploadDirectory,
+    limits,
+    rateLimiters: createRateLimiters(pool, limits),
+    jobQueue: await startJobQueue(pool, logger),
+  };
+  for (const startWorker of QUEUE_WORKERS) {
+    await startWorker(context);
+  }
+  const app = createApp(context, trustProxy);
+  const httpServer = http.createServer();
+  const realtime = await startRealtime(context, httpServer);
+
+  return {
+    app,
+    context,
+
+    /** Resolves with the bound port. `requestListener` may wrap `app` in further middleware. */
+    async listen({ port, host, requestListener = app }) {
+      httpServer.on('request', requestListener).listen({ port, host });
+      await once(httpServer, 'listening');
+      return httpServer.address().port;
+    },
+
+    runDueJobs: () => runDueJobs(context),
+
+    startSchedule: () => scheduleDueJobs(context),
+
+    /** Stops accepting connections, and waits for the requests and jobs in progress. */
+    async close() {
+      await Promise.all([drainHttpServer(httpServer), realtime.close()]);
+      await stopJobQueue(context.jobQueue);
+    },
+  };
+}

@@ -1,0 +1,134 @@
+import { withTransaction } from '../../database/withTransaction.js';
+import { ApiError } from '../../http/ApiError.js';
+import { publishEvent } from '../../realtime/events.js';
+import { getNetMinor } from '../balances/balanceQueries.js';
+import {
+  countCurrentMembers,
+  findManager,
+  findMember,
+  findProfileMember,
+} from '../members/memberQueries.js';
+import { addAccountMember, assertBelowMemberLimit } from '../members/memberService.js';
+import { notifyMembers } from '../notifications/notificationService.js';
+import { lockSpace } from '../spaces/spaceQueries.js';
+import { findInviteByCode, markInviteAccepted } from './inviteQueries.js';
+
+const FAILED_ATTEMPT_CODES = ['invite_not_found', 'invite_expired'];
+
+/** Counts an attempt before `action` runs, so that parallel guesses cannot exceed the limits. */
+async function limitFailedAttempts({ rateLimiters }, { profileId, ipAddress }, action) {
+  await rateLimiters.inviteByAccount.consume(profileId);
+  await rateLimiters.inviteByIp.consume(ipAddress);
+  let isFailedAttempt = false;
+  try {
+    return await action();
+  } catch (error) {
+    isFailedAttempt = FAILED_ATTEMPT_CODES.includes(error.code);
+    throw error;
+  } finally {
+    if (!isFailedAttempt) {
+      await rateLimiters.inviteByAccount.refund(profileId);
+      await rateLimiters.inviteByIp.refund(ipAddress);
+    }
+  }
+}
+
+async function getInvite(database, inviteCode) {
+  const invite = await findInviteByCode(database, inviteCode);
+  if (!invite || invite.revokedAt) {
+    throw new ApiError('invite_not_found');
+  }
+  return invite;
+}
+
+/** @param ownMember The caller's current or departed member in the invite's space, if any. */
+async function assertJoinable(database, { invite, ownMember, now }) {
+  if (invite.acceptedBy) {
+    throw new ApiError('invite_not_found');
+  }
+  if (ownMember && !ownMember.leftAt) {
+    throw new ApiError('already_member', { spaceId: invite.spaceId, spaceName: invite.spaceName });
+  }
+  if (invite.expiresAt <= now) {
+    throw new ApiError('invite_expired');
+  }
+  if (!invite.guestMemberId) {
+    await assertBelowMemberLimit(database, invite.spaceId);
+  } else if (ownMember) {
+    throw new ApiError('guest_claim_conflict');
+  }
+}
+
+async function describeGuest(database, { spaceId, guestMemberId }) {
+  const { name } = await findMember(database, spaceId, guestMemberId);
+  return { name, netMinor: await getNetMinor(database, guestMemberId) };
+}
+
+/** Returns what Join shows before the user confirms. `caller` is `{ profileId, ipAddress }`. */
+export function previewInvite(context, caller, inviteCode) {
+  const { pool, clock } = context;
+  return limitFailedAttempts(context, caller, async () => {
+    const invite = await getInvite(pool, inviteCode);
+    const ownMember = await findProfileMember(pool, invite.spaceId, caller.profileId);
+    await assertJoinable(pool, { invite, ownMember, now: clock.now() });
+    const manager = await findManager(pool, invite.spaceId);
+    return {
+      spaceName: invite.spaceName,
+      spaceKind: invite.spaceKind,
+      currency: invite.currency,
+      rentDay: invite.rentDay,
+      memberCount: await countCurrentMembers(pool, invite.spaceId),
+      manager: { name: manager.name, role: manager.role },
+      monthlyRentMinor: invite.monthlyRentMinor,
+      depositAgreedMinor: invite.depositAgreedMinor,
+      startDate: invite.startDate,
+      guest: invite.guestMemberId && (await describeGuest(pool, invite)),
+    };
+  });
+}
+
+async function joinSpace(context, transaction, { invite, profileId, now }) {
+  const { spaceId, guestMemberId, monthlyRentMinor, depositAgreedMinor, startDate } = invite;
+  const member = await addAccountMember(transaction, {
+    spaceId,
+    profileId,
+    role: invite.spaceKind === 'property' ? 'tenant' : 'member',
+    guestMemberId,
+    tenancyTerms: { monthlyRentMinor, depositAgreedMinor, startDate },
+    now,
+  });
+  if (invite.id) {
+    await markInviteAccepted(transaction, invite.id, member.id);
+    await publishEvent(transaction, { type: 'invite.changed', spaceId });
+  }
+  const manager = await findManager(transaction, spaceId);
+  await notifyMembers(transaction, context, {
+    spaceId,
+    memberIds: [manager.id],
+    actorMemberId: member.id,
+    type: 'member_joined',
+    params: {},
+  });
+  return member;
+}
+
+/** Returns `{ resource: member, isCreated }`. `caller` is `{ profileId, ipAddress }`. */
+export function acceptInvite(context, caller, inviteCode) {
+  const { profileId } = caller;
+  return limitFailedAttempts(context, caller, () =>
+    withTransaction(context.pool, async (transaction) => {
+      const { spaceId } = await getInvite(transaction, inviteCode);
+      await lockSpace(transaction, spaceId);
+      // The code may have been used or voided while this transaction waited for the lock.
+      const invite = await getInvite(transaction, inviteCode);
+      const ownMember = await findProfileMember(transaction, spaceId, profileId);
+      if (ownMember && !ownMember.leftAt && invite.acceptedBy === ownMember.id) {
+        return { resource: ownMember, isCreated: false };
+      }
+      const now = context.clock.now();
+      await assertJoinable(transaction, { invite, ownMember, now });
+      const member = await joinSpace(context, transaction, { invite, profileId, now });
+      return { resource: member, isCreated: true };
+    }),
+  );
+}

@@ -1,0 +1,114 @@
+import { executeStatement, queryRow, queryRows } from '../../database/queries.js';
+
+// The name is null once the member's account is deleted.
+const SELECT_SPACE_MEMBERS = `
+  SELECT members.id, space_id, coalesce(display_name, guest_name) AS name, role, is_manager,
+    member_order, joined_at, left_at
+  FROM members LEFT JOIN profiles ON profiles.id = members.profile_id
+  WHERE space_id = $1`;
+
+/** Lists the members in member order, departed ones included. */
+export function listMembers(database, spaceId) {
+  return queryRows(database, `${SELECT_SPACE_MEMBERS} ORDER BY member_order`, [spaceId]);
+}
+
+/** Lists the members whose tenancy ended before today in the space's time zone. */
+export async function listMovedOutMemberIds(database, space, now) {
+  const rows = await queryRows(
+    database,
+    `SELECT member_id FROM tenancies
+     WHERE space_id = $1 AND end_date < ($2::timestamptz AT TIME ZONE $3)::date`,
+    [space.id, now, space.timeZone],
+  );
+  return rows.map(({ memberId }) => memberId);
+}
+
+export function findMember(database, spaceId, memberId) {
+  return queryRow(database, `${SELECT_SPACE_MEMBERS} AND members.id = $2`, [spaceId, memberId]);
+}
+
+export function findProfileMember(database, spaceId, profileId) {
+  return queryRow(database, `${SELECT_SPACE_MEMBERS} AND profile_id = $2`, [spaceId, profileId]);
+}
+
+export function findManager(database, spaceId) {
+  return queryRow(database, `${SELECT_SPACE_MEMBERS} AND is_manager`, [spaceId]);
+}
+
+/** Returns `{ space, member }` if the profile is a current member of the space. */
+export async function findMembership(database, spaceId, profileId) {
+  const row = await queryRow(
+    database,
+    `SELECT spaces.id, kind, name, currency, rent_day, reminder_lead_days, time_zone,
+       members.id AS member_id, role, is_manager, joined_at
+     FROM members JOIN spaces ON spaces.id = members.space_id
+     WHERE space_id = $1 AND profile_id = $2 AND left_at IS NULL`,
+    [spaceId, profileId],
+  );
+  if (!row) {
+    return undefined;
+  }
+  const { memberId, role, isManager, joinedAt, ...space } = row;
+  return { space, member: { id: memberId, profileId, role, isManager, joinedAt } };
+}
+
+export async function listMemberSpaceIds(database, profileId) {
+  const sql = 'SELECT space_id FROM members WHERE profile_id = $1';
+  const rows = await queryRows(database, sql, [profileId]);
+  return rows.map(({ spaceId }) => spaceId);
+}
+
+export async function countCurrentMembers(database, spaceId) {
+  const sql = 'SELECT count(*) FROM members WHERE space_id = $1 AND left_at IS NULL';
+  const { count } = await queryRow(database, sql, [spaceId]);
+  return count;
+}
+
+const NEXT_MEMBER_ORDER =
+  '(SELECT coalesce(max(member_order), 0) + 1 FROM members WHERE space_id = $1)';
+
+/** Returns `{ id }`, or undefined if the id is taken. */
+export function insertGuest(transaction, { id, spaceId, name, joinedAt }) {
+  return queryRow(
+    transaction,
+    `INSERT INTO members (space_id, id, guest_name, role, member_order, joined_at)
+     VALUES ($1, $2, $3, 'guest', ${NEXT_MEMBER_ORDER}, $4)
+     ON CONFLICT (id) DO NOTHING
+     RETURNING id`,
+    [spaceId, id, name, joinedAt],
+  );
+}
+
+/** Inserts the profile's member row, or reopens the one that it left. */
+export function upsertAccountMember(transaction, { spaceId, profileId, role, isManager, now }) {
+  return executeStatement(
+    transaction,
+    `INSERT INTO members (space_id, profile_id, role, is_manager, member_order, joined_at)
+     VALUES ($1, $2, $3, $4, ${NEXT_MEMBER_ORDER}, $5)
+     ON CONFLICT (profile_id, space_id) DO UPDATE SET role = $3, joined_at = $5, left_at = NULL`,
+    [spaceId, profileId, role, isManager, now],
+  );
+}
+
+export function attachProfileToGuest(transaction, { guestMemberId, profileId, role, now }) {
+  return executeStatement(
+    transaction,
+    `UPDATE members SET profile_id = $2, guest_name = NULL, role = $3, joined_at = $4
+     WHERE id = $1`,
+    [guestMemberId, profileId, role, now],
+  );
+}
+
+/** Returns `{ id, profileId, isManager }`. */
+export function updateManagerFlag(transaction, memberId, isManager) {
+  const sql =
+    'UPDATE members SET is_manager = $2 WHERE id = $1 RETURNING id, profile_id, is_manager';
+  return queryRow(transaction, sql, [memberId, isManager]);
+}
+
+/** Returns `{ profileId }`, which is null for a guest. */
+export function markMemberDeparted(transaction, memberId, now) {
+  const sql =
+    'UPDATE members SET left_at = $2, is_manager = false WHERE id = $1 RETURNING profile_id';
+  return queryRow(transaction, sql, [memberId, now]);
+}

@@ -1,0 +1,19 @@
+import { queryRow } from '../../database/queries.js';
+
+const PROFILE_COLUMNS = 'id, auth_subject AS email, display_name, language, push_enabled';
+
+export function findProfile(database, email) {
+  const sql = `SELECT ${PROFILE_COLUMNS} FROM profiles WHERE auth_subject = $1`;
+  return queryRow(database, sql, [email]);
+}
+
+export function upsertProfile(database, { email, displayName, language, pushEnabled, now }) {
+  return queryRow(
+    database,
+    `INSERT INTO profiles (auth_subject, display_name, language, push_enabled, created_at)
+     VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (auth_subject) DO UPDATE SET display_name = $2, language = $3, push_enabled = $4
+     RETURNING ${PROFILE_COLUMNS}`,
+    [email, displayName, language, pushEnabled, now],
+  );
+}

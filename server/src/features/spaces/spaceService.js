@@ -1,0 +1,128 @@
+import { canManageInvites } from '@hanjip/domain/memberPermissions';
+import { withTransaction } from '../../database/withTransaction.js';
+import { ApiError } from '../../http/ApiError.js';
+import { createOnce } from '../../http/idempotency.js';
+import { assertManager, assertProperty, withSpaceLock } from '../../http/permissions.js';
+import { publishEvent, publishMembershipChange } from '../../realtime/events.js';
+import { generateInvite } from '../invites/generateInvite.js';
+import { listMembers } from '../members/memberQueries.js';
+import { addAccountMember } from '../members/memberService.js';
+import { applyPropertyRentDay } from '../tenancies/tenancyService.js';
+import {
+  deleteSpaceRow,
+  findCreatedSpace,
+  findProfileSpace,
+  hasStoredAmount,
+  insertSpace,
+  isDatabaseTimeZone,
+  listProfileSpaces,
+  updateSpaceRow,
+} from './spaceQueries.js';
+
+const PROPERTY_ONLY_FIELDS = ['rentDay', 'reminderLeadDays', 'bankDetails'];
+
+function hideRestrictedInvite(space) {
+  return canManageInvites(space, space.member)
+    ? space
+    : { ...space, inviteCode: null, inviteExpiresAt: null };
+}
+
+/** The rent jobs convert time zones in SQL, where one unknown zone would fail a whole batch. */
+async function assertSupportedTimeZone(pool, timeZone) {
+  if (!(await isDatabaseTimeZone(pool, timeZone))) {
+    throw new ApiError('time_zone_unsupported');
+  }
+}
+
+export async function listSpaces(database, profileId) {
+  const spaces = await listProfileSpaces(database, profileId);
+  return spaces.map(hideRestrictedInvite);
+}
+
+export async function getSpace(database, { space, member }) {
+  const storedSpace = await findProfileSpace(database, member.profileId, space.id);
+  if (!storedSpace) {
+    throw new ApiError('space_not_found');
+  }
+  const isCurrencyLocked = await hasStoredAmount(database, space.id);
+  return { ...hideRestrictedInvite(storedSpace), isCurrencyLocked };
+}
+
+async function insertSpaceWithManager(transaction, { input, profileId, now }) {
+  const invite = await generateInvite(transaction, now);
+  const isProperty = input.kind === 'property';
+  const insertedSpace = await insertSpace(transaction, {
+    ...input,
+    rentDay: isProperty ? input.rentDay : null,
+    inviteCode: invite.inviteCode,
+    inviteExpiresAt: invite.expiresAt,
+    createdBy: profileId,
+    createdAt: now,
+  });
+  if (!insertedSpace) {
+    return undefined;
+  }
+  const propertyRole = input.isResident ? 'tenant' : 'landlord';
+  await addAccountMember(transaction, {
+    spaceId: input.id,
+    profileId,
+    role: isProperty ? propertyRole : 'member',
+    isManager: true,
+    now,
+  });
+  return findProfileSpace(transaction, profileId, input.id);
+}
+
+export async function createSpace({ pool, clock }, profileId, input) {
+  await assertSupportedTimeZone(pool, input.timeZone);
+  const { resource, isCreated } = await withTransaction(pool, (transaction) =>
+    createOnce({
+      findStored: () => findCreatedSpace(transaction, profileId, input.id),
+      create: () => insertSpaceWithManager(transaction, { input, profileId, now: clock.now() }),
+    }),
+  );
+  return { resource: hideRestrictedInvite(resource), isCreated };
+}
+
+export async function updateSpace({ pool, clock }, membership, changes) {
+  if (PROPERTY_ONLY_FIELDS.some((field) => field in changes)) {
+    assertProperty(membership.space);
+  }
+  if (changes.timeZone) {
+    await assertSupportedTimeZone(pool, changes.timeZone);
+  }
+  return withSpaceLock(pool, membership, async (transaction, lockedMembership) => {
+    assertManager(lockedMembership.member);
+    const space = await getSpace(transaction, lockedMembership);
+    const updatedSpace = { ...space, ...changes };
+    if (space.isCurrencyLocked && updatedSpace.currency !== space.currency) {
+      throw new ApiError('currency_locked');
+    }
+    await updateSpaceRow(transaction, updatedSpace);
+    if (updatedSpace.rentDay !== space.rentDay) {
+      await applyPropertyRentDay(transaction, {
+        spaceId: space.id,
+        previousRentDay: space.rentDay,
+        now: clock.now(),
+      });
+    }
+    await publishEvent(transaction, { type: 'space.changed', spaceId: space.id });
+    return updatedSpace;
+  });
+}
+
+export function deleteSpace({ pool }, membership) {
+  return withSpaceLock(pool, membership, async (transaction, { space, member }) => {
+    assertManager(member);
+    const members = await listMembers(transaction, space.id);
+    if (members.some(({ id, role, leftAt }) => id !== member.id && role !== 'guest' && !leftAt)) {
+      throw new ApiError('space_has_members');
+    }
+    await deleteSpaceRow(transaction, space.id);
+    await publishMembershipChange(transaction, {
+      profileId: member.profileId,
+      spaceId: space.id,
+      member: null,
+    });
+  });
+}

@@ -1,0 +1,50 @@
+import express from 'express';
+import helmet from 'helmet';
+import { createSignInRouter, createSignOutRouter } from '../features/auth/authRoutes.js';
+import { createProfileRouter } from '../features/profile/profileRoutes.js';
+import { ApiError } from './ApiError.js';
+import { createAuthentication, requireProfile } from './authentication.js';
+import { createErrorHandler } from './errorHandler.js';
+import { FEATURE_ROUTERS } from './featureRouters.js';
+import { createMembershipCheck } from './permissions.js';
+import { createRequestLimit } from './rateLimits.js';
+
+function disableCaching(request, response, next) {
+  response.set('Cache-Control', 'no-store');
+  next();
+}
+
+/** Each check applies to every router that is mounted after it. */
+function createApiRouter(context) {
+  const router = express.Router();
+  router.use(createRequestLimit(context));
+  router.use(disableCaching);
+  router.use(express.json({ limit: context.limits.jsonBodyBytes }));
+  router.use(createSignInRouter(context));
+
+  router.use(createAuthentication(context));
+  router.use(createSignOutRouter(context));
+  router.use(createProfileRouter(context));
+
+  router.use(requireProfile);
+  router.use('/spaces/:spaceId', createMembershipCheck(context));
+  router.use(FEATURE_ROUTERS.map((createRouter) => createRouter(context)));
+  return router;
+}
+
+export function createApp(context, trustProxy) {
+  const app = express();
+  app.set('trust proxy', trustProxy);
+  app.set('etag', false);
+  app.use(helmet());
+  app.get(['/health', '/api/health'], async (request, response) => {
+    await context.pool.query('SELECT 1');
+    response.json({ status: 'ok' });
+  });
+  app.use('/api', createApiRouter(context));
+  app.use(() => {
+    throw new ApiError('not_found');
+  });
+  app.use(createErrorHandler(context));
+  return app;
+}

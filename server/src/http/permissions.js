@@ -1,0 +1,62 @@
+import { withTransaction } from '../database/withTransaction.js';
+import { findMembership } from '../features/members/memberQueries.js';
+import { lockSpace } from '../features/spaces/spaceQueries.js';
+import { ApiError } from './ApiError.js';
+import { parseId } from './validation.js';
+
+/** A non-member gets the same 404 as for a space that does not exist. */
+async function getMembership(database, spaceId, profileId) {
+  const membership = await findMembership(database, spaceId, profileId);
+  if (!membership) {
+    throw new ApiError('space_not_found');
+  }
+  return membership;
+}
+
+/** Returns the middleware that sets `request.membership` to the caller's `{ space, member }`. */
+export function createMembershipCheck({ pool }) {
+  return async (request, response, next) => {
+    const spaceId = parseId(request.params.spaceId, 'space_not_found');
+    request.membership = await getMembership(pool, spaceId, request.profile.id);
+    next();
+  };
+}
+
+/**
+ * Runs `action(transaction, membership)` while holding the space's row lock, which serializes the
+ * writes to one space. The membership is read again, since it may have changed during the wait.
+ */
+export function withSpaceLock(pool, { space, member }, action) {
+  return withTransaction(pool, async (transaction) => {
+    await lockSpace(transaction, space.id);
+    return action(transaction, await getMembership(transaction, space.id, member.profileId));
+  });
+}
+
+export function assertManager(member) {
+  if (!member.isManager) {
+    throw new ApiError('forbidden');
+  }
+}
+
+export function assertSelfOrManager(member, memberId) {
+  if (member.id !== memberId) {
+    assertManager(member);
+  }
+}
+
+export function assertProperty(space) {
+  if (space.kind !== 'property') {
+    throw new ApiError('property_only');
+  }
+}
+
+export function requireManager(request, response, next) {
+  assertManager(request.membership.member);
+  next();
+}
+
+export function requireProperty(request, response, next) {
+  assertProperty(request.membership.space);
+  next();
+}

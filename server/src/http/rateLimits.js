@@ -1,0 +1,62 @@
+import { createHash } from 'node:crypto';
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { ApiError } from './ApiError.js';
+
+const MINUTE_SECONDS = 60;
+const HOUR_SECONDS = 3600;
+
+async function consumePoint(limiter, key) {
+  try {
+    await limiter.consume(key);
+  } catch (rejection) {
+    if (rejection instanceof RateLimiterRes) {
+      const retryAfterSeconds = Math.max(1, Math.ceil(rejection.msBeforeNext / 1000));
+      throw new ApiError('rate_limited', { retryAfterSeconds });
+    }
+    throw rejection;
+  }
+}
+
+/** Keeps emails and IP addresses out of the table, and any key within its column's length. */
+function hashKey(key) {
+  return createHash('sha256').update(String(key)).digest('base64url');
+}
+
+function createSharedHourlyLimiter(pool, keyPrefix, points) {
+  const limiter = new RateLimiterPostgres({
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    keyPrefix,
+    points,
+    duration: HOUR_SECONDS,
+  });
+  return {
+    consume: (key) => consumePoint(limiter, hashKey(key)),
+    refund: (key) => limiter.reward(hashKey(key)),
+  };
+}
+
+/** Creates the limiters that all instances share. `consume(key)` throws rate_limited. */
+export function createRateLimiters(pool, limits) {
+  const createLimiter = (keyPrefix, points) => createSharedHourlyLimiter(pool, keyPrefix, points);
+  return {
+    signInByEmail: createLimiter('sign-in-email', limits.signInCodesPerEmailPerHour),
+    signInByIp: createLimiter('sign-in-ip', limits.signInCodesPerIpPerHour),
+    inviteByAccount: createLimiter('invite-account', limits.failedInvitesPerAccountPerHour),
+    inviteByIp: createLimiter('invite-ip', limits.failedInvitesPerIpPerHour),
+  };
+}
+
+/** Returns the middleware that limits all requests of an IP address to this instance. */
+export function createRequestLimit({ limits }) {
+  const limiter = new RateLimiterMemory({
+    points: limits.requestsPerMinute,
+    duration: MINUTE_SECONDS,
+  });
+  return async (request, response, next) => {
+    await consumePoint(limiter, request.ip);
+    next();
+  };
+}

@@ -1,0 +1,41 @@
+import { deleteExpiredCredentials } from '../features/auth/authService.js';
+import { deleteExpiredNotifications } from '../features/notifications/notificationService.js';
+import { deleteExpiredInvites } from '../features/invites/inviteService.js';
+import { DUE_JOBS_QUEUE } from './jobQueue.js';
+
+// Every UTC offset is a multiple of 15 minutes, so this reaches 00:05 in every time zone.
+const DUE_JOBS_CRON = '5,20,35,50 * * * *';
+
+/** Each `job(context)` is idempotent, and safe to run on several instances at once. */
+const DUE_JOBS = [
+  // Rent
+  // Bills
+  // Clean-up
+  deleteExpiredCredentials,
+  deleteExpiredInvites,
+  deleteExpiredNotifications,
+];
+
+/** Runs every due job in order. A failure does not stop later jobs, but rejects at the end. */
+export async function runDueJobs(context) {
+  const errors = [];
+  for (const job of DUE_JOBS) {
+    try {
+      await job(context);
+    } catch (error) {
+      context.logger.error({ err: error, jobName: job.name }, 'Due job failed');
+      errors.push(error);
+    }
+  }
+  if (errors.length > 0) {
+    throw new AggregateError(errors, `Due jobs failed: ${errors.join('; ')}`);
+  }
+}
+
+/** Queues a run now and on the cron schedule. One instance takes each run. */
+export async function scheduleDueJobs(context) {
+  const { jobQueue } = context;
+  await jobQueue.schedule(DUE_JOBS_QUEUE, DUE_JOBS_CRON);
+  await jobQueue.send(DUE_JOBS_QUEUE, {});
+  await jobQueue.work(DUE_JOBS_QUEUE, () => runDueJobs(context));
+}

@@ -1,0 +1,36 @@
+import PgBoss from 'pg-boss';
+
+const MAX_CONNECTION_COUNT = 2;
+const STOP_TIMEOUT_MS = 10_000;
+
+export const DUE_JOBS_QUEUE = 'due-jobs';
+
+/** Creates or upgrades pg-boss's schema. */
+export async function installJobQueue(databaseUrl) {
+  const jobQueue = new PgBoss({ connectionString: databaseUrl, schedule: false, supervise: false });
+  await jobQueue.start();
+  // 'short' keeps at most one run waiting, however many instances request one.
+  await jobQueue.createQueue(DUE_JOBS_QUEUE, { policy: 'short' });
+  await jobQueue.stop();
+}
+
+/** Starts pg-boss on connections of its own, so that polling never delays a request. */
+export function startJobQueue(pool, logger) {
+  const jobQueue = new PgBoss({
+    connectionString: pool.options.connectionString,
+    max: MAX_CONNECTION_COUNT,
+    migrate: false,
+  });
+  jobQueue.on('error', (error) => logger.error({ err: error }, 'Job queue error'));
+  return jobQueue.start();
+}
+
+export function stopJobQueue(jobQueue) {
+  return jobQueue.stop({ timeout: STOP_TIMEOUT_MS });
+}
+
+/** Inserts pg-boss `jobs` (`{ name, data, ...options }`), which run only if `transaction` commits. */
+export function enqueueJobs(context, transaction, jobs) {
+  const db = { executeSql: (sql, values) => transaction.query(sql, values) };
+  return context.jobQueue.insert(jobs, { db });
+}

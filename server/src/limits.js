@@ -1,0 +1,15 @@
+/** `createServer({ limits })` overrides any of these. */
+export const DEFAULT_LIMITS = {
+  signInCodesPerEmailPerHour: 5,
+  signInCodesPerIpPerHour: 60,
+  failedInvitesPerAccountPerHour: 20,
+  failedInvitesPerIpPerHour: 100,
+  // Per IP address and instance. Mobile carriers put many phones behind one address.
+  requestsPerMinute: 12_000,
+  jsonBodyBytes: 100 * 1024,
+  socketFrameBytes: 1024,
+  socketFramesPerMinute: 1200,
+  heartbeatIntervalMs: 30_000,
+  pushTimeoutMs: 10_000,
+  pushRetryDelaySeconds: 15,
+};

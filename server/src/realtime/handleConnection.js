@@ -1,0 +1,113 @@
+import { idSchema } from '@hanjip/domain/schemas/commonSchemas';
+import { z } from 'zod';
+import { authenticateToken } from '../features/auth/authService.js';
+import { hashToken } from '../features/auth/credentials.js';
+import { findMembership } from '../features/members/memberQueries.js';
+import { CLOSE_CODES } from './closeCodes.js';
+
+const RATE_WINDOW_MS = 60_000;
+
+const frameSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('authenticate'), token: z.string() }),
+  z.object({ type: z.enum(['join', 'leave']), spaceId: idSchema }),
+]);
+
+function parseFrame(data) {
+  try {
+    return frameSchema.parse(JSON.parse(data));
+  } catch {
+    return undefined;
+  }
+}
+
+/** Serves the frames of one socket: authenticate first, then join and leave. */
+export function handleConnection(context, hub, socket) {
+  const connection = {
+    socket,
+    tokenHash: undefined,
+    profileId: undefined,
+    membersBySpaceId: new Map(),
+    memberChangeCount: 0,
+  };
+  const authenticationTimer = setTimeout(
+    () => socket.terminate(),
+    context.limits.heartbeatIntervalMs,
+  );
+  let rateWindow = { startTimeMs: 0, frameCount: 0 };
+  // Frames are handled one at a time, so a join may directly follow its authenticate.
+  let pendingWork = Promise.resolve();
+
+  function sendFrame(frame) {
+    socket.send(JSON.stringify(frame));
+  }
+
+  async function authenticate(token) {
+    // Registered before the lookup, so that a sign-out during it still closes the socket.
+    hub.setTokenHash(connection, hashToken(token));
+    const account = await authenticateToken(context, token);
+    if (!account?.profile) {
+      socket.close(CLOSE_CODES.unauthenticated);
+      return;
+    }
+    clearTimeout(authenticationTimer);
+    hub.setProfileId(connection, account.profile.id);
+    sendFrame({ type: 'authenticated' });
+  }
+
+  async function join(spaceId) {
+    const { memberChangeCount } = connection;
+    const membership = await findMembership(context.pool, spaceId, connection.profileId);
+    if (connection.memberChangeCount !== memberChangeCount) {
+      // A membership of the account changed during the lookup, so the result may be stale.
+      await join(spaceId);
+    } else if (membership) {
+      hub.joinSpace(connection, membership.space.id, membership.member);
+      sendFrame({ type: 'joined', spaceId });
+    } else {
+      sendFrame({ type: 'error', code: 'space_not_found', spaceId });
+    }
+  }
+
+  async function handleFrame(frame) {
+    if (socket.readyState !== socket.OPEN) {
+      return;
+    }
+    const isAuthenticated = connection.profileId !== undefined;
+    if (!frame || (isAuthenticated && frame.type === 'authenticate')) {
+      socket.close(CLOSE_CODES.malformedFrame);
+    } else if (frame.type === 'authenticate') {
+      await authenticate(frame.token);
+    } else if (!isAuthenticated) {
+      socket.close(CLOSE_CODES.unauthenticated);
+    } else if (frame.type === 'join') {
+      await join(frame.spaceId);
+    } else {
+      hub.leaveSpace(connection, frame.spaceId);
+    }
+  }
+
+  function enqueueWork(work) {
+    pendingWork = pendingWork.then(work).catch((error) => {
+      context.logger.error({ err: error }, 'Socket frame failed');
+      socket.close(CLOSE_CODES.serverError);
+    });
+  }
+
+  socket.on('message', (data) => {
+    if (Date.now() - rateWindow.startTimeMs >= RATE_WINDOW_MS) {
+      rateWindow = { startTimeMs: Date.now(), frameCount: 0 };
+    }
+    rateWindow.frameCount += 1;
+    if (rateWindow.frameCount > context.limits.socketFramesPerMinute) {
+      socket.close(CLOSE_CODES.rateLimited);
+    } else {
+      enqueueWork(() => handleFrame(parseFrame(data)));
+    }
+  });
+  // ws closes the socket itself after a protocol error or an oversized frame.
+  socket.on('error', (error) => context.logger.debug({ err: error }, 'Socket error'));
+  socket.on('close', () => {
+    clearTimeout(authenticationTimer);
+    enqueueWork(() => hub.removeConnection(connection));
+  });
+}

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { createApiClient } from './apiClient.js';
+import { assertStatus } from './assertions.js';
+
+export function generateEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+/** Signs in by emailed code. Returns an API client with `token`, `email` and `profile` (or null). */
+export async function signIn(server, email = generateEmail()) {
+  assertStatus(await server.anonymous.post('/auth/codes', { email }), 202);
+  const verificationCode = server.mailer.getVerificationCode(email);
+  const response = await server.anonymous.post('/auth/sessions', { email, verificationCode });
+  const { token, profile } = assertStatus(response, 201);
+  return { ...createApiClient(server.url, token), token, email, profile };
+}
+
+export async function signUp(server, { displayName = 'Sita', language = 'en', email } = {}) {
+  const user = await signIn(server, email);
+  const profile = assertStatus(await user.put('/profile', { displayName, language }), 200);
+  return { ...user, profile };
+}
+
+/** Returns `user` with the `memberId` that the invite gave it. */
+export async function joinSpace(user, inviteCode) {
+  const member = assertStatus(await user.post('/invites/accept', { inviteCode }), 201);
+  return { ...user, memberId: member.id };
+}
+
+async function createSpace(server, { managerName, joinerNames, fields }) {
+  const manager = await signUp(server, { displayName: managerName });
+  const space = assertStatus(await manager.post('/spaces', { id: randomUUID(), ...fields }), 201);
+  const joiners = [];
+  for (const displayName of joinerNames) {
+    joiners.push(await joinSpace(await signUp(server, { displayName }), space.inviteCode));
+  }
+  const path = `/spaces/${space.id}`;
+  return { space, path, manager: { ...manager, memberId: space.member.id }, joiners };
+}
+
+/** Creates a property of 'Landlord' with 'Tenant 1', 'Tenant 2' and so on, whose rent is not set. */
+export async function createProperty(server, { tenantCount = 1, ...fields } = {}) {
+  const { space, path, manager, joiners } = await createSpace(server, {
+    managerName: 'Landlord',
+    joinerNames: Array.from({ length: tenantCount }, (_, index) => `Tenant ${index + 1}`),
+    fields: { kind: 'property', name: 'Mapo House', rentDay: 25, ...fields },
+  });
+  return { space, path, landlord: manager, tenants: joiners };
+}
+
+/** Creates a friend group of 'Member 1' (its manager), 'Member 2' and so on. */
+export async function createFriendGroup(server, { memberCount = 2, ...fields } = {}) {
+  const { space, path, manager, joiners } = await createSpace(server, {
+    managerName: 'Member 1',
+    joinerNames: Array.from({ length: memberCount - 1 }, (_, index) => `Member ${index + 2}`),
+    fields: { kind: 'friend_group', name: 'Jeju Trip', ...fields },
+  });
+  return { space, path, members: [manager, ...joiners] };
+}
+
+export async function addGuest(user, space, name = 'Guest') {
+  const response = await user.post(`/spaces/${space.id}/guests`, { id: randomUUID(), name });
+  return assertStatus(response, 201);
+}
+
+/** Marks every session as used now, for a test that moves the clock past the idle timeout. */
+export async function keepSessionsAlive(server) {
+  await server.pool.query('UPDATE sessions SET last_used_at = $1', [server.clock.now()]);
+}
