@@ -1,0 +1,11 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema } from './commonSchemas.js';
+
+export const MAX_MESSAGE_LENGTH = 2000;
+
+export const createMessageSchema = z.object({
+  id: idSchema,
+  body: createTextSchema({ max: MAX_MESSAGE_LENGTH }),
+});
+
+export const readPositionSchema = z.object({ sequenceNumber: z.int().positive() });

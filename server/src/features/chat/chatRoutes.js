@@ -1,0 +1,36 @@
+import { createMessageSchema, readPositionSchema } from '@hanjip/domain/schemas/messageSchemas';
+import { Router } from 'express';
+import { sendCreateResult } from '../../http/idempotency.js';
+import { requireProperty } from '../../http/permissions.js';
+import { sequencePageQuerySchema } from '../../http/sequencePagination.js';
+import { parseInput } from '../../http/validation.js';
+import { createMessage, getMessagePage, getUnreadCount, markMessagesRead } from './chatService.js';
+
+const PATH = '/spaces/:spaceId/messages';
+
+export function createChatRouter(context) {
+  const router = Router();
+  router.use(PATH, requireProperty);
+
+  router.get(PATH, async (request, response) => {
+    const query = parseInput(sequencePageQuerySchema, request.query);
+    response.json(await getMessagePage(context, request.membership, query));
+  });
+
+  router.post(PATH, async (request, response) => {
+    const input = parseInput(createMessageSchema, request.body);
+    sendCreateResult(response, await createMessage(context, request.membership, input));
+  });
+
+  router.get(`${PATH}/unread-count`, async (request, response) => {
+    response.json({ unreadCount: await getUnreadCount(context, request.membership) });
+  });
+
+  router.put(`${PATH}/read-position`, async (request, response) => {
+    const input = parseInput(readPositionSchema, request.body);
+    await markMessagesRead(context, request.membership, input);
+    response.status(204).end();
+  });
+
+  return router;
+}

@@ -1,0 +1,130 @@
+import { MAINTENANCE_STATUSES } from '@hanjip/domain/schemas/maintenanceSchemas';
+import { ApiError } from '../../http/ApiError.js';
+import { createOnce } from '../../http/idempotency.js';
+import { assertManager, withSpaceLock } from '../../http/permissions.js';
+import { loadSequencePage } from '../../http/sequencePagination.js';
+import { publishEvent } from '../../realtime/events.js';
+import { findManager } from '../members/memberQueries.js';
+import { notifyMembers } from '../notifications/notificationService.js';
+import { withStoredPhotos } from '../photos/photoStorage.js';
+import {
+  applyUpdateToRequest,
+  findOwnRequest,
+  findRequest,
+  findUpdate,
+  insertRequest,
+  insertUpdate,
+  listOwnRequests,
+  listPhotoFileNames,
+  listSpaceRequests,
+  listUpdates,
+} from './maintenanceQueries.js';
+
+export function getRequestPage(context, { space, member }, { status, cursor }) {
+  const statuses = status ? [status] : MAINTENANCE_STATUSES;
+  return loadSequencePage(cursor, (range) =>
+    member.isManager
+      ? listSpaceRequests(context.pool, space.id, { statuses, ...range })
+      : listOwnRequests(context.pool, member.id, { statuses, ...range }),
+  );
+}
+
+export async function getRequestWithUpdates(context, membership, requestId) {
+  const request = await getVisibleRequest(context.pool, membership, requestId);
+  return { ...request, updates: await listUpdates(context.pool, requestId) };
+}
+
+export async function getPhotoFileName(context, membership, requestId, photoIndex) {
+  await getVisibleRequest(context.pool, membership, requestId);
+  const fileNames = await listPhotoFileNames(context.pool, requestId);
+  if (photoIndex >= fileNames.length) throw new ApiError('photo_not_found');
+  return fileNames[photoIndex];
+}
+
+export function createRequest(context, membership, input, files) {
+  return withStoredPhotos(context, files, (fileNames) =>
+    withSpaceLock(context.pool, membership, (transaction) =>
+      createOnce({
+        findStored: () =>
+          findOwnRequest(transaction, { id: input.id, memberId: membership.member.id }),
+        create: () => storeRequest(context, transaction, membership, { ...input, fileNames }),
+      }),
+    ),
+  );
+}
+
+export function createUpdate(context, membership, requestId, input) {
+  return withSpaceLock(context.pool, membership, async (transaction, lockedMembership) => {
+    assertManager(lockedMembership.member);
+    const request = await getVisibleRequest(transaction, lockedMembership, requestId);
+    return createOnce({
+      findStored: () => findUpdate(transaction, { id: input.id, requestId }),
+      create: () => storeUpdate(context, transaction, lockedMembership, request, input),
+    });
+  });
+}
+
+/** A request is visible to its reporter and the manager. For anyone else it does not exist. */
+async function getVisibleRequest(database, { space, member }, requestId) {
+  const request = member.isManager
+    ? await findRequest(database, { id: requestId, spaceId: space.id })
+    : await findOwnRequest(database, { id: requestId, memberId: member.id });
+  if (!request) throw new ApiError('maintenance_request_not_found');
+  return request;
+}
+
+async function storeRequest(context, transaction, { space, member }, input) {
+  const request = await insertRequest(transaction, {
+    ...input,
+    spaceId: space.id,
+    memberId: member.id,
+    createdAt: context.clock.now(),
+  });
+  if (!request) return undefined;
+
+  const manager = await findManager(transaction, space.id);
+  await publishRequestChange(transaction, space.id, request);
+  await notifyMembers(transaction, context, {
+    spaceId: space.id,
+    memberIds: [manager.id],
+    actorMemberId: member.id,
+    type: 'maintenance_created',
+    params: { requestId: request.id, title: request.title },
+  });
+  return request;
+}
+
+async function storeUpdate(context, transaction, { space, member }, request, input) {
+  const status = input.status && input.status !== request.status ? input.status : null;
+  const note = input.note || null;
+  if (!status && !note) throw new ApiError('maintenance_status_unchanged');
+
+  const update = await insertUpdate(transaction, {
+    id: input.id,
+    requestId: request.id,
+    memberId: member.id,
+    status,
+    note,
+    createdAt: context.clock.now(),
+  });
+  if (!update) return undefined;
+
+  await applyUpdateToRequest(transaction, request.id, update);
+  await publishRequestChange(transaction, space.id, request);
+  await notifyMembers(transaction, context, {
+    spaceId: space.id,
+    memberIds: [request.reporterMemberId],
+    actorMemberId: member.id,
+    type: 'maintenance_updated',
+    params: { requestId: request.id, title: request.title, status },
+  });
+  return update;
+}
+
+function publishRequestChange(transaction, spaceId, request) {
+  return publishEvent(transaction, {
+    type: 'maintenance.changed',
+    spaceId,
+    privateToMemberId: request.reporterMemberId,
+  });
+}
