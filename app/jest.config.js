@@ -1,0 +1,32 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+/** Packages that publish only ES modules or JSX, besides those that jest-expo lists. */
+const TRANSFORMED_PACKAGES = ['@flyerhq', '@formatjs', '@shopify/flash-list'];
+
+const [packagePattern, ...otherIgnorePatterns] = transformIgnorePatterns;
+
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.js'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/support/mockNativeModules.js',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpTests.js'],
+    moduleNameMapper: {
+      // Tests send real HTTP, and Jest has no XMLHttpRequest.
+      '^axios$': require.resolve('axios'),
+    },
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES.join('|')}|`),
+      ...otherIgnorePatterns,
+    ],
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first test of a file also pays for transforming and loading React Native.
+  testTimeout: 60_000,
+};

@@ -1,0 +1,31 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { WebSocket } from 'ws';
+
+import { createFakePhotos } from '../photos/fakePhotos';
+
+function createMemoryStorage() {
+  const values = new Map();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+/** @param overrides Methods to replace, by adapter: `{ sharing: { shareText } }`. */
+export function createTestAdapters(apiUrl, overrides = {}) {
+  const adapters = {
+    apiUrl,
+    WebSocket,
+    SheetTextInput: BottomSheetTextInput,
+    secureStorage: createMemoryStorage(),
+    sharing: { shareText: jest.fn(async () => {}) },
+    photos: createFakePhotos(),
+    documents: {},
+    push: {},
+  };
+  for (const [name, methods] of Object.entries(overrides)) {
+    Object.assign(adapters[name], methods);
+  }
+  return adapters;
+}

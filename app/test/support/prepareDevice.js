@@ -1,0 +1,47 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act } from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
+
+import { buildProfile } from './builders';
+import { addCleanup } from './cleanups';
+import { createTestAdapters } from './createTestAdapters';
+import { startApiStub } from './startApiStub';
+
+const SESSION_STORAGE_KEY = 'hanjip.session';
+
+/** Makes the NetInfo mock report the current state to each new listener, as the library does. */
+function simulateNetwork(api) {
+  const listeners = new Set();
+  let isConnected = true;
+  NetInfo.addEventListener.mockImplementation((listener) => {
+    listeners.add(listener);
+    listener({ isConnected });
+    return () => listeners.delete(listener);
+  });
+
+  return async function setOnline(isOnline) {
+    isConnected = isOnline;
+    api.setReachable(isOnline);
+    await act(async () => listeners.forEach((listener) => listener({ isConnected })));
+  };
+}
+
+/** Sets up everything outside the app for one test: server, network, locale and stored session. */
+export async function prepareDevice({
+  routes,
+  adapters: adapterOverrides,
+  language = 'en',
+  isSignedIn = true,
+  profile = buildProfile({ language }),
+}) {
+  const api = await startApiStub(routes);
+  addCleanup(api.close);
+  getLocales.mockReturnValue([{ languageCode: language }]);
+
+  const adapters = createTestAdapters(api.url, adapterOverrides);
+  if (isSignedIn) {
+    const session = { token: 'test-token', profile };
+    await adapters.secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
+  }
+  return { api, adapters, profile, setOnline: simulateNetwork(api) };
+}

@@ -1,0 +1,123 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { text } from 'node:stream/consumers';
+import { URL } from 'node:url';
+import { waitFor } from '@testing-library/react-native';
+import { WebSocketServer } from 'ws';
+
+class Reply {
+  constructor(status, body) {
+    this.status = status;
+    this.body = body;
+  }
+}
+
+export function createReply(status, body) {
+  return new Reply(status, body);
+}
+
+export function createErrorReply(status, code, details = {}) {
+  return createReply(status, { error: { code, message: `Stubbed error: code=${code}`, details } });
+}
+
+/** Returns the path parameters if `request` matches a route such as 'GET /spaces/:spaceId'. */
+function matchRoute(route, { method, path }) {
+  const pattern = new RegExp(`^${route.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`);
+  const match = pattern.exec(`${method} ${path}`);
+  return match && { ...match.groups };
+}
+
+async function readRequest(incomingMessage) {
+  const { method, headers } = incomingMessage;
+  const url = new URL(incomingMessage.url, 'http://localhost');
+  const bodyText = await text(incomingMessage);
+  const isJson = bodyText && headers['content-type']?.includes('json');
+  return {
+    method,
+    headers,
+    path: url.pathname.replace(/^\/api/, ''),
+    query: Object.fromEntries(url.searchParams),
+    body: isJson ? JSON.parse(bodyText) : bodyText,
+  };
+}
+
+/**
+ * Starts an HTTP and WebSocket server on loopback that answers from a route table.
+ *
+ * A GET without a route stays pending, so a test lists only the data that it is about. Any other
+ * request without a route is logged as an error, which fails the test.
+ *
+ * @param initialRoutes Maps 'METHOD /path/:param' to a JSON body, a Reply, or a function from
+ *   `{ body, params, query, headers }` to either. Of several matching routes the last one answers.
+ */
+export async function startApiStub(initialRoutes) {
+  const routes = { ...initialRoutes };
+  const requests = [];
+  let isReachable = true;
+
+  async function resolveReply(request) {
+    const route = Object.keys(routes).findLast((candidate) => matchRoute(candidate, request));
+    if (!route) return undefined;
+    const handler = routes[route];
+    const params = matchRoute(route, request);
+    const result = typeof handler === 'function' ? await handler({ ...request, params }) : handler;
+    return result instanceof Reply ? result : createReply(200, result);
+  }
+
+  async function handleRequest(incomingMessage, response) {
+    const request = await readRequest(incomingMessage);
+    requests.push(request);
+    const reply = await resolveReply(request);
+    if (reply) {
+      response.writeHead(reply.status, { 'Content-Type': 'application/json' });
+      response.end(JSON.stringify(reply.body));
+    } else if (request.method !== 'GET') {
+      throw new Error(`The API stub has no route for ${request.method} ${request.path}`);
+    }
+  }
+
+  const httpServer = createServer((incomingMessage, response) =>
+    handleRequest(incomingMessage, response).catch((error) => {
+      // ECONNRESET means that the connection closed while the request's body was being read.
+      if (error.code !== 'ECONNRESET') console.error(error);
+      response.destroy();
+    }),
+  );
+  const socketServer = new WebSocketServer({ server: httpServer });
+  httpServer.on('connection', (connection) => isReachable || connection.destroy());
+  await once(httpServer.listen(0, '127.0.0.1'), 'listening');
+
+  function closeConnections() {
+    httpServer.closeAllConnections();
+    for (const socket of socketServer.clients) socket.terminate();
+  }
+
+  return {
+    url: `http://127.0.0.1:${httpServer.address().port}`,
+
+    setRoutes(changedRoutes) {
+      Object.assign(routes, changedRoutes);
+    },
+
+    getRequests: (route) =>
+      requests
+        .map((request) => ({ ...request, params: matchRoute(route, request) }))
+        .filter(({ params }) => params),
+
+    async emitEvent(event) {
+      await waitFor(() => expect(socketServer.clients.size).toBeGreaterThan(0));
+      for (const socket of socketServer.clients) socket.send(JSON.stringify(event));
+    },
+
+    setReachable(shouldBeReachable) {
+      isReachable = shouldBeReachable;
+      if (!isReachable) closeConnections();
+    },
+
+    async close() {
+      httpServer.close();
+      closeConnections();
+      await once(httpServer, 'close');
+    },
+  };
+}
