@@ -41,6 +41,12 @@ export async function dropDatabase(databaseName) {
   await runAdminQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`);
 }
 
+export async function renameDatabase(databaseName, newName) {
+  await runAdminQuery(
+    `ALTER DATABASE ${pg.escapeIdentifier(databaseName)} RENAME TO ${pg.escapeIdentifier(newName)}`,
+  );
+}
+
 /** Creates an empty database with a unique name, and returns `{ databaseUrl, drop }`. */
 export async function createTemporaryDatabase() {
   const databaseName = `hanjip_temporary_${randomBytes(8).toString('hex')}`;

@@ -1,0 +1,28 @@
+import { TextInput } from 'react-native';
+import { documents } from './documents';
+import { photos } from './photos';
+import { push } from './push';
+import { secureStorage } from './secureStorage';
+import { sharing } from './sharing';
+
+/** `apiUrl` names the LAN address for phones; a browser reaches the API on the preview's host. */
+function replaceHostname(apiUrl) {
+  const url = new URL(apiUrl);
+  url.hostname = window.location.hostname;
+  return url.origin;
+}
+
+export function createBrowserAdapters({ apiUrl }) {
+  return {
+    // An automated page sets window.hanjipApiUrl, so that one bundle serves many test servers.
+    apiUrl: window.hanjipApiUrl ?? replaceHostname(apiUrl),
+    WebSocket: window.WebSocket,
+    // BottomSheetTextInput throws on blur in a browser.
+    SheetTextInput: TextInput,
+    secureStorage,
+    sharing,
+    photos,
+    documents,
+    push,
+  };
+}

@@ -1,0 +1,90 @@
+const STRESS_AMOUNT_MINOR = 3_000_000_000;
+const STRESS_GUEST_COUNT = 28;
+
+/**
+ * The people and places of the demo. An account's key is the local part of its email address. In a
+ * space, `members` maps an account key to its tenancy terms (null in a friend group), and `guests`
+ * maps a key to a name.
+ */
+export const DEMO_CAST = {
+  accounts: {
+    landlord: {
+      displayName: 'Jiyoung Park',
+      description: 'landlord of Mapo House and Sinchon Flat',
+    },
+    sita: { displayName: 'Sita', description: 'tenant of Mapo House, on the Busan trip' },
+    minjun: {
+      displayName: 'Minjun',
+      description: 'tenant of Mapo House, organiser of the Busan trip',
+    },
+    ayesha: { displayName: 'Ayesha', description: 'tenant of Mapo House, on the Busan trip' },
+    arjun: { displayName: 'Arjun', description: 'tenant of Sinchon Flat' },
+    nusrat: { displayName: 'Nusrat', description: 'tenant of Sinchon Flat' },
+    hana: { displayName: 'Hana', description: 'tenant of Sinchon Flat, on the Busan trip' },
+    newcomer: { displayName: 'Daniel', description: 'no property or group yet' },
+  },
+  spaces: {
+    mapo: {
+      manager: 'landlord',
+      fields: { kind: 'property', name: 'Mapo House', rentDay: 25 },
+      members: {
+        sita: { monthlyRentMinor: 450_000, depositAgreedMinor: 3_000_000 },
+        minjun: { monthlyRentMinor: 500_000, depositAgreedMinor: 5_000_000 },
+        ayesha: { monthlyRentMinor: 500_000, depositAgreedMinor: 3_000_000 },
+      },
+      guests: { rafi: 'Rafi' },
+    },
+    sinchon: {
+      manager: 'landlord',
+      fields: { kind: 'property', name: 'Sinchon Flat', rentDay: 5 },
+      members: {
+        arjun: { monthlyRentMinor: 500_000, depositAgreedMinor: 5_000_000 },
+        nusrat: { monthlyRentMinor: 480_000, depositAgreedMinor: 3_000_000 },
+        hana: { monthlyRentMinor: 520_000, depositAgreedMinor: 5_000_000 },
+      },
+      guests: {},
+    },
+    busan: {
+      manager: 'minjun',
+      fields: { kind: 'friend_group', name: 'Busan trip' },
+      members: { sita: null, ayesha: null, hana: null },
+      guests: { tom: 'Tom' },
+    },
+  },
+};
+
+const stressGuests = Array.from({ length: STRESS_GUEST_COUNT }, (_, index) => [
+  `guest${index + 1}`,
+  index === 0
+    ? 'Mohammad Abdur Rahman Chowdhury Siddiqui Talukder Bhuiyan Jr'
+    : `Housemate ${index + 1}`,
+]);
+
+/** A property with 60-character names, 30 members and ten-digit amounts, for checking layouts. */
+export const STRESS_CAST = {
+  accounts: {
+    stressLandlord: { displayName: 'Alexandria Wilhelmina Featherstonehaugh-Montgomery of Hannam' },
+    stressTenant: { displayName: 'Venkata Naga Sai Lakshmi Narasimha Subrahmanyam Chintalapudi' },
+  },
+  spaces: {
+    stress: {
+      manager: 'stressLandlord',
+      fields: {
+        kind: 'property',
+        name: 'Hannam Riverside International Graduate Residence, East Wing',
+        rentDay: 31,
+      },
+      members: {
+        stressTenant: {
+          monthlyRentMinor: STRESS_AMOUNT_MINOR,
+          depositAgreedMinor: STRESS_AMOUNT_MINOR,
+        },
+      },
+      guests: Object.fromEntries(stressGuests),
+    },
+  },
+};
+
+export function getDemoEmail(accountKey) {
+  return `${accountKey.toLowerCase()}@hanjip.test`;
+}

@@ -1,0 +1,21 @@
+import { App } from '@hanjip/app/App';
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+
+// Each platform loads only its own modules: react-native-share throws on import in a browser.
+function createAdapters() {
+  if (Platform.OS === 'web') {
+    require('./browser/exposeAutomationApi').exposeAutomationApi();
+    return require('./browser/createBrowserAdapters').createBrowserAdapters({ apiUrl });
+  }
+  const { createDeviceAdapters } = require('@hanjip/app/src/services/device/createDeviceAdapters');
+  return createDeviceAdapters({ apiUrl });
+}
+
+const adapters = createAdapters();
+
+registerRootComponent(function DevelopmentApp() {
+  return <App adapters={adapters} />;
+});

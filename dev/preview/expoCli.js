@@ -1,0 +1,29 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+
+const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+const DEV_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+
+/** Starts the Expo CLI in the dev workspace, set up to need no internet access. */
+export function spawnExpoCli(cliArguments, environment = {}) {
+  return spawn(process.execPath, [EXPO_CLI_PATH, ...cliArguments], {
+    cwd: DEV_DIRECTORY,
+    stdio: ['ignore', 'inherit', 'inherit'],
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      ...environment,
+    },
+  });
+}
+
+export async function runExpoCli(cliArguments, environment) {
+  const [exitCode] = await once(spawnExpoCli(cliArguments, environment), 'exit');
+  if (exitCode !== 0) {
+    throw new Error(`expo ${cliArguments.join(' ')} failed: exitCode=${exitCode}`);
+  }
+}

@@ -1,0 +1,104 @@
+import { createAppPage } from '../preview/createAppPage.js';
+
+const QUIET_PERIOD_MS = 300;
+// Skeletons and spinners never stop changing the page.
+const SETTLE_TIMEOUT_MS = 2500;
+const SERVER_ERROR = { error: { code: 'internal_error', message: 'Forced by a screenshot scene' } };
+
+/** Runs in the page. Resolves when the DOM has not changed for `quietPeriodMs`. */
+function waitForQuietDocument({ quietPeriodMs, timeoutMs }) {
+  return new Promise((resolve) => {
+    let quietTimer = setTimeout(resolve, quietPeriodMs);
+    setTimeout(resolve, timeoutMs);
+    new window.MutationObserver(() => {
+      clearTimeout(quietTimer);
+      quietTimer = setTimeout(resolve, quietPeriodMs);
+    }).observe(window.document, {
+      subtree: true,
+      childList: true,
+      attributes: true,
+      characterData: true,
+    });
+  });
+}
+
+/** Returns the scene helpers that replace API responses, and `waitUntilSettled`. */
+function createRequestControls(page, apiUrl) {
+  const pendingRequests = new Set();
+  let requestCount = 0;
+  page.on('request', (request) => {
+    pendingRequests.add(request);
+    requestCount += 1;
+  });
+  page.on('requestfinished', (request) => pendingRequests.delete(request));
+  page.on('requestfailed', (request) => pendingRequests.delete(request));
+
+  /** @param pattern A substring or a RegExp of the request's URL. */
+  function routeRequests(pattern, handleRoute) {
+    const matchesUrl = ({ href }) =>
+      href.startsWith(apiUrl) &&
+      (pattern instanceof RegExp ? pattern.test(href) : href.includes(pattern));
+    return page.route(matchesUrl, handleRoute);
+  }
+
+  return {
+    holdRequests: (pattern) =>
+      routeRequests(pattern, (route) => pendingRequests.delete(route.request())),
+    failRequests: (pattern) =>
+      routeRequests(pattern, (route) => route.fulfill({ status: 500, json: SERVER_ERROR })),
+    stubRequests: (pattern, json, status = 200) =>
+      routeRequests(pattern, (route) => route.fulfill({ status, json })),
+
+    /** Waits until a quiet period of the DOM passes in which no request is pending or starts. */
+    async waitUntilSettled() {
+      const maxAttemptCount = 10;
+      for (let attempt = 0; attempt < maxAttemptCount; attempt += 1) {
+        const wasIdle = pendingRequests.size === 0;
+        const previousRequestCount = requestCount;
+        await page.evaluate(waitForQuietDocument, {
+          quietPeriodMs: QUIET_PERIOD_MS,
+          timeoutMs: SETTLE_TIMEOUT_MS,
+        });
+        if (wasIdle && requestCount === previousRequestCount) return;
+      }
+    },
+  };
+}
+
+/**
+ * Shows `scene` in a new page and writes a PNG to `outputPath`, also when the scene fails.
+ *
+ * @returns `{ error, problems }`, where `error` is undefined on success.
+ */
+export async function captureScene(scene, { browser, demo, mailer, outputPath, pageOptions }) {
+  const account = demo.accounts[scene.account];
+  const appPage = await createAppPage(browser, { ...pageOptions, account });
+  const { page, problems, navigate, translate, setOffline, reload } = appPage;
+  const requestControls = createRequestControls(page, pageOptions.apiUrl);
+  const sceneContext = {
+    page,
+    demo,
+    mailer,
+    navigate,
+    translate,
+    setOffline,
+    reload,
+    ...requestControls,
+  };
+
+  let error;
+  try {
+    if (scene.account && !account) {
+      throw new Error(`The demo has no account with key=${scene.account}`);
+    }
+    await scene.prepare?.(sceneContext);
+    await appPage.load(scene.path);
+    await scene.show?.(sceneContext);
+    await requestControls.waitUntilSettled();
+  } catch (sceneError) {
+    error = sceneError;
+  }
+  await page.screenshot({ path: outputPath });
+  await appPage.close();
+  return { error, problems };
+}

@@ -1,0 +1,159 @@
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { parseArgs } from 'node:util';
+import { DEFAULT_LANGUAGE } from '@hanjip/domain/languages';
+import { createTemporaryDatabase } from '../databases.js';
+import { seedDemo } from '../demo/seedDemo.js';
+import { createFakeClock } from '../fakes/createFakeClock.js';
+import { createFakeMailer } from '../fakes/createFakeMailer.js';
+import { createFakePushSender } from '../fakes/createFakePushSender.js';
+import { importMatchingModules } from '../importMatchingModules.js';
+import { launchBrowser } from '../preview/launchBrowser.js';
+import { servePreview } from '../preview/servePreview.js';
+import { startApiServer } from '../startApiServer.js';
+import { captureScene } from './captureScene.js';
+import { writeContactSheet } from './writeContactSheet.js';
+
+const USAGE = `Usage: npm run screenshots -- [name ...] [options]
+
+  name               Capture the scenes whose name contains this text (default: all)
+  --language <code>  Language of the device and the accounts (default: ${DEFAULT_LANGUAGE})
+  --width <points>   Screen width (default: 390)
+  --output <path>    Output directory (default: dev/.data/screenshots)
+  --sheet            Also write contact sheets
+  --list             Print the scene names and exit
+
+Set PREVIEW_URL to use a running preview instead of exporting the web build.`;
+
+const SHEET_COLUMN_COUNT = 4;
+const PIXEL_RATIO = 1.5;
+const MAX_PROBLEM_LENGTH = 600;
+
+const { values: options, positionals: nameFilters } = parseArgs({
+  allowPositionals: true,
+  options: {
+    language: { type: 'string', default: DEFAULT_LANGUAGE },
+    width: { type: 'string', default: '390' },
+    output: {
+      type: 'string',
+      default: fileURLToPath(new URL('../.data/screenshots', import.meta.url)),
+    },
+    sheet: { type: 'boolean' },
+    list: { type: 'boolean' },
+    help: { type: 'boolean' },
+  },
+});
+
+function reportFailure(name, error) {
+  console.error(`FAILED ${name}: ${error.stack}`);
+  process.exitCode = 1;
+}
+
+async function selectScenes() {
+  const directoryUrl = new URL('scenes/', import.meta.url);
+  const modules = await importMatchingModules(directoryUrl, /Scenes$/, reportFailure);
+  return modules
+    .flatMap(({ value }) => value)
+    .filter(
+      ({ name }) => nameFilters.length === 0 || nameFilters.some((text) => name.includes(text)),
+    );
+}
+
+/** Starts the API on a temporary database with the demo; `cleanups` receives the stop functions. */
+async function startDemoServer(cleanups) {
+  const { databaseUrl, drop } = await createTemporaryDatabase();
+  cleanups.push(drop);
+  const uploadDirectory = await mkdtemp(path.join(tmpdir(), 'hanjip-uploads-'));
+  cleanups.push(() => rm(uploadDirectory, { recursive: true }));
+
+  const clock = createFakeClock();
+  const mailer = createFakeMailer();
+  const pushSender = createFakePushSender();
+  const server = await startApiServer({ databaseUrl, uploadDirectory, clock, mailer, pushSender });
+  cleanups.push(server.close);
+
+  const { language } = options;
+  const { demo, failures } = await seedDemo({
+    server,
+    clock,
+    mailer,
+    language,
+    includesStressData: true,
+  });
+  failures.forEach(({ name, error }) => reportFailure(name, error));
+  return { apiUrl: server.url, demo, mailer };
+}
+
+function getOutputPath(name) {
+  return path.resolve(options.output, `${name}-${options.language}-${options.width}.png`);
+}
+
+async function captureScenes(scenes, cleanups) {
+  const preview = await servePreview();
+  cleanups.push(preview.close);
+  const { apiUrl, demo, mailer } = await startDemoServer(cleanups);
+  const browser = await launchBrowser();
+  cleanups.push(() => browser.close());
+
+  const pageOptions = {
+    previewUrl: preview.url,
+    apiUrl,
+    language: options.language,
+    width: Number(options.width),
+    pixelRatio: PIXEL_RATIO,
+  };
+  const reportedTexts = new Set();
+  for (const scene of scenes) {
+    const outputPath = getOutputPath(scene.name);
+    const { error, problems } = await captureScene(scene, {
+      browser,
+      demo,
+      mailer,
+      outputPath,
+      pageOptions,
+    });
+    console.log(outputPath);
+    if (error) reportFailure(scene.name, error);
+    for (const { type, text } of problems) {
+      if (!reportedTexts.has(text)) console.warn(`  ${type}: ${text.slice(0, MAX_PROBLEM_LENGTH)}`);
+      reportedTexts.add(text);
+    }
+  }
+}
+
+async function writeContactSheets(scenes) {
+  const imagePaths = scenes.map(({ name }) => getOutputPath(name));
+  for (let index = 0; index < imagePaths.length; index += SHEET_COLUMN_COUNT) {
+    const sheetPath = getOutputPath(`sheet-${index / SHEET_COLUMN_COUNT + 1}`);
+    await writeContactSheet(imagePaths.slice(index, index + SHEET_COLUMN_COUNT), sheetPath);
+    console.log(sheetPath);
+  }
+}
+
+async function runCommand() {
+  if (options.help) {
+    console.log(USAGE);
+    return;
+  }
+  const scenes = await selectScenes();
+  if (scenes.length === 0) {
+    throw new Error(`No scene name contains any of: ${nameFilters.join(', ')}`);
+  }
+  if (options.list) {
+    console.log(scenes.map(({ name }) => name).join('\n'));
+    return;
+  }
+
+  await mkdir(options.output, { recursive: true });
+  const cleanups = [];
+  try {
+    await captureScenes(scenes, cleanups);
+  } finally {
+    for (const cleanUp of cleanups.toReversed()) await cleanUp();
+  }
+  if (options.sheet) await writeContactSheets(scenes);
+}
+
+await runCommand();
