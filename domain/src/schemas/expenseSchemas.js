@@ -15,7 +15,7 @@ import {
 
 export const MAX_EXPENSE_TITLE_LENGTH = 100;
 
-const MAX_PARTICIPANT_COUNT = 1000;
+const MAX_PARTICIPANT_COUNT = 100;
 
 export const expenseTitleSchema = createTextSchema({ max: MAX_EXPENSE_TITLE_LENGTH });
 
@@ -77,6 +77,8 @@ export function validateSplit(split, context) {
   if (issue) context.addIssue({ code: 'custom', path: ['participants'], ...issue });
 }
 
+const versionSchema = z.int32().positive();
+
 const expenseShape = {
   title: expenseTitleSchema,
   amountMinor: amountMinorSchema,
@@ -90,8 +92,12 @@ export const createExpenseSchema = z
   .superRefine(validateSplit);
 
 export const updateExpenseSchema = z
-  .object({ version: z.int32().positive(), ...expenseShape })
+  .object({ version: versionSchema, ...expenseShape })
   .superRefine(validateSplit);
+
+export const deleteExpenseSchema = z.object({
+  version: z.union([versionSchema, z.string().transform(Number).pipe(versionSchema)]).optional(),
+});
 
 export const expenseFilterSchema = z.object({
   period: periodSchema.optional(),

@@ -1,0 +1,33 @@
+import { queryRow, queryRows } from '../../database/queries.js';
+
+/** Returns the current members' balances in member order. A departed member's net is always 0. */
+export function listBalances(database, spaceId) {
+  return queryRows(
+    database,
+    `SELECT member_id, net_minor, paid_minor, share_minor, sent_minor, received_minor
+     FROM members JOIN member_balances ON member_id = members.id
+     WHERE members.space_id = $1 AND left_at IS NULL
+     ORDER BY member_order`,
+    [spaceId],
+  );
+}
+
+export async function getNetMinor(database, memberId) {
+  const { netMinor } = await queryRow(
+    database,
+    'SELECT net_minor FROM member_balances WHERE member_id = $1',
+    [memberId],
+  );
+  return netMinor;
+}
+
+/** Deleted rows count too: they can be restored, and the activity list shows their amounts. */
+export async function hasLedgerEntries(database, spaceId) {
+  const { hasEntries } = await queryRow(
+    database,
+    `SELECT EXISTS (SELECT FROM expenses WHERE space_id = $1)
+         OR EXISTS (SELECT FROM settlements WHERE space_id = $1) AS has_entries`,
+    [spaceId],
+  );
+  return hasEntries;
+}

@@ -1,0 +1,44 @@
+import { createSettlementSchema } from '@hanjip/domain/schemas/settlementSchemas';
+import { Router } from 'express';
+import { z } from 'zod';
+
+import { sendCreateResult } from '../../http/idempotency.js';
+import { buildPage, createCursorSchema } from '../../http/pagination.js';
+import { parseId, parseInput } from '../../http/validation.js';
+import { listSettlements } from './settlementQueries.js';
+import { createSettlement, getOrCreatePlan, undoSettlement } from './settlementService.js';
+
+const PAGE_SIZE = 20;
+
+const instantSchema = z.iso.datetime().transform((text) => new Date(text));
+
+const listQuerySchema = z.object({ cursor: createCursorSchema(z.tuple([instantSchema, z.int()])) });
+
+export function createSettlementRouter(context) {
+  const router = Router();
+
+  router.post('/spaces/:spaceId/settlement-plan', async (request, response) => {
+    response.json(await getOrCreatePlan(context, request.membership));
+  });
+
+  router.get('/spaces/:spaceId/settlements', async (request, response) => {
+    const { cursor } = parseInput(listQuerySchema, request.query);
+    const settlements = await listSettlements(context.pool, request.membership.space.id, {
+      cursor,
+      limit: PAGE_SIZE + 1,
+    });
+    response.json(buildPage(settlements, PAGE_SIZE, (row) => [row.settledAt, row.sequenceNumber]));
+  });
+
+  router.post('/spaces/:spaceId/settlements', async (request, response) => {
+    const input = parseInput(createSettlementSchema, request.body);
+    sendCreateResult(response, await createSettlement(context, request.membership, input));
+  });
+
+  router.delete('/spaces/:spaceId/settlements/:settlementId', async (request, response) => {
+    await undoSettlement(context, request.membership, parseId(request.params.settlementId));
+    response.sendStatus(204);
+  });
+
+  return router;
+}
