@@ -7,18 +7,16 @@ import 'dayjs/locale/ur';
 import { addPeriods, getPeriod } from '@hanjip/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { I18nManager, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import DateTimePicker from 'react-native-ui-datepicker';
 
 import { Button, IconButton, MonthSwitcher, Text } from '../components/ui';
 import { colors, radii } from '../config/theme';
-import { useDirection } from '../hooks/useDirection';
 import { useFormatters } from '../hooks/useFormatters';
 import { getDeviceDate } from '../utils/deviceDate';
 import { Sheet } from './Sheet';
 
 const MONTHS_PER_YEAR = 12;
-const OPPOSITE_DIRECTIONS = { ltr: 'rtl', rtl: 'ltr' };
 
 /** Limits a date or period string to bounds of the same format. Either bound is optional. */
 function clampToRange(value, min, max) {
@@ -66,14 +64,11 @@ function renderWeekday(weekday) {
 /** The library draws the grid of one month. Its own header has English-only accessibility labels. */
 function Calendar({ value, minDate, maxDate, onSelect }) {
   const { t, i18n } = useTranslation();
-  const direction = useDirection();
   const minPeriod = minDate ? getPeriod(minDate) : undefined;
   const maxPeriod = maxDate ? getPeriod(maxDate) : undefined;
   const [period, setPeriod] = useState(
     getPeriod(clampToRange(value || getDeviceDate(), minDate, maxDate)),
   );
-  // The library reverses its rows when the phone's system language is written right to left.
-  const gridDirection = I18nManager.isRTL ? OPPOSITE_DIRECTIONS[direction] : direction;
 
   function addYears(yearCount) {
     setPeriod(clampToRange(addPeriods(period, yearCount * MONTHS_PER_YEAR), minPeriod, maxPeriod));
@@ -109,20 +104,18 @@ function Calendar({ value, minDate, maxDate, onSelect }) {
           onPress={() => addYears(1)}
         />
       </View>
-      <View style={{ direction: gridDirection }}>
-        <DateTimePicker
-          key={period}
-          mode="single"
-          hideHeader
-          locale={i18n.language}
-          date={`${period}-15`}
-          minDate={minDate}
-          maxDate={maxDate}
-          weekdaysHeight={32}
-          components={{ Day: renderDay, Weekday: renderWeekday }}
-          onChange={({ date }) => onSelect(getDeviceDate(date))}
-        />
-      </View>
+      <DateTimePicker
+        key={period}
+        mode="single"
+        hideHeader
+        locale={i18n.language}
+        date={`${period}-15`}
+        minDate={minDate}
+        maxDate={maxDate}
+        weekdaysHeight={32}
+        components={{ Day: renderDay, Weekday: renderWeekday }}
+        onChange={({ date }) => onSelect(getDeviceDate(date))}
+      />
     </View>
   );
 }

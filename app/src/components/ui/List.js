@@ -64,7 +64,8 @@ export function List({
   const { bottomPadding } = useContext(ScreenLayoutContext);
 
   function fetchNextPage() {
-    if (query?.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+    // By default fetchNextPage cancels a refetch in progress, which would lose its new rows.
+    if (query?.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
   }
 
   function renderRow({ item: { item, sectionTitle, isFirst, isLast } }) {

@@ -33,7 +33,9 @@ function Tab({ title, iconName, badgeCount, isSelected, onPress }) {
               allowFontScaling={false}
               style={styles.badgeText}
             >
-              {formatNumber(Math.min(badgeCount, MAX_BADGE_COUNT))}
+              {badgeCount > MAX_BADGE_COUNT
+                ? `${formatNumber(MAX_BADGE_COUNT)}+`
+                : formatNumber(badgeCount)}
             </Text>
           </View>
         ) : null}

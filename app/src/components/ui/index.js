@@ -2,6 +2,7 @@ export { Amount } from './Amount';
 export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
+export { BaseInput } from './BaseInput';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Checkbox } from './Checkbox';

@@ -1,0 +1,51 @@
+import { LANGUAGES } from '@hanjip/domain/languages';
+import { StyleSheet, View } from 'react-native';
+
+import { NATIVE_LANGUAGE_NAMES } from '../../config/languageNames';
+import { colors, radii, spacing } from '../../config/theme';
+import { Text, Touchable } from '../ui';
+
+export function LanguageGrid({ label, value, onChange }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
+      {LANGUAGES.map((language) => {
+        const isSelected = language === value;
+        return (
+          <Touchable
+            key={language}
+            role="radio"
+            aria-checked={isSelected}
+            accessibilityLanguage={language}
+            onPress={() => onChange(language)}
+            style={[styles.option, isSelected && styles.selectedOption]}
+          >
+            <Text
+              variant={isSelected ? 'bodyStrong' : 'body'}
+              color={isSelected ? 'primaryDark' : 'text'}
+              align="center"
+              language={language}
+              maxFontSizeMultiplier={1.4}
+            >
+              {NATIVE_LANGUAGE_NAMES[language]}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  option: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    minHeight: 52,
+    justifyContent: 'center',
+    borderRadius: radii.md,
+    borderWidth: 1.5,
+    borderColor: colors.surfaceMuted,
+    backgroundColor: colors.surfaceMuted,
+  },
+  selectedOption: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
+});

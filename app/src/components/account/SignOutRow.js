@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { colors } from '../../config/theme';
+import { usePendingAction } from '../../hooks/usePendingAction';
+import { useQueuedExpenses } from '../../hooks/useQueuedExpenses';
+import { ConfirmSheet } from '../../modals/ConfirmSheet';
+import { signOut } from '../../queries/account';
+import { IconTile, ListRow } from '../ui';
+
+export function SignOutRow() {
+  const { t } = useTranslation();
+  const unsentCount = useQueuedExpenses().length;
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { isPending, runAction: runSignOut } = usePendingAction(signOut);
+
+  return (
+    <>
+      <ListRow
+        aria-label={t('settings.signOut')}
+        aria-busy={isPending}
+        title={t('settings.signOut')}
+        leading={<IconTile icon="logout" tone="neutral" />}
+        trailing={isPending && <ActivityIndicator color={colors.primaryDark} />}
+        onPress={unsentCount > 0 ? () => setIsConfirming(true) : runSignOut}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming && unsentCount > 0}
+        onClose={() => setIsConfirming(false)}
+        icon="cloud-off-outline"
+        title={t('settings.signOutTitle')}
+        message={t('settings.signOutMessage', { count: unsentCount })}
+        confirmLabel={t('settings.signOutConfirm')}
+        cancelLabel={t('settings.staySignedIn')}
+        onConfirm={runSignOut}
+      />
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { useMutationState, useQuery } from '@tanstack/react-query';
+
+import { useProfile } from '../hooks/useProfile';
+import { apiClient } from '../services/apiClient';
+import { endSession, saveProfile, startSession } from '../services/session';
+import { useSessionStore } from '../stores/sessionStore';
+import { getAccountQueryKey } from './queryKeys';
+import { useApiMutation } from './useApiMutation';
+
+const PROFILE_MUTATION_KEY = ['profile'];
+const SIGN_OUT_TIMEOUT_MS = 5000;
+
+function applyProfileChange(profile, change) {
+  return { ...profile, ...change, pushEnabled: { ...profile.pushEnabled, ...change.pushEnabled } };
+}
+
+export function useRequestCodeMutation(options) {
+  return useApiMutation({
+    mutationFn: (request) => apiClient.post('/auth/codes', request),
+    ...options,
+  });
+}
+
+export function useCreateSessionMutation(options) {
+  return useApiMutation({
+    mutationFn: (request) => apiClient.post('/auth/sessions', request),
+    onSuccess: (session) => startSession(session),
+    ...options,
+  });
+}
+
+export function useCreateProfileMutation() {
+  return useApiMutation({
+    mutationFn: (request) => apiClient.put('/profile', request),
+    onSuccess: (profile) => saveProfile(profile),
+  });
+}
+
+/**
+ * Saves some of the profile's fields. PUT replaces all of them, so changes share a scope: each is
+ * sent after the previous one and applied to its result.
+ */
+export function useUpdateProfileMutation() {
+  return useApiMutation({
+    mutationKey: PROFILE_MUTATION_KEY,
+    scope: { id: 'profile' },
+    mutationFn(change) {
+      const { profile } = useSessionStore.getState();
+      const { displayName, language, pushEnabled } = applyProfileChange(profile, change);
+      return apiClient.put('/profile', { displayName, language, pushEnabled });
+    },
+    onSuccess: (profile) => saveProfile(profile),
+  });
+}
+
+/** Returns the profile with the changes that are still being saved. A failed change drops out. */
+export function useOptimisticProfile() {
+  const profile = useProfile();
+  const pendingChanges = useMutationState({
+    filters: { mutationKey: PROFILE_MUTATION_KEY, status: 'pending' },
+    select: (mutation) => mutation.state.variables,
+  });
+  return profile && pendingChanges.reduce(applyProfileChange, profile);
+}
+
+/** Revokes the session on the server if it is reachable, and signs this device out either way. */
+export async function signOut() {
+  await Promise.allSettled([
+    apiClient.delete('/auth/sessions/current', { timeout: SIGN_OUT_TIMEOUT_MS }),
+  ]);
+  await endSession();
+}
+
+export function useDeletionBlockersQuery() {
+  return useQuery({
+    queryKey: getAccountQueryKey('deletionBlockers'),
+    queryFn: () => apiClient.get('/profile/deletion-blockers'),
+    select: (page) => page.items,
+    staleTime: 0,
+  });
+}
+
+export function useDeleteAccountMutation(options) {
+  return useApiMutation({ mutationFn: () => apiClient.delete('/profile'), ...options });
+}

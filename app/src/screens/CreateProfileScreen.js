@@ -1,0 +1,43 @@
+import { profileSchema } from '@hanjip/domain/schemas/profileSchemas';
+import { useTranslation } from 'react-i18next';
+
+import { DisplayNameField } from '../components/account/DisplayNameField';
+import { LanguageGrid } from '../components/account/LanguageGrid';
+import { StepIntro } from '../components/account/StepIntro';
+import { SubmitButton } from '../components/form/SubmitButton';
+import { Field, FormScreen } from '../components/ui';
+import { useRequestForm } from '../hooks/useRequestForm';
+import { signOut, useCreateProfileMutation } from '../queries/account';
+import { changeLanguage } from '../services/language';
+
+export function CreateProfileScreen() {
+  const { t, i18n } = useTranslation();
+  const createProfileMutation = useCreateProfileMutation();
+  const form = useRequestForm({
+    defaultValues: { displayName: '' },
+    schema: profileSchema,
+    buildRequest: ({ displayName }) => ({ displayName, language: i18n.language }),
+    onSubmit: (request) => createProfileMutation.mutateAsync(request),
+  });
+
+  return (
+    <FormScreen
+      onClose={signOut}
+      footer={<SubmitButton form={form} label={t('createProfile.submit')} />}
+    >
+      <StepIntro
+        icon="hand-wave-outline"
+        title={t('createProfile.title')}
+        message={t('createProfile.message')}
+      />
+      <DisplayNameField form={form} />
+      <Field label={t('settings.language')}>
+        <LanguageGrid
+          label={t('settings.language')}
+          value={i18n.language}
+          onChange={changeLanguage}
+        />
+      </Field>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DeletionBlockers } from '../components/account/DeletionBlockers';
+import { DeletionEffects } from '../components/account/DeletionEffects';
+import { ListSkeleton } from '../components/skeletons';
+import { Banner, Button, QueryState, Screen } from '../components/ui';
+import { useQueuedExpenses } from '../hooks/useQueuedExpenses';
+import { ConfirmSheet } from '../modals/ConfirmSheet';
+import { useDeleteAccountMutation, useDeletionBlockersQuery } from '../queries/account';
+import { showSuccess } from '../services/feedback';
+import { endSession } from '../services/session';
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation();
+  const blockersQuery = useDeletionBlockersQuery();
+  const unsentCount = useQueuedExpenses().length;
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deleteMutation = useDeleteAccountMutation({
+    async onSuccess() {
+      await endSession();
+      showSuccess(t('deleteAccount.deleted'));
+    },
+    onError() {
+      setIsConfirming(false);
+      blockersQuery.refetch();
+    },
+  });
+
+  return (
+    <Screen
+      title={t('deleteAccount.title')}
+      isScrollable
+      onRefresh={blockersQuery.refetch}
+      footer={
+        blockersQuery.data?.length === 0 && (
+          <Button
+            label={t('deleteAccount.submit')}
+            variant="danger"
+            icon="trash-can-outline"
+            onPress={() => setIsConfirming(true)}
+          />
+        )
+      }
+    >
+      <QueryState query={blockersQuery} skeleton={<ListSkeleton />}>
+        {(blockers) => (
+          <>
+            {blockers.length > 0 && <DeletionBlockers blockers={blockers} />}
+            <DeletionEffects />
+          </>
+        )}
+      </QueryState>
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        icon="trash-can-outline"
+        title={t('deleteAccount.confirmTitle')}
+        message={t('deleteAccount.confirmMessage')}
+        confirmLabel={t('deleteAccount.confirm')}
+        isBusy={deleteMutation.isPending}
+        onConfirm={() => deleteMutation.mutate()}
+      >
+        {unsentCount > 0 && (
+          <Banner
+            tone="warning"
+            icon="cloud-off-outline"
+            message={t('deleteAccount.unsentExpenses', { count: unsentCount })}
+          />
+        )}
+      </ConfirmSheet>
+    </Screen>
+  );
+}

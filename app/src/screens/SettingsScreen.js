@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LanguageGrid } from '../components/account/LanguageGrid';
+import { NotificationSettings } from '../components/account/NotificationSettings';
+import { SignOutRow } from '../components/account/SignOutRow';
+import {
+  Avatar,
+  Card,
+  IconButton,
+  IconTile,
+  ListRow,
+  RowGroup,
+  Screen,
+  SectionHeader,
+} from '../components/ui';
+import { useFormatters } from '../hooks/useFormatters';
+import { DisplayNameSheet } from '../modals/DisplayNameSheet';
+import { useOptimisticProfile, useUpdateProfileMutation } from '../queries/account';
+
+export function SettingsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { isolateLeftToRight } = useFormatters();
+  const profile = useOptimisticProfile();
+  const { mutate: updateProfile } = useUpdateProfileMutation();
+  const [isEditingName, setIsEditingName] = useState(false);
+
+  // After sign-out the screen stays mounted, without a profile, until its transition ends.
+  if (!profile) return null;
+
+  return (
+    <Screen title={t('settings.title')} isScrollable>
+      <RowGroup>
+        <ListRow
+          title={profile.displayName}
+          subtitle={isolateLeftToRight(profile.email)}
+          leading={<Avatar name={profile.displayName} colorKey={0} size={52} />}
+          trailing={
+            <IconButton
+              icon="pencil-outline"
+              variant="muted"
+              label={t('settings.editName')}
+              onPress={() => setIsEditingName(true)}
+            />
+          }
+        />
+      </RowGroup>
+
+      <SectionHeader title={t('settings.language')} />
+      <Card>
+        <LanguageGrid
+          label={t('settings.language')}
+          value={profile.language}
+          onChange={(language) => updateProfile({ language })}
+        />
+      </Card>
+
+      <NotificationSettings
+        pushEnabled={profile.pushEnabled}
+        onChange={(pushEnabled) => updateProfile({ pushEnabled })}
+      />
+
+      <SectionHeader title={t('settings.account')} />
+      <RowGroup>
+        <SignOutRow />
+        <ListRow
+          aria-label={t('deleteAccount.title')}
+          title={t('deleteAccount.title')}
+          titleColor="danger"
+          leading={<IconTile icon="trash-can-outline" tone="danger" />}
+          hasChevron
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </RowGroup>
+
+      <DisplayNameSheet
+        isOpen={isEditingName}
+        onClose={() => setIsEditingName(false)}
+        displayName={profile.displayName}
+      />
+    </Screen>
+  );
+}

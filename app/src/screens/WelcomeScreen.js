@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { LanguageGrid } from '../components/account/LanguageGrid';
+import { Button, Logo, Text, Wordmark } from '../components/ui';
+import { colors, radii, spacing } from '../config/theme';
+import { changeLanguage } from '../services/language';
+
+const COMPACT_WINDOW_HEIGHT = 720;
+
+export function WelcomeScreen({ navigation }) {
+  const { t, i18n } = useTranslation();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.circle, styles.topCircle]} />
+      <View style={[styles.circle, styles.sideCircle]} />
+      <SafeAreaView style={styles.fill}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <View style={styles.pitch}>
+            <Logo size={isCompact ? 56 : 84} style={!isCompact && styles.logo} />
+            <View>
+              <Wordmark size={isCompact ? 36 : 48} />
+              <Text variant={isCompact ? 'title' : 'headline'}>{t('welcome.headline')}</Text>
+            </View>
+            <Text color="textSecondary">{t('welcome.tagline')}</Text>
+          </View>
+          <View style={styles.languages}>
+            <Text variant="heading">{t('welcome.chooseLanguage')}</Text>
+            <LanguageGrid
+              label={t('welcome.chooseLanguage')}
+              value={i18n.language}
+              onChange={changeLanguage}
+            />
+          </View>
+        </ScrollView>
+        <View style={styles.footer}>
+          <Button
+            label={t('welcome.signIn')}
+            icon="email-outline"
+            onPress={() => navigation.navigate('SignIn')}
+          />
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('welcome.signInHint')}
+          </Text>
+        </View>
+      </SafeAreaView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
+  fill: { flex: 1 },
+  circle: { position: 'absolute', borderRadius: radii.pill, backgroundColor: colors.background },
+  topCircle: { top: -90, end: -100, width: 300, height: 300 },
+  sideCircle: { top: '30%', start: -90, width: 170, height: 170, opacity: 0.7 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xxl,
+    paddingTop: spacing.lg,
+  },
+  pitch: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+  logo: { marginBottom: spacing.md },
+  languages: { flexGrow: 0.6, gap: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },
+});
