@@ -1,19 +1,47 @@
+import { createBillRouter } from '../features/bills/billRoutes.js';
+import { createAccountRouter } from '../features/account/accountRoutes.js';
+import { createActivityRouter } from '../features/activities/activityRoutes.js';
+import { createBalanceRouter } from '../features/balances/balanceRoutes.js';
+import { createBankDetailsRouter } from '../features/bankDetails/bankDetailsRoutes.js';
+import { createExpenseRouter } from '../features/expenses/expenseRoutes.js';
 import { createAnnouncementRouter } from '../features/announcements/announcementRoutes.js';
 import { createChatRouter } from '../features/chat/chatRoutes.js';
+import { createDashboardRouter } from '../features/dashboard/dashboardRoutes.js';
+import { createDepositRouter } from '../features/deposits/depositRoutes.js';
+import { createHomeRouter } from '../features/home/homeRoutes.js';
+import { createMoveOutRouter } from '../features/moveOut/moveOutRoutes.js';
 import { createInviteRouter } from '../features/invites/inviteRoutes.js';
 import { createMaintenanceRouter } from '../features/maintenance/maintenanceRoutes.js';
 import { createMemberRouter } from '../features/members/memberRoutes.js';
 import { createNotificationRouter } from '../features/notifications/notificationRoutes.js';
+import { createReceiptRouter } from '../features/receipts/receiptRoutes.js';
+import { createChargeRouter } from '../features/rent/chargeRoutes.js';
+import { createSettlementRouter } from '../features/settlements/settlementRoutes.js';
 import { createSpaceRouter } from '../features/spaces/spaceRoutes.js';
+import { createTenancyRouter } from '../features/tenancies/tenancyRoutes.js';
 
 /**
  * The routers that need a session and a profile. Each declares full paths below /api, and finds
  * `request.membership` set on every path below /spaces/:spaceId.
  */
 export const FEATURE_ROUTERS = [
+  createAccountRouter,
   createSpaceRouter,
+  createHomeRouter,
+  createDashboardRouter,
   createMemberRouter,
   createInviteRouter,
+  createExpenseRouter,
+  createBalanceRouter,
+  createSettlementRouter,
+  createActivityRouter,
+  createBankDetailsRouter,
+  createTenancyRouter,
+  createChargeRouter,
+  createReceiptRouter,
+  createDepositRouter,
+  createMoveOutRouter,
+  createBillRouter,
   createNotificationRouter,
   createAnnouncementRouter,
   createChatRouter,

@@ -1,6 +1,11 @@
 import { deleteExpiredCredentials } from '../features/auth/authService.js';
+import { generateBillExpenses } from '../features/bills/billGeneration.js';
+import { sendBillReminders } from '../features/bills/billReminders.js';
 import { deleteExpiredNotifications } from '../features/notifications/notificationService.js';
 import { deleteExpiredInvites } from '../features/invites/inviteService.js';
+import { deleteOrphanedPhotos } from '../features/photos/photoStorage.js';
+import { generateRentCharges } from '../features/rent/chargeGeneration.js';
+import { sendRentReminders } from '../features/rent/rentReminders.js';
 import { DUE_JOBS_QUEUE } from './jobQueue.js';
 
 // Every UTC offset is a multiple of 15 minutes, so this reaches 00:05 in every time zone.
@@ -9,10 +14,15 @@ const DUE_JOBS_CRON = '5,20,35,50 * * * *';
 /** Each `job(context)` is idempotent, and safe to run on several instances at once. */
 const DUE_JOBS = [
   // Rent
+  generateRentCharges,
+  sendRentReminders,
   // Bills
+  generateBillExpenses,
+  sendBillReminders,
   // Clean-up
   deleteExpiredCredentials,
   deleteExpiredInvites,
+  deleteOrphanedPhotos,
   deleteExpiredNotifications,
 ];
 

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { MAX_REJECT_REASON_LENGTH } from '../rentCharges.js';
+import {
+  amountMinorSchema,
+  calendarDateSchema,
+  createTextSchema,
+  describeIssue,
+  idSchema,
+  nonNegativeAmountMinorSchema,
+  periodSchema,
+} from './commonSchemas.js';
+
+export const tenancySchema = z
+  .object({
+    monthlyRentMinor: nonNegativeAmountMinorSchema.nullable(),
+    depositAgreedMinor: nonNegativeAmountMinorSchema.nullable(),
+    startDate: calendarDateSchema,
+    endDate: calendarDateSchema.nullable().default(null),
+    rentDay: z.int().min(1).max(31).nullable().default(null),
+  })
+  .refine(({ startDate, endDate }) => endDate === null || startDate <= endDate, {
+    path: ['endDate'],
+    ...describeIssue('end_date_before_start_date', 'endDate must not precede startDate'),
+  });
+
+export const correctChargeSchema = z.object({
+  amountMinor: amountMinorSchema,
+  dueDate: calendarDateSchema,
+});
+
+export const createChargeSchema = z.object({
+  id: idSchema,
+  memberId: idSchema,
+  period: periodSchema,
+  amountMinor: amountMinorSchema,
+  dueDate: calendarDateSchema.optional(),
+});
+
+export const uploadReceiptSchema = z.object({ id: idSchema });
+
+export const rejectReceiptSchema = z.object({
+  decision: z.literal('rejected'),
+  rejectReason: createTextSchema({ min: 1, max: MAX_REJECT_REASON_LENGTH }),
+});
+
+export const decideReceiptSchema = z.discriminatedUnion('decision', [
+  z.object({ decision: z.literal('verified') }),
+  rejectReceiptSchema,
+]);

@@ -1,0 +1,46 @@
+import { decideReceiptSchema, uploadReceiptSchema } from '@hanjip/domain/schemas/rentSchemas';
+import { Router } from 'express';
+import { sendCreateResult } from '../../http/idempotency.js';
+import { requireManager, requireProperty } from '../../http/permissions.js';
+import { parseId, parseInput } from '../../http/validation.js';
+import { acceptPhotos, sendPhoto } from '../photos/photoStorage.js';
+import { decideReceipt, getReceiptFilePath, uploadReceipt } from './receiptService.js';
+
+export function createReceiptRouter(context) {
+  const router = Router();
+
+  router.post(
+    '/spaces/:spaceId/rent-charges/:chargeId/receipts',
+    requireProperty,
+    acceptPhotos({ fieldName: 'file', minCount: 1, maxCount: 1 }),
+    async (request, response) => {
+      const chargeId = parseId(request.params.chargeId);
+      const { id } = parseInput(uploadReceiptSchema, request.body);
+      const upload = { chargeId, id, files: request.files };
+      sendCreateResult(response, await uploadReceipt(context, request.membership, upload));
+    },
+  );
+
+  router.get(
+    '/spaces/:spaceId/receipts/:receiptId/file',
+    requireProperty,
+    async (request, response) => {
+      const receiptId = parseId(request.params.receiptId);
+      const filePath = await getReceiptFilePath(context, request.membership, receiptId);
+      await sendPhoto(context, response, filePath);
+    },
+  );
+
+  router.post(
+    '/spaces/:spaceId/receipts/:receiptId/decision',
+    requireProperty,
+    requireManager,
+    async (request, response) => {
+      const receiptId = parseId(request.params.receiptId);
+      const input = parseInput(decideReceiptSchema, request.body);
+      response.json(await decideReceipt(context, request.membership, receiptId, input));
+    },
+  );
+
+  return router;
+}

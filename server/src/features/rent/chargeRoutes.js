@@ -1,0 +1,64 @@
+import { idSchema, periodSchema } from '@hanjip/domain/schemas/commonSchemas';
+import { correctChargeSchema, createChargeSchema } from '@hanjip/domain/schemas/rentSchemas';
+import { Router } from 'express';
+import { z } from 'zod';
+import { sendCreateResult } from '../../http/idempotency.js';
+import { createCursorSchema } from '../../http/pagination.js';
+import { requireManager, requireProperty } from '../../http/permissions.js';
+import { parseId, parseInput } from '../../http/validation.js';
+import {
+  addCharge,
+  correctCharge,
+  getChargePage,
+  getChargeWithReceipts,
+  markChargePaid,
+  restoreCharge,
+  undoChargePayment,
+  voidCharge,
+} from './chargeService.js';
+
+const chargeFiltersSchema = z.object({
+  period: periodSchema.optional(),
+  memberId: idSchema.optional(),
+  isUnpaid: z.stringbool().optional(),
+  cursor: createCursorSchema(z.tuple([periodSchema, idSchema])),
+});
+
+export function createChargeRouter(context) {
+  const router = Router();
+  const chargesPath = '/spaces/:spaceId/rent-charges';
+  const chargePath = `${chargesPath}/:chargeId`;
+  const managerOnly = [requireProperty, requireManager];
+
+  /** Builds the handler of a route whose only input is the chargeId. */
+  function createChargeHandler(runOperation) {
+    return async (request, response) => {
+      const chargeId = parseId(request.params.chargeId);
+      response.json(await runOperation(context, request.membership, chargeId));
+    };
+  }
+
+  router.get(chargesPath, requireProperty, async (request, response) => {
+    const filters = parseInput(chargeFiltersSchema, request.query);
+    response.json(await getChargePage(context, request.membership, filters));
+  });
+
+  router.post(chargesPath, managerOnly, async (request, response) => {
+    const input = parseInput(createChargeSchema, request.body);
+    sendCreateResult(response, await addCharge(context, request.membership, input));
+  });
+
+  router.patch(chargePath, managerOnly, async (request, response) => {
+    const chargeId = parseId(request.params.chargeId);
+    const input = parseInput(correctChargeSchema, request.body);
+    response.json(await correctCharge(context, request.membership, chargeId, input));
+  });
+
+  router.get(chargePath, requireProperty, createChargeHandler(getChargeWithReceipts));
+  router.put(`${chargePath}/payment`, managerOnly, createChargeHandler(markChargePaid));
+  router.delete(`${chargePath}/payment`, managerOnly, createChargeHandler(undoChargePayment));
+  router.put(`${chargePath}/void`, managerOnly, createChargeHandler(voidCharge));
+  router.delete(`${chargePath}/void`, managerOnly, createChargeHandler(restoreCharge));
+
+  return router;
+}

@@ -1,0 +1,69 @@
+import { queryRows } from '../../database/queries.js';
+
+/** Locks and returns the next spaces, in id order, that have a period left to process at `now`. */
+export async function lockSpacesAwaitingCharges(transaction, { afterSpaceId, now, limit }) {
+  const spaces = await queryRows(
+    transaction,
+    `SELECT id FROM spaces
+     WHERE id > $1 AND (
+       SELECT true FROM tenancies
+       WHERE space_id = spaces.id AND next_charge_period <= get_last_charge_period(
+         ($2::timestamptz AT TIME ZONE time_zone)::date,
+         COALESCE(tenancies.rent_day, spaces.rent_day),
+         reminder_lead_days
+       )
+       LIMIT 1
+     )
+     ORDER BY id
+     LIMIT $3
+     FOR NO KEY UPDATE`,
+    [afterSpaceId, now, limit],
+  );
+  return spaces.map((space) => space.id);
+}
+
+/**
+ * Processes every period from each tenancy's next_charge_period to its last charge period, and
+ * advances next_charge_period past them. Returns `{ spaceId, memberId }` for each charged tenant.
+ * The INSERT's condition is the set-based form of calculateCharge in the domain.
+ */
+export function insertOutstandingCharges(transaction, { spaceIds, now }) {
+  return queryRows(
+    transaction,
+    `WITH schedules AS MATERIALIZED (
+       SELECT tenancies.id AS tenancy_id, tenancies.space_id, member_id, monthly_rent_minor,
+         COALESCE(tenancies.rent_day, spaces.rent_day) AS rent_day,
+         (joined_at AT TIME ZONE time_zone)::date AS join_date, start_date, end_date,
+         next_charge_period AS first_period,
+         get_last_charge_period(
+           ($2::timestamptz AT TIME ZONE time_zone)::date,
+           COALESCE(tenancies.rent_day, spaces.rent_day),
+           reminder_lead_days
+         ) AS last_period
+       FROM tenancies
+       JOIN spaces ON spaces.id = tenancies.space_id
+       JOIN members ON members.id = tenancies.member_id
+       WHERE tenancies.space_id = ANY ($1)
+     ),
+     advanced_tenancies AS (
+       UPDATE tenancies SET next_charge_period = add_periods(last_period, 1)
+       FROM schedules
+       WHERE tenancies.id = tenancy_id AND first_period <= last_period
+     ),
+     inserted_charges AS (
+       INSERT INTO rent_charges (space_id, tenancy_id, period, amount_minor, due_date)
+       SELECT space_id, tenancy_id, period, monthly_rent_minor, due_date
+       FROM schedules,
+         list_periods(first_period, last_period) AS period,
+         calculate_due_date(period, rent_day) AS due_date
+       WHERE monthly_rent_minor > 0
+         AND join_date <= due_date AND start_date <= due_date
+         AND (end_date IS NULL OR due_date <= end_date)
+       ON CONFLICT (tenancy_id, period) DO NOTHING
+       RETURNING tenancy_id
+     )
+     SELECT space_id, member_id FROM schedules
+     WHERE tenancy_id IN (SELECT tenancy_id FROM inserted_charges)`,
+    [spaceIds, now],
+  );
+}

@@ -1,0 +1,58 @@
+import { queryRows } from '../../database/queries.js';
+
+/**
+ * The unsent reminders of the row `spaces` at the instant $1. A submitted charge has none, and
+ * none is due before 09:00 in the space's time zone.
+ */
+const UNSENT_REMINDERS = `
+  SELECT rent_charges.id AS rent_charge_id, reminder.kind
+  FROM rent_charges,
+    LATERAL (SELECT $1::timestamptz AT TIME ZONE spaces.time_zone AS local_time) AS clock,
+    LATERAL (
+      SELECT CASE WHEN is_charge_overdue(status, due_date, local_time::date)
+        THEN 'overdue' ELSE 'before_due' END AS kind
+    ) AS reminder
+  WHERE rent_charges.space_id = spaces.id
+    AND status IN ('pending', 'rejected')
+    AND local_time::time >= '09:00'
+    AND local_time::date >= due_date - spaces.reminder_lead_days
+    AND NOT EXISTS (
+      SELECT FROM reminders
+      WHERE reminders.rent_charge_id = rent_charges.id AND reminders.kind = reminder.kind
+    )`;
+
+/** Locks and returns the next spaces, in id order, that have a reminder to send at `now`. */
+export async function lockSpacesAwaitingReminders(transaction, { afterSpaceId, now, limit }) {
+  const spaces = await queryRows(
+    transaction,
+    `SELECT id FROM spaces
+     WHERE id > $2 AND (SELECT true FROM (${UNSENT_REMINDERS}) AS unsent_reminders LIMIT 1)
+     ORDER BY id
+     LIMIT $3
+     FOR NO KEY UPDATE`,
+    [now, afterSpaceId, limit],
+  );
+  return spaces.map((space) => space.id);
+}
+
+/** Records the reminders as sent, and returns each with its charge and tenant. */
+export function insertUnsentReminders(transaction, { spaceIds, now }) {
+  return queryRows(
+    transaction,
+    `WITH inserted_reminders AS (
+       INSERT INTO reminders (rent_charge_id, kind, sent_at)
+       SELECT rent_charge_id, unsent_reminders.kind, $1
+       FROM spaces, LATERAL (${UNSENT_REMINDERS}) AS unsent_reminders
+       WHERE spaces.id = ANY ($2)
+       ON CONFLICT (rent_charge_id, kind) DO NOTHING
+       RETURNING rent_charge_id, kind
+     )
+     SELECT kind, rent_charges.space_id, member_id, rent_charge_id AS charge_id, period,
+       amount_minor, due_date
+     FROM inserted_reminders
+     JOIN rent_charges ON rent_charges.id = rent_charge_id
+     JOIN tenancies ON tenancies.id = tenancy_id
+     ORDER BY due_date`,
+    [now, spaceIds],
+  );
+}

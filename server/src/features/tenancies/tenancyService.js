@@ -1,0 +1,116 @@
+import { getLocalDate } from '@hanjip/domain/dates';
+import { getRentTerms, reviseCharges } from '@hanjip/domain/rentSchedule';
+import { ApiError } from '../../http/ApiError.js';
+import { assertManager, withSpaceLock } from '../../http/permissions.js';
+import { publishEvent } from '../../realtime/events.js';
+import { findMember } from '../members/memberQueries.js';
+import { publishChargeChanges } from '../rent/chargeEvents.js';
+import { generateChargesForSpaces } from '../rent/chargeGeneration.js';
+import { listChargesFromDate, upsertRevisedCharge } from '../rent/chargeQueries.js';
+import { lockSpace } from '../spaces/spaceQueries.js';
+import { closeTenancy, findTenancy, listTenancies, upsertTenancy } from './tenancyQueries.js';
+
+export async function getTenancy(database, { spaceId, memberId }) {
+  const tenancy = await findTenancy(database, { spaceId, memberId });
+  if (!tenancy) throw new ApiError('tenancy_not_found');
+  return tenancy;
+}
+
+/** A member leaves with no unpaid rent, so nothing may charge them afterwards. */
+export async function assertTenantNotDeparted(database, { spaceId, memberId }) {
+  const member = await findMember(database, spaceId, memberId);
+  if (member.leftAt) throw new ApiError('tenancy_ended');
+}
+
+function publishTenancyChange(transaction, { spaceId, memberId }) {
+  return publishEvent(transaction, {
+    type: 'tenancy.changed',
+    spaceId,
+    privateToMemberId: memberId,
+  });
+}
+
+/** Brings the charges that are not yet due in line with `tenancy`, which is already stored. */
+async function applyTermsChange(transaction, { space, tenancy, previousTerms, now }) {
+  const today = getLocalDate(now, space.timeZone);
+  const revisedCharges = reviseCharges({
+    previousTerms,
+    terms: getRentTerms(tenancy, space.rentDay),
+    charges: await listChargesFromDate(transaction, { tenancyId: tenancy.id, date: today }),
+    nextChargePeriod: tenancy.nextChargePeriod,
+    today,
+  });
+  if (revisedCharges.length === 0) return;
+
+  for (const charge of revisedCharges) {
+    await upsertRevisedCharge(transaction, {
+      spaceId: space.id,
+      tenancyId: tenancy.id,
+      charge,
+      now,
+    });
+  }
+  await publishChargeChanges(transaction, [{ spaceId: space.id, memberId: tenancy.memberId }]);
+}
+
+export function saveTenancy(context, membership, memberId, input) {
+  return withSpaceLock(context.pool, membership, async (transaction, { space, member }) => {
+    assertManager(member);
+    const now = context.clock.now();
+    const tenancyKey = { spaceId: space.id, memberId };
+    const previousTerms = getRentTerms(await getTenancy(transaction, tenancyKey), space.rentDay);
+    await assertTenantNotDeparted(transaction, tenancyKey);
+
+    // Periods that the job has missed are charged on the previous terms.
+    await generateChargesForSpaces(transaction, { spaceIds: [space.id], now });
+    const today = getLocalDate(now, space.timeZone);
+    await upsertTenancy(transaction, { ...tenancyKey, today, input });
+    const tenancy = await getTenancy(transaction, tenancyKey);
+    await applyTermsChange(transaction, { space, tenancy, previousTerms, now });
+    await generateChargesForSpaces(transaction, { spaceIds: [space.id], now });
+
+    await publishTenancyChange(transaction, tenancyKey);
+    // The other members see no terms, but an end date changes who is in a split by default.
+    if (input.endDate !== previousTerms.endDate) {
+      await publishEvent(transaction, { type: 'member.changed', spaceId: space.id });
+    }
+    return getTenancy(transaction, tenancyKey);
+  });
+}
+
+/** Creates the tenancy of a member who has just joined, or resets that of one who has rejoined. */
+export async function startTenancy(transaction, { spaceId, memberId, now, ...invitedTerms }) {
+  const space = await lockSpace(transaction, spaceId);
+  const today = getLocalDate(now, space.timeZone);
+  const input = {
+    monthlyRentMinor: invitedTerms.monthlyRentMinor ?? null,
+    depositAgreedMinor: invitedTerms.depositAgreedMinor ?? null,
+    startDate: invitedTerms.startDate ?? today,
+    endDate: null,
+    rentDay: null,
+  };
+  await upsertTenancy(transaction, { spaceId, memberId, today, input });
+  await generateChargesForSpaces(transaction, { spaceIds: [spaceId], now });
+  await publishTenancyChange(transaction, { spaceId, memberId });
+}
+
+/** Does nothing for a member without a tenancy. */
+export async function endTenancy(transaction, { spaceId, memberId, now }) {
+  const space = await lockSpace(transaction, spaceId);
+  const today = getLocalDate(now, space.timeZone);
+  const endedCount = await closeTenancy(transaction, { memberId, today });
+  if (endedCount > 0) await publishTenancyChange(transaction, { spaceId, memberId });
+}
+
+/** Call after spaces.rent_day has changed from `previousRentDay`. */
+export async function applyPropertyRentDay(transaction, { spaceId, previousRentDay, now }) {
+  const space = await lockSpace(transaction, spaceId);
+  if (space.rentDay === previousRentDay) return;
+
+  const tenancies = await listTenancies(transaction, { spaceId });
+  for (const tenancy of tenancies.filter(({ nextChargePeriod }) => nextChargePeriod !== null)) {
+    const previousTerms = getRentTerms(tenancy, previousRentDay);
+    await applyTermsChange(transaction, { space, tenancy, previousTerms, now });
+  }
+  await generateChargesForSpaces(transaction, { spaceIds: [spaceId], now });
+}
