@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radii } from '../../config/theme';
+import { SkeletonBlock, SkeletonGroup } from '../skeletons';
+
+const BUBBLES = [
+  { width: '62%', height: 60, isOwn: false },
+  { width: '44%', height: 40, isOwn: false },
+  { width: '56%', height: 40, isOwn: true },
+  { width: '70%', height: 80, isOwn: false },
+  { width: '48%', height: 60, isOwn: true },
+];
+
+export function ChatSkeleton() {
+  return (
+    <SkeletonGroup>
+      {BUBBLES.map(({ width, height, isOwn }) => (
+        <View key={width} style={isOwn && styles.ownRow}>
+          <SkeletonBlock width={width} height={height} radius={radii.md} />
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  ownRow: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,91 @@
+import * as Clipboard from 'expo-clipboard';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { spacing } from '../../config/theme';
+import { useConversation } from '../../hooks/useConversation';
+import { useMarkMessagesRead } from '../../hooks/useMarkMessagesRead';
+import { ActionSheet } from '../../modals/ActionSheet';
+import { showSuccess } from '../../services/feedback';
+import { EmptyState } from '../ui';
+import { MessageComposer } from './MessageComposer';
+import { MessageList } from './MessageList';
+
+/** `query` is the history query, with its data loaded. */
+export function Conversation({ household, query }) {
+  const { t } = useTranslation();
+  const spaceId = household.space.id;
+  const history = query.data.items;
+  const { messages, sendMessage, retryMessage, discardMessage } = useConversation({
+    spaceId,
+    ownMemberId: household.ownMember.id,
+    history,
+  });
+  const [failedMessage, setFailedMessage] = useState(null);
+  useMarkMessagesRead(spaceId, history[0]?.sequenceNumber);
+
+  async function copyMessage({ body }) {
+    await Clipboard.setStringAsync(body);
+    showSuccess(t('common.copied'));
+  }
+
+  function offerRetry(message) {
+    if (message.delivery !== 'failed') return;
+    Keyboard.dismiss();
+    setFailedMessage(message);
+  }
+
+  return (
+    // automaticOffset pads by the keyboard's overlap with this view, which excludes the tab bar.
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.conversation}>
+      {messages.length > 0 ? (
+        <MessageList
+          messages={messages}
+          household={household}
+          query={query}
+          onMessagePress={offerRetry}
+          onMessageLongPress={copyMessage}
+        />
+      ) : (
+        <ScrollView contentContainerStyle={styles.emptyContent}>
+          <EmptyState
+            illustration="chat"
+            title={t('chat.emptyTitle')}
+            message={t('chat.emptyMessage')}
+          />
+        </ScrollView>
+      )}
+      <MessageComposer onSend={sendMessage} />
+      <ActionSheet
+        isOpen={failedMessage !== null}
+        onClose={() => setFailedMessage(null)}
+        title={t('chat.notSentTitle')}
+        actions={[
+          {
+            label: t('chat.sendAgain'),
+            icon: 'refresh',
+            onPress: () => retryMessage(failedMessage),
+          },
+          {
+            label: t('common.copy'),
+            icon: 'content-copy',
+            onPress: () => copyMessage(failedMessage),
+          },
+          {
+            label: t('chat.deleteMessage'),
+            icon: 'trash-can-outline',
+            isDestructive: true,
+            onPress: () => discardMessage(failedMessage),
+          },
+        ]}
+      />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  conversation: { flex: 1 },
+  emptyContent: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.screen },
+});

@@ -1,0 +1,90 @@
+import { createMessageSchema } from '@hanjip/domain/schemas/messageSchemas';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '../../config/theme';
+import { useDirection } from '../../hooks/useDirection';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTextStyle } from '../../hooks/useTextStyle';
+import { getTextAlignmentStyle } from '../../utils/textAlignment';
+import { validateFormValues } from '../../utils/validateFormValues';
+import { FieldError, IconButton } from '../ui';
+import { BaseInput } from '../ui/BaseInput';
+
+const MAX_INPUT_HEIGHT = 132;
+
+/** Holds the draft itself, so that typing does not re-render the message list. */
+export function MessageComposer({ onSend }) {
+  const { t } = useTranslation();
+  const textStyle = useTextStyle('body');
+  const direction = useDirection();
+  const isOnline = useIsOnline();
+  const [draft, setDraft] = useState('');
+  const [validationError, setValidationError] = useState(null);
+  const hasText = draft.trim() !== '';
+  const error = hasText && !isOnline ? t('chat.offline') : validationError;
+
+  function changeDraft(text) {
+    setDraft(text);
+    setValidationError(null);
+  }
+
+  function sendDraft() {
+    const { request, errors } = validateFormValues({
+      values: { body: draft },
+      schema: createMessageSchema,
+      buildRequest: (values) => ({ ...values, id: randomUUID() }),
+    });
+    if (errors) {
+      setValidationError(errors.body);
+      return;
+    }
+    onSend(request);
+    setDraft('');
+  }
+
+  return (
+    <View style={styles.composer}>
+      {error && <FieldError message={error} />}
+      <View style={styles.row}>
+        <BaseInput
+          multiline
+          aria-label={t('chat.messageLabel')}
+          placeholder={t('chat.placeholder')}
+          value={draft}
+          onChangeText={changeDraft}
+          style={[textStyle, styles.input, getTextAlignmentStyle('start', direction, direction)]}
+        />
+        <IconButton
+          icon="send"
+          variant="primary"
+          label={t('chat.send')}
+          isDisabled={!hasText || !isOnline}
+          onPress={sendDraft}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  input: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    maxHeight: MAX_INPUT_HEIGHT,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 10,
+    paddingBottom: 10,
+    borderRadius: radii.xl,
+    backgroundColor: colors.surface,
+  },
+});

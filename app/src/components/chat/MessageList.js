@@ -1,0 +1,127 @@
+import { Chat, defaultTheme } from '@flyerhq/react-native-chat-ui';
+import { startOfDay } from 'date-fns';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { colors, spacing } from '../../config/theme';
+import { useDateLabel } from '../../hooks/useDateLabel';
+import { useDirection } from '../../hooks/useDirection';
+import { useTextStyle } from '../../hooks/useTextStyle';
+import { getDeviceDate } from '../../utils/deviceDate';
+import { Button } from '../ui';
+import { MessageBubble, MessageContent } from './MessageBubble';
+
+// chat-ui gives every row this marginLeft, in both directions.
+const ROW_MARGIN = 20;
+
+// A new message moves the list only when the reader is within 80 points of the newest one.
+const VISIBLE_CONTENT_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+
+/**
+ * chat-ui inserts a separator, keyed by its text, after every 15-minute pause. Giving it the start
+ * of the day as createdAt yields exactly one separator a day; the bubble shows the real time.
+ */
+function toChatUiMessage(message, household) {
+  return {
+    type: 'text',
+    id: message.id,
+    text: message.body,
+    author: {
+      id: message.authorMemberId,
+      firstName: household.getMemberName(message.authorMemberId),
+    },
+    createdAt: startOfDay(new Date(message.createdAt)).getTime(),
+    metadata: message,
+  };
+}
+
+function useChatUiTheme() {
+  const separatorTextStyle = useTextStyle('labelStrong');
+  return {
+    ...defaultTheme,
+    colors: { ...defaultTheme.colors, background: colors.background, primary: colors.primaryDark },
+    fonts: {
+      ...defaultTheme.fonts,
+      dateDividerTextStyle: { ...separatorTextStyle, ...styles.daySeparator },
+    },
+  };
+}
+
+/** `messages` are newest first. `query` is the paged history query. */
+export function MessageList({ messages, household, query, onMessagePress, onMessageLongPress }) {
+  const { t, i18n } = useTranslation();
+  const theme = useChatUiTheme();
+  const direction = useDirection();
+  const getDateLabel = useDateLabel();
+  const ownMemberId = household.ownMember.id;
+
+  // Cancelling a refetch would lose the new message that started it.
+  const loadEarlierMessages = () => query.fetchNextPage({ cancelRefetch: false });
+
+  function renderContent({ author, metadata }, _messageWidth, isNameShown) {
+    return (
+      <MessageContent
+        message={metadata}
+        isOwn={author.id === ownMemberId}
+        authorName={isNameShown ? author.firstName : null}
+      />
+    );
+  }
+
+  function renderBubble({ child, message: { author, metadata }, nextMessageInGroup }) {
+    return (
+      <MessageBubble
+        author={household.getMember(author.id)}
+        isOwn={author.id === ownMemberId}
+        isFailed={metadata.delivery === 'failed'}
+        isLastInGroup={!nextMessageInGroup}
+      >
+        {child}
+      </MessageBubble>
+    );
+  }
+
+  // chat-ui ignores onEndReached when a scroll lands exactly on the end, and never retries it.
+  const earlierMessagesButton = query.hasNextPage ? (
+    <Button
+      variant="text"
+      size="small"
+      label={t('chat.loadEarlier')}
+      isBusy={query.isFetchingNextPage}
+      onPress={() => void loadEarlierMessages()}
+    />
+  ) : null;
+
+  return (
+    <Chat
+      messages={messages.map((message) => toChatUiMessage(message, household))}
+      user={{ id: ownMemberId }}
+      theme={theme}
+      locale={i18n.language}
+      showUserNames
+      enableAnimation={false}
+      customDateHeaderText={(time) => getDateLabel(getDeviceDate(new Date(time)))}
+      renderTextMessage={renderContent}
+      renderBubble={renderBubble}
+      // The built-in input ignores the tab bar and, on edge-to-edge Android, the keyboard.
+      customBottomComponent={() => null}
+      isLastPage={!query.hasNextPage}
+      onEndReached={loadEarlierMessages}
+      onMessagePress={({ metadata }) => onMessagePress(metadata)}
+      onMessageLongPress={({ metadata }) => onMessageLongPress(metadata)}
+      flatListProps={{
+        // Also replaces chat-ui's bottom inset, which the tab bar already covers.
+        contentContainerStyle: direction === 'rtl' && styles.mirroredContent,
+        initialNumToRender: 20,
+        maintainVisibleContentPosition: VISIBLE_CONTENT_POSITION,
+        ListFooterComponent: earlierMessagesButton,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  mirroredContent: { paddingStart: ROW_MARGIN, marginEnd: -ROW_MARGIN },
+  // The negative margins even out chat-ui's fixed 16 points above and 32 below.
+  daySeparator: { color: colors.textSecondary, marginTop: -spacing.sm, marginBottom: -spacing.lg },
+});

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../config/theme';
+import { useDateLabel } from '../../hooks/useDateLabel';
+import { getDeviceDate } from '../../utils/deviceDate';
+import { Badge, IconTile, ListRow } from '../ui';
+import { MaintenanceStatusBadge } from './MaintenanceStatusBadge';
+import { STATUS_APPEARANCE } from './statusAppearance';
+
+export function MaintenanceRow({ request, household, onPress }) {
+  const { t } = useTranslation();
+  const getDateLabel = useDateLabel();
+
+  return (
+    <ListRow
+      title={request.title}
+      subtitle={t('maintenance.reporterAndDate', {
+        name: household.getMemberLabel(request.reporterMemberId),
+        date: getDateLabel(getDeviceDate(new Date(request.createdAt))),
+      })}
+      leading={<IconTile icon="wrench-outline" tone={STATUS_APPEARANCE[request.status].tone} />}
+      hasChevron
+      onPress={onPress}
+    >
+      <View style={styles.badges}>
+        <MaintenanceStatusBadge status={request.status} />
+        {request.photoCount > 0 && (
+          <Badge
+            icon="image-outline"
+            label={t('maintenance.photoCount', { count: request.photoCount })}
+          />
+        )}
+      </View>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+});

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '../../config/theme';
+import { useInstantLabel } from '../../hooks/useInstantLabel';
+import { getMaintenancePhotoPath } from '../../queries/maintenance';
+import { Photo } from '../photos/Photo';
+import { MemberByline } from '../space/MemberByline';
+import { Card, Divider, Text } from '../ui';
+import { MaintenanceStatusBadge } from './MaintenanceStatusBadge';
+
+export function MaintenanceSummary({ request, household }) {
+  const { t } = useTranslation();
+  const getInstantLabel = useInstantLabel();
+  const photoPaths = Array.from({ length: request.photoCount }, (_, photoIndex) =>
+    getMaintenancePhotoPath(household.space.id, request.id, photoIndex),
+  );
+
+  return (
+    <Card>
+      <View style={styles.row}>
+        <MaintenanceStatusBadge status={request.status} />
+      </View>
+      <Text variant="title" role="heading">
+        {request.title}
+      </Text>
+      <Text selectable>{request.description}</Text>
+      {photoPaths.length > 0 && (
+        <View style={[styles.row, photoPaths.length === 1 ? styles.singlePhoto : styles.photos]}>
+          {photoPaths.map((path, photoIndex) => (
+            <Photo
+              key={path}
+              path={path}
+              label={t('maintenance.photoLabel', { position: photoIndex + 1 })}
+              style={styles.photo}
+            />
+          ))}
+        </View>
+      )}
+      <Divider />
+      <MemberByline
+        household={household}
+        memberId={request.reporterMemberId}
+        caption={getInstantLabel(request.createdAt)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  singlePhoto: { height: 180 },
+  photos: { height: 120 },
+  photo: { flex: 1, borderRadius: radii.sm },
+});

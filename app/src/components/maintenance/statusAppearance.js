@@ -1,0 +1,6 @@
+export const STATUS_APPEARANCE = {
+  open: { tone: 'warning', icon: 'alert-circle-outline' },
+  in_progress: { tone: 'info', icon: 'progress-wrench' },
+  resolved: { tone: 'success', icon: 'check' },
+  closed: { tone: 'neutral', icon: 'archive-outline' },
+};

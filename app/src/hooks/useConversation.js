@@ -1,0 +1,48 @@
+import { useEffect } from 'react';
+
+import {
+  removeOutgoingMessage,
+  useOutgoingMessages,
+  useSendMessageMutation,
+} from '../queries/messages';
+
+/** A failed send can be stored too, when only its response was lost. */
+function isInHistory(outgoingMessage, history) {
+  return (
+    history.some(({ id }) => id === outgoingMessage.id) ||
+    outgoingMessage.sequenceNumber <= history[0]?.sequenceNumber
+  );
+}
+
+/**
+ * Joins the stored `history` and this device's outgoing messages into one list, newest first.
+ * An outgoing message has a `delivery` of 'sending', 'sent' or 'failed'.
+ */
+export function useConversation({ spaceId, ownMemberId, history }) {
+  const outgoingMessages = useOutgoingMessages(spaceId);
+  const { mutate: sendMessage } = useSendMessageMutation(spaceId);
+
+  useEffect(() => {
+    for (const message of outgoingMessages) {
+      if (isInHistory(message, history)) removeOutgoingMessage(message.id);
+    }
+  }, [outgoingMessages, history]);
+
+  const unlistedMessages = outgoingMessages
+    .filter((message) => !isInHistory(message, history))
+    .map((message) => ({ ...message, authorMemberId: ownMemberId }))
+    .reverse();
+
+  /** Reuses the id, so that the server stores the message once. */
+  function retryMessage({ id, body }) {
+    removeOutgoingMessage(id);
+    sendMessage({ id, body });
+  }
+
+  return {
+    messages: [...unlistedMessages, ...history],
+    sendMessage,
+    retryMessage,
+    discardMessage: ({ id }) => removeOutgoingMessage(id),
+  };
+}

@@ -1,0 +1,75 @@
+import {
+  createMaintenanceUpdateSchema,
+  MAINTENANCE_STATUSES,
+  MAX_MAINTENANCE_NOTE_LENGTH,
+} from '@hanjip/domain/schemas/maintenanceSchemas';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormField, FormTextField, SubmitButton } from '../components/form';
+import { STATUS_APPEARANCE } from '../components/maintenance/statusAppearance';
+import { ChipGroup, Field } from '../components/ui';
+import { useRequestForm } from '../hooks/useRequestForm';
+import { useCreateMaintenanceUpdateMutation } from '../queries/maintenance';
+import { showSuccess } from '../services/feedback';
+import { Sheet } from './Sheet';
+
+/** The form lives outside the sheet's content, so that closing the sheet keeps the draft. */
+export function MaintenanceUpdateSheet({ spaceId, request, isOpen, onClose }) {
+  const { t } = useTranslation();
+  const [updateId, setUpdateId] = useState(randomUUID);
+  const updateMutation = useCreateMaintenanceUpdateMutation(spaceId, request.id);
+  const statusOptions = MAINTENANCE_STATUSES.map((status) => ({
+    value: status,
+    label: t(`maintenance.status.${status}`),
+    icon: STATUS_APPEARANCE[status].icon,
+  }));
+
+  const form = useRequestForm({
+    // A null status leaves the request's status as it is.
+    defaultValues: { status: null, note: '' },
+    schema: createMaintenanceUpdateSchema,
+    buildRequest: (values) => ({ ...values, id: updateId }),
+    async onSubmit(update) {
+      await updateMutation.mutateAsync(update);
+      showSuccess(t('maintenance.updated'));
+      onClose();
+      form.reset();
+      setUpdateId(randomUUID());
+    },
+  });
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('maintenance.update')}
+      subtitle={request.title}
+    >
+      <FormField form={form} name="status">
+        {({ value, onChange }) => (
+          <Field label={t('maintenance.statusLabel')}>
+            <ChipGroup
+              isWrapping
+              label={t('maintenance.statusLabel')}
+              options={statusOptions}
+              value={value ?? request.status}
+              onChange={(status) => onChange(status === request.status ? null : status)}
+            />
+          </Field>
+        )}
+      </FormField>
+      <FormTextField
+        form={form}
+        name="note"
+        label={t('maintenance.noteLabel')}
+        placeholder={t('maintenance.notePlaceholder')}
+        maxLength={MAX_MAINTENANCE_NOTE_LENGTH}
+        hasCounter
+        multiline
+      />
+      <SubmitButton form={form} label={t('maintenance.saveUpdate')} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,52 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { usePhotoUpload } from '../hooks/usePhotoUpload';
+import { apiClient } from '../services/apiClient';
+import { getSpaceQueryKey } from './queryKeys';
+import { useApiMutation } from './useApiMutation';
+import { usePagedQuery } from './usePagedQuery';
+
+function getRequestsPath(spaceId) {
+  return `/spaces/${spaceId}/maintenance-requests`;
+}
+
+export function getMaintenancePhotoPath(spaceId, requestId, photoIndex) {
+  return `${getRequestsPath(spaceId)}/${requestId}/photos/${photoIndex}`;
+}
+
+/** A null `status` lists the requests of every status. */
+export function useMaintenanceRequestsQuery(spaceId, status) {
+  return usePagedQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'maintenance', 'list', status),
+    path: getRequestsPath(spaceId),
+    params: { status },
+  });
+}
+
+export function useMaintenanceRequestQuery(spaceId, requestId) {
+  return useQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'maintenance', 'detail', requestId),
+    queryFn: () => apiClient.get(`${getRequestsPath(spaceId)}/${requestId}`),
+  });
+}
+
+/** The mutation also carries the upload's `progress`, from 0 to 1. */
+export function useCreateMaintenanceRequestMutation(spaceId) {
+  const { uploadPhotos, progress } = usePhotoUpload();
+  const mutation = useApiMutation({
+    spaceId,
+    eventType: 'maintenance.changed',
+    mutationFn: ({ photos, ...fields }) =>
+      uploadPhotos({ path: getRequestsPath(spaceId), fields, fieldName: 'photos', photos }),
+  });
+  return { ...mutation, progress };
+}
+
+export function useCreateMaintenanceUpdateMutation(spaceId, requestId) {
+  return useApiMutation({
+    spaceId,
+    eventType: 'maintenance.changed',
+    mutationFn: (update) =>
+      apiClient.post(`${getRequestsPath(spaceId)}/${requestId}/updates`, update),
+  });
+}

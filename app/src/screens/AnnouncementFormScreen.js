@@ -1,0 +1,58 @@
+import {
+  createAnnouncementSchema,
+  MAX_ANNOUNCEMENT_LENGTH,
+} from '@hanjip/domain/schemas/announcementSchemas';
+import { useTranslation } from 'react-i18next';
+
+import { DiscardGuard, FormTextField, SubmitButton } from '../components/form';
+import { Banner, FormScreen } from '../components/ui';
+import { useClientId } from '../hooks/useClientId';
+import { useRequestForm } from '../hooks/useRequestForm';
+import {
+  useCreateAnnouncementMutation,
+  useUpdateAnnouncementMutation,
+} from '../queries/announcements';
+import { showSuccess } from '../services/feedback';
+
+/** Edits `route.params.announcement`, or posts a new one without it. */
+export function AnnouncementFormScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { spaceId, announcement } = route.params;
+  const clientId = useClientId();
+  const createMutation = useCreateAnnouncementMutation(spaceId);
+  const updateMutation = useUpdateAnnouncementMutation(spaceId);
+
+  const form = useRequestForm({
+    defaultValues: { body: announcement?.body ?? '' },
+    schema: createAnnouncementSchema,
+    buildRequest: (values) => ({ ...values, id: announcement?.id ?? clientId }),
+    async onSubmit(request) {
+      await (announcement ? updateMutation : createMutation).mutateAsync(request);
+      showSuccess(announcement ? t('common.saved') : t('feed.posted'));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      title={announcement ? t('feed.editTitle') : t('feed.compose')}
+      footer={<SubmitButton form={form} label={announcement ? t('common.save') : t('feed.post')} />}
+    >
+      <FormTextField
+        form={form}
+        name="body"
+        label={t('feed.announcement')}
+        placeholder={t('feed.placeholder')}
+        maxLength={MAX_ANNOUNCEMENT_LENGTH}
+        hasCounter
+        multiline
+        autoFocus
+      />
+      <Banner
+        icon={announcement ? 'pencil-outline' : 'bell-outline'}
+        message={announcement ? t('feed.editNotice') : t('feed.postNotice')}
+      />
+      <DiscardGuard form={form} />
+    </FormScreen>
+  );
+}

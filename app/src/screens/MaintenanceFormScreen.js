@@ -1,0 +1,81 @@
+import {
+  createMaintenanceRequestSchema,
+  MAX_MAINTENANCE_DESCRIPTION_LENGTH,
+  MAX_MAINTENANCE_TITLE_LENGTH,
+} from '@hanjip/domain/schemas/maintenanceSchemas';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DiscardGuard, FormField, FormTextField, SubmitButton } from '../components/form';
+import { MaintenancePhotosField } from '../components/maintenance/MaintenancePhotosField';
+import { Banner, FormScreen, ProgressBar } from '../components/ui';
+import { useClientId } from '../hooks/useClientId';
+import { useRequestForm } from '../hooks/useRequestForm';
+import { useCreateMaintenanceRequestMutation } from '../queries/maintenance';
+import { showSuccess } from '../services/feedback';
+
+export function MaintenanceFormScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { spaceId } = route.params;
+  const id = useClientId();
+  const descriptionRef = useRef(null);
+  const createMutation = useCreateMaintenanceRequestMutation(spaceId);
+  const isUploading = createMutation.isPending && createMutation.variables.photos.length > 0;
+
+  const form = useRequestForm({
+    defaultValues: { title: '', description: '', photos: [] },
+    schema: createMaintenanceRequestSchema,
+    buildRequest: ({ title, description }) => ({ id, title, description }),
+    async onSubmit(request) {
+      await createMutation.mutateAsync({ ...request, photos: form.getFieldValue('photos') });
+      showSuccess(t('maintenance.sent'));
+      navigation.replace('MaintenanceDetail', { spaceId, requestId: id });
+    },
+  });
+
+  return (
+    <FormScreen
+      title={t('maintenance.report')}
+      footer={
+        <>
+          {isUploading && (
+            <ProgressBar progress={createMutation.progress} label={t('maintenance.uploading')} />
+          )}
+          <SubmitButton form={form} label={t('maintenance.send')} />
+        </>
+      }
+    >
+      <FormTextField
+        form={form}
+        name="title"
+        label={t('maintenance.titleLabel')}
+        placeholder={t('maintenance.titlePlaceholder')}
+        maxLength={MAX_MAINTENANCE_TITLE_LENGTH}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => descriptionRef.current.focus()}
+      />
+      <FormTextField
+        ref={descriptionRef}
+        form={form}
+        name="description"
+        label={t('maintenance.descriptionLabel')}
+        placeholder={t('maintenance.descriptionPlaceholder')}
+        maxLength={MAX_MAINTENANCE_DESCRIPTION_LENGTH}
+        hasCounter
+        multiline
+      />
+      <FormField form={form} name="photos">
+        {({ value, onChange }) => (
+          <MaintenancePhotosField
+            photos={value}
+            onChange={onChange}
+            isDisabled={createMutation.isPending}
+          />
+        )}
+      </FormField>
+      <Banner tone="neutral" icon="lock-outline" message={t('maintenance.privacyNotice')} />
+      <DiscardGuard form={form} />
+    </FormScreen>
+  );
+}
