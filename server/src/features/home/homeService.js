@@ -1,0 +1,86 @@
+import { countDaysBetween, getLocalDate } from '@hanjip/domain/dates';
+import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
+import { findUpcomingCharge, getRentTerms } from '@hanjip/domain/rentSchedule';
+import {
+  listBillsAwaitingAmount,
+  listOwnCharges,
+  listOwnSpaces,
+  listPausedBills,
+  listReceiptReviews,
+  listUnsetRents,
+} from './homeQueries.js';
+
+/** Rent needs attention this many days before it is due, or earlier if the reminder is earlier. */
+const MIN_RENT_NOTICE_DAYS = 7;
+
+/** The earliest unpaid charge; else the one that generation will create next, with a null id. */
+function findNextCharge({ space, charges, today }) {
+  if (space.role !== 'tenant') return null;
+
+  const unpaidCharge = charges.find(isChargeUnpaid);
+  if (unpaidCharge) {
+    const { spaceId, ...nextCharge } = unpaidCharge;
+    return nextCharge;
+  }
+  const upcomingCharge = findUpcomingCharge({
+    terms: getRentTerms(space, space.propertyRentDay),
+    charges,
+    nextChargePeriod: space.nextChargePeriod,
+    today,
+  });
+  return upcomingCharge && { ...upcomingCharge, id: null, isOverdue: false };
+}
+
+function buildSpaceSummary({ space, charges, today }) {
+  const { id, kind, name, currency, timeZone, role, isManager, memberCount, netMinor } = space;
+  const nextCharge = findNextCharge({ space, charges, today });
+  return { id, kind, name, currency, timeZone, role, isManager, memberCount, netMinor, nextCharge };
+}
+
+function getRentAttentionType({ space, charge, today }) {
+  if (charge.status === 'rejected') return 'rent_rejected';
+  if (charge.isOverdue) return 'rent_overdue';
+
+  const noticeDays = Math.max(MIN_RENT_NOTICE_DAYS, space.reminderLeadDays);
+  const isDueSoon = countDaysBetween(today, charge.dueDate) <= noticeDays;
+  return charge.status === 'pending' && isDueSoon ? 'rent_due' : null;
+}
+
+function buildRentAttentionItems({ space, charges, today }) {
+  return charges.flatMap((charge) => {
+    const type = getRentAttentionType({ space, charge, today });
+    const { id: chargeId, spaceId, period, amountMinor, dueDate } = charge;
+    return type ? [{ type, spaceId, chargeId, period, amountMinor, dueDate }] : [];
+  });
+}
+
+/** Returns the profile's spaces, and what needs its attention with the most urgent item first. */
+export async function getHome({ pool, clock }, profileId) {
+  const now = clock.now();
+  const [spaces, ownCharges, ...otherItemLists] = await Promise.all([
+    listOwnSpaces(pool, profileId),
+    listOwnCharges(pool, { profileId, now }),
+    listReceiptReviews(pool, profileId),
+    listBillsAwaitingAmount(pool, profileId),
+    listUnsetRents(pool, { profileId, now }),
+    listPausedBills(pool, profileId),
+  ]);
+
+  const spaceStates = spaces.map((space) => ({
+    space,
+    charges: ownCharges.filter((charge) => charge.spaceId === space.id),
+    today: getLocalDate(now, space.timeZone),
+  }));
+  const rentItems = spaceStates
+    .flatMap(buildRentAttentionItems)
+    .sort((first, second) => first.dueDate.localeCompare(second.dueDate));
+
+  // The statements do not share a snapshot, so an item may name a space that `spaces` lacks.
+  const spaceIds = new Set(spaces.map((space) => space.id));
+  const otherItems = otherItemLists.flat().filter((item) => spaceIds.has(item.spaceId));
+
+  return {
+    spaces: spaceStates.map(buildSpaceSummary),
+    attentionItems: [...rentItems, ...otherItems],
+  };
+}

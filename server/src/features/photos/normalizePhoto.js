@@ -1,0 +1,41 @@
+import { MAX_PHOTO_DIMENSION, MAX_PHOTO_PIXEL_COUNT } from '@hanjip/domain/photoLimits';
+import sharp from 'sharp';
+import { ApiError } from '../../http/ApiError.js';
+
+const JPEG_QUALITY = 85;
+
+// Only these two decoders ever see uploaded bytes; libvips could also parse SVG, TIFF and others.
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+const PNG_SIGNATURE = Buffer.from([0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a]);
+
+// Each upload is decoded once, so libvips' operation cache would only hold memory.
+sharp.cache(false);
+
+function hasAcceptedSignature(buffer) {
+  return [JPEG_SIGNATURE, PNG_SIGNATURE].some((signature) =>
+    buffer.subarray(0, signature.length).equals(signature),
+  );
+}
+
+function rejectInvalidPhoto() {
+  throw new ApiError('photo_invalid');
+}
+
+/** Returns `buffer` as an upright JPEG of bounded size. sharp copies no metadata, so GPS is gone. */
+export async function normalizePhoto(buffer) {
+  if (!hasAcceptedSignature(buffer)) rejectInvalidPhoto();
+
+  // metadata() reads only the header, so the pixel count is known before any decoding.
+  const image = sharp(buffer, { limitInputPixels: false, autoOrient: true });
+  const { width, height } = await image.metadata().catch(rejectInvalidPhoto);
+  if (width * height > MAX_PHOTO_PIXEL_COUNT) {
+    throw new ApiError('photo_too_many_pixels', { maxPixelCount: MAX_PHOTO_PIXEL_COUNT });
+  }
+
+  return image
+    .resize(MAX_PHOTO_DIMENSION, MAX_PHOTO_DIMENSION, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: JPEG_QUALITY })
+    .toBuffer()
+    .catch(rejectInvalidPhoto);
+}
