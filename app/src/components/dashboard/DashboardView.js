@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAttentionItems } from '../../hooks/useAttentionItems';
+import { useDashboardQuery } from '../../queries/home';
+import { AttentionList } from '../home/AttentionList';
+import { SkeletonCard, SkeletonGroup, SkeletonHeading, SkeletonSummary } from '../skeletons';
+import { List, QueryState } from '../ui';
+import { CollectionSummary } from './CollectionSummary';
+import { PropertyCard } from './PropertyCard';
+
+function DashboardSkeleton() {
+  return (
+    <SkeletonGroup>
+      <SkeletonSummary />
+      <SkeletonHeading />
+      <SkeletonCard lineCount={4} />
+      <SkeletonCard lineCount={4} />
+    </SkeletonGroup>
+  );
+}
+
+export function DashboardView({ home, onRefresh }) {
+  const { t } = useTranslation();
+  const dashboardQuery = useDashboardQuery();
+  const attentionItems = useAttentionItems({
+    spaces: home.spaces,
+    // Each property's card has its own line for this type.
+    attentionItems: home.attentionItems.filter((item) => item.type !== 'rent_not_set'),
+  });
+
+  return (
+    <QueryState query={dashboardQuery} skeleton={<DashboardSkeleton />}>
+      {(properties) => (
+        <List
+          items={properties}
+          getKey={(property) => property.spaceId}
+          renderItem={(property) => <PropertyCard property={property} />}
+          getSectionTitle={() => t('home.properties')}
+          isJoined={false}
+          onRefresh={() => Promise.all([dashboardQuery.refetch(), onRefresh()])}
+          header={
+            <>
+              {properties.length > 0 && <CollectionSummary properties={properties} />}
+              <AttentionList items={attentionItems} />
+            </>
+          }
+        />
+      )}
+    </QueryState>
+  );
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { ConfirmSheet } from '../../modals/ConfirmSheet';
+import { useDeleteDepositEntryMutation } from '../../queries/deposits';
+import { showSuccess } from '../../services/feedback';
+import { IconButton } from '../ui';
+
+export function DeleteEntryButton({ space, entry }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney, formatFullDate } = useFormatters();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const mutation = useDeleteDepositEntryMutation({
+    spaceId: space.id,
+    memberId: entry.memberId,
+    entryId: entry.id,
+  });
+
+  function deleteEntry() {
+    mutation.mutate(undefined, {
+      onSuccess() {
+        showSuccess(t('deposits.form.deleted'));
+        navigation.goBack();
+      },
+      onSettled: () => setIsConfirming(false),
+    });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="trash-can-outline"
+        variant="muted"
+        label={t('deposits.form.delete')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={t('deposits.form.deleteTitle')}
+        message={t('deposits.form.deleteMessage', {
+          amount: formatMoney(entry.amountMinor, space.currency),
+          date: formatFullDate(entry.date),
+        })}
+        confirmLabel={t('common.delete')}
+        isBusy={mutation.isPending}
+        onConfirm={deleteEntry}
+      />
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import {
+  DEPOSIT_ENTRY_TYPES,
+  MAX_DEPOSIT_NOTE_LENGTH,
+} from '@hanjip/domain/schemas/depositSchemas';
+import { useStore } from '@tanstack/react-form';
+import { useTranslation } from 'react-i18next';
+
+import { useDepositEntryForm } from '../../hooks/useDepositEntryForm';
+import { useFormatters } from '../../hooks/useFormatters';
+import {
+  DiscardGuard,
+  FormAmountField,
+  FormDateField,
+  FormField,
+  FormTextField,
+  SubmitButton,
+} from '../form';
+import { FormScreen, SegmentedControl, Text } from '../ui';
+import { DeleteEntryButton } from './DeleteEntryButton';
+
+export function DepositEntryForm({ title, household, deposit, draft }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { space } = household;
+  const { form, availableMinor } = useDepositEntryForm({ space, deposit, draft });
+  const type = useStore(form.store, (state) => state.values.type);
+  const name = household.getMemberName(deposit.memberId);
+  const typeOptions = DEPOSIT_ENTRY_TYPES.map((value) => ({
+    value,
+    label: t(`deposits.types.${value}`),
+  }));
+
+  return (
+    <FormScreen
+      title={title}
+      subtitle={name}
+      actions={draft.id && <DeleteEntryButton space={space} entry={draft} />}
+      footer={<SubmitButton form={form} label={t('deposits.form.save')} />}
+    >
+      <FormField form={form} name="type">
+        {({ value, onChange }) => (
+          <SegmentedControl
+            label={t('deposits.form.type')}
+            options={typeOptions}
+            value={value}
+            onChange={onChange}
+          />
+        )}
+      </FormField>
+      <FormAmountField
+        form={form}
+        name="amountMinor"
+        currency={space.currency}
+        label={t('deposits.form.amount')}
+        isHero
+      />
+      {type !== 'paid' && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('deposits.form.available', {
+            amount: formatMoney(Math.max(0, availableMinor), space.currency),
+          })}
+        </Text>
+      )}
+      <FormDateField form={form} name="date" label={t('deposits.form.date')} />
+      <FormTextField
+        form={form}
+        name="note"
+        label={type === 'deduction' ? t('deposits.form.deductionNote') : t('deposits.form.note')}
+        hint={t('deposits.form.noteHint', { name })}
+        icon="pencil-outline"
+        maxLength={MAX_DEPOSIT_NOTE_LENGTH}
+        returnKeyType="done"
+      />
+      <DiscardGuard form={form} />
+    </FormScreen>
+  );
+}

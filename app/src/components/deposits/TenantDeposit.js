@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useDepositStatus } from '../../hooks/useDepositStatus';
+import { useHousehold } from '../../hooks/useHousehold';
+import { useDepositQuery } from '../../queries/deposits';
+import { ListSkeleton } from '../skeletons';
+import {
+  Button,
+  Card,
+  EmptyState,
+  FloatingButton,
+  IconTile,
+  List,
+  ListRow,
+  QueryState,
+  RowGroup,
+  Screen,
+  SummaryCard,
+} from '../ui';
+import { DepositEntryRow } from './DepositEntryRow';
+import { DepositFigures } from './DepositFigures';
+
+function DepositOverview({ deposit, space, isEditable }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const status = useDepositStatus(deposit, space.currency);
+  const routeParams = { spaceId: space.id, memberId: deposit.memberId };
+
+  return (
+    <>
+      <SummaryCard
+        label={t('deposits.held')}
+        amountMinor={deposit.heldMinor}
+        currency={space.currency}
+        caption={status.text}
+      />
+      <Card>
+        <DepositFigures deposit={deposit} currency={space.currency} />
+        {isEditable && (
+          <Button
+            variant="neutral"
+            size="small"
+            icon="pencil-outline"
+            label={t('deposits.changeAgreed')}
+            onPress={() => navigation.navigate('TenancyForm', routeParams)}
+          />
+        )}
+      </Card>
+      <RowGroup>
+        <ListRow
+          title={t('moveOut.title')}
+          subtitle={t('moveOut.description')}
+          leading={<IconTile icon="truck-outline" tone="purple" />}
+          onPress={() => navigation.navigate('MoveOut', routeParams)}
+          hasChevron
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+/** The whole screen for one tenant's deposit, as that tenant or the manager sees it. */
+export function TenantDeposit({ spaceId, memberId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const householdQuery = useHousehold(spaceId);
+  const depositQuery = useDepositQuery(spaceId, memberId);
+  const household = householdQuery.data;
+  const isOwn = household?.ownMember.id === memberId;
+  const isEditable = household?.ownMember.isManager && depositQuery.data?.hasLeft === false;
+
+  function openEntryForm(entry) {
+    navigation.navigate('DepositEntryForm', { spaceId, memberId, entry });
+  }
+
+  return (
+    <Screen
+      title={isOwn ? t('deposits.ownTitle') : t('deposits.tenantTitle')}
+      subtitle={isOwn ? household.space.name : household?.getMemberName(memberId)}
+      floatingButton={
+        isEditable && (
+          <FloatingButton label={t('deposits.addEntry')} onPress={() => openEntryForm()} />
+        )
+      }
+    >
+      <QueryState queries={[householdQuery, depositQuery]} skeleton={<ListSkeleton hasSummary />}>
+        {([{ space }, deposit]) => (
+          <List
+            query={depositQuery}
+            items={deposit.entries}
+            getSectionTitle={() => t('deposits.history')}
+            renderItem={(entry) => (
+              <DepositEntryRow
+                entry={entry}
+                currency={space.currency}
+                onPress={isEditable ? () => openEntryForm(entry) : undefined}
+              />
+            )}
+            header={<DepositOverview deposit={deposit} space={space} isEditable={isEditable} />}
+            empty={
+              <EmptyState
+                isCompact
+                illustration="deposits"
+                title={t('deposits.noEntries.title')}
+                message={t(isEditable ? 'deposits.noEntries.manager' : 'deposits.noEntries.tenant')}
+              />
+            }
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

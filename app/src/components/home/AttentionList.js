@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '../../config/theme';
+import { Button, Card, Icon, IconTile, Text } from '../ui';
+import { CardHeading } from './CardHeading';
+
+const COLLAPSED_ITEM_COUNT = 3;
+
+/** The whole card is the button, so the action is only drawn like one. */
+function ActionLabel({ label }) {
+  return (
+    <View style={styles.action}>
+      <Text variant="labelStrong" color="primaryDark">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function AttentionCard({ item }) {
+  const navigation = useNavigation();
+  return (
+    <Card tone={item.tone} onPress={() => navigation.navigate(...item.route)}>
+      <CardHeading
+        leading={<IconTile icon={item.icon} tone={item.tone} />}
+        title={item.title}
+        subtitle={item.subtitle}
+        trailing={
+          item.actionLabel ? (
+            <ActionLabel label={item.actionLabel} />
+          ) : (
+            <Icon name="chevron-right" color="textSecondary" />
+          )
+        }
+      />
+    </Card>
+  );
+}
+
+/** `items` come from useAttentionItems. A long list starts collapsed. */
+export function AttentionList({ items }) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleItems = isExpanded ? items : items.slice(0, COLLAPSED_ITEM_COUNT);
+  const hiddenCount = items.length - visibleItems.length;
+
+  return (
+    <>
+      {visibleItems.map((item) => (
+        <AttentionCard key={item.key} item={item} />
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          variant="text"
+          size="small"
+          icon="chevron-down"
+          label={t('home.attention.showMore', { count: hiddenCount })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.sm,
+    backgroundColor: colors.primarySoft,
+  },
+});

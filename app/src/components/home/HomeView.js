@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAttentionItems } from '../../hooks/useAttentionItems';
+import { List, SectionHeader } from '../ui';
+import { AttentionList } from './AttentionList';
+import { BalanceSummary } from './BalanceSummary';
+import { SpaceCard } from './SpaceCard';
+
+export function HomeView({ home, onRefresh }) {
+  const { t } = useTranslation();
+  const attentionItems = useAttentionItems(home);
+  const properties = home.spaces.filter((space) => space.kind === 'property');
+  const friendGroups = home.spaces.filter((space) => space.kind === 'friend_group');
+
+  return (
+    <List
+      items={[...properties, ...friendGroups]}
+      renderItem={(space) => <SpaceCard space={space} />}
+      getSectionTitle={(space) =>
+        space.kind === 'property' ? t('home.properties') : t('home.friendGroups')
+      }
+      isJoined={false}
+      onRefresh={onRefresh}
+      header={
+        <>
+          <BalanceSummary spaces={home.spaces} />
+          {attentionItems.length > 0 && <SectionHeader title={t('home.attention.title')} />}
+          <AttentionList items={attentionItems} />
+        </>
+      }
+    />
+  );
+}

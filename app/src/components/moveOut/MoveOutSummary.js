@@ -1,0 +1,70 @@
+import { getLocalDate } from '@hanjip/domain/dates';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { Button, ProgressRing, SummaryCard } from '../ui';
+
+function getEndDateKey(endDate, timeZone) {
+  if (!endDate) return 'moveOut.noEndDate';
+  return endDate < getLocalDate(new Date(), timeZone)
+    ? 'moveOut.movedOutOn'
+    : 'moveOut.movingOutOn';
+}
+
+export function MoveOutSummary({ statement, household: { space, ownMember } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatFullDate } = useFormatters();
+  const { memberId, endDate, deposit } = statement;
+  const lineAmounts = [statement.unpaidRentMinor, deposit.heldMinor, statement.netMinor];
+  const total = lineAmounts.length;
+  const cleared = lineAmounts.filter((amountMinor) => amountMinor === 0).length;
+
+  function renderNextStep() {
+    if (deposit.hasLeft) return null;
+    if (!endDate && ownMember.isManager) {
+      return (
+        <Button
+          size="small"
+          icon="calendar-outline"
+          label={t('moveOut.setEndDate')}
+          onPress={() => navigation.navigate('TenancyForm', { spaceId: space.id, memberId })}
+          style={styles.action}
+        />
+      );
+    }
+    if (cleared < total) return null;
+    return (
+      <Button
+        size="small"
+        label={t('moveOut.finish')}
+        onPress={() => navigation.navigate('Members', { spaceId: space.id }, { pop: true })}
+        style={styles.action}
+      />
+    );
+  }
+
+  return (
+    <SummaryCard
+      label={t(getEndDateKey(endDate, space.timeZone), {
+        date: endDate && formatFullDate(endDate),
+      })}
+      title={
+        cleared < total ? t('moveOut.remaining', { count: total - cleared }) : t('moveOut.allClear')
+      }
+      trailing={
+        <ProgressRing
+          progress={cleared / total}
+          label={t('moveOut.progress', { cleared, total })}
+        />
+      }
+      actions={renderNextStep()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+});

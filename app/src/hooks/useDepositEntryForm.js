@@ -1,0 +1,66 @@
+import { getHeldChangeMinor } from '@hanjip/domain/deposits';
+import { createDepositEntrySchema } from '@hanjip/domain/schemas/depositSchemas';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useSaveDepositEntryMutation } from '../queries/deposits';
+import { showSuccess } from '../services/feedback';
+import { toAmountInput } from '../utils/amountInput';
+import { getDeviceDate } from '../utils/deviceDate';
+import { useClientId } from './useClientId';
+import { useFormatters } from './useFormatters';
+import { useRequestForm } from './useRequestForm';
+
+/**
+ * `draft` prefills the form, and has an `id` when a stored entry is edited. `availableMinor` is the
+ * amount held without this entry, which is the most that it can deduct or refund.
+ */
+export function useDepositEntryForm({ space, deposit, draft }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney } = useFormatters();
+  const clientId = useClientId();
+  const id = draft.id ?? clientId;
+  const mutation = useSaveDepositEntryMutation({
+    spaceId: space.id,
+    memberId: deposit.memberId,
+    entryId: draft.id,
+  });
+
+  // Looked up by id, so that a retry also discounts a new entry whose response was lost.
+  const storedEntry = deposit.entries.find((entry) => entry.id === id);
+  const availableMinor = deposit.heldMinor - (storedEntry ? getHeldChangeMinor(storedEntry) : 0);
+
+  function validateAvailableAmount(entry, context) {
+    const heldMinor = availableMinor + getHeldChangeMinor(entry);
+    if (heldMinor >= 0) return;
+    context.addIssue({
+      code: 'custom',
+      path: ['amountMinor'],
+      message: 'Deductions plus refunds exceed the deposit paid.',
+      params: { code: 'deposit_excess', amount: formatMoney(-heldMinor, space.currency) },
+    });
+  }
+
+  const form = useRequestForm({
+    defaultValues: {
+      type: draft.type ?? 'paid',
+      amountMinor: toAmountInput(draft.amountMinor, space.currency),
+      note: draft.note ?? '',
+      date: draft.date ?? getDeviceDate(),
+    },
+    schema: createDepositEntrySchema.superRefine(validateAvailableAmount),
+    buildRequest: (values, { parseAmount }) => ({
+      ...values,
+      id,
+      amountMinor: parseAmount('amountMinor', space.currency),
+    }),
+    async onSubmit(entry) {
+      await mutation.mutateAsync(entry);
+      showSuccess(t('deposits.form.saved'));
+      navigation.goBack();
+    },
+  });
+
+  return { form, availableMinor };
+}

@@ -1,0 +1,43 @@
+import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ZoomableImage } from '../components/photos/ZoomableImage';
+import { Badge, IconButton } from '../components/ui';
+import { colors, spacing } from '../config/theme';
+import { useDirection } from '../hooks/useDirection';
+
+export function PhotoViewer({ source, aspectRatio, label, onClose }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const direction = useDirection();
+
+  return (
+    <Modal
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      {/* On Android a Modal is a separate window, which needs its own gesture root. */}
+      <GestureHandlerRootView style={[styles.root, { direction }]}>
+        <ZoomableImage source={source} aspectRatio={aspectRatio} label={label} />
+        <View style={[styles.closeButton, { top: insets.top + spacing.md }]}>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
+        <View style={[styles.hint, { bottom: insets.bottom + spacing.xxl }]}>
+          <Badge icon="gesture-spread" label={t('photos.zoomHint')} />
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, overflow: 'hidden', backgroundColor: colors.text },
+  closeButton: { position: 'absolute', start: spacing.screen },
+  hint: { position: 'absolute', alignSelf: 'center', pointerEvents: 'none' },
+});

@@ -1,0 +1,44 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { apiClient } from '../services/apiClient';
+import { getSpaceQueryKey } from './queryKeys';
+import { useApiMutation } from './useApiMutation';
+
+function getDepositPath(spaceId, memberId) {
+  return `/spaces/${spaceId}/members/${memberId}/deposit`;
+}
+
+export function useDepositsQuery(spaceId) {
+  return useQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'deposits'),
+    queryFn: async () => (await apiClient.get(`/spaces/${spaceId}/deposits`)).items,
+  });
+}
+
+export function useDepositQuery(spaceId, memberId) {
+  return useQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'deposits', memberId),
+    queryFn: () => apiClient.get(getDepositPath(spaceId, memberId)),
+  });
+}
+
+/** Updates the entry `entryId`, or creates one without it. */
+export function useSaveDepositEntryMutation({ spaceId, memberId, entryId }) {
+  const entriesPath = `${getDepositPath(spaceId, memberId)}/entries`;
+  return useApiMutation({
+    spaceId,
+    eventType: 'deposit.changed',
+    mutationFn: (entry) =>
+      entryId
+        ? apiClient.put(`${entriesPath}/${entryId}`, entry)
+        : apiClient.post(entriesPath, entry),
+  });
+}
+
+export function useDeleteDepositEntryMutation({ spaceId, memberId, entryId }) {
+  return useApiMutation({
+    spaceId,
+    eventType: 'deposit.changed',
+    mutationFn: () => apiClient.delete(`${getDepositPath(spaceId, memberId)}/entries/${entryId}`),
+  });
+}

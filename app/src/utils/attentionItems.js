@@ -1,0 +1,98 @@
+import { countDaysBetween, getLocalDate } from '@hanjip/domain/dates';
+
+function describeRentItem(item, { space, t, formatters }) {
+  const amount = formatters.formatMoney(item.amountMinor, space.currency);
+  return {
+    subtitle: t('home.attention.rentDetails', { name: space.name, amount }),
+    route: ['Space', { spaceId: space.id, screen: 'Rent' }],
+  };
+}
+
+function describeOverdueRent(item, context) {
+  const { t, formatters } = context;
+  return {
+    ...describeRentItem(item, context),
+    icon: 'alert-circle-outline',
+    tone: 'danger',
+    title: t('home.attention.rentOverdue', { month: formatters.formatMonth(item.period) }),
+  };
+}
+
+/** Counts the days on the device, because a cached item can be days old. */
+function describeDueRent(item, context) {
+  const { space, t } = context;
+  const dayCount = countDaysBetween(getLocalDate(new Date(), space.timeZone), item.dueDate);
+  if (dayCount < 0) return describeOverdueRent(item, context);
+
+  const nearTitles = [t('home.attention.rentDueToday'), t('home.attention.rentDueTomorrow')];
+  return {
+    ...describeRentItem(item, context),
+    icon: 'calendar-clock',
+    tone: 'warning',
+    title: nearTitles[dayCount] ?? t('home.attention.rentDue', { count: dayCount }),
+  };
+}
+
+const DESCRIBERS_BY_TYPE = {
+  rent_due: describeDueRent,
+  rent_overdue: describeOverdueRent,
+  rent_rejected: (item, context) => ({
+    ...describeRentItem(item, context),
+    icon: 'file-alert-outline',
+    tone: 'danger',
+    title: context.t('home.attention.rentRejected', {
+      month: context.formatters.formatMonth(item.period),
+    }),
+  }),
+  receipts_to_review: ({ spaceId, chargeId, receiptCount }, { t }) => ({
+    icon: 'file-check-outline',
+    tone: 'info',
+    title: t('home.attention.receiptsToReview', { count: receiptCount }),
+    actionLabel: t('home.attention.review'),
+    route: ['ChargeDetail', { spaceId, chargeId }],
+  }),
+  rent_not_set: ({ spaceId, memberId, tenantCount }, { t }) => ({
+    icon: 'account-cash-outline',
+    tone: 'warning',
+    title: t('home.attention.rentNotSet', { count: tenantCount }),
+    route: tenantCount === 1 ? ['TenancyForm', { spaceId, memberId }] : ['Members', { spaceId }],
+  }),
+  bill_amount_needed: ({ spaceId, billId, title, period }, { space, t, formatters }) => ({
+    icon: 'receipt-text-edit-outline',
+    tone: 'purple',
+    title: t('home.attention.billAmountNeeded', { title }),
+    subtitle: t('home.attention.billDetails', {
+      name: space.name,
+      month: formatters.formatMonth(period),
+    }),
+    route: ['BillAmount', { spaceId, billId, period }],
+  }),
+  bill_paused: ({ spaceId, title }, { t }) => ({
+    icon: 'pause-circle-outline',
+    tone: 'warning',
+    title: t('home.attention.billPaused', { title }),
+    route: ['Bills', { spaceId }],
+  }),
+  expense_rejected: ({ spaceId, title }, { t }) => ({
+    icon: 'cloud-alert-outline',
+    tone: 'danger',
+    title: t('home.attention.expenseRejected', { title }),
+    route: ['Space', { spaceId, screen: 'Expenses' }],
+  }),
+};
+
+/**
+ * Returns `{ key, icon, tone, title, subtitle, actionLabel?, route }` for each of `items`. An item of
+ * a type that a newer server added, or of a space that the user has left, is omitted.
+ */
+export function describeAttentionItems(items, { spaces, t, formatters }) {
+  return items.flatMap((item) => {
+    const describeItem = DESCRIBERS_BY_TYPE[item.type];
+    const space = spaces.find(({ id }) => id === item.spaceId);
+    if (!describeItem || !space) return [];
+
+    const resourceId = item.chargeId ?? item.billId ?? item.expenseId ?? space.id;
+    const key = [item.type, resourceId, item.period].join(':');
+    return { key, subtitle: space.name, ...describeItem(item, { space, t, formatters }) };
+  });
+}

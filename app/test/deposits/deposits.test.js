@@ -1,0 +1,146 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { buildList } from '../support/builders';
+import { createReply } from '../support/startApiStub';
+import { DEDUCTION, DEPOSIT, DEPOSIT_PATH, TENANT, renderDepositRoute } from './depositBuilders';
+
+const UPDATE_ROUTE = `PUT ${DEPOSIT_PATH}/entries/:entryId`;
+const DELETE_ROUTE = `DELETE ${DEPOSIT_PATH}/entries/:entryId`;
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function saveAmount(text) {
+  fireEvent.changeText(await screen.findByLabelText('Amount'), text);
+  await pressButton('Save entry');
+}
+
+function renderEntryForm(entry) {
+  return renderDepositRoute('DepositEntryForm', {
+    params: { entry },
+    routes: { [UPDATE_ROUTE]: ({ body }) => body, [DELETE_ROUTE]: createReply(204) },
+  });
+}
+
+describe('Deposits', () => {
+  test('tells the manager what a tenant has still to pay', async () => {
+    await renderDepositRoute('Deposits', {
+      routes: { 'GET /spaces/:spaceId/deposits': buildList([DEPOSIT]) },
+    });
+
+    expect(await screen.findByText('₩1,000,000 still to pay')).toBeOnTheScreen();
+  });
+
+  test('shows a tenant their own entries without a way to change them', async () => {
+    await renderDepositRoute('Deposits', { member: TENANT });
+
+    expect(await screen.findByText('Broken window')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Add entry|Broken window/ })).toBeNull();
+  });
+
+  test("does not offer to change a departed tenant's deposit", async () => {
+    await renderDepositRoute('DepositDetail', {
+      routes: { [`GET ${DEPOSIT_PATH}`]: { ...DEPOSIT, hasLeft: true } },
+    });
+    await screen.findByText('Moved out');
+
+    expect(screen.queryByRole('button', { name: 'Add entry' })).toBeNull();
+  });
+});
+
+describe('deposit entry form', () => {
+  test('asks what a deduction is for', async () => {
+    await renderEntryForm({ type: 'deduction' });
+
+    await saveAmount('1000');
+
+    expect(await screen.findByText('Say what the deduction is for.')).toBeOnTheScreen();
+  });
+
+  test('says by how much a refund exceeds the deposit', async () => {
+    await renderEntryForm({ type: 'refund' });
+
+    await saveAmount('2000000');
+
+    expect(await screen.findByText(/₩50,000 more than the deposit paid/)).toBeOnTheScreen();
+  });
+
+  test('does not count the edited entry against its own new amount', async () => {
+    const { api } = await renderEntryForm(DEDUCTION);
+
+    await saveAmount('2000000');
+
+    await screen.findByText('Entry saved');
+    expect(api.getRequests(UPDATE_ROUTE)[0].body).toMatchObject({ amountMinor: 2_000_000 });
+  });
+
+  test('deletes an entry after confirmation', async () => {
+    const { api } = await renderEntryForm(DEDUCTION);
+
+    await pressButton('Delete entry');
+    await pressButton('Delete');
+
+    await screen.findByText('Entry deleted');
+    expect(api.getRequests(DELETE_ROUTE)[0].params.entryId).toBe(DEDUCTION.id);
+  });
+});
+
+describe('move-out statement', () => {
+  const STATEMENT = {
+    memberId: TENANT.id,
+    endDate: '2027-02-28',
+    unpaidCharges: [{ id: 'charge', period: '2027-01', amountMinor: 450_000, status: 'pending' }],
+    unpaidRentMinor: 450_000,
+    deposit: DEPOSIT,
+    netMinor: -12_000,
+  };
+
+  function renderStatement({ member, ...overrides } = {}) {
+    return renderDepositRoute('MoveOut', {
+      member,
+      routes: { 'GET /spaces/:spaceId/members/:memberId/move-out': { ...STATEMENT, ...overrides } },
+    });
+  }
+
+  test('links an unpaid month to its charge', async () => {
+    const { getCurrentRoute } = await renderStatement();
+
+    await pressButton(/January 2027/);
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'ChargeDetail',
+      params: { chargeId: 'charge' },
+    });
+  });
+
+  test('prefills the refund with the amount still held', async () => {
+    await renderStatement();
+
+    await pressButton('Record refund');
+
+    expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('1,950,000');
+  });
+
+  test('links the balance with housemates to Balances', async () => {
+    const { getCurrentRoute } = await renderStatement();
+
+    await pressButton('Settle up');
+
+    await screen.findByRole('tab', { name: /Balances/ });
+    expect(getCurrentRoute().name).toBe('Balances');
+  });
+
+  test('shows a tenant the deductions but no refund action', async () => {
+    await renderStatement({ member: TENANT });
+
+    expect(await screen.findByText('Broken window')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Record refund' })).toBeNull();
+  });
+
+  test('counts only the lines that are not cleared', async () => {
+    await renderStatement({ netMinor: 0 });
+
+    expect(await screen.findByText('2 things to clear')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,157 @@
+import { addCalendarDays, getLocalDate } from '@hanjip/domain/dates';
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildList } from '../support/builders';
+import { renderApp } from '../support/renderApp';
+import { buildHomeSpace, buildPropertySummary } from './homeBuilders';
+
+const TENANT_SPACE = buildHomeSpace();
+const MANAGED_SPACE = buildHomeSpace({ role: 'landlord', isManager: true });
+
+function renderHome({ spaces = [TENANT_SPACE], attentionItems = [], properties = [] }) {
+  return renderApp({
+    routes: { 'GET /home': { spaces, attentionItems }, 'GET /dashboard': buildList(properties) },
+  });
+}
+
+function buildRentItem(dayCount) {
+  const dueDate = addCalendarDays(getLocalDate(new Date(), 'Asia/Seoul'), dayCount);
+  const ids = { spaceId: TENANT_SPACE.id, chargeId: dueDate };
+  return { type: 'rent_due', ...ids, period: '2027-01', amountMinor: 450_000, dueDate };
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('Home', () => {
+  test('offers the three ways to start when the user has no space', async () => {
+    await renderHome({ spaces: [] });
+
+    for (const name of [/Create property/, /Join with code/, /New friend group/]) {
+      expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+    }
+  });
+
+  test('adds the nets of one currency and keeps another currency apart', async () => {
+    await renderHome({
+      spaces: [
+        buildHomeSpace({ currency: 'USD', netMinor: -500 }),
+        buildHomeSpace({ netMinor: 30_000 }),
+        buildHomeSpace({ netMinor: -12_000 }),
+      ],
+    });
+
+    expect(await screen.findByText('₩18,000')).toBeOnTheScreen();
+    expect(screen.getByText('Hi Sita. Overall, you get back')).toBeOnTheScreen();
+    expect(screen.getByText('In USD, you owe')).toBeOnTheScreen();
+  });
+
+  test('does not call nets that cancel out settled', async () => {
+    await renderHome({ spaces: [5000, -5000].map((netMinor) => buildHomeSpace({ netMinor })) });
+
+    expect(await screen.findByText('Overall, you’re even')).toBeOnTheScreen();
+  });
+
+  test('shows the next charge with its status', async () => {
+    const charge = { id: 'a', period: '2027-01', amountMinor: 450_000, dueDate: '2027-01-25' };
+    const nextCharge = { ...charge, status: 'pending', isOverdue: false };
+    await renderHome({ spaces: [buildHomeSpace({ nextCharge })] });
+
+    expect(await screen.findByText('Next: ₩450,000 on Jan 25')).toBeOnTheScreen();
+    expect(screen.getByText('Pending')).toBeOnTheScreen();
+  });
+
+  test('counts the days to a due date on the device', async () => {
+    await renderHome({ attentionItems: [-1, 0, 3].map(buildRentItem) });
+
+    expect(await screen.findByText('January rent is overdue')).toBeOnTheScreen();
+    expect(screen.getByText('Rent is due today')).toBeOnTheScreen();
+    expect(screen.getByText('Rent is due in 3 days')).toBeOnTheScreen();
+  });
+
+  test('shows attention items beyond the third on request', async () => {
+    await renderHome({ attentionItems: [2, 3, 4, 5].map(buildRentItem) });
+
+    await pressButton('Show 1 more');
+
+    expect(screen.getByText('Rent is due in 5 days')).toBeOnTheScreen();
+  });
+
+  test('opens the form of a bill that awaits its amount', async () => {
+    const params = { spaceId: TENANT_SPACE.id, billId: 'bill', period: '2027-01' };
+    const attentionItems = [{ type: 'bill_amount_needed', title: 'Gas', ...params }];
+    const { getCurrentRoute } = await renderHome({ attentionItems });
+
+    await pressButton(/Enter the amount for Gas/);
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'BillAmount', params });
+  });
+
+  test('opens Join from the "Create or join" sheet', async () => {
+    const { getCurrentRoute } = await renderHome({});
+
+    await pressButton('Create or join');
+    await pressButton(/Join with code/);
+
+    expect(getCurrentRoute().name).toBe('Join');
+  });
+
+  test('has no view switch for someone who manages only a friend group', async () => {
+    await renderHome({ spaces: [buildHomeSpace({ kind: 'friend_group', isManager: true })] });
+    await screen.findByText('Friend groups');
+
+    expect(screen.queryByRole('tab', { name: 'Dashboard' })).toBeNull();
+  });
+
+  test('opens on Home for a manager who also rents', async () => {
+    await renderHome({ spaces: [MANAGED_SPACE, TENANT_SPACE] });
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+});
+
+describe('Dashboard', () => {
+  function renderDashboard(...overrides) {
+    return renderHome({ spaces: [MANAGED_SPACE], properties: overrides.map(buildPropertySummary) });
+  }
+
+  test('opens first for a manager who rents nowhere', async () => {
+    await renderDashboard({ paidCount: 1, pendingCount: 2, overdueCount: 3 });
+
+    const name = 'Mapo House. Paid: 1. Pending: 2. Overdue: 3.';
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  test('totals the rent collected for each currency', async () => {
+    await renderDashboard({}, {}, { currency: 'USD', collectedMinor: 100, chargedMinor: 900 });
+
+    expect(await screen.findByText('₩1,000,000')).toBeOnTheScreen();
+    expect(screen.getByText('of ₩3,000,000')).toBeOnTheScreen();
+    expect(screen.getByText('$1.00 of $9.00')).toBeOnTheScreen();
+  });
+
+  test('does not round an incomplete collection up to 100%', async () => {
+    await renderDashboard({ collectedMinor: 999, chargedMinor: 1000 });
+
+    expect(await screen.findByText('99%')).toBeOnTheScreen();
+  });
+
+  test('names the month of earlier unpaid rent', async () => {
+    await renderDashboard({
+      earlierUnpaidMinor: 500_000,
+      earlierUnpaidPeriodCount: 1,
+      earliestUnpaidPeriod: '2026-12',
+    });
+
+    expect(await screen.findByText('₩500,000 unpaid from December')).toBeOnTheScreen();
+  });
+
+  test('opens Maintenance from the count of open requests', async () => {
+    const { getCurrentRoute } = await renderDashboard({ openMaintenanceCount: 2 });
+
+    await pressButton('2 open maintenance requests');
+
+    expect(getCurrentRoute().name).toBe('Maintenance');
+  });
+});
