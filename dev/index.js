@@ -7,6 +7,7 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 // Each platform loads only its own modules: react-native-share throws on import in a browser.
 function createAdapters() {
   if (Platform.OS === 'web') {
+    require('./browser/preview.css');
     require('./browser/exposeAutomationApi').exposeAutomationApi();
     return require('./browser/createBrowserAdapters').createBrowserAdapters({ apiUrl });
   }

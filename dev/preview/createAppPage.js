@@ -1,5 +1,5 @@
 const SESSION_STORAGE_KEY = 'hanjip.session';
-const ACTION_TIMEOUT_MS = 20_000;
+const ACTION_TIMEOUT_MS = 30_000;
 // Metro may have to build the bundle for the first page.
 const LOAD_TIMEOUT_MS = 180_000;
 
@@ -15,12 +15,13 @@ function getPhoneMetrics(width) {
   return { height: 932, insets: { top: 59, bottom: 34 } };
 }
 
-function buildStorageState(origin, account) {
-  const session = JSON.stringify({ token: account.token, profile: account.profile });
-  return {
-    cookies: [],
-    origins: [{ origin, localStorage: [{ name: SESSION_STORAGE_KEY, value: session }] }],
-  };
+/** Runs in each new document. The session is stored once, so a sign-out survives a reload. */
+function initializeDocument({ apiUrl, sessionKey, session }) {
+  window.hanjipApiUrl = apiUrl;
+  if (window.location.protocol === 'http:' && session && !window.sessionStorage.isInitialized) {
+    window.sessionStorage.isInitialized = true;
+    window.localStorage.setItem(sessionKey, JSON.stringify(session));
+  }
 }
 
 function collectProblems(page) {
@@ -40,7 +41,11 @@ function waitForNavigator(page, load) {
   return new Promise((resolve, reject) => {
     page.once('pageerror', reject);
     load()
-      .then(() => page.waitForFunction(() => window.hanjip?.navigationRef.isReady()))
+      .then(() =>
+        page.waitForFunction(() => window.hanjip?.navigationRef.isReady(), null, {
+          timeout: LOAD_TIMEOUT_MS,
+        }),
+      )
       .then(resolve, reject);
   });
 }
@@ -80,11 +85,14 @@ export async function createAppPage(
     locale: language,
     timezoneId: timeZone,
     permissions: ['clipboard-read', 'clipboard-write'],
-    storageState: account && buildStorageState(previewUrl, account),
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   context.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
-  await context.addInitScript((url) => (window.hanjipApiUrl = url), apiUrl);
+  await context.addInitScript(initializeDocument, {
+    apiUrl,
+    sessionKey: SESSION_STORAGE_KEY,
+    session: account && { token: account.token, profile: account.profile },
+  });
   await context.routeWebSocket(METRO_SOCKET_PATTERN, () => {});
   if (now) {
     await context.clock.setSystemTime(now);
