@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { amountMinorSchema, describeIssue, idSchema, periodSchema } from './commonSchemas.js';
+import {
+  expenseCategorySchema,
+  expenseTitleSchema,
+  splitShape,
+  validateSplit,
+} from './expenseSchemas.js';
+
+const billShape = {
+  title: expenseTitleSchema,
+  // null: a variable bill, whose payer enters the amount each month.
+  amountMinor: amountMinorSchema.nullable(),
+  category: expenseCategorySchema,
+  dueDay: z.int().min(1).max(31),
+  endPeriod: periodSchema.nullable().default(null),
+  ...splitShape,
+};
+
+function validateBillSplit(bill, context) {
+  if (bill.amountMinor === null && bill.splitMode === 'custom') {
+    const issue = describeIssue(
+      'bill_custom_split_not_allowed',
+      'splitMode must be equal or percent when amountMinor is null',
+    );
+    context.addIssue({ code: 'custom', path: ['participants'], ...issue });
+  } else {
+    validateSplit(bill, context);
+  }
+}
+
+export const createBillSchema = z
+  .object({ id: idSchema, ...billShape })
+  .superRefine(validateBillSplit);
+
+export const updateBillSchema = z
+  .object({ version: z.int32().positive(), ...billShape })
+  .superRefine(validateBillSplit);
+
+export const billPeriodSchema = z.object({ period: periodSchema });

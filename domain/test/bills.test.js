@@ -1,0 +1,36 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { calculateDueDateAfter, calculateNextDueDate } from '../src/bills.js';
+
+test('a new bill is first due this month when its due day is still ahead', () => {
+  assert.equal(calculateNextDueDate({ dueDay: 25 }, { today: '2027-06-17' }), '2027-06-25');
+});
+
+test('a new bill is first due today when today is its due day', () => {
+  assert.equal(calculateNextDueDate({ dueDay: 17 }, { today: '2027-06-17' }), '2027-06-17');
+});
+
+test('a new bill is first due next month when its due day has passed', () => {
+  assert.equal(calculateNextDueDate({ dueDay: 1 }, { today: '2027-12-17' }), '2028-01-01');
+});
+
+test('an edited bill is not due again in a month that was billed', () => {
+  const history = { today: '2027-06-17', lastPeriod: '2027-06' };
+  assert.equal(calculateNextDueDate({ dueDay: 25 }, history), '2027-07-25');
+});
+
+test('an edited bill does not go back to the months since it was last billed', () => {
+  const history = { today: '2027-06-17', lastPeriod: '2027-01' };
+  assert.equal(calculateNextDueDate({ dueDay: 25 }, history), '2027-06-25');
+});
+
+test('due day 31 falls on the last day of February', () => {
+  assert.equal(calculateDueDateAfter('2028-01', { dueDay: 31 }), '2028-02-29');
+});
+
+test('a bill is due in its end month and not after it', () => {
+  const bill = { dueDay: 5, endPeriod: '2027-07' };
+  assert.equal(calculateDueDateAfter('2027-06', bill), '2027-07-05');
+  assert.equal(calculateDueDateAfter('2027-07', bill), null);
+});

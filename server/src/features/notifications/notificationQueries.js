@@ -1,0 +1,138 @@
+import { executeStatement, queryRow, queryRows } from '../../database/queries.js';
+import { REALTIME_CHANNEL } from '../../realtime/events.js';
+
+function selectMemberName(memberIdExpression) {
+  return `(
+    SELECT COALESCE(profiles.display_name, members.guest_name)
+    FROM members LEFT JOIN profiles ON profiles.id = members.profile_id
+    WHERE members.id = (${memberIdExpression})::uuid
+  )`;
+}
+
+/** The columns that renderNotification needs. */
+const NOTIFICATION_COLUMNS = `
+  notification.id, notification.sequence_number, notification.space_id, notification.member_id,
+  notification.actor_member_id, notification.type, notification.params, notification.created_at,
+  notification.read_at, space.name AS space_name, space.currency,
+  ${selectMemberName('notification.actor_member_id')} AS actor_name,
+  ${selectMemberName("notification.params ->> 'fromMemberId'")} AS sender_name,
+  ${selectMemberName("notification.params ->> 'toMemberId'")} AS receiver_name`;
+
+/** Leaves out the spaces that the recipient has left, whose screens they can no longer open. */
+const VISIBLE_NOTIFICATIONS = `
+  notifications notification
+  JOIN members recipient ON recipient.id = notification.member_id AND recipient.left_at IS NULL
+  JOIN spaces space ON space.id = notification.space_id`;
+
+/**
+ * Inserts one row per recipient, publishes notification.created to each, and returns the pushes to
+ * send as `{ notificationId, deviceToken }`. It is one statement because every write pays for it.
+ * A draft without memberId goes to every member of its space.
+ */
+export function insertNotifications(transaction, { drafts, pushToggleByType, createdAt }) {
+  return queryRows(
+    transaction,
+    `WITH inserted AS (
+       INSERT INTO notifications
+         (profile_id, space_id, member_id, actor_member_id, type, params, created_at)
+       SELECT member.profile_id, member.space_id, member.id, draft."actorMemberId", draft.type,
+         COALESCE(draft.params, '{}'), $2
+       FROM jsonb_to_recordset($1) AS draft
+         ("spaceId" uuid, "memberId" uuid, "actorMemberId" uuid, type text, params jsonb)
+       JOIN members member ON member.space_id = draft."spaceId"
+         AND (draft."memberId" IS NULL OR member.id = draft."memberId")
+       WHERE member.profile_id IS NOT NULL AND member.left_at IS NULL
+         AND member.id IS DISTINCT FROM draft."actorMemberId"
+       RETURNING id, profile_id, type, pg_notify($3, json_build_object(
+         'event', json_build_object('type', 'notification.created', 'spaceId', space_id),
+         'profileId', profile_id
+       )::text)
+     )
+     SELECT inserted.id AS notification_id, device.token AS device_token
+     FROM inserted
+     JOIN device_tokens device ON device.profile_id = inserted.profile_id
+     JOIN profiles profile ON profile.id = inserted.profile_id
+     WHERE (profile.push_enabled ->> ($4::jsonb ->> inserted.type))::boolean`,
+    [JSON.stringify(drafts), createdAt, REALTIME_CHANNEL, pushToggleByType],
+  );
+}
+
+export function listNotifications(database, { profileId, beforeSequenceNumber, limit }) {
+  return queryRows(
+    database,
+    `SELECT ${NOTIFICATION_COLUMNS} FROM ${VISIBLE_NOTIFICATIONS}
+     WHERE notification.profile_id = $1 AND notification.sequence_number < $2
+     ORDER BY notification.sequence_number DESC LIMIT $3`,
+    [profileId, beforeSequenceNumber, limit],
+  );
+}
+
+/**
+ * Returns the notification of each `{ jobId, notificationId, deviceToken }`, oldest first. A push is
+ * left out if its notification is gone, or if its token is no longer the recipient's.
+ */
+export function listPushNotifications(database, pushes) {
+  return queryRows(
+    database,
+    `SELECT ${NOTIFICATION_COLUMNS}, push."jobId", push."deviceToken", profile.language
+     FROM ${VISIBLE_NOTIFICATIONS}
+     JOIN json_to_recordset($1) AS push ("jobId" uuid, "notificationId" uuid, "deviceToken" text)
+       ON push."notificationId" = notification.id
+     JOIN profiles profile ON profile.id = notification.profile_id
+     JOIN device_tokens device ON device.token = push."deviceToken" AND device.profile_id = profile.id
+     ORDER BY notification.sequence_number`,
+    [JSON.stringify(pushes)],
+  );
+}
+
+export async function countUnreadNotifications(database, profileId) {
+  const { unreadCount } = await queryRow(
+    database,
+    `SELECT count(*) AS unread_count FROM ${VISIBLE_NOTIFICATIONS}
+     WHERE notification.profile_id = $1 AND notification.read_at IS NULL`,
+    [profileId],
+  );
+  return unreadCount;
+}
+
+export function setNotificationRead(database, { id, profileId, readAt }) {
+  return executeStatement(
+    database,
+    'UPDATE notifications SET read_at = COALESCE(read_at, $3) WHERE id = $1 AND profile_id = $2',
+    [id, profileId, readAt],
+  );
+}
+
+export function setNotificationsRead(database, { profileId, lastSequenceNumber, readAt }) {
+  return executeStatement(
+    database,
+    `UPDATE notifications SET read_at = $3
+     WHERE profile_id = $1 AND sequence_number <= $2 AND read_at IS NULL`,
+    [profileId, lastSequenceNumber, readAt],
+  );
+}
+
+/** Removes from every inbox the notifications of `type` whose params contain `params`. */
+export function deleteNotifications(database, { spaceId, type, params }) {
+  return executeStatement(
+    database,
+    'DELETE FROM notifications WHERE space_id = $1 AND type = $2 AND params @> $3',
+    [spaceId, type, params],
+  );
+}
+
+export function deleteNotificationsBefore(database, cutoff) {
+  return executeStatement(database, 'DELETE FROM notifications WHERE created_at < $1', [cutoff]);
+}
+
+/** A session is one device, so its new token replaces its previous one. */
+export function upsertDeviceToken(database, { token, platform, profileId, sessionId }) {
+  return executeStatement(
+    database,
+    `WITH replaced AS (DELETE FROM device_tokens WHERE session_id = $4 AND token <> $1)
+     INSERT INTO device_tokens (token, platform, profile_id, session_id)
+     SELECT $1, $2, $3, id FROM sessions WHERE id = $4 FOR KEY SHARE
+     ON CONFLICT (token) DO UPDATE SET platform = $2, profile_id = $3, session_id = $4`,
+    [token, platform, profileId, sessionId],
+  );
+}

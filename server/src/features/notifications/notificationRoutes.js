@@ -1,0 +1,47 @@
+import {
+  deviceTokenSchema,
+  markNotificationsReadSchema,
+} from '@hanjip/domain/schemas/notificationSchemas';
+import { Router } from 'express';
+import { sequencePageQuerySchema } from '../../http/sequencePagination.js';
+import { parseId, parseInput } from '../../http/validation.js';
+import {
+  getInboxPage,
+  getUnreadCount,
+  markNotificationRead,
+  markNotificationsRead,
+  registerDeviceToken,
+} from './notificationService.js';
+
+export function createNotificationRouter(context) {
+  const router = Router();
+
+  router.get('/notifications', async (request, response) => {
+    const query = parseInput(sequencePageQuerySchema, request.query);
+    response.json(await getInboxPage(context, request.profile, query));
+  });
+
+  router.get('/notifications/unread-count', async (request, response) => {
+    response.json({ unreadCount: await getUnreadCount(context, request.profile) });
+  });
+
+  router.put('/notifications/read', async (request, response) => {
+    const input = parseInput(markNotificationsReadSchema, request.body);
+    await markNotificationsRead(context, request.profile, input);
+    response.status(204).end();
+  });
+
+  router.put('/notifications/:notificationId/read', async (request, response) => {
+    await markNotificationRead(context, request.profile, parseId(request.params.notificationId));
+    response.status(204).end();
+  });
+
+  router.put('/device-tokens', async (request, response) => {
+    const { profile, session } = request;
+    const input = parseInput(deviceTokenSchema, request.body);
+    await registerDeviceToken(context, { profile, session }, input);
+    response.status(204).end();
+  });
+
+  return router;
+}

@@ -1,0 +1,22 @@
+/** The key of `profiles.push_enabled` that switches the push of each notification type. */
+export const PUSH_TOGGLE_BY_TYPE = {
+  settlement_recorded: 'payments',
+  settlement_undone: 'payments',
+  receipt_submitted: 'payments',
+  receipt_verified: 'payments',
+  receipt_rejected: 'payments',
+  rent_marked_paid: 'payments',
+  rent_payment_undone: 'payments',
+  expense_added: 'bills',
+  rent_due_soon: 'bills',
+  rent_overdue: 'bills',
+  bill_due_soon: 'bills',
+  bill_overdue: 'bills',
+  bill_amount_requested: 'bills',
+  bill_amount_overdue: 'bills',
+  bill_paused: 'bills',
+  announcement_posted: 'announcements',
+  maintenance_created: 'announcements',
+  maintenance_updated: 'announcements',
+  member_joined: 'announcements',
+};

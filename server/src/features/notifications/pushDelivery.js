@@ -1,0 +1,73 @@
+import { enqueueJobs } from '../../jobs/jobQueue.js';
+import { listPushNotifications } from './notificationQueries.js';
+import { renderNotification } from './renderNotification.js';
+
+const PUSH_QUEUE = 'push';
+const RETRY_LIMIT = 2;
+const WORK_OPTIONS = { batchSize: 200, pollingIntervalSeconds: 0.5, includeMetadata: true };
+// pg-boss retries a job that has been active for this long, as after a crash of its instance.
+const JOB_EXPIRY_SECONDS = 120;
+
+/** Enqueues one job per `{ notificationId, deviceToken }`, so that each is retried on its own. */
+export async function enqueuePushes(context, transaction, pushes) {
+  if (!context.pushSender || pushes.length === 0) return;
+  const jobs = pushes.map((push) => ({
+    name: PUSH_QUEUE,
+    data: push,
+    retryLimit: RETRY_LIMIT,
+    retryDelay: context.limits.pushRetryDelaySeconds,
+    expireInSeconds: JOB_EXPIRY_SECONDS,
+  }));
+  await enqueueJobs(context, transaction, jobs);
+}
+
+async function awaitWithTimeout(promise, timeoutMs) {
+  let timer;
+  const timeout = new Promise((resolve, reject) => {
+    timer = setTimeout(reject, timeoutMs, new Error(`Timed out after ${timeoutMs} ms`));
+  });
+  try {
+    await Promise.race([promise, timeout]);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+function sendPush({ pushSender, limits }, notification) {
+  const { type, deviceToken, language } = notification;
+  const payload = { type, ...renderNotification(notification, language) };
+  return awaitWithTimeout(pushSender.send(deviceToken, payload), limits.pushTimeoutMs);
+}
+
+/**
+ * Starts the sends of a batch in notification order and awaits them together. pg-boss completes the
+ * jobs that this does not mark as failed.
+ */
+async function processPushJobs(context, jobs) {
+  const pushes = jobs.map(({ id, data }) => ({ jobId: id, ...data }));
+  const notifications = await listPushNotifications(context.pool, pushes);
+  const failedJobIds = [];
+
+  await Promise.all(
+    notifications.map(async (notification) => {
+      try {
+        await sendPush(context, notification);
+      } catch (error) {
+        const job = jobs.find(({ id }) => id === notification.jobId);
+        failedJobIds.push(job.id);
+        if (job.retryCount === RETRY_LIMIT) {
+          // Only the message is logged: a sender's error object can hold tokens and credentials.
+          const details = { notificationId: notification.id, reason: String(error) };
+          context.logger.error(details, 'Push failed after the last retry');
+        }
+      }
+    }),
+  );
+  if (failedJobIds.length > 0) await context.jobQueue.fail(PUSH_QUEUE, failedJobIds);
+}
+
+export async function startPushWorker(context) {
+  if (!context.pushSender) return;
+  await context.jobQueue.createQueue(PUSH_QUEUE);
+  await context.jobQueue.work(PUSH_QUEUE, WORK_OPTIONS, (jobs) => processPushJobs(context, jobs));
+}

@@ -1,0 +1,51 @@
+import { createFormatters } from '@hanjip/domain/formatting';
+import { translate } from '../../i18n/translate.js';
+
+// Push services limit a payload to 4 kB, and an announcement can be longer than that.
+const MAX_EXCERPT_LENGTH = 140;
+
+function createExcerpt(text) {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join('');
+  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt}…` : excerpt;
+}
+
+/** Returns the i18next context, for a type that has more than one wording. */
+function getTranslationContext({ type, params, memberId, actorMemberId }) {
+  switch (type) {
+    case 'expense_added':
+      return actorMemberId === null ? 'recurring' : undefined;
+    case 'settlement_recorded':
+    case 'settlement_undone':
+      return memberId === params.toMemberId ? 'received' : 'sent';
+    case 'maintenance_updated':
+      return params.status;
+    case 'bill_due_soon':
+      return params.amountMinor === null ? 'variable' : undefined;
+    default:
+      return undefined;
+  }
+}
+
+/** Returns the `{ title, body }` of a notification row in `language`, for both inbox and push. */
+export function renderNotification(notification, language) {
+  const { type, params } = notification;
+  const { formatDate, formatMoney, formatPeriod } = createFormatters(language);
+  const formerMember = translate(language, 'formerMember');
+  const values = {
+    context: getTranslationContext(notification),
+    spaceName: notification.spaceName,
+    actorName: notification.actorName ?? formerMember,
+    senderName: notification.senderName ?? formerMember,
+    receiverName: notification.receiverName ?? formerMember,
+    title: params.title,
+    amount: params.amountMinor && formatMoney(params.amountMinor, notification.currency),
+    dueDate: params.dueDate && formatDate(params.dueDate),
+    month: params.period && formatPeriod(params.period),
+    excerpt: params.body && createExcerpt(params.body),
+  };
+  return {
+    title: translate(language, `notifications.${type}.title`, values),
+    body: translate(language, `notifications.${type}.body`, values),
+  };
+}
