@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../config/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { Amount, Card, Text } from '../ui';
+import { ChargeNotice } from './ChargeNotice';
+import { ChargeStatusBadge } from './ChargeStatusBadge';
+
+/** A charge's amount, due date and status. `children` are its actions. */
+export function ChargeCard({ charge, household, children }) {
+  const { t } = useTranslation();
+  const { formatMonth, formatDate } = useFormatters();
+  const isVoided = charge.status === 'voided';
+
+  return (
+    <Card padding={spacing.xl}>
+      <View>
+        <View style={styles.heading}>
+          <Text color="textSecondary" style={styles.caption}>
+            {t('rent.monthAndDueDate', {
+              month: formatMonth(charge.period),
+              date: formatDate(charge.dueDate),
+            })}
+          </Text>
+          <ChargeStatusBadge charge={charge} />
+        </View>
+        <Amount
+          amountMinor={charge.amountMinor}
+          currency={household.space.currency}
+          variant="display"
+          color={isVoided ? 'textSecondary' : 'text'}
+          style={isVoided && styles.voided}
+        />
+      </View>
+      <ChargeNotice charge={charge} household={household} />
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  caption: { flex: 1 },
+  voided: { textDecorationLine: 'line-through' },
+});

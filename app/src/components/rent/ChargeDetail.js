@@ -1,0 +1,74 @@
+import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { ChargeActionSheet } from '../../modals/ChargeActionSheet';
+import { CorrectChargeSheet } from '../../modals/CorrectChargeSheet';
+import { Button, Screen } from '../ui';
+import { ChargeCard } from './ChargeCard';
+import { ChargeManagement } from './ChargeManagement';
+import { ReceiptDecisionButtons } from './ReceiptDecisionButtons';
+import { ReceiptHistory } from './ReceiptHistory';
+import { RentAccountCard } from './RentAccountCard';
+import { UploadReceiptButton } from './UploadReceiptButton';
+
+export function ChargeDetail({ household, charge, onRefresh }) {
+  const { t } = useTranslation();
+  const { formatPeriod } = useFormatters();
+  const [activeAction, setActiveAction] = useState(null);
+  const { space, ownMember } = household;
+  const isOwnCharge = charge.memberId === ownMember.id;
+  const isSubmitted = charge.status === 'submitted';
+  const isAwaitingPayment = isChargeUnpaid(charge) && !isSubmitted;
+  const canManage = ownMember.isManager && !household.getMember(charge.memberId)?.leftAt;
+  const sheetProps = { household, charge, onClose: () => setActiveAction(null) };
+
+  function renderFooter() {
+    if (!isChargeUnpaid(charge)) return null;
+    const uploadButton = isOwnCharge && <UploadReceiptButton spaceId={space.id} charge={charge} />;
+    if (canManage && isSubmitted) {
+      const receiptId = charge.latestReceipt.id;
+      return (
+        <>
+          {uploadButton}
+          <ReceiptDecisionButtons key={receiptId} spaceId={space.id} receiptId={receiptId} />
+        </>
+      );
+    }
+    if (isOwnCharge) return uploadButton;
+    return (
+      <Button
+        label={t('rent.actions.markPaid.label')}
+        icon="cash-check"
+        onPress={() => setActiveAction('markPaid')}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={isOwnCharge ? t('rent.yourRent') : household.getMemberName(charge.memberId)}
+      subtitle={formatPeriod(charge.period)}
+      footer={renderFooter()}
+      onRefresh={onRefresh}
+      isScrollable
+    >
+      <ChargeCard charge={charge} household={household} />
+      {isOwnCharge && isAwaitingPayment && <RentAccountCard space={space} />}
+      <ReceiptHistory receipts={charge.receipts} household={household} />
+      {canManage && (
+        <ChargeManagement
+          household={household}
+          charge={charge}
+          offersMarkPaid={isOwnCharge && isAwaitingPayment}
+          onSelect={setActiveAction}
+        />
+      )}
+      {activeAction === 'correct' && <CorrectChargeSheet {...sheetProps} />}
+      {activeAction && activeAction !== 'correct' && (
+        <ChargeActionSheet action={activeAction} {...sheetProps} />
+      )}
+    </Screen>
+  );
+}

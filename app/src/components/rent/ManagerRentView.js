@@ -1,0 +1,112 @@
+import { addPeriods, getPeriod } from '@hanjip/domain/dates';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AddChargeSheet } from '../../modals/AddChargeSheet';
+import { useChargesQuery } from '../../queries/charges';
+import { combineQueries } from '../../queries/combineQueries';
+import { useTenanciesQuery } from '../../queries/tenancies';
+import { buildManagerRows, getPropertyDate } from '../../utils/rentOverview';
+import { ListSkeleton } from '../skeletons';
+import { EmptyState, List, QueryState } from '../ui';
+import { CollectionCard } from './CollectionCard';
+import { OrganiserCharge } from './OrganiserCharge';
+import { ReceiptReviewRow } from './ReceiptReviewRow';
+import { RentAccountCard } from './RentAccountCard';
+import { TenantChargeRow } from './TenantChargeRow';
+import { UnchargedTenantRow } from './UnchargedTenantRow';
+
+function NoTenantsState({ spaceId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      illustration="rent"
+      title={t('rent.empty.noTenantsTitle')}
+      message={t('rent.empty.noTenantsMessage')}
+      actionLabel={t('rent.inviteTenant')}
+      actionIcon="account-plus-outline"
+      onAction={() => navigation.navigate('Members', { spaceId })}
+    />
+  );
+}
+
+/** `selectedPeriod` defaults to the current period. */
+export function ManagerRentView({ household, selectedPeriod, onSelectPeriod }) {
+  const { t } = useTranslation();
+  const { space, ownMember } = household;
+  const currentPeriod = getPeriod(getPropertyDate(space));
+  const period = selectedPeriod ?? currentPeriod;
+  const [tenancyToCharge, setTenancyToCharge] = useState(null);
+
+  const query = combineQueries(
+    useChargesQuery(space.id, { period }),
+    useChargesQuery(space.id, { isUnpaid: true }),
+    useTenanciesQuery(space.id),
+  );
+  const [periodCharges, unpaidCharges, tenancies] = query.data ?? [];
+  const rows = query.data
+    ? buildManagerRows({ period, periodCharges, unpaidCharges, tenancies, household })
+    : [];
+
+  function renderRow({ section, charge, tenancy }) {
+    if (section === 'review') return <ReceiptReviewRow household={household} charge={charge} />;
+    if (charge) {
+      return (
+        <TenantChargeRow
+          household={household}
+          charge={charge}
+          showsPeriod={section === 'earlier'}
+        />
+      );
+    }
+    return (
+      <UnchargedTenantRow
+        household={household}
+        tenancy={tenancy}
+        period={period}
+        onAddCharge={() => setTenancyToCharge(tenancy)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <List
+        items={rows}
+        getSectionTitle={(row) => t(`rent.sections.${row.section}`)}
+        renderItem={renderRow}
+        onRefresh={query.refetch}
+        header={
+          <>
+            {ownMember.role === 'tenant' && <OrganiserCharge household={household} />}
+            {tenancies?.length !== 0 && (
+              <CollectionCard
+                charges={periodCharges}
+                currency={space.currency}
+                period={period}
+                maxPeriod={addPeriods(currentPeriod, 1)}
+                onChange={onSelectPeriod}
+              />
+            )}
+          </>
+        }
+        empty={
+          <QueryState query={query} skeleton={<ListSkeleton rowCount={4} />}>
+            {() => <NoTenantsState spaceId={space.id} />}
+          </QueryState>
+        }
+        footer={query.data && <RentAccountCard space={space} />}
+      />
+      {tenancyToCharge && (
+        <AddChargeSheet
+          household={household}
+          tenancy={tenancyToCharge}
+          period={period}
+          onClose={() => setTenancyToCharge(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { radii, spacing } from '../../config/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getRejectReasonText } from '../../utils/rejectReasons';
+import { Card, ListRow, RowGroup, SectionHeader, Text } from '../ui';
+import { ReceiptPhoto } from './ReceiptPhoto';
+
+function RejectionCaption({ receipt, household }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  if (receipt.decision !== 'rejected') return null;
+  return (
+    <Text variant="caption" color="textSecondary">
+      {t('receipts.rejectedBy', {
+        name: household.getMemberName(receipt.decidedByMemberId),
+        time: formatDateTime(receipt.decidedAt),
+      })}
+    </Text>
+  );
+}
+
+function EarlierReceiptRow({ receipt, household }) {
+  const { t } = useTranslation();
+  const time = useFormatters().formatDateTime(receipt.uploadedAt);
+  const isRejected = receipt.decision === 'rejected';
+
+  return (
+    <ListRow
+      leading={
+        <ReceiptPhoto
+          spaceId={household.space.id}
+          receiptId={receipt.id}
+          label={t('receipts.photoSentAt', { time })}
+          style={styles.thumbnail}
+        />
+      }
+      title={t('receipts.sentAt', { time })}
+      subtitle={
+        <Text variant="caption" color={isRejected ? 'danger' : 'textSecondary'}>
+          {isRejected ? getRejectReasonText(receipt.rejectReason, t) : t('receipts.replaced')}
+        </Text>
+      }
+    >
+      <RejectionCaption receipt={receipt} household={household} />
+    </ListRow>
+  );
+}
+
+/** The latest receipt at full width, then the earlier ones. `receipts` has the newest first. */
+export function ReceiptHistory({ receipts, household }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const [latestReceipt, ...earlierReceipts] = receipts;
+  if (!latestReceipt) return null;
+
+  return (
+    <>
+      <Card padding={spacing.md} style={styles.card}>
+        <ReceiptPhoto
+          spaceId={household.space.id}
+          receiptId={latestReceipt.id}
+          label={t('receipts.photo')}
+          contentFit="contain"
+          style={styles.photo}
+        />
+        <Text variant="caption" color="textSecondary" style={styles.caption}>
+          {t('receipts.sentAtWithZoomHint', { time: formatDateTime(latestReceipt.uploadedAt) })}
+        </Text>
+        <RejectionCaption receipt={latestReceipt} household={household} />
+      </Card>
+      {earlierReceipts.length > 0 && (
+        <>
+          <SectionHeader title={t('receipts.earlier')} />
+          <RowGroup>
+            {earlierReceipts.map((receipt) => (
+              <EarlierReceiptRow key={receipt.id} receipt={receipt} household={household} />
+            ))}
+          </RowGroup>
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+  photo: { width: '100%', aspectRatio: 1, borderRadius: radii.sm },
+  caption: { paddingTop: spacing.sm },
+  thumbnail: { width: 56, height: 72, borderRadius: radii.sm },
+});

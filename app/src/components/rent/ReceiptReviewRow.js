@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '../../config/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { ListRow } from '../ui';
+import { ReceiptDecisionButtons } from './ReceiptDecisionButtons';
+import { ReceiptPhoto } from './ReceiptPhoto';
+
+/** A submitted charge in the manager's list, with its receipt and the two decisions. */
+export function ReceiptReviewRow({ household, charge }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMonth, formatMoney } = useFormatters();
+  const { id: spaceId, currency } = household.space;
+  const receiptId = charge.latestReceipt.id;
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.summary}>
+        <ReceiptPhoto
+          spaceId={spaceId}
+          receiptId={receiptId}
+          label={t('receipts.photoFrom', { name: household.getMemberName(charge.memberId) })}
+          style={styles.thumbnail}
+        />
+        <ListRow
+          title={household.getMemberLabel(charge.memberId)}
+          subtitle={t('rent.monthAndAmount', {
+            month: formatMonth(charge.period),
+            amount: formatMoney(charge.amountMinor, currency),
+          })}
+          hasChevron
+          onPress={() => navigation.navigate('ChargeDetail', { spaceId, chargeId: charge.id })}
+          style={styles.row}
+        />
+      </View>
+      <ReceiptDecisionButtons
+        key={receiptId}
+        spaceId={spaceId}
+        receiptId={receiptId}
+        size="small"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.md, paddingVertical: 14 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  thumbnail: { width: 56, height: 56, borderRadius: radii.sm },
+  row: { flex: 1, paddingVertical: 0 },
+});

@@ -1,0 +1,107 @@
+import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
+import { useNavigation } from '@react-navigation/native';
+import { useForm, useStore } from '@tanstack/react-form';
+import { randomUUID } from 'expo-crypto';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { useUploadReceiptMutation } from '../../queries/charges';
+import { showSuccess } from '../../services/feedback';
+import { DiscardGuard, FormField, SubmitButton } from '../form';
+import { Photo } from '../photos/Photo';
+import { PhotoPicker } from '../photos/PhotoPicker';
+import { FormScreen, Illustration, Text } from '../ui';
+import { ChargeNotice } from './ChargeNotice';
+import { ReceiptTips } from './ReceiptTips';
+import { UploadStatus } from './UploadStatus';
+
+export function ReceiptUploadForm({ household, charge }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMonth, formatMoney } = useFormatters();
+  const mutation = useUploadReceiptMutation(household.space.id, charge.id);
+  const form = useForm({
+    defaultValues: { receipt: null },
+    async onSubmit({ value }) {
+      await mutation.mutateAsync(value.receipt);
+      showSuccess(t('receipts.sent'));
+      // The user may have closed the screen during the upload.
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+  const hasPhoto = useStore(form.store, (state) => state.values.receipt !== null);
+  const amount = formatMoney(charge.amountMinor, household.space.currency);
+  const screenProps = {
+    title: t('receipts.upload'),
+    subtitle: t('rent.monthAndAmount', { month: formatMonth(charge.period), amount }),
+  };
+
+  if (!isChargeUnpaid(charge)) {
+    return (
+      <FormScreen {...screenProps}>
+        <ChargeNotice charge={charge} household={household} />
+        <Text color="textSecondary">{t('receipts.notNeeded')}</Text>
+      </FormScreen>
+    );
+  }
+
+  function renderPhotoField({ value: receipt, onChange }) {
+    // The id belongs to the photo, so a retry repeats one request and a new photo is a new receipt.
+    function selectPhoto([photo]) {
+      mutation.reset();
+      onChange({ id: randomUUID(), photo });
+    }
+
+    if (!receipt) {
+      return (
+        <>
+          <Illustration name="rent" width={150} style={styles.illustration} />
+          <Text color="textSecondary" align="center">
+            {charge.status === 'submitted' ? t('receipts.replaceIntro') : t('receipts.intro')}
+          </Text>
+          <PhotoPicker onPick={selectPhoto} />
+          <ReceiptTips amountText={amount} />
+        </>
+      );
+    }
+    return (
+      <>
+        <Photo
+          photo={receipt.photo}
+          label={t('receipts.preview')}
+          contentFit="contain"
+          style={styles.preview}
+        />
+        <PhotoPicker onPick={selectPhoto} isCompact disabled={mutation.isPending} />
+      </>
+    );
+  }
+
+  return (
+    <FormScreen
+      {...screenProps}
+      footer={
+        <>
+          <UploadStatus mutation={mutation} />
+          <SubmitButton
+            form={form}
+            label={mutation.isError ? t('common.retry') : t('receipts.submit')}
+            icon={mutation.isError ? 'refresh' : undefined}
+            isDisabled={!hasPhoto}
+          />
+        </>
+      }
+    >
+      <FormField form={form} name="receipt">
+        {renderPhotoField}
+      </FormField>
+      <DiscardGuard form={form} />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: { alignSelf: 'center' },
+  preview: { flexGrow: 1, minHeight: 220 },
+});

@@ -1,0 +1,131 @@
+import { tenancySchema } from '@hanjip/domain/schemas/rentSchemas';
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from '@tanstack/react-form';
+import { useTranslation } from 'react-i18next';
+
+import { useRequestForm } from '../../hooks/useRequestForm';
+import { useSaveTenancyMutation } from '../../queries/tenancies';
+import { showSuccess } from '../../services/feedback';
+import { toAmountInput } from '../../utils/amountInput';
+import { validateFormValues } from '../../utils/validateFormValues';
+import {
+  DiscardGuard,
+  FormAmountField,
+  FormDateField,
+  FormPickerField,
+  SubmitButton,
+} from '../form';
+import { Button, FormScreen } from '../ui';
+import { NextChargePreview } from './NextChargePreview';
+
+const DAYS_OF_MONTH = Array.from({ length: 31 }, (_, index) => index + 1);
+const SHORTEST_MONTH_DAY_COUNT = 28;
+
+function RentDayField({ form, propertyRentDay }) {
+  const { t } = useTranslation();
+  const options = [
+    { value: null, label: t('tenancy.propertyRentDay', { day: propertyRentDay }) },
+    ...DAYS_OF_MONTH.map((day) => ({
+      value: day,
+      label: t('tenancy.dayOfMonth', { day }),
+      description: day > SHORTEST_MONTH_DAY_COUNT ? t('tenancy.shortMonthHint') : undefined,
+    })),
+  ];
+  return (
+    <FormPickerField
+      form={form}
+      name="rentDay"
+      label={t('tenancy.rentDay')}
+      icon="calendar-sync-outline"
+      options={options}
+    />
+  );
+}
+
+export function TenancyForm({ household, tenancy, charges }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { space } = household;
+  const { currency } = space;
+  const mutation = useSaveTenancyMutation(space.id, tenancy.memberId);
+
+  const requestDefinition = {
+    schema: tenancySchema,
+    buildRequest: (values, { parseAmount }) => ({
+      ...values,
+      monthlyRentMinor: parseAmount('monthlyRentMinor', currency),
+      depositAgreedMinor: parseAmount('depositAgreedMinor', currency),
+    }),
+  };
+  const form = useRequestForm({
+    ...requestDefinition,
+    defaultValues: {
+      monthlyRentMinor: toAmountInput(tenancy.monthlyRentMinor, currency),
+      depositAgreedMinor: toAmountInput(tenancy.depositAgreedMinor, currency),
+      rentDay: tenancy.rentDay,
+      startDate: tenancy.startDate,
+      endDate: tenancy.endDate,
+    },
+    async onSubmit(request) {
+      await mutation.mutateAsync(request);
+      showSuccess(t('tenancy.saved'));
+      navigation.goBack();
+    },
+  });
+  const values = useStore(form.store, (state) => state.values);
+  const { request } = validateFormValues({ ...requestDefinition, values });
+
+  return (
+    <FormScreen
+      title={t('tenancy.title')}
+      subtitle={household.getMemberName(tenancy.memberId)}
+      footer={
+        <>
+          {request && (
+            <NextChargePreview
+              space={space}
+              tenancy={tenancy}
+              charges={charges}
+              request={request}
+            />
+          )}
+          <SubmitButton form={form} label={t('common.save')} />
+        </>
+      }
+    >
+      <FormAmountField
+        form={form}
+        name="monthlyRentMinor"
+        currency={currency}
+        label={t('tenancy.monthlyRent')}
+        hint={t('tenancy.monthlyRentHint')}
+      />
+      <FormAmountField
+        form={form}
+        name="depositAgreedMinor"
+        currency={currency}
+        label={t('tenancy.deposit')}
+      />
+      <RentDayField form={form} propertyRentDay={space.rentDay} />
+      <FormDateField form={form} name="startDate" label={t('tenancy.startDate')} />
+      <FormDateField
+        form={form}
+        name="endDate"
+        label={t('tenancy.endDate')}
+        placeholder={t('tenancy.noEndDate')}
+        hint={t('tenancy.endDateHint')}
+        minDate={values.startDate}
+      />
+      {values.endDate && (
+        <Button
+          label={t('tenancy.removeEndDate')}
+          icon="calendar-remove-outline"
+          variant="neutral"
+          size="small"
+          onPress={() => form.setFieldValue('endDate', null)}
+        />
+      )}
+      <DiscardGuard form={form} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { MemberAvatar } from '../space/MemberAvatar';
+import { Amount, ListRow } from '../ui';
+import { ChargeStatusBadge } from './ChargeStatusBadge';
+
+/** One tenant's charge in the manager's list. `showsPeriod` names the month, not the due date. */
+export function TenantChargeRow({ household, charge, showsPeriod = false }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate, formatPeriod } = useFormatters();
+  const { space } = household;
+
+  return (
+    <ListRow
+      leading={<MemberAvatar member={household.getMember(charge.memberId)} />}
+      title={household.getMemberLabel(charge.memberId)}
+      subtitle={
+        showsPeriod
+          ? formatPeriod(charge.period)
+          : t('rent.dueOn', { date: formatDate(charge.dueDate) })
+      }
+      trailing={
+        <>
+          <Amount amountMinor={charge.amountMinor} currency={space.currency} />
+          <ChargeStatusBadge charge={charge} />
+        </>
+      }
+      onPress={() =>
+        navigation.navigate('ChargeDetail', { spaceId: space.id, chargeId: charge.id })
+      }
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
+import { findUpcomingCharge, getRentTerms } from '@hanjip/domain/rentSchedule';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { useChargesQuery } from '../../queries/charges';
+import { combineQueries } from '../../queries/combineQueries';
+import { useTenanciesQuery } from '../../queries/tenancies';
+import { findFeaturedCharge, getPropertyDate } from '../../utils/rentOverview';
+import { List, ListRow, QueryState } from '../ui';
+import { ChargeStatusBadge } from './ChargeStatusBadge';
+import { LeaseSummary } from './LeaseSummary';
+import { NoChargesState } from './NoChargesState';
+import { OwnChargeCard } from './OwnChargeCard';
+import { RentAccountCard } from './RentAccountCard';
+import { RentSkeleton } from './RentSkeleton';
+
+function MonthRow({ space, charge }) {
+  const navigation = useNavigation();
+  const { formatPeriod, formatMoney } = useFormatters();
+  return (
+    <ListRow
+      title={formatPeriod(charge.period)}
+      subtitle={formatMoney(charge.amountMinor, space.currency)}
+      trailing={<ChargeStatusBadge charge={charge} />}
+      onPress={() =>
+        navigation.navigate('ChargeDetail', { spaceId: space.id, chargeId: charge.id })
+      }
+    />
+  );
+}
+
+/** `tenancy` is undefined for a landlord who has transferred the management. */
+function TenantRentList({ household, charges, tenancy, onRefresh }) {
+  const { t } = useTranslation();
+  const { space } = household;
+  const featuredCharge = findFeaturedCharge(charges);
+  const otherCharges = charges.filter((charge) => charge !== featuredCharge);
+  const closedCharges = otherCharges.filter((charge) => !isChargeUnpaid(charge));
+  const hasLaterMonth = featuredCharge && closedCharges[0]?.period > featuredCharge.period;
+  const closedTitle = hasLaterMonth ? t('rent.otherMonths') : t('rent.earlierMonths');
+  const upcomingCharge =
+    tenancy &&
+    findUpcomingCharge({
+      terms: getRentTerms(tenancy, space.rentDay),
+      charges,
+      nextChargePeriod: tenancy.nextChargePeriod,
+      today: getPropertyDate(space),
+    });
+
+  return (
+    <List
+      items={[...otherCharges.filter(isChargeUnpaid), ...closedCharges]}
+      getSectionTitle={(charge) => (isChargeUnpaid(charge) ? t('rent.stillOpen') : closedTitle)}
+      renderItem={(charge) => <MonthRow space={space} charge={charge} />}
+      onRefresh={onRefresh}
+      header={
+        <>
+          {featuredCharge ? (
+            <OwnChargeCard charge={featuredCharge} household={household} />
+          ) : (
+            <NoChargesState
+              tenancy={tenancy}
+              upcomingCharge={upcomingCharge}
+              currency={space.currency}
+              isCompact={charges.length > 0}
+            />
+          )}
+          <RentAccountCard space={space} />
+        </>
+      }
+      footer={
+        tenancy?.monthlyRentMinor > 0 && (
+          <LeaseSummary space={space} tenancy={tenancy} upcomingCharge={upcomingCharge} />
+        )
+      }
+    />
+  );
+}
+
+export function TenantRentView({ household }) {
+  const { space, ownMember } = household;
+  const query = combineQueries(
+    useChargesQuery(space.id, { memberId: ownMember.id }),
+    useTenanciesQuery(space.id),
+  );
+
+  return (
+    <QueryState query={query} skeleton={<RentSkeleton />}>
+      {([charges, tenancies]) => (
+        <TenantRentList
+          household={household}
+          charges={charges}
+          tenancy={tenancies.find((tenancy) => tenancy.memberId === ownMember.id)}
+          onRefresh={query.refetch}
+        />
+      )}
+    </QueryState>
+  );
+}

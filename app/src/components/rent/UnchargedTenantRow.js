@@ -1,0 +1,53 @@
+import { calculateCharge, getRentTerms } from '@hanjip/domain/rentSchedule';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { MemberAvatar } from '../space/MemberAvatar';
+import { Badge, ListRow } from '../ui';
+
+/** A tenant who has no charge for `period`: the row says why, and opens the matching remedy. */
+export function UnchargedTenantRow({ household, tenancy, period, onAddCharge }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormatters();
+  const { space } = household;
+  const { memberId, monthlyRentMinor, nextChargePeriod } = tenancy;
+  const rowProps = {
+    leading: <MemberAvatar member={household.getMember(memberId)} />,
+    title: household.getMemberLabel(memberId),
+  };
+
+  if (monthlyRentMinor === null) {
+    return (
+      <ListRow
+        {...rowProps}
+        subtitle={t('rent.rentNotSet')}
+        trailing={<Badge label={t('rent.setRent')} tone="warning" icon="pencil-outline" />}
+        onPress={() => navigation.navigate('TenancyForm', { spaceId: space.id, memberId })}
+      />
+    );
+  }
+
+  const scheduledCharge =
+    period >= nextChargePeriod && calculateCharge(getRentTerms(tenancy, space.rentDay), period);
+  if (scheduledCharge) {
+    return (
+      <ListRow
+        {...rowProps}
+        subtitle={t('rent.dueOn', { date: formatDate(scheduledCharge.dueDate) })}
+        trailing={<Badge label={t('rent.scheduled')} icon="calendar-outline" />}
+        onPress={onAddCharge}
+      />
+    );
+  }
+
+  return (
+    <ListRow
+      {...rowProps}
+      subtitle={t('rent.notCharged')}
+      trailing={<Badge label={t('rent.addCharge')} icon="plus" />}
+      onPress={onAddCharge}
+    />
+  );
+}

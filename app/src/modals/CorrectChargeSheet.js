@@ -1,0 +1,28 @@
+import { correctChargeSchema } from '@hanjip/domain/schemas/rentSchemas';
+import { useTranslation } from 'react-i18next';
+
+import { useCorrectChargeMutation } from '../queries/charges';
+import { showSuccess } from '../services/feedback';
+import { ChargeFormSheet } from './ChargeFormSheet';
+
+export function CorrectChargeSheet({ household, charge, onClose }) {
+  const { t } = useTranslation();
+  const mutation = useCorrectChargeMutation(household.space.id, charge.id);
+
+  async function correctCharge(request) {
+    await mutation.mutateAsync(request);
+    showSuccess(t('rent.actions.correct.done'));
+  }
+
+  return (
+    <ChargeFormSheet
+      title={t('rent.actions.correct.label')}
+      submitLabel={t('common.save')}
+      household={household}
+      charge={charge}
+      schema={correctChargeSchema}
+      onSubmit={correctCharge}
+      onClose={onClose}
+    />
+  );
+}

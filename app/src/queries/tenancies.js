@@ -1,0 +1,29 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { apiClient } from '../services/apiClient';
+import { getSpaceQueryKey } from './queryKeys';
+import { useApiMutation } from './useApiMutation';
+
+/** Every tenancy for the manager, and only their own for a tenant. */
+export function useTenanciesQuery(spaceId) {
+  return useQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'tenancies'),
+    queryFn: async () => (await apiClient.get(`/spaces/${spaceId}/tenancies`)).items,
+  });
+}
+
+export function useTenancyQuery(spaceId, memberId) {
+  return useQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'tenancies', memberId),
+    queryFn: () => apiClient.get(`/spaces/${spaceId}/members/${memberId}/tenancy`),
+  });
+}
+
+export function useSaveTenancyMutation(spaceId, memberId) {
+  return useApiMutation({
+    spaceId,
+    eventType: 'tenancy.changed',
+    mutationFn: (request) =>
+      apiClient.put(`/spaces/${spaceId}/members/${memberId}/tenancy`, request),
+  });
+}

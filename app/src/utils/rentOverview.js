@@ -1,0 +1,67 @@
+import { getLocalDate } from '@hanjip/domain/dates';
+import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
+
+/** Rent falls due by the property's time zone, wherever the phone is. */
+export function getPropertyDate(space) {
+  return getLocalDate(new Date(), space.timeZone);
+}
+
+/**
+ * Returns the charge that a tenant should see first: the oldest that awaits their payment, else the
+ * oldest that awaits review, else the latest paid one. `charges` has the newest period first.
+ */
+export function findFeaturedCharge(charges) {
+  const unpaidCharges = charges.filter(isChargeUnpaid).reverse();
+  return (
+    unpaidCharges.find((charge) => charge.status !== 'submitted') ??
+    unpaidCharges[0] ??
+    charges.find((charge) => charge.status === 'paid')
+  );
+}
+
+function sumAmounts(charges) {
+  return charges.reduce((totalMinor, charge) => totalMinor + charge.amountMinor, 0);
+}
+
+/** Voided charges count toward nothing. */
+export function summarizeCollection(charges) {
+  const countedCharges = charges.filter((charge) => charge.status !== 'voided');
+  const paidCharges = charges.filter((charge) => charge.status === 'paid');
+  return {
+    collectedMinor: sumAmounts(paidCharges),
+    expectedMinor: sumAmounts(countedCharges),
+    paidCount: paidCharges.length,
+    chargeCount: countedCharges.length,
+  };
+}
+
+/**
+ * Builds the manager's list: the receipts to review from any period, then one row per tenant for
+ * `period`, then the other unpaid charges of earlier periods. A departed tenant appears only with
+ * a charge.
+ */
+export function buildManagerRows({ period, periodCharges, unpaidCharges, tenancies, household }) {
+  const createChargeRow = (section) => (charge) => ({
+    section,
+    id: `${section}:${charge.id}`,
+    charge,
+  });
+  const oldestFirst = [...unpaidCharges].reverse();
+
+  const tenantRows = tenancies
+    .map((tenancy) => ({
+      section: 'tenants',
+      id: tenancy.id,
+      tenancy,
+      charge: periodCharges.find((charge) => charge.memberId === tenancy.memberId),
+    }))
+    .filter(({ tenancy, charge }) => charge || !household.getMember(tenancy.memberId)?.leftAt);
+
+  return [
+    ...oldestFirst.filter((charge) => charge.status === 'submitted').map(createChargeRow('review')),
+    ...tenantRows,
+    ...oldestFirst
+      .filter((charge) => charge.status !== 'submitted' && charge.period < period)
+      .map(createChargeRow('earlier')),
+  ];
+}
