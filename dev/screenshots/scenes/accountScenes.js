@@ -1,0 +1,101 @@
+const NEW_EMAIL = 'mira@hanjip.test';
+
+async function pressButton({ page, translate }, key) {
+  await page.getByRole('button', { name: await translate(key), exact: true }).click();
+}
+
+async function fillField({ page, translate }, key, text) {
+  await page.getByRole('textbox', { name: await translate(key), exact: true }).fill(text);
+}
+
+function openVerifyCode({ navigate }) {
+  return navigate('VerifyCode', { email: NEW_EMAIL });
+}
+
+export const accountScenes = [
+  { name: 'account-welcome', async show() {} },
+  { name: 'account-sign-in', show: ({ navigate }) => navigate('SignIn') },
+  {
+    name: 'account-sign-in-invalid',
+    async show(context) {
+      await context.navigate('SignIn');
+      await fillField(context, 'signIn.email', 'mira@');
+      await pressButton(context, 'signIn.sendCode');
+    },
+  },
+  {
+    name: 'account-verify-code',
+    async show(context) {
+      await openVerifyCode(context);
+      await fillField(context, 'verifyCode.code', '4829');
+    },
+  },
+  {
+    name: 'account-verify-code-wrong',
+    async show(context) {
+      await openVerifyCode(context);
+      await fillField(context, 'verifyCode.code', '482916');
+    },
+  },
+  {
+    name: 'account-create-profile',
+    async show(context) {
+      await context.stubRequests('/auth/sessions', { token: 'first-session', profile: null });
+      await openVerifyCode(context);
+      await fillField(context, 'verifyCode.code', '482916');
+      await fillField(context, 'settings.displayName', 'Mira');
+    },
+  },
+  { name: 'account-settings', account: 'sita', show: ({ navigate }) => navigate('Settings') },
+  {
+    name: 'account-settings-name',
+    account: 'stressTenant',
+    async show(context) {
+      await context.navigate('Settings');
+      await pressButton(context, 'settings.editName');
+    },
+  },
+  {
+    name: 'account-delete-blocked',
+    account: 'minjun',
+    show: ({ navigate }) => navigate('DeleteAccount'),
+  },
+  {
+    name: 'account-delete',
+    account: 'newcomer',
+    show: ({ navigate }) => navigate('DeleteAccount'),
+  },
+  {
+    name: 'account-delete-confirm',
+    account: 'newcomer',
+    async show(context) {
+      await context.navigate('DeleteAccount');
+      await pressButton(context, 'deleteAccount.submit');
+    },
+  },
+  {
+    name: 'account-delete-loading',
+    account: 'newcomer',
+    async show({ holdRequests, navigate }) {
+      await holdRequests('/deletion-blockers');
+      await navigate('DeleteAccount');
+    },
+  },
+  {
+    name: 'account-delete-error',
+    account: 'newcomer',
+    async show({ failRequests, navigate, page, translate }) {
+      await failRequests('/deletion-blockers');
+      await navigate('DeleteAccount');
+      await page.getByText(await translate('common.loadFailed')).waitFor();
+    },
+  },
+  {
+    name: 'account-delete-offline',
+    account: 'newcomer',
+    async show({ setOffline, navigate }) {
+      await setOffline(true);
+      await navigate('DeleteAccount');
+    },
+  },
+];

@@ -1,0 +1,75 @@
+import { withTransaction } from '../../database/withTransaction.js';
+import { ApiError } from '../../http/ApiError.js';
+import { publishEvent } from '../../realtime/events.js';
+import { endAccountSessions } from '../auth/authService.js';
+import { deleteBankDetails } from '../bankDetails/bankDetailsQueries.js';
+import { departMember, listDepartureBlockers } from '../members/departureService.js';
+import { deleteUnreferencedPhotos } from '../photos/photoStorage.js';
+import { deleteUnverifiedReceipts } from '../receipts/receiptQueries.js';
+import { deleteSpaceRow } from '../spaces/spaceQueries.js';
+import {
+  anonymizeProfile,
+  deleteProfileNotifications,
+  listMemberships,
+  lockProfileSpaces,
+} from './accountQueries.js';
+
+async function listMembershipBlockers(database, membership) {
+  const { memberId, spaceId, spaceName, currency, isManager, hasOtherAccounts } = membership;
+  const blockers = await listDepartureBlockers(database, { memberId });
+  if (isManager && hasOtherAccounts) {
+    blockers.push({ code: 'manages_members', amountMinor: null });
+  }
+  return blockers.map((blocker) => ({ ...blocker, spaceId, spaceName, currency }));
+}
+
+/** Lists what prevents the deletion, as `{ code, amountMinor, spaceId, spaceName, currency }`. */
+export async function listDeletionBlockers(database, profileId) {
+  const memberships = await listMemberships(database, profileId);
+  const blockers = [];
+  for (const membership of memberships.filter(({ isActive }) => isActive)) {
+    blockers.push(...(await listMembershipBlockers(database, membership)));
+  }
+  return blockers;
+}
+
+/** Departs from the space, or deletes it if no other account could open it afterwards. */
+async function endMembership(context, transaction, membership) {
+  const { memberId, spaceId, isActive, hasOtherAccounts } = membership;
+  await deleteBankDetails(transaction, memberId);
+  if (!isActive) {
+    // The space's history still shows the name that this deletion removes.
+    await publishEvent(transaction, { type: 'member.changed', spaceId });
+  } else if (hasOtherAccounts) {
+    await departMember(context, transaction, { space: { id: spaceId }, memberId });
+  } else {
+    await deleteSpaceRow(transaction, spaceId);
+  }
+}
+
+/** Removes the account's personal data. Its ledger rows and verified receipts remain, unnamed. */
+export async function deleteAccount(context, profile) {
+  const receiptFileNames = await withTransaction(context.pool, async (transaction) => {
+    // Every write locks its space before it references a profile, so the order is the same here.
+    // Updating the profile waits for joins in progress, whose spaces the second call then locks.
+    await lockProfileSpaces(transaction, profile.id);
+    await anonymizeProfile(transaction, profile.id, context.clock.now());
+    await lockProfileSpaces(transaction, profile.id);
+
+    const blockers = await listDeletionBlockers(transaction, profile.id);
+    if (blockers.length > 0) {
+      throw new ApiError('account_deletion_blocked', { blockers });
+    }
+
+    const memberships = await listMemberships(transaction, profile.id);
+    const memberIds = memberships.map(({ memberId }) => memberId);
+    const fileNames = await deleteUnverifiedReceipts(transaction, memberIds);
+    for (const membership of memberships) {
+      await endMembership(context, transaction, membership);
+    }
+    await deleteProfileNotifications(transaction, profile.id);
+    await endAccountSessions(transaction, profile.email);
+    return fileNames;
+  });
+  await deleteUnreferencedPhotos(context, receiptFileNames);
+}
