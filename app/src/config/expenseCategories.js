@@ -1,10 +1,10 @@
-/** Icon and tone of each expense category, in the order that the form offers them. */
+/** Icon and tone of each expense category, in the order of the form, the default first. */
 export const CATEGORY_STYLES = {
+  other: { icon: 'tag-outline', tone: 'pink' },
   utilities: { icon: 'flash-outline', tone: 'warning' },
   groceries: { icon: 'cart-outline', tone: 'success' },
   household: { icon: 'sofa-outline', tone: 'purple' },
   'rent-other': { icon: 'key-outline', tone: 'info' },
-  other: { icon: 'tag-outline', tone: 'pink' },
 };
 
 export function getCategoryOptions(t) {

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { TabBar } from '../components/ui';
+import { useUnreadMessageCount } from '../queries/messages';
 import { BalancesScreen } from '../screens/BalancesScreen';
 import { ChatScreen } from '../screens/ChatScreen';
 import { ExpensesScreen } from '../screens/ExpensesScreen';
@@ -47,7 +48,7 @@ function Tabs({ spaceId, tabs, badges = {} }) {
 }
 
 function PropertyTabs({ spaceId }) {
-  const unreadCount = 0;
+  const unreadCount = useUnreadMessageCount(spaceId);
   return <Tabs spaceId={spaceId} tabs={PROPERTY_TABS} badges={{ Chat: unreadCount }} />;
 }
 

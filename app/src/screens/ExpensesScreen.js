@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ExpenseRow } from '../components/expenses/ExpenseRow';
 import { MonthSummary } from '../components/expenses/MonthSummary';
 import { ListSkeleton } from '../components/skeletons';
-import { Button, EmptyState, FloatingButton, List, QueryState, Screen } from '../components/ui';
+import { EmptyState, FloatingButton, List, QueryState, Screen } from '../components/ui';
 import { useDateLabel } from '../hooks/useDateLabel';
 import { useFormatters } from '../hooks/useFormatters';
 import { useHousehold } from '../hooks/useHousehold';
@@ -60,22 +60,14 @@ export function ExpensesScreen({ navigation, route }) {
           expense.isPinned ? t('expenses.notSynced') : getDateLabel(expense.expenseDate)
         }
         header={
-          <>
-            <MonthSummary
-              space={household.space}
-              period={period}
-              onChangePeriod={setPeriod}
-              totals={month}
-              queuedCount={isOnline ? 0 : queuedCount}
-            />
-            <Button
-              variant="text"
-              size="small"
-              icon="magnify"
-              label={t('expenses.search')}
-              onPress={() => navigation.navigate('ExpenseSearch', { spaceId })}
-            />
-          </>
+          <MonthSummary
+            space={household.space}
+            period={period}
+            onChangePeriod={setPeriod}
+            onSearch={() => navigation.navigate('ExpenseSearch', { spaceId })}
+            totals={month}
+            queuedCount={isOnline ? 0 : queuedCount}
+          />
         }
         footer={
           <QueryState query={expensesQuery} skeleton={<ListSkeleton leading="tile" />}>

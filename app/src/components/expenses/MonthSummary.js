@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
-import { Amount, Card, MonthSwitcher, Text } from '../ui';
+import { Amount, Card, IconButton, MonthSwitcher, Text } from '../ui';
 import { CategoryBreakdown } from './CategoryBreakdown';
 
 function MonthTotals({ space, totals }) {
@@ -31,11 +31,19 @@ function MonthTotals({ space, totals }) {
 }
 
 /** `totals` is undefined until the month has loaded. */
-export function MonthSummary({ space, period, onChangePeriod, totals, queuedCount }) {
+export function MonthSummary({ space, period, onChangePeriod, onSearch, totals, queuedCount }) {
   const { t } = useTranslation();
   return (
     <Card>
-      <MonthSwitcher period={period} onChange={onChangePeriod} />
+      <View style={styles.toolbar}>
+        <MonthSwitcher period={period} onChange={onChangePeriod} style={styles.switcher} />
+        <IconButton
+          icon="magnify"
+          variant="muted"
+          label={t('expenses.search')}
+          onPress={onSearch}
+        />
+      </View>
       {totals && <MonthTotals space={space} totals={totals} />}
       {totals?.totalMinor > 0 && (
         <CategoryBreakdown categoryTotals={totals.categoryTotals} currency={space.currency} />
@@ -50,6 +58,8 @@ export function MonthSummary({ space, period, onChangePeriod, totals, queuedCoun
 }
 
 const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', gap: spacing.sm, marginVertical: -spacing.xs },
+  switcher: { flex: 1, marginStart: -spacing.md },
   totals: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   total: { flex: 3 },
   ownShare: { flex: 2 },

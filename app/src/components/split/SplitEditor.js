@@ -20,6 +20,11 @@ export function SplitEditor({ form, household, splitModes = SPLIT_MODES }) {
   const { rows, splitMode, participants } = useSplitPreview(form, currency);
   const participantsByMemberId = new Map(participants.map((entry) => [entry.memberId, entry]));
   const isEveryoneIncluded = participants.length === rows.length;
+  const isLandlordRow = (row) => household.getMember(row.memberId).role === 'landlord';
+  const displayedRows = [
+    ...rows.filter((row) => !isLandlordRow(row)),
+    ...rows.filter(isLandlordRow),
+  ];
 
   const setIncluded = useCallback(
     (memberIds, isIncluded) =>
@@ -58,7 +63,7 @@ export function SplitEditor({ form, household, splitModes = SPLIT_MODES }) {
         />
       )}
       <View>
-        {rows.map(({ memberId, isIncluded, percentText, shareText }) => (
+        {displayedRows.map(({ memberId, isIncluded, percentText, shareText }) => (
           <SplitRow
             key={memberId}
             member={household.getMember(memberId)}

@@ -10,7 +10,6 @@ import { Badge, Checkbox, FieldError, Text, TextField } from '../ui';
 
 function ShareInput({ splitMode, name, text, currency, onChangeText }) {
   const { t } = useTranslation();
-  const { getCurrencySymbol } = useFormatters();
   const modeProps =
     splitMode === 'percent'
       ? {
@@ -22,7 +21,6 @@ function ShareInput({ splitMode, name, text, currency, onChangeText }) {
         }
       : {
           label: t('split.shareOf', { name }),
-          prefix: getCurrencySymbol(currency),
           inputMode: getAmountInputMode(currency),
           onChangeText: (nextText) =>
             onChangeText({ shareText: regroupAmountInput(nextText, text, currency) }),
@@ -99,5 +97,5 @@ const styles = StyleSheet.create({
   member: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1 },
   percentInput: { width: 96 },
-  shareInput: { width: '42%' },
+  shareInput: { width: 132 },
 });

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { getDeviceDate } from '../../src/utils/deviceDate';
+import { buildMember, buildSpace, createSpaceRoutes } from '../support/builders';
+import { renderApp } from '../support/renderApp';
+import { createReply } from '../support/startApiStub';
+
+export const LIST_ROUTE = 'GET /spaces/:spaceId/expenses';
+export const CREATE_ROUTE = 'POST /spaces/:spaceId/expenses';
+
+export const landlord = buildMember({ name: 'Jiyoung', role: 'landlord', isManager: true });
+export const sita = buildMember({ name: 'Sita' });
+export const minjun = buildMember({ name: 'Minjun' });
+export const ayesha = buildMember({ name: 'Ayesha' });
+export const space = buildSpace({ member: sita, memberCount: 4 });
+
+export function buildExpense(overrides) {
+  return {
+    id: randomUUID(),
+    spaceId: space.id,
+    title: 'Electricity',
+    amountMinor: 60_000,
+    category: 'utilities',
+    expenseDate: getDeviceDate(),
+    payerMemberId: sita.id,
+    splitMode: 'equal',
+    version: 1,
+    createdByMemberId: sita.id,
+    deletedAt: null,
+    recurringBillId: null,
+    shares: [sita, minjun].map(({ id }) => ({
+      memberId: id,
+      shareMinor: 30_000,
+      basisPoints: null,
+    })),
+    ...overrides,
+  };
+}
+
+export function buildExpensePage(items, overrides) {
+  const totalMinor = items.reduce((sum, expense) => sum + expense.amountMinor, 0);
+  return {
+    items,
+    nextCursor: null,
+    totalMinor,
+    ownShareMinor: 0,
+    expenseCount: items.length,
+    categoryTotals: [],
+    ...overrides,
+  };
+}
+
+/** Opens the Expenses tab as Sita. */
+export async function openExpensesTab({
+  expenses = [],
+  members = [landlord, sita, minjun, ayesha],
+  routes,
+  ...options
+} = {}) {
+  const app = await renderApp({
+    route: { name: 'Space', params: { spaceId: space.id, screen: 'Expenses' } },
+    routes: {
+      ...createSpaceRoutes({ space, members }),
+      [LIST_ROUTE]: buildExpensePage(expenses),
+      [CREATE_ROUTE]: ({ body }) => createReply(201, body),
+      ...routes,
+    },
+    ...options,
+  });
+  await screen.findByText('House total');
+  return app;
+}
+
+export async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function enterText(label, text) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+export async function addExpense({ amount = '10000', title = 'Rice' } = {}) {
+  await pressButton('Add expense');
+  await enterText('Amount', amount);
+  await enterText('Title', title);
+  await pressButton('Save expense');
+}

@@ -1,0 +1,25 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { MemberAvatar } from '../../src/components/space/MemberAvatar';
+import { buildMember } from '../support/builders';
+import { enterText, openExpensesTab, pressButton, sita } from './expenseFixtures';
+
+// Every split row renders one avatar, so the avatar's calls count row renders.
+jest.mock('../../src/components/space/MemberAvatar', () => ({ MemberAvatar: jest.fn(() => null) }));
+
+test.each([
+  ['Percentage', 'Percentage for Guest 7'],
+  ['Custom', 'Share for Guest 7'],
+])('a keystroke in a 30-member %s split re-renders one row', async (splitMode, inputLabel) => {
+  const guests = Array.from({ length: 29 }, (_, index) => buildMember({ name: `Guest ${index}` }));
+  await openExpensesTab({ members: [sita, ...guests] });
+  await pressButton('Add expense');
+  await enterText('Amount', '300000');
+  await userEvent.press(screen.getByRole('tab', { name: splitMode }));
+  MemberAvatar.mockClear();
+
+  await enterText(inputLabel, '5');
+
+  const renderedNames = new Set(MemberAvatar.mock.calls.map(([{ member }]) => member.name));
+  expect([...renderedNames]).toEqual(['Guest 7']);
+});

@@ -1,0 +1,23 @@
+import { regroupAmountInput, toAmountInput } from '../../src/utils/amountInput';
+
+test.each([
+  ['groups thousands as a digit is typed', '1,0000', '1,000', '10,000'],
+  ['regroups after a digit is deleted', '10,00', '10,000', '1,000'],
+  ['groups pasted digits', '450000', '', '450,000'],
+  ['leaves pasted commas for the parser', '100,5', '', '100,5'],
+  ['leaves other scripts for the parser', '४५००००', '', '४५००००'],
+])('%s', (_title, text, previousText, expectedText) => {
+  expect(regroupAmountInput(text, previousText, 'KRW')).toBe(expectedText);
+});
+
+test('keeps a typed comma in a currency with decimals', () => {
+  expect(regroupAmountInput('15,3', '15,', 'EUR')).toBe('15,3');
+});
+
+test.each([
+  [3_000_000_000, 'KRW', '3,000,000,000'],
+  [125_050, 'USD', '1250.50'],
+  [null, 'USD', ''],
+])('writes %s %s as "%s"', (amountMinor, currency, expectedText) => {
+  expect(toAmountInput(amountMinor, currency)).toBe(expectedText);
+});

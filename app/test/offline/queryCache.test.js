@@ -1,0 +1,100 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { queryClient } from '../../src/services/queryClient';
+import { MAX_CACHE_BYTES } from '../../src/services/queryPersistence';
+import {
+  buildExpense,
+  LIST_ROUTE,
+  openExpensesTab,
+  pressButton,
+  space,
+} from '../expenses/expenseFixtures';
+import { buildProfile } from '../support/builders';
+import { createErrorReply } from '../support/startApiStub';
+
+const EXPENSES_TAB = ['Space', { spaceId: space.id, screen: 'Expenses' }];
+
+async function readStoredText() {
+  const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  return rows.map(([, value]) => value).join('');
+}
+
+function waitUntilStored(text) {
+  return waitFor(async () => expect((await readStoredText()).includes(text)).toBe(true));
+}
+
+async function cacheExpensesTab() {
+  const app = await openExpensesTab({ expenses: [buildExpense({ title: 'Water' })] });
+  await waitUntilStored('Water');
+  return app;
+}
+
+test('shows a visited screen under the offline banner after a cold start', async () => {
+  const { setOnline, restart, navigate } = await cacheExpensesTab();
+  await setOnline(false);
+  await restart();
+  await navigate(...EXPENSES_TAB);
+
+  expect(await screen.findByText('Water')).toBeOnTheScreen();
+  expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
+});
+
+test('shows a visited screen when the network is up but the server is unreachable', async () => {
+  const { api, restart, navigate } = await cacheExpensesTab();
+  api.setReachable(false);
+  await restart();
+  await navigate(...EXPENSES_TAB);
+
+  expect(await screen.findByText('Water')).toBeOnTheScreen();
+  expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
+});
+
+test('says that a month never visited needs a connection', async () => {
+  const { setOnline } = await openExpensesTab();
+  await setOnline(false);
+  await pressButton('Previous month');
+
+  expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+});
+
+test('never shows the cache to another account', async () => {
+  const { adapters, setOnline, restart, navigate } = await cacheExpensesTab();
+  const otherSession = { token: 'other-token', profile: buildProfile() };
+  await adapters.secureStorage.setItem('hanjip.session', JSON.stringify(otherSession));
+  await setOnline(false);
+  await restart();
+  await navigate(...EXPENSES_TAB);
+
+  expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  expect(await readStoredText()).not.toContain('Water');
+});
+
+test('stores the newest queries within the size limit', async () => {
+  await openExpensesTab();
+  for (let index = 0; index < 10; index += 1) {
+    const data = `query-${index}-${'x'.repeat(MAX_CACHE_BYTES / 5)}`;
+    queryClient.setQueryData(['large', index], data, { updatedAt: index + 1 });
+  }
+  await waitUntilStored('query-9-');
+
+  expect((await readStoredText()).length).toBeLessThanOrEqual(MAX_CACHE_BYTES);
+});
+
+test('drops cached data once the account loses access', async () => {
+  const { api } = await cacheExpensesTab();
+  api.setRoutes({ 'GET /spaces/:spaceId': createErrorReply(404, 'space_not_found') });
+  await api.emitEvent({ type: 'membership.changed', spaceId: space.id });
+
+  await waitFor(() => expect(screen.queryByText('Water')).toBeNull());
+});
+
+test('retries a failed read once', async () => {
+  const { api } = await openExpensesTab();
+  const previousRequestCount = api.getRequests(LIST_ROUTE).length;
+  api.setRoutes({ [LIST_ROUTE]: createErrorReply(500, 'internal_error') });
+  await pressButton('Previous month');
+  await screen.findByRole('button', { name: /Retry|Try again/ });
+
+  expect(api.getRequests(LIST_ROUTE)).toHaveLength(previousRequestCount + 2);
+});

@@ -1,0 +1,132 @@
+function pressButton({ page, translate }, key) {
+  return translate(key).then((name) => page.getByRole('button', { name }).last().click());
+}
+
+function openExpensesTab({ navigate, demo }, spaceKey = 'mapo') {
+  return navigate('Space', { spaceId: demo.spaces[spaceKey].id, screen: 'Expenses' });
+}
+
+async function fillForm(context, { spaceKey, amount = '60000', splitMode } = {}) {
+  const { page, translate } = context;
+  await openExpensesTab(context, spaceKey);
+  await pressButton(context, 'expenses.add');
+  await page
+    .getByRole('textbox', { name: await translate('expenses.amount'), exact: true })
+    .fill(amount);
+  await page
+    .getByRole('textbox', { name: await translate('expenses.title'), exact: true })
+    .fill('Gas bill');
+  if (splitMode) {
+    await page.getByRole('tab', { name: await translate(`split.modes.${splitMode}`) }).click();
+  }
+}
+
+async function openNewestExpense({ navigate, demo }) {
+  const spaceId = demo.spaces.mapo.id;
+  const { items } = await demo.accounts.sita.api.get(`/spaces/${spaceId}/expenses`);
+  await navigate('ExpenseDetail', { spaceId, expenseId: items[0].id });
+}
+
+async function queueExpense(context) {
+  await fillForm(context);
+  await context.waitUntilSettled();
+  await context.setOffline(true);
+  await pressButton(context, 'expenses.save');
+}
+
+export const expenseScenes = [
+  { name: 'expenses', account: 'sita', show: openExpensesTab },
+  {
+    name: 'expenses-stress',
+    account: 'stressTenant',
+    show: (context) => openExpensesTab(context, 'stress'),
+  },
+  {
+    name: 'expenses-empty',
+    account: 'sita',
+    async show(context) {
+      await openExpensesTab(context);
+      await pressButton(context, 'common.nextMonth');
+    },
+  },
+  {
+    name: 'expenses-loading',
+    account: 'sita',
+    prepare: ({ holdRequests }) => holdRequests('/expenses'),
+    show: openExpensesTab,
+  },
+  {
+    name: 'expenses-error',
+    account: 'sita',
+    prepare: ({ failRequests }) => failRequests('/expenses'),
+    async show(context) {
+      await openExpensesTab(context);
+      await context.page.getByText(await context.translate('common.loadFailed')).waitFor();
+    },
+  },
+  { name: 'expenses-pending', account: 'sita', show: queueExpense },
+  {
+    name: 'expenses-search',
+    account: 'sita',
+    show: ({ navigate, demo }) => navigate('ExpenseSearch', { spaceId: demo.spaces.mapo.id }),
+  },
+  { name: 'expense-form-equal', account: 'sita', show: fillForm },
+  {
+    name: 'expense-form-percent',
+    account: 'sita',
+    async show(context) {
+      await fillForm(context, { splitMode: 'percent' });
+      await context.page.getByRole('textbox').last().fill('20');
+    },
+  },
+  {
+    name: 'expense-form-custom-stress',
+    account: 'stressTenant',
+    async show(context) {
+      await fillForm(context, { spaceKey: 'stress', amount: '3000000000', splitMode: 'custom' });
+      await context.page.getByRole('textbox').nth(2).fill('1500000000');
+    },
+  },
+  {
+    name: 'expense-form-invalid',
+    account: 'sita',
+    async show(context) {
+      await openExpensesTab(context);
+      await pressButton(context, 'expenses.add');
+      await pressButton(context, 'expenses.save');
+    },
+  },
+  {
+    name: 'expense-form-date',
+    account: 'sita',
+    async show(context) {
+      await fillForm(context);
+      await pressButton(context, 'common.today');
+    },
+  },
+  {
+    name: 'expense-form-discard',
+    account: 'sita',
+    async show(context) {
+      await fillForm(context);
+      await pressButton(context, 'common.close');
+    },
+  },
+  { name: 'expense-detail', account: 'sita', show: openNewestExpense },
+  {
+    name: 'expense-detail-delete',
+    account: 'landlord',
+    async show(context) {
+      await openNewestExpense(context);
+      await pressButton(context, 'expenses.delete');
+    },
+  },
+  {
+    name: 'space-menu',
+    account: 'landlord',
+    async show(context) {
+      await openExpensesTab(context);
+      await pressButton(context, 'space.more');
+    },
+  },
+];
