@@ -3,6 +3,7 @@ import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { assertManager, withSpaceLock } from '../../http/permissions.js';
 import { publishEvent, publishMembershipChange } from '../../realtime/events.js';
+import { lockActiveProfile } from '../profile/profileQueries.js';
 import { startTenancy } from '../tenancies/tenancyService.js';
 import {
   attachProfileToGuest,
@@ -39,6 +40,9 @@ export async function addAccountMember(
   transaction,
   { spaceId, profileId, role, isManager = false, guestMemberId, tenancyTerms, now },
 ) {
+  if (!(await lockActiveProfile(transaction, profileId))) {
+    throw new ApiError('unauthenticated');
+  }
   if (guestMemberId) {
     await attachProfileToGuest(transaction, { guestMemberId, profileId, role, now });
   } else {

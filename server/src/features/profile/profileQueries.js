@@ -7,6 +7,12 @@ export function findProfile(database, email) {
   return queryRow(database, sql, [email]);
 }
 
+/** Keeps the account from being deleted until the transaction ends. Undefined if it already is. */
+export function lockActiveProfile(transaction, profileId) {
+  const sql = 'SELECT id FROM profiles WHERE id = $1 AND deleted_at IS NULL FOR KEY SHARE';
+  return queryRow(transaction, sql, [profileId]);
+}
+
 export function upsertProfile(database, { email, displayName, language, pushEnabled, now }) {
   return queryRow(
     database,

@@ -1,0 +1,46 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertError } from '../support/assertions.js';
+import { generateEmail } from '../support/builders.js';
+import { setUpTestServer } from '../support/testServer.js';
+
+const server = setUpTestServer();
+
+/** Requests a code for a new email from each address in turn, and returns the statuses. */
+async function requestCodesFrom(instance, forwardedAddresses) {
+  const statuses = [];
+  for (const address of forwardedAddresses) {
+    const request = instance.anonymous.post('/auth/codes', { email: generateEmail() });
+    statuses.push((await request.set('X-Forwarded-For', address)).status);
+  }
+  return statuses;
+}
+
+test('limits an email to five codes an hour across instances', async () => {
+  const email = generateEmail();
+  const otherInstance = await server.startInstance();
+  for (const instance of [server, otherInstance, server, otherInstance, server]) {
+    await instance.anonymous.post('/auth/codes', { email });
+  }
+
+  const response = await otherInstance.anonymous.post('/auth/codes', { email });
+
+  assertError(response, 429, 'rate_limited');
+  assert.equal(response.get('Retry-After'), String(response.body.error.details.retryAfterSeconds));
+});
+
+test('limits each forwarded address separately behind a configured proxy', async () => {
+  const limits = { signInCodesPerIpPerHour: 1 };
+  const instance = await server.startInstance({ trustProxy: 1, limits });
+
+  const statuses = await requestCodesFrom(instance, ['192.0.2.1', '192.0.2.2', '192.0.2.1']);
+
+  assert.deepEqual(statuses, [202, 202, 429]);
+});
+
+test('ignores X-Forwarded-For without a configured proxy', async () => {
+  await server.pool.query('DELETE FROM rate_limits');
+  const instance = await server.startInstance({ limits: { signInCodesPerIpPerHour: 1 } });
+
+  assert.deepEqual(await requestCodesFrom(instance, ['192.0.2.3', '192.0.2.4']), [202, 429]);
+});

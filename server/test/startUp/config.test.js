@@ -1,0 +1,45 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readConfig } from '../../src/config.js';
+
+const REQUIRED_VARIABLES = {
+  DATABASE_URL: 'postgres://localhost/hanjip',
+  PORT: '3000',
+  SMTP_URL: 'smtp://localhost:25',
+  MAIL_FROM: 'Hanjip <sign-in@example.com>',
+  AUTH_SECRET: 'a'.repeat(32),
+  UPLOAD_DIRECTORY: '/var/lib/hanjip',
+};
+
+const INVALID_VARIABLES = {
+  DATABASE_URL: 'mysql://localhost/hanjip',
+  PORT: '70000',
+  TRUST_PROXY: 'true',
+  SMTP_URL: 'https://localhost',
+  MAIL_FROM: 'Hanjip',
+  AUTH_SECRET: 'short-secret',
+  REQUESTS_PER_MINUTE: '-5',
+};
+
+test('trusts no proxy and loads no push sender by default', () => {
+  const { trustProxy, pushSenderModule } = readConfig(REQUIRED_VARIABLES);
+
+  assert.deepEqual([trustProxy, pushSenderModule], [0, undefined]);
+});
+
+for (const name of Object.keys(REQUIRED_VARIABLES)) {
+  test(`names ${name} when it is empty`, () => {
+    assert.throws(() => readConfig({ ...REQUIRED_VARIABLES, [name]: '' }), {
+      message: `Invalid configuration: ${name} is not set`,
+    });
+  });
+}
+
+for (const [name, value] of Object.entries(INVALID_VARIABLES)) {
+  test(`names an invalid ${name} without quoting its value`, () => {
+    assert.throws(
+      () => readConfig({ ...REQUIRED_VARIABLES, [name]: value }),
+      ({ message }) => message.includes(`${name} must`) && !message.includes(value),
+    );
+  });
+}
