@@ -1,0 +1,88 @@
+import { buildInviteLink, formatInviteCode } from '@hanjip/domain/inviteCodes';
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { colors, spacing } from '../../config/theme';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useFormatters } from '../../hooks/useFormatters';
+import { showError, showSuccess } from '../../services/feedback';
+import { isInviteExpired } from '../../utils/inviteExpiry';
+import { Badge, Button, Card, Text } from '../ui';
+
+/** An invite's code and expiry, with copy and share buttons while it is valid. */
+export function InviteCodePanel({ invite, spaceName, children }) {
+  const { t } = useTranslation();
+  const { sharing } = useAdapters();
+  const { formatDateTime, isolateLeftToRight } = useFormatters();
+  const code = formatInviteCode(invite.inviteCode);
+  const date = formatDateTime(invite.expiresAt);
+  const isExpired = isInviteExpired(invite);
+
+  async function copyCode() {
+    await setStringAsync(code);
+    showSuccess(t('common.copied'));
+  }
+
+  function shareInvite() {
+    const message = t('invites.shareMessage', {
+      name: spaceName,
+      code: isolateLeftToRight(code),
+      date,
+      link: buildInviteLink(invite.inviteCode),
+    });
+    return sharing.shareText(message).catch(showError);
+  }
+
+  return (
+    <>
+      <Card variant="tinted" style={[styles.panel, isExpired && styles.expiredPanel]}>
+        <Text
+          variant="display"
+          color={isExpired ? 'textSecondary' : 'primaryDark'}
+          align="center"
+          writingDirection="ltr"
+          isNumeric
+          selectable={!isExpired}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          aria-label={[...invite.inviteCode].join(' ')}
+          style={isExpired && styles.expiredCode}
+        >
+          {code}
+        </Text>
+        {isExpired ? (
+          <Badge
+            label={t('invites.expiredOn', { date })}
+            tone="danger"
+            icon="clock-alert-outline"
+            style={styles.badge}
+          />
+        ) : (
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('invites.validUntil', { date })}
+          </Text>
+        )}
+      </Card>
+      {children}
+      {!isExpired && (
+        <>
+          <Button label={t('invites.share')} icon="share-variant-outline" onPress={shareInvite} />
+          <Button
+            label={t('invites.copy')}
+            icon="content-copy"
+            variant="secondary"
+            onPress={copyCode}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.xs, paddingVertical: spacing.xxl, paddingHorizontal: spacing.sm },
+  expiredPanel: { backgroundColor: colors.surfaceMuted },
+  expiredCode: { textDecorationLine: 'line-through' },
+  badge: { alignSelf: 'center' },
+});

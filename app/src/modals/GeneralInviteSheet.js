@@ -1,0 +1,63 @@
+import { formatInviteCode } from '@hanjip/domain/inviteCodes';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InviteCodePanel } from '../components/invites/InviteCodePanel';
+import { Button } from '../components/ui';
+import { useFormatters } from '../hooks/useFormatters';
+import { useRegenerateInviteMutation } from '../queries/invites';
+import { showSuccess } from '../services/feedback';
+import { isInviteExpired } from '../utils/inviteExpiry';
+import { ConfirmSheet } from './ConfirmSheet';
+import { Sheet } from './Sheet';
+
+export function GeneralInviteSheet({ space, onClose }) {
+  const { t } = useTranslation();
+  const { isolateLeftToRight } = useFormatters();
+  const mutation = useRegenerateInviteMutation(space.id);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const invite = { inviteCode: space.inviteCode, expiresAt: space.inviteExpiresAt };
+  const isExpired = isInviteExpired(invite);
+
+  function regenerateCode() {
+    mutation.mutate(undefined, {
+      onSuccess() {
+        showSuccess(t('invites.regenerated'));
+        setIsConfirming(false);
+      },
+    });
+  }
+
+  return (
+    <>
+      <Sheet
+        isOpen
+        onClose={onClose}
+        title={t('invites.generalTitle', { name: space.name })}
+        subtitle={isExpired ? undefined : t('invites.generalSubtitle')}
+      >
+        <InviteCodePanel invite={invite} spaceName={space.name} />
+        <Button
+          label={t('invites.regenerate')}
+          icon="refresh"
+          variant={isExpired ? 'primary' : 'text'}
+          size={isExpired ? 'large' : 'small'}
+          isBusy={mutation.isPending}
+          onPress={isExpired ? regenerateCode : () => setIsConfirming(true)}
+        />
+      </Sheet>
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        icon="refresh"
+        title={t('invites.regenerateTitle')}
+        message={t('invites.regenerateMessage', {
+          code: isolateLeftToRight(formatInviteCode(space.inviteCode)),
+        })}
+        confirmLabel={t('invites.replace')}
+        isBusy={mutation.isPending}
+        onConfirm={regenerateCode}
+      />
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { INVITE_CODE_LENGTH } from '@hanjip/domain/inviteCodes';
+import { useQuery } from '@tanstack/react-query';
+
+import { apiClient } from '../services/apiClient';
+import { queryClient } from '../services/queryClient';
+import { getAccountQueryKey, getSpaceQueryKey } from './queryKeys';
+import { useApiMutation } from './useApiMutation';
+
+/** Looks up a complete code once: the server rate-limits failed lookups. */
+export function useInvitePreviewQuery(inviteCode) {
+  return useQuery({
+    queryKey: getAccountQueryKey('invitePreview', inviteCode),
+    queryFn: () => apiClient.post('/invites/preview', { inviteCode }),
+    enabled: inviteCode.length === INVITE_CODE_LENGTH,
+    // Offline, this fails at once instead of waiting for a connection.
+    networkMode: 'always',
+    retry: false,
+    refetchOnWindowFocus: false,
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+}
+
+/** Resolves with `{ spaceId }`. */
+async function acceptInvite(inviteCode) {
+  try {
+    return await apiClient.post('/invites/accept', { inviteCode });
+  } catch (error) {
+    // An earlier accept succeeded, but its response was lost.
+    if (error.code === 'already_member') return error.details;
+    throw error;
+  }
+}
+
+export function useAcceptInviteMutation() {
+  return useApiMutation({ eventType: 'membership.changed', mutationFn: acceptInvite });
+}
+
+export function useRegenerateInviteMutation(spaceId) {
+  return useApiMutation({
+    spaceId,
+    eventType: 'invite.changed',
+    mutationFn: () => apiClient.post(`/spaces/${spaceId}/invite-code`),
+    onSuccess: ({ inviteCode, expiresAt }) =>
+      queryClient.setQueryData(
+        getSpaceQueryKey(spaceId, 'space'),
+        (space) => space && { ...space, inviteCode, inviteExpiresAt: expiresAt },
+      ),
+  });
+}
+
+export function usePersonalInvitesQuery(spaceId, { isEnabled }) {
+  return useQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'invites'),
+    queryFn: async () => (await apiClient.get(`/spaces/${spaceId}/invites`)).items,
+    enabled: isEnabled,
+  });
+}
+
+export function useCreatePersonalInviteMutation(spaceId) {
+  return useApiMutation({
+    spaceId,
+    eventType: 'invite.changed',
+    mutationFn: (request) => apiClient.post(`/spaces/${spaceId}/invites`, request),
+    // Members shows the new invite from this list without waiting for a refetch.
+    onSuccess: (invite) =>
+      queryClient.setQueryData(getSpaceQueryKey(spaceId, 'invites'), (invites = []) => [
+        invite,
+        ...invites.filter(({ id }) => id !== invite.id),
+      ]),
+  });
+}
+
+export function useRevokeInviteMutation(spaceId, { onSuccess }) {
+  return useApiMutation({
+    spaceId,
+    eventType: 'invite.changed',
+    mutationFn: (inviteId) => apiClient.delete(`/spaces/${spaceId}/invites/${inviteId}`),
+    onSuccess,
+  });
+}

@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { apiClient } from '../services/apiClient';
+import { getSpaceQueryKey } from './queryKeys';
+import { useApiMutation } from './useApiMutation';
+
+export function useAddGuestMutation(spaceId) {
+  return useApiMutation({
+    spaceId,
+    eventType: 'member.changed',
+    mutationFn: (request) => apiClient.post(`/spaces/${spaceId}/guests`, request),
+  });
+}
+
+/** Never cached, because an outdated empty list would offer a removal that the server refuses. */
+export function useDepartureBlockersQuery(spaceId, memberId) {
+  return useQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'departureBlockers', memberId),
+    queryFn: async () =>
+      (await apiClient.get(`/spaces/${spaceId}/members/${memberId}/departure-blockers`)).items,
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+}
+
+export function useRemoveMemberMutation(spaceId, { memberId, isOwnMember, onSuccess, onError }) {
+  return useApiMutation({
+    spaceId,
+    eventType: isOwnMember ? 'membership.changed' : 'member.changed',
+    mutationFn: () => apiClient.delete(`/spaces/${spaceId}/members/${memberId}`),
+    onSuccess,
+    onError,
+  });
+}
+
+export function useTransferManagementMutation(spaceId, { onSuccess }) {
+  return useApiMutation({
+    spaceId,
+    eventType: 'member.changed',
+    mutationFn: (memberId) => apiClient.put(`/spaces/${spaceId}/manager`, { memberId }),
+    onSuccess,
+  });
+}

@@ -1,0 +1,35 @@
+import { apiClient } from '../services/apiClient';
+import { queryClient } from '../services/queryClient';
+import { getSpaceQueryKey } from './queryKeys';
+import { useApiMutation } from './useApiMutation';
+
+export function useCreateSpaceMutation() {
+  return useApiMutation({
+    eventType: 'membership.changed',
+    mutationFn: (request) => apiClient.post('/spaces', request),
+  });
+}
+
+/** `buildChanges(variables)` converts the mutation's argument to the fields that change. */
+export function useUpdateSpaceMutation(spaceId, buildChanges = (changes) => changes) {
+  return useApiMutation({
+    spaceId,
+    eventType: 'space.changed',
+    mutationFn: (variables) => apiClient.patch(`/spaces/${spaceId}`, buildChanges(variables)),
+    onSuccess: (space) => queryClient.setQueryData(getSpaceQueryKey(spaceId, 'space'), space),
+  });
+}
+
+/** Takes the new bank details, or null to remove them. */
+export function useSetRentAccountMutation(spaceId) {
+  return useUpdateSpaceMutation(spaceId, (bankDetails) => ({ bankDetails }));
+}
+
+export function useDeleteSpaceMutation(spaceId, { onSuccess }) {
+  return useApiMutation({
+    spaceId,
+    eventType: 'membership.changed',
+    mutationFn: () => apiClient.delete(`/spaces/${spaceId}`),
+    onSuccess,
+  });
+}

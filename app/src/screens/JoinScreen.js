@@ -1,0 +1,7 @@
+import { JoinForm } from '../components/join/JoinForm';
+
+export function JoinScreen({ route }) {
+  const linkedCode = route.params?.inviteCode ?? '';
+  // The key starts a new form when another link arrives while this screen is open.
+  return <JoinForm key={linkedCode} initialText={linkedCode} />;
+}

@@ -1,0 +1,3 @@
+export function isInviteExpired({ expiresAt }) {
+  return new Date(expiresAt) <= new Date();
+}
