@@ -12,6 +12,6 @@ export function useInstantLabel() {
 
   return function getInstantLabel(instant) {
     const day = getDateLabel(getDeviceDate(new Date(instant)));
-    return t('common.dayAndTime', { day, time: formatTime(instant) });
+    return t('instant.dayAndTime', { day, time: formatTime(instant) });
   };
 }

@@ -45,6 +45,7 @@ export function FeedScreen({ navigation, route }) {
               <AnnouncementCard
                 announcement={announcement}
                 household={household}
+                isLatest={announcement.id === items[0].id}
                 onOpenMenu={() => setMenuAnnouncement(announcement)}
               />
             )}

@@ -58,6 +58,7 @@ export function MaintenanceScreen({ navigation, route }) {
     >
       <View style={styles.filter}>
         <ChipGroup
+          variant="surface"
           label={t('maintenance.filterLabel')}
           options={filterOptions}
           value={status}

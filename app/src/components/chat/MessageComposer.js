@@ -10,8 +10,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { getTextAlignmentStyle } from '../../utils/textAlignment';
 import { validateFormValues } from '../../utils/validateFormValues';
-import { FieldError, IconButton } from '../ui';
-import { BaseInput } from '../ui/BaseInput';
+import { BaseInput, FieldError, IconButton } from '../ui';
 
 const MAX_INPUT_HEIGHT = 132;
 

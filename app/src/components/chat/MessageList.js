@@ -3,7 +3,7 @@ import { startOfDay } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { colors, spacing } from '../../config/theme';
+import { colors, radii, spacing } from '../../config/theme';
 import { useDateLabel } from '../../hooks/useDateLabel';
 import { useDirection } from '../../hooks/useDirection';
 import { useTextStyle } from '../../hooks/useTextStyle';
@@ -36,7 +36,7 @@ function toChatUiMessage(message, household) {
 }
 
 function useChatUiTheme() {
-  const separatorTextStyle = useTextStyle('labelStrong');
+  const separatorTextStyle = useTextStyle('smallStrong');
   return {
     ...defaultTheme,
     colors: { ...defaultTheme.colors, background: colors.background, primary: colors.primaryDark },
@@ -122,6 +122,15 @@ export function MessageList({ messages, household, query, onMessagePress, onMess
 
 const styles = StyleSheet.create({
   mirroredContent: { paddingStart: ROW_MARGIN, marginEnd: -ROW_MARGIN },
-  // The negative margins even out chat-ui's fixed 16 points above and 32 below.
-  daySeparator: { color: colors.textSecondary, marginTop: -spacing.sm, marginBottom: -spacing.lg },
+  daySeparator: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.sm,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    color: colors.textSecondary,
+    // Evens out chat-ui's fixed margins of 16 points above and 32 below.
+    marginTop: -spacing.md,
+    marginBottom: -spacing.lg,
+  },
 });

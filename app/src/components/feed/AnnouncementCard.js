@@ -2,15 +2,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useInstantLabel } from '../../hooks/useInstantLabel';
 import { MemberByline } from '../space/MemberByline';
-import { Card, IconButton, Text } from '../ui';
+import { Badge, Card, IconButton, Text } from '../ui';
 
-export function AnnouncementCard({ announcement, household, onOpenMenu }) {
+export function AnnouncementCard({ announcement, household, isLatest, onOpenMenu }) {
   const { t } = useTranslation();
   const getInstantLabel = useInstantLabel();
   const time = getInstantLabel(announcement.createdAt);
 
   return (
-    <Card>
+    <Card tone={isLatest ? 'success' : undefined}>
+      {isLatest && <Badge tone="success" icon="bullhorn-outline" label={t('feed.latest')} />}
       <MemberByline
         household={household}
         memberId={announcement.authorMemberId}

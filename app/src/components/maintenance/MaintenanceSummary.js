@@ -18,9 +18,7 @@ export function MaintenanceSummary({ request, household }) {
 
   return (
     <Card>
-      <View style={styles.row}>
-        <MaintenanceStatusBadge status={request.status} />
-      </View>
+      <MaintenanceStatusBadge status={request.status} />
       <Text variant="title" role="heading">
         {request.title}
       </Text>

@@ -1,0 +1,188 @@
+import { randomUUID } from 'node:crypto';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { startOfToday, subMinutes } from 'date-fns';
+
+import { buildList } from '../support/builders';
+import { buildProperty } from '../support/buildProperty';
+import { pressButton } from '../support/pressButton';
+import { renderApp } from '../support/renderApp';
+import { createReply } from '../support/startApiStub';
+
+const LIST_ROUTE = 'GET /spaces/:spaceId/messages';
+const SEND_ROUTE = 'POST /spaces/:spaceId/messages';
+const UNREAD_ROUTE = 'GET /spaces/:spaceId/messages/unread-count';
+const READ_ROUTE = 'PUT /spaces/:spaceId/messages/read-position';
+const NOT_SENT_TEXT = 'Not sent. Tap to retry.';
+
+const { space, landlord, tenant, routes: spaceRoutes } = buildProperty('tenant');
+const CHAT_EVENT = { type: 'chat.message', spaceId: space.id };
+
+function buildMessage(sequenceNumber, overrides) {
+  return {
+    id: randomUUID(),
+    sequenceNumber,
+    authorMemberId: landlord.id,
+    body: `Message ${sequenceNumber}`,
+    createdAt: new Date().toISOString(),
+    ...overrides,
+  };
+}
+
+async function renderChat(routes) {
+  const app = await renderApp({
+    route: { name: 'Space', params: { spaceId: space.id, screen: 'Chat' } },
+    routes: { ...spaceRoutes, [LIST_ROUTE]: buildList([]), ...routes },
+  });
+  await screen.findByLabelText('Message');
+  return app;
+}
+
+function sendMessage(text) {
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+}
+
+async function renderFailedMessage(text) {
+  const app = await renderChat({ [SEND_ROUTE]: createReply(502) });
+  sendMessage(text);
+  await screen.findByText(NOT_SENT_TEXT);
+  return { ...app, request: app.api.getRequests(SEND_ROUTE)[0].body };
+}
+
+async function chooseFailedMessageAction(name) {
+  fireEvent.press(screen.getByText(NOT_SENT_TEXT));
+  await pressButton(name);
+}
+
+/** Compares a count, because printing an element in each failed attempt blocks the event loop. */
+function waitUntilAbsent(text) {
+  return waitFor(() => expect(screen.queryAllByText(text, { hidden: true }).length).toBe(0));
+}
+
+describe('history', () => {
+  test('names the sender once for a run of messages', async () => {
+    await renderChat({ [LIST_ROUTE]: buildList([buildMessage(2), buildMessage(1)]) });
+
+    expect(screen.getAllByText('Jiyoung')).toHaveLength(1);
+  });
+
+  test('shows one separator a day, however long the pauses are', async () => {
+    const messages = [0, 60, 300].map((minuteCount, index) =>
+      buildMessage(3 - index, { createdAt: subMinutes(startOfToday(), minuteCount).toISOString() }),
+    );
+
+    await renderChat({ [LIST_ROUTE]: buildList(messages) });
+
+    expect(screen.getAllByText('Today')).toHaveLength(1);
+    expect(screen.getAllByText('Yesterday')).toHaveLength(1);
+  });
+
+  test('loads earlier messages with the cursor', async () => {
+    const firstPage = { items: [buildMessage(2)], nextCursor: 'earlier' };
+    await renderChat({
+      [LIST_ROUTE]: ({ query }) => (query.cursor ? buildList([buildMessage(1)]) : firstPage),
+    });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Show earlier messages' }));
+
+    expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+  });
+});
+
+describe('sending', () => {
+  test('shows a message as sending until the server answers', async () => {
+    await renderChat({ [SEND_ROUTE]: () => new Promise(() => {}) });
+
+    sendMessage('Hello');
+
+    expect(await screen.findByText('Sending')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  });
+
+  test('retries a failed message with the same id', async () => {
+    const { api, request } = await renderFailedMessage('Hello');
+    api.setRoutes({ [SEND_ROUTE]: createReply(201, buildMessage(1, request)) });
+
+    await chooseFailedMessageAction('Send again');
+
+    await waitFor(() => expect(api.getRequests(SEND_ROUTE)[1]?.body).toEqual(request));
+    expect(screen.queryByText(NOT_SENT_TEXT)).toBeNull();
+  });
+
+  test('deletes a failed message', async () => {
+    await renderFailedMessage('Hello');
+
+    await chooseFailedMessageAction('Delete message');
+
+    expect(await screen.findByText('Say hello to the house')).toBeOnTheScreen();
+  });
+
+  test('shows a message once when only its response was lost', async () => {
+    const { api, request } = await renderFailedMessage('Hello');
+    const storedMessage = buildMessage(1, { ...request, authorMemberId: tenant.id });
+    api.setRoutes({ [LIST_ROUTE]: buildList([storedMessage]) });
+
+    await api.emitEvent(CHAT_EVENT);
+
+    await waitUntilAbsent(NOT_SENT_TEXT);
+    expect(screen.getAllByText('Hello')).toHaveLength(1);
+  });
+
+  test('keeps a failed message after leaving the property screen', async () => {
+    const { navigate } = await renderFailedMessage('Hello');
+    await pressButton('Back');
+    await waitUntilAbsent('Hello');
+
+    await navigate('Space', { spaceId: space.id, screen: 'Chat' });
+
+    expect(await screen.findByText(NOT_SENT_TEXT)).toBeOnTheScreen();
+  });
+
+  test('keeps an over-long draft and names the limit', async () => {
+    await renderChat();
+    const text = 'a'.repeat(2001);
+
+    sendMessage(text);
+
+    expect(await screen.findByText('Use at most 2,000 characters.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue(text);
+  });
+
+  test('keeps the draft while offline', async () => {
+    const { setOnline } = await renderChat();
+    await setOnline(false);
+
+    sendMessage('Hello');
+
+    expect(await screen.findByText(/^You’re offline\. Send this/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
+  });
+});
+
+describe('unread messages', () => {
+  const unreadRoutes = {
+    [LIST_ROUTE]: buildList([buildMessage(2), buildMessage(1)]),
+    [UNREAD_ROUTE]: { unreadCount: 2 },
+    [READ_ROUTE]: createReply(204),
+  };
+
+  test('marks the newest message read while the chat is shown', async () => {
+    const { api } = await renderChat(unreadRoutes);
+
+    await waitFor(() =>
+      expect(api.getRequests(READ_ROUTE)).toMatchObject([{ body: { sequenceNumber: 2 } }]),
+    );
+  });
+
+  test('shows the count on the tab and marks nothing read from another tab', async () => {
+    const { api } = await renderChat();
+    fireEvent.press(screen.getByRole('tab', { name: 'Feed' }));
+    api.setRoutes(unreadRoutes);
+
+    await api.emitEvent(CHAT_EVENT);
+
+    expect(await screen.findByRole('tab', { name: /^Chat, 2 unread/ })).toBeOnTheScreen();
+    await screen.findByText('Message 2', { hidden: true });
+    expect(api.getRequests(READ_ROUTE)).toEqual([]);
+  });
+});
