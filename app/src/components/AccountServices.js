@@ -3,11 +3,12 @@ import { useEffect } from 'react';
 import { useProfileSync } from '../hooks/useProfileSync';
 import { useRealtime } from '../hooks/useRealtime';
 import { startExpenseSync } from '../services/expenseSync';
+import { PushRegistration } from './notifications/PushRegistration';
 
 /** Runs the background work of a signed-in account. */
 export function AccountServices() {
   useRealtime();
   useProfileSync();
   useEffect(() => startExpenseSync(), []);
-  return null;
+  return <PushRegistration />;
 }

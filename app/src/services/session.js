@@ -16,7 +16,7 @@ import { closeQueryCache, deleteQueryCache, openQueryCache } from './queryPersis
 const STORAGE_KEY = 'hanjip.session';
 const NO_SESSION = { token: null, profile: null };
 
-let secureStorage;
+let adapters;
 
 async function activateSession({ token, profile }) {
   const isNewAccount = profile && profile.id !== useSessionStore.getState().profile?.id;
@@ -28,7 +28,11 @@ async function activateSession({ token, profile }) {
 async function clearSession() {
   useSessionStore.setState(NO_SESSION);
   setServerReachable(true);
-  await Promise.all([secureStorage.removeItem(STORAGE_KEY), deleteQueryCache()]);
+  await Promise.all([
+    adapters.secureStorage.removeItem(STORAGE_KEY),
+    adapters.photos.clearCache(),
+    deleteQueryCache(),
+  ]);
 }
 
 /** Signs out but keeps unsent expenses for the account's next sign-in. */
@@ -38,11 +42,11 @@ async function expireSession() {
 }
 
 /** Loads the language, session, cache and queue from the device. Makes no network request. */
-export async function restoreSession(adapters) {
-  secureStorage = adapters.secureStorage;
+export async function restoreSession(deviceAdapters) {
+  adapters = deviceAdapters;
   configureApiClient({ apiUrl: adapters.apiUrl, onSessionExpired: expireSession });
   await restoreLanguage();
-  const stored = await secureStorage.getItem(STORAGE_KEY);
+  const stored = await adapters.secureStorage.getItem(STORAGE_KEY);
   if (stored) await activateSession(JSON.parse(stored));
 }
 
@@ -56,7 +60,7 @@ export function unloadSession() {
 
 /** Stores the response of a sign-in. `profile` is null on the first one. */
 export async function startSession({ token, profile }) {
-  await secureStorage.setItem(STORAGE_KEY, JSON.stringify({ token, profile }));
+  await adapters.secureStorage.setItem(STORAGE_KEY, JSON.stringify({ token, profile }));
   await activateSession({ token, profile });
 }
 

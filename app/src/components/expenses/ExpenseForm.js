@@ -64,7 +64,7 @@ export function ExpenseForm({ title, household, expense, schema, identity, banne
           label={t('expenses.amount')}
           currency={currency}
           isHero
-          autoFocus={!expense}
+          autoFocus={!expense?.amountMinor}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => titleInputRef.current.focus()}

@@ -69,9 +69,11 @@ export const SplitRow = memo(function SplitRow({
               <Text variant="bodyStrong" numberOfLines={1}>
                 {name}
               </Text>
-              <Text variant="caption" color="textSecondary">
-                {isIncluded ? formatMoney(shareMinor, currency) : t('split.notIncluded')}
-              </Text>
+              {(!isIncluded || shareMinor > 0) && (
+                <Text variant="caption" color="textSecondary">
+                  {isIncluded ? formatMoney(shareMinor, currency) : t('split.notIncluded')}
+                </Text>
+              )}
             </View>
             {member.leftAt && <Badge label={t('split.hasLeft')} tone="warning" />}
           </View>
