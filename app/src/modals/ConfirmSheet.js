@@ -27,7 +27,7 @@ export function ConfirmSheet({
     <Sheet isOpen={isOpen} onClose={onClose} title={title} headerAction={iconTile}>
       {message ? <Text color="textSecondary">{message}</Text> : null}
       {children}
-      {error ? <Banner tone="danger" icon="alert-circle-outline" message={error} /> : null}
+      {error ? <Banner tone="danger" message={error} /> : null}
       <View style={styles.buttons}>
         <Button
           label={confirmLabel}

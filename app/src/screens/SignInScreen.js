@@ -33,7 +33,7 @@ export function SignInScreen({ navigation }) {
       footer={
         <>
           {BANNER_ERROR_CODES.includes(error?.code) && (
-            <Banner tone="danger" icon="alert-circle-outline" message={getErrorMessage(error)} />
+            <Banner tone="danger" message={getErrorMessage(error)} />
           )}
           <SubmitButton form={form} label={t('signIn.sendCode')} />
         </>

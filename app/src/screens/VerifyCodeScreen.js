@@ -41,9 +41,7 @@ export function VerifyCodeScreen({ navigation, route }) {
       onBack={navigation.goBack}
       footer={
         <>
-          {isUnreachable && (
-            <Banner tone="danger" icon="alert-circle-outline" message={getErrorMessage(error)} />
-          )}
+          {isUnreachable && <Banner tone="danger" message={getErrorMessage(error)} />}
           <Button
             label={isUnreachable ? t('common.retry') : t('verifyCode.submit')}
             isBusy={isPending}

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { LanguageGrid } from '../components/account/LanguageGrid';
 import { Button, Logo, Text, Wordmark } from '../components/ui';
 import { colors, radii, spacing } from '../config/theme';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { changeLanguage } from '../services/language';
-
-const COMPACT_WINDOW_HEIGHT = 720;
 
 export function WelcomeScreen({ navigation }) {
   const { t, i18n } = useTranslation();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
 
   return (
     <View style={styles.screen}>

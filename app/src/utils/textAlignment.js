@@ -10,7 +10,7 @@ const PHYSICAL_ALIGNMENTS = {
  * laid out right to left, but not for a TextInput. Setting the node's own `direction` to 'ltr'
  * disables the swap, so the physical alignment means the same for both components.
  */
-export function getTextAlignmentStyle(align, layoutDirection, writingDirection = layoutDirection) {
+export function getTextAlignmentStyle(align, layoutDirection, writingDirection) {
   return {
     direction: 'ltr',
     writingDirection,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { PushPermissionBanner } from '../notifications/PushPermissionBanner';
 import { RowGroup, SectionHeader, SwitchRow, Text } from '../ui';
 
 export function NotificationSettings({ pushEnabled, onChange }) {
@@ -7,6 +8,7 @@ export function NotificationSettings({ pushEnabled, onChange }) {
   return (
     <>
       <SectionHeader title={t('settings.notifications')} />
+      <PushPermissionBanner />
       <RowGroup>
         <SwitchRow
           label={t('settings.payments')}

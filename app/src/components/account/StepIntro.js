@@ -1,13 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { IconTile, Text } from '../ui';
 
 /** The icon, question and explanation that open each sign-in step. */
 export function StepIntro({ icon, title, message }) {
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.intro}>
-      <IconTile icon={icon} size={56} style={styles.icon} />
+      {!isShortWindow && <IconTile icon={icon} size={56} style={styles.icon} />}
       <Text role="heading" variant="headline">
         {title}
       </Text>

@@ -24,7 +24,7 @@ export function SkeletonGroup({ children, style }) {
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true));
+    opacity.set(withRepeat(withTiming(0.65, { duration: 800 }), -1, true));
   }, [opacity]);
 
   return (

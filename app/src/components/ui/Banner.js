@@ -8,8 +8,8 @@ import { Touchable } from './Touchable';
 
 export function Banner({
   tone = 'info',
-  icon,
   title,
+  icon = tone === 'danger' && !title ? 'alert-circle-outline' : undefined,
   message,
   trailing,
   actionLabel,

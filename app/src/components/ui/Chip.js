@@ -5,7 +5,23 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const APPEARANCES = {
+  muted: {
+    idle: { backgroundColor: colors.surfaceMuted, borderColor: colors.surfaceMuted, color: 'text' },
+    selected: {
+      backgroundColor: colors.primarySoft,
+      borderColor: colors.primary,
+      color: 'primaryDark',
+    },
+  },
+  surface: {
+    idle: { backgroundColor: colors.surface, borderColor: colors.surface, color: 'text' },
+    selected: { backgroundColor: colors.primary, borderColor: colors.primary, color: 'onPrimary' },
+  },
+};
+
 export function Chip({
+  variant = 'muted',
   label,
   icon,
   isSelected = false,
@@ -13,13 +29,13 @@ export function Chip({
   style,
   ...pressableProps
 }) {
-  const color = isSelected ? 'primaryDark' : 'text';
+  const { color, ...chipColors } = APPEARANCES[variant][isSelected ? 'selected' : 'idle'];
   return (
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       {...pressableProps}
-      style={[styles.chip, isSelected && styles.selected, style]}
+      style={[styles.chip, chipColors, style]}
     >
       {icon ? <Icon name={icon} size={16} color={color} /> : null}
       <Text variant="label" color={color} style={styles.label}>
@@ -40,9 +56,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
     borderWidth: 1.5,
-    borderColor: colors.surfaceMuted,
-    backgroundColor: colors.surfaceMuted,
   },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
   label: { flexShrink: 1 },
 });

@@ -1,15 +1,27 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { Chip } from './Chip';
 
-export function ChipGroup({ options, value, onChange, label, isWrapping = false, style }) {
+export function ChipGroup({ options, value, onChange, label, variant, isWrapping = false, style }) {
+  const scrollViewRef = useRef(null);
+  const [initialValue] = useState(value);
+  const { width: windowWidth } = useWindowDimensions();
+
+  function centerChip({ nativeEvent: { layout } }) {
+    const x = Math.max(layout.x + (layout.width - windowWidth) / 2, 0);
+    scrollViewRef.current?.scrollTo({ x, animated: false });
+  }
+
   const chips = options.map((option) => (
     <Chip
       key={String(option.value)}
       label={option.label}
       icon={option.icon}
       isSelected={option.value === value}
+      variant={variant}
+      onLayout={option.value === initialValue ? centerChip : undefined}
       onPress={() => onChange(option.value)}
     />
   ));
@@ -24,6 +36,7 @@ export function ChipGroup({ options, value, onChange, label, isWrapping = false,
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       aria-label={label}

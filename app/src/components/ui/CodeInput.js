@@ -49,6 +49,13 @@ export function CodeInput({
   const activeIndex = isFocused ? value.length : -1;
   const rowStyle = [styles.row, isRightToLeft && styles.reversed];
 
+  function handleChangeText(text) {
+    // Text typed or pasted after a complete, refused code replaces that code.
+    const isReplacement =
+      Boolean(error) && value.length === length && text !== value && text.startsWith(value);
+    onChangeText(normalizeText(isReplacement ? text.slice(length) : text).slice(0, length));
+  }
+
   function renderBox(index) {
     return (
       <View
@@ -88,7 +95,7 @@ export function CodeInput({
           aria-label={label}
           accessibilityHint={error}
           value={value}
-          onChangeText={(text) => onChangeText(normalizeText(text).slice(0, length))}
+          onChangeText={handleChangeText}
           onFocusChange={setIsFocused}
           autoCorrect={false}
           caretHidden

@@ -5,6 +5,7 @@ import { getColor, textVariants } from '../../config/theme';
 import { useDirection } from '../../hooks/useDirection';
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { getTextAlignmentStyle } from '../../utils/textAlignment';
+import { getWritingDirection, markWritingDirection } from '../../utils/writingDirection';
 
 const WON_AMOUNT_PATTERN = /(₩\d+(?:,\d+)*)/;
 const LARGE_FONT_SIZE = 20;
@@ -38,6 +39,8 @@ export function Text({
   const layoutDirection = useDirection();
   const textStyle = useTextStyle(variant, language);
   const { fontSize, weight } = textVariants[variant];
+  const baseDirection = writingDirection ?? getWritingDirection(children, layoutDirection);
+  const content = markWritingDirection(children, baseDirection);
 
   return (
     <NativeText
@@ -46,13 +49,13 @@ export function Text({
       style={[
         styles.text,
         textStyle,
-        getTextAlignmentStyle(align, layoutDirection, writingDirection),
+        getTextAlignmentStyle(align, layoutDirection, baseDirection),
         { color: getColor(color) },
         isNumeric && [styles.numeric, { fontFamily: NUMERIC_FONT_FAMILIES[weight] }],
         style,
       ]}
     >
-      {isNumeric ? children : applyNumericFont(children, weight)}
+      {isNumeric ? content : applyNumericFont(content, weight)}
     </NativeText>
   );
 }

@@ -8,6 +8,7 @@ import { useDirection } from '../../hooks/useDirection';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { getTextAlignmentStyle } from '../../utils/textAlignment';
+import { getWritingDirection } from '../../utils/writingDirection';
 import { BaseInput } from './BaseInput';
 import { Field, fieldBoxStyles } from './Field';
 import { Icon } from './Icon';
@@ -35,6 +36,8 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const { value, maxLength, multiline, editable } = inputProps;
   const isSmall = size === 'small';
+  // A number keeps its currency symbol on the left and its percent sign on the right.
+  const boxDirection = isNumeric ? 'ltr' : layoutDirection;
 
   const counter =
     hasCounter &&
@@ -54,6 +57,7 @@ export function TextField({
       <View
         style={[
           fieldBoxStyles.box,
+          boxDirection !== layoutDirection && styles.reversedBox,
           isSmall && styles.smallBox,
           isFocused && fieldBoxStyles.focused,
           Boolean(error) && fieldBoxStyles.invalid,
@@ -72,8 +76,8 @@ export function TextField({
             { fontFamily: isNumeric ? NUMERIC_FONT_FAMILIES.semibold : fontFamily, fontSize },
             getTextAlignmentStyle(
               isSmall ? 'end' : 'start',
-              layoutDirection,
-              isLeftToRight ? 'ltr' : layoutDirection,
+              boxDirection,
+              isLeftToRight ? 'ltr' : getWritingDirection(value, layoutDirection),
             ),
             multiline && styles.multilineInput,
           ]}
@@ -85,6 +89,7 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
+  reversedBox: { flexDirection: 'row-reverse' },
   smallBox: {
     minHeight: sizes.touchTarget,
     gap: spacing.xs,
