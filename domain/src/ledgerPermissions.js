@@ -9,6 +9,6 @@ export function canChangeExpense(member, expense) {
 export function canChangeSettlement(member, { sender, receiver }) {
   return (
     member.isManager ||
-    [sender, receiver].some(({ id, role }) => id === member.id || role === 'guest')
+    [sender, receiver].some((party) => party?.id === member.id || party?.role === 'guest')
   );
 }

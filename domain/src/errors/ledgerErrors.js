@@ -4,6 +4,10 @@ export const LEDGER_ERRORS = {
     status: 409,
     message: 'The change involves details.memberId, who has left the space',
   },
+  member_account_deleted: {
+    status: 409,
+    message: 'The change involves details.memberId, whose account was deleted',
+  },
   expense_not_found: { status: 404, message: 'No expense with this id exists in the space' },
   expense_deleted: { status: 409, message: 'A deleted expense must be restored before an edit' },
   expense_version_conflict: {

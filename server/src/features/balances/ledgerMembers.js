@@ -14,6 +14,9 @@ export function assertNoneDeparted(members) {
   const departedMember = members.find(({ leftAt }) => leftAt !== null);
   if (departedMember) {
     const { id, name } = departedMember;
-    throw new ApiError('member_departed', { memberId: id, name });
+    throw new ApiError(name === null ? 'member_account_deleted' : 'member_departed', {
+      memberId: id,
+      name,
+    });
   }
 }

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { findNetMinor } from '../../utils/balances';
+import { Button, SummaryCard } from '../ui';
+
+export function BalanceSummary({ household, balances, onSimplify, onRecordPayment }) {
+  const { t } = useTranslation();
+  const netMinor = findNetMinor(balances, household.ownMember.id);
+
+  function getLabel() {
+    if (netMinor === 0) return t('balances.youAreSettled');
+    return netMinor > 0 ? t('balances.youGetBack') : t('balances.youOwe');
+  }
+
+  return (
+    <SummaryCard
+      label={getLabel()}
+      amountMinor={Math.abs(netMinor)}
+      currency={household.space.currency}
+      actions={
+        <>
+          <Button
+            label={t('simplify.title')}
+            icon="auto-fix"
+            size="small"
+            onPress={onSimplify}
+            style={styles.action}
+          />
+          <Button
+            label={t('payments.record')}
+            variant="onDark"
+            size="small"
+            onPress={onRecordPayment}
+            style={styles.action}
+          />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,107 @@
+import { bankDetailsSchema } from '@hanjip/domain/schemas/commonSchemas';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useProfile } from '../../hooks/useProfile';
+import { useRequestForm } from '../../hooks/useRequestForm';
+import { ConfirmSheet } from '../../modals/ConfirmSheet';
+import { showSuccess } from '../../services/feedback';
+import { submitForm } from '../../utils/submitForm';
+import { DiscardGuard, FormTextField, SubmitButton } from '../form';
+import { Banner, Button, FormScreen } from '../ui';
+
+/**
+ * A form screen that saves or removes `bankDetails` (null if none) through `mutation`, which takes
+ * the new details or null. `visibilityMessage` says who can see them.
+ */
+export function BankDetailsForm({ title, visibilityMessage, bankDetails, mutation }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { displayName } = useProfile();
+  const accountNumberRef = useRef(null);
+  const accountHolderRef = useRef(null);
+  const [isRemoveOpen, setIsRemoveOpen] = useState(false);
+
+  const form = useRequestForm({
+    defaultValues: bankDetails ?? { bankName: '', accountNumber: '', accountHolder: displayName },
+    schema: bankDetailsSchema,
+    async onSubmit(request) {
+      await mutation.mutateAsync(request);
+      showSuccess(t('bankDetails.saved'));
+      navigation.goBack();
+    },
+  });
+
+  function handleRemoved() {
+    setIsRemoveOpen(false);
+    showSuccess(t('bankDetails.removed'));
+    navigation.goBack();
+  }
+
+  function removeBankDetails() {
+    // Without a reset, unsaved edits would make DiscardGuard ask before leaving.
+    form.reset();
+    mutation.mutate(null, { onSuccess: handleRemoved });
+  }
+
+  return (
+    <FormScreen title={title} footer={<SubmitButton form={form} label={t('common.save')} />}>
+      <Banner tone="success" icon="shield-lock-outline" message={visibilityMessage} />
+      <FormTextField
+        form={form}
+        name="bankName"
+        label={t('bankDetails.bankName')}
+        icon="bank-outline"
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => accountNumberRef.current.focus()}
+      />
+      <FormTextField
+        ref={accountNumberRef}
+        form={form}
+        name="accountNumber"
+        label={t('bankDetails.accountNumber')}
+        icon="pound"
+        keyboardType="numbers-and-punctuation"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        isLeftToRight
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => accountHolderRef.current.focus()}
+      />
+      <FormTextField
+        ref={accountHolderRef}
+        form={form}
+        name="accountHolder"
+        label={t('bankDetails.accountHolder')}
+        icon="account-outline"
+        autoCapitalize="words"
+        autoComplete="name"
+        returnKeyType="done"
+        onSubmitEditing={() => submitForm(form)}
+      />
+      {bankDetails && (
+        <Button
+          label={t('bankDetails.remove')}
+          variant="dangerText"
+          size="small"
+          onPress={() => setIsRemoveOpen(true)}
+        />
+      )}
+      <ConfirmSheet
+        isOpen={isRemoveOpen}
+        onClose={() => setIsRemoveOpen(false)}
+        icon="bank-remove"
+        title={t('bankDetails.removeTitle')}
+        message={t('bankDetails.removeMessage')}
+        confirmLabel={t('common.remove')}
+        isBusy={mutation.isPending}
+        onConfirm={removeBankDetails}
+      />
+      <DiscardGuard form={form} />
+    </FormScreen>
+  );
+}

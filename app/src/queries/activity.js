@@ -1,0 +1,9 @@
+import { getSpaceQueryKey } from './queryKeys';
+import { usePagedQuery } from './usePagedQuery';
+
+export function useActivityQuery(spaceId) {
+  return usePagedQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'activity'),
+    path: `/spaces/${spaceId}/activity`,
+  });
+}

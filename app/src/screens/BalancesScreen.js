@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BalanceSummary } from '../components/balances/BalanceSummary';
+import { EmptyLedger } from '../components/balances/EmptyLedger';
+import { MemberBalances } from '../components/balances/MemberBalances';
+import { QueuedExpensesBanner } from '../components/balances/QueuedExpensesBanner';
+import { SettlementRow } from '../components/settlements/SettlementRow';
+import { ListSkeleton } from '../components/skeletons';
+import { FloatingButton, List, QueryState, Screen } from '../components/ui';
+import { useHousehold } from '../hooks/useHousehold';
+import { SimplifySheet } from '../modals/SimplifySheet';
+import { useBalancesQuery } from '../queries/balances';
+import { useSettlementsQuery } from '../queries/settlements';
+
+function hasLedgerEntries(balances) {
+  return balances.some(
+    ({ paidMinor, shareMinor, sentMinor }) => paidMinor + shareMinor + sentMinor > 0,
+  );
+}
+
+export function BalancesScreen({ navigation, route }) {
+  const { spaceId } = route.params;
+  const { t } = useTranslation();
+  const balancesQuery = useBalancesQuery(spaceId);
+  const settlementsQuery = useSettlementsQuery(spaceId);
+  const householdQuery = useHousehold(spaceId);
+  const [isSimplifyOpen, setIsSimplifyOpen] = useState(false);
+
+  return (
+    <Screen
+      isTab
+      floatingButton={
+        <FloatingButton
+          label={t('expenses.add')}
+          onPress={() => navigation.navigate('AddExpense', { spaceId })}
+        />
+      }
+    >
+      <QueryState
+        queries={[householdQuery, balancesQuery]}
+        skeleton={<ListSkeleton hasSummary leading="circle" />}
+      >
+        {([household, balances]) => (
+          <>
+            <List
+              query={settlementsQuery}
+              onRefresh={() => Promise.all([balancesQuery.refetch(), settlementsQuery.refetch()])}
+              items={settlementsQuery.data?.items ?? []}
+              renderItem={(settlement) => (
+                <SettlementRow household={household} settlement={settlement} />
+              )}
+              getSectionTitle={() => t('payments.title')}
+              header={
+                <>
+                  <BalanceSummary
+                    household={household}
+                    balances={balances}
+                    onSimplify={() => setIsSimplifyOpen(true)}
+                    onRecordPayment={() => navigation.navigate('RecordPayment', { spaceId })}
+                  />
+                  <QueuedExpensesBanner spaceId={spaceId} />
+                  {hasLedgerEntries(balances) ? (
+                    <MemberBalances household={household} balances={balances} />
+                  ) : (
+                    <EmptyLedger household={household} />
+                  )}
+                </>
+              }
+              footer={
+                <QueryState query={settlementsQuery} skeleton={null}>
+                  {() => null}
+                </QueryState>
+              }
+            />
+            {isSimplifyOpen && (
+              <SimplifySheet household={household} onClose={() => setIsSimplifyOpen(false)} />
+            )}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+/** A balance list can be a moment older than the member list, and then lacks a new member. */
+export function findNetMinor(balances, memberId) {
+  return balances.find((balance) => balance.memberId === memberId)?.netMinor ?? 0;
+}
+
+function sortByNetDescending(balances) {
+  return [...balances].sort((first, second) => second.netMinor - first.netMinor);
+}
+
+function isSettledLandlord({ getMember }, { memberId, netMinor }) {
+  return netMinor === 0 && getMember(memberId).role === 'landlord';
+}
+
+/** The user first, then from the largest credit to the largest debt. A settled landlord is omitted. */
+export function listVisibleBalances(household, balances) {
+  const visibleBalances = sortByNetDescending(balances)
+    .filter(({ memberId }) => household.getMember(memberId))
+    .filter((balance) => !isSettledLandlord(household, balance));
+  const isOwn = ({ memberId }) => memberId === household.ownMember.id;
+  return [
+    ...visibleBalances.filter(isOwn),
+    ...visibleBalances.filter((balance) => !isOwn(balance)),
+  ];
+}
+
+/**
+ * Returns the likeliest `{ fromMemberId, toMemberId }` of a payment that involves `memberId`: from
+ * the largest debtor if they are owed, else to the largest creditor. The other side is null when
+ * there is no other member.
+ */
+export function suggestPayment(balances, memberId) {
+  const otherIds = sortByNetDescending(balances)
+    .map((balance) => balance.memberId)
+    .filter((id) => id !== memberId);
+  return findNetMinor(balances, memberId) > 0
+    ? { fromMemberId: otherIds.at(-1) ?? null, toMemberId: memberId }
+    : { fromMemberId: memberId, toMemberId: otherIds[0] ?? null };
+}

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import { screen } from '@testing-library/react-native';
+
+import { buildList, buildMember, buildSpace, createSpaceRoutes } from '../support/builders';
+import { renderApp } from '../support/renderApp';
+import { createReply } from '../support/startApiStub';
+
+export const BALANCES_ROUTE = 'GET /spaces/:spaceId/balances';
+export const SETTLEMENTS_ROUTE = 'GET /spaces/:spaceId/settlements';
+export const SETTLE_ROUTE = 'POST /spaces/:spaceId/settlements';
+export const UNDO_ROUTE = 'DELETE /spaces/:spaceId/settlements/:settlementId';
+
+export const landlord = buildMember({ name: 'Jiyoung', role: 'landlord', isManager: true });
+export const sita = buildMember({ name: 'Sita' });
+export const minjun = buildMember({ name: 'Minjun' });
+export const ayesha = buildMember({ name: 'Ayesha' });
+export const space = buildSpace({ member: sita, memberCount: 4 });
+
+const members = [landlord, sita, minjun, ayesha];
+
+/** `nets` are those of the landlord, Sita, Minjun and Ayesha. */
+export function buildBalances(nets) {
+  return buildList(
+    nets.map((netMinor, index) => ({
+      memberId: members[index].id,
+      netMinor,
+      paidMinor: Math.max(netMinor, 0),
+      shareMinor: Math.max(-netMinor, 0),
+      sentMinor: 0,
+      receivedMinor: 0,
+    })),
+  );
+}
+
+export function buildPayment(sender, receiver, amountMinor) {
+  return { id: randomUUID(), fromMemberId: sender.id, toMemberId: receiver.id, amountMinor };
+}
+
+/** Opens the screen `name` as Sita, who gets back ₩30,000. */
+export function renderLedgerScreen(name, { params, routes } = {}) {
+  return renderApp({
+    route: { name, params: { spaceId: space.id, ...params } },
+    routes: {
+      ...createSpaceRoutes({ space, members }),
+      [BALANCES_ROUTE]: buildBalances([0, 30_000, 10_000, -40_000]),
+      [SETTLEMENTS_ROUTE]: buildList([]),
+      [SETTLE_ROUTE]: ({ body }) => createReply(201, body),
+      [UNDO_ROUTE]: createReply(204),
+      ...routes,
+    },
+  });
+}
+
+export async function renderBalancesTab(routes) {
+  const app = await renderLedgerScreen('Space', { params: { screen: 'Balances' }, routes });
+  await screen.findByText('Simplify');
+  return app;
+}

@@ -1,0 +1,65 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { pressButton } from '../support/pressButton';
+import { ayesha, minjun, renderLedgerScreen, SETTLE_ROUTE, sita } from './balanceFixtures';
+
+async function fillPayment(amountText, params) {
+  const app = await renderLedgerScreen('RecordPayment', { params });
+  fireEvent.changeText(await screen.findByLabelText('Amount'), amountText);
+  return app;
+}
+
+describe('Record payment', () => {
+  it('records a payment from the largest debtor to a user who is owed', async () => {
+    const { api } = await fillPayment('12000');
+
+    await pressButton('Save payment');
+
+    await screen.findByText('Payment of ₩12,000 recorded');
+    expect(api.getRequests(SETTLE_ROUTE)[0].body).toMatchObject({
+      fromMemberId: ayesha.id,
+      toMemberId: sita.id,
+      amountMinor: 12_000,
+    });
+  });
+
+  it('previews both balances while the amount is typed', async () => {
+    await fillPayment('12000');
+
+    expect(await screen.findByText('−₩28,000')).toBeOnTheScreen();
+    expect(screen.getByText('+₩18,000')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['decimals in won', '100.5', {}, 'KRW has no decimals. Enter a whole amount.'],
+    [
+      'one member on both sides',
+      '100',
+      { fromMemberId: sita.id, toMemberId: sita.id },
+      'Choose two different people.',
+    ],
+    [
+      'two other members',
+      '100',
+      { fromMemberId: ayesha.id, toMemberId: minjun.id },
+      /you or a guest/,
+    ],
+  ])('refuses %s without a request', async (_, amountText, params, expectedMessage) => {
+    const { api } = await fillPayment(amountText, params);
+
+    await pressButton('Save payment');
+
+    await screen.findByText(expectedMessage);
+    expect(api.getRequests(SETTLE_ROUTE)).toEqual([]);
+  });
+
+  it('keeps the amount when offline', async () => {
+    const { setOnline } = await fillPayment('12000');
+    await setOnline(false);
+
+    await pressButton('Save payment');
+
+    await screen.findByText('You’re offline. Connect and try again.');
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12,000');
+  });
+});
