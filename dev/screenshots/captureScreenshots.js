@@ -1,18 +1,14 @@
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { DEFAULT_LANGUAGE } from '@hanjip/domain/languages';
-import { createTemporaryDatabase } from '../databases.js';
+import { startTestServer } from '../../server/test/support/testServer.js';
 import { seedDemo } from '../demo/seedDemo.js';
 import { createFakeClock } from '../fakes/createFakeClock.js';
-import { createFakeMailer } from '../fakes/createFakeMailer.js';
-import { createFakePushSender } from '../fakes/createFakePushSender.js';
 import { importMatchingModules } from '../importMatchingModules.js';
 import { launchBrowser } from '../preview/launchBrowser.js';
 import { servePreview } from '../preview/servePreview.js';
-import { startApiServer } from '../startApiServer.js';
 import { captureScene } from './captureScene.js';
 import { writeContactSheet } from './writeContactSheet.js';
 
@@ -30,6 +26,9 @@ Set PREVIEW_URL to use a running preview instead of exporting the web build.`;
 const SHEET_COLUMN_COUNT = 4;
 const PIXEL_RATIO = 1.5;
 const MAX_PROBLEM_LENGTH = 600;
+const ERROR_LOG_LEVEL = 50;
+// Several scenes may request a sign-in code for one address.
+const SERVER_LIMITS = { signInCodesPerEmailPerHour: 1000 };
 
 const { values: options, positionals: nameFilters } = parseArgs({
   allowPositionals: true,
@@ -61,25 +60,22 @@ async function selectScenes() {
     );
 }
 
-/** Starts the API on a temporary database with the demo; `cleanups` receives the stop functions. */
+function reportServerErrors({ logLines }) {
+  const errorLines = logLines.filter((line) => JSON.parse(line).level >= ERROR_LOG_LEVEL);
+  for (const line of errorLines) console.warn(`Server error: ${line.slice(0, MAX_PROBLEM_LENGTH)}`);
+}
+
+/** Starts the API on a temporary database with the demo; `cleanups` receives the stop function. */
 async function startDemoServer(cleanups) {
-  const { databaseUrl, drop } = await createTemporaryDatabase();
-  cleanups.push(drop);
-  const uploadDirectory = await mkdtemp(path.join(tmpdir(), 'hanjip-uploads-'));
-  cleanups.push(() => rm(uploadDirectory, { recursive: true }));
+  const server = await startTestServer({ clock: createFakeClock(), limits: SERVER_LIMITS });
+  cleanups.push(server.stop, () => reportServerErrors(server));
 
-  const clock = createFakeClock();
-  const mailer = createFakeMailer();
-  const pushSender = createFakePushSender();
-  const server = await startApiServer({ databaseUrl, uploadDirectory, clock, mailer, pushSender });
-  cleanups.push(server.close);
-
-  const { language } = options;
+  const { clock, mailer } = server;
   const { demo, failures } = await seedDemo({
     server,
     clock,
     mailer,
-    language,
+    language: options.language,
     includesStressData: true,
   });
   failures.forEach(({ name, error }) => reportFailure(name, error));
