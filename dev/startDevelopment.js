@@ -109,8 +109,10 @@ await server.startSchedule();
 
 const lanHostname = getLanHostname();
 const expoProcess = spawnExpoCli(['start', '--dev-client', '--port', String(PREVIEW_PORT)], {
-  EXPO_PUBLIC_API_URL: `http://${lanHostname}:${API_PORT}`,
-  REACT_NATIVE_PACKAGER_HOSTNAME: lanHostname,
+  environment: {
+    EXPO_PUBLIC_API_URL: `http://${lanHostname}:${API_PORT}`,
+    REACT_NATIVE_PACKAGER_HOSTNAME: lanHostname,
+  },
 });
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.on(signal, () => expoProcess.kill());

@@ -4,12 +4,11 @@ import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
-const DEV_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 
-/** Starts the Expo CLI in the dev workspace, set up to need no internet access. */
-export function spawnExpoCli(cliArguments, environment = {}) {
+/** Starts the Expo CLI in the directory of `workspace`, set up to need no internet access. */
+export function spawnExpoCli(cliArguments, { workspace = 'dev', environment } = {}) {
   return spawn(process.execPath, [EXPO_CLI_PATH, ...cliArguments], {
-    cwd: DEV_DIRECTORY,
+    cwd: fileURLToPath(new URL(`../../${workspace}`, import.meta.url)),
     stdio: ['ignore', 'inherit', 'inherit'],
     env: {
       ...process.env,
@@ -21,8 +20,8 @@ export function spawnExpoCli(cliArguments, environment = {}) {
   });
 }
 
-export async function runExpoCli(cliArguments, environment) {
-  const [exitCode] = await once(spawnExpoCli(cliArguments, environment), 'exit');
+export async function runExpoCli(cliArguments, options) {
+  const [exitCode] = await once(spawnExpoCli(cliArguments, options), 'exit');
   if (exitCode !== 0) {
     throw new Error(`expo ${cliArguments.join(' ')} failed: exitCode=${exitCode}`);
   }
