@@ -5,19 +5,17 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { NUMERIC_FONT_FAMILIES } from '../../config/fonts';
 import { textVariants } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { estimateAmountWidth } from '../../utils/estimateAmountWidth';
 import { Text } from './Text';
 
-const REFERENCE_WINDOW_WIDTH = 390;
-const FULL_SIZE_CHARACTER_COUNT = 10;
 const MIN_FONT_SIZE = 13;
-const BIDI_CONTROL_PATTERN = /[\u200e\u200f\u2066-\u2069]/g;
+// The part of the window's width that an amount may take before its font shrinks.
+const WIDTH_RATIOS = { display: 0.74, headline: 0.48, title: 0.44 };
+const DEFAULT_WIDTH_RATIO = 0.32;
 
-/** Reduces the font size of a long amount, so that it leaves room for the text beside it. */
-function calculateFontSize(baseFontSize, text, windowWidth) {
-  const characterCount = text.replace(BIDI_CONTROL_PATTERN, '').length;
-  const fittingCount = (FULL_SIZE_CHARACTER_COUNT * windowWidth) / REFERENCE_WINDOW_WIDTH;
-  const fittedFontSize = Math.floor((baseFontSize * fittingCount) / characterCount);
-  return Math.min(baseFontSize, Math.max(fittedFontSize, MIN_FONT_SIZE));
+function calculateFontSize(text, variant, availableWidth) {
+  const fittedFontSize = Math.floor(availableWidth / estimateAmountWidth(text));
+  return Math.min(textVariants[variant].fontSize, Math.max(fittedFontSize, MIN_FONT_SIZE));
 }
 
 function getSignColor(amountMinor) {
@@ -45,6 +43,7 @@ function ChangeTransition({ value, children }) {
   return <Animated.View style={[styles.shrinkable, animatedStyle]}>{children}</Animated.View>;
 }
 
+/** `reservedWidth` is the width of a neighbour that the amount must leave room for. */
 export function Amount({
   amountMinor,
   currency,
@@ -53,6 +52,7 @@ export function Amount({
   isSigned = false,
   isColoredBySign = false,
   isAnimated = false,
+  reservedWidth = 0,
   style,
   ...textProps
 }) {
@@ -60,7 +60,9 @@ export function Amount({
   const { width: windowWidth } = useWindowDimensions();
   const text = formatMoney(amountMinor, currency, { isSigned });
   const hasLatinDigits = /\d/.test(text);
-  const fontSize = calculateFontSize(textVariants[variant].fontSize, text, windowWidth);
+  const availableWidth =
+    windowWidth * (WIDTH_RATIOS[variant] ?? DEFAULT_WIDTH_RATIO) - reservedWidth;
+  const fontSize = calculateFontSize(text, variant, availableWidth);
 
   const amountText = (
     <Text

@@ -3,20 +3,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { NUMERIC_FONT_FAMILIES } from '../../config/fonts';
 import { colors, sizes, spacing } from '../../config/theme';
 import { useDirection } from '../../hooks/useDirection';
+import { estimateAmountWidth } from '../../utils/estimateAmountWidth';
 import { BaseInput } from './BaseInput';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 const MAX_FONT_SIZE = 44;
 const SYMBOL_SCALE = 0.64;
-// Advance widths of Montserrat Bold with tabular figures, in em.
-const DIGIT_WIDTH = 0.7;
-const SEPARATOR_WIDTH = 0.36;
-
-function estimateWidthInEm(text) {
-  const separatorCount = text.replace(/[^,. ]/g, '').length;
-  return (text.length - separatorCount) * DIGIT_WIDTH + separatorCount * SEPARATOR_WIDTH;
-}
 
 /** The large centred amount at the top of a form. It narrows its font as the text grows. */
 export function HeroAmountInput({
@@ -30,8 +23,8 @@ export function HeroAmountInput({
 }) {
   const isRightToLeft = useDirection() === 'rtl';
   const { width: windowWidth } = useWindowDimensions();
-  const valueWidthInEm = estimateWidthInEm(value || placeholder);
-  const totalWidthInEm = valueWidthInEm + symbol.length * SYMBOL_SCALE;
+  const valueWidthInEm = estimateAmountWidth(value || placeholder);
+  const totalWidthInEm = valueWidthInEm + estimateAmountWidth(symbol) * SYMBOL_SCALE;
   const fontSize = Math.min(MAX_FONT_SIZE, (windowWidth - 3 * spacing.screen) / totalWidthInEm);
 
   return (

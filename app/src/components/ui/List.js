@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useContext } from 'react';
+import { useContext, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -25,6 +25,27 @@ function createRows(items, getSectionTitle) {
     isFirst: index === 0 || titles[index] !== titles[index - 1],
     isLast: index === items.length - 1 || titles[index] !== titles[index + 1],
   }));
+}
+
+/**
+ * FlashList throws when a layout event reaches the handler of an index that no longer exists, which
+ * happens if the list shrinks while the event is queued. This cell calls only its current handler.
+ */
+function Cell({ ref, onLayout, style, children }) {
+  const onLayoutRef = useRef(null);
+
+  useLayoutEffect(() => {
+    onLayoutRef.current = onLayout;
+    return () => {
+      onLayoutRef.current = null;
+    };
+  }, [onLayout]);
+
+  return (
+    <View ref={ref} onLayout={(event) => onLayoutRef.current?.(event)} style={style}>
+      {children}
+    </View>
+  );
 }
 
 function JoinedRow({ isFirst, isLast, children }) {
@@ -93,6 +114,7 @@ export function List({
         data={createRows(items, getSectionTitle)}
         keyExtractor={(row) => String(getKey(row.item))}
         renderItem={renderRow}
+        CellRendererComponent={Cell}
         ListHeaderComponent={
           header ? <View style={[styles.stack, styles.spaced]}>{header}</View> : null
         }

@@ -5,6 +5,9 @@ import { colors, radii, spacing } from '../../config/theme';
 import { Amount } from './Amount';
 import { TextSlot } from './TextSlot';
 
+// A ProgressRing of the default size and the gap before it.
+const TRAILING_WIDTH = 80 + spacing.sm;
+
 export function SummaryCard({
   label,
   amountMinor,
@@ -36,6 +39,7 @@ export function SummaryCard({
               variant="display"
               color="onDark"
               isAnimated
+              reservedWidth={trailing ? TRAILING_WIDTH : 0}
             />
           )}
           <TextSlot content={caption} color="onDarkSecondary" />
