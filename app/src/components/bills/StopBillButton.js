@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '../../modals/ConfirmSheet';
+import { useStopBillMutation } from '../../queries/bills';
+import { showSuccess } from '../../services/feedback';
+import { Button } from '../ui';
+
+export function StopBillButton({ bill }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const stopMutation = useStopBillMutation(bill.spaceId, bill.id, {
+    onSuccess() {
+      showSuccess(t('bills.stopped'));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <>
+      <Button
+        variant="dangerSoft"
+        icon="stop-circle-outline"
+        label={t('bills.stop')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        icon="stop-circle-outline"
+        title={t('bills.stopTitle', { title: bill.title })}
+        message={t('bills.stopMessage')}
+        confirmLabel={t('bills.confirmStop')}
+        isBusy={stopMutation.isPending}
+        onConfirm={() => stopMutation.mutate()}
+      />
+    </>
+  );
+}

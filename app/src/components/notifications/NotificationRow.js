@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getNotificationType } from '../../config/notificationTypes';
+import { colors, radii, spacing } from '../../config/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { IconTile, ListRow, Text } from '../ui';
+
+const UNREAD_DOT_SIZE = 10;
+
+export function NotificationRow({ notification, onPress }) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const { type, title, body, createdAt, isRead } = notification;
+  const { icon, tone } = getNotificationType(type);
+  const time = formatTime(createdAt);
+  const labelValues = { title, body, time };
+
+  return (
+    <ListRow
+      aria-label={isRead ? t('inbox.readRow', labelValues) : t('inbox.unreadRow', labelValues)}
+      title={title}
+      titleLines={3}
+      subtitle={body}
+      leading={<IconTile icon={icon} tone={tone} />}
+      trailing={isRead ? null : <View style={styles.unreadDot} />}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Text
+        variant={isRead ? 'small' : 'smallStrong'}
+        color={isRead ? 'textSecondary' : 'primaryDark'}
+      >
+        {time}
+      </Text>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  unreadDot: {
+    width: UNREAD_DOT_SIZE,
+    height: UNREAD_DOT_SIZE,
+    marginTop: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primaryDark,
+  },
+});

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+
+import { BillRow } from '../components/bills/BillRow';
+import { BillsSummary } from '../components/bills/BillsSummary';
+import { ListSkeleton } from '../components/skeletons';
+import { EmptyState, FloatingButton, List, QueryState, Screen } from '../components/ui';
+import { useHousehold } from '../hooks/useHousehold';
+import { useBillsQuery } from '../queries/bills';
+import { getBillSection, sortBillsBySection } from '../utils/bills';
+
+export function BillsScreen({ navigation, route }) {
+  const { spaceId } = route.params;
+  const { t } = useTranslation();
+  const householdQuery = useHousehold(spaceId);
+  const billsQuery = useBillsQuery(spaceId);
+  const openNewBill = () => navigation.navigate('AddBill', { spaceId });
+
+  return (
+    <Screen
+      title={t('bills.title')}
+      subtitle={householdQuery.data?.space.name}
+      floatingButton={
+        billsQuery.data?.length > 0 && (
+          <FloatingButton label={t('bills.add')} onPress={openNewBill} />
+        )
+      }
+    >
+      <QueryState
+        queries={[householdQuery, billsQuery]}
+        skeleton={<ListSkeleton hasSummary rowCount={4} leading="tile" />}
+      >
+        {([household, bills]) => (
+          <List
+            items={sortBillsBySection(bills)}
+            query={billsQuery}
+            header={<BillsSummary bills={bills} household={household} />}
+            getSectionTitle={(bill) => t(`bills.sections.${getBillSection(bill)}`)}
+            renderItem={(bill) => (
+              <BillRow
+                bill={bill}
+                household={household}
+                onPress={() => navigation.navigate('BillDetail', { spaceId, billId: bill.id })}
+              />
+            )}
+            empty={
+              <EmptyState
+                illustration="bills"
+                title={t('bills.emptyTitle')}
+                message={t('bills.emptyMessage')}
+                actionLabel={t('bills.add')}
+                actionIcon="plus"
+                onAction={openNewBill}
+              />
+            }
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import * as Notifications from 'expo-notifications';
+
+// app.json names the same channel as the default for incoming messages.
+const ANDROID_CHANNEL_ID = 'default';
+
+// Without a handler, a push that arrives while the app is open is not shown.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Android 13 reports the status 'denied' before the first request too, so status is not used. */
+function toPermission({ granted, canAskAgain }) {
+  if (granted) return 'granted';
+  return canAskAgain ? 'requestable' : 'blocked';
+}
+
+export const push = {
+  /** Resolves with 'granted', 'requestable', or 'blocked' (only system settings can change it). */
+  getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+
+  requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
+
+  /** Creates or renames the Android channel. It does nothing on iOS. */
+  async configureChannel(name) {
+    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+      name,
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  },
+
+  /** Resolves with the APNs or FCM token. No hosted push service is involved. */
+  async getDeviceToken() {
+    const { type, data } = await Notifications.getDevicePushTokenAsync();
+    return { platform: type, token: data };
+  },
+
+  /** Calls `listener` for each tapped push, including the one that launched the app. */
+  subscribeToTaps(listener) {
+    function handleTap() {
+      Notifications.clearLastNotificationResponse();
+      listener();
+    }
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleTap);
+    if (Notifications.getLastNotificationResponse()) handleTap();
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,50 @@
+import { calculateShares, sumIntegers } from '@hanjip/domain/splits';
+
+const SECTION_ORDER = ['attention', 'upcoming', 'ended'];
+
+/** Returns 'paused', 'amountNeeded', 'ended' or 'running'. */
+export function getBillStatus(bill) {
+  if (bill.isPaused) return 'paused';
+  if (bill.amountRequests.length > 0) return 'amountNeeded';
+  return bill.nextDueDate ? 'running' : 'ended';
+}
+
+export function getBillSection(bill) {
+  const status = getBillStatus(bill);
+  if (status === 'running') return 'upcoming';
+  return status === 'ended' ? 'ended' : 'attention';
+}
+
+/** Keeps the server's order, by next due date, within each section. */
+export function sortBillsBySection(bills) {
+  return SECTION_ORDER.flatMap((section) =>
+    bills.filter((bill) => getBillSection(bill) === section),
+  );
+}
+
+/** Returns the share of `memberId` in a fixed bill, and undefined for a variable one. */
+export function getBillShare(bill, memberId) {
+  if (bill.amountMinor === null) return undefined;
+  return calculateShares(bill).find((share) => share.memberId === memberId)?.shareMinor ?? 0;
+}
+
+/** Totals the bills that will be due again and are not paused. */
+export function summarizeBills(bills, memberId) {
+  const runningBills = bills.filter((bill) => bill.nextDueDate && !bill.isPaused);
+  const fixedBills = runningBills.filter((bill) => bill.amountMinor !== null);
+  return {
+    totalMinor: sumIntegers(fixedBills.map((bill) => bill.amountMinor)),
+    ownShareMinor: sumIntegers(fixedBills.map((bill) => getBillShare(bill, memberId))),
+    variableCount: runningBills.length - fixedBills.length,
+  };
+}
+
+/** Returns the split of `bill` for a form: the user replaces a payer who has left. */
+export function removeDepartedMembers(bill, { getMember, ownMember }) {
+  const isCurrentMember = (memberId) => !getMember(memberId)?.leftAt;
+  return {
+    splitMode: bill.splitMode,
+    payerMemberId: isCurrentMember(bill.payerMemberId) ? bill.payerMemberId : ownMember.id,
+    participants: bill.participants.filter(({ memberId }) => isCurrentMember(memberId)),
+  };
+}

@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildList, buildMember, buildSpace, createSpaceRoutes } from '../support/builders';
+import { renderApp } from '../support/renderApp';
+
+export const sita = buildMember({ name: 'Sita' });
+export const minjun = buildMember({ name: 'Minjun' });
+export const guest = buildMember({ name: 'Rafi', role: 'guest' });
+export const formerTenant = buildMember({ name: 'Yuki', leftAt: '2027-01-01T00:00:00.000Z' });
+export const LIST_ROUTE = 'GET /spaces/:spaceId/bills';
+
+const space = buildSpace({ member: sita });
+
+export function buildParticipants(...members) {
+  return members.map(({ id }) => ({ memberId: id, basisPoints: null, shareMinor: null }));
+}
+
+/** A fixed bill that Sita, the signed-in member, created, pays and shares with Minjun. */
+export function buildBill(overrides) {
+  return {
+    id: randomUUID(),
+    spaceId: space.id,
+    title: 'Internet',
+    category: 'utilities',
+    amountMinor: 33_000,
+    payerMemberId: sita.id,
+    splitMode: 'equal',
+    participants: buildParticipants(sita, minjun),
+    dueDay: 25,
+    endPeriod: null,
+    nextDueDate: '2027-04-25',
+    lastPeriod: null,
+    lastAmountMinor: null,
+    amountRequests: [],
+    isPaused: false,
+    createdByMemberId: sita.id,
+    version: 1,
+    ...overrides,
+  };
+}
+
+/** Opens the screen `name`, for the first of `bills` where it needs one. */
+export function renderBillScreen(name, { bills = [], params, routes } = {}) {
+  return renderApp({
+    route: { name, params: { spaceId: space.id, billId: bills[0]?.id, ...params } },
+    routes: {
+      ...createSpaceRoutes({ space, members: [sita, minjun, guest, formerTenant] }),
+      [LIST_ROUTE]: buildList(bills),
+      ...routes,
+    },
+  });
+}
+
+export async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function waitForRequest(api, route) {
+  await waitFor(() => expect(api.getRequests(route)).toHaveLength(1));
+  return api.getRequests(route)[0];
+}

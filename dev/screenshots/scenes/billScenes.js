@@ -1,0 +1,61 @@
+function openScreen({ demo, navigate }, name, spaceKey = 'mapo') {
+  return navigate(name, { spaceId: demo.spaces[spaceKey].id });
+}
+
+async function openBill(context, title, spaceKey) {
+  await openScreen(context, 'Bills', spaceKey);
+  await context.page.getByText(title, { exact: true }).click();
+}
+
+async function pressControl({ page, translate }, key, role = 'button') {
+  await page
+    .getByRole(role, { name: await translate(key) })
+    .last()
+    .click();
+}
+
+async function openGasAmount(context) {
+  await openBill(context, 'City gas');
+  await pressControl(context, 'bills.enterAmount');
+}
+
+/** Returns a scene that calls `open(context)` and then presses the controls with these labels. */
+function createScene(name, open, { account = 'sita', press = [], role } = {}) {
+  async function show(context) {
+    await open(context);
+    for (const key of press) await pressControl(context, key, role);
+  }
+  return { name, account, show };
+}
+
+const openList = (context) => openScreen(context, 'Bills');
+const openForm = (context) => openScreen(context, 'AddBill');
+const openPurifierBill = (context) => openBill(context, 'Water purifier');
+const openPausedBill = (context) => openBill(context, 'Netflix', 'sinchon');
+
+export const billScenes = [
+  createScene('bills', openList),
+  createScene('bills-empty', (context) => openScreen(context, 'Bills', 'busan')),
+  {
+    ...createScene('bills-loading', openList),
+    prepare: (context) => context.holdRequests('/bills'),
+  },
+  { ...createScene('bills-error', openList), prepare: (context) => context.failRequests('/bills') },
+  createScene('bills-paused', (context) => openScreen(context, 'Bills', 'sinchon'), {
+    account: 'hana',
+  }),
+  createScene('bill-detail', openPurifierBill),
+  createScene('bill-detail-variable', (context) => openBill(context, 'City gas')),
+  createScene('bill-detail-paused', openPausedBill, { account: 'hana' }),
+  createScene('bill-stop', openPurifierBill, { press: ['bills.stop'] }),
+  createScene('bill-add', openForm),
+  createScene('bill-add-errors', openForm, { press: ['bills.save'] }),
+  createScene('bill-add-variable', openForm, { press: ['bills.varies'], role: 'tab' }),
+  createScene('bill-add-due-day', openForm, { press: ['bills.dueDay'] }),
+  createScene('bill-edit-paused', openPausedBill, {
+    account: 'hana',
+    press: ['bills.updateSplit'],
+  }),
+  createScene('bill-amount', openGasAmount),
+  createScene('bill-amount-skip', openGasAmount, { press: ['bills.skip'] }),
+];

@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createBillProperty, runJobsAt } from '../server/test/bills/billBuilders.js';
+import { setUpEndToEnd } from './support/setUpEndToEnd.js';
+
+const { server, openApp } = setUpEndToEnd();
+
+test('a bill that is added in the app becomes an expense on its due date', async () => {
+  const { space, payer } = await createBillProperty(server);
+  const route = { name: 'Bills', params: { spaceId: space.id } };
+  const { page, navigate } = await openApp({ account: payer, route });
+
+  await page.getByRole('button', { name: 'Add bill' }).click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill('33000');
+  await page.getByRole('textbox', { name: 'Bill name' }).fill('Internet');
+  await page.getByText('Next due on Apr 1, 2027.').waitFor();
+  await page.getByRole('button', { name: 'Save bill' }).click();
+  await page.getByText('Due Apr 1', { exact: true }).waitFor();
+  await runJobsAt(server, '2027-04-01T00:05');
+
+  await page.getByText('Due May 1').waitFor();
+  await navigate('Inbox');
+  await page.getByRole('button', { name: /New expense: Internet/ }).click();
+  await page.getByText('From a recurring bill').waitFor();
+});
+
+test('the payer of a variable bill enters its amount from the inbox', async () => {
+  const { payer, createBill, listExpenses } = await createBillProperty(server);
+  await createBill({ title: 'Gas', amountMinor: null });
+  const { page } = await openApp({ account: payer });
+  await page.getByRole('button', { name: 'Notifications', exact: true }).waitFor();
+  await runJobsAt(server, '2027-03-25T09:05');
+
+  await page.getByRole('button', { name: 'Notifications, 2 unread' }).click();
+  await page.getByRole('button', { name: /How much is Gas\?/ }).click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill('52000');
+  await page.getByRole('button', { name: 'Save expense' }).click();
+
+  await page.getByText('Expense added').waitFor();
+  await page.getByText('1 unread').waitFor();
+  const [{ expenseDate, shares }] = await listExpenses();
+  assert.equal(expenseDate, '2027-03-25');
+  assert.deepEqual(
+    shares.map(({ shareMinor }) => shareMinor),
+    [26_000, 26_000],
+  );
+});
