@@ -11,7 +11,6 @@ import { ChargeStatusBadge } from './ChargeStatusBadge';
 export function ChargeCard({ charge, household, children }) {
   const { t } = useTranslation();
   const { formatMonth, formatDate } = useFormatters();
-  const isVoided = charge.status === 'voided';
 
   return (
     <Card padding={spacing.xl}>
@@ -29,8 +28,7 @@ export function ChargeCard({ charge, household, children }) {
           amountMinor={charge.amountMinor}
           currency={household.space.currency}
           variant="display"
-          color={isVoided ? 'textSecondary' : 'text'}
-          style={isVoided && styles.voided}
+          color={charge.status === 'voided' ? 'textSecondary' : 'text'}
         />
       </View>
       <ChargeNotice charge={charge} household={household} />
@@ -42,5 +40,4 @@ export function ChargeCard({ charge, household, children }) {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   caption: { flex: 1 },
-  voided: { textDecorationLine: 'line-through' },
 });

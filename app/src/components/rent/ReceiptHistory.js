@@ -1,21 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { radii, spacing } from '../../config/theme';
+import { spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { getDeviceDate } from '../../utils/deviceDate';
 import { getRejectReasonText } from '../../utils/rejectReasons';
 import { Card, ListRow, RowGroup, SectionHeader, Text } from '../ui';
 import { ReceiptPhoto } from './ReceiptPhoto';
 
 function RejectionCaption({ receipt, household }) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatDate } = useFormatters();
   if (receipt.decision !== 'rejected') return null;
   return (
     <Text variant="caption" color="textSecondary">
       {t('receipts.rejectedBy', {
         name: household.getMemberName(receipt.decidedByMemberId),
-        time: formatDateTime(receipt.decidedAt),
+        date: formatDate(getDeviceDate(receipt.decidedAt)),
       })}
     </Text>
   );
@@ -86,7 +87,7 @@ export function ReceiptHistory({ receipts, household }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0 },
-  photo: { width: '100%', aspectRatio: 1, borderRadius: radii.sm },
+  photo: { width: '100%', aspectRatio: 1 },
   caption: { paddingTop: spacing.sm },
-  thumbnail: { width: 56, height: 72, borderRadius: radii.sm },
+  thumbnail: { width: 56, height: 72 },
 });

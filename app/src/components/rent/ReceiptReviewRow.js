@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '../../config/theme';
+import { spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ListRow } from '../ui';
 import { ReceiptDecisionButtons } from './ReceiptDecisionButtons';
@@ -49,6 +49,6 @@ export function ReceiptReviewRow({ household, charge }) {
 const styles = StyleSheet.create({
   container: { gap: spacing.md, paddingVertical: 14 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  thumbnail: { width: 56, height: 56, borderRadius: radii.sm },
+  thumbnail: { width: 56, height: 56 },
   row: { flex: 1, paddingVertical: 0 },
 });

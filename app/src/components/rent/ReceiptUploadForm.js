@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { colors, spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUploadReceiptMutation } from '../../queries/charges';
 import { showSuccess } from '../../services/feedback';
@@ -103,5 +104,10 @@ export function ReceiptUploadForm({ household, charge }) {
 
 const styles = StyleSheet.create({
   illustration: { alignSelf: 'center' },
-  preview: { flexGrow: 1, minHeight: 220 },
+  preview: {
+    flexGrow: 1,
+    minHeight: 220,
+    borderWidth: spacing.md,
+    borderColor: colors.surfaceMuted,
+  },
 });

@@ -15,14 +15,14 @@ export function RentAccountCard({ space }) {
   const rowProps = bankDetails
     ? {
         title: isolateLeftToRight(bankDetails.accountNumber),
-        subtitle: t('rent.payTo', bankDetails),
+        subtitle: t('rent.bankAndHolder', bankDetails),
         trailing: <CopyButton text={bankDetails.accountNumber} label={t('rent.copyAccount')} />,
       }
     : {
         title: t('rent.addAccount'),
         subtitle: t('rent.addAccountHint'),
         hasChevron: true,
-        onPress: () => navigation.navigate('SpaceSettings', { spaceId: space.id }),
+        onPress: () => navigation.navigate('RentAccount', { spaceId: space.id }),
       };
 
   return (

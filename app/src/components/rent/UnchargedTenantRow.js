@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { MemberAvatar } from '../space/MemberAvatar';
-import { Badge, ListRow } from '../ui';
+import { Amount, Badge, ListRow } from '../ui';
 
 /** A tenant who has no charge for `period`: the row says why, and opens the matching remedy. */
 export function UnchargedTenantRow({ household, tenancy, period, onAddCharge }) {
@@ -36,7 +36,12 @@ export function UnchargedTenantRow({ household, tenancy, period, onAddCharge }) 
       <ListRow
         {...rowProps}
         subtitle={t('rent.dueOn', { date: formatDate(scheduledCharge.dueDate) })}
-        trailing={<Badge label={t('rent.scheduled')} icon="calendar-outline" />}
+        trailing={
+          <>
+            <Amount amountMinor={scheduledCharge.amountMinor} currency={space.currency} />
+            <Badge label={t('rent.scheduled')} icon="calendar-outline" />
+          </>
+        }
         onPress={onAddCharge}
       />
     );

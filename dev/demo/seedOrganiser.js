@@ -1,0 +1,37 @@
+import { createCast } from './createCast.js';
+
+const RENT_TERMS = { monthlyRentMinor: 380_000, depositAgreedMinor: 1_000_000 };
+
+const ORGANISER_CAST = {
+  accounts: {
+    organiser: { displayName: 'Priya' },
+    housemate: { displayName: 'Bilal' },
+    newTenant: { displayName: 'Yuna' },
+  },
+  spaces: {
+    yeonnam: {
+      manager: 'organiser',
+      fields: { kind: 'property', name: 'Yeonnam Share House', rentDay: 28, isResident: true },
+      members: { housemate: RENT_TERMS, newTenant: null },
+      guests: {},
+    },
+    vacant: {
+      manager: 'housemate',
+      fields: { kind: 'property', name: 'Itaewon Studio', rentDay: 1 },
+      members: {},
+      guests: {},
+    },
+  },
+};
+
+/** For screenshots only: an organiser's house, a tenant without a rent, and a vacant property. */
+export function seedOrganiser(demo) {
+  if (!demo.includesStressData) return;
+
+  demo.schedule({ monthsAgo: 0, day: 1 }, async ({ date }) => {
+    await createCast({ ...demo, startDate: date }, ORGANISER_CAST);
+    const { accounts, spaces, members } = demo;
+    const path = `/spaces/${spaces.yeonnam.id}/members/${members.yeonnam.organiser.id}/tenancy`;
+    await accounts.organiser.api.put(path, { ...RENT_TERMS, startDate: date });
+  });
+}

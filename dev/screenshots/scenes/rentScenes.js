@@ -1,0 +1,188 @@
+import { addPeriods, getPeriod } from '@hanjip/domain/dates';
+import { drawTransferReceipt } from '../../demo/drawTransferReceipt.js';
+
+const UPLOAD_URL_PATTERN = /\/receipts$/;
+
+function getScenePeriod({ demo }, monthsAgo) {
+  return addPeriods(getPeriod(demo.today), -monthsAgo);
+}
+
+function openRentTab(context, spaceKey, monthsAgo = 0) {
+  return context.navigate('Space', {
+    spaceId: context.demo.spaces[spaceKey].id,
+    screen: 'Rent',
+    params: { period: getScenePeriod(context, monthsAgo) },
+  });
+}
+
+async function getCharge(context, { spaceKey, tenantKey, monthsAgo = 0 }) {
+  const { spaces, accounts } = context.demo;
+  const query = `period=${getScenePeriod(context, monthsAgo)}`;
+  const path = `/spaces/${spaces[spaceKey].id}/rent-charges?${query}`;
+  const { items } = await accounts[tenantKey].api.get(path);
+  return items[0];
+}
+
+async function openCharge(context, chargeKey, routeName = 'ChargeDetail') {
+  const charge = await getCharge(context, chargeKey);
+  const spaceId = context.demo.spaces[chargeKey.spaceKey].id;
+  await context.navigate(routeName, { spaceId, chargeId: charge.id });
+}
+
+function openTenancyForm({ demo, navigate }, spaceKey, tenantKey) {
+  const memberId = demo.members[spaceKey][tenantKey].id;
+  return navigate('TenancyForm', { spaceId: demo.spaces[spaceKey].id, memberId });
+}
+
+async function press({ page, translate }, translationKey, role = 'button') {
+  await page.getByRole(role, { name: await translate(translationKey) }).click();
+}
+
+const REJECTED = { spaceKey: 'mapo', tenantKey: 'sita' };
+const SUBMITTED = { spaceKey: 'mapo', tenantKey: 'minjun' };
+const PAID_AFTER_REJECTION = { ...SUBMITTED, monthsAgo: 1 };
+const OVERDUE = { spaceKey: 'sinchon', tenantKey: 'hana', monthsAgo: 1 };
+const VOIDED = { spaceKey: 'sinchon', tenantKey: 'nusrat', monthsAgo: 3 };
+
+/** Opens Sita's upload form and picks a receipt for her charge. */
+async function pickReceipt(context) {
+  const { page, demo } = context;
+  const { bankDetails } = await demo.accounts.sita.api.get(`/spaces/${demo.spaces.mapo.id}`);
+  const buffer = await drawTransferReceipt({
+    senderName: demo.accounts.sita.profile.displayName,
+    bankDetails,
+    charge: await getCharge(context, REJECTED),
+    date: demo.today,
+    time: '08:40',
+  });
+
+  await openCharge(context, REJECTED, 'ReceiptUpload');
+  const chooser = page.waitForEvent('filechooser');
+  await press(context, 'photos.chooseFromLibrary');
+  await (await chooser).setFiles({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer });
+  await page.getByRole('button', { name: await context.translate('receipts.preview') }).waitFor();
+}
+
+function createTabScene(name, account, spaceKey, monthsAgo) {
+  return { name, account, show: (context) => openRentTab(context, spaceKey, monthsAgo) };
+}
+
+/** Presses each of `buttonKeys` after opening the charge. */
+function createChargeScene(name, account, chargeKey, buttonKeys = []) {
+  return {
+    name,
+    account,
+    async show(context) {
+      await openCharge(context, chargeKey);
+      for (const buttonKey of buttonKeys) await press(context, buttonKey);
+    },
+  };
+}
+
+export const rentScenes = [
+  createTabScene('rent-tenant-rejected', 'sita', 'mapo'),
+  createTabScene('rent-tenant-submitted', 'minjun', 'mapo'),
+  createTabScene('rent-tenant-paid', 'ayesha', 'mapo'),
+  createTabScene('rent-tenant-overdue', 'hana', 'sinchon'),
+  createTabScene('rent-tenant-not-set', 'newTenant', 'yeonnam'),
+  createTabScene('rent-tenant-stress', 'stressTenant', 'stress'),
+  createTabScene('rent-manager', 'landlord', 'mapo'),
+  createTabScene('rent-manager-arrears', 'landlord', 'sinchon'),
+  createTabScene('rent-manager-next-month', 'landlord', 'sinchon', -1),
+  createTabScene('rent-manager-empty', 'housemate', 'vacant'),
+  createTabScene('rent-manager-stress', 'stressLandlord', 'stress'),
+  createTabScene('rent-organiser', 'organiser', 'yeonnam'),
+  {
+    name: 'rent-loading',
+    account: 'sita',
+    async show(context) {
+      await context.holdRequests('/rent-charges');
+      await openRentTab(context, 'mapo');
+    },
+  },
+  {
+    name: 'rent-add-charge',
+    account: 'landlord',
+    async show(context) {
+      await openRentTab(context, 'sinchon', 4);
+      await context.page.getByRole('button', { name: 'Arjun' }).click();
+    },
+  },
+  createChargeScene('charge-review', 'landlord', SUBMITTED),
+  createChargeScene('charge-zoom', 'landlord', SUBMITTED, ['receipts.photo']),
+  {
+    name: 'charge-reject',
+    account: 'landlord',
+    async show(context) {
+      await openCharge(context, SUBMITTED);
+      await press(context, 'receipts.reject');
+      await press(context, 'receipts.rejectReasons.other', 'radio');
+    },
+  },
+  createChargeScene('charge-rejected', 'sita', REJECTED),
+  {
+    name: 'charge-earlier-receipts',
+    account: 'landlord',
+    async show(context) {
+      await openCharge(context, PAID_AFTER_REJECTION);
+      const lastRow = context.page.getByText(await context.translate('rent.editLease'));
+      await lastRow.scrollIntoViewIfNeeded();
+    },
+  },
+  createChargeScene('charge-overdue', 'landlord', OVERDUE),
+  createChargeScene('charge-mark-paid', 'landlord', OVERDUE, ['rent.actions.markPaid.label']),
+  createChargeScene('charge-correct', 'landlord', OVERDUE, ['rent.actions.correct.label']),
+  createChargeScene('charge-void', 'landlord', OVERDUE, ['rent.actions.void.label']),
+  createChargeScene('charge-voided', 'landlord', VOIDED),
+  {
+    name: 'receipt-choose',
+    account: 'sita',
+    show: (context) => openCharge(context, REJECTED, 'ReceiptUpload'),
+  },
+  { name: 'receipt-preview', account: 'sita', show: pickReceipt },
+  {
+    name: 'receipt-uploading',
+    account: 'sita',
+    async show(context) {
+      await context.holdRequests(UPLOAD_URL_PATTERN);
+      await pickReceipt(context);
+      await press(context, 'receipts.submit');
+    },
+  },
+  {
+    name: 'receipt-failed',
+    account: 'sita',
+    async show(context) {
+      await context.failRequests(UPLOAD_URL_PATTERN);
+      await pickReceipt(context);
+      await press(context, 'receipts.submit');
+    },
+  },
+  {
+    name: 'receipt-offline',
+    account: 'sita',
+    async show(context) {
+      await pickReceipt(context);
+      await context.setOffline(true);
+    },
+  },
+  {
+    name: 'tenancy-first-charge',
+    account: 'organiser',
+    async show(context) {
+      await openTenancyForm(context, 'yeonnam', 'newTenant');
+      const name = await context.translate('tenancy.monthlyRent');
+      await context.page.getByRole('textbox', { name }).fill('450000');
+    },
+  },
+  {
+    name: 'tenancy-edit',
+    account: 'landlord',
+    show: (context) => openTenancyForm(context, 'mapo', 'sita'),
+  },
+  {
+    name: 'tenancy-stress',
+    account: 'stressLandlord',
+    show: (context) => openTenancyForm(context, 'stress', 'stressTenant'),
+  },
+];
