@@ -211,4 +211,12 @@ describe('with a departed participant', () => {
 
     assertError(await creator.post(`${expensePath}/restore`), 409, 'member_departed');
   });
+
+  test('uses a code without a name once their account is deleted', async () => {
+    const { creator, otherMember, expensePath, addSettlement } = await createSharedExpense();
+    await addSettlement(otherMember, creator, 3000);
+    await otherMember.delete('/profile').expect(204);
+
+    assertError(await creator.delete(expensePath), 409, 'member_account_deleted');
+  });
 });
