@@ -1,4 +1,4 @@
-import { Montserrat_400Regular } from '@expo-google-fonts/montserrat/400Regular';
+import { Montserrat_500Medium } from '@expo-google-fonts/montserrat/500Medium';
 import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
 import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
 import { Montserrat_900Black } from '@expo-google-fonts/montserrat/900Black';
@@ -12,7 +12,7 @@ import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
 import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
 
 export const FONT_ASSETS = {
-  Montserrat_400Regular,
+  Montserrat_500Medium,
   Montserrat_600SemiBold,
   Montserrat_700Bold,
   Montserrat_900Black,
@@ -32,8 +32,8 @@ export const WORDMARK_FONT_FAMILY = 'Montserrat_900Black';
 
 /** Font families by weight for amounts and codes. Poppins has no glyph for the won sign. */
 export const NUMERIC_FONT_FAMILIES = {
-  regular: 'Montserrat_400Regular',
-  medium: 'Montserrat_600SemiBold',
+  regular: 'Montserrat_500Medium',
+  medium: 'Montserrat_500Medium',
   semibold: 'Montserrat_600SemiBold',
   bold: 'Montserrat_700Bold',
 };

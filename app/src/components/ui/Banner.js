@@ -25,10 +25,12 @@ export function Banner({
         aria-live="polite"
         style={styles.body}
       >
-        <TextSlot content={title} variant="labelStrong" color={tone} />
-        <TextSlot content={message} variant={title ? 'caption' : 'label'} color={tone} />
+        <View style={styles.texts}>
+          <TextSlot content={title} variant="labelStrong" color={tone} />
+          <TextSlot content={message} variant={title ? 'caption' : 'label'} color={tone} />
+        </View>
+        <TextSlot content={trailing} variant="labelStrong" color={tone} />
       </View>
-      <TextSlot content={trailing} variant="labelStrong" color={tone} />
       {actionLabel ? (
         <Touchable onPress={() => onAction()} style={styles.action}>
           <Text variant="labelStrong" color={tone} align="center" style={styles.actionLabel}>
@@ -48,7 +50,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radii.md,
   },
-  body: { flex: 1, gap: 2, paddingVertical: spacing.md },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  // A wide `trailing` wraps below the texts instead of narrowing them past this basis.
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 2 },
   action: {
     minWidth: sizes.touchTarget,
     maxWidth: '40%',
