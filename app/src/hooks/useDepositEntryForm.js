@@ -21,14 +21,13 @@ export function useDepositEntryForm({ space, deposit, draft }) {
   const { formatMoney } = useFormatters();
   const clientId = useClientId();
   const id = draft.id ?? clientId;
+  // A new entry can be stored too, if its response was lost. Saving again then updates it.
+  const storedEntry = deposit.entries.find((entry) => entry.id === id);
   const mutation = useSaveDepositEntryMutation({
     spaceId: space.id,
     memberId: deposit.memberId,
-    entryId: draft.id,
+    entryId: draft.id ?? storedEntry?.id,
   });
-
-  // Looked up by id, so that a retry also discounts a new entry whose response was lost.
-  const storedEntry = deposit.entries.find((entry) => entry.id === id);
   const availableMinor = deposit.heldMinor - (storedEntry ? getHeldChangeMinor(storedEntry) : 0);
 
   function validateAvailableAmount(entry, context) {

@@ -13,41 +13,26 @@ import { useSpaceEntryActions } from '../hooks/useSpaceEntryActions';
 import { ActionSheet } from '../modals/ActionSheet';
 import { useHomeQuery } from '../queries/home';
 
-/** Someone who manages a property can switch views, and starts on Dashboard if they rent nowhere. */
-function HomeContent({ home, onRefresh }) {
-  const { t } = useTranslation();
-  const [selectedView, setSelectedView] = useState(null);
-  const managesProperty = home.spaces.some((space) => space.kind === 'property' && space.isManager);
-  if (!managesProperty) return <HomeView home={home} onRefresh={onRefresh} />;
+function managesProperty(spaces) {
+  return spaces.some((space) => space.kind === 'property' && space.isManager);
+}
 
-  const isTenant = home.spaces.some((space) => space.role === 'tenant');
-  const view = selectedView ?? (isTenant ? 'home' : 'dashboard');
-  const SelectedView = view === 'home' ? HomeView : DashboardView;
-  return (
-    <>
-      <SegmentedControl
-        variant="surface"
-        label={t('home.viewSwitch')}
-        options={[
-          { value: 'home', label: t('home.homeView') },
-          { value: 'dashboard', label: t('home.dashboardView') },
-        ]}
-        value={view}
-        onChange={setSelectedView}
-        style={styles.viewSwitch}
-      />
-      <SelectedView home={home} onRefresh={onRefresh} />
-    </>
-  );
+/** A property's manager starts on Dashboard if they rent nowhere. Nobody else has one. */
+function getView(spaces, selectedView) {
+  if (!managesProperty(spaces)) return 'home';
+  const isTenant = spaces.some((space) => space.role === 'tenant');
+  return selectedView ?? (isTenant ? 'home' : 'dashboard');
 }
 
 export function HomeScreen() {
   const { t } = useTranslation();
   const homeQuery = useHomeQuery();
   const entryActions = useSpaceEntryActions();
+  const [selectedView, setSelectedView] = useState(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const spaces = homeQuery.data?.spaces;
 
-  if (homeQuery.data?.spaces.length === 0) {
+  if (spaces?.length === 0) {
     return (
       <Screen header={<HomeHeader />} isScrollable onRefresh={homeQuery.refetch}>
         <HomeEmptyState />
@@ -55,17 +40,37 @@ export function HomeScreen() {
     );
   }
 
+  const view = spaces && getView(spaces, selectedView);
+  const openSheet = () => setIsSheetOpen(true);
+
   return (
     <Screen
       header={<HomeHeader />}
       floatingButton={
-        homeQuery.data && (
-          <FloatingButton label={t('home.createOrJoin')} onPress={() => setIsSheetOpen(true)} />
-        )
+        view === 'home' && <FloatingButton label={t('home.createOrJoin')} onPress={openSheet} />
       }
     >
+      {spaces && managesProperty(spaces) && (
+        <SegmentedControl
+          variant="surface"
+          label={t('home.viewSwitch')}
+          options={[
+            { value: 'home', label: t('home.homeView') },
+            { value: 'dashboard', label: t('home.dashboardView') },
+          ]}
+          value={view}
+          onChange={setSelectedView}
+          style={styles.viewSwitch}
+        />
+      )}
       <QueryState query={homeQuery} skeleton={<HomeSkeleton />}>
-        {(home) => <HomeContent home={home} onRefresh={homeQuery.refetch} />}
+        {(home) =>
+          view === 'home' ? (
+            <HomeView home={home} onRefresh={homeQuery.refetch} />
+          ) : (
+            <DashboardView home={home} onRefresh={homeQuery.refetch} onCreateOrJoin={openSheet} />
+          )
+        }
       </QueryState>
       <ActionSheet
         isOpen={isSheetOpen}

@@ -84,6 +84,17 @@ describe('deposit entry form', () => {
     await screen.findByText('Entry deleted');
     expect(api.getRequests(DELETE_ROUTE)[0].params.entryId).toBe(DEDUCTION.id);
   });
+
+  test('closes without asking about unsaved changes to a deleted entry', async () => {
+    const { getCurrentRoute } = await renderEntryForm(DEDUCTION);
+    fireEvent.changeText(await screen.findByLabelText('Amount'), '1');
+
+    await pressButton('Delete entry');
+    await pressButton('Delete');
+
+    await screen.findByText('Entry deleted');
+    expect(getCurrentRoute().name).toBe('Home');
+  });
 });
 
 describe('move-out statement', () => {

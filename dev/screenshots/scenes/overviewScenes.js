@@ -27,7 +27,7 @@ async function stubSeveralCurrencies({ demo, stubRequests }) {
 
 const homeScenes = [
   { name: 'home-tenant', account: 'sita' },
-  { name: 'home-overdue', account: 'nusrat' },
+  { name: 'home-overdue', account: 'hana' },
   { name: 'home-currencies', account: 'minjun', prepare: stubSeveralCurrencies },
   { name: 'home-empty', account: 'newcomer' },
   { name: 'home-stress', account: 'stressTenant' },

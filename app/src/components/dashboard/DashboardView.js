@@ -4,7 +4,7 @@ import { useAttentionItems } from '../../hooks/useAttentionItems';
 import { useDashboardQuery } from '../../queries/home';
 import { AttentionList } from '../home/AttentionList';
 import { SkeletonCard, SkeletonGroup, SkeletonHeading, SkeletonSummary } from '../skeletons';
-import { List, QueryState } from '../ui';
+import { Button, List, QueryState } from '../ui';
 import { CollectionSummary } from './CollectionSummary';
 import { PropertyCard } from './PropertyCard';
 
@@ -19,7 +19,7 @@ function DashboardSkeleton() {
   );
 }
 
-export function DashboardView({ home, onRefresh }) {
+export function DashboardView({ home, onRefresh, onCreateOrJoin }) {
   const { t } = useTranslation();
   const dashboardQuery = useDashboardQuery();
   const attentionItems = useAttentionItems({
@@ -38,6 +38,7 @@ export function DashboardView({ home, onRefresh }) {
           getSectionTitle={() => t('home.properties')}
           isJoined={false}
           onRefresh={() => Promise.all([dashboardQuery.refetch(), onRefresh()])}
+          footer={<Button icon="plus" label={t('home.createOrJoin')} onPress={onCreateOrJoin} />}
           header={
             <>
               {properties.length > 0 && <CollectionSummary properties={properties} />}

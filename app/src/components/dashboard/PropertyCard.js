@@ -14,7 +14,7 @@ export function PropertyCard({ property }) {
   const { spaceId, name, tenantCount, paidCount, pendingCount, overdueCount } = property;
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <Touchable
         aria-label={t('dashboard.propertyLabel', { name, paidCount, pendingCount, overdueCount })}
         onPress={() => navigation.navigate('Space', { spaceId, screen: 'Rent' })}
@@ -34,7 +34,5 @@ export function PropertyCard({ property }) {
 }
 
 const styles = StyleSheet.create({
-  // The notes' touch targets supply the space above and below them.
-  card: { gap: 0, paddingBottom: spacing.xs },
-  overview: { gap: spacing.md, paddingBottom: spacing.xs },
+  overview: { gap: spacing.md },
 });

@@ -27,7 +27,7 @@ export function PropertyNotes({ property }) {
     earlierUnpaidPeriodCount > 1 ? 'dashboard.unpaidSinceMonth' : 'dashboard.unpaidFromMonth';
 
   return (
-    <View>
+    <View style={styles.notes}>
       {earlierUnpaidPeriodCount > 0 && (
         <NoteLink
           icon="alert-circle-outline"
@@ -70,6 +70,8 @@ export function PropertyNotes({ property }) {
 }
 
 const styles = StyleSheet.create({
+  // The links' touch targets already include space above and below their text.
+  notes: { marginVertical: -spacing.sm },
   link: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,20 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { ConfirmSheet } from '../../modals/ConfirmSheet';
-import { useDeleteDepositEntryMutation } from '../../queries/deposits';
 import { showSuccess } from '../../services/feedback';
 import { IconButton } from '../ui';
 
-export function DeleteEntryButton({ space, entry }) {
+export function DeleteEntryButton({ entry, currency, mutation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, formatFullDate } = useFormatters();
   const [isConfirming, setIsConfirming] = useState(false);
-  const mutation = useDeleteDepositEntryMutation({
-    spaceId: space.id,
-    memberId: entry.memberId,
-    entryId: entry.id,
-  });
 
   function deleteEntry() {
     mutation.mutate(undefined, {
@@ -42,7 +36,7 @@ export function DeleteEntryButton({ space, entry }) {
         onClose={() => setIsConfirming(false)}
         title={t('deposits.form.deleteTitle')}
         message={t('deposits.form.deleteMessage', {
-          amount: formatMoney(entry.amountMinor, space.currency),
+          amount: formatMoney(entry.amountMinor, currency),
           date: formatFullDate(entry.date),
         })}
         confirmLabel={t('common.delete')}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDepositEntryForm } from '../../hooks/useDepositEntryForm';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useDeleteDepositEntryMutation } from '../../queries/deposits';
 import {
   DiscardGuard,
   FormAmountField,
@@ -23,6 +24,12 @@ export function DepositEntryForm({ title, household, deposit, draft }) {
   const { formatMoney } = useFormatters();
   const { space } = household;
   const { form, availableMinor } = useDepositEntryForm({ space, deposit, draft });
+  const deleteMutation = useDeleteDepositEntryMutation({
+    spaceId: space.id,
+    memberId: deposit.memberId,
+    entryId: draft.id,
+  });
+  const isBeingDeleted = deleteMutation.isPending || deleteMutation.isSuccess;
   const type = useStore(form.store, (state) => state.values.type);
   const name = household.getMemberName(deposit.memberId);
   const typeOptions = DEPOSIT_ENTRY_TYPES.map((value) => ({
@@ -34,7 +41,11 @@ export function DepositEntryForm({ title, household, deposit, draft }) {
     <FormScreen
       title={title}
       subtitle={name}
-      actions={draft.id && <DeleteEntryButton space={space} entry={draft} />}
+      actions={
+        draft.id && (
+          <DeleteEntryButton entry={draft} currency={space.currency} mutation={deleteMutation} />
+        )
+      }
       footer={<SubmitButton form={form} label={t('deposits.form.save')} />}
     >
       <FormField form={form} name="type">
@@ -71,7 +82,7 @@ export function DepositEntryForm({ title, household, deposit, draft }) {
         maxLength={MAX_DEPOSIT_NOTE_LENGTH}
         returnKeyType="done"
       />
-      <DiscardGuard form={form} />
+      {!isBeingDeleted && <DiscardGuard form={form} />}
     </FormScreen>
   );
 }

@@ -18,7 +18,7 @@ export function CardHeading({
         <Text variant="bodyStrong" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="caption" color={subtitleColor} numberOfLines={2}>
+        <Text variant="caption" color={subtitleColor}>
           {subtitle}
         </Text>
       </View>

@@ -44,7 +44,7 @@ export function ZoomableImage({ source, aspectRatio, label }) {
         <Animated.View style={[styles.fill, zoomStyle]}>
           <Image
             source={source}
-            alt={label}
+            accessibilityLabel={label}
             accessible
             contentFit="contain"
             allowDownscaling={false}

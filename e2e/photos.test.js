@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import sharp from 'sharp';
+import { createChargedProperty, getBody, postReceipt } from '../server/test/rent/rentBuilders.js';
+import { setUpEndToEnd } from './support/setUpEndToEnd.js';
+
+const { server, openApp } = setUpEndToEnd();
+
+async function openChargeRoute({ space, charge }, account, routeName) {
+  const route = { name: routeName, params: { spaceId: space.id, chargeId: charge.id } };
+  return (await openApp({ account, route })).page;
+}
+
+/** Opens the charge's receipt full screen as the landlord, and returns the loaded image. */
+async function openReceiptViewer(property) {
+  const page = await openChargeRoute(property, property.landlord, 'ChargeDetail');
+  await page.getByRole('button', { name: 'Receipt photo' }).click();
+  const image = page.getByRole('dialog').getByRole('img', { name: 'Receipt photo' });
+  await image.evaluate((element) => element.decode());
+  return { page, image };
+}
+
+test('a large photo with EXIF orientation 6 reaches the landlord shrunk and upright', async () => {
+  const property = await createChargedProperty(server);
+  const buffer = await sharp({
+    create: { width: 3200, height: 800, channels: 3, background: 'red' },
+  })
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer();
+  const page = await openChargeRoute(property, property.tenant, 'ReceiptUpload');
+
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose from library' }).click();
+  await (await chooser).setFiles({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer });
+  const upload = page.waitForResponse((response) => response.status() === 201);
+  await page.getByRole('button', { name: 'Send receipt' }).click();
+  await upload;
+
+  const { image } = await openReceiptViewer(property);
+  const size = await image.evaluate((element) => [element.naturalWidth, element.naturalHeight]);
+  assert.deepEqual(size, [640, 2560]);
+});
+
+test('a double tap zooms the full-screen photo to three times its size', async () => {
+  const property = await createChargedProperty(server);
+  await getBody(postReceipt(property));
+  const { page, image } = await openReceiptViewer(property);
+  const expectedWidth = page.viewportSize().width * 3;
+
+  await image.dblclick();
+
+  await page.waitForFunction(
+    ([element, width]) => Math.round(element.getBoundingClientRect().width) === width,
+    [await image.elementHandle(), expectedWidth],
+  );
+});
