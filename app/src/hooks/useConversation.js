@@ -14,6 +14,12 @@ function isInHistory(outgoingMessage, history) {
   );
 }
 
+/** An outgoing message is listed after the history, so it must not start an earlier day. */
+function getListedTime(outgoingMessage, history) {
+  const newestTime = history[0]?.createdAt;
+  return newestTime > outgoingMessage.createdAt ? newestTime : outgoingMessage.createdAt;
+}
+
 /**
  * Joins the stored `history` and this device's outgoing messages into one list, newest first.
  * An outgoing message has a `delivery` of 'sending', 'sent' or 'failed'.
@@ -30,7 +36,11 @@ export function useConversation({ spaceId, ownMemberId, history }) {
 
   const unlistedMessages = outgoingMessages
     .filter((message) => !isInHistory(message, history))
-    .map((message) => ({ ...message, authorMemberId: ownMemberId }))
+    .map((message) => ({
+      ...message,
+      authorMemberId: ownMemberId,
+      createdAt: getListedTime(message, history),
+    }))
     .reverse();
 
   /** Reuses the id, so that the server stores the message once. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { startOfToday, subMinutes } from 'date-fns';
+import { startOfToday, startOfTomorrow, subMinutes } from 'date-fns';
 
 import { buildList } from '../support/builders';
 import { buildProperty } from '../support/buildProperty';
@@ -126,6 +126,17 @@ describe('sending', () => {
 
     await waitUntilAbsent(NOT_SENT_TEXT);
     expect(screen.getAllByText('Hello')).toHaveLength(1);
+  });
+
+  test('repeats no separator when a failed message is older than the newest day', async () => {
+    const { api } = await renderFailedMessage('Hello');
+    const nextDayMessage = buildMessage(2, { createdAt: startOfTomorrow().toISOString() });
+    api.setRoutes({ [LIST_ROUTE]: buildList([nextDayMessage, buildMessage(1)]) });
+
+    await api.emitEvent(CHAT_EVENT);
+
+    await screen.findByText('Message 2');
+    expect(screen.getAllByText('Today')).toHaveLength(1);
   });
 
   test('keeps a failed message after leaving the property screen', async () => {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii } from '../../config/theme';
+import { colors, radii } from '../../config/theme';
 import { SkeletonBlock, SkeletonGroup } from '../skeletons';
 
 const BUBBLES = [
@@ -13,10 +13,10 @@ const BUBBLES = [
 
 export function ChatSkeleton() {
   return (
-    <SkeletonGroup>
+    <SkeletonGroup style={styles.skeleton}>
       {BUBBLES.map(({ width, height, isOwn }) => (
         <View key={width} style={isOwn && styles.ownRow}>
-          <SkeletonBlock width={width} height={height} radius={radii.md} />
+          <SkeletonBlock width={width} height={height} radius={radii.md} style={styles.bubble} />
         </View>
       ))}
     </SkeletonGroup>
@@ -24,5 +24,7 @@ export function ChatSkeleton() {
 }
 
 const styles = StyleSheet.create({
+  skeleton: { flexGrow: 1, justifyContent: 'flex-end' },
+  bubble: { backgroundColor: colors.surface },
   ownRow: { alignItems: 'flex-end' },
 });

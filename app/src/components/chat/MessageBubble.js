@@ -2,12 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing, tones } from '../../config/theme';
+import { useDirection } from '../../hooks/useDirection';
 import { useFormatters } from '../../hooks/useFormatters';
 import { MemberAvatar } from '../space/MemberAvatar';
 import { Icon, Text } from '../ui';
 
 const AVATAR_SIZE = 32;
 const TAIL_RADIUS = 6;
+// chat-ui sets this as marginLeft on every row, so a mirrored row has it on the wrong side.
+const ROW_MARGIN = 20;
 
 function DeliveryLine({ message, isOwn }) {
   const { t } = useTranslation();
@@ -57,12 +60,14 @@ export function MessageContent({ message, isOwn, authorName }) {
 
 /** Replaces chat-ui's bubble and avatar, whose corners and margins do not mirror. */
 export function MessageBubble({ author, isOwn, isFailed, isLastInGroup, children }) {
+  const isMirrored = useDirection() === 'rtl';
   if (isOwn) {
     return (
       <View
         style={[
           styles.bubble,
           styles.ownBubble,
+          isMirrored && styles.mirroredOwnBubble,
           isFailed && styles.failedBubble,
           isLastInGroup && styles.ownTail,
         ]}
@@ -72,7 +77,7 @@ export function MessageBubble({ author, isOwn, isFailed, isLastInGroup, children
     );
   }
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isMirrored && styles.mirroredRow]}>
       <View style={styles.avatar}>
         {isLastInGroup && <MemberAvatar member={author} size={AVATAR_SIZE} />}
       </View>
@@ -83,6 +88,7 @@ export function MessageBubble({ author, isOwn, isFailed, isLastInGroup, children
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  mirroredRow: { marginStart: ROW_MARGIN },
   avatar: { width: AVATAR_SIZE },
   bubble: {
     flexShrink: 1,
@@ -93,6 +99,7 @@ const styles = StyleSheet.create({
   },
   tail: { borderBottomStartRadius: TAIL_RADIUS },
   ownBubble: { marginEnd: spacing.xs, backgroundColor: colors.primaryDark },
+  mirroredOwnBubble: { marginEnd: spacing.xs - ROW_MARGIN },
   ownTail: { borderBottomEndRadius: TAIL_RADIUS },
   failedBubble: { backgroundColor: tones.danger.background },
   content: {
@@ -108,5 +115,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginStart: 'auto',
   },
-  shrinking: { flexShrink: 1 },
+  shrinking: { flexShrink: 1, minWidth: 0 },
 });

@@ -5,14 +5,10 @@ import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../../config/theme';
 import { useDateLabel } from '../../hooks/useDateLabel';
-import { useDirection } from '../../hooks/useDirection';
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { getDeviceDate } from '../../utils/deviceDate';
 import { Button } from '../ui';
 import { MessageBubble, MessageContent } from './MessageBubble';
-
-// chat-ui gives every row this marginLeft, in both directions.
-const ROW_MARGIN = 20;
 
 // A new message moves the list only when the reader is within 80 points of the newest one.
 const VISIBLE_CONTENT_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
@@ -51,7 +47,6 @@ function useChatUiTheme() {
 export function MessageList({ messages, household, query, onMessagePress, onMessageLongPress }) {
   const { t, i18n } = useTranslation();
   const theme = useChatUiTheme();
-  const direction = useDirection();
   const getDateLabel = useDateLabel();
   const ownMemberId = household.ownMember.id;
 
@@ -110,8 +105,8 @@ export function MessageList({ messages, household, query, onMessagePress, onMess
       onMessagePress={({ metadata }) => onMessagePress(metadata)}
       onMessageLongPress={({ metadata }) => onMessageLongPress(metadata)}
       flatListProps={{
-        // Also replaces chat-ui's bottom inset, which the tab bar already covers.
-        contentContainerStyle: direction === 'rtl' && styles.mirroredContent,
+        // Removes chat-ui's bottom inset, which the tab bar already covers.
+        contentContainerStyle: undefined,
         initialNumToRender: 20,
         maintainVisibleContentPosition: VISIBLE_CONTENT_POSITION,
         ListFooterComponent: earlierMessagesButton,
@@ -121,7 +116,6 @@ export function MessageList({ messages, household, query, onMessagePress, onMess
 }
 
 const styles = StyleSheet.create({
-  mirroredContent: { paddingStart: ROW_MARGIN, marginEnd: -ROW_MARGIN },
   daySeparator: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,

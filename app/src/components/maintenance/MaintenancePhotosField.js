@@ -50,7 +50,7 @@ export function MaintenancePhotosField({ photos, onChange, isDisabled }) {
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
   previews: { flexDirection: 'row', gap: spacing.sm },
-  preview: { flex: 1, height: 132 },
+  preview: { flex: 1, maxWidth: 132, aspectRatio: 1 },
   photo: { flex: 1, borderRadius: radii.md },
   removeButton: { position: 'absolute', top: spacing.xs, end: spacing.xs },
 });

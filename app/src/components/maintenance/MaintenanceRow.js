@@ -20,7 +20,6 @@ export function MaintenanceRow({ request, household, onPress }) {
         date: getDateLabel(getDeviceDate(new Date(request.createdAt))),
       })}
       leading={<IconTile icon="wrench-outline" tone={STATUS_APPEARANCE[request.status].tone} />}
-      hasChevron
       onPress={onPress}
     >
       <View style={styles.badges}>
