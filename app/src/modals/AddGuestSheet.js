@@ -32,7 +32,6 @@ function GuestForm({ spaceId, onAdded }) {
         label={t('members.guestName')}
         icon="account-outline"
         autoCapitalize="words"
-        autoFocus
         returnKeyType="done"
         onSubmitEditing={() => submitForm(form)}
       />

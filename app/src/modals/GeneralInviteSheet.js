@@ -31,7 +31,7 @@ export function GeneralInviteSheet({ space, onClose }) {
   return (
     <>
       <Sheet
-        isOpen
+        isOpen={!isConfirming}
         onClose={onClose}
         title={t('invites.generalTitle', { name: space.name })}
         subtitle={isExpired ? undefined : t('invites.generalSubtitle')}

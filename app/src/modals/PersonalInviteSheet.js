@@ -28,7 +28,7 @@ export function PersonalInviteSheet({ household, invite, title, onClose }) {
 
   return (
     <>
-      <Sheet isOpen onClose={onClose} title={title} subtitle={subtitle}>
+      <Sheet isOpen={!isConfirming} onClose={onClose} title={title} subtitle={subtitle}>
         <InviteCodePanel invite={invite} spaceName={space.name}>
           <InviteTerms invite={invite} currency={space.currency} />
         </InviteCodePanel>

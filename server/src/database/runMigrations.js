@@ -16,7 +16,6 @@ export async function runMigrations(databaseUrl, logger = pino({ enabled: false 
     direction: 'up',
     migrationsTable: 'migrations',
     singleTransaction: true,
-    checkOrder: false,
     advisoryLockMode: 'wait',
     logger,
   });

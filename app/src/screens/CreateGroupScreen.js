@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DiscardGuard, SubmitButton } from '../components/form';
+import { CurrencyField } from '../components/spaceForm/CurrencyField';
+import { SpaceNameField } from '../components/spaceForm/SpaceNameField';
+import { FormScreen, Illustration, Text } from '../components/ui';
+import { spacing } from '../config/theme';
+import { useCreateSpaceForm } from '../hooks/useCreateSpaceForm';
+
+export function CreateGroupScreen() {
+  const { t } = useTranslation();
+  const form = useCreateSpaceForm({ kind: 'friend_group' });
+
+  return (
+    <FormScreen
+      title={t('spaceForm.createGroupTitle')}
+      footer={<SubmitButton form={form} label={t('spaceForm.createGroup')} />}
+    >
+      <View style={styles.intro}>
+        <Illustration name="balances" width={150} />
+        <Text color="textSecondary" align="center">
+          {t('spaceForm.groupIntro')}
+        </Text>
+      </View>
+      <SpaceNameField form={form} kind="friend_group" autoFocus />
+      <CurrencyField form={form} />
+      <DiscardGuard form={form} />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xl },
+});

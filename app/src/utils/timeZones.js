@@ -1,0 +1,32 @@
+import { isValidTimeZone, SPACE_DEFAULTS } from '@hanjip/domain/schemas/spaceSchemas';
+import timeZones from '@vvo/tzdb/raw-time-zones.json';
+import { getCalendars } from 'expo-localization';
+
+const MAIN_CITY_COUNT = 3;
+
+/** Returns the city of an IANA name: 'Los Angeles' for 'America/Los_Angeles'. */
+export function getTimeZoneCity(timeZone) {
+  return timeZone.split('/').at(-1).replaceAll('_', ' ');
+}
+
+/** A phone may report a former name, such as Asia/Katmandu, which a database may not have. */
+export function getDeviceTimeZone() {
+  const [{ timeZone }] = getCalendars();
+  const currentName = timeZones.find(({ group }) => group.includes(timeZone))?.name ?? timeZone;
+  return isValidTimeZone(currentName) ? currentName : SPACE_DEFAULTS.timeZone;
+}
+
+/** Lists the zones with `selectedTimeZone` first. Descriptions make a country searchable. */
+export function listTimeZoneOptions(selectedTimeZone) {
+  const options = timeZones.map(({ name, countryName, mainCities }) => ({
+    value: name,
+    label: getTimeZoneCity(name),
+    description: `${countryName} · ${mainCities.slice(0, MAIN_CITY_COUNT).join(', ')}`,
+  }));
+  return [
+    ...options.filter(({ value }) => value === selectedTimeZone),
+    ...options
+      .filter(({ value }) => value !== selectedTimeZone)
+      .sort((first, second) => (first.label < second.label ? -1 : 1)),
+  ];
+}

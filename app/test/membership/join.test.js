@@ -1,0 +1,152 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { getStringAsync } from 'expo-clipboard';
+
+import { renderApp } from '../support/renderApp';
+import { createErrorReply } from '../support/startApiStub';
+import { fillField, INVITE_CODE, listRequestBodies, pressButton } from './membershipFixtures';
+
+jest.mock('expo-clipboard');
+
+const PREVIEW_ROUTE = 'POST /invites/preview';
+const ACCEPT_ROUTE = 'POST /invites/accept';
+const SPACE_ID = '6f1f0a52-3c55-4d5e-9d0a-0d2f1f6b7a10';
+const ALREADY_MEMBER_REPLY = createErrorReply(409, 'already_member', {
+  spaceId: SPACE_ID,
+  spaceName: 'Mapo House',
+});
+
+function buildPreview(overrides) {
+  return {
+    spaceName: 'Mapo House',
+    spaceKind: 'property',
+    currency: 'KRW',
+    rentDay: 22,
+    memberCount: 4,
+    manager: { name: 'Jiyoung', role: 'landlord' },
+    monthlyRentMinor: null,
+    depositAgreedMinor: null,
+    startDate: null,
+    guest: null,
+    ...overrides,
+  };
+}
+
+function openJoin({ preview = buildPreview(), accept, inviteCode = INVITE_CODE } = {}) {
+  return renderApp({
+    route: { name: 'Join', params: { inviteCode } },
+    routes: { [PREVIEW_ROUTE]: preview, [ACCEPT_ROUTE]: accept ?? { spaceId: SPACE_ID } },
+  });
+}
+
+function waitForSpace(getCurrentRoute) {
+  const expectedRoute = { name: 'Space', params: { spaceId: SPACE_ID } };
+  return waitFor(() => expect(getCurrentRoute()).toMatchObject(expectedRoute));
+}
+
+test('shows the rent, due day and deposit of a personal invite', async () => {
+  await openJoin({
+    preview: buildPreview({ monthlyRentMinor: 450_000, depositAgreedMinor: 3_000_000 }),
+  });
+
+  expect(await screen.findByText('₩450,000 a month')).toBeOnTheScreen();
+  expect(screen.getByText('the 22nd')).toBeOnTheScreen();
+  expect(screen.getByText('₩3,000,000')).toBeOnTheScreen();
+});
+
+test('says that the landlord sets the rent of a general invite', async () => {
+  await openJoin();
+
+  expect(await screen.findByText(/Your landlord will set your rent/)).toBeOnTheScreen();
+  expect(screen.queryByText('Your rent')).toBeNull();
+});
+
+test('states the debt that comes with a claimed guest', async () => {
+  await openJoin({ preview: buildPreview({ guest: { name: 'Rafi', netMinor: -15_000 } }) });
+
+  expect(await screen.findByText(/so you’ll owe ₩15,000/)).toBeOnTheScreen();
+});
+
+test('looks up a typed code only when it is complete', async () => {
+  const { api } = await openJoin({ inviteCode: '' });
+
+  await fillField('Invite code', 'k7m4-');
+  await fillField('Invite code', 'k7m4-qx9p');
+
+  await screen.findByText('Mapo House');
+  expect(listRequestBodies(api, PREVIEW_ROUTE)).toEqual([{ inviteCode: INVITE_CODE }]);
+});
+
+test('pastes the code out of a whole message', async () => {
+  getStringAsync.mockResolvedValue('Join Mapo House on Hanjip with the invite code K7M4-QX9P.');
+  await openJoin({ inviteCode: '' });
+
+  await pressButton('Paste code');
+
+  expect(await screen.findByDisplayValue(INVITE_CODE)).toBeOnTheScreen();
+});
+
+test('explains a clipboard without a code', async () => {
+  getStringAsync.mockResolvedValue('See you later');
+  await openJoin({ inviteCode: '' });
+
+  await pressButton('Paste code');
+
+  expect(await screen.findByText(/There’s no invite code to paste/)).toBeOnTheScreen();
+});
+
+test.each([
+  [404, 'invite_not_found', /We don’t recognise this code/],
+  [410, 'invite_expired', /This code has expired/],
+])('explains a %i %s and disables Join', async (status, code, expectedMessage) => {
+  await openJoin({ preview: createErrorReply(status, code) });
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Join' })).toBeDisabled();
+});
+
+test('offers a current member to open the property', async () => {
+  const { getCurrentRoute } = await openJoin({ preview: ALREADY_MEMBER_REPLY });
+  await screen.findByText('You’re already a member of Mapo House.');
+
+  await pressButton('Open Mapo House');
+
+  await waitForSpace(getCurrentRoute);
+});
+
+test('retries a lookup that failed', async () => {
+  const { api } = await openJoin({ preview: createErrorReply(503, 'service_unavailable') });
+  await screen.findByText(/briefly unavailable/);
+  api.setRoutes({ [PREVIEW_ROUTE]: buildPreview() });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Mapo House')).toBeOnTheScreen();
+});
+
+test('opens the property after joining', async () => {
+  const { api, getCurrentRoute } = await openJoin();
+
+  await pressButton('Join Mapo House');
+
+  await waitForSpace(getCurrentRoute);
+  expect(listRequestBodies(api, ACCEPT_ROUTE)).toEqual([{ inviteCode: INVITE_CODE }]);
+});
+
+test('opens the property when an earlier accept had already succeeded', async () => {
+  const { getCurrentRoute } = await openJoin({ accept: ALREADY_MEMBER_REPLY });
+
+  await pressButton('Join Mapo House');
+
+  await waitForSpace(getCurrentRoute);
+});
+
+test('withdraws the preview of a code that was voided before the accept', async () => {
+  const refusal = createErrorReply(404, 'invite_not_found');
+  const { api } = await openJoin({ accept: refusal });
+  await screen.findByText('Mapo House');
+  api.setRoutes({ [PREVIEW_ROUTE]: refusal });
+
+  await pressButton('Join Mapo House');
+
+  await waitFor(() => expect(screen.queryByText('Mapo House')).toBeNull());
+});
