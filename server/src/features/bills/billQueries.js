@@ -1,4 +1,5 @@
 import { executeStatement, queryRow, queryRows } from '../../database/queries.js';
+import { lockSpacesWhere } from '../../jobs/lockSpacesWhere.js';
 
 const SELECT_BILLS = `
   SELECT bill.id, bill.space_id, bill.title, bill.category, bill.amount_minor,
@@ -57,17 +58,11 @@ export async function countBills(database, spaceId) {
   return billCount;
 }
 
-/** Locks and returns the next spaces, in id order, that have a bill due at `now`. */
-export async function lockSpacesWithDueBills(transaction, { afterSpaceId, now, limit }) {
-  const spaces = await queryRows(
-    transaction,
-    `SELECT id FROM spaces
-     WHERE id > $2
-       AND EXISTS (SELECT FROM recurring_bills bill WHERE space_id = spaces.id AND ${IS_BILL_DUE})
-     ORDER BY id LIMIT $3 FOR NO KEY UPDATE`,
-    [now, afterSpaceId, limit],
-  );
-  return spaces.map((space) => space.id);
+export function lockSpacesWithDueBills(transaction, batch) {
+  const hasDueBill = `EXISTS (
+    SELECT FROM recurring_bills bill WHERE bill.space_id = spaces.id AND ${IS_BILL_DUE}
+  )`;
+  return lockSpacesWhere(transaction, hasDueBill, batch);
 }
 
 export function listDueBills(database, { spaceIds, now }) {

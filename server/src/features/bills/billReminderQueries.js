@@ -1,4 +1,5 @@
 import { executeStatement, queryRows } from '../../database/queries.js';
+import { lockSpacesWhere } from '../../jobs/lockSpacesWhere.js';
 
 /** The reminders that the row `bill` calls for on the date `today`, sent or not. */
 const DUE_REMINDERS = `
@@ -30,16 +31,9 @@ const UNSENT_REMINDERS = `
       WHERE (sent.bill_id, sent.period, sent.kind) = (bill.id, get_period(due.due_date), due.kind)
     )`;
 
-/** Locks and returns the next spaces, in id order, that have a bill reminder to send at `now`. */
-export async function lockSpacesAwaitingBillReminders(transaction, { afterSpaceId, now, limit }) {
-  const spaces = await queryRows(
-    transaction,
-    `SELECT id FROM spaces
-     WHERE id > $2 AND (SELECT true FROM (${UNSENT_REMINDERS}) AS unsent LIMIT 1)
-     ORDER BY id LIMIT $3 FOR NO KEY UPDATE`,
-    [now, afterSpaceId, limit],
-  );
-  return spaces.map((space) => space.id);
+export function lockSpacesAwaitingBillReminders(transaction, batch) {
+  const hasUnsentReminder = `(SELECT true FROM (${UNSENT_REMINDERS}) AS unsent LIMIT 1)`;
+  return lockSpacesWhere(transaction, hasUnsentReminder, batch);
 }
 
 /** Records the reminders as sent, and returns each with its bill and the bill's members. */

@@ -28,6 +28,9 @@ const VISIBLE_NOTIFICATIONS = `
  * Inserts one row per recipient, publishes notification.created to each, and returns the pushes to
  * send as `{ notificationId, deviceToken }`. It is one statement because every write pays for it.
  * A draft without memberId goes to every member of its space.
+ *
+ * OFFSET 0 keeps each subquery an index lookup. The planner expects 100 drafts, and would otherwise
+ * scan all members.
  */
 export function insertNotifications(transaction, { drafts, pushToggleByType, createdAt }) {
   return queryRows(
@@ -39,20 +42,25 @@ export function insertNotifications(transaction, { drafts, pushToggleByType, cre
          COALESCE(draft.params, '{}'), $2
        FROM jsonb_to_recordset($1) AS draft
          ("spaceId" uuid, "memberId" uuid, "actorMemberId" uuid, type text, params jsonb)
-       JOIN members member ON member.space_id = draft."spaceId"
-         AND (draft."memberId" IS NULL OR member.id = draft."memberId")
-       WHERE member.profile_id IS NOT NULL AND member.left_at IS NULL
-         AND member.id IS DISTINCT FROM draft."actorMemberId"
+       CROSS JOIN LATERAL (
+         SELECT id, space_id, profile_id FROM members
+         WHERE space_id = draft."spaceId" AND (draft."memberId" IS NULL OR id = draft."memberId")
+           AND profile_id IS NOT NULL AND left_at IS NULL
+           AND id IS DISTINCT FROM draft."actorMemberId"
+         OFFSET 0
+       ) AS member
        RETURNING id, profile_id, type, pg_notify($3, json_build_object(
          'event', json_build_object('type', 'notification.created', 'spaceId', space_id),
          'profileId', profile_id
        )::text)
      )
      SELECT inserted.id AS notification_id, device.token AS device_token
-     FROM inserted
-     JOIN device_tokens device ON device.profile_id = inserted.profile_id
-     JOIN profiles profile ON profile.id = inserted.profile_id
-     WHERE (profile.push_enabled ->> ($4::jsonb ->> inserted.type))::boolean`,
+     FROM inserted CROSS JOIN LATERAL (
+       SELECT token FROM device_tokens JOIN profiles ON profiles.id = device_tokens.profile_id
+       WHERE device_tokens.profile_id = inserted.profile_id
+         AND (push_enabled ->> ($4::jsonb ->> inserted.type))::boolean
+       OFFSET 0
+     ) AS device`,
     [JSON.stringify(drafts), createdAt, REALTIME_CHANNEL, pushToggleByType],
   );
 }
