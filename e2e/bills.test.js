@@ -13,12 +13,14 @@ test('a bill that is added in the app becomes an expense on its due date', async
   await page.getByRole('button', { name: 'Add bill' }).click();
   await page.getByRole('textbox', { name: 'Amount' }).fill('33000');
   await page.getByRole('textbox', { name: 'Bill name' }).fill('Internet');
-  await page.getByText('Next due on Apr 1, 2027.').waitFor();
+  await page.getByRole('button', { name: /^Due day/ }).click();
+  await page.getByRole('radio', { name: '5', exact: true }).click();
+  await page.getByText('Next due on Apr 5, 2027.').waitFor();
   await page.getByRole('button', { name: 'Save bill' }).click();
-  await page.getByText('Due Apr 1', { exact: true }).waitFor();
-  await runJobsAt(server, '2027-04-01T00:05');
+  await page.getByText('Due Apr 5', { exact: true }).waitFor();
+  await runJobsAt(server, '2027-04-05T00:05');
 
-  await page.getByText('Due May 1').waitFor();
+  await page.getByText('Due May 5').waitFor();
   await navigate('Inbox');
   await page.getByRole('button', { name: /New expense: Internet/ }).click();
   await page.getByText('From a recurring bill').waitFor();

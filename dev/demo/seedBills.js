@@ -48,7 +48,7 @@ function scheduleFixedBills({ schedule, accounts, spaces, members, today }) {
   });
 }
 
-function scheduleVariableBill({ schedule, accounts, spaces, members, today }) {
+function scheduleVariableBill({ schedule, runDueJobs, accounts, spaces, members, today }) {
   const { sita, minjun, ayesha } = members.mapo;
   const latestDueDate = addCalendarDays(today, -1);
   const dueDay = getDayOfMonth(latestDueDate);
@@ -63,6 +63,7 @@ function scheduleVariableBill({ schedule, accounts, spaces, members, today }) {
   schedule({ monthsAgo: 3, day: 1 }, () =>
     accounts.sita.api.post(path, { ...expenseFields, id: billId, amountMinor: null, dueDay }),
   );
+  schedule({ daysAgo: 1, time: '09:05' }, () => runDueJobs());
   GAS_AMOUNTS_MINOR.forEach((amountMinor, index) => {
     const monthsAgo = GAS_AMOUNTS_MINOR.length - index;
     schedule({ monthsAgo, day: dueDay, time: '19:00' }, async ({ date, period }) => {
@@ -93,6 +94,18 @@ function schedulePausedBill({ schedule, accounts, spaces, members, today }) {
   });
 }
 
+function scheduleStressBill({ schedule, accounts, spaces, members, today }) {
+  const { stressLandlord, stressTenant, guest1 } = members.stress;
+  schedule({ daysAgo: 2 }, () =>
+    createBill(accounts.stressTenant, spaces.stress, {
+      title: 'Shared maintenance contract for the lifts, boiler and garden',
+      amountMinor: 3_000_000_000,
+      dueDay: getDayOfMonth(addCalendarDays(today, 10)),
+      ...createEqualSplit(stressLandlord, [stressTenant, guest1]),
+    }),
+  );
+}
+
 /** Leaves only the newest few notifications of each account unread. */
 function scheduleInboxReading({ schedule, accounts }) {
   schedule({ daysAgo: 2, time: '22:00' }, async () => {
@@ -108,5 +121,6 @@ export function seedBills(demo) {
   scheduleFixedBills(demo);
   scheduleVariableBill(demo);
   schedulePausedBill(demo);
+  if (demo.includesStressData) scheduleStressBill(demo);
   scheduleInboxReading(demo);
 }

@@ -28,6 +28,11 @@ export function getBillShare(bill, memberId) {
   return calculateShares(bill).find((share) => share.memberId === memberId)?.shareMinor ?? 0;
 }
 
+export function getBillPayerLabel(t, { ownMember, getMemberName }, memberId) {
+  if (memberId === ownMember.id) return t('bills.youPay');
+  return t('bills.memberPays', { name: getMemberName(memberId) });
+}
+
 /** Totals the bills that will be due again and are not paused. */
 export function summarizeBills(bills, memberId) {
   const runningBills = bills.filter((bill) => bill.nextDueDate && !bill.isPaused);

@@ -59,6 +59,17 @@ test('a fixed bill without an amount is not saved as a variable one', async () =
   expect(api.getRequests(CREATE_ROUTE)).toEqual([]);
 });
 
+test('a bill that failed for its missing amount saves once it is made variable', async () => {
+  const { api } = await renderNewBill();
+  await fillField('Bill name', 'Gas');
+  await pressControl('button', 'Save bill');
+  await screen.findByText('Fill this in to continue.');
+
+  await pressControl('tab', 'Varies');
+
+  expect((await saveBill(api, CREATE_ROUTE)).amountMinor).toBeNull();
+});
+
 test('making a bill variable replaces its custom split and its guest payer', async () => {
   const participants = [{ memberId: minjun.id, basisPoints: null, shareMinor: 33_000 }];
   const bill = buildBill({ splitMode: 'custom', participants, payerMemberId: guest.id });

@@ -20,7 +20,7 @@ test("totals the user's share of the fixed bills that are running", async () => 
     buildBill({ amountMinor: 10_000, participants: buildParticipants(minjun) }),
     buildBill({ amountMinor: null }),
     buildBill({ isPaused: true }),
-    buildBill({ nextDueDate: null }),
+    buildBill({ nextDueDate: null, endPeriod: '2027-01' }),
   ];
 
   await renderBillScreen('Bills', { bills });

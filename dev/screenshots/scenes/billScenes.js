@@ -34,7 +34,7 @@ const openPurifierBill = (context) => openBill(context, 'Water purifier');
 const openPausedBill = (context) => openBill(context, 'Netflix', 'sinchon');
 
 export const billScenes = [
-  createScene('bills', openList),
+  createScene('bills-list', openList),
   createScene('bills-empty', (context) => openScreen(context, 'Bills', 'busan')),
   {
     ...createScene('bills-loading', openList),
@@ -43,6 +43,9 @@ export const billScenes = [
   { ...createScene('bills-error', openList), prepare: (context) => context.failRequests('/bills') },
   createScene('bills-paused', (context) => openScreen(context, 'Bills', 'sinchon'), {
     account: 'hana',
+  }),
+  createScene('bills-stress', (context) => openScreen(context, 'Bills', 'stress'), {
+    account: 'stressTenant',
   }),
   createScene('bill-detail', openPurifierBill),
   createScene('bill-detail-variable', (context) => openBill(context, 'City gas')),

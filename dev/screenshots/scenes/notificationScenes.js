@@ -38,5 +38,6 @@ export const notificationScenes = [
     name: 'push-prompt',
     account: 'sita',
     prepare: (context) => setPushPermission(context, 'requestable'),
+    show: ({ page }) => page.getByRole('dialog').waitFor(),
   },
 ];

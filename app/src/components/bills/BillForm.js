@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { toAmountInput } from '../../utils/amountInput';
-import { removeDepartedMembers } from '../../utils/bills';
+import { getBillPayerLabel, removeDepartedMembers } from '../../utils/bills';
 import { createSplitRows, parseSplitRows } from '../../utils/splitRows';
 import { CategoryField } from '../expenses/CategoryField';
 import { DiscardGuard, FormPickerField, FormTextField } from '../form';
@@ -33,12 +33,13 @@ function createDefaultValues(household, bill) {
   };
 }
 
-function listPayerOptions({ activeMembers, getMemberLabel }, isVariable) {
-  return activeMembers
+function listPayerOptions(t, household, isVariable) {
+  return household.activeMembers
     .filter((member) => !isVariable || member.role !== 'guest')
     .map((member) => ({
       value: member.id,
-      label: getMemberLabel(member.id),
+      label: household.getMemberLabel(member.id),
+      selectedLabel: getBillPayerLabel(t, household, member.id),
       leading: <MemberAvatar member={member} size={28} />,
     }));
 }
@@ -79,6 +80,8 @@ export function BillForm({ title, household, bill, schema, identity, banner, onS
         name="title"
         label={t('bills.name')}
         placeholder={t('bills.namePlaceholder')}
+        icon="pencil-outline"
+        isLabelHidden
         returnKeyType="done"
       />
       <CategoryField form={form} />
@@ -87,7 +90,8 @@ export function BillForm({ title, household, bill, schema, identity, banner, onS
         form={form}
         name="payerMemberId"
         label={t('expenses.payer')}
-        options={listPayerOptions(household, isVariable)}
+        isLabelHidden
+        options={listPayerOptions(t, household, isVariable)}
       />
       <SplitEditor
         form={form}

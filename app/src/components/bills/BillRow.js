@@ -2,39 +2,35 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { getBillStatus } from '../../utils/bills';
+import { getBillPayerLabel, getBillStatus } from '../../utils/bills';
 import { CategoryTile } from '../expenses/CategoryTile';
 import { Amount, Badge, ListRow, Text } from '../ui';
 
 const STATUS_BADGES = {
   paused: { tone: 'danger', icon: 'pause' },
-  amountNeeded: { tone: 'warning', icon: 'pencil-outline' },
-  ended: { tone: 'neutral', icon: 'check' },
+  amountNeeded: { tone: 'warning' },
 };
 
 function BillStatus({ bill }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatPeriod } = useFormatters();
   const status = getBillStatus(bill);
-  if (status === 'running') {
-    return (
-      <Text variant="caption" color="textSecondary">
-        {t('bills.dueOn', { date: formatDate(bill.nextDueDate) })}
-      </Text>
-    );
+  if (status in STATUS_BADGES) {
+    const label = t(`bills.status.${status}`);
+    return <Badge {...STATUS_BADGES[status]} label={label} style={styles.badge} />;
   }
   return (
-    <Badge {...STATUS_BADGES[status]} label={t(`bills.status.${status}`)} style={styles.badge} />
+    <Text variant="caption" color="textSecondary">
+      {status === 'running'
+        ? t('bills.dueOn', { date: formatDate(bill.nextDueDate) })
+        : t('bills.endedIn', { month: formatPeriod(bill.endPeriod) })}
+    </Text>
   );
 }
 
 export function BillRow({ bill, household, onPress }) {
   const { t } = useTranslation();
-  const { space, ownMember, getMemberName } = household;
-  const payerLabel =
-    bill.payerMemberId === ownMember.id
-      ? t('bills.youPay')
-      : t('bills.memberPays', { name: getMemberName(bill.payerMemberId) });
+  const { space } = household;
 
   return (
     <ListRow
@@ -51,7 +47,7 @@ export function BillRow({ bill, household, onPress }) {
             <Amount amountMinor={bill.amountMinor} currency={space.currency} align="end" />
           )}
           <Text variant="small" color="textSecondary" align="end" numberOfLines={1}>
-            {payerLabel}
+            {getBillPayerLabel(t, household, bill.payerMemberId)}
           </Text>
         </>
       }

@@ -1,16 +1,16 @@
 import { calculateNextDueDate } from '@hanjip/domain/bills';
 import { addPeriods, getLocalDate, getPeriod } from '@hanjip/domain/dates';
 import { useStore } from '@tanstack/react-form';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { FormPickerField } from '../form';
-import { Banner } from '../ui';
+import { DayOfMonthSheet } from '../../modals/DayOfMonthSheet';
+import { FormField, FormPickerField } from '../form';
+import { Banner, SelectField } from '../ui';
 
-const DUE_DAYS = Array.from({ length: 31 }, (_, index) => index + 1);
-const SHORTEST_MONTH_LENGTH = 28;
 const END_PERIOD_COUNT = 36;
 
 /** Lists the coming months, and a stored end month that is not among them. */
@@ -19,6 +19,33 @@ function listEndPeriods(today, storedEndPeriod) {
     addPeriods(getPeriod(today), index),
   );
   return storedEndPeriod ? [...new Set([storedEndPeriod, ...periods])].sort() : periods;
+}
+
+function DueDayField({ form }) {
+  const { t } = useTranslation();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <FormField form={form} name="dueDay">
+      {({ value, onChange }) => (
+        <>
+          <SelectField
+            label={t('bills.dueDay')}
+            value={t('bills.dueDayValue', { day: value })}
+            onPress={() => setIsPickerOpen(true)}
+            style={styles.dueDay}
+          />
+          <DayOfMonthSheet
+            isOpen={isPickerOpen}
+            onClose={() => setIsPickerOpen(false)}
+            title={t('bills.dueDay')}
+            subtitle={t('bills.dueDayClamped')}
+            value={value}
+            onSelect={onChange}
+          />
+        </>
+      )}
+    </FormField>
+  );
 }
 
 /** States the due date that saving leads to, by the same rule as the server. */
@@ -44,11 +71,6 @@ export function BillScheduleFields({ form, space, bill }) {
   const { t } = useTranslation();
   const { formatPeriod } = useFormatters();
   const today = getLocalDate(new Date(), space.timeZone);
-  const dueDayOptions = DUE_DAYS.map((day) => ({
-    value: day,
-    label: t('bills.dueDayValue', { day }),
-    description: day > SHORTEST_MONTH_LENGTH ? t('bills.dueDayClamped') : undefined,
-  }));
   const endPeriodOptions = listEndPeriods(today, bill?.endPeriod).map((period) => ({
     value: period,
     label: formatPeriod(period),
@@ -57,13 +79,7 @@ export function BillScheduleFields({ form, space, bill }) {
   return (
     <>
       <View style={styles.row}>
-        <FormPickerField
-          form={form}
-          name="dueDay"
-          label={t('bills.dueDay')}
-          options={dueDayOptions}
-          style={styles.dueDay}
-        />
+        <DueDayField form={form} />
         <FormPickerField
           form={form}
           name="endPeriod"

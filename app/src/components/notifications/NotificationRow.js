@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getNotificationType } from '../../config/notificationTypes';
-import { colors, radii, spacing } from '../../config/theme';
+import { colors, radii } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { IconTile, ListRow, Text } from '../ui';
 
@@ -21,7 +21,11 @@ export function NotificationRow({ notification, onPress }) {
       aria-label={isRead ? t('inbox.readRow', labelValues) : t('inbox.unreadRow', labelValues)}
       title={title}
       titleLines={3}
-      subtitle={body}
+      subtitle={
+        <Text variant="caption" color="textSecondary" numberOfLines={3}>
+          {body}
+        </Text>
+      }
       leading={<IconTile icon={icon} tone={tone} />}
       trailing={isRead ? null : <View style={styles.unreadDot} />}
       onPress={onPress}
@@ -42,7 +46,6 @@ const styles = StyleSheet.create({
   unreadDot: {
     width: UNREAD_DOT_SIZE,
     height: UNREAD_DOT_SIZE,
-    marginTop: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.primaryDark,
   },

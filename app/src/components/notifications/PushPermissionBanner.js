@@ -14,7 +14,6 @@ export function PushPermissionBanner() {
   return (
     <Banner
       tone="warning"
-      icon="bell-off-outline"
       title={t('push.offTitle')}
       message={t('push.offMessage')}
       actionLabel={isBlocked ? t('common.openSettings') : t('push.turnOnShort')}
