@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { WebSocket } from 'ws';
 
+import { createFakePush } from '../notifications/fakePush';
 import { createFakePhotos } from '../photos/fakePhotos';
 
 function createMemoryStorage() {
@@ -22,7 +23,7 @@ export function createTestAdapters(apiUrl, overrides = {}) {
     sharing: { shareText: jest.fn(async () => {}) },
     photos: createFakePhotos(),
     documents: {},
-    push: {},
+    push: createFakePush(),
   };
   for (const [name, methods] of Object.entries(overrides)) {
     Object.assign(adapters[name], methods);
