@@ -20,14 +20,3 @@ export async function getNetMinor(database, memberId) {
   );
   return netMinor;
 }
-
-/** Deleted rows count too: they can be restored, and the activity list shows their amounts. */
-export async function hasLedgerEntries(database, spaceId) {
-  const { hasEntries } = await queryRow(
-    database,
-    `SELECT EXISTS (SELECT FROM expenses WHERE space_id = $1)
-         OR EXISTS (SELECT FROM settlements WHERE space_id = $1) AS has_entries`,
-    [spaceId],
-  );
-  return hasEntries;
-}

@@ -48,14 +48,16 @@ export function findLastPercentExpense(database, spaceId) {
 }
 
 /** Latest date first. `cursor` is the `[expenseDate, sequenceNumber]` to continue after. */
-export function listExpenses(database, filter, { cursor = ['infinity', 0], limit }) {
+export function listExpenses(database, filter, { cursor, limit }) {
+  // The index scan starts at this key, so on a first page it must be the end of the date range.
+  const startKey = cursor ?? [filter.beforeDate ?? 'infinity', 0];
   return queryRows(
     database,
     `SELECT ${EXPENSE_COLUMNS}, ${SHARES_COLUMN} FROM expenses
      WHERE ${FILTER_CONDITION} AND (expense_date, sequence_number) < ($6, $7)
      ORDER BY expense_date DESC, sequence_number DESC
      LIMIT $8`,
-    [...getFilterValues(filter), ...cursor, limit],
+    [...getFilterValues(filter), ...startKey, limit],
   );
 }
 
