@@ -1,15 +1,12 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildList } from '../support/builders';
+import { pressButton } from '../support/pressButton';
 import { createReply } from '../support/startApiStub';
 import { DEDUCTION, DEPOSIT, DEPOSIT_PATH, TENANT, renderDepositRoute } from './depositBuilders';
 
 const UPDATE_ROUTE = `PUT ${DEPOSIT_PATH}/entries/:entryId`;
 const DELETE_ROUTE = `DELETE ${DEPOSIT_PATH}/entries/:entryId`;
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function saveAmount(text) {
   fireEvent.changeText(await screen.findByLabelText('Amount'), text);

@@ -1,7 +1,8 @@
 import { addCalendarDays, getLocalDate } from '@hanjip/domain/dates';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildList } from '../support/builders';
+import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
 import { buildHomeSpace, buildPropertySummary } from './homeBuilders';
 
@@ -18,10 +19,6 @@ function buildRentItem(dayCount) {
   const dueDate = addCalendarDays(getLocalDate(new Date(), 'Asia/Seoul'), dayCount);
   const ids = { spaceId: TENANT_SPACE.id, chargeId: dueDate };
   return { type: 'rent_due', ...ids, period: '2027-01', amountMinor: 450_000, dueDate };
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('Home', () => {

@@ -43,5 +43,5 @@ export function DepositFigures({ deposit, currency }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  figure: { width: '50%', alignItems: 'flex-start', paddingEnd: spacing.sm },
+  figure: { minWidth: '50%', alignItems: 'flex-start', paddingEnd: spacing.sm },
 });

@@ -14,21 +14,31 @@ export function CardHeading({
   return (
     <View style={styles.row}>
       {leading}
-      <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </Text>
-        <Text variant="caption" color={subtitleColor}>
-          {subtitle}
-        </Text>
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="caption" color={subtitleColor}>
+            {subtitle}
+          </Text>
+        </View>
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
-  trailing: { maxWidth: '45%', alignItems: 'flex-end' },
+  // A long amount moves to a line of its own instead of being truncated.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  texts: { flexGrow: 1, flexBasis: 88 },
+  trailing: { maxWidth: '100%', marginStart: 'auto', alignItems: 'flex-end' },
 });

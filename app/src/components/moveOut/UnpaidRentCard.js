@@ -28,7 +28,7 @@ export function UnpaidRentCard({ statement, household: { space } }) {
               key={charge.id}
               title={formatPeriod(charge.period)}
               subtitle={formatMoney(charge.amountMinor, space.currency)}
-              trailing={<ChargeStatusBadge charge={charge} />}
+              titleAccessory={<ChargeStatusBadge charge={charge} />}
               onPress={() =>
                 navigation.navigate('ChargeDetail', { spaceId: space.id, chargeId: charge.id })
               }
