@@ -1,25 +1,21 @@
 import { queryRows } from '../../database/queries.js';
+import { lockSpacesWhere } from '../../jobs/lockSpacesWhere.js';
 
-/** Locks and returns the next spaces, in id order, that have a period left to process at `now`. */
-export async function lockSpacesAwaitingCharges(transaction, { afterSpaceId, now, limit }) {
-  const spaces = await queryRows(
+/** Locks and returns the next spaces, in id order, that have a period left to process at `batch.now`. */
+export function lockSpacesAwaitingCharges(transaction, batch) {
+  return lockSpacesWhere(
     transaction,
-    `SELECT id FROM spaces
-     WHERE id > $1 AND (
+    `(
        SELECT true FROM tenancies
        WHERE space_id = spaces.id AND next_charge_period <= get_last_charge_period(
-         ($2::timestamptz AT TIME ZONE time_zone)::date,
+         ($1::timestamptz AT TIME ZONE time_zone)::date,
          COALESCE(tenancies.rent_day, spaces.rent_day),
          reminder_lead_days
        )
        LIMIT 1
-     )
-     ORDER BY id
-     LIMIT $3
-     FOR NO KEY UPDATE`,
-    [afterSpaceId, now, limit],
+     )`,
+    batch,
   );
-  return spaces.map((space) => space.id);
 }
 
 /**

@@ -1,4 +1,5 @@
 import { queryRows } from '../../database/queries.js';
+import { lockSpacesWhere } from '../../jobs/lockSpacesWhere.js';
 
 /**
  * The unsent reminders of the row `spaces` at the instant $1. A submitted charge has none, and
@@ -21,18 +22,13 @@ const UNSENT_REMINDERS = `
       WHERE reminders.rent_charge_id = rent_charges.id AND reminders.kind = reminder.kind
     )`;
 
-/** Locks and returns the next spaces, in id order, that have a reminder to send at `now`. */
-export async function lockSpacesAwaitingReminders(transaction, { afterSpaceId, now, limit }) {
-  const spaces = await queryRows(
+/** Locks and returns the next spaces, in id order, that have a reminder to send at `batch.now`. */
+export function lockSpacesAwaitingReminders(transaction, batch) {
+  return lockSpacesWhere(
     transaction,
-    `SELECT id FROM spaces
-     WHERE id > $2 AND (SELECT true FROM (${UNSENT_REMINDERS}) AS unsent_reminders LIMIT 1)
-     ORDER BY id
-     LIMIT $3
-     FOR NO KEY UPDATE`,
-    [now, afterSpaceId, limit],
+    `(SELECT true FROM (${UNSENT_REMINDERS}) AS unsent_reminders LIMIT 1)`,
+    batch,
   );
-  return spaces.map((space) => space.id);
 }
 
 /** Records the reminders as sent, and returns each with its charge and tenant. */
