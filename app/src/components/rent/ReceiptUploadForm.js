@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   illustration: { alignSelf: 'center' },
   preview: {
     flexGrow: 1,
-    minHeight: 220,
+    minHeight: 170,
     borderWidth: spacing.md,
     borderColor: colors.surfaceMuted,
   },

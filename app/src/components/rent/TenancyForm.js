@@ -2,6 +2,7 @@ import { tenancySchema } from '@hanjip/domain/schemas/rentSchemas';
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useSaveTenancyMutation } from '../../queries/tenancies';
@@ -20,6 +21,9 @@ import { NextChargePreview } from './NextChargePreview';
 
 const DAYS_OF_MONTH = Array.from({ length: 31 }, (_, index) => index + 1);
 const SHORTEST_MONTH_DAY_COUNT = 28;
+
+// In a shorter window, a pinned preview and the keyboard would leave no room for the focused field.
+const MIN_PINNED_PREVIEW_WINDOW_HEIGHT = 700;
 
 function RentDayField({ form, propertyRentDay }) {
   const { t } = useTranslation();
@@ -74,6 +78,10 @@ export function TenancyForm({ household, tenancy, charges }) {
   });
   const values = useStore(form.store, (state) => state.values);
   const { request } = validateFormValues({ ...requestDefinition, values });
+  const isPreviewPinned = useWindowDimensions().height >= MIN_PINNED_PREVIEW_WINDOW_HEIGHT;
+  const preview = request && (
+    <NextChargePreview space={space} tenancy={tenancy} charges={charges} request={request} />
+  );
 
   return (
     <FormScreen
@@ -81,14 +89,7 @@ export function TenancyForm({ household, tenancy, charges }) {
       subtitle={household.getMemberName(tenancy.memberId)}
       footer={
         <>
-          {request && (
-            <NextChargePreview
-              space={space}
-              tenancy={tenancy}
-              charges={charges}
-              request={request}
-            />
-          )}
+          {isPreviewPinned && preview}
           <SubmitButton form={form} label={t('common.save')} />
         </>
       }
@@ -100,6 +101,7 @@ export function TenancyForm({ household, tenancy, charges }) {
         label={t('tenancy.monthlyRent')}
         hint={t('tenancy.monthlyRentHint')}
       />
+      {!isPreviewPinned && preview}
       <FormAmountField
         form={form}
         name="depositAgreedMinor"
