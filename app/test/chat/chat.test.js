@@ -59,6 +59,12 @@ function waitUntilAbsent(text) {
   return waitFor(() => expect(screen.queryAllByText(text, { hidden: true }).length).toBe(0));
 }
 
+/** A request without a response makes the app replace its socket, which ends the offline banner. */
+async function emitAfterReconnect(api, event) {
+  await waitUntilAbsent(/^You’re offline/);
+  await api.emitEvent(event);
+}
+
 describe('history', () => {
   test('names the sender once for a run of messages', async () => {
     await renderChat({ [LIST_ROUTE]: buildList([buildMessage(2), buildMessage(1)]) });
@@ -122,7 +128,7 @@ describe('sending', () => {
     const storedMessage = buildMessage(1, { ...request, authorMemberId: tenant.id });
     api.setRoutes({ [LIST_ROUTE]: buildList([storedMessage]) });
 
-    await api.emitEvent(CHAT_EVENT);
+    await emitAfterReconnect(api, CHAT_EVENT);
 
     await waitUntilAbsent(NOT_SENT_TEXT);
     expect(screen.getAllByText('Hello')).toHaveLength(1);
@@ -133,7 +139,7 @@ describe('sending', () => {
     const nextDayMessage = buildMessage(2, { createdAt: startOfTomorrow().toISOString() });
     api.setRoutes({ [LIST_ROUTE]: buildList([nextDayMessage, buildMessage(1)]) });
 
-    await api.emitEvent(CHAT_EVENT);
+    await emitAfterReconnect(api, CHAT_EVENT);
 
     await screen.findByText('Message 2');
     expect(screen.getAllByText('Today')).toHaveLength(1);

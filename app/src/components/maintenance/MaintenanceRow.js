@@ -15,7 +15,7 @@ export function MaintenanceRow({ request, household, onPress }) {
   return (
     <ListRow
       title={request.title}
-      subtitle={t('maintenance.reporterAndDate', {
+      subtitle={t('maintenance.dateAndReporter', {
         name: household.getMemberLabel(request.reporterMemberId),
         date: getDateLabel(getDeviceDate(new Date(request.createdAt))),
       })}
