@@ -34,7 +34,7 @@ describe('Activity', () => {
 
     expect(screen.getByText(/^Edited by Minjun/)).toBeOnTheScreen();
     expect(screen.getByText('₩66,000')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Was ₩60,000')).toBeOnTheScreen();
+    expect(screen.getByText('Was ₩60,000')).toBeOnTheScreen();
   });
 
   it("restores the user's deleted expense", async () => {

@@ -1,13 +1,13 @@
 import { canChangeExpense } from '@hanjip/domain/ledgerPermissions';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRestoreExpenseMutation } from '../../queries/expenses';
 import { getSettlementLabel } from '../../utils/payments';
-import { Amount, Button, IconTile, ListRow } from '../ui';
+import { Amount, Button, IconTile, Text, Touchable } from '../ui';
 import { ExpenseChanges } from './ExpenseChanges';
 
 const APPEARANCE_BY_TYPE = {
@@ -31,35 +31,6 @@ function getByline(t, household, { type, actorMemberId }, time) {
   if (actorMemberId === null) return t('activity.byRecurringBill', { time });
   if (actorMemberId === household.ownMember.id) return t(`activity.byYou.${type}`, { time });
   return t(`activity.byMember.${type}`, { name: household.getMemberName(actorMemberId), time });
-}
-
-function ActivityAmounts({ details, currency, isRemoval }) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const { amountMinor, previousAmountMinor = amountMinor } = details;
-
-  return (
-    <>
-      <Amount
-        amountMinor={amountMinor}
-        currency={currency}
-        color={isRemoval ? 'textSecondary' : 'text'}
-        style={isRemoval && styles.struck}
-      />
-      {previousAmountMinor !== amountMinor && (
-        <Amount
-          amountMinor={previousAmountMinor}
-          currency={currency}
-          aria-label={t('activity.previousAmount', {
-            amount: formatMoney(previousAmountMinor, currency),
-          })}
-          variant="caption"
-          color="textSecondary"
-          style={styles.struck}
-        />
-      )}
-    </>
-  );
 }
 
 function RestoreButton({ spaceId, details }) {
@@ -93,28 +64,45 @@ export function ActivityRow({ household, activity }) {
     navigation.navigate('ExpenseDetail', { spaceId: space.id, expenseId: details.expenseId });
   }
 
+  // A screen reader cannot reach a button inside a row that is itself a button.
+  const onPress = expense && !isRestorable ? openExpense : undefined;
+  const Container = onPress ? Touchable : View;
+
   return (
-    <ListRow
-      title={getTitle(t, household, activity)}
-      subtitle={getByline(t, household, activity, formatTime(activity.createdAt))}
-      leading={<IconTile icon={icon} tone={tone} size={40} />}
-      trailing={
-        details.amountMinor && (
-          <ActivityAmounts details={details} currency={space.currency} isRemoval={isRemoval} />
-        )
-      }
-      // A screen reader cannot reach a button inside a row that is itself a button.
-      onPress={expense && !isRestorable ? openExpense : undefined}
-      style={styles.row}
-    >
-      {type === 'expense_changed' && <ExpenseChanges details={details} />}
-      {isRestorable && <RestoreButton spaceId={space.id} details={details} />}
-    </ListRow>
+    <Container onPress={onPress} style={styles.row}>
+      <IconTile icon={icon} tone={tone} size={40} />
+      <View style={styles.body}>
+        <View style={styles.titleLine}>
+          <Text variant="bodyStrong" numberOfLines={3} style={styles.title}>
+            {getTitle(t, household, activity)}
+          </Text>
+          {details.amountMinor !== undefined && (
+            <Amount
+              amountMinor={details.amountMinor}
+              currency={space.currency}
+              color={isRemoval ? 'textSecondary' : 'text'}
+              style={isRemoval && styles.struck}
+            />
+          )}
+        </View>
+        <Text variant="caption" color="textSecondary">
+          {getByline(t, household, activity, formatTime(activity.createdAt))}
+        </Text>
+        {type === 'expense_changed' && (
+          <ExpenseChanges details={details} currency={space.currency} />
+        )}
+        {isRestorable && <RestoreButton spaceId={space.id} details={details} />}
+      </View>
+    </Container>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
+  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
+  body: { flex: 1, gap: 2 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  // A long amount moves below the title instead of making it narrower than this.
+  title: { flexBasis: 100, flexGrow: 1 },
   struck: { textDecorationLine: 'line-through' },
   restoreButton: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

@@ -2,16 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useFormatters } from '../../hooks/useFormatters';
 import { Badge, Text } from '../ui';
 
-/** Names what an edit changed besides the amount, which the row shows itself. */
-export function ExpenseChanges({ details }) {
+/** Lists what an edit changed, with the previous amount and title. */
+export function ExpenseChanges({ details, currency }) {
   const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
   const hasChanged = (field) => details.changedFields.includes(field);
   // Shares always follow a new amount, so they alone do not mean a new split.
   const hasNewSplit =
     hasChanged('splitMode') || (hasChanged('shares') && !hasChanged('amountMinor'));
+  const previousAmount = formatMoney(details.previousAmountMinor, currency);
   const labels = [
+    hasChanged('amountMinor') && t('activity.previousAmount', { amount: previousAmount }),
     hasChanged('expenseDate') && t('activity.newDate'),
     hasChanged('category') && t('activity.newCategory'),
     hasChanged('payerMemberId') && t('activity.newPayer'),
