@@ -1,12 +1,6 @@
+import { fillField, pressButton } from '../sceneSteps.js';
+
 const NEW_EMAIL = 'mira@hanjip.test';
-
-async function pressButton({ page, translate }, key) {
-  await page.getByRole('button', { name: await translate(key), exact: true }).click();
-}
-
-async function fillField({ page, translate }, key, text) {
-  await page.getByRole('textbox', { name: await translate(key), exact: true }).fill(text);
-}
 
 function openVerifyCode({ navigate }) {
   return navigate('VerifyCode', { email: NEW_EMAIL });
@@ -38,6 +32,14 @@ export const accountScenes = [
     },
   },
   {
+    name: 'account-verify-code-offline',
+    async show(context) {
+      await openVerifyCode(context);
+      await context.setOffline(true);
+      await fillField(context, 'verifyCode.code', '482916');
+    },
+  },
+  {
     name: 'account-create-profile',
     async show(context) {
       await context.stubRequests('/auth/sessions', { token: 'first-session', profile: null });
@@ -53,6 +55,21 @@ export const accountScenes = [
     async show(context) {
       await context.navigate('Settings');
       await pressButton(context, 'settings.editName');
+    },
+  },
+  {
+    name: 'account-sign-out-unsent',
+    account: 'sita',
+    async show(context) {
+      await context.navigate('Space', { spaceId: context.demo.spaces.mapo.id, screen: 'Expenses' });
+      await pressButton(context, 'expenses.add');
+      await fillField(context, 'expenses.amount', '12000');
+      await fillField(context, 'expenses.title', 'Dish soap');
+      await context.setOffline(true);
+      await pressButton(context, 'expenses.save');
+      await context.waitUntilSettled();
+      await context.navigate('Settings');
+      await pressButton(context, 'settings.signOut');
     },
   },
   {

@@ -8,7 +8,7 @@ import { Banner, IconTile, ListRow, RowGroup } from '../ui';
 const BLOCKER_TYPES = {
   net_not_zero: {
     icon: 'scale-balance',
-    tone: 'danger',
+    tone: 'success',
     getTitle: (t, amount, { amountMinor }) =>
       amountMinor < 0
         ? t('deleteAccount.blockers.owes', { amount })

@@ -27,7 +27,7 @@ export function FormScreen({ title, subtitle, actions, onBack, onClose, footer, 
         onClose={onBack ? undefined : (onClose ?? navigation.goBack)}
         isOnSurface
       />
-      <OfflineBanner />
+      <OfflineBanner isOverCachedData={false} />
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"

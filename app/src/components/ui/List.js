@@ -50,7 +50,13 @@ function Cell({ ref, onLayout, style, children }) {
 
 function JoinedRow({ isFirst, isLast, children }) {
   return (
-    <View style={[styles.joinedRow, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+    <View
+      style={[
+        styles.joinedRow,
+        isFirst && styles.firstRow,
+        isLast ? styles.lastRow : styles.overlappingRow,
+      ]}
+    >
       {!isFirst && <Divider />}
       {children}
     </View>
@@ -118,7 +124,7 @@ export function List({
         ListHeaderComponent={
           header ? <View style={[styles.stack, styles.spaced]}>{header}</View> : null
         }
-        ListEmptyComponent={empty ? <View>{empty}</View> : null}
+        ListEmptyComponent={empty ? <View style={styles.expanded}>{empty}</View> : null}
         ListFooterComponent={
           <View style={styles.stack}>
             {query && <NextPageStatus query={query} />}
@@ -131,7 +137,11 @@ export function List({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom: bottomPadding }}
+        contentContainerStyle={[
+          styles.content,
+          items.length === 0 && styles.expanded,
+          { paddingBottom: bottomPadding },
+        ]}
         {...listProps}
       />
     </ScreenLayoutContext>
@@ -139,9 +149,13 @@ export function List({
 }
 
 const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.screen },
+  expanded: { flexGrow: 1 },
   stack: { gap: spacing.md },
   spaced: { paddingBottom: spacing.md },
   joinedRow: { paddingHorizontal: spacing.lg, backgroundColor: colors.surface },
+  // Cells have fractional heights, which would leave a hairline of background between them.
+  overlappingRow: { paddingBottom: 1, marginBottom: -1 },
   firstRow: { paddingTop: 2, borderTopStartRadius: radii.lg, borderTopEndRadius: radii.lg },
   lastRow: { paddingBottom: 2, borderBottomStartRadius: radii.lg, borderBottomEndRadius: radii.lg },
 });

@@ -5,14 +5,14 @@ import { spacing } from '../../config/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Banner } from './Banner';
 
-export function OfflineBanner() {
+export function OfflineBanner({ isOverCachedData = true }) {
   const { t } = useTranslation();
   if (useIsOnline()) return null;
   return (
     <Banner
       tone="warning"
       icon="cloud-off-outline"
-      message={t('common.offlineBanner')}
+      message={isOverCachedData ? t('common.offlineBanner') : t('common.offlineFormBanner')}
       style={styles.banner}
     />
   );

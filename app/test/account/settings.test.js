@@ -1,0 +1,160 @@
+import { randomUUID } from 'node:crypto';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { i18n } from '../../src/config/i18n';
+import { enqueueExpense } from '../../src/stores/expenseQueueStore';
+import { buildList, buildProfile } from '../support/builders';
+import { renderApp } from '../support/renderApp';
+import { createErrorReply, createReply } from '../support/startApiStub';
+
+const PROFILE_ROUTE = 'PUT /profile';
+const SIGN_OUT_ROUTE = 'DELETE /auth/sessions/current';
+const BLOCKERS_ROUTE = 'GET /profile/deletion-blockers';
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+function findWelcomeScreen() {
+  return screen.findByRole('button', { name: 'Sign in with email' });
+}
+
+describe('Settings', () => {
+  function renderSettings(routes) {
+    const profile = buildProfile();
+    return renderApp({
+      profile,
+      route: { name: 'Settings' },
+      routes: {
+        [PROFILE_ROUTE]: ({ body }) => ({ ...profile, ...body }),
+        [SIGN_OUT_ROUTE]: createReply(204),
+        ...routes,
+      },
+    });
+  }
+
+  test('saves a new display name', async () => {
+    await renderSettings();
+
+    await pressButton('Edit name');
+    fireEvent.changeText(screen.getByLabelText('Your name'), 'Sita Rai');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Sita Rai')).toBeOnTheScreen();
+  });
+
+  test('applies a saved language', async () => {
+    await renderSettings();
+
+    await userEvent.press(screen.getByRole('radio', { name: 'اردو' }));
+
+    await waitFor(() => expect(i18n.language).toBe('ur'));
+  });
+
+  test('saves both of two toggles that change before the first response', async () => {
+    const { api } = await renderSettings();
+
+    fireEvent.press(screen.getByRole('switch', { name: 'Payments' }));
+    fireEvent.press(screen.getByRole('switch', { name: 'Bills' }));
+
+    await waitFor(() => expect(api.getRequests(PROFILE_ROUTE)).toHaveLength(2));
+    const { pushEnabled } = api.getRequests(PROFILE_ROUTE)[1].body;
+    expect(pushEnabled).toEqual({ payments: false, bills: false, announcements: true });
+  });
+
+  test('restores a toggle whose change was not saved', async () => {
+    const { setOnline } = await renderSettings();
+    await setOnline(false);
+
+    await userEvent.press(screen.getByRole('switch', { name: 'Bills' }));
+
+    await screen.findByText(/Connect and try again/);
+    await waitFor(() => expect(screen.getByRole('switch', { name: 'Bills' })).toBeChecked());
+  });
+
+  test('signs out while offline', async () => {
+    const { setOnline } = await renderSettings();
+    await setOnline(false);
+
+    await pressButton('Sign out');
+
+    expect(await findWelcomeScreen()).toBeOnTheScreen();
+  });
+
+  test('asks before signing out with an unsent expense', async () => {
+    const { setOnline } = await renderSettings();
+    await setOnline(false);
+    await act(() => enqueueExpense(randomUUID(), { id: randomUUID() }));
+
+    await pressButton('Sign out');
+    expect(screen.getByText(/1 expense is only on this phone/)).toBeOnTheScreen();
+    await pressButton('Sign out anyway');
+
+    expect(await findWelcomeScreen()).toBeOnTheScreen();
+  });
+});
+
+describe('DeleteAccount', () => {
+  const spaceId = randomUUID();
+  const debt = {
+    code: 'net_not_zero',
+    amountMinor: -3000,
+    spaceId,
+    spaceName: 'Mapo House',
+    currency: 'KRW',
+  };
+
+  function renderDeleteAccount(blockers, routes) {
+    return renderApp({
+      route: { name: 'DeleteAccount' },
+      routes: { [BLOCKERS_ROUTE]: buildList(blockers), ...routes },
+    });
+  }
+
+  test('offers no deletion while a blocker exists', async () => {
+    await renderDeleteAccount([debt]);
+
+    await screen.findByText('You can’t delete your account yet');
+
+    expect(screen.queryByRole('button', { name: 'Delete my account' })).toBeNull();
+  });
+
+  test.each([
+    ['net_not_zero', 3000, /Collect the ₩3,000/, { name: 'Space', params: { screen: 'Balances' } }],
+    [
+      'unpaid_rent',
+      450_000,
+      /₩450,000 of unpaid rent/,
+      { name: 'Space', params: { screen: 'Rent' } },
+    ],
+    ['deposit_held', 900_000, /your ₩900,000 deposit/, { name: 'Deposits', params: { spaceId } }],
+    ['manages_members', null, /Hand management/, { name: 'SpaceSettings', params: { spaceId } }],
+  ])('links the %s blocker to its screen', async (code, amountMinor, label, expectedRoute) => {
+    const { getCurrentRoute } = await renderDeleteAccount([{ ...debt, code, amountMinor }]);
+
+    await pressButton(label);
+
+    expect(getCurrentRoute()).toMatchObject(expectedRoute);
+  });
+
+  test('signs out after a confirmed deletion', async () => {
+    await renderDeleteAccount([], { 'DELETE /profile': createReply(204) });
+
+    await pressButton('Delete my account');
+    await pressButton('Delete for good');
+
+    expect(await findWelcomeScreen()).toBeOnTheScreen();
+  });
+
+  test('shows a blocker that appeared before the confirmation', async () => {
+    const { api } = await renderDeleteAccount([], {
+      'DELETE /profile': createErrorReply(409, 'account_deletion_blocked', { blockers: [debt] }),
+    });
+    await pressButton('Delete my account');
+    api.setRoutes({ [BLOCKERS_ROUTE]: buildList([debt]) });
+
+    await pressButton('Delete for good');
+
+    expect(await screen.findByText('Pay the ₩3,000 you owe')).toBeOnTheScreen();
+  });
+});

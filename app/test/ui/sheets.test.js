@@ -1,0 +1,92 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+
+import { ActionSheet } from '../../src/modals/ActionSheet';
+import { DatePickerSheet } from '../../src/modals/DatePickerSheet';
+import { PickerSheet } from '../../src/modals/PickerSheet';
+import { Sheet } from '../../src/modals/Sheet';
+import { renderComponent } from '../support/renderComponent';
+
+function pressButton(name) {
+  return userEvent.press(screen.getByRole('button', { name }));
+}
+
+describe('Sheet', () => {
+  test('closes on the Android back button instead of letting it navigate', async () => {
+    const onClose = jest.fn();
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderComponent(<Sheet isOpen={false} title="Invite" onClose={onClose} />);
+    await screen.rerenderAsync(<Sheet isOpen title="Invite" onClose={onClose} />);
+    platform.restore();
+    const [, handleBackPress] = addEventListener.mock.lastCall;
+
+    const isHandled = handleBackPress();
+
+    expect(isHandled).toBe(true);
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('ActionSheet', () => {
+  test('closes before it runs the chosen action', async () => {
+    const calls = [];
+    const actions = [false, { label: 'Edit', icon: 'pencil', onPress: () => calls.push('edit') }];
+    await renderComponent(
+      <ActionSheet isOpen actions={actions} onClose={() => calls.push('close')} />,
+    );
+
+    await pressButton('Edit');
+
+    expect(calls).toEqual(['close', 'edit']);
+  });
+});
+
+describe('PickerSheet', () => {
+  test('searches labels and descriptions without regard to case', async () => {
+    const options = [
+      { value: 'KRW', label: 'KRW', description: 'Won' },
+      { value: 'NPR', label: 'NPR', description: 'Nepalese rupee' },
+    ];
+    await renderComponent(<PickerSheet isOpen isSearchable title="Currency" options={options} />);
+
+    fireEvent.changeText(screen.getByLabelText('Search'), 'RUPEE');
+
+    expect(screen.getByRole('radio')).toHaveTextContent(/NPR/);
+  });
+});
+
+describe('DatePickerSheet', () => {
+  async function renderDatePicker(props) {
+    const onSelect = jest.fn();
+    await renderComponent(
+      <DatePickerSheet isOpen title="Date" onClose={jest.fn()} onSelect={onSelect} {...props} />,
+    );
+    return onSelect;
+  }
+
+  test('returns a day of the previous month as a calendar date', async () => {
+    const onSelect = await renderDatePicker({ value: '2027-01-31' });
+
+    await pressButton('Previous month');
+    await pressButton('1');
+
+    expect(onSelect).toHaveBeenCalledWith('2026-12-01');
+  });
+
+  test('offers 29 February in the next year when that is a leap year', async () => {
+    const onSelect = await renderDatePicker({ value: '2027-02-10' });
+
+    await pressButton('Next year');
+    await pressButton('29');
+
+    expect(onSelect).toHaveBeenCalledWith('2028-02-29');
+  });
+
+  test('disables the days before minDate', async () => {
+    await renderDatePicker({ value: '2027-03-25', minDate: '2027-03-20' });
+
+    expect(screen.getByRole('button', { name: '19' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: '20' })).toBeEnabled();
+  });
+});
