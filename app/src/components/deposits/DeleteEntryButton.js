@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,16 +8,12 @@ import { IconButton } from '../ui';
 
 export function DeleteEntryButton({ entry, currency, mutation }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatMoney, formatFullDate } = useFormatters();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function deleteEntry() {
     mutation.mutate(undefined, {
-      onSuccess() {
-        showSuccess(t('deposits.form.deleted'));
-        navigation.goBack();
-      },
+      onSuccess: () => showSuccess(t('deposits.form.deleted')),
       onSettled: () => setIsConfirming(false),
     });
   }

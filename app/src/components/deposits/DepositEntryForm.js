@@ -2,7 +2,9 @@ import {
   DEPOSIT_ENTRY_TYPES,
   MAX_DEPOSIT_NOTE_LENGTH,
 } from '@hanjip/domain/schemas/depositSchemas';
+import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDepositEntryForm } from '../../hooks/useDepositEntryForm';
@@ -21,6 +23,7 @@ import { DeleteEntryButton } from './DeleteEntryButton';
 
 export function DepositEntryForm({ title, household, deposit, draft }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatMoney } = useFormatters();
   const { space } = household;
   const { form, availableMinor } = useDepositEntryForm({ space, deposit, draft });
@@ -29,13 +32,18 @@ export function DepositEntryForm({ title, household, deposit, draft }) {
     memberId: deposit.memberId,
     entryId: draft.id,
   });
-  const isBeingDeleted = deleteMutation.isPending || deleteMutation.isSuccess;
+  const isDeleted = deleteMutation.isSuccess;
   const type = useStore(form.store, (state) => state.values.type);
   const name = household.getMemberName(deposit.memberId);
   const typeOptions = DEPOSIT_ENTRY_TYPES.map((value) => ({
     value,
     label: t(`deposits.types.${value}`),
   }));
+
+  // An effect runs after DiscardGuard has unmounted, so that it cannot block this navigation.
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
 
   return (
     <FormScreen
@@ -82,7 +90,7 @@ export function DepositEntryForm({ title, household, deposit, draft }) {
         maxLength={MAX_DEPOSIT_NOTE_LENGTH}
         returnKeyType="done"
       />
-      {!isBeingDeleted && <DiscardGuard form={form} />}
+      {!isDeleted && <DiscardGuard form={form} />}
     </FormScreen>
   );
 }
