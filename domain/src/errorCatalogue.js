@@ -1,20 +1,139 @@
-import { COMMUNITY_ERRORS } from './errors/communityErrors.js';
-import { CORE_ERRORS } from './errors/coreErrors.js';
-import { DESIGN_ERRORS } from './errors/designErrors.js';
-import { LEDGER_ERRORS } from './errors/ledgerErrors.js';
-import { NOTIFY_ERRORS } from './errors/notifyErrors.js';
-import { OVERVIEW_ERRORS } from './errors/overviewErrors.js';
-import { RENT_ERRORS } from './errors/rentErrors.js';
 import { TRANSFER_ERRORS } from './errors/transferErrors.js';
 
 /** Every API error code, with its HTTP status and its message for developers. */
 export const ERROR_CATALOGUE = {
-  ...CORE_ERRORS,
-  ...LEDGER_ERRORS,
-  ...RENT_ERRORS,
-  ...OVERVIEW_ERRORS,
-  ...NOTIFY_ERRORS,
-  ...COMMUNITY_ERRORS,
-  ...DESIGN_ERRORS,
+  validation_failed: { status: 400, message: 'The input is invalid; see details.issues.' },
+  malformed_request: { status: 400, message: 'The request URL or body cannot be parsed.' },
+  unauthenticated: { status: 401, message: 'The bearer token is missing, unknown or expired.' },
+  forbidden: { status: 403, message: 'The member lacks the permission for this action.' },
+  not_found: { status: 404, message: 'The route or resource does not exist.' },
+  id_conflict: { status: 409, message: 'The id belongs to another resource.' },
+  payload_too_large: { status: 413, message: 'The request body exceeds the size limit.' },
+  rate_limited: { status: 429, message: 'Rate limit exceeded; see details.retryAfterSeconds.' },
+  internal_error: { status: 500, message: 'An unexpected error occurred.' },
+  service_unavailable: { status: 503, message: 'The database is unreachable.' },
+
+  invalid_verification_code: {
+    status: 401,
+    message: 'verificationCode is wrong, expired, used or out of attempts.',
+  },
+  mail_unavailable: { status: 503, message: 'The SMTP server did not accept the message.' },
+  profile_required: { status: 403, message: 'This route needs a profile; call PUT /profile.' },
+  profile_not_found: { status: 404, message: 'The account has no profile yet.' },
+
+  space_not_found: { status: 404, message: 'spaceId does not name a space of the caller.' },
+  property_only: { status: 403, message: 'A friend group does not have this feature.' },
+  time_zone_unsupported: { status: 400, message: 'timeZone is unknown to the database.' },
+  currency_locked: { status: 409, message: 'currency is fixed once the space holds an amount.' },
+  space_has_members: { status: 409, message: 'The space has another member with an account.' },
+
+  member_not_found: { status: 404, message: 'The member id does not name a current member.' },
+  member_limit_reached: { status: 409, message: 'The space has details.maxMemberCount members.' },
+  departure_blocked: { status: 409, message: 'The member cannot leave; see details.blockers.' },
+  management_transfer_required: {
+    status: 409,
+    message: 'The manager must transfer management before leaving.',
+  },
+  account_required: { status: 409, message: 'memberId names a member without an account.' },
+
+  invite_not_found: { status: 404, message: 'The invite is unknown, voided or used.' },
+  invite_expired: { status: 410, message: 'inviteCode has expired.' },
+  already_member: { status: 409, message: 'The caller is already a member of the space.' },
+  invite_limit_reached: { status: 409, message: 'The space has too many open personal invites.' },
+  guest_not_found: { status: 404, message: 'guestMemberId does not name a current guest.' },
+  guest_claim_conflict: {
+    status: 409,
+    message: 'The caller has an earlier member row in the space, so cannot claim a guest.',
+  },
+
+  account_deletion_blocked: {
+    status: 409,
+    message: 'The account cannot be deleted until every entry of details.blockers is cleared.',
+  },
+
+  member_unknown: { status: 400, message: 'details.memberId is not a member of this space' },
+  member_departed: {
+    status: 409,
+    message: 'The change involves details.memberId, who has left the space',
+  },
+  member_account_deleted: {
+    status: 409,
+    message: 'The change involves details.memberId, whose account was deleted',
+  },
+  expense_not_found: { status: 404, message: 'No expense with this id exists in the space' },
+  expense_deleted: { status: 409, message: 'A deleted expense must be restored before an edit' },
+  expense_version_conflict: {
+    status: 409,
+    message: 'version is outdated; details.expense holds the stored values',
+  },
+  settlement_not_found: { status: 404, message: 'No settlement with this id exists in the space' },
+  transfer_already_settled: { status: 409, message: 'transferId already has a settlement' },
+  transfer_outdated: {
+    status: 409,
+    message: 'transferId is not a transfer of a plan that settles the current balances',
+  },
+
+  tenancy_not_found: { status: 404, message: 'The member has no tenancy in this space.' },
+  tenancy_ended: { status: 409, message: 'The member of this tenancy has left the space.' },
+  charge_not_found: { status: 404, message: 'No rent charge has this chargeId in this space.' },
+  charge_exists: { status: 409, message: 'The tenancy already has a charge for this period.' },
+  charge_period_too_late: { status: 400, message: 'period must not be after the next period.' },
+  charge_already_paid: { status: 409, message: 'The charge has status paid.' },
+  charge_voided: { status: 409, message: 'The charge has status voided.' },
+  receipt_not_found: { status: 404, message: 'No receipt has this receiptId in this space.' },
+  receipt_upload_denied: { status: 403, message: 'Only the charged tenant can upload a receipt.' },
+  receipt_limit_reached: { status: 409, message: 'The charge has the maximum number of receipts.' },
+  receipt_replaced: { status: 409, message: 'A newer receipt has replaced this receipt.' },
+  receipt_already_decided: { status: 409, message: 'The receipt already has another decision.' },
+
+  multipart_invalid: { status: 400, message: 'The multipart body is malformed.' },
+  file_required: { status: 400, message: 'The request has no file in the expected field.' },
+  too_many_files: { status: 400, message: 'The request has more than maxCount files.' },
+  file_too_large: { status: 413, message: 'A file is larger than maxFileBytes.' },
+  photo_invalid: { status: 415, message: 'A file is not a complete JPEG or PNG image.' },
+  photo_too_many_pixels: { status: 413, message: 'An image has more than maxPixelCount pixels.' },
+  photo_not_found: { status: 404, message: 'The photo does not exist.' },
+  photo_storage_unavailable: { status: 503, message: 'UPLOAD_DIRECTORY is not accessible.' },
+  deposit_not_found: { status: 404, message: 'memberId is not a tenant of this property.' },
+  deposit_closed: { status: 409, message: 'The deposit of a departed member cannot change.' },
+  deposit_entry_not_found: { status: 404, message: 'The deposit entry does not exist.' },
+  deposit_exceeded: {
+    status: 409,
+    message: 'Deductions plus refunds would exceed the deposit paid by excessMinor.',
+  },
+
+  notification_not_found: { status: 404, message: 'The account has no notification with this id' },
+  bill_not_found: { status: 404, message: 'The space has no recurring bill with this id' },
+  bill_version_conflict: {
+    status: 409,
+    message: 'version is outdated; details.bill is the current bill',
+  },
+  bill_payer_is_guest: {
+    status: 400,
+    message: 'payerMemberId of a variable bill must be a member with an account',
+  },
+  bill_limit_reached: { status: 409, message: 'The space already has MAX_BILL_COUNT bills' },
+  bill_ends_too_early: {
+    status: 400,
+    message: 'endPeriod must not be before the first period of the bill',
+  },
+  bill_amount_not_requested: {
+    status: 409,
+    message: 'The bill is not awaiting an amount for this period',
+  },
+
+  announcement_not_found: {
+    status: 404,
+    message: 'The space has no announcement with this announcementId.',
+  },
+  maintenance_request_not_found: {
+    status: 404,
+    message: 'The space has no maintenance request with this requestId.',
+  },
+  maintenance_status_unchanged: {
+    status: 409,
+    message: 'The maintenance request already has this status, and note is empty.',
+  },
+
   ...TRANSFER_ERRORS,
 };

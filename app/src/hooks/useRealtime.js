@@ -8,15 +8,15 @@ import { setServerReachable, useConnectionStore } from '../stores/connectionStor
 import { useSessionStore } from '../stores/sessionStore';
 import { useAdapters } from './useAdapters';
 
-// Events are not replayed, so opening the socket and joining a space refetch what could have changed.
 function handleOpen() {
   setServerReachable(true);
-  refetchQueries({ queryKey: ['account'] });
 }
 
-function handleEvent(event) {
-  if (event.type === 'joined') refetchQueries({ queryKey: ['space', event.spaceId] });
-  else invalidateForEvent(event);
+// Events are not replayed, so each subscription starts by refetching what could have changed.
+function handleEvent({ type, spaceId }) {
+  if (type === 'authenticated') refetchQueries({ queryKey: ['account'] });
+  if (type === 'joined') refetchQueries({ queryKey: ['space', spaceId] });
+  invalidateForEvent({ type, spaceId });
 }
 
 /** Keeps the signed-in account's queries current from the server's events. */

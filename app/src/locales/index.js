@@ -1,16 +1,11 @@
-import community from './en/community.json';
-import core from './en/core.json';
-import design from './en/design.json';
-import lead from './en/lead.json';
-import ledger from './en/ledger.json';
-import notify from './en/notify.json';
-import overview from './en/overview.json';
-import rent from './en/rent.json';
+import base from './en.json';
+import bn from './bn.json';
+import hi from './hi.json';
+import ko from './ko.json';
+import ne from './ne.json';
+import ur from './ur.json';
 import transfer from './en/transfer.json';
 
-const parts = [community, core, design, lead, ledger, notify, overview, rent, transfer];
-const en = Object.assign({}, ...parts, {
-  errors: Object.assign({}, ...parts.map((part) => part.errors)),
-});
+const en = { ...base, ...transfer, errors: { ...base.errors, ...transfer.errors } };
 
-export const TRANSLATIONS = { en };
+export const TRANSLATIONS = { en, ko, hi, ne, bn, ur };

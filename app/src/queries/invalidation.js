@@ -8,6 +8,7 @@ const PRIVATE_RECORDS = ['charges', 'deposits', 'maintenance'];
 
 /** The space and account resources that each realtime event outdates. */
 const RESOURCES_BY_EVENT_TYPE = {
+  joined: OVERVIEW,
   'space.changed': [...MEMBERSHIP, ...PRIVATE_RECORDS, ...OVERVIEW],
   'member.changed': [...MEMBERSHIP, ...PRIVATE_RECORDS, ...LEDGER, 'bills'],
   'membership.changed': ['spaces', 'space', 'notifications', ...OVERVIEW],

@@ -84,6 +84,9 @@ export async function startApiStub(initialRoutes) {
     }),
   );
   const socketServer = new WebSocketServer({ server: httpServer });
+  socketServer.on('connection', (socket) =>
+    socket.once('message', () => socket.send(JSON.stringify({ type: 'authenticated' }))),
+  );
   httpServer.on('connection', (connection) => isReachable || connection.destroy());
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
 

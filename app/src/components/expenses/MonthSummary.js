@@ -60,7 +60,7 @@ export function MonthSummary({ space, period, onChangePeriod, onSearch, totals, 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', gap: spacing.sm, marginVertical: -spacing.xs },
   switcher: { flex: 1, marginStart: -spacing.md },
-  totals: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
-  total: { flex: 3 },
-  ownShare: { flex: 2 },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: spacing.md },
+  total: { flexGrow: 1 },
+  ownShare: { flexGrow: 1 },
 });

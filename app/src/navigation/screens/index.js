@@ -1,16 +1,44 @@
+import { ActivityScreen } from '../../screens/ActivityScreen';
+import { AddBillScreen } from '../../screens/AddBillScreen';
+import { AddExpenseScreen } from '../../screens/AddExpenseScreen';
+import { AnnouncementFormScreen } from '../../screens/AnnouncementFormScreen';
+import { BankDetailsScreen } from '../../screens/BankDetailsScreen';
+import { BillAmountScreen } from '../../screens/BillAmountScreen';
+import { BillDetailScreen } from '../../screens/BillDetailScreen';
+import { BillsScreen } from '../../screens/BillsScreen';
+import { ChargeDetailScreen } from '../../screens/ChargeDetailScreen';
+import { CreateGroupScreen } from '../../screens/CreateGroupScreen';
 import { CreateProfileScreen } from '../../screens/CreateProfileScreen';
+import { CreatePropertyScreen } from '../../screens/CreatePropertyScreen';
+import { DeleteAccountScreen } from '../../screens/DeleteAccountScreen';
+import { DepositDetailScreen } from '../../screens/DepositDetailScreen';
+import { DepositEntryFormScreen } from '../../screens/DepositEntryFormScreen';
+import { DepositsScreen } from '../../screens/DepositsScreen';
+import { EditBillScreen } from '../../screens/EditBillScreen';
+import { EditExpenseScreen } from '../../screens/EditExpenseScreen';
+import { EditQueuedExpenseScreen } from '../../screens/EditQueuedExpenseScreen';
+import { EditSpaceScreen } from '../../screens/EditSpaceScreen';
+import { ExpenseDetailScreen } from '../../screens/ExpenseDetailScreen';
+import { ExpenseSearchScreen } from '../../screens/ExpenseSearchScreen';
 import { HomeScreen } from '../../screens/HomeScreen';
+import { InboxScreen } from '../../screens/InboxScreen';
+import { JoinScreen } from '../../screens/JoinScreen';
+import { MaintenanceScreen } from '../../screens/MaintenanceScreen';
+import { MaintenanceDetailScreen } from '../../screens/MaintenanceDetailScreen';
+import { MaintenanceFormScreen } from '../../screens/MaintenanceFormScreen';
+import { MembersScreen } from '../../screens/MembersScreen';
+import { MoveOutScreen } from '../../screens/MoveOutScreen';
+import { PersonalInviteScreen } from '../../screens/PersonalInviteScreen';
+import { ReceiptUploadScreen } from '../../screens/ReceiptUploadScreen';
+import { RecordPaymentScreen } from '../../screens/RecordPaymentScreen';
+import { RentAccountScreen } from '../../screens/RentAccountScreen';
+import { SettingsScreen } from '../../screens/SettingsScreen';
 import { SignInScreen } from '../../screens/SignInScreen';
+import { SpaceScreen } from '../../screens/SpaceScreen';
+import { SpaceSettingsScreen } from '../../screens/SpaceSettingsScreen';
+import { TenancyFormScreen } from '../../screens/TenancyFormScreen';
 import { VerifyCodeScreen } from '../../screens/VerifyCodeScreen';
 import { WelcomeScreen } from '../../screens/WelcomeScreen';
-import { COMMUNITY_SCREENS } from './communityScreens';
-import { CORE_SCREENS } from './coreScreens';
-import { DESIGN_SCREENS } from './designScreens';
-import { LEAD_SCREENS } from './leadScreens';
-import { LEDGER_SCREENS } from './ledgerScreens';
-import { NOTIFY_SCREENS } from './notifyScreens';
-import { OVERVIEW_SCREENS } from './overviewScreens';
-import { RENT_SCREENS } from './rentScreens';
 import { TRANSFER_SCREENS } from './transferScreens';
 
 // The first screen of each set is its initial route.
@@ -25,13 +53,41 @@ export const FIRST_PROFILE_SCREENS = { CreateProfile: CreateProfileScreen };
 
 export const SIGNED_IN_SCREENS = {
   Home: HomeScreen,
-  ...COMMUNITY_SCREENS,
-  ...CORE_SCREENS,
-  ...DESIGN_SCREENS,
-  ...LEAD_SCREENS,
-  ...LEDGER_SCREENS,
-  ...NOTIFY_SCREENS,
-  ...OVERVIEW_SCREENS,
-  ...RENT_SCREENS,
+  Activity: ActivityScreen,
+  AddBill: AddBillScreen,
+  AddExpense: AddExpenseScreen,
+  AnnouncementForm: AnnouncementFormScreen,
+  BankDetails: BankDetailsScreen,
+  BillAmount: BillAmountScreen,
+  BillDetail: BillDetailScreen,
+  Bills: BillsScreen,
+  ChargeDetail: ChargeDetailScreen,
+  CreateGroup: CreateGroupScreen,
+  CreateProperty: CreatePropertyScreen,
+  DeleteAccount: DeleteAccountScreen,
+  DepositDetail: DepositDetailScreen,
+  DepositEntryForm: DepositEntryFormScreen,
+  Deposits: DepositsScreen,
+  EditBill: EditBillScreen,
+  EditExpense: EditExpenseScreen,
+  EditQueuedExpense: EditQueuedExpenseScreen,
+  EditSpace: EditSpaceScreen,
+  ExpenseDetail: ExpenseDetailScreen,
+  ExpenseSearch: ExpenseSearchScreen,
+  Inbox: InboxScreen,
+  Join: JoinScreen,
+  Maintenance: MaintenanceScreen,
+  MaintenanceDetail: MaintenanceDetailScreen,
+  MaintenanceForm: MaintenanceFormScreen,
+  Members: MembersScreen,
+  MoveOut: MoveOutScreen,
+  PersonalInvite: PersonalInviteScreen,
+  ReceiptUpload: ReceiptUploadScreen,
+  RecordPayment: RecordPaymentScreen,
+  RentAccount: RentAccountScreen,
+  Settings: SettingsScreen,
+  Space: SpaceScreen,
+  SpaceSettings: SpaceSettingsScreen,
+  TenancyForm: TenancyFormScreen,
   ...TRANSFER_SCREENS,
 };
