@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { CURRENCY_CODES } from '../money.js';
 import { bankDetailsSchema, createTextSchema, describeIssue, idSchema } from './commonSchemas.js';
 
-export const MAX_SPACE_NAME_LENGTH = 60;
-export const MAX_RENT_DAY = 31;
-export const MAX_REMINDER_LEAD_DAYS = 14;
+const MAX_SPACE_NAME_LENGTH = 60;
+const MAX_RENT_DAY = 31;
+const MAX_REMINDER_LEAD_DAYS = 14;
 
 export const SPACE_DEFAULTS = {
   currency: 'KRW',

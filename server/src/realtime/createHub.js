@@ -65,7 +65,6 @@ export function createHub() {
 
   return {
     joinSpace,
-    leaveSpace,
 
     setTokenHash(connection, tokenHash) {
       connection.tokenHash = tokenHash;

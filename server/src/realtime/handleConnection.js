@@ -9,7 +9,7 @@ const RATE_WINDOW_MS = 60_000;
 
 const frameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('authenticate'), token: z.string() }),
-  z.object({ type: z.enum(['join', 'leave']), spaceId: idSchema }),
+  z.object({ type: z.literal('join'), spaceId: idSchema }),
 ]);
 
 function parseFrame(data) {
@@ -20,7 +20,7 @@ function parseFrame(data) {
   }
 }
 
-/** Serves the frames of one socket: authenticate first, then join and leave. */
+/** Serves the frames of one socket: authenticate first, then one join per space. */
 export function handleConnection(context, hub, socket) {
   const connection = {
     socket,
@@ -77,12 +77,10 @@ export function handleConnection(context, hub, socket) {
       socket.close(CLOSE_CODES.malformedFrame);
     } else if (frame.type === 'authenticate') {
       await authenticate(frame.token);
-    } else if (!isAuthenticated) {
-      socket.close(CLOSE_CODES.unauthenticated);
-    } else if (frame.type === 'join') {
+    } else if (isAuthenticated) {
       await join(frame.spaceId);
     } else {
-      hub.leaveSpace(connection, frame.spaceId);
+      socket.close(CLOSE_CODES.unauthenticated);
     }
   }
 

@@ -12,7 +12,7 @@ import { createApiClient } from './apiClient.js';
 import { createTestDatabase } from './testDatabase.js';
 
 /** Noon on 10 March 2027 in Seoul. */
-export const TEST_START_INSTANT = '2027-03-10T03:00:00.000Z';
+const TEST_START_INSTANT = '2027-03-10T03:00:00.000Z';
 
 const HOST = '127.0.0.1';
 // All users of a test file share one IP address.

@@ -41,6 +41,7 @@ export function DepartureBlockers({ blockers, currency, onSelect }) {
           key={blocker.code}
           {...describeBlocker(blocker, formatMoney(Math.abs(blocker.amountMinor), currency), t)}
           leading={<IconTile {...BLOCKER_APPEARANCES[blocker.code]} />}
+          titleLines={0}
           hasChevron
           onPress={() => onSelect(blocker.code)}
         />

@@ -93,7 +93,7 @@ export async function hasStoredAmount(database, spaceId) {
        UNION ALL SELECT FROM tenancies
          WHERE space_id = $1 AND num_nonnulls(monthly_rent_minor, deposit_agreed_minor) > 0
        UNION ALL SELECT FROM personal_invites
-         WHERE space_id = $1 AND revoked_at IS NULL
+         WHERE space_id = $1 AND revoked_at IS NULL AND accepted_by IS NULL
            AND num_nonnulls(monthly_rent_minor, deposit_agreed_minor) > 0
      ) AS has_amount`,
     [spaceId],
