@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { useLanguageSync } from '../hooks/useLanguageSync';
 import { useProfileSync } from '../hooks/useProfileSync';
 import { useRealtime } from '../hooks/useRealtime';
 import { startExpenseSync } from '../services/expenseSync';
@@ -9,6 +10,7 @@ import { PushRegistration } from './notifications/PushRegistration';
 export function AccountServices() {
   useRealtime();
   useProfileSync();
+  useLanguageSync();
   useEffect(() => startExpenseSync(), []);
   return <PushRegistration />;
 }

@@ -40,8 +40,9 @@ export function useCreateProfileMutation() {
  * Saves some of the profile's fields. PUT replaces all of them, so changes share a scope: each is
  * sent after the previous one and applied to its result.
  */
-export function useUpdateProfileMutation() {
+export function useUpdateProfileMutation(options) {
   return useApiMutation({
+    ...options,
     mutationKey: PROFILE_MUTATION_KEY,
     scope: { id: 'profile' },
     mutationFn(change) {

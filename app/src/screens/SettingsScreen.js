@@ -17,9 +17,10 @@ import {
 import { useFormatters } from '../hooks/useFormatters';
 import { DisplayNameSheet } from '../modals/DisplayNameSheet';
 import { useOptimisticProfile, useUpdateProfileMutation } from '../queries/account';
+import { changeLanguage } from '../services/language';
 
 export function SettingsScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { isolateLeftToRight } = useFormatters();
   const profile = useOptimisticProfile();
   const { mutate: updateProfile } = useUpdateProfileMutation();
@@ -50,8 +51,8 @@ export function SettingsScreen({ navigation }) {
       <Card>
         <LanguageGrid
           label={t('settings.language')}
-          value={profile.language}
-          onChange={(language) => updateProfile({ language })}
+          value={i18n.language}
+          onChange={changeLanguage}
         />
       </Card>
 

@@ -11,9 +11,10 @@ function getDeviceLanguage() {
   return languageCodes.find((code) => LANGUAGES.includes(code)) ?? DEFAULT_LANGUAGE;
 }
 
-/** Applies the last chosen language, or the device's on the first launch. */
-export async function restoreLanguage() {
-  await i18n.changeLanguage((await AsyncStorage.getItem(STORAGE_KEY)) ?? getDeviceLanguage());
+/** Applies the language last chosen on this device, or else the profile's, or else the device's. */
+export async function restoreLanguage(profileLanguage) {
+  const chosenLanguage = await AsyncStorage.getItem(STORAGE_KEY);
+  await i18n.changeLanguage(chosenLanguage ?? profileLanguage ?? getDeviceLanguage());
 }
 
 export async function changeLanguage(language) {

@@ -21,8 +21,12 @@ let adapters;
 async function activateSession({ token, profile }) {
   const isNewAccount = profile && profile.id !== useSessionStore.getState().profile?.id;
   if (isNewAccount) await Promise.all([openQueryCache(profile.id), openExpenseQueue(profile.id)]);
-  if (profile) await changeLanguage(profile.language);
   useSessionStore.setState({ token, profile });
+}
+
+async function storeSession(session) {
+  await adapters.secureStorage.setItem(STORAGE_KEY, JSON.stringify(session));
+  await activateSession(session);
 }
 
 async function clearSession() {
@@ -45,9 +49,9 @@ async function expireSession() {
 export async function restoreSession(deviceAdapters) {
   adapters = deviceAdapters;
   configureApiClient({ apiUrl: adapters.apiUrl, onSessionExpired: expireSession });
-  await restoreLanguage();
-  const stored = await adapters.secureStorage.getItem(STORAGE_KEY);
-  if (stored) await activateSession(JSON.parse(stored));
+  const session = JSON.parse(await adapters.secureStorage.getItem(STORAGE_KEY));
+  await restoreLanguage(session?.profile?.language);
+  if (session) await activateSession(session);
 }
 
 /** Unloads the account from memory and leaves everything that restoreSession reads. */
@@ -60,15 +64,15 @@ export function unloadSession() {
 
 /** Stores the response of a sign-in. `profile` is null on the first one. */
 export async function startSession({ token, profile }) {
-  await adapters.secureStorage.setItem(STORAGE_KEY, JSON.stringify({ token, profile }));
-  await activateSession({ token, profile });
+  if (profile) await changeLanguage(profile.language);
+  await storeSession({ token, profile });
 }
 
 export async function saveProfile(profile) {
   // A read in flight would bring back the previous profile.
   await queryClient.cancelQueries({ queryKey: getAccountQueryKey('profile') });
   const { token } = useSessionStore.getState();
-  if (token) await startSession({ token, profile });
+  if (token) await storeSession({ token, profile });
 }
 
 /** Removes the session, cache and unsent expenses from the device. */

@@ -51,6 +51,18 @@ describe('Settings', () => {
     await waitFor(() => expect(i18n.language).toBe('ur'));
   });
 
+  test('applies a language offline and saves it on reconnect', async () => {
+    const { api, setOnline } = await renderSettings();
+    await setOnline(false);
+
+    await userEvent.press(screen.getByRole('radio', { name: 'اردو' }));
+    expect(i18n.language).toBe('ur');
+    await setOnline(true);
+
+    await waitFor(() => expect(api.getRequests(PROFILE_ROUTE)).toHaveLength(1));
+    expect(api.getRequests(PROFILE_ROUTE)[0].body.language).toBe('ur');
+  });
+
   test('saves both of two toggles that change before the first response', async () => {
     const { api } = await renderSettings();
 

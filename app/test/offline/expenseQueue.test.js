@@ -80,7 +80,8 @@ test('keeps a refused expense with its reason and sends the rest', async () => {
   await waitForSentTitles(api, ['Rice', 'Eggs']);
   await pressButton(/Needs attention/);
 
-  expect(await screen.findByRole('alert', { name: /couldn’t be saved.*Minjun/ })).toBeOnTheScreen();
+  const banner = await screen.findByRole('alert', { name: 'This expense couldn’t be saved' });
+  expect(banner).toHaveTextContent(/Minjun has left/);
 });
 
 test('sends a refused expense again after it is edited', async () => {
@@ -154,5 +155,5 @@ test('signing out removes the queue and the cache from the device', async () => 
   await queueExpensesOffline(['Rice']);
   await act(() => endSession());
 
-  expect(await AsyncStorage.getAllKeys()).toEqual(['hanjip.language']);
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });

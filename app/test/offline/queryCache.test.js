@@ -86,7 +86,7 @@ test('drops cached data once the account loses access', async () => {
   api.setRoutes({ 'GET /spaces/:spaceId': createErrorReply(404, 'space_not_found') });
   await api.emitEvent({ type: 'membership.changed', spaceId: space.id });
 
-  await waitFor(() => expect(screen.queryByText('Water')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Water')).not.toBeOnTheScreen());
 });
 
 test('retries a failed read once', async () => {
