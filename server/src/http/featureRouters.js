@@ -8,7 +8,9 @@ import { createAnnouncementRouter } from '../features/announcements/announcement
 import { createChatRouter } from '../features/chat/chatRoutes.js';
 import { createDashboardRouter } from '../features/dashboard/dashboardRoutes.js';
 import { createDepositRouter } from '../features/deposits/depositRoutes.js';
+import { createExportRouter } from '../features/exports/exportRoutes.js';
 import { createHomeRouter } from '../features/home/homeRoutes.js';
+import { createImportRouter } from '../features/imports/importRoutes.js';
 import { createMoveOutRouter } from '../features/moveOut/moveOutRoutes.js';
 import { createInviteRouter } from '../features/invites/inviteRoutes.js';
 import { createMaintenanceRouter } from '../features/maintenance/maintenanceRoutes.js';
@@ -36,6 +38,8 @@ export const FEATURE_ROUTERS = [
   createSettlementRouter,
   createActivityRouter,
   createBankDetailsRouter,
+  createImportRouter,
+  createExportRouter,
   createTenancyRouter,
   createChargeRouter,
   createReceiptRouter,

@@ -1,0 +1,25 @@
+import Papa from 'papaparse';
+
+import { iterateBatches } from './batches.js';
+
+// Excel reads a file without a byte order mark in the system's code page, which garbles Korean.
+const BYTE_ORDER_MARK = '\ufeff';
+const NEWLINE = '\r\n';
+
+// Text that a spreadsheet would evaluate; a negative number is not. Papa Parse prefixes a match with
+// an apostrophe. Leading apostrophes match too, so that unescapeFormula is its exact inverse.
+const FORMULA = /^(?!-\d+(\.\d+)?$)'*[=+\-@\t\r]/;
+const FORMULA_ESCAPE = /^'(?='*[=+\-@\t\r])/;
+
+export function unescapeFormula(cell) {
+  return cell.replace(FORMULA_ESCAPE, '');
+}
+
+/** Returns the CSV text of `rows`, each an array of cells. */
+export async function writeCsv(rows) {
+  let text = BYTE_ORDER_MARK;
+  for await (const batch of iterateBatches(rows)) {
+    text += Papa.unparse(batch, { escapeFormulae: FORMULA, newline: NEWLINE }) + NEWLINE;
+  }
+  return text;
+}

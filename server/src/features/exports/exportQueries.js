@@ -1,0 +1,40 @@
+import { queryRows } from '../../database/queries.js';
+
+/**
+ * Lists a space's expenses and settlements, oldest first, from one snapshot. A settlement has
+ * `isPayment`, no title and no category: its sender is the payer and its receiver has the one share.
+ */
+export function listLedgerEntries(database, space) {
+  return queryRows(
+    database,
+    `SELECT expense_date AS date, false AS is_payment, sequence_number, title, category,
+       amount_minor, payer_member_id,
+       (SELECT json_agg(json_build_object('memberId', member_id, 'shareMinor', share_minor))
+        FROM expense_shares WHERE expense_id = expenses.id) AS shares
+     FROM expenses WHERE space_id = $1 AND NOT is_deleted
+     UNION ALL
+     SELECT (settled_at AT TIME ZONE $2)::date, true, sequence_number, NULL, NULL,
+       amount_minor, from_member,
+       json_build_array(json_build_object('memberId', to_member, 'shareMinor', amount_minor))
+     FROM settlements WHERE space_id = $1 AND deleted_at IS NULL
+     ORDER BY date, is_payment, sequence_number`,
+    [space.id, space.timeZone],
+  );
+}
+
+/** Lists the charges for the periods of `year`, except voided ones, by period and member order. */
+export function listYearCharges(database, { space, year, today }) {
+  return queryRows(
+    database,
+    `SELECT period, coalesce(display_name, guest_name) AS tenant_name, due_date, amount_minor, status,
+       is_charge_overdue(status, due_date, $3) AS is_overdue,
+       (decided_at AT TIME ZONE $4)::date AS confirmed_date
+     FROM rent_charges
+     JOIN tenancies ON tenancies.id = tenancy_id
+     JOIN members ON members.id = member_id
+     LEFT JOIN profiles ON profiles.id = profile_id
+     WHERE rent_charges.space_id = $1 AND left(period, 4) = $2 AND status <> 'voided'
+     ORDER BY period, member_order`,
+    [space.id, year, today, space.timeZone],
+  );
+}

@@ -1,0 +1,30 @@
+import { MAX_IMPORT_BYTES } from '@hanjip/domain/importLimits';
+import { createImportSchema } from '@hanjip/domain/schemas/importSchemas';
+import { Router } from 'express';
+
+import { sendCreateResult } from '../../http/idempotency.js';
+import { acceptFiles } from '../../http/multipart.js';
+import { requireManager } from '../../http/permissions.js';
+import { parseInput } from '../../http/validation.js';
+import { createImport, previewImport } from './importService.js';
+
+export function createImportRouter(context) {
+  const router = Router();
+
+  router.post(
+    '/spaces/:spaceId/imports',
+    requireManager,
+    acceptFiles({ fieldName: 'file', minCount: 1, maxCount: 1, maxFileBytes: MAX_IMPORT_BYTES }),
+    async (request, response) => {
+      const { isDryRun, ...fields } = parseInput(createImportSchema, request.body);
+      const input = { ...fields, buffer: request.files[0].buffer };
+      if (isDryRun) {
+        response.json(await previewImport(context, request.membership, input));
+      } else {
+        sendCreateResult(response, await createImport(context, request.membership, input));
+      }
+    },
+  );
+
+  return router;
+}

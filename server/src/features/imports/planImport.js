@@ -1,0 +1,110 @@
+import { mapInBatches } from '../../csv/batches.js';
+import { listLedgerEntries } from '../exports/exportQueries.js';
+import { addNetEffects } from '../exports/netEffects.js';
+import { listMembers } from '../members/memberQueries.js';
+import { buildEntries } from './buildEntries.js';
+import { createFingerprinter } from './fingerprints.js';
+import { listImportedFingerprints, listImportedPeople } from './importQueries.js';
+import { matchPeople } from './matchPeople.js';
+import { normalizeText } from './splitwiseFormat.js';
+
+/**
+ * Returns what identifies a row or an entry. It omits what differs between two exports of one
+ * history: the category label, a payment's generated title, column order and uninvolved people.
+ *
+ * @param nets `[personKey or memberId, netMinor]` pairs.
+ */
+function describeContent({ date, title, isPayment }, amountMinor, nets) {
+  const involvedNets = nets.filter(([, netMinor]) => netMinor !== 0).map(String);
+  return [date, isPayment ? null : normalizeText(title), amountMinor, involvedNets.sort()];
+}
+
+function describeEntry(entry) {
+  return describeContent(entry, entry.amountMinor, [...addNetEffects(new Map(), entry)]);
+}
+
+function describeRow(row, people) {
+  const nets = people.map(({ key }, personIndex) => [key, row.netsMinor[personIndex]]);
+  return describeContent(row, row.costMinor, nets);
+}
+
+async function listLedgerFingerprints(database, space) {
+  const getFingerprint = createFingerprinter();
+  const entries = await listLedgerEntries(database, space);
+  return mapInBatches(entries, (entry) => getFingerprint(describeEntry(entry)));
+}
+
+/**
+ * Adds `entries`, `fingerprint` and `isDuplicate` to each readable row. A row is a duplicate if an
+ * earlier import added it, whatever became of it since, or if the ledger holds its entries now. The
+ * second rule makes importing a space's own export add nothing.
+ */
+async function recognizeRows(database, { space, rows, people, members }) {
+  const importedFingerprints = new Set(await listImportedFingerprints(database, space.id));
+  const ledgerFingerprints = new Set(await listLedgerFingerprints(database, space));
+  const getRowFingerprint = createFingerprinter();
+  const getEntryFingerprint = createFingerprinter();
+  const memberIds = people.map(({ memberId }) => memberId);
+  const departedIds = new Set(members.filter(({ leftAt }) => leftAt).map(({ id }) => id));
+
+  return mapInBatches(rows, (row) => {
+    if (row.skipCode) return row;
+
+    const entries = buildEntries(row, memberIds);
+    const fingerprint = getRowFingerprint(describeRow(row, people));
+    const entryFingerprints = entries.map((entry) => getEntryFingerprint(describeEntry(entry)));
+    const isInLedger = entryFingerprints.every((value) => ledgerFingerprints.has(value));
+    if (isInLedger || importedFingerprints.has(fingerprint)) return { isDuplicate: true };
+
+    if (memberIds.some((id, index) => departedIds.has(id) && row.netsMinor[index] !== 0)) {
+      return { ...row, skipCode: 'member_departed' };
+    }
+    return { entries, fingerprint };
+  });
+}
+
+function summarizeRows(rows, entries) {
+  const settlementCount = entries.filter(({ isPayment }) => isPayment).length;
+  const dates = [...new Set(entries.map(({ date }) => date))].sort();
+  return {
+    expenseCount: entries.length - settlementCount,
+    settlementCount,
+    duplicateCount: rows.filter(({ isDuplicate }) => isDuplicate).length,
+    firstDate: dates.at(0) ?? null,
+    lastDate: dates.at(-1) ?? null,
+    skippedRows: rows
+      .filter(({ skipCode }) => skipCode)
+      .map(({ lineNumber, skipCode, title, currency }) => ({
+        lineNumber,
+        code: skipCode,
+        title,
+        currency,
+      })),
+  };
+}
+
+/**
+ * Works out what importing `file`, a result of parseLedgerFile, would do, without writing.
+ * Returns the `people`, new `entries` and `fingerprints` to store, and the `summary` to respond with.
+ */
+export async function planImport(database, { space, file, memberMapping }) {
+  const members = await listMembers(database, space.id);
+  const importedPeople = await listImportedPeople(database, space.id);
+  const people = matchPeople({
+    personLabels: file.personLabels,
+    members,
+    memberMapping,
+    importedMemberIdsByKey: new Map(importedPeople.map((row) => [row.personKey, row.memberId])),
+  });
+
+  const rows = await recognizeRows(database, { space, rows: file.rows, people, members });
+  const newRows = rows.filter((row) => row.entries);
+  const entries = newRows.flatMap((row) => row.entries);
+  const guestCount = entries.length > 0 ? people.filter(({ isNewGuest }) => isNewGuest).length : 0;
+  return {
+    people,
+    entries,
+    fingerprints: newRows.map((row) => row.fingerprint),
+    summary: { ...summarizeRows(rows, entries), guestCount },
+  };
+}

@@ -1,0 +1,68 @@
+// The vocabulary of a Splitwise export, which the import reads and the export writes. Its columns
+// are HEADER_LABELS and then one per person, whose cell is what they paid minus what they owe.
+
+export const HEADER_LABELS = ['Date', 'Description', 'Category', 'Cost', 'Currency'];
+export const PAYMENT_LABEL = 'Payment';
+export const TOTAL_LABEL = 'Total balance';
+
+const FORMER_MEMBER_LABEL = 'Former member';
+
+// Labels follow the exporting account's language. An unknown one changes no balance: a payment
+// then becomes an expense with the same effect, and a category becomes 'other'.
+const PAYMENT_CATEGORY = /^(payment|pago|zahlung|paiement|pagamento|betaling)$/i;
+const REMOVED_SUFFIX = / \((removed|eliminado|entfernt|supprimé|rimosso|removido|verwijderd)\)$/i;
+
+/** The export writes the first label of each category. */
+const LABELS_BY_CATEGORY = {
+  'rent-other': ['Rent', 'Mortgage', 'Alquiler', 'Hipoteca', 'Miete'],
+  utilities: [
+    ...['Utilities', 'Electricity', 'Heat/gas', 'Water', 'Trash', 'TV/Phone/Internet'],
+    ...['Electricidad', 'Calefacción', 'Agua', 'Basura', 'Strom', 'Heizung/Gas', 'Wasser'],
+  ],
+  groceries: ['Groceries', 'Alimentos', 'Lebensmittel'],
+  household: [
+    ...['Household supplies', 'Furniture', 'Cleaning', 'Maintenance', 'Electronics'],
+    ...['Muebles', 'Limpieza', 'Mantenimiento', 'Möbel', 'Reinigung'],
+  ],
+  other: ['General'],
+};
+
+const CATEGORY_BY_LABEL = new Map(
+  Object.entries(LABELS_BY_CATEGORY).flatMap(([category, labels]) =>
+    labels.map((label) => [normalizeText(label), category]),
+  ),
+);
+
+/** Returns the form in which two names, titles or labels are compared. */
+export function normalizeText(text) {
+  return text.normalize('NFC').replace(/\s+/g, ' ').trim().toLowerCase();
+}
+
+/** Returns `text` on one line and at most `maxLength` long, without half of a surrogate pair. */
+export function fitText(text, maxLength) {
+  return text
+    .replace(/\s+/g, ' ')
+    .slice(0, maxLength)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trim();
+}
+
+export function parseCategory(label) {
+  return CATEGORY_BY_LABEL.get(normalizeText(label)) ?? 'other';
+}
+
+export function getCategoryLabel(category) {
+  return LABELS_BY_CATEGORY[category][0];
+}
+
+export function isPaymentLabel(label) {
+  return PAYMENT_CATEGORY.test(label);
+}
+
+export function getMemberColumnLabel({ name, leftAt }) {
+  return `${name ?? FORMER_MEMBER_LABEL}${leftAt ? ' (removed)' : ''}`;
+}
+
+export function stripRemovedSuffix(label) {
+  return label.normalize('NFC').replace(REMOVED_SUFFIX, '');
+}

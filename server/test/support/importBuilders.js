@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+
+import { assertStatus } from './assertions.js';
+import { createFriendGroup } from './builders.js';
+
+function readFixture(fileName) {
+  return readFileSync(new URL(`../imports/fixtures/${fileName}`, import.meta.url), 'utf8');
+}
+
+export const ENGLISH_CSV = readFixture('english.csv');
+export const SPANISH_CSV = readFixture('spanish.csv');
+
+/** Returns an export with these rows, whose first row is on line 2. */
+export function buildCsv(rows, people = 'Asha,Bora,Chandra') {
+  return [`Date,Description,Category,Cost,Currency,${people}`, ...rows].join('\n');
+}
+
+/** Returns functions that import into and read the space at `path` as `user`. */
+export function createImporter(user, path) {
+  function postImport(csv, { id = randomUUID(), isDryRun, memberMapping } = {}) {
+    const request = user.post(`${path}/imports`).field('id', id);
+    if (isDryRun) request.field('isDryRun', 'true');
+    if (memberMapping) request.field('memberMapping', JSON.stringify(memberMapping));
+    return request.attach('file', Buffer.from(csv), 'export.csv');
+  }
+
+  async function listItems(resource) {
+    return assertStatus(await user.get(`${path}/${resource}`), 200).items;
+  }
+
+  return {
+    postImport,
+    listItems,
+    importCsv: async (csv, options) => assertStatus(await postImport(csv, options), 201),
+    previewCsv: async (csv, options) =>
+      assertStatus(await postImport(csv, { ...options, isDryRun: true }), 200),
+    getNets: async () => (await listItems('balances')).map(({ netMinor }) => netMinor),
+    exportCsv: async () => (await user.get(`${path}/expenses.csv`).expect(200)).text,
+  };
+}
+
+/** Creates a friend group, in USD by default, with the importer of its manager. */
+export async function createImportGroup(server, options) {
+  const group = await createFriendGroup(server, { memberCount: 1, currency: 'USD', ...options });
+  return { ...group, ...createImporter(group.members[0], group.path) };
+}
