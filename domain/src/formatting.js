@@ -77,12 +77,14 @@ function createDateFormatters(language) {
 
   const day = { month: 'short', day: 'numeric' };
   const time = { hour: 'numeric', minute: '2-digit' };
+  const formatDateYear = createCalendarFormatter({ year: 'numeric' });
   return {
     formatDate: createCalendarFormatter(day),
     formatWeekdayDate: createCalendarFormatter({ ...day, weekday: 'short' }),
     formatFullDate: createCalendarFormatter({ ...day, year: 'numeric' }),
     formatPeriod: createPeriodFormatter({ month: 'long', year: 'numeric' }),
     formatMonth: createPeriodFormatter({ month: 'long' }),
+    formatYear: (year) => formatDateYear(`${year}-01-01`),
     formatTime: createInstantFormatter(time),
     formatDateTime: createInstantFormatter({ ...day, ...time }),
   };

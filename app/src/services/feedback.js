@@ -5,9 +5,13 @@ import { getErrorMessage } from './apiErrors';
 
 const ACTION_TOAST_DURATION_MS = 8000;
 
+export function playSuccessHaptic() {
+  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+}
+
 /** Confirms a save with a haptic and a toast. `action` is `{ actionLabel, onAction }`. */
 export function showSuccess(message, action) {
-  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+  playSuccessHaptic();
   Toast.show({
     type: 'success',
     text1: message,

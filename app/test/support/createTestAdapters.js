@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { WebSocket } from 'ws';
 
+import { createFakeDocuments } from '../import/fakeDocuments';
 import { createFakePush } from '../notifications/fakePush';
 import { createFakePhotos } from '../photos/fakePhotos';
 
@@ -22,7 +23,7 @@ export function createTestAdapters(apiUrl, overrides = {}) {
     secureStorage: createMemoryStorage(),
     sharing: { shareText: jest.fn(async () => {}) },
     photos: createFakePhotos(),
-    documents: {},
+    documents: createFakeDocuments(),
     push: createFakePush(),
   };
   for (const [name, methods] of Object.entries(overrides)) {

@@ -1,0 +1,35 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useAdapters } from '../hooks/useAdapters';
+import { apiClient } from '../services/apiClient';
+import { ApiError } from '../services/apiErrors';
+
+const EXPORT_TIMEOUT_MS = 60_000;
+const BYTE_ORDER_MARK = '\ufeff';
+
+// ASCII punctuation and spaces, which include every character that a path or a URI reserves.
+const UNSAFE_FILE_NAME_CHARACTERS = /[^\w\u0080-\uffff]+/g;
+
+/** Decoding a response can drop its byte order mark, without which Excel garbles Korean text. */
+function encodeCsv(text) {
+  return new TextEncoder().encode(text.startsWith(BYTE_ORDER_MARK) ? text : BYTE_ORDER_MARK + text);
+}
+
+/** Downloads `<resource>.csv` of `space` and opens the share sheet with it. */
+export function useShareExportMutation(space, resource) {
+  const { documents } = useAdapters();
+
+  return useMutation({
+    async mutationFn({ year }) {
+      const text = await apiClient.get(`/spaces/${space.id}/${resource}.csv`, {
+        params: { year },
+        timeout: EXPORT_TIMEOUT_MS,
+      });
+      const baseName = [space.name, resource, year].filter(Boolean).join('-');
+      const fileName = `${baseName.replace(UNSAFE_FILE_NAME_CHARACTERS, '-')}.csv`;
+      await documents.shareCsvFile({ fileName, bytes: encodeCsv(text) }).catch(({ message }) => {
+        throw new ApiError({ code: 'share_failed', message });
+      });
+    },
+  });
+}

@@ -1,0 +1,99 @@
+const SAMPLE_CSV = `Date,Description,Category,Cost,Currency,Minjun Kim,Sita Sharma,Ayesha,Lucas Meyer
+
+2026-08-14,KTX to Busan,Bus/train,238000.00,KRW,178500.00,-59500.00,-59500.00,-59500.00
+2026-08-14,Guesthouse,Hotel,320000.00,KRW,-80000.00,240000.00,-80000.00,-80000.00
+2026-08-15,Jagalchi dinner,Dining out,96000.00,KRW,-24000.00,-24000.00,72000.00,-24000.00
+2026-08-15,eSIM,General,18.00,USD,-9.00,0.00,0.00,9.00
+2026-08-16,Souvenirs,Gifts,15000.00,KRW,0.00,0.00,0.00,0.00
+2026-09-02,Lucas paid Sita,Payment,100000.00,KRW,0.00,-100000.00,0.00,100000.00
+
+2026-09-30,Total balance, , ,KRW,74500.00,56500.00,-67500.00,-63500.00
+`;
+
+const AMBIGUOUS_DATE_CSV = SAMPLE_CSV.replace('2026-08-14', '08/09/2026');
+const OTHER_CURRENCY_CSV = SAMPLE_CSV.replaceAll(',KRW,', ',EUR,');
+
+async function pressButton({ page, translate }, key, values) {
+  await page.getByRole('button', { name: await translate(key, values) }).click();
+}
+
+function openScreen({ demo, navigate }, name, spaceKey) {
+  return navigate(name, { spaceId: demo.spaces[spaceKey].id });
+}
+
+async function chooseFile(context, csv = SAMPLE_CSV) {
+  await openScreen(context, 'Import', 'busan');
+  const chooserPromise = context.page.waitForEvent('filechooser');
+  await pressButton(context, 'import.intro.chooseFile');
+  const file = { name: 'summer-trip_export.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) };
+  await (await chooserPromise).setFiles(file);
+}
+
+/** Returns the preview's response. */
+async function openPreview(context, csv) {
+  await chooseFile(context, csv);
+  await context.waitUntilSettled();
+  const responsePromise = context.page.waitForResponse(/\/imports$/);
+  await pressButton(context, 'import.people.preview');
+  const preview = await (await responsePromise).json();
+  await context.waitUntilSettled();
+  return preview;
+}
+
+function confirmImport(context, { expenseCount, settlementCount }) {
+  return pressButton(context, 'import.preview.confirm', { count: expenseCount + settlementCount });
+}
+
+function createImportScene(name, show) {
+  return { name, account: 'minjun', show };
+}
+
+// No scene lets a confirmed import reach the server, since it would change the other scenes' data.
+export const importExportScenes = [
+  createImportScene('import-file', (context) => openScreen(context, 'Import', 'busan')),
+  createImportScene('import-file-error', (context) => chooseFile(context, AMBIGUOUS_DATE_CSV)),
+  createImportScene('import-people', (context) => chooseFile(context)),
+  createImportScene('import-people-picker', async (context) => {
+    await chooseFile(context);
+    await context.page.getByRole('button', { name: 'Lucas Meyer' }).click();
+  }),
+  createImportScene('import-preview', (context) => openPreview(context)),
+  createImportScene('import-preview-skipped', async (context) => {
+    await openPreview(context);
+    await context.page.getByText('Souvenirs').scrollIntoViewIfNeeded();
+  }),
+  createImportScene('import-preview-empty', (context) => openPreview(context, OTHER_CURRENCY_CSV)),
+  createImportScene('import-progress', async (context) => {
+    const preview = await openPreview(context);
+    await context.holdRequests('/imports');
+    await confirmImport(context, preview);
+  }),
+  createImportScene('import-result', async (context) => {
+    const preview = await openPreview(context);
+    await context.stubRequests('/imports', preview, 201);
+    await confirmImport(context, preview);
+  }),
+  {
+    name: 'import-manager-only',
+    account: 'sita',
+    show: (context) => openScreen(context, 'Import', 'busan'),
+  },
+  {
+    name: 'export-member',
+    account: 'sita',
+    show: (context) => openScreen(context, 'Export', 'mapo'),
+  },
+  {
+    name: 'export-manager',
+    account: 'landlord',
+    show: (context) => openScreen(context, 'Export', 'mapo'),
+  },
+  {
+    name: 'export-year-picker',
+    account: 'landlord',
+    async show(context) {
+      await openScreen(context, 'Export', 'mapo');
+      await pressButton(context, 'export.rent.year');
+    },
+  },
+];
