@@ -25,7 +25,7 @@ export function createFakePushSender({ onSend } = {}) {
       }
       if (remainingFailureCount > 0) {
         remainingFailureCount -= 1;
-        throw new Error(`The fake push sender is set to fail: type=${payload.type}`);
+        throw new Error(`The fake push sender is set to fail: deviceToken=${deviceToken}`);
       }
       sentMessages.push(message);
       onSend?.(message);

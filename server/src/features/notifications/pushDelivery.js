@@ -57,7 +57,8 @@ async function processPushJobs(context, jobs) {
         failedJobIds.push(job.id);
         if (job.retryCount === RETRY_LIMIT) {
           // Only the message is logged: a sender's error object can hold tokens and credentials.
-          const details = { notificationId: notification.id, reason: String(error) };
+          const reason = String(error).replaceAll(notification.deviceToken, '[deviceToken]');
+          const details = { notificationId: notification.id, reason };
           context.logger.error(details, 'Push failed after the last retry');
         }
       }
