@@ -5,7 +5,8 @@ const MAX_EXACT_BALANCE_COUNT = 20;
 function calculateGreedyTransfers(balances) {
   const nets = balances.map(({ netMinor }) => netMinor);
   const transfers = [];
-  while (nets.some((netMinor) => netMinor > 0)) {
+  // Checks both signs, because nets above Number.MAX_SAFE_INTEGER are rounded and may not sum to 0.
+  while (Math.max(...nets) > 0 && Math.min(...nets) < 0) {
     const creditorIndex = nets.indexOf(Math.max(...nets));
     const debtorIndex = nets.indexOf(Math.min(...nets));
     const amountMinor = Math.min(nets[creditorIndex], -nets[debtorIndex]);

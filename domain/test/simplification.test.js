@@ -36,6 +36,10 @@ describe('simplifyDebts', () => {
     assert.deepEqual(simplifyDebts(buildBalances([0, 0])), { transfers: [], isMinimal: true });
   });
 
+  it('terminates when rounding above the safe integers leaves a remainder', () => {
+    assert.deepEqual(describeTransfers([2 ** 53 + 2, -(2 ** 53)]), [`B>A ${2 ** 53}`]);
+  });
+
   it('matches the largest creditor with the largest debtor', () => {
     const transfers = describeTransfers([30_000, 10_000, -25_000, -15_000]);
 
