@@ -6,6 +6,8 @@ export const DEFAULT_LIMITS = {
   failedInvitesPerIpPerHour: 100,
   // Per IP address and instance. Mobile carriers put many phones behind one address.
   requestsPerMinute: 12_000,
+  // Any request: three photos and their text fields.
+  requestBodyBytes: 32 * 1024 * 1024,
   jsonBodyBytes: 100 * 1024,
   socketFrameBytes: 1024,
   socketFramesPerMinute: 1200,

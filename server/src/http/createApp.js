@@ -14,11 +14,22 @@ function disableCaching(request, response, next) {
   next();
 }
 
+/** The body parsers read a whole body before they refuse it. This refuses on the header alone. */
+function createBodySizeLimit({ limits }) {
+  return (request, response, next) => {
+    if (Number(request.get('Content-Length')) > limits.requestBodyBytes) {
+      throw new ApiError('payload_too_large');
+    }
+    next();
+  };
+}
+
 /** Each check applies to every router that is mounted after it. */
 function createApiRouter(context) {
   const router = express.Router();
   router.use(createRequestLimit(context));
   router.use(disableCaching);
+  router.use(createBodySizeLimit(context));
   router.use(express.json({ limit: context.limits.jsonBodyBytes }));
   router.use(createSignInRouter(context));
 

@@ -21,6 +21,24 @@ function rejectInvalidPhoto() {
   throw new ApiError('photo_invalid');
 }
 
+function encodeJpeg(image) {
+  return image
+    .resize(MAX_PHOTO_DIMENSION, MAX_PHOTO_DIMENSION, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: JPEG_QUALITY })
+    .toBuffer()
+    .catch(rejectInvalidPhoto);
+}
+
+let largeImageQueue = Promise.resolve();
+
+/** Decodes one at a time: an interlaced image is held whole, at up to 8 bytes per pixel. */
+function encodeLargeJpeg(image) {
+  const encoding = largeImageQueue.then(() => encodeJpeg(image));
+  largeImageQueue = Promise.allSettled([encoding]);
+  return encoding;
+}
+
 /** Returns `buffer` as an upright JPEG of bounded size. sharp copies no metadata, so GPS is gone. */
 export async function normalizePhoto(buffer) {
   if (!hasAcceptedSignature(buffer)) rejectInvalidPhoto();
@@ -32,10 +50,6 @@ export async function normalizePhoto(buffer) {
     throw new ApiError('photo_too_many_pixels', { maxPixelCount: MAX_PHOTO_PIXEL_COUNT });
   }
 
-  return image
-    .resize(MAX_PHOTO_DIMENSION, MAX_PHOTO_DIMENSION, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY })
-    .toBuffer()
-    .catch(rejectInvalidPhoto);
+  // The app shrinks its photos before it sends them, so they never wait in the queue.
+  return width * height > MAX_PHOTO_DIMENSION ** 2 ? encodeLargeJpeg(image) : encodeJpeg(image);
 }

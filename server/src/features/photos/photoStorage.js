@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, opendir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MAX_PHOTO_BYTES } from '@hanjip/domain/photoLimits';
+import { isConnectionError } from '../../database/isConnectionError.js';
 import { ApiError } from '../../http/ApiError.js';
 import { acceptFiles } from '../../http/multipart.js';
 import { normalizePhoto } from './normalizePhoto.js';
@@ -54,9 +55,13 @@ export async function withStoredPhotos(context, files, saveReferences) {
     for (const [index, file] of files.entries()) {
       await writePhoto(context, fileNames[index], await normalizePhoto(file.buffer));
     }
-    return await saveReferences(fileNames);
-  } finally {
+    const result = await saveReferences(fileNames);
     await deleteUnreferencedPhotos(context, fileNames);
+    return result;
+  } catch (error) {
+    // After a lost connection the transaction may still commit: deleteOrphanedPhotos decides later.
+    if (!isConnectionError(error)) await deleteUnreferencedPhotos(context, fileNames);
+    throw error;
   }
 }
 
