@@ -39,6 +39,14 @@ export function assertManager(member) {
   }
 }
 
+/** Like withSpaceLock, for the manager only: management may have moved during the wait. */
+export function withManagerLock(pool, membership, action) {
+  return withSpaceLock(pool, membership, (transaction, lockedMembership) => {
+    assertManager(lockedMembership.member);
+    return action(transaction, lockedMembership);
+  });
+}
+
 export function assertSelfOrManager(member, memberId) {
   if (member.id !== memberId) {
     assertManager(member);

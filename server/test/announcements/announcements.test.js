@@ -130,6 +130,17 @@ test('does not mark a post as edited when its text is saved unchanged', async ()
   assert.equal(body.editedAt, null);
 });
 
+test('replaces the text of an edited post in the inbox', async () => {
+  const { feedPath, landlord, tenant, postAnnouncement } = await createFeed();
+  const { body: post } = await postAnnouncement('Door code 4821');
+
+  await landlord.put(`${feedPath}/${post.id}`, { body: 'Ask me for the code' }).expect(200);
+
+  const { text } = await tenant.get('/notifications');
+  assert.match(text, /Ask me for the code/);
+  assert.doesNotMatch(text, /Door code/);
+});
+
 test('removes a deleted post from the feed and the inbox', async () => {
   const { feedPath, landlord, tenant, postAnnouncement, listBodies } = await createFeed();
   const { body: post } = await postAnnouncement('Wrong house');

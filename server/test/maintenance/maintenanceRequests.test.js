@@ -177,12 +177,12 @@ describe('visibility', () => {
     assert.deepEqual(await listTitles(otherTenant, listPath), ['Mine']);
   });
 
-  test('hides a request and its photo from another tenant', async () => {
+  test('refuses a request and its photo to another tenant', async () => {
     const { otherTenant, createRequest } = await createMaintenanceFixture(server);
     const { requestPath } = await createRequest({ photos: await createPhotos([40]) });
 
     for (const path of [requestPath, `${requestPath}/photos/0`]) {
-      assertError(await otherTenant.get(path), 404, 'maintenance_request_not_found');
+      assertError(await otherTenant.get(path), 403, 'forbidden');
     }
   });
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { assertError } from '../support/assertions.js';
 import { addGuest, createProperty, joinSpace, signUp } from '../support/builders.js';
+import { createPersonalInvite } from '../support/householdBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 import {
   createChargedProperty,
@@ -179,6 +180,19 @@ test('a tenant who rejoins is not charged twice for one month', async () => {
   await getBody(putTenancy(property, tenant));
 
   assert.deepEqual(await listDueDates(property, tenant), ['2027-01-25']);
+});
+
+test('rejoining with a personal invite charges a month that the move-out voided', async () => {
+  const property = await createChargedProperty(server);
+  const { path, landlord, tenant } = property;
+  await getBody(putTenancy(property, tenant, { endDate: '2027-01-10' }));
+  await getBody(tenant.delete(`${path}/members/${tenant.memberId}`));
+  const { inviteCode } = await createPersonalInvite(landlord, path, { monthlyRentMinor: 400_000 });
+
+  await joinSpace(tenant, inviteCode);
+
+  const { status, amountMinor } = await getCharge(property);
+  assert.deepEqual({ status, amountMinor }, { status: 'pending', amountMinor: 400_000 });
 });
 
 test('refuses to edit the tenancy of a tenant who has left', async () => {

@@ -6,6 +6,7 @@ import { deleteBankDetails } from '../bankDetails/bankDetailsQueries.js';
 import { departMember, listDepartureBlockers } from '../members/departureService.js';
 import { deleteUnreferencedPhotos } from '../photos/photoStorage.js';
 import { deleteUnverifiedReceipts } from '../receipts/receiptQueries.js';
+import { generateChargesForSpaces } from '../rent/chargeGeneration.js';
 import { deleteSpaceRow } from '../spaces/spaceQueries.js';
 import {
   anonymizeProfile,
@@ -56,12 +57,17 @@ export async function deleteAccount(context, profile) {
     await anonymizeProfile(transaction, profile.id, context.clock.now());
     await lockProfileSpaces(transaction, profile.id);
 
+    const memberships = await listMemberships(transaction, profile.id);
+    // Rent that the job has not charged yet is unpaid too.
+    await generateChargesForSpaces(transaction, {
+      spaceIds: memberships.map(({ spaceId }) => spaceId),
+      now: context.clock.now(),
+    });
     const blockers = await listDeletionBlockers(transaction, profile.id);
     if (blockers.length > 0) {
       throw new ApiError('account_deletion_blocked', { blockers });
     }
 
-    const memberships = await listMemberships(transaction, profile.id);
     const memberIds = memberships.map(({ memberId }) => memberId);
     const fileNames = await deleteUnverifiedReceipts(transaction, memberIds);
     for (const membership of memberships) {

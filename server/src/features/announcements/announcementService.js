@@ -1,9 +1,13 @@
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
-import { assertManager, withSpaceLock } from '../../http/permissions.js';
+import { withManagerLock } from '../../http/permissions.js';
 import { loadSequencePage } from '../../http/sequencePagination.js';
 import { publishEvent } from '../../realtime/events.js';
-import { deleteNotifications, notifyMembers } from '../notifications/notificationService.js';
+import {
+  deleteNotifications,
+  notifyMembers,
+  updateNotifications,
+} from '../notifications/notificationService.js';
 import {
   deleteAnnouncementRow,
   findOwnAnnouncement,
@@ -12,6 +16,11 @@ import {
   updateAnnouncementBody,
 } from './announcementQueries.js';
 
+/** Selects the inbox rows that quote the announcement. */
+function buildNotificationFilter(spaceId, announcementId) {
+  return { spaceId, type: 'announcement_posted', params: { announcementId } };
+}
+
 export function getAnnouncementPage(context, { space }, { cursor }) {
   return loadSequencePage(cursor, (range) =>
     listAnnouncements(context.pool, { spaceId: space.id, ...range }),
@@ -19,8 +28,7 @@ export function getAnnouncementPage(context, { space }, { cursor }) {
 }
 
 export function createAnnouncement(context, membership, { id, body }) {
-  return withSpaceLock(context.pool, membership, (transaction, { space, member }) => {
-    assertManager(member);
+  return withManagerLock(context.pool, membership, (transaction, { space, member }) => {
     return createOnce({
       findStored: () => findOwnAnnouncement(transaction, { id, memberId: member.id }),
       create: async () => {
@@ -46,8 +54,7 @@ export function createAnnouncement(context, membership, { id, body }) {
 }
 
 export function updateAnnouncement(context, membership, announcementId, { body }) {
-  return withSpaceLock(context.pool, membership, async (transaction, { space, member }) => {
-    assertManager(member);
+  return withManagerLock(context.pool, membership, async (transaction, { space }) => {
     const announcement = await updateAnnouncementBody(transaction, {
       id: announcementId,
       spaceId: space.id,
@@ -55,24 +62,22 @@ export function updateAnnouncement(context, membership, announcementId, { body }
       editedAt: context.clock.now(),
     });
     if (!announcement) throw new ApiError('announcement_not_found');
+    await updateNotifications(transaction, buildNotificationFilter(space.id, announcementId), {
+      body,
+    });
     await publishEvent(transaction, { type: 'announcement.changed', spaceId: space.id });
     return announcement;
   });
 }
 
 export function deleteAnnouncement(context, membership, announcementId) {
-  return withSpaceLock(context.pool, membership, async (transaction, { space, member }) => {
-    assertManager(member);
+  return withManagerLock(context.pool, membership, async (transaction, { space }) => {
     const rowCount = await deleteAnnouncementRow(transaction, {
       id: announcementId,
       spaceId: space.id,
     });
     if (rowCount === 0) throw new ApiError('announcement_not_found');
-    await deleteNotifications(transaction, {
-      spaceId: space.id,
-      type: 'announcement_posted',
-      params: { announcementId },
-    });
+    await deleteNotifications(transaction, buildNotificationFilter(space.id, announcementId));
     await publishEvent(transaction, { type: 'announcement.changed', spaceId: space.id });
   });
 }

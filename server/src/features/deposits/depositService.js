@@ -1,6 +1,6 @@
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
-import { assertManager, assertSelfOrManager, withSpaceLock } from '../../http/permissions.js';
+import { assertSelfOrManager, withManagerLock } from '../../http/permissions.js';
 import { publishEvent } from '../../realtime/events.js';
 import {
   deleteDepositEntryRow,
@@ -40,13 +40,6 @@ async function changeDeposit(transaction, { spaceId, memberId }, writeEntries) {
     type: 'deposit.changed',
     spaceId,
     privateToMemberId: memberId,
-  });
-}
-
-function withManagerLock(pool, membership, runTransaction) {
-  return withSpaceLock(pool, membership, (transaction, { member }) => {
-    assertManager(member);
-    return runTransaction(transaction);
   });
 }
 

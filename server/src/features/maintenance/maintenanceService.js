@@ -1,7 +1,7 @@
 import { MAINTENANCE_STATUSES } from '@hanjip/domain/schemas/maintenanceSchemas';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
-import { assertManager, withSpaceLock } from '../../http/permissions.js';
+import { assertSelfOrManager, withManagerLock, withSpaceLock } from '../../http/permissions.js';
 import { loadSequencePage } from '../../http/sequencePagination.js';
 import { publishEvent } from '../../realtime/events.js';
 import { findManager } from '../members/memberQueries.js';
@@ -54,8 +54,7 @@ export function createRequest(context, membership, input, files) {
 }
 
 export function createUpdate(context, membership, requestId, input) {
-  return withSpaceLock(context.pool, membership, async (transaction, lockedMembership) => {
-    assertManager(lockedMembership.member);
+  return withManagerLock(context.pool, membership, async (transaction, lockedMembership) => {
     const request = await getVisibleRequest(transaction, lockedMembership, requestId);
     return createOnce({
       findStored: () => findUpdate(transaction, { id: input.id, requestId }),
@@ -64,12 +63,11 @@ export function createUpdate(context, membership, requestId, input) {
   });
 }
 
-/** A request is visible to its reporter and the manager. For anyone else it does not exist. */
+/** A request is visible to its reporter and the manager. */
 async function getVisibleRequest(database, { space, member }, requestId) {
-  const request = member.isManager
-    ? await findRequest(database, { id: requestId, spaceId: space.id })
-    : await findOwnRequest(database, { id: requestId, memberId: member.id });
+  const request = await findRequest(database, { id: requestId, spaceId: space.id });
   if (!request) throw new ApiError('maintenance_request_not_found');
+  assertSelfOrManager(member, request.reporterMemberId);
   return request;
 }
 

@@ -6,6 +6,7 @@ import { getNetMinor } from '../balances/balanceQueries.js';
 import { getHeldDeposits } from '../deposits/depositQueries.js';
 import { revokeMemberInvites, revokeSpaceInvites } from '../invites/inviteQueries.js';
 import { replaceGeneralInvite } from '../invites/inviteService.js';
+import { generateChargesForSpaces } from '../rent/chargeGeneration.js';
 import { listUnpaidRent } from '../rent/chargeQueries.js';
 import { endTenancy } from '../tenancies/tenancyService.js';
 import { findMember, markMemberDeparted } from './memberQueries.js';
@@ -71,13 +72,16 @@ export function removeMember(context, membership, memberId) {
     if (removedMember.isManager) {
       throw new ApiError('management_transfer_required');
     }
+    const now = context.clock.now();
+    // Rent that the job has not charged yet is unpaid too.
+    await generateChargesForSpaces(transaction, { spaceIds: [space.id], now });
     const blockers = await listDepartureBlockers(transaction, { memberId });
     if (blockers.length > 0) {
       throw new ApiError('departure_blocked', { blockers });
     }
     await departMember(context, transaction, { space, memberId });
     if (removedMember.role !== 'guest' && removedMember.id !== member.id) {
-      await voidKnownInvites(transaction, { space, removedMember, now: context.clock.now() });
+      await voidKnownInvites(transaction, { space, removedMember, now });
     }
   });
 }

@@ -1,7 +1,7 @@
 import { MAX_MEMBER_COUNT } from '@hanjip/domain/schemas/memberSchemas';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
-import { assertManager, withSpaceLock } from '../../http/permissions.js';
+import { withManagerLock, withSpaceLock } from '../../http/permissions.js';
 import { publishEvent, publishMembershipChange } from '../../realtime/events.js';
 import { lockActiveProfile } from '../profile/profileQueries.js';
 import { startTenancy } from '../tenancies/tenancyService.js';
@@ -87,8 +87,7 @@ async function setManagerFlag(transaction, { spaceId, memberId, isManager }) {
 
 /** Moves the manager's permissions to `memberId`. Both members keep their roles. */
 export function transferManagement({ pool }, membership, { memberId }) {
-  return withSpaceLock(pool, membership, async (transaction, { space, member }) => {
-    assertManager(member);
+  return withManagerLock(pool, membership, async (transaction, { space, member }) => {
     const spaceId = space.id;
     const successor = await findMember(transaction, spaceId, memberId);
     if (!successor || successor.leftAt) {

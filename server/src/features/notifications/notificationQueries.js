@@ -129,6 +129,15 @@ export function deleteNotifications(database, { spaceId, type, params }) {
   );
 }
 
+/** Merges `changes` into the params of the notifications that deleteNotifications would remove. */
+export function updateNotifications(database, { spaceId, type, params }, changes) {
+  return executeStatement(
+    database,
+    'UPDATE notifications SET params = params || $4 WHERE space_id = $1 AND type = $2 AND params @> $3',
+    [spaceId, type, params, changes],
+  );
+}
+
 export function deleteNotificationsBefore(database, cutoff) {
   return executeStatement(database, 'DELETE FROM notifications WHERE created_at < $1', [cutoff]);
 }

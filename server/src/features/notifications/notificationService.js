@@ -13,7 +13,7 @@ import { PUSH_TOGGLE_BY_TYPE } from './notificationTypes.js';
 import { enqueuePushes } from './pushDelivery.js';
 import { renderNotification } from './renderNotification.js';
 
-export { deleteNotifications } from './notificationQueries.js';
+export { deleteNotifications, updateNotifications } from './notificationQueries.js';
 
 const RETENTION_MS = 365 * 24 * 60 * 60 * 1000;
 

@@ -1,7 +1,7 @@
 import { MAX_RECEIPTS_PER_CHARGE } from '@hanjip/domain/rentCharges';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
-import { assertManager, assertSelfOrManager, withSpaceLock } from '../../http/permissions.js';
+import { assertSelfOrManager, withManagerLock, withSpaceLock } from '../../http/permissions.js';
 import { findManager } from '../members/memberQueries.js';
 import { withStoredPhotos } from '../photos/photoStorage.js';
 import { notifyOfCharge, publishChargeChanges } from '../rent/chargeEvents.js';
@@ -75,8 +75,7 @@ export async function getReceiptFilePath({ pool }, { space, member }, receiptId)
 
 /** Repeating a decision returns the stored receipt. Only a charge's latest receipt is decided. */
 export function decideReceipt(context, membership, receiptId, input) {
-  return withSpaceLock(context.pool, membership, async (transaction, { space, member }) => {
-    assertManager(member);
+  return withManagerLock(context.pool, membership, async (transaction, { space, member }) => {
     const receipt = await findReceipt(transaction, { spaceId: space.id, receiptId });
     if (!receipt) throw new ApiError('receipt_not_found');
     if (receipt.decision === input.decision) return receipt;

@@ -3,7 +3,7 @@ import { getRentTerms } from '@hanjip/domain/rentSchedule';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { buildPage } from '../../http/pagination.js';
-import { assertManager, assertSelfOrManager, withSpaceLock } from '../../http/permissions.js';
+import { assertSelfOrManager, withManagerLock } from '../../http/permissions.js';
 import { listReceipts, updateReceiptDecision } from '../receipts/receiptQueries.js';
 import { assertTenantNotDeparted, getTenancy } from '../tenancies/tenancyService.js';
 import { notifyOfCharge, publishChargeChanges } from './chargeEvents.js';
@@ -53,8 +53,7 @@ export async function getChargePage(context, { space, member }, filters) {
 
 /** Adds a charge by hand for a period that has none. dueDate defaults to the tenancy's rent day. */
 export function addCharge(context, membership, input) {
-  return withSpaceLock(context.pool, membership, (transaction, { space, member }) => {
-    assertManager(member);
+  return withManagerLock(context.pool, membership, (transaction, { space }) => {
     const scope = getChargeScope(context, space);
     const tenant = { spaceId: space.id, memberId: input.memberId };
 
@@ -90,8 +89,7 @@ export function addCharge(context, membership, input) {
 
 /** Runs a manager's `applyChange(transaction, charge)` and returns the charge in its new state. */
 function changeCharge(context, membership, chargeId, applyChange) {
-  return withSpaceLock(context.pool, membership, async (transaction, lockedMembership) => {
-    assertManager(lockedMembership.member);
+  return withManagerLock(context.pool, membership, async (transaction, lockedMembership) => {
     const charge = await getCharge(transaction, context, lockedMembership, chargeId);
     await applyChange(transaction, charge);
     await publishChargeChanges(transaction, [

@@ -2,11 +2,12 @@ import { canManageInvites } from '@hanjip/domain/memberPermissions';
 import { withTransaction } from '../../database/withTransaction.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
-import { assertManager, assertProperty, withSpaceLock } from '../../http/permissions.js';
+import { assertProperty, withManagerLock } from '../../http/permissions.js';
 import { publishEvent, publishMembershipChange } from '../../realtime/events.js';
 import { generateInvite } from '../invites/generateInvite.js';
 import { listMembers } from '../members/memberQueries.js';
 import { addAccountMember } from '../members/memberService.js';
+import { generateChargesForSpaces } from '../rent/chargeGeneration.js';
 import { applyPropertyRentDay } from '../tenancies/tenancyService.js';
 import {
   deleteSpaceRow,
@@ -91,19 +92,21 @@ export async function updateSpace({ pool, clock }, membership, changes) {
   if (changes.timeZone) {
     await assertSupportedTimeZone(pool, changes.timeZone);
   }
-  return withSpaceLock(pool, membership, async (transaction, lockedMembership) => {
-    assertManager(lockedMembership.member);
+  return withManagerLock(pool, membership, async (transaction, lockedMembership) => {
     const space = await getSpace(transaction, lockedMembership);
     const updatedSpace = { ...space, ...changes };
     if (space.isCurrencyLocked && updatedSpace.currency !== space.currency) {
       throw new ApiError('currency_locked');
     }
+    const now = clock.now();
+    // Periods that the job has missed are charged on the previous rent day and time zone.
+    await generateChargesForSpaces(transaction, { spaceIds: [space.id], now });
     await updateSpaceRow(transaction, updatedSpace);
     if (updatedSpace.rentDay !== space.rentDay) {
       await applyPropertyRentDay(transaction, {
         spaceId: space.id,
         previousRentDay: space.rentDay,
-        now: clock.now(),
+        now,
       });
     }
     await publishEvent(transaction, { type: 'space.changed', spaceId: space.id });
@@ -112,8 +115,7 @@ export async function updateSpace({ pool, clock }, membership, changes) {
 }
 
 export function deleteSpace({ pool }, membership) {
-  return withSpaceLock(pool, membership, async (transaction, { space, member }) => {
-    assertManager(member);
+  return withManagerLock(pool, membership, async (transaction, { space, member }) => {
     const members = await listMembers(transaction, space.id);
     if (members.some(({ id, role, leftAt }) => id !== member.id && role !== 'guest' && !leftAt)) {
       throw new ApiError('space_has_members');

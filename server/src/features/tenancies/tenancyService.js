@@ -1,7 +1,7 @@
 import { getLocalDate } from '@hanjip/domain/dates';
 import { getRentTerms, reviseCharges } from '@hanjip/domain/rentSchedule';
 import { ApiError } from '../../http/ApiError.js';
-import { assertManager, withSpaceLock } from '../../http/permissions.js';
+import { withManagerLock } from '../../http/permissions.js';
 import { publishEvent } from '../../realtime/events.js';
 import { findMember } from '../members/memberQueries.js';
 import { publishChargeChanges } from '../rent/chargeEvents.js';
@@ -54,8 +54,7 @@ async function applyTermsChange(transaction, { space, tenancy, previousTerms, no
 }
 
 export function saveTenancy(context, membership, memberId, input) {
-  return withSpaceLock(context.pool, membership, async (transaction, { space, member }) => {
-    assertManager(member);
+  return withManagerLock(context.pool, membership, async (transaction, { space }) => {
     const now = context.clock.now();
     const tenancyKey = { spaceId: space.id, memberId };
     const previousTerms = getRentTerms(await getTenancy(transaction, tenancyKey), space.rentDay);
@@ -91,6 +90,10 @@ export async function startTenancy(transaction, { spaceId, memberId, now, ...inv
   };
   await upsertTenancy(transaction, { spaceId, memberId, today, input });
   await generateChargesForSpaces(transaction, { spaceIds: [spaceId], now });
+  // Generation skips a period whose charge was voided before the member left.
+  const tenancy = await getTenancy(transaction, { spaceId, memberId });
+  const previousTerms = { ...getRentTerms(tenancy, space.rentDay), monthlyRentMinor: null };
+  await applyTermsChange(transaction, { space, tenancy, previousTerms, now });
   await publishTenancyChange(transaction, { spaceId, memberId });
 }
 

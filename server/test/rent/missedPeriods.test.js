@@ -1,0 +1,37 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertError } from '../support/assertions.js';
+import { setUpTestServer } from '../support/testServer.js';
+import { createChargedProperty, getBody, listDueDates, setSeoulTime } from './rentBuilders.js';
+
+const server = setUpTestServer();
+
+/** January is paid, and the job has not run since, so February's rent is due but not charged. */
+async function createPropertyWithMissedPeriod() {
+  const property = await createChargedProperty(server);
+  await getBody(property.landlord.put(`${property.chargePath}/payment`));
+  await setSeoulTime(server, '2027-02-27');
+  return property;
+}
+
+test('a tenant cannot leave before a missed period is paid', async () => {
+  const { path, tenant } = await createPropertyWithMissedPeriod();
+
+  const response = await tenant.delete(`${path}/members/${tenant.memberId}`);
+
+  assertError(response, 409, 'departure_blocked');
+});
+
+test('a tenant cannot delete their account before a missed period is paid', async () => {
+  const { tenant } = await createPropertyWithMissedPeriod();
+
+  assertError(await tenant.delete('/profile'), 409, 'account_deletion_blocked');
+});
+
+test("a missed period keeps the property's previous rent day", async () => {
+  const property = await createPropertyWithMissedPeriod();
+
+  await getBody(property.landlord.patch(property.path, { rentDay: 20 }));
+
+  assert.deepEqual(await listDueDates(property, property.tenant), ['2027-01-25', '2027-02-25']);
+});
