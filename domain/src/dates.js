@@ -1,11 +1,9 @@
-import {
-  addDays,
-  addMonths,
-  differenceInCalendarDays,
-  getDaysInMonth,
-  lightFormat,
-  parseISO,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 
 // A calendar date is a 'YYYY-MM-DD' string and a period is a 'YYYY-MM' string. Both compare
 // correctly with < and >. Date objects exist only inside these functions.

@@ -1,7 +1,8 @@
 import { getTextDirection } from '@hanjip/domain/languages';
-import { useTranslation } from 'react-i18next';
+
+import { useLanguage } from './useLanguage';
 
 /** Returns 'ltr' or 'rtl' for the current language. */
 export function useDirection() {
-  return getTextDirection(useTranslation().i18n.language);
+  return getTextDirection(useLanguage());
 }

@@ -1,6 +1,7 @@
 import { createFormatters } from '@hanjip/domain/formatting';
-import { useTranslation } from 'react-i18next';
+
+import { useLanguage } from './useLanguage';
 
 export function useFormatters() {
-  return createFormatters(useTranslation().i18n.language);
+  return createFormatters(useLanguage());
 }

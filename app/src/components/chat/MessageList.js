@@ -1,5 +1,5 @@
 import { Chat, defaultTheme } from '@flyerhq/react-native-chat-ui';
-import { startOfDay } from 'date-fns';
+import { startOfDay } from 'date-fns/startOfDay';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 

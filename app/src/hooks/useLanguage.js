@@ -1,0 +1,13 @@
+import { useSyncExternalStore } from 'react';
+
+import { i18n } from '../config/i18n';
+
+function subscribe(onChange) {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
+/** Returns the current language. Every text and icon reads it, and useTranslation costs far more. */
+export function useLanguage() {
+  return useSyncExternalStore(subscribe, () => i18n.language);
+}
