@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
 import { readConfig } from './config.js';
@@ -7,6 +6,9 @@ import { createMailer } from './createMailer.js';
 import { createServer } from './createServer.js';
 import { createPool } from './database/createPool.js';
 import { assertMigrated } from './database/runMigrations.js';
+
+// Above the 15 s that requests, and then jobs, get to finish.
+const SHUTDOWN_TIMEOUT_MS = 35_000;
 
 const logger = createLogger();
 
@@ -32,6 +34,19 @@ async function loadPushSender(modulePath) {
   return pushSender;
 }
 
+/** The listeners stay: a wrapper such as npm repeats the signal, which would end the drain. */
+function waitForStopSignal() {
+  return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+}
+
+/** Closing a connection to an unreachable database never finishes. */
+function exitAfterShutdownTimeout() {
+  setTimeout(() => {
+    process.stderr.write(`Shutdown did not finish within ${SHUTDOWN_TIMEOUT_MS} ms\n`);
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS);
+}
+
 async function runServer() {
   const config = readConfig(process.env);
   const pool = createPool(config.databaseUrl, logger);
@@ -54,13 +69,14 @@ async function runServer() {
     trustProxy: config.trustProxy,
     limits: { requestsPerMinute: config.requestsPerMinute },
   });
-  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  const stopSignal = waitForStopSignal();
   const port = await attributeErrors('PORT', () => server.listen({ port: config.port }));
   await server.startSchedule();
   logger.info({ port }, 'Server is listening');
 
   await stopSignal;
   logger.info('Draining requests');
+  exitAfterShutdownTimeout();
   await server.close();
   await pool.end();
 }

@@ -5,7 +5,10 @@ export async function withTransaction(pool, action) {
   try {
     await transaction.query('BEGIN');
     const result = await action(transaction);
-    await transaction.query('COMMIT');
+    const { command } = await transaction.query('COMMIT');
+    if (command !== 'COMMIT') {
+      throw new Error('The transaction was rolled back: action ignored a failed statement');
+    }
     return result;
   } catch (error) {
     await transaction.query('ROLLBACK').catch((cause) => {

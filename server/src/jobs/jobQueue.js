@@ -1,7 +1,9 @@
 import PgBoss from 'pg-boss';
+import { queryRows } from '../database/queries.js';
 
 const MAX_CONNECTION_COUNT = 2;
-const STOP_TIMEOUT_MS = 10_000;
+// Above limits.pushTimeoutMs: pg-boss repeats a whole batch of pushes that the timeout interrupts.
+const STOP_TIMEOUT_MS = 15_000;
 
 export const DUE_JOBS_QUEUE = 'due-jobs';
 
@@ -17,7 +19,7 @@ export async function installJobQueue(databaseUrl) {
 /** Starts pg-boss on connections of its own, so that polling never delays a request. */
 export function startJobQueue(pool, logger) {
   const jobQueue = new PgBoss({
-    connectionString: pool.options.connectionString,
+    ...pool.connectionOptions,
     max: MAX_CONNECTION_COUNT,
     migrate: false,
   });
@@ -31,6 +33,9 @@ export function stopJobQueue(jobQueue) {
 
 /** Inserts pg-boss `jobs` (`{ name, data, ...options }`), which run only if `transaction` commits. */
 export function enqueueJobs(context, transaction, jobs) {
-  const db = { executeSql: (sql, values) => transaction.query(sql, values) };
+  // queryRows prepares pg-boss's statement, which takes longer to plan than to run.
+  const db = {
+    executeSql: async (sql, values) => ({ rows: await queryRows(transaction, sql, values) }),
+  };
   return context.jobQueue.insert(jobs, { db });
 }

@@ -16,9 +16,7 @@ export async function startListener({ pool, logger, limits }, { onMessage, onRec
 
   async function connect() {
     client = new pg.Client({
-      connectionString: pool.options.connectionString,
-      connectionTimeoutMillis: pool.options.connectionTimeoutMillis,
-      query_timeout: limits.heartbeatIntervalMs,
+      ...pool.connectionOptions,
       application_name: 'hanjip-listener',
     });
     client.on('notification', ({ payload }) => onMessage(JSON.parse(payload)));

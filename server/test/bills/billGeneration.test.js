@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listInbox } from '../notifications/notificationBuilders.js';
 import { assertStatus } from '../support/assertions.js';
+import { raceForSpaceLock } from '../support/locks.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createBillProperty, runJobsAt, setSeoulTime } from './billBuilders.js';
 
@@ -87,11 +88,11 @@ test('bills each month that was missed during downtime once', async () => {
 
 test('two instances running the job at once create each expense once', async () => {
   const secondInstance = await server.startInstance();
-  const { createBill, listExpenseDates } = await createBillProperty(server);
+  const { space, createBill, listExpenseDates } = await createBillProperty(server);
   await createBill();
   await setSeoulTime(server, '2027-04-25T00:05');
 
-  await Promise.all([server.runDueJobs(), secondInstance.runDueJobs()]);
+  await raceForSpaceLock(server, space.id, [server.runDueJobs, secondInstance.runDueJobs]);
 
   assert.deepEqual(await listExpenseDates(), ['2027-03-25', '2027-04-25']);
 });

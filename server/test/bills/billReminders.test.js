@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listInbox, listPushes, registerDevice } from '../notifications/notificationBuilders.js';
+import { raceForSpaceLock } from '../support/locks.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createBillProperty, listReminderTypes, runJobsAt, setSeoulTime } from './billBuilders.js';
 
@@ -70,11 +71,11 @@ test('reminds again the next month', async () => {
 
 test('two instances running the job at once send each reminder once', async () => {
   const secondInstance = await server.startInstance();
-  const { payer, createBill } = await createBillProperty(server);
+  const { space, payer, createBill } = await createBillProperty(server);
   await createBill();
   await setSeoulTime(server, '2027-03-22T09:05');
 
-  await Promise.all([server.runDueJobs(), secondInstance.runDueJobs()]);
+  await raceForSpaceLock(server, space.id, [server.runDueJobs, secondInstance.runDueJobs]);
 
   assert.deepEqual(await listReminderTypes(payer), ['bill_due_soon']);
 });

@@ -96,11 +96,27 @@ test('leaves no file when a later file of the request is invalid', async () => {
   assert.deepEqual(await listFileNames(), []);
 });
 
-test('answers 503 and stores no receipt when the directory is unwritable', async () => {
-  const property = await createChargedProperty(server);
-  // A file in place of the directory is unwritable for root too, unlike a permission bit.
+/** A file in place of the directory is unwritable for root too, unlike a permission bit. */
+async function makeDirectoryUnwritable() {
   await rm(server.uploadDirectory, { recursive: true });
   await writeFile(server.uploadDirectory, '');
+}
+
+test('stores a repeated upload once the directory is writable again', async () => {
+  const property = await createChargedProperty(server);
+  const id = randomUUID();
+  await makeDirectoryUnwritable();
+  await postReceipt(property, { id }).expect(503);
+  await rm(server.uploadDirectory);
+
+  await postReceipt(property, { id }).expect(201);
+
+  await property.landlord.get(`${property.path}/receipts/${id}/file`).expect(200);
+});
+
+test('answers 503 and stores no receipt when the directory is unwritable', async () => {
+  const property = await createChargedProperty(server);
+  await makeDirectoryUnwritable();
 
   const response = await postReceipt(property);
 

@@ -46,14 +46,17 @@ test('closes a socket that exceeds the frame rate', async () => {
   assert.equal(await socket.waitForClose(), 4429);
 });
 
-test('drops a socket that does not answer pings', async () => {
+test('the heartbeat drops only the socket that does not answer pings', async () => {
   const user = await signUp(server);
-  const instance = await server.startInstance({ limits: { heartbeatIntervalMs: 300 } });
-  const socket = await openSocket(instance, { autoPong: false });
+  const instance = await server.startInstance({ limits: { heartbeatIntervalMs: 1000 } });
+  const liveSocket = await connectSocket(instance, user);
+  const deadSocket = await openSocket(instance, { autoPong: false });
 
-  socket.send({ type: 'authenticate', token: user.token });
+  deadSocket.send({ type: 'authenticate', token: user.token });
+  await deadSocket.waitForEvent('authenticated');
 
-  assert.equal(await socket.waitForClose(), ABNORMAL_CLOSURE);
+  assert.equal(await deadSocket.waitForClose(), ABNORMAL_CLOSURE);
+  assert.deepEqual(await liveSocket.listEvents(), []);
 });
 
 test('drops a socket that never authenticates', async () => {

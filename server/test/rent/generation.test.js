@@ -4,9 +4,11 @@ import { addCalendarDays, addPeriods } from '@hanjip/domain/dates';
 import { generateRentCharges } from '../../src/features/rent/chargeGeneration.js';
 import { SPACE_BATCH_SIZE } from '../../src/jobs/spaceBatches.js';
 import { createProperty } from '../support/builders.js';
+import { raceForSpaceLock } from '../support/locks.js';
 import { connectSocket } from '../support/socketClient.js';
 import { setUpTestServer } from '../support/testServer.js';
 import {
+  copyProperty,
   createChargedProperty,
   createRentedProperty,
   getBody,
@@ -167,36 +169,16 @@ test('two instances running at once create and announce each charge once', async
   await setSeoulTime(server, '2027-02-01');
   const socket = await connectSocket(server, property.tenant, property.space.id);
 
-  await Promise.all([server.runDueJobs(), secondInstance.runDueJobs()]);
+  await raceForSpaceLock(server, property.space.id, [server.runDueJobs, secondInstance.runDueJobs]);
 
   const events = await socket.listEvents();
   assert.deepEqual(await listDueDates(property, property.tenant), ['2027-01-25', '2027-02-25']);
   assert.equal(events.filter((event) => event.type === 'charge.changed').length, 1);
 });
 
-/** Copies the property, with its one tenant and tenancy, `copyCount` times under the name 'Copy'. */
-function copyProperty({ tenant }, copyCount) {
-  return server.pool.query(
-    `WITH copied_spaces AS (
-       INSERT INTO spaces (id, kind, name, currency, rent_day, reminder_lead_days, time_zone,
-         invite_code, invite_expires_at, created_by, created_at)
-       SELECT gen_random_uuid(), 'property', 'Copy', 'KRW', 25, 3, 'Asia/Seoul', copy_index, $3, $1, $3
-       FROM generate_series(1, $2) AS copy_index
-       RETURNING id
-     ), copied_members AS (
-       INSERT INTO members (space_id, profile_id, role, member_order, joined_at)
-       SELECT id, $1, 'tenant', 1, $3 FROM copied_spaces
-       RETURNING space_id, id
-     )
-     INSERT INTO tenancies (space_id, member_id, monthly_rent_minor, start_date, next_charge_period)
-     SELECT space_id, id, 500000, '2027-01-01', '2027-01' FROM copied_members`,
-    [tenant.profile.id, copyCount, server.clock.now()],
-  );
-}
-
 test('one run charges more properties than fit in a batch', async () => {
   const propertyCount = 2 * SPACE_BATCH_SIZE + 1;
-  await copyProperty(await createRentedProperty(server), propertyCount);
+  await copyProperty(server, await createRentedProperty(server), propertyCount);
 
   await generateRentCharges(server.context);
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addCalendarDays, getLocalDate } from '@hanjip/domain/dates';
+import { raceForSpaceLock } from '../support/locks.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 import {
@@ -121,11 +122,11 @@ test('a voided charge is not reminded', async () => {
 });
 
 test('two instances running at once send each reminder once', async () => {
-  const { tenant } = await createChargedProperty(server);
+  const { space, tenant } = await createChargedProperty(server);
   const secondInstance = await server.startInstance();
   await setSeoulTime(server, '2027-01-22');
 
-  await Promise.all([server.runDueJobs(), secondInstance.runDueJobs()]);
+  await raceForSpaceLock(server, space.id, [server.runDueJobs, secondInstance.runDueJobs]);
 
   assert.deepEqual(await listReminders(tenant), [['rent_due_soon', '2027-01-22']]);
 });

@@ -68,6 +68,26 @@ export async function createChargedProperty(server, options) {
   return { ...property, charge, chargePath: `${property.path}/rent-charges/${charge.id}` };
 }
 
+/** Copies the property, with its one tenant and tenancy, `copyCount` times under the name 'Copy'. */
+export function copyProperty(server, { tenant }, copyCount) {
+  return server.pool.query(
+    `WITH copied_spaces AS (
+       INSERT INTO spaces (id, kind, name, currency, rent_day, reminder_lead_days, time_zone,
+         invite_code, invite_expires_at, created_by, created_at)
+       SELECT gen_random_uuid(), 'property', 'Copy', 'KRW', 25, 3, 'Asia/Seoul', copy_index, $3, $1, $3
+       FROM generate_series(1, $2) AS copy_index
+       RETURNING id
+     ), copied_members AS (
+       INSERT INTO members (space_id, profile_id, role, member_order, joined_at)
+       SELECT id, $1, 'tenant', 1, $3 FROM copied_spaces
+       RETURNING space_id, id
+     )
+     INSERT INTO tenancies (space_id, member_id, monthly_rent_minor, start_date, next_charge_period)
+     SELECT space_id, id, 500000, $3::date, get_period($3::date) FROM copied_members`,
+    [tenant.profile.id, copyCount, server.clock.now()],
+  );
+}
+
 export function getCharge({ landlord, chargePath }) {
   return getBody(landlord.get(chargePath));
 }

@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 20;
-const TIMEOUT_MS = 20_000;
+const DEFAULT_TIMEOUT_MS = 20_000;
 
 /** Polls `predicate` until it returns a truthy value, and returns that value. */
-export async function waitUntil(predicate) {
-  const deadline = Date.now() + TIMEOUT_MS;
+export async function waitUntil(predicate, timeoutMs = DEFAULT_TIMEOUT_MS) {
+  const deadline = Date.now() + timeoutMs;
   while (Date.now() < deadline) {
     const result = await predicate();
     if (result) {
@@ -13,5 +13,5 @@ export async function waitUntil(predicate) {
     }
     await sleep(POLL_INTERVAL_MS);
   }
-  throw new Error(`Condition not met within ${TIMEOUT_MS} ms: ${predicate}`);
+  throw new Error(`Condition not met within ${timeoutMs} ms: ${predicate}`);
 }

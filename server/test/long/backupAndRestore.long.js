@@ -1,0 +1,123 @@
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after, before, test } from 'node:test';
+import { promisify } from 'node:util';
+import { getLocalDate, getPeriod } from '@hanjip/domain/dates';
+import pg from 'pg';
+import { createTemporaryDatabase } from '../../../dev/databases.js';
+import { DUE_JOBS_QUEUE } from '../../src/jobs/jobQueue.js';
+import { createChargedProperty, getBody, postReceipt } from '../rent/rentBuilders.js';
+import { assertStatus } from '../support/assertions.js';
+import { addDebt, listItems } from '../support/householdBuilders.js';
+import { buildSettlement } from '../support/ledgerBuilders.js';
+import { startProductionServer } from '../support/productionServer.js';
+import { startTestServer } from '../support/testServer.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+const runCommand = promisify(execFile);
+
+let workDirectory;
+let restoredDatabase;
+/** The settings of the restored copy, in the form that startProductionServer reads. */
+let restoredCopy;
+let household;
+
+/** The tenant owes the landlord 7,000, and has uploaded a receipt. */
+async function createHousehold(server) {
+  const date = `${getPeriod(getLocalDate(new Date(), 'Asia/Seoul'))}-01`;
+  const property = await createChargedProperty(server, { date });
+  const { path, landlord, tenant } = property;
+  await addDebt(landlord, path, { debtorMemberId: tenant.memberId, amountMinor: 10_000 });
+  await getBody(tenant.post(`${path}/settlements`, buildSettlement(tenant, landlord, 3000)));
+  const receipt = await getBody(postReceipt(property));
+  const photoPath = `${path}/receipts/${receipt.id}/file`;
+  return { ...property, photoPath, photo: await getBody(tenant.get(photoPath)) };
+}
+
+// These are the commands of docs/deployment.md.
+async function createBackup({ databaseUrl, uploadDirectory }) {
+  const options = { cwd: workDirectory };
+  await runCommand('pg_dump', ['--format=custom', '--file=hanjip.dump', databaseUrl], options);
+  await runCommand('tar', ['-cf', 'uploads.tar', '-C', uploadDirectory, '.'], options);
+}
+
+async function restoreBackup({ databaseUrl, uploadDirectory }) {
+  const options = { cwd: workDirectory };
+  const flags = ['--single-transaction', '--no-owner', `--dbname=${databaseUrl}`];
+  await runCommand('pg_restore', [...flags, 'hanjip.dump'], options);
+  await mkdir(uploadDirectory);
+  await runCommand('tar', ['-xf', 'uploads.tar', '-C', uploadDirectory], options);
+}
+
+before(async () => {
+  workDirectory = await mkdtemp(join(tmpdir(), 'hanjip-backup-'));
+  restoredDatabase = await createTemporaryDatabase();
+  const original = await startTestServer();
+  try {
+    household = await createHousehold(original);
+    await createBackup(original);
+  } finally {
+    // Deletes the original database and upload directory.
+    await original.stop();
+  }
+  restoredCopy = {
+    databaseUrl: restoredDatabase.databaseUrl,
+    uploadDirectory: join(workDirectory, 'uploads'),
+    authSecret: original.authSecret,
+  };
+  await restoreBackup(restoredCopy);
+});
+
+after(async () => {
+  await restoredDatabase.drop();
+  await rm(workDirectory, { recursive: true });
+});
+
+/** Starts a server on the restored copy, and returns a client with the landlord's old session. */
+async function connectLandlord(testContext) {
+  const instance = await startProductionServer(testContext, restoredCopy);
+  return { ...household.landlord, ...instance.createClient(household.landlord) };
+}
+
+async function getNets(user) {
+  const balances = await listItems(user, `${household.path}/balances`);
+  return balances.map(({ netMinor }) => netMinor);
+}
+
+test('the restored copy serves the balances', async (context) => {
+  assert.deepEqual(await getNets(await connectLandlord(context)), [7000, -7000]);
+});
+
+test("the restored copy serves the receipt's photo", async (context) => {
+  const landlord = await connectLandlord(context);
+
+  assert.deepEqual(assertStatus(await landlord.get(household.photoPath), 200), household.photo);
+});
+
+test('the restored copy accepts a new expense', async (context) => {
+  const landlord = await connectLandlord(context);
+  const debt = { debtorMemberId: household.tenant.memberId, amountMinor: 500 };
+
+  await addDebt(landlord, household.path, debt);
+
+  assert.deepEqual(await getNets(landlord), [7500, -7500]);
+});
+
+test('the restored copy runs its due jobs without charging again', async (context) => {
+  const client = new pg.Client(restoredCopy.databaseUrl);
+  await client.connect();
+  context.after(() => client.end());
+
+  const landlord = await connectLandlord(context);
+
+  const sql = "SELECT FROM pgboss.job WHERE name = $1 AND state = 'completed'";
+  await waitUntil(async () => (await client.query(sql, [DUE_JOBS_QUEUE])).rowCount > 0);
+  const charges = await listItems(landlord, `${household.path}/rent-charges`);
+  assert.deepEqual(
+    charges.map(({ id }) => id),
+    [household.charge.id],
+  );
+});
