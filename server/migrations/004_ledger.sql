@@ -22,7 +22,9 @@ CREATE TABLE expenses (
   FOREIGN KEY (space_id, payer_member_id) REFERENCES members (space_id, id) ON DELETE CASCADE,
   FOREIGN KEY (space_id, created_by) REFERENCES members (space_id, id) ON DELETE CASCADE
 );
-CREATE INDEX expenses_date_index ON expenses (space_id, is_deleted, expense_date, sequence_number);
+-- The included columns let the totals of a month or a search be read from the index alone.
+CREATE INDEX expenses_date_index ON expenses (space_id, is_deleted, expense_date, sequence_number)
+  INCLUDE (id, category, amount_minor, title);
 CREATE INDEX expenses_payer_index ON expenses (payer_member_id, is_deleted) INCLUDE (amount_minor);
 CREATE INDEX expenses_percent_split_index ON expenses (space_id, sequence_number)
   WHERE split_mode = 'percent' AND NOT is_deleted;
@@ -44,7 +46,7 @@ CREATE TABLE expense_shares (
   FOREIGN KEY (space_id, member_id) REFERENCES members (space_id, id) ON DELETE CASCADE
 );
 CREATE INDEX expense_shares_member_index ON expense_shares (member_id, is_deleted, expense_date)
-  INCLUDE (share_minor);
+  INCLUDE (share_minor, expense_id);
 
 -- Index-only scans need a current visibility map. By default, inserts trigger a vacuum only after
 -- the whole table has grown by a fifth.

@@ -89,14 +89,25 @@ export function summarizeExpenses(database, filter, memberId) {
   );
 }
 
-function insertShares(transaction, { id, spaceId, expenseDate, shares }) {
-  return executeStatement(
+/**
+ * Runs `sql`, an INSERT or UPDATE of one expense, and inserts `shares` in the same statement.
+ * Returns the stored expense, or undefined if `sql` wrote no row.
+ */
+async function writeExpenseWithShares(transaction, { sql, values, shares }) {
+  const row = await queryRow(
     transaction,
-    `INSERT INTO expense_shares (expense_id, space_id, expense_date, member_id, share_minor, percent)
-     SELECT $1, $2, $3, "memberId", "shareMinor", "basisPoints" / 100.0
-     FROM json_to_recordset($4) AS share ("memberId" uuid, "shareMinor" bigint, "basisPoints" integer)`,
-    [id, spaceId, expenseDate, JSON.stringify(shares)],
+    `WITH expense AS (${sql} RETURNING ${EXPENSE_COLUMNS}),
+     shares AS (
+       INSERT INTO expense_shares
+         (expense_id, space_id, expense_date, member_id, share_minor, percent)
+       SELECT id, space_id, expense_date, "memberId", "shareMinor", "basisPoints" / 100.0
+       FROM expense, json_to_recordset($${values.length + 1})
+         AS share ("memberId" uuid, "shareMinor" bigint, "basisPoints" integer)
+     )
+     TABLE expense`,
+    [...values, JSON.stringify(shares)],
   );
+  return row && { ...row, shares };
 }
 
 function getEditableValues(expense) {
@@ -105,40 +116,39 @@ function getEditableValues(expense) {
 }
 
 /** Returns the stored expense, or undefined if its id is taken. */
-export async function insertExpense(transaction, expense) {
+export function insertExpense(transaction, expense) {
   const { id, spaceId, recurringBillId, createdByMemberId, createdAt, shares } = expense;
-  const row = await queryRow(
-    transaction,
-    `INSERT INTO expenses (
-       id, space_id, recurring_bill_id, created_by, created_at,
-       title, amount_minor, category, expense_date, payer_member_id, split_mode
-     )
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
-     ON CONFLICT DO NOTHING
-     RETURNING ${EXPENSE_COLUMNS}`,
-    [id, spaceId, recurringBillId, createdByMemberId, createdAt, ...getEditableValues(expense)],
-  );
-  if (!row) return undefined;
-
-  await insertShares(transaction, expense);
-  return { ...row, shares };
+  return writeExpenseWithShares(transaction, {
+    sql: `INSERT INTO expenses (
+        id, space_id, recurring_bill_id, created_by, created_at,
+        title, amount_minor, category, expense_date, payer_member_id, split_mode
+      )
+      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+      ON CONFLICT DO NOTHING`,
+    values: [
+      id,
+      spaceId,
+      recurringBillId,
+      createdByMemberId,
+      createdAt,
+      ...getEditableValues(expense),
+    ],
+    shares,
+  });
 }
 
 /** Replaces the editable fields and the shares, and increments the version. */
 export async function replaceExpense(transaction, expense) {
   const { id, shares } = expense;
   await executeStatement(transaction, 'DELETE FROM expense_shares WHERE expense_id = $1', [id]);
-  const row = await queryRow(
-    transaction,
-    `UPDATE expenses
-     SET title = $2, amount_minor = $3, category = $4, expense_date = $5, payer_member_id = $6,
-       split_mode = $7, version = version + 1
-     WHERE id = $1
-     RETURNING ${EXPENSE_COLUMNS}`,
-    [id, ...getEditableValues(expense)],
-  );
-  await insertShares(transaction, expense);
-  return { ...row, shares };
+  return writeExpenseWithShares(transaction, {
+    sql: `UPDATE expenses
+      SET title = $2, amount_minor = $3, category = $4, expense_date = $5, payer_member_id = $6,
+        split_mode = $7, version = version + 1
+      WHERE id = $1`,
+    values: [id, ...getEditableValues(expense)],
+    shares,
+  });
 }
 
 /** A null `deletedAt` restores the expense. */
