@@ -17,6 +17,7 @@ export const FILE_ERROR_CODES = [
   'import_date_ambiguous',
   'import_amount_ambiguous',
   'import_too_many_rows',
+  'import_too_many_shares',
   'import_too_many_people',
 ];
 

@@ -5,7 +5,7 @@ import { calculateShares } from '@hanjip/domain/splits';
 
 import { iterateBatches, mapInBatches } from '../../csv/batches.js';
 import { createOnce } from '../../http/idempotency.js';
-import { assertManager, withSpaceLock } from '../../http/permissions.js';
+import { withManagerLock } from '../../http/permissions.js';
 import { publishEvents } from '../../realtime/events.js';
 import { insertActivity } from '../activities/activityQueries.js';
 import { listBalances } from '../balances/balanceQueries.js';
@@ -117,9 +117,8 @@ export async function createImport({ pool, clock }, membership, { id, buffer, me
   const { currency } = membership.space;
   const parsedFile = await parseLedgerFile(buffer, currency);
 
-  return withSpaceLock(pool, membership, (transaction, { space, member }) => {
-    assertManager(member);
-    return createOnce({
+  return withManagerLock(pool, membership, (transaction, { space, member }) =>
+    createOnce({
       findStored: () => findImportResult(transaction, space.id, id),
       async create() {
         const now = clock.now();
@@ -135,6 +134,6 @@ export async function createImport({ pool, clock }, membership, { id, buffer, me
         if (plan.entries.length > 0) await storePlan(transaction, { space, member, now }, plan);
         return result;
       },
-    });
-  });
+    }),
+  );
 }

@@ -1,9 +1,14 @@
-import { MAX_IMPORT_PERSON_COUNT, MAX_IMPORT_ROW_COUNT } from '@hanjip/domain/importLimits';
+import {
+  MAX_IMPORT_PAYER_COUNT,
+  MAX_IMPORT_PERSON_COUNT,
+  MAX_IMPORT_ROW_COUNT,
+  MAX_IMPORT_SHARE_COUNT,
+} from '@hanjip/domain/importLimits';
 import { MAX_AMOUNT_MINOR } from '@hanjip/domain/money';
 import { MAX_EXPENSE_TITLE_LENGTH } from '@hanjip/domain/schemas/expenseSchemas';
 import { sumIntegers } from '@hanjip/domain/splits';
 
-import { mapInBatches } from '../../csv/batches.js';
+import { iterateBatches, mapInBatches } from '../../csv/batches.js';
 import { unescapeFormula } from '../../csv/writeCsv.js';
 import { ApiError } from '../../http/ApiError.js';
 import {
@@ -19,6 +24,7 @@ import { createRowLimitError, readCsvRows } from './readCsvRows.js';
 import { fitText, HEADER_LABELS, isPaymentLabel, parseCategory } from './splitwiseFormat.js';
 
 const CURRENCY_CODE = /^[A-Z]{3}$/;
+const ZERO_CELL = /^[-0.,]*$/;
 const DIGIT = /\p{Nd}/u;
 
 /** The header is localised, so columns are read by position. */
@@ -159,6 +165,23 @@ function parseRow(row, fileOptions) {
   };
 }
 
+/** Throws as soon as the sum of `countRow(row)` exceeds `maxCount`. */
+async function assertCountAtMost(maxCount, rows, countRow) {
+  let count = 0;
+  for await (const batch of iterateBatches(rows)) {
+    count += sumIntegers(batch.map(countRow));
+    if (count > maxCount) throw new ApiError('import_too_many_shares', { maxCount });
+  }
+}
+
+function countShares({ personCells }) {
+  return personCells.filter((text) => !ZERO_CELL.test(text)).length;
+}
+
+function countPayers({ netsMinor = [] }) {
+  return netsMinor.filter((netMinor) => netMinor > 0).length;
+}
+
 function parseTotals(totalRow, options) {
   if (!totalRow) return [];
   return parsePersonCells(totalRow, { ...options, lineNumber: totalRow.lineNumber }).map(
@@ -176,15 +199,18 @@ export async function parseLedgerFile(buffer, currency) {
   const totalRows = findTotalRows(bodyRows);
   const entryRows = bodyRows.filter((row) => row !== totalRows.get(row.currency));
   if (entryRows.length > MAX_IMPORT_ROW_COUNT) throw createRowLimitError();
+  await assertCountAtMost(MAX_IMPORT_SHARE_COUNT, entryRows, countShares);
 
   const options = {
     ...(await detectNotation(bodyRows)),
     currency,
     personCount: personLabels.length,
   };
+  const rows = await mapInBatches(entryRows, (row) => parseRow(row, options));
+  await assertCountAtMost(MAX_IMPORT_PAYER_COUNT, rows, countPayers);
   return {
     personLabels,
-    rows: await mapInBatches(entryRows, (row) => parseRow(row, options)),
+    rows,
     totalsMinor: parseTotals(totalRows.get(currency), options),
   };
 }
