@@ -33,7 +33,7 @@ export function withSpaceLock(pool, { space, member }, action) {
   });
 }
 
-export function assertManager(member) {
+function assertManager(member) {
   if (!member.isManager) {
     throw new ApiError('forbidden');
   }

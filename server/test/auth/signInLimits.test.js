@@ -38,6 +38,15 @@ test('limits each forwarded address separately behind a configured proxy', async
   assert.deepEqual(statuses, [202, 202, 429]);
 });
 
+test('limits a forwarded address across instances, whatever the client prepends', async () => {
+  const options = { trustProxy: 1, limits: { signInCodesPerIpPerHour: 1 } };
+  const firstInstance = await server.startInstance(options);
+  const secondInstance = await server.startInstance(options);
+  await requestCodesFrom(firstInstance, ['192.0.2.5']);
+
+  assert.deepEqual(await requestCodesFrom(secondInstance, ['192.0.2.6, 192.0.2.5']), [429]);
+});
+
 test('ignores X-Forwarded-For without a configured proxy', async () => {
   await server.pool.query('DELETE FROM rate_limits');
   const instance = await server.startInstance({ limits: { signInCodesPerIpPerHour: 1 } });

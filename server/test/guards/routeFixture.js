@@ -1,0 +1,168 @@
+import { randomUUID } from 'node:crypto';
+import { after, before, beforeEach } from 'node:test';
+import { getBody, RECEIPT_JPEG } from '../rent/rentBuilders.js';
+import {
+  addGuest,
+  createFriendGroup,
+  createProperty,
+  generateEmail,
+  signUp,
+} from '../support/builders.js';
+import { addDepositEntry } from '../support/depositBuilders.js';
+import { createPersonalInvite, listItems, setTenancy } from '../support/householdBuilders.js';
+import { buildCsv, createImporter } from '../support/importBuilders.js';
+import { buildExpense, buildSettlement } from '../support/ledgerBuilders.js';
+import { startTestServer } from '../support/testServer.js';
+import { createStateSnapshot } from './stateSnapshot.js';
+
+export const BANK_DETAILS = { bankName: 'Woori', accountNumber: '1002-555', accountHolder: 'Sita' };
+
+export const LEDGER_CSV = Buffer.from(
+  buildCsv([
+    '2027-01-05,"Rice, 10 kg",Groceries,30000,KRW,20000,-10000,-10000',
+    '2027-01-06,Bora paid Asha,Payment,10000,KRW,-10000,10000,0',
+  ]),
+);
+
+// Values that are distinctive enough to search a response for.
+const TENANT_RENT_MINOR = 487_654_321;
+const TENANT_DEPOSIT_MINOR = 3_123_456_789;
+const TENANT_ACCOUNT_NUMBER = '110-987-654321';
+
+async function postResource(user, path, fields) {
+  const { id } = await getBody(user.post(path, { id: randomUUID(), ...fields }));
+  return id;
+}
+
+async function addLedger({ path, landlord }, tenant) {
+  const expensesPath = `${path}/expenses`;
+  const addExpense = () => postResource(tenant, expensesPath, buildExpense(tenant, [landlord]));
+  const deletedExpenseId = await addExpense();
+  await getBody(tenant.delete(`${expensesPath}/${deletedExpenseId}`));
+  const bankDetails = { ...BANK_DETAILS, accountNumber: TENANT_ACCOUNT_NUMBER };
+  await getBody(tenant.put(`${path}/own-bank-details`, bankDetails));
+  const settlement = buildSettlement(landlord, tenant, 1000);
+  // Due today and without an amount, so its period 2027-03 awaits one.
+  const variableBill = buildExpense(tenant, [landlord], { amountMinor: null, dueDay: 10 });
+  return {
+    deletedExpenseId,
+    expenseId: await addExpense(),
+    settlementId: await postResource(tenant, `${path}/settlements`, settlement),
+    billId: await postResource(tenant, `${path}/bills`, variableBill),
+  };
+}
+
+async function addRent(property, tenant) {
+  const { path, landlord } = property;
+  const { memberId } = tenant;
+  await setTenancy(landlord, path, {
+    memberId,
+    monthlyRentMinor: TENANT_RENT_MINOR,
+    depositAgreedMinor: TENANT_DEPOSIT_MINOR,
+  });
+  const chargesPath = `${path}/rent-charges`;
+  const [{ id: chargeId }] = await listItems(tenant, chargesPath);
+  const upload = tenant.post(`${chargesPath}/${chargeId}/receipts`).field('id', randomUUID());
+  const receipt = await getBody(upload.attach('file', RECEIPT_JPEG, 'receipt.jpg'));
+
+  async function addClosedCharge(period, action) {
+    const id = await postResource(landlord, chargesPath, { memberId, period, amountMinor: 1000 });
+    await getBody(landlord.put(`${chargesPath}/${id}/${action}`));
+    return id;
+  }
+
+  return {
+    chargeId,
+    receiptId: receipt.id,
+    paidChargeId: await addClosedCharge('2027-01', 'payment'),
+    voidedChargeId: await addClosedCharge('2027-02', 'void'),
+    entryId: (await addDepositEntry(property, tenant)).id,
+  };
+}
+
+async function addMaintenance({ path, landlord }, tenant) {
+  const requestsPath = `${path}/maintenance-requests`;
+  const fields = { id: randomUUID(), title: 'Leak', description: 'Under the sink' };
+  const upload = tenant.post(requestsPath).field(fields).attach('photos', RECEIPT_JPEG, 'a.jpg');
+  const { id: requestId } = await getBody(upload);
+  const updatesPath = `${requestsPath}/${requestId}/updates`;
+  return { requestId, updateId: await postResource(landlord, updatesPath, { note: 'Seen' }) };
+}
+
+async function addImport({ path, landlord }) {
+  const csv = buildCsv(['2027-01-01,Taxi,General,2000,KRW,1000,-1000'], 'Dev,Eun');
+  const { id } = await createImporter(landlord, path).importCsv(csv);
+  return id;
+}
+
+/** Creates a property with one of every resource. All that a tenant can own belong to `tenant`. */
+async function createHousehold(server) {
+  const property = await createProperty(server, { tenantCount: 3 });
+  const { space, path, landlord } = property;
+  const [tenant, otherTenant, formerMember] = property.tenants;
+  await getBody(formerMember.delete(`${path}/members/${formerMember.memberId}`));
+  const invite = await createPersonalInvite(landlord, path);
+
+  const privateIds = {
+    ...(await addRent(property, tenant)),
+    ...(await addMaintenance(property, tenant)),
+    notificationId: (await listItems(tenant, '/notifications'))[0].id,
+  };
+  const ids = {
+    ...privateIds,
+    ...(await addLedger(property, tenant)),
+    spaceId: space.id,
+    memberId: tenant.memberId,
+    managerMemberId: landlord.memberId,
+    formerMemberId: formerMember.memberId,
+    guestMemberId: (await addGuest(landlord, space)).id,
+    inviteId: invite.id,
+    importId: await addImport(property),
+    announcementId: await postResource(landlord, `${path}/announcements`, { body: 'Hello' }),
+    messageId: await postResource(tenant, `${path}/messages`, { body: 'Hello' }),
+  };
+  return {
+    ids,
+    inviteCode: space.inviteCode,
+    users: { manager: landlord, tenant, otherTenant, formerMember },
+    managerSecrets: [space.inviteCode, invite.inviteCode],
+    tenantSecrets: [
+      ...Object.values(privateIds),
+      ...[TENANT_RENT_MINOR, TENANT_DEPOSIT_MINOR, TENANT_ACCOUNT_NUMBER].map(String),
+    ],
+  };
+}
+
+/** Returns the valid codes that the routes outside a space take. */
+async function createCodes(server) {
+  const { space } = await createFriendGroup(server, { memberCount: 1 });
+  const email = generateEmail();
+  await getBody(server.anonymous.post('/auth/codes', { email }));
+  const verificationCode = server.mailer.getVerificationCode(email);
+  return { inviteCode: space.inviteCode, email, verificationCode };
+}
+
+async function createFixture(server) {
+  const household = await createHousehold(server);
+  const foreignHousehold = await createHousehold(server);
+  const actors = {
+    signedOut: server.anonymous,
+    nonMember: await signUp(server),
+    foreignManager: foreignHousehold.users.manager,
+    ...household.users,
+  };
+  const codes = await createCodes(server);
+  return { household, foreignHousehold, actors, codes, state: await createStateSnapshot(server) };
+}
+
+/** Runs a server with two households for the calling file, and restores them before each test. */
+export function setUpRouteFixture(serverOptions) {
+  const fixture = {};
+  before(async () => {
+    fixture.server = await startTestServer(serverOptions);
+    Object.assign(fixture, await createFixture(fixture.server));
+  });
+  beforeEach(() => fixture.state.restore());
+  after(() => fixture.server?.stop());
+  return fixture;
+}

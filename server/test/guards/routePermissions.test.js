@@ -1,0 +1,122 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { isDeepStrictEqual } from 'node:util';
+import { assertStatus } from '../support/assertions.js';
+import { setUpRouteFixture } from './routeFixture.js';
+import { buildRequest, sendRequest } from './routeRequests.js';
+import { ACTORS, MEMBERS, ROUTES } from './routeTable.js';
+
+const fixture = setUpRouteFixture();
+
+/** Lists the routes of an Express router and of those mounted on it, without the /api prefix. */
+function listRouteNames(router) {
+  return router.stack.flatMap(({ route, handle }) => {
+    if (!route) return handle.stack ? listRouteNames(handle) : [];
+    const paths = [route.path].flat().map((path) => path.replace(/^\/api/, ''));
+    const methods = Object.keys(route.methods).map((method) => method.toUpperCase());
+    return methods.flatMap((method) => paths.map((path) => `${method} ${path}`));
+  });
+}
+
+function getExpectedStatus(route, actorName) {
+  if (route.permittedActors.includes(actorName)) {
+    return route.statusByActor?.[actorName] ?? route.status;
+  }
+  if (actorName === 'signedOut') return 401;
+  return MEMBERS.includes(actorName) && route.name.includes(':spaceId') ? 403 : 404;
+}
+
+/** Lists the household's values that no response to the actor may contain. */
+function listSecrets(actorName) {
+  const { ids, managerSecrets, tenantSecrets } = fixture.household;
+  if (actorName === 'manager') return [];
+  if (actorName === 'tenant') return managerSecrets;
+  if (actorName === 'otherTenant') return [...managerSecrets, ...tenantSecrets];
+  return [...managerSecrets, ...Object.values(ids)];
+}
+
+/** An error may quote an id that its request sent. */
+function listLeakedSecrets(actorName, request, response) {
+  const requestText = response.errorCode ? JSON.stringify(request) : '';
+  return listSecrets(actorName).filter(
+    (secret) => response.text.includes(secret) && !requestText.includes(secret),
+  );
+}
+
+function buildHouseholdRequest(route, ids) {
+  return buildRequest(route, { ...ids, ...fixture.codes });
+}
+
+/** Returns the foreign household's request once for each of its ids, replaced with this one's. */
+function buildMixedRequests(route) {
+  const { household, foreignHousehold } = fixture;
+  const withoutNewId = (request) => ({ ...request, body: { ...request.body, id: undefined } });
+  const ownRequest = withoutNewId(buildHouseholdRequest(route, foreignHousehold.ids));
+  return Object.entries(household.ids)
+    .map(([name, id]) => buildHouseholdRequest(route, { ...foreignHousehold.ids, [name]: id }))
+    .filter((request) => !isDeepStrictEqual(withoutNewId(request), ownRequest));
+}
+
+test('the table lists every route of the app', () => {
+  const tableNames = new Set(ROUTES.map(({ name }) => name));
+
+  assert.deepEqual(tableNames, new Set(listRouteNames(fixture.server.app.router)));
+});
+
+for (const route of ROUTES) {
+  test(`${route.name} serves only ${route.permittedActors.join(', ')}`, async () => {
+    const { server, household, actors, state } = fixture;
+    for (const actorName of ACTORS) {
+      const request = buildHouseholdRequest(route, household.ids);
+
+      const response = await sendRequest(server, actors[actorName], request);
+
+      const context = `${actorName} received ${response.status} ${response.text}`;
+      assert.equal(response.status, getExpectedStatus(route, actorName), context);
+      assert.deepEqual(listLeakedSecrets(actorName, request, response), [], context);
+      if (response.errorCode) assert.ok(await state.isUnchanged(), context);
+      else if (request.method !== 'GET') await state.restore();
+    }
+  });
+}
+
+for (const route of ROUTES.filter(({ name }) => name.includes(':spaceId'))) {
+  test(`${route.name} ignores this space's ids in another space`, async () => {
+    const { server, actors, state } = fixture;
+    for (const request of buildMixedRequests(route)) {
+      const response = await sendRequest(server, actors.foreignManager, request);
+
+      const context = `${JSON.stringify(request)} received ${response.status} ${response.text}`;
+      const isEmptyList = response.text.startsWith('{"items":[],');
+      assert.ok(isEmptyList || [400, 403, 404].includes(response.status), context);
+      assert.deepEqual(listLeakedSecrets('foreignManager', request, response), [], context);
+      assert.ok(await state.isUnchanged(), context);
+    }
+  });
+}
+
+for (const route of ROUTES.filter(({ creates }) => creates)) {
+  const [actorName] = route.permittedActors;
+
+  test(`${route.name} answers 409 for an id that belongs to another space`, async () => {
+    const { server, household, foreignHousehold, state } = fixture;
+    const request = buildHouseholdRequest(route, foreignHousehold.ids);
+    request.body.id = household.ids[route.creates];
+
+    const response = await sendRequest(server, foreignHousehold.users[actorName], request);
+
+    assert.equal(response.errorCode, 'id_conflict');
+    assert.ok(await state.isUnchanged());
+  });
+
+  test(`${route.name} answers a repeat with the stored resource`, async () => {
+    const { server, household, actors } = fixture;
+    const request = buildHouseholdRequest(route, household.ids);
+    const firstResponse = await sendRequest(server, actors[actorName], request);
+
+    const repeatResponse = await sendRequest(server, actors[actorName], request);
+
+    assertStatus(repeatResponse, 200);
+    assert.deepEqual(JSON.parse(repeatResponse.text), JSON.parse(firstResponse.text));
+  });
+}

@@ -1,0 +1,176 @@
+import { RECEIPT_JPEG } from '../rent/rentBuilders.js';
+import { BANK_DETAILS, LEDGER_CSV } from './routeFixture.js';
+
+const MANAGER = ['manager'];
+const TENANT = ['tenant'];
+const TENANT_AND_MANAGER = ['tenant', 'manager'];
+export const MEMBERS = ['tenant', 'otherTenant', 'manager'];
+const SIGNED_IN = [...MEMBERS, 'nonMember', 'formerMember', 'foreignManager'];
+export const ACTORS = [...SIGNED_IN, 'signedOut'];
+
+const SPACE = '/spaces/:spaceId';
+const MEMBER = `${SPACE}/members/:memberId`;
+const EXPENSE = `${SPACE}/expenses/:expenseId`;
+const BILL = `${SPACE}/bills/:billId`;
+const CHARGES = `${SPACE}/rent-charges`;
+const REQUESTS = `${SPACE}/maintenance-requests`;
+
+const PROFILE = {
+  displayName: 'Sita',
+  language: 'ne',
+  pushEnabled: { payments: true, bills: false, announcements: true },
+};
+const SPACE_FIELDS = {
+  name: 'Sinchon Flat',
+  currency: 'KRW',
+  rentDay: 31,
+  reminderLeadDays: 14,
+  timeZone: 'Asia/Kathmandu',
+};
+const RENT_TERMS = { monthlyRentMinor: 450_000, depositAgreedMinor: 0, startDate: '2027-03-01' };
+const CHARGE_FIELDS = { amountMinor: 450_000, dueDate: '2027-03-20' };
+const DEPOSIT_ENTRY = { type: 'paid', amountMinor: 5000, note: 'Key', date: '2027-03-02' };
+
+function buildExpense({ memberId, guestMemberId }) {
+  return {
+    title: 'Gas',
+    amountMinor: 10_001,
+    category: 'utilities',
+    expenseDate: '2027-03-08',
+    payerMemberId: memberId,
+    splitMode: 'percent',
+    participants: [
+      { memberId, basisPoints: 5000, shareMinor: 1 },
+      { memberId: guestMemberId, basisPoints: 5000, shareMinor: 10_000 },
+    ],
+  };
+}
+
+function buildBill(ids) {
+  const { expenseDate, ...fields } = buildExpense(ids);
+  return { ...fields, dueDay: 10, endPeriod: '2027-12' };
+}
+
+function buildSettlement({ memberId, managerMemberId }) {
+  return { fromMemberId: managerMemberId, toMemberId: memberId, amountMinor: 1, transferId: null };
+}
+
+/**
+ * Every route, as `[route, permitted actors, their status, options]`, with a valid request.
+ * A path parameter takes the fixture's id of the same name.
+ *
+ * - `body`, `query`: an object, or a function of the fixture's ids and codes.
+ * - `creates`: the body also gets a new `id`. The value names an existing id of that resource.
+ * - `params`: a function that returns the path parameters that differ from the default.
+ * - `file`: `[fieldName, contents]`, which makes the request multipart.
+ * - `statusByActor`: the exceptions to the status that the other arguments imply.
+ */
+// prettier-ignore
+const ROWS = [
+  ['GET /health', ACTORS, 200],
+  ['POST /auth/codes', ACTORS, 202, { body: { email: 'sita@example.com', language: 'ko' } }],
+  ['POST /auth/sessions', ACTORS, 201, { body: ({ email, verificationCode }) => ({ email, verificationCode }) }],
+  ['DELETE /auth/sessions/current', SIGNED_IN, 204],
+  ['GET /profile', SIGNED_IN, 200],
+  ['PUT /profile', SIGNED_IN, 200, { body: PROFILE }],
+  ['DELETE /profile', SIGNED_IN, 204, { statusByActor: { tenant: 409, manager: 409, foreignManager: 409 } }],
+  ['GET /profile/deletion-blockers', SIGNED_IN, 200],
+  ['GET /home', SIGNED_IN, 200],
+  ['GET /dashboard', SIGNED_IN, 200],
+
+  ['PUT /device-tokens', SIGNED_IN, 204, { body: { platform: 'ios', token: 'device-token' } }],
+  ['GET /notifications', SIGNED_IN, 200, { query: { cursor: [1000] } }],
+  ['GET /notifications/unread-count', SIGNED_IN, 200],
+  ['PUT /notifications/read', SIGNED_IN, 204, { body: { lastSequenceNumber: 1000 } }],
+  ['PUT /notifications/:notificationId/read', TENANT, 204],
+
+  ['GET /spaces', SIGNED_IN, 200],
+  ['POST /spaces', SIGNED_IN, 201, { creates: 'spaceId', body: { ...SPACE_FIELDS, kind: 'property', isResident: true } }],
+  [`GET ${SPACE}`, MEMBERS, 200],
+  [`PATCH ${SPACE}`, MANAGER, 200, { body: { ...SPACE_FIELDS, bankDetails: BANK_DETAILS } }],
+  [`DELETE ${SPACE}`, MANAGER, 409],
+  [`PUT ${SPACE}/manager`, MANAGER, 200, { body: ({ memberId }) => ({ memberId }) }],
+  [`GET ${SPACE}/members`, MEMBERS, 200],
+  [`POST ${SPACE}/guests`, MEMBERS, 201, { creates: 'guestMemberId', body: { name: 'Tom' } }],
+  [`GET ${MEMBER}/departure-blockers`, TENANT_AND_MANAGER, 200],
+  [`DELETE ${MEMBER}`, TENANT_AND_MANAGER, 409],
+
+  ['POST /invites/preview', SIGNED_IN, 200, { body: ({ inviteCode }) => ({ inviteCode }) }],
+  ['POST /invites/accept', SIGNED_IN, 201, { body: ({ inviteCode }) => ({ inviteCode }) }],
+  [`POST ${SPACE}/invite-code`, MANAGER, 200],
+  [`GET ${SPACE}/invites`, MANAGER, 200],
+  [`POST ${SPACE}/invites`, MANAGER, 201, { creates: 'inviteId', body: ({ guestMemberId }) => ({ ...RENT_TERMS, guestMemberId }) }],
+  [`DELETE ${SPACE}/invites/:inviteId`, MANAGER, 204],
+
+  [`GET ${SPACE}/expenses`, MEMBERS, 200, { query: { period: '2027-03', search: 'Gro', category: 'groceries', cursor: ['2027-03-31', 1] } }],
+  [`POST ${SPACE}/expenses`, MEMBERS, 201, { creates: 'expenseId', body: buildExpense }],
+  [`GET ${EXPENSE}`, MEMBERS, 200],
+  [`PUT ${EXPENSE}`, TENANT_AND_MANAGER, 200, { body: (ids) => ({ ...buildExpense(ids), version: 1 }) }],
+  [`DELETE ${EXPENSE}`, TENANT_AND_MANAGER, 204, { body: { version: 1 } }],
+  [`POST ${EXPENSE}/restore`, TENANT_AND_MANAGER, 200, { params: (ids) => ({ expenseId: ids.deletedExpenseId }) }],
+  [`GET ${SPACE}/usual-split`, MEMBERS, 200],
+  [`GET ${SPACE}/activity`, MEMBERS, 200, { query: { cursor: [1000] } }],
+  [`GET ${SPACE}/balances`, MEMBERS, 200],
+  [`POST ${SPACE}/settlement-plan`, MEMBERS, 200],
+  [`GET ${SPACE}/settlements`, MEMBERS, 200, { query: { cursor: ['2027-04-01T00:00:00.000Z', 1] } }],
+  [`POST ${SPACE}/settlements`, TENANT_AND_MANAGER, 201, { creates: 'settlementId', body: buildSettlement }],
+  [`DELETE ${SPACE}/settlements/:settlementId`, TENANT_AND_MANAGER, 204],
+  [`GET ${SPACE}/own-bank-details`, MEMBERS, 200],
+  [`PUT ${SPACE}/own-bank-details`, MEMBERS, 200, { body: BANK_DETAILS }],
+  [`DELETE ${SPACE}/own-bank-details`, MEMBERS, 204],
+
+  [`POST ${SPACE}/imports`, MANAGER, 201, { creates: 'importId', body: ({ memberId }) => ({ isDryRun: false, memberMapping: { Asha: memberId } }), file: ['file', LEDGER_CSV] }],
+  [`GET ${SPACE}/expenses.csv`, MEMBERS, 200],
+  [`GET ${SPACE}/rent-ledger.csv`, MANAGER, 200, { query: { year: 2027 } }],
+
+  [`GET ${SPACE}/bills`, MEMBERS, 200],
+  [`POST ${SPACE}/bills`, MEMBERS, 201, { creates: 'billId', body: buildBill }],
+  [`PUT ${BILL}`, TENANT_AND_MANAGER, 200, { body: (ids) => ({ ...buildBill(ids), version: 1 }) }],
+  [`DELETE ${BILL}`, TENANT_AND_MANAGER, 204],
+  [`POST ${BILL}/periods/:period/expense`, TENANT_AND_MANAGER, 201, { creates: 'expenseId', params: () => ({ period: '2027-03' }), body: buildExpense }],
+  [`DELETE ${BILL}/periods/:period`, TENANT_AND_MANAGER, 204, { params: () => ({ period: '2027-03' }) }],
+
+  [`GET ${SPACE}/tenancies`, MEMBERS, 200],
+  [`GET ${MEMBER}/tenancy`, TENANT_AND_MANAGER, 200],
+  [`PUT ${MEMBER}/tenancy`, MANAGER, 200, { body: { ...RENT_TERMS, endDate: '2028-02-29', rentDay: 12 } }],
+  [`GET ${CHARGES}`, MEMBERS, 200, { query: { period: '2027-03', isUnpaid: true } }],
+  [`GET ${CHARGES}`, TENANT_AND_MANAGER, 200, { query: ({ memberId }) => ({ memberId, cursor: ['2027-04', memberId] }) }],
+  [`POST ${CHARGES}`, MANAGER, 201, { creates: 'chargeId', body: ({ memberId }) => ({ ...CHARGE_FIELDS, memberId, period: '2026-12' }) }],
+  [`GET ${CHARGES}/:chargeId`, TENANT_AND_MANAGER, 200],
+  [`PATCH ${CHARGES}/:chargeId`, MANAGER, 200, { body: CHARGE_FIELDS }],
+  [`PUT ${CHARGES}/:chargeId/payment`, MANAGER, 200],
+  [`DELETE ${CHARGES}/:chargeId/payment`, MANAGER, 200, { params: (ids) => ({ chargeId: ids.paidChargeId }) }],
+  [`PUT ${CHARGES}/:chargeId/void`, MANAGER, 200],
+  [`DELETE ${CHARGES}/:chargeId/void`, MANAGER, 200, { params: (ids) => ({ chargeId: ids.voidedChargeId }) }],
+  [`POST ${CHARGES}/:chargeId/receipts`, TENANT, 201, { creates: 'receiptId', file: ['file', RECEIPT_JPEG] }],
+  [`GET ${SPACE}/receipts/:receiptId/file`, TENANT_AND_MANAGER, 200],
+  [`POST ${SPACE}/receipts/:receiptId/decision`, MANAGER, 200, { body: { decision: 'rejected', rejectReason: 'wrong_month' } }],
+
+  [`GET ${SPACE}/deposits`, MEMBERS, 200],
+  [`GET ${MEMBER}/deposit`, TENANT_AND_MANAGER, 200],
+  [`POST ${MEMBER}/deposit/entries`, MANAGER, 201, { creates: 'entryId', body: { ...DEPOSIT_ENTRY, type: 'deduction' } }],
+  [`PUT ${MEMBER}/deposit/entries/:entryId`, MANAGER, 200, { body: DEPOSIT_ENTRY }],
+  [`DELETE ${MEMBER}/deposit/entries/:entryId`, MANAGER, 204],
+  [`GET ${MEMBER}/move-out`, TENANT_AND_MANAGER, 200],
+
+  [`GET ${SPACE}/announcements`, MEMBERS, 200, { query: { cursor: [1000] } }],
+  [`POST ${SPACE}/announcements`, MANAGER, 201, { creates: 'announcementId', body: { body: 'No water today' } }],
+  [`PUT ${SPACE}/announcements/:announcementId`, MANAGER, 200, { body: { body: 'No water today' } }],
+  [`DELETE ${SPACE}/announcements/:announcementId`, MANAGER, 204],
+  [`GET ${SPACE}/messages`, MEMBERS, 200, { query: { cursor: [1000] } }],
+  [`POST ${SPACE}/messages`, MEMBERS, 201, { creates: 'messageId', body: { body: 'Dinner?' } }],
+  [`GET ${SPACE}/messages/unread-count`, MEMBERS, 200],
+  [`PUT ${SPACE}/messages/read-position`, MEMBERS, 204, { body: { sequenceNumber: 1 } }],
+  [`GET ${REQUESTS}`, MEMBERS, 200, { query: { status: 'open', cursor: [1000] } }],
+  [`POST ${REQUESTS}`, MEMBERS, 201, { creates: 'requestId', body: { title: 'Boiler', description: 'Cold' }, file: ['photos', RECEIPT_JPEG] }],
+  [`GET ${REQUESTS}/:requestId`, TENANT_AND_MANAGER, 200],
+  [`GET ${REQUESTS}/:requestId/photos/:photoIndex`, TENANT_AND_MANAGER, 200, { params: () => ({ photoIndex: 0 }) }],
+  [`POST ${REQUESTS}/:requestId/updates`, MANAGER, 201, { creates: 'updateId', body: { status: 'resolved', note: 'Done' } }],
+];
+
+export const ROUTES = ROWS.map(([name, permittedActors, status, options]) => ({
+  name,
+  permittedActors,
+  status,
+  ...options,
+}));

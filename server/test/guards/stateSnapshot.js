@@ -1,0 +1,83 @@
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { queryRow, queryRows } from '../../src/database/queries.js';
+
+// A refused request may still be counted as an attempt.
+const ATTEMPT_COUNTER_TABLES = ['rate_limits', 'sign_in_codes'];
+// Each restore leaves a dead copy of every row, and autovacuum runs only once a minute.
+const RESTORES_PER_VACUUM = 25;
+
+/** Lists the tables in order of creation, so each one follows those that it references. */
+function listTables(pool) {
+  return queryRows(
+    pool,
+    `SELECT relname AS name, string_agg(quote_ident(attname), ', ') AS columns
+     FROM pg_class JOIN pg_attribute ON attrelid = pg_class.oid
+     WHERE relnamespace = 'public'::regnamespace AND relkind = 'r'
+       AND attnum > 0 AND NOT attisdropped AND attgenerated = ''
+     GROUP BY pg_class.oid ORDER BY pg_class.oid`,
+  );
+}
+
+function buildDigestSql(tables) {
+  const selects = tables
+    .filter(({ name }) => !ATTEMPT_COUNTER_TABLES.includes(name))
+    .map(({ name }) => `SELECT stored::text AS row_text FROM ${name} AS stored`);
+  return `SELECT md5(string_agg(row_text, '' ORDER BY row_text COLLATE "C")) AS digest
+    FROM (${selects.join(' UNION ALL ')}) AS all_rows`;
+}
+
+function buildRestoreSql(tables) {
+  const deletes = tables.toReversed().map(({ name }) => `DELETE FROM ${name}`);
+  const inserts = tables.map(
+    ({ name, columns }) =>
+      `INSERT INTO ${name} (${columns}) OVERRIDING SYSTEM VALUE
+       SELECT ${columns} FROM snapshot.${name}`,
+  );
+  return [...deletes, ...inserts].join(';');
+}
+
+async function readFiles(directory) {
+  const contentsByName = new Map();
+  for (const fileName of await readdir(directory)) {
+    contentsByName.set(fileName, await readFile(join(directory, fileName)));
+  }
+  return contentsByName;
+}
+
+async function replaceFiles(directory, contentsByName) {
+  for (const fileName of await readdir(directory)) {
+    await rm(join(directory, fileName));
+  }
+  for (const [fileName, contents] of contentsByName) {
+    await writeFile(join(directory, fileName), contents);
+  }
+}
+
+/** Copies every row and uploaded file of `server`. Returns `{ isUnchanged(), restore() }`. */
+export async function createStateSnapshot({ pool, uploadDirectory }) {
+  const tables = await listTables(pool);
+  const copies = tables.map(({ name }) => `CREATE TABLE snapshot.${name} AS TABLE ${name}`);
+  await pool.query(['CREATE SCHEMA snapshot', ...copies].join(';'));
+  const files = await readFiles(uploadDirectory);
+  const digestSql = buildDigestSql(tables);
+
+  async function calculateDigest() {
+    const { digest } = await queryRow(pool, digestSql);
+    return [digest, ...(await readdir(uploadDirectory)).sort()].join();
+  }
+
+  const snapshotDigest = await calculateDigest();
+  let restoreCount = 0;
+  return {
+    isUnchanged: async () => (await calculateDigest()) === snapshotDigest,
+    async restore() {
+      await pool.query(buildRestoreSql(tables));
+      await replaceFiles(uploadDirectory, files);
+      restoreCount += 1;
+      if (restoreCount % RESTORES_PER_VACUUM === 0) {
+        await pool.query(`VACUUM ${tables.map(({ name }) => name)}`);
+      }
+    },
+  };
+}
