@@ -1,0 +1,95 @@
+import { ActivityScreen } from '../screens/ActivityScreen';
+import { AddBillScreen } from '../screens/AddBillScreen';
+import { AddExpenseScreen } from '../screens/AddExpenseScreen';
+import { AnnouncementFormScreen } from '../screens/AnnouncementFormScreen';
+import { BankDetailsScreen } from '../screens/BankDetailsScreen';
+import { BillAmountScreen } from '../screens/BillAmountScreen';
+import { BillDetailScreen } from '../screens/BillDetailScreen';
+import { BillsScreen } from '../screens/BillsScreen';
+import { ChargeDetailScreen } from '../screens/ChargeDetailScreen';
+import { CreateGroupScreen } from '../screens/CreateGroupScreen';
+import { CreateProfileScreen } from '../screens/CreateProfileScreen';
+import { CreatePropertyScreen } from '../screens/CreatePropertyScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
+import { DepositDetailScreen } from '../screens/DepositDetailScreen';
+import { DepositEntryFormScreen } from '../screens/DepositEntryFormScreen';
+import { DepositsScreen } from '../screens/DepositsScreen';
+import { EditBillScreen } from '../screens/EditBillScreen';
+import { EditExpenseScreen } from '../screens/EditExpenseScreen';
+import { EditQueuedExpenseScreen } from '../screens/EditQueuedExpenseScreen';
+import { EditSpaceScreen } from '../screens/EditSpaceScreen';
+import { ExpenseDetailScreen } from '../screens/ExpenseDetailScreen';
+import { ExpenseSearchScreen } from '../screens/ExpenseSearchScreen';
+import { ExportScreen } from '../screens/ExportScreen';
+import { HomeScreen } from '../screens/HomeScreen';
+import { ImportScreen } from '../screens/ImportScreen';
+import { InboxScreen } from '../screens/InboxScreen';
+import { JoinScreen } from '../screens/JoinScreen';
+import { MaintenanceScreen } from '../screens/MaintenanceScreen';
+import { MaintenanceDetailScreen } from '../screens/MaintenanceDetailScreen';
+import { MaintenanceFormScreen } from '../screens/MaintenanceFormScreen';
+import { MembersScreen } from '../screens/MembersScreen';
+import { MoveOutScreen } from '../screens/MoveOutScreen';
+import { PersonalInviteScreen } from '../screens/PersonalInviteScreen';
+import { ReceiptUploadScreen } from '../screens/ReceiptUploadScreen';
+import { RecordPaymentScreen } from '../screens/RecordPaymentScreen';
+import { RentAccountScreen } from '../screens/RentAccountScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { SpaceScreen } from '../screens/SpaceScreen';
+import { SpaceSettingsScreen } from '../screens/SpaceSettingsScreen';
+import { TenancyFormScreen } from '../screens/TenancyFormScreen';
+import { VerifyCodeScreen } from '../screens/VerifyCodeScreen';
+import { WelcomeScreen } from '../screens/WelcomeScreen';
+
+// The first screen of each set is its initial route.
+
+export const SIGNED_OUT_SCREENS = {
+  Welcome: WelcomeScreen,
+  SignIn: SignInScreen,
+  VerifyCode: VerifyCodeScreen,
+};
+
+export const FIRST_PROFILE_SCREENS = { CreateProfile: CreateProfileScreen };
+
+export const SIGNED_IN_SCREENS = {
+  Home: HomeScreen,
+  Activity: ActivityScreen,
+  AddBill: AddBillScreen,
+  AddExpense: AddExpenseScreen,
+  AnnouncementForm: AnnouncementFormScreen,
+  BankDetails: BankDetailsScreen,
+  BillAmount: BillAmountScreen,
+  BillDetail: BillDetailScreen,
+  Bills: BillsScreen,
+  ChargeDetail: ChargeDetailScreen,
+  CreateGroup: CreateGroupScreen,
+  CreateProperty: CreatePropertyScreen,
+  DeleteAccount: DeleteAccountScreen,
+  DepositDetail: DepositDetailScreen,
+  DepositEntryForm: DepositEntryFormScreen,
+  Deposits: DepositsScreen,
+  EditBill: EditBillScreen,
+  EditExpense: EditExpenseScreen,
+  EditQueuedExpense: EditQueuedExpenseScreen,
+  EditSpace: EditSpaceScreen,
+  ExpenseDetail: ExpenseDetailScreen,
+  ExpenseSearch: ExpenseSearchScreen,
+  Export: ExportScreen,
+  Import: ImportScreen,
+  Inbox: InboxScreen,
+  Join: JoinScreen,
+  Maintenance: MaintenanceScreen,
+  MaintenanceDetail: MaintenanceDetailScreen,
+  MaintenanceForm: MaintenanceFormScreen,
+  Members: MembersScreen,
+  MoveOut: MoveOutScreen,
+  PersonalInvite: PersonalInviteScreen,
+  ReceiptUpload: ReceiptUploadScreen,
+  RecordPayment: RecordPaymentScreen,
+  RentAccount: RentAccountScreen,
+  Settings: SettingsScreen,
+  Space: SpaceScreen,
+  SpaceSettings: SpaceSettingsScreen,
+  TenancyForm: TenancyFormScreen,
+};
