@@ -8,6 +8,7 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 function createAdapters() {
   if (Platform.OS === 'web') {
     require('./browser/preview.css');
+    require('./browser/polyfillNepaliDates').polyfillNepaliDates();
     require('./browser/exposeAutomationApi').exposeAutomationApi();
     return require('./browser/createBrowserAdapters').createBrowserAdapters({ apiUrl });
   }

@@ -8,12 +8,15 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { colors, spacing } from '../config/theme';
+import { colors } from '../config/theme';
 import { AdaptersContext } from '../hooks/useAdapters';
 import { useDirection } from '../hooks/useDirection';
 import { navigationRef } from '../navigation/navigationRef';
 import { queryClient } from '../services/queryClient';
 import { TOAST_CONFIG } from './ui';
+
+/** Toasts appear below the header, so that its buttons stay within reach. */
+const HEADER_CLEARANCE = 64;
 
 const NAVIGATION_THEME = {
   ...DefaultTheme,
@@ -34,7 +37,7 @@ function DirectionRoot({ children }) {
       >
         <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
       </NavigationContainer>
-      <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />
+      <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_CLEARANCE} />
     </View>
   );
 }

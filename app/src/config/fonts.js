@@ -6,12 +6,16 @@ import { NotoSansArabic_400Regular } from '@expo-google-fonts/noto-sans-arabic/4
 import { NotoSansArabic_600SemiBold } from '@expo-google-fonts/noto-sans-arabic/600SemiBold';
 import { NotoSansBengali_400Regular } from '@expo-google-fonts/noto-sans-bengali/400Regular';
 import { NotoSansBengali_600SemiBold } from '@expo-google-fonts/noto-sans-bengali/600SemiBold';
+import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-devanagari/400Regular';
+import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
 import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
 import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
 import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
 import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
 
 export const FONT_ASSETS = {
+  // The icon library would load this after the first render, which shows every icon blank.
+  MaterialDesignIcons: require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
   Montserrat_500Medium,
   Montserrat_600SemiBold,
   Montserrat_700Bold,
@@ -20,6 +24,8 @@ export const FONT_ASSETS = {
   NotoSansArabic_600SemiBold,
   NotoSansBengali_400Regular,
   NotoSansBengali_600SemiBold,
+  NotoSansDevanagari_400Regular,
+  NotoSansDevanagari_600SemiBold,
   Poppins_400Regular,
   Poppins_500Medium,
   Poppins_600SemiBold,
@@ -56,7 +62,8 @@ export const TYPEFACES_BY_LANGUAGE = {
   en: { families: POPPINS_FAMILIES, lineHeightRatio: 1.42 },
   ko: { families: createTwoWeightFamilies('Pretendard'), lineHeightRatio: 1.42 },
   hi: { families: POPPINS_FAMILIES, lineHeightRatio: 1.6 },
-  ne: { families: POPPINS_FAMILIES, lineHeightRatio: 1.6 },
+  // Poppins draws the Devanagari digits, which Nepali uses, as Latin ones.
+  ne: { families: createTwoWeightFamilies('NotoSansDevanagari'), lineHeightRatio: 1.6 },
   bn: { families: createTwoWeightFamilies('NotoSansBengali'), lineHeightRatio: 1.6 },
   ur: { families: createTwoWeightFamilies('NotoSansArabic'), lineHeightRatio: 1.8 },
 };

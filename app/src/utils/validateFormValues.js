@@ -6,10 +6,10 @@ function translateErrorCode(code, values) {
   return i18n.t([`errors.${code}`, 'validation.invalid'], { replace: values });
 }
 
-function translateIssue(issue) {
+function translateIssue(issue, isAmount) {
   if (issue.params?.code) return translateErrorCode(issue.params.code, issue.params);
   if (issue.input === undefined || issue.input === null || issue.input === '') {
-    return i18n.t('validation.required');
+    return isAmount ? i18n.t('errors.amount_required') : i18n.t('validation.required');
   }
   if (issue.format === 'email') return i18n.t('validation.email');
   if (issue.code === 'too_big' && issue.origin === 'string') {
@@ -52,7 +52,8 @@ export function validateFormValues({ values, schema, buildRequest }) {
   const input = buildRequest(values, createParser(values, errors));
   const result = schema.safeParse(input, { reportInput: true });
   for (const issue of result.error?.issues ?? []) {
-    errors[issue.path.join('.')] ??= translateIssue(issue);
+    const name = issue.path.join('.');
+    errors[name] ??= translateIssue(issue, name.endsWith('Minor'));
   }
   return Object.keys(errors).length > 0 ? { errors } : { request: result.data };
 }

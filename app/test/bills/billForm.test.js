@@ -55,7 +55,7 @@ test('a fixed bill without an amount is not saved as a variable one', async () =
 
   await pressControl('button', 'Save bill');
 
-  expect(await screen.findByText('Fill this in to continue.')).toBeOnTheScreen();
+  expect(await screen.findByText('Enter an amount.')).toBeOnTheScreen();
   expect(api.getRequests(CREATE_ROUTE)).toEqual([]);
 });
 
@@ -63,7 +63,7 @@ test('a bill that failed for its missing amount saves once it is made variable',
   const { api } = await renderNewBill();
   await fillField('Bill name', 'Gas');
   await pressControl('button', 'Save bill');
-  await screen.findByText('Fill this in to continue.');
+  await screen.findByText('Enter an amount.');
 
   await pressControl('tab', 'Varies');
 

@@ -7,6 +7,7 @@ import { CategoryBreakdown } from './CategoryBreakdown';
 
 function MonthTotals({ space, totals }) {
   const { t } = useTranslation();
+  const hasOwnShare = space.member.role !== 'landlord' || totals.ownShareMinor > 0;
   return (
     <View style={styles.totals}>
       <View style={styles.total}>
@@ -15,17 +16,19 @@ function MonthTotals({ space, totals }) {
         </Text>
         <Amount variant="headline" amountMinor={totals.totalMinor} currency={space.currency} />
       </View>
-      <View style={styles.ownShare}>
-        <Text variant="caption" color="textSecondary" align="end">
-          {t('expenses.yourShare')}
-        </Text>
-        <Amount
-          variant="heading"
-          align="end"
-          amountMinor={totals.ownShareMinor}
-          currency={space.currency}
-        />
-      </View>
+      {hasOwnShare && (
+        <View style={styles.ownShare}>
+          <Text variant="caption" color="textSecondary" align="end">
+            {t('expenses.yourShare')}
+          </Text>
+          <Amount
+            variant="heading"
+            align="end"
+            amountMinor={totals.ownShareMinor}
+            currency={space.currency}
+          />
+        </View>
+      )}
     </View>
   );
 }

@@ -5,8 +5,16 @@ import { DatePickerSheet } from '../../modals/DatePickerSheet';
 import { SelectField } from '../ui';
 import { FormField } from './FormField';
 
-/** A YYYY-MM-DD date, or null while none is chosen. */
-export function FormDateField({ form, name, label, minDate, maxDate, ...selectFieldProps }) {
+/** A YYYY-MM-DD date, or null while none is chosen. `formatDate` replaces labels such as "Today". */
+export function FormDateField({
+  form,
+  name,
+  label,
+  minDate,
+  maxDate,
+  formatDate,
+  ...selectFieldProps
+}) {
   const getDateLabel = useDateLabel();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
@@ -16,7 +24,7 @@ export function FormDateField({ form, name, label, minDate, maxDate, ...selectFi
           <SelectField
             label={label}
             icon="calendar-outline"
-            value={value ? getDateLabel(value) : undefined}
+            value={value ? (formatDate ?? getDateLabel)(value) : undefined}
             error={error}
             onPress={() => setIsPickerOpen(true)}
             {...selectFieldProps}

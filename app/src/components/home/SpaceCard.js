@@ -68,13 +68,15 @@ function NextCharge({ charge, currency }) {
 export function SpaceCard({ space }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // To a landlord, "settled up" would read as a statement about rent.
+  const hasBalance = space.role !== 'landlord' || space.netMinor !== 0;
   return (
     <Card onPress={() => navigation.navigate('Space', { spaceId: space.id })}>
       <CardHeading
         leading={<IconTile {...ICON_TILES_BY_KIND[space.kind]} />}
         title={space.name}
         subtitle={t('home.card.memberCount', { count: space.memberCount })}
-        trailing={<NetBalance netMinor={space.netMinor} currency={space.currency} />}
+        trailing={hasBalance && <NetBalance netMinor={space.netMinor} currency={space.currency} />}
       />
       {space.nextCharge && (
         <>

@@ -4,6 +4,7 @@ import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { useFormatters } from '../../hooks/useFormatters';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useSaveTenancyMutation } from '../../queries/tenancies';
 import { showSuccess } from '../../services/feedback';
@@ -48,6 +49,7 @@ function RentDayField({ form, propertyRentDay }) {
 
 export function TenancyForm({ household, tenancy, charges }) {
   const { t } = useTranslation();
+  const { formatFullDate } = useFormatters();
   const navigation = useNavigation();
   const { space } = household;
   const { currency } = space;
@@ -109,10 +111,16 @@ export function TenancyForm({ household, tenancy, charges }) {
         label={t('tenancy.deposit')}
       />
       <RentDayField form={form} propertyRentDay={space.rentDay} />
-      <FormDateField form={form} name="startDate" label={t('tenancy.startDate')} />
+      <FormDateField
+        form={form}
+        name="startDate"
+        formatDate={formatFullDate}
+        label={t('tenancy.startDate')}
+      />
       <FormDateField
         form={form}
         name="endDate"
+        formatDate={formatFullDate}
         label={t('tenancy.endDate')}
         placeholder={t('tenancy.noEndDate')}
         hint={t('tenancy.endDateHint')}

@@ -27,14 +27,7 @@ export function UploadStatus({ mutation }) {
     );
   }
   if (!isOnline) {
-    return (
-      <Banner
-        tone="warning"
-        icon="wifi-off"
-        title={t('common.offline')}
-        message={t('receipts.offlineMessage')}
-      />
-    );
+    return <Banner tone="warning" icon="wifi-off" message={t('receipts.offlineMessage')} />;
   }
   if (!mutation.isError) return null;
   return (

@@ -27,7 +27,7 @@ export function FormScreen({ title, subtitle, actions, onBack, onClose, footer, 
         onClose={onBack ? undefined : (onClose ?? navigation.goBack)}
         isOnSurface
       />
-      <OfflineBanner isOverCachedData={false} />
+      <OfflineBanner />
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
@@ -55,13 +55,16 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.lg,
     paddingHorizontal: spacing.screen,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
     paddingBottom: spacing.lg,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
 });

@@ -5,14 +5,14 @@ import { spacing } from '../../config/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Banner } from './Banner';
 
-export function OfflineBanner({ isOverCachedData = true }) {
+export function OfflineBanner() {
   const { t } = useTranslation();
   if (useIsOnline()) return null;
   return (
     <Banner
       tone="warning"
       icon="cloud-off-outline"
-      message={isOverCachedData ? t('common.offlineBanner') : t('common.offlineFormBanner')}
+      message={t('common.offline')}
       style={styles.banner}
     />
   );
