@@ -24,7 +24,7 @@ export function useRealtime() {
   const { apiUrl, WebSocket } = useAdapters();
   const token = useSessionStore((state) => state.token);
   const hasNetwork = useConnectionStore((state) => state.hasNetwork);
-  const isServerReachable = useConnectionStore((state) => state.isServerReachable);
+  const networkType = useConnectionStore((state) => state.networkType);
   const spaces = useSpacesQuery().data;
   const client = useMemo(
     () =>
@@ -36,19 +36,22 @@ export function useRealtime() {
     client.setSpaceIds(spaces?.map((space) => space.id) ?? []);
   }, [client, spaces]);
 
+  // A socket can die without a close event: in the background, and when `networkType` changes.
   useEffect(() => {
     if (!hasNetwork || !token) return undefined;
     client.connect();
-    // The system can drop a background app's socket without a close event.
-    const unsubscribe = focusManager.subscribe((isFocused) => isFocused && client.connect());
+    const unsubscribeFromFocus = focusManager.subscribe(
+      (isFocused) => isFocused && client.connect(),
+    );
+    // After a failed request, the next socket that opens shows that the server is reachable again.
+    const unsubscribeFromConnection = useConnectionStore.subscribe((state, previousState) => {
+      const hasLostServer = previousState.isServerReachable && !state.isServerReachable;
+      if (hasLostServer) client.reconnectWithBackoff();
+    });
     return () => {
-      unsubscribe();
+      unsubscribeFromFocus();
+      unsubscribeFromConnection();
       client.close();
     };
-  }, [client, hasNetwork, token]);
-
-  // After a failed request, the next socket that opens shows that the server is reachable again.
-  useEffect(() => {
-    if (hasNetwork && !isServerReachable) client.reconnectWithBackoff();
-  }, [client, hasNetwork, isServerReachable]);
+  }, [client, hasNetwork, networkType, token]);
 }

@@ -8,9 +8,9 @@ import { useConnectionStore } from '../stores/connectionStore';
 export function watchDeviceState() {
   // NetInfo would otherwise poll a third-party host. The app's own requests show reachability.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected }) => {
+  const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected, type }) => {
     const hasNetwork = isConnected !== false;
-    useConnectionStore.setState({ hasNetwork });
+    useConnectionStore.setState({ hasNetwork, networkType: type });
     onlineManager.setOnline(hasNetwork);
   });
   const appStateSubscription = AppState.addEventListener('change', (status) =>

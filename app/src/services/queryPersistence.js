@@ -68,7 +68,8 @@ let unsubscribe;
 
 /** Restores the stored queries if `profileId` wrote them, and stores every later change. */
 export async function openQueryCache(profileId) {
-  unsubscribe?.();
+  // A write of the previous account can have filled the cache after its sign-out.
+  closeQueryCache();
   const [stopPersisting, restoration] = persistQueryClient({
     queryClient,
     persister,

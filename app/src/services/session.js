@@ -17,16 +17,25 @@ const STORAGE_KEY = 'hanjip.session';
 const NO_SESSION = { token: null, profile: null };
 
 let adapters;
+/** Outlasts an expiry, because the server's 401 can arrive while the user is signing out. */
+let lastProfileId;
 
 async function activateSession({ token, profile }) {
   const isNewAccount = profile && profile.id !== useSessionStore.getState().profile?.id;
   if (isNewAccount) await Promise.all([openQueryCache(profile.id), openExpenseQueue(profile.id)]);
+  lastProfileId = profile?.id;
   useSessionStore.setState({ token, profile });
 }
 
+/** Activates before it writes, so that a sign-out during the write is not undone. */
 async function storeSession(session) {
-  await adapters.secureStorage.setItem(STORAGE_KEY, JSON.stringify(session));
   await activateSession(session);
+  await adapters.secureStorage.setItem(STORAGE_KEY, JSON.stringify(session));
+}
+
+/** Android's keystore can fail to decrypt a value. The user then signs in again. */
+async function readStoredSession() {
+  return JSON.parse(await adapters.secureStorage.getItem(STORAGE_KEY).catch(() => null));
 }
 
 async function clearSession() {
@@ -49,7 +58,7 @@ async function expireSession() {
 export async function restoreSession(deviceAdapters) {
   adapters = deviceAdapters;
   configureApiClient({ apiUrl: adapters.apiUrl, onSessionExpired: expireSession });
-  const session = JSON.parse(await adapters.secureStorage.getItem(STORAGE_KEY));
+  const session = await readStoredSession();
   await restoreLanguage(session?.profile?.language);
   if (session) await activateSession(session);
 }
@@ -68,16 +77,18 @@ export async function startSession({ token, profile }) {
   await storeSession({ token, profile });
 }
 
+/** Ignores a `profile` that arrives after its account has signed out. */
 export async function saveProfile(profile) {
   // A read in flight would bring back the previous profile.
   await queryClient.cancelQueries({ queryKey: getAccountQueryKey('profile') });
-  const { token } = useSessionStore.getState();
-  if (token) await storeSession({ token, profile });
+  const { token, profile: currentProfile } = useSessionStore.getState();
+  const isCurrentAccount = currentProfile === null || currentProfile.id === profile.id;
+  if (token && isCurrentAccount) await storeSession({ token, profile });
 }
 
 /** Removes the session, cache and unsent expenses from the device. */
 export async function endSession() {
-  const { profile } = useSessionStore.getState();
+  const profileId = lastProfileId;
   await clearSession();
-  if (profile) await deleteExpenseQueue(profile.id);
+  if (profileId) await deleteExpenseQueue(profileId);
 }

@@ -1,7 +1,14 @@
 import { create } from 'zustand';
 
-/** `hasNetwork` is what the phone reports; `isServerReachable` is what the last request found. */
-export const useConnectionStore = create(() => ({ hasNetwork: true, isServerReachable: true }));
+/**
+ * `hasNetwork` and `networkType` ('wifi', 'cellular') are what the phone reports;
+ * `isServerReachable` is what the last request found.
+ */
+export const useConnectionStore = create(() => ({
+  hasNetwork: true,
+  networkType: 'unknown',
+  isServerReachable: true,
+}));
 
 export function selectIsOnline(state) {
   return state.hasNetwork && state.isServerReachable;

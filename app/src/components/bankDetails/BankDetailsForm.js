@@ -18,7 +18,7 @@ import { Banner, Button, FormScreen } from '../ui';
 export function BankDetailsForm({ title, visibilityMessage, bankDetails, mutation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { displayName } = useProfile();
+  const displayName = useProfile()?.displayName;
   const accountNumberRef = useRef(null);
   const accountHolderRef = useRef(null);
   const [isRemoveOpen, setIsRemoveOpen] = useState(false);
