@@ -13,8 +13,18 @@ import { apiClient } from './apiClient';
 import { isTransientError } from './apiErrors';
 import { showError } from './feedback';
 
+/** Requests that the server has stored and whose entries are still in the queue. */
+const acknowledgedRequests = new WeakSet();
+
 function findNextEntry() {
-  return useExpenseQueueStore.getState().entries.find((entry) => !entry.rejection);
+  const { entries } = useExpenseQueueStore.getState();
+  return entries.find((entry) => !entry.rejection && !acknowledgedRequests.has(entry.request));
+}
+
+/** The entry stays until the lists contain the stored expense, so that its row does not vanish. */
+async function removeEntryAfterRefetch({ spaceId, request }) {
+  await invalidateForEvent({ type: 'expense.changed', spaceId });
+  await removeAcknowledgedExpense(request.id);
 }
 
 /** Sends one entry. Throws when it must be sent again; the server ignores a repeated id. */
@@ -29,9 +39,10 @@ async function sendExpense(expenseId) {
     showError(error);
     return;
   }
-  // The entry stays until the lists contain the stored expense, so that its row does not vanish.
-  await invalidateForEvent({ type: 'expense.changed', spaceId: entry.spaceId });
-  await removeAcknowledgedExpense(expenseId);
+  acknowledgedRequests.add(entry.request);
+  // Not awaited, so that a slow read does not delay the next entry. An entry whose removal fails is
+  // sent again when the queue is next opened.
+  Promise.allSettled([removeEntryAfterRefetch(entry)]);
 }
 
 /**

@@ -58,8 +58,8 @@ const DESCRIBERS_BY_TYPE = {
     route: tenantCount === 1 ? ['TenancyForm', { spaceId, memberId }] : ['Members', { spaceId }],
   }),
   bill_amount_needed: ({ spaceId, billId, title, period }, { space, t, formatters }) => ({
-    icon: 'receipt-text-edit-outline',
-    tone: 'purple',
+    icon: 'pencil-outline',
+    tone: 'warning',
     title: t('home.attention.billAmountNeeded', { title }),
     subtitle: t('home.attention.billDetails', {
       name: space.name,
@@ -73,26 +73,28 @@ const DESCRIBERS_BY_TYPE = {
     title: t('home.attention.billPaused', { title }),
     route: ['Bills', { spaceId }],
   }),
-  expense_rejected: ({ spaceId, title }, { t }) => ({
+  expense_rejected: ({ spaceId, expenseId, title }, { t }) => ({
     icon: 'cloud-alert-outline',
     tone: 'danger',
     title: t('home.attention.expenseRejected', { title }),
-    route: ['Space', { spaceId, screen: 'Expenses' }],
+    route: ['ExpenseDetail', { spaceId, expenseId }],
   }),
 };
 
 /**
  * Returns `{ key, icon, tone, title, subtitle, actionLabel?, route }` for each of `items`. An item of
- * a type that a newer server added, or of a space that the user has left, is omitted.
+ * a type that a newer server added, or of a space that the user has left, is omitted. A refused
+ * expense outlasts its space, because it stays in the queue until the user discards it.
  */
 export function describeAttentionItems(items, { spaces, t, formatters }) {
   return items.flatMap((item) => {
     const describeItem = DESCRIBERS_BY_TYPE[item.type];
     const space = spaces.find(({ id }) => id === item.spaceId);
-    if (!describeItem || !space) return [];
+    const isRelevant = Boolean(space) || item.type === 'expense_rejected';
+    if (!describeItem || !isRelevant) return [];
 
     const resourceId = item.chargeId ?? item.billId ?? item.expenseId ?? space.id;
     const key = [item.type, resourceId, item.period].join(':');
-    return { key, subtitle: space.name, ...describeItem(item, { space, t, formatters }) };
+    return { key, subtitle: space?.name, ...describeItem(item, { space, t, formatters }) };
   });
 }

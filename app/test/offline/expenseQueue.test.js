@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { signOut } from '../../src/queries/account';
 import { endSession, startSession } from '../../src/services/session';
 import {
   addExpense,
   CREATE_ROUTE,
   enterText,
+  LIST_ROUTE,
   openExpensesTab,
   pressButton,
   space,
@@ -40,6 +42,15 @@ const DEPARTED_REPLY = createErrorReply(409, 'member_departed', { name: 'Minjun'
 test('sends queued expenses in order on reconnect', async () => {
   const { api, setOnline } = await queueExpensesOffline(['Rice', 'Eggs']);
   await setOnline(true);
+
+  await waitForSentTitles(api, ['Rice', 'Eggs']);
+});
+
+test('sends the next expense while the lists are still being refetched', async () => {
+  const { api } = await openExpensesTab();
+  api.setRoutes({ [LIST_ROUTE]: () => new Promise(() => {}) });
+  await addExpense({ title: 'Rice' });
+  await addExpense({ title: 'Eggs' });
 
   await waitForSentTitles(api, ['Rice', 'Eggs']);
 });
@@ -126,6 +137,19 @@ test('keeps the form open when the queue cannot be stored', async () => {
   expect(getCurrentRoute().name).toBe('AddExpense');
 });
 
+test('offers on Home to discard an expense of a property that the user has lost', async () => {
+  const { api, restart, setOnline } = await queueExpensesOffline(['Rice']);
+  api.setRoutes({
+    'GET /home': { spaces: [], attentionItems: [] },
+    [CREATE_ROUTE]: createErrorReply(404, 'space_not_found'),
+  });
+  await restart();
+  await setOnline(true);
+  await pressButton(/Rice wasn’t saved/);
+
+  expect(await screen.findByRole('button', { name: 'Discard expense' })).toBeOnTheScreen();
+});
+
 describe('after the session expires', () => {
   async function expireSessionWithQueue() {
     const app = await openExpensesTab(failFirstCreate(createErrorReply(401, 'unauthenticated')));
@@ -156,4 +180,13 @@ test('signing out removes the queue and the cache from the device', async () => 
   await act(() => endSession());
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test('signing out removes the queue when the server has already ended the session', async () => {
+  const { api, profile } = await queueExpensesOffline(['Rice']);
+  api.setReachable(true);
+  api.setRoutes({ 'DELETE /auth/sessions/current': createErrorReply(401, 'unauthenticated') });
+  await act(() => signOut());
+
+  expect(await AsyncStorage.getItem(`hanjip.expenseQueue.${profile.id}`)).toBeNull();
 });
