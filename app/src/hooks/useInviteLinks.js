@@ -1,12 +1,13 @@
 import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 
-import { navigationRef } from '../navigation/navigationRef';
+import { useExternalNavigation } from './useExternalNavigation';
 
 const INVITE_LINK_PATTERN = /\/join\/([\w-]+)/i;
 
 /** Opens Join for `hanjip://join/CODE`. A link that arrives before sign-in waits for it. */
 export function useInviteLinks(isSignedIn) {
+  const navigate = useExternalNavigation();
   const [pendingLink, setPendingLink] = useState(null);
 
   useEffect(() => {
@@ -23,9 +24,9 @@ export function useInviteLinks(isSignedIn) {
     if (!pendingLink || !isSignedIn) return undefined;
     // The navigator registers the signed-in routes in the render after isSignedIn changes.
     const timer = setTimeout(() => {
-      navigationRef.navigate('Join', pendingLink);
+      navigate('Join', pendingLink);
       setPendingLink(null);
     });
     return () => clearTimeout(timer);
-  }, [pendingLink, isSignedIn]);
+  }, [pendingLink, isSignedIn, navigate]);
 }

@@ -1,5 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -54,14 +54,17 @@ export function BaseSheet({ label, onClose, children, ...modalProps }) {
     };
   }, []);
 
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  // Android calls the newest listener first, so subscribing only once keeps the top sheet first.
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   // A dismissal that ends after unmounting must not close a sheet that was opened since.
   function handleDismiss() {

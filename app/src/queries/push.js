@@ -14,6 +14,7 @@ const DEVICE_QUERY_OPTIONS = { networkMode: 'always', meta: { isPersisted: false
 
 /** The permission is read again when the app returns to the foreground, as from system settings. */
 export function usePushPermission() {
+  const { t } = useTranslation();
   const { push } = useAdapters();
   const { data: permission } = useQuery({
     ...DEVICE_QUERY_OPTIONS,
@@ -21,7 +22,11 @@ export function usePushPermission() {
     queryFn: () => push.getPermission(),
   });
   const { mutate } = useMutation({
-    mutationFn: () => push.requestPermission(),
+    async mutationFn() {
+      // expo-notifications documents that Android 13 prompts only once a channel exists.
+      await push.configureChannel(t('push.channelName'));
+      return push.requestPermission();
+    },
     onSuccess: (result) => queryClient.setQueryData(PERMISSION_QUERY_KEY, result),
   });
   return { permission, requestPermission: () => mutate() };

@@ -26,6 +26,25 @@ describe('Sheet', () => {
     expect(isHandled).toBe(true);
     expect(onClose).toHaveBeenCalledTimes(1);
   });
+
+  test('closes the top sheet first after the one below it renders again', async () => {
+    const closedTitles = [];
+    const renderSheet = (title) => (
+      <Sheet key={title} isOpen title={title} onClose={() => closedTitles.push(title)} />
+    );
+    const topSheet = renderSheet('Top');
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderComponent(<></>);
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    await screen.rerenderAsync(<>{[renderSheet('Bottom'), topSheet]}</>);
+    await screen.rerenderAsync(<>{[renderSheet('Bottom'), topSheet]}</>);
+    platform.restore();
+    const [, handleBackPress] = addEventListener.mock.lastCall;
+
+    handleBackPress();
+
+    expect(closedTitles).toEqual(['Top']);
+  });
 });
 
 describe('ActionSheet', () => {

@@ -1,23 +1,24 @@
 import { useEffect } from 'react';
 
 import { useAdapters } from '../../hooks/useAdapters';
+import { useExternalNavigation } from '../../hooks/useExternalNavigation';
 import { PushPromptSheet } from '../../modals/PushPromptSheet';
-import { navigationRef } from '../../navigation/navigationRef';
 import { useDeviceTokenRegistration, usePushPermission } from '../../queries/push';
 
 function useInboxOnPushTap() {
   const { push } = useAdapters();
+  const navigate = useExternalNavigation();
   useEffect(() => {
     let timer;
     const unsubscribe = push.subscribeToTaps(() => {
       // On a cold start the navigator becomes ready after this effect has run.
-      timer = setTimeout(() => navigationRef.navigate('Inbox'));
+      timer = setTimeout(() => navigate('Inbox'));
     });
     return () => {
       unsubscribe();
       clearTimeout(timer);
     };
-  }, [push]);
+  }, [push, navigate]);
 }
 
 /** Asks for the push permission, registers the device's token and opens tapped pushes. */

@@ -1,6 +1,6 @@
 import { normalizeDigits } from '@hanjip/domain/money';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing, tones } from '../../config/theme';
 import { useDirection } from '../../hooks/useDirection';
@@ -14,7 +14,8 @@ const NUMERIC_INPUT_PROPS = {
   textContentType: 'oneTimeCode',
 };
 const ALPHANUMERIC_INPUT_PROPS = {
-  keyboardType: 'ascii-capable',
+  // Each platform's Latin keyboard. The default one would type Hangul or Devanagari.
+  keyboardType: Platform.select({ ios: 'ascii-capable', android: 'visible-password' }),
   autoCapitalize: 'characters',
   autoComplete: 'off',
 };

@@ -1,4 +1,4 @@
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { Text as NativeText, PixelRatio, StyleSheet } from 'react-native';
 
 import { NUMERIC_FONT_FAMILIES } from '../../config/fonts';
 import { getColor, textVariants } from '../../config/theme';
@@ -7,7 +7,8 @@ import { useTextStyle } from '../../hooks/useTextStyle';
 import { getTextAlignmentStyle } from '../../utils/textAlignment';
 import { getWritingDirection, markWritingDirection } from '../../utils/writingDirection';
 
-const WON_AMOUNT_PATTERN = /(₩\d+(?:,\d+)*)/;
+// The digits are optional: Bengali and Nepali amounts use their own digits beside the won sign.
+const WON_AMOUNT_PATTERN = /(₩(?:\d+(?:,\d+)*)?)/;
 const LARGE_FONT_SIZE = 20;
 
 /** Sets each won amount of a string in the numeric font, which has a glyph for the won sign. */
@@ -25,6 +26,15 @@ function applyNumericFont(content, weight) {
   );
 }
 
+/**
+ * `adjustsFontSizeToFit` on iOS shrinks text to 4 points when layout rounds its box to just under
+ * a fixed `lineHeight`, because no font size then fits. One spare point prevents that.
+ */
+function getFittingStyle(style, maxFontSizeMultiplier) {
+  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier);
+  return { minHeight: StyleSheet.flatten(style).lineHeight * fontScale + 1 };
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -32,19 +42,21 @@ export function Text({
   language,
   writingDirection,
   isNumeric = false,
+  maxFontSizeMultiplier = textVariants[variant].fontSize >= LARGE_FONT_SIZE ? 1.4 : 2,
   style,
   children,
   ...textProps
 }) {
   const layoutDirection = useDirection();
   const textStyle = useTextStyle(variant, language);
-  const { fontSize, weight } = textVariants[variant];
+  const { weight } = textVariants[variant];
   const baseDirection = writingDirection ?? getWritingDirection(children, layoutDirection);
   const content = markWritingDirection(children, baseDirection);
 
   return (
     <NativeText
-      maxFontSizeMultiplier={fontSize >= LARGE_FONT_SIZE ? 1.4 : 2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      lineBreakStrategyIOS="hangul-word"
       {...textProps}
       style={[
         styles.text,
@@ -52,6 +64,8 @@ export function Text({
         getTextAlignmentStyle(align, layoutDirection, baseDirection),
         { color: getColor(color) },
         isNumeric && [styles.numeric, { fontFamily: NUMERIC_FONT_FAMILIES[weight] }],
+        textProps.adjustsFontSizeToFit &&
+          getFittingStyle([textStyle, style], maxFontSizeMultiplier),
         style,
       ]}
     >

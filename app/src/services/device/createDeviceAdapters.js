@@ -1,10 +1,15 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { I18nManager } from 'react-native';
 
 import { documents } from './documents';
 import { photos } from './photos';
 import { push } from './push';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
+
+// The root `direction` style mirrors the layout. With this on, Android marks each right-to-left
+// node as swapped under a root that is not, and then reconfigures the whole tree on every commit.
+I18nManager.swapLeftAndRightInRTL(false);
 
 export function createDeviceAdapters({ apiUrl }) {
   if (!/^https?:\/\//.test(apiUrl ?? '')) {
