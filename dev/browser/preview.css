@@ -2,3 +2,8 @@
 textarea {
   field-sizing: content;
 }
+
+/* iOS wraps Korean between words (lineBreakStrategyIOS). */
+body {
+  word-break: keep-all;
+}

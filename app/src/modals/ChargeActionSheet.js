@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { CHARGE_ACTION_APPEARANCES } from '../config/chargeActions';
 import { useFormatters } from '../hooks/useFormatters';
 import { useChargeActionMutation } from '../queries/charges';
 import { showSuccess } from '../services/feedback';
@@ -25,6 +26,7 @@ export function ChargeActionSheet({ action, household, charge, onClose }) {
     <ConfirmSheet
       isOpen
       onClose={onClose}
+      icon={CHARGE_ACTION_APPEARANCES[action].icon}
       title={t(`rent.actions.${action}.question`)}
       message={t(`rent.actions.${action}.consequence`, {
         name: household.getMemberName(charge.memberId),

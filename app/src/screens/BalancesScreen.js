@@ -39,7 +39,7 @@ export function BalancesScreen({ navigation, route }) {
     >
       <QueryState
         queries={[householdQuery, balancesQuery]}
-        skeleton={<ListSkeleton hasSummary leading="circle" />}
+        skeleton={<ListSkeleton hasSummary summaryHeight={165} leading="circle" />}
       >
         {([household, balances]) => (
           <>

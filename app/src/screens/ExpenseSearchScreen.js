@@ -87,6 +87,7 @@ export function ExpenseSearchScreen({ route }) {
           isLabelHidden
         />
         <ChipGroup
+          variant="surface"
           label={t('expenses.category')}
           options={[
             { value: ALL_CATEGORIES, label: t('expenses.allCategories') },

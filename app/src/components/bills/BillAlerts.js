@@ -32,7 +32,7 @@ export function BillAlerts({ bill, household: { ownMember, getMemberName } }) {
     <>
       {bill.isPaused && (
         <AlertCard
-          tone="danger"
+          tone="warning"
           icon="pause"
           title={t('bills.pausedTitle')}
           message={t('bills.pausedMessage')}

@@ -26,6 +26,7 @@ export function BillPeriodBanner({ bill, period, currency }) {
         onAction={() => setIsConfirmingSkip(true)}
       />
       <ConfirmSheet
+        icon="skip-next-outline"
         isOpen={isConfirmingSkip}
         onClose={() => setIsConfirmingSkip(false)}
         title={t('bills.skipTitle', { month })}

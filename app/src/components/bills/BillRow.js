@@ -7,7 +7,7 @@ import { CategoryTile } from '../expenses/CategoryTile';
 import { Amount, Badge, ListRow, Text } from '../ui';
 
 const STATUS_BADGES = {
-  paused: { tone: 'danger', icon: 'pause' },
+  paused: { tone: 'warning', icon: 'pause' },
   amountNeeded: { tone: 'warning' },
 };
 

@@ -10,6 +10,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { getTextAlignmentStyle } from '../../utils/textAlignment';
 import { validateFormValues } from '../../utils/validateFormValues';
+import { getWritingDirection } from '../../utils/writingDirection';
 import { BaseInput, FieldError, IconButton } from '../ui';
 
 const MAX_INPUT_HEIGHT = 132;
@@ -24,6 +25,7 @@ export function MessageComposer({ onSend }) {
   const [validationError, setValidationError] = useState(null);
   const hasText = draft.trim() !== '';
   const error = hasText && !isOnline ? t('chat.offline') : validationError;
+  const verticalPadding = (sizes.touchTarget - textStyle.lineHeight) / 2;
 
   function changeDraft(text) {
     setDraft(text);
@@ -54,7 +56,12 @@ export function MessageComposer({ onSend }) {
           placeholder={t('chat.placeholder')}
           value={draft}
           onChangeText={changeDraft}
-          style={[textStyle, styles.input, getTextAlignmentStyle('start', direction, direction)]}
+          style={[
+            textStyle,
+            styles.input,
+            { paddingTop: verticalPadding, paddingBottom: verticalPadding },
+            getTextAlignmentStyle('start', direction, getWritingDirection(draft, direction)),
+          ]}
         />
         <IconButton
           icon="send"
@@ -81,8 +88,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     maxHeight: MAX_INPUT_HEIGHT,
     paddingHorizontal: spacing.lg,
-    paddingTop: 10,
-    paddingBottom: 10,
     borderRadius: radii.xl,
     backgroundColor: colors.surface,
   },

@@ -38,7 +38,14 @@ export function DashboardView({ home, onRefresh, onCreateOrJoin }) {
           getSectionTitle={() => t('home.properties')}
           isJoined={false}
           onRefresh={() => Promise.all([dashboardQuery.refetch(), onRefresh()])}
-          footer={<Button icon="plus" label={t('home.createOrJoin')} onPress={onCreateOrJoin} />}
+          footer={
+            <Button
+              variant="text"
+              icon="plus"
+              label={t('home.createOrJoin')}
+              onPress={onCreateOrJoin}
+            />
+          }
           header={
             <>
               {properties.length > 0 && <CollectionSummary properties={properties} />}

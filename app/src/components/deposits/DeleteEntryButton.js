@@ -27,6 +27,7 @@ export function DeleteEntryButton({ entry, currency, mutation }) {
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
+        icon="trash-can-outline"
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title={t('deposits.form.deleteTitle')}

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useDepositStatus } from '../../hooks/useDepositStatus';
 import { CardHeading } from '../home/CardHeading';
 import { MemberAvatar } from '../space/MemberAvatar';
-import { Amount, Card, Divider, Text } from '../ui';
+import { Amount, Card, Divider, Icon, Text } from '../ui';
 import { DepositFigures } from './DepositFigures';
 
 export function DepositCard({ deposit, household }) {
@@ -23,9 +24,12 @@ export function DepositCard({ deposit, household }) {
         subtitleColor={status.color}
         trailing={
           <>
-            <Text variant="caption" color="textSecondary" align="end">
-              {t('deposits.held')}
-            </Text>
+            <View style={styles.caption}>
+              <Text variant="caption" color="textSecondary" align="end">
+                {t('deposits.held')}
+              </Text>
+              <Icon name="chevron-right" size={18} color="textSecondary" />
+            </View>
             <Amount amountMinor={deposit.heldMinor} currency={currency} align="end" />
           </>
         }
@@ -35,3 +39,7 @@ export function DepositCard({ deposit, household }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  caption: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -25,6 +25,7 @@ export function DiscardGuard({ form }) {
 
   return (
     <ConfirmSheet
+      icon="pencil-off-outline"
       isOpen={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
       title={t('form.discardTitle')}

@@ -2,6 +2,7 @@ import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { CHARGE_ACTION_APPEARANCES } from '../../config/chargeActions';
 import { IconTile, ListRow, RowGroup, SectionHeader } from '../ui';
 
 /**
@@ -13,23 +14,23 @@ export function ChargeManagement({ household, charge, offersMarkPaid, onSelect }
   const navigation = useNavigation();
   const isUnpaid = isChargeUnpaid(charge);
   const actions = [
-    offersMarkPaid && { name: 'markPaid', icon: 'cash-check', tone: 'success' },
-    charge.status === 'paid' && { name: 'undoPayment', icon: 'undo', tone: 'warning' },
-    charge.status === 'voided' && { name: 'restore', icon: 'restore', tone: 'success' },
-    isUnpaid && { name: 'correct', icon: 'pencil-outline', tone: 'info' },
-    isUnpaid && { name: 'void', icon: 'cancel', tone: 'danger' },
+    offersMarkPaid && 'markPaid',
+    charge.status === 'paid' && 'undoPayment',
+    charge.status === 'voided' && 'restore',
+    isUnpaid && 'correct',
+    isUnpaid && 'void',
   ].filter(Boolean);
 
   return (
     <>
       <SectionHeader title={t('rent.manage')} />
       <RowGroup>
-        {actions.map(({ name, icon, tone }) => (
+        {actions.map((name) => (
           <ListRow
             key={name}
             title={t(`rent.actions.${name}.label`)}
             subtitle={t(`rent.actions.${name}.hint`)}
-            leading={<IconTile icon={icon} tone={tone} />}
+            leading={<IconTile {...CHARGE_ACTION_APPEARANCES[name]} />}
             onPress={() => onSelect(name)}
           />
         ))}

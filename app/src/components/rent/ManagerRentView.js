@@ -9,11 +9,11 @@ import { combineQueries } from '../../queries/combineQueries';
 import { useTenanciesQuery } from '../../queries/tenancies';
 import { buildManagerRows, getPropertyDate } from '../../utils/rentOverview';
 import { ListSkeleton } from '../skeletons';
+import { RentAccountSection } from '../spaceSettings/RentAccountSection';
 import { EmptyState, List, QueryState } from '../ui';
 import { CollectionCard } from './CollectionCard';
 import { OrganiserCharge } from './OrganiserCharge';
 import { ReceiptReviewRow } from './ReceiptReviewRow';
-import { RentAccountCard } from './RentAccountCard';
 import { TenantChargeRow } from './TenantChargeRow';
 import { UnchargedTenantRow } from './UnchargedTenantRow';
 
@@ -97,7 +97,7 @@ export function ManagerRentView({ household, selectedPeriod, onSelectPeriod }) {
             {() => <NoTenantsState spaceId={space.id} />}
           </QueryState>
         }
-        footer={query.data && <RentAccountCard space={space} />}
+        footer={query.data && <RentAccountSection space={space} />}
       />
       {tenancyToCharge && (
         <AddChargeSheet

@@ -19,7 +19,7 @@ export function OwnChargeCard({ charge, household }) {
         <Button
           label={t('receipts.view')}
           icon="receipt-text-outline"
-          variant="secondary"
+          variant="neutral"
           onPress={() => navigation.navigate('ChargeDetail', { spaceId, chargeId: charge.id })}
         />
       )}

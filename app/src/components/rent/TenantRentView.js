@@ -48,6 +48,15 @@ function TenantRentList({ household, charges, tenancy, onRefresh }) {
       nextChargePeriod: tenancy.nextChargePeriod,
       today: getPropertyDate(space),
     });
+  const hasCharges = charges.length > 0;
+  const noChargesState = (
+    <NoChargesState
+      tenancy={tenancy}
+      upcomingCharge={upcomingCharge}
+      currency={space.currency}
+      isCompact={hasCharges}
+    />
+  );
 
   return (
     <List
@@ -56,24 +65,25 @@ function TenantRentList({ household, charges, tenancy, onRefresh }) {
       renderItem={(charge) => <MonthRow space={space} charge={charge} />}
       onRefresh={onRefresh}
       header={
-        <>
-          {featuredCharge ? (
-            <OwnChargeCard charge={featuredCharge} household={household} />
-          ) : (
-            <NoChargesState
-              tenancy={tenancy}
-              upcomingCharge={upcomingCharge}
-              currency={space.currency}
-              isCompact={charges.length > 0}
-            />
-          )}
-          <RentAccountCard space={space} />
-        </>
-      }
-      footer={
-        tenancy?.monthlyRentMinor > 0 && (
-          <LeaseSummary space={space} tenancy={tenancy} upcomingCharge={upcomingCharge} />
+        hasCharges && (
+          <>
+            {featuredCharge ? (
+              <OwnChargeCard charge={featuredCharge} household={household} />
+            ) : (
+              noChargesState
+            )}
+            <RentAccountCard space={space} />
+          </>
         )
+      }
+      empty={!hasCharges && noChargesState}
+      footer={
+        <>
+          {!hasCharges && <RentAccountCard space={space} />}
+          {tenancy?.monthlyRentMinor > 0 && (
+            <LeaseSummary space={space} tenancy={tenancy} upcomingCharge={upcomingCharge} />
+          )}
+        </>
       }
     />
   );

@@ -7,10 +7,10 @@ import {
   SkeletonSummary,
 } from './parts';
 
-export function ListSkeleton({ hasSummary = false, rowCount = 4, leading }) {
+export function ListSkeleton({ hasSummary = false, summaryHeight, rowCount = 4, leading }) {
   return (
     <SkeletonGroup>
-      {hasSummary && <SkeletonSummary />}
+      {hasSummary && <SkeletonSummary height={summaryHeight} />}
       {hasSummary && <SkeletonHeading />}
       <SkeletonRows rowCount={rowCount} leading={leading} />
     </SkeletonGroup>

@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 52 },
   checkbox: { flex: 1 },
   member: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  labels: { flex: 1 },
+  labels: { flex: 1, paddingVertical: spacing.xs },
   percentInput: { width: 96 },
   shareInput: { width: 132 },
 });

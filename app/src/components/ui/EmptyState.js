@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { Button } from './Button';
 import { Illustration } from './Illustration';
 import { TextSlot } from './TextSlot';
+
+// Below this window height, the large illustration would push the action off the screen.
+const MIN_HEIGHT_FOR_LARGE_ILLUSTRATION = 640;
 
 export function EmptyState({
   illustration,
@@ -16,9 +19,11 @@ export function EmptyState({
   children,
   style,
 }) {
+  const isShortWindow = useWindowDimensions().height < MIN_HEIGHT_FOR_LARGE_ILLUSTRATION;
+
   return (
     <View style={[styles.container, !isCompact && styles.expanded, style]}>
-      <Illustration name={illustration} width={isCompact ? 130 : 200} />
+      <Illustration name={illustration} width={isCompact || isShortWindow ? 130 : 200} />
       <View style={styles.texts}>
         <TextSlot
           content={title}

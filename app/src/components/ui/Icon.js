@@ -5,7 +5,7 @@ import { getColor } from '../../config/theme';
 import { useDirection } from '../../hooks/useDirection';
 
 const DIRECTIONAL_NAME_PATTERN =
-  /^((arrow|chevron|chevron-double)-(left|right)|send|logout|undo|exit-to-app)/;
+  /^((arrow|chevron|chevron-double)-(left|right)|send|logout|undo|skip-next|exit-to-app)/;
 
 /** A decorative icon: the control or row that contains it carries the accessible name. */
 export function Icon({ name, size = 22, color = 'text', style }) {

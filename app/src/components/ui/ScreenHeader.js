@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../../config/theme';
 import { IconButton } from './IconButton';
 import { TextSlot } from './TextSlot';
+
+// Below this window width, a title beside action buttons needs the smaller font to fit.
+const MIN_WIDTH_FOR_LARGE_TITLE = 360;
 
 export function ScreenHeader({
   title,
@@ -16,6 +19,8 @@ export function ScreenHeader({
   style,
 }) {
   const { t } = useTranslation();
+  const { width: windowWidth } = useWindowDimensions();
+  const titleVariant = actions && windowWidth < MIN_WIDTH_FOR_LARGE_TITLE ? 'heading' : 'title';
   const variant = isOnSurface ? 'muted' : 'surface';
 
   return (
@@ -38,7 +43,12 @@ export function ScreenHeader({
       )}
       <View style={styles.titles}>
         {leading}
-        <TextSlot content={title} role="heading" variant="title" numberOfLines={subtitle ? 1 : 2} />
+        <TextSlot
+          content={title}
+          role="heading"
+          variant={titleVariant}
+          numberOfLines={subtitle ? 1 : 2}
+        />
         <TextSlot content={subtitle} variant="caption" color="textSecondary" numberOfLines={1} />
       </View>
       {actions ? <View style={styles.actions}>{actions}</View> : null}

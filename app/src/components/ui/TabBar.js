@@ -85,7 +85,13 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', paddingTop: spacing.sm, backgroundColor: colors.surface },
+  bar: {
+    flexDirection: 'row',
+    paddingTop: spacing.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   tab: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', gap: 2 },
   iconPill: {
     width: 56,

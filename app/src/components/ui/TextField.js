@@ -37,7 +37,7 @@ export function TextField({
   const { value, maxLength, multiline, editable } = inputProps;
   const isSmall = size === 'small';
   // A number keeps its currency symbol on the left and its percent sign on the right.
-  const boxDirection = isNumeric ? 'ltr' : layoutDirection;
+  const boxDirection = isNumeric && (prefix || suffix) ? 'ltr' : layoutDirection;
 
   const counter =
     hasCounter &&
