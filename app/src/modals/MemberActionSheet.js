@@ -24,7 +24,7 @@ export function MemberActionSheet({ household, member, onClose, onInviteGuest, o
     label: t('members.moveOut'),
     description: t('members.moveOutHint'),
     icon: 'truck-outline',
-    tone: 'info',
+    tone: 'purple',
     onPress: () => navigation.navigate('MoveOut', params),
   };
   const inviteGuest = {

@@ -31,6 +31,12 @@ const BLOCKER_APPEARANCES = {
   deposit_held: { icon: 'safe-square-outline', tone: 'info' },
 };
 
+function getBlockerAppearance({ code, amountMinor }) {
+  const appearance = BLOCKER_APPEARANCES[code];
+  const isCredit = code === 'net_not_zero' && amountMinor > 0;
+  return isCredit ? { ...appearance, tone: 'success' } : appearance;
+}
+
 export function DepartureBlockers({ blockers, currency, onSelect }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
@@ -40,7 +46,7 @@ export function DepartureBlockers({ blockers, currency, onSelect }) {
         <ListRow
           key={blocker.code}
           {...describeBlocker(blocker, formatMoney(Math.abs(blocker.amountMinor), currency), t)}
-          leading={<IconTile {...BLOCKER_APPEARANCES[blocker.code]} />}
+          leading={<IconTile {...getBlockerAppearance(blocker)} />}
           titleLines={0}
           hasChevron
           onPress={() => onSelect(blocker.code)}
