@@ -5,21 +5,23 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
+import { memoize } from './memoize.js';
+
 // A calendar date is a 'YYYY-MM-DD' string and a period is a 'YYYY-MM' string. Both compare
 // correctly with < and >. Date objects exist only inside these functions.
 
 const DATE_FORMAT = 'yyyy-MM-dd';
 
 // Constructing an Intl.DateTimeFormat costs far more than using one.
-const formattersByTimeZone = new Map();
-
-function getDateFormatter(timeZone) {
-  if (!formattersByTimeZone.has(timeZone)) {
-    const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
-    formattersByTimeZone.set(timeZone, new Intl.DateTimeFormat('en-US', options));
-  }
-  return formattersByTimeZone.get(timeZone);
-}
+const getDateFormatter = memoize(
+  (timeZone) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    }),
+);
 
 /**
  * Returns the calendar date of `instant` in the IANA `timeZone`, or on this device without one.

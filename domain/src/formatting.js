@@ -1,19 +1,11 @@
 import { getTextDirection } from './languages.js';
+import { memoize } from './memoize.js';
 import { getCurrencyDecimals, toDecimalString } from './money.js';
 
 const MINUS_SIGN = '\u2212';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 const BASIS_POINTS_PER_UNIT = 10_000;
-
-/** Caches by argument, because constructing an Intl formatter costs far more than using one. */
-function memoize(createValue) {
-  const values = new Map();
-  return (key) => {
-    if (!values.has(key)) values.set(key, createValue(key));
-    return values.get(key);
-  };
-}
 
 function getSign(amountMinor, isSigned) {
   if (amountMinor < 0) return MINUS_SIGN;

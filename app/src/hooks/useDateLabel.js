@@ -1,4 +1,5 @@
 import { addCalendarDays } from '@hanjip/domain/dates';
+import { memoize } from '@hanjip/domain/memoize';
 import { useTranslation } from 'react-i18next';
 
 import { getDeviceDate } from '../utils/deviceDate';
@@ -11,9 +12,12 @@ export function useDateLabel() {
   const today = getDeviceDate();
   const yesterday = addCalendarDays(today, -1);
 
-  return function getDateLabel(date) {
+  function createLabel(date) {
     if (date === today) return t('common.today');
     if (date === yesterday) return t('common.yesterday');
     return date.slice(0, 4) === today.slice(0, 4) ? formatWeekdayDate(date) : formatFullDate(date);
-  };
+  }
+
+  // A long list asks once per row, and Intl is slow on Hermes.
+  return memoize(createLabel);
 }

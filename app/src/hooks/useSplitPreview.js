@@ -1,4 +1,5 @@
 import { useStore } from '@tanstack/react-form';
+import { useDeferredValue } from 'react';
 
 import { previewSplit } from '../utils/splitRows';
 
@@ -6,7 +7,8 @@ import { previewSplit } from '../utils/splitRows';
 export function useSplitPreview(form, currency) {
   const rows = useStore(form.store, (state) => state.values.participants);
   const splitMode = useStore(form.store, (state) => state.values.splitMode);
-  const amountText = useStore(form.store, (state) => state.values.amountMinor);
+  // A new amount changes every row's share, so the rows update after the keystroke is painted.
+  const amountText = useDeferredValue(useStore(form.store, (state) => state.values.amountMinor));
   const payerMemberId = useStore(form.store, (state) => state.values.payerMemberId);
   return {
     rows,

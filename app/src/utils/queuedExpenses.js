@@ -16,6 +16,7 @@ export function toQueuedExpense(queueEntry) {
  * belong to another month come first, with `isPinned`, so that none is out of sight.
  */
 export function mergeQueuedExpenses({ storedExpenses, queueEntries, period }) {
+  if (queueEntries.length === 0) return storedExpenses;
   const storedIds = new Set(storedExpenses.map((expense) => expense.id));
   const queuedExpenses = queueEntries
     .filter((entry) => !storedIds.has(entry.request.id))

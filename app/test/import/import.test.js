@@ -126,6 +126,20 @@ test("the preview compares each balance with the file's total", async () => {
   expect(screen.getByText('Differs by ₩1')).toBeOnTheScreen();
 });
 
+test('the preview does not count an existing balance as a difference', async () => {
+  const { api, tenant } = await openImport();
+  const people = [{ name: 'Sita', memberId: tenant.id, netMinor: 7000, fileTotalMinor: 2000 }];
+  api.setRoutes({
+    [IMPORT_ROUTE]: buildSummary({ tenant }, { people }),
+    'GET /spaces/:spaceId/balances': { items: [{ memberId: tenant.id, netMinor: 5000 }] },
+  });
+
+  await pressButton('Choose file');
+  await pressButton('Preview import');
+
+  expect(await screen.findByText('Matches the file')).toBeOnTheScreen();
+});
+
 test('the preview gives the line and reason of a skipped row', async () => {
   const skippedRows = [{ lineNumber: 4, code: 'other_currency', title: 'eSIM', currency: 'USD' }];
   await openPreview({ summary: { skippedRows } });

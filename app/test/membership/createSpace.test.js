@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 
+import { getTimeZoneLabel } from '../../src/utils/timeZones';
 import { renderApp } from '../support/renderApp';
 import { createErrorReply } from '../support/startApiStub';
 import { fillField, listRequestBodies, pressButton } from './membershipFixtures';
@@ -55,6 +56,10 @@ test.each([
   await openForm('CreateProperty');
 
   expect(screen.getByRole('button', { name: `Time zone, ${expectedCity}` })).toBeOnTheScreen();
+});
+
+test('names a time zone in the chosen language', () => {
+  expect(getTimeZoneLabel('Asia/Seoul', 'ko')).toBe('대한민국 시간');
 });
 
 test('shows field errors and sends nothing', async () => {

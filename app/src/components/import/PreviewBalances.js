@@ -3,11 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useBalancesQuery } from '../../queries/balances';
+import { findNetMinor } from '../../utils/balances';
 import { Amount, Badge, ListRow, RowGroup, SectionHeader, Text } from '../ui';
 import { PersonAvatar } from './PersonAvatar';
 
-function differsFromFile({ netMinor, fileTotalMinor }) {
-  return fileTotalMinor !== null && fileTotalMinor !== netMinor;
+/** The file's total matches the resulting net, or else what the import adds to the current net. */
+function differsFromFile({ netMinor, currentNetMinor, fileTotalMinor }) {
+  return ![null, netMinor, netMinor - currentNetMinor].includes(fileTotalMinor);
 }
 
 function FileComparison({ person, currency }) {
@@ -32,9 +35,14 @@ function FileComparison({ person, currency }) {
 }
 
 /** Each person's net after the import, beside the total that the file states for them. */
-export function PreviewBalances({ household, people }) {
+export function PreviewBalances({ household, people: previewPeople }) {
   const { t } = useTranslation();
-  const { currency } = household.space;
+  const { id: spaceId, currency } = household.space;
+  const balances = useBalancesQuery(spaceId).data ?? [];
+  const people = previewPeople.map((person) => ({
+    ...person,
+    currentNetMinor: findNetMinor(balances, person.memberId),
+  }));
 
   return (
     <>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { getTimeZoneCity, listTimeZoneOptions } from '../../utils/timeZones';
+import { getTimeZoneLabel, listTimeZoneOptions } from '../../utils/timeZones';
 import { SearchableField } from './SearchableField';
 
 export function TimeZoneField({ form }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   return (
     <SearchableField
       form={form}
@@ -12,8 +12,8 @@ export function TimeZoneField({ form }) {
       label={t('spaceForm.timeZone')}
       hint={t('spaceForm.timeZoneHint')}
       icon="earth"
-      getValueLabel={getTimeZoneCity}
-      listOptions={listTimeZoneOptions}
+      getValueLabel={(timeZone) => getTimeZoneLabel(timeZone, i18n.language)}
+      listOptions={(timeZone) => listTimeZoneOptions(timeZone, i18n.language)}
     />
   );
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getTimeZoneCity } from '../../utils/timeZones';
+import { getTimeZoneLabel } from '../../utils/timeZones';
 import { DetailRow, RowGroup, SectionHeader } from '../ui';
 
 export function SpaceDetails({ space }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const isProperty = space.kind === 'property';
   const reminderText =
@@ -30,7 +30,10 @@ export function SpaceDetails({ space }) {
           />
         )}
         {isProperty && <DetailRow label={t('spaceForm.reminderLeadDays')} value={reminderText} />}
-        <DetailRow label={t('spaceForm.timeZone')} value={getTimeZoneCity(space.timeZone)} />
+        <DetailRow
+          label={t('spaceForm.timeZone')}
+          value={getTimeZoneLabel(space.timeZone, i18n.language)}
+        />
       </RowGroup>
     </>
   );
