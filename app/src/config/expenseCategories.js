@@ -1,5 +1,5 @@
 /** Icon and tone of each expense category, in the order of the form, the default first. */
-export const CATEGORY_STYLES = {
+export const CATEGORY_APPEARANCES = {
   other: { icon: 'tag-outline', tone: 'pink' },
   utilities: { icon: 'flash-outline', tone: 'warning' },
   groceries: { icon: 'cart-outline', tone: 'success' },
@@ -8,7 +8,7 @@ export const CATEGORY_STYLES = {
 };
 
 export function getCategoryOptions(t) {
-  return Object.entries(CATEGORY_STYLES).map(([category, { icon }]) => ({
+  return Object.entries(CATEGORY_APPEARANCES).map(([category, { icon }]) => ({
     value: category,
     label: t(`categories.${category}`),
     icon,

@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { combineQueries } from '../queries/combineQueries';
-import { useMembersQuery, useSpaceQuery } from '../queries/currentSpace';
+import { useMembersQuery } from '../queries/members';
+import { useSpaceQuery } from '../queries/spaces';
 
 function createHousehold(space, members, t) {
   const membersById = new Map(members.map((member) => [member.id, member]));

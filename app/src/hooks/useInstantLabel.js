@@ -11,7 +11,7 @@ export function useInstantLabel() {
   const getDateLabel = useDateLabel();
 
   return function getInstantLabel(instant) {
-    const day = getDateLabel(getDeviceDate(new Date(instant)));
+    const day = getDateLabel(getDeviceDate(instant));
     return t('instant.dayAndTime', { day, time: formatTime(instant) });
   };
 }

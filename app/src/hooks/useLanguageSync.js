@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useUpdateProfileMutation } from '../queries/account';
+import { useUpdateProfileMutation } from '../queries/profile';
 import { useIsOnline } from './useIsOnline';
 import { useProfile } from './useProfile';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DisplayNameField } from '../components/account/DisplayNameField';
 import { SubmitButton } from '../components/form/SubmitButton';
 import { useRequestForm } from '../hooks/useRequestForm';
-import { useUpdateProfileMutation } from '../queries/account';
+import { useUpdateProfileMutation } from '../queries/profile';
 import { showSuccess } from '../services/feedback';
 import { Sheet } from './Sheet';
 

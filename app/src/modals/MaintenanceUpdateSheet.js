@@ -8,8 +8,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormField, FormTextField, SubmitButton } from '../components/form';
-import { STATUS_APPEARANCE } from '../components/maintenance/statusAppearance';
 import { ChipGroup, Field } from '../components/ui';
+import { MAINTENANCE_STATUS_APPEARANCES } from '../config/maintenanceStatuses';
 import { useRequestForm } from '../hooks/useRequestForm';
 import { useCreateMaintenanceUpdateMutation } from '../queries/maintenance';
 import { showSuccess } from '../services/feedback';
@@ -23,7 +23,7 @@ export function MaintenanceUpdateSheet({ spaceId, request, isOpen, onClose }) {
   const statusOptions = MAINTENANCE_STATUSES.map((status) => ({
     value: status,
     label: t(`maintenance.status.${status}`),
-    icon: STATUS_APPEARANCE[status].icon,
+    icon: MAINTENANCE_STATUS_APPEARANCES[status].icon,
   }));
 
   const form = useRequestForm({

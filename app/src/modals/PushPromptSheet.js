@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { IconTile, ListRow } from '../components/ui';
 import { navigationRef } from '../navigation/navigationRef';
-import { useSpacesQuery } from '../queries/currentSpace';
 import { usePushPrompt } from '../queries/push';
+import { useSpacesQuery } from '../queries/spaces';
 import { ConfirmSheet } from './ConfirmSheet';
 
 function subscribeToNavigation(listener) {
@@ -22,7 +22,7 @@ function isHomeFocused() {
  */
 export function PushPromptSheet({ onAccept }) {
   const { t } = useTranslation();
-  const { isPending, markAnswered } = usePushPrompt();
+  const { isUnanswered, markAnswered } = usePushPrompt();
   const hasSpace = useSpacesQuery().data?.length > 0;
   const isOnHome = useSyncExternalStore(subscribeToNavigation, isHomeFocused);
 
@@ -33,7 +33,7 @@ export function PushPromptSheet({ onAccept }) {
 
   return (
     <ConfirmSheet
-      isOpen={isPending && hasSpace && isOnHome}
+      isOpen={isUnanswered && hasSpace && isOnHome}
       onClose={markAnswered}
       title={t('push.promptTitle')}
       message={t('push.promptMessage')}

@@ -4,7 +4,7 @@ import { apiClient } from '../services/apiClient';
 import { getSpaceQueryKey } from './queryKeys';
 import { useApiMutation } from './useApiMutation';
 
-function getPath(spaceId) {
+function getBankDetailsPath(spaceId) {
   return `/spaces/${spaceId}/own-bank-details`;
 }
 
@@ -12,7 +12,7 @@ function getPath(spaceId) {
 export function useOwnBankDetailsQuery(spaceId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'bankDetails'),
-    queryFn: () => apiClient.get(getPath(spaceId)),
+    queryFn: () => apiClient.get(getBankDetailsPath(spaceId)),
   });
 }
 
@@ -24,8 +24,8 @@ export function useSetOwnBankDetailsMutation(spaceId) {
     eventType: 'settlement.changed',
     mutationFn: (bankDetails) =>
       bankDetails
-        ? apiClient.put(getPath(spaceId), bankDetails)
-        : apiClient.delete(getPath(spaceId)),
+        ? apiClient.put(getBankDetailsPath(spaceId), bankDetails)
+        : apiClient.delete(getBankDetailsPath(spaceId)),
     onSuccess: (_, bankDetails) =>
       queryClient.setQueryData(getSpaceQueryKey(spaceId, 'bankDetails'), { bankDetails }),
   });

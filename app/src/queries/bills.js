@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { apiClient } from '../services/apiClient';
+import { apiClient, fetchItems } from '../services/apiClient';
 import { invalidateForEvent } from './invalidation';
 import { getSpaceQueryKey } from './queryKeys';
 import { useApiMutation } from './useApiMutation';
@@ -16,7 +16,7 @@ function useBillMutation(spaceId, options) {
 export function useBillsQuery(spaceId, options) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'bills'),
-    queryFn: async () => (await apiClient.get(getBillsPath(spaceId))).items,
+    queryFn: () => fetchItems(getBillsPath(spaceId)),
     ...options,
   });
 }

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { apiClient } from '../services/apiClient';
+import { apiClient, fetchItems } from '../services/apiClient';
 import { getSpaceQueryKey } from './queryKeys';
 import { useApiMutation } from './useApiMutation';
 
@@ -11,7 +11,7 @@ function getDepositPath(spaceId, memberId) {
 export function useDepositsQuery(spaceId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'deposits'),
-    queryFn: async () => (await apiClient.get(`/spaces/${spaceId}/deposits`)).items,
+    queryFn: () => fetchItems(`/spaces/${spaceId}/deposits`),
   });
 }
 

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { apiClient } from '../services/apiClient';
+import { apiClient, fetchItems } from '../services/apiClient';
 import { getAccountQueryKey } from './queryKeys';
 
 export function useHomeQuery() {
@@ -13,6 +13,6 @@ export function useHomeQuery() {
 export function useDashboardQuery() {
   return useQuery({
     queryKey: getAccountQueryKey('dashboard'),
-    queryFn: async () => (await apiClient.get('/dashboard')).items,
+    queryFn: () => fetchItems('/dashboard'),
   });
 }

@@ -1,7 +1,7 @@
 import { INVITE_CODE_LENGTH } from '@hanjip/domain/inviteCodes';
 import { useQuery } from '@tanstack/react-query';
 
-import { apiClient } from '../services/apiClient';
+import { apiClient, fetchItems } from '../services/apiClient';
 import { queryClient } from '../services/queryClient';
 import { getAccountQueryKey, getSpaceQueryKey } from './queryKeys';
 import { useApiMutation } from './useApiMutation';
@@ -52,7 +52,7 @@ export function useRegenerateInviteMutation(spaceId) {
 export function usePersonalInvitesQuery(spaceId, { isEnabled }) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'invites'),
-    queryFn: async () => (await apiClient.get(`/spaces/${spaceId}/invites`)).items,
+    queryFn: () => fetchItems(`/spaces/${spaceId}/invites`),
     enabled: isEnabled,
   });
 }

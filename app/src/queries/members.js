@@ -1,8 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { apiClient } from '../services/apiClient';
+import { apiClient, fetchItems } from '../services/apiClient';
 import { getSpaceQueryKey } from './queryKeys';
 import { useApiMutation } from './useApiMutation';
+
+/** All members in member order, including those who have left. */
+export function useMembersQuery(spaceId) {
+  return useQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'members'),
+    queryFn: () => fetchItems(`/spaces/${spaceId}/members`),
+  });
+}
 
 export function useAddGuestMutation(spaceId) {
   return useApiMutation({
@@ -16,8 +24,7 @@ export function useAddGuestMutation(spaceId) {
 export function useDepartureBlockersQuery(spaceId, memberId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'departureBlockers', memberId),
-    queryFn: async () =>
-      (await apiClient.get(`/spaces/${spaceId}/members/${memberId}/departure-blockers`)).items,
+    queryFn: () => fetchItems(`/spaces/${spaceId}/members/${memberId}/departure-blockers`),
     gcTime: 0,
     meta: { isPersisted: false },
   });

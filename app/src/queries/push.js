@@ -43,7 +43,7 @@ export function usePushPrompt() {
     onMutate: () => queryClient.setQueryData(PROMPT_QUERY_KEY, true),
     mutationFn: () => AsyncStorage.setItem(PROMPT_STORAGE_KEY, 'true'),
   });
-  return { isPending: isAnswered === false, markAnswered: () => mutate() };
+  return { isUnanswered: isAnswered === false, markAnswered: () => mutate() };
 }
 
 /**

@@ -1,7 +1,23 @@
-import { apiClient } from '../services/apiClient';
+import { useQuery } from '@tanstack/react-query';
+
+import { apiClient, fetchItems } from '../services/apiClient';
 import { queryClient } from '../services/queryClient';
-import { getSpaceQueryKey } from './queryKeys';
+import { getAccountQueryKey, getSpaceQueryKey } from './queryKeys';
 import { useApiMutation } from './useApiMutation';
+
+export function useSpacesQuery() {
+  return useQuery({
+    queryKey: getAccountQueryKey('spaces'),
+    queryFn: () => fetchItems('/spaces'),
+  });
+}
+
+export function useSpaceQuery(spaceId) {
+  return useQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'space'),
+    queryFn: () => apiClient.get(`/spaces/${spaceId}`),
+  });
+}
 
 export function useCreateSpaceMutation() {
   return useApiMutation({

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { apiClient } from '../services/apiClient';
+import { apiClient, fetchItems } from '../services/apiClient';
 import { getSpaceQueryKey } from './queryKeys';
 import { useApiMutation } from './useApiMutation';
 
@@ -8,7 +8,7 @@ import { useApiMutation } from './useApiMutation';
 export function useTenanciesQuery(spaceId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'tenancies'),
-    queryFn: async () => (await apiClient.get(`/spaces/${spaceId}/tenancies`)).items,
+    queryFn: () => fetchItems(`/spaces/${spaceId}/tenancies`),
   });
 }
 

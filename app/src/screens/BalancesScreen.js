@@ -5,9 +5,10 @@ import { BalanceSummary } from '../components/balances/BalanceSummary';
 import { EmptyLedger } from '../components/balances/EmptyLedger';
 import { MemberBalances } from '../components/balances/MemberBalances';
 import { QueuedExpensesBanner } from '../components/balances/QueuedExpensesBanner';
+import { AddExpenseButton } from '../components/expenses/AddExpenseButton';
 import { SettlementRow } from '../components/settlements/SettlementRow';
 import { ListSkeleton } from '../components/skeletons';
-import { FloatingButton, List, QueryState, Screen } from '../components/ui';
+import { List, QueryState, Screen } from '../components/ui';
 import { useHousehold } from '../hooks/useHousehold';
 import { SimplifySheet } from '../modals/SimplifySheet';
 import { useBalancesQuery } from '../queries/balances';
@@ -28,15 +29,7 @@ export function BalancesScreen({ navigation, route }) {
   const [isSimplifyOpen, setIsSimplifyOpen] = useState(false);
 
   return (
-    <Screen
-      isTab
-      floatingButton={
-        <FloatingButton
-          label={t('expenses.add')}
-          onPress={() => navigation.navigate('AddExpense', { spaceId })}
-        />
-      }
-    >
+    <Screen isTab floatingButton={<AddExpenseButton spaceId={spaceId} />}>
       <QueryState
         queries={[householdQuery, balancesQuery]}
         skeleton={<ListSkeleton hasSummary summaryHeight={165} leading="circle" />}

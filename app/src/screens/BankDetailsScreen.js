@@ -4,7 +4,7 @@ import { BankDetailsForm } from '../components/bankDetails/BankDetailsForm';
 import { FormLoader } from '../components/form';
 import { useOwnBankDetailsQuery, useSetOwnBankDetailsMutation } from '../queries/bankDetails';
 import { combineQueries } from '../queries/combineQueries';
-import { useSpaceQuery } from '../queries/currentSpace';
+import { useSpaceQuery } from '../queries/spaces';
 
 export function BankDetailsScreen({ route }) {
   const { spaceId } = route.params;

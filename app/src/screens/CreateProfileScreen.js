@@ -7,7 +7,8 @@ import { StepIntro } from '../components/account/StepIntro';
 import { SubmitButton } from '../components/form/SubmitButton';
 import { Field, FormScreen } from '../components/ui';
 import { useRequestForm } from '../hooks/useRequestForm';
-import { signOut, useCreateProfileMutation } from '../queries/account';
+import { signOut } from '../queries/auth';
+import { useCreateProfileMutation } from '../queries/profile';
 import { changeLanguage } from '../services/language';
 
 export function CreateProfileScreen() {

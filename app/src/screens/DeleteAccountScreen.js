@@ -7,7 +7,7 @@ import { ListSkeleton } from '../components/skeletons';
 import { Banner, Button, QueryState, Screen } from '../components/ui';
 import { useQueuedExpenses } from '../hooks/useQueuedExpenses';
 import { ConfirmSheet } from '../modals/ConfirmSheet';
-import { useDeleteAccountMutation, useDeletionBlockersQuery } from '../queries/account';
+import { useDeleteAccountMutation, useDeletionBlockersQuery } from '../queries/profile';
 import { showSuccess } from '../services/feedback';
 import { endSession } from '../services/session';
 

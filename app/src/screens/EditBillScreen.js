@@ -1,11 +1,11 @@
 import { updateBillSchema } from '@hanjip/domain/schemas/billSchemas';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BillForm } from '../components/bills/BillForm';
 import { StoppedBillState } from '../components/bills/StoppedBillState';
 import { FormLoader } from '../components/form';
 import { Banner, FormScreen } from '../components/ui';
+import { useEditedVersion } from '../hooks/useEditedVersion';
 import { useHousehold } from '../hooks/useHousehold';
 import { useBillQuery, useUpdateBillMutation } from '../queries/bills';
 import { combineQueries } from '../queries/combineQueries';
@@ -13,19 +13,18 @@ import { showSuccess } from '../services/feedback';
 
 function EditBillForm({ household, initialBill, onSaved }) {
   const { t } = useTranslation();
-  // Only a conflict replaces the version being edited, so that a refetch cannot hide one.
-  const [bill, setBill] = useState(initialBill);
-  const [hasConflict, setHasConflict] = useState(false);
+  const {
+    resource: bill,
+    hasConflict,
+    handleSaveError,
+  } = useEditedVersion(initialBill, {
+    conflictCode: 'bill_version_conflict',
+    detailsKey: 'bill',
+  });
   const updateMutation = useUpdateBillMutation(bill.spaceId, bill.id);
 
-  function handleError({ code, details }) {
-    if (code !== 'bill_version_conflict') return;
-    setBill(details.bill);
-    setHasConflict(true);
-  }
-
   async function saveBill(request) {
-    await updateMutation.mutateAsync(request, { onError: handleError });
+    await updateMutation.mutateAsync(request, { onError: handleSaveError });
     showSuccess(t('bills.saved'));
     onSaved();
   }

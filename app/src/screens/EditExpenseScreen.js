@@ -1,10 +1,10 @@
 import { updateExpenseSchema } from '@hanjip/domain/schemas/expenseSchemas';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExpenseForm } from '../components/expenses/ExpenseForm';
 import { FormLoader } from '../components/form';
 import { Banner } from '../components/ui';
+import { useEditedVersion } from '../hooks/useEditedVersion';
 import { useHousehold } from '../hooks/useHousehold';
 import { combineQueries } from '../queries/combineQueries';
 import { useExpenseQuery, useUpdateExpenseMutation } from '../queries/expenses';
@@ -12,20 +12,18 @@ import { showSuccess } from '../services/feedback';
 
 function EditExpenseForm({ household, initialExpense, onSaved }) {
   const { t } = useTranslation();
-  // The version that the form was filled from. A refetch must not replace it, or saving would
-  // silently overwrite another member's edit.
-  const [expense, setExpense] = useState(initialExpense);
-  const [hasConflict, setHasConflict] = useState(false);
+  const {
+    resource: expense,
+    hasConflict,
+    handleSaveError,
+  } = useEditedVersion(initialExpense, {
+    conflictCode: 'expense_version_conflict',
+    detailsKey: 'expense',
+  });
   const updateMutation = useUpdateExpenseMutation(household.space.id, expense.id);
 
-  function showNewerVersion(error) {
-    if (error.code !== 'expense_version_conflict') return;
-    setExpense(error.details.expense);
-    setHasConflict(true);
-  }
-
   async function saveExpense(request) {
-    await updateMutation.mutateAsync(request, { onError: showNewerVersion });
+    await updateMutation.mutateAsync(request, { onError: handleSaveError });
     showSuccess(t('expenses.updated'));
     onSaved();
   }

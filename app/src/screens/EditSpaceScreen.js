@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormLoader } from '../components/form';
 import { EditSpaceForm } from '../components/spaceSettings/EditSpaceForm';
-import { useSpaceQuery } from '../queries/currentSpace';
+import { useSpaceQuery } from '../queries/spaces';
 
 export function EditSpaceScreen({ route }) {
   const { t } = useTranslation();

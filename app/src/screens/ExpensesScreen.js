@@ -2,10 +2,11 @@ import { getPeriod } from '@hanjip/domain/dates';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddExpenseButton } from '../components/expenses/AddExpenseButton';
 import { ExpenseRow } from '../components/expenses/ExpenseRow';
 import { MonthSummary } from '../components/expenses/MonthSummary';
 import { ListSkeleton } from '../components/skeletons';
-import { EmptyState, FloatingButton, List, QueryState, Screen } from '../components/ui';
+import { EmptyState, List, QueryState, Screen } from '../components/ui';
 import { useDateLabel } from '../hooks/useDateLabel';
 import { useFormatters } from '../hooks/useFormatters';
 import { useHousehold } from '../hooks/useHousehold';
@@ -43,15 +44,7 @@ export function ExpensesScreen({ navigation, route }) {
   );
 
   return (
-    <Screen
-      isTab
-      floatingButton={
-        <FloatingButton
-          label={t('expenses.add')}
-          onPress={() => navigation.navigate('AddExpense', { spaceId })}
-        />
-      }
-    >
+    <Screen isTab floatingButton={<AddExpenseButton spaceId={spaceId} />}>
       <List
         query={expensesQuery}
         items={expenses}

@@ -4,7 +4,7 @@ import { ExpensesExport } from '../components/export/ExpensesExport';
 import { RentLedgerExport } from '../components/export/RentLedgerExport';
 import { SkeletonCard, SkeletonGroup } from '../components/skeletons';
 import { EmptyState, QueryState, Screen } from '../components/ui';
-import { useSpaceQuery } from '../queries/currentSpace';
+import { useSpaceQuery } from '../queries/spaces';
 
 export function ExportScreen({ route }) {
   const { t } = useTranslation();

@@ -49,7 +49,7 @@ export function InboxScreen({ navigation }) {
           <List
             items={items}
             query={inboxQuery}
-            getSectionTitle={({ createdAt }) => getDateLabel(getDeviceDate(new Date(createdAt)))}
+            getSectionTitle={({ createdAt }) => getDateLabel(getDeviceDate(createdAt))}
             renderItem={(notification) => (
               <NotificationRow
                 notification={notification}

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BankDetailsForm } from '../components/bankDetails/BankDetailsForm';
 import { FormLoader } from '../components/form';
-import { useSpaceQuery } from '../queries/currentSpace';
-import { useSetRentAccountMutation } from '../queries/spaces';
+import { useSetRentAccountMutation, useSpaceQuery } from '../queries/spaces';
 
 export function RentAccountScreen({ route }) {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ import {
 } from '../components/ui';
 import { useFormatters } from '../hooks/useFormatters';
 import { DisplayNameSheet } from '../modals/DisplayNameSheet';
-import { useOptimisticProfile, useUpdateProfileMutation } from '../queries/account';
+import { useOptimisticProfile, useUpdateProfileMutation } from '../queries/profile';
 import { changeLanguage } from '../services/language';
 
 export function SettingsScreen({ navigation }) {

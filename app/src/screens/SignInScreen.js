@@ -6,7 +6,7 @@ import { FormTextField } from '../components/form/FormTextField';
 import { SubmitButton } from '../components/form/SubmitButton';
 import { Banner, FormScreen } from '../components/ui';
 import { useRequestForm } from '../hooks/useRequestForm';
-import { useRequestCodeMutation } from '../queries/account';
+import { useRequestCodeMutation } from '../queries/auth';
 import { getErrorMessage } from '../services/apiErrors';
 import { submitForm } from '../utils/submitForm';
 

@@ -7,7 +7,7 @@ import { ResendCodeButton } from '../components/account/ResendCodeButton';
 import { StepIntro } from '../components/account/StepIntro';
 import { Banner, Button, CodeInput, FormScreen, Text } from '../components/ui';
 import { useFormatters } from '../hooks/useFormatters';
-import { useCreateSessionMutation } from '../queries/account';
+import { useCreateSessionMutation } from '../queries/auth';
 import { getErrorMessage, isConnectionError } from '../services/apiErrors';
 
 const INVALID_CODE_ERROR = 'invalid_verification_code';

@@ -18,7 +18,7 @@ export function WelcomeScreen({ navigation }) {
       <View style={[styles.circle, styles.sideCircle]} />
       <SafeAreaView style={styles.fill}>
         <ScrollView contentContainerStyle={styles.content}>
-          <View style={styles.pitch}>
+          <View style={styles.intro}>
             <Logo size={isCompact ? 56 : 84} style={!isCompact && styles.logo} />
             <View>
               <Wordmark size={isCompact ? 36 : 48} />
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxl,
     paddingTop: spacing.lg,
   },
-  pitch: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+  intro: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
   logo: { marginBottom: spacing.md },
   languages: { flexGrow: 0.6, gap: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },

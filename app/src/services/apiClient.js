@@ -9,6 +9,12 @@ const REQUEST_TIMEOUT_MS = 15_000;
 /** Requests resolve with the response body and reject with an ApiError. */
 export const apiClient = axios.create({ timeout: REQUEST_TIMEOUT_MS });
 
+/** Reads a list that the API returns in one page. */
+export async function fetchItems(path) {
+  const { items } = await apiClient.get(path);
+  return items;
+}
+
 export function getAuthorizationHeader() {
   const { token } = useSessionStore.getState();
   return token ? `Bearer ${token}` : undefined;

@@ -1,4 +1,6 @@
-import { countDaysBetween, getLocalDate } from '@hanjip/domain/dates';
+import { countDaysBetween } from '@hanjip/domain/dates';
+
+import { getSpaceDate } from './spaceDate';
 
 function describeRentItem(item, { space, t, formatters }) {
   const amount = formatters.formatMoney(item.amountMinor, space.currency);
@@ -21,7 +23,7 @@ function describeOverdueRent(item, context) {
 /** Counts the days on the device, because a cached item can be days old. */
 function describeDueRent(item, context) {
   const { space, t } = context;
-  const dayCount = countDaysBetween(getLocalDate(new Date(), space.timeZone), item.dueDate);
+  const dayCount = countDaysBetween(getSpaceDate(space), item.dueDate);
   if (dayCount < 0) return describeOverdueRent(item, context);
 
   const nearTitles = [t('home.attention.rentDueToday'), t('home.attention.rentDueTomorrow')];

@@ -1,9 +1,9 @@
-import { getLocalDate } from '@hanjip/domain/dates';
 import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
+import { sumIntegers } from '@hanjip/domain/splits';
 
-/** Rent falls due by the property's time zone, wherever the phone is. */
-export function getPropertyDate(space) {
-  return getLocalDate(new Date(), space.timeZone);
+/** An unpaid charge awaits either its tenant's payment or, once submitted, the manager's review. */
+export function isAwaitingPayment(charge) {
+  return isChargeUnpaid(charge) && charge.status !== 'submitted';
 }
 
 /**
@@ -13,14 +13,14 @@ export function getPropertyDate(space) {
 export function findFeaturedCharge(charges) {
   const unpaidCharges = charges.filter(isChargeUnpaid).reverse();
   return (
-    unpaidCharges.find((charge) => charge.status !== 'submitted') ??
+    unpaidCharges.find(isAwaitingPayment) ??
     unpaidCharges[0] ??
     charges.find((charge) => charge.status === 'paid')
   );
 }
 
 function sumAmounts(charges) {
-  return charges.reduce((totalMinor, charge) => totalMinor + charge.amountMinor, 0);
+  return sumIntegers(charges.map((charge) => charge.amountMinor));
 }
 
 /** Voided charges count toward nothing. */

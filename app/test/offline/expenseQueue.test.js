@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { signOut } from '../../src/queries/account';
+import { signOut } from '../../src/queries/auth';
 import { endSession, startSession } from '../../src/services/session';
 import {
   addExpense,

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { Banner, IconTile, ListRow, RowGroup } from '../ui';
+import { BlockerRow } from '../members/BlockerRow';
+import { Banner, RowGroup } from '../ui';
 
-/** For each blocker code: its appearance, and the route of the screen that clears it. */
+/** For each blocker code: its title, and the route of the screen that clears it. */
 const BLOCKER_TYPES = {
   net_not_zero: {
-    icon: 'scale-balance',
-    tone: 'success',
     getTitle: (t, amount, { amountMinor }) =>
       amountMinor < 0
         ? t('deleteAccount.blockers.owes', { amount })
@@ -16,40 +15,33 @@ const BLOCKER_TYPES = {
     getRoute: ({ spaceId }) => ['Space', { spaceId, screen: 'Balances' }],
   },
   unpaid_rent: {
-    icon: 'calendar-clock',
-    tone: 'warning',
     getTitle: (t, amount) => t('deleteAccount.blockers.unpaidRent', { amount }),
     getRoute: ({ spaceId }) => ['Space', { spaceId, screen: 'Rent' }],
   },
   deposit_held: {
-    icon: 'safe-square-outline',
-    tone: 'info',
     getTitle: (t, amount) => t('deleteAccount.blockers.depositHeld', { amount }),
     getRoute: ({ spaceId }) => ['Deposits', { spaceId }],
   },
   manages_members: {
-    icon: 'account-switch-outline',
-    tone: 'purple',
     getTitle: (t) => t('deleteAccount.blockers.managesMembers'),
     getRoute: ({ spaceId }) => ['SpaceSettings', { spaceId }],
   },
 };
 
-function BlockerRow({ blocker }) {
+function DeletionBlockerRow({ blocker }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
-  const { icon, tone, getTitle, getRoute } = BLOCKER_TYPES[blocker.code];
+  const { getTitle, getRoute } = BLOCKER_TYPES[blocker.code];
   const amount =
     blocker.amountMinor && formatMoney(Math.abs(blocker.amountMinor), blocker.currency);
 
   return (
-    <ListRow
+    <BlockerRow
+      blocker={blocker}
       title={getTitle(t, amount, blocker)}
-      titleLines={0}
       subtitle={blocker.spaceName}
-      leading={<IconTile icon={icon} tone={tone} />}
-      hasChevron
+
       onPress={() => navigation.navigate(...getRoute(blocker))}
     />
   );
@@ -67,7 +59,7 @@ export function DeletionBlockers({ blockers }) {
       />
       <RowGroup>
         {blockers.map((blocker) => (
-          <BlockerRow key={`${blocker.spaceId}:${blocker.code}`} blocker={blocker} />
+          <DeletionBlockerRow key={`${blocker.spaceId}:${blocker.code}`} blocker={blocker} />
         ))}
       </RowGroup>
     </>

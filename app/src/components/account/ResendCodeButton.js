@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCountdown } from '../../hooks/useCountdown';
-import { useRequestCodeMutation } from '../../queries/account';
+import { useRequestCodeMutation } from '../../queries/auth';
 import { showSuccess } from '../../services/feedback';
 import { Button } from '../ui';
 

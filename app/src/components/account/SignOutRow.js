@@ -6,7 +6,7 @@ import { colors } from '../../config/theme';
 import { usePendingAction } from '../../hooks/usePendingAction';
 import { useQueuedExpenses } from '../../hooks/useQueuedExpenses';
 import { ConfirmSheet } from '../../modals/ConfirmSheet';
-import { signOut } from '../../queries/account';
+import { signOut } from '../../queries/auth';
 import { IconTile, ListRow } from '../ui';
 
 export function SignOutRow() {

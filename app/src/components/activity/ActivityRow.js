@@ -81,7 +81,7 @@ export function ActivityRow({ household, activity }) {
               amountMinor={details.amountMinor}
               currency={space.currency}
               color={isRemoval ? 'textSecondary' : 'text'}
-              style={isRemoval && styles.struck}
+              style={isRemoval && styles.strikethrough}
             />
           )}
         </View>
@@ -103,6 +103,6 @@ const styles = StyleSheet.create({
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   // A long amount moves below the title instead of making it narrower than this.
   title: { flexBasis: 100, flexGrow: 1 },
-  struck: { textDecorationLine: 'line-through' },
+  strikethrough: { textDecorationLine: 'line-through' },
   restoreButton: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

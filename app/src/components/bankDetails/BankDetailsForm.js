@@ -21,7 +21,7 @@ export function BankDetailsForm({ title, visibilityMessage, bankDetails, mutatio
   const displayName = useProfile()?.displayName;
   const accountNumberRef = useRef(null);
   const accountHolderRef = useRef(null);
-  const [isRemoveOpen, setIsRemoveOpen] = useState(false);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
   const form = useRequestForm({
     defaultValues: bankDetails ?? { bankName: '', accountNumber: '', accountHolder: displayName },
@@ -34,7 +34,7 @@ export function BankDetailsForm({ title, visibilityMessage, bankDetails, mutatio
   });
 
   function handleRemoved() {
-    setIsRemoveOpen(false);
+    setIsConfirmingRemoval(false);
     showSuccess(t('bankDetails.removed'));
     navigation.goBack();
   }
@@ -88,12 +88,12 @@ export function BankDetailsForm({ title, visibilityMessage, bankDetails, mutatio
           label={t('bankDetails.remove')}
           variant="dangerText"
           size="small"
-          onPress={() => setIsRemoveOpen(true)}
+          onPress={() => setIsConfirmingRemoval(true)}
         />
       )}
       <ConfirmSheet
-        isOpen={isRemoveOpen}
-        onClose={() => setIsRemoveOpen(false)}
+        isOpen={isConfirmingRemoval}
+        onClose={() => setIsConfirmingRemoval(false)}
         icon="bank-remove"
         title={t('bankDetails.removeTitle')}
         message={t('bankDetails.removeMessage')}

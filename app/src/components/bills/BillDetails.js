@@ -5,8 +5,8 @@ import { spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getBillShare } from '../../utils/bills';
 import { CategoryTile } from '../expenses/CategoryTile';
-import { MemberAvatar } from '../space/MemberAvatar';
-import { Amount, Badge, Card, DetailRow, ListRow, RowGroup, SectionHeader, Text } from '../ui';
+import { ShareRow } from '../split/ShareRow';
+import { Amount, Badge, Card, DetailRow, RowGroup, SectionHeader, Text } from '../ui';
 
 function BillHeading({ bill, currency }) {
   const { t } = useTranslation();
@@ -63,26 +63,6 @@ function BillTerms({ bill, household: { space, getMemberLabel } }) {
   );
 }
 
-function ParticipantRow({ bill, participant: { memberId, basisPoints }, household }) {
-  const { t } = useTranslation();
-  const { formatPercent } = useFormatters();
-  const member = household.getMember(memberId);
-  const shareMinor = getBillShare(bill, memberId);
-  return (
-    <ListRow
-      title={household.getMemberLabel(memberId)}
-      titleAccessory={member?.leftAt && <Badge label={t('split.hasLeft')} tone="warning" />}
-      subtitle={basisPoints === null ? undefined : formatPercent(basisPoints)}
-      leading={<MemberAvatar member={member} />}
-      trailing={
-        shareMinor !== undefined && (
-          <Amount amountMinor={shareMinor} currency={household.space.currency} align="end" />
-        )
-      }
-    />
-  );
-}
-
 export function BillDetails({ bill, household }) {
   const { t } = useTranslation();
   return (
@@ -91,12 +71,18 @@ export function BillDetails({ bill, household }) {
       <BillTerms bill={bill} household={household} />
       <SectionHeader title={t(`expenses.splitHeading.${bill.splitMode}`)} />
       <RowGroup>
-        {bill.participants.map((participant) => (
-          <ParticipantRow
-            key={participant.memberId}
-            bill={bill}
-            participant={participant}
+        {bill.participants.map(({ memberId, basisPoints }) => (
+          <ShareRow
+            key={memberId}
             household={household}
+            memberId={memberId}
+            basisPoints={basisPoints}
+            shareMinor={getBillShare(bill, memberId)}
+            titleAccessory={
+              household.getMember(memberId)?.leftAt && (
+                <Badge label={t('split.hasLeft')} tone="warning" />
+              )
+            }
           />
         ))}
       </RowGroup>

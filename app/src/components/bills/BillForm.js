@@ -8,7 +8,7 @@ import { getBillPayerLabel, removeDepartedMembers } from '../../utils/bills';
 import { createSplitRows, parseSplitRows } from '../../utils/splitRows';
 import { CategoryField } from '../expenses/CategoryField';
 import { DiscardGuard, FormPickerField, FormTextField } from '../form';
-import { MemberAvatar } from '../space/MemberAvatar';
+import { createMemberOption } from '../space/createMemberOption';
 import { SplitEditor } from '../split/SplitEditor';
 import { SplitSubmitButton } from '../split/SplitSubmitButton';
 import { FormScreen } from '../ui';
@@ -37,10 +37,8 @@ function listPayerOptions(t, household, isVariable) {
   return household.activeMembers
     .filter((member) => !isVariable || member.role !== 'guest')
     .map((member) => ({
-      value: member.id,
-      label: household.getMemberLabel(member.id),
+      ...createMemberOption(household, member),
       selectedLabel: getBillPayerLabel(t, household, member.id),
-      leading: <MemberAvatar member={member} size={28} />,
     }));
 }
 

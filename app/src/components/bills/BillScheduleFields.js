@@ -1,5 +1,5 @@
 import { calculateNextDueDate } from '@hanjip/domain/bills';
-import { addPeriods, getLocalDate, getPeriod } from '@hanjip/domain/dates';
+import { addPeriods, getPeriod } from '@hanjip/domain/dates';
 import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { DayOfMonthSheet } from '../../modals/DayOfMonthSheet';
+import { getSpaceDate } from '../../utils/spaceDate';
 import { FormField, FormPickerField } from '../form';
 import { Banner, SelectField } from '../ui';
 
@@ -70,7 +71,7 @@ function NextDueBanner({ form, today, lastPeriod }) {
 export function BillScheduleFields({ form, space, bill }) {
   const { t } = useTranslation();
   const { formatPeriod } = useFormatters();
-  const today = getLocalDate(new Date(), space.timeZone);
+  const today = getSpaceDate(space);
   const endPeriodOptions = listEndPeriods(today, bill?.endPeriod).map((period) => ({
     value: period,
     label: formatPeriod(period),

@@ -1,4 +1,3 @@
-import * as Clipboard from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
@@ -8,7 +7,7 @@ import { spacing } from '../../config/theme';
 import { useConversation } from '../../hooks/useConversation';
 import { useMarkMessagesRead } from '../../hooks/useMarkMessagesRead';
 import { ActionSheet } from '../../modals/ActionSheet';
-import { showSuccess } from '../../services/feedback';
+import { copyToClipboard } from '../../services/clipboard';
 import { EmptyState } from '../ui';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
@@ -26,11 +25,6 @@ export function Conversation({ household, query }) {
   const [failedMessage, setFailedMessage] = useState(null);
   useMarkMessagesRead(spaceId, history[0]?.sequenceNumber);
 
-  async function copyMessage({ body }) {
-    await Clipboard.setStringAsync(body);
-    showSuccess(t('common.copied'));
-  }
-
   function offerRetry(message) {
     if (message.delivery !== 'failed') return;
     Keyboard.dismiss();
@@ -46,7 +40,7 @@ export function Conversation({ household, query }) {
           household={household}
           query={query}
           onMessagePress={offerRetry}
-          onMessageLongPress={copyMessage}
+          onMessageLongPress={({ body }) => copyToClipboard(body)}
         />
       ) : (
         <ScrollView contentContainerStyle={styles.emptyContent}>
@@ -71,7 +65,7 @@ export function Conversation({ household, query }) {
           {
             label: t('common.copy'),
             icon: 'content-copy',
-            onPress: () => copyMessage(failedMessage),
+            onPress: () => copyToClipboard(failedMessage.body),
           },
           {
             label: t('chat.deleteMessage'),

@@ -95,7 +95,7 @@ export function MessageList({ messages, household, query, onMessagePress, onMess
       locale={i18n.language}
       showUserNames
       enableAnimation={false}
-      customDateHeaderText={(time) => getDateLabel(getDeviceDate(new Date(time)))}
+      customDateHeaderText={(time) => getDateLabel(getDeviceDate(time))}
       renderTextMessage={renderContent}
       renderBubble={renderBubble}
       // The built-in input ignores the tab bar and, on edge-to-edge Android, the keyboard.

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { sumByCurrency } from '../../utils/currencyTotals';
-import { SummaryLine } from '../home/SummaryLine';
-import { ProgressRing, SummaryCard } from '../ui';
+import { ProgressRing, SummaryCard, SummaryLine } from '../ui';
 
 function CollectionRing({ collectedMinor, chargedMinor }) {
   const { formatPercent } = useFormatters();

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../config/theme';
-import { CardHeading } from '../home/CardHeading';
-import { Card, Icon, IconTile, Touchable } from '../ui';
+import { Card, CardHeading, Icon, IconTile, Touchable } from '../ui';
 import { ChargeCounts } from './ChargeCounts';
 import { PropertyNotes } from './PropertyNotes';
 

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useDepositStatus } from '../../hooks/useDepositStatus';
-import { CardHeading } from '../home/CardHeading';
 import { MemberAvatar } from '../space/MemberAvatar';
-import { Amount, Card, Divider, Icon, Text } from '../ui';
+import { Amount, Card, CardHeading, Divider, Icon, Text } from '../ui';
 import { DepositFigures } from './DepositFigures';
 
 export function DepositCard({ deposit, household }) {

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CATEGORY_STYLES } from '../../config/expenseCategories';
+import { CATEGORY_APPEARANCES } from '../../config/expenseCategories';
 import { radii, spacing, tones } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Text } from '../ui';
 
 function getColorStyle(category) {
-  return { backgroundColor: tones[CATEGORY_STYLES[category].tone].accent };
+  return { backgroundColor: tones[CATEGORY_APPEARANCES[category].tone].accent };
 }
 
 export function CategoryBreakdown({ categoryTotals, currency }) {

@@ -1,6 +1,6 @@
-import { CATEGORY_STYLES } from '../../config/expenseCategories';
+import { CATEGORY_APPEARANCES } from '../../config/expenseCategories';
 import { IconTile } from '../ui';
 
 export function CategoryTile({ category, size }) {
-  return <IconTile {...CATEGORY_STYLES[category]} size={size} />;
+  return <IconTile {...CATEGORY_APPEARANCES[category]} size={size} />;
 }

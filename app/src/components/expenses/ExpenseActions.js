@@ -7,18 +7,18 @@ import { IconButton } from '../ui';
 /** The Edit and remove buttons of an expense's header. `removal` holds the confirmation's text. */
 export function ExpenseActions({ onEdit, removal, isRemoving, onRemove }) {
   const { t } = useTranslation();
-  const [isConfirmOpen, setIsConfirmOpen] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <IconButton icon="pencil-outline" label={t('expenses.edit')} onPress={onEdit} />
       <IconButton
         icon="trash-can-outline"
         label={removal.label}
-        onPress={() => setIsConfirmOpen(true)}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
-        isOpen={isConfirmOpen}
-        onClose={() => setIsConfirmOpen(false)}
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
         icon="trash-can-outline"
         title={removal.title}
         message={removal.message}

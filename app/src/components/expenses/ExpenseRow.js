@@ -69,7 +69,6 @@ export function ExpenseRow({ expense, household }) {
           <OwnEffect expense={expense} household={household} />
         </View>
       }
-      hasChevron={false}
       onPress={() =>
         navigation.navigate('ExpenseDetail', { spaceId: space.id, expenseId: expense.id })
       }

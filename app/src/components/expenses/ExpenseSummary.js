@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { MemberAvatar } from '../space/MemberAvatar';
-import { Amount, Badge, Card, DetailRow, ListRow, RowGroup, SectionHeader, Text } from '../ui';
+import { ShareRow } from '../split/ShareRow';
+import { Amount, Badge, Card, DetailRow, RowGroup, SectionHeader, Text } from '../ui';
 import { CategoryTile } from './CategoryTile';
 
 /** The read-only view of a stored or queued expense. */
 export function ExpenseSummary({ expense, household }) {
   const { t } = useTranslation();
-  const { formatFullDate, formatPercent } = useFormatters();
-  const { space, getMember, getMemberLabel } = household;
+  const { formatFullDate } = useFormatters();
+  const { space, getMemberLabel } = household;
   return (
     <>
       <Card padding={spacing.xl}>
@@ -44,14 +44,8 @@ export function ExpenseSummary({ expense, household }) {
       </RowGroup>
       <SectionHeader title={t(`expenses.splitHeading.${expense.splitMode}`)} />
       <RowGroup>
-        {expense.shares.map(({ memberId, shareMinor, basisPoints }) => (
-          <ListRow
-            key={memberId}
-            title={getMemberLabel(memberId)}
-            subtitle={expense.splitMode === 'percent' ? formatPercent(basisPoints) : undefined}
-            leading={<MemberAvatar member={getMember(memberId)} />}
-            trailing={<Amount amountMinor={shareMinor} currency={space.currency} align="end" />}
-          />
+        {expense.shares.map((share) => (
+          <ShareRow key={share.memberId} household={household} {...share} />
         ))}
       </RowGroup>
     </>

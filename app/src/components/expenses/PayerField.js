@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getPayerLabel } from '../../utils/expenseLabels';
 import { FormPickerField } from '../form';
-import { MemberAvatar } from '../space/MemberAvatar';
+import { createMemberOption } from '../space/createMemberOption';
 
 export function PayerField({ form, household, ...pickerProps }) {
   const { t } = useTranslation();
@@ -10,10 +10,8 @@ export function PayerField({ form, household, ...pickerProps }) {
   const options = household.members
     .filter((member) => !member.leftAt || member.id === initialPayerId)
     .map((member) => ({
-      value: member.id,
-      label: household.getMemberLabel(member.id),
+      ...createMemberOption(household, member),
       selectedLabel: getPayerLabel(t, household, member.id),
-      leading: <MemberAvatar member={member} size={28} />,
     }));
   return (
     <FormPickerField

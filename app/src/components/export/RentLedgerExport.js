@@ -1,10 +1,10 @@
-import { getLocalDate } from '@hanjip/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { PickerSheet } from '../../modals/PickerSheet';
 import { useShareExportMutation } from '../../queries/exports';
+import { getSpaceDate } from '../../utils/spaceDate';
 import { Button, SelectField } from '../ui';
 import { ExportCard } from './ExportCard';
 
@@ -14,9 +14,7 @@ export function RentLedgerExport({ space }) {
   const { t } = useTranslation();
   const { formatYear } = useFormatters();
   const mutation = useShareExportMutation(space, 'rent-ledger');
-  const [currentYear] = useState(() =>
-    Number(getLocalDate(new Date(), space.timeZone).slice(0, 4)),
-  );
+  const [currentYear] = useState(() => Number(getSpaceDate(space).slice(0, 4)));
   const [year, setYear] = useState(currentYear);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const years = Array.from({ length: OFFERED_YEAR_COUNT }, (_, index) => currentYear - index);

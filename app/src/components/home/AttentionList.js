@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../config/theme';
-import { Button, Card, Icon, IconTile, Text } from '../ui';
-import { CardHeading } from './CardHeading';
+import { Button, Card, CardHeading, Icon, IconTile, Text } from '../ui';
 
 const COLLAPSED_ITEM_COUNT = 3;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAttentionItems } from '../../hooks/useAttentionItems';
 import { List, SectionHeader } from '../ui';
 import { AttentionList } from './AttentionList';
-import { BalanceSummary } from './BalanceSummary';
+import { OverallBalanceSummary } from './OverallBalanceSummary';
 import { SpaceCard } from './SpaceCard';
 
 export function HomeView({ home, onRefresh }) {
@@ -23,7 +23,7 @@ export function HomeView({ home, onRefresh }) {
       onRefresh={onRefresh}
       header={
         <>
-          <BalanceSummary spaces={home.spaces} />
+          <OverallBalanceSummary spaces={home.spaces} />
           {attentionItems.length > 0 && <SectionHeader title={t('home.attention.title')} />}
           <AttentionList items={attentionItems} />
         </>

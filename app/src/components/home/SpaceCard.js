@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ChargeStatusBadge } from '../rent/ChargeStatusBadge';
-import { Amount, Badge, Card, Divider, IconTile, Text } from '../ui';
-import { CardHeading } from './CardHeading';
+import { Amount, Badge, Card, CardHeading, Divider, IconTile, Text } from '../ui';
 
 const ICON_TILES_BY_KIND = {
   property: { icon: 'home-outline', tone: 'success' },

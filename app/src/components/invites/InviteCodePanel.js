@@ -1,12 +1,12 @@
 import { buildInviteLink, formatInviteCode } from '@hanjip/domain/inviteCodes';
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { colors, spacing } from '../../config/theme';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useFormatters } from '../../hooks/useFormatters';
-import { showError, showSuccess } from '../../services/feedback';
+import { copyToClipboard } from '../../services/clipboard';
+import { showError } from '../../services/feedback';
 import { isInviteExpired } from '../../utils/inviteExpiry';
 import { Badge, Button, Card, Text } from '../ui';
 
@@ -18,11 +18,6 @@ export function InviteCodePanel({ invite, spaceName, children }) {
   const code = formatInviteCode(invite.inviteCode);
   const date = formatDateTime(invite.expiresAt);
   const isExpired = isInviteExpired(invite);
-
-  async function copyCode() {
-    await setStringAsync(code);
-    showSuccess(t('common.copied'));
-  }
 
   function shareInvite() {
     const message = t('invites.shareMessage', {
@@ -72,7 +67,7 @@ export function InviteCodePanel({ invite, spaceName, children }) {
             label={t('invites.copy')}
             icon="content-copy"
             variant="secondary"
-            onPress={copyCode}
+            onPress={() => copyToClipboard(code)}
           />
         </>
       )}

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MAINTENANCE_STATUS_APPEARANCES } from '../../config/maintenanceStatuses';
 import { colors, radii, spacing } from '../../config/theme';
 import { useInstantLabel } from '../../hooks/useInstantLabel';
 import { Card, IconTile, Text } from '../ui';
-import { STATUS_APPEARANCE } from './statusAppearance';
 
 const NOTE_APPEARANCE = { tone: 'purple', icon: 'message-text-outline' };
 
@@ -43,7 +43,7 @@ export function MaintenanceHistory({ request, household }) {
         {request.updates.map(({ id, status, note, authorMemberId, createdAt }) => (
           <HistoryEntry
             key={id}
-            {...(status ? STATUS_APPEARANCE[status] : NOTE_APPEARANCE)}
+            {...(status ? MAINTENANCE_STATUS_APPEARANCES[status] : NOTE_APPEARANCE)}
             title={status ? t(`maintenance.statusChange.${status}`) : t('maintenance.noteAdded')}
             authorName={household.getMemberLabel(authorMemberId)}
             createdAt={createdAt}
@@ -51,7 +51,7 @@ export function MaintenanceHistory({ request, household }) {
           />
         ))}
         <HistoryEntry
-          {...STATUS_APPEARANCE.open}
+          {...MAINTENANCE_STATUS_APPEARANCES.open}
           title={t('maintenance.reported')}
           createdAt={request.createdAt}
           isLast

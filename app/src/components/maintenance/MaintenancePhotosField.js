@@ -38,7 +38,7 @@ export function MaintenancePhotosField({ photos, onChange, isDisabled }) {
           <PhotoPicker
             selectionLimit={remainingCount}
             isCompact={photos.length > 0}
-            disabled={isDisabled}
+            isDisabled={isDisabled}
             onPick={(pickedPhotos) => onChange([...photos, ...pickedPhotos])}
           />
         )}

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MAINTENANCE_STATUS_APPEARANCES } from '../../config/maintenanceStatuses';
 import { spacing } from '../../config/theme';
 import { useDateLabel } from '../../hooks/useDateLabel';
 import { getDeviceDate } from '../../utils/deviceDate';
 import { Badge, IconTile, ListRow } from '../ui';
 import { MaintenanceStatusBadge } from './MaintenanceStatusBadge';
-import { STATUS_APPEARANCE } from './statusAppearance';
 
 export function MaintenanceRow({ request, household, onPress }) {
   const { t } = useTranslation();
@@ -17,9 +17,14 @@ export function MaintenanceRow({ request, household, onPress }) {
       title={request.title}
       subtitle={t('maintenance.dateAndReporter', {
         name: household.getMemberLabel(request.reporterMemberId),
-        date: getDateLabel(getDeviceDate(new Date(request.createdAt))),
+        date: getDateLabel(getDeviceDate(request.createdAt)),
       })}
-      leading={<IconTile icon="wrench-outline" tone={STATUS_APPEARANCE[request.status].tone} />}
+      leading={
+        <IconTile
+          icon="wrench-outline"
+          tone={MAINTENANCE_STATUS_APPEARANCES[request.status].tone}
+        />
+      }
       onPress={onPress}
     >
       <View style={styles.badges}>

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { MAINTENANCE_STATUS_APPEARANCES } from '../../config/maintenanceStatuses';
 import { Badge } from '../ui';
-import { STATUS_APPEARANCE } from './statusAppearance';
 
 export function MaintenanceStatusBadge({ status }) {
   const { t } = useTranslation();
-  return <Badge label={t(`maintenance.status.${status}`)} {...STATUS_APPEARANCE[status]} />;
+  return (
+    <Badge label={t(`maintenance.status.${status}`)} {...MAINTENANCE_STATUS_APPEARANCES[status]} />
+  );
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { IconTile, ListRow, RowGroup } from '../ui';
+import { RowGroup } from '../ui';
+import { BlockerRow } from './BlockerRow';
 
 function describeBlocker({ code, amountMinor }, amount, t) {
   if (code === 'unpaid_rent') {
@@ -25,30 +26,16 @@ function describeBlocker({ code, amountMinor }, amount, t) {
   };
 }
 
-const BLOCKER_APPEARANCES = {
-  net_not_zero: { icon: 'scale-balance', tone: 'danger' },
-  unpaid_rent: { icon: 'calendar-clock', tone: 'warning' },
-  deposit_held: { icon: 'safe-square-outline', tone: 'info' },
-};
-
-function getBlockerAppearance({ code, amountMinor }) {
-  const appearance = BLOCKER_APPEARANCES[code];
-  const isCredit = code === 'net_not_zero' && amountMinor > 0;
-  return isCredit ? { ...appearance, tone: 'success' } : appearance;
-}
-
 export function DepartureBlockers({ blockers, currency, onSelect }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   return (
     <RowGroup variant="outlined">
       {blockers.map((blocker) => (
-        <ListRow
+        <BlockerRow
           key={blocker.code}
+          blocker={blocker}
           {...describeBlocker(blocker, formatMoney(Math.abs(blocker.amountMinor), currency), t)}
-          leading={<IconTile {...getBlockerAppearance(blocker)} />}
-          titleLines={0}
-          hasChevron
           onPress={() => onSelect(blocker.code)}
         />
       ))}

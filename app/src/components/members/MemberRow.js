@@ -32,7 +32,7 @@ export function MemberRow({ household, member, onPress }) {
   const { space, ownMember, getMemberName } = household;
   const isCurrentTenant = member.role === 'tenant' && !member.leftAt;
   const subtitle = member.leftAt
-    ? t('members.leftOn', { date: formatFullDate(getDeviceDate(new Date(member.leftAt))) })
+    ? t('members.leftOn', { date: formatFullDate(getDeviceDate(member.leftAt)) })
     : getRoleLabel(member, t);
 
   return (

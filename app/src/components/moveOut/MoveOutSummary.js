@@ -1,16 +1,14 @@
-import { getLocalDate } from '@hanjip/domain/dates';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { getSpaceDate } from '../../utils/spaceDate';
 import { Button, ProgressRing, SummaryCard } from '../ui';
 
-function getEndDateKey(endDate, timeZone) {
+function getEndDateKey(endDate, space) {
   if (!endDate) return 'moveOut.noEndDate';
-  return endDate < getLocalDate(new Date(), timeZone)
-    ? 'moveOut.movedOutOn'
-    : 'moveOut.movingOutOn';
+  return endDate < getSpaceDate(space) ? 'moveOut.movedOutOn' : 'moveOut.movingOutOn';
 }
 
 export function MoveOutSummary({ statement, household: { space, ownMember } }) {
@@ -19,8 +17,8 @@ export function MoveOutSummary({ statement, household: { space, ownMember } }) {
   const { formatFullDate } = useFormatters();
   const { memberId, endDate, deposit } = statement;
   const lineAmounts = [statement.unpaidRentMinor, deposit.heldMinor, statement.netMinor];
-  const total = lineAmounts.length;
-  const cleared = lineAmounts.filter((amountMinor) => amountMinor === 0).length;
+  const lineCount = lineAmounts.length;
+  const clearedCount = lineAmounts.filter((amountMinor) => amountMinor === 0).length;
 
   function renderNextStep() {
     if (deposit.hasLeft) return null;
@@ -35,7 +33,7 @@ export function MoveOutSummary({ statement, household: { space, ownMember } }) {
         />
       );
     }
-    if (cleared < total) return null;
+    if (clearedCount < lineCount) return null;
     return (
       <Button
         size="small"
@@ -48,16 +46,18 @@ export function MoveOutSummary({ statement, household: { space, ownMember } }) {
 
   return (
     <SummaryCard
-      label={t(getEndDateKey(endDate, space.timeZone), {
+      label={t(getEndDateKey(endDate, space), {
         date: endDate && formatFullDate(endDate),
       })}
       title={
-        cleared < total ? t('moveOut.remaining', { count: total - cleared }) : t('moveOut.allClear')
+        clearedCount < lineCount
+          ? t('moveOut.remaining', { count: lineCount - clearedCount })
+          : t('moveOut.allClear')
       }
       trailing={
         <ProgressRing
-          progress={cleared / total}
-          label={t('moveOut.progress', { cleared, total })}
+          progress={clearedCount / lineCount}
+          label={t('moveOut.progress', { cleared: clearedCount, total: lineCount })}
         />
       }
       actions={renderNextStep()}

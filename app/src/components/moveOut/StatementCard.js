@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { CardHeading } from '../home/CardHeading';
-import { Amount, Badge, Card, IconTile } from '../ui';
+import { Amount, Badge, Card, CardHeading, IconTile } from '../ui';
 
 /** One line of the move-out statement, which is cleared when `amountMinor` is 0. */
 export function StatementCard({ icon, tone, title, subtitle, amountMinor, currency, children }) {

@@ -52,7 +52,7 @@ function PickerError({ errorCode }) {
 }
 
 /** Offers the camera and the photo library. `onPick` receives a non-empty array of photos. */
-export function PhotoPicker({ onPick, selectionLimit = 1, isCompact = false, disabled = false }) {
+export function PhotoPicker({ onPick, selectionLimit = 1, isCompact = false, isDisabled = false }) {
   const { t } = useTranslation();
   const { photos: photosAdapter } = useAdapters();
   const [activeSource, setActiveSource] = useState(null);
@@ -82,7 +82,7 @@ export function PhotoPicker({ onPick, selectionLimit = 1, isCompact = false, dis
             icon={icon}
             label={label}
             isBusy={activeSource === source}
-            isDisabled={disabled || activeSource !== null}
+            isDisabled={isDisabled || activeSource !== null}
             onPress={() => pickPhotos(source)}
           />
         ))}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ChargeActionSheet } from '../../modals/ChargeActionSheet';
 import { CorrectChargeSheet } from '../../modals/CorrectChargeSheet';
+import { isAwaitingPayment } from '../../utils/rentOverview';
 import { Button, Screen } from '../ui';
 import { ChargeCard } from './ChargeCard';
 import { ChargeManagement } from './ChargeManagement';
@@ -20,7 +21,6 @@ export function ChargeDetail({ household, charge, onRefresh }) {
   const { space, ownMember } = household;
   const isOwnCharge = charge.memberId === ownMember.id;
   const isSubmitted = charge.status === 'submitted';
-  const isAwaitingPayment = isChargeUnpaid(charge) && !isSubmitted;
   const canManage = ownMember.isManager && !household.getMember(charge.memberId)?.leftAt;
   const sheetProps = { household, charge, onClose: () => setActiveAction(null) };
 
@@ -55,13 +55,13 @@ export function ChargeDetail({ household, charge, onRefresh }) {
       isScrollable
     >
       <ChargeCard charge={charge} household={household} />
-      {isOwnCharge && isAwaitingPayment && <RentAccountCard space={space} />}
+      {isOwnCharge && isAwaitingPayment(charge) && <RentAccountCard space={space} />}
       <ReceiptHistory receipts={charge.receipts} household={household} />
       {canManage && (
         <ChargeManagement
           household={household}
           charge={charge}
-          offersMarkPaid={isOwnCharge && isAwaitingPayment}
+          isMarkPaidOffered={isOwnCharge && isAwaitingPayment(charge)}
           onSelect={setActiveAction}
         />
       )}

@@ -7,14 +7,14 @@ import { IconTile, ListRow, RowGroup, SectionHeader } from '../ui';
 
 /**
  * The manager's secondary actions on a charge. `onSelect` receives the chosen action's name.
- * `offersMarkPaid` is false where the screen's main button already does that.
+ * `isMarkPaidOffered` is false where the screen's main button already does that.
  */
-export function ChargeManagement({ household, charge, offersMarkPaid, onSelect }) {
+export function ChargeManagement({ household, charge, isMarkPaidOffered, onSelect }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isUnpaid = isChargeUnpaid(charge);
   const actions = [
-    offersMarkPaid && 'markPaid',
+    isMarkPaidOffered && 'markPaid',
     charge.status === 'paid' && 'undoPayment',
     charge.status === 'voided' && 'restore',
     isUnpaid && 'correct',

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { getRejectReasonText } from '../../utils/rejectReasons';
-import { getPropertyDate } from '../../utils/rentOverview';
+import { getSpaceDate } from '../../utils/spaceDate';
 import { Banner } from '../ui';
 
 function PendingNotice({ charge, household }) {
   const { t } = useTranslation();
-  const dayCount = countDaysBetween(getPropertyDate(household.space), charge.dueDate);
+  const dayCount = countDaysBetween(getSpaceDate(household.space), charge.dueDate);
 
   if (dayCount < 0) {
     const message = t('rent.notice.overdue', { count: -dayCount });

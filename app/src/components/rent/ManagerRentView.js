@@ -7,7 +7,8 @@ import { AddChargeSheet } from '../../modals/AddChargeSheet';
 import { useChargesQuery } from '../../queries/charges';
 import { combineQueries } from '../../queries/combineQueries';
 import { useTenanciesQuery } from '../../queries/tenancies';
-import { buildManagerRows, getPropertyDate } from '../../utils/rentOverview';
+import { buildManagerRows } from '../../utils/rentOverview';
+import { getSpaceDate } from '../../utils/spaceDate';
 import { ListSkeleton } from '../skeletons';
 import { RentAccountSection } from '../spaceSettings/RentAccountSection';
 import { EmptyState, List, QueryState } from '../ui';
@@ -36,7 +37,7 @@ function NoTenantsState({ spaceId }) {
 export function ManagerRentView({ household, selectedPeriod, onSelectPeriod }) {
   const { t } = useTranslation();
   const { space, ownMember } = household;
-  const currentPeriod = getPeriod(getPropertyDate(space));
+  const currentPeriod = getPeriod(getSpaceDate(space));
   const period = selectedPeriod ?? currentPeriod;
   const [tenancyToCharge, setTenancyToCharge] = useState(null);
 
@@ -57,7 +58,7 @@ export function ManagerRentView({ household, selectedPeriod, onSelectPeriod }) {
         <TenantChargeRow
           household={household}
           charge={charge}
-          showsPeriod={section === 'earlier'}
+          isPeriodShown={section === 'earlier'}
         />
       );
     }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { isAwaitingPayment } from '../../utils/rentOverview';
 import { Button } from '../ui';
 import { ChargeCard } from './ChargeCard';
 import { UploadReceiptButton } from './UploadReceiptButton';
@@ -10,12 +11,11 @@ export function OwnChargeCard({ charge, household }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const spaceId = household.space.id;
-  const isAwaitingPayment = charge.status === 'pending' || charge.status === 'rejected';
 
   return (
     <ChargeCard charge={charge} household={household}>
-      {isAwaitingPayment && <UploadReceiptButton spaceId={spaceId} charge={charge} />}
-      {!isAwaitingPayment && charge.latestReceipt && (
+      {isAwaitingPayment(charge) && <UploadReceiptButton spaceId={spaceId} charge={charge} />}
+      {!isAwaitingPayment(charge) && charge.latestReceipt && (
         <Button
           label={t('receipts.view')}
           icon="receipt-text-outline"

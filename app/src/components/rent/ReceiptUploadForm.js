@@ -74,7 +74,7 @@ export function ReceiptUploadForm({ household, charge }) {
           contentFit="contain"
           style={styles.preview}
         />
-        <PhotoPicker onPick={selectPhoto} isCompact disabled={mutation.isPending} />
+        <PhotoPicker onPick={selectPhoto} isCompact isDisabled={mutation.isPending} />
       </>
     );
   }

@@ -6,8 +6,8 @@ import { MemberAvatar } from '../space/MemberAvatar';
 import { Amount, ListRow } from '../ui';
 import { ChargeStatusBadge } from './ChargeStatusBadge';
 
-/** One tenant's charge in the manager's list. `showsPeriod` names the month, not the due date. */
-export function TenantChargeRow({ household, charge, showsPeriod = false }) {
+/** One tenant's charge in the manager's list. `isPeriodShown` names the month, not the due date. */
+export function TenantChargeRow({ household, charge, isPeriodShown = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatPeriod } = useFormatters();
@@ -18,7 +18,7 @@ export function TenantChargeRow({ household, charge, showsPeriod = false }) {
       leading={<MemberAvatar member={household.getMember(charge.memberId)} />}
       title={household.getMemberLabel(charge.memberId)}
       subtitle={
-        showsPeriod
+        isPeriodShown
           ? formatPeriod(charge.period)
           : t('rent.dueOn', { date: formatDate(charge.dueDate) })
       }

@@ -7,7 +7,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useChargesQuery } from '../../queries/charges';
 import { combineQueries } from '../../queries/combineQueries';
 import { useTenanciesQuery } from '../../queries/tenancies';
-import { findFeaturedCharge, getPropertyDate } from '../../utils/rentOverview';
+import { findFeaturedCharge } from '../../utils/rentOverview';
+import { getSpaceDate } from '../../utils/spaceDate';
 import { List, ListRow, QueryState } from '../ui';
 import { ChargeStatusBadge } from './ChargeStatusBadge';
 import { LeaseSummary } from './LeaseSummary';
@@ -46,7 +47,7 @@ function TenantRentList({ household, charges, tenancy, onRefresh }) {
       terms: getRentTerms(tenancy, space.rentDay),
       charges,
       nextChargePeriod: tenancy.nextChargePeriod,
-      today: getPropertyDate(space),
+      today: getSpaceDate(space),
     });
   const hasCharges = charges.length > 0;
   const noChargesState = (

@@ -10,7 +10,7 @@ import { toAmountInput } from '../../utils/amountInput';
 import { suggestPayment } from '../../utils/balances';
 import { canChangePayment } from '../../utils/payments';
 import { DiscardGuard, FormAmountField, FormPickerField, SubmitButton } from '../form';
-import { MemberAvatar } from '../space/MemberAvatar';
+import { createMemberOption } from '../space/createMemberOption';
 import { Banner, FormScreen, Text } from '../ui';
 import { PaymentPreview } from './PaymentPreview';
 
@@ -55,11 +55,9 @@ export function PaymentForm({ household, balances, prefill, isTransferOutdated }
     },
   });
 
-  const memberOptions = household.activeMembers.map((member) => ({
-    value: member.id,
-    label: household.getMemberLabel(member.id),
-    leading: <MemberAvatar member={member} size={28} />,
-  }));
+  const memberOptions = household.activeMembers.map((member) =>
+    createMemberOption(household, member),
+  );
   const pickerProps = { form, options: memberOptions, placeholder: t('payments.choosePerson') };
 
   return (

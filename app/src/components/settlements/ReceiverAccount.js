@@ -1,27 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../../config/theme';
-import { useFormatters } from '../../hooks/useFormatters';
-import { CopyButton, Icon, ListRow } from '../ui';
+import { BankAccountRow } from '../bankDetails/BankAccountRow';
+import { Icon } from '../ui';
 
 export function ReceiverAccount({ bankDetails }) {
-  const { t } = useTranslation();
-  const { isolateLeftToRight } = useFormatters();
-  const { bankName, accountNumber, accountHolder } = bankDetails;
-
   return (
-    <ListRow
-      title={isolateLeftToRight(accountNumber)}
-      subtitle={t('bankDetails.bankAndHolder', { bankName, accountHolder })}
+    <BankAccountRow
+      bankDetails={bankDetails}
+      copyButtonVariant="surface"
       leading={<Icon name="bank-outline" color="textSecondary" />}
-      trailing={
-        <CopyButton
-          text={accountNumber}
-          label={t('bankDetails.copyAccountNumber')}
-          variant="surface"
-        />
-      }
       style={styles.account}
     />
   );

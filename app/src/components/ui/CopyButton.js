@@ -1,24 +1,13 @@
-import { setStringAsync } from 'expo-clipboard';
-import { useTranslation } from 'react-i18next';
-import Toast from 'react-native-toast-message';
-
+import { copyToClipboard } from '../../services/clipboard';
 import { IconButton } from './IconButton';
 
-export function CopyButton({ text, label, ...buttonProps }) {
-  const { t } = useTranslation();
-
-  async function copyText() {
-    await setStringAsync(text);
-    Toast.show({ type: 'success', text1: t('common.copied') });
-  }
-
+export function CopyButton({ text, label, variant }) {
   return (
     <IconButton
       icon="content-copy"
-      variant="muted"
-      label={label ?? t('common.copy')}
-      onPress={copyText}
-      {...buttonProps}
+      variant={variant}
+      label={label}
+      onPress={() => copyToClipboard(text)}
     />
   );
 }

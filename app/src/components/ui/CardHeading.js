@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
-import { Text } from '../ui';
+import { Text } from './Text';
 
 /** The first row of a card: `leading`, a title above a subtitle, and `trailing`. */
 export function CardHeading({

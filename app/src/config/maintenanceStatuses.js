@@ -1,4 +1,4 @@
-export const STATUS_APPEARANCE = {
+export const MAINTENANCE_STATUS_APPEARANCES = {
   open: { tone: 'warning', icon: 'alert-circle-outline' },
   in_progress: { tone: 'info', icon: 'progress-wrench' },
   resolved: { tone: 'success', icon: 'check' },

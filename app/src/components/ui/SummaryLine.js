@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
-import { Text } from '../ui';
+import { Text } from './Text';
 
 /** A further currency's total, under the main amount of a SummaryCard. */
 export function SummaryLine({ label, value }) {

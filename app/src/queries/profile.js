@@ -2,30 +2,23 @@ import { useMutationState, useQuery } from '@tanstack/react-query';
 
 import { useProfile } from '../hooks/useProfile';
 import { apiClient } from '../services/apiClient';
-import { endSession, saveProfile, startSession } from '../services/session';
+import { saveProfile } from '../services/session';
 import { useSessionStore } from '../stores/sessionStore';
 import { getAccountQueryKey } from './queryKeys';
 import { useApiMutation } from './useApiMutation';
 
 const PROFILE_MUTATION_KEY = ['profile'];
-const SIGN_OUT_TIMEOUT_MS = 5000;
 
 function applyProfileChange(profile, change) {
   return { ...profile, ...change, pushEnabled: { ...profile.pushEnabled, ...change.pushEnabled } };
 }
 
-export function useRequestCodeMutation(options) {
-  return useApiMutation({
-    mutationFn: (request) => apiClient.post('/auth/codes', request),
-    ...options,
-  });
-}
-
-export function useCreateSessionMutation(options) {
-  return useApiMutation({
-    mutationFn: (request) => apiClient.post('/auth/sessions', request),
-    onSuccess: (session) => startSession(session),
-    ...options,
+export function useProfileQuery() {
+  return useQuery({
+    queryKey: getAccountQueryKey('profile'),
+    queryFn: () => apiClient.get('/profile'),
+    // The session holds the profile; a restored copy could be older than that one.
+    meta: { isPersisted: false },
   });
 }
 
@@ -62,14 +55,6 @@ export function useOptimisticProfile() {
     select: (mutation) => mutation.state.variables,
   });
   return profile && pendingChanges.reduce(applyProfileChange, profile);
-}
-
-/** Revokes the session on the server if it is reachable, and signs this device out either way. */
-export async function signOut() {
-  await Promise.allSettled([
-    apiClient.delete('/auth/sessions/current', { timeout: SIGN_OUT_TIMEOUT_MS }),
-  ]);
-  await endSession();
 }
 
 export function useDeletionBlockersQuery() {

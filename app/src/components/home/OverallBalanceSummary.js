@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useProfile } from '../../hooks/useProfile';
 import { sumByCurrency } from '../../utils/currencyTotals';
-import { SummaryCard } from '../ui';
-import { SummaryLine } from './SummaryLine';
+import { SummaryCard, SummaryLine } from '../ui';
 
 /** The user's net across `spaces`: one currency as the main amount, and a line for each other. */
-export function BalanceSummary({ spaces }) {
+export function OverallBalanceSummary({ spaces }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const name = useProfile()?.displayName;
