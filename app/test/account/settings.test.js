@@ -1,19 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { i18n } from '../../src/config/i18n';
 import { enqueueExpense } from '../../src/stores/expenseQueueStore';
 import { buildList, buildProfile } from '../support/builders';
+import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { waitForRequest } from '../support/requests';
 import { createErrorReply, createReply } from '../support/startApiStub';
 
 const PROFILE_ROUTE = 'PUT /profile';
 const SIGN_OUT_ROUTE = 'DELETE /auth/sessions/current';
 const BLOCKERS_ROUTE = 'GET /profile/deletion-blockers';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function findWelcomeScreen() {
   return screen.findByRole('button', { name: 'Sign in with email' });
@@ -46,21 +45,28 @@ describe('Settings', () => {
   test('applies a saved language', async () => {
     await renderSettings();
 
-    await userEvent.press(screen.getByRole('radio', { name: 'اردو' }));
+    await pressControl('radio', 'اردو');
 
     await waitFor(() => expect(i18n.language).toBe('ur'));
   });
 
-  test('applies a language offline and saves it on reconnect', async () => {
-    const { api, setOnline } = await renderSettings();
+  test('applies a language offline', async () => {
+    const { setOnline } = await renderSettings();
     await setOnline(false);
 
-    await userEvent.press(screen.getByRole('radio', { name: 'اردو' }));
+    await pressControl('radio', 'اردو');
+
     expect(i18n.language).toBe('ur');
+  });
+
+  test('saves a language that was chosen offline on reconnect', async () => {
+    const { api, setOnline } = await renderSettings();
+    await setOnline(false);
+    await pressControl('radio', 'اردو');
+
     await setOnline(true);
 
-    await waitFor(() => expect(api.getRequests(PROFILE_ROUTE)).toHaveLength(1));
-    expect(api.getRequests(PROFILE_ROUTE)[0].body.language).toBe('ur');
+    expect((await waitForRequest(api, PROFILE_ROUTE)).body.language).toBe('ur');
   });
 
   test('saves both of two toggles that change before the first response', async () => {
@@ -78,7 +84,7 @@ describe('Settings', () => {
     const { setOnline } = await renderSettings();
     await setOnline(false);
 
-    await userEvent.press(screen.getByRole('switch', { name: 'Bills' }));
+    await pressControl('switch', 'Bills');
 
     await screen.findByText(/Connect and try again/);
     await waitFor(() => expect(screen.getByRole('switch', { name: 'Bills' })).toBeChecked());
@@ -93,13 +99,22 @@ describe('Settings', () => {
     expect(await findWelcomeScreen()).toBeOnTheScreen();
   });
 
-  test('asks before signing out with an unsent expense', async () => {
+  async function signOutWithUnsentExpense() {
     const { setOnline } = await renderSettings();
     await setOnline(false);
     await act(() => enqueueExpense(randomUUID(), { id: randomUUID() }));
-
     await pressButton('Sign out');
+  }
+
+  test('asks before signing out with an unsent expense', async () => {
+    await signOutWithUnsentExpense();
+
     expect(screen.getByText(/1 expense is only on this phone/)).toBeOnTheScreen();
+  });
+
+  test('signs out with an unsent expense after a confirmation', async () => {
+    await signOutWithUnsentExpense();
+
     await pressButton('Sign out anyway');
 
     expect(await findWelcomeScreen()).toBeOnTheScreen();

@@ -1,16 +1,13 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildProfile } from '../support/builders';
+import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { createErrorReply, createReply } from '../support/startApiStub';
 
 const EMAIL = 'mira@example.com';
 const CODE_ROUTE = 'POST /auth/codes';
 const SESSION_ROUTE = 'POST /auth/sessions';
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 function renderSignIn(codeReply = createReply(202)) {
   const routes = { [CODE_ROUTE]: codeReply };
@@ -35,7 +32,7 @@ describe('Welcome', () => {
   test('keeps the chosen language after a restart', async () => {
     const { restart } = await renderApp({ isSignedIn: false });
 
-    await userEvent.press(screen.getByRole('radio', { name: '한국어' }));
+    await pressControl('radio', '한국어');
     await restart();
 
     expect(screen.getByRole('radio', { name: '한국어' })).toBeChecked();

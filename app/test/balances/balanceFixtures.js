@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+
 import { screen } from '@testing-library/react-native';
 
-import { buildList, buildMember, buildSpace, createSpaceRoutes } from '../support/builders';
+import { buildList, buildSpace, createSpaceRoutes } from '../support/builders';
+import { ayesha, landlord, minjun, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
 import { createReply } from '../support/startApiStub';
 
@@ -10,10 +12,6 @@ export const SETTLEMENTS_ROUTE = 'GET /spaces/:spaceId/settlements';
 export const SETTLE_ROUTE = 'POST /spaces/:spaceId/settlements';
 export const UNDO_ROUTE = 'DELETE /spaces/:spaceId/settlements/:settlementId';
 
-export const landlord = buildMember({ name: 'Jiyoung', role: 'landlord', isManager: true });
-export const sita = buildMember({ name: 'Sita' });
-export const minjun = buildMember({ name: 'Minjun' });
-export const ayesha = buildMember({ name: 'Ayesha' });
 export const space = buildSpace({ member: sita, memberCount: 4 });
 
 const members = [landlord, sita, minjun, ayesha];

@@ -2,27 +2,27 @@ import { act, screen } from '@testing-library/react-native';
 
 import { enqueueExpense } from '../../src/stores/expenseQueueStore';
 import { buildList } from '../support/builders';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/interactions';
+import { ayesha, minjun, sita } from '../support/members';
+import { createReply } from '../support/startApiStub';
 import {
-  ayesha,
   BALANCES_ROUTE,
   buildBalances,
   buildPayment,
-  minjun,
   renderBalancesTab,
+  renderLedgerScreen,
   SETTLEMENTS_ROUTE,
-  sita,
   space,
   UNDO_ROUTE,
 } from './balanceFixtures';
 
-function buildSettlement(sender, receiver) {
-  const settledAt = new Date().toISOString();
-  return { ...buildPayment(sender, receiver, 5000), settledAt, recordedByMemberId: sender.id };
-}
-
 describe('the Balances tab', () => {
-  it('lists the user first, then credits before debts, without a settled landlord', async () => {
+  function buildSettlement(sender, receiver) {
+    const settledAt = new Date().toISOString();
+    return { ...buildPayment(sender, receiver, 5000), settledAt, recordedByMemberId: sender.id };
+  }
+
+  test('lists the user first, then credits before debts, without a settled landlord', async () => {
     await renderBalancesTab({ [BALANCES_ROUTE]: buildBalances([0, -1000, -2000, 3000]) });
 
     const names = screen.getAllByText(/^(You|Jiyoung|Minjun|Ayesha)$/);
@@ -33,13 +33,13 @@ describe('the Balances tab', () => {
     );
   });
 
-  it('lists a landlord who is owed money', async () => {
+  test('lists a landlord who is owed money', async () => {
     await renderBalancesTab({ [BALANCES_ROUTE]: buildBalances([500, -500, 0, 0]) });
 
     expect(screen.getByText('Jiyoung')).toBeOnTheScreen();
   });
 
-  it("follows another member's expense without a refresh", async () => {
+  test("follows another member's expense without a refresh", async () => {
     const { api } = await renderBalancesTab();
     api.setRoutes({ [BALANCES_ROUTE]: buildBalances([0, -5000, 5000, 0]) });
 
@@ -48,7 +48,7 @@ describe('the Balances tab', () => {
     expect(await screen.findByText('You owe')).toBeOnTheScreen();
   });
 
-  it('explains how a net adds up', async () => {
+  test('explains how a net adds up', async () => {
     const balance = {
       memberId: minjun.id,
       paidMinor: 900,
@@ -66,13 +66,13 @@ describe('the Balances tab', () => {
     }
   });
 
-  it('shows the empty state before the first expense', async () => {
+  test('shows the empty state before the first expense', async () => {
     await renderBalancesTab({ [BALANCES_ROUTE]: buildBalances([0, 0, 0, 0]) });
 
     expect(screen.getByText('Nothing to split yet')).toBeOnTheScreen();
   });
 
-  it('says that a queued expense is not included', async () => {
+  test('says that a queued expense is not included', async () => {
     const { setOnline } = await renderBalancesTab();
     await setOnline(false);
 
@@ -81,7 +81,7 @@ describe('the Balances tab', () => {
     expect(await screen.findByText(/1 expense hasn’t synced yet/)).toBeOnTheScreen();
   });
 
-  it('undoes a payment that the user received', async () => {
+  test('undoes a payment that the user received', async () => {
     const settlement = buildSettlement(ayesha, sita);
     const { api } = await renderBalancesTab({ [SETTLEMENTS_ROUTE]: buildList([settlement]) });
 
@@ -92,12 +92,93 @@ describe('the Balances tab', () => {
     expect(api.getRequests(UNDO_ROUTE)[0].params.settlementId).toBe(settlement.id);
   });
 
-  it('offers no undo for a payment between two other members', async () => {
+  test('offers no undo for a payment between two other members', async () => {
     await renderBalancesTab({ [SETTLEMENTS_ROUTE]: buildList([buildSettlement(ayesha, minjun)]) });
 
     await pressButton(/Ayesha paid Minjun/);
 
     await screen.findByText('Recorded by');
     expect(screen.queryByText('Undo payment')).not.toBeOnTheScreen();
+  });
+});
+
+describe('Activity', () => {
+  const RESTORE_ROUTE = 'POST /spaces/:spaceId/expenses/:expenseId/restore';
+
+  async function renderActivity(type, { actor = sita, isDeleted = false, details } = {}) {
+    const activity = {
+      id: 1,
+      type,
+      actorMemberId: actor.id,
+      createdAt: new Date().toISOString(),
+      details: { expenseId: 'gas-expense', title: 'Gas', amountMinor: 66_000, ...details },
+      expense: { isDeleted, createdByMemberId: actor.id },
+    };
+    const app = await renderLedgerScreen('Activity', {
+      routes: { 'GET /spaces/:spaceId/activity': buildList([activity]), [RESTORE_ROUTE]: {} },
+    });
+    await screen.findByText('Gas');
+    return app;
+  }
+
+  test('shows who edited an expense, with the old and new amounts', async () => {
+    const details = {
+      previousTitle: 'Gas',
+      previousAmountMinor: 60_000,
+      changedFields: ['amountMinor', 'shares'],
+    };
+
+    await renderActivity('expense_changed', { actor: minjun, details });
+
+    expect(screen.getByText(/^Edited by Minjun/)).toBeOnTheScreen();
+    expect(screen.getByText('₩66,000')).toBeOnTheScreen();
+    expect(screen.getByText('Was ₩60,000')).toBeOnTheScreen();
+  });
+
+  test("restores the user's deleted expense", async () => {
+    const { api } = await renderActivity('expense_deleted', { isDeleted: true });
+
+    await pressButton('Restore Gas');
+
+    await screen.findByText(/restored/i);
+    expect(api.getRequests(RESTORE_ROUTE)[0].params.expenseId).toBe('gas-expense');
+  });
+
+  test("offers no restore for another member's expense", async () => {
+    await renderActivity('expense_deleted', { actor: minjun, isDeleted: true });
+
+    expect(screen.queryByText('Restore')).not.toBeOnTheScreen();
+  });
+
+  test('offers no restore once the expense is back', async () => {
+    await renderActivity('expense_deleted', { isDeleted: false });
+
+    expect(screen.queryByText('Restore')).not.toBeOnTheScreen();
+  });
+});
+
+describe('own bank details', () => {
+  const READ_ROUTE = 'GET /spaces/:spaceId/own-bank-details';
+  const REMOVE_ROUTE = 'DELETE /spaces/:spaceId/own-bank-details';
+
+  test('asks for the bank and the account number', async () => {
+    await renderLedgerScreen('BankDetails', { routes: { [READ_ROUTE]: { bankDetails: null } } });
+
+    await pressButton('Save');
+
+    expect(await screen.findAllByText('Fill this in to continue.')).toHaveLength(2);
+  });
+
+  test('are removed after a confirmation', async () => {
+    const bankDetails = { bankName: 'Woori', accountNumber: '1002-345', accountHolder: 'Sita' };
+    const { api } = await renderLedgerScreen('BankDetails', {
+      routes: { [READ_ROUTE]: { bankDetails }, [REMOVE_ROUTE]: createReply(204) },
+    });
+
+    await pressButton('Remove bank details');
+    await pressButton('Remove');
+
+    await screen.findByText('Bank details removed');
+    expect(api.getRequests(REMOVE_ROUTE)).toHaveLength(1);
   });
 });

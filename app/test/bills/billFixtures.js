@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildList, buildMember, buildSpace, createSpaceRoutes } from '../support/builders';
+import { guest, minjun, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
 
-export const sita = buildMember({ name: 'Sita' });
-export const minjun = buildMember({ name: 'Minjun' });
-export const guest = buildMember({ name: 'Rafi', role: 'guest' });
 export const formerTenant = buildMember({ name: 'Yuki', leftAt: '2027-01-01T00:00:00.000Z' });
 export const LIST_ROUTE = 'GET /spaces/:spaceId/bills';
 
@@ -50,17 +47,4 @@ export function renderBillScreen(name, { bills = [], params, routes } = {}) {
       ...routes,
     },
   });
-}
-
-export async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-export async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-export async function waitForRequest(api, route) {
-  await waitFor(() => expect(api.getRequests(route)).toHaveLength(1));
-  return api.getRequests(route)[0];
 }

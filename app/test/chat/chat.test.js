@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { startOfToday, startOfTomorrow, subMinutes } from 'date-fns';
 
 import { buildList } from '../support/builders';
 import { buildProperty } from '../support/buildProperty';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { createReply } from '../support/startApiStub';
 
@@ -191,15 +192,26 @@ describe('unread messages', () => {
     );
   });
 
-  test('shows the count on the tab and marks nothing read from another tab', async () => {
+  async function receiveMessagesOnFeedTab() {
     const { api } = await renderChat();
     fireEvent.press(screen.getByRole('tab', { name: 'Feed' }));
     api.setRoutes(unreadRoutes);
-
     await api.emitEvent(CHAT_EVENT);
+    return api;
+  }
+
+  test('shows the count on the tab', async () => {
+    await receiveMessagesOnFeedTab();
 
     expect(await screen.findByRole('tab', { name: /^Chat, 2 unread/ })).toBeOnTheScreen();
+  });
+
+  test('marks nothing read from another tab', async () => {
+    const api = await receiveMessagesOnFeedTab();
+
+    await screen.findByRole('tab', { name: /^Chat, 2 unread/ });
     await screen.findByText('Message 2', { hidden: true });
+
     expect(api.getRequests(READ_ROUTE)).toEqual([]);
   });
 });

@@ -1,15 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildList } from '../support/builders';
-import { pressButton } from '../support/pressButton';
+import { enterText, pressButton } from '../support/interactions';
+import { minjun } from '../support/members';
 import { createReply } from '../support/startApiStub';
-import { DEDUCTION, DEPOSIT, DEPOSIT_PATH, TENANT, renderDepositRoute } from './depositBuilders';
+import { DEDUCTION, DEPOSIT, DEPOSIT_PATH, renderDepositRoute } from './depositFixtures';
 
 const UPDATE_ROUTE = `PUT ${DEPOSIT_PATH}/entries/:entryId`;
 const DELETE_ROUTE = `DELETE ${DEPOSIT_PATH}/entries/:entryId`;
 
 async function saveAmount(text) {
-  fireEvent.changeText(await screen.findByLabelText('Amount'), text);
+  await enterText('Amount', text);
   await pressButton('Save entry');
 }
 
@@ -30,7 +31,7 @@ describe('Deposits', () => {
   });
 
   test('shows a tenant their own entries without a way to change them', async () => {
-    await renderDepositRoute('Deposits', { member: TENANT });
+    await renderDepositRoute('Deposits', { member: minjun });
 
     expect(await screen.findByText('Broken window')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Add entry|Broken window/ })).toBeNull();
@@ -84,7 +85,7 @@ describe('deposit entry form', () => {
 
   test('closes without asking about unsaved changes to a deleted entry', async () => {
     const { getCurrentRoute } = await renderEntryForm(DEDUCTION);
-    fireEvent.changeText(await screen.findByLabelText('Amount'), '1');
+    await enterText('Amount', '1');
 
     await pressButton('Delete entry');
     await pressButton('Delete');
@@ -96,7 +97,7 @@ describe('deposit entry form', () => {
 
 describe('move-out statement', () => {
   const STATEMENT = {
-    memberId: TENANT.id,
+    memberId: minjun.id,
     endDate: '2027-02-28',
     unpaidCharges: [{ id: 'charge', period: '2027-01', amountMinor: 450_000, status: 'pending' }],
     unpaidRentMinor: 450_000,
@@ -140,7 +141,7 @@ describe('move-out statement', () => {
   });
 
   test('shows a tenant the deductions but no refund action', async () => {
-    await renderStatement({ member: TENANT });
+    await renderStatement({ member: minjun });
 
     expect(await screen.findByText('Broken window')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Record refund' })).toBeNull();

@@ -1,18 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { screen, userEvent } from '@testing-library/react-native';
+
+import { screen } from '@testing-library/react-native';
 
 import { getDeviceDate } from '../../src/utils/deviceDate';
-import { buildMember, buildSpace, createSpaceRoutes } from '../support/builders';
+import { buildSpace, createSpaceRoutes } from '../support/builders';
+import { enterText, pressButton } from '../support/interactions';
+import { ayesha, landlord, minjun, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
 import { createReply } from '../support/startApiStub';
 
 export const LIST_ROUTE = 'GET /spaces/:spaceId/expenses';
 export const CREATE_ROUTE = 'POST /spaces/:spaceId/expenses';
 
-export const landlord = buildMember({ name: 'Jiyoung', role: 'landlord', isManager: true });
-export const sita = buildMember({ name: 'Sita' });
-export const minjun = buildMember({ name: 'Minjun' });
-export const ayesha = buildMember({ name: 'Ayesha' });
 export const space = buildSpace({ member: sita, memberCount: 4 });
 
 export function buildExpense(overrides) {
@@ -70,14 +69,6 @@ export async function openExpensesTab({
   });
   await screen.findByText('House total');
   return app;
-}
-
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function enterText(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
 export async function addExpense({ amount = '10000', title = 'Rice' } = {}) {

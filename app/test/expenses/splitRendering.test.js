@@ -1,8 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { MemberAvatar } from '../../src/components/space/MemberAvatar';
 import { buildMember } from '../support/builders';
-import { enterText, openExpensesTab, pressButton, sita } from './expenseFixtures';
+import { enterText, pressButton, pressControl } from '../support/interactions';
+import { sita } from '../support/members';
+import { openExpensesTab } from './expenseFixtures';
 
 // Every split row renders one avatar, so the avatar's calls count row renders.
 jest.mock('../../src/components/space/MemberAvatar', () => ({ MemberAvatar: jest.fn(() => null) }));
@@ -15,7 +15,7 @@ test.each([
   await openExpensesTab({ members: [sita, ...guests] });
   await pressButton('Add expense');
   await enterText('Amount', '300000');
-  await userEvent.press(screen.getByRole('tab', { name: splitMode }));
+  await pressControl('tab', splitMode);
   MemberAvatar.mockClear();
 
   await enterText(inputLabel, '5');

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildList } from '../support/builders';
 import { buildProperty } from '../support/buildProperty';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { createErrorReply, createReply } from '../support/startApiStub';
 

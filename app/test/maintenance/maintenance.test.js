@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildList } from '../support/builders';
 import { buildProperty } from '../support/buildProperty';
-import { pressButton } from '../support/pressButton';
+import { enterText, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { createErrorReply, createReply } from '../support/startApiStub';
 
@@ -81,7 +82,7 @@ describe('form', () => {
   test('keeps the text and the photo when sending fails', async () => {
     const { api } = await renderScreen('MaintenanceForm', 'tenant');
     api.setRoutes({ [CREATE_ROUTE]: createErrorReply(500, 'unexpected_code') });
-    fireEvent.changeText(await screen.findByLabelText('What needs fixing?'), 'Broken window');
+    await enterText('What needs fixing?', 'Broken window');
     fireEvent.changeText(screen.getByLabelText('Details'), 'In the kitchen');
     await addPhoto(1);
 
@@ -131,7 +132,7 @@ describe('detail', () => {
   test('sends a note without a status', async () => {
     const { api } = await renderScreen('MaintenanceDetail', 'landlord');
     await pressButton('Update request');
-    fireEvent.changeText(await screen.findByLabelText('Note for the tenant'), 'Parts ordered');
+    await enterText('Note for the tenant', 'Parts ordered');
 
     await pressButton('Save update');
 

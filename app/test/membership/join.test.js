@@ -1,9 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
+import { enterText, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { listRequestBodies } from '../support/requests';
 import { createErrorReply } from '../support/startApiStub';
-import { fillField, INVITE_CODE, listRequestBodies, pressButton } from './membershipFixtures';
+import { INVITE_CODE } from './membershipFixtures';
 
 jest.mock('expo-clipboard');
 
@@ -69,8 +71,8 @@ test('states the debt that comes with a claimed guest', async () => {
 test('looks up a typed code only when it is complete', async () => {
   const { api } = await openJoin({ inviteCode: '' });
 
-  await fillField('Invite code', 'k7m4-');
-  await fillField('Invite code', 'k7m4-qx9p');
+  await enterText('Invite code', 'k7m4-');
+  await enterText('Invite code', 'k7m4-qx9p');
 
   await screen.findByText('Mapo House');
   expect(listRequestBodies(api, PREVIEW_ROUTE)).toEqual([{ inviteCode: INVITE_CODE }]);

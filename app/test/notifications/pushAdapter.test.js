@@ -28,13 +28,21 @@ test('returns the native token in the shape of the request', async () => {
   expect(await push.getDeviceToken()).toEqual({ platform: 'android', token: 'fcm-token' });
 });
 
-test('reports the push that launched the app, and clears it for the next subscriber', () => {
+test('reports the push that launched the app', () => {
   const listener = jest.fn();
   Notifications.getLastNotificationResponse.mockReturnValue({ actionIdentifier: 'default' });
 
   push.subscribeToTaps(listener);
 
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('clears the push that launched the app for the next subscriber', () => {
+  Notifications.clearLastNotificationResponse.mockClear();
+  Notifications.getLastNotificationResponse.mockReturnValue({ actionIdentifier: 'default' });
+
+  push.subscribeToTaps(jest.fn());
+
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
 });
 

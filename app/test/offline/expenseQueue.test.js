@@ -6,13 +6,12 @@ import { endSession, startSession } from '../../src/services/session';
 import {
   addExpense,
   CREATE_ROUTE,
-  enterText,
   LIST_ROUTE,
   openExpensesTab,
-  pressButton,
   space,
 } from '../expenses/expenseFixtures';
 import { buildProfile } from '../support/builders';
+import { enterText, pressButton } from '../support/interactions';
 import { createErrorReply, createReply } from '../support/startApiStub';
 
 async function queueExpensesOffline(titles, options) {
@@ -82,13 +81,21 @@ test('syncs once a server that was unreachable on a working network returns', as
   await waitForSentTitles(api, ['Rice']);
 });
 
-test('keeps a refused expense with its reason and sends the rest', async () => {
+test('sends the rest of the queue after a refused expense', async () => {
   const { api, setOnline } = await queueExpensesOffline(
     ['Rice', 'Eggs'],
     failFirstCreate(DEPARTED_REPLY),
   );
+
   await setOnline(true);
+
   await waitForSentTitles(api, ['Rice', 'Eggs']);
+});
+
+test('keeps a refused expense with its reason', async () => {
+  await openExpensesTab(failFirstCreate(DEPARTED_REPLY));
+  await addExpense({ title: 'Rice' });
+
   await pressButton(/Needs attention/);
 
   const banner = await screen.findByRole('alert', { name: 'This expense couldn’t be saved' });

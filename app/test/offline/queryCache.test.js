@@ -3,14 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '../../src/services/queryClient';
 import { MAX_CACHE_BYTES } from '../../src/services/queryPersistence';
-import {
-  buildExpense,
-  LIST_ROUTE,
-  openExpensesTab,
-  pressButton,
-  space,
-} from '../expenses/expenseFixtures';
+import { buildExpense, LIST_ROUTE, openExpensesTab, space } from '../expenses/expenseFixtures';
 import { buildProfile } from '../support/builders';
+import { pressButton } from '../support/interactions';
 import { createErrorReply } from '../support/startApiStub';
 
 const EXPENSES_TAB = ['Space', { spaceId: space.id, screen: 'Expenses' }];

@@ -1,4 +1,4 @@
-import { act, fireEvent, renderHook, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { Linking } from 'react-native';
 
@@ -8,6 +8,7 @@ import { usePhotoUpload } from '../../src/hooks/usePhotoUpload';
 import { apiClient } from '../../src/services/apiClient';
 import { startSession } from '../../src/services/session';
 import { buildProfile } from '../support/builders';
+import { pressButton } from '../support/interactions';
 import { renderComponent } from '../support/renderComponent';
 
 const PATH = '/spaces/1/receipts/2/file';
@@ -17,7 +18,7 @@ async function pickWithResult(result) {
   await renderComponent(<PhotoPicker onPick={onPick} />, {
     adapters: { photos: { pickPhotos: async () => result } },
   });
-  await userEvent.press(screen.getByRole('button', { name: 'Take photo' }));
+  await pressButton('Take photo');
   return onPick;
 }
 
@@ -36,13 +37,18 @@ describe('PhotoPicker', () => {
     expect(await pickWithResult({ photos: [] })).not.toHaveBeenCalled();
   });
 
-  test('explains a denied permission and links to the system settings', async () => {
+  test('explains a denied permission', async () => {
+    await pickWithResult({ errorCode: 'camera_denied' });
+
+    expect(screen.getByText(/needs your camera/)).toBeOnTheScreen();
+  });
+
+  test('links to the system settings after a denied permission', async () => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
     await pickWithResult({ errorCode: 'camera_denied' });
 
-    await userEvent.press(screen.getByRole('button', { name: 'Open settings' }));
+    await pressButton('Open settings');
 
-    expect(screen.getByText(/needs your camera/)).toBeOnTheScreen();
     expect(openSettings).toHaveBeenCalled();
   });
 
@@ -76,18 +82,25 @@ describe('Photo', () => {
     await renderComponent(<Photo path={PATH} label="Receipt" />);
     fireEvent(screen.UNSAFE_getByType(Image), 'error');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Receipt didn’t load. Try again' }));
+    await pressButton('Receipt didn’t load. Try again');
 
     expect(getImageSource().uri).toContain(PATH);
   });
 
-  test('opens and closes the full-screen viewer', async () => {
+  test('opens the full-screen viewer', async () => {
     await renderComponent(<Photo photo={{ uri: 'file:///a.jpg' }} label="Receipt" />);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Receipt' }));
-    expect(screen.getByText('Pinch or double-tap to zoom')).toBeOnTheScreen();
+    await pressButton('Receipt');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+    expect(screen.getByText('Pinch or double-tap to zoom')).toBeOnTheScreen();
+  });
+
+  test('closes the full-screen viewer', async () => {
+    await renderComponent(<Photo photo={{ uri: 'file:///a.jpg' }} label="Receipt" />);
+    await pressButton('Receipt');
+
+    await pressButton('Close');
+
     expect(screen.queryByText('Pinch or double-tap to zoom')).toBeNull();
   });
 });

@@ -3,7 +3,11 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { buildMember, buildSpace, createSpaceRoutes } from '../support/builders';
+import { buildProperty } from '../support/buildProperty';
+import { enterText, pressButton } from '../support/interactions';
+import { landlord, minjun, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
+import { createErrorReply } from '../support/startApiStub';
 import {
   buildCharge,
   buildPaidCharge,
@@ -12,12 +16,9 @@ import {
   buildTenancy,
   createRentRoutes,
   CURRENT_PERIOD,
-} from './rentBuilders';
+} from './rentFixtures';
 
 const LAST_PERIOD = addPeriods(CURRENT_PERIOD, -1);
-const landlord = buildMember({ name: 'Jiyoung', role: 'landlord', isManager: true });
-const sita = buildMember({ name: 'Sita' });
-const minjun = buildMember({ name: 'Minjun' });
 
 async function openRentTab(member, options = {}) {
   const { charges, tenancies = [buildTenancy(sita)], bankDetails = null, routes } = options;
@@ -53,7 +54,7 @@ describe('a tenant', () => {
     const bankDetails = { bankName: 'Hana', accountNumber: '110-123', accountHolder: 'Jiyoung' };
     await openRentTab(sita, { bankDetails });
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Copy account number' }));
+    await pressButton('Copy account number');
 
     expect(setString).toHaveBeenCalledWith('110-123');
   });
@@ -111,7 +112,7 @@ describe('the manager', () => {
     const charge = buildSubmittedCharge(sita, { period: LAST_PERIOD });
     const { api } = await openRentTab(landlord, { charges: [charge], routes: { [route]: {} } });
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Verify' }));
+    await pressButton('Verify');
 
     await screen.findByText('Receipt verified');
     expect(api.getRequests(route)).toMatchObject([
@@ -124,7 +125,7 @@ describe('the manager', () => {
     const charges = [buildCharge(sita)];
     const { api } = await openRentTab(landlord, { charges, routes: { [route]: {} } });
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Previous month' }));
+    await pressButton('Previous month');
     await userEvent.press(await screen.findByText('Not charged'));
     await userEvent.press(await screen.findByLabelText('Add charge'));
 
@@ -171,4 +172,98 @@ test("an organiser sees their own charge above everyone else's", async () => {
   const [firstText] = screen.getAllByText(/^(Upload receipt|Sita)$/);
 
   expect(firstText).toHaveTextContent('Upload receipt');
+});
+
+describe('the tenancy form', () => {
+  const SAVE_ROUTE = 'PUT /spaces/:spaceId/members/:memberId/tenancy';
+
+  /** Opens a tenancy without a rent that starts on 26 January 2099, a day after the rent day. */
+  async function openTenancyForm({ saveReply = {}, ...tenancyOverrides } = {}) {
+    const { space, tenant, routes } = buildProperty('landlord');
+    const tenancy = buildTenancy(tenant, {
+      monthlyRentMinor: null,
+      depositAgreedMinor: null,
+      nextChargePeriod: null,
+      startDate: '2099-01-26',
+      ...tenancyOverrides,
+    });
+    return renderApp({
+      route: { name: 'TenancyForm', params: { spaceId: space.id, memberId: tenant.id } },
+      routes: { ...routes, ...createRentRoutes({ tenancies: [tenancy] }), [SAVE_ROUTE]: saveReply },
+    });
+  }
+
+  async function enterRent(text) {
+    await enterText('Monthly rent', text);
+  }
+
+  test('states the first charge and its due date before saving', async () => {
+    await openTenancyForm();
+
+    await enterRent('450000');
+
+    expect(await screen.findByText('First charge: ₩450,000')).toBeOnTheScreen();
+    expect(screen.getByText('Due Feb 25, 2099')).toBeOnTheScreen();
+  });
+
+  test("clamps the previewed due date of the tenancy's own rent day", async () => {
+    await openTenancyForm({ startDate: '2099-02-01', rentDay: 31 });
+
+    await enterRent('450000');
+
+    expect(await screen.findByText('Due Feb 28, 2099')).toBeOnTheScreen();
+  });
+
+  test('states that a rent of 0 creates no charge', async () => {
+    await openTenancyForm();
+
+    await enterRent('0');
+
+    expect(await screen.findByText('No new rent will be charged.')).toBeOnTheScreen();
+  });
+
+  test('saves an empty deposit as not set', async () => {
+    const { api } = await openTenancyForm();
+
+    await enterRent('450000');
+    await pressButton('Save');
+
+    await screen.findByText('Lease saved');
+    expect(api.getRequests(SAVE_ROUTE)[0].body).toEqual({
+      monthlyRentMinor: 450_000,
+      depositAgreedMinor: null,
+      startDate: '2099-01-26',
+      endDate: null,
+      rentDay: null,
+    });
+  });
+
+  test('removes an end date', async () => {
+    const { api } = await openTenancyForm({ endDate: '2099-12-31' });
+
+    await pressButton('Remove end date');
+    await pressButton('Save');
+
+    await screen.findByText('Lease saved');
+    expect(api.getRequests(SAVE_ROUTE)[0].body.endDate).toBeNull();
+  });
+
+  test('explains an end date before the start date', async () => {
+    await openTenancyForm({ endDate: '2099-01-25' });
+
+    await enterRent('450000');
+    await pressButton('Save');
+
+    expect(await screen.findByText(/on or after the start date/)).toBeOnTheScreen();
+  });
+
+  test('keeps the typed rent when saving fails', async () => {
+    await openTenancyForm({ saveReply: createErrorReply(409, 'tenancy_ended') });
+
+    await enterRent('450000');
+    await pressButton('Save');
+
+    await screen.findByText(/This tenant has left/);
+    expect(screen.getByLabelText('Monthly rent')).toHaveDisplayValue('450,000');
+  });
 });

@@ -1,9 +1,9 @@
-import { buildMember, buildSpace, createSpaceRoutes } from './builders';
+import { buildSpace, createSpaceRoutes } from './builders';
+import { landlord, sita } from './members';
 
 /** Builds a property of a landlord and a tenant. `ownRole` selects which of them is signed in. */
 export function buildProperty(ownRole) {
-  const landlord = buildMember({ name: 'Jiyoung', role: 'landlord', isManager: true });
-  const tenant = buildMember({ name: 'Sita' });
+  const tenant = sita;
   const space = buildSpace({ member: { landlord, tenant }[ownRole], memberCount: 2 });
   return {
     space,

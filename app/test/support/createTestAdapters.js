@@ -1,9 +1,9 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { WebSocket } from 'ws';
 
-import { createFakeDocuments } from '../import/fakeDocuments';
-import { createFakePush } from '../notifications/fakePush';
-import { createFakePhotos } from '../photos/fakePhotos';
+import { createFakeDocuments } from './fakeDocuments';
+import { createFakePhotos } from './fakePhotos';
+import { createFakePush } from './fakePush';
 
 function createMemoryStorage() {
   const values = new Map();

@@ -1,12 +1,10 @@
-import { buildMember, buildSpace, createSpaceRoutes } from '../support/builders';
+import { buildSpace, createSpaceRoutes } from '../support/builders';
+import { landlord, minjun } from '../support/members';
 import { renderApp } from '../support/renderApp';
-
-export const LANDLORD = buildMember({ name: 'Jiyoung', role: 'landlord', isManager: true });
-export const TENANT = buildMember({ name: 'Minjun' });
 
 export const DEDUCTION = {
   id: '5d0c3a52-9c0e-4a53-8a77-0f6c1d2e3b4a',
-  memberId: TENANT.id,
+  memberId: minjun.id,
   type: 'deduction',
   amountMinor: 50_000,
   note: 'Broken window',
@@ -14,7 +12,7 @@ export const DEDUCTION = {
 };
 
 export const DEPOSIT = {
-  memberId: TENANT.id,
+  memberId: minjun.id,
   hasLeft: false,
   agreedMinor: 3_000_000,
   paidMinor: 2_000_000,
@@ -26,13 +24,13 @@ export const DEPOSIT = {
 
 export const DEPOSIT_PATH = '/spaces/:spaceId/members/:memberId/deposit';
 
-/** Opens `routeName` for TENANT's deposit, signed in as `member`. */
-export function renderDepositRoute(routeName, { member = LANDLORD, params, routes } = {}) {
+/** Opens `routeName` for Minjun's deposit, signed in as `member`. */
+export function renderDepositRoute(routeName, { member = landlord, params, routes } = {}) {
   const space = buildSpace({ member });
   return renderApp({
-    route: { name: routeName, params: { spaceId: space.id, memberId: TENANT.id, ...params } },
+    route: { name: routeName, params: { spaceId: space.id, memberId: minjun.id, ...params } },
     routes: {
-      ...createSpaceRoutes({ space, members: [LANDLORD, TENANT] }),
+      ...createSpaceRoutes({ space, members: [landlord, minjun] }),
       [`GET ${DEPOSIT_PATH}`]: DEPOSIT,
       ...routes,
     },

@@ -1,0 +1,235 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildList } from '../support/builders';
+import { enterText, pressButton, pressControl } from '../support/interactions';
+import { guest, minjun, sita } from '../support/members';
+import { waitForRequest } from '../support/requests';
+import { createErrorReply, createReply } from '../support/startApiStub';
+import {
+  buildBill,
+  buildParticipants,
+  formerTenant,
+  LIST_ROUTE,
+  renderBillScreen,
+} from './billFixtures';
+
+describe('the bill list and details', () => {
+  const STOP_ROUTE = 'DELETE /spaces/:spaceId/bills/:billId';
+
+  test("totals the user's share of the fixed bills that are running", async () => {
+    const bills = [
+      buildBill({ amountMinor: 33_000 }),
+      buildBill({ amountMinor: 10_000, participants: buildParticipants(minjun) }),
+      buildBill({ amountMinor: null }),
+      buildBill({ isPaused: true }),
+      buildBill({ nextDueDate: null, endPeriod: '2027-01' }),
+    ];
+
+    await renderBillScreen('Bills', { bills });
+
+    expect(await screen.findByText('₩16,500')).toBeOnTheScreen();
+    expect(screen.getByText('of ₩43,000 in fixed bills. 1 more bill varies.')).toBeOnTheScreen();
+  });
+
+  test('lists a paused bill above the upcoming ones', async () => {
+    const bills = [buildBill(), buildBill({ title: 'Netflix', isPaused: true })];
+
+    await renderBillScreen('Bills', { bills });
+
+    const [firstRow, secondRow] = await screen.findAllByRole('button', { name: /You pay/ });
+    expect(firstRow).toHaveTextContent(/Netflix.*Paused/);
+    expect(secondRow).toHaveTextContent(/Internet.*Due Apr 25/);
+  });
+
+  function renderPausedBill() {
+    const bill = buildBill({ isPaused: true, participants: buildParticipants(sita, formerTenant) });
+    return renderBillScreen('BillDetail', { bills: [bill] });
+  }
+
+  test('a paused bill marks who has left', async () => {
+    await renderPausedBill();
+
+    expect(await screen.findByText('Has left')).toBeOnTheScreen();
+  });
+
+  test('a paused bill offers to update the split', async () => {
+    await renderPausedBill();
+
+    expect(await screen.findByRole('button', { name: 'Update the split' })).toBeOnTheScreen();
+  });
+
+  test("another member's bill has no edit or stop button", async () => {
+    await renderBillScreen('BillDetail', { bills: [buildBill({ createdByMemberId: minjun.id })] });
+
+    await screen.findByText(/^Only the person who added this bill/);
+
+    expect(screen.queryByRole('button', { name: /Edit bill|Stop bill/ })).not.toBeOnTheScreen();
+  });
+
+  test('stops a bill after a confirmation', async () => {
+    const bill = buildBill();
+    const routes = { [STOP_ROUTE]: createReply(204) };
+    const { api } = await renderBillScreen('BillDetail', { bills: [bill], routes });
+
+    await pressButton('Stop bill');
+    await pressButton('Stop it');
+
+    expect((await waitForRequest(api, STOP_ROUTE)).params.billId).toBe(bill.id);
+    await screen.findByText('Bill stopped');
+  });
+
+  test('a bill that is no longer listed says that it was stopped', async () => {
+    await renderBillScreen('BillDetail', { params: { billId: 'stopped-bill' } });
+
+    expect(await screen.findByText('This bill was stopped')).toBeOnTheScreen();
+  });
+});
+
+describe('the bill form', () => {
+  const CREATE_ROUTE = 'POST /spaces/:spaceId/bills';
+  const UPDATE_ROUTE = 'PUT /spaces/:spaceId/bills/:billId';
+
+  function renderNewBill() {
+    return renderBillScreen('AddBill', { routes: { [CREATE_ROUTE]: createReply(201, {}) } });
+  }
+
+  function renderEdit(bill, reply = {}) {
+    return renderBillScreen('EditBill', { bills: [bill], routes: { [UPDATE_ROUTE]: reply } });
+  }
+
+  async function saveBill(api, route) {
+    await pressButton('Save bill');
+    await screen.findByText('Bill saved');
+    return (await waitForRequest(api, route)).body;
+  }
+
+  test('creates a fixed bill from an amount and a name', async () => {
+    const { api } = await renderNewBill();
+    await enterText('Amount', '33,000');
+    await enterText('Bill name', 'Internet');
+
+    expect(await saveBill(api, CREATE_ROUTE)).toEqual({
+      id: expect.any(String),
+      title: 'Internet',
+      amountMinor: 33_000,
+      category: 'utilities',
+      dueDay: 1,
+      endPeriod: null,
+      payerMemberId: sita.id,
+      splitMode: 'equal',
+      participants: [sita, minjun, guest].map(({ id }) => ({ memberId: id })),
+    });
+  });
+
+  test('a fixed bill without an amount is not saved as a variable one', async () => {
+    const { api } = await renderNewBill();
+    await enterText('Bill name', 'Internet');
+
+    await pressButton('Save bill');
+
+    expect(await screen.findByText('Enter an amount.')).toBeOnTheScreen();
+    expect(api.getRequests(CREATE_ROUTE)).toEqual([]);
+  });
+
+  test('a bill that failed for its missing amount saves once it is made variable', async () => {
+    const { api } = await renderNewBill();
+    await enterText('Bill name', 'Gas');
+    await pressButton('Save bill');
+    await screen.findByText('Enter an amount.');
+
+    await pressControl('tab', 'Varies');
+
+    expect((await saveBill(api, CREATE_ROUTE)).amountMinor).toBeNull();
+  });
+
+  test('making a bill variable replaces its custom split and its guest payer', async () => {
+    const participants = [{ memberId: minjun.id, basisPoints: null, shareMinor: 33_000 }];
+    const bill = buildBill({ splitMode: 'custom', participants, payerMemberId: guest.id });
+    const { api } = await renderEdit(bill);
+
+    await pressControl('tab', 'Varies');
+
+    const expectedFields = { amountMinor: null, splitMode: 'equal', payerMemberId: sita.id };
+    expect(await saveBill(api, UPDATE_ROUTE)).toMatchObject(expectedFields);
+  });
+
+  test('saving a paused bill removes the member who left', async () => {
+    const bill = buildBill({ isPaused: true, participants: buildParticipants(sita, formerTenant) });
+    const { api } = await renderEdit(bill);
+
+    expect((await saveBill(api, UPDATE_ROUTE)).participants).toEqual([{ memberId: sita.id }]);
+  });
+
+  test('shows the newer values after a version conflict', async () => {
+    const bill = buildBill();
+    const newerBill = { ...bill, title: 'Fibre', version: 2 };
+    await renderEdit(bill, createErrorReply(409, 'bill_version_conflict', { bill: newerBill }));
+
+    await pressButton('Save bill');
+
+    expect(await screen.findByDisplayValue('Fibre')).toBeOnTheScreen();
+    expect(screen.getByText(/^Someone else just changed this bill/)).toBeOnTheScreen();
+  });
+});
+
+describe('the amount of a variable bill', () => {
+  const RECORD_ROUTE = 'POST /spaces/:spaceId/bills/:billId/periods/:period/expense';
+  const SKIP_ROUTE = 'DELETE /spaces/:spaceId/bills/:billId/periods/:period';
+
+  const gasBill = buildBill({
+    title: 'Gas',
+    amountMinor: null,
+    amountRequests: [{ period: '2027-03', dueDate: '2027-03-25' }],
+  });
+
+  function renderAmountForm() {
+    return renderBillScreen('BillAmount', {
+      bills: [gasBill],
+      params: { period: '2027-03' },
+      routes: { [RECORD_ROUTE]: createReply(201, {}), [SKIP_ROUTE]: createReply(204) },
+    });
+  }
+
+  test("saves the typed amount with the bill's title, due date and split", async () => {
+    const { api } = await renderAmountForm();
+    await enterText('Amount', '52000');
+
+    await pressButton('Save expense');
+
+    await screen.findByText('Expense added');
+    expect((await waitForRequest(api, RECORD_ROUTE)).body).toMatchObject({
+      title: 'Gas',
+      amountMinor: 52_000,
+      expenseDate: '2027-03-25',
+      payerMemberId: sita.id,
+      participants: [{ memberId: sita.id }, { memberId: minjun.id }],
+    });
+  });
+
+  test('skips the month after a confirmation', async () => {
+    const { api } = await renderAmountForm();
+    await pressButton('Skip month');
+    api.setRoutes({ [LIST_ROUTE]: buildList([{ ...gasBill, amountRequests: [] }]) });
+
+    await pressButton('Skip it');
+
+    expect((await waitForRequest(api, SKIP_ROUTE)).params.period).toBe('2027-03');
+    expect(await screen.findByText('Nothing to enter')).toBeOnTheScreen();
+  });
+
+  test('offline, a cached list without the month does not claim that it is taken care of', async () => {
+    const bills = [{ ...gasBill, amountRequests: [] }];
+    const { navigate, setOnline } = await renderBillScreen('Bills', { bills });
+    await screen.findByText('Gas');
+    await setOnline(false);
+
+    await navigate('BillAmount', {
+      spaceId: gasBill.spaceId,
+      billId: gasBill.id,
+      period: '2027-03',
+    });
+
+    await screen.findByText('Enter amount');
+    expect(screen.queryByText('Nothing to enter')).not.toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,270 @@
+import { addPeriods, getPeriod } from '@hanjip/domain/dates';
+import { screen } from '@testing-library/react-native';
+
+import { getDeviceDate } from '../../src/utils/deviceDate';
+import { enterText, pressButton, pressControl } from '../support/interactions';
+import { ayesha, minjun, sita } from '../support/members';
+import { waitForRequest } from '../support/requests';
+import { createErrorReply, createReply } from '../support/startApiStub';
+import {
+  addExpense,
+  buildExpense,
+  buildExpensePage,
+  CREATE_ROUTE,
+  LIST_ROUTE,
+  openExpensesTab,
+  space,
+} from './expenseFixtures';
+
+describe('adding an expense', () => {
+  async function openForm({ splitMode, ...options } = {}) {
+    const app = await openExpensesTab(options);
+    await pressButton('Add expense');
+    await enterText('Amount', '10000');
+    await enterText('Title', 'Gas');
+    if (splitMode) await pressControl('tab', splitMode);
+    return app;
+  }
+
+  async function getCreatedExpense(api) {
+    const request = await waitForRequest(api, CREATE_ROUTE);
+    return request.body;
+  }
+
+  test('needs only an amount and a title', async () => {
+    const { api } = await openExpensesTab();
+    await addExpense({ amount: '₩10,000', title: ' Rice ' });
+
+    expect(await getCreatedExpense(api)).toEqual({
+      id: expect.any(String),
+      title: 'Rice',
+      amountMinor: 10_000,
+      category: 'other',
+      expenseDate: getDeviceDate(),
+      payerMemberId: sita.id,
+      splitMode: 'equal',
+      participants: [sita, minjun, ayesha].map(({ id }) => ({ memberId: id })),
+    });
+  });
+
+  test('shows each equal share while the amount is typed', async () => {
+    await openForm();
+
+    expect(screen.getByText('₩3,334')).toBeOnTheScreen();
+    expect(screen.getAllByText('₩3,333')).toHaveLength(2);
+  });
+
+  test('unticks a tenant who has moved out', async () => {
+    await openForm({ members: [sita, { ...minjun, hasMovedOut: true }] });
+
+    expect(screen.getByRole('checkbox', { name: 'Minjun' })).not.toBeChecked();
+  });
+
+  test('blocks a custom split that exceeds the amount and says by how much', async () => {
+    await openForm({ splitMode: 'Custom' });
+    for (const name of ['You', 'Minjun', 'Ayesha']) await enterText(`Share for ${name}`, '3,334');
+
+    expect(screen.getByText('₩2 over')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save expense' })).toBeDisabled();
+  });
+
+  test('blocks saving without a participant', async () => {
+    await openForm({ members: [sita] });
+    await pressControl('checkbox', 'You');
+
+    expect(screen.getByText('Choose at least one person')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save expense' })).toBeDisabled();
+  });
+
+  test('applies the usual split in one tap', async () => {
+    const participants = [
+      { memberId: sita.id, basisPoints: 6000 },
+      { memberId: ayesha.id, basisPoints: 4000 },
+    ];
+    const { api } = await openForm({
+      routes: { 'GET /spaces/:spaceId/usual-split': { participants } },
+    });
+    await pressButton('Use the usual split');
+    await pressButton('Save expense');
+
+    expect(await getCreatedExpense(api)).toMatchObject({ splitMode: 'percent', participants });
+  });
+
+  test('refuses decimals in won beside the field and keeps the text', async () => {
+    const { api } = await openExpensesTab();
+    await addExpense({ amount: '100.5' });
+
+    expect(await screen.findByText(/no decimals/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('100.5');
+    expect(api.getRequests(CREATE_ROUTE)).toEqual([]);
+  });
+
+  test('saves once the field with the error is corrected', async () => {
+    const { api } = await openExpensesTab();
+    await addExpense({ title: ' ' });
+    await screen.findByText('Fill this in to continue.');
+    await enterText('Title', 'Rice');
+    await pressButton('Save expense');
+
+    expect(await getCreatedExpense(api)).toMatchObject({ title: 'Rice' });
+  });
+
+  test('asks before discarding a changed form', async () => {
+    const { getCurrentRoute } = await openForm();
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+    expect(getCurrentRoute().name).toBe('AddExpense');
+  });
+});
+
+describe('changing an expense', () => {
+  const UPDATE_ROUTE = 'PUT /spaces/:spaceId/expenses/:expenseId';
+  const RESTORE_ROUTE = 'POST /spaces/:spaceId/expenses/:expenseId/restore';
+
+  async function openDetail(expense, routes) {
+    const app = await openExpensesTab({
+      expenses: [expense],
+      routes: { [UPDATE_ROUTE]: expense, ...routes },
+    });
+    await pressButton(/Electricity/);
+    await screen.findByText('Added by');
+    return app;
+  }
+
+  test('keeps the date and shares when only the title changes', async () => {
+    const shares = [
+      { memberId: sita.id, shareMinor: 678, basisPoints: 113 },
+      { memberId: minjun.id, shareMinor: 59_322, basisPoints: 9887 },
+    ];
+    const expense = buildExpense({ expenseDate: '2024-08-01', splitMode: 'percent', shares });
+    const { api } = await openDetail(expense);
+    await pressButton('Edit expense');
+    await enterText('Title', 'August electricity');
+    await pressButton('Save expense');
+
+    const request = await waitForRequest(api, UPDATE_ROUTE);
+    expect(request.body).toMatchObject({
+      version: 1,
+      amountMinor: 60_000,
+      expenseDate: '2024-08-01',
+      participants: shares.map(({ memberId, basisPoints }) => ({ memberId, basisPoints })),
+    });
+  });
+
+  test('lists a member who joined after the expense, unticked', async () => {
+    await openDetail(buildExpense());
+    await pressButton('Edit expense');
+
+    expect(await screen.findByRole('checkbox', { name: 'Ayesha' })).not.toBeChecked();
+  });
+
+  test('shows the newer values after a version conflict', async () => {
+    const expense = buildExpense();
+    const newerExpense = { ...expense, title: 'Electricity and gas', version: 2 };
+    await openDetail(expense, {
+      [UPDATE_ROUTE]: createErrorReply(409, 'expense_version_conflict', { expense: newerExpense }),
+    });
+    await pressButton('Edit expense');
+    await enterText('Title', 'Power');
+    await pressButton('Save expense');
+
+    expect(await screen.findByText('Someone else just changed this expense')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Electricity and gas');
+  });
+
+  test('keeps what was typed when an edit fails offline', async () => {
+    const { setOnline } = await openDetail(buildExpense());
+    await pressButton('Edit expense');
+    await enterText('Title', 'Power');
+    await setOnline(false);
+    await pressButton('Save expense');
+
+    expect(await screen.findByText('You’re offline. Connect and try again.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Power');
+  });
+
+  test('offers no edit or delete on another tenant’s expense', async () => {
+    await openDetail(buildExpense({ createdByMemberId: minjun.id }));
+
+    expect(screen.queryByRole('button', { name: 'Edit expense' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Delete expense' })).toBeNull();
+  });
+
+  test('restores a deleted expense from the toast', async () => {
+    const expense = buildExpense();
+    await openDetail(expense, {
+      'DELETE /spaces/:spaceId/expenses/:expenseId': createReply(204),
+      [RESTORE_ROUTE]: expense,
+    });
+    await pressButton('Delete expense');
+    await pressButton('Delete');
+    await pressButton('Undo');
+
+    expect(await screen.findByText('Expense restored')).toBeOnTheScreen();
+  });
+});
+
+describe('the Expenses tab', () => {
+  /** Answers with one expense titled `title` for the queries that match, and with none otherwise. */
+  function createListRoute(title, isMatch) {
+    return {
+      [LIST_ROUTE]: ({ query }) =>
+        buildExpensePage(isMatch(query) ? [buildExpense({ title })] : []),
+    };
+  }
+
+  test('says what the user lent or owes on each expense', async () => {
+    await openExpensesTab({
+      expenses: [buildExpense(), buildExpense({ payerMemberId: minjun.id })],
+    });
+
+    expect(await screen.findByText('you lent ₩30,000')).toBeOnTheScreen();
+    expect(screen.getByText('you owe ₩30,000')).toBeOnTheScreen();
+  });
+
+  test('shows the total of the whole month, not of the loaded page', async () => {
+    const page = buildExpensePage([buildExpense()], { totalMinor: 9_000_000 });
+    await openExpensesTab({ routes: { [LIST_ROUTE]: page } });
+
+    expect(screen.getByText('₩9,000,000')).toBeOnTheScreen();
+  });
+
+  test('opens the previous month', async () => {
+    const previousPeriod = addPeriods(getPeriod(getDeviceDate()), -1);
+    await openExpensesTab({
+      routes: createListRoute('Old gas', ({ period }) => period === previousPeriod),
+    });
+    await pressButton('Previous month');
+
+    expect(await screen.findByText('Old gas')).toBeOnTheScreen();
+  });
+
+  test('shows another member’s expense when its event arrives', async () => {
+    const { api } = await openExpensesTab();
+    api.setRoutes({ [LIST_ROUTE]: buildExpensePage([buildExpense({ title: 'Water' })]) });
+    await api.emitEvent({ type: 'expense.changed', spaceId: space.id });
+
+    expect(await screen.findByText('Water')).toBeOnTheScreen();
+  });
+
+  test('searches titles across months', async () => {
+    await openExpensesTab({
+      routes: createListRoute('Old gas', ({ search, period }) => search === 'gas' && !period),
+    });
+    await pressButton('Search expenses');
+    await enterText('Search expenses', ' gas ');
+
+    expect(await screen.findByText('Old gas')).toBeOnTheScreen();
+  });
+
+  test('filters by category', async () => {
+    await openExpensesTab({
+      routes: createListRoute('Rice', ({ category }) => category === 'groceries'),
+    });
+    await pressButton('Search expenses');
+    await pressControl('radio', 'Groceries');
+
+    expect(await screen.findByText('Rice')).toBeOnTheScreen();
+  });
+});

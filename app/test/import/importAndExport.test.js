@@ -1,0 +1,261 @@
+import { MAX_IMPORT_BYTES } from '@hanjip/domain/importLimits';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildProperty } from '../support/buildProperty';
+import { pressButton, pressControl } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { createErrorReply } from '../support/startApiStub';
+
+describe('Import', () => {
+  const IMPORT_ROUTE = 'POST /spaces/:spaceId/imports';
+
+  function buildSummary({ tenant }, overrides) {
+    const person = { memberId: null, suggestedMemberId: null };
+    return {
+      expenseCount: 2,
+      settlementCount: 1,
+      guestCount: 1,
+      duplicateCount: 0,
+      firstDate: '2026-11-02',
+      lastDate: '2026-11-28',
+      skippedRows: [],
+      people: [
+        {
+          ...person,
+          name: 'Sita Rai',
+          suggestedMemberId: tenant.id,
+          netMinor: 14000,
+          fileTotalMinor: 14000,
+        },
+        { ...person, name: 'Bora', netMinor: -14000, fileTotalMinor: -13999 },
+      ],
+      ...overrides,
+    };
+  }
+
+  async function openImport({ role = 'landlord', summary, reply, documents } = {}) {
+    const property = buildProperty(role);
+    const app = await renderApp({
+      route: { name: 'Import', params: { spaceId: property.space.id } },
+      routes: { ...property.routes, [IMPORT_ROUTE]: reply ?? buildSummary(property, summary) },
+      adapters: { documents },
+    });
+    return { ...app, ...property };
+  }
+
+  async function openPreview(options) {
+    const app = await openImport(options);
+    await pressButton('Choose file');
+    await pressButton('Preview import');
+    await screen.findByText('Step 3 of 3');
+    return app;
+  }
+
+  function listSentValues(api, fieldName) {
+    const pattern = new RegExp(`name="${fieldName}"\\s+(.+)`);
+    return api.getRequests(IMPORT_ROUTE).map(({ body }) => body.match(pattern)[1]);
+  }
+
+  test('a member who is not the manager is told who can import', async () => {
+    await openImport({ role: 'tenant' });
+
+    expect(await screen.findByText('Only the manager can import')).toBeOnTheScreen();
+  });
+
+  test('cancelling the picker sends nothing', async () => {
+    const { api } = await openImport({ documents: { pickCsvFile: async () => null } });
+
+    await pressButton('Choose file');
+
+    expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
+    expect(api.getRequests(IMPORT_ROUTE)).toEqual([]);
+  });
+
+  test('a picker failure is explained', async () => {
+    await openImport({
+      documents: { pickCsvFile: () => Promise.reject(new Error('Copy failed')) },
+    });
+
+    await pressButton('Choose file');
+
+    expect(await screen.findByText(/That file couldn’t be opened/)).toBeOnTheScreen();
+  });
+
+  test('a file above 10 MB is refused before the upload', async () => {
+    const pickCsvFile = async () => ({ name: 'large.csv', sizeBytes: MAX_IMPORT_BYTES + 1 });
+    const { api } = await openImport({ documents: { pickCsvFile } });
+
+    await pressButton('Choose file');
+
+    expect(await screen.findByText(/over 10 MB/)).toBeOnTheScreen();
+    expect(api.getRequests(IMPORT_ROUTE)).toEqual([]);
+  });
+
+  test('an ambiguous date is shown with its value and line', async () => {
+    const details = { lineNumber: 3, value: '01/02/2026' };
+    await openImport({ reply: createErrorReply(400, 'import_date_ambiguous', details) });
+
+    await pressButton('Choose file');
+
+    expect(await screen.findByText(/“01\/02\/2026” on line 3/)).toBeOnTheScreen();
+  });
+
+  test('a suggested member is preselected, and anyone else is a new guest', async () => {
+    await openImport();
+
+    await pressButton('Choose file');
+
+    expect(await screen.findByRole('button', { name: 'Sita Rai, Sita' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Bora, New guest' })).toBeOnTheScreen();
+  });
+
+  test('choosing a member who is already matched makes the other name a new guest', async () => {
+    const { api, tenant } = await openImport();
+    await pressButton('Choose file');
+
+    await pressButton('Bora, New guest');
+    await pressControl('radio', /Now matched to Sita Rai/);
+    await pressButton('Preview import');
+
+    await screen.findByText('Ready to import');
+    const sentMapping = JSON.parse(listSentValues(api, 'memberMapping').at(-1));
+    expect(sentMapping).toEqual({ 'Sita Rai': null, Bora: tenant.id });
+  });
+
+  test("the preview compares each balance with the file's total", async () => {
+    await openPreview();
+
+    expect(screen.getByText('Matches the file')).toBeOnTheScreen();
+    expect(screen.getByText('Differs by ₩1')).toBeOnTheScreen();
+  });
+
+  test('the preview does not count an existing balance as a difference', async () => {
+    const { api, tenant } = await openImport();
+    const people = [{ name: 'Sita', memberId: tenant.id, netMinor: 7000, fileTotalMinor: 2000 }];
+    api.setRoutes({
+      [IMPORT_ROUTE]: buildSummary({ tenant }, { people }),
+      'GET /spaces/:spaceId/balances': { items: [{ memberId: tenant.id, netMinor: 5000 }] },
+    });
+
+    await pressButton('Choose file');
+    await pressButton('Preview import');
+
+    expect(await screen.findByText('Matches the file')).toBeOnTheScreen();
+  });
+
+  test('the preview gives the line and reason of a skipped row', async () => {
+    const skippedRows = [{ lineNumber: 4, code: 'other_currency', title: 'eSIM', currency: 'USD' }];
+    await openPreview({ summary: { skippedRows } });
+
+    expect(await screen.findByText('Line 4')).toBeOnTheScreen();
+    expect(screen.getByText('It’s in USD, a different currency.')).toBeOnTheScreen();
+  });
+
+  test('a file with nothing new cannot be confirmed', async () => {
+    await openPreview({ summary: { expenseCount: 0, settlementCount: 0, duplicateCount: 6 } });
+
+    expect(screen.getByText(/6 rows are already here/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Import/ })).toBeNull();
+  });
+
+  test('going back from the preview returns to the matches', async () => {
+    await openPreview();
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Sita Rai, Sita' })).toBeOnTheScreen();
+  });
+
+  test('only the confirmation is not a dry run', async () => {
+    const { api } = await openPreview();
+
+    await pressButton('Import 3 entries');
+
+    await screen.findByText('Import complete');
+    expect(listSentValues(api, 'isDryRun')).toEqual(['true', 'true', 'false']);
+  });
+
+  test('progress is shown until the import responds', async () => {
+    const { api } = await openPreview();
+    api.setRoutes({ [IMPORT_ROUTE]: () => new Promise(() => {}) });
+
+    await pressButton('Import 3 entries');
+
+    expect(await screen.findByText('Saving everything…')).toBeOnTheScreen();
+  });
+
+  test('a failed import can be repeated with the same id', async () => {
+    const { api, tenant } = await openPreview();
+    api.setRoutes({ [IMPORT_ROUTE]: createErrorReply(500, 'internal_error') });
+    await pressButton('Import 3 entries');
+    await screen.findByText(/Something went wrong/);
+
+    api.setRoutes({ [IMPORT_ROUTE]: buildSummary({ tenant }) });
+    await pressButton('Import 3 entries');
+
+    await screen.findByText('Import complete');
+    const [failedId, repeatedId] = listSentValues(api, 'id').slice(-2);
+    expect(repeatedId).toBe(failedId);
+  });
+});
+
+describe('Export', () => {
+  const EXPENSES_ROUTE = 'GET /spaces/:spaceId/expenses.csv';
+  const RENT_ROUTE = 'GET /spaces/:spaceId/rent-ledger.csv';
+
+  async function openExport(role, { csv = '김치', documents } = {}) {
+    const { space, routes } = buildProperty(role);
+    return renderApp({
+      route: { name: 'Export', params: { spaceId: space.id } },
+      routes: { ...routes, [EXPENSES_ROUTE]: csv, [RENT_ROUTE]: csv },
+      adapters: { documents },
+    });
+  }
+
+  async function waitForSharedFile({ documents }) {
+    await waitFor(() => expect(documents.shareCsvFile).toHaveBeenCalled());
+    const [{ fileName, bytes }] = documents.shareCsvFile.mock.calls[0];
+    return { fileName, text: Buffer.from(bytes).toString() };
+  }
+
+  test.each([
+    ['kept', '\ufeff김치'],
+    ['dropped', '김치'],
+  ])('the shared file has one byte order mark when decoding %s it', async (_, csv) => {
+    const { adapters } = await openExport('tenant', { csv });
+
+    await pressButton('Share expenses');
+
+    const expectedFile = { fileName: 'Mapo-House-expenses.csv', text: '\ufeff김치' };
+    expect(await waitForSharedFile(adapters)).toEqual(expectedFile);
+  });
+
+  test('a tenant is not offered the rent ledger', async () => {
+    await openExport('tenant');
+
+    await screen.findByText('Expenses and payments');
+
+    expect(screen.queryByText('Rent ledger')).toBeNull();
+  });
+
+  test('the manager shares the rent ledger of a chosen year', async () => {
+    const { api, adapters } = await openExport('landlord');
+    const year = String(new Date().getFullYear() - 2);
+
+    await pressButton(/^Year/);
+    await pressControl('radio', year);
+    await pressButton('Share rent ledger');
+
+    expect((await waitForSharedFile(adapters)).fileName).toBe(`Mapo-House-rent-ledger-${year}.csv`);
+    expect(api.getRequests(RENT_ROUTE)[0].query).toEqual({ year });
+  });
+
+  test('a failure of the share sheet is reported', async () => {
+    const shareCsvFile = () => Promise.reject(new Error('No space left on device'));
+    await openExport('tenant', { documents: { shareCsvFile } });
+
+    await pressButton('Share expenses');
+
+    expect(await screen.findByText('The file couldn’t be shared. Try again.')).toBeOnTheScreen();
+  });
+});

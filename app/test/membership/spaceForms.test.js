@@ -1,0 +1,196 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { getCalendars } from 'expo-localization';
+
+import { getTimeZoneLabel } from '../../src/utils/timeZones';
+import { buildSpace } from '../support/builders';
+import { enterText, pressButton, pressControl } from '../support/interactions';
+import { guest, landlord, sita } from '../support/members';
+import { renderApp } from '../support/renderApp';
+import { listRequestBodies, waitForRequest } from '../support/requests';
+import { createErrorReply, createReply } from '../support/startApiStub';
+import { openSpaceScreen } from './membershipFixtures';
+
+describe('creating a space', () => {
+  const CREATE_ROUTE = 'POST /spaces';
+
+  function openForm(name, reply = ({ body }) => body) {
+    return renderApp({ route: { name }, routes: { [CREATE_ROUTE]: reply } });
+  }
+
+  async function submitForm(api, label) {
+    await pressButton(label);
+    await screen.findByText(/is ready/);
+    return listRequestBodies(api, CREATE_ROUTE).at(-1);
+  }
+
+  async function selectOption({ fieldName, searchText, optionName }) {
+    await pressButton(fieldName);
+    await enterText('Search', searchText);
+    await pressControl('radio', optionName);
+  }
+
+  beforeEach(() => getCalendars.mockReturnValue([{ timeZone: 'Asia/Seoul' }]));
+
+  test('sends every field of a property', async () => {
+    const { api } = await openForm('CreateProperty');
+    await enterText('Property name', 'Mapo House');
+    await pressControl('checkbox', 'I live here');
+    await enterText('Rent day', '२५');
+    await selectOption({ fieldName: /^Currency/, searchText: 'nepal', optionName: /NPR/ });
+    await selectOption({ fieldName: /^Time zone/, searchText: 'bangladesh', optionName: /Dhaka/ });
+
+    expect(await submitForm(api, 'Create property')).toEqual({
+      id: expect.any(String),
+      kind: 'property',
+      name: 'Mapo House',
+      isResident: true,
+      currency: 'NPR',
+      rentDay: 25,
+      reminderLeadDays: 3,
+      timeZone: 'Asia/Dhaka',
+    });
+  });
+
+  test.each([
+    ['Asia/Katmandu', 'Kathmandu'],
+    ['GMT+05:45', 'Seoul'],
+    [null, 'Seoul'],
+  ])('offers the device time zone %s as %s', async (timeZone, expectedCity) => {
+    getCalendars.mockReturnValue([{ timeZone }]);
+
+    await openForm('CreateProperty');
+
+    expect(screen.getByRole('button', { name: `Time zone, ${expectedCity}` })).toBeOnTheScreen();
+  });
+
+  test('names a time zone in the chosen language', () => {
+    expect(getTimeZoneLabel('Asia/Seoul', 'ko')).toBe('대한민국 시간');
+  });
+
+  test('shows field errors and sends nothing', async () => {
+    const { api } = await openForm('CreateProperty');
+    await enterText('Rent day', '32');
+
+    await pressButton('Create property');
+
+    expect(await screen.findByText('Fill this in to continue.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter 31 or less.')).toBeOnTheScreen();
+    expect(api.getRequests(CREATE_ROUTE)).toHaveLength(0);
+  });
+
+  test('retries a failed create with the same request', async () => {
+    const { api } = await openForm('CreateGroup', createErrorReply(503, 'service_unavailable'));
+    await enterText('Group name', 'Busan trip');
+    await pressButton('Create group');
+    await screen.findByText(/briefly unavailable/);
+    api.setRoutes({ [CREATE_ROUTE]: ({ body }) => body });
+
+    const request = await submitForm(api, 'Create group');
+
+    expect(listRequestBodies(api, CREATE_ROUTE)).toEqual([request, request]);
+  });
+
+  test("opens a new group's invite code", async () => {
+    const { api, getCurrentRoute } = await openForm('CreateGroup');
+    await enterText('Group name', 'Busan trip');
+
+    const { id } = await submitForm(api, 'Create group');
+
+    const expectedRoute = { name: 'Members', params: { spaceId: id, isInviteCodeOpen: true } };
+    await waitFor(() => expect(getCurrentRoute()).toMatchObject(expectedRoute));
+  });
+});
+
+describe('the settings of a space', () => {
+  const UPDATE_ROUTE = 'PATCH /spaces/:spaceId';
+  const TRANSFER_ROUTE = 'PUT /spaces/:spaceId/manager';
+  const UPDATE_ROUTES = { [UPDATE_ROUTE]: ({ body }) => buildSpace({ member: landlord, ...body }) };
+
+  async function saveChanges(api) {
+    await pressButton('Save');
+    return (await waitForRequest(api, UPDATE_ROUTE)).body;
+  }
+
+  test('shows the settings to a tenant without controls', async () => {
+    await openSpaceScreen('SpaceSettings', { ownMember: sita });
+
+    expect(await screen.findByText('Day 25 of each month')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Edit|Transfer|Delete/ })).toBeNull();
+  });
+
+  test('saves a new rent day', async () => {
+    const { api } = await openSpaceScreen('EditSpace', { routes: UPDATE_ROUTES });
+
+    await enterText('Rent day', '5');
+
+    expect(await saveChanges(api)).toMatchObject({ name: 'Mapo House', rentDay: 5 });
+  });
+
+  test('sends no rent settings for a friend group', async () => {
+    const spaceFields = { kind: 'friend_group', rentDay: null };
+    const { api } = await openSpaceScreen('EditSpace', { spaceFields, routes: UPDATE_ROUTES });
+
+    await enterText('Group name', 'Jeju');
+
+    expect(await saveChanges(api)).toEqual({
+      name: 'Jeju',
+      currency: 'KRW',
+      timeZone: 'Asia/Seoul',
+    });
+  });
+
+  test('disables the currency once it is fixed', async () => {
+    await openSpaceScreen('EditSpace', { spaceFields: { isCurrencyLocked: true } });
+
+    expect(await screen.findByRole('button', { name: /^Currency/ })).toBeDisabled();
+  });
+
+  test('saves the account for rent', async () => {
+    const { api } = await openSpaceScreen('RentAccount', { routes: UPDATE_ROUTES });
+
+    await enterText('Bank', 'Shinhan');
+    await enterText('Account number', '110-123');
+
+    const bankDetails = { bankName: 'Shinhan', accountNumber: '110-123', accountHolder: 'Sita' };
+    expect(await saveChanges(api)).toEqual({ bankDetails });
+  });
+
+  test('transfers management after confirmation', async () => {
+    const { api } = await openSpaceScreen('SpaceSettings', { routes: { [TRANSFER_ROUTE]: sita } });
+    await pressButton(/Transfer management/);
+    await pressControl('radio', /Sita/);
+
+    await pressButton('Transfer management');
+
+    await screen.findByText('Sita is now the manager');
+    expect(listRequestBodies(api, TRANSFER_ROUTE)).toEqual([{ memberId: sita.id }]);
+  });
+
+  test('tells the manager to transfer management before leaving', async () => {
+    await openSpaceScreen('SpaceSettings');
+
+    await pressButton('Leave property');
+
+    expect(await screen.findByText(/hand that to another member/)).toBeOnTheScreen();
+  });
+
+  test('offers no deletion while another member has an account', async () => {
+    await openSpaceScreen('SpaceSettings');
+
+    await screen.findByText('Possible once no other member has an account here');
+
+    expect(screen.queryByRole('button', { name: /Delete property/ })).toBeNull();
+  });
+
+  test('deletes a property that has only guests, and returns to Home', async () => {
+    const { getCurrentRoute } = await openSpaceScreen('SpaceSettings', {
+      members: [landlord, guest],
+      routes: { 'DELETE /spaces/:spaceId': createReply(204) },
+    });
+    await pressButton('Delete property');
+
+    await pressButton('Delete');
+
+    await waitFor(() => expect(getCurrentRoute().name).toBe('Home'));
+  });
+});

@@ -1,0 +1,212 @@
+import { randomUUID } from 'node:crypto';
+
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { getNotificationType } from '../../src/config/notificationTypes';
+import { buildList, buildSpace } from '../support/builders';
+import { pressButton } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { waitForRequest } from '../support/requests';
+import { createReply } from '../support/startApiStub';
+
+describe('the inbox', () => {
+  const COUNT_ROUTE = 'GET /notifications/unread-count';
+  const READ_ROUTE = 'PUT /notifications/:notificationId/read';
+  const READ_ALL_ROUTE = 'PUT /notifications/read';
+
+  function buildNotification(overrides) {
+    return {
+      id: randomUUID(),
+      sequenceNumber: 1,
+      spaceId: randomUUID(),
+      type: 'rent_due_soon',
+      params: { chargeId: randomUUID(), amountMinor: 450_000 },
+      title: 'Rent is due on Jan 25',
+      body: 'Your rent is ₩450,000.',
+      createdAt: new Date().toISOString(),
+      isRead: false,
+      ...overrides,
+    };
+  }
+
+  function renderInbox(notifications) {
+    return renderApp({
+      route: { name: 'Inbox' },
+      routes: {
+        'GET /notifications': buildList(notifications),
+        [COUNT_ROUTE]: { unreadCount: notifications.filter(({ isRead }) => !isRead).length },
+        [READ_ROUTE]: createReply(204),
+        [READ_ALL_ROUTE]: createReply(204),
+      },
+    });
+  }
+
+  test('the bell announces a notification that arrives while Home is open', async () => {
+    const { api } = await renderApp({ routes: { [COUNT_ROUTE]: { unreadCount: 0 } } });
+    await screen.findByRole('button', { name: 'Notifications' });
+
+    api.setRoutes({ [COUNT_ROUTE]: { unreadCount: 1 } });
+    await api.emitEvent({ type: 'notification.created', spaceId: randomUUID() });
+
+    expect(
+      await screen.findByRole('button', { name: 'Notifications, 1 unread' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('an empty inbox says what will appear in it', async () => {
+    await renderInbox([]);
+
+    expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
+  });
+
+  test('pressing an unread row marks it read', async () => {
+    const notification = buildNotification();
+    const { api } = await renderInbox([notification]);
+
+    await pressButton(/^Unread: Rent is due/);
+
+    const request = await waitForRequest(api, READ_ROUTE);
+    expect(request.params).toEqual({ notificationId: notification.id });
+  });
+
+  test('pressing a row opens its screen', async () => {
+    const notification = buildNotification();
+    const { getCurrentRoute } = await renderInbox([notification]);
+
+    await pressButton(/^Unread: Rent is due/);
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'ChargeDetail',
+      params: { spaceId: notification.spaceId, chargeId: notification.params.chargeId },
+    });
+  });
+
+  test('"Mark all as read" covers the notifications up to the newest one shown', async () => {
+    const { api } = await renderInbox(
+      [9, 4].map((sequenceNumber) => buildNotification({ sequenceNumber })),
+    );
+
+    await pressButton('Mark all as read');
+
+    const request = await waitForRequest(api, READ_ALL_ROUTE);
+    expect(request.body).toEqual({ lastSequenceNumber: 9 });
+  });
+
+  test.each([
+    ['expense_added', 'ExpenseDetail', { expenseId: 'e' }],
+    ['settlement_recorded', 'Space', { screen: 'Balances' }],
+    ['announcement_posted', 'Space', { screen: 'Feed' }],
+    ['maintenance_updated', 'MaintenanceDetail', { requestId: 'r' }],
+    ['bill_paused', 'BillDetail', { billId: 'b' }],
+    ['bill_amount_requested', 'BillAmount', { billId: 'b', period: '2027-03' }],
+    ['member_joined', 'Members', {}],
+    ['type_of_a_newer_server', 'Space', { screen: 'Balances' }],
+  ])('%s opens %s', (type, expectedName, expectedParams) => {
+    const params = { expenseId: 'e', requestId: 'r', billId: 'b', period: '2027-03' };
+
+    const route = getNotificationType(type).getRoute({ spaceId: 's', params });
+
+    expect(route).toEqual([expectedName, { spaceId: 's', ...expectedParams }]);
+  });
+});
+
+describe('push registration', () => {
+  const TOKEN_ROUTE = 'PUT /device-tokens';
+  const PROMPT_TITLE = 'Never miss a due date';
+
+  function renderWithPermission(permission, { spaces = [buildSpace()], route, push } = {}) {
+    return renderApp({
+      route,
+      adapters: { push: { getPermission: async () => permission, ...push } },
+      routes: {
+        'GET /spaces': buildList(spaces),
+        'GET /notifications': buildList([]),
+        [TOKEN_ROUTE]: createReply(204),
+      },
+    });
+  }
+
+  async function waitForTokenRequest(api) {
+    await waitFor(() => expect(api.getRequests(TOKEN_ROUTE)).not.toHaveLength(0));
+    return api.getRequests(TOKEN_ROUTE)[0];
+  }
+
+  /** Opens the inbox, whose banner shows that the permission has been read, and goes back to Home. */
+  async function visitInbox(navigate) {
+    await navigate('Inbox');
+    await screen.findByText('Notifications are off');
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+    await screen.findByRole('button', { name: 'Notifications' });
+  }
+
+  test('registers the token of a device that allows pushes', async () => {
+    const { api } = await renderWithPermission('granted');
+
+    const { body } = await waitForTokenRequest(api);
+
+    expect(body).toEqual({ platform: 'ios', token: 'device-token' });
+  });
+
+  test('names the Android channel before it registers the token', async () => {
+    const { api, adapters } = await renderWithPermission('granted');
+
+    await waitForTokenRequest(api);
+
+    expect(adapters.push.configureChannel).toHaveBeenCalledWith('Rent, bills and announcements');
+  });
+
+  test('explains the permission before the system asks for it', async () => {
+    const { adapters } = await renderWithPermission('requestable');
+
+    await screen.findByText(PROMPT_TITLE);
+
+    expect(adapters.push.requestPermission).not.toHaveBeenCalled();
+  });
+
+  test('requests the permission once the user accepts the explanation', async () => {
+    const { api, adapters } = await renderWithPermission('requestable');
+
+    await pressButton('Turn on notifications');
+
+    await waitForTokenRequest(api);
+    expect(adapters.push.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not ask a user who has no property or group', async () => {
+    const { navigate } = await renderWithPermission('requestable', { spaces: [] });
+
+    await visitInbox(navigate);
+
+    expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen();
+  });
+
+  test('does not ask again after "Not now" and a restart', async () => {
+    const { navigate, restart } = await renderWithPermission('requestable');
+    await pressButton('Not now');
+
+    await restart();
+    await visitInbox(navigate);
+
+    expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen();
+  });
+
+  test('the inbox links to system settings when pushes are blocked', async () => {
+    await renderWithPermission('blocked', { route: { name: 'Inbox' } });
+
+    await pressButton('Open settings');
+
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+
+  test('a push that launched the app opens the inbox', async () => {
+    function subscribeToTaps(listener) {
+      listener();
+      return () => {};
+    }
+
+    await renderWithPermission('unavailable', { push: { subscribeToTaps } });
+
+    expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
+  });
+});

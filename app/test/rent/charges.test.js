@@ -1,0 +1,287 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { buildProperty } from '../support/buildProperty';
+import { enterText, pressButton, pressControl } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { createErrorReply } from '../support/startApiStub';
+import {
+  buildCharge,
+  buildPaidCharge,
+  buildReceipt,
+  buildSubmittedCharge,
+  createRentRoutes,
+} from './rentFixtures';
+
+describe('a charge', () => {
+  const CHARGE_PATH = '/spaces/:spaceId/rent-charges/:chargeId';
+  const DECISION_ROUTE = 'POST /spaces/:spaceId/receipts/:receiptId/decision';
+
+  /** `createCharge(tenant, landlord)` builds the charge to open. */
+  async function openCharge(ownRole, createCharge, extraRoutes) {
+    const { space, landlord, tenant, routes } = buildProperty(ownRole);
+    const charge = createCharge(tenant, { decidedByMemberId: landlord.id });
+    return renderApp({
+      route: { name: 'ChargeDetail', params: { spaceId: space.id, chargeId: charge.id } },
+      routes: { ...routes, ...createRentRoutes({ charges: [charge] }), ...extraRoutes },
+    });
+  }
+
+  describe('rejecting a receipt', () => {
+    async function chooseReason(reasonLabel) {
+      const { api } = await openCharge('landlord', buildSubmittedCharge, { [DECISION_ROUTE]: {} });
+      await pressButton('Reject');
+      await pressControl('radio', reasonLabel);
+      return api;
+    }
+
+    test('sends the code of a preset reason', async () => {
+      const api = await chooseReason('The money hasn’t arrived.');
+
+      await pressButton('Reject receipt');
+
+      await screen.findByText('Receipt rejected');
+      const expectedBody = { decision: 'rejected', rejectReason: 'payment_not_received' };
+      expect(api.getRequests(DECISION_ROUTE)[0].body).toEqual(expectedBody);
+    });
+
+    test('sends a typed reason', async () => {
+      const api = await chooseReason('Another reason');
+
+      await enterText('Reason', 'Wrong account');
+      await pressButton('Reject receipt');
+
+      await screen.findByText('Receipt rejected');
+      expect(api.getRequests(DECISION_ROUTE)[0].body.rejectReason).toBe('Wrong account');
+    });
+
+    test('asks for the text of another reason', async () => {
+      await chooseReason('Another reason');
+
+      await pressButton('Reject receipt');
+
+      expect(await screen.findByText('Fill this in to continue.')).toBeOnTheScreen();
+    });
+  });
+
+  test('verifying a replaced receipt says that a newer one has arrived', async () => {
+    const routes = { [DECISION_ROUTE]: createErrorReply(409, 'receipt_replaced') };
+    await openCharge('landlord', buildSubmittedCharge, routes);
+
+    await pressButton('Verify');
+
+    expect(await screen.findByText(/A newer receipt has just arrived/)).toBeOnTheScreen();
+  });
+
+  test('verifying without a connection says so', async () => {
+    const { setOnline } = await openCharge('landlord', buildSubmittedCharge);
+    await screen.findByRole('button', { name: 'Verify' });
+    await setOnline(false);
+
+    await pressButton('Verify');
+
+    expect(await screen.findByText(/offline\. Connect and try again/)).toBeOnTheScreen();
+  });
+
+  function buildVoidedCharge(tenant, overrides) {
+    return buildPaidCharge(tenant, { ...overrides, status: 'voided' });
+  }
+
+  test.each([
+    ['Mark as paid', 'Yes, it’s paid', buildCharge, `PUT ${CHARGE_PATH}/payment`, 'Marked as paid'],
+    [
+      'Undo payment',
+      'Mark as unpaid',
+      buildPaidCharge,
+      `DELETE ${CHARGE_PATH}/payment`,
+      'Payment undone',
+    ],
+    ['Void this charge', 'Void charge', buildCharge, `PUT ${CHARGE_PATH}/void`, 'Charge voided'],
+    [
+      'Restore this charge',
+      'Restore charge',
+      buildVoidedCharge,
+      `DELETE ${CHARGE_PATH}/void`,
+      'Charge restored',
+    ],
+  ])('"%s" runs after "%s"', async (actionLabel, confirmLabel, createCharge, route, toastText) => {
+    const { api } = await openCharge('landlord', createCharge, { [route]: {} });
+
+    await userEvent.press(await screen.findByText(actionLabel));
+    await pressButton(confirmLabel);
+
+    await screen.findByText(toastText);
+    expect(api.getRequests(route)).toHaveLength(1);
+  });
+
+  test('correcting a charge sends the new amount', async () => {
+    const route = `PATCH ${CHARGE_PATH}`;
+    const { api } = await openCharge('landlord', buildCharge, { [route]: {} });
+
+    await userEvent.press(await screen.findByText('Correct this charge'));
+    await enterText('Amount', '300000');
+    await pressButton('Save');
+
+    await screen.findByText('Charge corrected');
+    expect(api.getRequests(route)[0].body).toEqual({
+      amountMinor: 300_000,
+      dueDate: expect.any(String),
+    });
+  });
+
+  test('an earlier receipt keeps its rejection reason', async () => {
+    const rejectedReceipt = buildReceipt({
+      decision: 'rejected',
+      rejectReason: 'Wrong account',
+      decidedAt: '2027-01-09T09:00:00.000Z',
+    });
+    const receipts = [buildReceipt(), rejectedReceipt];
+    await openCharge('tenant', (tenant) => buildSubmittedCharge(tenant, { receipts }));
+
+    expect(await screen.findByText('Wrong account')).toBeOnTheScreen();
+  });
+
+  test("a tenant has none of the manager's actions", async () => {
+    await openCharge('tenant', buildSubmittedCharge);
+
+    await screen.findByRole('button', { name: 'Replace receipt' });
+
+    expect(screen.queryByText(/^(Verify|Reject|Manage)$/)).toBeNull();
+  });
+});
+
+describe('uploading a receipt', () => {
+  const UPLOAD_ROUTE = 'POST /spaces/:spaceId/rent-charges/:chargeId/receipts';
+  const ID_FIELD_PATTERN = /name="id"\s+([\w-]+)/;
+  const STORAGE_FAILURE = createErrorReply(503, 'photo_storage_unavailable');
+
+  async function openUploadForm({ uploadReply = {}, createCharge = buildCharge } = {}) {
+    const { space, tenant, routes } = buildProperty('tenant');
+    const charge = createCharge(tenant);
+    return renderApp({
+      route: { name: 'ReceiptUpload', params: { spaceId: space.id, chargeId: charge.id } },
+      routes: {
+        ...routes,
+        ...createRentRoutes({ charges: [charge] }),
+        [UPLOAD_ROUTE]: uploadReply,
+      },
+    });
+  }
+
+  async function sendPhoto() {
+    await pressButton('Take photo');
+    await screen.findByLabelText('Receipt preview');
+    await pressButton('Send receipt');
+  }
+
+  function listUploadedIds(api) {
+    return api.getRequests(UPLOAD_ROUTE).map((request) => request.body.match(ID_FIELD_PATTERN)[1]);
+  }
+
+  test('nothing can be sent before a photo is chosen', async () => {
+    await openUploadForm();
+
+    expect(await screen.findByRole('button', { name: 'Send receipt' })).toBeDisabled();
+  });
+
+  test('a successful upload closes the form', async () => {
+    const { getCurrentRoute } = await openUploadForm();
+
+    await sendPhoto();
+
+    await screen.findByText('Receipt sent');
+    expect(getCurrentRoute().name).toBe('Home');
+  });
+
+  test('the progress shows until the server answers', async () => {
+    let finishUpload;
+    const pendingReply = new Promise((resolve) => (finishUpload = resolve));
+    await openUploadForm({ uploadReply: () => pendingReply });
+
+    await sendPhoto();
+
+    expect(await screen.findByText(/^Uploading/)).toBeOnTheScreen();
+    finishUpload({});
+    await screen.findByText('Receipt sent');
+  });
+
+  test('a failed upload keeps the preview', async () => {
+    await openUploadForm({ uploadReply: STORAGE_FAILURE });
+
+    await sendPhoto();
+
+    await screen.findByText('The receipt wasn’t sent.');
+    expect(screen.getByLabelText('Receipt preview')).toBeOnTheScreen();
+  });
+
+  test('a retry repeats the id of the failed upload', async () => {
+    const { api } = await openUploadForm({ uploadReply: STORAGE_FAILURE });
+    await sendPhoto();
+    await screen.findByText('The receipt wasn’t sent.');
+
+    api.setRoutes({ [UPLOAD_ROUTE]: {} });
+    await pressButton('Retry');
+
+    await screen.findByText('Receipt sent');
+    const [firstId, secondId] = listUploadedIds(api);
+    expect(secondId).toBe(firstId);
+  });
+
+  test('another photo after a failure gets a new id', async () => {
+    const { api } = await openUploadForm({ uploadReply: STORAGE_FAILURE });
+    await sendPhoto();
+    await screen.findByText('The receipt wasn’t sent.');
+
+    api.setRoutes({ [UPLOAD_ROUTE]: {} });
+    await sendPhoto();
+
+    await screen.findByText('Receipt sent');
+    expect(new Set(listUploadedIds(api)).size).toBe(2);
+  });
+
+  test('without a connection the form says that sending needs one', async () => {
+    const { setOnline } = await openUploadForm();
+    await screen.findByRole('button', { name: 'Take photo' });
+
+    await setOnline(false);
+
+    expect(await screen.findByText('Sending a receipt needs a connection.')).toBeOnTheScreen();
+  });
+
+  test('denied camera access links to the system settings', async () => {
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    const { adapters } = await openUploadForm();
+    adapters.photos.pickPhotos.mockResolvedValue({ errorCode: 'camera_denied' });
+
+    await pressButton('Take photo');
+    await pressButton('Open settings');
+
+    expect(openSettings).toHaveBeenCalled();
+  });
+
+  test('a photo over the size limit is refused before any upload', async () => {
+    const { adapters } = await openUploadForm();
+    adapters.photos.pickPhotos.mockResolvedValue({ errorCode: 'photo_too_large' });
+
+    await pressButton('Choose from library');
+
+    await screen.findByText(/10 MB/);
+    expect(screen.getByRole('button', { name: 'Send receipt' })).toBeDisabled();
+  });
+
+  test('closing with an unsent photo asks first', async () => {
+    await openUploadForm();
+    await pressButton('Take photo');
+    await screen.findByLabelText('Receipt preview');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('a paid charge takes no receipt', async () => {
+    await openUploadForm({ createCharge: buildPaidCharge });
+
+    expect(await screen.findByText(/no receipt is needed/)).toBeOnTheScreen();
+  });
+});
