@@ -62,7 +62,7 @@ export const tones = {
   teal: { foreground: '#155e75', background: '#cffafe', border: '#a5f3fc', accent: '#06b6d4' },
 };
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32, screen: 20 };
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, screen: 20 };
 
 export const radii = { sm: 12, md: 16, lg: 20, xl: 24, sheet: 28, pill: 999 };
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, IconTile, Text } from '../components/ui';
+import { Button, IconTile, Text } from '../components/ui';
 import { spacing } from '../config/theme';
 import { Sheet } from './Sheet';
 
-/** Stays open after `onConfirm`, so that the caller can show `error` or close it. */
+/** Stays open after `onConfirm`, so that the caller closes it when its request succeeds. */
 export function ConfirmSheet({
   isOpen,
   onClose,
@@ -17,7 +17,6 @@ export function ConfirmSheet({
   isDestructive = true,
   isBusy = false,
   icon,
-  error,
   children,
 }) {
   const { t } = useTranslation();
@@ -27,7 +26,6 @@ export function ConfirmSheet({
     <Sheet isOpen={isOpen} onClose={onClose} title={title} headerAction={iconTile}>
       {message ? <Text color="textSecondary">{message}</Text> : null}
       {children}
-      {error ? <Banner tone="danger" message={error} /> : null}
       <View style={styles.buttons}>
         <Button
           label={confirmLabel}

@@ -5,7 +5,7 @@ import { SelectField } from '../ui';
 import { FormField } from './FormField';
 
 /** One of `options`: `[{ value, label, selectedLabel?, description?, leading? }]`. */
-export function FormPickerField({ form, name, label, options, isSearchable, ...selectFieldProps }) {
+export function FormPickerField({ form, name, label, options, ...selectFieldProps }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <FormField form={form} name={name}>
@@ -28,7 +28,6 @@ export function FormPickerField({ form, name, label, options, isSearchable, ...s
               options={options}
               value={value}
               onSelect={onChange}
-              isSearchable={isSearchable}
             />
           </>
         );

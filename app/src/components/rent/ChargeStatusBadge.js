@@ -11,8 +11,8 @@ const APPEARANCES = {
   voided: { tone: 'neutral', icon: 'cancel' },
 };
 
-export function ChargeStatusBadge({ charge, style }) {
+export function ChargeStatusBadge({ charge }) {
   const { t } = useTranslation();
   const state = charge.isOverdue ? 'overdue' : charge.status;
-  return <Badge label={t(`rent.status.${state}`)} {...APPEARANCES[state]} style={style} />;
+  return <Badge label={t(`rent.status.${state}`)} {...APPEARANCES[state]} />;
 }

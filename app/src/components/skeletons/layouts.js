@@ -27,10 +27,10 @@ export function DetailSkeleton() {
   );
 }
 
-export function FormSkeleton({ fieldCount = 4 }) {
+export function FormSkeleton() {
   return (
     <SkeletonGroup>
-      <SkeletonFields fieldCount={fieldCount} />
+      <SkeletonFields fieldCount={4} />
     </SkeletonGroup>
   );
 }

@@ -81,7 +81,7 @@ export function SkeletonCard({ lineCount = 3 }) {
   );
 }
 
-export function SkeletonFields({ fieldCount = 3 }) {
+export function SkeletonFields({ fieldCount }) {
   return renderTimes(fieldCount, (index) => (
     <View key={index} style={styles.field}>
       <SkeletonBlock width="30%" height={12} />

@@ -14,7 +14,7 @@ function getAvatarTone(colorKey) {
   return AVATAR_TONES[index % AVATAR_TONES.length];
 }
 
-export function Avatar({ name, colorKey, size = 40, style }) {
+export function Avatar({ name, colorKey, size = 40 }) {
   const [initial] = [...(name ?? '').trim()];
   const tone = initial ? getAvatarTone(colorKey ?? name) : 'neutral';
 
@@ -24,7 +24,6 @@ export function Avatar({ name, colorKey, size = 40, style }) {
       style={[
         styles.avatar,
         { width: size, height: size, backgroundColor: tones[tone].background },
-        style,
       ]}
     >
       {initial ? (

@@ -6,24 +6,15 @@ import { Text } from './Text';
 import { TextSlot } from './TextSlot';
 import { Touchable } from './Touchable';
 
-export function Checkbox({
-  isChecked,
-  onChange,
-  label,
-  description,
-  isDisabled = false,
-  children,
-  style,
-}) {
+export function Checkbox({ isChecked, onChange, label, description, children, style }) {
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
       accessibilityHint={description}
-      disabled={isDisabled}
       onPress={() => onChange(!isChecked)}
-      style={[styles.row, isDisabled && styles.disabled, style]}
+      style={[styles.row, style]}
     >
       <Icon
         name={isChecked ? 'check-circle' : 'circle-outline'}
@@ -48,5 +39,4 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   body: { flex: 1 },
-  disabled: { opacity: 0.5 },
 });

@@ -20,22 +20,14 @@ const APPEARANCES = {
   },
 };
 
-export function Chip({
-  variant = 'muted',
-  label,
-  icon,
-  isSelected = false,
-  role = 'radio',
-  style,
-  ...pressableProps
-}) {
+export function Chip({ variant = 'muted', label, icon, isSelected = false, ...pressableProps }) {
   const { color, ...chipColors } = APPEARANCES[variant][isSelected ? 'selected' : 'idle'];
   return (
     <Touchable
-      role={role}
-      aria-checked={role === 'button' ? undefined : isSelected}
+      role="radio"
+      aria-checked={isSelected}
       {...pressableProps}
-      style={[styles.chip, chipColors, style]}
+      style={[styles.chip, chipColors]}
     >
       {icon ? <Icon name={icon} size={16} color={color} /> : null}
       <Text variant="label" color={color} style={styles.label}>

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { spacing } from '../../config/theme';
 import { Chip } from './Chip';
 
-export function ChipGroup({ options, value, onChange, label, variant, isWrapping = false, style }) {
+export function ChipGroup({ options, value, onChange, label, variant, isWrapping = false }) {
   const scrollViewRef = useRef(null);
   const [initialValue] = useState(value);
   const { width: windowWidth } = useWindowDimensions();
@@ -28,7 +28,7 @@ export function ChipGroup({ options, value, onChange, label, variant, isWrapping
 
   if (isWrapping) {
     return (
-      <View role="radiogroup" aria-label={label} style={[styles.wrapping, style]}>
+      <View role="radiogroup" aria-label={label} style={styles.wrapping}>
         {chips}
       </View>
     );
@@ -42,7 +42,7 @@ export function ChipGroup({ options, value, onChange, label, variant, isWrapping
       aria-label={label}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={[styles.scrollView, style]}
+      style={styles.scrollView}
       contentContainerStyle={styles.scrollContent}
     >
       {chips}

@@ -42,7 +42,6 @@ export function CodeInput({
   isNumeric = false,
   normalizeText = isNumeric ? extractDigits : extractAlphanumerics,
   error,
-  style,
   ...inputProps
 }) {
   const isRightToLeft = useDirection() === 'rtl';
@@ -84,7 +83,7 @@ export function CodeInput({
   const indexes = Array.from({ length }, (_, index) => index);
 
   return (
-    <Field error={error} style={style}>
+    <Field error={error}>
       <View>
         <View aria-hidden style={[rowStyle, styles.groups]}>
           <View style={[rowStyle, styles.group]}>

@@ -4,9 +4,9 @@ import { sizes, spacing } from '../../config/theme';
 import { Text } from './Text';
 import { TextSlot } from './TextSlot';
 
-export function DetailRow({ label, value, isEmphasized = false, style }) {
+export function DetailRow({ label, value, isEmphasized = false }) {
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <Text
         variant={isEmphasized ? 'bodyStrong' : 'body'}
         color={isEmphasized ? 'text' : 'textSecondary'}

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../config/theme';
 
-export function Divider({ style }) {
-  return <View style={[styles.divider, style]} />;
+export function Divider() {
+  return <View style={styles.divider} />;
 }
 
 const styles = StyleSheet.create({

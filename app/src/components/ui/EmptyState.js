@@ -17,12 +17,11 @@ export function EmptyState({
   onAction,
   isCompact = false,
   children,
-  style,
 }) {
   const isShortWindow = useWindowDimensions().height < MIN_HEIGHT_FOR_LARGE_ILLUSTRATION;
 
   return (
-    <View style={[styles.container, !isCompact && styles.expanded, style]}>
+    <View style={[styles.container, !isCompact && styles.expanded]}>
       <Illustration name={illustration} width={isCompact || isShortWindow ? 130 : 200} />
       <View style={styles.texts}>
         <TextSlot

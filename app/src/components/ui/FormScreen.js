@@ -12,13 +12,13 @@ import { ScreenHeader } from './ScreenHeader';
 const FIELD_CLEARANCE = 56;
 
 /** A form whose `footer` rides on the keyboard, with the focused field scrolled above both. */
-export function FormScreen({ title, subtitle, actions, onBack, onClose, footer, children, style }) {
+export function FormScreen({ title, subtitle, actions, onBack, onClose, footer, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }, style]}>
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <ScreenHeader
         title={title}
         subtitle={subtitle}

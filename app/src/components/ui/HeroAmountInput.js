@@ -12,15 +12,7 @@ const MAX_FONT_SIZE = 44;
 const SYMBOL_SCALE = 0.64;
 
 /** The large centred amount at the top of a form. It narrows its font as the text grows. */
-export function HeroAmountInput({
-  label,
-  symbol,
-  value,
-  placeholder = '0',
-  error,
-  style,
-  ...inputProps
-}) {
+export function HeroAmountInput({ label, symbol, value, placeholder = '0', error, ...inputProps }) {
   const isRightToLeft = useDirection() === 'rtl';
   const { width: windowWidth } = useWindowDimensions();
   const valueWidthInEm = estimateAmountWidth(value || placeholder);
@@ -28,7 +20,7 @@ export function HeroAmountInput({
   const fontSize = Math.min(MAX_FONT_SIZE, (windowWidth - 3 * spacing.screen) / totalWidthInEm);
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <View style={[styles.line, isRightToLeft && styles.reversed]}>
         <Text
           aria-hidden

@@ -8,7 +8,7 @@ const DIRECTIONAL_NAME_PATTERN =
   /^((arrow|chevron|chevron-double)-(left|right)|send|logout|undo|skip-next|exit-to-app)/;
 
 /** A decorative icon: the control or row that contains it carries the accessible name. */
-export function Icon({ name, size = 22, color = 'text', style }) {
+export function Icon({ name, size = 22, color = 'text' }) {
   const isMirrored = useDirection() === 'rtl' && DIRECTIONAL_NAME_PATTERN.test(name);
   return (
     <MaterialDesignIcons
@@ -16,7 +16,7 @@ export function Icon({ name, size = 22, color = 'text', style }) {
       name={name}
       size={size}
       color={getColor(color)}
-      style={[isMirrored && styles.mirrored, style]}
+      style={isMirrored && styles.mirrored}
     />
   );
 }

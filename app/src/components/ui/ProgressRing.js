@@ -5,25 +5,26 @@ import { colors } from '../../config/theme';
 import { clampProgress } from '../../utils/clampProgress';
 import { Text } from './Text';
 
+export const PROGRESS_RING_SIZE = 80;
 const STROKE_WIDTH = 9;
 
-export function ProgressRing({ progress, label, size = 80, isOnDark = true, style }) {
-  const radius = (size - STROKE_WIDTH) / 2;
+export function ProgressRing({ progress, label }) {
+  const radius = (PROGRESS_RING_SIZE - STROKE_WIDTH) / 2;
   const circumference = 2 * Math.PI * radius;
   const arcLength = clampProgress(progress) * circumference;
   const circleProps = {
-    cx: size / 2,
-    cy: size / 2,
+    cx: PROGRESS_RING_SIZE / 2,
+    cy: PROGRESS_RING_SIZE / 2,
     r: radius,
     fill: 'none',
     strokeWidth: STROKE_WIDTH,
   };
 
   return (
-    <View style={[styles.ring, { width: size, height: size }, style]}>
+    <View style={styles.ring}>
       <View style={[StyleSheet.absoluteFill, styles.startAtTop]}>
-        <Svg width={size} height={size}>
-          <Circle {...circleProps} stroke={isOnDark ? colors.onDarkOverlay : colors.surfaceMuted} />
+        <Svg width={PROGRESS_RING_SIZE} height={PROGRESS_RING_SIZE}>
+          <Circle {...circleProps} stroke={colors.onDarkOverlay} />
           {arcLength > 0 && (
             <Circle
               {...circleProps}
@@ -34,12 +35,7 @@ export function ProgressRing({ progress, label, size = 80, isOnDark = true, styl
           )}
         </Svg>
       </View>
-      <Text
-        variant="heading"
-        color={isOnDark ? 'onDark' : 'text'}
-        align="center"
-        maxFontSizeMultiplier={1.2}
-      >
+      <Text variant="heading" color="onDark" align="center" maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
     </View>
@@ -47,6 +43,11 @@ export function ProgressRing({ progress, label, size = 80, isOnDark = true, styl
 }
 
 const styles = StyleSheet.create({
-  ring: { alignItems: 'center', justifyContent: 'center' },
+  ring: {
+    width: PROGRESS_RING_SIZE,
+    height: PROGRESS_RING_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   startAtTop: { transform: [{ rotate: '-90deg' }] },
 });

@@ -23,12 +23,10 @@ export function Screen({
   footer,
   floatingButton,
   onRefresh,
-  background = 'mint',
   isScrollable = false,
   isTab = false,
   hasTabBar = false,
   children,
-  style,
 }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -41,7 +39,7 @@ export function Screen({
   );
 
   return (
-    <View style={[styles.fill, styles[background], !isTab && { paddingTop: insets.top }, style]}>
+    <View style={[styles.screen, !isTab && { paddingTop: insets.top }]}>
       {header}
       {title !== undefined && (
         <ScreenHeader
@@ -49,7 +47,6 @@ export function Screen({
           subtitle={subtitle}
           actions={actions}
           onBack={navigation.goBack}
-          isOnSurface={background === 'surface'}
         />
       )}
       {!isTab && <OfflineBanner />}
@@ -82,8 +79,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  mint: { backgroundColor: colors.background },
-  surface: { backgroundColor: colors.surface },
+  screen: { flex: 1, backgroundColor: colors.background },
   scrollContent: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen },
   floatingLayer: {
     position: 'absolute',

@@ -16,7 +16,6 @@ export function ScreenHeader({
   leading,
   actions,
   isOnSurface = false,
-  style,
 }) {
   const { t } = useTranslation();
   const { width: windowWidth } = useWindowDimensions();
@@ -24,7 +23,7 @@ export function ScreenHeader({
   const variant = isOnSurface ? 'muted' : 'surface';
 
   return (
-    <View style={[styles.header, style]}>
+    <View style={styles.header}>
       {onBack && (
         <IconButton
           icon="arrow-left"

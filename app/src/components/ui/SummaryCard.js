@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../config/theme';
 import { Amount } from './Amount';
+import { PROGRESS_RING_SIZE } from './ProgressRing';
 import { TextSlot } from './TextSlot';
 
-// A ProgressRing of the default size and the gap before it.
-const TRAILING_WIDTH = 80 + spacing.sm;
+// A ProgressRing and the gap before it.
+const TRAILING_WIDTH = PROGRESS_RING_SIZE + spacing.sm;
 
 export function SummaryCard({
   label,
@@ -17,14 +18,13 @@ export function SummaryCard({
   trailing,
   actions,
   children,
-  style,
 }) {
   return (
     <LinearGradient
       colors={[colors.primaryDark, colors.primaryDarker]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      style={[styles.card, style]}
+      style={styles.card}
     >
       <View style={styles.circle} />
       <View style={styles.summary}>

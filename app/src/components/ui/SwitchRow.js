@@ -5,23 +5,13 @@ import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 
 /** The whole row is the control; the Switch only displays `value`. */
-export function SwitchRow({
-  label,
-  description,
-  icon,
-  tone,
-  value,
-  onChange,
-  isDisabled = false,
-  style,
-}) {
+export function SwitchRow({ label, description, icon, tone, value, onChange }) {
   return (
     <ListRow
       role="switch"
       aria-label={label}
       aria-checked={value}
       accessibilityHint={description}
-      disabled={isDisabled}
       onPress={() => onChange(!value)}
       title={label}
       subtitle={description}
@@ -30,14 +20,12 @@ export function SwitchRow({
         <View aria-hidden style={styles.indicator}>
           <Switch
             value={value}
-            disabled={isDisabled}
             thumbColor={colors.surface}
             trackColor={{ false: colors.borderStrong, true: colors.primary }}
             ios_backgroundColor={colors.borderStrong}
           />
         </View>
       }
-      style={style}
     />
   );
 }

@@ -3,7 +3,7 @@ import { Text } from './Text';
 
 const APP_NAME = 'Hanjip';
 
-export function Wordmark({ size = 26, style }) {
+export function Wordmark({ size = 26 }) {
   const fontStyle = {
     fontFamily: WORDMARK_FONT_FAMILY,
     fontSize: size,
@@ -11,7 +11,7 @@ export function Wordmark({ size = 26, style }) {
     letterSpacing: size * -0.035,
   };
   return (
-    <Text role="heading" color="primaryDark" allowFontScaling={false} style={[fontStyle, style]}>
+    <Text role="heading" color="primaryDark" allowFontScaling={false} style={fontStyle}>
       {APP_NAME}
     </Text>
   );

@@ -7,7 +7,6 @@ export { Button } from './Button';
 export { Card } from './Card';
 export { CardHeading } from './CardHeading';
 export { Checkbox } from './Checkbox';
-export { Chip } from './Chip';
 export { ChipGroup } from './ChipGroup';
 export { CodeInput } from './CodeInput';
 export { CopyButton } from './CopyButton';

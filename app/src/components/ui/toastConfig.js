@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { TextSlot } from './TextSlot';
 import { Touchable } from './Touchable';
 
-function ToastMessage({ icon, iconColor, text1, text2, props, isVisible, hide }) {
+function ToastMessage({ icon, iconColor, text1, props, isVisible, hide }) {
   useEffect(() => {
     if (isVisible) AccessibilityInfo.announceForAccessibility(text1);
   }, [isVisible, text1]);
@@ -23,7 +23,6 @@ function ToastMessage({ icon, iconColor, text1, text2, props, isVisible, hide })
       <Icon name={icon} color={iconColor} />
       <View style={styles.body}>
         <TextSlot content={text1} variant="labelStrong" color="onDark" />
-        <TextSlot content={text2} variant="caption" color="onDark" />
       </View>
       {props.actionLabel ? (
         <Touchable disabled={!isVisible} onPress={runAction} style={styles.action}>
