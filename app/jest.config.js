@@ -29,4 +29,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a file also pays for transforming and loading React Native.
   testTimeout: 60_000,
+  // The default leaves one core idle, which doubles the run time on a two-core machine.
+  maxWorkers: '100%',
 };
