@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createBillProperty, runJobsAt } from '../server/test/bills/billBuilders.js';
+import { createBillProperty, runJobsAt } from '../server/test/support/billBuilders.js';
 import { setUpEndToEnd } from './support/setUpEndToEnd.js';
 
 const { server, openApp } = setUpEndToEnd();

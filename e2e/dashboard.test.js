@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createMixedPortfolio } from '../server/test/dashboard/dashboardBuilders.js';
-import { createChargedProperty, getBody, postReceipt } from '../server/test/rent/rentBuilders.js';
+import { getBody } from '../server/test/support/apiClient.js';
+import { createMixedPortfolio } from '../server/test/support/dashboardBuilders.js';
+import { createChargedProperty, postReceipt } from '../server/test/support/rentBuilders.js';
 import { setUpEndToEnd } from './support/setUpEndToEnd.js';
 
 const { server, openApp } = setUpEndToEnd();

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { getBody } from '../server/test/support/apiClient.js';
+import { addDepositEntry, getDepositPath } from '../server/test/support/depositBuilders.js';
 import {
   createChargedProperty,
   createRentedProperty,
-  getBody,
-} from '../server/test/rent/rentBuilders.js';
-import { addDepositEntry, getDepositPath } from '../server/test/support/depositBuilders.js';
+} from '../server/test/support/rentBuilders.js';
 import { setUpEndToEnd } from './support/setUpEndToEnd.js';
 
 const { server, openApp } = setUpEndToEnd();

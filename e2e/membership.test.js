@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { listItems } from '../server/test/support/apiClient.js';
 import {
   addGuest,
   createFriendGroup,
   createProperty,
   signUp,
 } from '../server/test/support/builders.js';
-import { addDebt, listItems } from '../server/test/support/householdBuilders.js';
+import { addDebt } from '../server/test/support/ledgerBuilders.js';
 import { fillExpenseForm, saveExpense } from './support/expenseSteps.js';
 import { setUpEndToEnd } from './support/setUpEndToEnd.js';
 

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { createChargedProperty, getBody, postReceipt } from '../server/test/rent/rentBuilders.js';
+import { getBody } from '../server/test/support/apiClient.js';
+import { createChargedProperty, postReceipt } from '../server/test/support/rentBuilders.js';
 import { setUpEndToEnd } from './support/setUpEndToEnd.js';
 
 const { server, openApp } = setUpEndToEnd();

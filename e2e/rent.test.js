@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setSeoulTime } from '../server/test/support/clock.js';
 import {
   createChargedProperty,
   createRentedProperty,
   getCharge,
   listCharges,
   RECEIPT_JPEG,
-  setSeoulTime,
-} from '../server/test/rent/rentBuilders.js';
+} from '../server/test/support/rentBuilders.js';
 import { setUpEndToEnd } from './support/setUpEndToEnd.js';
 
 const { server, openApp } = setUpEndToEnd();

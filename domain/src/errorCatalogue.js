@@ -1,5 +1,6 @@
 /** Every API error code, with its HTTP status and its message for developers. */
 export const ERROR_CATALOGUE = {
+  // Any route
   validation_failed: { status: 400, message: 'The input is invalid; see details.issues.' },
   malformed_request: { status: 400, message: 'The request URL or body cannot be parsed.' },
   unauthenticated: { status: 401, message: 'The bearer token is missing, unknown or expired.' },
@@ -11,6 +12,7 @@ export const ERROR_CATALOGUE = {
   internal_error: { status: 500, message: 'An unexpected error occurred.' },
   service_unavailable: { status: 503, message: 'The database is unreachable.' },
 
+  // Sign-in and profile
   invalid_verification_code: {
     status: 401,
     message: 'verificationCode is wrong, expired, used or out of attempts.',
@@ -19,6 +21,7 @@ export const ERROR_CATALOGUE = {
   profile_required: { status: 403, message: 'This route needs a profile; call PUT /profile.' },
   profile_not_found: { status: 404, message: 'The account has no profile yet.' },
 
+  // Spaces, members and invites
   space_not_found: { status: 404, message: 'spaceId does not name a space of the caller.' },
   property_only: { status: 403, message: 'A friend group does not have this feature.' },
   time_zone_unsupported: { status: 400, message: 'timeZone is unknown to the database.' },
@@ -49,28 +52,30 @@ export const ERROR_CATALOGUE = {
     message: 'The account cannot be deleted until every entry of details.blockers is cleared.',
   },
 
-  member_unknown: { status: 400, message: 'details.memberId is not a member of this space' },
+  // Expenses and settlements
+  member_unknown: { status: 400, message: 'details.memberId is not a member of this space.' },
   member_departed: {
     status: 409,
-    message: 'The change involves details.memberId, who has left the space',
+    message: 'The change involves details.memberId, who has left the space.',
   },
   member_account_deleted: {
     status: 409,
-    message: 'The change involves details.memberId, whose account was deleted',
+    message: 'The change involves details.memberId, whose account was deleted.',
   },
-  expense_not_found: { status: 404, message: 'No expense with this id exists in the space' },
-  expense_deleted: { status: 409, message: 'A deleted expense must be restored before an edit' },
+  expense_not_found: { status: 404, message: 'No expense with this id exists in the space.' },
+  expense_deleted: { status: 409, message: 'A deleted expense must be restored before an edit.' },
   expense_version_conflict: {
     status: 409,
-    message: 'version is outdated; details.expense holds the stored values',
+    message: 'version is outdated; details.expense holds the stored values.',
   },
-  settlement_not_found: { status: 404, message: 'No settlement with this id exists in the space' },
-  transfer_already_settled: { status: 409, message: 'transferId already has a settlement' },
+  settlement_not_found: { status: 404, message: 'No settlement with this id exists in the space.' },
+  transfer_already_settled: { status: 409, message: 'transferId already has a settlement.' },
   transfer_outdated: {
     status: 409,
-    message: 'transferId is not a transfer of a plan that settles the current balances',
+    message: 'transferId is not a transfer of a plan that settles the current balances.',
   },
 
+  // Rent and receipts
   tenancy_not_found: { status: 404, message: 'The member has no tenancy in this space.' },
   tenancy_ended: { status: 409, message: 'The member of this tenancy has left the space.' },
   charge_not_found: { status: 404, message: 'No rent charge has this chargeId in this space.' },
@@ -84,42 +89,52 @@ export const ERROR_CATALOGUE = {
   receipt_replaced: { status: 409, message: 'A newer receipt has replaced this receipt.' },
   receipt_already_decided: { status: 409, message: 'The receipt already has another decision.' },
 
+  // Uploads
   multipart_invalid: { status: 400, message: 'The multipart body is malformed.' },
   file_required: { status: 400, message: 'The request has no file in the expected field.' },
-  too_many_files: { status: 400, message: 'The request has more than maxCount files.' },
-  file_too_large: { status: 413, message: 'A file is larger than maxFileBytes.' },
+  too_many_files: { status: 400, message: 'The request has more than details.maxCount files.' },
+  file_too_large: { status: 413, message: 'A file is larger than details.maxFileBytes.' },
   photo_invalid: { status: 415, message: 'A file is not a complete JPEG or PNG image.' },
-  photo_too_many_pixels: { status: 413, message: 'An image has more than maxPixelCount pixels.' },
+  photo_too_many_pixels: {
+    status: 413,
+    message: 'An image has more than details.maxPixelCount pixels.',
+  },
   photo_not_found: { status: 404, message: 'The photo does not exist.' },
   photo_storage_unavailable: { status: 503, message: 'UPLOAD_DIRECTORY is not accessible.' },
+
+  // Deposits
   deposit_not_found: { status: 404, message: 'memberId is not a tenant of this property.' },
   deposit_closed: { status: 409, message: 'The deposit of a departed member cannot change.' },
   deposit_entry_not_found: { status: 404, message: 'The deposit entry does not exist.' },
   deposit_exceeded: {
     status: 409,
-    message: 'Deductions plus refunds would exceed the deposit paid by excessMinor.',
+    message: 'Deductions plus refunds would exceed the deposit paid by details.excessMinor.',
   },
 
-  notification_not_found: { status: 404, message: 'The account has no notification with this id' },
-  bill_not_found: { status: 404, message: 'The space has no recurring bill with this id' },
+  // Notifications
+  notification_not_found: { status: 404, message: 'The account has no notification with this id.' },
+
+  // Recurring bills
+  bill_not_found: { status: 404, message: 'The space has no recurring bill with this id.' },
   bill_version_conflict: {
     status: 409,
-    message: 'version is outdated; details.bill is the current bill',
+    message: 'version is outdated; details.bill is the current bill.',
   },
   bill_payer_is_guest: {
     status: 400,
-    message: 'payerMemberId of a variable bill must be a member with an account',
+    message: 'payerMemberId of a variable bill must be a member with an account.',
   },
-  bill_limit_reached: { status: 409, message: 'The space already has MAX_BILL_COUNT bills' },
+  bill_limit_reached: { status: 409, message: 'The space has details.limit bills.' },
   bill_ends_too_early: {
     status: 400,
-    message: 'endPeriod must not be before the first period of the bill',
+    message: 'endPeriod must not be before the first period of the bill.',
   },
   bill_amount_not_requested: {
     status: 409,
-    message: 'The bill is not awaiting an amount for this period',
+    message: 'The bill is not awaiting an amount for this period.',
   },
 
+  // Announcements and maintenance
   announcement_not_found: {
     status: 404,
     message: 'The space has no announcement with this announcementId.',
@@ -133,32 +148,33 @@ export const ERROR_CATALOGUE = {
     message: 'The maintenance request already has this status, and note is empty.',
   },
 
-  import_not_utf8: { status: 400, message: 'file is not UTF-8 text' },
+  // Imports
+  import_not_utf8: { status: 400, message: 'file is not UTF-8 text.' },
   import_format_invalid: {
     status: 400,
-    message: 'file needs a header and rows of date, description, category, cost, currency, people',
+    message: 'file needs a header and rows of date, description, category, cost, currency, people.',
   },
-  import_quotes_invalid: { status: 400, message: 'A quote on details.lineNumber is malformed' },
+  import_quotes_invalid: { status: 400, message: 'A quote on details.lineNumber is malformed.' },
   import_date_ambiguous: {
     status: 400,
-    message: 'The file does not determine the field order of details.value on details.lineNumber',
+    message: 'The file does not determine the field order of details.value on details.lineNumber.',
   },
   import_amount_ambiguous: {
     status: 400,
-    message: 'The file does not determine the decimal mark of details.value on details.lineNumber',
+    message: 'The file does not determine the decimal mark of details.value on details.lineNumber.',
   },
-  import_too_many_rows: { status: 413, message: 'file has more than details.maxRowCount rows' },
+  import_too_many_rows: { status: 413, message: 'file has more than details.maxRowCount rows.' },
   import_too_many_shares: {
     status: 413,
-    message: 'The rows of file have more than details.maxCount payers or shares in total',
+    message: 'The rows of file have more than details.maxCount payers or shares in total.',
   },
   import_too_many_people: {
     status: 413,
-    message: 'file has more than details.maxPersonCount person columns',
+    message: 'file has more than details.maxPersonCount person columns.',
   },
   import_person_unknown: {
     status: 400,
-    message: 'memberMapping has the key details.name, which is not a person of the file',
+    message: 'memberMapping has the key details.name, which is not a person of the file.',
   },
-  import_member_repeated: { status: 400, message: 'memberMapping repeats a member id' },
+  import_member_repeated: { status: 400, message: 'memberMapping repeats a member id.' },
 };

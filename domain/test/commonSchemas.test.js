@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
+import { describe, test } from 'node:test';
 
 import {
   amountMinorSchema,
@@ -21,27 +21,27 @@ describe('common schemas', () => {
   ];
   for (const [name, schema, values] of rejectedCases) {
     for (const value of values) {
-      it(`rejects the ${name} ${JSON.stringify(value)}`, () => {
+      test(`rejects the ${name} ${JSON.stringify(value)}`, () => {
         assert.equal(schema.safeParse(value).success, false);
       });
     }
   }
 
-  it('accepts a leap day', () => {
+  test('accepts a leap day', () => {
     assert.equal(calendarDateSchema.parse('2028-02-29'), '2028-02-29');
   });
 
-  it('trims text and keeps its surrogate pairs', () => {
+  test('trims text and keeps its surrogate pairs', () => {
     assert.equal(textSchema.parse(' 라면 🍜 '), '라면 🍜');
   });
 
-  it('lower-cases an id', () => {
+  test('lower-cases an id', () => {
     const id = '0b9f6c1e-5a0c-4d6b-9a39-1f2d3c4b5a69';
 
     assert.equal(idSchema.parse(id.toUpperCase()), id);
   });
 
-  it('stores an account number in ASCII digits', () => {
+  test('stores an account number in ASCII digits', () => {
     const bankDetails = { bankName: 'Woori', accountNumber: '१००२-३४५', accountHolder: 'Sita' };
 
     assert.equal(bankDetailsSchema.parse(bankDetails).accountNumber, '1002-345');

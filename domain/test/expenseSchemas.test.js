@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { describe, it } from 'node:test';
+import { describe, test } from 'node:test';
 
 import { createExpenseSchema } from '../src/schemas/expenseSchemas.js';
 
@@ -24,42 +24,42 @@ function listIssues(splitMode, participants) {
 }
 
 describe('createExpenseSchema', () => {
-  it('accepts 33.33 / 33.33 / 33.34 %', () => {
+  test('accepts 33.33 / 33.33 / 33.34 %', () => {
     assert.deepEqual(
       listIssues('percent', buildParticipants('basisPoints', [3333, 3333, 3334])),
       [],
     );
   });
 
-  it('reports the 5 % that 50 / 30 / 15 leaves', () => {
+  test('reports the 5 % that 50 / 30 / 15 leaves', () => {
     const issues = listIssues('percent', buildParticipants('basisPoints', [5000, 3000, 1500]));
 
     assert.deepEqual(issues, [{ code: 'percent_total_mismatch', remainingBasisPoints: 500 }]);
   });
 
-  it('reports that three custom shares of ₩3,334 are ₩2 over', () => {
+  test('reports that three custom shares of ₩3,334 are ₩2 over', () => {
     const issues = listIssues('custom', buildParticipants('shareMinor', [3334, 3334, 3334]));
 
     assert.deepEqual(issues, [{ code: 'custom_total_mismatch', remainingMinor: -2 }]);
   });
 
-  it('requires a percentage from every participant', () => {
+  test('requires a percentage from every participant', () => {
     const issues = listIssues('percent', buildParticipants('basisPoints', [10_000, null]));
 
     assert.deepEqual(issues, [{ code: 'percent_required' }]);
   });
 
-  it('requires a custom share from every participant', () => {
+  test('requires a custom share from every participant', () => {
     const issues = listIssues('custom', buildParticipants('shareMinor', [10_000, undefined]));
 
     assert.deepEqual(issues, [{ code: 'amount_required' }]);
   });
 
-  it('requires a participant', () => {
+  test('requires a participant', () => {
     assert.deepEqual(listIssues('equal', []), [{ code: 'participants_required' }]);
   });
 
-  it('rejects a participant repeated in another letter case', () => {
+  test('rejects a participant repeated in another letter case', () => {
     const memberId = randomUUID();
 
     const issues = listIssues('equal', [{ memberId }, { memberId: memberId.toUpperCase() }]);

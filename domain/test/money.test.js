@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
+import { describe, test } from 'node:test';
 
 import fc from 'fast-check';
 
@@ -13,11 +13,11 @@ import {
 } from '../src/money.js';
 
 describe('currencies', () => {
-  it('takes decimal counts from ISO 4217', () => {
+  test('takes decimal counts from ISO 4217', () => {
     assert.deepEqual(['KRW', 'PKR', 'USD', 'KWD'].map(getCurrencyDecimals), [0, 2, 2, 3]);
   });
 
-  it('excludes metals, funds and test codes', () => {
+  test('excludes metals, funds and test codes', () => {
     const codes = ['XAU', 'XXX', 'CLF', 'XOF'];
 
     assert.deepEqual(
@@ -49,7 +49,7 @@ describe('parseAmountInput', () => {
     ['KRW', '0', 0],
   ];
   for (const [currency, text, amountMinor] of acceptedCases) {
-    it(`reads ${currency} "${text}" as ${amountMinor}`, () => {
+    test(`reads ${currency} "${text}" as ${amountMinor}`, () => {
       assert.deepEqual(parseAmountInput(text, currency), { amountMinor });
     });
   }
@@ -68,12 +68,12 @@ describe('parseAmountInput', () => {
     ['KRW', '100,000,000,001', 'amount_too_large'],
   ];
   for (const [currency, text, errorCode] of rejectedCases) {
-    it(`rejects ${currency} "${text}" with ${errorCode}`, () => {
+    test(`rejects ${currency} "${text}" with ${errorCode}`, () => {
       assert.deepEqual(parseAmountInput(text, currency), { errorCode });
     });
   }
 
-  it('inverts toDecimalString for every currency', () => {
+  test('inverts toDecimalString for every currency', () => {
     const amounts = fc.integer({ min: 0, max: MAX_AMOUNT_MINOR });
     const property = fc.property(
       amounts,
@@ -99,18 +99,18 @@ describe('parsePercentInput', () => {
     ['100.01', { errorCode: 'percent_too_large' }],
   ];
   for (const [text, expectedResult] of cases) {
-    it(`returns ${JSON.stringify(expectedResult)} for "${text}"`, () => {
+    test(`returns ${JSON.stringify(expectedResult)} for "${text}"`, () => {
       assert.deepEqual(parsePercentInput(text), expectedResult);
     });
   }
 });
 
 describe('toDecimalString', () => {
-  it('keeps the sign of an amount below one major unit', () => {
+  test('keeps the sign of an amount below one major unit', () => {
     assert.equal(toDecimalString(-5, 'USD'), '-0.05');
   });
 
-  it('writes no separator for a currency without decimals', () => {
+  test('writes no separator for a currency without decimals', () => {
     assert.equal(toDecimalString(3_000_000_000, 'KRW'), '3000000000');
   });
 });

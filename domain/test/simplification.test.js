@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
+import { describe, test } from 'node:test';
 
 import fc from 'fast-check';
 
@@ -32,31 +32,31 @@ function countMinimumTransfers(nets) {
 }
 
 describe('simplifyDebts', () => {
-  it('returns no transfer when everyone is settled', () => {
+  test('returns no transfer when everyone is settled', () => {
     assert.deepEqual(simplifyDebts(buildBalances([0, 0])), { transfers: [], isMinimal: true });
   });
 
-  it('terminates when rounding above the safe integers leaves a remainder', () => {
+  test('terminates when rounding above the safe integers leaves a remainder', () => {
     assert.deepEqual(describeTransfers([2 ** 53 + 2, -(2 ** 53)]), [`B>A ${2 ** 53}`]);
   });
 
-  it('matches the largest creditor with the largest debtor', () => {
+  test('matches the largest creditor with the largest debtor', () => {
     const transfers = describeTransfers([30_000, 10_000, -25_000, -15_000]);
 
     assert.deepEqual(transfers, ['C>A 25000', 'D>B 10000', 'D>A 5000']);
   });
 
-  it('breaks ties in member order', () => {
+  test('breaks ties in member order', () => {
     assert.deepEqual(describeTransfers([5, 5, -5, -5]), ['C>A 5', 'D>B 5']);
   });
 
-  it('uses three transfers where the greedy rule needs four', () => {
+  test('uses three transfers where the greedy rule needs four', () => {
     const transfers = describeTransfers([40_000, 30_000, -30_000, -20_000, -20_000]);
 
     assert.deepEqual(transfers, ['C>B 30000', 'D>A 20000', 'E>A 20000']);
   });
 
-  it('finds the minimum for 20 balances without opposite pairs', () => {
+  test('finds the minimum for 20 balances without opposite pairs', () => {
     const quadruples = [1, 100, 1e4, 1e6, 1e8].map((scale) =>
       [9, 8, -11, -6].map((net) => net * scale),
     );
@@ -66,19 +66,19 @@ describe('simplifyDebts', () => {
     assert.deepEqual([transfers.length, isMinimal], [15, true]);
   });
 
-  it('does not claim the minimum above 20 unpaired balances', () => {
+  test('does not claim the minimum above 20 unpaired balances', () => {
     const balances = buildBalances(appendOffsettingNet(Array(20).fill(1)));
 
     assert.equal(simplifyDebts(balances).isMinimal, false);
   });
 
-  it('does not count opposite pairs towards the limit of 20', () => {
+  test('does not count opposite pairs towards the limit of 20', () => {
     const balances = buildBalances([...Array(15).fill(7), ...Array(15).fill(-7)]);
 
     assert.equal(simplifyDebts(balances).isMinimal, true);
   });
 
-  it('uses as few transfers as a brute-force search', () => {
+  test('uses as few transfers as a brute-force search', () => {
     const netLists = fc.array(fc.integer({ min: -12, max: 12 }), { maxLength: 9 });
     const property = fc.property(netLists.map(appendOffsettingNet), (nets) => {
       assert.equal(describeTransfers(nets).length, countMinimumTransfers(nets));
@@ -87,7 +87,7 @@ describe('simplifyDebts', () => {
     fc.assert(property, { seed: 3, numRuns: 1000 });
   });
 
-  it('settles every balance with positive transfers', () => {
+  test('settles every balance with positive transfers', () => {
     const netLists = fc.array(fc.integer({ min: -500, max: 500 }), { maxLength: 99, size: 'max' });
     const property = fc.property(
       netLists.map(appendOffsettingNet).map(buildBalances),
@@ -105,11 +105,11 @@ describe('simplifyDebts', () => {
 describe('doTransfersSettleBalances', () => {
   const transfers = [{ fromMemberId: 'B', toMemberId: 'A', amountMinor: 5 }];
 
-  it('is false when a balance remains', () => {
+  test('is false when a balance remains', () => {
     assert.equal(doTransfersSettleBalances(transfers, buildBalances([6, -6])), false);
   });
 
-  it('is false when a transfer names members who have no balance', () => {
+  test('is false when a transfer names members who have no balance', () => {
     assert.equal(doTransfersSettleBalances(transfers, []), false);
   });
 });

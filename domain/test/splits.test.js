@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
+import { describe, test } from 'node:test';
 
 import fc from 'fast-check';
 
@@ -36,12 +36,12 @@ function splitByPercent(amountMinor, basisPointValues, { payerIndex }) {
 }
 
 describe('equal split', () => {
-  it('gives the remainder to the first participants in member order', () => {
+  test('gives the remainder to the first participants in member order', () => {
     assert.deepEqual(splitEqually(100, 3), [34, 33, 33]);
     assert.deepEqual(splitEqually(10_001, 3), [3334, 3334, 3333]);
   });
 
-  it('sums to the amount with shares at most one unit apart', () => {
+  test('sums to the amount with shares at most one unit apart', () => {
     const property = fc.property(
       amounts,
       fc.integer({ min: 1, max: 100 }),
@@ -57,23 +57,23 @@ describe('equal split', () => {
 });
 
 describe('percentage split', () => {
-  it('rounds half up and gives the difference to the payer', () => {
+  test('rounds half up and gives the difference to the payer', () => {
     assert.deepEqual(splitByPercent(5000, [113, 9887], { payerIndex: 1 }), [57, 4943]);
   });
 
-  it('gives the difference to the first participant when the payer has no share', () => {
+  test('gives the difference to the first participant when the payer has no share', () => {
     assert.deepEqual(splitByPercent(100, [3333, 3333, 3334], { payerIndex: 9 }), [34, 33, 33]);
   });
 
-  it('moves a difference that would make a share negative to the next participant', () => {
+  test('moves a difference that would make a share negative to the next participant', () => {
     assert.deepEqual(splitByPercent(10_001, [0, 5000, 5000], { payerIndex: 0 }), [0, 5000, 5001]);
   });
 
-  it('continues with the first participant when the payer is the last', () => {
+  test('continues with the first participant when the payer is the last', () => {
     assert.deepEqual(splitByPercent(10_001, [5000, 5000, 0], { payerIndex: 2 }), [5000, 5001, 0]);
   });
 
-  it('sums to the amount and is never negative', () => {
+  test('sums to the amount and is never negative', () => {
     const property = fc.property(
       amounts,
       percentages,
@@ -90,7 +90,7 @@ describe('percentage split', () => {
 });
 
 describe('custom split', () => {
-  it('keeps the given shares', () => {
+  test('keeps the given shares', () => {
     const participants = [
       { memberId: 'A', shareMinor: 7000 },
       { memberId: 'B', shareMinor: 3000 },

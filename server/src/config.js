@@ -27,9 +27,7 @@ const serverVariablesSchema = databaseVariablesSchema.extend({
 function parseVariables(schema, environment) {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const result = schema.safeParse(variables);
-  if (result.success) {
-    return result.data;
-  }
+  if (result.success) return result.data;
   const problems = result.error.issues.map(({ path: [name], message }) =>
     name in variables ? `${name} ${message}` : `${name} is not set`,
   );

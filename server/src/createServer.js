@@ -1,11 +1,11 @@
 import { once } from 'node:events';
 import http from 'node:http';
+import { startPushWorker } from './features/notifications/pushDelivery.js';
 import { createApp } from './http/createApp.js';
 import { drainHttpServer } from './http/drainHttpServer.js';
 import { createRateLimiters } from './http/rateLimits.js';
 import { runDueJobs, scheduleDueJobs } from './jobs/dueJobs.js';
 import { startJobQueue, stopJobQueue } from './jobs/jobQueue.js';
-import { QUEUE_WORKERS } from './jobs/queueWorkers.js';
 import { DEFAULT_LIMITS } from './limits.js';
 import { startRealtime } from './realtime/startRealtime.js';
 
@@ -43,9 +43,7 @@ export async function createServer({
     rateLimiters: createRateLimiters(pool, limits),
     jobQueue: await startJobQueue(pool, logger),
   };
-  for (const startWorker of QUEUE_WORKERS) {
-    await startWorker(context);
-  }
+  await startPushWorker(context);
   const app = createApp(context, trustProxy);
   const httpServer = http.createServer();
   const realtime = await startRealtime(context, httpServer);

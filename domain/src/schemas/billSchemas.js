@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { amountMinorSchema, describeIssue, idSchema, periodSchema } from './commonSchemas.js';
+import {
+  amountMinorSchema,
+  dayOfMonthSchema,
+  describeIssue,
+  idSchema,
+  periodSchema,
+  versionSchema,
+} from './commonSchemas.js';
 import {
   expenseCategorySchema,
   expenseTitleSchema,
@@ -13,7 +20,7 @@ const billShape = {
   // null: a variable bill, whose payer enters the amount each month.
   amountMinor: amountMinorSchema.nullable(),
   category: expenseCategorySchema,
-  dueDay: z.int().min(1).max(31),
+  dueDay: dayOfMonthSchema,
   endPeriod: periodSchema.nullable().default(null),
   ...splitShape,
 };
@@ -35,7 +42,7 @@ export const createBillSchema = z
   .superRefine(validateBillSplit);
 
 export const updateBillSchema = z
-  .object({ version: z.int32().positive(), ...billShape })
+  .object({ version: versionSchema, ...billShape })
   .superRefine(validateBillSplit);
 
 export const billPeriodSchema = z.object({ period: periodSchema });

@@ -40,6 +40,11 @@ export const periodSchema = z
   .regex(/^\d{4}-(0[1-9]|1[0-2])$/)
   .refine(hasSupportedYear, YEAR_ISSUE);
 
+export const dayOfMonthSchema = z.int().min(1).max(31);
+
+/** The version that an edit is based on. */
+export const versionSchema = z.int32().positive();
+
 /** PostgreSQL rejects NUL in text, and a lone surrogate has no UTF-8 encoding. */
 function isStorableText(text) {
   return !NUL_OR_SURROGATE.test(text.replace(SURROGATE_PAIR, ''));

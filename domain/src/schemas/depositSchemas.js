@@ -19,7 +19,7 @@ export const depositEntrySchema = z
   })
   .refine((entry) => entry.type !== 'deduction' || entry.note !== '', {
     path: ['note'],
-    ...describeIssue('deduction_note_required', 'note is required when type is "deduction".'),
+    ...describeIssue('deduction_note_required', 'note is required when type is "deduction"'),
   });
 
 export const createDepositEntrySchema = depositEntrySchema.safeExtend({ id: idSchema });

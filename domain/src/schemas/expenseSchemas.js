@@ -11,6 +11,7 @@ import {
   idSchema,
   nonNegativeAmountMinorSchema,
   periodSchema,
+  versionSchema,
 } from './commonSchemas.js';
 
 export const MAX_EXPENSE_TITLE_LENGTH = 100;
@@ -76,8 +77,6 @@ export function validateSplit(split, context) {
   const issue = findSplitIssue(split);
   if (issue) context.addIssue({ code: 'custom', path: ['participants'], ...issue });
 }
-
-const versionSchema = z.int32().positive();
 
 const expenseShape = {
   title: expenseTitleSchema,

@@ -5,7 +5,7 @@ import { createTextSchema, idSchema } from './commonSchemas.js';
 export const MAX_MEMBER_COUNT = 100;
 export const MAX_PERSON_NAME_LENGTH = 60;
 
-export const personNameSchema = createTextSchema({ min: 1, max: MAX_PERSON_NAME_LENGTH });
+export const personNameSchema = createTextSchema({ max: MAX_PERSON_NAME_LENGTH });
 
 export const createGuestSchema = z.object({ id: idSchema, name: personNameSchema });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema } from './commonSchemas.js';
 
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 
 export const createMessageSchema = z.object({
   id: idSchema,

@@ -4,6 +4,7 @@ import {
   amountMinorSchema,
   calendarDateSchema,
   createTextSchema,
+  dayOfMonthSchema,
   describeIssue,
   idSchema,
   nonNegativeAmountMinorSchema,
@@ -16,7 +17,7 @@ export const tenancySchema = z
     depositAgreedMinor: nonNegativeAmountMinorSchema.nullable(),
     startDate: calendarDateSchema,
     endDate: calendarDateSchema.nullable().default(null),
-    rentDay: z.int().min(1).max(31).nullable().default(null),
+    rentDay: dayOfMonthSchema.nullable().default(null),
   })
   .refine(({ startDate, endDate }) => endDate === null || startDate <= endDate, {
     path: ['endDate'],
@@ -40,7 +41,7 @@ export const uploadReceiptSchema = z.object({ id: idSchema });
 
 export const rejectReceiptSchema = z.object({
   decision: z.literal('rejected'),
-  rejectReason: createTextSchema({ min: 1, max: MAX_REJECT_REASON_LENGTH }),
+  rejectReason: createTextSchema({ max: MAX_REJECT_REASON_LENGTH }),
 });
 
 export const decideReceiptSchema = z.discriminatedUnion('decision', [

@@ -1,9 +1,14 @@
 import { z } from 'zod';
 import { CURRENCY_CODES } from '../money.js';
-import { bankDetailsSchema, createTextSchema, describeIssue, idSchema } from './commonSchemas.js';
+import {
+  bankDetailsSchema,
+  createTextSchema,
+  dayOfMonthSchema,
+  describeIssue,
+  idSchema,
+} from './commonSchemas.js';
 
 const MAX_SPACE_NAME_LENGTH = 60;
-const MAX_RENT_DAY = 31;
 const MAX_REMINDER_LEAD_DAYS = 14;
 
 export const SPACE_DEFAULTS = {
@@ -25,9 +30,8 @@ export function isValidTimeZone(timeZone) {
   }
 }
 
-const nameSchema = createTextSchema({ min: 1, max: MAX_SPACE_NAME_LENGTH });
+const nameSchema = createTextSchema({ max: MAX_SPACE_NAME_LENGTH });
 const currencySchema = z.enum(CURRENCY_CODES);
-const rentDaySchema = z.int().min(1).max(MAX_RENT_DAY);
 const reminderLeadDaysSchema = z.int().min(0).max(MAX_REMINDER_LEAD_DAYS);
 const timeZoneSchema = z
   .string()
@@ -41,7 +45,7 @@ export const createSpaceSchema = z.object({
   kind: z.enum(['property', 'friend_group']),
   name: nameSchema,
   currency: currencySchema.default(SPACE_DEFAULTS.currency),
-  rentDay: rentDaySchema.default(SPACE_DEFAULTS.rentDay),
+  rentDay: dayOfMonthSchema.default(SPACE_DEFAULTS.rentDay),
   reminderLeadDays: reminderLeadDaysSchema.default(SPACE_DEFAULTS.reminderLeadDays),
   timeZone: timeZoneSchema.default(SPACE_DEFAULTS.timeZone),
   isResident: z.boolean().default(false),
@@ -52,7 +56,7 @@ export const updateSpaceSchema = z
   .object({
     name: nameSchema,
     currency: currencySchema,
-    rentDay: rentDaySchema,
+    rentDay: dayOfMonthSchema,
     reminderLeadDays: reminderLeadDaysSchema,
     timeZone: timeZoneSchema,
     bankDetails: bankDetailsSchema.nullable(),

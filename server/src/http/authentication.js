@@ -6,9 +6,7 @@ export function createAuthentication(context) {
   return async (request, response, next) => {
     const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
     const account = token && (await authenticateToken(context, token));
-    if (!account) {
-      throw new ApiError('unauthenticated');
-    }
+    if (!account) throw new ApiError('unauthenticated');
     request.session = account.session;
     request.profile = account.profile;
     next();
@@ -16,8 +14,6 @@ export function createAuthentication(context) {
 }
 
 export function requireProfile(request, response, next) {
-  if (!request.profile) {
-    throw new ApiError('profile_required');
-  }
+  if (!request.profile) throw new ApiError('profile_required');
   next();
 }

@@ -2,9 +2,7 @@ import { isConnectionError } from '../database/isConnectionError.js';
 import { ApiError } from './ApiError.js';
 
 function toApiError(error) {
-  if (error instanceof ApiError) {
-    return error;
-  }
+  if (error instanceof ApiError) return error;
   // Express and its body parser set a 4xx status on the errors that the client caused.
   if (error.status >= 400 && error.status < 500) {
     return new ApiError(error.status === 413 ? 'payload_too_large' : 'malformed_request');

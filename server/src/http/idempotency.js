@@ -9,18 +9,12 @@ import { ApiError } from './ApiError.js';
  */
 export async function createOnce({ findStored, create }) {
   const storedResource = await findStored();
-  if (storedResource) {
-    return { resource: storedResource, isCreated: false };
-  }
+  if (storedResource) return { resource: storedResource, isCreated: false };
   const createdResource = await create();
-  if (createdResource) {
-    return { resource: createdResource, isCreated: true };
-  }
+  if (createdResource) return { resource: createdResource, isCreated: true };
   // A concurrent repeat of this request may have committed since the first lookup.
   const concurrentResource = await findStored();
-  if (concurrentResource) {
-    return { resource: concurrentResource, isCreated: false };
-  }
+  if (concurrentResource) return { resource: concurrentResource, isCreated: false };
   throw new ApiError('id_conflict');
 }
 

@@ -25,8 +25,9 @@ export function acceptFiles({ fieldName, minCount = 0, maxCount, maxFileBytes })
       if (error) return next(toApiError(error, { maxCount, maxFileBytes }));
 
       request.files ??= [];
-      if (request.files.length < minCount)
+      if (request.files.length < minCount) {
         return next(new ApiError('file_required', { fieldName }));
+      }
       return next();
     });
   };

@@ -7,9 +7,7 @@ import { parseId } from './validation.js';
 /** A non-member gets the same 404 as for a space that does not exist. */
 async function getMembership(database, spaceId, profileId) {
   const membership = await findMembership(database, spaceId, profileId);
-  if (!membership) {
-    throw new ApiError('space_not_found');
-  }
+  if (!membership) throw new ApiError('space_not_found');
   return membership;
 }
 
@@ -34,9 +32,7 @@ export function withSpaceLock(pool, { space, member }, action) {
 }
 
 function assertManager(member) {
-  if (!member.isManager) {
-    throw new ApiError('forbidden');
-  }
+  if (!member.isManager) throw new ApiError('forbidden');
 }
 
 /** Like withSpaceLock, for the manager only: management may have moved during the wait. */
@@ -54,9 +50,7 @@ export function assertSelfOrManager(member, memberId) {
 }
 
 export function assertProperty(space) {
-  if (space.kind !== 'property') {
-    throw new ApiError('property_only');
-  }
+  if (space.kind !== 'property') throw new ApiError('property_only');
 }
 
 export function requireManager(request, response, next) {

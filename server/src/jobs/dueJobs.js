@@ -1,9 +1,9 @@
 import { deleteExpiredCredentials } from '../features/auth/authService.js';
 import { generateBillExpenses } from '../features/bills/billGeneration.js';
 import { sendBillReminders } from '../features/bills/billReminders.js';
-import { deleteExpiredNotifications } from '../features/notifications/notificationService.js';
 import { deleteExpiredInvites } from '../features/invites/inviteService.js';
-import { deleteOrphanedPhotos } from '../features/photos/photoStorage.js';
+import { deleteExpiredNotifications } from '../features/notifications/inboxService.js';
+import { deleteOrphanedPhotos } from '../features/photos/orphanedPhotos.js';
 import { generateRentCharges } from '../features/rent/chargeGeneration.js';
 import { sendRentReminders } from '../features/rent/rentReminders.js';
 import { DUE_JOBS_QUEUE } from './jobQueue.js';
@@ -37,9 +37,7 @@ export async function runDueJobs(context) {
       errors.push(error);
     }
   }
-  if (errors.length > 0) {
-    throw new AggregateError(errors, `Due jobs failed: ${errors.join('; ')}`);
-  }
+  if (errors.length > 0) throw new AggregateError(errors, `Due jobs failed: ${errors.join('; ')}`);
 }
 
 /** Queues a run now and on the cron schedule. One instance takes each run. */

@@ -69,9 +69,7 @@ export function handleConnection(context, hub, socket) {
   }
 
   async function handleFrame(frame) {
-    if (socket.readyState !== socket.OPEN) {
-      return;
-    }
+    if (socket.readyState !== socket.OPEN) return;
     const isAuthenticated = connection.profileId !== undefined;
     if (!frame || (isAuthenticated && frame.type === 'authenticate')) {
       socket.close(CLOSE_CODES.malformedFrame);

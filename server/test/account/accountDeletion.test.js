@@ -2,17 +2,17 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { test } from 'node:test';
+import { getBody } from '../support/apiClient.js';
+import { assertError, assertStatus } from '../support/assertions.js';
+import { addGuest, createFriendGroup, signIn, signUp } from '../support/builders.js';
+import { buildExpense, createLedger } from '../support/ledgerBuilders.js';
 import {
   createChargedProperty,
-  getBody,
   getCharge,
   postReceipt,
   rejectReceipt,
   verifyReceipt,
-} from '../rent/rentBuilders.js';
-import { assertError, assertStatus } from '../support/assertions.js';
-import { addGuest, createFriendGroup, signIn, signUp } from '../support/builders.js';
-import { buildExpense, createLedger } from '../support/ledgerBuilders.js';
+} from '../support/rentBuilders.js';
 import { connectSocket } from '../support/socketClient.js';
 import { setUpTestServer } from '../support/testServer.js';
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createChargedProperty, createRentedProperty } from '../rent/rentBuilders.js';
 import { assertError, assertStatus } from '../support/assertions.js';
 import { createFriendGroup, joinSpace, signUp } from '../support/builders.js';
 import { addDepositEntry } from '../support/depositBuilders.js';
 import { buildExpense, createLedger } from '../support/ledgerBuilders.js';
+import { createChargedProperty, createRentedProperty } from '../support/rentBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();

@@ -1,15 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { listInbox } from '../notifications/notificationBuilders.js';
 import { assertStatus } from '../support/assertions.js';
+import { createBillProperty, runJobsAt } from '../support/billBuilders.js';
+import { setSeoulTime } from '../support/clock.js';
 import { raceForSpaceLock } from '../support/locks.js';
+import { listInbox } from '../support/notificationBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createBillProperty, runJobsAt, setSeoulTime } from './billBuilders.js';
 
 const server = setUpTestServer();
 
 test('a bill created on 17 June with due day 1 gives one July expense and none for June', async () => {
-  await setSeoulTime(server, '2027-06-17T12:00');
+  await setSeoulTime(server, '2027-06-17');
   const { createBill, listExpenseDates } = await createBillProperty(server);
   await createBill({ dueDay: 1 });
 
@@ -66,7 +67,7 @@ test("the due date starts at midnight in the space's time zone", async () => {
 });
 
 test('due day 31 falls on the last day of shorter months', async () => {
-  await setSeoulTime(server, '2028-01-10T12:00');
+  await setSeoulTime(server, '2028-01-10');
   const { createBill, listExpenseDates } = await createBillProperty(server);
   await createBill({ dueDay: 31 });
   const expectedDates = ['2028-01-31', '2028-02-29', '2028-03-31', '2028-04-30'];
@@ -77,7 +78,7 @@ test('due day 31 falls on the last day of shorter months', async () => {
 });
 
 test('bills each month that was missed during downtime once', async () => {
-  await setSeoulTime(server, '2027-01-29T12:00');
+  await setSeoulTime(server, '2027-01-29');
   const { createBill, listExpenseDates } = await createBillProperty(server);
   await createBill({ dueDay: 30 });
 
@@ -90,7 +91,7 @@ test('two instances running the job at once create each expense once', async () 
   const secondInstance = await server.startInstance();
   const { space, createBill, listExpenseDates } = await createBillProperty(server);
   await createBill();
-  await setSeoulTime(server, '2027-04-25T00:05');
+  await setSeoulTime(server, '2027-04-25', '00:05');
 
   await raceForSpaceLock(server, space.id, [server.runDueJobs, secondInstance.runDueJobs]);
 
@@ -143,7 +144,7 @@ test('moving the due day later does not bill the same month twice', async () => 
 test('an edit before the job has run bills the passed due date at the old amount', async () => {
   const { createBill, updateBill, listExpenses } = await createBillProperty(server);
   const bill = await createBill();
-  await setSeoulTime(server, '2027-03-26T08:00');
+  await setSeoulTime(server, '2027-03-26', '08:00');
 
   await updateBill(bill, { amountMinor: 40_000 });
 

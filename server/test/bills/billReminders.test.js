@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { listInbox, listPushes, registerDevice } from '../notifications/notificationBuilders.js';
+import { createBillProperty, listReminderTypes, runJobsAt } from '../support/billBuilders.js';
+import { setSeoulTime } from '../support/clock.js';
 import { raceForSpaceLock } from '../support/locks.js';
+import { listInbox, listPushes, registerDevice } from '../support/notificationBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createBillProperty, listReminderTypes, runJobsAt, setSeoulTime } from './billBuilders.js';
 
 const server = setUpTestServer();
 
@@ -17,14 +18,14 @@ test('sends no reminder before 09:00 on the first lead day', async () => {
 });
 
 test('reminds the payer and the participants, and nobody else', async () => {
-  const { payer, participant, bystander, createBill } = await createBillProperty(server);
+  const { payer, participant, nonParticipant, createBill } = await createBillProperty(server);
   await createBill({ participants: [{ memberId: participant.memberId }] });
 
   await runJobsAt(server, '2027-03-22T09:05');
 
   assert.deepEqual(await listReminderTypes(payer), ['bill_due_soon']);
   assert.deepEqual(await listReminderTypes(participant), ['bill_due_soon']);
-  assert.deepEqual(await listReminderTypes(bystander), []);
+  assert.deepEqual(await listReminderTypes(nonParticipant), []);
 });
 
 test('pushes one reminder for a fixed bill, from its lead days until after it is due', async () => {
@@ -39,7 +40,7 @@ test('pushes one reminder for a fixed bill, from its lead days until after it is
 });
 
 test('reminds on 26 February of a bill that is due on 1 March', async () => {
-  await setSeoulTime(server, '2027-02-10T12:00');
+  await setSeoulTime(server, '2027-02-10');
   const { payer, createBill } = await createBillProperty(server, { reminderLeadDays: 3 });
   await createBill({ dueDay: 1 });
 
@@ -73,7 +74,7 @@ test('two instances running the job at once send each reminder once', async () =
   const secondInstance = await server.startInstance();
   const { space, payer, createBill } = await createBillProperty(server);
   await createBill();
-  await setSeoulTime(server, '2027-03-22T09:05');
+  await setSeoulTime(server, '2027-03-22', '09:05');
 
   await raceForSpaceLock(server, space.id, [server.runDueJobs, secondInstance.runDueJobs]);
 
@@ -122,13 +123,14 @@ test('sends no reminder for a stopped bill', async () => {
 });
 
 test('a paused bill asks its creator to update it, instead of reminding', async () => {
-  const { payer, participant, bystander, createBill, leave } = await createBillProperty(server);
-  await createBill({}, bystander);
+  const { payer, participant, nonParticipant, createBill, leave } =
+    await createBillProperty(server);
+  await createBill({}, nonParticipant);
   await leave(participant);
 
   await runJobsAt(server, '2027-03-11T09:05', '2027-03-22T09:05');
 
-  assert.deepEqual(await listReminderTypes(bystander), ['bill_paused']);
+  assert.deepEqual(await listReminderTypes(nonParticipant), ['bill_paused']);
   assert.deepEqual(await listReminderTypes(payer), []);
 });
 
@@ -143,14 +145,14 @@ test('a paused bill asks the manager when its creator has left', async () => {
 });
 
 test('a resumed bill asks again when another member leaves in the same month', async () => {
-  const { payer, participant, bystander, createBill, updateBill, leave } =
+  const { payer, participant, nonParticipant, createBill, updateBill, leave } =
     await createBillProperty(server);
   const bill = await createBill();
   await leave(participant);
   await runJobsAt(server, '2027-03-11T09:05');
-  await updateBill(bill, { participants: [{ memberId: bystander.memberId }] });
+  await updateBill(bill, { participants: [{ memberId: nonParticipant.memberId }] });
 
-  await leave(bystander);
+  await leave(nonParticipant);
   await runJobsAt(server, '2027-03-12T09:05');
 
   assert.deepEqual(await listReminderTypes(payer), ['bill_paused', 'bill_paused']);

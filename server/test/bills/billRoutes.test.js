@@ -2,15 +2,24 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MAX_BILL_COUNT } from '@hanjip/domain/bills';
 import { assertError, assertStatus } from '../support/assertions.js';
+import { createBillProperty } from '../support/billBuilders.js';
 import { addGuest } from '../support/builders.js';
 import { connectSocket } from '../support/socketClient.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createBillProperty } from './billBuilders.js';
 
 const server = setUpTestServer();
 
-test('lists a new bill with its next due date and its split in member order', async () => {
-  const { payer, participant, createBill, listBills } = await createBillProperty(server);
+test('lists a new bill with its next due date', async () => {
+  const { createBill, listBills } = await createBillProperty(server);
+
+  const bill = await createBill();
+
+  assert.deepEqual(await listBills(), [bill]);
+  assert.equal(bill.nextDueDate, '2027-03-25');
+});
+
+test("returns a bill's split in member order", async () => {
+  const { payer, participant, createBill } = await createBillProperty(server);
   const participants = [
     { memberId: payer.memberId, basisPoints: 7000, shareMinor: null },
     { memberId: participant.memberId, basisPoints: 3000, shareMinor: null },
@@ -18,9 +27,7 @@ test('lists a new bill with its next due date and its split in member order', as
 
   const bill = await createBill({ splitMode: 'percent', participants: participants.toReversed() });
 
-  assert.deepEqual(await listBills(), [bill]);
   assert.deepEqual(bill.participants, participants);
-  assert.equal(bill.nextDueDate, '2027-03-25');
 });
 
 test('two concurrent creates with one id store one bill', async () => {
@@ -67,19 +74,25 @@ test('refuses a variable bill with a custom split', async () => {
   assert.equal(error.details.issues[0].code, 'bill_custom_split_not_allowed');
 });
 
-test('a guest can pay a fixed bill but not a variable one', async () => {
+test('a guest can pay a fixed bill', async () => {
+  const { space, path, payer, buildBill } = await createBillProperty(server);
+  const payerMemberId = (await addGuest(payer, space)).id;
+
+  assertStatus(await payer.post(`${path}/bills`, buildBill({ payerMemberId })), 201);
+});
+
+test('a guest cannot pay a variable bill', async () => {
   const { space, path, payer, buildBill } = await createBillProperty(server);
   const payerMemberId = (await addGuest(payer, space)).id;
   const variableBill = buildBill({ payerMemberId, amountMinor: null });
 
-  assertStatus(await payer.post(`${path}/bills`, buildBill({ payerMemberId })), 201);
   assertError(await payer.post(`${path}/bills`, variableBill), 400, 'bill_payer_is_guest');
 });
 
 test('refuses a participant from another space', async () => {
   const { path, payer, buildBill } = await createBillProperty(server);
-  const { payer: outsider } = await createBillProperty(server);
-  const input = buildBill({ participants: [{ memberId: outsider.memberId }] });
+  const { payer: nonMember } = await createBillProperty(server);
+  const input = buildBill({ participants: [{ memberId: nonMember.memberId }] });
 
   assertError(await payer.post(`${path}/bills`, input), 400, 'member_unknown');
 });
@@ -105,12 +118,19 @@ test('refuses a bill above the limit per space', async () => {
   assertError(await payer.post(`${path}/bills`, buildBill()), 409, 'bill_limit_reached');
 });
 
-test('only the creator and the manager can edit a bill', async () => {
-  const { landlord, participant, createBill, updateBill } = await createBillProperty(server);
+test('a participant cannot edit a bill', async () => {
+  const { participant, createBill, updateBill } = await createBillProperty(server);
   const bill = await createBill();
 
   assertError(await updateBill(bill, { title: 'Wi-Fi' }, participant), 403, 'forbidden');
+});
+
+test("the manager can edit another member's bill", async () => {
+  const { landlord, createBill, updateBill } = await createBillProperty(server);
+  const bill = await createBill();
+
   const edited = assertStatus(await updateBill(bill, { title: 'Wi-Fi' }, landlord), 200);
+
   assert.deepEqual(edited, { ...bill, title: 'Wi-Fi', version: 2 });
 });
 
@@ -125,12 +145,19 @@ test('refuses an edit of an outdated version and returns the current bill', asyn
   assert.equal(response.body.error.details.bill.title, 'Wi-Fi');
 });
 
-test('only the creator and the manager can stop a bill', async () => {
-  const { path, payer, participant, createBill, listBills } = await createBillProperty(server);
+test('a participant cannot stop a bill', async () => {
+  const { path, participant, createBill } = await createBillProperty(server);
   const { id } = await createBill();
 
   assertError(await participant.delete(`${path}/bills/${id}`), 403, 'forbidden');
+});
+
+test('a bill that its creator stops leaves the list', async () => {
+  const { path, payer, createBill, listBills } = await createBillProperty(server);
+  const { id } = await createBill();
+
   assertStatus(await payer.delete(`${path}/bills/${id}`), 204);
+
   assert.deepEqual(await listBills(), []);
 });
 
@@ -150,8 +177,8 @@ test('the manager of another space cannot stop a bill through their own space', 
 });
 
 test('publishes bill.changed to the space', async () => {
-  const { space, bystander, createBill } = await createBillProperty(server);
-  const socket = await connectSocket(server, bystander, space.id);
+  const { space, nonParticipant, createBill } = await createBillProperty(server);
+  const socket = await connectSocket(server, nonParticipant, space.id);
 
   await createBill();
 

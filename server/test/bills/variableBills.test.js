@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertError, assertStatus } from '../support/assertions.js';
+import { createBillProperty, runJobsAt } from '../support/billBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createBillProperty, runJobsAt } from './billBuilders.js';
 
 const server = setUpTestServer();
 

@@ -88,10 +88,15 @@ describe('sending', () => {
     assertError(await sendMessage(landlord, 'Mine', message.id), 409, 'id_conflict');
   });
 
-  test('refuses blank and over-long text', async () => {
+  test('refuses blank text', async () => {
     const { tenant, sendMessage } = await createChat();
 
     assertError(await sendMessage(tenant, ' '), 400, 'validation_failed');
+  });
+
+  test('refuses 2,001 characters', async () => {
+    const { tenant, sendMessage } = await createChat();
+
     assertError(await sendMessage(tenant, 'a'.repeat(2001)), 400, 'validation_failed');
   });
 

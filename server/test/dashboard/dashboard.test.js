@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { getBody } from '../support/apiClient.js';
+import { createFriendGroup, createProperty, signUp } from '../support/builders.js';
+import { setSeoulTime } from '../support/clock.js';
+import { createMixedPortfolio, createPropertyWithCharges } from '../support/dashboardBuilders.js';
 import {
   createChargedProperty,
-  getBody,
   postReceipt,
   putTenancy,
   runRentJobs,
-  setSeoulTime,
-} from '../rent/rentBuilders.js';
-import { createFriendGroup, createProperty, signUp } from '../support/builders.js';
+} from '../support/rentBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createMixedPortfolio, createPropertyWithCharges } from './dashboardBuilders.js';
 
 const server = setUpTestServer();
 
@@ -143,8 +143,7 @@ test('sends as many queries for three properties as for one', async (testContext
   async function countQueries() {
     query.mock.resetCalls();
     await listSummaries(landlord);
-    // The job queue polls through the same pool.
-    return query.mock.calls.filter((call) => !/pgboss/.test(call.arguments[0])).length;
+    return query.mock.callCount();
   }
   const expectedCount = await countQueries();
   await createPropertyWithCharges(server, landlord, { charges: [{ status: 'paid' }] });

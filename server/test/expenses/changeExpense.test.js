@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { assertError } from '../support/assertions.js';
-import { buildEdit, createLedger } from '../support/ledgerBuilders.js';
+import { buildEdit, buildPercentSplit, createLedger } from '../support/ledgerBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -53,13 +53,8 @@ describe('editing', () => {
 
   test('stores retyped percentages', async () => {
     const { creator, members, expense, expensePath } = await createSharedExpense();
-    const buildPercentEdit = (version, values) => {
-      const participants = members.map(({ memberId }, index) => ({
-        memberId,
-        basisPoints: values[index],
-      }));
-      return buildEdit(expense, { version, splitMode: 'percent', participants });
-    };
+    const buildPercentEdit = (version, values) =>
+      buildEdit(expense, { version, ...buildPercentSplit(members, values) });
     await creator.put(expensePath, buildPercentEdit(1, [5000, 2500, 2500]));
 
     await creator.put(expensePath, buildPercentEdit(2, [5000, 3000, 2000]));

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { assertError } from '../support/assertions.js';
-import { buildEdit, createLedger } from '../support/ledgerBuilders.js';
+import { buildEdit, buildPercentSplit, createLedger } from '../support/ledgerBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -139,14 +139,6 @@ describe('a search', () => {
 });
 
 describe('the usual split', () => {
-  function buildPercentSplit(members, values) {
-    const participants = members.map(({ memberId }, index) => ({
-      memberId,
-      basisPoints: values[index],
-    }));
-    return { splitMode: 'percent', participants };
-  }
-
   test('is the last percentage split that was entered', async () => {
     const { path, members, addExpense } = await createLedger(server, { memberCount: 2 });
     const lastSplit = buildPercentSplit(members, [6000, 4000]);

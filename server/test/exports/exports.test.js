@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createChargedProperty, runRentJobs } from '../rent/rentBuilders.js';
 import { assertError } from '../support/assertions.js';
 import { createFriendGroup, signUp } from '../support/builders.js';
 import { createLedger } from '../support/ledgerBuilders.js';
+import { createChargedProperty, runRentJobs } from '../support/rentBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -73,9 +73,9 @@ test('deleted expenses and undone settlements are left out', async () => {
 
 test('a non-member cannot export', async () => {
   const { path } = await createLedger(server, { memberCount: 1 });
-  const stranger = await signUp(server);
+  const nonMember = await signUp(server);
 
-  assertError(await stranger.get(`${path}/expenses.csv`), 404, 'space_not_found');
+  assertError(await nonMember.get(`${path}/expenses.csv`), 404, 'space_not_found');
 });
 
 test("the rent ledger lists a year's charges with their status and total", async () => {

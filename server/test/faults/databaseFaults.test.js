@@ -4,18 +4,14 @@ import { test } from 'node:test';
 import { createFakePushSender } from '../../../dev/fakes/createFakePushSender.js';
 import { withTransaction } from '../../src/database/withTransaction.js';
 import { lockSpace } from '../../src/features/spaces/spaceQueries.js';
-import {
-  listPushes,
-  registerDevice,
-  sendNotification,
-} from '../notifications/notificationBuilders.js';
-import { createChargedProperty, postReceipt } from '../rent/rentBuilders.js';
 import { createApiClient } from '../support/apiClient.js';
 import { assertError, assertStatus } from '../support/assertions.js';
 import { addGuest, createFriendGroup } from '../support/builders.js';
 import { startDatabaseProxy } from '../support/databaseProxy.js';
 import { buildExpense, createLedger } from '../support/ledgerBuilders.js';
 import { holdLock, holdSpaceLock, waitForLockWaiters } from '../support/locks.js';
+import { listPushes, registerDevice, sendNotification } from '../support/notificationBuilders.js';
+import { createChargedProperty, postReceipt } from '../support/rentBuilders.js';
 import { connectSocket } from '../support/socketClient.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';

@@ -1,18 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { getBody, listItems } from '../support/apiClient.js';
+import { assertError, assertStatus } from '../support/assertions.js';
+import { createPersonalInvite, createProperty, signUp } from '../support/builders.js';
+import { addDepositEntry, buildDepositEntry, getDepositPath } from '../support/depositBuilders.js';
+import { buildEdit, buildExpense, createLedger } from '../support/ledgerBuilders.js';
+import { raceForSpaceLock } from '../support/locks.js';
 import {
   createChargedProperty,
-  getBody,
   getCharge,
   postReceipt,
   verifyReceipt,
-} from '../rent/rentBuilders.js';
-import { assertError, assertStatus } from '../support/assertions.js';
-import { createProperty, signUp } from '../support/builders.js';
-import { addDepositEntry, buildDepositEntry, getDepositPath } from '../support/depositBuilders.js';
-import { createPersonalInvite, listItems } from '../support/householdBuilders.js';
-import { buildEdit, buildExpense, createLedger } from '../support/ledgerBuilders.js';
-import { raceForSpaceLock } from '../support/locks.js';
+} from '../support/rentBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();

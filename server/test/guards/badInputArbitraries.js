@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_AMOUNT_MINOR } from '@hanjip/domain/money';
 import fc from 'fast-check';
 import sharp from 'sharp';
-import { RECEIPT_JPEG } from '../rent/rentBuilders.js';
+import { RECEIPT_JPEG } from '../support/rentBuilders.js';
 
 const FIELD_GROUPS = ['params', 'query', 'body'];
 

@@ -118,11 +118,7 @@ async function sendFrames(server, frames) {
 export async function sendBadFrames(fixture, { seed, frameCount }) {
   const { server, household, actors, state } = fixture;
   const authenticateFrame = { type: 'authenticate', token: actors.tenant.token };
-  const validFrames = [
-    authenticateFrame,
-    { type: 'join', spaceId: household.ids.spaceId },
-    { type: 'leave', spaceId: household.ids.spaceId },
-  ];
+  const validFrames = [authenticateFrame, { type: 'join', spaceId: household.ids.spaceId }];
   const arbitrary = createFrameArbitrary(validFrames, listKnownIds(fixture));
   for (const [index, frame] of fc.sample(arbitrary, { seed, numRuns: frameCount }).entries()) {
     const openingFrames = index % 2 === 0 ? [] : [{ data: JSON.stringify(authenticateFrame) }];

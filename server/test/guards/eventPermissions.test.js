@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readdir, readFile } from 'node:fs/promises';
 import { test } from 'node:test';
-import { getBody } from '../rent/rentBuilders.js';
+import { getBody } from '../support/apiClient.js';
 import { joinSpace } from '../support/builders.js';
 import { connectSocket, openSocket } from '../support/socketClient.js';
 import { setUpRouteFixture } from './routeFixture.js';
@@ -59,7 +59,7 @@ async function connectFormerMember({ server, household, actors }) {
   return socket;
 }
 
-async function connectOutsider({ server, household }, user, ownSpaceId) {
+async function connectNonMember({ server, household }, user, ownSpaceId) {
   const socket = await connectSocket(server, user, ownSpaceId);
   socket.send({ type: 'join', spaceId: household.ids.spaceId });
   await socket.waitForEvent('error');
@@ -75,8 +75,12 @@ async function connectActors() {
       tenant: connectSocket(server, actors.tenant, household.ids.spaceId),
       otherTenant: connectSocket(server, actors.otherTenant, household.ids.spaceId),
       manager: connectSocket(server, actors.manager, household.ids.spaceId),
-      nonMember: connectOutsider(fixture, actors.nonMember),
-      foreignManager: connectOutsider(fixture, actors.foreignManager, foreignHousehold.ids.spaceId),
+      nonMember: connectNonMember(fixture, actors.nonMember),
+      foreignManager: connectNonMember(
+        fixture,
+        actors.foreignManager,
+        foreignHousehold.ids.spaceId,
+      ),
       formerMember,
     }).map(async ([actorName, connection]) => {
       const socket = await connection;

@@ -10,7 +10,7 @@ import sharp from 'sharp';
 import { DEFAULT_LIMITS } from '../../src/limits.js';
 import { openSocket } from '../support/socketClient.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { postPhoto, startCappedServer } from './cappedServer.js';
+import { postPhoto, startHeapLimitedServer } from './heapLimitedServer.js';
 
 const MEGABYTE = Buffer.alloc(1024 * 1024, ' ');
 // Together, the parallel bodies of one test are larger than MAX_PEAK_MEGABYTES.
@@ -53,7 +53,7 @@ function listErrorCodes(responses) {
 }
 
 test('the production server, under a heap limit', async (context) => {
-  const target = await startCappedServer(context, server, { REQUESTS_PER_MINUTE });
+  const target = await startHeapLimitedServer(context, server, { REQUESTS_PER_MINUTE });
 
   await context.test(
     'refuses a declared size above the limit before any body arrives',

@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach } from 'node:test';
-import { getBody, RECEIPT_JPEG } from '../rent/rentBuilders.js';
+import { createResource, getBody, listItems } from '../support/apiClient.js';
 import {
   addGuest,
   createFriendGroup,
+  createPersonalInvite,
   createProperty,
   generateEmail,
   signUp,
 } from '../support/builders.js';
 import { addDepositEntry } from '../support/depositBuilders.js';
-import { createPersonalInvite, listItems, setTenancy } from '../support/householdBuilders.js';
 import { buildCsv, createImporter } from '../support/importBuilders.js';
 import { buildExpense, buildSettlement } from '../support/ledgerBuilders.js';
+import { putTenancy, RECEIPT_JPEG } from '../support/rentBuilders.js';
 import { startTestServer } from '../support/testServer.js';
 import { createStateSnapshot } from './stateSnapshot.js';
 
@@ -29,14 +30,14 @@ const TENANT_RENT_MINOR = 487_654_321;
 const TENANT_DEPOSIT_MINOR = 3_123_456_789;
 const TENANT_ACCOUNT_NUMBER = '110-987-654321';
 
-async function postResource(user, path, fields) {
-  const { id } = await getBody(user.post(path, { id: randomUUID(), ...fields }));
+async function createResourceId(user, path, fields) {
+  const { id } = await createResource(user, path, fields);
   return id;
 }
 
 async function addLedger({ path, landlord }, tenant) {
   const expensesPath = `${path}/expenses`;
-  const addExpense = () => postResource(tenant, expensesPath, buildExpense(tenant, [landlord]));
+  const addExpense = () => createResourceId(tenant, expensesPath, buildExpense(tenant, [landlord]));
   const deletedExpenseId = await addExpense();
   await getBody(tenant.delete(`${expensesPath}/${deletedExpenseId}`));
   const bankDetails = { ...BANK_DETAILS, accountNumber: TENANT_ACCOUNT_NUMBER };
@@ -47,26 +48,31 @@ async function addLedger({ path, landlord }, tenant) {
   return {
     deletedExpenseId,
     expenseId: await addExpense(),
-    settlementId: await postResource(tenant, `${path}/settlements`, settlement),
-    billId: await postResource(tenant, `${path}/bills`, variableBill),
+    settlementId: await createResourceId(tenant, `${path}/settlements`, settlement),
+    billId: await createResourceId(tenant, `${path}/bills`, variableBill),
   };
 }
 
 async function addRent(property, tenant) {
   const { path, landlord } = property;
   const { memberId } = tenant;
-  await setTenancy(landlord, path, {
-    memberId,
-    monthlyRentMinor: TENANT_RENT_MINOR,
-    depositAgreedMinor: TENANT_DEPOSIT_MINOR,
-  });
+  await getBody(
+    putTenancy({ path, landlord }, tenant, {
+      monthlyRentMinor: TENANT_RENT_MINOR,
+      depositAgreedMinor: TENANT_DEPOSIT_MINOR,
+    }),
+  );
   const chargesPath = `${path}/rent-charges`;
   const [{ id: chargeId }] = await listItems(tenant, chargesPath);
   const upload = tenant.post(`${chargesPath}/${chargeId}/receipts`).field('id', randomUUID());
   const receipt = await getBody(upload.attach('file', RECEIPT_JPEG, 'receipt.jpg'));
 
   async function addClosedCharge(period, action) {
-    const id = await postResource(landlord, chargesPath, { memberId, period, amountMinor: 1000 });
+    const id = await createResourceId(landlord, chargesPath, {
+      memberId,
+      period,
+      amountMinor: 1000,
+    });
     await getBody(landlord.put(`${chargesPath}/${id}/${action}`));
     return id;
   }
@@ -86,7 +92,7 @@ async function addMaintenance({ path, landlord }, tenant) {
   const upload = tenant.post(requestsPath).field(fields).attach('photos', RECEIPT_JPEG, 'a.jpg');
   const { id: requestId } = await getBody(upload);
   const updatesPath = `${requestsPath}/${requestId}/updates`;
-  return { requestId, updateId: await postResource(landlord, updatesPath, { note: 'Seen' }) };
+  return { requestId, updateId: await createResourceId(landlord, updatesPath, { note: 'Seen' }) };
 }
 
 async function addImport({ path, landlord }) {
@@ -118,8 +124,8 @@ async function createHousehold(server) {
     guestMemberId: (await addGuest(landlord, space)).id,
     inviteId: invite.id,
     importId: await addImport(property),
-    announcementId: await postResource(landlord, `${path}/announcements`, { body: 'Hello' }),
-    messageId: await postResource(tenant, `${path}/messages`, { body: 'Hello' }),
+    announcementId: await createResourceId(landlord, `${path}/announcements`, { body: 'Hello' }),
+    messageId: await createResourceId(tenant, `${path}/messages`, { body: 'Hello' }),
   };
   return {
     ids,

@@ -1,4 +1,4 @@
-import { RECEIPT_JPEG } from '../rent/rentBuilders.js';
+import { RECEIPT_JPEG } from '../support/rentBuilders.js';
 import { BANK_DETAILS, LEDGER_CSV } from './routeFixture.js';
 
 const MANAGER = ['manager'];

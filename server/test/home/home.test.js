@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { getBody } from '../support/apiClient.js';
+import { createFriendGroup, createProperty, signUp } from '../support/builders.js';
+import { setSeoulTime } from '../support/clock.js';
+import { createLedger } from '../support/ledgerBuilders.js';
 import {
   createChargedProperty,
   createRentedProperty,
-  getBody,
   postReceipt,
   rejectReceipt,
   runRentJobs,
-  setSeoulTime,
-} from '../rent/rentBuilders.js';
-import { createFriendGroup, createProperty, signUp } from '../support/builders.js';
-import { createLedger } from '../support/ledgerBuilders.js';
+} from '../support/rentBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();

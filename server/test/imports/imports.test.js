@@ -54,10 +54,18 @@ test("a single payer's share is the cost minus their cell", async () => {
     expense.shares.map(({ shareMinor }) => shareMinor),
     [3000, 3000, 3000],
   );
-  assert.deepEqual(
-    [expense.expenseDate, expense.category, expense.splitMode],
-    ['2026-11-02', 'utilities', 'equal'],
-  );
+});
+
+test("an expense has its row's date and category", async () => {
+  const [expense] = await listExpenses(await importEnglishFile(), 'Power bill');
+
+  assert.deepEqual([expense.expenseDate, expense.category], ['2026-11-02', 'utilities']);
+});
+
+test('shares that an equal split would reproduce are an equal split', async () => {
+  const [expense] = await listExpenses(await importEnglishFile(), 'Power bill');
+
+  assert.equal(expense.splitMode, 'equal');
 });
 
 test('shares that an equal split would not reproduce are a custom split', async () => {
@@ -96,7 +104,7 @@ test('unmapped people become guests, without the suffix of a removed person', as
   );
 });
 
-test('memberMapping tells namesakes apart by number', async () => {
+test('memberMapping distinguishes equal names by number', async () => {
   const group = await createImportGroup(server);
   const csv = buildCsv(['2026-11-02,Tea,General,6.00,USD,3.00,-3.00'], 'Sam,Sam');
 
@@ -114,7 +122,7 @@ test('a similar name is suggested but not matched', async () => {
   assert.deepEqual([person.memberId, person.suggestedMemberId], [null, guest.id]);
 });
 
-test('a name that resembles two members gets no suggestion', async () => {
+test('a name that isSimilar two members gets no suggestion', async () => {
   const group = await createImportGroup(server);
   await addGuest(group.members[0], group.space, 'Asha Rai');
   await addGuest(group.members[0], group.space, 'Asha Kim');

@@ -24,7 +24,7 @@ async function parseRow(row, currency) {
 }
 
 /** Returns what a file means, without line numbers and letter case. */
-async function parseMeaning(csv) {
+async function parseNormalizedValues(csv) {
   const { rows, ...file } = await parseCsv(csv);
   const values = rows.map(({ lineNumber, ...row }) => row);
   return JSON.parse(JSON.stringify({ ...file, values }).toLowerCase());
@@ -58,7 +58,7 @@ const EQUIVALENT_FILES = {
 
 for (const [description, csv] of Object.entries(EQUIVALENT_FILES)) {
   test(`reads the same values from a file with ${description}`, async () => {
-    assert.deepEqual(await parseMeaning(csv), await parseMeaning(ENGLISH_CSV));
+    assert.deepEqual(await parseNormalizedValues(csv), await parseNormalizedValues(ENGLISH_CSV));
   });
 }
 

@@ -112,3 +112,13 @@ test("a space's own export adds nothing to it", async () => {
 
   assert.deepEqual([countAddedEntries(result), result.duplicateCount], [0, 8]);
 });
+
+test('a row with half a won is recognised after a new column order', async () => {
+  const group = await createImportGroup(server, { currency: 'KRW' });
+  await group.importCsv(
+    buildCsv(['2026-11-02,Tea,General,1001.00,KRW,500.50,-500.50'], 'Asha,Bora'),
+  );
+  const laterCsv = buildCsv(['2026-11-02,Tea,General,1001.00,KRW,-500.50,500.50'], 'Bora,Asha');
+
+  assert.equal(countAddedEntries(await group.importCsv(laterCsv)), 0);
+});

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { getBody, listItems } from '../support/apiClient.js';
 import { assertError, assertStatus } from '../support/assertions.js';
 import { createFriendGroup, createProperty, joinSpace, signUp } from '../support/builders.js';
-import { listItems, setTenancy } from '../support/householdBuilders.js';
+import { putTenancy } from '../support/rentBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const FAILED_ATTEMPT_LIMIT = 3;
@@ -19,7 +20,7 @@ async function createInviteFixture(options = { tenantCount: 0 }) {
 
 test("previews the property without another tenant's rent", async () => {
   const { path, landlord, tenants, inviteCode, user } = await createInviteFixture({});
-  await setTenancy(landlord, path, { memberId: tenants[0].memberId, monthlyRentMinor: 500_000 });
+  await getBody(putTenancy({ path, landlord }, tenants[0], { monthlyRentMinor: 500_000 }));
 
   const response = await user.post('/invites/preview', { inviteCode });
 

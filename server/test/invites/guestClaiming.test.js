@@ -1,15 +1,17 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { listItems } from '../support/apiClient.js';
 import { assertError, assertStatus } from '../support/assertions.js';
 import {
   addGuest,
   createFriendGroup,
+  createPersonalInvite,
   createProperty,
   joinSpace,
   signUp,
 } from '../support/builders.js';
-import { addDebt, createPersonalInvite, listItems } from '../support/householdBuilders.js';
+import { addDebt } from '../support/ledgerBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();

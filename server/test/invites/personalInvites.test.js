@@ -1,9 +1,15 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { listItems } from '../support/apiClient.js';
 import { assertError, assertStatus } from '../support/assertions.js';
-import { createFriendGroup, createProperty, joinSpace, signUp } from '../support/builders.js';
-import { createPersonalInvite, listItems } from '../support/householdBuilders.js';
+import {
+  createFriendGroup,
+  createPersonalInvite,
+  createProperty,
+  joinSpace,
+  signUp,
+} from '../support/builders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { generateRentCharges } from '../../src/features/rent/chargeGeneration.js';
 import { SPACE_BATCH_SIZE } from '../../src/jobs/spaceBatches.js';
-import { copyProperty, createRentedProperty, setSeoulTime } from '../rent/rentBuilders.js';
+import { setSeoulTime } from '../support/clock.js';
+import { copyProperty, createRentedProperty } from '../support/rentBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();

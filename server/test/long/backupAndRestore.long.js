@@ -9,11 +9,11 @@ import { getLocalDate, getPeriod } from '@hanjip/domain/dates';
 import pg from 'pg';
 import { createTemporaryDatabase } from '../../../dev/databases.js';
 import { DUE_JOBS_QUEUE } from '../../src/jobs/jobQueue.js';
-import { createChargedProperty, getBody, postReceipt } from '../rent/rentBuilders.js';
+import { getBody, listItems } from '../support/apiClient.js';
 import { assertStatus } from '../support/assertions.js';
-import { addDebt, listItems } from '../support/householdBuilders.js';
-import { buildSettlement } from '../support/ledgerBuilders.js';
+import { addDebt, buildSettlement, listNets } from '../support/ledgerBuilders.js';
 import { startProductionServer } from '../support/productionServer.js';
+import { createChargedProperty, postReceipt } from '../support/rentBuilders.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -82,13 +82,8 @@ async function connectLandlord(testContext) {
   return { ...household.landlord, ...instance.createClient(household.landlord) };
 }
 
-async function getNets(user) {
-  const balances = await listItems(user, `${household.path}/balances`);
-  return balances.map(({ netMinor }) => netMinor);
-}
-
 test('the restored copy serves the balances', async (context) => {
-  assert.deepEqual(await getNets(await connectLandlord(context)), [7000, -7000]);
+  assert.deepEqual(await listNets(await connectLandlord(context), household.path), [7000, -7000]);
 });
 
 test("the restored copy serves the receipt's photo", async (context) => {
@@ -103,7 +98,7 @@ test('the restored copy accepts a new expense', async (context) => {
 
   await addDebt(landlord, household.path, debt);
 
-  assert.deepEqual(await getNets(landlord), [7500, -7500]);
+  assert.deepEqual(await listNets(landlord, household.path), [7500, -7500]);
 });
 
 test('the restored copy runs its due jobs without charging again', async (context) => {

@@ -3,16 +3,16 @@ import { beforeEach, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { addPeriods, getLocalDate, getPeriod } from '@hanjip/domain/dates';
 import { DUE_JOBS_QUEUE } from '../../src/jobs/jobQueue.js';
-import { registerDevice } from '../notifications/notificationBuilders.js';
+import { assertStatus } from '../support/assertions.js';
+import { startDatabaseProxy } from '../support/databaseProxy.js';
+import { buildExpense, createLedger } from '../support/ledgerBuilders.js';
+import { registerDevice } from '../support/notificationBuilders.js';
+import { startProductionServer } from '../support/productionServer.js';
 import {
   createRentedProperty,
   listDueDates,
   listRentNotificationTypes,
-} from '../rent/rentBuilders.js';
-import { assertStatus } from '../support/assertions.js';
-import { startDatabaseProxy } from '../support/databaseProxy.js';
-import { buildExpense, createLedger } from '../support/ledgerBuilders.js';
-import { startProductionServer } from '../support/productionServer.js';
+} from '../support/rentBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { postPhoto, startCappedServer } from '../guards/cappedServer.js';
+import { postPhoto, startHeapLimitedServer } from '../guards/heapLimitedServer.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 // Decoding one such image takes about 400 MB.
@@ -10,7 +10,7 @@ const MAX_PEAK_MEGABYTES = 900;
 const server = setUpTestServer();
 
 test('decodes parallel uploads of the largest permitted image one at a time', async (context) => {
-  const target = await startCappedServer(context, server);
+  const target = await startHeapLimitedServer(context, server);
   const create = { width: 7000, height: 7000, channels: 4, background: 'red' };
   const photo = await sharp({ create })
     .toColourspace('rgb16')

@@ -5,12 +5,12 @@ import { describe, test } from 'node:test';
 import sharp from 'sharp';
 import { assertError } from '../support/assertions.js';
 import { createFriendGroup } from '../support/builders.js';
-import { connectSocket } from '../support/socketClient.js';
-import { setUpTestServer } from '../support/testServer.js';
 import {
   createMaintenanceFixture,
   listMaintenanceNotifications,
-} from './createMaintenanceFixture.js';
+} from '../support/maintenanceBuilders.js';
+import { connectSocket } from '../support/socketClient.js';
+import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
 

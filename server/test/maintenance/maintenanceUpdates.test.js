@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { assertError } from '../support/assertions.js';
-import { setUpTestServer } from '../support/testServer.js';
 import {
   createMaintenanceFixture,
   listMaintenanceNotifications,
-} from './createMaintenanceFixture.js';
+} from '../support/maintenanceBuilders.js';
+import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
 

@@ -1,15 +1,17 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { getBody, listItems } from '../support/apiClient.js';
 import { assertError, assertStatus } from '../support/assertions.js';
-import { addGuest, createFriendGroup, createProperty } from '../support/builders.js';
-import { addDepositEntry } from '../support/depositBuilders.js';
 import {
-  addDebt,
+  addGuest,
+  createFriendGroup,
   createPersonalInvite,
-  listItems,
-  setTenancy,
-} from '../support/householdBuilders.js';
+  createProperty,
+} from '../support/builders.js';
+import { addDepositEntry } from '../support/depositBuilders.js';
+import { addDebt } from '../support/ledgerBuilders.js';
+import { putTenancy } from '../support/rentBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -55,7 +57,7 @@ test('a non-zero net blocks the removal of a guest', async () => {
 
 test('unpaid rent blocks leaving', async () => {
   const { path, landlord, tenant, memberPath } = await createTenantFixture();
-  await setTenancy(landlord, path, { memberId: tenant.memberId, monthlyRentMinor: 450_000 });
+  await getBody(putTenancy({ path, landlord }, tenant, { monthlyRentMinor: 450_000 }));
 
   assertBlocked(await tenant.delete(memberPath), [{ code: 'unpaid_rent', amountMinor: 450_000 }]);
 });

@@ -2,15 +2,22 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { MAX_MEMBER_COUNT } from '@hanjip/domain/schemas/memberSchemas';
+import { getBody, listItems } from '../support/apiClient.js';
 import { assertError, assertStatus } from '../support/assertions.js';
-import { addGuest, createProperty, joinSpace, signUp } from '../support/builders.js';
-import { createPersonalInvite, listItems, setTenancy } from '../support/householdBuilders.js';
+import {
+  addGuest,
+  createPersonalInvite,
+  createProperty,
+  joinSpace,
+  signUp,
+} from '../support/builders.js';
+import { putTenancy } from '../support/rentBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
 
 /** Creates a property of a landlord and guests, and returns it with the last guest's id. */
-async function createCrowdedProperty(memberCount) {
+async function createPropertyWithGuests(memberCount) {
   const property = await createProperty(server, { tenantCount: 0 });
   const { rows } = await server.pool.query(
     `INSERT INTO members (space_id, guest_name, role, member_order, joined_at)
@@ -41,8 +48,8 @@ test('lists members and guests in join order', async () => {
 
 test('flags a tenant as moved out from the day after the end date', async () => {
   const { path, landlord, tenants } = await createProperty(server, { tenantCount: 2 });
-  await setTenancy(landlord, path, { memberId: tenants[0].memberId, endDate: '2027-03-09' });
-  await setTenancy(landlord, path, { memberId: tenants[1].memberId, endDate: '2027-03-10' });
+  await getBody(putTenancy({ path, landlord }, tenants[0], { endDate: '2027-03-09' }));
+  await getBody(putTenancy({ path, landlord }, tenants[1], { endDate: '2027-03-10' }));
 
   const members = await listItems(tenants[1], `${path}/members`);
 
@@ -77,8 +84,8 @@ test('rejects a guest without a name', async () => {
   assertError(response, 400, 'validation_failed');
 });
 
-test('admits one of two concurrent guests when one vacancy is left', async () => {
-  const { path, landlord } = await createCrowdedProperty(MAX_MEMBER_COUNT - 1);
+test('admits one of two concurrent guests one below the member limit', async () => {
+  const { path, landlord } = await createPropertyWithGuests(MAX_MEMBER_COUNT - 1);
   const postGuest = (name) => landlord.post(`${path}/guests`, { id: randomUUID(), name });
 
   const responses = await Promise.all(['Rafi', 'Hana'].map(postGuest));
@@ -87,7 +94,7 @@ test('admits one of two concurrent guests when one vacancy is left', async () =>
 });
 
 test('refuses a join at the member limit', async () => {
-  const { space } = await createCrowdedProperty(MAX_MEMBER_COUNT);
+  const { space } = await createPropertyWithGuests(MAX_MEMBER_COUNT);
   const user = await signUp(server);
 
   const response = await user.post('/invites/accept', { inviteCode: space.inviteCode });
@@ -96,7 +103,7 @@ test('refuses a join at the member limit', async () => {
 });
 
 test('lets a guest be claimed at the member limit', async () => {
-  const { path, landlord, guestMemberId } = await createCrowdedProperty(MAX_MEMBER_COUNT);
+  const { path, landlord, guestMemberId } = await createPropertyWithGuests(MAX_MEMBER_COUNT);
   const { inviteCode } = await createPersonalInvite(landlord, path, { guestMemberId });
   const user = await signUp(server);
 

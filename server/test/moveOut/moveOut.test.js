@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  createChargedProperty,
-  createRentedProperty,
-  getBody,
-  runRentJobs,
-} from '../rent/rentBuilders.js';
+import { getBody } from '../support/apiClient.js';
 import { assertError } from '../support/assertions.js';
 import { addDepositEntry } from '../support/depositBuilders.js';
 import { buildExpense } from '../support/ledgerBuilders.js';
+import {
+  createChargedProperty,
+  createRentedProperty,
+  runRentJobs,
+} from '../support/rentBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();

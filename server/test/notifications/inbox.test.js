@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertError, assertStatus } from '../support/assertions.js';
-import { addGuest, createFriendGroup, keepSessionsAlive } from '../support/builders.js';
+import { addGuest, createFriendGroup } from '../support/builders.js';
+import { keepSessionsAlive } from '../support/clock.js';
+import { listInbox, sendNotification } from '../support/notificationBuilders.js';
 import { connectSocket } from '../support/socketClient.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { listInbox, sendNotification } from './notificationBuilders.js';
 
 const server = setUpTestServer();
 
@@ -63,10 +64,10 @@ test('notifies nobody when memberIds is empty', async () => {
 
 test('does not notify a member of another space', async () => {
   const { notifyReader } = await createInbox();
-  const { reader: outsider } = await createInbox();
-  await notifyReader({ memberIds: [outsider.memberId] });
+  const { reader: nonMember } = await createInbox();
+  await notifyReader({ memberIds: [nonMember.memberId] });
 
-  assert.deepEqual(await listInbox(outsider), []);
+  assert.deepEqual(await listInbox(nonMember), []);
 });
 
 test('refuses an unknown notification type', async () => {

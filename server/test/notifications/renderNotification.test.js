@@ -39,17 +39,20 @@ test('every type has a title and a body with no placeholder left, in every langu
   }
 });
 
-test('words a payment from the side of its receiver', () => {
+test('describes a payment from the side of its receiver', () => {
   assert.equal(renderEnglish('settlement_recorded').title, 'Ayesha paid you ₩60,000');
 });
 
-test('words a payment from the side of its sender', () => {
+test('describes a payment from the side of its sender', () => {
   const { title } = renderEnglish('settlement_recorded', { toMemberId: 'other' });
   assert.equal(title, 'You paid Rafi ₩60,000');
 });
 
-test('words a maintenance update by its status', () => {
+test('names the new status of a maintenance request', () => {
   assert.match(renderEnglish('maintenance_updated', { status: 'resolved' }).body, /as resolved/);
+});
+
+test('describes a maintenance update without a status as a note', () => {
   assert.match(renderEnglish('maintenance_updated', { status: null }).body, /added a note/);
 });
 

@@ -5,15 +5,16 @@ import path from 'node:path';
 import { beforeEach, test } from 'node:test';
 import { MAX_PHOTO_BYTES } from '@hanjip/domain/photoLimits';
 import sharp from 'sharp';
-import { deleteOrphanedPhotos, withStoredPhotos } from '../../src/features/photos/photoStorage.js';
+import { deleteOrphanedPhotos } from '../../src/features/photos/orphanedPhotos.js';
+import { withStoredPhotos } from '../../src/features/photos/photoStorage.js';
+import { getBody } from '../support/apiClient.js';
+import { assertError } from '../support/assertions.js';
 import {
-  RECEIPT_JPEG,
   createChargedProperty,
-  getBody,
   getCharge,
   postReceipt,
-} from '../rent/rentBuilders.js';
-import { assertError } from '../support/assertions.js';
+  RECEIPT_JPEG,
+} from '../support/rentBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();

@@ -49,9 +49,9 @@ test('delivers a private event to that tenant and the manager only', async () =>
   const { space, landlord, tenants } = await createProperty(server, { tenantCount: 2 });
   const sockets = await connectSockets([landlord, ...tenants], space.id);
 
-  const receipts = await publishPrivateEvent({ space, tenant: tenants[0], sockets });
+  const deliveryFlags = await publishPrivateEvent({ space, tenant: tenants[0], sockets });
 
-  assert.deepEqual(receipts, [true, true, false]);
+  assert.deepEqual(deliveryFlags, [true, true, false]);
 });
 
 test('private events follow a transfer of management', async () => {
@@ -60,8 +60,8 @@ test('private events follow a transfer of management', async () => {
 
   await landlord.put(`${path}/manager`, { memberId: tenants[1].memberId });
 
-  const receipts = await publishPrivateEvent({ space, tenant: tenants[0], sockets });
-  assert.deepEqual(receipts, [false, true]);
+  const deliveryFlags = await publishPrivateEvent({ space, tenant: tenants[0], sockets });
+  assert.deepEqual(deliveryFlags, [false, true]);
 });
 
 test("tells an account's sockets about a new membership without a join", async () => {

@@ -49,14 +49,14 @@ test('closes a socket that exceeds the frame rate', async () => {
 test('the heartbeat drops only the socket that does not answer pings', async () => {
   const user = await signUp(server);
   const instance = await server.startInstance({ limits: { heartbeatIntervalMs: 1000 } });
-  const liveSocket = await connectSocket(instance, user);
-  const deadSocket = await openSocket(instance, { autoPong: false });
+  const responsiveSocket = await connectSocket(instance, user);
+  const unresponsiveSocket = await openSocket(instance, { autoPong: false });
 
-  deadSocket.send({ type: 'authenticate', token: user.token });
-  await deadSocket.waitForEvent('authenticated');
+  unresponsiveSocket.send({ type: 'authenticate', token: user.token });
+  await unresponsiveSocket.waitForEvent('authenticated');
 
-  assert.equal(await deadSocket.waitForClose(), ABNORMAL_CLOSURE);
-  assert.deepEqual(await liveSocket.listEvents(), []);
+  assert.equal(await unresponsiveSocket.waitForClose(), ABNORMAL_CLOSURE);
+  assert.deepEqual(await responsiveSocket.listEvents(), []);
 });
 
 test('drops a socket that never authenticates', async () => {

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { listUnpaidRent } from '../../src/features/rent/chargeQueries.js';
+import { getBody } from '../support/apiClient.js';
 import { assertError } from '../support/assertions.js';
-import { setUpTestServer } from '../support/testServer.js';
+import { setSeoulTime } from '../support/clock.js';
 import {
   createChargedProperty,
-  getBody,
   getCharge,
   listCharges,
   listDueDates,
@@ -14,9 +14,9 @@ import {
   postReceipt,
   rejectReceipt,
   runRentJobs,
-  setSeoulTime,
   verifyReceipt,
-} from './rentBuilders.js';
+} from '../support/rentBuilders.js';
+import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
 

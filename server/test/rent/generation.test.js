@@ -3,22 +3,22 @@ import { test } from 'node:test';
 import { addCalendarDays, addPeriods } from '@hanjip/domain/dates';
 import { generateRentCharges } from '../../src/features/rent/chargeGeneration.js';
 import { SPACE_BATCH_SIZE } from '../../src/jobs/spaceBatches.js';
+import { getBody } from '../support/apiClient.js';
 import { createProperty } from '../support/builders.js';
+import { setSeoulTime } from '../support/clock.js';
 import { raceForSpaceLock } from '../support/locks.js';
-import { connectSocket } from '../support/socketClient.js';
-import { setUpTestServer } from '../support/testServer.js';
 import {
   copyProperty,
   createChargedProperty,
   createRentedProperty,
-  getBody,
   listCharges,
   listDueDates,
   postReceipt,
   putTenancy,
   runRentJobs,
-  setSeoulTime,
-} from './rentBuilders.js';
+} from '../support/rentBuilders.js';
+import { connectSocket } from '../support/socketClient.js';
+import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
 

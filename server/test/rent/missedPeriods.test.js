@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { getBody } from '../support/apiClient.js';
 import { assertError } from '../support/assertions.js';
+import { setSeoulTime } from '../support/clock.js';
+import { createChargedProperty, listDueDates } from '../support/rentBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createChargedProperty, getBody, listDueDates, setSeoulTime } from './rentBuilders.js';
 
 const server = setUpTestServer();
 

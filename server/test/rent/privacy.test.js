@@ -1,19 +1,19 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
+import { getBody } from '../support/apiClient.js';
 import { assertError } from '../support/assertions.js';
 import { createFriendGroup, createProperty } from '../support/builders.js';
-import { connectSocket } from '../support/socketClient.js';
-import { setUpTestServer } from '../support/testServer.js';
 import {
   createChargedProperty,
-  getBody,
   listCharges,
   postReceipt,
   putTenancy,
   runRentJobs,
   verifyReceipt,
-} from './rentBuilders.js';
+} from '../support/rentBuilders.js';
+import { connectSocket } from '../support/socketClient.js';
+import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
 
@@ -36,7 +36,7 @@ const MANAGER_ROUTES = [
 ];
 
 /** A property whose first tenant has a charge with a receipt. `ids` fills the paths above. */
-async function createSharedHouse() {
+async function createPrivacyFixture() {
   const property = await createChargedProperty(server, { tenantCount: 2 });
   const receipt = await getBody(postReceipt(property));
   const { tenant, tenants, charge } = property;
@@ -51,20 +51,20 @@ function sendRequest(user, [method, routePath, body], { path, ids }) {
 describe('another tenant', () => {
   for (const route of [...READ_ROUTES, ['get', '/rent-charges?memberId=:memberId']]) {
     test(`gets 403 from ${route[0]} ${route[1]}`, async () => {
-      const house = await createSharedHouse();
+      const fixture = await createPrivacyFixture();
 
-      assertError(await sendRequest(house.housemate, route, house), 403, 'forbidden');
+      assertError(await sendRequest(fixture.housemate, route, fixture), 403, 'forbidden');
     });
   }
 
   test('lists none of the charges', async () => {
-    const house = await createSharedHouse();
+    const fixture = await createPrivacyFixture();
 
-    assert.deepEqual(await listCharges(house, house.housemate, '?period=2027-01'), []);
+    assert.deepEqual(await listCharges(fixture, fixture.housemate, '?period=2027-01'), []);
   });
 
   test('lists only their own tenancy', async () => {
-    const { path, housemate } = await createSharedHouse();
+    const { path, housemate } = await createPrivacyFixture();
 
     const { items } = await getBody(housemate.get(`${path}/tenancies`));
 
@@ -75,26 +75,26 @@ describe('another tenant', () => {
   });
 
   test('cannot upload a receipt for the charge', async () => {
-    const house = await createSharedHouse();
+    const fixture = await createPrivacyFixture();
 
-    assertError(await postReceipt(house, { user: house.housemate }), 403, 'forbidden');
+    assertError(await postReceipt(fixture, { user: fixture.housemate }), 403, 'forbidden');
   });
 });
 
 describe('the charged tenant', () => {
   for (const route of READ_ROUTES) {
     test(`gets 200 from ${route[0]} ${route[1]}`, async () => {
-      const house = await createSharedHouse();
+      const fixture = await createPrivacyFixture();
 
-      assert.equal((await sendRequest(house.tenant, route, house)).status, 200);
+      assert.equal((await sendRequest(fixture.tenant, route, fixture)).status, 200);
     });
   }
 
   for (const route of [...MANAGER_ROUTES, ['post', '/rent-charges', { id: randomUUID() }]]) {
     test(`gets 403 from ${route[0]} ${route[1]}`, async () => {
-      const house = await createSharedHouse();
+      const fixture = await createPrivacyFixture();
 
-      assertError(await sendRequest(house.tenant, route, house), 403, 'forbidden');
+      assertError(await sendRequest(fixture.tenant, route, fixture), 403, 'forbidden');
     });
   }
 });
@@ -102,7 +102,7 @@ describe('the charged tenant', () => {
 describe("another property's manager, using this one's ids", () => {
   for (const route of [...READ_ROUTES, ...MANAGER_ROUTES]) {
     test(`gets 404 from ${route[0]} ${route[1]}`, async () => {
-      const { ids } = await createSharedHouse();
+      const { ids } = await createPrivacyFixture();
       const { path, landlord } = await createProperty(server, { tenantCount: 0 });
 
       assert.equal((await sendRequest(landlord, route, { path, ids })).status, 404);
@@ -111,9 +111,9 @@ describe("another property's manager, using this one's ids", () => {
 });
 
 test("the manager cannot upload a receipt for a tenant's charge", async () => {
-  const house = await createSharedHouse();
+  const fixture = await createPrivacyFixture();
 
-  assertError(await postReceipt(house, { user: house.landlord }), 403, 'receipt_upload_denied');
+  assertError(await postReceipt(fixture, { user: fixture.landlord }), 403, 'receipt_upload_denied');
 });
 
 test('a friend group has no rent', async () => {
@@ -124,10 +124,10 @@ test('a friend group has no rent', async () => {
 
 describe('rent events', () => {
   const ACTIONS = {
-    'saving the tenancy': (house) => getBody(putTenancy(house, house.tenant, TERMS)),
-    'uploading a receipt': (house) => getBody(postReceipt(house)),
-    'verifying a receipt': (house) => getBody(verifyReceipt(house, house.receipt)),
-    'voiding a charge': (house) => getBody(house.landlord.put(`${house.chargePath}/void`)),
+    'saving the tenancy': (fixture) => getBody(putTenancy(fixture, fixture.tenant, TERMS)),
+    'uploading a receipt': (fixture) => getBody(postReceipt(fixture)),
+    'verifying a receipt': (fixture) => getBody(verifyReceipt(fixture, fixture.receipt)),
+    'voiding a charge': (fixture) => getBody(fixture.landlord.put(`${fixture.chargePath}/void`)),
     'generating a charge': () => runRentJobs(server, '2027-02-01'),
   };
 
@@ -138,13 +138,13 @@ describe('rent events', () => {
 
   for (const [actionName, runAction] of Object.entries(ACTIONS)) {
     test(`from ${actionName} reach the tenant and the manager only`, async () => {
-      const house = await createSharedHouse();
-      const users = [house.tenant, house.landlord, house.housemate];
+      const fixture = await createPrivacyFixture();
+      const users = [fixture.tenant, fixture.landlord, fixture.housemate];
       const sockets = await Promise.all(
-        users.map((user) => connectSocket(server, user, house.space.id)),
+        users.map((user) => connectSocket(server, user, fixture.space.id)),
       );
 
-      await runAction(house);
+      await runAction(fixture);
 
       assert.deepEqual(await Promise.all(sockets.map(hasRentEvent)), [true, true, false]);
     });

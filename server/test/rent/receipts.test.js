@@ -5,19 +5,19 @@ import { describe, test } from 'node:test';
 import { MAX_RECEIPTS_PER_CHARGE } from '@hanjip/domain/rentCharges';
 import sharp from 'sharp';
 import { deleteUnverifiedReceipts } from '../../src/features/receipts/receiptQueries.js';
+import { getBody } from '../support/apiClient.js';
 import { assertError } from '../support/assertions.js';
-import { setUpTestServer } from '../support/testServer.js';
+import { setSeoulTime } from '../support/clock.js';
 import {
   createChargedProperty,
-  getBody,
   getCharge,
   listRentNotificationTypes,
   postReceipt,
   RECEIPT_JPEG,
   rejectReceipt,
-  setSeoulTime,
   verifyReceipt,
-} from './rentBuilders.js';
+} from '../support/rentBuilders.js';
+import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
 

@@ -1,19 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addCalendarDays, getLocalDate } from '@hanjip/domain/dates';
+import { getBody } from '../support/apiClient.js';
+import { setSeoulTime } from '../support/clock.js';
 import { raceForSpaceLock } from '../support/locks.js';
-import { setUpTestServer } from '../support/testServer.js';
-import { waitUntil } from '../support/waitUntil.js';
 import {
   createChargedProperty,
   createRentedProperty,
-  getBody,
   listRentNotifications,
   postReceipt,
   rejectReceipt,
   runRentJobs,
-  setSeoulTime,
-} from './rentBuilders.js';
+} from '../support/rentBuilders.js';
+import { setUpTestServer } from '../support/testServer.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const server = setUpTestServer();
 

@@ -3,14 +3,14 @@ import { test } from 'node:test';
 import { addCalendarDays, addPeriods, getPeriod } from '@hanjip/domain/dates';
 import { calculateCharge, getRentTerms, previewTermsChange } from '@hanjip/domain/rentSchedule';
 import fc from 'fast-check';
-import { setUpTestServer } from '../support/testServer.js';
+import { getBody } from '../support/apiClient.js';
 import {
   createRentedProperty,
-  getBody,
   listCharges,
   putTenancy,
   runRentJobs,
-} from './rentBuilders.js';
+} from '../support/rentBuilders.js';
+import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
 
@@ -39,7 +39,7 @@ function summarizeCharge({ period, amountMinor, dueDate, status }) {
 }
 
 test('SQL generation creates exactly the charges that calculateCharge describes', async () => {
-  const agreement = fc.asyncProperty(dateArbitrary, termsArbitrary, async (date, terms) => {
+  const invariant = fc.asyncProperty(dateArbitrary, termsArbitrary, async (date, terms) => {
     const property = await createRentedProperty(server, { date, terms });
     await runRentJobs(server, '2028-06-01');
 
@@ -50,7 +50,7 @@ test('SQL generation creates exactly the charges that calculateCharge describes'
     const charges = await listCharges(property, property.tenant);
     assert.deepEqual(charges.map(summarizeCharge), expectedCharges);
   });
-  await fc.assert(agreement, RUN_OPTIONS);
+  await fc.assert(invariant, RUN_OPTIONS);
 });
 
 async function previewSave(property, { terms, today }) {
@@ -73,7 +73,7 @@ test("the form's preview names the next charge that saving goes on to produce", 
     previousTerms: fc.option(termsArbitrary, { nil: { monthlyRentMinor: null }, freq: 2 }),
     terms: termsArbitrary,
   });
-  const agreement = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
+  const invariant = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
     const { joinDate, elapsedDayCount, previousTerms, terms } = scenario;
     const today = addCalendarDays(joinDate, elapsedDayCount);
     const property = await createRentedProperty(server, { date: joinDate, terms: previousTerms });
@@ -96,5 +96,5 @@ test("the form's preview names the next charge that saving goes on to produce", 
       actualCharge ? summarizeCharge(actualCharge) : null,
     );
   });
-  await fc.assert(agreement, RUN_OPTIONS);
+  await fc.assert(invariant, RUN_OPTIONS);
 });

@@ -1,22 +1,27 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { getBody } from '../support/apiClient.js';
 import { assertError } from '../support/assertions.js';
-import { addGuest, createProperty, joinSpace, signUp } from '../support/builders.js';
-import { createPersonalInvite } from '../support/householdBuilders.js';
-import { setUpTestServer } from '../support/testServer.js';
+import {
+  addGuest,
+  createPersonalInvite,
+  createProperty,
+  joinSpace,
+  signUp,
+} from '../support/builders.js';
+import { setSeoulTime } from '../support/clock.js';
 import {
   createChargedProperty,
   createRentedProperty,
-  getBody,
   getCharge,
   listCharges,
   listDueDates,
   postReceipt,
   putTenancy,
   runRentJobs,
-  setSeoulTime,
-} from './rentBuilders.js';
+} from '../support/rentBuilders.js';
+import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
 

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { isDatabaseTimeZone } from '../../src/features/spaces/spaceQueries.js';
+import { listItems } from '../support/apiClient.js';
 import { assertError, assertStatus } from '../support/assertions.js';
 import { addGuest, createFriendGroup, createProperty, signUp } from '../support/builders.js';
-import { listItems } from '../support/householdBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -24,10 +24,15 @@ test('creates a property with the default settings', async () => {
   );
 });
 
-test('issues an unambiguous code that lasts seven days', async () => {
+test('issues a code of 8 unambiguous characters', async () => {
   const { space } = await createProperty(server, { tenantCount: 0 });
 
   assert.match(space.inviteCode, /^[A-HJ-NP-Z2-9]{8}$/);
+});
+
+test('issues a code that lasts seven days', async () => {
+  const { space } = await createProperty(server, { tenantCount: 0 });
+
   assert.equal(space.inviteExpiresAt, '2027-03-17T03:00:00.000Z');
 });
 

@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { getBody, listItems } from '../support/apiClient.js';
 import { assertError, assertStatus } from '../support/assertions.js';
-import { addGuest, createFriendGroup, createProperty } from '../support/builders.js';
 import {
-  addDebt,
+  addGuest,
+  createFriendGroup,
   createPersonalInvite,
-  listItems,
-  setTenancy,
-} from '../support/householdBuilders.js';
+  createProperty,
+} from '../support/builders.js';
+import { addDebt } from '../support/ledgerBuilders.js';
+import { putTenancy } from '../support/rentBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -59,7 +61,7 @@ test('refuses a rent day for a friend group', async () => {
 
 test('moves a pending charge to the new rent day', async () => {
   const { path, landlord, tenants } = await createProperty(server, { rentDay: 25 });
-  await setTenancy(landlord, path, { memberId: tenants[0].memberId, monthlyRentMinor: 450_000 });
+  await getBody(putTenancy({ path, landlord }, tenants[0], { monthlyRentMinor: 450_000 }));
 
   await landlord.patch(path, { rentDay: 28 });
 
@@ -77,7 +79,12 @@ const AMOUNT_WRITES = {
   'an expense': ({ path, landlord, tenants }) =>
     addDebt(landlord, path, { debtorMemberId: tenants[0].memberId }),
   'an agreed deposit': ({ path, landlord, tenants }) =>
-    setTenancy(landlord, path, { memberId: tenants[0].memberId, depositAgreedMinor: 1000 }),
+    getBody(
+      putTenancy({ path, landlord }, tenants[0], {
+        monthlyRentMinor: null,
+        depositAgreedMinor: 1000,
+      }),
+    ),
   'an invite with a rent': ({ path, landlord }) =>
     createPersonalInvite(landlord, path, { monthlyRentMinor: 450_000 }),
 };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createApiClient } from './apiClient.js';
+import { createApiClient, createResource } from './apiClient.js';
 import { assertStatus } from './assertions.js';
 
 export function generateEmail() {
@@ -29,7 +29,7 @@ export async function joinSpace(user, inviteCode) {
 
 async function createSpace(server, { managerName, joinerNames, fields }) {
   const manager = await signUp(server, { displayName: managerName });
-  const space = assertStatus(await manager.post('/spaces', { id: randomUUID(), ...fields }), 201);
+  const space = await createResource(manager, '/spaces', fields);
   const joiners = [];
   for (const displayName of joinerNames) {
     joiners.push(await joinSpace(await signUp(server, { displayName }), space.inviteCode));
@@ -58,12 +58,10 @@ export async function createFriendGroup(server, { memberCount = 2, ...fields } =
   return { space, path, members: [manager, ...joiners] };
 }
 
-export async function addGuest(user, space, name = 'Guest') {
-  const response = await user.post(`/spaces/${space.id}/guests`, { id: randomUUID(), name });
-  return assertStatus(response, 201);
+export function addGuest(user, space, name = 'Guest') {
+  return createResource(user, `/spaces/${space.id}/guests`, { name });
 }
 
-/** Marks every session as used now, for a test that moves the clock past the idle timeout. */
-export async function keepSessionsAlive(server) {
-  await server.pool.query('UPDATE sessions SET last_used_at = $1', [server.clock.now()]);
+export function createPersonalInvite(user, path, fields) {
+  return createResource(user, `${path}/invites`, fields);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { assertStatus } from './assertions.js';
+import { createResource } from './apiClient.js';
 
 export function getDepositPath(property, tenant) {
   return `${property.path}/members/${tenant.memberId}/deposit`;
@@ -11,7 +11,7 @@ export function buildDepositEntry(overrides) {
 }
 
 /** Adds an entry as the property's manager and returns it. */
-export async function addDepositEntry(property, tenant, overrides) {
+export function addDepositEntry(property, tenant, overrides) {
   const entriesPath = `${getDepositPath(property, tenant)}/entries`;
-  return assertStatus(await property.landlord.post(entriesPath, buildDepositEntry(overrides)), 201);
+  return createResource(property.landlord, entriesPath, buildDepositEntry(overrides));
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
+import { listItems } from './apiClient.js';
 import { assertStatus } from './assertions.js';
 import { createFriendGroup } from './builders.js';
+import { listNets } from './ledgerBuilders.js';
 
 function readFixture(fileName) {
   return readFileSync(new URL(`../imports/fixtures/${fileName}`, import.meta.url), 'utf8');
@@ -25,17 +27,13 @@ export function createImporter(user, path) {
     return request.attach('file', Buffer.from(csv), 'export.csv');
   }
 
-  async function listItems(resource) {
-    return assertStatus(await user.get(`${path}/${resource}`), 200).items;
-  }
-
   return {
     postImport,
-    listItems,
+    listItems: (resource) => listItems(user, `${path}/${resource}`),
     importCsv: async (csv, options) => assertStatus(await postImport(csv, options), 201),
     previewCsv: async (csv, options) =>
       assertStatus(await postImport(csv, { ...options, isDryRun: true }), 200),
-    getNets: async () => (await listItems('balances')).map(({ netMinor }) => netMinor),
+    getNets: () => listNets(user, path),
     exportCsv: async () => (await user.get(`${path}/expenses.csv`).expect(200)).text,
   };
 }

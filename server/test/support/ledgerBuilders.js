@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
+import { createResource, listItems } from './apiClient.js';
 import { addGuest, createFriendGroup } from './builders.js';
 
 /** Returns the request for ₩9,000 that `payer` paid and `participants` share equally. */
@@ -32,10 +33,19 @@ export function buildEdit(expense, changes) {
   return { ...expense, participants: expense.shares, ...changes };
 }
 
-async function postCreated(user, path, body) {
-  const response = await user.post(path, body);
-  assert.equal(response.status, 201, response.text);
-  return response.body;
+/** Returns the fields of a split in which `members` have these `basisPointValues`. */
+export function buildPercentSplit(members, basisPointValues) {
+  const participants = members.map(({ memberId }, index) => ({
+    memberId,
+    basisPoints: basisPointValues[index],
+  }));
+  return { splitMode: 'percent', participants };
+}
+
+/** Returns the nets of the current members in member order. */
+export async function listNets(user, path) {
+  const balances = await listItems(user, `${path}/balances`);
+  return balances.map(({ netMinor }) => netMinor);
 }
 
 /** Creates a friend group, which `members[0]` manages, with functions to read and fill its ledger. */
@@ -46,18 +56,16 @@ export async function createLedger(server, { memberCount = 3 } = {}) {
   /** The payer creates the expense, or the manager does when the payer is a guest. */
   function addExpense(payer, participants, overrides) {
     const creator = payer.token ? payer : manager;
-    return postCreated(creator, `${path}/expenses`, buildExpense(payer, participants, overrides));
+    return createResource(
+      creator,
+      `${path}/expenses`,
+      buildExpense(payer, participants, overrides),
+    );
   }
 
   function addSettlement(sender, receiver, amountMinor) {
     const request = buildSettlement(sender, receiver, amountMinor);
-    return postCreated(manager, `${path}/settlements`, request);
-  }
-
-  /** Returns the nets of the current members in member order. */
-  async function getNets() {
-    const { body } = await manager.get(`${path}/balances`);
-    return body.items.map(({ netMinor }) => netMinor);
+    return createResource(manager, `${path}/settlements`, request);
   }
 
   /** Adds expenses that give `members` these nets, which must sum to 0. */
@@ -86,9 +94,15 @@ export async function createLedger(server, { memberCount = 3 } = {}) {
     members,
     addExpense,
     addSettlement,
-    getNets,
+    getNets: () => listNets(manager, path),
     setNets,
     addNamedGuest,
     removeMember,
   };
+}
+
+/** Adds an expense after which `debtorMemberId` owes `payer` the whole amount. */
+export function addDebt(payer, path, { debtorMemberId, amountMinor = 10_000 }) {
+  const request = buildExpense(payer, [{ memberId: debtorMemberId }], { amountMinor });
+  return createResource(payer, `${path}/expenses`, request);
 }

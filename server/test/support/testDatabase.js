@@ -22,9 +22,7 @@ async function ensureTemplate(client, templateName) {
     'SELECT datname FROM pg_database WHERE starts_with(datname, $1)',
     [TEMPLATE_PREFIX],
   );
-  if (rows.some(({ datname }) => datname === templateName)) {
-    return;
-  }
+  if (rows.some(({ datname }) => datname === templateName)) return;
   await Promise.all(rows.map(({ datname }) => dropDatabase(datname)));
   const draftName = `${TEMPLATE_PREFIX}draft`;
   await client.query(`CREATE DATABASE ${draftName} TEMPLATE template0 ENCODING 'UTF8'`);

@@ -22,24 +22,11 @@ const TEST_LIMITS = {
   requestsPerMinute: 1_000_000,
 };
 
-/**
- * `wrapApp(app)` returns the request listener, and `databaseTimeoutMs` goes to createPool(). The
- * other options go to createServer().
- */
-async function startServerInstance({
-  databaseUrl,
-  databaseTimeoutMs,
-  wrapApp = (app) => app,
-  limits,
-  ...options
-}) {
+/** `databaseTimeoutMs` goes to createPool(), and the other options go to createServer(). */
+async function startServerInstance({ databaseUrl, databaseTimeoutMs, limits, ...options }) {
   const pool = createPool(databaseUrl, options.logger, databaseTimeoutMs);
   const instance = await createServer({ ...options, pool, limits: { ...TEST_LIMITS, ...limits } });
-  const port = await instance.listen({
-    port: 0,
-    host: HOST,
-    requestListener: wrapApp(instance.app),
-  });
+  const port = await instance.listen({ port: 0, host: HOST });
   const url = `http://${HOST}:${port}`;
   let closing;
   return {

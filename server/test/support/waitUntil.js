@@ -8,9 +8,7 @@ export async function waitUntil(predicate, timeoutMs = DEFAULT_TIMEOUT_MS) {
   const deadline = Date.now() + timeoutMs;
   while (Date.now() < deadline) {
     const result = await predicate();
-    if (result) {
-      return result;
-    }
+    if (result) return result;
     await sleep(POLL_INTERVAL_MS);
   }
   throw new Error(`Condition not met within ${timeoutMs} ms: ${predicate}`);

@@ -64,9 +64,7 @@ export async function deleteAccount(context, profile) {
       now: context.clock.now(),
     });
     const blockers = await listDeletionBlockers(transaction, profile.id);
-    if (blockers.length > 0) {
-      throw new ApiError('account_deletion_blocked', { blockers });
-    }
+    if (blockers.length > 0) throw new ApiError('account_deletion_blocked', { blockers });
 
     const memberIds = memberships.map(({ memberId }) => memberId);
     const fileNames = await deleteUnverifiedReceipts(transaction, memberIds);

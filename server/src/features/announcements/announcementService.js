@@ -3,11 +3,8 @@ import { createOnce } from '../../http/idempotency.js';
 import { withManagerLock } from '../../http/permissions.js';
 import { loadSequencePage } from '../../http/sequencePagination.js';
 import { publishEvent } from '../../realtime/events.js';
-import {
-  deleteNotifications,
-  notifyMembers,
-  updateNotifications,
-} from '../notifications/notificationService.js';
+import { deleteNotifications, updateNotifications } from '../notifications/notificationQueries.js';
+import { notifyMembers } from '../notifications/notificationService.js';
 import {
   deleteAnnouncementRow,
   findOwnAnnouncement,

@@ -46,9 +46,7 @@ export async function findAccount(database, { tokenHash, usedAfter }) {
      WHERE token_hash = $1 AND last_used_at > $2`,
     [tokenHash, usedAfter],
   );
-  if (!row) {
-    return undefined;
-  }
+  if (!row) return undefined;
   const { sessionId, lastUsedAt, ...profile } = row;
   return {
     session: { id: sessionId, email: row.email, lastUsedAt },

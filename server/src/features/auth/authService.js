@@ -82,9 +82,7 @@ export async function signIn({ pool, clock, authSecret }, { email, verificationC
     await insertSession(transaction, { tokenHash: hashToken(token), email, now });
     return { token, profile: (await findProfile(transaction, email)) ?? null };
   });
-  if (!session) {
-    throw new ApiError('invalid_verification_code');
-  }
+  if (!session) throw new ApiError('invalid_verification_code');
   return session;
 }
 

@@ -21,7 +21,7 @@ export function createBankDetailsRouter(context) {
 
   router.delete('/spaces/:spaceId/own-bank-details', async (request, response) => {
     await setOwnBankDetails(context, request.membership, null);
-    response.sendStatus(204);
+    response.status(204).end();
   });
 
   return router;

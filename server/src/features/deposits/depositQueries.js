@@ -31,7 +31,7 @@ export function findDeposit(database, { spaceId, memberId }) {
 }
 
 /** Returns a row only for those of `memberIds` whose deposit is still held. */
-export function getHeldDeposits(database, memberIds) {
+export function listHeldDeposits(database, memberIds) {
   return queryRows(
     database,
     'SELECT member_id, held_minor FROM deposits WHERE member_id = ANY($1) AND held_minor > 0',

@@ -12,13 +12,13 @@ import {
   updateDepositEntryRow,
 } from './depositQueries.js';
 
-async function requireDeposit(database, depositKey) {
+async function getStoredDeposit(database, depositKey) {
   const deposit = await findDeposit(database, depositKey);
   if (!deposit) throw new ApiError('deposit_not_found');
   return deposit;
 }
 
-async function requireDepositEntry(database, entryKey) {
+async function getStoredEntry(database, entryKey) {
   const entry = await findDepositEntry(database, entryKey);
   if (!entry) throw new ApiError('deposit_entry_not_found');
   return entry;
@@ -29,12 +29,12 @@ async function requireDepositEntry(database, entryKey) {
  * The caller holds the space lock, so two concurrent refunds are checked one after the other.
  */
 async function changeDeposit(transaction, { spaceId, memberId }, writeEntries) {
-  const { hasLeft } = await requireDeposit(transaction, { spaceId, memberId });
+  const { hasLeft } = await getStoredDeposit(transaction, { spaceId, memberId });
   if (hasLeft) throw new ApiError('deposit_closed');
 
   await writeEntries();
 
-  const { heldMinor } = await requireDeposit(transaction, { spaceId, memberId });
+  const { heldMinor } = await getStoredDeposit(transaction, { spaceId, memberId });
   if (heldMinor < 0) throw new ApiError('deposit_exceeded', { excessMinor: -heldMinor });
   await publishEvent(transaction, {
     type: 'deposit.changed',
@@ -50,7 +50,7 @@ export function listVisibleDeposits({ pool }, { space, member }) {
 export async function getDeposit({ pool }, { space, member }, memberId) {
   assertSelfOrManager(member, memberId);
   const depositKey = { spaceId: space.id, memberId };
-  const deposit = await requireDeposit(pool, depositKey);
+  const deposit = await getStoredDeposit(pool, depositKey);
   return { ...deposit, entries: await listDepositEntries(pool, depositKey) };
 }
 
@@ -72,7 +72,7 @@ export function createDepositEntry({ pool, clock }, membership, { memberId, entr
 export function updateDepositEntry({ pool }, membership, { memberId, entryId, entry }) {
   const entryKey = { spaceId: membership.space.id, memberId, entryId };
   return withManagerLock(pool, membership, async (transaction) => {
-    const storedEntry = await requireDepositEntry(transaction, entryKey);
+    const storedEntry = await getStoredEntry(transaction, entryKey);
     await changeDeposit(transaction, entryKey, () =>
       updateDepositEntryRow(transaction, entryId, entry),
     );
@@ -83,7 +83,7 @@ export function updateDepositEntry({ pool }, membership, { memberId, entryId, en
 export function deleteDepositEntry({ pool }, membership, { memberId, entryId }) {
   const entryKey = { spaceId: membership.space.id, memberId, entryId };
   return withManagerLock(pool, membership, async (transaction) => {
-    await requireDepositEntry(transaction, entryKey);
+    await getStoredEntry(transaction, entryKey);
     await changeDeposit(transaction, entryKey, () => deleteDepositEntryRow(transaction, entryId));
   });
 }

@@ -69,7 +69,7 @@ export function createExpenseRouter(context) {
     // Some proxies drop the body of a DELETE, so the query string can carry the version too.
     const input = parseInput(deleteExpenseSchema, { ...request.query, ...request.body });
     await deleteExpense(context, request.membership, expenseId, input);
-    response.sendStatus(204);
+    response.status(204).end();
   });
 
   router.post('/spaces/:spaceId/expenses/:expenseId/restore', async (request, response) => {

@@ -9,6 +9,7 @@ import { withSpaceLock } from '../../http/permissions.js';
 import { publishEvent } from '../../realtime/events.js';
 import { insertActivity } from '../activities/activityQueries.js';
 import { assertNoneDeparted, resolveMembers } from '../balances/ledgerMembers.js';
+import { addNetEffects } from '../balances/netEffects.js';
 import { listMembers } from '../members/memberQueries.js';
 import { notifyMembers } from '../notifications/notificationService.js';
 import {
@@ -46,17 +47,15 @@ function buildShares(input, members) {
   }));
 }
 
-/** Returns what `expense` adds to the net of `memberId`. */
-function calculateNetEffect(expense, memberId) {
-  if (expense.deletedAt) return 0;
-  const paidMinor = expense.payerMemberId === memberId ? expense.amountMinor : 0;
-  const share = expense.shares.find((candidate) => candidate.memberId === memberId);
-  return paidMinor - (share?.shareMinor ?? 0);
+/** Returns a Map from member id to what `expense` adds to that member's net. */
+function calculateNetEffects(expense) {
+  return expense.deletedAt ? new Map() : addNetEffects(new Map(), expense);
 }
 
 function assertDepartedNetsUnchanged(members, before, after) {
+  const [previousEffects, effects] = [before, after].map(calculateNetEffects);
   assertNoneDeparted(
-    members.filter(({ id }) => calculateNetEffect(before, id) !== calculateNetEffect(after, id)),
+    members.filter(({ id }) => (previousEffects.get(id) ?? 0) !== (effects.get(id) ?? 0)),
   );
 }
 

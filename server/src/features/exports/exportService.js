@@ -3,18 +3,18 @@ import { toDecimalString } from '@hanjip/domain/money';
 import { sumIntegers } from '@hanjip/domain/splits';
 
 import { mapInBatches } from '../../csv/batches.js';
-import { writeCsv } from '../../csv/writeCsv.js';
-import { translate } from '../../i18n/translate.js';
 import {
   getCategoryLabel,
   getMemberColumnLabel,
   HEADER_LABELS,
   PAYMENT_LABEL,
   TOTAL_LABEL,
-} from '../imports/splitwiseFormat.js';
+} from '../../csv/splitwiseFormat.js';
+import { writeCsv } from '../../csv/writeCsv.js';
+import { translate } from '../../i18n/translate.js';
+import { addNetEffects } from '../balances/netEffects.js';
 import { listMembers } from '../members/memberQueries.js';
 import { listLedgerEntries, listYearCharges } from './exportQueries.js';
-import { addNetEffects } from './netEffects.js';
 
 const BLANK_ROW = [];
 

@@ -1,7 +1,7 @@
 import { calculateShares, sumIntegers } from '@hanjip/domain/splits';
 
 /** Removes `amountMinor` from the front of `debts`, and returns the removed parts as shares. */
-function takeShares(debts, amountMinor) {
+function allocateShares(debts, amountMinor) {
   const shares = [];
   let remainingMinor = amountMinor;
   while (remainingMinor > 0) {
@@ -46,7 +46,9 @@ export function buildEntries(row, memberIds) {
       isPayment,
       amountMinor: netMinor + ownShare.shareMinor,
       payerMemberId: memberId,
-      shares: [ownShare, ...takeShares(debts, netMinor)].filter(({ shareMinor }) => shareMinor > 0),
+      shares: [ownShare, ...allocateShares(debts, netMinor)].filter(
+        ({ shareMinor }) => shareMinor > 0,
+      ),
     };
   });
 }

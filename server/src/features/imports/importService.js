@@ -9,7 +9,7 @@ import { withManagerLock } from '../../http/permissions.js';
 import { publishEvents } from '../../realtime/events.js';
 import { insertActivity } from '../activities/activityQueries.js';
 import { listBalances } from '../balances/balanceQueries.js';
-import { addNetEffects } from '../exports/netEffects.js';
+import { addNetEffects } from '../balances/netEffects.js';
 import { listMembers } from '../members/memberQueries.js';
 import { addGuestMember } from '../members/memberService.js';
 import {

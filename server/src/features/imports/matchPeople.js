@@ -2,17 +2,17 @@ import { randomUUID } from 'node:crypto';
 
 import { MAX_PERSON_NAME_LENGTH } from '@hanjip/domain/schemas/memberSchemas';
 
-import { ApiError } from '../../http/ApiError.js';
-import { resolveMembers } from '../balances/ledgerMembers.js';
-import { createFingerprinter } from './fingerprints.js';
 import {
-  fitText,
   getMemberColumnLabel,
   normalizeText,
   stripRemovedSuffix,
-} from './splitwiseFormat.js';
+  truncateText,
+} from '../../csv/splitwiseFormat.js';
+import { ApiError } from '../../http/ApiError.js';
+import { resolveMembers } from '../balances/ledgerMembers.js';
+import { createFingerprinter } from './fingerprints.js';
 
-/** A key survives a change of letter case and a removal, and differs between namesakes. */
+/** A key survives a change of letter case and a removal, and differs between equal names. */
 function listPersonKeys(labels) {
   const getFingerprint = createFingerprinter();
   return labels.map((label) => getFingerprint(normalizeText(stripRemovedSuffix(label))));
@@ -22,7 +22,7 @@ function listPersonKeys(labels) {
 function listUniqueNames(labels) {
   const names = new Set();
   for (const label of labels) {
-    const baseName = fitText(label, 2 * MAX_PERSON_NAME_LENGTH);
+    const baseName = truncateText(label, 2 * MAX_PERSON_NAME_LENGTH);
     let name = baseName;
     for (let number = 2; names.has(name); number += 1) name = `${baseName} (${number})`;
     names.add(name);
@@ -60,14 +60,14 @@ function areNamesSimilar(firstName, secondName) {
   return shorterWords.every((word) => longerWords.includes(word));
 }
 
-/** Returns the id of the one member who resembles `person` and no other unmatched person. */
+/** Returns the id of the one member who isSimilar `person` and no other unmatched person. */
 function suggestMemberId(person, unmatchedPeople, unmatchedMembers) {
-  const resembles = (member, { guestName }) => areNamesSimilar(member.name, guestName);
-  const candidates = unmatchedMembers.filter((member) => resembles(member, person));
+  const isSimilar = (member, { guestName }) => areNamesSimilar(member.name, guestName);
+  const candidates = unmatchedMembers.filter((member) => isSimilar(member, person));
   if (candidates.length !== 1) return null;
   const [member] = candidates;
-  const lookalikes = unmatchedPeople.filter((other) => resembles(member, other));
-  return lookalikes.length === 1 ? member.id : null;
+  const similarPeople = unmatchedPeople.filter((other) => isSimilar(member, other));
+  return similarPeople.length === 1 ? member.id : null;
 }
 
 /**
@@ -83,13 +83,13 @@ export function matchPeople({ personLabels, members, memberMapping, importedMemb
   const people = listPersonKeys(personLabels).map((key, index) => ({
     key,
     name: names[index],
-    guestName: fitText(stripRemovedSuffix(personLabels[index]), MAX_PERSON_NAME_LENGTH),
+    guestName: truncateText(stripRemovedSuffix(personLabels[index]), MAX_PERSON_NAME_LENGTH),
   }));
   const memberKeys = listPersonKeys(members.map(getMemberColumnLabel));
-  const namesakeIdsByKey = new Map(memberKeys.map((key, index) => [key, members[index].id]));
+  const memberIdsByNameKey = new Map(memberKeys.map((key, index) => [key, members[index].id]));
   const mapping = completeMapping(requestedMapping, people, [
     importedMemberIdsByKey,
-    namesakeIdsByKey,
+    memberIdsByNameKey,
   ]);
 
   const matchedIds = [...mapping.values()];

@@ -4,36 +4,28 @@ import {
   MAX_IMPORT_ROW_COUNT,
   MAX_IMPORT_SHARE_COUNT,
 } from '@hanjip/domain/importLimits';
-import { MAX_AMOUNT_MINOR } from '@hanjip/domain/money';
 import { MAX_EXPENSE_TITLE_LENGTH } from '@hanjip/domain/schemas/expenseSchemas';
 import { sumIntegers } from '@hanjip/domain/splits';
 
 import { iterateBatches, mapInBatches } from '../../csv/batches.js';
+import { HEADER_LABELS, truncateText } from '../../csv/splitwiseFormat.js';
 import { unescapeFormula } from '../../csv/writeCsv.js';
 import { ApiError } from '../../http/ApiError.js';
-import {
-  detectDecimalMark,
-  isNumberText,
-  MILLIS_PER_MINOR,
-  parseMillis,
-  roundToMinor,
-  roundToZeroSum,
-} from './parseAmounts.js';
-import { detectDateOrder, parseDate } from './parseDates.js';
+import { detectDecimalMark, isNumberText } from './parseAmounts.js';
+import { detectDateOrder } from './parseDates.js';
+import { CURRENCY_CODE, parseRow, parseTotals } from './parseRow.js';
 import { createRowLimitError, readCsvRows } from './readCsvRows.js';
-import { fitText, HEADER_LABELS, isPaymentLabel, parseCategory } from './splitwiseFormat.js';
 
-const CURRENCY_CODE = /^[A-Z]{3}$/;
 const ZERO_CELL = /^[-0.,]*$/;
 const DIGIT = /\p{Nd}/u;
 
 /** The header is localised, so columns are read by position. */
-function nameCells({ lineNumber, cells }) {
+function toNamedCells({ lineNumber, cells }) {
   const [dateText, description = '', categoryLabel = '', costText = '', currency = ''] = cells;
   return {
     lineNumber,
     dateText,
-    title: fitText(unescapeFormula(description) || categoryLabel, MAX_EXPENSE_TITLE_LENGTH),
+    title: truncateText(unescapeFormula(description) || categoryLabel, MAX_EXPENSE_TITLE_LENGTH),
     categoryLabel,
     costText,
     currency: currency.toUpperCase(),
@@ -90,79 +82,18 @@ function findTotalRows(rows) {
 }
 
 /** Returns the one value of `values` that is not null, or null if there are none or several. */
-function findConsensus(values) {
+function findUniqueValue(values) {
   const distinctValues = [...new Set(values)].filter(Boolean);
   return distinctValues.length === 1 ? distinctValues[0] : null;
 }
 
-/** A spreadsheet saves a whole file in one notation, so one clear value explains the unclear. */
+/** A spreadsheet saves a whole file in one notation, so any unambiguous value determines it. */
 async function detectNotation(rows) {
   const dateOrders = await mapInBatches(rows, ({ dateText }) => detectDateOrder(dateText));
   const decimalMarks = await mapInBatches(rows, ({ costText, personCells }) =>
-    findConsensus([costText, ...personCells].map(detectDecimalMark)),
+    findUniqueValue([costText, ...personCells].map(detectDecimalMark)),
   );
-  return { dateOrder: findConsensus(dateOrders), decimalMark: findConsensus(decimalMarks) };
-}
-
-/** A blank cell is 0, and so is the dash of a spreadsheet's accounting format. */
-function parsePersonCells(row, options) {
-  return Array.from({ length: options.personCount }, (_, personIndex) => {
-    const text = row.personCells[personIndex] ?? '';
-    return text === '' || text === '-' ? 0 : parseMillis(text, options);
-  });
-}
-
-function sumCredits(amounts) {
-  return sumIntegers(amounts.filter((amount) => amount > 0));
-}
-
-function findAmountFault(costMillis, netsMillis) {
-  const amounts = [costMillis, ...netsMillis];
-  if (amounts.includes(null)) return 'amount_invalid';
-  if (amounts.some((millis) => Math.abs(millis) > MAX_AMOUNT_MINOR * MILLIS_PER_MINOR)) {
-    return 'amount_too_large';
-  }
-  if (roundToMinor(sumIntegers(netsMillis)) !== 0) return 'row_unbalanced';
-  if (sumCredits(netsMillis) > Math.abs(costMillis)) return 'cost_too_small';
-  return null;
-}
-
-/** Returns a row with its values, or with the `skipCode` that says why it has none. */
-function parseRow(row, fileOptions) {
-  const { lineNumber, title, currency, categoryLabel } = row;
-  const options = { ...fileOptions, lineNumber };
-  const skipRow = (skipCode) => ({ lineNumber, title, skipCode });
-
-  if (!CURRENCY_CODE.test(currency) || row.personCells.length > options.personCount) {
-    return skipRow('columns_invalid');
-  }
-  if (currency !== options.currency) return { ...skipRow('other_currency'), currency };
-
-  const date = parseDate(row.dateText, options);
-  if (!date) return skipRow('date_invalid');
-
-  const costMillis = parseMillis(row.costText, options);
-  const netsMillis = parsePersonCells(row, options);
-  const amountFault = findAmountFault(costMillis, netsMillis);
-  if (amountFault) return skipRow(amountFault);
-
-  const netsMinor = roundToZeroSum(netsMillis);
-  const creditMinor = sumCredits(netsMinor);
-  if (creditMinor === 0) return skipRow('no_balance_change');
-
-  // A refund has a negative cost, and its cells already have the right signs. Rounding can lift the
-  // credits above the cost.
-  const costMinor = Math.max(roundToMinor(Math.abs(costMillis)), creditMinor);
-  const isBetweenTwoPeople = netsMinor.filter(Boolean).length === 2;
-  return {
-    lineNumber,
-    date,
-    title: title || date,
-    category: parseCategory(categoryLabel),
-    isPayment: isPaymentLabel(categoryLabel) && isBetweenTwoPeople && costMinor === creditMinor,
-    costMinor,
-    netsMinor,
-  };
+  return { dateOrder: findUniqueValue(dateOrders), decimalMark: findUniqueValue(decimalMarks) };
 }
 
 /** Throws as soon as the sum of `countRow(row)` exceeds `maxCount`. */
@@ -182,19 +113,12 @@ function countPayers({ netsMinor = [] }) {
   return netsMinor.filter((netMinor) => netMinor > 0).length;
 }
 
-function parseTotals(totalRow, options) {
-  if (!totalRow) return [];
-  return parsePersonCells(totalRow, { ...options, lineNumber: totalRow.lineNumber }).map(
-    (millis) => (millis === null ? null : roundToMinor(millis)),
-  );
-}
-
 /**
  * Parses a Splitwise export into `{ personLabels, rows, totalsMinor }`. Each row's `netsMinor` and
  * `totalsMinor` are in the order of `personLabels`. Rows in another `currency` get a `skipCode`.
  */
 export async function parseLedgerFile(buffer, currency) {
-  const fileRows = await mapInBatches(await readCsvRows(buffer), nameCells);
+  const fileRows = await mapInBatches(await readCsvRows(buffer), toNamedCells);
   const { personLabels, bodyRows } = await dropTextColumns(splitAtHeader(fileRows));
   const totalRows = findTotalRows(bodyRows);
   const entryRows = bodyRows.filter((row) => row !== totalRows.get(row.currency));

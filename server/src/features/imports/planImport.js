@@ -1,31 +1,32 @@
 import { mapInBatches } from '../../csv/batches.js';
+import { normalizeText } from '../../csv/splitwiseFormat.js';
+import { addNetEffects } from '../balances/netEffects.js';
 import { listLedgerEntries } from '../exports/exportQueries.js';
-import { addNetEffects } from '../exports/netEffects.js';
 import { listMembers } from '../members/memberQueries.js';
 import { buildEntries } from './buildEntries.js';
 import { createFingerprinter } from './fingerprints.js';
 import { listImportedFingerprints, listImportedPeople } from './importQueries.js';
 import { matchPeople } from './matchPeople.js';
-import { normalizeText } from './splitwiseFormat.js';
 
 /**
  * Returns what identifies a row or an entry. It omits what differs between two exports of one
  * history: the category label, a payment's generated title, column order and uninvolved people.
  *
- * @param nets `[personKey or memberId, netMinor]` pairs.
+ * @param nets `[personKey or memberId, net]` pairs, in the unit of `amount`.
  */
-function describeContent({ date, title, isPayment }, amountMinor, nets) {
-  const involvedNets = nets.filter(([, netMinor]) => netMinor !== 0).map(String);
-  return [date, isPayment ? null : normalizeText(title), amountMinor, involvedNets.sort()];
+function describeContent({ date, title, isPayment }, amount, nets) {
+  const involvedNets = nets.filter(([, net]) => net !== 0).map(String);
+  return [date, isPayment ? null : normalizeText(title), amount, involvedNets.sort()];
 }
 
 function describeEntry(entry) {
   return describeContent(entry, entry.amountMinor, [...addNetEffects(new Map(), entry)]);
 }
 
+/** Uses the unrounded amounts, because a rounding tie is decided by column order. */
 function describeRow(row, people) {
-  const nets = people.map(({ key }, personIndex) => [key, row.netsMinor[personIndex]]);
-  return describeContent(row, row.costMinor, nets);
+  const nets = people.map(({ key }, personIndex) => [key, row.netsMillis[personIndex]]);
+  return describeContent(row, row.costMillis, nets);
 }
 
 async function listLedgerFingerprints(database, space) {
@@ -39,7 +40,7 @@ async function listLedgerFingerprints(database, space) {
  * earlier import added it, whatever became of it since, or if the ledger holds its entries now. The
  * second rule makes importing a space's own export add nothing.
  */
-async function recognizeRows(database, { space, rows, people, members }) {
+async function classifyRows(database, { space, rows, people, members }) {
   const importedFingerprints = new Set(await listImportedFingerprints(database, space.id));
   const ledgerFingerprints = new Set(await listLedgerFingerprints(database, space));
   const getRowFingerprint = createFingerprinter();
@@ -84,7 +85,7 @@ function summarizeRows(rows, entries) {
 }
 
 /**
- * Works out what importing `file`, a result of parseLedgerFile, would do, without writing.
+ * Calculates what importing `file`, a result of parseLedgerFile, would do, without writing.
  * Returns the `people`, new `entries` and `fingerprints` to store, and the `summary` to respond with.
  */
 export async function planImport(database, { space, file, memberMapping }) {
@@ -97,7 +98,7 @@ export async function planImport(database, { space, file, memberMapping }) {
     importedMemberIdsByKey: new Map(importedPeople.map((row) => [row.personKey, row.memberId])),
   });
 
-  const rows = await recognizeRows(database, { space, rows: file.rows, people, members });
+  const rows = await classifyRows(database, { space, rows: file.rows, people, members });
   const newRows = rows.filter((row) => row.entries);
   const entries = newRows.flatMap((row) => row.entries);
   const guestCount = entries.length > 0 ? people.filter(({ isNewGuest }) => isNewGuest).length : 0;

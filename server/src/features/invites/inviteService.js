@@ -21,9 +21,7 @@ const TENANCY_TERM_FIELDS = ['monthlyRentMinor', 'depositAgreedMinor', 'startDat
 const EXPIRED_INVITE_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 function assertInviteManager({ space, member }) {
-  if (!canManageInvites(space, member)) {
-    throw new ApiError('forbidden');
-  }
+  if (!canManageInvites(space, member)) throw new ApiError('forbidden');
 }
 
 /** Voids the space's general code and returns the new one. The caller holds the space's lock. */
@@ -50,9 +48,7 @@ export function listPersonalInvites({ pool }, membership) {
 /** Checks that `guestMemberId` is a current guest, and voids that guest's earlier invite. */
 async function prepareGuestClaim(transaction, { spaceId, guestMemberId, now }) {
   const guest = await findMember(transaction, spaceId, guestMemberId);
-  if (guest?.role !== 'guest' || guest.leftAt) {
-    throw new ApiError('guest_not_found');
-  }
+  if (guest?.role !== 'guest' || guest.leftAt) throw new ApiError('guest_not_found');
   await revokeMemberInvites(transaction, { spaceId, memberId: guestMemberId, now });
 }
 

@@ -35,23 +35,17 @@ async function limitFailedAttempts({ rateLimiters }, { profileId, ipAddress }, a
 
 async function getInvite(database, inviteCode) {
   const invite = await findInviteByCode(database, inviteCode);
-  if (!invite || invite.revokedAt) {
-    throw new ApiError('invite_not_found');
-  }
+  if (!invite || invite.revokedAt) throw new ApiError('invite_not_found');
   return invite;
 }
 
 /** @param ownMember The caller's current or departed member in the invite's space, if any. */
 async function assertJoinable(database, { invite, ownMember, now }) {
-  if (invite.acceptedBy) {
-    throw new ApiError('invite_not_found');
-  }
+  if (invite.acceptedBy) throw new ApiError('invite_not_found');
   if (ownMember && !ownMember.leftAt) {
     throw new ApiError('already_member', { spaceId: invite.spaceId, spaceName: invite.spaceName });
   }
-  if (invite.expiresAt <= now) {
-    throw new ApiError('invite_expired');
-  }
+  if (invite.expiresAt <= now) throw new ApiError('invite_expired');
   if (!invite.guestMemberId) {
     await assertBelowMemberLimit(database, invite.spaceId);
   } else if (ownMember) {

@@ -3,7 +3,7 @@ import { ApiError } from '../../http/ApiError.js';
 import { withSpaceLock } from '../../http/permissions.js';
 import { publishEvent, publishMembershipChange } from '../../realtime/events.js';
 import { getNetMinor } from '../balances/balanceQueries.js';
-import { getHeldDeposits } from '../deposits/depositQueries.js';
+import { listHeldDeposits } from '../deposits/depositQueries.js';
 import { revokeMemberInvites, revokeSpaceInvites } from '../invites/inviteQueries.js';
 import { replaceGeneralInvite } from '../invites/inviteService.js';
 import { generateChargesForSpaces } from '../rent/chargeGeneration.js';
@@ -15,7 +15,7 @@ import { findMember, markMemberDeparted } from './memberQueries.js';
 export async function listDepartureBlockers(database, { memberId }) {
   const netMinor = await getNetMinor(database, memberId);
   const [unpaidRent] = await listUnpaidRent(database, [memberId]);
-  const [heldDeposit] = await getHeldDeposits(database, [memberId]);
+  const [heldDeposit] = await listHeldDeposits(database, [memberId]);
   return [
     { code: 'net_not_zero', amountMinor: netMinor },
     { code: 'unpaid_rent', amountMinor: unpaidRent?.unpaidMinor ?? 0 },
@@ -40,12 +40,8 @@ export async function departMember({ clock }, transaction, { space, memberId }) 
 
 async function getRemovableMember(database, { space, member }, memberId) {
   const targetMember = await findMember(database, space.id, memberId);
-  if (!targetMember) {
-    throw new ApiError('member_not_found');
-  }
-  if (!canRemoveMember(member, targetMember)) {
-    throw new ApiError('forbidden');
-  }
+  if (!targetMember) throw new ApiError('member_not_found');
+  if (!canRemoveMember(member, targetMember)) throw new ApiError('forbidden');
   return targetMember;
 }
 
@@ -66,19 +62,13 @@ async function voidKnownInvites(transaction, { space, removedMember, now }) {
 export function removeMember(context, membership, memberId) {
   return withSpaceLock(context.pool, membership, async (transaction, { space, member }) => {
     const removedMember = await getRemovableMember(transaction, { space, member }, memberId);
-    if (removedMember.leftAt) {
-      return;
-    }
-    if (removedMember.isManager) {
-      throw new ApiError('management_transfer_required');
-    }
+    if (removedMember.leftAt) return;
+    if (removedMember.isManager) throw new ApiError('management_transfer_required');
     const now = context.clock.now();
     // Rent that the job has not charged yet is unpaid too.
     await generateChargesForSpaces(transaction, { spaceIds: [space.id], now });
     const blockers = await listDepartureBlockers(transaction, { memberId });
-    if (blockers.length > 0) {
-      throw new ApiError('departure_blocked', { blockers });
-    }
+    if (blockers.length > 0) throw new ApiError('departure_blocked', { blockers });
     await departMember(context, transaction, { space, memberId });
     if (removedMember.role !== 'guest' && removedMember.id !== member.id) {
       await voidKnownInvites(transaction, { space, removedMember, now });

@@ -45,9 +45,7 @@ export async function findMembership(database, spaceId, profileId) {
      WHERE space_id = $1 AND profile_id = $2 AND left_at IS NULL`,
     [spaceId, profileId],
   );
-  if (!row) {
-    return undefined;
-  }
+  if (!row) return undefined;
   const { memberId, role, isManager, joinedAt, ...space } = row;
   return { space, member: { id: memberId, profileId, role, isManager, joinedAt } };
 }

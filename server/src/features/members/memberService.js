@@ -40,9 +40,7 @@ export async function addAccountMember(
   transaction,
   { spaceId, profileId, role, isManager = false, guestMemberId, tenancyTerms, now },
 ) {
-  if (!(await lockActiveProfile(transaction, profileId))) {
-    throw new ApiError('unauthenticated');
-  }
+  if (!(await lockActiveProfile(transaction, profileId))) throw new ApiError('unauthenticated');
   if (guestMemberId) {
     await attachProfileToGuest(transaction, { guestMemberId, profileId, role, now });
   } else {
@@ -60,9 +58,7 @@ export async function addAccountMember(
 /** Adds a guest to a space whose lock the caller holds. Returns undefined if the id is taken. */
 export async function addGuestMember(transaction, { id, spaceId, name, joinedAt }) {
   await assertBelowMemberLimit(transaction, spaceId);
-  if (!(await insertGuest(transaction, { id, spaceId, name, joinedAt }))) {
-    return undefined;
-  }
+  if (!(await insertGuest(transaction, { id, spaceId, name, joinedAt }))) return undefined;
   await publishEvent(transaction, { type: 'member.changed', spaceId });
   return findMember(transaction, spaceId, id);
 }
@@ -90,12 +86,8 @@ export function transferManagement({ pool }, membership, { memberId }) {
   return withManagerLock(pool, membership, async (transaction, { space, member }) => {
     const spaceId = space.id;
     const successor = await findMember(transaction, spaceId, memberId);
-    if (!successor || successor.leftAt) {
-      throw new ApiError('member_not_found');
-    }
-    if (successor.role === 'guest') {
-      throw new ApiError('account_required');
-    }
+    if (!successor || successor.leftAt) throw new ApiError('member_not_found');
+    if (successor.role === 'guest') throw new ApiError('account_required');
     if (successor.id !== member.id) {
       await setManagerFlag(transaction, { spaceId, memberId: member.id, isManager: false });
       await setManagerFlag(transaction, { spaceId, memberId, isManager: true });

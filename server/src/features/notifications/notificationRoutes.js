@@ -10,8 +10,8 @@ import {
   getUnreadCount,
   markNotificationRead,
   markNotificationsRead,
-  registerDeviceToken,
-} from './notificationService.js';
+} from './inboxService.js';
+import { registerDeviceToken } from './notificationService.js';
 
 export function createNotificationRouter(context) {
   const router = Router();

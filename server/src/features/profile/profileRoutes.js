@@ -8,9 +8,7 @@ export function createProfileRouter(context) {
   const router = Router();
 
   router.get('/profile', (request, response) => {
-    if (!request.profile) {
-      throw new ApiError('profile_not_found');
-    }
+    if (!request.profile) throw new ApiError('profile_not_found');
     response.json(request.profile);
   });
 

@@ -37,7 +37,7 @@ export function createSettlementRouter(context) {
 
   router.delete('/spaces/:spaceId/settlements/:settlementId', async (request, response) => {
     await undoSettlement(context, request.membership, parseId(request.params.settlementId));
-    response.sendStatus(204);
+    response.status(204).end();
   });
 
   return router;

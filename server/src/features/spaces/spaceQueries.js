@@ -107,9 +107,7 @@ export async function isDatabaseTimeZone(pool, timeZone) {
     await executeStatement(pool, `SELECT timestamptz 'epoch' AT TIME ZONE $1`, [timeZone]);
     return true;
   } catch (error) {
-    if (error.code === INVALID_PARAMETER_VALUE) {
-      return false;
-    }
+    if (error.code === INVALID_PARAMETER_VALUE) return false;
     throw error;
   }
 }

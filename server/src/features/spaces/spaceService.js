@@ -30,9 +30,7 @@ function hideRestrictedInvite(space) {
 
 /** The rent jobs convert time zones in SQL, where one unknown zone would fail a whole batch. */
 async function assertSupportedTimeZone(pool, timeZone) {
-  if (!(await isDatabaseTimeZone(pool, timeZone))) {
-    throw new ApiError('time_zone_unsupported');
-  }
+  if (!(await isDatabaseTimeZone(pool, timeZone))) throw new ApiError('time_zone_unsupported');
 }
 
 export async function listSpaces(database, profileId) {
@@ -42,9 +40,7 @@ export async function listSpaces(database, profileId) {
 
 export async function getSpace(database, { space, member }) {
   const storedSpace = await findProfileSpace(database, member.profileId, space.id);
-  if (!storedSpace) {
-    throw new ApiError('space_not_found');
-  }
+  if (!storedSpace) throw new ApiError('space_not_found');
   const isCurrencyLocked = await hasStoredAmount(database, space.id);
   return { ...hideRestrictedInvite(storedSpace), isCurrencyLocked };
 }
@@ -60,9 +56,7 @@ async function insertSpaceWithManager(transaction, { input, profileId, now }) {
     createdBy: profileId,
     createdAt: now,
   });
-  if (!insertedSpace) {
-    return undefined;
-  }
+  if (!insertedSpace) return undefined;
   const propertyRole = input.isResident ? 'tenant' : 'landlord';
   await addAccountMember(transaction, {
     spaceId: input.id,

@@ -7,7 +7,7 @@ const HEAP_LIMIT_MEGABYTES = 128;
 const REPORTER_URL = new URL('reportPeakMemory.js', import.meta.url);
 
 /** Starts the production entry with a heap limit, and returns it with a property's manager. */
-export async function startCappedServer(testContext, server, variables) {
+export async function startHeapLimitedServer(testContext, server, variables) {
   server.clock.set(new Date());
   const { path, landlord } = await createProperty(server, { tenantCount: 0 });
   const { url, script, createClient } = await startProductionServer(testContext, server, {

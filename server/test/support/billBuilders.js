@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { listInbox } from '../notifications/notificationBuilders.js';
-import { assertStatus } from '../support/assertions.js';
-import { createProperty, keepSessionsAlive } from '../support/builders.js';
+import { createResource, listItems } from './apiClient.js';
+import { assertStatus } from './assertions.js';
+import { createProperty } from './builders.js';
+import { setSeoulTime } from './clock.js';
+import { listInbox } from './notificationBuilders.js';
 
 /**
- * Creates a property in Seoul with three tenants and helpers for its bills. A bill defaults to
+ * Creates a property in Seoul with three tenants, and functions for its bills. A bill defaults to
  * ₩33,000 due on the 25th, created and paid by `payer`, and shared equally with `participant`.
  */
 export async function createBillProperty(server, propertyFields) {
   const property = await createProperty(server, { tenantCount: 3, ...propertyFields });
   const { path, landlord } = property;
-  const [payer, participant, bystander] = property.tenants;
+  const [payer, participant, nonParticipant] = property.tenants;
   const split = {
     payerMemberId: payer.memberId,
     splitMode: 'equal',
@@ -22,38 +24,31 @@ export async function createBillProperty(server, propertyFields) {
     return { id: randomUUID(), ...details, ...split, ...fields };
   }
 
-  async function listItems(resource) {
-    return assertStatus(await landlord.get(`${path}/${resource}`), 200).items;
-  }
+  const listResource = (resource) => listItems(landlord, `${path}/${resource}`);
 
   return {
     ...property,
     payer,
     participant,
-    bystander,
+    nonParticipant,
     buildBill,
     buildExpense: (fields) => buildBill({ expenseDate: '2027-03-25', ...fields }),
-    createBill: async (fields, creator = payer) =>
-      assertStatus(await creator.post(`${path}/bills`, buildBill(fields)), 201),
+    createBill: (fields, creator = payer) =>
+      createResource(creator, `${path}/bills`, buildBill(fields)),
     updateBill: (bill, fields, editor = payer) =>
       editor.put(`${path}/bills/${bill.id}`, { ...bill, ...fields }),
     leave: async (user) => assertStatus(await user.delete(`${path}/members/${user.memberId}`), 204),
-    listBills: () => listItems('bills'),
-    listExpenses: () => listItems('expenses'),
+    listBills: () => listResource('bills'),
+    listExpenses: () => listResource('expenses'),
     listExpenseDates: async () =>
-      (await listItems('expenses')).map(({ expenseDate }) => expenseDate).toReversed(),
+      (await listResource('expenses')).map(({ expenseDate }) => expenseDate).toReversed(),
   };
 }
 
-/** `localTime` is 'YYYY-MM-DDTHH:mm' in Seoul. */
-export async function setSeoulTime(server, localTime) {
-  server.clock.set(`${localTime}:00+09:00`);
-  await keepSessionsAlive(server);
-}
-
+/** Each of `localTimes` is 'YYYY-MM-DDTHH:mm' in Seoul. */
 export async function runJobsAt(server, ...localTimes) {
   for (const localTime of localTimes) {
-    await setSeoulTime(server, localTime);
+    await setSeoulTime(server, ...localTime.split('T'));
     await server.runDueJobs();
   }
 }

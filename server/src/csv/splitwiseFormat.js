@@ -39,7 +39,7 @@ export function normalizeText(text) {
 }
 
 /** Returns `text` on one line and at most `maxLength` long, without half of a surrogate pair. */
-export function fitText(text, maxLength) {
+export function truncateText(text, maxLength) {
   return text
     .replace(/\s+/g, ' ')
     .slice(0, maxLength)

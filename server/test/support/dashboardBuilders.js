@@ -1,13 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import {
-  getBody,
-  listCharges,
-  postReceipt,
-  putTenancy,
-  rejectReceipt,
-  setSeoulTime,
-} from '../rent/rentBuilders.js';
-import { joinSpace, signUp } from '../support/builders.js';
+import { getBody } from './apiClient.js';
+import { joinSpace, signUp } from './builders.js';
+import { setSeoulTime } from './clock.js';
+import { listCharges, postReceipt, putTenancy, rejectReceipt } from './rentBuilders.js';
 
 const ACTIONS_BY_STATUS = {
   pending: async () => {},

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createProperty } from '../support/builders.js';
+import { createProperty } from './builders.js';
 
 /** Creates a property with a landlord, a reporting tenant and a second tenant. */
 export async function createMaintenanceFixture(server) {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { withTransaction } from '../../src/database/withTransaction.js';
 import { notifyMembers } from '../../src/features/notifications/notificationService.js';
-import { assertStatus } from '../support/assertions.js';
-import { waitUntil } from '../support/waitUntil.js';
+import { assertStatus } from './assertions.js';
+import { waitUntil } from './waitUntil.js';
 
 /** Calls notifyMembers in a transaction, by default with a ₩60,000 expense named 'Gas'. */
 export function sendNotification(server, space, fields) {

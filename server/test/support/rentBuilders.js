@@ -1,9 +1,10 @@
-import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { generateRentCharges } from '../../src/features/rent/chargeGeneration.js';
 import { sendRentReminders } from '../../src/features/rent/rentReminders.js';
-import { createProperty, keepSessionsAlive } from '../support/builders.js';
+import { getBody } from './apiClient.js';
+import { createProperty } from './builders.js';
+import { setSeoulTime } from './clock.js';
 
 export const RECEIPT_JPEG = await sharp({
   create: { width: 40, height: 30, channels: 3, background: 'white' },
@@ -11,23 +12,10 @@ export const RECEIPT_JPEG = await sharp({
   .jpeg()
   .toBuffer();
 
-/** Sets the clock to `time` on `date` in Seoul, the default time zone of a property. */
-export async function setSeoulTime(server, date, time = '12:00') {
-  server.clock.set(`${date}T${time}:00+09:00`);
-  await keepSessionsAlive(server);
-}
-
 export async function runRentJobs(server, date, time) {
   await setSeoulTime(server, date, time);
   await generateRentCharges(server.context);
   await sendRentReminders(server.context);
-}
-
-/** Returns the body of a request that must succeed. */
-export async function getBody(request) {
-  const response = await request;
-  assert.ok(response.ok, `Expected 2xx, received ${response.status}: ${response.text}`);
-  return response.body;
 }
 
 export function putTenancy({ path, landlord }, tenant, terms) {
