@@ -5,8 +5,8 @@ import { networkInterfaces } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { dropDatabase, getDatabaseUrl, hasDatabase, POSTGRES_URL } from './databases.js';
-import { DEMO_CAST, getDemoEmail } from './demo/cast.js';
 import { createDemoDatabase } from './demo/createDemoDatabase.js';
+import { DEMO_FIXTURE, getDemoEmail } from './demo/fixtures.js';
 import { createFakeMailer } from './fakes/createFakeMailer.js';
 import { createFakePushSender } from './fakes/createFakePushSender.js';
 import { spawnExpoCli } from './preview/expoCli.js';
@@ -65,7 +65,7 @@ function getLanHostname() {
 }
 
 function printInstructions(lanHostname) {
-  const testLogins = Object.entries(DEMO_CAST.accounts).map(
+  const testLogins = Object.entries(DEMO_FIXTURE.accounts).map(
     ([key, { displayName, description }]) =>
       `    ${getDemoEmail(key).padEnd(22)}${displayName}: ${description}`,
   );

@@ -15,10 +15,7 @@ export async function createDemoDatabase({ databaseName, uploadDirectory }) {
   const databaseUrl = getDatabaseUrl(stagingName);
   const server = await startApiServer({ databaseUrl, uploadDirectory, clock, mailer });
   try {
-    const [failure] = (await seedDemo({ server, clock, mailer })).failures;
-    if (failure) {
-      throw new Error(`Seeding the demo failed in ${failure.name}`, { cause: failure.error });
-    }
+    await seedDemo({ server, clock, mailer });
   } finally {
     await server.close();
   }

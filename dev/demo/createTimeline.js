@@ -32,8 +32,8 @@ export function createTimeline(endInstant) {
     today,
     resolveTime,
 
-    addStep(relativeTime, step) {
-      steps.push({ ...resolveTime(relativeTime), ...step });
+    addStep(relativeTime, run) {
+      steps.push({ ...resolveTime(relativeTime), run });
     },
 
     /** Returns the steps in time order; equal times keep the order in which they were added. */

@@ -106,21 +106,9 @@ function scheduleStressBill({ schedule, accounts, spaces, members, today }) {
   );
 }
 
-/** Leaves only the newest few notifications of each account unread. */
-function scheduleInboxReading({ schedule, accounts }) {
-  schedule({ daysAgo: 2, time: '22:00' }, async () => {
-    for (const { api } of Object.values(accounts)) {
-      const [newest] = (await api.get('/notifications')).items;
-      if (newest)
-        await api.put('/notifications/read', { lastSequenceNumber: newest.sequenceNumber });
-    }
-  });
-}
-
 export function seedBills(demo) {
   scheduleFixedBills(demo);
   scheduleVariableBill(demo);
   schedulePausedBill(demo);
   if (demo.includesStressData) scheduleStressBill(demo);
-  scheduleInboxReading(demo);
 }

@@ -1,14 +1,34 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_LANGUAGE } from '@hanjip/domain/languages';
-import { importMatchingModules } from '../importMatchingModules.js';
-import { DEMO_CAST, STRESS_CAST } from './cast.js';
 import { createApiClient } from './createApiClient.js';
-import { createCast } from './createCast.js';
 import { createTimeline } from './createTimeline.js';
+import { DEMO_FIXTURE, STRESS_FIXTURE } from './fixtures.js';
+import { loadFixture } from './loadFixture.js';
+import { seedAnnouncements } from './seedAnnouncements.js';
+import { seedBills } from './seedBills.js';
+import { seedChat } from './seedChat.js';
+import { seedDeposits } from './seedDeposits.js';
+import { seedInbox } from './seedInbox.js';
+import { seedInvites } from './seedInvites.js';
+import { seedLedger } from './seedLedger.js';
+import { seedMaintenance } from './seedMaintenance.js';
+import { seedOrganiser } from './seedOrganiser.js';
+import { seedRent } from './seedRent.js';
 
 const HISTORY_START = { monthsAgo: 3, day: 1, time: '08:00' };
 const HISTORY_MIDDLE = { monthsAgo: 1, day: 1 };
-const SEEDER_NAME_PATTERN = /^seed(?!Demo$)/;
+const SEEDERS = [
+  seedAnnouncements,
+  seedBills,
+  seedChat,
+  seedDeposits,
+  seedInbox,
+  seedInvites,
+  seedLedger,
+  seedMaintenance,
+  seedOrganiser,
+  seedRent,
+];
 
 async function signUp({ server, mailer, language }, displayName, email) {
   const anonymousApi = createApiClient(server.url);
@@ -25,12 +45,12 @@ function renewSessions(accounts) {
 }
 
 /**
- * Builds a few months of history through the real API. Each seed<Name>.js in this directory calls
+ * Builds a few months of history through the real API. Each of SEEDERS calls
  * `demo.schedule(relativeTime, step)`, and all steps then run in time order while `clock` moves from
  * the start of the history back to its initial time.
  *
  * @param clock The fake clock that `server` uses.
- * @returns `{ demo, failures }`; a failure is `{ name, error }`, and stops only its own seeder.
+ * @returns The demo, with its `accounts`, `spaces` and `members` by key.
  */
 export async function seedDemo({
   server,
@@ -42,18 +62,6 @@ export async function seedDemo({
   const endInstant = clock.now();
   const timeline = createTimeline(endInstant);
   const start = timeline.resolveTime(HISTORY_START);
-  const failures = [];
-  const recordFailure = (name, error) => failures.push({ name, error });
-
-  async function runUnlessFailed(name, run) {
-    if (failures.some((failure) => failure.name === name)) return;
-    try {
-      await run();
-    } catch (error) {
-      recordFailure(name, error);
-    }
-  }
-
   const demo = {
     accounts: {},
     spaces: {},
@@ -61,40 +69,29 @@ export async function seedDemo({
     today: timeline.today,
     startDate: start.date,
     includesStressData,
-    clock,
+    schedule: timeline.addStep,
     runDueJobs: server.runDueJobs,
     createAccount: (displayName, email = `${randomUUID().slice(0, 8)}@hanjip.test`) =>
       signUp({ server, mailer, language }, displayName, email),
   };
 
   clock.set(start.instant);
-  await createCast(demo, DEMO_CAST);
+  await loadFixture(demo, DEMO_FIXTURE);
   if (includesStressData) {
-    await createCast(demo, STRESS_CAST);
+    await loadFixture(demo, STRESS_FIXTURE);
   }
 
-  timeline.addStep(HISTORY_MIDDLE, {
-    name: 'renewSessions',
-    run: () => renewSessions(demo.accounts),
-  });
-  const directoryUrl = new URL('.', import.meta.url);
-  const seeders = await importMatchingModules(directoryUrl, SEEDER_NAME_PATTERN, recordFailure);
-  for (const { name, value: seed } of seeders) {
-    const schedule = (relativeTime, run) => timeline.addStep(relativeTime, { name, run });
-    await runUnlessFailed(name, () => seed({ ...demo, schedule }));
-  }
+  demo.schedule(HISTORY_MIDDLE, () => renewSessions(demo.accounts));
+  for (const seed of SEEDERS) await seed(demo);
 
   let previousDate = start.date;
-  for (const { name, run, instant, date, period } of timeline.listSteps()) {
+  for (const { run, instant, date, period } of timeline.listSteps()) {
     clock.set(instant);
-    if (date !== previousDate) {
-      await runUnlessFailed('runDueJobs', server.runDueJobs);
-      previousDate = date;
-    }
-    await runUnlessFailed(name, () => run({ date, period }));
+    if (date !== previousDate) await server.runDueJobs();
+    previousDate = date;
+    await run({ date, period });
   }
   clock.set(endInstant);
-  await runUnlessFailed('runDueJobs', server.runDueJobs);
-
-  return { demo, failures };
+  await server.runDueJobs();
+  return demo;
 }

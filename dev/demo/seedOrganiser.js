@@ -1,8 +1,8 @@
-import { createCast } from './createCast.js';
+import { loadFixture } from './loadFixture.js';
 
 const RENT_TERMS = { monthlyRentMinor: 380_000, depositAgreedMinor: 1_000_000 };
 
-const ORGANISER_CAST = {
+const ORGANISER_FIXTURE = {
   accounts: {
     organiser: { displayName: 'Priya' },
     housemate: { displayName: 'Bilal' },
@@ -29,7 +29,7 @@ export function seedOrganiser(demo) {
   if (!demo.includesStressData) return;
 
   demo.schedule({ monthsAgo: 0, day: 1 }, async ({ date }) => {
-    await createCast({ ...demo, startDate: date }, ORGANISER_CAST);
+    await loadFixture({ ...demo, startDate: date }, ORGANISER_FIXTURE);
     const { accounts, spaces, members } = demo;
     const path = `/spaces/${spaces.yeonnam.id}/members/${members.yeonnam.organiser.id}/tenancy`;
     await accounts.organiser.api.put(path, { ...RENT_TERMS, startDate: date });

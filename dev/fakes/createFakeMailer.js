@@ -11,9 +11,7 @@ export function createFakeMailer({ onSend } = {}) {
     sentMessages,
 
     async sendMail(message) {
-      if (isFailing) {
-        throw new Error(`The fake mailer is set to fail: to=${message.to}`);
-      }
+      if (isFailing) throw new Error(`The fake mailer is set to fail: to=${message.to}`);
       sentMessages.push(message);
       onSend?.(message);
       return { accepted: [message.to], rejected: [] };
@@ -26,9 +24,7 @@ export function createFakeMailer({ onSend } = {}) {
     /** Returns the six-digit code in the subject of the newest message to `email`. */
     getVerificationCode(email) {
       const message = sentMessages.findLast(({ to }) => to === email);
-      if (!message) {
-        throw new Error(`No message was sent to email=${email}`);
-      }
+      if (!message) throw new Error(`No message was sent to email=${email}`);
       return message.subject.match(/\d{6}/)[0];
     },
   };

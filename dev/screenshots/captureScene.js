@@ -1,18 +1,18 @@
 import { createAppPage } from '../preview/createAppPage.js';
 
-const QUIET_PERIOD_MS = 300;
+const IDLE_PERIOD_MS = 300;
 // Skeletons and spinners never stop changing the page.
 const SETTLE_TIMEOUT_MS = 2500;
 const SERVER_ERROR = { error: { code: 'internal_error', message: 'Forced by a screenshot scene' } };
 
-/** Runs in the page. Resolves when the DOM has not changed for `quietPeriodMs`. */
-function waitForQuietDocument({ quietPeriodMs, timeoutMs }) {
+/** Runs in the page. Resolves when the DOM has not changed for `idlePeriodMs`. */
+function waitForIdleDocument({ idlePeriodMs, timeoutMs }) {
   return new Promise((resolve) => {
-    let quietTimer = setTimeout(resolve, quietPeriodMs);
+    let idleTimer = setTimeout(resolve, idlePeriodMs);
     setTimeout(resolve, timeoutMs);
     new window.MutationObserver(() => {
-      clearTimeout(quietTimer);
-      quietTimer = setTimeout(resolve, quietPeriodMs);
+      clearTimeout(idleTimer);
+      idleTimer = setTimeout(resolve, idlePeriodMs);
     }).observe(window.document, {
       subtree: true,
       childList: true,
@@ -22,7 +22,7 @@ function waitForQuietDocument({ quietPeriodMs, timeoutMs }) {
   });
 }
 
-/** Returns the scene helpers that replace API responses, and `waitUntilSettled`. */
+/** Returns the scene functions that replace API responses, and `waitUntilSettled`. */
 function createRequestControls(page, apiUrl) {
   const pendingRequests = new Set();
   let requestCount = 0;
@@ -49,14 +49,14 @@ function createRequestControls(page, apiUrl) {
     stubRequests: (pattern, json, status = 200) =>
       routeRequests(pattern, (route) => route.fulfill({ status, json })),
 
-    /** Waits until a quiet period of the DOM passes in which no request is pending or starts. */
+    /** Waits until an idle period of the DOM passes in which no request is pending or starts. */
     async waitUntilSettled() {
       const maxAttemptCount = 10;
       for (let attempt = 0; attempt < maxAttemptCount; attempt += 1) {
         const wasIdle = pendingRequests.size === 0;
         const previousRequestCount = requestCount;
-        await page.evaluate(waitForQuietDocument, {
-          quietPeriodMs: QUIET_PERIOD_MS,
+        await page.evaluate(waitForIdleDocument, {
+          idlePeriodMs: IDLE_PERIOD_MS,
           timeoutMs: SETTLE_TIMEOUT_MS,
         });
         if (wasIdle && requestCount === previousRequestCount) return;

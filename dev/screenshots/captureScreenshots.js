@@ -6,10 +6,10 @@ import { DEFAULT_LANGUAGE } from '@hanjip/domain/languages';
 import { startTestServer } from '../../server/test/support/testServer.js';
 import { seedDemo } from '../demo/seedDemo.js';
 import { createFakeClock } from '../fakes/createFakeClock.js';
-import { importMatchingModules } from '../importMatchingModules.js';
 import { launchBrowser } from '../preview/launchBrowser.js';
 import { servePreview } from '../preview/servePreview.js';
 import { captureScene } from './captureScene.js';
+import { SCENES } from './scenes/index.js';
 import { writeContactSheet } from './writeContactSheet.js';
 
 const USAGE = `Usage: npm run screenshots -- [name ...] [options]
@@ -50,14 +50,9 @@ function reportFailure(name, error) {
   process.exitCode = 1;
 }
 
-async function selectScenes() {
-  const directoryUrl = new URL('scenes/', import.meta.url);
-  const modules = await importMatchingModules(directoryUrl, /Scenes$/, reportFailure);
-  return modules
-    .flatMap(({ value }) => value)
-    .filter(
-      ({ name }) => nameFilters.length === 0 || nameFilters.some((text) => name.includes(text)),
-    );
+function selectScenes() {
+  if (nameFilters.length === 0) return SCENES;
+  return SCENES.filter(({ name }) => nameFilters.some((text) => name.includes(text)));
 }
 
 function reportServerErrors({ logLines }) {
@@ -71,14 +66,13 @@ async function startDemoServer(cleanups) {
   cleanups.push(server.stop, () => reportServerErrors(server));
 
   const { clock, mailer } = server;
-  const { demo, failures } = await seedDemo({
+  const demo = await seedDemo({
     server,
     clock,
     mailer,
     language: options.language,
     includesStressData: true,
   });
-  failures.forEach(({ name, error }) => reportFailure(name, error));
   return { apiUrl: server.url, demo, mailer };
 }
 
@@ -133,7 +127,7 @@ async function runCommand() {
     console.log(USAGE);
     return;
   }
-  const scenes = await selectScenes();
+  const scenes = selectScenes();
   if (scenes.length === 0) {
     throw new Error(`No scene name contains any of: ${nameFilters.join(', ')}`);
   }

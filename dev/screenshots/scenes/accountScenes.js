@@ -1,4 +1,4 @@
-import { fillField, pressButton } from '../sceneSteps.js';
+import { fillField, pressButton, waitForText } from '../sceneSteps.js';
 
 const NEW_EMAIL = 'mira@hanjip.test';
 
@@ -101,10 +101,10 @@ export const accountScenes = [
   {
     name: 'account-delete-error',
     account: 'newcomer',
-    async show({ failRequests, navigate, page, translate }) {
-      await failRequests('/deletion-blockers');
-      await navigate('DeleteAccount');
-      await page.getByText(await translate('common.loadFailed')).waitFor();
+    async show(context) {
+      await context.failRequests('/deletion-blockers');
+      await context.navigate('DeleteAccount');
+      await waitForText(context, 'common.loadFailed');
     },
   },
   {

@@ -1,29 +1,20 @@
-function openScreen({ demo, navigate }, name, spaceKey = 'mapo') {
-  return navigate(name, { spaceId: demo.spaces[spaceKey].id });
-}
+import { openScreen, pressButton } from '../sceneSteps.js';
 
 async function openBill(context, title, spaceKey) {
   await openScreen(context, 'Bills', spaceKey);
   await context.page.getByText(title, { exact: true }).click();
 }
 
-async function pressControl({ page, translate }, key, role = 'button') {
-  await page
-    .getByRole(role, { name: await translate(key) })
-    .last()
-    .click();
-}
-
 async function openGasAmount(context) {
   await openBill(context, 'City gas');
-  await pressControl(context, 'bills.enterAmount');
+  await pressButton(context, 'bills.enterAmount');
 }
 
 /** Returns a scene that calls `open(context)` and then presses the controls with these labels. */
 function createScene(name, open, { account = 'sita', press = [], role } = {}) {
   async function show(context) {
     await open(context);
-    for (const key of press) await pressControl(context, key, role);
+    for (const key of press) await pressButton(context, key, { role });
   }
   return { name, account, show };
 }

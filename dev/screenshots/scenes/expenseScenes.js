@@ -1,23 +1,16 @@
-function pressButton({ page, translate }, key) {
-  return translate(key).then((name) => page.getByRole('button', { name }).last().click());
-}
+import { fillField, openScreen, openTab, pressButton, waitForText } from '../sceneSteps.js';
 
-function openExpensesTab({ navigate, demo }, spaceKey = 'mapo') {
-  return navigate('Space', { spaceId: demo.spaces[spaceKey].id, screen: 'Expenses' });
+function openExpensesTab(context, spaceKey) {
+  return openTab(context, 'Expenses', spaceKey);
 }
 
 async function fillForm(context, { spaceKey, amount = '60000', splitMode } = {}) {
-  const { page, translate } = context;
   await openExpensesTab(context, spaceKey);
   await pressButton(context, 'expenses.add');
-  await page
-    .getByRole('textbox', { name: await translate('expenses.amount'), exact: true })
-    .fill(amount);
-  await page
-    .getByRole('textbox', { name: await translate('expenses.title'), exact: true })
-    .fill('Gas bill');
+  await fillField(context, 'expenses.amount', amount);
+  await fillField(context, 'expenses.title', 'Gas bill');
   if (splitMode) {
-    await page.getByRole('tab', { name: await translate(`split.modes.${splitMode}`) }).click();
+    await pressButton(context, `split.modes.${splitMode}`, { role: 'tab' });
   }
 }
 
@@ -61,14 +54,14 @@ export const expenseScenes = [
     prepare: ({ failRequests }) => failRequests('/expenses'),
     async show(context) {
       await openExpensesTab(context);
-      await context.page.getByText(await context.translate('common.loadFailed')).waitFor();
+      await waitForText(context, 'common.loadFailed');
     },
   },
   { name: 'expenses-pending', account: 'sita', show: queueExpense },
   {
     name: 'expenses-search',
     account: 'sita',
-    show: ({ navigate, demo }) => navigate('ExpenseSearch', { spaceId: demo.spaces.mapo.id }),
+    show: (context) => openScreen(context, 'ExpenseSearch'),
   },
   { name: 'expense-form-equal', account: 'sita', show: fillForm },
   {

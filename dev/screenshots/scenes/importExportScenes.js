@@ -1,3 +1,5 @@
+import { chooseFile, openScreen, pressButton } from '../sceneSteps.js';
+
 const SAMPLE_CSV = `Date,Description,Category,Cost,Currency,Minjun Kim,Sita Sharma,Ayesha,Lucas Meyer
 
 2026-08-14,KTX to Busan,Bus/train,238000.00,KRW,178500.00,-59500.00,-59500.00,-59500.00
@@ -13,25 +15,15 @@ const SAMPLE_CSV = `Date,Description,Category,Cost,Currency,Minjun Kim,Sita Shar
 const AMBIGUOUS_DATE_CSV = SAMPLE_CSV.replace('2026-08-14', '08/09/2026');
 const OTHER_CURRENCY_CSV = SAMPLE_CSV.replaceAll(',KRW,', ',EUR,');
 
-async function pressButton({ page, translate }, key, values) {
-  await page.getByRole('button', { name: await translate(key, values) }).click();
-}
-
-function openScreen({ demo, navigate }, name, spaceKey) {
-  return navigate(name, { spaceId: demo.spaces[spaceKey].id });
-}
-
-async function chooseFile(context, csv = SAMPLE_CSV) {
+async function chooseCsv(context, csv = SAMPLE_CSV) {
   await openScreen(context, 'Import', 'busan');
-  const chooserPromise = context.page.waitForEvent('filechooser');
-  await pressButton(context, 'import.intro.chooseFile');
   const file = { name: 'summer-trip_export.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) };
-  await (await chooserPromise).setFiles(file);
+  await chooseFile(context, 'import.intro.chooseFile', file);
 }
 
 /** Returns the preview's response. */
 async function openPreview(context, csv) {
-  await chooseFile(context, csv);
+  await chooseCsv(context, csv);
   await context.waitUntilSettled();
   const responsePromise = context.page.waitForResponse(/\/imports$/);
   await pressButton(context, 'import.people.preview');
@@ -41,7 +33,9 @@ async function openPreview(context, csv) {
 }
 
 function confirmImport(context, { expenseCount, settlementCount }) {
-  return pressButton(context, 'import.preview.confirm', { count: expenseCount + settlementCount });
+  return pressButton(context, 'import.preview.confirm', {
+    values: { count: expenseCount + settlementCount },
+  });
 }
 
 function createImportScene(name, show) {
@@ -51,10 +45,10 @@ function createImportScene(name, show) {
 // No scene lets a confirmed import reach the server, since it would change the other scenes' data.
 export const importExportScenes = [
   createImportScene('import-file', (context) => openScreen(context, 'Import', 'busan')),
-  createImportScene('import-file-error', (context) => chooseFile(context, AMBIGUOUS_DATE_CSV)),
-  createImportScene('import-people', (context) => chooseFile(context)),
+  createImportScene('import-file-error', (context) => chooseCsv(context, AMBIGUOUS_DATE_CSV)),
+  createImportScene('import-people', (context) => chooseCsv(context)),
   createImportScene('import-people-picker', async (context) => {
-    await chooseFile(context);
+    await chooseCsv(context);
     await context.page.getByRole('button', { name: 'Lucas Meyer' }).click();
   }),
   createImportScene('import-preview', (context) => openPreview(context)),

@@ -1,13 +1,14 @@
+import { pressControl } from '../sceneSteps.js';
+
 /** Creates a scene that opens a screen, then presses the buttons that `steps` name in order. */
 function createScene(name, account, getRoute, ...steps) {
   return {
     name,
     account,
-    async show({ page, demo, navigate, translate }) {
-      await navigate(...getRoute(demo));
+    async show(context) {
+      await context.navigate(...getRoute(context.demo));
       for (const { key, text, role = 'button' } of steps) {
-        const accessibleName = text ?? (await translate(key));
-        await page.getByRole(role, { name: accessibleName }).last().click();
+        await pressControl(context, role, text ?? (await context.translate(key)));
       }
     },
   };

@@ -1,5 +1,6 @@
 import { addPeriods, getPeriod } from '@hanjip/domain/dates';
 import { drawTransferReceipt } from '../../demo/drawTransferReceipt.js';
+import { chooseFile, pressButton } from '../sceneSteps.js';
 
 const UPLOAD_URL_PATTERN = /\/receipts$/;
 
@@ -34,10 +35,6 @@ function openTenancyForm({ demo, navigate }, spaceKey, tenantKey) {
   return navigate('TenancyForm', { spaceId: demo.spaces[spaceKey].id, memberId });
 }
 
-async function press({ page, translate }, translationKey, role = 'button') {
-  await page.getByRole(role, { name: await translate(translationKey) }).click();
-}
-
 const REJECTED = { spaceKey: 'mapo', tenantKey: 'sita' };
 const SUBMITTED = { spaceKey: 'mapo', tenantKey: 'minjun' };
 const PAID_AFTER_REJECTION = { ...SUBMITTED, monthsAgo: 1 };
@@ -57,9 +54,11 @@ async function pickReceipt(context) {
   });
 
   await openCharge(context, REJECTED, 'ReceiptUpload');
-  const chooser = page.waitForEvent('filechooser');
-  await press(context, 'photos.chooseFromLibrary');
-  await (await chooser).setFiles({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseFile(context, 'photos.chooseFromLibrary', {
+    name: 'receipt.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
   await page.getByRole('button', { name: await context.translate('receipts.preview') }).waitFor();
 }
 
@@ -74,7 +73,7 @@ function createChargeScene(name, account, chargeKey, buttonKeys = []) {
     account,
     async show(context) {
       await openCharge(context, chargeKey);
-      for (const buttonKey of buttonKeys) await press(context, buttonKey);
+      for (const buttonKey of buttonKeys) await pressButton(context, buttonKey);
     },
   };
 }
@@ -115,8 +114,8 @@ export const rentScenes = [
     account: 'landlord',
     async show(context) {
       await openCharge(context, SUBMITTED);
-      await press(context, 'receipts.reject');
-      await press(context, 'receipts.rejectReasons.other', 'radio');
+      await pressButton(context, 'receipts.reject');
+      await pressButton(context, 'receipts.rejectReasons.other', { role: 'radio' });
     },
   },
   createChargeScene('charge-rejected', 'sita', REJECTED),
@@ -146,7 +145,7 @@ export const rentScenes = [
     async show(context) {
       await context.holdRequests(UPLOAD_URL_PATTERN);
       await pickReceipt(context);
-      await press(context, 'receipts.submit');
+      await pressButton(context, 'receipts.submit');
     },
   },
   {
@@ -155,7 +154,7 @@ export const rentScenes = [
     async show(context) {
       await context.failRequests(UPLOAD_URL_PATTERN);
       await pickReceipt(context);
-      await press(context, 'receipts.submit');
+      await pressButton(context, 'receipts.submit');
     },
   },
   {

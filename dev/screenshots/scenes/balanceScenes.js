@@ -1,23 +1,14 @@
+import { openScreen, openTab, pressButton, waitForText } from '../sceneSteps.js';
+
 const EMPTY_LIST = { items: [], nextCursor: null };
 
-async function pressButton({ page, translate }, key) {
-  await page
-    .getByRole('button', { name: await translate(key) })
-    .first()
-    .click();
-}
-
-function openBalances({ navigate, demo }, spaceKey = 'mapo') {
-  return navigate('Space', { spaceId: demo.spaces[spaceKey].id, screen: 'Balances' });
+function openBalances(context, spaceKey) {
+  return openTab(context, 'Balances', spaceKey);
 }
 
 async function openSimplify(context, spaceKey) {
   await openBalances(context, spaceKey);
   await pressButton(context, 'simplify.title');
-}
-
-function openScreen(routeName, spaceKey = 'mapo') {
-  return ({ navigate, demo }) => navigate(routeName, { spaceId: demo.spaces[spaceKey].id });
 }
 
 async function scrollToPayments(context) {
@@ -27,7 +18,7 @@ async function scrollToPayments(context) {
   await page.mouse.wheel(0, 2000);
 }
 
-export const ledgerScenes = [
+export const balanceScenes = [
   { name: 'balances', account: 'sita', show: openBalances },
   { name: 'balances-group', account: 'sita', show: (context) => openBalances(context, 'busan') },
   { name: 'balances-landlord', account: 'landlord', show: openBalances },
@@ -94,7 +85,7 @@ export const ledgerScenes = [
       // Reconnecting refetches the plan.
       await context.setOffline(true);
       await context.setOffline(false);
-      await context.page.getByText(await context.translate('simplify.outdatedTitle')).waitFor();
+      await waitForText(context, 'simplify.outdatedTitle');
     },
   },
   {
@@ -104,7 +95,11 @@ export const ledgerScenes = [
       stubRequests('/settlement-plan', { id: 'empty', isMinimal: true, transfers: [] }),
     show: openSimplify,
   },
-  { name: 'payment-form', account: 'sita', show: openScreen('RecordPayment') },
+  {
+    name: 'payment-form',
+    account: 'sita',
+    show: (context) => openScreen(context, 'RecordPayment'),
+  },
   {
     name: 'payment-form-outdated',
     account: 'ayesha',
@@ -117,13 +112,21 @@ export const ledgerScenes = [
         isTransferOutdated: true,
       }),
   },
-  { name: 'activity', account: 'sita', show: openScreen('Activity') },
-  { name: 'activity-stress', account: 'stressTenant', show: openScreen('Activity', 'stress') },
+  { name: 'activity', account: 'sita', show: (context) => openScreen(context, 'Activity') },
+  {
+    name: 'activity-stress',
+    account: 'stressTenant',
+    show: (context) => openScreen(context, 'Activity', 'stress'),
+  },
   {
     name: 'activity-empty',
     account: 'sita',
     prepare: ({ stubRequests }) => stubRequests('/activity', EMPTY_LIST),
-    show: openScreen('Activity'),
+    show: (context) => openScreen(context, 'Activity'),
   },
-  { name: 'own-bank-details', account: 'sita', show: openScreen('BankDetails') },
+  {
+    name: 'own-bank-details',
+    account: 'sita',
+    show: (context) => openScreen(context, 'BankDetails'),
+  },
 ];

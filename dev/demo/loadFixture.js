@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getDemoEmail } from './cast.js';
+import { getDemoEmail } from './fixtures.js';
 
 async function createSpace(demo, spaceKey, { manager, fields, members, guests }) {
   const managerApi = demo.accounts[manager].api;
@@ -24,12 +24,12 @@ async function createSpace(demo, spaceKey, { manager, fields, members, guests })
   demo.members[spaceKey] = spaceMembers;
 }
 
-/** Creates the accounts and spaces of `cast`, and adds them to `demo` under the same keys. */
-export async function createCast(demo, cast) {
-  for (const [accountKey, { displayName }] of Object.entries(cast.accounts)) {
+/** Creates the accounts and spaces of `fixture`, and adds them to `demo` under the same keys. */
+export async function loadFixture(demo, fixture) {
+  for (const [accountKey, { displayName }] of Object.entries(fixture.accounts)) {
     demo.accounts[accountKey] = await demo.createAccount(displayName, getDemoEmail(accountKey));
   }
-  for (const [spaceKey, definition] of Object.entries(cast.spaces)) {
+  for (const [spaceKey, definition] of Object.entries(fixture.spaces)) {
     await createSpace(demo, spaceKey, definition);
   }
 }

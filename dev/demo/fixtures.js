@@ -2,11 +2,11 @@ const STRESS_AMOUNT_MINOR = 3_000_000_000;
 const STRESS_GUEST_COUNT = 28;
 
 /**
- * The people and places of the demo. An account's key is the local part of its email address. In a
+ * The accounts and spaces of the demo. An account's key is the local part of its email address. In a
  * space, `members` maps an account key to its tenancy terms (null in a friend group), and `guests`
  * maps a key to a name.
  */
-export const DEMO_CAST = {
+export const DEMO_FIXTURE = {
   accounts: {
     landlord: {
       displayName: 'Jiyoung Park',
@@ -61,7 +61,7 @@ const stressGuests = Array.from({ length: STRESS_GUEST_COUNT }, (_, index) => [
 ]);
 
 /** A property with 60-character names, 30 members and ten-digit amounts, for checking layouts. */
-export const STRESS_CAST = {
+export const STRESS_FIXTURE = {
   accounts: {
     stressLandlord: { displayName: 'Alexandria Wilhelmina Featherstonehaugh-Montgomery of Hannam' },
     stressTenant: { displayName: 'Venkata Naga Sai Lakshmi Narasimha Subrahmanyam Chintalapudi' },

@@ -1,0 +1,35 @@
+import { accountScenes } from './accountScenes.js';
+import { balanceScenes } from './balanceScenes.js';
+import { billScenes } from './billScenes.js';
+import { chatScenes } from './chatScenes.js';
+import { depositScenes } from './depositScenes.js';
+import { expenseScenes } from './expenseScenes.js';
+import { feedScenes } from './feedScenes.js';
+import { homeScenes } from './homeScenes.js';
+import { importExportScenes } from './importExportScenes.js';
+import { maintenanceScenes } from './maintenanceScenes.js';
+import { membershipScenes } from './membershipScenes.js';
+import { moveOutScenes } from './moveOutScenes.js';
+import { notificationScenes } from './notificationScenes.js';
+import { rentScenes } from './rentScenes.js';
+
+/**
+ * A scene is `{ name, account?, path?, prepare?, show? }`. `account` is a key of the demo's accounts.
+ * `prepare(context)` runs before the app loads and `show(context)` after it; see captureScene.js.
+ */
+export const SCENES = [
+  ...accountScenes,
+  ...balanceScenes,
+  ...billScenes,
+  ...chatScenes,
+  ...depositScenes,
+  ...expenseScenes,
+  ...feedScenes,
+  ...homeScenes,
+  ...importExportScenes,
+  ...maintenanceScenes,
+  ...membershipScenes,
+  ...moveOutScenes,
+  ...notificationScenes,
+  ...rentScenes,
+];
