@@ -18,10 +18,9 @@ import { Sheet } from './Sheet';
 
 const MONTHS_PER_YEAR = 12;
 
-/** Limits a date or period string to bounds of the same format. Either bound is optional. */
-function clampToRange(value, min, max) {
-  if (min && value < min) return min;
-  return max && value > max ? max : value;
+/** Raises a date or period string to an optional `min` of the same format. */
+function clampToMinimum(value, min) {
+  return min && value < min ? min : value;
 }
 
 function DayCell({ day, isSelected }) {
@@ -62,16 +61,15 @@ function renderWeekday(weekday) {
 }
 
 /** The library draws the grid of one month. Its own header has English-only accessibility labels. */
-function Calendar({ value, minDate, maxDate, onSelect }) {
+function Calendar({ value, minDate, onSelect }) {
   const { t, i18n } = useTranslation();
   const minPeriod = minDate ? getPeriod(minDate) : undefined;
-  const maxPeriod = maxDate ? getPeriod(maxDate) : undefined;
   const [period, setPeriod] = useState(
-    getPeriod(clampToRange(value || getDeviceDate(), minDate, maxDate)),
+    getPeriod(clampToMinimum(value || getDeviceDate(), minDate)),
   );
 
   function addYears(yearCount) {
-    setPeriod(clampToRange(addPeriods(period, yearCount * MONTHS_PER_YEAR), minPeriod, maxPeriod));
+    setPeriod(clampToMinimum(addPeriods(period, yearCount * MONTHS_PER_YEAR), minPeriod));
   }
 
   function renderDay(day) {
@@ -93,14 +91,12 @@ function Calendar({ value, minDate, maxDate, onSelect }) {
           period={period}
           onChange={setPeriod}
           minPeriod={minPeriod}
-          maxPeriod={maxPeriod}
           style={styles.monthSwitcher}
         />
         <IconButton
           icon="chevron-double-right"
           variant="plain"
           label={t('common.nextYear')}
-          isDisabled={period === maxPeriod}
           onPress={() => addYears(1)}
         />
       </View>
@@ -111,7 +107,6 @@ function Calendar({ value, minDate, maxDate, onSelect }) {
         locale={i18n.language}
         date={`${period}-15`}
         minDate={minDate}
-        maxDate={maxDate}
         weekdaysHeight={32}
         components={{ Day: renderDay, Weekday: renderWeekday }}
         onChange={({ date }) => onSelect(getDeviceDate(date))}
@@ -120,11 +115,11 @@ function Calendar({ value, minDate, maxDate, onSelect }) {
   );
 }
 
-/** `value`, `minDate`, `maxDate` and the argument of `onSelect` are YYYY-MM-DD strings. */
-export function DatePickerSheet({ isOpen, onClose, title, value, onSelect, minDate, maxDate }) {
+/** `value`, `minDate` and the argument of `onSelect` are YYYY-MM-DD strings. */
+export function DatePickerSheet({ isOpen, onClose, title, value, onSelect, minDate }) {
   const { t } = useTranslation();
   const today = getDeviceDate();
-  const isTodaySelectable = clampToRange(today, minDate, maxDate) === today;
+  const isTodaySelectable = clampToMinimum(today, minDate) === today;
 
   function selectDate(date) {
     onClose();
@@ -147,7 +142,7 @@ export function DatePickerSheet({ isOpen, onClose, title, value, onSelect, minDa
         )
       }
     >
-      <Calendar value={value} minDate={minDate} maxDate={maxDate} onSelect={selectDate} />
+      <Calendar value={value} minDate={minDate} onSelect={selectDate} />
     </Sheet>
   );
 }

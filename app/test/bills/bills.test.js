@@ -93,7 +93,7 @@ describe('the bill form', () => {
     return renderBillScreen('AddBill', { routes: { [CREATE_ROUTE]: createReply(201, {}) } });
   }
 
-  function renderEdit(bill, reply = {}) {
+  function renderEditForm(bill, reply = {}) {
     return renderBillScreen('EditBill', { bills: [bill], routes: { [UPDATE_ROUTE]: reply } });
   }
 
@@ -145,7 +145,7 @@ describe('the bill form', () => {
   test('making a bill variable replaces its custom split and its guest payer', async () => {
     const participants = [{ memberId: minjun.id, basisPoints: null, shareMinor: 33_000 }];
     const bill = buildBill({ splitMode: 'custom', participants, payerMemberId: guest.id });
-    const { api } = await renderEdit(bill);
+    const { api } = await renderEditForm(bill);
 
     await pressControl('tab', 'Varies');
 
@@ -155,7 +155,7 @@ describe('the bill form', () => {
 
   test('saving a paused bill removes the member who left', async () => {
     const bill = buildBill({ isPaused: true, participants: buildParticipants(sita, formerTenant) });
-    const { api } = await renderEdit(bill);
+    const { api } = await renderEditForm(bill);
 
     expect((await saveBill(api, UPDATE_ROUTE)).participants).toEqual([{ memberId: sita.id }]);
   });
@@ -163,7 +163,7 @@ describe('the bill form', () => {
   test('shows the newer values after a version conflict', async () => {
     const bill = buildBill();
     const newerBill = { ...bill, title: 'Fibre', version: 2 };
-    await renderEdit(bill, createErrorReply(409, 'bill_version_conflict', { bill: newerBill }));
+    await renderEditForm(bill, createErrorReply(409, 'bill_version_conflict', { bill: newerBill }));
 
     await pressButton('Save bill');
 

@@ -6,15 +6,7 @@ import { SelectField } from '../ui';
 import { FormField } from './FormField';
 
 /** A YYYY-MM-DD date, or null while none is chosen. `formatDate` replaces labels such as "Today". */
-export function FormDateField({
-  form,
-  name,
-  label,
-  minDate,
-  maxDate,
-  formatDate,
-  ...selectFieldProps
-}) {
+export function FormDateField({ form, name, label, minDate, formatDate, ...selectFieldProps }) {
   const getDateLabel = useDateLabel();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
@@ -36,7 +28,6 @@ export function FormDateField({
             value={value}
             onSelect={onChange}
             minDate={minDate}
-            maxDate={maxDate}
           />
         </>
       )}

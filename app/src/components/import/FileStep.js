@@ -46,7 +46,7 @@ export function FileStep({ flow }) {
     <ImportStep
       // A new scroll view starts at the top, where the error is.
       key={fileError?.code}
-      number={1}
+      stepNumber={1}
       isScrollable
       footer={
         <UploadButton

@@ -5,12 +5,12 @@ import { Screen } from '../ui';
 const STEP_COUNT = 3;
 
 /** The frame of the import's numbered steps. */
-export function ImportStep({ number, ...screenProps }) {
+export function ImportStep({ stepNumber, ...screenProps }) {
   const { t } = useTranslation();
   return (
     <Screen
       title={t('import.title')}
-      subtitle={t('import.step', { step: number, stepCount: STEP_COUNT })}
+      subtitle={t('import.step', { step: stepNumber, stepCount: STEP_COUNT })}
       {...screenProps}
     />
   );

@@ -64,7 +64,7 @@ export function PeopleStep({ household, flow }) {
 
   return (
     <ImportStep
-      number={2}
+      stepNumber={2}
       isScrollable
       footer={
         <UploadButton

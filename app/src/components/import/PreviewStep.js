@@ -45,7 +45,7 @@ export function PreviewStep({ household, flow }) {
   );
 
   return (
-    <ImportStep number={3} footer={footer}>
+    <ImportStep stepNumber={3} footer={footer}>
       <List
         header={
           <>
