@@ -114,3 +114,24 @@ test('finds a deleted expense by search after Undo', async () => {
 
   assert.equal(await page.getByText('1 expense').locator('..').textContent(), '1 expense₩9,000');
 });
+
+test('shows a restored expense in a list whose rows were measured while hidden', async () => {
+  const { space, tenants } = await createProperty(server, { tenantCount: 3 });
+  const route = { name: 'Space', params: { spaceId: space.id } };
+  const { page } = await openApp({ account: tenants[0], route });
+  await fillExpenseForm(page, { amount: '9000', title: 'Light bulbs' });
+  await saveExpense(page);
+  await page.getByRole('tab', { name: 'Expenses' }).click();
+  const row = page.getByRole('button', { name: /Light bulbs.*You paid/ });
+  await row.click();
+  await page.getByRole('button', { name: 'Edit expense' }).click();
+  await page.getByLabel('Amount', { exact: true }).fill('12000');
+  await saveExpense(page);
+  await page.getByRole('button', { name: 'Delete expense' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await page.getByText('No expenses in March').waitFor();
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  assert.match(await row.textContent(), /₩12,000/);
+});

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useContext, useLayoutEffect, useRef } from 'react';
+import { useContext, useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -89,6 +89,14 @@ export function List({
   ...listProps
 }) {
   const { bottomPadding } = useContext(ScreenLayoutContext);
+  const listRef = useRef(null);
+  const isEmpty = items.length === 0;
+
+  // Rows measure 0 points while their screen is hidden. Once the list is empty, FlashList would
+  // estimate new rows from those measurements and render none of them.
+  useEffect(() => {
+    if (isEmpty) listRef.current.clearLayoutCacheOnUpdate();
+  }, [isEmpty]);
 
   function fetchNextPage() {
     // By default fetchNextPage cancels a refetch in progress, which would lose its new rows.
@@ -117,6 +125,7 @@ export function List({
   return (
     <ScreenLayoutContext value={LAYOUT_INSIDE_LIST}>
       <FlashList
+        ref={listRef}
         data={createRows(items, getSectionTitle)}
         keyExtractor={(row) => String(getKey(row.item))}
         renderItem={renderRow}
@@ -139,7 +148,7 @@ export function List({
         keyboardDismissMode="on-drag"
         contentContainerStyle={[
           styles.content,
-          items.length === 0 && styles.expanded,
+          isEmpty && styles.expanded,
           { paddingBottom: bottomPadding },
         ]}
         {...listProps}
