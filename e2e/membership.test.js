@@ -46,7 +46,7 @@ test('a tenant joins a new property by its code and appears without a refresh', 
   await clickButton(tenant.page, 'Join Mapo House');
 
   await tenant.page.getByRole('tab', { name: 'Rent' }).waitFor();
-  await page.getByText('Rent not set', { exact: true }).waitFor();
+  await page.getByRole('button', { name: 'Sita Tenant Rent not set' }).waitFor();
   const [space] = await listItems(tenant.account, '/spaces');
   assert.deepEqual([space.name, space.member.role], ['Mapo House', 'tenant']);
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { describeAttentionItems } from '../utils/attentionItems';
+import { useCurrentTime } from './useCurrentTime';
 import { useFormatters } from './useFormatters';
 import { useQueuedExpenses } from './useQueuedExpenses';
 
@@ -8,6 +9,7 @@ import { useQueuedExpenses } from './useQueuedExpenses';
 export function useAttentionItems({ spaces, attentionItems }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const now = useCurrentTime();
   const rejectedExpenseItems = useQueuedExpenses()
     .filter((entry) => entry.rejection)
     .map(({ spaceId, request }) => ({
@@ -18,5 +20,5 @@ export function useAttentionItems({ spaces, attentionItems }) {
     }));
 
   const items = [...attentionItems, ...rejectedExpenseItems];
-  return describeAttentionItems(items, { spaces, t, formatters });
+  return describeAttentionItems(items, { spaces, now, t, formatters });
 }

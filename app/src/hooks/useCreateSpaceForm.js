@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { useCreateSpaceMutation } from '../queries/spaces';
 import { showSuccess } from '../services/feedback';
+import { getFirstTab } from '../utils/memberRoles';
 import { getDeviceTimeZone } from '../utils/timeZones';
 import { useClientId } from './useClientId';
 import { useRequestForm } from './useRequestForm';
 
 /** Replaces the form with the new space, and opens its invite code on top of it. */
-function openNewSpace(navigation, spaceId) {
+function openNewSpace(navigation, { id: spaceId, member }) {
   navigation.dispatch((state) => {
     const routes = [
       ...state.routes.slice(0, -1),
-      { name: 'Space', params: { spaceId } },
+      { name: 'Space', params: { spaceId, screen: getFirstTab(member) } },
       { name: 'Members', params: { spaceId, isInviteCodeOpen: true } },
     ];
     return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
@@ -39,7 +40,7 @@ export function useCreateSpaceForm({ kind, defaultValues, parseFields }) {
     async onSubmit(request) {
       const space = await mutation.mutateAsync(request);
       showSuccess(t('spaceForm.created', { name: space.name }));
-      openNewSpace(navigation, space.id);
+      openNewSpace(navigation, space);
     },
   });
 }

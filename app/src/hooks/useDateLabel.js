@@ -3,13 +3,14 @@ import { memoize } from '@hanjip/domain/memoize';
 import { useTranslation } from 'react-i18next';
 
 import { getDeviceDate } from '../utils/deviceDate';
+import { useCurrentTime } from './useCurrentTime';
 import { useFormatters } from './useFormatters';
 
 /** Returns a function that labels a date "Today", "Yesterday", "Mon, Jan 18" or "Jan 18, 2025". */
 export function useDateLabel() {
   const { t } = useTranslation();
   const { formatWeekdayDate, formatFullDate } = useFormatters();
-  const today = getDeviceDate();
+  const today = getDeviceDate(useCurrentTime());
   const yesterday = addCalendarDays(today, -1);
 
   function createLabel(date) {

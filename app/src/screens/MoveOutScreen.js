@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { HeldDepositCard } from '../components/moveOut/HeldDepositCard';
 import { HousemateBalanceCard } from '../components/moveOut/HousemateBalanceCard';
 import { MoveOutSummary } from '../components/moveOut/MoveOutSummary';
+import { RecurringBillsNotice } from '../components/moveOut/RecurringBillsNotice';
 import { UnpaidRentCard } from '../components/moveOut/UnpaidRentCard';
 import { ListSkeleton } from '../components/skeletons';
 import { QueryState, Screen } from '../components/ui';
@@ -26,6 +27,13 @@ export function MoveOutScreen({ route }) {
         {([household, statement]) => (
           <>
             <MoveOutSummary statement={statement} household={household} />
+            {statement.endDate && (
+              <RecurringBillsNotice
+                spaceId={spaceId}
+                memberId={memberId}
+                endDate={statement.endDate}
+              />
+            )}
             <UnpaidRentCard statement={statement} household={household} />
             <HeldDepositCard statement={statement} household={household} />
             <HousemateBalanceCard statement={statement} household={household} />

@@ -1,6 +1,4 @@
-import { countDaysBetween } from '@hanjip/domain/dates';
-
-import { getSpaceDate } from './spaceDate';
+import { countDaysBetween, getLocalDate } from '@hanjip/domain/dates';
 
 function describeRentItem(item, { space, t, formatters }) {
   const amount = formatters.formatMoney(item.amountMinor, space.currency);
@@ -22,8 +20,8 @@ function describeOverdueRent(item, context) {
 
 /** Counts the days on the device, because a cached item can be days old. */
 function describeDueRent(item, context) {
-  const { space, t } = context;
-  const dayCount = countDaysBetween(getSpaceDate(space), item.dueDate);
+  const { space, now, t } = context;
+  const dayCount = countDaysBetween(getLocalDate(now, space.timeZone), item.dueDate);
   if (dayCount < 0) return describeOverdueRent(item, context);
 
   const nearTitles = [t('home.attention.rentDueToday'), t('home.attention.rentDueTomorrow')];
@@ -57,7 +55,10 @@ const DESCRIBERS_BY_TYPE = {
     icon: 'account-cash-outline',
     tone: 'warning',
     title: t('home.attention.rentNotSet', { count: tenantCount }),
-    route: tenantCount === 1 ? ['TenancyForm', { spaceId, memberId }] : ['Members', { spaceId }],
+    route:
+      tenantCount === 1
+        ? ['TenancyForm', { spaceId, memberId }]
+        : ['Space', { spaceId, screen: 'Rent' }],
   }),
   bill_amount_needed: ({ spaceId, billId, title, period }, { space, t, formatters }) => ({
     icon: 'pencil-outline',
@@ -88,7 +89,7 @@ const DESCRIBERS_BY_TYPE = {
  * a type that a newer server added, or of a space that the user has left, is omitted. A refused
  * expense outlasts its space, because it stays in the queue until the user discards it.
  */
-export function describeAttentionItems(items, { spaces, t, formatters }) {
+export function describeAttentionItems(items, { spaces, now, t, formatters }) {
   return items.flatMap((item) => {
     const describeItem = DESCRIBERS_BY_TYPE[item.type];
     const space = spaces.find(({ id }) => id === item.spaceId);
@@ -97,6 +98,6 @@ export function describeAttentionItems(items, { spaces, t, formatters }) {
 
     const resourceId = item.chargeId ?? item.billId ?? item.expenseId ?? space.id;
     const key = [item.type, resourceId, item.period].join(':');
-    return { key, subtitle: space?.name, ...describeItem(item, { space, t, formatters }) };
+    return { key, subtitle: space?.name, ...describeItem(item, { space, now, t, formatters }) };
   });
 }

@@ -1,3 +1,4 @@
+import { calculateDueDate } from '@hanjip/domain/dates';
 import { calculateShares, sumIntegers } from '@hanjip/domain/splits';
 
 const SECTION_ORDER = ['attention', 'upcoming', 'ended'];
@@ -33,9 +34,20 @@ export function getBillPayerLabel(t, { ownMember, getMemberName }, memberId) {
   return t('bills.memberPays', { name: getMemberName(memberId) });
 }
 
+function willBeBilled(bill) {
+  return bill.nextDueDate !== null && !bill.isPaused;
+}
+
+/** Returns whether `bill` will give `memberId` a share on a due date later than `date`. */
+export function isBilledAfter(bill, memberId, date) {
+  const isParticipant = bill.participants.some((participant) => participant.memberId === memberId);
+  const endsLater = bill.endPeriod === null || calculateDueDate(bill.endPeriod, bill.dueDay) > date;
+  return willBeBilled(bill) && isParticipant && endsLater;
+}
+
 /** Totals the bills that will be due again and are not paused. */
 export function summarizeBills(bills, memberId) {
-  const runningBills = bills.filter((bill) => bill.nextDueDate && !bill.isPaused);
+  const runningBills = bills.filter(willBeBilled);
   const fixedBills = runningBills.filter((bill) => bill.amountMinor !== null);
   return {
     totalMinor: sumIntegers(fixedBills.map((bill) => bill.amountMinor)),

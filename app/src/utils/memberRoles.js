@@ -12,3 +12,8 @@ export function listOtherAccountMembers({ activeMembers, ownMember }) {
 export function getLeaveLabel(space, t) {
   return space.kind === 'property' ? t('departure.leaveProperty') : t('departure.leaveGroup');
 }
+
+/** A landlord seldom shares expenses, so their property opens on Rent. */
+export function getFirstTab({ role }) {
+  return role === 'landlord' ? 'Rent' : 'Balances';
+}

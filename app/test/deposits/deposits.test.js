@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildBill } from '../bills/billFixtures';
 import { buildList } from '../support/builders';
 import { enterText, pressButton } from '../support/interactions';
 import { minjun } from '../support/members';
@@ -48,6 +49,14 @@ describe('Deposits', () => {
 });
 
 describe('deposit entry form', () => {
+  test('is prefilled with the part of the deposit that is still to be paid', async () => {
+    await renderDepositRoute('DepositDetail');
+
+    await pressButton('Add entry');
+
+    expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('1,000,000');
+  });
+
   test('asks what a deduction is for', async () => {
     await renderEntryForm({ type: 'deduction' });
 
@@ -105,10 +114,13 @@ describe('move-out statement', () => {
     netMinor: -12_000,
   };
 
-  function renderStatement({ member, ...overrides } = {}) {
+  function renderStatement({ member, bills = [], ...overrides } = {}) {
     return renderDepositRoute('MoveOut', {
       member,
-      routes: { 'GET /spaces/:spaceId/members/:memberId/move-out': { ...STATEMENT, ...overrides } },
+      routes: {
+        'GET /spaces/:spaceId/members/:memberId/move-out': { ...STATEMENT, ...overrides },
+        'GET /spaces/:spaceId/bills': buildList(bills),
+      },
     });
   }
 
@@ -138,6 +150,14 @@ describe('move-out statement', () => {
 
     await screen.findByRole('tab', { name: /Balances/ });
     expect(getCurrentRoute().name).toBe('Balances');
+  });
+
+  test('links to the recurring bills that the tenant would go on sharing', async () => {
+    const { getCurrentRoute } = await renderStatement({ bills: [buildBill()] });
+
+    await pressButton(/Still included in recurring bills/);
+
+    expect(getCurrentRoute().name).toBe('Bills');
   });
 
   test('shows a tenant the deductions but no refund action', async () => {

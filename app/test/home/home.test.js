@@ -1,8 +1,9 @@
 import { addCalendarDays, getLocalDate } from '@hanjip/domain/dates';
 import { screen } from '@testing-library/react-native';
 
+import { advanceDateInBackground } from '../support/advanceDateInBackground';
 import { buildList } from '../support/builders';
-import { pressButton } from '../support/interactions';
+import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { buildHomeSpace, buildPropertySummary } from './homeFixtures';
 
@@ -70,6 +71,24 @@ describe('Home', () => {
     expect(await screen.findByText('January rent is overdue')).toBeOnTheScreen();
     expect(screen.getByText('Rent is due today')).toBeOnTheScreen();
     expect(screen.getByText('Rent is due in 3 days')).toBeOnTheScreen();
+  });
+
+  test('counts the days again when the app returns to the foreground', async () => {
+    await renderHome({ attentionItems: [buildRentItem(3)] });
+    await screen.findByText('Rent is due in 3 days');
+
+    await advanceDateInBackground(2);
+
+    expect(await screen.findByText('Rent is due tomorrow')).toBeOnTheScreen();
+  });
+
+  test("opens a landlord's property on the Rent tab", async () => {
+    const { getCurrentRoute } = await renderHome({ spaces: [MANAGED_SPACE] });
+
+    await pressControl('tab', 'Home');
+    await pressButton(/Mapo House/);
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'Space', params: { screen: 'Rent' } });
   });
 
   test('shows attention items beyond the third on request', async () => {
@@ -147,6 +166,14 @@ describe('Dashboard', () => {
     });
 
     expect(await screen.findByText('₩500,000 unpaid from December')).toBeOnTheScreen();
+  });
+
+  test('opens the Rent tab from the count of tenants whose rent is not set', async () => {
+    const { getCurrentRoute } = await renderDashboard({ rentNotSetCount: 1 });
+
+    await pressButton('Rent not set for 1 tenant');
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'Space', params: { screen: 'Rent' } });
   });
 
   test('opens Maintenance from the count of open requests', async () => {

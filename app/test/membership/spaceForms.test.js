@@ -13,7 +13,11 @@ import { openSpaceScreen } from './membershipFixtures';
 describe('creating a space', () => {
   const CREATE_ROUTE = 'POST /spaces';
 
-  function openForm(name, reply = ({ body }) => body) {
+  function createSpaceReply({ body }) {
+    return buildSpace({ member: landlord, ...body });
+  }
+
+  function openForm(name, reply = createSpaceReply) {
     return renderApp({ route: { name }, routes: { [CREATE_ROUTE]: reply } });
   }
 
@@ -83,7 +87,7 @@ describe('creating a space', () => {
     await enterText('Group name', 'Busan trip');
     await pressButton('Create group');
     await screen.findByText(/briefly unavailable/);
-    api.setRoutes({ [CREATE_ROUTE]: ({ body }) => body });
+    api.setRoutes({ [CREATE_ROUTE]: createSpaceReply });
 
     const request = await submitForm(api, 'Create group');
 

@@ -2,6 +2,7 @@ import { addPeriods } from '@hanjip/domain/dates';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
+import { advanceDateInBackground } from '../support/advanceDateInBackground';
 import { buildMember, buildSpace, createSpaceRoutes } from '../support/builders';
 import { buildProperty } from '../support/buildProperty';
 import { enterText, pressButton } from '../support/interactions';
@@ -40,6 +41,15 @@ describe('a tenant', () => {
     await openRentTab(sita, { charges: [buildCharge(sita)] });
 
     expect(await screen.findByText('Due in 3 days')).toBeOnTheScreen();
+  });
+
+  test('sees the days counted again when the app returns to the foreground', async () => {
+    await openRentTab(sita, { charges: [buildCharge(sita)] });
+    await screen.findByText('Due in 3 days');
+
+    await advanceDateInBackground(3);
+
+    expect(await screen.findByText('Due today')).toBeOnTheScreen();
   });
 
   test('reads a preset rejection reason as a sentence', async () => {
@@ -139,6 +149,12 @@ describe('the manager', () => {
     });
   });
 
+  test('sees the first due date of a tenant whose rent starts in a later month', async () => {
+    await openRentTab(landlord, { tenancies: [buildTenancy(sita, { startDate: '2099-01-26' })] });
+
+    expect(await screen.findByText(/^First rent due Feb 25/)).toBeOnTheScreen();
+  });
+
   test('opens the form of a tenant whose rent is not set', async () => {
     const tenancies = [buildTenancy(sita, { monthlyRentMinor: null })];
     const { getCurrentRoute } = await openRentTab(landlord, { tenancies });
@@ -172,6 +188,23 @@ test("an organiser sees their own charge above everyone else's", async () => {
   const [firstText] = screen.getAllByText(/^(Upload receipt|Sita)$/);
 
   expect(firstText).toHaveTextContent('Upload receipt');
+});
+
+test('an organiser marks their own rent as paid without a receipt', async () => {
+  const route = 'PUT /spaces/:spaceId/rent-charges/:chargeId/payment';
+  const organiser = buildMember({ name: 'Priya', isManager: true });
+  const charge = buildCharge(organiser);
+  const { api } = await openRentTab(organiser, {
+    tenancies: [buildTenancy(organiser)],
+    charges: [charge],
+    routes: { [route]: {} },
+  });
+
+  await pressButton('Mark as paid');
+  await pressButton('Yes, it’s paid');
+
+  await screen.findByText('Marked as paid');
+  expect(api.getRequests(route)[0].params.chargeId).toBe(charge.id);
 });
 
 describe('the tenancy form', () => {

@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { DayOfMonthSheet } from '../../modals/DayOfMonthSheet';
-import { getSpaceDate } from '../../utils/spaceDate';
 import { FormField, FormPickerField } from '../form';
 import { Banner, SelectField } from '../ui';
 
@@ -71,7 +71,7 @@ function NextDueBanner({ form, today, lastPeriod }) {
 export function BillScheduleFields({ form, space, bill }) {
   const { t } = useTranslation();
   const { formatPeriod } = useFormatters();
-  const today = getSpaceDate(space);
+  const today = useSpaceDate(space);
   const endPeriodOptions = listEndPeriods(today, bill?.endPeriod).map((period) => ({
     value: period,
     label: formatPeriod(period),

@@ -44,7 +44,7 @@ export function PropertyNotes({ property }) {
           icon="account-cash-outline"
           color="warning"
           text={t('dashboard.rentNotSet', { count: property.rentNotSetCount })}
-          route={['Members', { spaceId }]}
+          route={['Space', { spaceId, screen: 'Rent' }]}
         />
       )}
       {property.tenantCount === 0 && (

@@ -21,6 +21,11 @@ import {
 import { DepositEntryRow } from './DepositEntryRow';
 import { DepositFigures } from './DepositFigures';
 
+/** Prefills a new entry with the part of the agreed deposit that is still to be paid, if any. */
+function createPaymentDraft({ agreedMinor, paidMinor }) {
+  return agreedMinor > paidMinor ? { type: 'paid', amountMinor: agreedMinor - paidMinor } : {};
+}
+
 function DepositOverview({ deposit, space, isEditable }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -80,7 +85,10 @@ export function TenantDeposit({ spaceId, memberId }) {
       subtitle={isOwn ? household.space.name : household?.getMemberName(memberId)}
       floatingButton={
         isEditable && (
-          <FloatingButton label={t('deposits.addEntry')} onPress={() => openEntryForm()} />
+          <FloatingButton
+            label={t('deposits.addEntry')}
+            onPress={() => openEntryForm(createPaymentDraft(depositQuery.data))}
+          />
         )
       }
     >

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { PickerSheet } from '../../modals/PickerSheet';
 import { useShareExportMutation } from '../../queries/exports';
-import { getSpaceDate } from '../../utils/spaceDate';
 import { Button, SelectField } from '../ui';
 import { ExportCard } from './ExportCard';
 
@@ -14,7 +14,7 @@ export function RentLedgerExport({ space }) {
   const { t } = useTranslation();
   const { formatYear } = useFormatters();
   const mutation = useShareExportMutation(space, 'rent-ledger');
-  const [currentYear] = useState(() => Number(getSpaceDate(space).slice(0, 4)));
+  const currentYear = Number(useSpaceDate(space).slice(0, 4));
   const [year, setYear] = useState(currentYear);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const years = Array.from({ length: OFFERED_YEAR_COUNT }, (_, index) => currentYear - index);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { getFirstTab } from '../../utils/memberRoles';
 import { ChargeStatusBadge } from '../rent/ChargeStatusBadge';
 import { Amount, Badge, Card, CardHeading, Divider, IconTile, Text } from '../ui';
 
@@ -70,7 +71,11 @@ export function SpaceCard({ space }) {
   // To a landlord, "settled up" would read as a statement about rent.
   const hasBalance = space.role !== 'landlord' || space.netMinor !== 0;
   return (
-    <Card onPress={() => navigation.navigate('Space', { spaceId: space.id })}>
+    <Card
+      onPress={() =>
+        navigation.navigate('Space', { spaceId: space.id, screen: getFirstTab(space) })
+      }
+    >
       <CardHeading
         leading={<IconTile {...ICON_TILES_BY_KIND[space.kind]} />}
         title={space.name}

@@ -3,18 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { getSpaceDate } from '../../utils/spaceDate';
+import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { Button, ProgressRing, SummaryCard } from '../ui';
 
-function getEndDateKey(endDate, space) {
+function getEndDateKey(endDate, today) {
   if (!endDate) return 'moveOut.noEndDate';
-  return endDate < getSpaceDate(space) ? 'moveOut.movedOutOn' : 'moveOut.movingOutOn';
+  return endDate < today ? 'moveOut.movedOutOn' : 'moveOut.movingOutOn';
 }
 
 export function MoveOutSummary({ statement, household: { space, ownMember } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatFullDate } = useFormatters();
+  const today = useSpaceDate(space);
   const { memberId, endDate, deposit } = statement;
   const lineAmounts = [statement.unpaidRentMinor, deposit.heldMinor, statement.netMinor];
   const lineCount = lineAmounts.length;
@@ -46,7 +47,7 @@ export function MoveOutSummary({ statement, household: { space, ownMember } }) {
 
   return (
     <SummaryCard
-      label={t(getEndDateKey(endDate, space), {
+      label={t(getEndDateKey(endDate, today), {
         date: endDate && formatFullDate(endDate),
       })}
       title={

@@ -6,9 +6,10 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { ChargeActionSheet } from '../../modals/ChargeActionSheet';
 import { CorrectChargeSheet } from '../../modals/CorrectChargeSheet';
 import { isAwaitingPayment } from '../../utils/rentOverview';
-import { Button, Screen } from '../ui';
+import { Screen } from '../ui';
 import { ChargeCard } from './ChargeCard';
 import { ChargeManagement } from './ChargeManagement';
+import { MarkPaidButton } from './MarkPaidButton';
 import { ReceiptDecisionButtons } from './ReceiptDecisionButtons';
 import { ReceiptHistory } from './ReceiptHistory';
 import { RentAccountCard } from './RentAccountCard';
@@ -37,13 +38,7 @@ export function ChargeDetail({ household, charge, onRefresh }) {
       );
     }
     if (isOwnCharge) return uploadButton;
-    return (
-      <Button
-        label={t('rent.actions.markPaid.label')}
-        icon="cash-check"
-        onPress={() => setActiveAction('markPaid')}
-      />
-    );
+    return <MarkPaidButton household={household} charge={charge} />;
   }
 
   return (

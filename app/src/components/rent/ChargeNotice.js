@@ -2,13 +2,13 @@ import { countDaysBetween } from '@hanjip/domain/dates';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { getRejectReasonText } from '../../utils/rejectReasons';
-import { getSpaceDate } from '../../utils/spaceDate';
 import { Banner } from '../ui';
 
 function PendingNotice({ charge, household }) {
   const { t } = useTranslation();
-  const dayCount = countDaysBetween(getSpaceDate(household.space), charge.dueDate);
+  const dayCount = countDaysBetween(useSpaceDate(household.space), charge.dueDate);
 
   if (dayCount < 0) {
     const message = t('rent.notice.overdue', { count: -dayCount });

@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { AddChargeSheet } from '../../modals/AddChargeSheet';
 import { useChargesQuery } from '../../queries/charges';
 import { combineQueries } from '../../queries/combineQueries';
 import { useTenanciesQuery } from '../../queries/tenancies';
 import { buildManagerRows } from '../../utils/rentOverview';
-import { getSpaceDate } from '../../utils/spaceDate';
 import { ListSkeleton } from '../skeletons';
 import { RentAccountSection } from '../spaceSettings/RentAccountSection';
 import { EmptyState, List, QueryState } from '../ui';
@@ -37,7 +37,7 @@ function NoTenantsState({ spaceId }) {
 export function ManagerRentView({ household, selectedPeriod, onSelectPeriod }) {
   const { t } = useTranslation();
   const { space, ownMember } = household;
-  const currentPeriod = getPeriod(getSpaceDate(space));
+  const currentPeriod = getPeriod(useSpaceDate(space));
   const period = selectedPeriod ?? currentPeriod;
   const [tenancyToCharge, setTenancyToCharge] = useState(null);
 

@@ -2,14 +2,14 @@ import { getRentTerms, previewTermsChange } from '@hanjip/domain/rentSchedule';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { getSpaceDate } from '../../utils/spaceDate';
+import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { Banner } from '../ui';
 
 /** States what saving `request`, a valid tenancy request, does to the tenant's charges. */
 export function NextChargePreview({ space, tenancy, charges, request }) {
   const { t } = useTranslation();
   const { formatMoney, formatFullDate, formatPeriod } = useFormatters();
-  const today = getSpaceDate(space);
+  const today = useSpaceDate(space);
   const { nextCharge, voidedPeriods } = previewTermsChange({
     previousTerms: getRentTerms(tenancy, space.rentDay),
     terms: getRentTerms({ ...tenancy, ...request }, space.rentDay),

@@ -4,11 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { useChargesQuery } from '../../queries/charges';
 import { combineQueries } from '../../queries/combineQueries';
 import { useTenanciesQuery } from '../../queries/tenancies';
 import { findFeaturedCharge } from '../../utils/rentOverview';
-import { getSpaceDate } from '../../utils/spaceDate';
 import { List, ListRow, QueryState } from '../ui';
 import { ChargeStatusBadge } from './ChargeStatusBadge';
 import { LeaseSummary } from './LeaseSummary';
@@ -36,6 +36,7 @@ function MonthRow({ space, charge }) {
 function TenantRentList({ household, charges, tenancy, onRefresh }) {
   const { t } = useTranslation();
   const { space } = household;
+  const today = useSpaceDate(space);
   const featuredCharge = findFeaturedCharge(charges);
   const otherCharges = charges.filter((charge) => charge !== featuredCharge);
   const closedCharges = otherCharges.filter((charge) => !isChargeUnpaid(charge));
@@ -47,7 +48,7 @@ function TenantRentList({ household, charges, tenancy, onRefresh }) {
       terms: getRentTerms(tenancy, space.rentDay),
       charges,
       nextChargePeriod: tenancy.nextChargePeriod,
-      today: getSpaceDate(space),
+      today,
     });
   const hasCharges = charges.length > 0;
   const noChargesState = (

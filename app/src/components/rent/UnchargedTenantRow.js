@@ -1,4 +1,4 @@
-import { calculateCharge, getRentTerms } from '@hanjip/domain/rentSchedule';
+import { findUpcomingCharge, getRentTerms } from '@hanjip/domain/rentSchedule';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -29,16 +29,16 @@ export function UnchargedTenantRow({ household, tenancy, period, onAddCharge }) 
     );
   }
 
-  const scheduledCharge =
-    period >= nextChargePeriod && calculateCharge(getRentTerms(tenancy, space.rentDay), period);
-  if (scheduledCharge) {
+  const terms = getRentTerms(tenancy, space.rentDay);
+  const firstCharge = findUpcomingCharge({ terms, charges: [], nextChargePeriod: period });
+  if (firstCharge?.period === period && period >= nextChargePeriod) {
     return (
       <ListRow
         {...rowProps}
-        subtitle={t('rent.dueOn', { date: formatDate(scheduledCharge.dueDate) })}
+        subtitle={t('rent.dueOn', { date: formatDate(firstCharge.dueDate) })}
         trailing={
           <>
-            <Amount amountMinor={scheduledCharge.amountMinor} currency={space.currency} />
+            <Amount amountMinor={firstCharge.amountMinor} currency={space.currency} />
             <Badge label={t('rent.scheduled')} icon="calendar-outline" />
           </>
         }
@@ -50,7 +50,11 @@ export function UnchargedTenantRow({ household, tenancy, period, onAddCharge }) 
   return (
     <ListRow
       {...rowProps}
-      subtitle={t('rent.notCharged')}
+      subtitle={
+        firstCharge?.period > period
+          ? t('rent.firstDueOn', { date: formatDate(firstCharge.dueDate) })
+          : t('rent.notCharged')
+      }
       trailing={<Badge label={t('rent.addCharge')} icon="plus" />}
       onPress={onAddCharge}
     />

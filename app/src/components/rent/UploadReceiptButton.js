@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../ui';
 
 /** For the member's own unpaid charge. */
-export function UploadReceiptButton({ spaceId, charge }) {
+export function UploadReceiptButton({ spaceId, charge, isSecondary = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const labelsByStatus = {
@@ -17,7 +17,7 @@ export function UploadReceiptButton({ spaceId, charge }) {
     <Button
       label={labelsByStatus[charge.status]}
       icon="camera-outline"
-      variant={charge.status === 'submitted' ? 'secondary' : 'primary'}
+      variant={isSecondary || charge.status === 'submitted' ? 'secondary' : 'primary'}
       onPress={() => navigation.navigate('ReceiptUpload', { spaceId, chargeId: charge.id })}
     />
   );

@@ -1,6 +1,8 @@
 import { getLocalDate } from '@hanjip/domain/dates';
 
+import { useCurrentTime } from './useCurrentTime';
+
 /** Returns today's YYYY-MM-DD date in the time zone of `space`, by which rent and bills fall due. */
-export function getSpaceDate(space) {
-  return getLocalDate(new Date(), space.timeZone);
+export function useSpaceDate(space) {
+  return getLocalDate(useCurrentTime(), space.timeZone);
 }
