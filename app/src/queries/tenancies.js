@@ -12,10 +12,13 @@ export function useTenanciesQuery(spaceId) {
   });
 }
 
+/** Never cached: the form saves every field, so outdated values would overwrite the lease. */
 export function useTenancyQuery(spaceId, memberId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'tenancies', memberId),
     queryFn: () => apiClient.get(`/spaces/${spaceId}/members/${memberId}/tenancy`),
+    gcTime: 0,
+    meta: { isPersisted: false },
   });
 }
 

@@ -271,6 +271,23 @@ describe('the tenancy form', () => {
     });
   });
 
+  test('shows the saved rent when it is opened again', async () => {
+    const { api, navigate, getCurrentRoute } = await openTenancyForm();
+    const { name, params } = getCurrentRoute();
+    await enterRent('500000');
+    const savedTenancy = buildTenancy({ id: params.memberId }, { monthlyRentMinor: 500_000 });
+    await pressButton('Save');
+    await screen.findByText('Lease saved');
+    await waitFor(() =>
+      expect(screen.queryByLabelText('Monthly rent', { includeHiddenElements: true })).toBeNull(),
+    );
+    api.setRoutes(createRentRoutes({ tenancies: [savedTenancy] }));
+
+    await navigate(name, params);
+
+    expect(await screen.findByLabelText('Monthly rent')).toHaveDisplayValue('500,000');
+  });
+
   test('removes an end date', async () => {
     const { api } = await openTenancyForm({ endDate: '2099-12-31' });
 
