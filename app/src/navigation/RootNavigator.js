@@ -1,5 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AccountServices } from '../components/AccountServices';
@@ -8,6 +8,9 @@ import { useSessionStore } from '../stores/sessionStore';
 import { FIRST_PROFILE_SCREENS, SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS } from './screens';
 
 const Stack = createStackNavigator();
+
+// Without an animation the stack also turns off the iOS back swipe, unless it is asked for.
+const REDUCED_MOTION_OPTIONS = { animation: 'none', gestureEnabled: Platform.OS === 'ios' };
 
 function selectScreens({ token, profile }) {
   if (!token) return SIGNED_OUT_SCREENS;
@@ -26,7 +29,7 @@ export function RootNavigator() {
         screenOptions={{
           headerShown: false,
           cardStyle: styles.card,
-          ...(isMotionReduced && { animation: 'none' }),
+          ...(isMotionReduced && REDUCED_MOTION_OPTIONS),
         }}
       >
         {Object.entries(screens).map(([name, component]) => (
