@@ -2,7 +2,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildProperty } from '../support/buildProperty';
 import { enterText, pressButton } from '../support/interactions';
-import { landlord } from '../support/members';
 import { renderApp } from '../support/renderApp';
 import { createErrorReply } from '../support/startApiStub';
 import { buildTenancy, createRentRoutes } from './rentFixtures';
