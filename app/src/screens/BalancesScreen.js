@@ -49,6 +49,7 @@ export function BalancesScreen({ navigation, route }) {
                   <BalanceSummary
                     household={household}
                     balances={balances}
+                    canSimplify={hasLedgerEntries(balances)}
                     onSimplify={() => setIsSimplifyOpen(true)}
                     onRecordPayment={() => navigation.navigate('RecordPayment', { spaceId })}
                   />

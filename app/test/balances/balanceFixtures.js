@@ -51,6 +51,6 @@ export function renderLedgerScreen(name, { params, routes } = {}) {
 
 export async function renderBalancesTab(routes) {
   const app = await renderLedgerScreen('Space', { params: { screen: 'Balances' }, routes });
-  await screen.findByText('Simplify');
+  await screen.findByText('Record payment');
   return app;
 }

@@ -66,6 +66,12 @@ describe('the Balances tab', () => {
     }
   });
 
+  test('offers no Simplify before the first expense', async () => {
+    await renderBalancesTab({ [BALANCES_ROUTE]: buildBalances([0, 0, 0, 0]) });
+
+    expect(screen.queryByRole('button', { name: 'Simplify' })).toBeNull();
+  });
+
   test('shows the empty state before the first expense', async () => {
     await renderBalancesTab({ [BALANCES_ROUTE]: buildBalances([0, 0, 0, 0]) });
 

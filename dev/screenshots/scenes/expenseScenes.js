@@ -27,6 +27,11 @@ async function queueExpense(context) {
   await pressButton(context, 'expenses.save');
 }
 
+async function openQueuedExpense(context) {
+  await queueExpense(context);
+  await context.page.getByText(await context.translate('expenses.pendingSync')).click();
+}
+
 export const expenseScenes = [
   { name: 'expenses', account: 'sita', show: openExpensesTab },
   {
@@ -112,6 +117,23 @@ export const expenseScenes = [
     async show(context) {
       await openNewestExpense(context);
       await pressButton(context, 'expenses.delete');
+    },
+  },
+  {
+    name: 'expense-edit',
+    account: 'landlord',
+    async show(context) {
+      await openNewestExpense(context);
+      await pressButton(context, 'expenses.edit');
+    },
+  },
+  { name: 'expense-queued-detail', account: 'sita', show: openQueuedExpense },
+  {
+    name: 'expense-queued-edit',
+    account: 'sita',
+    async show(context) {
+      await openQueuedExpense(context);
+      await pressButton(context, 'expenses.edit');
     },
   },
   {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { findNetMinor } from '../../utils/balances';
 import { Button, SummaryCard } from '../ui';
 
-export function BalanceSummary({ household, balances, onSimplify, onRecordPayment }) {
+export function BalanceSummary({ household, balances, canSimplify, onSimplify, onRecordPayment }) {
   const { t } = useTranslation();
   const netMinor = findNetMinor(balances, household.ownMember.id);
 
@@ -20,13 +20,15 @@ export function BalanceSummary({ household, balances, onSimplify, onRecordPaymen
       currency={household.space.currency}
       actions={
         <>
-          <Button
-            label={t('simplify.title')}
-            icon="auto-fix"
-            size="small"
-            onPress={onSimplify}
-            style={styles.action}
-          />
+          {canSimplify && (
+            <Button
+              label={t('simplify.title')}
+              icon="auto-fix"
+              size="small"
+              onPress={onSimplify}
+              style={styles.action}
+            />
+          )}
           <Button
             label={t('payments.record')}
             variant="onDark"

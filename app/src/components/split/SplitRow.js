@@ -69,7 +69,7 @@ export const SplitRow = memo(function SplitRow({
               <Text variant="bodyStrong" numberOfLines={1}>
                 {name}
               </Text>
-              {(!isIncluded || shareMinor > 0) && (
+              {(!isIncluded || (splitMode !== 'custom' && shareMinor > 0)) && (
                 <Text variant="caption" color="textSecondary">
                   {isIncluded ? formatMoney(shareMinor, currency) : t('split.notIncluded')}
                 </Text>
