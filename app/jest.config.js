@@ -13,6 +13,8 @@ function createProject(platform) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/support/mockNativeModules.js',
     ],
+    // Reading a global through Jest's sandbox is slow; these become local variables instead.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'String'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpTests.js'],
     moduleNameMapper: {
       // Tests send real HTTP, and Jest has no XMLHttpRequest.

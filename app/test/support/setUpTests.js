@@ -27,3 +27,6 @@ afterEach(() => {
   const messages = consoleMessages.splice(0);
   expect(messages.filter((message) => !LIBRARY_WARNING_PATTERN.test(message))).toEqual([]);
 });
+
+// React captures a stack for every element in development, and Jest raises the depth to 100.
+Error.stackTraceLimit = 10;
