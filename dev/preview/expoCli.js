@@ -9,7 +9,8 @@ const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 export function spawnExpoCli(cliArguments, { workspace = 'dev', environment } = {}) {
   return spawn(process.execPath, [EXPO_CLI_PATH, ...cliArguments], {
     cwd: fileURLToPath(new URL(`../../${workspace}`, import.meta.url)),
-    stdio: ['ignore', 'inherit', 'inherit'],
+    // Standard output is left to the caller: the benchmark prints its tables there.
+    stdio: ['ignore', process.stderr, process.stderr],
     env: {
       ...process.env,
       EXPO_OFFLINE: '1',

@@ -9,9 +9,9 @@ const STORAGE_KEY = 'hanjip.queryCache';
 const CACHE_VERSION = 1;
 // On Android, AsyncStorage holds 6 MB in total and cannot read a row over 2 MB.
 export const MAX_CACHE_BYTES = 4_000_000;
-const MAX_ROW_BYTES = 1_900_000;
+const ROW_CHARACTER_COUNT = 500_000;
 
-/** Writes JSON Lines: a header, then the most recently fetched queries that fit the size limits. */
+/** Writes JSON Lines: a header, then the most recently fetched queries that fit MAX_CACHE_BYTES. */
 function serialize({ clientState, ...header }) {
   const encoder = new TextEncoder();
   const queries = [...clientState.queries].sort(
@@ -23,7 +23,7 @@ function serialize({ clientState, ...header }) {
     const state = { ...query.state, status: 'success', error: null, fetchFailureReason: null };
     const line = JSON.stringify({ ...query, state });
     const byteCount = encoder.encode(line).length;
-    if (byteCount > MAX_ROW_BYTES || totalBytes + byteCount > MAX_CACHE_BYTES) continue;
+    if (totalBytes + byteCount > MAX_CACHE_BYTES) continue;
     totalBytes += byteCount;
     lines.push(line);
   }
@@ -39,18 +39,27 @@ async function getRowKeys(key) {
   return (await AsyncStorage.getAllKeys()).filter((rowKey) => rowKey.startsWith(`${key}.`)).sort();
 }
 
-/** Stores each line of a value in its own AsyncStorage row. */
+/** Cuts before a comma, so that no row ends inside a surrogate pair. */
+function splitIntoRows(text) {
+  const endIndex = text.indexOf(',', ROW_CHARACTER_COUNT);
+  if (endIndex === -1) return [text];
+  return [text.slice(0, endIndex), ...splitIntoRows(text.slice(endIndex))];
+}
+
+/** Stores one value across several AsyncStorage rows. */
 const rowStorage = {
   async getItem(key) {
     const rows = await AsyncStorage.multiGet(await getRowKeys(key));
-    return rows.map(([, line]) => line).join('\n');
+    return rows.map(([, row]) => row).join('');
   },
   async setItem(key, text) {
-    const rows = text
-      .split('\n')
-      .map((line, index) => [`${key}.${String(index).padStart(6, '0')}`, line]);
-    await AsyncStorage.multiSet(rows);
-    await AsyncStorage.multiRemove((await getRowKeys(key)).slice(rows.length));
+    const rows = splitIntoRows(text).map((row, index) => [
+      `${key}.${String(index).padStart(3, '0')}`,
+      row,
+    ]);
+    // Surplus rows are emptied in the same write, so that a restart never reads a stale tail.
+    const surplusRows = (await getRowKeys(key)).slice(rows.length).map((rowKey) => [rowKey, '']);
+    await AsyncStorage.multiSet([...rows, ...surplusRows]);
   },
   async removeItem(key) {
     await AsyncStorage.multiRemove(await getRowKeys(key));

@@ -65,6 +65,16 @@ test('never shows the cache to another account', async () => {
   expect(await readStoredText()).not.toContain('Water');
 });
 
+test('restores a query that is larger than one Android row', async () => {
+  const { restart } = await openExpensesTab();
+  const items = Array.from({ length: 100_000 }, (_, index) => `\u{1F3E0} expense number ${index}`);
+  queryClient.setQueryData(['large'], items);
+  await waitUntilStored('expense number 99999');
+  await restart();
+
+  expect(queryClient.getQueryData(['large'])).toEqual(items);
+});
+
 test('stores the newest queries within the size limit', async () => {
   await openExpensesTab();
   for (let index = 0; index < 10; index += 1) {

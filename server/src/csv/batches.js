@@ -14,7 +14,7 @@ export async function* iterateBatches(items) {
 export async function mapInBatches(items, mapItem) {
   const results = [];
   for await (const batch of iterateBatches(items)) {
-    results.push(...batch.map((item) => mapItem(item)));
+    results.push(...batch.map((item, index) => mapItem(item, results.length + index)));
   }
   return results;
 }

@@ -47,9 +47,11 @@ async function storePeople(transaction, { space, now }, people) {
 async function storeExpenses(transaction, { space, member, now }, entries) {
   const members = await listMembers(transaction, space.id);
   const memberOrders = new Map(members.map(({ id, memberOrder }) => [id, memberOrder]));
-  const expenses = await mapInBatches(entries, (entry) => ({
+  // Ascending ids keep consecutive inserts on the same index pages.
+  const ids = entries.map(() => randomUUID()).sort();
+  const expenses = await mapInBatches(entries, (entry, index) => ({
     ...entry,
-    id: randomUUID(),
+    id: ids[index],
     splitMode: detectSplitMode(entry, memberOrders),
   }));
 
