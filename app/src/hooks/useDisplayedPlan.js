@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useSettlementPlanQuery } from '../queries/settlements';
+import { useSettlementPlanQuery } from '../queries/settlementPlan';
 
 /**
  * Returns the `query` of the settlement plan to display. It follows settlements as they happen, but when the

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../hooks/useFormatters';
@@ -16,15 +16,6 @@ export function useSettlementsQuery(spaceId) {
   return usePagedQuery({
     queryKey: getSpaceQueryKey(spaceId, 'settlements'),
     path: `/spaces/${spaceId}/settlements`,
-  });
-}
-
-/** The request is a POST because it stores a plan, but repeating it is as safe as a read. */
-export function useSettlementPlanQuery(spaceId) {
-  return useQuery({
-    queryKey: getSpaceQueryKey(spaceId, 'settlementPlan'),
-    queryFn: () => apiClient.post(`/spaces/${spaceId}/settlement-plan`),
-    staleTime: 0,
   });
 }
 
