@@ -2,11 +2,12 @@ import { z } from 'zod';
 
 import {
   amountMinorSchema,
+  currencyShape,
   dayOfMonthSchema,
   describeIssue,
   idSchema,
   periodSchema,
-  versionSchema,
+  versionedEditShape,
 } from './commonSchemas.js';
 import {
   expenseCategorySchema,
@@ -22,6 +23,7 @@ const billShape = {
   category: expenseCategorySchema,
   dueDay: dayOfMonthSchema,
   endPeriod: periodSchema.nullable().default(null),
+  ...currencyShape,
   ...splitShape,
 };
 
@@ -42,7 +44,7 @@ export const createBillSchema = z
   .superRefine(validateBillSplit);
 
 export const updateBillSchema = z
-  .object({ version: versionSchema, ...billShape })
+  .object({ ...versionedEditShape, ...billShape })
   .superRefine(validateBillSplit);
 
 export const billPeriodSchema = z.object({ period: periodSchema });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_AMOUNT_MINOR, normalizeDigits } from '../money.js';
+import { CURRENCY_CODES, MAX_AMOUNT_MINOR, normalizeDigits } from '../money.js';
 
 const SUPPORTED_YEAR = /^(19|20|21)\d\d-/;
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
@@ -27,6 +27,11 @@ export const amountMinorSchema = nonNegativeAmountMinorSchema.refine(
   describeIssue('amount_not_positive', 'Amount must be greater than 0'),
 );
 
+export const currencySchema = z.enum(CURRENCY_CODES);
+
+/** The currency that a write's amounts were entered in, which must still be the space's. */
+export const currencyShape = { currency: currencySchema.optional() };
+
 function hasSupportedYear(text) {
   return SUPPORTED_YEAR.test(text);
 }
@@ -44,6 +49,9 @@ export const dayOfMonthSchema = z.int().min(1).max(31);
 
 /** The version that an edit is based on. */
 export const versionSchema = z.int32().positive();
+
+/** `editId` is the same in every retry and correction of one edit. */
+export const versionedEditShape = { version: versionSchema, editId: idSchema.optional() };
 
 /** PostgreSQL rejects NUL in text, and a lone surrogate has no UTF-8 encoding. */
 function isStorableText(text) {

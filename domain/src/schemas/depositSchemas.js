@@ -3,6 +3,7 @@ import {
   amountMinorSchema,
   calendarDateSchema,
   createTextSchema,
+  currencyShape,
   describeIssue,
   idSchema,
 } from './commonSchemas.js';
@@ -16,6 +17,7 @@ export const depositEntrySchema = z
     amountMinor: amountMinorSchema,
     note: createTextSchema({ min: 0, max: MAX_DEPOSIT_NOTE_LENGTH }).default(''),
     date: calendarDateSchema,
+    ...currencyShape,
   })
   .refine((entry) => entry.type !== 'deduction' || entry.note !== '', {
     path: ['note'],

@@ -7,10 +7,12 @@ import {
   amountMinorSchema,
   calendarDateSchema,
   createTextSchema,
+  currencyShape,
   describeIssue,
   idSchema,
   nonNegativeAmountMinorSchema,
   periodSchema,
+  versionedEditShape,
   versionSchema,
 } from './commonSchemas.js';
 
@@ -83,6 +85,7 @@ const expenseShape = {
   amountMinor: amountMinorSchema,
   category: expenseCategorySchema,
   expenseDate: calendarDateSchema,
+  ...currencyShape,
   ...splitShape,
 };
 
@@ -91,11 +94,12 @@ export const createExpenseSchema = z
   .superRefine(validateSplit);
 
 export const updateExpenseSchema = z
-  .object({ version: versionSchema, ...expenseShape })
+  .object({ ...versionedEditShape, ...expenseShape })
   .superRefine(validateSplit);
 
 export const deleteExpenseSchema = z.object({
   version: z.union([versionSchema, z.string().transform(Number).pipe(versionSchema)]).optional(),
+  editId: versionedEditShape.editId,
 });
 
 export const expenseFilterSchema = z.object({

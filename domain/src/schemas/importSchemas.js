@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema } from './commonSchemas.js';
+import { currencyShape, idSchema } from './commonSchemas.js';
 
 function parseJson(text, context) {
   try {
@@ -19,4 +19,5 @@ export const createImportSchema = z.object({
   id: idSchema,
   isDryRun: z.stringbool().default(false),
   memberMapping: z.string().transform(parseJson).pipe(memberMappingSchema).default({}),
+  ...currencyShape,
 });

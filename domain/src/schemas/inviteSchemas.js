@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { extractInviteCode, INVITE_CODE_LENGTH } from '../inviteCodes.js';
 import {
   calendarDateSchema,
+  currencyShape,
   describeIssue,
   idSchema,
   nonNegativeAmountMinorSchema,
@@ -29,4 +30,5 @@ export const createPersonalInviteSchema = z.object({
   depositAgreedMinor: nonNegativeAmountMinorSchema.nullable().default(null),
   startDate: calendarDateSchema.nullable().default(null),
   guestMemberId: idSchema.nullable().default(null),
+  ...currencyShape,
 });

@@ -4,6 +4,7 @@ import {
   amountMinorSchema,
   calendarDateSchema,
   createTextSchema,
+  currencyShape,
   dayOfMonthSchema,
   describeIssue,
   idSchema,
@@ -18,6 +19,7 @@ export const tenancySchema = z
     startDate: calendarDateSchema,
     endDate: calendarDateSchema.nullable().default(null),
     rentDay: dayOfMonthSchema.nullable().default(null),
+    ...currencyShape,
   })
   .refine(({ startDate, endDate }) => endDate === null || startDate <= endDate, {
     path: ['endDate'],
@@ -27,6 +29,7 @@ export const tenancySchema = z
 export const correctChargeSchema = z.object({
   amountMinor: amountMinorSchema,
   dueDate: calendarDateSchema,
+  ...currencyShape,
 });
 
 export const createChargeSchema = z.object({
@@ -35,6 +38,7 @@ export const createChargeSchema = z.object({
   period: periodSchema,
   amountMinor: amountMinorSchema,
   dueDate: calendarDateSchema.optional(),
+  ...currencyShape,
 });
 
 export const uploadReceiptSchema = z.object({ id: idSchema });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { amountMinorSchema, describeIssue, idSchema } from './commonSchemas.js';
+import { amountMinorSchema, currencyShape, describeIssue, idSchema } from './commonSchemas.js';
 
 export const createSettlementSchema = z
   .object({
@@ -9,6 +9,7 @@ export const createSettlementSchema = z
     toMemberId: idSchema,
     amountMinor: amountMinorSchema,
     transferId: idSchema.nullish(),
+    ...currencyShape,
   })
   .refine(({ fromMemberId, toMemberId }) => fromMemberId !== toMemberId, {
     path: ['toMemberId'],

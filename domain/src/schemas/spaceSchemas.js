@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { CURRENCY_CODES } from '../money.js';
 import {
   bankDetailsSchema,
   createTextSchema,
+  currencySchema,
   dayOfMonthSchema,
   describeIssue,
   idSchema,
@@ -31,7 +31,6 @@ export function isValidTimeZone(timeZone) {
 }
 
 const nameSchema = createTextSchema({ max: MAX_SPACE_NAME_LENGTH });
-const currencySchema = z.enum(CURRENCY_CODES);
 const reminderLeadDaysSchema = z.int().min(0).max(MAX_REMINDER_LEAD_DAYS);
 const timeZoneSchema = z
   .string()
