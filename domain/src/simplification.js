@@ -117,3 +117,12 @@ export function doTransfersSettleBalances(transfers, balances) {
   }
   return [...netsByMemberId.values()].every((netMinor) => netMinor === 0);
 }
+
+/** Returns whether two transfers or payments have the same sender, receiver and amount. */
+export function isSamePayment(first, second) {
+  return (
+    first.fromMemberId === second.fromMemberId &&
+    first.toMemberId === second.toMemberId &&
+    first.amountMinor === second.amountMinor
+  );
+}

@@ -9,6 +9,7 @@ export const createSettlementSchema = z
     toMemberId: idSchema,
     amountMinor: amountMinorSchema,
     transferId: idSchema.nullish(),
+    allowsOutdatedTransfer: z.boolean().optional(),
     ...currencyShape,
   })
   .refine(({ fromMemberId, toMemberId }) => fromMemberId !== toMemberId, {

@@ -2,7 +2,7 @@ import { executeStatement, queryRow, queryRows } from '../../database/queries.js
 
 const SETTLEMENT_COLUMNS = `
   id, space_id, sequence_number, from_member AS from_member_id, to_member AS to_member_id,
-  amount_minor, settled_at, recorded_by AS recorded_by_member_id, deleted_at`;
+  amount_minor, transfer_id, settled_at, recorded_by AS recorded_by_member_id, deleted_at`;
 
 export function findSettlement(database, spaceId, settlementId) {
   return queryRow(

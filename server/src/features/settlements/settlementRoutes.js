@@ -5,8 +5,9 @@ import { z } from 'zod';
 import { sendCreateResult } from '../../http/idempotency.js';
 import { buildPage, createCursorSchema } from '../../http/pagination.js';
 import { parseId, parseInput } from '../../http/validation.js';
+import { getOrCreatePlan } from './settlementPlanService.js';
 import { listSettlements } from './settlementQueries.js';
-import { createSettlement, getOrCreatePlan, undoSettlement } from './settlementService.js';
+import { createSettlement, undoSettlement } from './settlementService.js';
 
 const PAGE_SIZE = 20;
 

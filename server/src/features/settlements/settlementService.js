@@ -1,34 +1,15 @@
 import { canChangeSettlement } from '@hanjip/domain/ledgerPermissions';
-import { doTransfersSettleBalances, simplifyDebts } from '@hanjip/domain/simplification';
 
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { withSpaceLock } from '../../http/permissions.js';
 import { publishEvent } from '../../realtime/events.js';
 import { insertActivity } from '../activities/activityQueries.js';
-import { listBalances } from '../balances/balanceQueries.js';
 import { assertNoneDeparted, resolveMembers } from '../balances/ledgerMembers.js';
 import { listMembers } from '../members/memberQueries.js';
 import { notifyMembers } from '../notifications/notificationService.js';
-import { findPlan, replacePlan } from './settlementPlanQueries.js';
-import {
-  findSettlement,
-  findTransferSettlement,
-  insertSettlement,
-  markSettlementDeleted,
-} from './settlementQueries.js';
-
-/** Returns the stored plan while its unsettled transfers settle the balances, else a new one. */
-export function getOrCreatePlan({ pool }, membership) {
-  return withSpaceLock(pool, membership, async (transaction, { space, member }) => {
-    const balances = await listBalances(transaction, space.id);
-    const storedPlan = await findPlan(transaction, space.id, member.id);
-    if (storedPlan && doTransfersSettleBalances(storedPlan.transfers, balances)) return storedPlan;
-
-    await replacePlan(transaction, space.id, simplifyDebts(balances));
-    return findPlan(transaction, space.id, member.id);
-  });
-}
+import { resolveTransferId } from './settlementPlanService.js';
+import { findSettlement, insertSettlement, markSettlementDeleted } from './settlementQueries.js';
 
 async function assertSettlementChangeable(transaction, { space, member }, settlement) {
   const [sender, receiver] = resolveMembers(await listMembers(transaction, space.id), [
@@ -37,30 +18,6 @@ async function assertSettlementChangeable(transaction, { space, member }, settle
   ]);
   if (!canChangeSettlement(member, { sender, receiver })) throw new ApiError('forbidden');
   assertNoneDeparted([sender, receiver]);
-}
-
-/**
- * Returns the id of the planned transfer that `input` settles, if any. A payment without a
- * `transferId` settles a transfer with the same members and amount, so the plan stays as it is.
- */
-async function resolveTransferId(transaction, { space, member }, input) {
-  const plan = await findPlan(transaction, space.id, member.id);
-  const transfer = plan?.transfers.find(
-    ({ fromMemberId, toMemberId, amountMinor }) =>
-      fromMemberId === input.fromMemberId &&
-      toMemberId === input.toMemberId &&
-      amountMinor === input.amountMinor,
-  );
-  if (!input.transferId) return transfer?.id;
-
-  if (await findTransferSettlement(transaction, space.id, input.transferId)) {
-    throw new ApiError('transfer_already_settled');
-  }
-  const isCurrent =
-    transfer?.id === input.transferId &&
-    doTransfersSettleBalances(plan.transfers, await listBalances(transaction, space.id));
-  if (!isCurrent) throw new ApiError('transfer_outdated');
-  return transfer.id;
 }
 
 /** Adds the change to the activity list, publishes it and notifies the sender and the receiver. */
