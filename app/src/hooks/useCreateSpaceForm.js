@@ -2,6 +2,7 @@ import { createSpaceSchema, SPACE_DEFAULTS } from '@hanjip/domain/schemas/spaceS
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useCloseScreen } from '../components/form';
 import { useCreateSpaceMutation } from '../queries/spaces';
 import { showSuccess } from '../services/feedback';
 import { getFirstTab } from '../utils/memberRoles';
@@ -10,21 +11,20 @@ import { useClientId } from './useClientId';
 import { useRequestForm } from './useRequestForm';
 
 /** Replaces the form with the new space, and opens its invite code on top of it. */
-function openNewSpace(navigation, { id: spaceId, member }) {
-  navigation.dispatch((state) => {
-    const routes = [
-      ...state.routes.slice(0, -1),
-      { name: 'Space', params: { spaceId, screen: getFirstTab(member) } },
-      { name: 'Members', params: { spaceId, isInviteCodeOpen: true } },
-    ];
-    return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
-  });
+function createOpenSpaceAction(stack, { id: spaceId, member }) {
+  const routes = [
+    ...stack.routes.slice(0, -1),
+    { name: 'Space', params: { spaceId, screen: getFirstTab(member) } },
+    { name: 'Members', params: { spaceId, isInviteCodeOpen: true } },
+  ];
+  return CommonActions.reset({ ...stack, routes, index: routes.length - 1 });
 }
 
 /** `parseFields(parser)` converts the typed text of the fields that `defaultValues` adds. */
 export function useCreateSpaceForm({ kind, defaultValues, parseFields }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const id = useClientId();
   const mutation = useCreateSpaceMutation();
 
@@ -40,7 +40,7 @@ export function useCreateSpaceForm({ kind, defaultValues, parseFields }) {
     async onSubmit(request) {
       const space = await mutation.mutateAsync(request);
       showSuccess(t('spaceForm.created', { name: space.name }));
-      openNewSpace(navigation, space);
+      closeScreen({ nextAction: createOpenSpaceAction(navigation.getState(), space) });
     },
   });
 }

@@ -1,8 +1,8 @@
 import { getHeldChangeMinor } from '@hanjip/domain/deposits';
 import { createDepositEntrySchema } from '@hanjip/domain/schemas/depositSchemas';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useCloseScreen } from '../components/form';
 import { useSaveDepositEntryMutation } from '../queries/deposits';
 import { showSuccess } from '../services/feedback';
 import { toAmountInput } from '../utils/amountInput';
@@ -17,7 +17,7 @@ import { useRequestForm } from './useRequestForm';
  */
 export function useDepositEntryForm({ space, deposit, draft }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { formatMoney } = useFormatters();
   const clientId = useClientId();
   const id = draft.id ?? clientId;
@@ -57,7 +57,7 @@ export function useDepositEntryForm({ space, deposit, draft }) {
     async onSubmit(entry) {
       await mutation.mutateAsync(entry);
       showSuccess(t('deposits.form.saved'));
-      navigation.goBack();
+      closeScreen();
     },
   });
 

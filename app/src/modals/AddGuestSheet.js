@@ -1,7 +1,7 @@
 import { createGuestSchema } from '@hanjip/domain/schemas/memberSchemas';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField, SubmitButton } from '../components/form';
+import { FormTextField, SubmitButton, useCloseSheet } from '../components/form';
 import { useClientId } from '../hooks/useClientId';
 import { useRequestForm } from '../hooks/useRequestForm';
 import { useAddGuestMutation } from '../queries/members';
@@ -9,8 +9,9 @@ import { showSuccess } from '../services/feedback';
 import { submitForm } from '../utils/submitForm';
 import { Sheet } from './Sheet';
 
-function GuestForm({ spaceId, onAdded }) {
+function GuestForm({ spaceId, onClose }) {
   const { t } = useTranslation();
+  const closeSheet = useCloseSheet(onClose);
   const id = useClientId();
   const mutation = useAddGuestMutation(spaceId);
   const form = useRequestForm({
@@ -20,7 +21,7 @@ function GuestForm({ spaceId, onAdded }) {
     async onSubmit(request) {
       await mutation.mutateAsync(request);
       showSuccess(t('members.guestAdded', { name: request.name }));
-      onAdded();
+      closeSheet();
     },
   });
 
@@ -49,7 +50,7 @@ export function AddGuestSheet({ isOpen, onClose, spaceId }) {
       title={t('members.addGuest')}
       subtitle={t('members.addGuestHint')}
     >
-      <GuestForm spaceId={spaceId} onAdded={onClose} />
+      <GuestForm spaceId={spaceId} onClose={onClose} />
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useCloseSheet } from '../components/form';
 import { CHARGE_ACTION_APPEARANCES } from '../config/chargeActions';
 import { useFormatters } from '../hooks/useFormatters';
 import { useChargeActionMutation } from '../queries/charges';
@@ -11,6 +12,7 @@ const DESTRUCTIVE_ACTIONS = ['undoPayment', 'void'];
 /** Confirms and runs `action`: markPaid, undoPayment, void or restore. */
 export function ChargeActionSheet({ action, household, charge, onClose }) {
   const { t } = useTranslation();
+  const closeSheet = useCloseSheet(onClose);
   const { formatMoney, formatPeriod } = useFormatters();
   const mutation = useChargeActionMutation({
     spaceId: household.space.id,
@@ -18,7 +20,7 @@ export function ChargeActionSheet({ action, household, charge, onClose }) {
     action,
     onSuccess() {
       showSuccess(t(`rent.actions.${action}.done`));
-      onClose();
+      closeSheet();
     },
   });
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormAmountField, FormDateField, SubmitButton } from '../components/form';
+import { FormAmountField, FormDateField, SubmitButton, useCloseSheet } from '../components/form';
 import { useFormatters } from '../hooks/useFormatters';
 import { useRequestForm } from '../hooks/useRequestForm';
 import { toAmountInput } from '../utils/amountInput';
@@ -20,6 +20,7 @@ export function ChargeFormSheet({
   onClose,
 }) {
   const { t } = useTranslation();
+  const closeSheet = useCloseSheet(onClose);
   const { formatPeriod } = useFormatters();
   const { currency } = household.space;
   const form = useRequestForm({
@@ -35,7 +36,7 @@ export function ChargeFormSheet({
     }),
     async onSubmit(request) {
       await onSubmit(request);
-      onClose();
+      closeSheet();
     },
   });
   const subtitle = t('rent.nameAndMonth', {

@@ -1,6 +1,7 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useCloseScreen, useCloseSheet } from '../components/form';
 import { DepartureBlockers } from '../components/members/DepartureBlockers';
 import { SkeletonGroup, SkeletonRows } from '../components/skeletons';
 import { Button, QueryState, Text } from '../components/ui';
@@ -53,6 +54,8 @@ function TransferFirstSheet({ space, onClose }) {
 function RemovalSheet({ space, member, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
+  const closeSheet = useCloseSheet(onClose);
   const spaceId = space.id;
   const isOwnMember = member.id === space.member.id;
   const texts = isOwnMember ? getLeaveTexts(space, t) : getRemovalTexts(member, t);
@@ -62,8 +65,8 @@ function RemovalSheet({ space, member, onClose }) {
     isOwnMember,
     onSuccess() {
       showSuccess(texts.success);
-      onClose();
-      if (isOwnMember) navigation.popTo('Home');
+      closeSheet();
+      if (isOwnMember) closeScreen({ nextAction: StackActions.popTo('Home') });
     },
     onError: () => blockersQuery.refetch(),
   });

@@ -2,6 +2,7 @@ import { formatInviteCode } from '@hanjip/domain/inviteCodes';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCloseSheet } from '../components/form';
 import { InviteCodePanel } from '../components/invites/InviteCodePanel';
 import { InviteTerms } from '../components/invites/InviteTerms';
 import { Button } from '../components/ui';
@@ -13,13 +14,14 @@ import { Sheet } from './Sheet';
 
 export function PersonalInviteSheet({ household, invite, title, onClose }) {
   const { t } = useTranslation();
+  const closeSheet = useCloseSheet(onClose);
   const { isolateLeftToRight } = useFormatters();
   const { space, getMemberName } = household;
   const [isConfirming, setIsConfirming] = useState(false);
   const mutation = useRevokeInviteMutation(space.id, {
     onSuccess() {
       showSuccess(t('invites.revoked'));
-      onClose();
+      closeSheet();
     },
   });
   const subtitle = invite.guestMemberId

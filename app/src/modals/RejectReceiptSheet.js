@@ -4,7 +4,7 @@ import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FormTextField, SubmitButton } from '../components/form';
+import { FormTextField, SubmitButton, useCloseSheet } from '../components/form';
 import { Icon, Text, Touchable } from '../components/ui';
 import { sizes, spacing } from '../config/theme';
 import { useRequestForm } from '../hooks/useRequestForm';
@@ -35,6 +35,7 @@ function ReasonOption({ label, isSelected, onPress }) {
 
 export function RejectReceiptSheet({ spaceId, receiptId, onClose }) {
   const { t } = useTranslation();
+  const closeSheet = useCloseSheet(onClose);
   const mutation = useDecideReceiptMutation({ spaceId, receiptId });
   const form = useRequestForm({
     defaultValues: { option: null, rejectReason: '' },
@@ -46,7 +47,7 @@ export function RejectReceiptSheet({ spaceId, receiptId, onClose }) {
     async onSubmit(request) {
       await mutation.mutateAsync(request);
       showSuccess(t('receipts.rejected'));
-      onClose();
+      closeSheet();
     },
   });
   const selectedOption = useStore(form.store, (state) => state.values.option);

@@ -35,10 +35,11 @@ export function useSaveDepositEntryMutation({ spaceId, memberId, entryId }) {
   });
 }
 
-export function useDeleteDepositEntryMutation({ spaceId, memberId, entryId }) {
+export function useDeleteDepositEntryMutation({ spaceId, memberId, entryId, onSuccess }) {
   return useApiMutation({
     spaceId,
     eventType: 'deposit.changed',
     mutationFn: () => apiClient.delete(`${getDepositPath(spaceId, memberId)}/entries/${entryId}`),
+    onSuccess,
   });
 }

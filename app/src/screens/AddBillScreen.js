@@ -2,15 +2,16 @@ import { createBillSchema } from '@hanjip/domain/schemas/billSchemas';
 import { useTranslation } from 'react-i18next';
 
 import { BillForm } from '../components/bills/BillForm';
-import { FormLoader } from '../components/form';
+import { FormLoader, useCloseScreen } from '../components/form';
 import { useClientId } from '../hooks/useClientId';
 import { useHousehold } from '../hooks/useHousehold';
 import { useCreateBillMutation } from '../queries/bills';
 import { showSuccess } from '../services/feedback';
 
-export function AddBillScreen({ navigation, route }) {
+export function AddBillScreen({ route }) {
   const { spaceId } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const id = useClientId();
   const householdQuery = useHousehold(spaceId);
   const createMutation = useCreateBillMutation(spaceId);
@@ -18,7 +19,7 @@ export function AddBillScreen({ navigation, route }) {
   async function saveBill(request) {
     await createMutation.mutateAsync(request);
     showSuccess(t('bills.saved'));
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

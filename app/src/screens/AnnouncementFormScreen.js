@@ -4,7 +4,7 @@ import {
 } from '@hanjip/domain/schemas/announcementSchemas';
 import { useTranslation } from 'react-i18next';
 
-import { DiscardGuard, FormTextField, SubmitButton } from '../components/form';
+import { DiscardGuard, FormTextField, SubmitButton, useCloseScreen } from '../components/form';
 import { Banner, FormScreen } from '../components/ui';
 import { useClientId } from '../hooks/useClientId';
 import { useRequestForm } from '../hooks/useRequestForm';
@@ -15,8 +15,9 @@ import {
 import { showSuccess } from '../services/feedback';
 
 /** Edits `route.params.announcement`, or posts a new one without it. */
-export function AnnouncementFormScreen({ navigation, route }) {
+export function AnnouncementFormScreen({ route }) {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { spaceId, announcement } = route.params;
   const clientId = useClientId();
   const createMutation = useCreateAnnouncementMutation(spaceId);
@@ -29,7 +30,7 @@ export function AnnouncementFormScreen({ navigation, route }) {
     async onSubmit(request) {
       await (announcement ? updateMutation : createMutation).mutateAsync(request);
       showSuccess(announcement ? t('common.saved') : t('feed.posted'));
-      navigation.goBack();
+      closeScreen();
     },
   });
 

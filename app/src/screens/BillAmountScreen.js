@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BillPeriodBanner } from '../components/bills/BillPeriodBanner';
 import { ExpenseForm } from '../components/expenses/ExpenseForm';
-import { FormLoader } from '../components/form';
+import { FormLoader, useCloseScreen } from '../components/form';
 import { EmptyState, FormScreen } from '../components/ui';
 import { useClientId } from '../hooks/useClientId';
 import { useFormatters } from '../hooks/useFormatters';
@@ -19,9 +19,10 @@ function createExpenseDraft(bill, dueDate, household) {
   return { ...split, title, category, expenseDate: dueDate, shares: participants };
 }
 
-export function BillAmountScreen({ navigation, route }) {
+export function BillAmountScreen({ route }) {
   const { spaceId, billId, period } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { formatPeriod } = useFormatters();
   const id = useClientId();
   const query = combineQueries(
@@ -34,7 +35,7 @@ export function BillAmountScreen({ navigation, route }) {
   async function saveExpense(request) {
     await recordMutation.mutateAsync(request);
     showSuccess(t('expenses.added'));
-    navigation.goBack();
+    closeScreen();
   }
 
   function renderForm([household, amountRequest]) {
@@ -46,7 +47,7 @@ export function BillAmountScreen({ navigation, route }) {
             title={t('bills.settledTitle')}
             message={t('bills.settledMessage', { month: formatPeriod(period) })}
             actionLabel={t('common.done')}
-            onAction={navigation.goBack}
+            onAction={() => closeScreen()}
           />
         </FormScreen>
       );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BillForm } from '../components/bills/BillForm';
 import { StoppedBillState } from '../components/bills/StoppedBillState';
-import { FormLoader } from '../components/form';
+import { FormLoader, useCloseScreen } from '../components/form';
 import { Banner, FormScreen } from '../components/ui';
 import { useEditedVersion } from '../hooks/useEditedVersion';
 import { useHousehold } from '../hooks/useHousehold';
@@ -11,8 +11,9 @@ import { useBillQuery, useUpdateBillMutation } from '../queries/bills';
 import { combineQueries } from '../queries/combineQueries';
 import { showSuccess } from '../services/feedback';
 
-function EditBillForm({ household, initialBill, onSaved }) {
+function EditBillForm({ household, initialBill }) {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const {
     resource: bill,
     hasConflict,
@@ -26,7 +27,7 @@ function EditBillForm({ household, initialBill, onSaved }) {
   async function saveBill(request) {
     await updateMutation.mutateAsync(request, { onError: handleSaveError });
     showSuccess(t('bills.saved'));
-    onSaved();
+    closeScreen();
   }
 
   return (
@@ -48,7 +49,7 @@ function EditBillForm({ household, initialBill, onSaved }) {
   );
 }
 
-export function EditBillScreen({ navigation, route }) {
+export function EditBillScreen({ route }) {
   const { spaceId, billId } = route.params;
   const { t } = useTranslation();
   const query = combineQueries(useHousehold(spaceId), useBillQuery(spaceId, billId));
@@ -57,7 +58,7 @@ export function EditBillScreen({ navigation, route }) {
     <FormLoader title={t('bills.edit')} query={query}>
       {([household, bill]) =>
         bill ? (
-          <EditBillForm household={household} initialBill={bill} onSaved={navigation.goBack} />
+          <EditBillForm household={household} initialBill={bill} />
         ) : (
           <FormScreen title={t('bills.edit')}>
             <StoppedBillState />

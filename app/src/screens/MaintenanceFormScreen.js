@@ -3,10 +3,17 @@ import {
   MAX_MAINTENANCE_DESCRIPTION_LENGTH,
   MAX_MAINTENANCE_TITLE_LENGTH,
 } from '@hanjip/domain/schemas/maintenanceSchemas';
+import { StackActions } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DiscardGuard, FormField, FormTextField, SubmitButton } from '../components/form';
+import {
+  DiscardGuard,
+  FormField,
+  FormTextField,
+  SubmitButton,
+  useCloseScreen,
+} from '../components/form';
 import { MaintenancePhotosField } from '../components/maintenance/MaintenancePhotosField';
 import { Banner, FormScreen, ProgressBar } from '../components/ui';
 import { useClientId } from '../hooks/useClientId';
@@ -14,8 +21,9 @@ import { useRequestForm } from '../hooks/useRequestForm';
 import { useCreateMaintenanceRequestMutation } from '../queries/maintenance';
 import { showSuccess } from '../services/feedback';
 
-export function MaintenanceFormScreen({ navigation, route }) {
+export function MaintenanceFormScreen({ route }) {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { spaceId } = route.params;
   const id = useClientId();
   const descriptionRef = useRef(null);
@@ -29,7 +37,9 @@ export function MaintenanceFormScreen({ navigation, route }) {
     async onSubmit(request) {
       await createMutation.mutateAsync({ ...request, photos: form.getFieldValue('photos') });
       showSuccess(t('maintenance.sent'));
-      navigation.replace('MaintenanceDetail', { spaceId, requestId: id });
+      closeScreen({
+        nextAction: StackActions.replace('MaintenanceDetail', { spaceId, requestId: id }),
+      });
     },
   });
 

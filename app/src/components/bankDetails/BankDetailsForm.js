@@ -1,5 +1,4 @@
 import { bankDetailsSchema } from '@hanjip/domain/schemas/commonSchemas';
-import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +7,7 @@ import { useRequestForm } from '../../hooks/useRequestForm';
 import { ConfirmSheet } from '../../modals/ConfirmSheet';
 import { showSuccess } from '../../services/feedback';
 import { submitForm } from '../../utils/submitForm';
-import { DiscardGuard, FormTextField, SubmitButton } from '../form';
+import { DiscardGuard, FormTextField, SubmitButton, useCloseScreen } from '../form';
 import { Banner, Button, FormScreen } from '../ui';
 
 /**
@@ -17,7 +16,7 @@ import { Banner, Button, FormScreen } from '../ui';
  */
 export function BankDetailsForm({ title, visibilityMessage, bankDetails, mutation }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const displayName = useProfile()?.displayName;
   const accountNumberRef = useRef(null);
   const accountHolderRef = useRef(null);
@@ -29,20 +28,14 @@ export function BankDetailsForm({ title, visibilityMessage, bankDetails, mutatio
     async onSubmit(request) {
       await mutation.mutateAsync(request);
       showSuccess(t('bankDetails.saved'));
-      navigation.goBack();
+      closeScreen();
     },
   });
 
   function handleRemoved() {
     setIsConfirmingRemoval(false);
     showSuccess(t('bankDetails.removed'));
-    navigation.goBack();
-  }
-
-  function removeBankDetails() {
-    // Without a reset, unsaved edits would make DiscardGuard ask before leaving.
-    form.reset();
-    mutation.mutate(null, { onSuccess: handleRemoved });
+    closeScreen();
   }
 
   return (
@@ -99,7 +92,7 @@ export function BankDetailsForm({ title, visibilityMessage, bankDetails, mutatio
         message={t('bankDetails.removeMessage')}
         confirmLabel={t('common.remove')}
         isBusy={mutation.isPending}
-        onConfirm={removeBankDetails}
+        onConfirm={() => mutation.mutate(null, { onSuccess: handleRemoved })}
       />
       <DiscardGuard form={form} />
     </FormScreen>

@@ -1,20 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '../../modals/ConfirmSheet';
 import { useStopBillMutation } from '../../queries/bills';
 import { showSuccess } from '../../services/feedback';
+import { useCloseScreen } from '../form';
 import { Button } from '../ui';
 
 export function StopBillButton({ bill }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [isConfirming, setIsConfirming] = useState(false);
   const stopMutation = useStopBillMutation(bill.spaceId, bill.id, {
     onSuccess() {
       showSuccess(t('bills.stopped'));
-      navigation.goBack();
+      closeScreen();
     },
   });
 

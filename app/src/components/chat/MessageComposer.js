@@ -9,8 +9,8 @@ import { useDirection } from '../../hooks/useDirection';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { getTextAlignmentStyle } from '../../utils/textAlignment';
-import { validateFormValues } from '../../utils/validateFormValues';
 import { getWritingDirection } from '../../utils/writingDirection';
+import { validateFormValues } from '../form';
 import { BaseInput, FieldError, IconButton } from '../ui';
 
 const MAX_INPUT_HEIGHT = 132;

@@ -2,9 +2,7 @@ import {
   DEPOSIT_ENTRY_TYPES,
   MAX_DEPOSIT_NOTE_LENGTH,
 } from '@hanjip/domain/schemas/depositSchemas';
-import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDepositEntryForm } from '../../hooks/useDepositEntryForm';
@@ -17,13 +15,14 @@ import {
   FormField,
   FormTextField,
   SubmitButton,
+  useCloseScreen,
 } from '../form';
 import { FormScreen, SegmentedControl, Text } from '../ui';
 import { DeleteEntryButton } from './DeleteEntryButton';
 
 export function DepositEntryForm({ title, household, deposit, draft }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { formatMoney } = useFormatters();
   const { space } = household;
   const { form, availableMinor } = useDepositEntryForm({ space, deposit, draft });
@@ -31,19 +30,14 @@ export function DepositEntryForm({ title, household, deposit, draft }) {
     spaceId: space.id,
     memberId: deposit.memberId,
     entryId: draft.id,
+    onSuccess: () => closeScreen(),
   });
-  const isDeleted = deleteMutation.isSuccess;
   const type = useStore(form.store, (state) => state.values.type);
   const name = household.getMemberName(deposit.memberId);
   const typeOptions = DEPOSIT_ENTRY_TYPES.map((value) => ({
     value,
     label: t(`deposits.types.${value}`),
   }));
-
-  // An effect runs after DiscardGuard has unmounted, so that it cannot block this navigation.
-  useEffect(() => {
-    if (isDeleted) navigation.goBack();
-  }, [isDeleted, navigation]);
 
   return (
     <FormScreen
@@ -90,7 +84,7 @@ export function DepositEntryForm({ title, household, deposit, draft }) {
         maxLength={MAX_DEPOSIT_NOTE_LENGTH}
         returnKeyType="done"
       />
-      {!isDeleted && <DiscardGuard form={form} />}
+      <DiscardGuard form={form} />
     </FormScreen>
   );
 }

@@ -13,8 +13,8 @@ export function DiscardGuard({ form }) {
   const [blockedAction, setBlockedAction] = useState(null);
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
-    // A form's own onSubmit navigates away while it is still submitting.
-    if (form.state.isSubmitting) navigation.dispatch(action);
+    // A submitted request completes without the screen.
+    if (action.skipsDiscardGuard || form.state.isSubmitting) navigation.dispatch(action);
     else setBlockedAction(action);
   });
 

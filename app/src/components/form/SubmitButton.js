@@ -1,7 +1,7 @@
 import { useStore } from '@tanstack/react-form';
 
-import { submitForm } from '../../utils/submitForm';
 import { Button } from '../ui';
+import { submitForm } from './useRequestForm';
 
 export function SubmitButton({ form, ...buttonProps }) {
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);

@@ -6,3 +6,6 @@ export { FormLoader } from './FormLoader';
 export { FormPickerField } from './FormPickerField';
 export { FormTextField } from './FormTextField';
 export { SubmitButton } from './SubmitButton';
+export { useCloseScreen, useCloseSheet } from './useClose';
+export { submitForm, useRequestForm } from './useRequestForm';
+export { validateFormValues } from './validateFormValues';

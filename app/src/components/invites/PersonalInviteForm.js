@@ -1,16 +1,22 @@
 import { createPersonalInviteSchema } from '@hanjip/domain/schemas/inviteSchemas';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useClientId } from '../../hooks/useClientId';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useCreatePersonalInviteMutation } from '../../queries/invites';
-import { DiscardGuard, FormAmountField, FormDateField, SubmitButton } from '../form';
+import {
+  DiscardGuard,
+  FormAmountField,
+  FormDateField,
+  SubmitButton,
+  useCloseScreen,
+} from '../form';
 import { Banner, FormScreen, Text } from '../ui';
 
 export function PersonalInviteForm({ household, guestMemberId }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const id = useClientId();
   const { id: spaceId, name: spaceName, currency } = household.space;
   const mutation = useCreatePersonalInviteMutation(spaceId);
@@ -27,7 +33,7 @@ export function PersonalInviteForm({ household, guestMemberId }) {
     }),
     async onSubmit(request) {
       const invite = await mutation.mutateAsync(request);
-      navigation.popTo('Members', { spaceId, inviteId: invite.id });
+      closeScreen({ nextAction: StackActions.popTo('Members', { spaceId, inviteId: invite.id }) });
     },
   });
 

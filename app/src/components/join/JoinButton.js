@@ -1,18 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAcceptInviteMutation } from '../../queries/invites';
 import { isTransientError } from '../../services/apiErrors';
 import { showSuccess } from '../../services/feedback';
+import { useCloseScreen } from '../form';
 import { Button } from '../ui';
 
 /** Joins the previewed space, or opens it if the user is already a member. */
 export function JoinButton({ inviteCode, previewQuery }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const mutation = useAcceptInviteMutation();
   const { data: preview, error, isSuccess } = previewQuery;
-  const openSpace = ({ spaceId }) => navigation.replace('Space', { spaceId });
+  const openSpace = ({ spaceId }) =>
+    closeScreen({ nextAction: StackActions.replace('Space', { spaceId }) });
 
   function joinSpace() {
     mutation.mutate(inviteCode, {

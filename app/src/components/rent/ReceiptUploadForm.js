@@ -1,5 +1,4 @@
 import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
-import { useNavigation } from '@react-navigation/native';
 import { useForm, useStore } from '@tanstack/react-form';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,7 @@ import { colors, spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUploadReceiptMutation } from '../../queries/charges';
 import { showSuccess } from '../../services/feedback';
-import { DiscardGuard, FormField, SubmitButton } from '../form';
+import { DiscardGuard, FormField, SubmitButton, useCloseScreen } from '../form';
 import { Photo } from '../photos/Photo';
 import { PhotoPicker } from '../photos/PhotoPicker';
 import { FormScreen, Illustration, Text } from '../ui';
@@ -19,7 +18,7 @@ import { UploadStatus } from './UploadStatus';
 
 export function ReceiptUploadForm({ household, charge }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { formatMonth, formatMoney } = useFormatters();
   const mutation = useUploadReceiptMutation(household.space.id, charge.id);
   const form = useForm({
@@ -27,8 +26,7 @@ export function ReceiptUploadForm({ household, charge }) {
     async onSubmit({ value }) {
       await mutation.mutateAsync(value.receipt);
       showSuccess(t('receipts.sent'));
-      // The user may have closed the screen during the upload.
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     },
   });
   const hasPhoto = useStore(form.store, (state) => state.values.receipt !== null);

@@ -1,5 +1,4 @@
 import { tenancySchema } from '@hanjip/domain/schemas/rentSchemas';
-import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -9,13 +8,14 @@ import { useRequestForm } from '../../hooks/useRequestForm';
 import { useSaveTenancyMutation } from '../../queries/tenancies';
 import { showSuccess } from '../../services/feedback';
 import { toAmountInput } from '../../utils/amountInput';
-import { validateFormValues } from '../../utils/validateFormValues';
 import {
   DiscardGuard,
   FormAmountField,
   FormDateField,
   FormPickerField,
   SubmitButton,
+  useCloseScreen,
+  validateFormValues,
 } from '../form';
 import { Button, FormScreen } from '../ui';
 import { NextChargePreview } from './NextChargePreview';
@@ -50,7 +50,7 @@ function RentDayField({ form, propertyRentDay }) {
 export function TenancyForm({ household, tenancy, charges }) {
   const { t } = useTranslation();
   const { formatFullDate } = useFormatters();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { space } = household;
   const { currency } = space;
   const mutation = useSaveTenancyMutation(space.id, tenancy.memberId);
@@ -75,7 +75,7 @@ export function TenancyForm({ household, tenancy, charges }) {
     async onSubmit(request) {
       await mutation.mutateAsync(request);
       showSuccess(t('tenancy.saved'));
-      navigation.goBack();
+      closeScreen();
     },
   });
   const values = useStore(form.store, (state) => state.values);

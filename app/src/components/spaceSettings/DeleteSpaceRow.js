@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,18 +6,19 @@ import { ConfirmSheet } from '../../modals/ConfirmSheet';
 import { useDeleteSpaceMutation } from '../../queries/spaces';
 import { showSuccess } from '../../services/feedback';
 import { listOtherAccountMembers } from '../../utils/memberRoles';
+import { useCloseScreen } from '../form';
 import { IconTile, ListRow } from '../ui';
 
 export function DeleteSpaceRow({ household }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { id, kind, name } = household.space;
   const [isConfirming, setIsConfirming] = useState(false);
   const mutation = useDeleteSpaceMutation(id, {
     onSuccess() {
       showSuccess(t('spaceSettings.deleted', { name }));
       setIsConfirming(false);
-      navigation.popTo('Home');
+      closeScreen({ nextAction: StackActions.popTo('Home') });
     },
   });
   const canDelete = listOtherAccountMembers(household).length === 0;

@@ -1,11 +1,10 @@
 import { updateSpaceSchema } from '@hanjip/domain/schemas/spaceSchemas';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useUpdateSpaceMutation } from '../../queries/spaces';
 import { showSuccess } from '../../services/feedback';
-import { DiscardGuard, SubmitButton } from '../form';
+import { DiscardGuard, SubmitButton, useCloseScreen } from '../form';
 import { CurrencyField } from '../spaceForm/CurrencyField';
 import { parseRentSchedule, RentScheduleFields } from '../spaceForm/RentScheduleFields';
 import { SpaceNameField } from '../spaceForm/SpaceNameField';
@@ -14,7 +13,7 @@ import { FormScreen } from '../ui';
 
 export function EditSpaceForm({ space }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const mutation = useUpdateSpaceMutation(space.id);
   const isProperty = space.kind === 'property';
 
@@ -33,7 +32,7 @@ export function EditSpaceForm({ space }) {
     async onSubmit(changes) {
       await mutation.mutateAsync(changes);
       showSuccess(t('common.saved'));
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -1,6 +1,6 @@
 import { normalizeDigits, parseAmountInput } from '@hanjip/domain/money';
 
-import { i18n } from '../config/i18n';
+import { i18n } from '../../config/i18n';
 
 function translateErrorCode(code, values) {
   return i18n.t([`errors.${code}`, 'validation.invalid'], { replace: values });
