@@ -8,10 +8,6 @@ import { setServerReachable, useConnectionStore } from '../stores/connectionStor
 import { useSessionStore } from '../stores/sessionStore';
 import { useAdapters } from './useAdapters';
 
-function handleOpen() {
-  setServerReachable(true);
-}
-
 // Events are not replayed, so each subscription starts by refetching what could have changed.
 function handleEvent({ type, spaceId }) {
   if (type === 'authenticated') refetchQueries({ queryKey: ['account'] });
@@ -28,7 +24,14 @@ export function useRealtime() {
   const spaces = useSpacesQuery().data;
   const client = useMemo(
     () =>
-      createRealtimeClient({ apiUrl, WebSocket, token, onOpen: handleOpen, onEvent: handleEvent }),
+      createRealtimeClient({
+        apiUrl,
+        WebSocket,
+        token,
+        onOpen: () => setServerReachable(true),
+        onEvent: handleEvent,
+        onForeignFrame: () => setServerReachable(false),
+      }),
     [apiUrl, WebSocket, token],
   );
 

@@ -5,6 +5,7 @@ import { useSessionStore } from '../stores/sessionStore';
 import { isConnectionError, toApiError } from './apiErrors';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const BODILESS_STATUSES = [202, 204];
 
 /** Requests resolve with the response body and reject with an ApiError. */
 export const apiClient = axios.create({ timeout: REQUEST_TIMEOUT_MS });
@@ -20,6 +21,23 @@ export function getAuthorizationHeader() {
   return token ? `Bearer ${token}` : undefined;
 }
 
+/** The API answers with no body, a JSON object or, on a .csv path, CSV. Proxies answer otherwise. */
+function hasApiShape({ status, data, headers, config }) {
+  if (config.url.endsWith('.csv')) return /^text\/csv\b/.test(headers['content-type']);
+  if (BODILESS_STATUSES.includes(status)) return !data;
+  return typeof data === 'object' && data !== null && !Array.isArray(data);
+}
+
+function readResponseBody(response) {
+  const { status, config } = response;
+  if (!hasApiShape(response)) {
+    const message = `The response is not from the API: url=${config.url}, status=${status}`;
+    throw Object.assign(new Error(message), { config });
+  }
+  setServerReachable(true);
+  return response.data;
+}
+
 export function configureApiClient({ apiUrl, onSessionExpired }) {
   apiClient.defaults.baseURL = `${apiUrl}/api`;
   apiClient.interceptors.request.clear();
@@ -28,27 +46,22 @@ export function configureApiClient({ apiUrl, onSessionExpired }) {
   // Synchronous, so that a request never carries the token of an account that signs in later.
   apiClient.interceptors.request.use(
     (config) => {
-      config.headers.Authorization = getAuthorizationHeader();
+      config.headers.Authorization ??= getAuthorizationHeader();
       return config;
     },
     null,
     { synchronous: true },
   );
 
-  apiClient.interceptors.response.use(
-    (response) => {
-      setServerReachable(true);
-      return response.data;
-    },
-    async (cause) => {
-      if (axios.isCancel(cause)) throw cause;
-      const error = toApiError(cause);
-      const sentHeader = cause.config?.headers.Authorization;
-      if (sentHeader && sentHeader === getAuthorizationHeader()) {
-        setServerReachable(!isConnectionError(error));
-        if (error.status === 401 && !isConnectionError(error)) await onSessionExpired();
-      }
-      throw error;
-    },
-  );
+  apiClient.interceptors.response.use(readResponseBody);
+  apiClient.interceptors.response.use(null, async (cause) => {
+    if (axios.isCancel(cause)) throw cause;
+    const error = toApiError(cause);
+    const sentHeader = cause.config?.headers.Authorization;
+    if (sentHeader && sentHeader === getAuthorizationHeader()) {
+      setServerReachable(!isConnectionError(error));
+      if (error.status === 401 && !isConnectionError(error)) await onSessionExpired();
+    }
+    throw error;
+  });
 }

@@ -17,7 +17,7 @@ export class ApiError extends Error {
 /** A response without the API's error body comes from a proxy, so the server was not reached. */
 export function toApiError({ response, message }) {
   const body = response?.data?.error;
-  if (body?.code) return new ApiError({ ...body, status: response.status });
+  if (typeof body?.code === 'string') return new ApiError({ ...body, status: response.status });
   return new ApiError({ code: CONNECTION_ERROR_CODE, message, status: response?.status });
 }
 

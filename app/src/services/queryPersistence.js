@@ -30,9 +30,14 @@ function serialize({ clientState, ...header }) {
   return lines.join('\n');
 }
 
+/** Version 1.0.0 cached a proxy's page as if it were the response, or one page of a list. */
+function hasApiData({ state: { data } }) {
+  return (data?.pages ?? [data]).every((body) => typeof body !== 'string');
+}
+
 function deserialize(text) {
   const [header, ...queries] = text.split('\n').map((line) => JSON.parse(line));
-  return { ...header, clientState: { queries, mutations: [] } };
+  return { ...header, clientState: { queries: queries.filter(hasApiData), mutations: [] } };
 }
 
 async function getRowKeys(key) {

@@ -4,8 +4,25 @@ const CONNECT_TIMEOUT_MS = 15_000;
 /** A socket that lasted this long resets the backoff. */
 const STABLE_CONNECTION_MS = 10_000;
 
+/** Returns null for a frame that is not one of the API's events. */
+function parseEvent(frame) {
+  try {
+    const event = JSON.parse(frame);
+    return typeof event?.type === 'string' ? event : null;
+  } catch {
+    return null;
+  }
+}
+
 /** Keeps one authenticated socket open, joined to the spaces last given to setSpaceIds. */
-export function createRealtimeClient({ apiUrl, WebSocket, token, onOpen, onEvent }) {
+export function createRealtimeClient({
+  apiUrl,
+  WebSocket,
+  token,
+  onOpen,
+  onEvent,
+  onForeignFrame,
+}) {
   let socket = null;
   let spaceIds = [];
   let failureCount = 0;
@@ -47,7 +64,11 @@ export function createRealtimeClient({ apiUrl, WebSocket, token, onOpen, onEvent
       joinSpaces(spaceIds);
       onOpen();
     };
-    socket.onmessage = (message) => onEvent(JSON.parse(message.data));
+    socket.onmessage = (message) => {
+      const event = parseEvent(message.data);
+      if (event) onEvent(event);
+      else onForeignFrame();
+    };
     socket.onclose = reconnectWithBackoff;
     // Every error is followed by a close event, which reconnects.
     socket.onerror = () => {};

@@ -4,7 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildProperty } from '../support/buildProperty';
 import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { createErrorReply } from '../support/startApiStub';
+import { createErrorReply, createTextReply } from '../support/startApiStub';
 
 describe('Import', () => {
   const IMPORT_ROUTE = 'POST /spaces/:spaceId/imports';
@@ -204,10 +204,11 @@ describe('Export', () => {
   const RENT_ROUTE = 'GET /spaces/:spaceId/rent-ledger.csv';
 
   async function openExport(role, { csv = '김치', documents } = {}) {
+    const reply = createTextReply('text/csv; charset=utf-8', csv);
     const { space, routes } = buildProperty(role);
     return renderApp({
       route: { name: 'Export', params: { spaceId: space.id } },
-      routes: { ...routes, [EXPENSES_ROUTE]: csv, [RENT_ROUTE]: csv },
+      routes: { ...routes, [EXPENSES_ROUTE]: reply, [RENT_ROUTE]: reply },
       adapters: { documents },
     });
   }

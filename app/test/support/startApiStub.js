@@ -6,15 +6,23 @@ import { waitFor } from '@testing-library/react-native';
 import { WebSocketServer } from 'ws';
 
 class Reply {
-  constructor(status, body) {
+  constructor(status, contentType, text) {
     this.status = status;
-    this.body = body;
+    this.contentType = contentType;
+    this.text = text;
   }
 }
 
 export function createReply(status, body) {
-  return new Reply(status, body);
+  return new Reply(status, 'application/json', JSON.stringify(body));
 }
+
+export function createTextReply(contentType, text) {
+  return new Reply(200, contentType, text);
+}
+
+/** What a captive portal or a misconfigured proxy answers. */
+export const HTML_PAGE_REPLY = createTextReply('text/html', '<html>Sign in to Wi-Fi</html>');
 
 export function createErrorReply(status, code, details = {}) {
   return createReply(status, { error: { code, message: `Stubbed error: code=${code}`, details } });
@@ -69,8 +77,8 @@ export async function startApiStub(initialRoutes) {
     requests.push(request);
     const reply = await resolveReply(request);
     if (reply) {
-      response.writeHead(reply.status, { 'Content-Type': 'application/json' });
-      response.end(JSON.stringify(reply.body));
+      response.writeHead(reply.status, { 'Content-Type': reply.contentType });
+      response.end(reply.text);
     } else if (request.method !== 'GET') {
       throw new Error(`The API stub has no route for ${request.method} ${request.path}`);
     }
