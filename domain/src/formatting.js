@@ -1,10 +1,8 @@
-import { getTextDirection } from './languages.js';
 import { memoize } from './memoize.js';
 import { getCurrencyDecimals, toDecimalString } from './money.js';
+import { isolateLeftToRight } from './textDirection.js';
 
 const MINUS_SIGN = '\u2212';
-const LEFT_TO_RIGHT_ISOLATE = '\u2066';
-const POP_DIRECTIONAL_ISOLATE = '\u2069';
 const BASIS_POINTS_PER_UNIT = 10_000;
 
 function getSign(amountMinor, isSigned) {
@@ -29,21 +27,15 @@ function createNumberFormatters(language) {
       }),
   );
 
-  /** Keeps the characters of an amount, code or account number in order in right-to-left text. */
-  function isolateLeftToRight(text) {
-    if (getTextDirection(language) === 'ltr') return text;
-    return `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
-  }
-
   return {
-    isolateLeftToRight,
+    isolateLeftToRight: (text) => isolateLeftToRight(text, language),
     formatNumber: (value) => numberFormat.format(value),
     formatPercent: (basisPoints) =>
-      isolateLeftToRight(percentFormat.format(basisPoints / BASIS_POINTS_PER_UNIT)),
+      isolateLeftToRight(percentFormat.format(basisPoints / BASIS_POINTS_PER_UNIT), language),
     formatMoney(amountMinor, currency, { isSigned = false } = {}) {
       const magnitude = toDecimalString(Math.abs(amountMinor), currency);
       const text = getCurrencyFormat(currency).format(magnitude);
-      return isolateLeftToRight(getSign(amountMinor, isSigned) + text);
+      return isolateLeftToRight(getSign(amountMinor, isSigned) + text, language);
     },
     getCurrencySymbol: (currency) =>
       getCurrencyFormat(currency)

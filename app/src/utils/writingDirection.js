@@ -1,4 +1,5 @@
-const RIGHT_TO_LEFT_MARK = '\u200f';
+import { DIRECTION_MARKS } from '@hanjip/domain/textDirection';
+
 const ARABIC_LETTER_PATTERN = /[\u0620-\u064a\u066e-\u06d3]/;
 // Latin, Devanagari, Bengali or Hangul before the first Arabic-script letter.
 const LEADING_LEFT_TO_RIGHT_PATTERN =
@@ -7,10 +8,12 @@ const LEADING_LEFT_TO_RIGHT_PATTERN =
 /**
  * Returns the base direction of `text`. Stored text is not translated, so a Latin name in an Urdu
  * layout is still written left to right, and an Urdu message in an English layout right to left.
+ * A translated sentence that contains a name in another script starts with its direction's mark.
  */
 export function getWritingDirection(text, layoutDirection) {
   if (typeof text !== 'string' || text === '') return layoutDirection;
-  if (!ARABIC_LETTER_PATTERN.test(text)) return 'ltr';
+  if (text.startsWith(DIRECTION_MARKS.rtl)) return 'rtl';
+  if (text.startsWith(DIRECTION_MARKS.ltr) || !ARABIC_LETTER_PATTERN.test(text)) return 'ltr';
   return LEADING_LEFT_TO_RIGHT_PATTERN.test(text) ? layoutDirection : 'rtl';
 }
 
@@ -22,6 +25,7 @@ export function markWritingDirection(text, writingDirection) {
   const needsMark =
     writingDirection === 'rtl' &&
     typeof text === 'string' &&
+    !text.startsWith(DIRECTION_MARKS.rtl) &&
     LEADING_LEFT_TO_RIGHT_PATTERN.test(text);
-  return needsMark ? `${RIGHT_TO_LEFT_MARK}${text}` : text;
+  return needsMark ? `${DIRECTION_MARKS.rtl}${text}` : text;
 }

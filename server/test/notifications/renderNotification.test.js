@@ -70,3 +70,14 @@ test("keeps template syntax and markup in a user's text as typed", () => {
   const title = '{{amount}} $t(formerMember) <b>&';
   assert.equal(renderEnglish('expense_added', { title }).title, `New expense: ${title}`);
 });
+
+test('keeps an English sentence left to right when it starts with a name in Urdu script', () => {
+  const notification = { ...buildNotification('settlement_recorded'), senderName: 'عمران' };
+  const { title } = renderNotification(notification, 'en');
+  assert.equal(title, '\u200e\u2068عمران\u2069 paid you ₩60,000');
+});
+
+test('keeps an Urdu sentence right to left when it starts with a name in Latin script', () => {
+  const { body } = renderNotification(buildNotification('announcement_posted'), 'ur');
+  assert.equal(body, '\u200f\u2068Minjun\u2069: \u2068No water on Friday\u2069');
+});
