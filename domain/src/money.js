@@ -1,5 +1,7 @@
 import { data as isoCurrencies } from 'currency-codes';
 
+import { CURRENCY_MARK, resolveCurrencyMark } from './currencyMarks.js';
+
 export const MAX_AMOUNT_MINOR = 100_000_000_000;
 
 /** 100.00 % in basis points. */
@@ -25,10 +27,23 @@ const NON_ASCII_DIGIT = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u
 
 // White space, and the direction marks that right-to-left text carries when it is pasted.
 const INVISIBLE_CHARACTER = /[\s\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
-const CURRENCY_SYMBOL = /[a-z]{0,2}\$|[£¥৳￦\u20a0-\u20c0]|원|(rs|tk|रु|रू)\.?|روپے/i;
 
-// 450,000 and 4,50,000, with one separator throughout.
-const GROUPED_INTEGER = /^[1-9]\d{0,2}([,.])(\d{2,3}\1)*\d{3}$/;
+const MARKED_NUMBER = new RegExp(`^(${CURRENCY_MARK})?(.*?)(${CURRENCY_MARK})?$`);
+
+// 450,000 and 4,50,000, with one separator throughout. Deleting the 1 of 105,000 leaves a leading 0.
+const GROUPED_INTEGER = /^\d{1,3}([,.])(\d{2,3}\1)*\d{3}$/;
+// In a currency with decimals, 0,125 is a fraction and not a grouped 125.
+const ZERO_GROUP = /^0+[,.]/;
+
+/** The power of ten of each Korean numeral, largest first. */
+const KOREAN_EXPONENTS = { 억: 8, 만: 4, 천: 3, 백: 2 };
+
+class AmountInputError extends Error {
+  constructor(errorCode, details) {
+    super(`The amount cannot be parsed: errorCode=${errorCode}`);
+    this.result = { errorCode, ...details };
+  }
+}
 
 export function getCurrencyDecimals(currency) {
   return DECIMALS_BY_CURRENCY.get(currency);
@@ -41,7 +56,7 @@ export function normalizeDigits(text) {
       const codePoint = digit.codePointAt(0);
       return codePoint - ZERO_CODE_POINTS.find((zero) => codePoint <= zero + 9);
     })
-    .replace(/[٫．]/g, '.')
+    .replace(/[٫۔．]/g, '.')
     .replace(/[٬،，]/g, ',');
 }
 
@@ -51,7 +66,9 @@ function splitNumber(text, { allowsDecimalComma }) {
   const decimalPointMatch = text.match(/^([\d,]*)\.(\d*)$/);
   const [, integer, fraction] = decimalCommaMatch ?? decimalPointMatch ?? [text, text, ''];
 
-  const isValidInteger = /^\d*$/.test(integer) || GROUPED_INTEGER.test(integer);
+  const isGrouped =
+    GROUPED_INTEGER.test(integer) && !(allowsDecimalComma && ZERO_GROUP.test(integer));
+  const isValidInteger = /^\d*$/.test(integer) || isGrouped;
   if (!isValidInteger || integer + fraction === '') return null;
   return { integer: integer.replace(/\D/g, ''), fraction };
 }
@@ -61,26 +78,84 @@ function toScaledInteger({ integer, fraction }, decimals) {
   return Number(integer + fraction.padEnd(decimals, '0'));
 }
 
-/**
- * Parses a typed or pasted amount into `{ amountMinor }` (0 included) or `{ errorCode }`.
- * More decimals than `currency` has is an error, never rounded.
- */
-export function parseAmountInput(text, currency) {
-  const decimals = getCurrencyDecimals(currency);
-  const numberText = normalizeDigits(text)
-    .replace(INVISIBLE_CHARACTER, '')
-    .replace(new RegExp(`^${currency}|${currency}$`, 'i'), '')
-    .replace(new RegExp(`^(${CURRENCY_SYMBOL.source})|(${CURRENCY_SYMBOL.source})$`, 'i'), '');
-  if (numberText === '') return { errorCode: 'amount_required' };
+function createDecimalsError(decimals) {
+  return new AmountInputError(decimals === 0 ? 'amount_no_decimals' : 'amount_too_many_decimals');
+}
 
-  const number = splitNumber(numberText, { allowsDecimalComma: decimals > 0 });
-  if (!number) return { errorCode: 'amount_invalid' };
-  if (number.fraction.length > decimals) {
-    return { errorCode: decimals === 0 ? 'amount_no_decimals' : 'amount_too_many_decimals' };
+/** Returns `text`, such as 45,000 or 4만5천, in minor units and multiplied by 10 ** `exponent`. */
+function parseNumber(text, decimals, exponent = 0) {
+  const numeral = Object.keys(KOREAN_EXPONENTS).find((candidate) => text.includes(candidate));
+  if (numeral) {
+    const [count, remainder, ...surplusParts] = text.split(numeral);
+    if (surplusParts.length > 0) throw new AmountInputError('amount_invalid');
+    return (
+      parseNumber(count || '1', decimals, exponent + KOREAN_EXPONENTS[numeral]) +
+      parseNumber(remainder || '0', decimals, exponent)
+    );
   }
 
-  const amountMinor = toScaledInteger(number, decimals);
-  return amountMinor > MAX_AMOUNT_MINOR ? { errorCode: 'amount_too_large' } : { amountMinor };
+  const number = splitNumber(text, { allowsDecimalComma: decimals > 0 });
+  if (!number) throw new AmountInputError('amount_invalid');
+  if (number.fraction.length > decimals + exponent) throw createDecimalsError(decimals);
+  return toScaledInteger(number, decimals + exponent);
+}
+
+function parseOperand(text, currency) {
+  const [, prefix, numberText, suffix] = text.match(MARKED_NUMBER);
+  for (const mark of [prefix, suffix].filter(Boolean)) {
+    const typedCurrency = resolveCurrencyMark(mark, currency);
+    if (!DECIMALS_BY_CURRENCY.has(typedCurrency)) throw new AmountInputError('amount_invalid');
+    if (typedCurrency !== currency) {
+      throw new AmountInputError('amount_other_currency', { typedCurrency });
+    }
+  }
+  return parseNumber(numberText, getCurrencyDecimals(currency));
+}
+
+function parseProduct(text, currency) {
+  const decimals = getCurrencyDecimals(currency);
+  const factors = text.split('*').map((operand) => parseOperand(operand, currency));
+  const productMinor = factors.reduce((product, factor) => {
+    if ((product * factor) % 10 ** decimals > 0) throw createDecimalsError(decimals);
+    return (product * factor) / 10 ** decimals;
+  });
+  if (!(productMinor <= MAX_AMOUNT_MINOR)) throw new AmountInputError('amount_too_large');
+  return productMinor;
+}
+
+function parseSum(text, currency) {
+  const [firstTerm, ...signedTerms] = text.split(/([+-][^+-]*)/).filter(Boolean);
+  const sumMinor = signedTerms.reduce(
+    (sum, term) => sum + (term[0] === '-' ? -1 : 1) * parseProduct(term.slice(1), currency),
+    parseProduct(firstTerm, currency),
+  );
+  if (sumMinor < 0) throw new AmountInputError('amount_not_positive');
+  if (sumMinor > MAX_AMOUNT_MINOR) throw new AmountInputError('amount_too_large');
+  return sumMinor;
+}
+
+/**
+ * Parses a typed or pasted amount, which can be a sum of products, into `{ amountMinor }` (0
+ * included) or `{ errorCode }`. More decimals than `currency` has is an error, never rounded. So is
+ * the symbol or code of another currency, which the result then names as `typedCurrency`.
+ */
+export function parseAmountInput(text, currency) {
+  const expression = normalizeDigits(text)
+    .replace(INVISIBLE_CHARACTER, '')
+    .toUpperCase()
+    .replace(/[−–]/g, '-')
+    .replace(/×/g, '*')
+    .replace(/([^A-Z])X(?=\d)/g, '$1*')
+    // An operator that still awaits its operand changes nothing yet.
+    .replace(/[+*-]$/, '');
+  if (expression === '') return { errorCode: 'amount_required' };
+
+  try {
+    return { amountMinor: parseSum(expression, currency) };
+  } catch (error) {
+    if (error instanceof AmountInputError) return error.result;
+    throw error;
+  }
 }
 
 /** Parses a percentage from 0 to 100 into `{ basisPoints }` or `{ errorCode }`. */

@@ -47,6 +47,25 @@ describe('parseAmountInput', () => {
     ['USD', '12.', 1200],
     ['KWD', '1.234', 1234],
     ['KRW', '0', 0],
+    ['KRW', '05,000', 5000],
+    ['KRW', '0,500', 500],
+    ['PKR', '۱۲۵۰۔۵۰', 125050],
+    ['KRW', '12000+3500', 15500],
+    ['KRW', '4500×3−1000', 12500],
+    ['KRW', '4,500원 x 3', 13500],
+    ['KRW', '12,000+', 12000],
+    ['USD', '0.1 + 0.2', 30],
+    ['USD', '3 * $12.50', 3750],
+    ['KRW', '45만', 450000],
+    ['KRW', '45만원', 450000],
+    ['KRW', '4만5천', 45000],
+    ['KRW', '1.5만', 15000],
+    ['KRW', '만 원', 10000],
+    ['KRW', '1억 2천만 500', 120000500],
+    ['CNY', '¥20', 2000],
+    ['AUD', '$20', 2000],
+    ['NPR', 'रु ५००', 50000],
+    ['MYR', 'RM 20', 2000],
   ];
   for (const [currency, text, amountMinor] of acceptedCases) {
     test(`reads ${currency} "${text}" as ${amountMinor}`, () => {
@@ -61,7 +80,12 @@ describe('parseAmountInput', () => {
     ['KRW', '15,38', 'amount_invalid'],
     ['EUR', '0,125', 'amount_invalid'],
     ['KRW', '-500', 'amount_invalid'],
-    ['KRW', '5만', 'amount_invalid'],
+    ['KRW', '5만만', 'amount_invalid'],
+    ['KRW', '1000++5', 'amount_invalid'],
+    ['KRW', '500 abc', 'amount_invalid'],
+    ['KRW', '1000−2000', 'amount_not_positive'],
+    ['USD', '0.15×0.15', 'amount_too_many_decimals'],
+    ['KRW', '1000000×1000000−5', 'amount_too_large'],
     ['USD', '1e3', 'amount_invalid'],
     ['USD', '1$5', 'amount_invalid'],
     ['USD', '.', 'amount_invalid'],
@@ -70,6 +94,23 @@ describe('parseAmountInput', () => {
   for (const [currency, text, errorCode] of rejectedCases) {
     test(`rejects ${currency} "${text}" with ${errorCode}`, () => {
       assert.deepEqual(parseAmountInput(text, currency), { errorCode });
+    });
+  }
+
+  const otherCurrencyCases = [
+    ['KRW', '¥12,800', 'JPY'],
+    ['KRW', '12,800엔', 'JPY'],
+    ['KRW', '$20', 'USD'],
+    ['KRW', '20.50 eur', 'EUR'],
+    ['KRW', '5000+$20', 'USD'],
+    ['USD', '₩450,000', 'KRW'],
+    ['USD', 'A$20', 'AUD'],
+    ['NPR', '₹500', 'INR'],
+  ];
+  for (const [currency, text, typedCurrency] of otherCurrencyCases) {
+    test(`rejects ${currency} "${text}" as an amount in ${typedCurrency}`, () => {
+      const expectedResult = { errorCode: 'amount_other_currency', typedCurrency };
+      assert.deepEqual(parseAmountInput(text, currency), expectedResult);
     });
   }
 

@@ -1,7 +1,7 @@
-import { getCurrencyDecimals, toDecimalString } from '@hanjip/domain/money';
+import { getCurrencyDecimals, normalizeDigits, toDecimalString } from '@hanjip/domain/money';
 
-function groupThousands(digits) {
-  return digits.replace(/\B(?=(\d{3})+$)/g, ',');
+function groupThousands(text) {
+  return text.replace(/\B(?=(\d{3})+\b)/g, ',');
 }
 
 /**
@@ -19,10 +19,12 @@ export function toAmountInput(amountMinor, currency) {
  * left for the parser, so that `100,5` is refused instead of becoming `1,005`.
  */
 export function regroupAmountInput(text, previousText, currency) {
-  if (getCurrencyDecimals(currency) > 0 || !/^[\d,]*$/.test(text)) return text;
+  // Text that is wholly in another script stays in it.
+  const expression = /[\d,]/.test(text) ? normalizeDigits(text) : text;
+  if (getCurrencyDecimals(currency) > 0 || !/^[\d,+−×]*$/.test(expression)) return text;
   const isKeystroke = Math.abs(text.length - previousText.length) === 1;
-  if (!isKeystroke && text.includes(',')) return text;
-  return groupThousands(text.replaceAll(',', ''));
+  if (!isKeystroke && expression.includes(',')) return text;
+  return groupThousands(expression.replaceAll(',', ''));
 }
 
 export function getAmountInputMode(currency) {

@@ -6,6 +6,10 @@ test.each([
   ['groups pasted digits', '450000', '', '450,000'],
   ['leaves pasted commas for the parser', '100,5', '', '100,5'],
   ['leaves other scripts for the parser', '४५००००', '', '४५००००'],
+  ['groups an Urdu digit typed after Latin ones', '3,000۰', '3,000', '30,000'],
+  ['groups a Devanagari digit typed after Latin ones', '3,000०', '3,000', '30,000'],
+  ['groups a Bengali digit typed after Latin ones', '3,000০', '3,000', '30,000'],
+  ['groups each operand of a sum', '12,000+3500', '12,000+350', '12,000+3,500'],
 ])('%s', (_title, text, previousText, expectedText) => {
   expect(regroupAmountInput(text, previousText, 'KRW')).toBe(expectedText);
 });
