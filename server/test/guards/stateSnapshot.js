@@ -34,7 +34,8 @@ function buildRestoreSql(tables) {
       `INSERT INTO ${name} (${columns}) OVERRIDING SYSTEM VALUE
        SELECT ${columns} FROM snapshot.${name}`,
   );
-  return [...deletes, ...inserts].join(';');
+  // The deletes above fire the triggers that record released photos.
+  return [...deletes, 'DELETE FROM unreferenced_photos', ...inserts].join(';');
 }
 
 async function readFiles(directory) {

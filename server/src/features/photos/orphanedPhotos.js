@@ -1,40 +1,34 @@
-import { mkdir, opendir, rm, stat } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
-import { listUnreferencedFileNames } from './photoQueries.js';
+import {
+  deleteUnreferencedPhotoRows,
+  listDeletableFileNames,
+  listUnreferencedFileNames,
+} from './photoQueries.js';
 
-const FILE_NAME_PATTERN = /^[0-9a-f-]{36}\.jpg$/;
-
-const CLEANUP_BATCH_SIZE = 1000;
-
-/** A younger file may belong to an upload whose transaction has not committed yet. */
-const MIN_ORPHAN_AGE_MS = 60 * 60 * 1000;
-
-/** Uses the system time, not the injected clock, because the file system sets mtime from it. */
-async function hasMinOrphanAge(filePath) {
-  // Another instance may have deleted the file since the directory was read.
-  const fileStats = await stat(filePath).catch(() => null);
-  return fileStats !== null && Date.now() - fileStats.mtimeMs >= MIN_ORPHAN_AGE_MS;
-}
-
-async function* readFileNameBatches(directory) {
-  let batch = [];
-  for await (const entry of await opendir(directory)) {
-    if (FILE_NAME_PATTERN.test(entry.name)) batch.push(entry.name);
-    if (batch.length === CLEANUP_BATCH_SIZE) {
-      yield batch;
-      batch = [];
-    }
+/** The rows go last, so that an interrupted deletion is repeated. */
+async function deleteFiles({ pool, uploadDirectory }, fileNames) {
+  if (fileNames.length === 0) return;
+  for (const fileName of fileNames) {
+    await rm(path.join(uploadDirectory, fileName), { force: true });
   }
-  yield batch;
+  await deleteUnreferencedPhotoRows(pool, fileNames);
 }
 
-/** Deletes the files that a crash, or the deletion of a space or an account, left without a row. */
-export async function deleteOrphanedPhotos({ pool, uploadDirectory }) {
-  await mkdir(uploadDirectory, { recursive: true });
-  for await (const fileNames of readFileNameBatches(uploadDirectory)) {
-    for (const fileName of await listUnreferencedFileNames(pool, fileNames)) {
-      const filePath = path.join(uploadDirectory, fileName);
-      if (await hasMinOrphanAge(filePath)) await rm(filePath, { force: true });
-    }
+/** Deletes only recorded files: any other file in the directory may belong to another database. */
+export async function deleteOrphanedPhotos(context) {
+  await deleteFiles(context, await listDeletableFileNames(context.pool));
+}
+
+/**
+ * Deletes those of `fileNames` that are recorded as unreferenced, without waiting for the job. Never
+ * rejects: a file that cannot be deleted now is left to deleteOrphanedPhotos.
+ */
+export async function deleteUnreferencedPhotos(context, fileNames) {
+  if (fileNames.length === 0) return;
+  try {
+    await deleteFiles(context, await listUnreferencedFileNames(context.pool, fileNames));
+  } catch (error) {
+    context.logger.warn({ err: error }, 'Deleting unreferenced photos failed');
   }
 }

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MAX_PHOTO_BYTES } from '@hanjip/domain/photoLimits';
 import { isConnectionError } from '../../database/isConnectionError.js';
 import { ApiError } from '../../http/ApiError.js';
 import { acceptFiles } from '../../http/multipart.js';
 import { normalizePhoto } from './normalizePhoto.js';
-import { listUnreferencedFileNames } from './photoQueries.js';
+import { deleteUnreferencedPhotos } from './orphanedPhotos.js';
+import { insertPendingUploads } from './photoQueries.js';
 
 export function acceptPhotos({ fieldName, minCount, maxCount }) {
   return acceptFiles({ fieldName, minCount, maxCount, maxFileBytes: MAX_PHOTO_BYTES });
@@ -27,24 +28,15 @@ async function writePhoto(context, fileName, jpeg) {
   }
 }
 
-/** Never rejects: a file that cannot be deleted now is left to deleteOrphanedPhotos. */
-export async function deleteUnreferencedPhotos({ pool, logger, uploadDirectory }, fileNames) {
-  if (fileNames.length === 0) return;
-  try {
-    for (const fileName of await listUnreferencedFileNames(pool, fileNames)) {
-      await rm(path.join(uploadDirectory, fileName), { force: true });
-    }
-  } catch (error) {
-    logger.warn({ err: error }, 'Deleting unreferenced photos failed');
-  }
-}
-
 /**
  * Stores the uploaded `files` and returns the result of `saveReferences(fileNames)`. A file that no
- * row references afterwards is deleted, which covers a rollback and a repeated request alike.
+ * row references afterwards is deleted, which covers a rollback and a repeated request alike. The
+ * referencing column needs a track_photo_references trigger, or every upload is deleted at once.
  */
 export async function withStoredPhotos(context, files, saveReferences) {
   const fileNames = files.map(() => `${randomUUID()}.jpg`);
+  // Recorded before the files exist, so that a crash at any later point leaves none unrecorded.
+  if (fileNames.length > 0) await insertPendingUploads(context.pool, fileNames);
   try {
     for (const [index, file] of files.entries()) {
       await writePhoto(context, fileNames[index], await normalizePhoto(file.buffer));
