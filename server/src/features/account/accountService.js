@@ -2,15 +2,16 @@ import { withTransaction } from '../../database/withTransaction.js';
 import { ApiError } from '../../http/ApiError.js';
 import { publishEvent } from '../../realtime/events.js';
 import { endAccountSessions } from '../auth/authService.js';
-import { deleteBankDetails } from '../bankDetails/bankDetailsQueries.js';
+import { deleteBankDetails, eraseRentAccounts } from '../bankDetails/bankDetailsQueries.js';
 import { departMember, listDepartureBlockers } from '../members/departureService.js';
-import { deleteUnreferencedPhotos } from '../photos/photoStorage.js';
+import { deleteUnreferencedPhotos } from '../photos/orphanedPhotos.js';
 import { deleteUnverifiedReceipts } from '../receipts/receiptQueries.js';
 import { generateChargesForSpaces } from '../rent/chargeGeneration.js';
 import { deleteSpaceRow } from '../spaces/spaceQueries.js';
 import {
   anonymizeProfile,
   deleteProfileNotifications,
+  eraseMaintenancePhotos,
   listMemberships,
   lockProfileSpaces,
 } from './accountQueries.js';
@@ -48,9 +49,24 @@ async function endMembership(context, transaction, membership) {
   }
 }
 
+/** Removes the members' unverified receipts and maintenance photos, and returns their file names. */
+async function erasePhotos(transaction, memberships) {
+  const memberIds = memberships.map(({ memberId }) => memberId);
+  const receiptFileNames = await deleteUnverifiedReceipts(transaction, memberIds);
+  const requests = await eraseMaintenancePhotos(transaction, memberIds);
+  for (const { spaceId, memberId } of requests) {
+    await publishEvent(transaction, {
+      type: 'maintenance.changed',
+      spaceId,
+      privateToMemberId: memberId,
+    });
+  }
+  return [...receiptFileNames, ...requests.flatMap(({ photos }) => photos)];
+}
+
 /** Removes the account's personal data. Its ledger rows and verified receipts remain, unnamed. */
 export async function deleteAccount(context, profile) {
-  const receiptFileNames = await withTransaction(context.pool, async (transaction) => {
+  const releasedFileNames = await withTransaction(context.pool, async (transaction) => {
     // Every write locks its space before it references a profile, so the order is the same here.
     // Updating the profile waits for joins in progress, whose spaces the second call then locks.
     await lockProfileSpaces(transaction, profile.id);
@@ -66,8 +82,10 @@ export async function deleteAccount(context, profile) {
     const blockers = await listDeletionBlockers(transaction, profile.id);
     if (blockers.length > 0) throw new ApiError('account_deletion_blocked', { blockers });
 
-    const memberIds = memberships.map(({ memberId }) => memberId);
-    const fileNames = await deleteUnverifiedReceipts(transaction, memberIds);
+    const fileNames = await erasePhotos(transaction, memberships);
+    for (const { spaceId } of await eraseRentAccounts(transaction, profile.id)) {
+      await publishEvent(transaction, { type: 'space.changed', spaceId });
+    }
     for (const membership of memberships) {
       await endMembership(context, transaction, membership);
     }
@@ -75,5 +93,5 @@ export async function deleteAccount(context, profile) {
     await endAccountSessions(transaction, profile.email);
     return fileNames;
   });
-  await deleteUnreferencedPhotos(context, receiptFileNames);
+  await deleteUnreferencedPhotos(context, releasedFileNames);
 }

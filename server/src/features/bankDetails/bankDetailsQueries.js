@@ -1,4 +1,4 @@
-import { executeStatement, queryRow } from '../../database/queries.js';
+import { executeStatement, queryRow, queryRows } from '../../database/queries.js';
 
 /** Returns null if the member has saved none. */
 export async function findBankDetails(database, memberId) {
@@ -23,4 +23,30 @@ export function deleteBankDetails(transaction, memberId) {
   return executeStatement(transaction, 'DELETE FROM member_bank_details WHERE member_id = $1', [
     memberId,
   ]);
+}
+
+/** Saving the stored `bankDetails` again does not make `profileId` their author. */
+export function updateRentAccount(transaction, { spaceId, profileId, bankDetails }) {
+  return executeStatement(
+    transaction,
+    `UPDATE spaces SET bank_details = $3, bank_details_entered_by = $2
+     WHERE id = $1 AND bank_details IS DISTINCT FROM $3`,
+    [spaceId, profileId, bankDetails],
+  );
+}
+
+/**
+ * Erases the accounts for rent that `profileId` entered, and those of an unknown author in the
+ * properties that it created or manages. Returns the changed spaces as `{ spaceId }`.
+ */
+export function eraseRentAccounts(transaction, profileId) {
+  return queryRows(
+    transaction,
+    `UPDATE spaces SET bank_details = NULL, bank_details_entered_by = NULL
+     FROM members
+     WHERE members.space_id = spaces.id AND members.profile_id = $1 AND bank_details IS NOT NULL
+       AND COALESCE(bank_details_entered_by = $1, spaces.created_by = $1 OR members.is_manager)
+     RETURNING spaces.id AS space_id`,
+    [profileId],
+  );
 }

@@ -62,17 +62,9 @@ export function updateSpaceRow(database, space) {
   return executeStatement(
     database,
     `UPDATE spaces SET name = $2, currency = $3, rent_day = $4, reminder_lead_days = $5,
-       time_zone = $6, bank_details = $7
+       time_zone = $6
      WHERE id = $1`,
-    [
-      space.id,
-      space.name,
-      space.currency,
-      space.rentDay,
-      space.reminderLeadDays,
-      space.timeZone,
-      space.bankDetails,
-    ],
+    [space.id, space.name, space.currency, space.rentDay, space.reminderLeadDays, space.timeZone],
   );
 }
 

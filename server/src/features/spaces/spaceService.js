@@ -4,6 +4,7 @@ import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { assertProperty, withManagerLock } from '../../http/permissions.js';
 import { publishEvent, publishMembershipChange } from '../../realtime/events.js';
+import { updateRentAccount } from '../bankDetails/bankDetailsQueries.js';
 import { generateInvite } from '../invites/generateInvite.js';
 import { listMembers } from '../members/memberQueries.js';
 import { addAccountMember } from '../members/memberService.js';
@@ -96,6 +97,11 @@ export async function updateSpace({ pool, clock }, membership, changes) {
     // Periods that the job has missed are charged on the previous rent day and time zone.
     await generateChargesForSpaces(transaction, { spaceIds: [space.id], now });
     await updateSpaceRow(transaction, updatedSpace);
+    await updateRentAccount(transaction, {
+      spaceId: space.id,
+      profileId: lockedMembership.member.profileId,
+      bankDetails: updatedSpace.bankDetails,
+    });
     if (updatedSpace.rentDay !== space.rentDay) {
       await applyPropertyRentDay(transaction, {
         spaceId: space.id,
