@@ -40,6 +40,21 @@ test('lists a notification with its text and the ids of its screen', async () =>
   });
 });
 
+test('renders the inbox in the requested language instead of the profile’s', async () => {
+  const { reader, notifyReader } = await createInbox();
+  await notifyReader();
+
+  const { items } = assertStatus(await reader.get('/notifications?language=ko'), 200);
+
+  assert.match(items[0].title, /지출/);
+});
+
+test('refuses an unsupported inbox language', async () => {
+  const { reader } = await createInbox();
+
+  assertStatus(await reader.get('/notifications?language=fr'), 400);
+});
+
 test('does not notify the actor', async () => {
   const { actor, notifyReader } = await createInbox();
   await notifyReader({ memberIds: [actor.memberId] });

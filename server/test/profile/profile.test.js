@@ -52,6 +52,42 @@ test('tells housemates about a new display name', async () => {
   assert.deepEqual(await socket.listEvents(), [{ type: 'member.changed', spaceId: space.id }]);
 });
 
+test('PATCH changes only the given field', async () => {
+  const user = await signUp(server);
+  const { body: profile } = await user.put('/profile', { displayName: 'Sita', language: 'ne' });
+
+  const response = await user.patch('/profile', { language: 'ko' });
+
+  assert.deepEqual(assertStatus(response, 200), { ...profile, language: 'ko' });
+});
+
+test('PATCH keeps both of two toggles that change concurrently', async () => {
+  const user = await signUp(server);
+
+  await Promise.all([
+    user.patch('/profile', { pushEnabled: { payments: false } }),
+    user.patch('/profile', { pushEnabled: { bills: false } }),
+  ]);
+
+  const { pushEnabled } = assertStatus(await user.get('/profile'), 200);
+  assert.deepEqual(pushEnabled, { payments: false, bills: false, announcements: true });
+});
+
+test('PATCH tells housemates about a new display name', async () => {
+  const { space, landlord, tenants } = await createProperty(server);
+  const socket = await connectSocket(server, landlord, space.id);
+
+  await tenants[0].patch('/profile', { displayName: 'Minjun' });
+
+  assert.deepEqual(await socket.listEvents(), [{ type: 'member.changed', spaceId: space.id }]);
+});
+
+test('PATCH does not create a profile', async () => {
+  const user = await signIn(server);
+
+  assertError(await user.patch('/profile', { displayName: 'Sita' }), 404, 'profile_not_found');
+});
+
 const INVALID_FIELDS = {
   'a blank name': { displayName: '  ' },
   'a name of 61 characters': { displayName: 'a'.repeat(61) },

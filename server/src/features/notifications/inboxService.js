@@ -17,10 +17,10 @@ function toInboxItem(notification, language) {
   return { id, sequenceNumber, spaceId, type, params, createdAt, isRead: readAt !== null, ...text };
 }
 
-export function getInboxPage({ pool }, profile, { cursor }) {
+export function getInboxPage({ pool }, profile, { cursor, language = profile.language }) {
   return loadSequencePage(cursor, async (range) => {
     const notifications = await listNotifications(pool, { profileId: profile.id, ...range });
-    return notifications.map((notification) => toInboxItem(notification, profile.language));
+    return notifications.map((notification) => toInboxItem(notification, language));
   });
 }
 

@@ -1,8 +1,10 @@
+import { LANGUAGES } from '@hanjip/domain/languages';
 import {
   deviceTokenSchema,
   markNotificationsReadSchema,
 } from '@hanjip/domain/schemas/notificationSchemas';
 import { Router } from 'express';
+import { z } from 'zod';
 import { sequencePageQuerySchema } from '../../http/sequencePagination.js';
 import { parseId, parseInput } from '../../http/validation.js';
 import {
@@ -13,11 +15,13 @@ import {
 } from './inboxService.js';
 import { registerDeviceToken } from './notificationService.js';
 
+const inboxQuerySchema = sequencePageQuerySchema.extend({ language: z.enum(LANGUAGES).optional() });
+
 export function createNotificationRouter(context) {
   const router = Router();
 
   router.get('/notifications', async (request, response) => {
-    const query = parseInput(sequencePageQuerySchema, request.query);
+    const query = parseInput(inboxQuerySchema, request.query);
     response.json(await getInboxPage(context, request.profile, query));
   });
 

@@ -23,3 +23,16 @@ export function upsertProfile(database, { email, displayName, language, pushEnab
     [email, displayName, language, pushEnabled, now],
   );
 }
+
+/** Changes only the given fields and push toggles. Undefined if the account has no profile. */
+export function updateProfile(database, { email, displayName, language, pushEnabled = {} }) {
+  return queryRow(
+    database,
+    `UPDATE profiles
+     SET display_name = coalesce($2, display_name), language = coalesce($3, language),
+       push_enabled = push_enabled || $4::jsonb
+     WHERE auth_subject = $1
+     RETURNING ${PROFILE_COLUMNS}`,
+    [email, displayName, language, pushEnabled],
+  );
+}

@@ -1,8 +1,8 @@
-import { profileSchema } from '@hanjip/domain/schemas/profileSchemas';
+import { profileChangeSchema, profileSchema } from '@hanjip/domain/schemas/profileSchemas';
 import { Router } from 'express';
 import { ApiError } from '../../http/ApiError.js';
 import { parseInput } from '../../http/validation.js';
-import { saveProfile } from './profileService.js';
+import { changeProfile, saveProfile } from './profileService.js';
 
 export function createProfileRouter(context) {
   const router = Router();
@@ -16,6 +16,12 @@ export function createProfileRouter(context) {
     const { session, profile } = request;
     const input = parseInput(profileSchema, request.body);
     response.json(await saveProfile(context, { session, profile }, input));
+  });
+
+  router.patch('/profile', async (request, response) => {
+    const { session, profile } = request;
+    const change = parseInput(profileChangeSchema, request.body);
+    response.json(await changeProfile(context, { session, profile }, change));
   });
 
   return router;

@@ -1,9 +1,17 @@
 import { withTransaction } from '../../database/withTransaction.js';
+import { ApiError } from '../../http/ApiError.js';
 import { publishEvents } from '../../realtime/events.js';
 import { listMemberSpaceIds } from '../members/memberQueries.js';
-import { upsertProfile } from './profileQueries.js';
+import { updateProfile, upsertProfile } from './profileQueries.js';
 
 const DEFAULT_PUSH_ENABLED = { payments: true, bills: true, announcements: true };
+
+async function publishNameChange(transaction, previousProfile, savedProfile) {
+  if (!previousProfile || previousProfile.displayName === savedProfile.displayName) return;
+  const spaceIds = await listMemberSpaceIds(transaction, savedProfile.id);
+  const events = spaceIds.map((spaceId) => ({ type: 'member.changed', spaceId }));
+  await publishEvents(transaction, events);
+}
 
 /** Creates or updates the session's profile. An omitted `pushEnabled` keeps its value. */
 export function saveProfile({ pool, clock }, { session, profile }, input) {
@@ -14,11 +22,16 @@ export function saveProfile({ pool, clock }, { session, profile }, input) {
       pushEnabled: input.pushEnabled ?? profile?.pushEnabled ?? DEFAULT_PUSH_ENABLED,
       now: clock.now(),
     });
-    if (profile && profile.displayName !== savedProfile.displayName) {
-      const spaceIds = await listMemberSpaceIds(transaction, profile.id);
-      const events = spaceIds.map((spaceId) => ({ type: 'member.changed', spaceId }));
-      await publishEvents(transaction, events);
-    }
+    await publishNameChange(transaction, profile, savedProfile);
+    return savedProfile;
+  });
+}
+
+export function changeProfile({ pool }, { session, profile }, change) {
+  return withTransaction(pool, async (transaction) => {
+    const savedProfile = await updateProfile(transaction, { ...change, email: session.email });
+    if (!savedProfile) throw new ApiError('profile_not_found');
+    await publishNameChange(transaction, profile, savedProfile);
     return savedProfile;
   });
 }
