@@ -73,6 +73,7 @@ const ROWS = [
   ['DELETE /auth/sessions/current', SIGNED_IN, 204],
   ['GET /profile', SIGNED_IN, 200],
   ['PUT /profile', SIGNED_IN, 200, { body: PROFILE }],
+  ['PATCH /profile', SIGNED_IN, 200, { body: PROFILE }],
   ['DELETE /profile', SIGNED_IN, 204, { statusByActor: { tenant: 409, manager: 409, foreignManager: 409 } }],
   ['GET /profile/deletion-blockers', SIGNED_IN, 200],
   ['GET /home', SIGNED_IN, 200],
