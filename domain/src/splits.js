@@ -1,56 +1,104 @@
-import { TOTAL_BASIS_POINTS } from './money.js';
+import { allocateByWeight } from './allocation.js';
+import { createIssue, SPLIT_MODE_TABLE } from './splitModes.js';
+
+export { sumIntegers } from './allocation.js';
+export { calculatePercentShare } from './splitModes.js';
+
+// A split has `amountMinor`, `payerMemberId`, `splitMode` and `participants`, and where they apply
+// `periodStartDate`, `periodEndDate`, `items` and `original`.
 
 export const SPLIT_MODES = ['equal', 'percent', 'custom'];
 
-export function sumIntegers(integers) {
-  return integers.reduce((sum, integer) => sum + integer, 0);
+export function getSplitMode(splitMode) {
+  return SPLIT_MODE_TABLE[splitMode];
 }
 
-/** Rounds half up. The product is at most 10^15, so it is exact in a double. */
-export function calculatePercentShare(amountMinor, basisPoints) {
-  return Math.floor((amountMinor * basisPoints + TOTAL_BASIS_POINTS / 2) / TOTAL_BASIS_POINTS);
+function hasOriginalAmounts(split) {
+  return Boolean(split.original) && getSplitMode(split.splitMode).hasAmounts;
 }
 
-function calculateEqualShares({ amountMinor, participants }) {
-  const baseShareMinor = Math.floor(amountMinor / participants.length);
-  const remainderMinor = amountMinor % participants.length;
-  return participants.map((_, index) => baseShareMinor + (index < remainderMinor ? 1 : 0));
+/** Returns `split` with the total that its own amounts refer to. */
+function withTypedTotal(split) {
+  return hasOriginalAmounts(split) ? { ...split, amountMinor: split.original.amountMinor } : split;
 }
 
-function calculatePercentShares({ amountMinor, payerMemberId, participants }) {
-  const shares = participants.map(({ basisPoints }) =>
-    calculatePercentShare(amountMinor, basisPoints),
-  );
-
-  // The rounding difference goes to the payer, or else to the first participant. A share stops
-  // at 0, and the rest of the difference moves to the following participants.
-  const payerIndex = participants.findIndex(({ memberId }) => memberId === payerMemberId);
-  let index = Math.max(payerIndex, 0);
-  let differenceMinor = amountMinor - sumIntegers(shares);
-  while (differenceMinor !== 0) {
-    const adjustmentMinor = Math.max(differenceMinor, -shares[index]);
-    shares[index] += adjustmentMinor;
-    differenceMinor -= adjustmentMinor;
-    index = (index + 1) % shares.length;
+/** Returns the first rule that `split` fails, as `{ field, code, message, values }`, or null. */
+export function findSplitIssue(split) {
+  const memberIds = split.participants.map(({ memberId }) => memberId);
+  if (memberIds.length === 0) {
+    return createIssue('participants', 'participants_required', 'participants must not be empty');
   }
-  return shares;
+  if (new Set(memberIds).size < memberIds.length) {
+    const message = 'participants must not repeat a memberId';
+    return createIssue('participants', 'participants_duplicated', message);
+  }
+  return getSplitMode(split.splitMode).findIssue(withTypedTotal(split));
 }
 
-function getCustomShares({ participants }) {
-  return participants.map(({ shareMinor }) => shareMinor);
+function listMemberIds({ participants, items }) {
+  const itemMemberIds = (items ?? []).flatMap(({ memberIds }) => memberIds);
+  return [...new Set([...participants.map(({ memberId }) => memberId), ...itemMemberIds])];
 }
 
-const SHARE_CALCULATORS = {
-  equal: calculateEqualShares,
-  percent: calculatePercentShares,
-  custom: getCustomShares,
-};
+/** Returns a comparator of member ids. An id that is not in `orderedMemberIds` sorts last. */
+function createMemberComparator(orderedMemberIds) {
+  const indexesById = new Map(orderedMemberIds.map((memberId, index) => [memberId, index]));
+  const getIndex = (memberId) => indexesById.get(memberId) ?? indexesById.size;
+  return (first, second) => getIndex(first) - getIndex(second);
+}
 
 /**
- * Returns `[{ memberId, shareMinor }]` for a split that passed `validateSplit`. The shares are
- * never negative and sum to `amountMinor`. `participants` must be in member order.
+ * Returns the fields that say how `split` is divided, in one canonical form: members in the order of
+ * `orderedMemberIds`, no participant with a weight of 0, and no value that the mode does not use.
  */
-export function calculateShares({ amountMinor, splitMode, payerMemberId, participants }) {
-  const shares = SHARE_CALCULATORS[splitMode]({ amountMinor, payerMemberId, participants });
-  return participants.map(({ memberId }, index) => ({ memberId, shareMinor: shares[index] }));
+export function normalizeSplit(split, orderedMemberIds = listMemberIds(split)) {
+  const { participantField, hasPeriod, hasItems } = getSplitMode(split.splitMode);
+  const compareMembers = createMemberComparator(orderedMemberIds);
+  const participants = split.participants
+    .map(({ memberId, ...values }) =>
+      participantField ? { memberId, [participantField]: values[participantField] } : { memberId },
+    )
+    .filter(({ weight }) => weight !== 0)
+    .sort((first, second) => compareMembers(first.memberId, second.memberId));
+  const normalizeItem = ({ title, amountMinor, memberIds }) => ({
+    title,
+    amountMinor,
+    memberIds: [...memberIds].sort(compareMembers),
+  });
+  return {
+    splitMode: split.splitMode,
+    participants,
+    periodStartDate: hasPeriod ? split.periodStartDate : null,
+    periodEndDate: hasPeriod ? split.periodEndDate : null,
+    items: hasItems ? split.items.map(normalizeItem) : null,
+  };
+}
+
+/**
+ * Returns `[{ memberId, shareMinor }]` in member order for a split without an issue. The shares are
+ * never negative and sum to `amountMinor`. Amounts in the original currency are divided first, as
+ * `originalShareMinor`, and are then the weights of `amountMinor`.
+ *
+ * @param orderedMemberIds Member ids in member order; by default, the order in which `split` has them.
+ */
+export function calculateShares(split, orderedMemberIds = listMemberIds(split)) {
+  const compareMembers = createMemberComparator(orderedMemberIds);
+  const shares = getSplitMode(split.splitMode)
+    .allocate({ ...withTypedTotal(split), ...normalizeSplit(split, orderedMemberIds) })
+    .sort((first, second) => compareMembers(first.memberId, second.memberId));
+  if (!hasOriginalAmounts(split)) return shares;
+
+  const originalShares = shares.map(({ shareMinor }) => shareMinor);
+  return allocateByWeight(split.amountMinor, originalShares).map((shareMinor, index) => ({
+    memberId: shares[index].memberId,
+    shareMinor,
+    originalShareMinor: originalShares[index],
+  }));
+}
+
+/** Returns the values that explain the share of `memberId` in a normalized split. */
+export function explainShare(split, memberId) {
+  const participant = split.participants.find((entry) => entry.memberId === memberId);
+  const mode = getSplitMode(split.splitMode);
+  return mode.explainShare(withTypedTotal(split), participant ?? { memberId });
 }
