@@ -4,6 +4,10 @@ export const CATEGORY_APPEARANCES = {
   utilities: { icon: 'flash-outline', tone: 'warning' },
   groceries: { icon: 'cart-outline', tone: 'success' },
   household: { icon: 'sofa-outline', tone: 'purple' },
+  dining: { icon: 'silverware-fork-knife', tone: 'orange' },
+  transport: { icon: 'bus', tone: 'teal' },
+  lodging: { icon: 'bed-outline', tone: 'neutral' },
+  leisure: { icon: 'ticket-outline', tone: 'danger' },
   'rent-other': { icon: 'key-outline', tone: 'info' },
 };
 

@@ -24,6 +24,19 @@ const LABELS_BY_CATEGORY = {
     ...['Household supplies', 'Furniture', 'Cleaning', 'Maintenance', 'Electronics'],
     ...['Muebles', 'Limpieza', 'Mantenimiento', 'Möbel', 'Reinigung'],
   ],
+  dining: ['Dining out', 'Liquor', 'Restaurantes', 'Restaurant'],
+  transport: [
+    'Transportation',
+    'Bus/train',
+    'Taxi',
+    'Car',
+    'Gas/fuel',
+    'Parking',
+    'Plane',
+    'Bicycle',
+  ],
+  lodging: ['Hotel'],
+  leisure: ['Entertainment', 'Games', 'Movies', 'Music', 'Sports'],
   other: ['General'],
 };
 
