@@ -34,7 +34,7 @@ export function useCloseSheet(onClose) {
     };
   }, []);
 
-  return function closeSheet() {
-    if (isMountedRef.current) onClose();
+  return function closeSheet(...parameters) {
+    if (isMountedRef.current) onClose(...parameters);
   };
 }
