@@ -23,6 +23,8 @@ export function createBrowserAdapters({ apiUrl }) {
     sharing,
     photos,
     documents,
+    // A browser keeps picked files in memory.
+    cacheDirectory: { deleteUserFiles: async () => {} },
     push,
   };
 }

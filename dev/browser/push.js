@@ -12,5 +12,6 @@ export const push = {
   },
   configureChannel: async () => {},
   getDeviceToken: async () => ({ platform: 'android', token: 'browser-preview' }),
+  unregister: async () => {},
   subscribeToTaps: () => () => {},
 };

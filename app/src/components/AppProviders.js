@@ -12,7 +12,8 @@ import { colors } from '../config/theme';
 import { AdaptersContext } from '../hooks/useAdapters';
 import { useDirection } from '../hooks/useDirection';
 import { navigationRef } from '../navigation/navigationRef';
-import { queryClient } from '../services/queryClient';
+import { useSessionStore } from '../stores/sessionStore';
+import { AppErrorBoundary } from './AppErrorBoundary';
 import { TOAST_CONFIG } from './ui';
 
 /** Toasts appear below the header, so that its buttons stay within reach. */
@@ -29,20 +30,23 @@ function DirectionRoot({ children }) {
   const insets = useSafeAreaInsets();
   return (
     <View dir={direction} style={[styles.root, { direction }]}>
-      <NavigationContainer
-        ref={navigationRef}
-        direction={direction}
-        theme={NAVIGATION_THEME}
-        documentTitle={{ enabled: false }}
-      >
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-      </NavigationContainer>
+      <AppErrorBoundary>
+        <NavigationContainer
+          ref={navigationRef}
+          direction={direction}
+          theme={NAVIGATION_THEME}
+          documentTitle={{ enabled: false }}
+        >
+          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        </NavigationContainer>
+      </AppErrorBoundary>
       <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_CLEARANCE} />
     </View>
   );
 }
 
 export function AppProviders({ adapters, children }) {
+  const queryClient = useSessionStore((state) => state.queryClient);
   return (
     <AdaptersContext value={adapters}>
       <QueryClientProvider client={queryClient}>

@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { Fragment } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -19,12 +20,14 @@ function selectScreens({ token, profile }) {
 
 export function RootNavigator() {
   const screens = useSessionStore(selectScreens);
+  const profileId = useSessionStore((state) => state.profile?.id);
   const isSignedIn = screens === SIGNED_IN_SCREENS;
   const isMotionReduced = useReducedMotion();
   useInviteLinks(isSignedIn);
 
+  // The key unmounts an account's screens together with its profile and its query client.
   return (
-    <>
+    <Fragment key={profileId}>
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
@@ -37,7 +40,7 @@ export function RootNavigator() {
         ))}
       </Stack.Navigator>
       {isSignedIn && <AccountServices />}
-    </>
+    </Fragment>
   );
 }
 

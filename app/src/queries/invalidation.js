@@ -1,4 +1,4 @@
-import { queryClient } from '../services/queryClient';
+import { getQueryClient } from '../stores/sessionStore';
 
 const OVERVIEW = ['home', 'dashboard', 'deletionBlockers'];
 const STATEMENTS = ['moveOut', 'departureBlockers', ...OVERVIEW];
@@ -20,7 +20,7 @@ const RESOURCES_BY_EVENT_TYPE = {
   'charge.changed': ['charges', 'tenancies', ...STATEMENTS],
   'deposit.changed': ['deposits', ...STATEMENTS],
   'announcement.created': ['announcements'],
-  'announcement.changed': ['announcements'],
+  'announcement.changed': ['announcements', 'notifications'],
   'chat.message': ['messages'],
   'maintenance.changed': ['maintenance', 'dashboard'],
   'notification.created': ['notifications'],
@@ -31,6 +31,7 @@ const RESOURCES_BY_EVENT_TYPE = {
  * is cancelled first, because its response can predate the change.
  */
 export async function refetchQueries(filters) {
+  const queryClient = getQueryClient();
   await queryClient.cancelQueries(filters);
   await queryClient.invalidateQueries(filters);
 }

@@ -1,8 +1,7 @@
 import { INVITE_CODE_LENGTH } from '@hanjip/domain/inviteCodes';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient, fetchItems } from '../services/apiClient';
-import { queryClient } from '../services/queryClient';
 import { getAccountQueryKey, getSpaceQueryKey } from './queryKeys';
 import { useApiMutation } from './useApiMutation';
 
@@ -37,6 +36,7 @@ export function useAcceptInviteMutation() {
 }
 
 export function useRegenerateInviteMutation(spaceId) {
+  const queryClient = useQueryClient();
   return useApiMutation({
     spaceId,
     eventType: 'invite.changed',
@@ -58,6 +58,7 @@ export function usePersonalInvitesQuery(spaceId, { isEnabled }) {
 }
 
 export function useCreatePersonalInviteMutation(spaceId) {
+  const queryClient = useQueryClient();
   return useApiMutation({
     spaceId,
     eventType: 'invite.changed',

@@ -1,8 +1,8 @@
-import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { apiClient } from '../services/apiClient';
-import { queryClient } from '../services/queryClient';
+import { getQueryClient } from '../stores/sessionStore';
 import { refetchQueries } from './invalidation';
 import { getSpaceQueryKey } from './queryKeys';
 import { useApiMutation } from './useApiMutation';
@@ -35,7 +35,11 @@ function keepFirstPage(data) {
  * missed event can leave a gap. Older pages are dropped on unmount to keep that refetch short.
  */
 export function useMessagesQuery(spaceId) {
-  useEffect(() => () => queryClient.setQueryData(getHistoryKey(spaceId), keepFirstPage), [spaceId]);
+  const queryClient = useQueryClient();
+  useEffect(
+    () => () => queryClient.setQueryData(getHistoryKey(spaceId), keepFirstPage),
+    [queryClient, spaceId],
+  );
   return usePagedQuery({
     queryKey: getHistoryKey(spaceId),
     path: getMessagesPath(spaceId),
@@ -88,7 +92,7 @@ export function useOutgoingMessages(spaceId) {
 }
 
 export function removeOutgoingMessage(messageId) {
-  const mutationCache = queryClient.getMutationCache();
+  const mutationCache = getQueryClient().getMutationCache();
   mutationCache
     .findAll({ predicate: ({ state }) => state.variables?.id === messageId })
     .forEach((mutation) => mutationCache.remove(mutation));

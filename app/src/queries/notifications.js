@@ -1,17 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useProfile } from '../hooks/useProfile';
+import { useLanguage } from '../hooks/useLanguage';
 import { apiClient } from '../services/apiClient';
 import { getAccountQueryKey } from './queryKeys';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 
-/** The server renders each row in the profile's language, so the language is part of the key. */
+/** The server renders each row in this device's language, which can differ from the profile's. */
 export function useInboxQuery() {
-  const language = useProfile()?.language;
+  const language = useLanguage();
   return usePagedQuery({
     queryKey: getAccountQueryKey('notifications', 'inbox', language),
     path: '/notifications',
+    params: { language },
   });
 }
 

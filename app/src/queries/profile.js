@@ -3,7 +3,6 @@ import { useMutationState, useQuery } from '@tanstack/react-query';
 import { useProfile } from '../hooks/useProfile';
 import { apiClient } from '../services/apiClient';
 import { saveProfile } from '../services/session';
-import { useSessionStore } from '../stores/sessionStore';
 import { getAccountQueryKey } from './queryKeys';
 import { useApiMutation } from './useApiMutation';
 
@@ -29,20 +28,13 @@ export function useCreateProfileMutation() {
   });
 }
 
-/**
- * Saves some of the profile's fields. PUT replaces all of them, so changes share a scope: each is
- * sent after the previous one and applied to its result.
- */
+/** Sends only the changed fields. Changes share a scope, so that their responses arrive in order. */
 export function useUpdateProfileMutation(options) {
   return useApiMutation({
     ...options,
     mutationKey: PROFILE_MUTATION_KEY,
     scope: { id: 'profile' },
-    mutationFn(change) {
-      const { profile } = useSessionStore.getState();
-      const { displayName, language, pushEnabled } = applyProfileChange(profile, change);
-      return apiClient.put('/profile', { displayName, language, pushEnabled });
-    },
+    mutationFn: (change) => apiClient.patch('/profile', change),
     onSuccess: (profile) => saveProfile(profile),
   });
 }
@@ -54,7 +46,7 @@ export function useOptimisticProfile() {
     filters: { mutationKey: PROFILE_MUTATION_KEY, status: 'pending' },
     select: (mutation) => mutation.state.variables,
   });
-  return profile && pendingChanges.reduce(applyProfileChange, profile);
+  return pendingChanges.reduce(applyProfileChange, profile);
 }
 
 export function useDeletionBlockersQuery() {

@@ -1,10 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../hooks/useAdapters';
 import { apiClient } from '../services/apiClient';
-import { queryClient } from '../services/queryClient';
 import { getAccountQueryKey } from './queryKeys';
 
 const PERMISSION_QUERY_KEY = getAccountQueryKey('pushPermission');
@@ -16,6 +15,7 @@ const DEVICE_QUERY_OPTIONS = { networkMode: 'always', meta: { isPersisted: false
 export function usePushPermission() {
   const { t } = useTranslation();
   const { push } = useAdapters();
+  const queryClient = useQueryClient();
   const { data: permission } = useQuery({
     ...DEVICE_QUERY_OPTIONS,
     queryKey: PERMISSION_QUERY_KEY,
@@ -34,6 +34,7 @@ export function usePushPermission() {
 
 /** Whether this device has yet to answer the prompt that explains the permission. */
 export function usePushPrompt() {
+  const queryClient = useQueryClient();
   const { data: isAnswered } = useQuery({
     ...DEVICE_QUERY_OPTIONS,
     queryKey: PROMPT_QUERY_KEY,

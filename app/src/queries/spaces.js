@@ -1,7 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient, fetchItems } from '../services/apiClient';
-import { queryClient } from '../services/queryClient';
 import { getAccountQueryKey, getSpaceQueryKey } from './queryKeys';
 import { useApiMutation } from './useApiMutation';
 
@@ -28,6 +27,7 @@ export function useCreateSpaceMutation() {
 
 /** `buildChanges(variables)` converts the mutation's argument to the fields that change. */
 export function useUpdateSpaceMutation(spaceId, buildChanges = (changes) => changes) {
+  const queryClient = useQueryClient();
   return useApiMutation({
     spaceId,
     eventType: 'space.changed',

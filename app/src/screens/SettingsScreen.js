@@ -17,7 +17,7 @@ import {
 import { useFormatters } from '../hooks/useFormatters';
 import { DisplayNameSheet } from '../modals/DisplayNameSheet';
 import { useOptimisticProfile, useUpdateProfileMutation } from '../queries/profile';
-import { changeLanguage } from '../services/language';
+import { pickAccountLanguage } from '../services/language';
 
 export function SettingsScreen({ navigation }) {
   const { t, i18n } = useTranslation();
@@ -25,9 +25,6 @@ export function SettingsScreen({ navigation }) {
   const profile = useOptimisticProfile();
   const { mutate: updateProfile } = useUpdateProfileMutation();
   const [isEditingName, setIsEditingName] = useState(false);
-
-  // After sign-out the screen stays mounted, without a profile, until its transition ends.
-  if (!profile) return null;
 
   return (
     <Screen title={t('settings.title')} isScrollable>
@@ -52,7 +49,7 @@ export function SettingsScreen({ navigation }) {
         <LanguageGrid
           label={t('settings.language')}
           value={i18n.language}
-          onChange={changeLanguage}
+          onChange={pickAccountLanguage}
         />
       </Card>
 

@@ -16,18 +16,20 @@ function showUnhandledError(error, _variables, _context, mutation) {
   if (!mutation.meta?.handledErrorCodes?.includes(error.code)) showError(error);
 }
 
-export const queryClient = new QueryClient({
-  queryCache: new QueryCache({ onError: discardInaccessibleData }),
-  mutationCache: new MutationCache({ onError: showUnhandledError }),
-  defaultOptions: {
-    queries: {
-      staleTime: STALE_TIME_MS,
-      // Visited screens stay readable offline; queryPersistence.js bounds what is stored.
-      gcTime: Infinity,
-      refetchOnWindowFocus: 'always',
-      retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
+export function createQueryClient() {
+  return new QueryClient({
+    queryCache: new QueryCache({ onError: discardInaccessibleData }),
+    mutationCache: new MutationCache({ onError: showUnhandledError }),
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        // Visited screens stay readable offline; queryPersistence.js bounds what is stored.
+        gcTime: Infinity,
+        refetchOnWindowFocus: 'always',
+        retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
+      },
+      // An offline write fails at once instead of waiting for a connection.
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
-    // An offline write fails at once instead of waiting for a connection.
-    mutations: { networkMode: 'always', gcTime: 0 },
-  },
-});
+  });
+}

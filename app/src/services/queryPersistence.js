@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
-import { queryClient } from './queryClient';
+import { getQueryClient, useSessionStore } from '../stores/sessionStore';
+import { createQueryClient } from './queryClient';
 
 const STORAGE_KEY = 'hanjip.queryCache';
 /** Increment when a cached response changes shape incompatibly. */
@@ -71,22 +72,22 @@ const rowStorage = {
   },
 };
 
-const persister = createAsyncStoragePersister({
-  storage: rowStorage,
-  key: STORAGE_KEY,
-  serialize,
-  deserialize,
-});
+let stopPersisting;
 
-let unsubscribe;
-
-/** Restores the stored queries if `profileId` wrote them, and stores every later change. */
+/** Installs a query client with the stored queries, if `profileId` wrote them, and persists it. */
 export async function openQueryCache(profileId) {
-  // A write of the previous account can have filled the cache after its sign-out.
   closeQueryCache();
-  const [stopPersisting, restoration] = persistQueryClient({
+  const queryClient = createQueryClient();
+  let isOpen = true;
+  const [unsubscribe, restoration] = persistQueryClient({
     queryClient,
-    persister,
+    persister: createAsyncStoragePersister({
+      // Writes are throttled, so the last one can come due after the cache was deleted.
+      storage: { ...rowStorage, setItem: (key, text) => isOpen && rowStorage.setItem(key, text) },
+      key: STORAGE_KEY,
+      serialize,
+      deserialize,
+    }),
     buster: `${CACHE_VERSION}:${profileId}`,
     maxAge: Infinity,
     dehydrateOptions: {
@@ -95,18 +96,23 @@ export async function openQueryCache(profileId) {
       shouldDehydrateMutation: () => false,
     },
   });
-  unsubscribe = stopPersisting;
+  stopPersisting = () => {
+    isOpen = false;
+    unsubscribe();
+  };
   // An unreadable cache is discarded by the library, and the app starts without it.
   await Promise.allSettled([restoration]);
+  useSessionStore.setState({ queryClient });
 }
 
-/** Empties the cache in memory and leaves the stored copy. */
+/** Replaces the query client with an empty one and leaves the stored copy. */
 export function closeQueryCache() {
-  unsubscribe?.();
-  queryClient.clear();
+  stopPersisting?.();
+  getQueryClient().clear();
+  useSessionStore.setState({ queryClient: createQueryClient() });
 }
 
 export async function deleteQueryCache() {
   closeQueryCache();
-  await persister.removeClient();
+  await rowStorage.removeItem(STORAGE_KEY);
 }

@@ -6,17 +6,18 @@ import {
   deleteExpenseQueue,
   openExpenseQueue,
 } from '../stores/expenseQueueStore';
-import { useSessionStore } from '../stores/sessionStore';
+import { getQueryClient, useSessionStore } from '../stores/sessionStore';
 import { configureApiClient } from './apiClient';
 import { showErrorMessage } from './feedback';
-import { changeLanguage, restoreLanguage } from './language';
-import { queryClient } from './queryClient';
+import { changeLanguage, clearUnsentLanguage, restoreLanguage } from './language';
 import { closeQueryCache, deleteQueryCache, openQueryCache } from './queryPersistence';
+import { openRevocationQueue } from './revocationQueue';
 
 const STORAGE_KEY = 'hanjip.session';
 const NO_SESSION = { token: null, profile: null };
 
 let adapters;
+let revocationQueue;
 /** Outlasts an expiry, because the server's 401 can arrive while the user is signing out. */
 let lastProfileId;
 
@@ -41,9 +42,13 @@ async function readStoredSession() {
 async function clearSession() {
   useSessionStore.setState(NO_SESSION);
   setServerReachable(true);
+  // Not awaited, because Android waits for the network.
+  adapters.push.unregister();
   await Promise.all([
     adapters.secureStorage.removeItem(STORAGE_KEY),
     adapters.photos.clearCache(),
+    adapters.cacheDirectory.deleteUserFiles(),
+    clearUnsentLanguage(),
     deleteQueryCache(),
   ]);
 }
@@ -54,19 +59,22 @@ async function expireSession() {
   showErrorMessage(i18n.t('errors.session_ended'));
 }
 
-/** Loads the language, session, cache and queue from the device. Makes no network request. */
+/** Loads the language, session, cache and queues from the device. Waits for no network request. */
 export async function restoreSession(deviceAdapters) {
   adapters = deviceAdapters;
   configureApiClient({ apiUrl: adapters.apiUrl, onSessionExpired: expireSession });
   const session = await readStoredSession();
   await restoreLanguage(session?.profile?.language);
   if (session) await activateSession(session);
+  revocationQueue = await openRevocationQueue(adapters);
+  revocationQueue.flush();
 }
 
 /** Unloads the account from memory and leaves everything that restoreSession reads. */
 export function unloadSession() {
   useSessionStore.setState(NO_SESSION);
   setServerReachable(true);
+  revocationQueue?.close();
   closeQueryCache();
   closeExpenseQueue();
 }
@@ -80,7 +88,7 @@ export async function startSession({ token, profile }) {
 /** Ignores a `profile` that arrives after its account has signed out. */
 export async function saveProfile(profile) {
   // A read in flight would bring back the previous profile.
-  await queryClient.cancelQueries({ queryKey: getAccountQueryKey('profile') });
+  await getQueryClient().cancelQueries({ queryKey: getAccountQueryKey('profile') });
   const { token, profile: currentProfile } = useSessionStore.getState();
   const isCurrentAccount = currentProfile === null || currentProfile.id === profile.id;
   if (token && isCurrentAccount) await storeSession({ token, profile });
@@ -91,4 +99,12 @@ export async function endSession() {
   const profileId = lastProfileId;
   await clearSession();
   if (profileId) await deleteExpenseQueue(profileId);
+}
+
+/** Signs this device out at once, also offline. The server's session is revoked in the background. */
+export async function signOut() {
+  const { token } = useSessionStore.getState();
+  if (token) await revocationQueue.add(token);
+  await endSession();
+  revocationQueue.flush();
 }

@@ -7,10 +7,10 @@ import { enqueueExpense } from '../../src/stores/expenseQueueStore';
 import { buildList, buildProfile } from '../support/builders';
 import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { waitForRequest } from '../support/requests';
+import { listRequestBodies, waitForRequest } from '../support/requests';
 import { createErrorReply, createReply } from '../support/startApiStub';
 
-const PROFILE_ROUTE = 'PUT /profile';
+const PROFILE_ROUTE = 'PATCH /profile';
 const SIGN_OUT_ROUTE = 'DELETE /auth/sessions/current';
 const BLOCKERS_ROUTE = 'GET /profile/deletion-blockers';
 
@@ -76,8 +76,10 @@ describe('Settings', () => {
     fireEvent.press(screen.getByRole('switch', { name: 'Bills' }));
 
     await waitFor(() => expect(api.getRequests(PROFILE_ROUTE)).toHaveLength(2));
-    const { pushEnabled } = api.getRequests(PROFILE_ROUTE)[1].body;
-    expect(pushEnabled).toEqual({ payments: false, bills: false, announcements: true });
+    expect(listRequestBodies(api, PROFILE_ROUTE)).toEqual([
+      { pushEnabled: { payments: false } },
+      { pushEnabled: { bills: false } },
+    ]);
   });
 
   test('restores a toggle whose change was not saved', async () => {

@@ -60,6 +60,24 @@ describe('the inbox', () => {
     expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['an edited', [buildNotification({ body: 'Water is off on Friday' })]],
+    ['a deleted', []],
+  ])(
+    'the old text of %s announcement leaves an open inbox',
+    async (_description, notifications) => {
+      const notification = buildNotification({ body: 'Water is off on Monday' });
+      const { api } = await renderInbox([notification]);
+      await api.emitEvent({ type: 'chat.message', spaceId: notification.spaceId });
+      await screen.findByText(notification.body);
+
+      api.setRoutes({ 'GET /notifications': buildList(notifications) });
+      await api.emitEvent({ type: 'announcement.changed', spaceId: notification.spaceId });
+
+      await waitFor(() => expect(screen.queryByText(notification.body)).not.toBeOnTheScreen());
+    },
+  );
+
   test('pressing an unread row marks it read', async () => {
     const notification = buildNotification();
     const { api } = await renderInbox([notification]);

@@ -6,6 +6,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
   getPermissionsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -56,4 +57,12 @@ test('reports a push that is tapped while the app runs', () => {
   emitResponse({ actionIdentifier: 'default' });
 
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('unregister resolves when Android cannot reach FCM', async () => {
+  Notifications.unregisterForNotificationsAsync.mockRejectedValue(
+    new Error('SERVICE_NOT_AVAILABLE'),
+  );
+
+  await expect(push.unregister()).resolves.toBeUndefined();
 });

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { queryClient } from '../../src/services/queryClient';
 import { MAX_CACHE_BYTES } from '../../src/services/queryPersistence';
+import { getQueryClient } from '../../src/stores/sessionStore';
 import { buildExpense, LIST_ROUTE, openExpensesTab, space } from '../expenses/expenseFixtures';
 import { buildProfile } from '../support/builders';
 import { pressButton } from '../support/interactions';
@@ -68,18 +68,18 @@ test('never shows the cache to another account', async () => {
 test('restores a query that is larger than one Android row', async () => {
   const { restart } = await openExpensesTab();
   const items = Array.from({ length: 100_000 }, (_, index) => `\u{1F3E0} expense number ${index}`);
-  queryClient.setQueryData(['large'], items);
+  getQueryClient().setQueryData(['large'], items);
   await waitUntilStored('expense number 99999');
   await restart();
 
-  expect(queryClient.getQueryData(['large'])).toEqual(items);
+  expect(getQueryClient().getQueryData(['large'])).toEqual(items);
 });
 
 test('stores the newest queries within the size limit', async () => {
   await openExpensesTab();
   for (let index = 0; index < 10; index += 1) {
     const data = `query-${index}-${'x'.repeat(MAX_CACHE_BYTES / 5)}`;
-    queryClient.setQueryData(['large', index], data, { updatedAt: index + 1 });
+    getQueryClient().setQueryData(['large', index], data, { updatedAt: index + 1 });
   }
   await waitUntilStored('query-9-');
 

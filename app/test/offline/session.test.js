@@ -2,10 +2,9 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { WebSocket } from 'ws';
 
-import { queryClient } from '../../src/services/queryClient';
 import { endSession, saveProfile, startSession } from '../../src/services/session';
 import { setServerReachable } from '../../src/stores/connectionStore';
-import { useSessionStore } from '../../src/stores/sessionStore';
+import { getQueryClient, useSessionStore } from '../../src/stores/sessionStore';
 import { calculateBackoffDelay } from '../../src/utils/backoff';
 import { buildExpense, openExpensesTab, space } from '../expenses/expenseFixtures';
 import { buildProfile } from '../support/builders';
@@ -22,11 +21,12 @@ beforeEach(() => calculateBackoffDelay.mockReturnValue(60_000));
 describe('after signing out', () => {
   test('a late response does not reach the next account’s cache', async () => {
     await openExpensesTab();
+    const previousQueryClient = getQueryClient();
     await act(() => endSession());
-    queryClient.setQueryData(['late'], buildExpense());
     await signInAsOtherAccount();
+    previousQueryClient.setQueryData(['late'], buildExpense());
 
-    expect(queryClient.getQueryData(['late'])).toBeUndefined();
+    expect(getQueryClient().getQueryData(['late'])).toBeUndefined();
   });
 
   test('a late profile does not replace the next account’s', async () => {

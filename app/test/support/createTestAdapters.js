@@ -24,6 +24,7 @@ export function createTestAdapters(apiUrl, overrides = {}) {
     sharing: { shareText: jest.fn(async () => {}) },
     photos: createFakePhotos(),
     documents: createFakeDocuments(),
+    cacheDirectory: { deleteUserFiles: jest.fn(async () => {}) },
     push: createFakePush(),
   };
   for (const [name, methods] of Object.entries(overrides)) {

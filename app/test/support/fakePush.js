@@ -5,6 +5,7 @@ export function createFakePush() {
     requestPermission: jest.fn(async () => 'granted'),
     configureChannel: jest.fn(async () => {}),
     getDeviceToken: async () => ({ platform: 'ios', token: 'device-token' }),
+    unregister: jest.fn(async () => {}),
     subscribeToTaps: () => () => {},
   };
 }

@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { I18nManager } from 'react-native';
 
+import { cacheDirectory } from './cacheDirectory';
 import { documents } from './documents';
 import { photos } from './photos';
 import { push } from './push';
@@ -23,6 +24,7 @@ export function createDeviceAdapters({ apiUrl }) {
     sharing,
     photos,
     documents,
+    cacheDirectory,
     push,
   };
 }

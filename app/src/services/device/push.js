@@ -39,6 +39,14 @@ export const push = {
     return { platform: type, token: data };
   },
 
+  /**
+   * Stops pushes to this installation. iOS does so locally. Android deletes its FCM token, which
+   * fails offline or without Firebase; revoking the session covers that, so this never rejects.
+   */
+  async unregister() {
+    await Promise.allSettled([Notifications.unregisterForNotificationsAsync()]);
+  },
+
   /** Calls `listener` for each tapped push, including the one that launched the app. */
   subscribeToTaps(listener) {
     function handleTap() {
