@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import { cp, readFile } from 'node:fs/promises';
+import { after, before, describe, test } from 'node:test';
+import pg from 'pg';
+import { createTemporaryDatabase } from '../../../dev/databases.js';
+import { createFakeClock } from '../../../dev/fakes/createFakeClock.js';
+import { runMigrations } from '../../src/database/runMigrations.js';
+import { createApiClient, getBody } from '../support/apiClient.js';
+import { assertStatus } from '../support/assertions.js';
+import { createImporter } from '../support/importBuilders.js';
+import { listNets } from '../support/ledgerBuilders.js';
+import { startTestServer } from '../support/testServer.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+const FIXTURE_URL = new URL('1.0.0/', import.meta.url);
+
+function readFixture(fileName, encoding) {
+  return readFile(new URL(fileName, FIXTURE_URL), encoding);
+}
+
+const recording = JSON.parse(await readFixture('api.json', 'utf8'));
+const device = JSON.parse(await readFixture('device.json', 'utf8'));
+
+async function loadDump(databaseUrl) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  try {
+    await client.query(await readFixture('database.sql', 'utf8'));
+    // pg-boss compares these with the database's clock, which the fake clock does not control.
+    await client.query(`UPDATE pgboss.job SET start_after = now(), keep_until = 'infinity'`);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Runs a server on a migrated copy of the fixture for the calling suite, after its first job run. */
+function setUpUpgradedServer() {
+  const server = {
+    createClient: (user) => createApiClient(server.url, recording.tokens[user]),
+  };
+  let database;
+  before(async () => {
+    database = await createTemporaryDatabase();
+    const { databaseUrl } = database;
+    await loadDump(databaseUrl);
+    await runMigrations(databaseUrl);
+    const clock = createFakeClock(recording.recordedAt);
+    Object.assign(server, await startTestServer({ databaseUrl, clock }));
+    await cp(new URL('uploads', FIXTURE_URL), server.uploadDirectory, { recursive: true });
+    await server.runDueJobs();
+  });
+  after(async () => {
+    await server.stop?.();
+    await database?.drop();
+  });
+  return server;
+}
+
+function isObject(value) {
+  return typeof value === 'object' && value !== null;
+}
+
+/** Returns `actual` without the object fields that `expected` lacks. Arrays keep their length. */
+function omitAddedFields(actual, expected) {
+  if (!isObject(actual) || !isObject(expected)) return actual;
+  if (Array.isArray(actual)) {
+    return actual.map((item, index) => omitAddedFields(item, expected[index]));
+  }
+  return Object.fromEntries(
+    Object.keys(expected).map((key) => [key, omitAddedFields(actual[key], expected[key])]),
+  );
+}
+
+describe('reading the data of 1.0.0', () => {
+  const server = setUpUpgradedServer();
+
+  for (const [resourceName, responses] of Object.entries(recording.responses)) {
+    test(`returns the same ${resourceName}`, async () => {
+      for (const { user, method, path, body } of responses) {
+        const actualBody = await getBody(server.createClient(user)[method](path));
+
+        assert.deepEqual(omitAddedFields(actualBody, body), body);
+      }
+    });
+  }
+
+  test('serves the same receipt and maintenance photos', async () => {
+    for (const { path, fileName } of recording.photos) {
+      const photo = await getBody(server.createClient('jiyoung').get(path));
+
+      assert.deepEqual(photo, await readFixture(`uploads/${fileName}`));
+    }
+  });
+
+  test('delivers the queued push', async () => {
+    const { sentMessages } = server.pushSender;
+
+    await waitUntil(() => sentMessages.length > 0);
+
+    assert.deepEqual(
+      sentMessages.map(({ deviceToken }) => deviceToken),
+      ['minjun-device-token'],
+    );
+  });
+});
+
+describe('writing to the data of 1.0.0', () => {
+  const server = setUpUpgradedServer();
+
+  function postQueuedExpense(title) {
+    const queueKey = Object.keys(device.asyncStorage).find((key) => key.includes('expenseQueue'));
+    const { entries } = JSON.parse(device.asyncStorage[queueKey]);
+    const { spaceId, request } = entries.find((entry) => entry.request.title === title);
+    return server.createClient('sita').post(`/spaces/${spaceId}/expenses`, request);
+  }
+
+  test('stores an unsent queued expense', async () => {
+    const expense = assertStatus(await postQueuedExpense('Tofu'), 201);
+
+    assert.equal(expense.amountMinor, 5000);
+  });
+
+  test('does not count a queued expense twice whose response was lost', async () => {
+    const sita = server.createClient('sita');
+    const expectedNets = await listNets(sita, recording.propertyPath);
+
+    assertStatus(await postQueuedExpense('Eggs'), 200);
+
+    assert.deepEqual(await listNets(sita, recording.propertyPath), expectedNets);
+  });
+
+  test('does not import the rows of an earlier import again', async () => {
+    const importer = createImporter(server.createClient('sita'), recording.groupPath);
+
+    const { duplicateCount } = await importer.previewCsv(await readFixture('import.csv', 'utf8'));
+
+    assert.equal(duplicateCount, 3);
+  });
+});
