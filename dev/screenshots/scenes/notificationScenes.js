@@ -29,6 +29,12 @@ export const notificationScenes = [
     show: openInbox,
   },
   {
+    name: 'error-boundary',
+    account: 'sita',
+    prepare: ({ stubRequests }) => stubRequests(INBOX_URL_PATTERN, { items: [null] }),
+    show: openInbox,
+  },
+  {
     name: 'inbox-push-blocked',
     account: 'hana',
     prepare: (context) => setPushPermission(context, 'blocked'),
