@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useLanguageSync } from '../hooks/useLanguageSync';
 import { useProfileSync } from '../hooks/useProfileSync';
 import { useRealtime } from '../hooks/useRealtime';
-import { startExpenseSync } from '../services/expenseSync';
+import { startOutboxSync } from '../services/outboxSync';
 import { PushRegistration } from './notifications/PushRegistration';
 
 /** Runs the background work of a signed-in account. */
@@ -11,6 +11,6 @@ export function AccountServices() {
   useRealtime();
   useProfileSync();
   useLanguageSync();
-  useEffect(() => startExpenseSync(), []);
+  useEffect(() => startOutboxSync(), []);
   return <PushRegistration />;
 }

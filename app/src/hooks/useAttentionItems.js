@@ -3,22 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { describeAttentionItems } from '../utils/attentionItems';
 import { useCurrentTime } from './useCurrentTime';
 import { useFormatters } from './useFormatters';
-import { useQueuedExpenses } from './useQueuedExpenses';
+import { useOutboxEntries } from './useOutboxEntries';
 
-/** Describes the server's attention items, and the queued expenses that the server refused. */
+/** Describes the server's attention items, and the outbox entries that the server refused. */
 export function useAttentionItems({ spaces, attentionItems }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const now = useCurrentTime();
-  const rejectedExpenseItems = useQueuedExpenses()
-    .filter((entry) => entry.rejection)
-    .map(({ spaceId, request }) => ({
-      type: 'expense_rejected',
-      spaceId,
-      expenseId: request.id,
-      title: request.title,
-    }));
+  const rejectedItems = useOutboxEntries()
+    .filter(({ status }) => status === 'rejected')
+    .map((entry) => ({ type: 'entry_rejected', spaceId: entry.spaceId, entry }));
 
-  const items = [...attentionItems, ...rejectedExpenseItems];
+  // These come first, because a collapsed list must not hide money that was not saved.
+  const items = [...rejectedItems, ...attentionItems];
   return describeAttentionItems(items, { spaces, now, t, formatters });
 }

@@ -16,7 +16,6 @@ import { DepositEntryFormScreen } from '../screens/DepositEntryFormScreen';
 import { DepositsScreen } from '../screens/DepositsScreen';
 import { EditBillScreen } from '../screens/EditBillScreen';
 import { EditExpenseScreen } from '../screens/EditExpenseScreen';
-import { EditQueuedExpenseScreen } from '../screens/EditQueuedExpenseScreen';
 import { EditSpaceScreen } from '../screens/EditSpaceScreen';
 import { ExpenseDetailScreen } from '../screens/ExpenseDetailScreen';
 import { ExpenseSearchScreen } from '../screens/ExpenseSearchScreen';
@@ -30,6 +29,7 @@ import { MaintenanceDetailScreen } from '../screens/MaintenanceDetailScreen';
 import { MaintenanceFormScreen } from '../screens/MaintenanceFormScreen';
 import { MembersScreen } from '../screens/MembersScreen';
 import { MoveOutScreen } from '../screens/MoveOutScreen';
+import { PendingPaymentScreen } from '../screens/PendingPaymentScreen';
 import { PersonalInviteScreen } from '../screens/PersonalInviteScreen';
 import { ReceiptUploadScreen } from '../screens/ReceiptUploadScreen';
 import { RecordPaymentScreen } from '../screens/RecordPaymentScreen';
@@ -71,7 +71,6 @@ export const SIGNED_IN_SCREENS = {
   Deposits: DepositsScreen,
   EditBill: EditBillScreen,
   EditExpense: EditExpenseScreen,
-  EditQueuedExpense: EditQueuedExpenseScreen,
   EditSpace: EditSpaceScreen,
   ExpenseDetail: ExpenseDetailScreen,
   ExpenseSearch: ExpenseSearchScreen,
@@ -84,6 +83,7 @@ export const SIGNED_IN_SCREENS = {
   MaintenanceForm: MaintenanceFormScreen,
   Members: MembersScreen,
   MoveOut: MoveOutScreen,
+  PendingPayment: PendingPaymentScreen,
   PersonalInvite: PersonalInviteScreen,
   ReceiptUpload: ReceiptUploadScreen,
   RecordPayment: RecordPaymentScreen,

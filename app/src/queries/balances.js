@@ -1,11 +1,32 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
+import { useOutboxEntries } from '../hooks/useOutboxEntries';
 import { fetchItems } from '../services/apiClient';
+import { addTermsToBalances, countUnsyncedEntries, listPendingTerms } from '../utils/pendingLedger';
 import { getSpaceQueryKey } from './queryKeys';
+import { useSpaceQuery } from './spaces';
 
-export function useBalancesQuery(spaceId) {
-  return useQuery({
+/**
+ * `data` includes the outbox's operations, except the entry `excludedEntryId`. `pendingCount` is
+ * how many of those have not synced.
+ */
+export function useBalancesQuery(spaceId, { excludedEntryId } = {}) {
+  const query = useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'balances'),
     queryFn: () => fetchItems(`/spaces/${spaceId}/balances`),
   });
+  const currency = useSpaceQuery(spaceId).data?.currency;
+  const entries = useOutboxEntries(spaceId);
+  const { data: balances, dataUpdatedAt: readAt } = query;
+
+  const pendingFields = useMemo(() => {
+    const includedEntries = entries.filter(({ id }) => id !== excludedEntryId);
+    const terms = listPendingTerms(includedEntries, { currency, readAt });
+    return {
+      data: balances && addTermsToBalances(balances, terms),
+      pendingCount: countUnsyncedEntries(terms),
+    };
+  }, [balances, readAt, entries, currency, excludedEntryId]);
+  return { ...query, ...pendingFields };
 }

@@ -1,8 +1,12 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useOutboxEntry } from '../hooks/useOutboxEntries';
 import { apiClient } from '../services/apiClient';
 import { showSuccess } from '../services/feedback';
+import { getQueryClient } from '../stores/sessionStore';
+import { isUnsynced } from '../utils/outboxEntries';
+import { toPendingResource } from '../utils/pendingLedger';
 import { getSpaceQueryKey } from './queryKeys';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
@@ -35,10 +39,19 @@ export function useExpenseSearchQuery(spaceId, filter) {
   });
 }
 
-/** Starts from the row in a cached list, so that the expense opens at once and offline. */
+export function cacheExpense(spaceId, expense) {
+  getQueryClient().setQueryData(getExpenseQueryKey(spaceId, expense.id), expense);
+}
+
+/**
+ * `data` is the user's unsynced version, with its `outboxEntry`, if there is one. The stored version
+ * starts from the row in a cached list, so that the expense opens at once and offline.
+ */
 export function useExpenseQuery(spaceId, expenseId) {
   const queryClient = useQueryClient();
-  return useQuery({
+  const entry = useOutboxEntry(expenseId);
+  const query = useQuery({
+    enabled: !isUnsynced(entry),
     queryKey: getExpenseQueryKey(spaceId, expenseId),
     queryFn: () => apiClient.get(getExpensePath(spaceId, expenseId)),
     initialData: () =>
@@ -49,34 +62,13 @@ export function useExpenseQuery(spaceId, expenseId) {
         .find((expense) => expense.id === expenseId),
     initialDataUpdatedAt: 0,
   });
+  return isUnsynced(entry) ? { ...query, data: toPendingResource(entry) } : query;
 }
 
 export function useUsualSplitQuery(spaceId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'expenses', 'usualSplit'),
     queryFn: () => apiClient.get(`/spaces/${spaceId}/usual-split`),
-  });
-}
-
-export function useUpdateExpenseMutation(spaceId, expenseId) {
-  const queryClient = useQueryClient();
-  return useApiMutation({
-    spaceId,
-    eventType: 'expense.changed',
-    handledErrorCodes: ['expense_version_conflict'],
-    mutationFn: (request) => apiClient.put(getExpensePath(spaceId, expenseId), request),
-    onSuccess: (expense) =>
-      queryClient.setQueryData(getExpenseQueryKey(spaceId, expenseId), expense),
-  });
-}
-
-export function useDeleteExpenseMutation(spaceId, { onSuccess }) {
-  return useApiMutation({
-    spaceId,
-    eventType: 'expense.changed',
-    mutationFn: ({ id, version }) =>
-      apiClient.delete(getExpensePath(spaceId, id), { params: { version } }),
-    onSuccess,
   });
 }
 

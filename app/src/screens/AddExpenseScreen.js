@@ -3,33 +3,30 @@ import { createExpenseSchema } from '@hanjip/domain/schemas/expenseSchemas';
 import { useTranslation } from 'react-i18next';
 
 import { ExpenseForm } from '../components/expenses/ExpenseForm';
-import { FormLoader } from '../components/form';
-import { useClientId } from '../hooks/useClientId';
+import { FormLoader, useCloseScreen } from '../components/form';
 import { useFormatters } from '../hooks/useFormatters';
 import { useHousehold } from '../hooks/useHousehold';
-import { useIsOnline } from '../hooks/useIsOnline';
-import { showSuccess } from '../services/feedback';
-import { enqueueExpense } from '../stores/expenseQueueStore';
+import { reportOutcome } from '../services/outboxFeedback';
+import { enqueueOperation } from '../stores/outboxStore';
 import { getDeviceDate } from '../utils/deviceDate';
 
-export function AddExpenseScreen({ navigation, route }) {
+export function AddExpenseScreen({ route }) {
   const { spaceId } = route.params;
   const { t } = useTranslation();
   const { formatPeriod } = useFormatters();
-  const isOnline = useIsOnline();
-  const id = useClientId();
+  const closeScreen = useCloseScreen();
   const householdQuery = useHousehold(spaceId);
 
   function getConfirmation(period) {
-    if (!isOnline) return t('expenses.queued');
     if (period === getPeriod(getDeviceDate())) return t('expenses.added');
     return t('expenses.addedToPeriod', { period: formatPeriod(period) });
   }
 
   async function saveExpense(request) {
-    await enqueueExpense(spaceId, request);
-    showSuccess(getConfirmation(getPeriod(request.expenseDate)));
-    navigation.goBack();
+    const target = { resourceType: 'expense', id: request.id, spaceId };
+    const entry = await enqueueOperation(target, { type: 'save', request });
+    reportOutcome(entry, { storedMessage: getConfirmation(getPeriod(request.expenseDate)) });
+    closeScreen();
   }
 
   return (
@@ -39,7 +36,6 @@ export function AddExpenseScreen({ navigation, route }) {
           title={t('expenses.add')}
           household={household}
           schema={createExpenseSchema}
-          identity={{ id }}
           onSubmit={saveExpense}
         />
       )}

@@ -4,15 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { BalanceSummary } from '../components/balances/BalanceSummary';
 import { EmptyLedger } from '../components/balances/EmptyLedger';
 import { MemberBalances } from '../components/balances/MemberBalances';
-import { QueuedExpensesBanner } from '../components/balances/QueuedExpensesBanner';
+import { PendingChangesBanner } from '../components/balances/PendingChangesBanner';
 import { AddExpenseButton } from '../components/expenses/AddExpenseButton';
 import { SettlementRow } from '../components/settlements/SettlementRow';
 import { ListSkeleton } from '../components/skeletons';
 import { List, QueryState, Screen } from '../components/ui';
 import { useHousehold } from '../hooks/useHousehold';
+import { useOutboxEntries } from '../hooks/useOutboxEntries';
 import { SimplifySheet } from '../modals/SimplifySheet';
 import { useBalancesQuery } from '../queries/balances';
 import { useSettlementsQuery } from '../queries/settlements';
+import { mergePendingSettlements } from '../utils/pendingLedger';
 
 function hasLedgerEntries(balances) {
   return balances.some(
@@ -26,6 +28,7 @@ export function BalancesScreen({ navigation, route }) {
   const balancesQuery = useBalancesQuery(spaceId);
   const settlementsQuery = useSettlementsQuery(spaceId);
   const householdQuery = useHousehold(spaceId);
+  const entries = useOutboxEntries(spaceId);
   const [isSimplifyOpen, setIsSimplifyOpen] = useState(false);
 
   return (
@@ -39,7 +42,7 @@ export function BalancesScreen({ navigation, route }) {
             <List
               query={settlementsQuery}
               onRefresh={() => Promise.all([balancesQuery.refetch(), settlementsQuery.refetch()])}
-              items={settlementsQuery.data?.items ?? []}
+              items={mergePendingSettlements(settlementsQuery.data?.items ?? [], entries)}
               renderItem={(settlement) => (
                 <SettlementRow household={household} settlement={settlement} />
               )}
@@ -53,7 +56,10 @@ export function BalancesScreen({ navigation, route }) {
                     onSimplify={() => setIsSimplifyOpen(true)}
                     onRecordPayment={() => navigation.navigate('RecordPayment', { spaceId })}
                   />
-                  <QueuedExpensesBanner spaceId={spaceId} />
+                  <PendingChangesBanner
+                    spaceId={spaceId}
+                    pendingCount={balancesQuery.pendingCount}
+                  />
                   {hasLedgerEntries(balances) ? (
                     <MemberBalances household={household} balances={balances} />
                   ) : (

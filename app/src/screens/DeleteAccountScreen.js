@@ -5,7 +5,7 @@ import { DeletionBlockers } from '../components/account/DeletionBlockers';
 import { DeletionEffects } from '../components/account/DeletionEffects';
 import { ListSkeleton } from '../components/skeletons';
 import { Banner, Button, QueryState, Screen } from '../components/ui';
-import { useQueuedExpenses } from '../hooks/useQueuedExpenses';
+import { useUnsyncedCount } from '../hooks/useOutboxEntries';
 import { ConfirmSheet } from '../modals/ConfirmSheet';
 import { useDeleteAccountMutation, useDeletionBlockersQuery } from '../queries/profile';
 import { showSuccess } from '../services/feedback';
@@ -14,7 +14,7 @@ import { endSession } from '../services/session';
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const blockersQuery = useDeletionBlockersQuery();
-  const unsentCount = useQueuedExpenses().length;
+  const unsentCount = useUnsyncedCount();
   const [isConfirming, setIsConfirming] = useState(false);
   const deleteMutation = useDeleteAccountMutation({
     async onSuccess() {
@@ -65,7 +65,7 @@ export function DeleteAccountScreen() {
           <Banner
             tone="warning"
             icon="cloud-off-outline"
-            message={t('deleteAccount.unsentExpenses', { count: unsentCount })}
+            message={t('outbox.deletedWithAccount', { count: unsentCount })}
           />
         )}
       </ConfirmSheet>

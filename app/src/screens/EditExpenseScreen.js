@@ -1,68 +1,61 @@
-import { updateExpenseSchema } from '@hanjip/domain/schemas/expenseSchemas';
+import { createExpenseSchema } from '@hanjip/domain/schemas/expenseSchemas';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExpenseForm } from '../components/expenses/ExpenseForm';
-import { FormLoader } from '../components/form';
-import { Banner } from '../components/ui';
-import { useEditedVersion } from '../hooks/useEditedVersion';
+import { FormLoader, useCloseScreen } from '../components/form';
+import { OutboxBanner } from '../components/outbox/OutboxBanner';
 import { useHousehold } from '../hooks/useHousehold';
+import { useEditedOutboxEntry } from '../hooks/useOutboxEntries';
 import { combineQueries } from '../queries/combineQueries';
-import { useExpenseQuery, useUpdateExpenseMutation } from '../queries/expenses';
-import { showSuccess } from '../services/feedback';
+import { useExpenseQuery } from '../queries/expenses';
+import { reportOutcome } from '../services/outboxFeedback';
+import { enqueueOperation } from '../stores/outboxStore';
 
-function EditExpenseForm({ household, initialExpense, onSaved }) {
+/** Amounts that were typed in another currency mean nothing in `currency`, so they start empty. */
+function clearForeignAmounts(expense, currency) {
+  if ((expense.currency ?? currency) === currency) return expense;
+  const shares = expense.shares.map((share) => ({ ...share, shareMinor: null }));
+  return { ...expense, amountMinor: null, shares };
+}
+
+function EditExpenseForm({ household, initialExpense, entry }) {
   const { t } = useTranslation();
-  const {
-    resource: expense,
-    hasConflict,
-    handleSaveError,
-  } = useEditedVersion(initialExpense, {
-    conflictCode: 'expense_version_conflict',
-    detailsKey: 'expense',
-  });
-  const updateMutation = useUpdateExpenseMutation(household.space.id, expense.id);
+  const closeScreen = useCloseScreen();
+  // The edit is based on the version that the form started from, whatever is fetched later.
+  const [expense] = useState(initialExpense);
+  const { id: spaceId, currency } = household.space;
 
   async function saveExpense(request) {
-    await updateMutation.mutateAsync(request, { onError: handleSaveError });
-    showSuccess(t('expenses.updated'));
-    onSaved();
+    const target = entry ?? { resourceType: 'expense', id: expense.id, spaceId, stored: expense };
+    const queuedEntry = await enqueueOperation(target, { type: 'save', request });
+    reportOutcome(queuedEntry, { storedMessage: t('expenses.updated') });
+    closeScreen();
   }
 
   return (
     <ExpenseForm
-      key={expense.version}
       title={t('expenses.edit')}
       household={household}
-      expense={expense}
-      schema={updateExpenseSchema}
-      identity={{ version: expense.version }}
-      banner={
-        hasConflict && (
-          <Banner
-            tone="warning"
-            title={t('expenses.conflictTitle')}
-            message={t('expenses.conflictMessage')}
-          />
-        )
-      }
+      expense={clearForeignAmounts(expense, currency)}
+      schema={createExpenseSchema}
+      identity={{ id: expense.id }}
+      banner={entry?.status === 'rejected' && <OutboxBanner entry={entry} />}
       onSubmit={saveExpense}
     />
   );
 }
 
-export function EditExpenseScreen({ navigation, route }) {
+export function EditExpenseScreen({ route }) {
   const { spaceId, expenseId } = route.params;
   const { t } = useTranslation();
+  const entry = useEditedOutboxEntry(expenseId);
   const query = combineQueries(useHousehold(spaceId), useExpenseQuery(spaceId, expenseId));
 
   return (
     <FormLoader title={t('expenses.edit')} query={query}>
       {([household, expense]) => (
-        <EditExpenseForm
-          household={household}
-          initialExpense={expense}
-          onSaved={navigation.goBack}
-        />
+        <EditExpenseForm household={household} initialExpense={expense} entry={entry} />
       )}
     </FormLoader>
   );

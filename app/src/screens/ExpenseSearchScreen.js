@@ -21,7 +21,9 @@ import { spacing } from '../config/theme';
 import { useDateLabel } from '../hooks/useDateLabel';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { useHousehold } from '../hooks/useHousehold';
+import { useOutboxEntries } from '../hooks/useOutboxEntries';
 import { useExpenseSearchQuery } from '../queries/expenses';
+import { toPendingResource } from '../utils/pendingLedger';
 
 const SEARCH_DELAY_MS = 250;
 const ALL_CATEGORIES = 'all';
@@ -29,10 +31,15 @@ const ALL_CATEGORIES = 'all';
 function SearchResults({ household, results, query }) {
   const { t } = useTranslation();
   const getDateLabel = useDateLabel();
+  const entries = useOutboxEntries(household.space.id);
+  const expenses = results.items.map((expense) => {
+    const entry = entries.find(({ id }) => id === expense.id);
+    return entry ? toPendingResource(entry) : expense;
+  });
   return (
     <List
       query={query}
-      items={results.items}
+      items={expenses}
       renderItem={(expense) => <ExpenseRow expense={expense} household={household} />}
       getSectionTitle={(expense) => getDateLabel(expense.expenseDate)}
       header={

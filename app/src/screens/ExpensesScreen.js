@@ -10,30 +10,33 @@ import { EmptyState, List, QueryState, Screen } from '../components/ui';
 import { useDateLabel } from '../hooks/useDateLabel';
 import { useFormatters } from '../hooks/useFormatters';
 import { useHousehold } from '../hooks/useHousehold';
-import { useIsOnline } from '../hooks/useIsOnline';
-import { useQueuedExpenses } from '../hooks/useQueuedExpenses';
+import { useOutboxEntries } from '../hooks/useOutboxEntries';
 import { useExpensesQuery } from '../queries/expenses';
 import { getDeviceDate } from '../utils/deviceDate';
-import { mergeQueuedExpenses } from '../utils/queuedExpenses';
+import { addTermsToMonth, listPendingTerms, mergePendingExpenses } from '../utils/pendingLedger';
 
 export function ExpensesScreen({ navigation, route }) {
   const { spaceId } = route.params;
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
   const getDateLabel = useDateLabel();
-  const isOnline = useIsOnline();
   const [period, setPeriod] = useState(() => getPeriod(getDeviceDate()));
   const household = useHousehold(spaceId).data;
   const expensesQuery = useExpensesQuery(spaceId, period);
-  const queueEntries = useQueuedExpenses(spaceId);
+  const entries = useOutboxEntries(spaceId);
   const month = expensesQuery.data;
   const expenses = useMemo(
-    () => mergeQueuedExpenses({ storedExpenses: month?.items ?? [], queueEntries, period }),
-    [month, queueEntries, period],
+    () => mergePendingExpenses(month?.items ?? [], entries, period),
+    [month, entries, period],
   );
   if (!household) return null;
 
-  const queuedCount = expenses.filter((expense) => expense.queueEntry && !expense.isPinned).length;
+  const { space, ownMember } = household;
+  const terms = listPendingTerms(entries, {
+    currency: space.currency,
+    readAt: expensesQuery.dataUpdatedAt,
+  });
+  const totals = month && addTermsToMonth(month, terms, { period, ownMemberId: ownMember.id });
   const emptyState = (
     <EmptyState
       illustration="expenses"
@@ -54,12 +57,11 @@ export function ExpensesScreen({ navigation, route }) {
         }
         header={
           <MonthSummary
-            space={household.space}
+            space={space}
             period={period}
             onChangePeriod={setPeriod}
             onSearch={() => navigation.navigate('ExpenseSearch', { spaceId })}
-            totals={month}
-            queuedCount={isOnline ? 0 : queuedCount}
+            totals={totals}
           />
         }
         footer={

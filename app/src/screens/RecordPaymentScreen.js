@@ -1,24 +1,46 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormLoader } from '../components/form';
 import { PaymentForm } from '../components/settlements/PaymentForm';
 import { useHousehold } from '../hooks/useHousehold';
+import { useEditedOutboxEntry } from '../hooks/useOutboxEntries';
 import { useBalancesQuery } from '../queries/balances';
-import { combineQueries } from '../queries/combineQueries';
 
+/**
+ * An amount in another currency is typed again. Saving a payment whose transfer someone else has
+ * settled records a second payment, which names no transfer.
+ */
+function getEntryPrefill({ operation: { request }, error }, currency) {
+  return {
+    ...request,
+    amountMinor: request.currency === currency ? request.amountMinor : undefined,
+    transferId: error?.code === 'transfer_already_settled' ? undefined : request.transferId,
+    isTransferOutdated: error?.code === 'transfer_outdated',
+  };
+}
+
+/** Records a payment, or corrects the outbox entry `entryId`. The other params prefill the form. */
 export function RecordPaymentScreen({ route }) {
-  const { spaceId, isTransferOutdated, ...prefill } = route.params;
+  const { spaceId, entryId, ...prefill } = route.params;
   const { t } = useTranslation();
-  const query = combineQueries(useHousehold(spaceId), useBalancesQuery(spaceId));
+  const entry = useEditedOutboxEntry(entryId);
+  const householdQuery = useHousehold(spaceId);
+  const balancesQuery = useBalancesQuery(spaceId, { excludedEntryId: entryId });
+  // Balances only improve the form, so it opens without them offline or after a failed read.
+  const { isLoading, failureCount } = balancesQuery;
+  const [isReady, setIsReady] = useState(false);
+  if (!isReady && (!isLoading || failureCount > 0)) setIsReady(true);
+  const query = isReady ? householdQuery : balancesQuery;
 
   return (
     <FormLoader title={t('payments.record')} query={query}>
-      {([household, balances]) => (
+      {(household) => (
         <PaymentForm
           household={household}
-          balances={balances}
-          prefill={prefill}
-          isTransferOutdated={isTransferOutdated}
+          balances={balancesQuery.data}
+          prefill={entry ? getEntryPrefill(entry, household.space.currency) : prefill}
+          entry={entry}
         />
       )}
     </FormLoader>

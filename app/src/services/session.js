@@ -1,11 +1,7 @@
 import { i18n } from '../config/i18n';
 import { getAccountQueryKey } from '../queries/queryKeys';
 import { setServerReachable } from '../stores/connectionStore';
-import {
-  closeExpenseQueue,
-  deleteExpenseQueue,
-  openExpenseQueue,
-} from '../stores/expenseQueueStore';
+import { closeOutbox, deleteOutbox, openOutbox } from '../stores/outboxStore';
 import { getQueryClient, useSessionStore } from '../stores/sessionStore';
 import { configureApiClient } from './apiClient';
 import { showErrorMessage } from './feedback';
@@ -23,7 +19,10 @@ let lastProfileId;
 
 async function activateSession({ token, profile }) {
   const isNewAccount = profile && profile.id !== useSessionStore.getState().profile?.id;
-  if (isNewAccount) await Promise.all([openQueryCache(profile.id), openExpenseQueue(profile.id)]);
+  if (isNewAccount) {
+    await openQueryCache(profile.id);
+    await openOutbox(profile.id, getQueryClient());
+  }
   lastProfileId = profile?.id;
   useSessionStore.setState({ token, profile });
 }
@@ -53,9 +52,9 @@ async function clearSession() {
   ]);
 }
 
-/** Signs out but keeps unsent expenses for the account's next sign-in. */
+/** Signs out but keeps the outbox for the account's next sign-in. */
 async function expireSession() {
-  await Promise.all([clearSession(), closeExpenseQueue()]);
+  await Promise.all([clearSession(), closeOutbox()]);
   showErrorMessage(i18n.t('errors.session_ended'));
 }
 
@@ -76,7 +75,7 @@ export function unloadSession() {
   setServerReachable(true);
   revocationQueue?.close();
   closeQueryCache();
-  closeExpenseQueue();
+  closeOutbox();
 }
 
 /** Stores the response of a sign-in. `profile` is null on the first one. */
@@ -94,11 +93,11 @@ export async function saveProfile(profile) {
   if (token && isCurrentAccount) await storeSession({ token, profile });
 }
 
-/** Removes the session, cache and unsent expenses from the device. */
+/** Removes the session, cache and outbox from the device. */
 export async function endSession() {
   const profileId = lastProfileId;
   await clearSession();
-  if (profileId) await deleteExpenseQueue(profileId);
+  if (profileId) await deleteOutbox(profileId);
 }
 
 /** Signs this device out at once, also offline. The server's session is revoked in the background. */

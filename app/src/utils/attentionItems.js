@@ -1,5 +1,7 @@
 import { countDaysBetween, getLocalDate } from '@hanjip/domain/dates';
 
+import { getEntryRoute } from './outboxEntries';
+
 function describeRentItem(item, { space, t, formatters }) {
   const amount = formatters.formatMoney(item.amountMinor, space.currency);
   return {
@@ -31,6 +33,15 @@ function describeDueRent(item, context) {
     tone: 'warning',
     title: nearTitles[dayCount] ?? t('home.attention.rentDue', { count: dayCount }),
   };
+}
+
+function getRejectionTitle({ resourceType, stored, operation: { request } }, { t, formatters }) {
+  if (resourceType === 'settlement') {
+    const amount = formatters.formatMoney(request.amountMinor, request.currency);
+    return t('outbox.rejectedPayment', { amount });
+  }
+  if (stored) return t('outbox.rejectedChange', { title: stored.title });
+  return t('home.attention.expenseRejected', { title: request.title });
 }
 
 const DESCRIBERS_BY_TYPE = {
@@ -76,27 +87,27 @@ const DESCRIBERS_BY_TYPE = {
     title: t('home.attention.billPaused', { title }),
     route: ['Bills', { spaceId }],
   }),
-  expense_rejected: ({ spaceId, expenseId, title }, { t }) => ({
+  entry_rejected: ({ entry }, context) => ({
     icon: 'cloud-alert-outline',
     tone: 'danger',
-    title: t('home.attention.expenseRejected', { title }),
-    route: ['ExpenseDetail', { spaceId, expenseId }],
+    title: getRejectionTitle(entry, context),
+    route: getEntryRoute(entry),
   }),
 };
 
 /**
  * Returns `{ key, icon, tone, title, subtitle, actionLabel?, route }` for each of `items`. An item of
  * a type that a newer server added, or of a space that the user has left, is omitted. A refused
- * expense outlasts its space, because it stays in the queue until the user discards it.
+ * outbox entry outlasts its space, because it stays until the user discards it.
  */
 export function describeAttentionItems(items, { spaces, now, t, formatters }) {
   return items.flatMap((item) => {
     const describeItem = DESCRIBERS_BY_TYPE[item.type];
     const space = spaces.find(({ id }) => id === item.spaceId);
-    const isRelevant = Boolean(space) || item.type === 'expense_rejected';
+    const isRelevant = Boolean(space) || item.type === 'entry_rejected';
     if (!describeItem || !isRelevant) return [];
 
-    const resourceId = item.chargeId ?? item.billId ?? item.expenseId ?? space.id;
+    const resourceId = item.chargeId ?? item.billId ?? item.entry?.id ?? space.id;
     const key = [item.type, resourceId, item.period].join(':');
     return { key, subtitle: space?.name, ...describeItem(item, { space, now, t, formatters }) };
   });

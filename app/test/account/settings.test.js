@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { i18n } from '../../src/config/i18n';
-import { enqueueExpense } from '../../src/stores/expenseQueueStore';
 import { buildList, buildProfile } from '../support/builders';
 import { pressButton, pressControl } from '../support/interactions';
+import { enqueueExpense } from '../support/outbox';
 import { renderApp } from '../support/renderApp';
 import { listRequestBodies, waitForRequest } from '../support/requests';
 import { createErrorReply, createReply } from '../support/startApiStub';
@@ -104,14 +104,16 @@ describe('Settings', () => {
   async function signOutWithUnsentExpense() {
     const { setOnline } = await renderSettings();
     await setOnline(false);
-    await act(() => enqueueExpense(randomUUID(), { id: randomUUID() }));
+    await enqueueExpense(randomUUID());
     await pressButton('Sign out');
   }
 
   test('asks before signing out with an unsent expense', async () => {
     await signOutWithUnsentExpense();
 
-    expect(screen.getByText(/1 expense is only on this phone/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/1 change to expenses or payments is only on this phone/),
+    ).toBeOnTheScreen();
   });
 
   test('signs out with an unsent expense after a confirmation', async () => {

@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { enqueueExpense } from '../../src/stores/expenseQueueStore';
 import { buildList } from '../support/builders';
 import { pressButton } from '../support/interactions';
 import { ayesha, minjun, sita } from '../support/members';
+import { enqueueExpense } from '../support/outbox';
 import { createReply } from '../support/startApiStub';
 import {
   BALANCES_ROUTE,
@@ -78,13 +78,14 @@ describe('the Balances tab', () => {
     expect(screen.getByText('Nothing to split yet')).toBeOnTheScreen();
   });
 
-  test('says that a queued expense is not included', async () => {
+  test('includes a pending expense and says so', async () => {
     const { setOnline } = await renderBalancesTab();
     await setOnline(false);
 
-    await act(() => enqueueExpense(space.id, { id: 'queued-expense' }));
+    await enqueueExpense(space.id);
 
-    expect(await screen.findByText(/1 expense hasn’t synced yet/)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /Minjun.*\+₩5,000/ })).toBeOnTheScreen();
+    expect(screen.getByText('Includes 1 change that hasn’t synced yet.')).toBeOnTheScreen();
   });
 
   test('undoes a payment that the user received', async () => {

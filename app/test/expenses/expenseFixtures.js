@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildExpense as buildContent } from '@hanjip/domain/expenses';
 import { screen } from '@testing-library/react-native';
 
 import { getDeviceDate } from '../../src/utils/deviceDate';
@@ -11,6 +12,9 @@ import { createReply } from '../support/startApiStub';
 
 export const LIST_ROUTE = 'GET /spaces/:spaceId/expenses';
 export const CREATE_ROUTE = 'POST /spaces/:spaceId/expenses';
+export const UPDATE_ROUTE = 'PUT /spaces/:spaceId/expenses/:expenseId';
+export const DELETE_ROUTE = 'DELETE /spaces/:spaceId/expenses/:expenseId';
+export const RESTORE_ROUTE = 'POST /spaces/:spaceId/expenses/:expenseId/restore';
 
 export const space = buildSpace({ member: sita, memberCount: 4 });
 
@@ -35,6 +39,10 @@ export function buildExpense(overrides) {
     })),
     ...overrides,
   };
+}
+
+export function acceptExpense({ body }) {
+  return createReply(201, buildExpense({ id: body.id, ...buildContent(body) }));
 }
 
 export function buildExpensePage(items, overrides) {
@@ -62,7 +70,7 @@ export async function openExpensesTab({
     routes: {
       ...createSpaceRoutes({ space, members }),
       [LIST_ROUTE]: buildExpensePage(expenses),
-      [CREATE_ROUTE]: ({ body }) => createReply(201, body),
+      [CREATE_ROUTE]: acceptExpense,
       ...routes,
     },
     ...options,

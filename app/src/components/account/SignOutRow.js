@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { colors } from '../../config/theme';
+import { useUnsyncedCount } from '../../hooks/useOutboxEntries';
 import { usePendingAction } from '../../hooks/usePendingAction';
-import { useQueuedExpenses } from '../../hooks/useQueuedExpenses';
 import { ConfirmSheet } from '../../modals/ConfirmSheet';
-import { signOut } from '../../queries/auth';
+import { signOut } from '../../services/session';
 import { IconTile, ListRow } from '../ui';
 
 export function SignOutRow() {
   const { t } = useTranslation();
-  const unsentCount = useQueuedExpenses().length;
+  const unsentCount = useUnsyncedCount();
   const [isConfirming, setIsConfirming] = useState(false);
   const { isPending, runAction: runSignOut } = usePendingAction(signOut);
 
@@ -29,8 +29,8 @@ export function SignOutRow() {
         isOpen={isConfirming && unsentCount > 0}
         onClose={() => setIsConfirming(false)}
         icon="cloud-off-outline"
-        title={t('settings.signOutTitle')}
-        message={t('settings.signOutMessage', { count: unsentCount })}
+        title={t('outbox.signOutTitle')}
+        message={t('outbox.signOutMessage', { count: unsentCount })}
         confirmLabel={t('settings.signOutConfirm')}
         cancelLabel={t('settings.staySignedIn')}
         onConfirm={runSignOut}

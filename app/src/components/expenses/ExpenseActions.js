@@ -1,30 +1,49 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatters } from '../../hooks/useFormatters';
 import { ConfirmSheet } from '../../modals/ConfirmSheet';
+import { showError } from '../../services/feedback';
+import { reportOutcome } from '../../services/outboxFeedback';
+import { enqueueOperation } from '../../stores/outboxStore';
+import { useCloseScreen } from '../form';
 import { IconButton } from '../ui';
 
-/** The Edit and remove buttons of an expense's header. `removal` holds the confirmation's text. */
-export function ExpenseActions({ onEdit, removal, isRemoving, onRemove }) {
+/** The Edit and Delete buttons of a stored expense's header. */
+export function ExpenseActions({ expense, space, onEdit, onRestore }) {
   const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const closeScreen = useCloseScreen();
   const [isConfirming, setIsConfirming] = useState(false);
+
+  async function deleteExpense() {
+    const target = { resourceType: 'expense', id: expense.id, spaceId: space.id, stored: expense };
+    const entry = await enqueueOperation(target, { type: 'delete' });
+    reportOutcome(entry, {
+      storedMessage: t('expenses.deleted'),
+      storedAction: { actionLabel: t('common.undo'), onAction: onRestore },
+    });
+    closeScreen();
+  }
+
   return (
     <>
       <IconButton icon="pencil-outline" label={t('expenses.edit')} onPress={onEdit} />
       <IconButton
         icon="trash-can-outline"
-        label={removal.label}
+        label={t('expenses.delete')}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         icon="trash-can-outline"
-        title={removal.title}
-        message={removal.message}
-        confirmLabel={removal.confirmLabel}
-        isBusy={isRemoving}
-        onConfirm={onRemove}
+        title={t('expenses.deleteTitle', { title: expense.title })}
+        message={t('expenses.deleteMessage', {
+          amount: formatMoney(expense.amountMinor, space.currency),
+        })}
+        confirmLabel={t('common.delete')}
+        onConfirm={() => deleteExpense().catch(showError)}
       />
     </>
   );

@@ -3,11 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
-import { useRequestForm } from '../../hooks/useRequestForm';
 import { toAmountInput } from '../../utils/amountInput';
 import { getDeviceDate } from '../../utils/deviceDate';
 import { createSplitRows, parseSplitRows } from '../../utils/splitRows';
-import { DiscardGuard, FormAmountField, FormDateField, FormTextField } from '../form';
+import {
+  DiscardGuard,
+  FormAmountField,
+  FormDateField,
+  FormTextField,
+  useRequestForm,
+} from '../form';
 import { SplitEditor } from '../split/SplitEditor';
 import { SplitSubmitButton } from '../split/SplitSubmitButton';
 import { FormScreen } from '../ui';
@@ -29,7 +34,7 @@ function createDefaultValues({ space, members, ownMember }, expense) {
 
 /**
  * The form for a new expense, or for `expense` when given. `identity` is the part of the request
- * that the user does not edit (`id` or `version`), and `banner` goes above the fields.
+ * that the user does not edit, such as `id`, and `banner` goes above the fields.
  */
 export function ExpenseForm({ title, household, expense, schema, identity, banner, onSubmit }) {
   const { t } = useTranslation();
@@ -38,6 +43,7 @@ export function ExpenseForm({ title, household, expense, schema, identity, banne
   const form = useRequestForm({
     defaultValues: createDefaultValues(household, expense),
     schema,
+    currency,
     buildRequest: (values, { parseAmount }) => ({
       ...values,
       ...identity,

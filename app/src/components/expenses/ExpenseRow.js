@@ -1,3 +1,4 @@
+import { addNetEffects } from '@hanjip/domain/netEffects';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,7 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getPayerLabel } from '../../utils/expenseLabels';
-import { Amount, Badge, Icon, ListRow, Text } from '../ui';
+import { isUnsynced } from '../../utils/outboxEntries';
+import { OutboxBadge } from '../outbox/OutboxBadge';
+import { Amount, Icon, ListRow, Text } from '../ui';
 import { CategoryTile } from './CategoryTile';
 
 /** Says how the expense changed the user's own balance. */
@@ -14,9 +17,8 @@ function OwnEffect({ expense, household }) {
   const { formatMoney } = useFormatters();
   const { ownMember, space } = household;
   const isPayer = expense.payerMemberId === ownMember.id;
-  const shareMinor = expense.shares.find((share) => share.memberId === ownMember.id)?.shareMinor;
-  const effectMinor = (isPayer ? expense.amountMinor : 0) - (shareMinor ?? 0);
-  const amount = formatMoney(Math.abs(effectMinor), space.currency);
+  const effectMinor = addNetEffects(new Map(), expense).get(ownMember.id) ?? 0;
+  const amount = formatMoney(Math.abs(effectMinor), expense.currency ?? space.currency);
 
   function getCaption() {
     if (effectMinor > 0) return { text: t('expenses.youLent', { amount }), color: 'primaryDark' };
@@ -35,13 +37,10 @@ function OwnEffect({ expense, household }) {
 
 function ExpenseStatus({ expense, household }) {
   const { t } = useTranslation();
-  if (expense.queueEntry) {
-    const badgeProps = expense.queueEntry.rejection
-      ? { tone: 'danger', icon: 'alert-circle-outline', label: t('expenses.needsAttention') }
-      : { tone: 'warning', icon: 'cloud-upload-outline', label: t('expenses.pendingSync') };
+  if (isUnsynced(expense.outboxEntry)) {
     return (
       <View style={styles.status}>
-        <Badge {...badgeProps} />
+        <OutboxBadge entry={expense.outboxEntry} />
       </View>
     );
   }
@@ -65,7 +64,11 @@ export function ExpenseRow({ expense, household }) {
       leading={<CategoryTile category={expense.category} />}
       trailing={
         <View style={styles.amounts}>
-          <Amount amountMinor={expense.amountMinor} currency={space.currency} align="end" />
+          <Amount
+            amountMinor={expense.amountMinor}
+            currency={expense.currency ?? space.currency}
+            align="end"
+          />
           <OwnEffect expense={expense} household={household} />
         </View>
       }

@@ -7,11 +7,13 @@ import { ShareRow } from '../split/ShareRow';
 import { Amount, Badge, Card, DetailRow, RowGroup, SectionHeader, Text } from '../ui';
 import { CategoryTile } from './CategoryTile';
 
-/** The read-only view of a stored or queued expense. */
+/** The read-only view of a stored or pending expense. */
 export function ExpenseSummary({ expense, household }) {
   const { t } = useTranslation();
   const { formatFullDate } = useFormatters();
-  const { space, getMemberLabel } = household;
+  const { getMemberLabel } = household;
+  // A pending expense keeps the currency that it was typed in.
+  const space = { ...household.space, currency: expense.currency ?? household.space.currency };
   return (
     <>
       <Card padding={spacing.xl}>
@@ -45,7 +47,7 @@ export function ExpenseSummary({ expense, household }) {
       <SectionHeader title={t(`expenses.splitHeading.${expense.splitMode}`)} />
       <RowGroup>
         {expense.shares.map((share) => (
-          <ShareRow key={share.memberId} household={household} {...share} />
+          <ShareRow key={share.memberId} household={{ ...household, space }} {...share} />
         ))}
       </RowGroup>
     </>

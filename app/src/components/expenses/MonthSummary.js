@@ -34,7 +34,7 @@ function MonthTotals({ space, totals }) {
 }
 
 /** `totals` is undefined until the month has loaded. */
-export function MonthSummary({ space, period, onChangePeriod, onSearch, totals, queuedCount }) {
+export function MonthSummary({ space, period, onChangePeriod, onSearch, totals }) {
   const { t } = useTranslation();
   return (
     <Card>
@@ -51,9 +51,9 @@ export function MonthSummary({ space, period, onChangePeriod, onSearch, totals, 
       {totals?.totalMinor > 0 && (
         <CategoryBreakdown categoryTotals={totals.categoryTotals} currency={space.currency} />
       )}
-      {totals && queuedCount > 0 && (
+      {totals?.pendingCount > 0 && (
         <Text variant="small" color="warning">
-          {t('expenses.excludesPending', { count: queuedCount })}
+          {t('outbox.includesPending', { count: totals.pendingCount })}
         </Text>
       )}
     </Card>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getFirstTab } from '../../utils/memberRoles';
+import { OutboxBadge } from '../outbox/OutboxBadge';
 import { ChargeStatusBadge } from '../rent/ChargeStatusBadge';
 import { Amount, Badge, Card, CardHeading, Divider, IconTile, Text } from '../ui';
 
@@ -82,6 +83,7 @@ export function SpaceCard({ space }) {
         subtitle={t('home.card.memberCount', { count: space.memberCount })}
         trailing={hasBalance && <NetBalance netMinor={space.netMinor} currency={space.currency} />}
       />
+      {space.pendingCount > 0 && <OutboxBadge />}
       {space.nextCharge && (
         <>
           <Divider />

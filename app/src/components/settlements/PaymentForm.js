@@ -1,15 +1,19 @@
 import { describeIssue } from '@hanjip/domain/schemas/commonSchemas';
 import { createSettlementSchema } from '@hanjip/domain/schemas/settlementSchemas';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useClientId } from '../../hooks/useClientId';
-import { useRequestForm } from '../../hooks/useRequestForm';
-import { useCreateSettlementMutation } from '../../queries/settlements';
+import { useRecordSettlement } from '../../queries/settlements';
 import { toAmountInput } from '../../utils/amountInput';
 import { suggestPayment } from '../../utils/balances';
 import { canChangePayment } from '../../utils/payments';
-import { DiscardGuard, FormAmountField, FormPickerField, SubmitButton } from '../form';
+import {
+  DiscardGuard,
+  FormAmountField,
+  FormPickerField,
+  SubmitButton,
+  useCloseScreen,
+  useRequestForm,
+} from '../form';
 import { createMemberOption } from '../space/createMemberOption';
 import { Banner, FormScreen, Text } from '../ui';
 import { PaymentPreview } from './PaymentPreview';
@@ -34,24 +38,32 @@ function getDefaultValues({ ownMember, space }, balances, prefill) {
   };
 }
 
-export function PaymentForm({ household, balances, prefill, isTransferOutdated }) {
+/** The payment settles the prefilled transfer only while it still equals it. */
+function getTransferFields(payment, prefill) {
+  const isSameTransfer =
+    prefill.transferId &&
+    ['fromMemberId', 'toMemberId', 'amountMinor'].every((name) => payment[name] === prefill[name]);
+  return isSameTransfer ? { transferId: prefill.transferId, allowsOutdatedTransfer: true } : {};
+}
+
+/** `entry` is the outbox entry that the form corrects. `balances` is undefined if unknown. */
+export function PaymentForm({ household, balances, prefill, entry }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const id = useClientId();
+  const closeScreen = useCloseScreen();
   const { currency } = household.space;
-  const mutation = useCreateSettlementMutation(household.space);
+  const recordSettlement = useRecordSettlement(household.space);
 
   const form = useRequestForm({
-    defaultValues: getDefaultValues(household, balances, prefill),
+    defaultValues: getDefaultValues(household, balances ?? [], prefill),
     schema: createPermittedPaymentSchema(household),
+    currency,
     buildRequest: (values, { parseAmount }) => ({
       ...values,
-      id,
       amountMinor: parseAmount('amountMinor', currency),
     }),
     async onSubmit(request) {
-      await mutation.mutateAsync(request);
-      navigation.goBack();
+      await recordSettlement({ ...request, ...getTransferFields(request, prefill) }, { entry });
+      closeScreen();
     },
   });
 
@@ -65,7 +77,7 @@ export function PaymentForm({ household, balances, prefill, isTransferOutdated }
       title={t('payments.record')}
       footer={<SubmitButton form={form} label={t('payments.save')} />}
     >
-      {isTransferOutdated && (
+      {prefill.isTransferOutdated && (
         <Banner
           tone="warning"
           icon="update"
@@ -83,7 +95,7 @@ export function PaymentForm({ household, balances, prefill, isTransferOutdated }
       />
       <FormPickerField {...pickerProps} name="fromMemberId" label={t('payments.sender')} />
       <FormPickerField {...pickerProps} name="toMemberId" label={t('payments.receiver')} />
-      <PaymentPreview form={form} household={household} balances={balances} />
+      {balances && <PaymentPreview form={form} household={household} balances={balances} />}
       <Text variant="caption" color="textSecondary" align="center">
         {t('payments.noMoneyMoves')}
       </Text>

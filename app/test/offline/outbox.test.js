@@ -1,18 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { signOut } from '../../src/queries/auth';
-import { endSession, startSession } from '../../src/services/session';
+import { endSession, signOut, startSession } from '../../src/services/session';
 import {
+  acceptExpense,
   addExpense,
+  buildExpense,
   CREATE_ROUTE,
   LIST_ROUTE,
   openExpensesTab,
   space,
+  UPDATE_ROUTE,
 } from '../expenses/expenseFixtures';
 import { buildProfile } from '../support/builders';
 import { enterText, pressButton } from '../support/interactions';
-import { createErrorReply, createReply } from '../support/startApiStub';
+import { sita } from '../support/members';
+import { waitForRequest } from '../support/requests';
+import { createErrorReply, createReply, HTML_PAGE_REPLY } from '../support/startApiStub';
 
 async function queueExpensesOffline(titles, options) {
   const app = await openExpensesTab(options);
@@ -33,7 +37,7 @@ function waitForSentTitles(api, expectedTitles) {
 /** Answers the first create with `firstReply` and accepts the later ones. */
 function failFirstCreate(firstReply) {
   const replies = [firstReply];
-  return { routes: { [CREATE_ROUTE]: ({ body }) => replies.shift() ?? createReply(201, body) } };
+  return { routes: { [CREATE_ROUTE]: (request) => replies.shift() ?? acceptExpense(request) } };
 }
 
 const DEPARTED_REPLY = createErrorReply(409, 'member_departed', { name: 'Minjun' });
@@ -54,7 +58,7 @@ test('sends the next expense while the lists are still being refetched', async (
   await waitForSentTitles(api, ['Rice', 'Eggs']);
 });
 
-test('sends the queue after the app is killed and restarted', async () => {
+test('sends the outbox after the app is killed and restarted', async () => {
   const { api, restart, setOnline } = await queueExpensesOffline(['Rice']);
   await restart();
   await setOnline(true);
@@ -81,7 +85,7 @@ test('syncs once a server that was unreachable on a working network returns', as
   await waitForSentTitles(api, ['Rice']);
 });
 
-test('sends the rest of the queue after a refused expense', async () => {
+test('sends the rest of the outbox after a refused expense', async () => {
   const { api, setOnline } = await queueExpensesOffline(
     ['Rice', 'Eggs'],
     failFirstCreate(DEPARTED_REPLY),
@@ -123,19 +127,98 @@ test('never sends an expense that was discarded offline', async () => {
   await waitForSentTitles(api, ['Eggs']);
 });
 
-test('offers no edit once a send has been attempted', async () => {
+test('says that an expense was added only once the server has stored it', async () => {
+  let acceptRequest;
+  const acceptance = new Promise((resolve) => (acceptRequest = resolve));
   const { api } = await openExpensesTab({
-    routes: { [CREATE_ROUTE]: createErrorReply(500, 'internal_error') },
+    routes: { [CREATE_ROUTE]: (request) => acceptance.then(() => acceptExpense(request)) },
   });
-  await addExpense({ title: 'Rice' });
-  await waitFor(() => expect(getSentTitles(api)).toContain('Rice'));
-  await pressButton(/Rice/);
+  await addExpense();
+  await waitForRequest(api, CREATE_ROUTE);
+  expect(screen.queryByText('Expense added')).toBeNull();
 
-  expect(await screen.findByText('Waiting to sync')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Edit expense' })).toBeNull();
+  acceptRequest();
+
+  expect(await screen.findByText('Expense added')).toBeOnTheScreen();
 });
 
-test('keeps the form open when the queue cannot be stored', async () => {
+test('an HTML page with status 200 acknowledges nothing', async () => {
+  const { api, restart } = await openExpensesTab({ routes: { [CREATE_ROUTE]: HTML_PAGE_REPLY } });
+  await addExpense({ title: 'Rice' });
+  await screen.findByText('Saved on this phone. Not synced yet.');
+  const storeExpense = jest.fn(acceptExpense);
+  api.setRoutes({ [CREATE_ROUTE]: storeExpense });
+  await restart();
+
+  await waitFor(() => expect(storeExpense).toHaveBeenCalled());
+});
+
+describe('when the server answers 500 to one expense', () => {
+  async function addFailingExpense() {
+    const app = await openExpensesTab({
+      routes: {
+        [CREATE_ROUTE]: (request) =>
+          request.body.title === 'Rice'
+            ? createErrorReply(500, 'internal_error')
+            : acceptExpense(request),
+        [UPDATE_ROUTE]: ({ body }) => buildExpense({ id: body.id, title: body.title }),
+      },
+    });
+    await addExpense({ title: 'Rice' });
+    await screen.findByText('Saved on this phone. Not synced yet.');
+    return app;
+  }
+
+  test('says what went wrong', async () => {
+    await addFailingExpense();
+    await pressButton(/Rice/);
+
+    expect(
+      await screen.findByText(/went wrong on our side. It’s safe on this phone/),
+    ).toBeOnTheScreen();
+  });
+
+  test('sends the next expense', async () => {
+    await addFailingExpense();
+    await addExpense({ title: 'Eggs' });
+
+    expect(await screen.findByText('Expense added')).toBeOnTheScreen();
+  });
+
+  test('sends its correction', async () => {
+    const { api } = await addFailingExpense();
+    await pressButton(/Rice/);
+    await pressButton('Edit expense');
+    await enterText('Title', 'Brown rice');
+    await pressButton('Save expense');
+
+    await screen.findByText('Expense updated');
+    expect(getSentTitles(api).at(-1)).toBe('Brown rice');
+  });
+});
+
+test('a version 1 entry takes its currency from the cached space', async () => {
+  const { api, profile, restart, setOnline } = await openExpensesTab();
+  await waitFor(async () =>
+    expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).toContain(
+      'KRW',
+    ),
+  );
+  await setOnline(false);
+  const { shares, ...fields } = buildExpense();
+  const request = { ...fields, participants: [{ memberId: sita.id }] };
+  const entries = [{ spaceId: space.id, request, isSent: false, rejection: null }];
+  await AsyncStorage.setItem(
+    `hanjip.expenseQueue.${profile.id}`,
+    JSON.stringify({ version: 1, entries }),
+  );
+  await restart();
+  await setOnline(true);
+
+  expect((await waitForRequest(api, CREATE_ROUTE)).body).toEqual({ ...request, currency: 'KRW' });
+});
+
+test('keeps the form open when the outbox cannot be stored', async () => {
   const { getCurrentRoute } = await openExpensesTab();
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk is full'));
   await addExpense({ title: 'Rice' });
@@ -158,22 +241,22 @@ test('offers on Home to discard an expense of a property that the user has lost'
 });
 
 describe('after the session expires', () => {
-  async function expireSessionWithQueue() {
+  async function expireSessionWithOutbox() {
     const app = await openExpensesTab(failFirstCreate(createErrorReply(401, 'unauthenticated')));
     await addExpense({ title: 'Rice' });
     await screen.findByText('You’ve been signed out. Sign in again to continue.');
     return app;
   }
 
-  test('sends the queue at the same account’s next sign-in', async () => {
-    const { api, profile } = await expireSessionWithQueue();
+  test('sends the outbox at the same account’s next sign-in', async () => {
+    const { api, profile } = await expireSessionWithOutbox();
     await act(() => startSession({ token: 'second-token', profile }));
 
     await waitForSentTitles(api, ['Rice', 'Rice']);
   });
 
-  test('hides the queue from another account', async () => {
-    const { api, navigate } = await expireSessionWithQueue();
+  test('hides the outbox from another account', async () => {
+    const { api, navigate } = await expireSessionWithOutbox();
     await act(() => startSession({ token: 'other-token', profile: buildProfile() }));
     await navigate('Space', { spaceId: space.id, screen: 'Expenses' });
 
@@ -182,14 +265,14 @@ describe('after the session expires', () => {
   });
 });
 
-test('signing out removes the queue and the cache from the device', async () => {
+test('signing out removes the outbox and the cache from the device', async () => {
   await queueExpensesOffline(['Rice']);
   await act(() => endSession());
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
-test('signing out removes the queue when the server has already ended the session', async () => {
+test('signing out removes the outbox when the server has already ended the session', async () => {
   const { api, profile } = await queueExpensesOffline(['Rice']);
   api.setReachable(true);
   api.setRoutes({ 'DELETE /auth/sessions/current': createErrorReply(401, 'unauthenticated') });

@@ -1,0 +1,124 @@
+import { toExpenseInput } from '@hanjip/domain/expenses';
+
+import { apiClient } from './apiClient';
+
+// A sender brings the server to the entry's operation, whichever of its `attempts` were applied.
+// Every sequence of requests is safe to repeat.
+
+const FIRST_VERSION = 1;
+
+async function deleteIfStored(sendDeletion, notFoundCode) {
+  try {
+    await sendDeletion();
+  } catch (error) {
+    if (error.code !== notFoundCode) throw error;
+  }
+}
+
+/** Calls `sendRequest(version)`, and again with the current version if only this entry changed it. */
+async function sendVersioned(version, { saveVersion }, sendRequest) {
+  try {
+    return await sendRequest(version);
+  } catch (error) {
+    if (!error.details?.hasOnlyOwnEdits) throw error;
+    await saveVersion(error.details.expense.version);
+    return sendRequest(error.details.expense.version);
+  }
+}
+
+function getExpensePath({ spaceId, id }) {
+  return `/spaces/${spaceId}/expenses/${id}`;
+}
+
+async function editExpense(entry, request, context) {
+  const { signal } = context;
+  const path = getExpensePath(entry);
+  try {
+    return await sendVersioned(entry.version, context, (version) =>
+      apiClient.put(path, { ...request, version, editId: entry.editId }, { signal }),
+    );
+  } catch (error) {
+    // Like a version conflict, the rejection carries the stored expense.
+    if (error.code === 'expense_deleted') {
+      error.details = { expense: await apiClient.get(path, { signal }) };
+    }
+    throw error;
+  }
+}
+
+async function createExpense(entry, context) {
+  const { id, spaceId, operation, attempts } = entry;
+  try {
+    const request = { ...operation.request, id };
+    const { signal } = context;
+    const expense = await apiClient.post(`/spaces/${spaceId}/expenses`, request, { signal });
+    // An expense stored by 1.0.0 answers any repeat with 200, so a correction always ends in an edit.
+    if (attempts.length === 1) return expense;
+  } catch (error) {
+    if (error.code !== 'id_reused') throw error;
+  }
+  await context.saveVersion(FIRST_VERSION);
+  return editExpense({ ...entry, version: FIRST_VERSION }, operation.request, context);
+}
+
+function deleteExpense(entry, context) {
+  const sendRequest = (version) =>
+    apiClient.delete(getExpensePath(entry), {
+      params: { version, editId: entry.editId },
+      signal: context.signal,
+    });
+  return deleteIfStored(
+    () => sendVersioned(entry.version ?? FIRST_VERSION, context, sendRequest),
+    'expense_not_found',
+  );
+}
+
+/** If someone else has changed the expense since, their version stands. */
+async function revertEdit(entry, context) {
+  try {
+    return await editExpense(entry, toExpenseInput(entry.stored), context);
+  } catch (error) {
+    if (!error.details?.expense) throw error;
+    return error.details.expense;
+  }
+}
+
+async function sendExpense(entry, context) {
+  const { operation, stored, version, attempts } = entry;
+  if (operation.type === 'delete') return deleteExpense(entry, context);
+  if (version === null) return createExpense(entry, context);
+
+  const wasAttempted = (type) => attempts.some((attempt) => attempt.type === type);
+  let expense;
+  if (stored?.deletedAt || wasAttempted('delete')) {
+    const { signal } = context;
+    expense = await apiClient.post(`${getExpensePath(entry)}/restore`, undefined, { signal });
+  }
+  if (!wasAttempted('save')) return expense;
+  if (operation.type === 'save') return editExpense(entry, operation.request, context);
+  return revertEdit(entry, context);
+}
+
+/** A settlement has no edit, so a correction has a new `request.id` and undoes the earlier ones. */
+async function sendSettlement({ spaceId, operation, attempts }, { signal }) {
+  const path = `/spaces/${spaceId}/settlements`;
+  const supersededIds = new Set(attempts.map(({ request }) => request.id));
+  if (operation.type === 'save') supersededIds.delete(operation.request.id);
+  for (const id of supersededIds) {
+    await deleteIfStored(
+      () => apiClient.delete(`${path}/${id}`, { signal }),
+      'settlement_not_found',
+    );
+  }
+  if (operation.type === 'save') await apiClient.post(path, operation.request, { signal });
+}
+
+const SENDERS_BY_RESOURCE_TYPE = { expense: sendExpense, settlement: sendSettlement };
+
+/**
+ * Sends `entry`, whose `attempts` include its operation, and returns the saved expense if any.
+ * `context` has the abort `signal` and `saveVersion(version)`, which persists `entry.version`.
+ */
+export function sendOutboxEntry(entry, context) {
+  return SENDERS_BY_RESOURCE_TYPE[entry.resourceType](entry, context);
+}

@@ -1,0 +1,144 @@
+import { focusManager } from '@tanstack/react-query';
+
+import { cacheExpense } from '../queries/expenses';
+import { invalidateForEvent } from '../queries/invalidation';
+import { selectIsOnline, useConnectionStore } from '../stores/connectionStore';
+import { updateOutboxEntry, useOutboxStore } from '../stores/outboxStore';
+import { calculateBackoffDelay } from '../utils/backoff';
+import { addAttempt, rejectEntry } from '../utils/outboxEntries';
+import { isConnectionError, isTransientError } from './apiErrors';
+import { sendOutboxEntry } from './outboxSenders';
+
+/** Applies `getNextEntry` unless the user has superseded the operation of `sentEntry` meanwhile. */
+function updateSentEntry(sentEntry, getNextEntry) {
+  return updateOutboxEntry(sentEntry.id, (entry) =>
+    entry?.operation === sentEntry.operation ? getNextEntry(entry) : entry,
+  );
+}
+
+function refetchLedger({ resourceType, spaceId }) {
+  return invalidateForEvent({ type: `${resourceType}.changed`, spaceId });
+}
+
+/** The entry stays until the lists contain its result, so that its row does not vanish. */
+async function removeAfterRefetch(sentEntry) {
+  await refetchLedger(sentEntry);
+  await updateSentEntry(sentEntry, () => null);
+}
+
+async function recordAcknowledgement(sentEntry, result) {
+  if (result) cacheExpense(sentEntry.spaceId, result);
+  await updateSentEntry(sentEntry, (entry) => ({ ...entry, status: 'acknowledged', result }));
+  // Not awaited, so that a slow read does not delay the next entry.
+  Promise.allSettled([removeAfterRefetch(sentEntry)]);
+}
+
+async function recordRejection(sentEntry, error) {
+  await updateSentEntry(sentEntry, (entry) => rejectEntry(entry, error));
+  // The cause, such as a changed currency or a departed member, may be missing from the cache.
+  invalidateForEvent({ type: 'member.changed', spaceId: sentEntry.spaceId });
+  refetchLedger(sentEntry);
+}
+
+/** After an error response the write is presumed not stored, so totals keep including the entry. */
+function recordFailure(sentEntry, error, previousSentAt) {
+  return updateSentEntry(sentEntry, (entry) => ({
+    ...entry,
+    status: 'failed',
+    error: { code: error.code },
+    sentAt: isConnectionError(error) ? entry.sentAt : previousSentAt,
+  }));
+}
+
+/** Sends one entry. Throws when it must be sent again. */
+async function syncEntry({ id, sentAt }, signal) {
+  const sentEntry = await updateOutboxEntry(id, (entry) => entry && addAttempt(entry, Date.now()));
+  if (!sentEntry) return;
+  const saveVersion = (version) => updateOutboxEntry(id, (entry) => entry && { ...entry, version });
+
+  try {
+    await recordAcknowledgement(
+      sentEntry,
+      await sendOutboxEntry(sentEntry, { signal, saveVersion }),
+    );
+  } catch (error) {
+    if (signal.aborted) throw error;
+    const isRejection = error.status >= 400 && error.status !== 401 && !isTransientError(error);
+    if (isRejection) return recordRejection(sentEntry, error);
+    await recordFailure(sentEntry, error, sentAt);
+    throw error;
+  }
+}
+
+/**
+ * Sends the outbox oldest first: on every change, on reconnect and on foreground. A failed operation
+ * waits out its own backoff while the others go on. Returns the function that stops it.
+ */
+export function startOutboxSync() {
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  const failureCounts = new WeakMap();
+  const retryTimers = new Map();
+  let isSending = false;
+
+  function findNextEntry() {
+    if (signal.aborted || !useConnectionStore.getState().hasNetwork) return undefined;
+    const { entries, pausedIds } = useOutboxStore.getState();
+    return entries.find(
+      ({ id, status, operation }) =>
+        ['queued', 'failed'].includes(status) &&
+        !pausedIds.includes(id) &&
+        !retryTimers.has(operation),
+    );
+  }
+
+  function scheduleRetry(operation) {
+    const failureCount = failureCounts.get(operation) ?? 0;
+    failureCounts.set(operation, failureCount + 1);
+    const timer = setTimeout(() => {
+      retryTimers.delete(operation);
+      sendEntries();
+    }, calculateBackoffDelay(failureCount));
+    retryTimers.set(operation, timer);
+  }
+
+  async function sendEntries() {
+    if (isSending) return;
+    isSending = true;
+    for (let entry = findNextEntry(); entry; entry = findNextEntry()) {
+      try {
+        await syncEntry(entry, signal);
+      } catch {
+        if (!signal.aborted) scheduleRetry(entry.operation);
+      }
+    }
+    isSending = false;
+  }
+
+  function clearRetryTimers() {
+    retryTimers.forEach((timer) => clearTimeout(timer));
+    retryTimers.clear();
+  }
+
+  function retryEntries() {
+    clearRetryTimers();
+    sendEntries();
+  }
+
+  const unsubscribeFunctions = [
+    useOutboxStore.subscribe(sendEntries),
+    useConnectionStore.subscribe((state, previousState) => {
+      const hasRegainedNetwork = state.hasNetwork && !previousState.hasNetwork;
+      const hasRegainedServer = selectIsOnline(state) && !selectIsOnline(previousState);
+      if (hasRegainedNetwork || hasRegainedServer) retryEntries();
+    }),
+    focusManager.subscribe((isFocused) => isFocused && retryEntries()),
+  ];
+  sendEntries();
+
+  return () => {
+    abortController.abort();
+    clearRetryTimers();
+    for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+  };
+}

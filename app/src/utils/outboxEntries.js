@@ -1,0 +1,94 @@
+import { randomUUID } from 'expo-crypto';
+
+/**
+ * An outbox entry holds what the user expects of one resource, and what the server may hold of it.
+ * A later operation on the resource supersedes the entry's operation.
+ *
+ * @property resourceType 'expense' or 'settlement'.
+ * @property operation `{ type, request }`. 'save' stores `request`, 'delete' removes the resource,
+ *   and 'revert' returns it to `stored`.
+ * @property stored The server's resource that the operation changes, or null for a new one.
+ * @property version The version to name in an edit, or null until the resource is known to exist.
+ * @property editId Lets the server tell this entry's earlier edits from another person's.
+ * @property attempts The operations that were sent and may have been applied.
+ * @property sentAt The time from which a read may include one of `attempts`, or null.
+ * @property status 'queued', 'failed' (it is retried), 'rejected' or 'acknowledged'.
+ * @property error The `{ code, details }` of a failure or rejection.
+ * @property result The expense that the server returned with its acknowledgement.
+ */
+export function createEntry({ resourceType, id, spaceId, stored = null, operation }) {
+  return {
+    resourceType,
+    id,
+    spaceId,
+    operation,
+    stored,
+    version: stored?.version ?? null,
+    editId: randomUUID(),
+    attempts: [],
+    sentAt: null,
+    status: 'queued',
+  };
+}
+
+export function supersedeOperation(entry, operation) {
+  if (entry.result) return createEntry({ ...entry, stored: entry.result, operation });
+  return { ...entry, operation, status: 'queued', error: undefined };
+}
+
+/** Returns the entry that cancels `entry` on the server, or null if nothing can have been applied. */
+export function cancelEntry(entry) {
+  const { attempts, stored, operation } = entry;
+  if (attempts.length === 0) return null;
+  const type = stored && !stored.deletedAt ? 'revert' : 'delete';
+  return supersedeOperation(entry, { type, request: stored ? undefined : operation.request });
+}
+
+export function addAttempt(entry, now) {
+  const isRetry = JSON.stringify(entry.attempts.at(-1)) === JSON.stringify(entry.operation);
+  return {
+    ...entry,
+    attempts: isRetry ? entry.attempts : [...entry.attempts, entry.operation],
+    sentAt: entry.sentAt ?? now,
+  };
+}
+
+/** A conflict carries the server's current expense, which becomes the base of the next operation. */
+export function rejectEntry(entry, { code, details: { expense, ...details } }) {
+  const rebasedEntry = createEntry({ ...entry, stored: expense ?? entry.stored });
+  return { ...rebasedEntry, status: 'rejected', error: { code, details } };
+}
+
+/** Converts an entry of the version 1 expense queue, whose requests name no currency. */
+export function migrateQueuedExpense({ spaceId, request, isSent, rejection }, currency) {
+  const operation = { type: 'save', request: { ...request, currency } };
+  const entry = createEntry({ resourceType: 'expense', id: request.id, spaceId, operation });
+  if (rejection) return { ...entry, status: 'rejected', error: rejection };
+  return isSent ? addAttempt(entry, Date.now()) : entry;
+}
+
+export function isUnsynced(entry) {
+  return Boolean(entry) && entry.status !== 'acknowledged';
+}
+
+export function isConflict({ status, error }) {
+  return (
+    status === 'rejected' && ['expense_version_conflict', 'expense_deleted'].includes(error.code)
+  );
+}
+
+/** False while the entry is itself the cancellation of a discarded operation. */
+export function isDiscardable({ status, operation, stored }) {
+  return (
+    status === 'rejected' ||
+    operation.type === 'save' ||
+    (operation.type === 'delete' && Boolean(stored))
+  );
+}
+
+/** Returns the `navigate` arguments of the screen that shows the entry. */
+export function getEntryRoute({ resourceType, spaceId, id }) {
+  return resourceType === 'expense'
+    ? ['ExpenseDetail', { spaceId, expenseId: id }]
+    : ['PendingPayment', { spaceId, entryId: id }];
+}

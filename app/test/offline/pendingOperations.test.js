@@ -1,0 +1,257 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  BALANCES_ROUTE,
+  buildBalances,
+  renderBalancesTab,
+  SETTLE_ROUTE,
+  space as ledgerSpace,
+  UNDO_ROUTE,
+} from '../balances/balanceFixtures';
+import {
+  addExpense,
+  buildExpense,
+  CREATE_ROUTE,
+  DELETE_ROUTE,
+  openExpensesTab,
+  RESTORE_ROUTE,
+  space,
+  UPDATE_ROUTE,
+} from '../expenses/expenseFixtures';
+import { enterText, pressButton, pressControl } from '../support/interactions';
+import { minjun, sita } from '../support/members';
+import { enqueueExpense } from '../support/outbox';
+import { renderApp } from '../support/renderApp';
+import { waitForRequest } from '../support/requests';
+import { createErrorReply, createReply } from '../support/startApiStub';
+
+const LOST_REPLY = createReply(504, 'Gateway Timeout');
+
+async function openStoredExpense(expense, routes) {
+  const app = await openExpensesTab({ expenses: [expense], routes });
+  await pressButton(/Electricity/);
+  await screen.findByText('Added by');
+  return app;
+}
+
+async function editExpense(label, text) {
+  await pressButton('Edit expense');
+  await enterText(label, text);
+  await pressButton('Save expense');
+}
+
+async function deleteExpense() {
+  await pressButton('Delete expense');
+  await pressButton('Delete');
+}
+
+async function discardChange() {
+  await pressButton('Discard my change');
+  await pressButton('Discard');
+}
+
+describe('totals', () => {
+  test('the month includes a pending expense', async () => {
+    const { setOnline } = await openExpensesTab({ expenses: [buildExpense()] });
+    await setOnline(false);
+    await enqueueExpense(space.id);
+
+    expect(await screen.findByText('₩70,000')).toBeOnTheScreen();
+    expect(screen.getByText('Includes 1 change that hasn’t synced yet.')).toBeOnTheScreen();
+  });
+
+  test('the month counts a pending edit in place of the stored amount', async () => {
+    const { setOnline } = await openStoredExpense(buildExpense());
+    await setOnline(false);
+    await editExpense('Amount', '8000');
+    await pressButton('Back');
+
+    expect(await screen.findByText('Utilities ₩8,000')).toBeOnTheScreen();
+    expect(screen.queryByText('₩60,000')).toBeNull();
+  });
+
+  test('the month omits a pending deletion and keeps its row', async () => {
+    const otherExpenses = [1000, 2000].map((amountMinor) =>
+      buildExpense({ title: 'Gas', amountMinor }),
+    );
+    const { setOnline } = await openExpensesTab({ expenses: [buildExpense(), ...otherExpenses] });
+    await pressButton(/Electricity/);
+    await setOnline(false);
+    await deleteExpense();
+
+    expect(await screen.findByRole('button', { name: /Pending deletion/ })).toBeOnTheScreen();
+    expect(screen.getByText('₩3,000')).toBeOnTheScreen();
+  });
+
+  test('balances that already include an unacknowledged expense do not count it twice', async () => {
+    const { api } = await renderBalancesTab({ [CREATE_ROUTE]: () => new Promise(() => {}) });
+    await enqueueExpense(ledgerSpace.id);
+    await waitForRequest(api, CREATE_ROUTE);
+    api.setRoutes({ [BALANCES_ROUTE]: buildBalances([0, 35_000, 4000, -39_000]) });
+    await api.emitEvent({ type: 'expense.changed', spaceId: ledgerSpace.id });
+
+    expect(await screen.findByRole('button', { name: /Minjun.*\+₩4,000/ })).toBeOnTheScreen();
+  });
+});
+
+describe('Home', () => {
+  async function openHomeOffline() {
+    const summary = { ...space, role: 'tenant', isManager: false, netMinor: 0, nextCharge: null };
+    const home = {
+      spaces: [summary],
+      attentionItems: [],
+      households: [{ space, members: [sita, minjun] }],
+    };
+    const app = await renderApp({ routes: { 'GET /home': home } });
+    await screen.findByText('Mapo House');
+    await app.setOnline(false);
+    return app;
+  }
+
+  test('a space that was never opened accepts an expense offline', async () => {
+    await openHomeOffline();
+    await pressButton(/Mapo House/);
+    await addExpense();
+
+    expect(await screen.findByText('Saved on this phone. Not synced yet.')).toBeOnTheScreen();
+  });
+
+  test('a space’s net includes a pending expense and is marked', async () => {
+    await openHomeOffline();
+    await enqueueExpense(space.id);
+
+    expect(
+      await screen.findByRole('button', { name: /Mapo House.*₩5,000.*Pending sync/ }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('a conflicting edit', () => {
+  const expense = buildExpense();
+  const newerExpense = { ...expense, title: 'Electricity and gas', version: 2 };
+
+  async function causeConflict() {
+    const app = await openStoredExpense(expense, {
+      [UPDATE_ROUTE]: ({ body }) =>
+        body.version === 2
+          ? { ...expense, title: body.title, version: 3 }
+          : createErrorReply(409, 'expense_version_conflict', { expense: newerExpense }),
+    });
+    await editExpense('Title', 'Power');
+    await screen.findByText('Your change wasn’t saved');
+    return app;
+  }
+
+  test('shows both versions', async () => {
+    await causeConflict();
+    expect(screen.getByText('Power')).toBeOnTheScreen();
+
+    await pressControl('tab', 'Saved version');
+
+    expect(screen.getByText('Electricity and gas')).toBeOnTheScreen();
+  });
+
+  test('replaces the newer version on request', async () => {
+    const { api } = await causeConflict();
+    await pressButton('Keep my version');
+
+    await screen.findByText('Expense updated');
+    expect(api.getRequests(UPDATE_ROUTE).at(-1).body).toMatchObject({ title: 'Power', version: 2 });
+  });
+
+  test('is discarded without a request', async () => {
+    const { api } = await causeConflict();
+    await discardChange();
+
+    await screen.findByText('Change discarded');
+    expect(api.getRequests(UPDATE_ROUTE)).toHaveLength(1);
+  });
+});
+
+describe('discarding after a lost response', () => {
+  test('deletes a new expense', async () => {
+    const { api } = await openExpensesTab({
+      routes: { [CREATE_ROUTE]: LOST_REPLY, [DELETE_ROUTE]: createReply(204) },
+    });
+    await addExpense();
+    await pressButton(/Rice/);
+    await pressButton('Discard expense');
+    await pressButton('Discard');
+
+    const { params } = await waitForRequest(api, DELETE_ROUTE);
+    expect(params.expenseId).toBe(api.getRequests(CREATE_ROUTE)[0].body.id);
+  });
+
+  test('sends the previous content of an edited expense', async () => {
+    const expense = buildExpense();
+    const { api } = await openStoredExpense(expense, {
+      [UPDATE_ROUTE]: ({ body }) => (body.title === 'Power' ? LOST_REPLY : expense),
+    });
+    await editExpense('Title', 'Power');
+    await discardChange();
+
+    await waitFor(() =>
+      expect(api.getRequests(UPDATE_ROUTE).at(-1).body.title).toBe('Electricity'),
+    );
+  });
+
+  test('restores a deleted expense', async () => {
+    const expense = buildExpense();
+    const { api } = await openStoredExpense(expense, {
+      [DELETE_ROUTE]: LOST_REPLY,
+      [RESTORE_ROUTE]: expense,
+    });
+    await deleteExpense();
+    await pressButton(/Pending deletion/);
+    await discardChange();
+
+    expect((await waitForRequest(api, RESTORE_ROUTE)).params.expenseId).toBe(expense.id);
+  });
+});
+
+describe('a payment', () => {
+  async function recordPayment() {
+    await pressButton('Record payment');
+    await enterText('Amount', '12000');
+    await pressButton('Save payment');
+  }
+
+  test('is listed as pending and counted in the balances offline', async () => {
+    const { setOnline } = await renderBalancesTab();
+    await setOnline(false);
+    await recordPayment();
+
+    expect(
+      await screen.findByRole('button', { name: /Ayesha paid you.*Pending sync/ }),
+    ).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /Ayesha.*−₩28,000/ })).toBeOnTheScreen();
+  });
+
+  test('is never sent after an offline Undo', async () => {
+    const { api, setOnline } = await renderBalancesTab();
+    await setOnline(false);
+    await recordPayment();
+    await pressButton('Undo');
+    await screen.findByText('Payment undone');
+    await setOnline(true);
+    await recordPayment();
+
+    await screen.findByText('Payment of ₩12,000 recorded');
+    expect([SETTLE_ROUTE, UNDO_ROUTE].map((route) => api.getRequests(route).length)).toEqual([
+      1, 0,
+    ]);
+  });
+
+  test('that was refused is reachable from Home after its space is gone', async () => {
+    const { api, restart } = await renderBalancesTab({
+      [SETTLE_ROUTE]: createErrorReply(404, 'space_not_found'),
+    });
+    await recordPayment();
+    await screen.findByText('Needs attention');
+    api.setRoutes({ 'GET /home': { spaces: [], attentionItems: [] } });
+    await restart();
+    await pressButton(/Payment of ₩12,000 wasn’t saved/);
+
+    expect(await screen.findByRole('button', { name: 'Discard payment' })).toBeOnTheScreen();
+  });
+});
