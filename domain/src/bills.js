@@ -9,15 +9,26 @@ export function calculateDueDateAfter(period, { dueDay, endPeriod }) {
 }
 
 /**
- * Returns the first due date of a bill that is saved on `today`, or null if it has ended by then.
- * It is never in the past, and never in or before `lastPeriod`, the latest period already billed.
+ * Returns the next due date of a bill that is saved on `today`, or null if it has ended by then.
+ * `storedBill` is the bill before the edit. The date is never in the past, and never in a period
+ * that was billed. If the current period was still to be billed and `dueDay` has passed, it is today.
  */
-export function calculateNextDueDate({ dueDay, endPeriod }, { today, lastPeriod }) {
+export function calculateNextDueDate({ dueDay, endPeriod }, { today, storedBill = {} }) {
+  const { lastPeriod, nextDueDate } = storedBill;
   const period = getPeriod(today);
-  const hasDueDatePassed = calculateDueDate(period, dueDay) < today;
-  const elapsedPeriod = hasDueDatePassed ? period : addPeriods(period, -1);
-  const isBilledFurther = lastPeriod && lastPeriod > elapsedPeriod;
-  return calculateDueDateAfter(isBilledFurther ? lastPeriod : elapsedPeriod, { dueDay, endPeriod });
+  if (lastPeriod && lastPeriod >= period) {
+    return calculateDueDateAfter(lastPeriod, { dueDay, endPeriod });
+  }
+
+  const dueDate = calculateDueDate(period, dueDay);
+  const isScheduled = Boolean(nextDueDate) && getPeriod(nextDueDate) <= period;
+  // Saving first bills a stored due date that has arrived, on the stored terms.
+  const hasElapsed = isScheduled
+    ? calculateDueDate(period, storedBill.dueDay) <= today
+    : dueDate < today;
+  if (hasElapsed) return calculateDueDateAfter(period, { dueDay, endPeriod });
+  if (endPeriod && endPeriod < period) return null;
+  return dueDate < today ? today : dueDate;
 }
 
 /** Whether `member` may edit or stop `bill`. */

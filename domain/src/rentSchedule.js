@@ -7,12 +7,18 @@ import { addPeriods, calculateDueDate, getPeriod } from './dates.js';
  * @property {string} joinDate The date on which the member joined, in the property's time zone.
  * @property {string} startDate
  * @property {string | null} endDate
+ * @property {string[]} [retainedDueDates] See retainDueDates.
  */
 
 /** @returns {RentTerms} */
 export function getRentTerms(tenancy, propertyRentDay) {
-  const { monthlyRentMinor, rentDay, joinDate, startDate, endDate } = tenancy;
-  return { monthlyRentMinor, rentDay: rentDay ?? propertyRentDay, joinDate, startDate, endDate };
+  const { monthlyRentMinor, joinDate, startDate, endDate, retainedDueDates } = tenancy;
+  const rentDay = tenancy.rentDay ?? propertyRentDay;
+  return { monthlyRentMinor, rentDay, joinDate, startDate, endDate, retainedDueDates };
+}
+
+function isWithinTenancy({ joinDate, startDate, endDate }, date) {
+  return joinDate <= date && startDate <= date && (endDate === null || date <= endDate);
 }
 
 /**
@@ -20,11 +26,28 @@ export function getRentTerms(tenancy, propertyRentDay) {
  * states the same rule in SQL, and a property test compares the two.
  */
 export function calculateCharge(terms, period) {
-  const dueDate = calculateDueDate(period, terms.rentDay);
-  const hasStarted = terms.joinDate <= dueDate && terms.startDate <= dueDate;
-  const hasEnded = terms.endDate !== null && terms.endDate < dueDate;
-  if (!terms.monthlyRentMinor || !hasStarted || hasEnded) return null;
-  return { period, amountMinor: terms.monthlyRentMinor, dueDate, status: 'pending' };
+  const { monthlyRentMinor, rentDay, retainedDueDates = [] } = terms;
+  const retainedDueDate = retainedDueDates.find((date) => getPeriod(date) === period);
+  const dueDate = retainedDueDate ?? calculateDueDate(period, rentDay);
+  if (!monthlyRentMinor || !isWithinTenancy(terms, dueDate)) return null;
+  return { period, amountMinor: monthlyRentMinor, dueDate, status: 'pending' };
+}
+
+/**
+ * Returns `terms` with their retainedDueDates. A new rent day can fall before the start of the
+ * tenancy in its first period, or after the end in its last. Such a period stays charged, on the
+ * due date that it had under `previousTerms`.
+ */
+export function retainDueDates(previousTerms, terms) {
+  const boundaryDates = [terms.joinDate, terms.startDate, terms.endDate].filter(Boolean);
+  const previousDueDates = boundaryDates
+    .map((date) => calculateCharge(previousTerms, getPeriod(date))?.dueDate)
+    .filter((dueDate) => dueDate && isWithinTenancy(terms, dueDate));
+  const candidateDates = new Set([...(previousTerms.retainedDueDates ?? []), ...previousDueDates]);
+  const retainedDueDates = [...candidateDates].filter(
+    (dueDate) => !isWithinTenancy(terms, calculateDueDate(getPeriod(dueDate), terms.rentDay)),
+  );
+  return { ...terms, retainedDueDates };
 }
 
 /** Returns the charges that change when `previousTerms` become `terms`, in their new state. */
@@ -83,8 +106,9 @@ export function findUpcomingCharge({ terms, charges, nextChargePeriod, today }) 
  * Predicts the effect of saving `terms`: the earliest charge that is created, changed or still to
  * fall due afterwards (null if there is none), and the periods whose charges are voided.
  */
-export function previewTermsChange(change) {
-  const { charges, today } = change;
+export function previewTermsChange({ terms, ...history }) {
+  const { previousTerms, charges, today } = history;
+  const change = { ...history, terms: retainDueDates(previousTerms, terms) };
   const revisedCharges = reviseCharges(change);
   const revisedPeriods = revisedCharges.map((charge) => charge.period);
   const unchangedCharges = charges.filter((charge) => !revisedPeriods.includes(charge.period));

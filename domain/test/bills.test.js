@@ -16,13 +16,36 @@ test('a new bill is first due next month when its due day has passed', () => {
 });
 
 test('an edited bill is not due again in a month that was billed', () => {
-  const history = { today: '2027-06-17', lastPeriod: '2027-06' };
+  const history = { today: '2027-06-17', storedBill: { lastPeriod: '2027-06' } };
   assert.equal(calculateNextDueDate({ dueDay: 25 }, history), '2027-07-25');
 });
 
 test('an edited bill does not go back to the months since it was last billed', () => {
-  const history = { today: '2027-06-17', lastPeriod: '2027-01' };
+  const history = { today: '2027-06-17', storedBill: { lastPeriod: '2027-01' } };
   assert.equal(calculateNextDueDate({ dueDay: 25 }, history), '2027-06-25');
+});
+
+const FEBRUARY_BILL = { dueDay: 25, lastPeriod: '2027-01', nextDueDate: '2027-02-25' };
+
+test('an unbilled month is due today when the due day moves to one that has passed', () => {
+  const history = { today: '2027-02-10', storedBill: FEBRUARY_BILL };
+  assert.equal(calculateNextDueDate({ dueDay: 5 }, history), '2027-02-10');
+});
+
+test('a month that fell due before the edit is not due again, even if the job has not run', () => {
+  const history = { today: '2027-02-25', storedBill: FEBRUARY_BILL };
+  assert.equal(calculateNextDueDate({ dueDay: 28 }, history), '2027-03-28');
+});
+
+test('an edit does not bill the month of creation if its due day has passed', () => {
+  const storedBill = { dueDay: 5, lastPeriod: null, nextDueDate: '2027-03-05' };
+  const history = { today: '2027-02-10', storedBill };
+  assert.equal(calculateNextDueDate({ dueDay: 7 }, history), '2027-03-07');
+});
+
+test('an unbilled month after the new end month is not due', () => {
+  const history = { today: '2027-02-10', storedBill: FEBRUARY_BILL };
+  assert.equal(calculateNextDueDate({ dueDay: 5, endPeriod: '2027-01' }, history), null);
 });
 
 test('due day 31 falls on the last day of February', () => {

@@ -131,6 +131,18 @@ test('extending an ended bill does not bill the months in between', async () => 
   assert.deepEqual(await listExpenseDates(), ['2027-03-25', '2027-06-25']);
 });
 
+test('moving the due day from 25 to 5 on 10 February bills each month once', async () => {
+  await setSeoulTime(server, '2027-01-10');
+  const { createBill, updateBill, listExpenseDates } = await createBillProperty(server);
+  const bill = await createBill();
+  await runJobsAt(server, '2027-02-10T09:00');
+
+  assertStatus(await updateBill(bill, { dueDay: 5 }), 200);
+  await runJobsAt(server, '2027-03-31T00:05');
+
+  assert.deepEqual(await listExpenseDates(), ['2027-01-25', '2027-02-10', '2027-03-05']);
+});
+
 test('moving the due day later does not bill the same month twice', async () => {
   const { createBill, updateBill, listExpenseDates } = await createBillProperty(server);
   const bill = await createBill({ dueDay: 10 });

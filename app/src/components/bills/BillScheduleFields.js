@@ -50,14 +50,14 @@ function DueDayField({ form }) {
 }
 
 /** States the due date that saving leads to, by the same rule as the server. */
-function NextDueBanner({ form, today, lastPeriod }) {
+function NextDueBanner({ form, today, storedBill }) {
   const { t } = useTranslation();
   const { formatFullDate } = useFormatters();
   const nextDueDate = useStore(form.store, ({ values }) =>
-    calculateNextDueDate(values, { today, lastPeriod }),
+    calculateNextDueDate(values, { today, storedBill }),
   );
 
-  if (!nextDueDate && !lastPeriod) {
+  if (!nextDueDate && !storedBill?.lastPeriod) {
     return <Banner tone="danger" message={t('errors.bill_ends_too_early')} />;
   }
   if (!nextDueDate) return <Banner tone="neutral" message={t('bills.noFurtherDueDate')} />;
@@ -89,7 +89,7 @@ export function BillScheduleFields({ form, space, bill }) {
           style={styles.endPeriod}
         />
       </View>
-      <NextDueBanner form={form} today={today} lastPeriod={bill?.lastPeriod} />
+      <NextDueBanner form={form} today={today} storedBill={bill} />
     </>
   );
 }

@@ -47,10 +47,10 @@ async function assertValidMembers(transaction, spaceId, input) {
 }
 
 /** Only a bill that was billed before may be saved without a further due date. */
-function scheduleBill(input, { space, now, lastPeriod }) {
+function scheduleBill(input, { space, now, storedBill }) {
   const today = getLocalDate(now, space.timeZone);
-  const nextDueDate = calculateNextDueDate(input, { today, lastPeriod });
-  if (!nextDueDate && !lastPeriod) throw new ApiError('bill_ends_too_early');
+  const nextDueDate = calculateNextDueDate(input, { today, storedBill });
+  if (!nextDueDate && !storedBill?.lastPeriod) throw new ApiError('bill_ends_too_early');
   return { ...input, spaceId: space.id, nextDueDate };
 }
 
@@ -95,8 +95,7 @@ export function updateBill(context, membership, billId, input) {
     }
     await assertValidMembers(transaction, space.id, input);
 
-    const { lastPeriod } = stored;
-    const bill = scheduleBill({ ...input, id: billId }, { space, now, lastPeriod });
+    const bill = scheduleBill({ ...input, id: billId }, { space, now, storedBill: stored });
     await replaceBill(transaction, bill);
     await deletePauseReminders(transaction, billId);
     return completeSave(transaction, context, bill, now);

@@ -12,6 +12,7 @@ export function listOwnSpaces(database, profileId) {
               AS member_count,
             tenancies.monthly_rent_minor, tenancies.rent_day, tenancies.next_charge_period,
             tenancies.start_date, tenancies.end_date,
+            to_json(tenancies.retained_due_dates) AS retained_due_dates,
             (members.joined_at AT TIME ZONE spaces.time_zone)::date AS join_date
      FROM members
      JOIN spaces ON spaces.id = members.space_id

@@ -30,7 +30,7 @@ export function insertOutstandingCharges(transaction, { spaceIds, now }) {
        SELECT tenancies.id AS tenancy_id, tenancies.space_id, member_id, monthly_rent_minor,
          COALESCE(tenancies.rent_day, spaces.rent_day) AS rent_day,
          (joined_at AT TIME ZONE time_zone)::date AS join_date, start_date, end_date,
-         next_charge_period AS first_period,
+         retained_due_dates, next_charge_period AS first_period,
          get_last_charge_period(
            ($2::timestamptz AT TIME ZONE time_zone)::date,
            COALESCE(tenancies.rent_day, spaces.rent_day),
@@ -51,7 +51,10 @@ export function insertOutstandingCharges(transaction, { spaceIds, now }) {
        SELECT space_id, tenancy_id, period, monthly_rent_minor, due_date
        FROM schedules,
          list_periods(first_period, last_period) AS period,
-         calculate_due_date(period, rent_day) AS due_date
+         COALESCE(
+           (SELECT date FROM unnest(retained_due_dates) AS date WHERE get_period(date) = period),
+           calculate_due_date(period, rent_day)
+         ) AS due_date
        WHERE monthly_rent_minor > 0
          AND join_date <= due_date AND start_date <= due_date
          AND (end_date IS NULL OR due_date <= end_date)

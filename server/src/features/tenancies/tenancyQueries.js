@@ -2,7 +2,8 @@ import { executeStatement, queryRow, queryRows } from '../../database/queries.js
 
 const SELECT_TENANCIES = `
   SELECT tenancies.id, member_id, monthly_rent_minor, deposit_agreed_minor, start_date, end_date,
-    tenancies.rent_day, (joined_at AT TIME ZONE time_zone)::date AS join_date, next_charge_period
+    tenancies.rent_day, (joined_at AT TIME ZONE time_zone)::date AS join_date, next_charge_period,
+    to_json(retained_due_dates) AS retained_due_dates
   FROM tenancies
   JOIN members ON members.id = tenancies.member_id
   JOIN spaces ON spaces.id = tenancies.space_id`;
@@ -52,13 +53,18 @@ export function upsertTenancy(transaction, { spaceId, memberId, today, input }) 
   );
 }
 
+export function setRetainedDueDates(transaction, tenancyId, retainedDueDates) {
+  const sql = 'UPDATE tenancies SET retained_due_dates = $2 WHERE id = $1';
+  return executeStatement(transaction, sql, [tenancyId, retainedDueDates]);
+}
+
 /** Ends the tenancy on `today` at the latest. Returns the number of tenancies ended, 0 or 1. */
 export function closeTenancy(transaction, { memberId, today }) {
   return executeStatement(
     transaction,
     `UPDATE tenancies
      SET start_date = LEAST(start_date, $2), end_date = LEAST(end_date, $2),
-       next_charge_period = NULL
+       next_charge_period = NULL, retained_due_dates = '{}'
      WHERE member_id = $1`,
     [memberId, today],
   );

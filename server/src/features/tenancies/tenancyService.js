@@ -1,5 +1,5 @@
 import { getLocalDate } from '@hanjip/domain/dates';
-import { getRentTerms, reviseCharges } from '@hanjip/domain/rentSchedule';
+import { getRentTerms, retainDueDates, reviseCharges } from '@hanjip/domain/rentSchedule';
 import { ApiError } from '../../http/ApiError.js';
 import { withManagerLock } from '../../http/permissions.js';
 import { publishEvent } from '../../realtime/events.js';
@@ -8,7 +8,13 @@ import { publishChargeChanges } from '../rent/chargeEvents.js';
 import { generateChargesForSpaces } from '../rent/chargeGeneration.js';
 import { listChargesFromDate, upsertRevisedCharge } from '../rent/chargeQueries.js';
 import { lockSpace } from '../spaces/spaceQueries.js';
-import { closeTenancy, findTenancy, listTenancies, upsertTenancy } from './tenancyQueries.js';
+import {
+  closeTenancy,
+  findTenancy,
+  listTenancies,
+  setRetainedDueDates,
+  upsertTenancy,
+} from './tenancyQueries.js';
 
 export async function getTenancy(database, { spaceId, memberId }) {
   const tenancy = await findTenancy(database, { spaceId, memberId });
@@ -33,9 +39,11 @@ function publishTenancyChange(transaction, { spaceId, memberId }) {
 /** Brings the charges that are not yet due in line with `tenancy`, which is already stored. */
 async function applyTermsChange(transaction, { space, tenancy, previousTerms, now }) {
   const today = getLocalDate(now, space.timeZone);
+  const terms = retainDueDates(previousTerms, getRentTerms(tenancy, space.rentDay));
+  await setRetainedDueDates(transaction, tenancy.id, terms.retainedDueDates);
   const revisedCharges = reviseCharges({
     previousTerms,
-    terms: getRentTerms(tenancy, space.rentDay),
+    terms,
     charges: await listChargesFromDate(transaction, { tenancyId: tenancy.id, date: today }),
     nextChargePeriod: tenancy.nextChargePeriod,
     today,
@@ -114,6 +122,7 @@ export async function applyPropertyRentDay(transaction, { spaceId, previousRentD
   for (const tenancy of tenancies.filter(({ nextChargePeriod }) => nextChargePeriod !== null)) {
     const previousTerms = getRentTerms(tenancy, previousRentDay);
     await applyTermsChange(transaction, { space, tenancy, previousTerms, now });
+    await publishTenancyChange(transaction, { spaceId, memberId: tenancy.memberId });
   }
   await generateChargesForSpaces(transaction, { spaceIds: [spaceId], now });
 }
