@@ -1,9 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildExpense, LIST_ROUTE, openExpensesTab, space } from '../expenses/expenseFixtures';
-import { buildList } from '../support/builders';
+import { getSpaceQueryKey } from '../../src/queries/queryKeys';
+import { getQueryClient } from '../../src/stores/sessionStore';
+import {
+  addExpense,
+  buildExpense,
+  buildExpensePage,
+  CREATE_ROUTE,
+  LIST_ROUTE,
+  openExpensesTab,
+  space,
+} from '../expenses/expenseFixtures';
 import { pressButton } from '../support/interactions';
+import { waitForRequest } from '../support/requests';
 
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
 afterEach(() => console.error.mockRestore());
@@ -11,7 +21,9 @@ afterEach(() => console.error.mockRestore());
 /** Caches an expense whose title React cannot render. */
 async function crashExpensesTab() {
   const app = await openExpensesTab();
-  app.api.setRoutes({ [LIST_ROUTE]: buildList([buildExpense({ title: { corrupt: true } })]) });
+  app.api.setRoutes({
+    [LIST_ROUTE]: buildExpensePage([buildExpense({ title: { corrupt: true } })]),
+  });
   await app.api.emitEvent({ type: 'expense.changed', spaceId: space.id });
   await screen.findByRole('heading', { name: 'Something went wrong' });
   await app.setOnline(false);
@@ -37,4 +49,20 @@ test('Retry drops the stored query cache', async () => {
   await pressButton('Retry');
 
   await waitFor(async () => expect(await readStoredText()).not.toContain('corrupt'));
+});
+
+test('Retry keeps an unsent expense', async () => {
+  const { api, setOnline } = await openExpensesTab();
+  await setOnline(false);
+  await addExpense({ title: 'Rice' });
+  await screen.findByText('Pending sync');
+  const corruptSpace = { ...space, name: { corrupt: true } };
+  await act(async () =>
+    getQueryClient().setQueryData(getSpaceQueryKey(space.id, 'space'), corruptSpace),
+  );
+  await pressButton('Retry');
+
+  await setOnline(true);
+
+  expect((await waitForRequest(api, CREATE_ROUTE)).body.title).toBe('Rice');
 });
