@@ -66,7 +66,8 @@ afterAll(() => api.close());
 
 async function startSignedIn() {
   const session = { token: 'stored-token', profile: buildProfile() };
-  SecureStore.getItemAsync.mockResolvedValue(JSON.stringify(session));
+  const storedValues = { 'hanjip.session': JSON.stringify(session) };
+  SecureStore.getItemAsync.mockImplementation(async (key) => storedValues[key] ?? null);
   await renderAsync(<RootComponent />);
 }
 

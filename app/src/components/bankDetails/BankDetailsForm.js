@@ -17,7 +17,7 @@ import { Banner, Button, FormScreen } from '../ui';
 export function BankDetailsForm({ title, visibilityMessage, bankDetails, mutation }) {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const displayName = useProfile()?.displayName;
+  const displayName = useProfile().displayName;
   const accountNumberRef = useRef(null);
   const accountHolderRef = useRef(null);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);

@@ -8,7 +8,7 @@ import { AttentionList } from './AttentionList';
 
 export function HomeEmptyState() {
   const { t } = useTranslation();
-  const name = useProfile()?.displayName;
+  const name = useProfile().displayName;
   const actions = useSpaceEntryActions();
   const attentionItems = useAttentionItems({ spaces: [], attentionItems: [] });
 

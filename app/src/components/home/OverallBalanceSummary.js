@@ -9,7 +9,7 @@ import { SummaryCard, SummaryLine } from '../ui';
 export function OverallBalanceSummary({ spaces }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const name = useProfile()?.displayName;
+  const name = useProfile().displayName;
   const unsettledSpaces = spaces.filter((space) => space.netMinor !== 0);
   const [mainTotal, ...otherTotals] = sumByCurrency(unsettledSpaces, ['netMinor']).filter(
     (total) => total.netMinor !== 0,
