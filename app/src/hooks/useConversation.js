@@ -1,10 +1,8 @@
 import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
-import {
-  removeOutgoingMessage,
-  useOutgoingMessages,
-  useSendMessageMutation,
-} from '../queries/messages';
+import { useSendMessageMutation } from '../queries/messages';
+import { removeOutgoingMessage, useOutgoingMessageStore } from '../stores/outgoingMessageStore';
 
 /** A failed send can be stored too, when only its response was lost. */
 function isInHistory(outgoingMessage, history) {
@@ -25,7 +23,9 @@ function getListedTime(outgoingMessage, history) {
  * An outgoing message has a `delivery` of 'sending', 'sent' or 'failed'.
  */
 export function useConversation({ spaceId, ownMemberId, history }) {
-  const outgoingMessages = useOutgoingMessages(spaceId);
+  const outgoingMessages = useOutgoingMessageStore(
+    useShallow(({ messages }) => messages.filter((message) => message.spaceId === spaceId)),
+  );
   const { mutate: sendMessage } = useSendMessageMutation(spaceId);
 
   useEffect(() => {
@@ -45,7 +45,6 @@ export function useConversation({ spaceId, ownMemberId, history }) {
 
   /** Reuses the id, so that the server stores the message once. */
   function retryMessage({ id, body }) {
-    removeOutgoingMessage(id);
     sendMessage({ id, body });
   }
 

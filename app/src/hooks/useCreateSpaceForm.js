@@ -7,7 +7,6 @@ import { useCreateSpaceMutation } from '../queries/spaces';
 import { showSuccess } from '../services/feedback';
 import { getFirstTab } from '../utils/memberRoles';
 import { getDeviceTimeZone } from '../utils/timeZones';
-import { useClientId } from './useClientId';
 import { useRequestForm } from './useRequestForm';
 
 /** Replaces the form with the new space, and opens its invite code on top of it. */
@@ -25,10 +24,22 @@ export function useCreateSpaceForm({ kind, defaultValues, parseFields }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
-  const id = useClientId();
   const mutation = useCreateSpaceMutation();
 
-  return useRequestForm({
+  function openSpace(space) {
+    closeScreen({ nextAction: createOpenSpaceAction(navigation.getState(), space) });
+  }
+
+  function listSpaceFields({ name, currency, member }) {
+    const isProperty = kind === 'property';
+    return [
+      [isProperty ? t('spaceForm.propertyName') : t('spaceForm.groupName'), name],
+      [t('spaceForm.currency'), currency],
+      [t('spaceForm.ownRole'), isProperty && t(`members.roles.${member.role}`)],
+    ];
+  }
+
+  const form = useRequestForm({
     defaultValues: {
       name: '',
       currency: SPACE_DEFAULTS.currency,
@@ -36,11 +47,16 @@ export function useCreateSpaceForm({ kind, defaultValues, parseFields }) {
       ...defaultValues,
     },
     schema: createSpaceSchema,
-    buildRequest: (values, parser) => ({ ...values, ...parseFields?.(parser), id, kind }),
+    buildRequest: (values, parser) => ({ ...values, ...parseFields?.(parser), kind }),
     async onSubmit(request) {
       const space = await mutation.mutateAsync(request);
       showSuccess(t('spaceForm.created', { name: space.name }));
-      closeScreen({ nextAction: createOpenSpaceAction(navigation.getState(), space) });
+      openSpace(space);
     },
   });
+
+  return {
+    form,
+    alreadySavedProps: { mutation, listFields: listSpaceFields, onAction: openSpace },
+  };
 }

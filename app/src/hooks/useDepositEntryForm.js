@@ -7,7 +7,6 @@ import { useSaveDepositEntryMutation } from '../queries/deposits';
 import { showSuccess } from '../services/feedback';
 import { toAmountInput } from '../utils/amountInput';
 import { getDeviceDate } from '../utils/deviceDate';
-import { useClientId } from './useClientId';
 import { useFormatters } from './useFormatters';
 import { useRequestForm } from './useRequestForm';
 
@@ -19,15 +18,14 @@ export function useDepositEntryForm({ space, deposit, draft }) {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const { formatMoney } = useFormatters();
-  const clientId = useClientId();
-  const id = draft.id ?? clientId;
-  // A new entry can be stored too, if its response was lost. Saving again then updates it.
-  const storedEntry = deposit.entries.find((entry) => entry.id === id);
   const mutation = useSaveDepositEntryMutation({
     spaceId: space.id,
     memberId: deposit.memberId,
-    entryId: draft.id ?? storedEntry?.id,
+    entryId: draft.id,
   });
+  // A new entry can be stored too, if its response was lost.
+  const entryId = draft.id ?? mutation.variables?.id;
+  const storedEntry = deposit.entries.find(({ id }) => id === entryId);
   const availableMinor = deposit.heldMinor - (storedEntry ? getHeldChangeMinor(storedEntry) : 0);
 
   function validateAvailableAmount(entry, context) {
@@ -49,9 +47,9 @@ export function useDepositEntryForm({ space, deposit, draft }) {
       date: draft.date ?? getDeviceDate(),
     },
     schema: createDepositEntrySchema.superRefine(validateAvailableAmount),
+    currency: space.currency,
     buildRequest: (values, { parseAmount }) => ({
       ...values,
-      id,
       amountMinor: parseAmount('amountMinor', space.currency),
     }),
     async onSubmit(entry) {
@@ -61,5 +59,5 @@ export function useDepositEntryForm({ space, deposit, draft }) {
     },
   });
 
-  return { form, availableMinor };
+  return { form, mutation, availableMinor };
 }

@@ -15,7 +15,7 @@ import { useAdapters } from './useAdapters';
 const PREVIOUS_STEPS = { people: 'file', preview: 'people' };
 
 /** The state and actions of an import, whose `step` runs through file, people, preview and result. */
-export function useImportFlow(spaceId) {
+export function useImportFlow({ id: spaceId, currency }) {
   const navigation = useNavigation();
   const { documents } = useAdapters();
   const previewMutation = usePreviewImportMutation(spaceId);
@@ -61,7 +61,7 @@ export function useImportFlow(spaceId) {
     try {
       const pickedFile = await documents.pickCsvFile();
       // The id belongs to the file, so a retry repeats one import and another file is a new one.
-      if (pickedFile) readFile({ ...pickedFile, importId: randomUUID() });
+      if (pickedFile) readFile({ ...pickedFile, importId: randomUUID(), currency });
     } catch {
       setFileError({ code: 'document_picker_failed' });
     }
@@ -77,7 +77,12 @@ export function useImportFlow(spaceId) {
       playSuccessHaptic();
       showStep('result', result);
     }
-    importMutation.mutate({ file, memberMapping }, { onSuccess });
+    function onError({ code, details }) {
+      if (code === 'id_reused') showStep('result', details.stored);
+      // The file was previewed in the previous currency.
+      if (code === 'currency_changed') setStep('file');
+    }
+    importMutation.mutate({ file, memberMapping }, { onSuccess, onError });
   }
 
   return {

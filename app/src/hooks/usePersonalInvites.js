@@ -21,7 +21,8 @@ export function usePersonalInvites(space) {
     } else if (space.kind === 'property') {
       navigation.navigate('PersonalInvite', { spaceId: space.id, guestMemberId });
     } else {
-      createMutation.mutate({ id: randomUUID(), guestMemberId }, { onSuccess: showInvite });
+      const onSuccess = (invite) => navigation.isFocused() && showInvite(invite);
+      createMutation.mutate({ id: randomUUID(), guestMemberId }, { onSuccess });
     }
   }
 

@@ -3,18 +3,18 @@ import { getRentTerms } from '@hanjip/domain/rentSchedule';
 import { createChargeSchema } from '@hanjip/domain/schemas/rentSchemas';
 import { useTranslation } from 'react-i18next';
 
-import { useClientId } from '../hooks/useClientId';
+import { AlreadySavedSheet } from '../components/form';
+import { useFormatters } from '../hooks/useFormatters';
 import { useAddChargeMutation } from '../queries/charges';
 import { showSuccess } from '../services/feedback';
 import { ChargeFormSheet } from './ChargeFormSheet';
 
 export function AddChargeSheet({ household, tenancy, period, onClose }) {
   const { t } = useTranslation();
-  const id = useClientId();
+  const { formatFullDate, formatMoney } = useFormatters();
   const mutation = useAddChargeMutation(household.space.id);
   const { monthlyRentMinor, rentDay } = getRentTerms(tenancy, household.space.rentDay);
   const charge = {
-    id,
     memberId: tenancy.memberId,
     period,
     amountMinor: monthlyRentMinor,
@@ -27,14 +27,25 @@ export function AddChargeSheet({ household, tenancy, period, onClose }) {
   }
 
   return (
-    <ChargeFormSheet
-      title={t('rent.addChargeTitle')}
-      submitLabel={t('rent.addCharge')}
-      household={household}
-      charge={charge}
-      schema={createChargeSchema}
-      onSubmit={addCharge}
-      onClose={onClose}
-    />
+    <>
+      <ChargeFormSheet
+        title={t('rent.addChargeTitle')}
+        submitLabel={t('rent.addCharge')}
+        household={household}
+        charge={charge}
+        schema={createChargeSchema}
+        onSubmit={addCharge}
+        onClose={onClose}
+      />
+      <AlreadySavedSheet
+        mutation={mutation}
+        listFields={({ amountMinor, dueDate }) => [
+          [t('rent.amount'), formatMoney(amountMinor, household.space.currency)],
+          [t('rent.dueDate'), formatFullDate(dueDate)],
+        ]}
+        actionLabel={t('common.done')}
+        onAction={onClose}
+      />
+    </>
   );
 }

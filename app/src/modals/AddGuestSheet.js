@@ -1,8 +1,7 @@
 import { createGuestSchema } from '@hanjip/domain/schemas/memberSchemas';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField, SubmitButton, useCloseSheet } from '../components/form';
-import { useClientId } from '../hooks/useClientId';
+import { AlreadySavedSheet, FormTextField, SubmitButton, useCloseSheet } from '../components/form';
 import { useRequestForm } from '../hooks/useRequestForm';
 import { useAddGuestMutation } from '../queries/members';
 import { showSuccess } from '../services/feedback';
@@ -12,12 +11,10 @@ import { Sheet } from './Sheet';
 function GuestForm({ spaceId, onClose }) {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet(onClose);
-  const id = useClientId();
   const mutation = useAddGuestMutation(spaceId);
   const form = useRequestForm({
     defaultValues: { name: '' },
     schema: createGuestSchema,
-    buildRequest: (values) => ({ ...values, id }),
     async onSubmit(request) {
       await mutation.mutateAsync(request);
       showSuccess(t('members.guestAdded', { name: request.name }));
@@ -37,6 +34,12 @@ function GuestForm({ spaceId, onClose }) {
         onSubmitEditing={() => submitForm(form)}
       />
       <SubmitButton form={form} label={t('common.add')} />
+      <AlreadySavedSheet
+        mutation={mutation}
+        listFields={({ name }) => [[t('members.guestName'), name]]}
+        actionLabel={t('common.done')}
+        onAction={onClose}
+      />
     </>
   );
 }

@@ -29,6 +29,7 @@ export function ChargeFormSheet({
       dueDate: charge.dueDate,
     },
     schema,
+    currency,
     buildRequest: (values, { parseAmount }) => ({
       ...charge,
       amountMinor: parseAmount('amountMinor', currency),

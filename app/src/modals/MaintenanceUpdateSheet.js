@@ -4,10 +4,16 @@ import {
   MAX_MAINTENANCE_NOTE_LENGTH,
 } from '@hanjip/domain/schemas/maintenanceSchemas';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormField, FormTextField, SubmitButton } from '../components/form';
+import {
+  AlreadySavedSheet,
+  FormField,
+  FormTextField,
+  SubmitButton,
+  submitForm,
+} from '../components/form';
 import { ChipGroup, Field } from '../components/ui';
 import { MAINTENANCE_STATUS_APPEARANCES } from '../config/maintenanceStatuses';
 import { useRequestForm } from '../hooks/useRequestForm';
@@ -18,7 +24,8 @@ import { Sheet } from './Sheet';
 /** The form lives outside the sheet's content, so that closing the sheet keeps the draft. */
 export function MaintenanceUpdateSheet({ spaceId, request, isOpen, onClose }) {
   const { t } = useTranslation();
-  const [updateId, setUpdateId] = useState(randomUUID);
+  // This form outlives a save, so it needs a new id for each update.
+  const updateIdRef = useRef(null);
   const updateMutation = useCreateMaintenanceUpdateMutation(spaceId, request.id);
   const statusOptions = MAINTENANCE_STATUSES.map((status) => ({
     value: status,
@@ -30,15 +37,27 @@ export function MaintenanceUpdateSheet({ spaceId, request, isOpen, onClose }) {
     // A null status leaves the request's status as it is.
     defaultValues: { status: null, note: '' },
     schema: createMaintenanceUpdateSchema,
-    buildRequest: (values) => ({ ...values, id: updateId }),
     async onSubmit(update) {
-      await updateMutation.mutateAsync(update);
+      updateIdRef.current ??= randomUUID();
+      await updateMutation.mutateAsync({ ...update, id: updateIdRef.current });
       showSuccess(t('maintenance.updated'));
       onClose();
       form.reset();
-      setUpdateId(randomUUID());
+      updateIdRef.current = null;
     },
   });
+
+  function listUpdateFields({ status, note }) {
+    return [
+      [t('maintenance.statusLabel'), status && t(`maintenance.status.${status}`)],
+      [t('maintenance.noteLabel'), note],
+    ];
+  }
+
+  function submitAsNewUpdate() {
+    updateIdRef.current = null;
+    submitForm(form);
+  }
 
   return (
     <Sheet
@@ -70,6 +89,12 @@ export function MaintenanceUpdateSheet({ spaceId, request, isOpen, onClose }) {
         multiline
       />
       <SubmitButton form={form} label={t('maintenance.saveUpdate')} />
+      <AlreadySavedSheet
+        mutation={updateMutation}
+        listFields={listUpdateFields}
+        actionLabel={t('maintenance.sendAsNewUpdate')}
+        onAction={submitAsNewUpdate}
+      />
     </Sheet>
   );
 }

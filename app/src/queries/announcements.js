@@ -1,10 +1,14 @@
 import { apiClient } from '../services/apiClient';
 import { getSpaceQueryKey } from './queryKeys';
-import { useApiMutation } from './useApiMutation';
+import { useApiMutation, useCreateMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 
 function getAnnouncementsPath(spaceId) {
   return `/spaces/${spaceId}/announcements`;
+}
+
+function putAnnouncement(spaceId, { id, body }) {
+  return apiClient.put(`${getAnnouncementsPath(spaceId)}/${id}`, { body });
 }
 
 export function useAnnouncementsQuery(spaceId) {
@@ -15,10 +19,11 @@ export function useAnnouncementsQuery(spaceId) {
 }
 
 export function useCreateAnnouncementMutation(spaceId) {
-  return useApiMutation({
+  return useCreateMutation({
     spaceId,
     eventType: 'announcement.created',
-    mutationFn: (request) => apiClient.post(getAnnouncementsPath(spaceId), request),
+    create: (request) => apiClient.post(getAnnouncementsPath(spaceId), request),
+    update: (_stored, request) => putAnnouncement(spaceId, request),
   });
 }
 
@@ -26,7 +31,7 @@ export function useUpdateAnnouncementMutation(spaceId) {
   return useApiMutation({
     spaceId,
     eventType: 'announcement.changed',
-    mutationFn: ({ id, body }) => apiClient.put(`${getAnnouncementsPath(spaceId)}/${id}`, { body }),
+    mutationFn: (request) => putAnnouncement(spaceId, request),
   });
 }
 

@@ -3,7 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import { apiClient, fetchItems } from '../services/apiClient';
 import { invalidateForEvent } from './invalidation';
 import { getSpaceQueryKey } from './queryKeys';
-import { useApiMutation } from './useApiMutation';
+import { useApiMutation, useCreateMutation } from './useApiMutation';
+import { useVersionedEdit } from './useVersionedEdit';
 
 function getBillsPath(spaceId) {
   return `/spaces/${spaceId}/bills`;
@@ -55,15 +56,20 @@ function invalidateExpenses(spaceId) {
 }
 
 export function useCreateBillMutation(spaceId) {
-  return useBillMutation(spaceId, {
-    mutationFn: (request) => apiClient.post(getBillsPath(spaceId), request),
+  const { putCorrection } = useVersionedEdit('bill');
+  return useCreateMutation({
+    spaceId,
+    eventType: 'bill.changed',
+    create: (request) => apiClient.post(getBillsPath(spaceId), request),
+    update: (bill, request) => putCorrection(`${getBillsPath(spaceId)}/${bill.id}`, bill, request),
     onSuccess: () => invalidateExpenses(spaceId),
   });
 }
 
 export function useUpdateBillMutation(spaceId, billId) {
+  const { putEdit } = useVersionedEdit('bill');
   return useBillMutation(spaceId, {
-    mutationFn: (request) => apiClient.put(`${getBillsPath(spaceId)}/${billId}`, request),
+    mutationFn: (request) => putEdit(`${getBillsPath(spaceId)}/${billId}`, request),
     onSuccess: () => invalidateExpenses(spaceId),
     handledErrorCodes: ['bill_version_conflict'],
   });
@@ -77,9 +83,14 @@ export function useStopBillMutation(spaceId, billId, { onSuccess }) {
 }
 
 export function useRecordBillExpenseMutation(spaceId, billId, period) {
-  return useBillMutation(spaceId, {
-    mutationFn: (request) =>
+  const { putCorrection } = useVersionedEdit('expense');
+  return useCreateMutation({
+    spaceId,
+    eventType: 'bill.changed',
+    create: (request) =>
       apiClient.post(`${getBillsPath(spaceId)}/${billId}/periods/${period}/expense`, request),
+    update: (expense, request) =>
+      putCorrection(`/spaces/${spaceId}/expenses/${expense.id}`, expense, request),
     onSuccess: () => invalidateExpenses(spaceId),
   });
 }

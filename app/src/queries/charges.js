@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { usePhotoUpload } from '../hooks/usePhotoUpload';
 import { apiClient } from '../services/apiClient';
 import { getSpaceQueryKey } from './queryKeys';
-import { useApiMutation } from './useApiMutation';
+import { useApiMutation, useCreateMutation } from './useApiMutation';
 
 /** The manager's actions that take no input. */
 const ACTION_REQUESTS = {
@@ -50,8 +50,11 @@ function useChargeMutation(spaceId, options) {
 }
 
 export function useAddChargeMutation(spaceId) {
-  return useChargeMutation(spaceId, {
-    mutationFn: (request) => apiClient.post(getChargesPath(spaceId), request),
+  return useCreateMutation({
+    spaceId,
+    eventType: 'charge.changed',
+    create: (request) => apiClient.post(getChargesPath(spaceId), request),
+    update: ({ id }, request) => apiClient.patch(`${getChargesPath(spaceId)}/${id}`, request),
   });
 }
 

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { apiClient, fetchItems } from '../services/apiClient';
 import { getSpaceQueryKey } from './queryKeys';
-import { useApiMutation } from './useApiMutation';
+import { useApiMutation, useCreateMutation } from './useApiMutation';
 
 function getDepositPath(spaceId, memberId) {
   return `/spaces/${spaceId}/members/${memberId}/deposit`;
@@ -25,13 +25,12 @@ export function useDepositQuery(spaceId, memberId) {
 /** Updates the entry `entryId`, or creates one without it. */
 export function useSaveDepositEntryMutation({ spaceId, memberId, entryId }) {
   const entriesPath = `${getDepositPath(spaceId, memberId)}/entries`;
-  return useApiMutation({
+  const putEntry = (id, entry) => apiClient.put(`${entriesPath}/${id}`, entry);
+  return useCreateMutation({
     spaceId,
     eventType: 'deposit.changed',
-    mutationFn: (entry) =>
-      entryId
-        ? apiClient.put(`${entriesPath}/${entryId}`, entry)
-        : apiClient.post(entriesPath, entry),
+    create: (entry) => (entryId ? putEntry(entryId, entry) : apiClient.post(entriesPath, entry)),
+    update: ({ id }, entry) => putEntry(id, entry),
   });
 }
 

@@ -28,6 +28,7 @@ function useFileUpload(spaceId, { isDryRun }) {
   function uploadFile({ file, memberMapping = {} }) {
     const formData = new FormData();
     formData.append('id', file.importId);
+    formData.append('currency', file.currency);
     formData.append('isDryRun', String(isDryRun));
     formData.append('memberMapping', JSON.stringify(memberMapping));
     formData.append('file', file.formDataPart);
@@ -53,7 +54,8 @@ export function useCreateImportMutation(spaceId) {
     spaceId,
     eventType: 'expense.changed',
     mutationFn: uploadFile,
-    onSuccess() {
+    handledErrorCodes: ['id_reused'],
+    onSettled() {
       invalidateForEvent({ type: 'member.changed', spaceId });
       invalidateForEvent({ type: 'settlement.changed', spaceId });
     },

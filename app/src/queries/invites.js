@@ -3,7 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient, fetchItems } from '../services/apiClient';
 import { getAccountQueryKey, getSpaceQueryKey } from './queryKeys';
-import { useApiMutation } from './useApiMutation';
+import { useApiMutation, useCreateMutation } from './useApiMutation';
 
 /** Looks up a complete code once: the server rate-limits failed lookups. */
 export function useInvitePreviewQuery(inviteCode) {
@@ -59,10 +59,10 @@ export function usePersonalInvitesQuery(spaceId, { isEnabled }) {
 
 export function useCreatePersonalInviteMutation(spaceId) {
   const queryClient = useQueryClient();
-  return useApiMutation({
+  return useCreateMutation({
     spaceId,
     eventType: 'invite.changed',
-    mutationFn: (request) => apiClient.post(`/spaces/${spaceId}/invites`, request),
+    create: (request) => apiClient.post(`/spaces/${spaceId}/invites`, request),
     // Members shows the new invite from this list without waiting for a refetch.
     onSuccess: (invite) =>
       queryClient.setQueryData(getSpaceQueryKey(spaceId, 'invites'), (invites = []) => [

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { usePhotoUpload } from '../hooks/usePhotoUpload';
 import { apiClient } from '../services/apiClient';
 import { getSpaceQueryKey } from './queryKeys';
-import { useApiMutation } from './useApiMutation';
+import { useCreateMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 
 function getRequestsPath(spaceId) {
@@ -33,20 +33,19 @@ export function useMaintenanceRequestQuery(spaceId, requestId) {
 /** The mutation also carries the upload's `progress`, from 0 to 1. */
 export function useCreateMaintenanceRequestMutation(spaceId) {
   const { uploadPhotos, progress } = usePhotoUpload();
-  const mutation = useApiMutation({
+  const mutation = useCreateMutation({
     spaceId,
     eventType: 'maintenance.changed',
-    mutationFn: ({ photos, ...fields }) =>
+    create: ({ photos, ...fields }) =>
       uploadPhotos({ path: getRequestsPath(spaceId), fields, fieldName: 'photos', photos }),
   });
   return { ...mutation, progress };
 }
 
 export function useCreateMaintenanceUpdateMutation(spaceId, requestId) {
-  return useApiMutation({
+  return useCreateMutation({
     spaceId,
     eventType: 'maintenance.changed',
-    mutationFn: (update) =>
-      apiClient.post(`${getRequestsPath(spaceId)}/${requestId}/updates`, update),
+    create: (update) => apiClient.post(`${getRequestsPath(spaceId)}/${requestId}/updates`, update),
   });
 }

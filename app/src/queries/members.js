@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { apiClient, fetchItems } from '../services/apiClient';
 import { getSpaceQueryKey } from './queryKeys';
-import { useApiMutation } from './useApiMutation';
+import { useApiMutation, useCreateMutation } from './useApiMutation';
 
 /** All members in member order, including those who have left. */
 export function useMembersQuery(spaceId) {
@@ -13,10 +13,10 @@ export function useMembersQuery(spaceId) {
 }
 
 export function useAddGuestMutation(spaceId) {
-  return useApiMutation({
+  return useCreateMutation({
     spaceId,
     eventType: 'member.changed',
-    mutationFn: (request) => apiClient.post(`/spaces/${spaceId}/guests`, request),
+    create: (request) => apiClient.post(`/spaces/${spaceId}/guests`, request),
   });
 }
 

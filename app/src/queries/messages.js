@@ -1,14 +1,12 @@
-import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { apiClient } from '../services/apiClient';
-import { getQueryClient } from '../stores/sessionStore';
+import { addOutgoingMessage, patchOutgoingMessage } from '../stores/outgoingMessageStore';
 import { refetchQueries } from './invalidation';
 import { getSpaceQueryKey } from './queryKeys';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
-
-const DELIVERY_BY_MUTATION_STATUS = { pending: 'sending', error: 'failed', success: 'sent' };
 
 function getMessagesPath(spaceId) {
   return `/spaces/${spaceId}/messages`;
@@ -20,10 +18,6 @@ function getHistoryKey(spaceId) {
 
 function getUnreadCountKey(spaceId) {
   return getSpaceQueryKey(spaceId, 'messages', 'unreadCount');
-}
-
-function getOutboxKey(spaceId) {
-  return getSpaceQueryKey(spaceId, 'messages', 'outbox');
 }
 
 function keepFirstPage(data) {
@@ -65,35 +59,24 @@ export function useMarkMessagesReadMutation(spaceId) {
   });
 }
 
-/** Sends one message at a time. Each send stays in the mutation cache until it is removed. */
+/** Sends one message at a time, and records each one's delivery in the outgoing message store. */
 export function useSendMessageMutation(spaceId) {
   return useApiMutation({
     spaceId,
     eventType: 'chat.message',
-    mutationKey: getOutboxKey(spaceId),
     scope: { id: getMessagesPath(spaceId) },
-    gcTime: Infinity,
     handledErrorCodes: ['connection_failed'],
     mutationFn: (request) => apiClient.post(getMessagesPath(spaceId), request),
+    onMutate: ({ id, body }) =>
+      addOutgoingMessage({
+        id,
+        spaceId,
+        body,
+        createdAt: new Date().toISOString(),
+        delivery: 'sending',
+      }),
+    onSuccess: ({ sequenceNumber }, { id }) =>
+      patchOutgoingMessage(id, { delivery: 'sent', sequenceNumber }),
+    onError: (_error, { id }) => patchOutgoingMessage(id, { delivery: 'failed' }),
   });
-}
-
-/** The sends of useSendMessageMutation, oldest first. `sequenceNumber` is set once sent. */
-export function useOutgoingMessages(spaceId) {
-  return useMutationState({
-    filters: { mutationKey: getOutboxKey(spaceId) },
-    select: ({ state }) => ({
-      ...state.variables,
-      createdAt: new Date(state.submittedAt).toISOString(),
-      sequenceNumber: state.data?.sequenceNumber,
-      delivery: DELIVERY_BY_MUTATION_STATUS[state.status],
-    }),
-  });
-}
-
-export function removeOutgoingMessage(messageId) {
-  const mutationCache = getQueryClient().getMutationCache();
-  mutationCache
-    .findAll({ predicate: ({ state }) => state.variables?.id === messageId })
-    .forEach((mutation) => mutationCache.remove(mutation));
 }

@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient, fetchItems } from '../services/apiClient';
 import { getAccountQueryKey, getSpaceQueryKey } from './queryKeys';
-import { useApiMutation } from './useApiMutation';
+import { useApiMutation, useCreateMutation } from './useApiMutation';
 
 export function useSpacesQuery() {
   return useQuery({
@@ -18,10 +18,18 @@ export function useSpaceQuery(spaceId) {
   });
 }
 
+function patchCreatedSpace({ id, kind }, { name, currency, timeZone, rentDay, reminderLeadDays }) {
+  const rentSchedule = kind === 'property' && { rentDay, reminderLeadDays };
+  return apiClient.patch(`/spaces/${id}`, { name, currency, timeZone, ...rentSchedule });
+}
+
 export function useCreateSpaceMutation() {
-  return useApiMutation({
+  return useCreateMutation({
     eventType: 'membership.changed',
-    mutationFn: (request) => apiClient.post('/spaces', request),
+    create: (request) => apiClient.post('/spaces', request),
+    update: patchCreatedSpace,
+    // isResident decides the creator's role, which no edit can change.
+    canUpdate: ({ member }, { isResident }) => isResident === (member.role === 'tenant'),
   });
 }
 

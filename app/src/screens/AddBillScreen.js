@@ -1,9 +1,10 @@
 import { createBillSchema } from '@hanjip/domain/schemas/billSchemas';
+import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { BillForm } from '../components/bills/BillForm';
-import { FormLoader, useCloseScreen } from '../components/form';
-import { useClientId } from '../hooks/useClientId';
+import { AlreadySavedSheet, FormLoader, useCloseScreen } from '../components/form';
+import { useFormatters } from '../hooks/useFormatters';
 import { useHousehold } from '../hooks/useHousehold';
 import { useCreateBillMutation } from '../queries/bills';
 import { showSuccess } from '../services/feedback';
@@ -11,8 +12,8 @@ import { showSuccess } from '../services/feedback';
 export function AddBillScreen({ route }) {
   const { spaceId } = route.params;
   const { t } = useTranslation();
+  const { formatMoney, formatNumber } = useFormatters();
   const closeScreen = useCloseScreen();
-  const id = useClientId();
   const householdQuery = useHousehold(spaceId);
   const createMutation = useCreateBillMutation(spaceId);
 
@@ -22,16 +23,35 @@ export function AddBillScreen({ route }) {
     closeScreen();
   }
 
+  function openBill({ id: billId }) {
+    closeScreen({ nextAction: StackActions.replace('BillDetail', { spaceId, billId }) });
+  }
+
   return (
     <FormLoader title={t('bills.add')} query={householdQuery}>
       {(household) => (
-        <BillForm
-          title={t('bills.add')}
-          household={household}
-          schema={createBillSchema}
-          identity={{ id }}
-          onSubmit={saveBill}
-        />
+        <>
+          <BillForm
+            title={t('bills.add')}
+            household={household}
+            schema={createBillSchema}
+            onSubmit={saveBill}
+          />
+          <AlreadySavedSheet
+            mutation={createMutation}
+            listFields={({ title, amountMinor, dueDay }) => [
+              [t('bills.name'), title],
+              [
+                t('expenses.amount'),
+                amountMinor === null
+                  ? t('bills.varies')
+                  : formatMoney(amountMinor, household.space.currency),
+              ],
+              [t('bills.dueDay'), formatNumber(dueDay)],
+            ]}
+            onAction={openBill}
+          />
+        </>
       )}
     </FormLoader>
   );

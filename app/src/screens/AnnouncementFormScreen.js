@@ -4,9 +4,14 @@ import {
 } from '@hanjip/domain/schemas/announcementSchemas';
 import { useTranslation } from 'react-i18next';
 
-import { DiscardGuard, FormTextField, SubmitButton, useCloseScreen } from '../components/form';
+import {
+  AlreadySavedSheet,
+  DiscardGuard,
+  FormTextField,
+  SubmitButton,
+  useCloseScreen,
+} from '../components/form';
 import { Banner, FormScreen } from '../components/ui';
-import { useClientId } from '../hooks/useClientId';
 import { useRequestForm } from '../hooks/useRequestForm';
 import {
   useCreateAnnouncementMutation,
@@ -19,16 +24,15 @@ export function AnnouncementFormScreen({ route }) {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const { spaceId, announcement } = route.params;
-  const clientId = useClientId();
   const createMutation = useCreateAnnouncementMutation(spaceId);
   const updateMutation = useUpdateAnnouncementMutation(spaceId);
 
   const form = useRequestForm({
     defaultValues: { body: announcement?.body ?? '' },
     schema: createAnnouncementSchema,
-    buildRequest: (values) => ({ ...values, id: announcement?.id ?? clientId }),
     async onSubmit(request) {
-      await (announcement ? updateMutation : createMutation).mutateAsync(request);
+      if (announcement) await updateMutation.mutateAsync({ ...request, id: announcement.id });
+      else await createMutation.mutateAsync(request);
       showSuccess(announcement ? t('common.saved') : t('feed.posted'));
       closeScreen();
     },
@@ -52,6 +56,12 @@ export function AnnouncementFormScreen({ route }) {
       <Banner
         icon={announcement ? 'pencil-outline' : 'bell-outline'}
         message={announcement ? t('feed.editNotice') : t('feed.postNotice')}
+      />
+      <AlreadySavedSheet
+        mutation={createMutation}
+        listFields={({ body }) => [[t('feed.announcement'), body]]}
+        actionLabel={t('common.done')}
+        onAction={() => closeScreen()}
       />
       <DiscardGuard form={form} />
     </FormScreen>

@@ -1,11 +1,11 @@
 import { createExpenseSchema } from '@hanjip/domain/schemas/expenseSchemas';
+import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { BillPeriodBanner } from '../components/bills/BillPeriodBanner';
 import { ExpenseForm } from '../components/expenses/ExpenseForm';
-import { FormLoader, useCloseScreen } from '../components/form';
+import { AlreadySavedSheet, FormLoader, useCloseScreen } from '../components/form';
 import { EmptyState, FormScreen } from '../components/ui';
-import { useClientId } from '../hooks/useClientId';
 import { useFormatters } from '../hooks/useFormatters';
 import { useHousehold } from '../hooks/useHousehold';
 import { useAmountRequestQuery, useRecordBillExpenseMutation } from '../queries/bills';
@@ -23,8 +23,7 @@ export function BillAmountScreen({ route }) {
   const { spaceId, billId, period } = route.params;
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const { formatPeriod } = useFormatters();
-  const id = useClientId();
+  const { formatMoney, formatPeriod } = useFormatters();
   const query = combineQueries(
     useHousehold(spaceId),
     useAmountRequestQuery(spaceId, billId, period),
@@ -38,7 +37,11 @@ export function BillAmountScreen({ route }) {
     closeScreen();
   }
 
-  function renderForm([household, amountRequest]) {
+  function openExpense({ id: expenseId }) {
+    closeScreen({ nextAction: StackActions.replace('ExpenseDetail', { spaceId, expenseId }) });
+  }
+
+  function renderForm(household, amountRequest) {
     if (!amountRequest) {
       return (
         <FormScreen title={title}>
@@ -59,7 +62,6 @@ export function BillAmountScreen({ route }) {
         household={household}
         expense={createExpenseDraft(bill, dueDate, household)}
         schema={createExpenseSchema}
-        identity={{ id }}
         banner={
           <BillPeriodBanner bill={bill} period={period} currency={household.space.currency} />
         }
@@ -70,7 +72,19 @@ export function BillAmountScreen({ route }) {
 
   return (
     <FormLoader title={title} query={query}>
-      {renderForm}
+      {([household, amountRequest]) => (
+        <>
+          {renderForm(household, amountRequest)}
+          <AlreadySavedSheet
+            mutation={recordMutation}
+            listFields={(expense) => [
+              [t('expenses.title'), expense.title],
+              [t('expenses.amount'), formatMoney(expense.amountMinor, household.space.currency)],
+            ]}
+            onAction={openExpense}
+          />
+        </>
+      )}
     </FormLoader>
   );
 }

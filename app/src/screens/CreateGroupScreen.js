@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DiscardGuard, SubmitButton } from '../components/form';
+import { AlreadySavedSheet, DiscardGuard, SubmitButton } from '../components/form';
 import { CurrencyField } from '../components/spaceForm/CurrencyField';
 import { SpaceNameField } from '../components/spaceForm/SpaceNameField';
 import { FormScreen, Illustration, Text } from '../components/ui';
@@ -10,7 +10,7 @@ import { useCreateSpaceForm } from '../hooks/useCreateSpaceForm';
 
 export function CreateGroupScreen() {
   const { t } = useTranslation();
-  const form = useCreateSpaceForm({ kind: 'friend_group' });
+  const { form, alreadySavedProps } = useCreateSpaceForm({ kind: 'friend_group' });
 
   return (
     <FormScreen
@@ -25,6 +25,7 @@ export function CreateGroupScreen() {
       </View>
       <SpaceNameField form={form} kind="friend_group" autoFocus />
       <CurrencyField form={form} />
+      <AlreadySavedSheet {...alreadySavedProps} />
       <DiscardGuard form={form} />
     </FormScreen>
   );

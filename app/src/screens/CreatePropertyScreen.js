@@ -1,7 +1,7 @@
 import { SPACE_DEFAULTS } from '@hanjip/domain/schemas/spaceSchemas';
 import { useTranslation } from 'react-i18next';
 
-import { DiscardGuard, SubmitButton } from '../components/form';
+import { AlreadySavedSheet, DiscardGuard, SubmitButton } from '../components/form';
 import { CurrencyField } from '../components/spaceForm/CurrencyField';
 import { parseRentSchedule, RentScheduleFields } from '../components/spaceForm/RentScheduleFields';
 import { ResidentField } from '../components/spaceForm/ResidentField';
@@ -12,7 +12,7 @@ import { useCreateSpaceForm } from '../hooks/useCreateSpaceForm';
 
 export function CreatePropertyScreen() {
   const { t } = useTranslation();
-  const form = useCreateSpaceForm({
+  const { form, alreadySavedProps } = useCreateSpaceForm({
     kind: 'property',
     defaultValues: {
       isResident: false,
@@ -32,6 +32,7 @@ export function CreatePropertyScreen() {
       <CurrencyField form={form} />
       <RentScheduleFields form={form} />
       <TimeZoneField form={form} />
+      <AlreadySavedSheet {...alreadySavedProps} />
       <DiscardGuard form={form} />
     </FormScreen>
   );

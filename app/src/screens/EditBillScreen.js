@@ -37,7 +37,6 @@ function EditBillForm({ household, initialBill }) {
       household={household}
       bill={bill}
       schema={updateBillSchema}
-      identity={{ version: bill.version }}
       banner={
         <>
           {hasConflict && <Banner tone="warning" message={t('errors.bill_version_conflict')} />}

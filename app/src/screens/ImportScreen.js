@@ -17,7 +17,7 @@ const STEP_COMPONENTS = {
 };
 
 function ImportSteps({ household }) {
-  const flow = useImportFlow(household.space.id);
+  const flow = useImportFlow(household.space);
   const Step = STEP_COMPONENTS[flow.step];
   return <Step household={household} flow={flow} />;
 }

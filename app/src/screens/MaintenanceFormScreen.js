@@ -8,6 +8,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  AlreadySavedSheet,
   DiscardGuard,
   FormField,
   FormTextField,
@@ -16,7 +17,6 @@ import {
 } from '../components/form';
 import { MaintenancePhotosField } from '../components/maintenance/MaintenancePhotosField';
 import { Banner, FormScreen, ProgressBar } from '../components/ui';
-import { useClientId } from '../hooks/useClientId';
 import { useRequestForm } from '../hooks/useRequestForm';
 import { useCreateMaintenanceRequestMutation } from '../queries/maintenance';
 import { showSuccess } from '../services/feedback';
@@ -25,21 +25,21 @@ export function MaintenanceFormScreen({ route }) {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const { spaceId } = route.params;
-  const id = useClientId();
   const descriptionRef = useRef(null);
   const createMutation = useCreateMaintenanceRequestMutation(spaceId);
   const isUploading = createMutation.isPending && createMutation.variables.photos.length > 0;
 
+  function openRequest({ id: requestId }) {
+    closeScreen({ nextAction: StackActions.replace('MaintenanceDetail', { spaceId, requestId }) });
+  }
+
   const form = useRequestForm({
     defaultValues: { title: '', description: '', photos: [] },
     schema: createMaintenanceRequestSchema,
-    buildRequest: ({ title, description }) => ({ id, title, description }),
     async onSubmit(request) {
       await createMutation.mutateAsync({ ...request, photos: form.getFieldValue('photos') });
       showSuccess(t('maintenance.sent'));
-      closeScreen({
-        nextAction: StackActions.replace('MaintenanceDetail', { spaceId, requestId: id }),
-      });
+      openRequest(request);
     },
   });
 
@@ -85,6 +85,14 @@ export function MaintenanceFormScreen({ route }) {
         )}
       </FormField>
       <Banner tone="neutral" icon="lock-outline" message={t('maintenance.privacyNotice')} />
+      <AlreadySavedSheet
+        mutation={createMutation}
+        listFields={({ title, description }) => [
+          [t('maintenance.titleLabel'), title],
+          [t('maintenance.descriptionLabel'), description],
+        ]}
+        onAction={openRequest}
+      />
       <DiscardGuard form={form} />
     </FormScreen>
   );

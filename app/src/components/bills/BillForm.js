@@ -42,11 +42,8 @@ function listPayerOptions(t, household, isVariable) {
     }));
 }
 
-/**
- * The form for a new bill, or for `bill` when given. `identity` is the part of the request that the
- * user does not edit (`id` or `version`), and `banner` goes above the fields.
- */
-export function BillForm({ title, household, bill, schema, identity, banner, onSubmit }) {
+/** The form for a new bill, or for `bill` when given. `banner` goes above the fields. */
+export function BillForm({ title, household, bill, schema, banner, onSubmit }) {
   const { t } = useTranslation();
   const { space } = household;
   const { currency } = space;
@@ -56,14 +53,14 @@ export function BillForm({ title, household, bill, schema, identity, banner, onS
     const parseFixedAmount = () => parseAmount('amountMinor', currency) ?? undefined;
     return {
       ...values,
-      ...identity,
+      version: bill?.version,
       amountMinor: amountType === 'variable' ? null : parseFixedAmount(),
       participants: parseSplitRows({ rows, splitMode: values.splitMode, currency }),
     };
   }
 
   const defaultValues = createDefaultValues(household, bill);
-  const form = useRequestForm({ defaultValues, schema, buildRequest, onSubmit });
+  const form = useRequestForm({ defaultValues, schema, currency, buildRequest, onSubmit });
   const isVariable = useStore(form.store, ({ values }) => values.amountType === 'variable');
 
   return (

@@ -9,6 +9,7 @@ import { useDepositEntryForm } from '../../hooks/useDepositEntryForm';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useDeleteDepositEntryMutation } from '../../queries/deposits';
 import {
+  AlreadySavedSheet,
   DiscardGuard,
   FormAmountField,
   FormDateField,
@@ -23,9 +24,9 @@ import { DeleteEntryButton } from './DeleteEntryButton';
 export function DepositEntryForm({ title, household, deposit, draft }) {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const { formatMoney } = useFormatters();
+  const { formatFullDate, formatMoney } = useFormatters();
   const { space } = household;
-  const { form, availableMinor } = useDepositEntryForm({ space, deposit, draft });
+  const { form, mutation, availableMinor } = useDepositEntryForm({ space, deposit, draft });
   const deleteMutation = useDeleteDepositEntryMutation({
     spaceId: space.id,
     memberId: deposit.memberId,
@@ -83,6 +84,15 @@ export function DepositEntryForm({ title, household, deposit, draft }) {
         icon="pencil-outline"
         maxLength={MAX_DEPOSIT_NOTE_LENGTH}
         returnKeyType="done"
+      />
+      <AlreadySavedSheet
+        mutation={mutation}
+        listFields={(entry) => [
+          [t(`deposits.types.${entry.type}`), formatMoney(entry.amountMinor, space.currency)],
+          [t('deposits.form.date'), formatFullDate(entry.date)],
+        ]}
+        actionLabel={t('common.done')}
+        onAction={() => closeScreen()}
       />
       <DiscardGuard form={form} />
     </FormScreen>

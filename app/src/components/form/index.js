@@ -1,3 +1,4 @@
+export { AlreadySavedSheet } from './AlreadySavedSheet';
 export { DiscardGuard } from './DiscardGuard';
 export { FormAmountField } from './FormAmountField';
 export { FormDateField } from './FormDateField';

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+
+import { useIsMountedRef } from '../../hooks/useIsMountedRef';
 
 /**
  * Returns `closeScreen({ nextAction })`, for use after an awaited write. It removes only the
@@ -25,14 +26,7 @@ export function useCloseScreen() {
  * is mounted, so that a late response cannot close a sheet that was opened since.
  */
 export function useCloseSheet(onClose) {
-  const isMountedRef = useRef(false);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  const isMountedRef = useIsMountedRef();
 
   return function closeSheet(...parameters) {
     if (isMountedRef.current) onClose(...parameters);

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { Button, DetailRow, EmptyState, RowGroup, Screen } from '../ui';
+import { Banner, Button, DetailRow, EmptyState, RowGroup, Screen } from '../ui';
 
-export function ResultStep({ household: { space }, flow: { summary } }) {
+export function ResultStep({ household: { space }, flow: { summary, importMutation } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatNumber } = useFormatters();
@@ -28,6 +28,13 @@ export function ResultStep({ household: { space }, flow: { summary } }) {
         />
       }
     >
+      {importMutation.error?.code === 'id_reused' && (
+        <Banner
+          tone="warning"
+          title={t('form.alreadySavedTitle')}
+          message={t('form.alreadySavedMessage')}
+        />
+      )}
       <EmptyState
         illustration="balances"
         title={t('import.result.title')}

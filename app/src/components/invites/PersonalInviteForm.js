@@ -2,10 +2,11 @@ import { createPersonalInviteSchema } from '@hanjip/domain/schemas/inviteSchemas
 import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useClientId } from '../../hooks/useClientId';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useCreatePersonalInviteMutation } from '../../queries/invites';
 import {
+  AlreadySavedSheet,
   DiscardGuard,
   FormAmountField,
   FormDateField,
@@ -16,25 +17,36 @@ import { Banner, FormScreen, Text } from '../ui';
 
 export function PersonalInviteForm({ household, guestMemberId }) {
   const { t } = useTranslation();
+  const { formatFullDate, formatMoney } = useFormatters();
   const closeScreen = useCloseScreen();
-  const id = useClientId();
   const { id: spaceId, name: spaceName, currency } = household.space;
   const mutation = useCreatePersonalInviteMutation(spaceId);
+
+  function openInvite({ id: inviteId }) {
+    closeScreen({ nextAction: StackActions.popTo('Members', { spaceId, inviteId }) });
+  }
+
+  function listInviteFields({ monthlyRentMinor, depositAgreedMinor, startDate }) {
+    const formatAmount = (amountMinor) =>
+      amountMinor !== null && formatMoney(amountMinor, currency);
+    return [
+      [t('invites.monthlyRent'), formatAmount(monthlyRentMinor)],
+      [t('invites.deposit'), formatAmount(depositAgreedMinor)],
+      [t('invites.startDate'), startDate ? formatFullDate(startDate) : t('invites.startOnJoin')],
+    ];
+  }
 
   const form = useRequestForm({
     defaultValues: { monthlyRentMinor: '', depositAgreedMinor: '', startDate: null },
     schema: createPersonalInviteSchema,
+    currency,
     buildRequest: ({ startDate }, { parseAmount }) => ({
-      id,
       guestMemberId,
       startDate,
       monthlyRentMinor: parseAmount('monthlyRentMinor', currency),
       depositAgreedMinor: parseAmount('depositAgreedMinor', currency),
     }),
-    async onSubmit(request) {
-      const invite = await mutation.mutateAsync(request);
-      closeScreen({ nextAction: StackActions.popTo('Members', { spaceId, inviteId: invite.id }) });
-    },
+    onSubmit: async (request) => openInvite(await mutation.mutateAsync(request)),
   });
 
   return (
@@ -68,6 +80,7 @@ export function PersonalInviteForm({ household, guestMemberId }) {
         label={t('invites.startDate')}
         placeholder={t('invites.startOnJoin')}
       />
+      <AlreadySavedSheet mutation={mutation} listFields={listInviteFields} onAction={openInvite} />
       <DiscardGuard form={form} />
     </FormScreen>
   );

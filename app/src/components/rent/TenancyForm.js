@@ -65,6 +65,7 @@ export function TenancyForm({ household, tenancy, charges }) {
   };
   const form = useRequestForm({
     ...requestDefinition,
+    currency,
     defaultValues: {
       monthlyRentMinor: toAmountInput(tenancy.monthlyRentMinor, currency),
       depositAgreedMinor: toAmountInput(tenancy.depositAgreedMinor, currency),
