@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { startOfToday, startOfTomorrow, subMinutes } from 'date-fns';
 
@@ -154,6 +155,53 @@ describe('sending', () => {
     await navigate('Space', { spaceId: space.id, screen: 'Chat' });
 
     expect(await screen.findByText(NOT_SENT_TEXT)).toBeOnTheScreen();
+  });
+
+  async function restartInChat({ restart, navigate }) {
+    await restart();
+    await navigate('Space', { spaceId: space.id, screen: 'Chat' });
+    await screen.findByLabelText('Message');
+  }
+
+  test('retries a failed message after a restart', async () => {
+    const app = await renderFailedMessage('Hello');
+    app.api.setRoutes({ [SEND_ROUTE]: createReply(201, buildMessage(1, app.request)) });
+    await restartInChat(app);
+
+    await chooseFailedMessageAction('Send again');
+
+    await waitFor(() => expect(app.api.getRequests(SEND_ROUTE)[1]?.body).toEqual(app.request));
+  });
+
+  test('marks a message as failed if a restart interrupted it', async () => {
+    const app = await renderChat({ [SEND_ROUTE]: () => new Promise(() => {}) });
+    sendMessage('Hello');
+    await screen.findByText('Sending');
+
+    await restartInChat(app);
+
+    expect(screen.getByText(NOT_SENT_TEXT)).toBeOnTheScreen();
+  });
+
+  test('does not restore a deleted message after a restart', async () => {
+    const app = await renderFailedMessage('Hello');
+    await chooseFailedMessageAction('Delete message');
+
+    await restartInChat(app);
+
+    expect(screen.getByText('Say hello to the house')).toBeOnTheScreen();
+  });
+
+  test('removes a failed message from storage at sign-out', async () => {
+    const { api, navigate, profile } = await renderFailedMessage('Hello');
+    const storageKey = `hanjip.outgoingMessages.${profile.id}`;
+    expect(await AsyncStorage.getItem(storageKey)).toContain('Hello');
+    api.setRoutes({ 'DELETE /auth/sessions/current': createReply(204) });
+    await navigate('Settings');
+
+    await pressButton('Sign out');
+
+    await waitFor(async () => expect(await AsyncStorage.getItem(storageKey)).toBeNull());
   });
 
   test('keeps an over-long draft and names the limit', async () => {
