@@ -2,12 +2,11 @@ import { createSpaceSchema, SPACE_DEFAULTS } from '@hanjip/domain/schemas/spaceS
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useCloseScreen } from '../components/form';
+import { useCloseScreen, useRequestForm } from '../components/form';
 import { useCreateSpaceMutation } from '../queries/spaces';
 import { showSuccess } from '../services/feedback';
-import { getFirstTab } from '../utils/memberRoles';
+import { getFirstTab, getRoleLabel } from '../utils/memberRoles';
 import { getDeviceTimeZone } from '../utils/timeZones';
-import { useRequestForm } from './useRequestForm';
 
 /** Replaces the form with the new space, and opens its invite code on top of it. */
 function createOpenSpaceAction(stack, { id: spaceId, member }) {
@@ -35,7 +34,7 @@ export function useCreateSpaceForm({ kind, defaultValues, parseFields }) {
     return [
       [isProperty ? t('spaceForm.propertyName') : t('spaceForm.groupName'), name],
       [t('spaceForm.currency'), currency],
-      [t('spaceForm.ownRole'), isProperty && t(`members.roles.${member.role}`)],
+      [t('spaceForm.ownRole'), isProperty && getRoleLabel(member, t)],
     ];
   }
 

@@ -2,13 +2,12 @@ import { getHeldChangeMinor } from '@hanjip/domain/deposits';
 import { createDepositEntrySchema } from '@hanjip/domain/schemas/depositSchemas';
 import { useTranslation } from 'react-i18next';
 
-import { useCloseScreen } from '../components/form';
+import { useCloseScreen, useRequestForm } from '../components/form';
 import { useSaveDepositEntryMutation } from '../queries/deposits';
 import { showSuccess } from '../services/feedback';
 import { toAmountInput } from '../utils/amountInput';
 import { getDeviceDate } from '../utils/deviceDate';
 import { useFormatters } from './useFormatters';
-import { useRequestForm } from './useRequestForm';
 
 /**
  * `draft` prefills the form, and has an `id` when a stored entry is edited. `availableMinor` is the

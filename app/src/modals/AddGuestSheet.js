@@ -1,11 +1,16 @@
 import { createGuestSchema } from '@hanjip/domain/schemas/memberSchemas';
 import { useTranslation } from 'react-i18next';
 
-import { AlreadySavedSheet, FormTextField, SubmitButton, useCloseSheet } from '../components/form';
-import { useRequestForm } from '../hooks/useRequestForm';
+import {
+  AlreadySavedSheet,
+  FormTextField,
+  SubmitButton,
+  submitForm,
+  useCloseSheet,
+  useRequestForm,
+} from '../components/form';
 import { useAddGuestMutation } from '../queries/members';
 import { showSuccess } from '../services/feedback';
-import { submitForm } from '../utils/submitForm';
 import { Sheet } from './Sheet';
 
 function GuestForm({ spaceId, onClose }) {

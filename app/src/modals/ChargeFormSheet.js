@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormAmountField, FormDateField, SubmitButton, useCloseSheet } from '../components/form';
+import {
+  FormAmountField,
+  FormDateField,
+  SubmitButton,
+  useCloseSheet,
+  useRequestForm,
+} from '../components/form';
 import { useFormatters } from '../hooks/useFormatters';
-import { useRequestForm } from '../hooks/useRequestForm';
 import { toAmountInput } from '../utils/amountInput';
 import { Sheet } from './Sheet';
 

@@ -13,10 +13,10 @@ import {
   FormTextField,
   SubmitButton,
   submitForm,
+  useRequestForm,
 } from '../components/form';
 import { ChipGroup, Field } from '../components/ui';
 import { MAINTENANCE_STATUS_APPEARANCES } from '../config/maintenanceStatuses';
-import { useRequestForm } from '../hooks/useRequestForm';
 import { useCreateMaintenanceUpdateMutation } from '../queries/maintenance';
 import { showSuccess } from '../services/feedback';
 import { Sheet } from './Sheet';

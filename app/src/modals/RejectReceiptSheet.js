@@ -4,10 +4,9 @@ import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FormTextField, SubmitButton, useCloseSheet } from '../components/form';
+import { FormTextField, SubmitButton, useCloseSheet, useRequestForm } from '../components/form';
 import { Icon, Text, Touchable } from '../components/ui';
 import { sizes, spacing } from '../config/theme';
-import { useRequestForm } from '../hooks/useRequestForm';
 import { useDecideReceiptMutation } from '../queries/charges';
 import { showSuccess } from '../services/feedback';
 import { Sheet } from './Sheet';

@@ -10,9 +10,9 @@ import {
   FormTextField,
   SubmitButton,
   useCloseScreen,
+  useRequestForm,
 } from '../components/form';
 import { Banner, FormScreen } from '../components/ui';
-import { useRequestForm } from '../hooks/useRequestForm';
 import {
   useCreateAnnouncementMutation,
   useUpdateAnnouncementMutation,

@@ -14,10 +14,10 @@ import {
   FormTextField,
   SubmitButton,
   useCloseScreen,
+  useRequestForm,
 } from '../components/form';
 import { MaintenancePhotosField } from '../components/maintenance/MaintenancePhotosField';
 import { Banner, FormScreen, ProgressBar } from '../components/ui';
-import { useRequestForm } from '../hooks/useRequestForm';
 import { useCreateMaintenanceRequestMutation } from '../queries/maintenance';
 import { showSuccess } from '../services/feedback';
 

@@ -2,6 +2,7 @@ import { i18n } from '../config/i18n';
 import { getAccountQueryKey } from '../queries/queryKeys';
 import { setServerReachable } from '../stores/connectionStore';
 import { closeOutbox, deleteOutbox, openOutbox } from '../stores/outboxStore';
+import { deleteOutgoingMessages, loadOutgoingMessages } from '../stores/outgoingMessageStore';
 import { getQueryClient, useSessionStore } from '../stores/sessionStore';
 import { configureApiClient } from './apiClient';
 import { showErrorMessage } from './feedback';
@@ -22,6 +23,7 @@ async function activateSession({ token, profile }) {
   if (isNewAccount) {
     await openQueryCache(profile.id);
     await openOutbox(profile.id, getQueryClient());
+    await loadOutgoingMessages(profile.id);
   }
   lastProfileId = profile?.id;
   useSessionStore.setState({ token, profile });
@@ -93,11 +95,11 @@ export async function saveProfile(profile) {
   if (token && isCurrentAccount) await storeSession({ token, profile });
 }
 
-/** Removes the session, cache and outbox from the device. */
+/** Removes the session, cache, outbox and unsent chat messages from the device. */
 export async function endSession() {
   const profileId = lastProfileId;
   await clearSession();
-  if (profileId) await deleteOutbox(profileId);
+  if (profileId) await Promise.all([deleteOutbox(profileId), deleteOutgoingMessages(profileId)]);
 }
 
 /** Signs this device out at once, also offline. The server's session is revoked in the background. */

@@ -109,6 +109,7 @@ describe('the bill form', () => {
     await enterText('Bill name', 'Internet');
 
     expect(await saveBill(api, CREATE_ROUTE)).toEqual({
+      currency: 'KRW',
       id: expect.any(String),
       title: 'Internet',
       amountMinor: 33_000,

@@ -124,6 +124,7 @@ describe('a charge', () => {
 
     await screen.findByText('Charge corrected');
     expect(api.getRequests(route)[0].body).toEqual({
+      currency: 'KRW',
       amountMinor: 300_000,
       dueDate: expect.any(String),
     });

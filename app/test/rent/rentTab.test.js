@@ -139,6 +139,7 @@ describe('the manager', () => {
 
     await screen.findByText('Charge added');
     expect(api.getRequests(route)[0].body).toEqual({
+      currency: 'KRW',
       id: expect.any(String),
       memberId: sita.id,
       period: LAST_PERIOD,

@@ -61,6 +61,7 @@ test('saves an empty deposit as not set', async () => {
 
   await screen.findByText('Lease saved');
   expect(api.getRequests(SAVE_ROUTE)[0].body).toEqual({
+    currency: 'KRW',
     monthlyRentMinor: 450_000,
     depositAgreedMinor: null,
     startDate: '2099-01-26',

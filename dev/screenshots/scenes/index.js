@@ -5,6 +5,7 @@ import { chatScenes } from './chatScenes.js';
 import { depositScenes } from './depositScenes.js';
 import { expenseScenes } from './expenseScenes.js';
 import { feedScenes } from './feedScenes.js';
+import { formScenes } from './formScenes.js';
 import { homeScenes } from './homeScenes.js';
 import { importExportScenes } from './importExportScenes.js';
 import { maintenanceScenes } from './maintenanceScenes.js';
@@ -25,6 +26,7 @@ export const SCENES = [
   ...depositScenes,
   ...expenseScenes,
   ...feedScenes,
+  ...formScenes,
   ...homeScenes,
   ...importExportScenes,
   ...maintenanceScenes,

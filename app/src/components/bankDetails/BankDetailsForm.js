@@ -3,11 +3,16 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProfile } from '../../hooks/useProfile';
-import { useRequestForm } from '../../hooks/useRequestForm';
 import { ConfirmSheet } from '../../modals/ConfirmSheet';
 import { showSuccess } from '../../services/feedback';
-import { submitForm } from '../../utils/submitForm';
-import { DiscardGuard, FormTextField, SubmitButton, useCloseScreen } from '../form';
+import {
+  DiscardGuard,
+  FormTextField,
+  SubmitButton,
+  submitForm,
+  useCloseScreen,
+  useRequestForm,
+} from '../form';
 import { Banner, Button, FormScreen } from '../ui';
 
 /**

@@ -2,12 +2,11 @@ import { SPLIT_MODES } from '@hanjip/domain/splits';
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 
-import { useRequestForm } from '../../hooks/useRequestForm';
 import { toAmountInput } from '../../utils/amountInput';
 import { getBillPayerLabel, removeDepartedMembers } from '../../utils/bills';
 import { createSplitRows, parseSplitRows } from '../../utils/splitRows';
 import { CategoryField } from '../expenses/CategoryField';
-import { DiscardGuard, FormPickerField, FormTextField } from '../form';
+import { DiscardGuard, FormPickerField, FormTextField, useRequestForm } from '../form';
 import { createMemberOption } from '../space/createMemberOption';
 import { SplitEditor } from '../split/SplitEditor';
 import { SplitSubmitButton } from '../split/SplitSubmitButton';

@@ -3,7 +3,6 @@ import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { useRequestForm } from '../../hooks/useRequestForm';
 import { useCreatePersonalInviteMutation } from '../../queries/invites';
 import {
   AlreadySavedSheet,
@@ -12,6 +11,7 @@ import {
   FormDateField,
   SubmitButton,
   useCloseScreen,
+  useRequestForm,
 } from '../form';
 import { Banner, FormScreen, Text } from '../ui';
 

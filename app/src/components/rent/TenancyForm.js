@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { useRequestForm } from '../../hooks/useRequestForm';
 import { useSaveTenancyMutation } from '../../queries/tenancies';
 import { showSuccess } from '../../services/feedback';
 import { toAmountInput } from '../../utils/amountInput';
@@ -15,6 +14,7 @@ import {
   FormPickerField,
   SubmitButton,
   useCloseScreen,
+  useRequestForm,
   validateFormValues,
 } from '../form';
 import { Button, FormScreen } from '../ui';

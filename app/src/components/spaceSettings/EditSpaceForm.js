@@ -1,10 +1,9 @@
 import { updateSpaceSchema } from '@hanjip/domain/schemas/spaceSchemas';
 import { useTranslation } from 'react-i18next';
 
-import { useRequestForm } from '../../hooks/useRequestForm';
 import { useUpdateSpaceMutation } from '../../queries/spaces';
 import { showSuccess } from '../../services/feedback';
-import { DiscardGuard, SubmitButton, useCloseScreen } from '../form';
+import { DiscardGuard, SubmitButton, useCloseScreen, useRequestForm } from '../form';
 import { CurrencyField } from '../spaceForm/CurrencyField';
 import { parseRentSchedule, RentScheduleFields } from '../spaceForm/RentScheduleFields';
 import { SpaceNameField } from '../spaceForm/SpaceNameField';
