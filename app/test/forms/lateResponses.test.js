@@ -12,12 +12,19 @@ const ANNOUNCEMENT_ROUTE = 'POST /spaces/:spaceId/announcements';
 /** Opens the screen `name`. Requests to `route` stay pending until `sendReply` is called. */
 async function renderWithPendingRoute(name, route) {
   const { space, routes } = buildProperty('landlord');
-  const { promise, resolve } = Promise.withResolvers();
+  let sendReply;
+  const pendingReply = new Promise((resolve) => {
+    sendReply = resolve;
+  });
   const app = await renderApp({
     route: { name, params: { spaceId: space.id } },
-    routes: { ...routes, 'GET /spaces/:spaceId/invites': buildList([]), [route]: () => promise },
+    routes: {
+      ...routes,
+      'GET /spaces/:spaceId/invites': buildList([]),
+      [route]: () => pendingReply,
+    },
   });
-  return { ...app, sendReply: resolve };
+  return { ...app, sendReply };
 }
 
 async function postAnnouncement() {
