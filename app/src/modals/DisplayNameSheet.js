@@ -2,8 +2,8 @@ import { profileSchema } from '@hanjip/domain/schemas/profileSchemas';
 import { useTranslation } from 'react-i18next';
 
 import { DisplayNameField } from '../components/account/DisplayNameField';
+import { useRequestForm } from '../components/form';
 import { SubmitButton } from '../components/form/SubmitButton';
-import { useRequestForm } from '../hooks/useRequestForm';
 import { useUpdateProfileMutation } from '../queries/profile';
 import { showSuccess } from '../services/feedback';
 import { Sheet } from './Sheet';

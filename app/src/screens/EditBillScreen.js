@@ -1,11 +1,11 @@
 import { updateBillSchema } from '@hanjip/domain/schemas/billSchemas';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BillForm } from '../components/bills/BillForm';
 import { StoppedBillState } from '../components/bills/StoppedBillState';
 import { FormLoader, useCloseScreen } from '../components/form';
 import { Banner, FormScreen } from '../components/ui';
-import { useEditedVersion } from '../hooks/useEditedVersion';
 import { useHousehold } from '../hooks/useHousehold';
 import { useBillQuery, useUpdateBillMutation } from '../queries/bills';
 import { combineQueries } from '../queries/combineQueries';
@@ -14,15 +14,17 @@ import { showSuccess } from '../services/feedback';
 function EditBillForm({ household, initialBill }) {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const {
-    resource: bill,
-    hasConflict,
-    handleSaveError,
-  } = useEditedVersion(initialBill, {
-    conflictCode: 'bill_version_conflict',
-    detailsKey: 'bill',
+  // A refetch must not replace the version, or saving would overwrite another member's edit.
+  const [{ bill, hasConflict }, setEditedVersion] = useState({
+    bill: initialBill,
+    hasConflict: false,
   });
   const updateMutation = useUpdateBillMutation(bill.spaceId, bill.id);
+
+  function handleSaveError({ code, details }) {
+    if (code === 'bill_version_conflict')
+      setEditedVersion({ bill: details.bill, hasConflict: true });
+  }
 
   async function saveBill(request) {
     await updateMutation.mutateAsync(request, { onError: handleSaveError });

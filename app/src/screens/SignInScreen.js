@@ -2,13 +2,12 @@ import { requestCodeSchema } from '@hanjip/domain/schemas/authSchemas';
 import { useTranslation } from 'react-i18next';
 
 import { StepIntro } from '../components/account/StepIntro';
+import { submitForm, useRequestForm } from '../components/form';
 import { FormTextField } from '../components/form/FormTextField';
 import { SubmitButton } from '../components/form/SubmitButton';
 import { Banner, FormScreen } from '../components/ui';
-import { useRequestForm } from '../hooks/useRequestForm';
 import { useRequestCodeMutation } from '../queries/auth';
 import { getErrorMessage } from '../services/apiErrors';
-import { submitForm } from '../utils/submitForm';
 
 const BANNER_ERROR_CODES = ['connection_failed', 'mail_unavailable', 'rate_limited'];
 
@@ -23,7 +22,7 @@ export function SignInScreen({ navigation }) {
     buildRequest: ({ email }) => ({ email, language: i18n.language }),
     async onSubmit(request) {
       await requestCode(request);
-      navigation.navigate('VerifyCode', { email: request.email });
+      if (navigation.isFocused()) navigation.navigate('VerifyCode', { email: request.email });
     },
   });
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { submitForm } from '../../utils/submitForm';
+import { submitForm } from '../form';
 import { FormTextField } from '../form/FormTextField';
 
 export function DisplayNameField({ form }) {

@@ -1,1 +1,0 @@
-export { useRequestForm } from '../components/form/useRequestForm';
