@@ -4,7 +4,7 @@ function openExpensesTab(context, spaceKey) {
   return openTab(context, 'Expenses', spaceKey);
 }
 
-async function fillForm(context, { spaceKey, amount = '60000', splitMode } = {}) {
+export async function fillForm(context, { spaceKey, amount = '60000', splitMode } = {}) {
   await openExpensesTab(context, spaceKey);
   await pressButton(context, 'expenses.add');
   await fillField(context, 'expenses.amount', amount);
@@ -14,22 +14,11 @@ async function fillForm(context, { spaceKey, amount = '60000', splitMode } = {})
   }
 }
 
-async function openNewestExpense({ navigate, demo }) {
+export async function openNewestExpense({ navigate, demo }) {
   const spaceId = demo.spaces.mapo.id;
   const { items } = await demo.accounts.sita.api.get(`/spaces/${spaceId}/expenses`);
   await navigate('ExpenseDetail', { spaceId, expenseId: items[0].id });
-}
-
-async function queueExpense(context) {
-  await fillForm(context);
-  await context.waitUntilSettled();
-  await context.setOffline(true);
-  await pressButton(context, 'expenses.save');
-}
-
-async function openQueuedExpense(context) {
-  await queueExpense(context);
-  await context.page.getByText(await context.translate('expenses.pendingSync')).click();
+  return items[0];
 }
 
 export const expenseScenes = [
@@ -62,7 +51,6 @@ export const expenseScenes = [
       await waitForText(context, 'common.loadFailed');
     },
   },
-  { name: 'expenses-pending', account: 'sita', show: queueExpense },
   {
     name: 'expenses-search',
     account: 'sita',
@@ -124,15 +112,6 @@ export const expenseScenes = [
     account: 'landlord',
     async show(context) {
       await openNewestExpense(context);
-      await pressButton(context, 'expenses.edit');
-    },
-  },
-  { name: 'expense-queued-detail', account: 'sita', show: openQueuedExpense },
-  {
-    name: 'expense-queued-edit',
-    account: 'sita',
-    async show(context) {
-      await openQueuedExpense(context);
       await pressButton(context, 'expenses.edit');
     },
   },

@@ -12,6 +12,7 @@ import { maintenanceScenes } from './maintenanceScenes.js';
 import { membershipScenes } from './membershipScenes.js';
 import { moveOutScenes } from './moveOutScenes.js';
 import { notificationScenes } from './notificationScenes.js';
+import { outboxScenes } from './outboxScenes.js';
 import { rentScenes } from './rentScenes.js';
 
 /**
@@ -25,6 +26,7 @@ export const SCENES = [
   ...chatScenes,
   ...depositScenes,
   ...expenseScenes,
+  ...outboxScenes,
   ...feedScenes,
   ...formScenes,
   ...homeScenes,

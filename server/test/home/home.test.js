@@ -46,7 +46,11 @@ async function createGroupWithBill(amountMinor) {
 }
 
 test('is empty for a new account', async () => {
-  assert.deepEqual(await getHome(await signUp(server)), { spaces: [], attentionItems: [] });
+  assert.deepEqual(await getHome(await signUp(server)), {
+    spaces: [],
+    attentionItems: [],
+    households: [],
+  });
 });
 
 test("lists a space with the user's net and the member count", async () => {
@@ -76,6 +80,16 @@ test('omits a space that the user has left', async () => {
   await removeMember(members[1]);
 
   assert.deepEqual((await getHome(members[1])).spaces, []);
+});
+
+test('includes only the user’s spaces, with what their own routes return', async () => {
+  const { tenants, path } = await createProperty(server, { tenantCount: 2 });
+  await createFriendGroup(server);
+  const [tenant] = tenants;
+  const [space] = (await getBody(tenant.get('/spaces'))).items;
+  const { items: members } = await getBody(tenant.get(`${path}/members`));
+
+  assert.deepEqual((await getHome(tenant)).households, [{ space, members }]);
 });
 
 test('gives the earliest unpaid charge as the next one', async () => {

@@ -1,6 +1,8 @@
 import { countDaysBetween, getLocalDate } from '@hanjip/domain/dates';
 import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
 import { findUpcomingCharge, getRentTerms } from '@hanjip/domain/rentSchedule';
+import { describeMembers } from '../members/memberService.js';
+import { listSpaces } from '../spaces/spaceService.js';
 import {
   listBillsAwaitingAmount,
   listOwnCharges,
@@ -54,11 +56,26 @@ function buildRentAttentionItems({ space, charges, today }) {
   });
 }
 
+/** Returns each space with its members, which the app caches to add an expense offline. */
+async function listHouseholds(context, profileId) {
+  const spaces = await listSpaces(context.pool, profileId);
+  const members = await describeMembers(
+    context,
+    spaces.map(({ id }) => id),
+  );
+  return spaces.map((space) => ({
+    space,
+    members: members.filter(({ spaceId }) => spaceId === space.id),
+  }));
+}
+
 /** Returns the profile's spaces, and what needs its attention with the most urgent item first. */
-export async function getHome({ pool, clock }, profileId) {
+export async function getHome(context, profileId) {
+  const { pool, clock } = context;
   const now = clock.now();
-  const [spaces, ownCharges, ...otherItemLists] = await Promise.all([
+  const [spaces, households, ownCharges, ...otherItemLists] = await Promise.all([
     listOwnSpaces(pool, profileId),
+    listHouseholds(context, profileId),
     listOwnCharges(pool, { profileId, now }),
     listReceiptReviews(pool, profileId),
     listBillsAwaitingAmount(pool, profileId),
@@ -82,5 +99,6 @@ export async function getHome({ pool, clock }, profileId) {
   return {
     spaces: spaceStates.map(buildSpaceSummary),
     attentionItems: [...rentItems, ...otherItems],
+    households,
   };
 }

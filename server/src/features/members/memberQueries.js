@@ -1,24 +1,29 @@
 import { executeStatement, queryRow, queryRows } from '../../database/queries.js';
 
 // The name is null once the member's account is deleted.
-const SELECT_SPACE_MEMBERS = `
+const SELECT_MEMBERS = `
   SELECT members.id, space_id, coalesce(display_name, guest_name) AS name, role, is_manager,
     member_order, joined_at, left_at
-  FROM members LEFT JOIN profiles ON profiles.id = members.profile_id
-  WHERE space_id = $1`;
+  FROM members LEFT JOIN profiles ON profiles.id = members.profile_id`;
+const SELECT_SPACE_MEMBERS = `${SELECT_MEMBERS} WHERE space_id = $1`;
 
 /** Lists the members in member order, departed ones included. */
 export function listMembers(database, spaceId) {
   return queryRows(database, `${SELECT_SPACE_MEMBERS} ORDER BY member_order`, [spaceId]);
 }
 
+export function listMembersOfSpaces(database, spaceIds) {
+  const sql = `${SELECT_MEMBERS} WHERE space_id = ANY($1) ORDER BY member_order`;
+  return queryRows(database, sql, [spaceIds]);
+}
+
 /** Lists the members whose tenancy ended before today in the space's time zone. */
-export async function listMovedOutMemberIds(database, space, now) {
+export async function listMovedOutMemberIds(database, spaceIds, now) {
   const rows = await queryRows(
     database,
-    `SELECT member_id FROM tenancies
-     WHERE space_id = $1 AND end_date < ($2::timestamptz AT TIME ZONE $3)::date`,
-    [space.id, now, space.timeZone],
+    `SELECT member_id FROM tenancies JOIN spaces ON spaces.id = space_id
+     WHERE space_id = ANY($1) AND end_date < ($2::timestamptz AT TIME ZONE time_zone)::date`,
+    [spaceIds, now],
   );
   return rows.map(({ memberId }) => memberId);
 }

@@ -11,17 +11,21 @@ import {
   findMember,
   findProfileMember,
   insertGuest,
-  listMembers,
+  listMembersOfSpaces,
   listMovedOutMemberIds,
   updateManagerFlag,
   upsertAccountMember,
 } from './memberQueries.js';
 
 /** Lists the members with `hasMovedOut`, the one fact of a tenancy that every member may see. */
-export async function listSpaceMembers({ pool, clock }, space) {
-  const members = await listMembers(pool, space.id);
-  const movedOutIds = await listMovedOutMemberIds(pool, space, clock.now());
+export async function describeMembers({ pool, clock }, spaceIds) {
+  const members = await listMembersOfSpaces(pool, spaceIds);
+  const movedOutIds = await listMovedOutMemberIds(pool, spaceIds, clock.now());
   return members.map((member) => ({ ...member, hasMovedOut: movedOutIds.includes(member.id) }));
+}
+
+export function listSpaceMembers(context, space) {
+  return describeMembers(context, [space.id]);
 }
 
 export async function assertBelowMemberLimit(database, spaceId) {

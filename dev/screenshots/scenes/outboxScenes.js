@@ -1,0 +1,74 @@
+import { fillField, openTab, pressButton, pressControl, waitForText } from '../sceneSteps.js';
+import { fillForm, openNewestExpense } from './expenseScenes.js';
+
+async function queueExpense(context) {
+  await fillForm(context);
+  await context.waitUntilSettled();
+  await context.setOffline(true);
+  await pressButton(context, 'expenses.save');
+}
+
+async function openPendingRow(context) {
+  await pressButton(context, 'expenses.pendingSync');
+}
+
+async function queuePayment(context) {
+  await openTab(context, 'Balances');
+  await pressButton(context, 'payments.record');
+  await fillField(context, 'payments.amount', '12000');
+  await context.waitUntilSettled();
+  await context.setOffline(true);
+  await pressButton(context, 'payments.save');
+}
+
+/** Answers the writes to `url` with a 409 that has `code` and `details`. */
+function rejectWrites({ page }, url, code, details) {
+  const response = {
+    status: 409,
+    headers: { 'Access-Control-Allow-Origin': '*' },
+    json: { error: { code, message: code, details } },
+  };
+  return page.route(url, (route) =>
+    ['POST', 'PUT'].includes(route.request().method()) ? route.fulfill(response) : route.fallback(),
+  );
+}
+
+async function rejectExpense(context) {
+  const details = { requestCurrency: 'KRW', spaceCurrency: 'USD' };
+  await rejectWrites(context, '**/expenses', 'currency_changed', details);
+  await fillForm(context);
+  await pressButton(context, 'expenses.save');
+  await waitForText(context, 'expenses.needsAttention');
+}
+
+async function causeConflict(context) {
+  const expense = await openNewestExpense(context);
+  await rejectWrites(context, '**/expenses/*', 'expense_version_conflict', { expense });
+  await pressButton(context, 'expenses.edit');
+  await fillField(context, 'expenses.title', 'Rice and eggs');
+  await pressButton(context, 'expenses.save');
+  await waitForText(context, 'outbox.ownVersion');
+}
+
+function createScene(name, ...steps) {
+  return {
+    name,
+    account: 'sita',
+    async show(context) {
+      for (const step of steps) await step(context);
+    },
+  };
+}
+
+export const outboxScenes = [
+  createScene('outbox-expenses', queueExpense),
+  createScene('outbox-expense-detail', queueExpense, openPendingRow),
+  createScene('outbox-home', queueExpense, (context) => pressButton(context, 'common.back')),
+  createScene('outbox-balances', queuePayment),
+  createScene('outbox-payment', queuePayment, openPendingRow),
+  createScene('outbox-rejected-detail', rejectExpense, (context) =>
+    pressControl(context, 'button', 'Gas bill'),
+  ),
+  createScene('outbox-rejected-balances', rejectExpense, (context) => openTab(context, 'Balances')),
+  { name: 'outbox-conflict', account: 'landlord', show: causeConflict },
+];
