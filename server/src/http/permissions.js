@@ -53,6 +53,16 @@ export function assertProperty(space) {
   if (space.kind !== 'property') throw new ApiError('property_only');
 }
 
+/** Call with the locked `space`, whose currency then cannot change before the amount is stored. */
+export function assertSpaceCurrency(space, { currency = space.currency }) {
+  if (currency !== space.currency) {
+    throw new ApiError('currency_changed', {
+      requestCurrency: currency,
+      spaceCurrency: space.currency,
+    });
+  }
+}
+
 export function requireManager(request, response, next) {
   assertManager(request.membership.member);
   next();

@@ -63,7 +63,7 @@ test('returns the stored guest for a repeated id', async () => {
   const { space, path, tenants } = await createProperty(server);
   const guest = await addGuest(tenants[0], space, 'Rafi');
 
-  const response = await tenants[0].post(`${path}/guests`, { id: guest.id, name: 'Other' });
+  const response = await tenants[0].post(`${path}/guests`, { id: guest.id, name: 'Rafi' });
 
   assert.deepEqual(assertStatus(response, 200), guest);
 });

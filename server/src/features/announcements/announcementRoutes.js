@@ -3,7 +3,7 @@ import {
   updateAnnouncementSchema,
 } from '@hanjip/domain/schemas/announcementSchemas';
 import { Router } from 'express';
-import { sendCreateResult } from '../../http/idempotency.js';
+import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { requireManager, requireProperty } from '../../http/permissions.js';
 import { sequencePageQuerySchema } from '../../http/sequencePagination.js';
 import { parseId, parseInput } from '../../http/validation.js';
@@ -26,7 +26,7 @@ export function createAnnouncementRouter(context) {
   });
 
   router.post(PATH, requireManager, async (request, response) => {
-    const input = parseInput(createAnnouncementSchema, request.body);
+    const input = parseWriteInput(createAnnouncementSchema, request);
     sendCreateResult(response, await createAnnouncement(context, request.membership, input));
   });
 

@@ -24,9 +24,15 @@ export function getAnnouncementPage(context, { space }, { cursor }) {
   );
 }
 
-export function createAnnouncement(context, membership, { id, body }) {
+export function createAnnouncement(context, membership, input) {
+  const { id, body } = input;
   return withManagerLock(context.pool, membership, (transaction, { space, member }) => {
-    return createOnce({
+    return createOnce(transaction, {
+      resourceType: 'announcement',
+      membership: { space, member },
+      input,
+      editableFields: ['body'],
+
       findStored: () => findOwnAnnouncement(transaction, { id, memberId: member.id }),
       create: async () => {
         const announcement = await insertAnnouncement(transaction, {

@@ -5,7 +5,7 @@ import {
 } from '@hanjip/domain/schemas/billSchemas';
 import { createExpenseSchema } from '@hanjip/domain/schemas/expenseSchemas';
 import { Router } from 'express';
-import { sendCreateResult } from '../../http/idempotency.js';
+import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { buildList } from '../../http/pagination.js';
 import { parseId, parseInput } from '../../http/validation.js';
 import { listBills } from './billQueries.js';
@@ -31,13 +31,13 @@ export function createBillRouter(context) {
   });
 
   router.post(PATH, async (request, response) => {
-    const input = parseInput(createBillSchema, request.body);
+    const input = parseWriteInput(createBillSchema, request);
     sendCreateResult(response, await createBill(context, request.membership, input));
   });
 
   router.put(`${PATH}/:billId`, async (request, response) => {
     const billId = parseId(request.params.billId);
-    const input = parseInput(updateBillSchema, request.body);
+    const input = parseWriteInput(updateBillSchema, request);
     response.json(await updateBill(context, request.membership, billId, input));
   });
 
@@ -48,7 +48,7 @@ export function createBillRouter(context) {
 
   router.post(`${PATH}/:billId/periods/:period/expense`, async (request, response) => {
     const key = parseOccurrenceKey(request.params);
-    const input = parseInput(createExpenseSchema, request.body);
+    const input = parseWriteInput(createExpenseSchema, request);
     sendCreateResult(response, await recordBillExpense(context, request.membership, key, input));
   });
 

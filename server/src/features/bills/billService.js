@@ -8,9 +8,10 @@ import { getLocalDate } from '@hanjip/domain/dates';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { withSpaceLock } from '../../http/permissions.js';
+import { editOnce } from '../../http/versionedEdits.js';
 import { publishEvent } from '../../realtime/events.js';
 import { assertNoneDeparted, resolveMembers } from '../balances/ledgerMembers.js';
-import { addExpense, getExpense } from '../expenses/expenseService.js';
+import { addExpense, EXPENSE_RESOURCE, getExpense } from '../expenses/expenseService.js';
 import { listMembers } from '../members/memberQueries.js';
 import { processDueBills } from './billGeneration.js';
 import {
@@ -63,7 +64,12 @@ async function completeSave(transaction, context, { id, spaceId }, now) {
 
 export function createBill(context, membership, input) {
   return withSpaceLock(context.pool, membership, (transaction, { space, member }) =>
-    createOnce({
+    createOnce(transaction, {
+      resourceType: 'bill',
+      membership: { space, member },
+      input,
+      editableFields: ['version', 'stoppedAt'],
+
       findStored: async () => {
         const bill = await findBill(transaction, space.id, input.id);
         return bill?.createdByMemberId === member.id ? bill : undefined;
@@ -89,16 +95,23 @@ export function updateBill(context, membership, billId, input) {
     // A due date that the job has not reached yet is billed on the terms that applied to it.
     await processDueBills(transaction, context, { spaceIds: [space.id], now });
     const stored = await getPermittedBill(transaction, { space, member }, billId, canChangeBill);
-    if (stored.stoppedAt) throw new ApiError('bill_not_found');
-    if (input.version !== stored.version) {
-      throw new ApiError('bill_version_conflict', { bill: stored });
-    }
-    await assertValidMembers(transaction, space.id, input);
+    return editOnce(transaction, {
+      resourceType: 'bill',
+      membership: { space, member },
+      stored,
+      input,
+      assertEditable: () => {
+        if (stored.stoppedAt) throw new ApiError('bill_not_found');
+      },
+      applyEdit: async () => {
+        await assertValidMembers(transaction, space.id, input);
 
-    const bill = scheduleBill({ ...input, id: billId }, { space, now, storedBill: stored });
-    await replaceBill(transaction, bill);
-    await deletePauseReminders(transaction, billId);
-    return completeSave(transaction, context, bill, now);
+        const bill = scheduleBill({ ...input, id: billId }, { space, now, storedBill: stored });
+        await replaceBill(transaction, bill);
+        await deletePauseReminders(transaction, billId);
+        return completeSave(transaction, context, bill, now);
+      },
+    });
   });
 }
 
@@ -121,7 +134,10 @@ export function recordBillExpense(context, membership, { billId, period }, input
   return withSpaceLock(context.pool, membership, async (transaction, { space, member }) => {
     await getPermittedBill(transaction, { space, member }, billId, canEnterBillAmount);
     const occurrence = await findOccurrence(transaction, { billId, period });
-    return createOnce({
+    return createOnce(transaction, {
+      ...EXPENSE_RESOURCE,
+      membership: { space, member },
+      input,
       findStored: () =>
         occurrence?.expenseId === input.id
           ? getExpense(transaction, space.id, input.id)

@@ -1,6 +1,6 @@
 import { createMessageSchema, readPositionSchema } from '@hanjip/domain/schemas/messageSchemas';
 import { Router } from 'express';
-import { sendCreateResult } from '../../http/idempotency.js';
+import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { requireProperty } from '../../http/permissions.js';
 import { sequencePageQuerySchema } from '../../http/sequencePagination.js';
 import { parseInput } from '../../http/validation.js';
@@ -18,7 +18,7 @@ export function createChatRouter(context) {
   });
 
   router.post(PATH, async (request, response) => {
-    const input = parseInput(createMessageSchema, request.body);
+    const input = parseWriteInput(createMessageSchema, request);
     sendCreateResult(response, await createMessage(context, request.membership, input));
   });
 

@@ -20,9 +20,14 @@ export function getMessagePage(context, { space, member }, { cursor }) {
 }
 
 /** Sending also marks the conversation read up to the new message. */
-export function createMessage(context, membership, { id, body }) {
+export function createMessage(context, membership, input) {
+  const { id, body } = input;
   return withSpaceLock(context.pool, membership, (transaction, { space, member }) =>
-    createOnce({
+    createOnce(transaction, {
+      resourceType: 'message',
+      membership: { space, member },
+      input,
+
       findStored: () => findOwnMessage(transaction, { id, memberId: member.id }),
       create: async () => {
         const message = await insertMessage(transaction, {

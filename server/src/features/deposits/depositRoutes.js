@@ -3,7 +3,7 @@ import {
   depositEntrySchema,
 } from '@hanjip/domain/schemas/depositSchemas';
 import { Router } from 'express';
-import { sendCreateResult } from '../../http/idempotency.js';
+import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { buildList } from '../../http/pagination.js';
 import { requireManager, requireProperty } from '../../http/permissions.js';
 import { parseId, parseInput } from '../../http/validation.js';
@@ -34,7 +34,7 @@ export function createDepositRouter(context) {
   router.post(ENTRIES_PATH, requireProperty, requireManager, async (request, response) => {
     const result = await createDepositEntry(context, request.membership, {
       memberId: parseId(request.params.memberId),
-      entry: parseInput(createDepositEntrySchema, request.body),
+      entry: parseWriteInput(createDepositEntrySchema, request),
     });
     sendCreateResult(response, result);
   });

@@ -1,6 +1,10 @@
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
-import { assertSelfOrManager, withManagerLock } from '../../http/permissions.js';
+import {
+  assertSelfOrManager,
+  assertSpaceCurrency,
+  withManagerLock,
+} from '../../http/permissions.js';
 import { publishEvent } from '../../realtime/events.js';
 import {
   deleteDepositEntryRow,
@@ -56,8 +60,13 @@ export async function getDeposit({ pool }, { space, member }, memberId) {
 
 export function createDepositEntry({ pool, clock }, membership, { memberId, entry }) {
   const entryKey = { spaceId: membership.space.id, memberId, entryId: entry.id };
-  return withManagerLock(pool, membership, (transaction) =>
-    createOnce({
+  return withManagerLock(pool, membership, (transaction, lockedMembership) =>
+    createOnce(transaction, {
+      resourceType: 'deposit_entry',
+      membership: lockedMembership,
+      input: entry,
+      editableFields: ['type', 'amountMinor', 'note', 'date'],
+
       findStored: () => findDepositEntry(transaction, entryKey),
       create: async () => {
         await changeDeposit(transaction, entryKey, () =>
@@ -71,12 +80,13 @@ export function createDepositEntry({ pool, clock }, membership, { memberId, entr
 
 export function updateDepositEntry({ pool }, membership, { memberId, entryId, entry }) {
   const entryKey = { spaceId: membership.space.id, memberId, entryId };
-  return withManagerLock(pool, membership, async (transaction) => {
-    const storedEntry = await getStoredEntry(transaction, entryKey);
+  return withManagerLock(pool, membership, async (transaction, { space }) => {
+    assertSpaceCurrency(space, entry);
+    await getStoredEntry(transaction, entryKey);
     await changeDeposit(transaction, entryKey, () =>
       updateDepositEntryRow(transaction, entryId, entry),
     );
-    return { ...storedEntry, ...entry };
+    return getStoredEntry(transaction, entryKey);
   });
 }
 

@@ -9,7 +9,7 @@ import {
 import { Router } from 'express';
 import { z } from 'zod';
 
-import { sendCreateResult } from '../../http/idempotency.js';
+import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { buildPage, createCursorSchema } from '../../http/pagination.js';
 import { parseId, parseInput } from '../../http/validation.js';
 import { listExpenses, summarizeExpenses } from './expenseQueries.js';
@@ -49,7 +49,7 @@ export function createExpenseRouter(context) {
   });
 
   router.post('/spaces/:spaceId/expenses', async (request, response) => {
-    const input = parseInput(createExpenseSchema, request.body);
+    const input = parseWriteInput(createExpenseSchema, request);
     sendCreateResult(response, await createExpense(context, request.membership, input));
   });
 
@@ -60,7 +60,7 @@ export function createExpenseRouter(context) {
 
   router.put('/spaces/:spaceId/expenses/:expenseId', async (request, response) => {
     const expenseId = parseId(request.params.expenseId);
-    const input = parseInput(updateExpenseSchema, request.body);
+    const input = parseWriteInput(updateExpenseSchema, request);
     response.json(await updateExpense(context, request.membership, expenseId, input));
   });
 

@@ -6,6 +6,7 @@ import { calculateShares } from '@hanjip/domain/splits';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { withSpaceLock } from '../../http/permissions.js';
+import { assertCurrentVersion, editOnce } from '../../http/versionedEdits.js';
 import { publishEvent } from '../../realtime/events.js';
 import { insertActivity } from '../activities/activityQueries.js';
 import { assertNoneDeparted, resolveMembers } from '../balances/ledgerMembers.js';
@@ -29,6 +30,12 @@ const EDITABLE_FIELDS = [
   'splitMode',
   'shares',
 ];
+
+/** The createOnce options of every route that creates an expense. */
+export const EXPENSE_RESOURCE = {
+  resourceType: 'expense',
+  editableFields: ['version', 'deletedAt'],
+};
 
 function listInvolvedMemberIds({ payerMemberId, participants }) {
   return [payerMemberId, ...participants.map(({ memberId }) => memberId)];
@@ -57,10 +64,6 @@ function assertDepartedNetsUnchanged(members, before, after) {
   assertNoneDeparted(
     members.filter(({ id }) => (previousEffects.get(id) ?? 0) !== (effects.get(id) ?? 0)),
   );
-}
-
-function assertCurrentVersion(expense, version) {
-  if (version !== expense.version) throw new ApiError('expense_version_conflict', { expense });
 }
 
 /** Adds the change to the activity list and publishes it to the space. */
@@ -121,7 +124,10 @@ export async function addExpense(transaction, context, input) {
 /** A repeat returns the stored expense before any rule is checked, so a retry never fails. */
 export function createExpense(context, membership, input) {
   return withSpaceLock(context.pool, membership, (transaction, { space, member }) =>
-    createOnce({
+    createOnce(transaction, {
+      ...EXPENSE_RESOURCE,
+      membership: { space, member },
+      input,
       findStored: async () => {
         const expense = await findExpense(transaction, space.id, input.id);
         return expense?.createdByMemberId === member.id ? expense : undefined;
@@ -137,33 +143,43 @@ export function createExpense(context, membership, input) {
   );
 }
 
+async function applyExpenseEdit(transaction, context, { space, member }, { stored, input }) {
+  const members = await listMembers(transaction, space.id);
+  const edited = { ...stored, ...input, shares: buildShares(input, members) };
+  assertDepartedNetsUnchanged(members, stored, edited);
+
+  const changedFields = EDITABLE_FIELDS.filter(
+    (field) => !isDeepStrictEqual(stored[field], edited[field]),
+  );
+  if (changedFields.length === 0) return stored;
+
+  const expense = await replaceExpense(transaction, edited);
+  await recordChange(transaction, context, {
+    type: 'expense_changed',
+    actorMemberId: member.id,
+    expense,
+    details: {
+      changedFields,
+      previousTitle: stored.title,
+      previousAmountMinor: stored.amountMinor,
+    },
+  });
+  return expense;
+}
+
 export function updateExpense(context, membership, expenseId, input) {
-  return withSpaceLock(context.pool, membership, async (transaction, { space, member }) => {
-    const stored = await getChangeableExpense(transaction, { space, member }, expenseId);
-    if (stored.deletedAt) throw new ApiError('expense_deleted');
-    assertCurrentVersion(stored, input.version);
-
-    const members = await listMembers(transaction, space.id);
-    const edited = { ...stored, ...input, shares: buildShares(input, members) };
-    assertDepartedNetsUnchanged(members, stored, edited);
-
-    const changedFields = EDITABLE_FIELDS.filter(
-      (field) => !isDeepStrictEqual(stored[field], edited[field]),
-    );
-    if (changedFields.length === 0) return stored;
-
-    const expense = await replaceExpense(transaction, edited);
-    await recordChange(transaction, context, {
-      type: 'expense_changed',
-      actorMemberId: member.id,
-      expense,
-      details: {
-        changedFields,
-        previousTitle: stored.title,
-        previousAmountMinor: stored.amountMinor,
+  return withSpaceLock(context.pool, membership, async (transaction, lockedMembership) => {
+    const stored = await getChangeableExpense(transaction, lockedMembership, expenseId);
+    return editOnce(transaction, {
+      resourceType: 'expense',
+      membership: lockedMembership,
+      stored,
+      input,
+      assertEditable: () => {
+        if (stored.deletedAt) throw new ApiError('expense_deleted');
       },
+      applyEdit: () => applyExpenseEdit(transaction, context, lockedMembership, { stored, input }),
     });
-    return expense;
   });
 }
 
@@ -177,11 +193,16 @@ async function changeDeletedAt(transaction, context, { stored, deletedAt, actorM
 }
 
 /** Without a `version`, deletes whichever version is stored. */
-export function deleteExpense(context, membership, expenseId, { version }) {
+export function deleteExpense(context, membership, expenseId, { version, editId }) {
   return withSpaceLock(context.pool, membership, async (transaction, { space, member }) => {
     const stored = await getChangeableExpense(transaction, { space, member }, expenseId);
     if (stored.deletedAt) return;
-    assertCurrentVersion(stored, version ?? stored.version);
+    await assertCurrentVersion(transaction, {
+      resourceType: 'expense',
+      membership: { space, member },
+      stored,
+      input: { version: version ?? stored.version, editId },
+    });
     const deletedAt = context.clock.now();
     await changeDeletedAt(transaction, context, { stored, deletedAt, actorMemberId: member.id });
   });

@@ -2,10 +2,9 @@ import { MAX_IMPORT_BYTES } from '@hanjip/domain/importLimits';
 import { createImportSchema } from '@hanjip/domain/schemas/importSchemas';
 import { Router } from 'express';
 
-import { sendCreateResult } from '../../http/idempotency.js';
+import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { acceptFiles } from '../../http/multipart.js';
 import { requireManager } from '../../http/permissions.js';
-import { parseInput } from '../../http/validation.js';
 import { createImport, previewImport } from './importService.js';
 
 export function createImportRouter(context) {
@@ -16,7 +15,7 @@ export function createImportRouter(context) {
     requireManager,
     acceptFiles({ fieldName: 'file', minCount: 1, maxCount: 1, maxFileBytes: MAX_IMPORT_BYTES }),
     async (request, response) => {
-      const { isDryRun, ...fields } = parseInput(createImportSchema, request.body);
+      const { isDryRun, ...fields } = parseWriteInput(createImportSchema, request);
       const input = { ...fields, buffer: request.files[0].buffer };
       if (isDryRun) {
         response.json(await previewImport(context, request.membership, input));

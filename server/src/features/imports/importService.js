@@ -114,13 +114,18 @@ export async function previewImport({ pool }, { space }, { id, buffer, memberMap
   return { id, ...plan.summary, people };
 }
 
-export async function createImport({ pool, clock }, membership, { id, buffer, memberMapping }) {
+export async function createImport({ pool, clock }, membership, input) {
+  const { id, buffer, memberMapping } = input;
   // Parsed before the lock, so that an invalid file does not delay the space's other writes.
   const { currency } = membership.space;
   const parsedFile = await parseLedgerFile(buffer, currency);
 
   return withManagerLock(pool, membership, (transaction, { space, member }) =>
-    createOnce({
+    createOnce(transaction, {
+      resourceType: 'import',
+      membership: { space, member },
+      input,
+
       findStored: () => findImportResult(transaction, space.id, id),
       async create() {
         const now = clock.now();

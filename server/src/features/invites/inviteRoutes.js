@@ -1,6 +1,6 @@
 import { createPersonalInviteSchema, inviteCodeSchema } from '@hanjip/domain/schemas/inviteSchemas';
 import { Router } from 'express';
-import { sendCreateResult } from '../../http/idempotency.js';
+import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { buildList } from '../../http/pagination.js';
 import { parseId, parseInput } from '../../http/validation.js';
 import {
@@ -37,7 +37,7 @@ export function createInviteRouter(context) {
   });
 
   router.post('/spaces/:spaceId/invites', async (request, response) => {
-    const input = parseInput(createPersonalInviteSchema, request.body);
+    const input = parseWriteInput(createPersonalInviteSchema, request);
     sendCreateResult(response, await createPersonalInvite(context, request.membership, input));
   });
 

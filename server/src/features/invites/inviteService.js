@@ -76,7 +76,11 @@ export function createPersonalInvite({ pool, clock }, membership, input) {
     if (TENANCY_TERM_FIELDS.some((field) => input[field] !== null)) {
       assertProperty(space);
     }
-    return createOnce({
+    return createOnce(transaction, {
+      resourceType: 'invite',
+      membership: { space, member },
+      input,
+
       findStored: () => findCreatedInvite(transaction, { id: input.id, createdBy: member.id }),
       create: () => issuePersonalInvite(transaction, { space, member }, input, clock.now()),
     });

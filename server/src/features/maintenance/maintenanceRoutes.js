@@ -6,7 +6,7 @@ import {
 } from '@hanjip/domain/schemas/maintenanceSchemas';
 import { Router } from 'express';
 import { z } from 'zod';
-import { sendCreateResult } from '../../http/idempotency.js';
+import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { requireManager, requireProperty } from '../../http/permissions.js';
 import { sequencePageQuerySchema } from '../../http/sequencePagination.js';
 import { parseId, parseInput } from '../../http/validation.js';
@@ -39,7 +39,7 @@ export function createMaintenanceRouter(context) {
     PATH,
     acceptPhotos({ fieldName: 'photos', maxCount: MAX_MAINTENANCE_PHOTO_COUNT }),
     async (request, response) => {
-      const input = parseInput(createMaintenanceRequestSchema, request.body);
+      const input = parseWriteInput(createMaintenanceRequestSchema, request);
       const result = await createRequest(context, request.membership, input, request.files);
       sendCreateResult(response, result);
     },
@@ -59,7 +59,7 @@ export function createMaintenanceRouter(context) {
 
   router.post(`${PATH}/:requestId/updates`, requireManager, async (request, response) => {
     const requestId = parseId(request.params.requestId);
-    const input = parseInput(createMaintenanceUpdateSchema, request.body);
+    const input = parseWriteInput(createMaintenanceUpdateSchema, request);
     sendCreateResult(response, await createUpdate(context, request.membership, requestId, input));
   });
 

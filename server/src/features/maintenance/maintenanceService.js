@@ -43,8 +43,12 @@ export async function getPhotoFileName(context, membership, requestId, photoInde
 
 export function createRequest(context, membership, input, files) {
   return withStoredPhotos(context, files, (fileNames) =>
-    withSpaceLock(context.pool, membership, (transaction) =>
-      createOnce({
+    withSpaceLock(context.pool, membership, (transaction, lockedMembership) =>
+      createOnce(transaction, {
+        resourceType: 'maintenance_request',
+        membership: lockedMembership,
+        input,
+
         findStored: () =>
           findOwnRequest(transaction, { id: input.id, memberId: membership.member.id }),
         create: () => storeRequest(context, transaction, membership, { ...input, fileNames }),
@@ -56,7 +60,11 @@ export function createRequest(context, membership, input, files) {
 export function createUpdate(context, membership, requestId, input) {
   return withManagerLock(context.pool, membership, async (transaction, lockedMembership) => {
     const request = await getVisibleRequest(transaction, lockedMembership, requestId);
-    return createOnce({
+    return createOnce(transaction, {
+      resourceType: 'maintenance_update',
+      membership: lockedMembership,
+      input,
+
       findStored: () => findUpdate(transaction, { id: input.id, requestId }),
       create: () => storeUpdate(context, transaction, lockedMembership, request, input),
     });

@@ -1,6 +1,6 @@
 import { createGuestSchema, transferManagementSchema } from '@hanjip/domain/schemas/memberSchemas';
 import { Router } from 'express';
-import { sendCreateResult } from '../../http/idempotency.js';
+import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { buildList } from '../../http/pagination.js';
 import { requireManager } from '../../http/permissions.js';
 import { parseId, parseInput } from '../../http/validation.js';
@@ -15,7 +15,7 @@ export function createMemberRouter(context) {
   });
 
   router.post('/spaces/:spaceId/guests', async (request, response) => {
-    const input = parseInput(createGuestSchema, request.body);
+    const input = parseWriteInput(createGuestSchema, request);
     sendCreateResult(response, await createGuest(context, request.membership, input));
   });
 

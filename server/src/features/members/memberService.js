@@ -67,12 +67,17 @@ export async function addGuestMember(transaction, { id, spaceId, name, joinedAt 
   return findMember(transaction, spaceId, id);
 }
 
-export function createGuest({ pool, clock }, membership, { id, name }) {
-  return withSpaceLock(pool, membership, (transaction, { space }) =>
-    createOnce({
+export function createGuest({ pool, clock }, membership, input) {
+  const { id, name } = input;
+  return withSpaceLock(pool, membership, (transaction, { space, member }) =>
+    createOnce(transaction, {
+      resourceType: 'guest',
+      membership: { space, member },
+      input,
+
       findStored: async () => {
-        const member = await findMember(transaction, space.id, id);
-        return member?.role === 'guest' ? member : undefined;
+        const stored = await findMember(transaction, space.id, id);
+        return stored?.role === 'guest' ? stored : undefined;
       },
       create: () =>
         addGuestMember(transaction, { id, spaceId: space.id, name, joinedAt: clock.now() }),

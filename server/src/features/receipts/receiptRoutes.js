@@ -1,6 +1,6 @@
 import { decideReceiptSchema, uploadReceiptSchema } from '@hanjip/domain/schemas/rentSchemas';
 import { Router } from 'express';
-import { sendCreateResult } from '../../http/idempotency.js';
+import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { requireManager, requireProperty } from '../../http/permissions.js';
 import { parseId, parseInput } from '../../http/validation.js';
 import { acceptPhotos, sendPhoto } from '../photos/photoStorage.js';
@@ -15,8 +15,8 @@ export function createReceiptRouter(context) {
     acceptPhotos({ fieldName: 'file', minCount: 1, maxCount: 1 }),
     async (request, response) => {
       const chargeId = parseId(request.params.chargeId);
-      const { id } = parseInput(uploadReceiptSchema, request.body);
-      const upload = { chargeId, id, files: request.files };
+      const input = parseWriteInput(uploadReceiptSchema, request);
+      const upload = { chargeId, input, files: request.files };
       sendCreateResult(response, await uploadReceipt(context, request.membership, upload));
     },
   );

@@ -18,12 +18,17 @@ import {
 const DECISION_NOTIFICATION_TYPES = { verified: 'receipt_verified', rejected: 'receipt_rejected' };
 
 /** The new receipt supersedes one that awaits review, which stays in the charge's history. */
-async function submitReceipt(transaction, context, { membership, chargeId, id, filePath }) {
+async function submitReceipt(transaction, context, { membership, chargeId, input, filePath }) {
+  const { id } = input;
   const spaceId = membership.space.id;
   const charge = await getCharge(transaction, context, membership, chargeId);
   const storedReceipts = await listReceipts(transaction, chargeId);
 
-  return createOnce({
+  return createOnce(transaction, {
+    resourceType: 'receipt',
+    membership,
+    input,
+
     findStored: () => storedReceipts.find((receipt) => receipt.id === id),
     create: async () => {
       assertChargeUnpaid(charge);
@@ -54,14 +59,19 @@ async function submitReceipt(transaction, context, { membership, chargeId, id, f
   });
 }
 
-export async function uploadReceipt(context, membership, { chargeId, id, files }) {
+export async function uploadReceipt(context, membership, { chargeId, input, files }) {
   // Checked first, so that no image is decoded for a caller without the permission.
   const charge = await getCharge(context.pool, context, membership, chargeId);
   if (charge.memberId !== membership.member.id) throw new ApiError('receipt_upload_denied');
 
   return withStoredPhotos(context, files, ([filePath]) =>
-    withSpaceLock(context.pool, membership, (transaction) =>
-      submitReceipt(transaction, context, { membership, chargeId, id, filePath }),
+    withSpaceLock(context.pool, membership, (transaction, lockedMembership) =>
+      submitReceipt(transaction, context, {
+        membership: lockedMembership,
+        chargeId,
+        input,
+        filePath,
+      }),
     ),
   );
 }

@@ -2,7 +2,7 @@ import { idSchema, periodSchema } from '@hanjip/domain/schemas/commonSchemas';
 import { correctChargeSchema, createChargeSchema } from '@hanjip/domain/schemas/rentSchemas';
 import { Router } from 'express';
 import { z } from 'zod';
-import { sendCreateResult } from '../../http/idempotency.js';
+import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { createCursorSchema } from '../../http/pagination.js';
 import { requireManager, requireProperty } from '../../http/permissions.js';
 import { parseId, parseInput } from '../../http/validation.js';
@@ -44,7 +44,7 @@ export function createChargeRouter(context) {
   });
 
   router.post(chargesPath, managerOnly, async (request, response) => {
-    const input = parseInput(createChargeSchema, request.body);
+    const input = parseWriteInput(createChargeSchema, request);
     sendCreateResult(response, await addCharge(context, request.membership, input));
   });
 

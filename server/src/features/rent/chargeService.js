@@ -3,7 +3,11 @@ import { getRentTerms } from '@hanjip/domain/rentSchedule';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { buildPage } from '../../http/pagination.js';
-import { assertSelfOrManager, withManagerLock } from '../../http/permissions.js';
+import {
+  assertSelfOrManager,
+  assertSpaceCurrency,
+  withManagerLock,
+} from '../../http/permissions.js';
 import { listReceipts, updateReceiptDecision } from '../receipts/receiptQueries.js';
 import { assertTenantNotDeparted, getTenancy } from '../tenancies/tenancyService.js';
 import { notifyOfCharge, publishChargeChanges } from './chargeEvents.js';
@@ -53,7 +57,7 @@ export async function getChargePage(context, { space, member }, filters) {
 
 /** Adds a charge by hand for a period that has none. dueDate defaults to the tenancy's rent day. */
 export function addCharge(context, membership, input) {
-  return withManagerLock(context.pool, membership, (transaction, { space }) => {
+  return withManagerLock(context.pool, membership, (transaction, { space, member }) => {
     const scope = getChargeScope(context, space);
     const tenant = { spaceId: space.id, memberId: input.memberId };
 
@@ -63,13 +67,17 @@ export function addCharge(context, membership, input) {
       return charge;
     }
 
-    return createOnce({
-      findStored: async () => {
-        const charge = await findChargeForPeriod();
-        if (charge && charge.id !== input.id) throw new ApiError('charge_exists');
-        return charge;
-      },
+    return createOnce(transaction, {
+      resourceType: 'charge',
+      membership: { space, member },
+      input,
+      editableFields: ['amountMinor', 'dueDate', 'status'],
+
+      findStored: () => findCharge(transaction, { ...scope, chargeId: input.id }),
+      matchesUnrecorded: ({ memberId, period }) =>
+        memberId === input.memberId && period === input.period,
       create: async () => {
+        if (await findChargeForPeriod()) throw new ApiError('charge_exists');
         const tenancy = await getTenancy(transaction, tenant);
         await assertTenantNotDeparted(transaction, tenant);
         if (input.period > addPeriods(getPeriod(scope.today), 1)) {
@@ -87,11 +95,11 @@ export function addCharge(context, membership, input) {
   });
 }
 
-/** Runs a manager's `applyChange(transaction, charge)` and returns the charge in its new state. */
+/** Runs a manager's `applyChange(transaction, charge, space)` and returns the changed charge. */
 function changeCharge(context, membership, chargeId, applyChange) {
   return withManagerLock(context.pool, membership, async (transaction, lockedMembership) => {
     const charge = await getCharge(transaction, context, lockedMembership, chargeId);
-    await applyChange(transaction, charge);
+    await applyChange(transaction, charge, lockedMembership.space);
     await publishChargeChanges(transaction, [
       { spaceId: membership.space.id, memberId: charge.memberId },
     ]);
@@ -125,7 +133,8 @@ async function reopenCharge(transaction, { membership, charge }) {
 }
 
 export function correctCharge(context, membership, chargeId, input) {
-  return changeCharge(context, membership, chargeId, (transaction, charge) => {
+  return changeCharge(context, membership, chargeId, (transaction, charge, space) => {
+    assertSpaceCurrency(space, input);
     assertChargeUnpaid(charge);
     return updateChargeAmountAndDueDate(transaction, chargeId, input);
   });

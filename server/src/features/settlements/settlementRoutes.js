@@ -2,7 +2,7 @@ import { createSettlementSchema } from '@hanjip/domain/schemas/settlementSchemas
 import { Router } from 'express';
 import { z } from 'zod';
 
-import { sendCreateResult } from '../../http/idempotency.js';
+import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { buildPage, createCursorSchema } from '../../http/pagination.js';
 import { parseId, parseInput } from '../../http/validation.js';
 import { getOrCreatePlan } from './settlementPlanService.js';
@@ -32,7 +32,7 @@ export function createSettlementRouter(context) {
   });
 
   router.post('/spaces/:spaceId/settlements', async (request, response) => {
-    const input = parseInput(createSettlementSchema, request.body);
+    const input = parseWriteInput(createSettlementSchema, request);
     sendCreateResult(response, await createSettlement(context, request.membership, input));
   });
 

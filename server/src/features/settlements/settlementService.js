@@ -57,7 +57,12 @@ async function addSettlement(transaction, context, { space, member }, input) {
 
 export function createSettlement(context, membership, input) {
   return withSpaceLock(context.pool, membership, (transaction, { space, member }) =>
-    createOnce({
+    createOnce(transaction, {
+      resourceType: 'settlement',
+      membership: { space, member },
+      input,
+      editableFields: ['deletedAt'],
+
       findStored: async () => {
         const settlement = await findSettlement(transaction, space.id, input.id);
         return settlement?.recordedByMemberId === member.id ? settlement : undefined;

@@ -1,6 +1,6 @@
 import { createSpaceSchema, updateSpaceSchema } from '@hanjip/domain/schemas/spaceSchemas';
 import { Router } from 'express';
-import { sendCreateResult } from '../../http/idempotency.js';
+import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { buildList } from '../../http/pagination.js';
 import { requireManager } from '../../http/permissions.js';
 import { parseInput } from '../../http/validation.js';
@@ -14,7 +14,7 @@ export function createSpaceRouter(context) {
   });
 
   router.post('/spaces', async (request, response) => {
-    const input = parseInput(createSpaceSchema, request.body);
+    const input = parseWriteInput(createSpaceSchema, request);
     sendCreateResult(response, await createSpace(context, request.profile.id, input));
   });
 

@@ -71,13 +71,21 @@ async function insertSpaceWithManager(transaction, { input, profileId, now }) {
 
 export async function createSpace({ pool, clock }, profileId, input) {
   await assertSupportedTimeZone(pool, input.timeZone);
-  const { resource, isCreated } = await withTransaction(pool, (transaction) =>
-    createOnce({
-      findStored: () => findCreatedSpace(transaction, profileId, input.id),
+  return withTransaction(pool, (transaction) =>
+    createOnce(transaction, {
+      resourceType: 'space',
+      // The membership that this request creates.
+      membership: { space: input, member: { profileId } },
+      input,
+      editableFields: ['name', 'currency', 'rentDay', 'reminderLeadDays', 'timeZone'],
+
+      findStored: async () => {
+        const space = await findCreatedSpace(transaction, profileId, input.id);
+        return space && hideRestrictedInvite(space);
+      },
       create: () => insertSpaceWithManager(transaction, { input, profileId, now: clock.now() }),
     }),
   );
-  return { resource: hideRestrictedInvite(resource), isCreated };
 }
 
 export async function updateSpace({ pool, clock }, membership, changes) {

@@ -1,7 +1,7 @@
 import { getLocalDate } from '@hanjip/domain/dates';
 import { getRentTerms, retainDueDates, reviseCharges } from '@hanjip/domain/rentSchedule';
 import { ApiError } from '../../http/ApiError.js';
-import { withManagerLock } from '../../http/permissions.js';
+import { assertSpaceCurrency, withManagerLock } from '../../http/permissions.js';
 import { publishEvent } from '../../realtime/events.js';
 import { findMember } from '../members/memberQueries.js';
 import { publishChargeChanges } from '../rent/chargeEvents.js';
@@ -63,6 +63,7 @@ async function applyTermsChange(transaction, { space, tenancy, previousTerms, no
 
 export function saveTenancy(context, membership, memberId, input) {
   return withManagerLock(context.pool, membership, async (transaction, { space }) => {
+    assertSpaceCurrency(space, input);
     const now = context.clock.now();
     const tenancyKey = { spaceId: space.id, memberId };
     const previousTerms = getRentTerms(await getTenancy(transaction, tenancyKey), space.rentDay);
