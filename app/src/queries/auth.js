@@ -16,5 +16,3 @@ export function useCreateSessionMutation(options) {
     ...options,
   });
 }
-
-export { signOut } from '../services/session';

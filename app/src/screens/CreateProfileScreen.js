@@ -7,9 +7,9 @@ import { StepIntro } from '../components/account/StepIntro';
 import { useRequestForm } from '../components/form';
 import { SubmitButton } from '../components/form/SubmitButton';
 import { Field, FormScreen } from '../components/ui';
-import { signOut } from '../queries/auth';
 import { useCreateProfileMutation } from '../queries/profile';
 import { changeLanguage } from '../services/language';
+import { signOut } from '../services/session';
 
 export function CreateProfileScreen() {
   const { t, i18n } = useTranslation();
