@@ -27,16 +27,16 @@ test('acceptance check 10: an offline expense is pending, then reaches the other
   const { page: otherPage } = await openExpensesTab(openApp, tenants[1], space);
   await setOffline(true);
   await addRice(page);
-  await page.getByText('Pending sync').waitFor();
+  await page.getByRole('button', { name: /Rice.*Pending sync/ }).waitFor();
   assert.equal(await otherPage.getByText('Rice').count(), 0);
 
   await setOffline(false);
 
   await otherPage.getByRole('button', { name: /Rice.*you owe ₩5,000/ }).waitFor();
-  await page.getByText('Pending sync').waitFor({ state: 'detached' });
+  await page.getByRole('button', { name: /Rice.*Pending sync/ }).waitFor({ state: 'detached' });
 });
 
-test('keeps the cache and the queue through a cold start without a connection', async () => {
+test('keeps the cache and the outbox through a cold start without a connection', async () => {
   const property = await openNewProperty();
   const { page, setOffline, reload, navigate, space } = property;
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('categoryTotals'));
@@ -44,7 +44,7 @@ test('keeps the cache and the queue through a cold start without a connection', 
   await addRice(page);
   await reload();
   await navigate('Space', { spaceId: space.id, screen: 'Expenses' });
-  await page.getByText('Pending sync').waitFor();
+  await page.getByRole('button', { name: /Rice.*Pending sync/ }).waitFor();
   await setOffline(false);
   await page.getByRole('button', { name: /Rice.*You paid/ }).waitFor();
 

@@ -84,7 +84,7 @@ describe('the Balances tab', () => {
 
     await enqueueExpense(space.id);
 
-    expect(await screen.findByRole('button', { name: /Minjun.*\+₩5,000/ })).toBeOnTheScreen();
+    expect(await screen.findByText('+₩35,000')).toBeOnTheScreen();
     expect(screen.getByText('Includes 1 change that hasn’t synced yet.')).toBeOnTheScreen();
   });
 

@@ -11,8 +11,10 @@ import {
 import {
   addExpense,
   buildExpense,
+  buildExpensePage,
   CREATE_ROUTE,
   DELETE_ROUTE,
+  LIST_ROUTE,
   openExpensesTab,
   RESTORE_ROUTE,
   space,
@@ -61,13 +63,17 @@ describe('totals', () => {
   });
 
   test('the month counts a pending edit in place of the stored amount', async () => {
-    const { setOnline } = await openStoredExpense(buildExpense());
+    const expense = buildExpense();
+    const categoryTotals = [{ category: 'utilities', totalMinor: 60_000 }];
+    const { setOnline } = await openStoredExpense(expense, {
+      [LIST_ROUTE]: buildExpensePage([expense], { ownShareMinor: 30_000, categoryTotals }),
+    });
     await setOnline(false);
     await editExpense('Amount', '8000');
     await pressButton('Back');
 
     expect(await screen.findByText('Utilities ₩8,000')).toBeOnTheScreen();
-    expect(screen.queryByText('₩60,000')).toBeNull();
+    expect(screen.getByText('₩4,000')).toBeOnTheScreen();
   });
 
   test('the month omits a pending deletion and keeps its row', async () => {
@@ -90,7 +96,7 @@ describe('totals', () => {
     api.setRoutes({ [BALANCES_ROUTE]: buildBalances([0, 35_000, 4000, -39_000]) });
     await api.emitEvent({ type: 'expense.changed', spaceId: ledgerSpace.id });
 
-    expect(await screen.findByRole('button', { name: /Minjun.*\+₩4,000/ })).toBeOnTheScreen();
+    expect(await screen.findByText('+₩4,000')).toBeOnTheScreen();
   });
 });
 
@@ -120,9 +126,9 @@ describe('Home', () => {
     await openHomeOffline();
     await enqueueExpense(space.id);
 
-    expect(
-      await screen.findByRole('button', { name: /Mapo House.*₩5,000.*Pending sync/ }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /Pending sync/ })).toHaveTextContent(
+      /Mapo House.*₩5,000/,
+    );
   });
 });
 
@@ -221,10 +227,10 @@ describe('a payment', () => {
     await setOnline(false);
     await recordPayment();
 
-    expect(
-      await screen.findByRole('button', { name: /Ayesha paid you.*Pending sync/ }),
-    ).toBeOnTheScreen();
-    expect(await screen.findByRole('button', { name: /Ayesha.*−₩28,000/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /Pending sync/ })).toHaveTextContent(
+      /Ayesha paid you/,
+    );
+    expect(await screen.findByText('−₩28,000')).toBeOnTheScreen();
   });
 
   test('is never sent after an offline Undo', async () => {
