@@ -1,26 +1,56 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useSettlementPlanQuery } from '../queries/settlementPlan';
+import { listOpenTransfers, useSettlementPlan } from '../queries/settlementPlan';
+import { useDebouncedValue } from './useDebouncedValue';
+
+// The plan and the balances arrive in separate responses, so they disagree briefly after a change.
+const MISMATCH_TOLERANCE_MS = 1000;
+
+/** Takes each receiver's account from `latestPlan`, because an outdated plan is never refetched. */
+function replaceAccounts(plan, latestPlan) {
+  const findAccount = ({ fromMemberId, toMemberId }) =>
+    latestPlan?.transfers.find(
+      (transfer) => transfer.fromMemberId === fromMemberId && transfer.toMemberId === toMemberId,
+    )?.receiverBankDetails;
+  return {
+    ...plan,
+    transfers: plan.transfers.map((transfer) => ({
+      ...transfer,
+      receiverBankDetails: findAccount(transfer),
+    })),
+  };
+}
+
+function getNextState({ plan }, latestPlan) {
+  const isOutdated =
+    Boolean(plan) && listOpenTransfers(plan).length > 0 && plan.id !== latestPlan?.id;
+  return { plan: isOutdated ? replaceAccounts(plan, latestPlan) : latestPlan, isOutdated };
+}
 
 /**
- * Returns the `query` of the settlement plan to display. It follows settlements as they happen, but when the
- * server replaces the plan, it stays (`isOutdated`) until `showLatestPlan` is called: the user may
- * have just sent one of its transfers from a banking app.
+ * Like useSettlementPlan, for a view that the user pays from. When the balances change, the `plan`
+ * stays, with `isOutdated`, until `showLatestPlan` is called: the user may have just sent one of
+ * its transfers from a banking app.
  */
 export function useDisplayedPlan(spaceId) {
-  const query = useSettlementPlanQuery(spaceId);
-  const [displayedPlan, setDisplayedPlan] = useState(undefined);
+  const { plan: latestPlan, isFetching, refetch, applyPayments } = useSettlementPlan(spaceId);
+  const [state, setState] = useState({ plan: undefined, isOutdated: false });
+  const isMismatchLasting = useDebouncedValue(
+    Boolean(state.plan) && !latestPlan,
+    MISMATCH_TOLERANCE_MS,
+  );
 
-  // A cached plan can be old, so it is used only when the first request pauses or fails.
-  const latestPlan = query.isFetching && !query.isFetchedAfterMount ? undefined : query.data;
-  const hasOpenTransfers = displayedPlan !== undefined && displayedPlan.transfers.length > 0;
-  const isOutdated =
-    hasOpenTransfers && latestPlan !== undefined && latestPlan.id !== displayedPlan.id;
-  if (latestPlan && latestPlan !== displayedPlan && !isOutdated) setDisplayedPlan(latestPlan);
+  if (!isFetching || isMismatchLasting) {
+    const nextState = replaceEqualDeep(state, getNextState(state, latestPlan));
+    if (nextState !== state) setState(nextState);
+  }
 
   return {
-    query: { ...query, data: displayedPlan },
-    isOutdated,
-    showLatestPlan: () => setDisplayedPlan(latestPlan),
+    plan: state.plan && applyPayments(state.plan),
+    isOutdated: state.isOutdated,
+    isFetching,
+    refetch,
+    showLatestPlan: () => setState({ plan: latestPlan, isOutdated: false }),
   };
 }

@@ -1,16 +1,21 @@
 import { sumIntegers } from '@hanjip/domain/splits';
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { useCloseSheet } from '../components/form';
+import { PlanProgress } from '../components/settlements/PlanProgress';
 import { SharePlanButton } from '../components/settlements/SharePlanButton';
-import { TransferCard } from '../components/settlements/TransferCard';
+import { TransferRow } from '../components/settlements/TransferRow';
 import { ListSkeleton } from '../components/skeletons';
-import { Banner, Button, EmptyState, QueryState } from '../components/ui';
+import { Banner, Button, Divider, EmptyState, IconButton } from '../components/ui';
 import { useDisplayedPlan } from '../hooks/useDisplayedPlan';
 import { useFormatters } from '../hooks/useFormatters';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useSettleTransfer } from '../hooks/useSettleTransfer';
 import { useOwnBankDetailsQuery } from '../queries/bankDetails';
-import { useCreateSettlementMutation } from '../queries/settlements';
+import { listOpenTransfers } from '../queries/settlementPlan';
 import { Sheet } from './Sheet';
 
 function sortOwnTransfersFirst(transfers, ownMemberId) {
@@ -18,92 +23,145 @@ function sortOwnTransfersFirst(transfers, ownMemberId) {
   return [...transfers].sort((first, second) => isOwn(second) - isOwn(first));
 }
 
+function UnavailableState({ onRetry, onRecordPayment }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <EmptyState
+      illustration={isOnline ? 'error' : 'offline'}
+      title={t('simplify.unavailableTitle')}
+      message={t('simplify.unavailableMessage')}
+      actionLabel={isOnline ? t('common.retry') : undefined}
+      actionIcon="refresh"
+      onAction={onRetry}
+      isCompact
+    >
+      <Button label={t('payments.record')} variant="secondary" onPress={onRecordPayment} />
+    </EmptyState>
+  );
+}
+
 export function SimplifySheet({ household, onClose }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const navigation = useNavigation();
   const { space, ownMember } = household;
-  const { query, isOutdated, showLatestPlan } = useDisplayedPlan(space.id);
-  const settlementMutation = useCreateSettlementMutation(space);
+  const { plan, isOutdated, isFetching, refetch, showLatestPlan } = useDisplayedPlan(space.id);
+  const settleTransfer = useSettleTransfer(space);
   const lacksBankDetails = useOwnBankDetailsQuery(space.id).data?.bankDetails === null;
 
-  const transfers = sortOwnTransfersFirst(query.data?.transfers ?? [], ownMember.id);
+  const transfers = sortOwnTransfersFirst(plan?.transfers ?? [], ownMember.id);
+  const openTransfers = listOpenTransfers({ transfers });
+  const totalCount = transfers.length;
+  const settledCount = totalCount - openTransfers.length;
   const isReceiver = transfers.some(({ toMemberId }) => toMemberId === ownMember.id);
 
-  function openScreen(routeName, params) {
+  const closeAndNavigate = useCloseSheet((routeName, params) => {
     onClose();
     navigation.navigate(routeName, { spaceId: space.id, ...params });
+  });
+
+  async function handleSettle(transfer) {
+    const confirmationParams = await settleTransfer(transfer, { isOutdated });
+    if (confirmationParams) closeAndNavigate('RecordPayment', confirmationParams);
   }
 
-  async function settleTransfer({ id: transferId, fromMemberId, toMemberId, amountMinor }) {
-    const payment = { fromMemberId, toMemberId, amountMinor };
-    try {
-      await settlementMutation.mutateAsync({ id: randomUUID(), transferId, ...payment });
-    } catch (error) {
-      // The mutation shows every other error as a toast.
-      if (error.code === 'transfer_outdated') {
-        openScreen('RecordPayment', { ...payment, isTransferOutdated: true });
-      }
-      if (error.code === 'transfer_already_settled') await query.refetch();
+  function getSubtitle() {
+    if (settledCount > 0) {
+      const counts = { settledCount, totalCount };
+      return plan.isMinimal
+        ? t('simplify.minimalProgress', counts)
+        : t('simplify.progress', counts);
     }
+    const totalMinor = sumIntegers(transfers.map(({ amountMinor }) => amountMinor));
+    const amount = formatMoney(totalMinor, space.currency);
+    return plan.isMinimal
+      ? t('simplify.minimalTotal', { amount })
+      : t('simplify.total', { amount });
   }
 
   function getHeaderProps() {
-    if (transfers.length === 0) return { title: t('simplify.title') };
-    const totalMinor = sumIntegers(transfers.map(({ amountMinor }) => amountMinor));
-    const amount = formatMoney(totalMinor, space.currency);
+    if (totalCount === 0 || isOutdated) return { title: t('simplify.title') };
+    if (openTransfers.length === 0) {
+      return {
+        title: t('simplify.settledTitle'),
+        subtitle: getSubtitle(),
+        headerAction: (
+          <IconButton icon="close" label={t('common.close')} variant="muted" onPress={onClose} />
+        ),
+      };
+    }
     return {
-      title: t('simplify.transferCount', { count: transfers.length }),
-      subtitle: query.data.isMinimal
-        ? t('simplify.minimalTotal', { amount })
-        : t('simplify.total', { amount }),
-      headerAction: <SharePlanButton household={household} transfers={transfers} />,
+      title: t('simplify.remainingCount', { count: openTransfers.length }),
+      subtitle: getSubtitle(),
+      headerAction: <SharePlanButton household={household} transfers={openTransfers} />,
     };
+  }
+
+  function renderContent() {
+    if (!plan && isFetching) return <ListSkeleton rowCount={3} leading="circle" />;
+    if (!plan) {
+      return (
+        <UnavailableState
+          onRetry={refetch}
+          onRecordPayment={() => closeAndNavigate('RecordPayment')}
+        />
+      );
+    }
+    if (totalCount === 0) {
+      return (
+        <EmptyState
+          illustration="balances"
+          title={t('simplify.settledTitle')}
+          message={t('simplify.settledMessage')}
+          actionLabel={t('common.done')}
+          onAction={onClose}
+          isCompact
+        />
+      );
+    }
+    return (
+      <>
+        {isOutdated ? (
+          <Banner
+            tone="warning"
+            icon="update"
+            title={t('simplify.outdatedTitle')}
+            message={t('simplify.outdatedMessage')}
+            actionLabel={t('simplify.showLatest')}
+            onAction={showLatestPlan}
+          />
+        ) : (
+          <PlanProgress settledCount={settledCount} totalCount={totalCount} />
+        )}
+        <View>
+          {transfers.map((transfer, index) => (
+            <Fragment key={transfer.id}>
+              {index > 0 && <Divider />}
+              <TransferRow
+                household={household}
+                transfer={transfer}
+                onSettle={() => handleSettle(transfer)}
+              />
+            </Fragment>
+          ))}
+        </View>
+        {isReceiver && lacksBankDetails && (
+          <Button
+            label={t('bankDetails.addOwn')}
+            icon="bank-outline"
+            variant="text"
+            size="small"
+            onPress={() => closeAndNavigate('BankDetails')}
+          />
+        )}
+      </>
+    );
   }
 
   return (
     <Sheet isOpen onClose={onClose} {...getHeaderProps()}>
-      {isOutdated && (
-        <Banner
-          tone="warning"
-          icon="update"
-          title={t('simplify.outdatedTitle')}
-          message={t('simplify.outdatedMessage')}
-          actionLabel={t('simplify.showLatest')}
-          onAction={showLatestPlan}
-        />
-      )}
-      {transfers.map((transfer) => (
-        <TransferCard
-          key={transfer.id}
-          household={household}
-          transfer={transfer}
-          onSettle={() => settleTransfer(transfer)}
-        />
-      ))}
-      <QueryState query={query} skeleton={<ListSkeleton rowCount={3} leading="circle" />}>
-        {() =>
-          transfers.length === 0 && (
-            <EmptyState
-              illustration="balances"
-              title={t('simplify.settledTitle')}
-              message={t('simplify.settledMessage')}
-              actionLabel={t('common.done')}
-              onAction={onClose}
-              isCompact
-            />
-          )
-        }
-      </QueryState>
-      {isReceiver && lacksBankDetails && (
-        <Button
-          label={t('bankDetails.addOwn')}
-          icon="bank-outline"
-          variant="text"
-          size="small"
-          onPress={() => openScreen('BankDetails')}
-        />
-      )}
+      {renderContent()}
     </Sheet>
   );
 }

@@ -1,13 +1,98 @@
+import { doTransfersSettleBalances } from '@hanjip/domain/simplification';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 
+import { useOutboxEntries } from '../hooks/useOutboxEntries';
 import { apiClient } from '../services/apiClient';
+import { useBalancesQuery } from './balances';
 import { getSpaceQueryKey } from './queryKeys';
+import { useSettlementsQuery } from './settlements';
 
-/** The request is a POST because it can store a plan, but repeating it is as safe as a read. */
-export function useSettlementPlanQuery(spaceId) {
-  return useQuery({
+const EMPTY_PLAN = { id: null, isMinimal: true, transfers: [] };
+
+export function listOpenTransfers(plan) {
+  return plan.transfers.filter(({ status }) => status === 'open');
+}
+
+/** Merges the two lists of the response into one, in which each transfer has a `status`. */
+function buildPlan({ id, isMinimal, transfers, settledTransfers = [] }, { hasCurrentAccounts }) {
+  const buildTransfer = (transfer, status) => ({
+    ...transfer,
+    status,
+    receiverBankDetails: hasCurrentAccounts ? transfer.receiverBankDetails : null,
+  });
+  return {
+    id,
+    isMinimal,
+    transfers: [
+      ...transfers.map((transfer) => buildTransfer(transfer, 'open')),
+      ...settledTransfers.map((transfer) => buildTransfer(transfer, 'settled')),
+    ].sort((first, second) => first.index - second.index),
+  };
+}
+
+function getTransferStatus({ id, status }, { settlements, entries }) {
+  if (status === 'settled' || settlements.some(({ transferId }) => transferId === id)) {
+    return 'settled';
+  }
+  const entry = entries.find(
+    ({ status, operation }) => status !== 'rejected' && operation.request?.transferId === id,
+  );
+  if (!entry) return 'open';
+  return entry.status === 'acknowledged' ? 'settled' : 'pending';
+}
+
+/**
+ * Returns the space's `plan`: `{ id, isMinimal, transfers }`, where a transfer's `status` is 'open',
+ * 'pending' (its payment is in the outbox) or 'settled'. `plan` is undefined unless its open
+ * transfers zero the balances on screen.
+ */
+export function useSettlementPlan(spaceId) {
+  // The request is a POST because it can store a plan, but repeating it is as safe as a read.
+  const planQuery = useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'settlementPlan'),
     queryFn: () => apiClient.post(`/spaces/${spaceId}/settlement-plan`),
     staleTime: 0,
   });
+  const balancesQuery = useBalancesQuery(spaceId);
+  const { data: balances, refetch: refetchBalances } = balancesQuery;
+  const settlementsQuery = useSettlementsQuery(spaceId);
+  const payments = {
+    settlements: settlementsQuery.data?.items ?? [],
+    entries: useOutboxEntries(spaceId),
+  };
+  const queries = [planQuery, balancesQuery, settlementsQuery];
+  const isFetching = queries.some((query) => query.isFetching);
+
+  // The plan is fetched on mount, so the balances that it is checked against must be as recent.
+  useEffect(() => {
+    refetchBalances({ cancelRefetch: false });
+  }, [refetchBalances]);
+
+  // A receiver may have changed their account since a plan was cached.
+  const [cachedAt] = useState(planQuery.dataUpdatedAt);
+  const hasCurrentAccounts = planQuery.dataUpdatedAt !== cachedAt;
+
+  /** Updates the statuses in `plan` from the outbox and the loaded settlements. */
+  function applyPayments(plan) {
+    const transfers = plan.transfers.map((transfer) => ({
+      ...transfer,
+      status: getTransferStatus(transfer, payments),
+    }));
+    return { ...plan, transfers };
+  }
+
+  function getValidPlan() {
+    if (!balances) return undefined;
+    const plan = planQuery.data && applyPayments(buildPlan(planQuery.data, { hasCurrentAccounts }));
+    if (plan && doTransfersSettleBalances(listOpenTransfers(plan), balances)) return plan;
+    return !isFetching && balances.every(({ netMinor }) => netMinor === 0) ? EMPTY_PLAN : undefined;
+  }
+
+  return {
+    plan: getValidPlan(),
+    isFetching,
+    refetch: () => Promise.all(queries.map((query) => query.refetch())),
+    applyPayments,
+  };
 }

@@ -1,3 +1,5 @@
+import { sumIntegers } from '@hanjip/domain/splits';
+
 import { openScreen, openTab, pressButton, waitForText } from '../sceneSteps.js';
 
 const EMPTY_LIST = { items: [], nextCursor: null };
@@ -9,6 +11,52 @@ function openBalances(context, spaceKey) {
 async function openSimplify(context, spaceKey) {
   await openBalances(context, spaceKey);
   await pressButton(context, 'simplify.title');
+}
+
+/** Stubs a plan of three transfers, and the balances that its unsettled ones leave. */
+async function stubPlan({ demo, stubRequests }, { settledCount }) {
+  const { ayesha, minjun, rafi, sita } = demo.members.mapo;
+  const account = { bankName: 'Woori', accountNumber: '1002-345-678901', accountHolder: 'Sita' };
+  const allTransfers = [
+    { fromMemberId: ayesha.id, toMemberId: minjun.id, amountMinor: 10_000 },
+    { fromMemberId: rafi.id, toMemberId: sita.id, amountMinor: 25_000 },
+    {
+      fromMemberId: ayesha.id,
+      toMemberId: sita.id,
+      amountMinor: 5000,
+      receiverBankDetails: account,
+    },
+  ].map((transfer, index) => ({ ...transfer, id: `transfer-${index}`, index }));
+  const transfers = allTransfers.slice(settledCount);
+  const settledTransfers = allTransfers.slice(0, settledCount);
+
+  const sumAmounts = (side, memberId) =>
+    sumIntegers(
+      transfers.map((transfer) => (transfer[side] === memberId ? transfer.amountMinor : 0)),
+    );
+  const items = [ayesha, minjun, rafi, sita].map(({ id: memberId }) => ({
+    memberId,
+    netMinor: sumAmounts('toMemberId', memberId) - sumAmounts('fromMemberId', memberId),
+    paidMinor: 40_000,
+    shareMinor: 40_000,
+    sentMinor: 0,
+    receivedMinor: 0,
+  }));
+  await stubRequests('/balances', { items, nextCursor: null });
+  await stubRequests('/settlement-plan', {
+    id: 'plan',
+    isMinimal: true,
+    transfers,
+    settledTransfers,
+  });
+}
+
+/** Like stubPlan, for an open sheet: reconnecting refetches its queries. */
+async function publishPlan(context, options) {
+  await context.waitUntilSettled();
+  await stubPlan(context, options);
+  await context.setOffline(true);
+  await context.setOffline(false);
 }
 
 async function scrollToPayments(context) {
@@ -61,39 +109,66 @@ export const balanceScenes = [
     show: openBalances,
   },
   { name: 'simplify', account: 'sita', show: openSimplify },
-  {
-    name: 'simplify-bank-details',
-    account: 'ayesha',
-    show: openSimplify,
-  },
+  { name: 'simplify-bank-details', account: 'ayesha', show: openSimplify },
   {
     name: 'simplify-stress',
     account: 'stressTenant',
     show: (context) => openSimplify(context, 'stress'),
   },
   {
-    name: 'simplify-outdated',
-    account: 'sita',
+    name: 'simplify-progress',
+    account: 'ayesha',
+    async show(context) {
+      await stubPlan(context, { settledCount: 1 });
+      await openSimplify(context);
+    },
+  },
+  {
+    name: 'simplify-pending',
+    account: 'ayesha',
     async show(context) {
       await openSimplify(context);
       await context.waitUntilSettled();
-      await context.stubRequests('/settlement-plan', {
-        id: 'newer',
-        isMinimal: true,
-        transfers: [],
-      });
-      // Reconnecting refetches the plan.
       await context.setOffline(true);
-      await context.setOffline(false);
+      await pressButton(context, 'simplify.markSettled');
+    },
+  },
+  {
+    name: 'simplify-complete',
+    account: 'ayesha',
+    async show(context) {
+      await stubPlan(context, { settledCount: 2 });
+      await openSimplify(context);
+      await publishPlan(context, { settledCount: 3 });
+      await waitForText(context, 'simplify.settledTitle');
+    },
+  },
+  {
+    name: 'simplify-outdated',
+    account: 'ayesha',
+    async show(context) {
+      await openSimplify(context);
+      await publishPlan(context, { settledCount: 0 });
       await waitForText(context, 'simplify.outdatedTitle');
+    },
+  },
+  {
+    name: 'simplify-unavailable',
+    account: 'sita',
+    prepare: ({ failRequests }) => failRequests('/settlement-plan'),
+    async show(context) {
+      await openSimplify(context);
+      await waitForText(context, 'simplify.unavailableTitle');
     },
   },
   {
     name: 'simplify-settled',
     account: 'sita',
-    prepare: ({ stubRequests }) =>
-      stubRequests('/settlement-plan', { id: 'empty', isMinimal: true, transfers: [] }),
-    show: openSimplify,
+    async show(context) {
+      await stubPlan(context, { settledCount: 3 });
+      await context.stubRequests('/settlement-plan', { id: 'empty', transfers: [] });
+      await openSimplify(context);
+    },
   },
   {
     name: 'payment-form',
