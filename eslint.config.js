@@ -65,7 +65,7 @@ export default defineConfig([
       'no-restricted-syntax': [
         'error',
         {
-          selector: `CallExpression[callee.object.name='StyleSheet'] Property[key.name=${PHYSICAL_STYLE_PROPERTY}]`,
+          selector: `CallExpression:matches([callee.object.name='StyleSheet'], [callee.name='createThemedStyles']) Property[key.name=${PHYSICAL_STYLE_PROPERTY}]`,
           message: 'Use the start/end property so that the layout mirrors for right-to-left text.',
         },
       ],

@@ -1,15 +1,17 @@
 import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IsInsideSheetContext } from '../components/ui/contexts';
-import { colors, radii, spacing } from '../config/theme';
+import { radii, spacing } from '../config/theme';
+import { createThemedStyles } from '../hooks/useTheme';
 
 // The library's own backdrop, background and handle have accessibility labels in English only.
 function SheetBackdrop({ style, ...backdropProps }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     <BottomSheetBackdrop
       {...backdropProps}
@@ -23,10 +25,12 @@ function SheetBackdrop({ style, ...backdropProps }) {
 }
 
 function SheetBackground({ style }) {
+  const styles = useStyles();
   return <View style={[style, styles.background]} />;
 }
 
 function SheetHandle() {
+  const styles = useStyles();
   return (
     <View style={styles.handle}>
       <View style={styles.handleIndicator} />
@@ -39,6 +43,7 @@ function SheetHandle() {
  * the last rendered content on screen until the closing animation ends.
  */
 export function BaseSheet({ label, onClose, children, ...modalProps }) {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
   const isMountedRef = useRef(false);
@@ -102,7 +107,7 @@ export function BaseSheet({ label, onClose, children, ...modalProps }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.scrim },
   background: {
     pointerEvents: 'none',
@@ -118,4 +123,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.borderStrong,
   },
   dialog: { flex: 1 },
-});
+}));

@@ -7,12 +7,13 @@ import 'dayjs/locale/ur';
 import { addPeriods, getPeriod } from '@hanjip/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import DateTimePicker from 'react-native-ui-datepicker';
 
 import { Button, IconButton, MonthSwitcher, Text } from '../components/ui';
-import { colors, radii } from '../config/theme';
+import { radii } from '../config/theme';
 import { useFormatters } from '../hooks/useFormatters';
+import { createThemedStyles } from '../hooks/useTheme';
 import { getDeviceDate } from '../utils/deviceDate';
 import { Sheet } from './Sheet';
 
@@ -24,6 +25,7 @@ function clampToMinimum(value, min) {
 }
 
 function DayCell({ day, isSelected }) {
+  const styles = useStyles();
   const { formatNumber } = useFormatters();
   return (
     <View
@@ -63,6 +65,7 @@ function renderWeekday(weekday) {
 /** The library draws the grid of one month. Its own header has English-only accessibility labels. */
 function Calendar({ value, minDate, onSelect }) {
   const { t, i18n } = useTranslation();
+  const styles = useStyles();
   const minPeriod = minDate ? getPeriod(minDate) : undefined;
   const [period, setPeriod] = useState(
     getPeriod(clampToMinimum(value || getDeviceDate(), minDate)),
@@ -147,7 +150,7 @@ export function DatePickerSheet({ isOpen, onClose, title, value, onSelect, minDa
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   header: { flexDirection: 'row', alignItems: 'center' },
   monthSwitcher: { flex: 1 },
   day: {
@@ -161,4 +164,4 @@ const styles = StyleSheet.create({
   today: { borderColor: colors.primaryDark },
   selectedDay: { borderColor: colors.primary, backgroundColor: colors.primary },
   disabledDay: { opacity: 0.3 },
-});
+}));

@@ -1,16 +1,18 @@
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ZoomableImage } from '../components/photos/ZoomableImage';
 import { Badge, IconButton } from '../components/ui';
-import { colors, spacing } from '../config/theme';
+import { spacing } from '../config/theme';
 import { useDirection } from '../hooks/useDirection';
+import { createThemedStyles } from '../hooks/useTheme';
 
 export function PhotoViewer({ source, aspectRatio, label, onClose }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const direction = useDirection();
 
@@ -36,8 +38,8 @@ export function PhotoViewer({ source, aspectRatio, label, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({
-  root: { flex: 1, overflow: 'hidden', backgroundColor: colors.text },
+const useStyles = createThemedStyles(({ colors }) => ({
+  root: { flex: 1, overflow: 'hidden', backgroundColor: colors.photoBackdrop },
   closeButton: { position: 'absolute', start: spacing.screen },
   hint: { position: 'absolute', alignSelf: 'center', pointerEvents: 'none' },
-});
+}));

@@ -1,11 +1,12 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState, Icon, ListRow, TextField } from '../components/ui';
-import { colors, radii, spacing } from '../config/theme';
+import { radii, spacing } from '../config/theme';
+import { createThemedStyles } from '../hooks/useTheme';
 import { BaseSheet } from './BaseSheet';
 import { Sheet } from './Sheet';
 import { SheetHeader } from './SheetHeader';
@@ -21,6 +22,7 @@ function filterOptions(options, searchText) {
 }
 
 function OptionRow({ option, isSelected, onPress }) {
+  const styles = useStyles();
   return (
     <ListRow
       role="radio"
@@ -37,6 +39,7 @@ function OptionRow({ option, isSelected, onPress }) {
 
 function SearchableOptions({ title, options, renderOption }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [searchText, setSearchText] = useState('');
 
@@ -120,8 +123,8 @@ export function PickerSheet({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   searchHeader: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
   option: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.md },
   selectedOption: { backgroundColor: colors.primarySoft },
-});
+}));

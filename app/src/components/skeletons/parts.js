@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -8,7 +8,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { colors, radii, sizes, spacing, tones } from '../../config/theme';
+import { radii, sizes, spacing } from '../../config/theme';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { Card, RowGroup } from '../ui';
 
 const LEADING_RADII = { circle: radii.pill, tile: 14 };
@@ -20,6 +21,7 @@ function renderTimes(count, renderElement) {
 /** Pulses its children as one. Reanimated does not start the repetition under reduced motion. */
 export function SkeletonGroup({ children, style }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const opacity = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -40,18 +42,22 @@ export function SkeletonGroup({ children, style }) {
 }
 
 export function SkeletonBlock({ width = '100%', height = 14, radius = 7, style }) {
+  const styles = useStyles();
   return <View style={[styles.block, { width, height, borderRadius: radius }, style]} />;
 }
 
 export function SkeletonSummary({ height = 126 }) {
+  const styles = useStyles();
   return <SkeletonBlock height={height} radius={radii.xl} style={styles.tinted} />;
 }
 
 export function SkeletonHeading() {
+  const styles = useStyles();
   return <SkeletonBlock width="40%" height={16} style={[styles.tinted, styles.heading]} />;
 }
 
 export function SkeletonRows({ rowCount = 3, leading = 'tile', hasTrailing = true }) {
+  const styles = useStyles();
   return (
     <RowGroup>
       {renderTimes(rowCount, (index) => (
@@ -82,6 +88,7 @@ export function SkeletonCard({ lineCount = 3 }) {
 }
 
 export function SkeletonFields({ fieldCount }) {
+  const styles = useStyles();
   return renderTimes(fieldCount, (index) => (
     <View key={index} style={styles.field}>
       <SkeletonBlock width="30%" height={12} />
@@ -90,12 +97,12 @@ export function SkeletonFields({ fieldCount }) {
   ));
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   group: { gap: spacing.md },
   block: { backgroundColor: colors.border },
-  tinted: { backgroundColor: tones.success.border },
+  tinted: { backgroundColor: colors.skeletonTint },
   heading: { marginTop: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   rowLines: { flex: 1, gap: spacing.sm },
   field: { gap: spacing.sm },
-});
+}));

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, tones } from '../../config/theme';
+import { radii } from '../../config/theme';
+import { useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -15,6 +16,7 @@ function getAvatarTone(colorKey) {
 }
 
 export function Avatar({ name, colorKey, size = 40 }) {
+  const { tones } = useTheme();
   const [initial] = [...(name ?? '').trim()];
   const tone = initial ? getAvatarTone(colorKey ?? name) : 'neutral';
 

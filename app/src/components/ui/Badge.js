@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, tones } from '../../config/theme';
+import { radii, spacing } from '../../config/theme';
+import { useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function Badge({ label, tone = 'neutral', icon, style }) {
+  const { tones } = useTheme();
   // The outer row keeps the pill from stretching in a column, without overriding `alignItems`.
   return (
     <View style={[styles.container, style]}>

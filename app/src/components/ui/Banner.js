@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing, tones } from '../../config/theme';
+import { radii, sizes, spacing } from '../../config/theme';
+import { useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextSlot } from './TextSlot';
@@ -16,6 +17,7 @@ export function Banner({
   onAction,
   style,
 }) {
+  const { tones } = useTheme();
   return (
     <View style={[styles.banner, { backgroundColor: tones[tone].background }, style]}>
       {icon ? <Icon name={icon} size={18} color={tone} /> : null}

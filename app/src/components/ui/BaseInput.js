@@ -1,12 +1,14 @@
 import { useContext } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 
-import { colors } from '../../config/theme';
 import { useAdapters } from '../../hooks/useAdapters';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { IsInsideSheetContext } from './contexts';
 
 /** An unstyled input. Inside a sheet it is the sheet's input, which lifts it above the keyboard. */
 export function BaseInput({ onFocus, onBlur, onFocusChange, style, ...inputProps }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { SheetTextInput } = useAdapters();
   const Input = useContext(IsInsideSheetContext) ? SheetTextInput : TextInput;
 
@@ -34,7 +36,7 @@ export function BaseInput({ onFocus, onBlur, onFocusChange, style, ...inputProps
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   input: {
     minWidth: 0,
     padding: 0,
@@ -43,4 +45,4 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-});
+}));

@@ -1,27 +1,30 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { colors, getColor, radii, sizes, spacing, tones } from '../../config/theme';
+import { radii, sizes, spacing } from '../../config/theme';
 import { usePendingAction } from '../../hooks/usePendingAction';
+import { useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
-  primary: { backgroundColor: colors.primary, color: 'onPrimary' },
-  secondary: { backgroundColor: colors.primarySoft, color: 'primaryDark' },
-  neutral: { backgroundColor: colors.surfaceMuted, color: 'text' },
-  danger: { backgroundColor: colors.danger, color: 'onDark' },
-  dangerSoft: { backgroundColor: tones.danger.background, color: 'danger' },
-  text: { backgroundColor: colors.transparent, color: 'primaryDark' },
-  dangerText: { backgroundColor: colors.transparent, color: 'danger' },
-  onDark: { backgroundColor: colors.onDarkOverlay, color: 'onDark' },
+  primary: { fill: 'primary', color: 'onPrimary' },
+  secondary: { fill: 'primarySoft', color: 'primaryDark' },
+  neutral: { fill: 'surfaceMuted', color: 'text' },
+  danger: { fill: 'dangerFill', color: 'onDark' },
+  dangerSoft: { fill: 'dangerSoft', color: 'danger' },
+  text: { fill: 'transparent', color: 'primaryDark' },
+  dangerText: { fill: 'transparent', color: 'danger' },
+  onDark: { fill: 'onDarkOverlay', color: 'onDark' },
 };
 
 function getAppearance(variant, isDisabled) {
   const appearance = VARIANTS[variant];
   if (!isDisabled) return appearance;
-  const isFilled = appearance.backgroundColor !== colors.transparent;
-  return { backgroundColor: isFilled ? colors.border : colors.transparent, color: 'textSecondary' };
+  return {
+    fill: appearance.fill === 'transparent' ? 'transparent' : 'border',
+    color: 'textSecondary',
+  };
 }
 
 /** While a promise returned by `onPress` is pending, the button is busy and ignores presses. */
@@ -36,9 +39,10 @@ export function Button({
   style,
   ...pressableProps
 }) {
+  const { colors, getColor } = useTheme();
   const { isPending, runAction } = usePendingAction(onPress);
   const isInProgress = isBusy || isPending;
-  const { backgroundColor, color } = getAppearance(variant, isDisabled && !isInProgress);
+  const { fill, color } = getAppearance(variant, isDisabled && !isInProgress);
 
   return (
     <Touchable
@@ -47,7 +51,7 @@ export function Button({
       disabled={isDisabled || isInProgress}
       onPress={runAction}
       {...pressableProps}
-      style={[styles.button, styles[size], { backgroundColor }, style]}
+      style={[styles.button, styles[size], { backgroundColor: colors[fill] }, style]}
     >
       <View style={[styles.content, isInProgress && styles.hidden]}>
         {icon ? <Icon name={icon} size={20} color={color} /> : null}

@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radii, shadows, spacing, tones } from '../../config/theme';
+import { radii, spacing } from '../../config/theme';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { Touchable } from './Touchable';
 
 export function Card({ variant = 'surface', tone, padding = spacing.lg, style, ...viewProps }) {
+  const { tones } = useTheme();
+  const styles = useStyles();
   const Container = viewProps.onPress ? Touchable : View;
   return (
     <Container
@@ -19,9 +22,9 @@ export function Card({ variant = 'surface', tone, padding = spacing.lg, style, .
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   card: { borderRadius: radii.lg, gap: spacing.md },
   surface: { backgroundColor: colors.surface, ...shadows.card },
   outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   tinted: { backgroundColor: colors.background },
-});
+}));

@@ -1,33 +1,31 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../config/theme';
+import { radii, sizes, spacing } from '../../config/theme';
+import { useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const APPEARANCES = {
   muted: {
-    idle: { backgroundColor: colors.surfaceMuted, borderColor: colors.surfaceMuted, color: 'text' },
-    selected: {
-      backgroundColor: colors.primarySoft,
-      borderColor: colors.primary,
-      color: 'primaryDark',
-    },
+    idle: { fill: 'surfaceMuted', border: 'surfaceMuted', color: 'text' },
+    selected: { fill: 'primarySoft', border: 'primary', color: 'primaryDark' },
   },
   surface: {
-    idle: { backgroundColor: colors.surface, borderColor: colors.surface, color: 'text' },
-    selected: { backgroundColor: colors.primary, borderColor: colors.primary, color: 'onPrimary' },
+    idle: { fill: 'surface', border: 'surface', color: 'text' },
+    selected: { fill: 'primary', border: 'primary', color: 'onPrimary' },
   },
 };
 
 export function Chip({ variant = 'muted', label, icon, isSelected = false, ...pressableProps }) {
-  const { color, ...chipColors } = APPEARANCES[variant][isSelected ? 'selected' : 'idle'];
+  const { colors } = useTheme();
+  const { fill, border, color } = APPEARANCES[variant][isSelected ? 'selected' : 'idle'];
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       {...pressableProps}
-      style={[styles.chip, chipColors]}
+      style={[styles.chip, { backgroundColor: colors[fill], borderColor: colors[border] }]}
     >
       {icon ? <Icon name={icon} size={16} color={color} /> : null}
       <Text variant="label" color={color} style={styles.label}>

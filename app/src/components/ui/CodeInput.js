@@ -2,8 +2,9 @@ import { normalizeDigits } from '@hanjip/domain/money';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing, tones } from '../../config/theme';
+import { radii, sizes, spacing } from '../../config/theme';
 import { useDirection } from '../../hooks/useDirection';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { BaseInput } from './BaseInput';
 import { Field } from './Field';
 import { Text } from './Text';
@@ -44,6 +45,7 @@ export function CodeInput({
   error,
   ...inputProps
 }) {
+  const styles = useStyles();
   const isRightToLeft = useDirection() === 'rtl';
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? value.length : -1;
@@ -108,7 +110,7 @@ export function CodeInput({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, tones }) => ({
   row: { flexDirection: 'row' },
   reversed: { flexDirection: 'row-reverse' },
   groups: { gap: spacing.lg },
@@ -127,4 +129,4 @@ const styles = StyleSheet.create({
   invalidBox: { borderColor: colors.danger, backgroundColor: colors.surface },
   // iOS delivers no touches to a view whose opacity is below 0.01.
   input: { opacity: 0.02, color: colors.transparent },
-});
+}));

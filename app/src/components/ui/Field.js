@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../config/theme';
+import { radii, sizes, spacing } from '../../config/theme';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { FieldError } from './FieldError';
 import { TextSlot } from './TextSlot';
 
@@ -27,7 +28,7 @@ export function Field({ label, hint, error, counter, children, style }) {
 }
 
 /** The box that TextField and SelectField draw around their value. */
-export const fieldBoxStyles = StyleSheet.create({
+export const useFieldBoxStyles = createThemedStyles(({ colors }) => ({
   box: {
     minHeight: sizes.control,
     flexDirection: 'row',
@@ -42,7 +43,7 @@ export const fieldBoxStyles = StyleSheet.create({
   focused: { borderColor: colors.primaryDark, backgroundColor: colors.surface },
   invalid: { borderColor: colors.danger },
   disabled: { opacity: 0.6 },
-});
+}));
 
 const styles = StyleSheet.create({
   field: { gap: 6 },

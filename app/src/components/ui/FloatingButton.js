@@ -1,13 +1,13 @@
-import { StyleSheet } from 'react-native';
-
-import { radii, shadows } from '../../config/theme';
+import { radii } from '../../config/theme';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { Button } from './Button';
 
 /** The main action of a screen. Screen positions it through its `floatingButton` prop. */
 export function FloatingButton({ icon = 'plus', ...buttonProps }) {
+  const styles = useStyles();
   return <Button icon={icon} {...buttonProps} style={styles.button} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ shadows }) => ({
   button: { maxWidth: '100%', borderRadius: radii.pill, ...shadows.floating },
-});
+}));

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, spacing } from '../../config/theme';
+import { spacing } from '../../config/theme';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -13,6 +14,7 @@ const FIELD_CLEARANCE = 56;
 
 /** A form whose `footer` rides on the keyboard, with the focused field scrolled above both. */
 export function FormScreen({ title, subtitle, actions, onBack, onClose, footer, children }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -49,7 +51,7 @@ export function FormScreen({ title, subtitle, actions, onBack, onClose, footer, 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   content: {
     flexGrow: 1,
@@ -67,4 +69,4 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-});
+}));

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NUMERIC_FONT_FAMILIES } from '../../config/fonts';
-import { colors, sizes, spacing } from '../../config/theme';
+import { sizes, spacing } from '../../config/theme';
 import { useDirection } from '../../hooks/useDirection';
 import { estimateAmountWidth } from '../../utils/estimateAmountWidth';
 import { BaseInput } from './BaseInput';
@@ -39,7 +39,6 @@ export function HeroAmountInput({ label, symbol, value, placeholder = '0', error
           allowFontScaling={false}
           value={value}
           placeholder={placeholder}
-          placeholderTextColor={colors.textSecondary}
           {...inputProps}
           style={[styles.input, { fontSize, width: valueWidthInEm * fontSize + spacing.sm }]}
         />

@@ -1,14 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radii, sizes } from '../../config/theme';
+import { radii, sizes } from '../../config/theme';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-const BACKGROUND_COLORS = {
-  surface: colors.surface,
-  muted: colors.surfaceMuted,
-  plain: colors.transparent,
-  primary: colors.primary,
+const FILLS = {
+  surface: 'surface',
+  muted: 'surfaceMuted',
+  plain: 'transparent',
+  primary: 'primary',
 };
 
 export function IconButton({
@@ -20,6 +21,8 @@ export function IconButton({
   style,
   ...pressableProps
 }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
@@ -27,7 +30,7 @@ export function IconButton({
       {...pressableProps}
       style={[
         styles.button,
-        { backgroundColor: BACKGROUND_COLORS[variant] },
+        { backgroundColor: colors[FILLS[variant]] },
         isDisabled && styles.disabled,
         style,
       ]}
@@ -38,7 +41,7 @@ export function IconButton({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
@@ -58,4 +61,4 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
     backgroundColor: colors.notification,
   },
-});
+}));

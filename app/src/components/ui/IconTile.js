@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, tones } from '../../config/theme';
+import { useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 
 export function IconTile({ icon, tone = 'success', size = 44, style }) {
+  const { colors, tones } = useTheme();
   const isSurface = tone === 'surface';
   const backgroundColor = isSurface ? colors.surface : tones[tone].background;
   return (

@@ -1,30 +1,47 @@
 import { View } from 'react-native';
 import Svg, { Circle, Ellipse, G } from 'react-native-svg';
 
-import { ChatArt, FeedArt, HomeArt, MaintenanceArt } from './illustrations/householdArt';
-import { BalancesArt, BillsArt, DepositsArt, ExpensesArt, RentArt } from './illustrations/moneyArt';
-import { palette } from './illustrations/palette';
-import { ErrorArt, InboxArt, OfflineArt, SearchArt } from './illustrations/statusArt';
+import { useTheme } from '../../hooks/useTheme';
+import {
+  ChatDrawing,
+  FeedDrawing,
+  HomeDrawing,
+  MaintenanceDrawing,
+} from './illustrations/homeIllustrations';
+import {
+  BalancesDrawing,
+  BillsDrawing,
+  DepositsDrawing,
+  ExpensesDrawing,
+  RentDrawing,
+} from './illustrations/moneyIllustrations';
+import {
+  ErrorDrawing,
+  InboxDrawing,
+  OfflineDrawing,
+  SearchDrawing,
+} from './illustrations/statusIllustrations';
 
-const ART_BY_NAME = {
-  balances: BalancesArt,
-  bills: BillsArt,
-  chat: ChatArt,
-  deposits: DepositsArt,
-  error: ErrorArt,
-  expenses: ExpensesArt,
-  feed: FeedArt,
-  home: HomeArt,
-  inbox: InboxArt,
-  maintenance: MaintenanceArt,
-  offline: OfflineArt,
-  rent: RentArt,
-  search: SearchArt,
+const DRAWINGS_BY_NAME = {
+  balances: BalancesDrawing,
+  bills: BillsDrawing,
+  chat: ChatDrawing,
+  deposits: DepositsDrawing,
+  error: ErrorDrawing,
+  expenses: ExpensesDrawing,
+  feed: FeedDrawing,
+  home: HomeDrawing,
+  inbox: InboxDrawing,
+  maintenance: MaintenanceDrawing,
+  offline: OfflineDrawing,
+  rent: RentDrawing,
+  search: SearchDrawing,
 };
 
-/** A decorative drawing. All art shares a 200 by 160 canvas, the backdrop and the outline. */
+/** A decorative drawing. All drawings share a 200 by 160 canvas, the backdrop and the outline. */
 export function Illustration({ name, width = 180, style }) {
-  const Art = ART_BY_NAME[name];
+  const { illustrationPalette: palette } = useTheme();
+  const Drawing = DRAWINGS_BY_NAME[name];
   return (
     <View aria-hidden style={style}>
       <Svg width={width} height={width * 0.8} viewBox="0 0 200 160">
@@ -42,7 +59,7 @@ export function Illustration({ name, width = 180, style }) {
           strokeLinecap="round"
           strokeLinejoin="round"
         >
-          <Art />
+          <Drawing palette={palette} />
         </G>
       </Svg>
     </View>

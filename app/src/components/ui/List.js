@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useContext, useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
-import { colors, radii, spacing } from '../../config/theme';
+import { radii, spacing } from '../../config/theme';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { Button } from './Button';
 import { ScreenLayoutContext } from './contexts';
 import { Divider } from './Divider';
@@ -49,6 +50,7 @@ function Cell({ ref, onLayout, style, children }) {
 }
 
 function JoinedRow({ isFirst, isLast, children }) {
+  const styles = useStyles();
   return (
     <View
       style={[
@@ -65,6 +67,7 @@ function JoinedRow({ isFirst, isLast, children }) {
 
 function NextPageStatus({ query }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   if (query.isFetchingNextPage) {
     return <ActivityIndicator aria-label={t('common.loading')} color={colors.primaryDark} />;
   }
@@ -88,6 +91,7 @@ export function List({
   onRefresh = query?.refetch,
   ...listProps
 }) {
+  const styles = useStyles();
   const { bottomPadding } = useContext(ScreenLayoutContext);
   const listRef = useRef(null);
   const isEmpty = items.length === 0;
@@ -157,7 +161,7 @@ export function List({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   content: { paddingHorizontal: spacing.screen },
   expanded: { flexGrow: 1 },
   stack: { gap: spacing.md },
@@ -167,4 +171,4 @@ const styles = StyleSheet.create({
   overlappingRow: { paddingBottom: 1, marginBottom: -1 },
   firstRow: { paddingTop: 2, borderTopStartRadius: radii.lg, borderTopEndRadius: radii.lg },
   lastRow: { paddingBottom: 2, borderBottomStartRadius: radii.lg, borderBottomEndRadius: radii.lg },
-});
+}));

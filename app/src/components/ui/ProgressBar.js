@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, getColor, radii } from '../../config/theme';
+import { radii } from '../../config/theme';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { clampProgress } from '../../utils/clampProgress';
 
 /** Without `label` the bar is decorative, and screen readers skip it. */
 export function ProgressBar({ progress, color = 'primary', label, height = 6, style }) {
+  const { getColor } = useTheme();
+  const styles = useStyles();
   const percentage = Math.round(clampProgress(progress) * 100);
   const accessibilityProps = label && {
     accessible: true,
@@ -22,7 +25,7 @@ export function ProgressBar({ progress, color = 'primary', label, height = 6, st
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.surfaceMuted },
   fill: { borderRadius: radii.pill },
-});
+}));

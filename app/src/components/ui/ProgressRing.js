@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { colors } from '../../config/theme';
+import { useTheme } from '../../hooks/useTheme';
 import { clampProgress } from '../../utils/clampProgress';
 import { Text } from './Text';
 
@@ -9,6 +9,7 @@ export const PROGRESS_RING_SIZE = 80;
 const STROKE_WIDTH = 9;
 
 export function ProgressRing({ progress, label }) {
+  const { colors } = useTheme();
   const radius = (PROGRESS_RING_SIZE - STROKE_WIDTH) / 2;
   const circumference = 2 * Math.PI * radius;
   const arcLength = clampProgress(progress) * circumference;

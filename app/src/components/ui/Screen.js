@@ -3,7 +3,8 @@ import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, sizes, spacing } from '../../config/theme';
+import { sizes, spacing } from '../../config/theme';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { ScreenLayoutContext } from './contexts';
 import { OfflineBanner } from './OfflineBanner';
 import { PullToRefresh } from './PullToRefresh';
@@ -28,6 +29,7 @@ export function Screen({
   hasTabBar = false,
   children,
 }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const bottomInset = isTab || hasTabBar ? 0 : insets.bottom;
@@ -77,7 +79,7 @@ export function Screen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   screen: { flex: 1, backgroundColor: colors.background },
   scrollContent: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen },
@@ -95,4 +97,4 @@ const styles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.borderStrong,
   },
-});
+}));

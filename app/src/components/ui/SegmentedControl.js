@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../config/theme';
+import { radii, sizes, spacing } from '../../config/theme';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export function SegmentedControl({ options, value, onChange, label, variant = 'muted', style }) {
+  const styles = useStyles();
   return (
     <View role="tablist" aria-label={label} style={[styles.track, styles[variant], style]}>
       {options.map((option) => {
@@ -31,7 +33,7 @@ export function SegmentedControl({ options, value, onChange, label, variant = 'm
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   track: { flexDirection: 'row', padding: 3, borderRadius: radii.md },
   muted: { backgroundColor: colors.surfaceMuted },
   surface: { backgroundColor: colors.surface },
@@ -43,4 +45,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.md - 3,
   },
   selected: { backgroundColor: colors.primary },
-});
+}));

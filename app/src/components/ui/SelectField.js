@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../config/theme';
-import { Field, fieldBoxStyles } from './Field';
+import { Field, useFieldBoxStyles } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -21,6 +21,7 @@ export function SelectField({
   hasChevron = true,
   style,
 }) {
+  const fieldBoxStyles = useFieldBoxStyles();
   const displayText = value || placeholder;
   return (
     <Field label={!isLabelHidden && label} hint={hint} error={error} style={style}>

@@ -1,7 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radii, spacing } from '../../config/theme';
+import { radii, spacing } from '../../config/theme';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { Amount } from './Amount';
 import { PROGRESS_RING_SIZE } from './ProgressRing';
 import { TextSlot } from './TextSlot';
@@ -19,9 +20,11 @@ export function SummaryCard({
   actions,
   children,
 }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <LinearGradient
-      colors={[colors.primaryDark, colors.primaryDarker]}
+      colors={[colors.summaryStart, colors.summaryEnd]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
       style={styles.card}
@@ -52,7 +55,7 @@ export function SummaryCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   card: { borderRadius: radii.xl, padding: spacing.xl, gap: spacing.lg, overflow: 'hidden' },
   circle: {
     position: 'absolute',
@@ -61,9 +64,9 @@ const styles = StyleSheet.create({
     width: 190,
     height: 190,
     borderRadius: radii.pill,
-    backgroundColor: colors.onDarkGlow,
+    backgroundColor: colors.summaryGlow,
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   figures: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});
+}));

@@ -1,11 +1,12 @@
 import { StyleSheet, Switch, View } from 'react-native';
 
-import { colors } from '../../config/theme';
+import { useTheme } from '../../hooks/useTheme';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 
 /** The whole row is the control; the Switch only displays `value`. */
 export function SwitchRow({ label, description, icon, tone, value, onChange }) {
+  const { colors } = useTheme();
   return (
     <ListRow
       role="switch"
@@ -20,7 +21,7 @@ export function SwitchRow({ label, description, icon, tone, value, onChange }) {
         <View aria-hidden style={styles.indicator}>
           <Switch
             value={value}
-            thumbColor={colors.surface}
+            thumbColor={colors.switchThumb}
             trackColor={{ false: colors.borderStrong, true: colors.primary }}
             ios_backgroundColor={colors.borderStrong}
           />

@@ -2,8 +2,9 @@ import { CommonActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../config/theme';
+import { radii, sizes, spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,6 +13,7 @@ const MAX_BADGE_COUNT = 99;
 
 function Tab({ title, iconName, badgeCount, isSelected, onPress }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatNumber } = useFormatters();
   const color = isSelected ? 'primaryDark' : 'textSecondary';
 
@@ -56,6 +58,7 @@ function Tab({ title, iconName, badgeCount, isSelected, onPress }) {
 
 /** The `tabBar` of a bottom-tabs navigator. `options.tabBarBadge` is an unread count. */
 export function TabBar({ state, descriptors, navigation, insets }) {
+  const styles = useStyles();
   function selectTab(route) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (event.defaultPrevented) return;
@@ -84,7 +87,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     paddingTop: spacing.sm,
@@ -109,7 +112,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
-    backgroundColor: colors.danger,
+    backgroundColor: colors.dangerFill,
   },
   badgeText: { lineHeight: 18 },
-});
+}));

@@ -1,9 +1,10 @@
-import { Text as NativeText, PixelRatio, StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet, Text as NativeText } from 'react-native';
 
 import { NUMERIC_FONT_FAMILIES } from '../../config/fonts';
-import { getColor, textVariants } from '../../config/theme';
+import { textVariants } from '../../config/theme';
 import { useDirection } from '../../hooks/useDirection';
 import { useTextStyle } from '../../hooks/useTextStyle';
+import { useTheme } from '../../hooks/useTheme';
 import { getTextAlignmentStyle } from '../../utils/textAlignment';
 import { getWritingDirection, markWritingDirection } from '../../utils/writingDirection';
 
@@ -47,6 +48,7 @@ export function Text({
   children,
   ...textProps
 }) {
+  const { getColor } = useTheme();
   const layoutDirection = useDirection();
   const textStyle = useTextStyle(variant, language);
   const { weight } = textVariants[variant];

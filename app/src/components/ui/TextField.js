@@ -10,7 +10,7 @@ import { useTextStyle } from '../../hooks/useTextStyle';
 import { getTextAlignmentStyle } from '../../utils/textAlignment';
 import { getWritingDirection } from '../../utils/writingDirection';
 import { BaseInput } from './BaseInput';
-import { Field, fieldBoxStyles } from './Field';
+import { Field, useFieldBoxStyles } from './Field';
 import { Icon } from './Icon';
 import { TextSlot } from './TextSlot';
 
@@ -30,6 +30,7 @@ export function TextField({
   ...inputProps
 }) {
   const { t } = useTranslation();
+  const fieldBoxStyles = useFieldBoxStyles();
   const { formatNumber } = useFormatters();
   const layoutDirection = useDirection();
   const { fontFamily, fontSize } = useTextStyle('body');

@@ -1,13 +1,15 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
-import { colors, radii, shadows, sizes, spacing } from '../../config/theme';
+import { radii, sizes, spacing } from '../../config/theme';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextSlot } from './TextSlot';
 import { Touchable } from './Touchable';
 
 function ToastMessage({ icon, iconColor, text1, props, isVisible, hide }) {
+  const styles = useStyles();
   useEffect(() => {
     if (isVisible) AccessibilityInfo.announceForAccessibility(text1);
   }, [isVisible, text1]);
@@ -41,7 +43,7 @@ export const TOAST_CONFIG = {
   error: (toast) => <ToastMessage icon="alert-circle" iconColor="negativeBar" {...toast} />,
 };
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   toast: {
     alignSelf: 'stretch',
     minHeight: sizes.control,
@@ -51,9 +53,9 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.screen,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.md,
-    backgroundColor: colors.text,
+    backgroundColor: colors.toast,
     ...shadows.card,
   },
   body: { flex: 1, paddingVertical: spacing.md },
   action: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
-});
+}));
