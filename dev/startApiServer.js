@@ -30,8 +30,8 @@ export async function startApiServer({
     limits: LIMITS,
     ...dependencies,
   });
-  const requestListener = express().use(cors()).use(server.app);
-  const boundPort = await server.listen({ port, host, requestListener });
+  const corsApp = express().use(cors()).use(server.app);
+  const boundPort = await server.attach(corsApp.listen(port, host));
 
   return {
     url: `http://127.0.0.1:${boundPort}`,

@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import { startPushWorker } from './features/notifications/pushDelivery.js';
 import { createApp } from './http/createApp.js';
 import { drainHttpServer } from './http/drainHttpServer.js';
@@ -44,17 +43,16 @@ export async function createServer({
     jobQueue: await startJobQueue(pool, logger),
   };
   await startPushWorker(context);
-  const app = createApp(context, trustProxy);
-  const httpServer = http.createServer();
-  const realtime = await startRealtime(context, httpServer);
+  const realtime = await startRealtime(context);
+  let attachedServer;
 
   return {
-    app,
+    app: createApp(context, trustProxy),
     context,
 
-    /** Resolves with the bound port. `requestListener` may wrap `app` in further middleware. */
-    async listen({ port, host, requestListener = app }) {
-      httpServer.on('request', requestListener).listen({ port, host });
+    /** Serves WebSockets on `httpServer`, the result of `app.listen()`. Resolves with its port. */
+    async attach(httpServer) {
+      attachedServer = httpServer.on('upgrade', realtime.handleUpgrade);
       await once(httpServer, 'listening');
       return httpServer.address().port;
     },
@@ -65,7 +63,7 @@ export async function createServer({
 
     /** Stops accepting connections, and waits for the requests and jobs in progress. */
     async close() {
-      await Promise.all([drainHttpServer(httpServer), realtime.close()]);
+      await Promise.all([drainHttpServer(attachedServer), realtime.close()]);
       await stopJobQueue(context.jobQueue);
     },
   };

@@ -70,7 +70,7 @@ async function runServer() {
     limits: { requestsPerMinute: config.requestsPerMinute },
   });
   const stopSignal = waitForStopSignal();
-  const port = await attributeErrors('PORT', () => server.listen({ port: config.port }));
+  const port = await attributeErrors('PORT', () => server.attach(server.app.listen(config.port)));
   await server.startSchedule();
   logger.info({ port }, 'Server is listening');
 

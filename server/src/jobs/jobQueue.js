@@ -32,7 +32,7 @@ export function stopJobQueue(jobQueue) {
 }
 
 /** Inserts pg-boss `jobs` (`{ name, data, ...options }`), which run only if `transaction` commits. */
-export function enqueueJobs(context, transaction, jobs) {
+export function enqueueJobs(transaction, context, jobs) {
   // queryRows prepares pg-boss's statement, which takes longer to plan than to run.
   const db = {
     executeSql: async (sql, values) => ({ rows: await queryRows(transaction, sql, values) }),

@@ -25,7 +25,7 @@ function startHeartbeat(socketServer, intervalMs) {
 }
 
 /** Serves WebSockets at /api/realtime, and forwards the events that any instance publishes. */
-export async function startRealtime(context, httpServer) {
+export async function startRealtime(context) {
   const hub = createHub();
   const socketServer = new WebSocketServer({
     noServer: true,
@@ -34,11 +34,6 @@ export async function startRealtime(context, httpServer) {
     closeTimeout: CLOSE_HANDSHAKE_TIMEOUT_MS,
   });
   socketServer.on('connection', (socket) => handleConnection(context, hub, socket));
-  httpServer.on('upgrade', (request, stream, head) => {
-    socketServer.handleUpgrade(request, stream, head, (socket) => {
-      socketServer.emit('connection', socket);
-    });
-  });
 
   function closeSockets(closeCode) {
     socketServer.clients.forEach((socket) => socket.close(closeCode));
@@ -52,6 +47,12 @@ export async function startRealtime(context, httpServer) {
   const heartbeatTimer = startHeartbeat(socketServer, context.limits.heartbeatIntervalMs);
 
   return {
+    handleUpgrade(request, stream, head) {
+      socketServer.handleUpgrade(request, stream, head, (socket) => {
+        socketServer.emit('connection', socket);
+      });
+    },
+
     async close() {
       clearInterval(heartbeatTimer);
       socketServer.close();

@@ -20,7 +20,7 @@ async function countSignInCodes() {
 test('enqueues a job only if its transaction commits', async () => {
   const { context, pool } = server;
   await context.jobQueue.createQueue('example');
-  const enqueueJob = (transaction) => enqueueJobs(context, transaction, [{ name: 'example' }]);
+  const enqueueJob = (transaction) => enqueueJobs(transaction, context, [{ name: 'example' }]);
 
   await withTransaction(pool, enqueueJob);
   const failedWrite = withTransaction(pool, async (transaction) => {

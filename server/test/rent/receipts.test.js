@@ -4,7 +4,7 @@ import { readdir } from 'node:fs/promises';
 import { describe, test } from 'node:test';
 import { MAX_RECEIPTS_PER_CHARGE } from '@hanjip/domain/rentCharges';
 import sharp from 'sharp';
-import { deleteUnverifiedReceipts } from '../../src/features/receipts/receiptQueries.js';
+import { deleteUnverifiedReceipts } from '../../src/features/rent/receiptQueries.js';
 import { getBody } from '../support/apiClient.js';
 import { assertError } from '../support/assertions.js';
 import { setSeoulTime } from '../support/clock.js';

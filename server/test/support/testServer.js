@@ -26,7 +26,7 @@ const TEST_LIMITS = {
 async function startServerInstance({ databaseUrl, databaseTimeoutMs, limits, ...options }) {
   const pool = createPool(databaseUrl, options.logger, databaseTimeoutMs);
   const instance = await createServer({ ...options, pool, limits: { ...TEST_LIMITS, ...limits } });
-  const port = await instance.listen({ port: 0, host: HOST });
+  const port = await instance.attach(instance.app.listen(0, HOST));
   const url = `http://${HOST}:${port}`;
   let closing;
   return {

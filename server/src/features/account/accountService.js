@@ -5,7 +5,7 @@ import { endAccountSessions } from '../auth/authService.js';
 import { deleteBankDetails, eraseRentAccounts } from '../bankDetails/bankDetailsQueries.js';
 import { departMember, listDepartureBlockers } from '../members/departureService.js';
 import { deleteUnreferencedPhotos } from '../photos/orphanedPhotos.js';
-import { deleteUnverifiedReceipts } from '../receipts/receiptQueries.js';
+import { deleteUnverifiedReceipts } from '../rent/receiptQueries.js';
 import { generateChargesForSpaces } from '../rent/chargeGeneration.js';
 import { deleteSpaceRow } from '../spaces/spaceQueries.js';
 import {
@@ -36,14 +36,14 @@ export async function listDeletionBlockers(database, profileId) {
 }
 
 /** Departs from the space, or deletes it if no other account could open it afterwards. */
-async function endMembership(context, transaction, membership) {
+async function endMembership(transaction, context, membership) {
   const { memberId, spaceId, isActive, hasOtherAccounts } = membership;
   await deleteBankDetails(transaction, memberId);
   if (!isActive) {
     // The space's history still shows the name that this deletion removes.
     await publishEvent(transaction, { type: 'member.changed', spaceId });
   } else if (hasOtherAccounts) {
-    await departMember(context, transaction, { space: { id: spaceId }, memberId });
+    await departMember(transaction, context, { space: { id: spaceId }, memberId });
   } else {
     await deleteSpaceRow(transaction, spaceId);
   }
@@ -87,7 +87,7 @@ export async function deleteAccount(context, profile) {
       await publishEvent(transaction, { type: 'space.changed', spaceId });
     }
     for (const membership of memberships) {
-      await endMembership(context, transaction, membership);
+      await endMembership(transaction, context, membership);
     }
     await deleteProfileNotifications(transaction, profile.id);
     await endAccountSessions(transaction, profile.email);

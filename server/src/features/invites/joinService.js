@@ -81,7 +81,7 @@ export function previewInvite(context, caller, inviteCode) {
   });
 }
 
-async function joinSpace(context, transaction, { invite, profileId, now }) {
+async function joinSpace(transaction, context, { invite, profileId, now }) {
   const { spaceId, guestMemberId, monthlyRentMinor, depositAgreedMinor, startDate } = invite;
   const member = await addAccountMember(transaction, {
     spaceId,
@@ -121,7 +121,7 @@ export function acceptInvite(context, caller, inviteCode) {
       }
       const now = context.clock.now();
       await assertJoinable(transaction, { invite, ownMember, now });
-      const member = await joinSpace(context, transaction, { invite, profileId, now });
+      const member = await joinSpace(transaction, context, { invite, profileId, now });
       return { resource: member, isCreated: true };
     }),
   );

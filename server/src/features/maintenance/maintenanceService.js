@@ -51,7 +51,7 @@ export function createRequest(context, membership, input, files) {
 
         findStored: () =>
           findOwnRequest(transaction, { id: input.id, memberId: membership.member.id }),
-        create: () => storeRequest(context, transaction, membership, { ...input, fileNames }),
+        create: () => storeRequest(transaction, context, membership, { ...input, fileNames }),
       }),
     ),
   );
@@ -66,7 +66,7 @@ export function createUpdate(context, membership, requestId, input) {
       input,
 
       findStored: () => findUpdate(transaction, { id: input.id, requestId }),
-      create: () => storeUpdate(context, transaction, lockedMembership, request, input),
+      create: () => storeUpdate(transaction, context, lockedMembership, request, input),
     });
   });
 }
@@ -79,7 +79,7 @@ async function getVisibleRequest(database, { space, member }, requestId) {
   return request;
 }
 
-async function storeRequest(context, transaction, { space, member }, input) {
+async function storeRequest(transaction, context, { space, member }, input) {
   const request = await insertRequest(transaction, {
     ...input,
     spaceId: space.id,
@@ -100,7 +100,7 @@ async function storeRequest(context, transaction, { space, member }, input) {
   return request;
 }
 
-async function storeUpdate(context, transaction, { space, member }, request, input) {
+async function storeUpdate(transaction, context, { space, member }, request, input) {
   const status = input.status && input.status !== request.status ? input.status : null;
   const note = input.note || null;
   if (!status && !note) throw new ApiError('maintenance_status_unchanged');

@@ -24,7 +24,7 @@ export async function listDepartureBlockers(database, { memberId }) {
 }
 
 /** Ends a membership without any check. The caller holds the space's lock. */
-export async function departMember({ clock }, transaction, { space, memberId }) {
+export async function departMember(transaction, { clock }, { space, memberId }) {
   const now = clock.now();
   const spaceId = space.id;
   const { profileId } = await markMemberDeparted(transaction, memberId, now);
@@ -69,7 +69,7 @@ export function removeMember(context, membership, memberId) {
     await generateChargesForSpaces(transaction, { spaceIds: [space.id], now });
     const blockers = await listDepartureBlockers(transaction, { memberId });
     if (blockers.length > 0) throw new ApiError('departure_blocked', { blockers });
-    await departMember(context, transaction, { space, memberId });
+    await departMember(transaction, context, { space, memberId });
     if (removedMember.role !== 'guest' && removedMember.id !== member.id) {
       await voidKnownInvites(transaction, { space, removedMember, now });
     }

@@ -16,7 +16,7 @@ export async function createNotifications(transaction, context, drafts) {
     pushToggleByType: PUSH_TOGGLE_BY_TYPE,
     createdAt: context.clock.now(),
   });
-  await enqueuePushes(context, transaction, pushes);
+  await enqueuePushes(transaction, context, pushes);
 }
 
 /** Sends one notification to each of `memberIds`, or to the whole space if it is omitted. */

@@ -9,7 +9,7 @@ const WORK_OPTIONS = { batchSize: 200, pollingIntervalSeconds: 0.5, includeMetad
 const JOB_EXPIRY_SECONDS = 120;
 
 /** Enqueues one job per `{ notificationId, deviceToken }`, so that each is retried on its own. */
-export async function enqueuePushes(context, transaction, pushes) {
+export async function enqueuePushes(transaction, context, pushes) {
   if (!context.pushSender || pushes.length === 0) return;
   const jobs = pushes.map((push) => ({
     name: PUSH_QUEUE,
@@ -18,7 +18,7 @@ export async function enqueuePushes(context, transaction, pushes) {
     retryDelay: context.limits.pushRetryDelaySeconds,
     expireInSeconds: JOB_EXPIRY_SECONDS,
   }));
-  await enqueueJobs(context, transaction, jobs);
+  await enqueueJobs(transaction, context, jobs);
 }
 
 async function awaitWithTimeout(promise, timeoutMs) {

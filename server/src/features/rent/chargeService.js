@@ -8,7 +8,7 @@ import {
   assertSpaceCurrency,
   withManagerLock,
 } from '../../http/permissions.js';
-import { listReceipts, updateReceiptDecision } from '../receipts/receiptQueries.js';
+import { listReceipts, updateReceiptDecision } from './receiptQueries.js';
 import { assertTenantNotDeparted, getTenancy } from '../tenancies/tenancyService.js';
 import { notifyOfCharge, publishChargeChanges } from './chargeEvents.js';
 import {

@@ -4,9 +4,9 @@ import { createOnce } from '../../http/idempotency.js';
 import { assertSelfOrManager, withManagerLock, withSpaceLock } from '../../http/permissions.js';
 import { findManager } from '../members/memberQueries.js';
 import { withStoredPhotos } from '../photos/photoStorage.js';
-import { notifyOfCharge, publishChargeChanges } from '../rent/chargeEvents.js';
-import { updateChargeStatus } from '../rent/chargeQueries.js';
-import { assertChargeUnpaid, closeCharge, getCharge } from '../rent/chargeService.js';
+import { notifyOfCharge, publishChargeChanges } from './chargeEvents.js';
+import { updateChargeStatus } from './chargeQueries.js';
+import { assertChargeUnpaid, closeCharge, getCharge } from './chargeService.js';
 import {
   findReceipt,
   findReceiptFile,
