@@ -51,7 +51,7 @@ test('acceptance check 3: Simplify gives at most 3 transfers that total ₩40,00
   assert.deepEqual([totalMinor, sumIntegers(transferAmounts)], [40_000, 40_000]);
 });
 
-test('records an outdated transfer through the prefilled payment form', async () => {
+test('records an outdated transfer through the prefilled settlement form', async () => {
   const { space, members, setNets, addExpense, getNets } = await createLedger(server, {
     memberCount: 2,
   });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { signUp } from '../server/test/support/builders.js';
 import { createLedger } from '../server/test/support/ledgerBuilders.js';
 import { fillExpenseForm, openExpensesTab, saveExpense } from './support/expenseSteps.js';
 import { getRenderedText, listLeftToRight } from './support/renderedOrder.js';
@@ -33,7 +34,7 @@ async function selectLanguage({ page, translate }, nativeName) {
   return leftmostName === 'backButton' ? 'ltr' : 'rtl';
 }
 
-test('acceptance check 11: Urdu mirrors the screen, and amounts still read correctly', async () => {
+test('acceptance check 11: Urdu mirrors the header', async () => {
   const page = await openUrduBalances();
 
   const headerOrder = await listLeftToRight({
@@ -41,33 +42,61 @@ test('acceptance check 11: Urdu mirrors the screen, and amounts still read corre
     title: page.getByRole('heading', { name: 'Jeju Trip' }),
     menuButton: page.getByRole('button', { name: 'مزید' }),
   });
+
+  assert.deepEqual(headerOrder, ['menuButton', 'title', 'backButton']);
+});
+
+test('acceptance check 11: Urdu mirrors the tabs', async () => {
+  const page = await openUrduBalances();
+
   const tabOrder = await listLeftToRight({
     balancesTab: page.getByRole('tab', { name: 'حساب' }),
     expensesTab: page.getByRole('tab', { name: 'اخراجات' }),
   });
-  const ownNetText = await page.getByText('+₩25,000').evaluate(getRenderedText);
-  await page.getByRole('button', { name: 'آسان کریں' }).click();
-  const sentenceText = await page.getByText(/کل .*25,000/).evaluate(getRenderedText);
 
-  assert.deepEqual(headerOrder, ['menuButton', 'title', 'backButton']);
   assert.deepEqual(tabOrder, ['expensesTab', 'balancesTab']);
-  assert.equal(ownNetText, '+₩25,000');
-  assert.match(sentenceText, /^₩25,000 /);
 });
 
-test('mirrors an Urdu row with a Latin name and keeps sign, symbol and digits in order', async () => {
+test('acceptance check 11: a positive amount keeps its character order in Urdu', async () => {
+  const page = await openUrduBalances();
+
+  assert.equal(await page.getByText('+₩25,000').evaluate(getRenderedText), '+₩25,000');
+});
+
+test('acceptance check 11: a negative amount keeps its character order in Urdu', async () => {
+  const page = await openUrduBalances();
+  const amount = page.getByRole('button', { name: /Member 2/ }).getByText('25,000');
+
+  assert.equal(await amount.evaluate(getRenderedText), '−₩25,000');
+});
+
+test('acceptance check 11: an amount keeps its character order in an Urdu sentence', async () => {
+  const page = await openUrduBalances();
+
+  await page.getByRole('button', { name: 'آسان کریں' }).click();
+
+  assert.match(await page.getByText(/کل .*25,000/).evaluate(getRenderedText), /^₩25,000 /);
+});
+
+test('mirrors an Urdu row that has a Latin name', async () => {
   const page = await openUrduBalances();
   const row = page.getByRole('button', { name: /Member 2/ });
-  const amount = row.getByText('25,000');
 
   const rowOrder = await listLeftToRight({
     avatar: row.getByText('M', { exact: true }),
     name: row.getByText('Member 2'),
-    amount,
+    amount: row.getByText('25,000'),
   });
 
   assert.deepEqual(rowOrder, ['amount', 'name', 'avatar']);
-  assert.equal(await amount.evaluate(getRenderedText), '−₩25,000');
+});
+
+test('changes the layout direction with the language while offline', async () => {
+  const app = await openApp({ account: await signUp(server), route: { name: 'Settings' } });
+  await app.setOffline(true);
+
+  assert.equal(await selectLanguage(app, 'اردو'), 'rtl');
+  assert.equal(await selectLanguage(app, '한국어'), 'ltr');
 });
 
 test('keeps the session and a queued expense from English to Urdu to Korean offline', async () => {
@@ -79,8 +108,8 @@ test('keeps the session and a queued expense from English to Urdu to Korean offl
   await saveExpense(page);
   await navigate('Settings');
 
-  assert.equal(await selectLanguage(app, 'اردو'), 'rtl');
-  assert.equal(await selectLanguage(app, '한국어'), 'ltr');
+  await selectLanguage(app, 'اردو');
+  await selectLanguage(app, '한국어');
 
   await page.getByRole('button', { name: '뒤로' }).click();
   await page.getByRole('button', { name: /Rice.*전송 대기/ }).waitFor();

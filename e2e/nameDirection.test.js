@@ -46,7 +46,7 @@ test('Simplify draws the sender first when both names are in Urdu script', async
 });
 
 for (const screenName of ['Space', 'Activity']) {
-  test(`${screenName} draws the sender of a payment first when both names are in Urdu script`, async () => {
+  test(`${screenName} draws the sender of a settlement first when both names are in Urdu script`, async () => {
     const page = await openScreen(screenName);
 
     const sentence = await readSentence(page, 'paid');

@@ -140,21 +140,21 @@ test('an amount in the previous currency is typed again in the new one', async (
   assert.deepEqual(await listAmounts(group, 'expenses'), [3500]);
 });
 
-test('a payment corrected after a lost response is stored once, corrected', async () => {
+test('a settlement corrected after a lost response is stored once, corrected', async () => {
   const group = await openNewGroup();
   const { page, navigate, space } = group;
-  async function savePayment(amount) {
+  async function saveSettlement(amount) {
     await page.getByLabel('Amount', { exact: true }).fill(amount);
     await pressButton(page, 'Save payment');
   }
   await dropResponses(page, '**/settlements', 170_000);
   await navigate('Space', { spaceId: space.id, screen: 'Balances' });
   await pressButton(page, 'Record payment');
-  await savePayment('170000');
+  await saveSettlement('170000');
   await page.getByText('Saved on this phone').waitFor();
   await page.getByRole('button', { name: /Pending sync/ }).click();
   await pressButton(page, 'Edit payment');
-  await savePayment('17000');
+  await saveSettlement('17000');
 
   await page.getByRole('button', { name: /You paid.*Today.*₩17,000/ }).waitFor();
   assert.deepEqual(await listAmounts(group, 'settlements'), [17_000]);

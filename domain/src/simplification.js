@@ -118,8 +118,8 @@ export function doTransfersSettleBalances(transfers, balances) {
   return [...netsByMemberId.values()].every((netMinor) => netMinor === 0);
 }
 
-/** Returns whether two transfers or payments have the same sender, receiver and amount. */
-export function isSamePayment(first, second) {
+/** Returns whether two transfers or settlements have the same sender, receiver and amount. */
+export function isSameTransfer(first, second) {
   return (
     first.fromMemberId === second.fromMemberId &&
     first.toMemberId === second.toMemberId &&

@@ -6,9 +6,9 @@ const QUOTED_VALUE = /".*"/s;
 
 /** Omits an error's other properties: a PostgreSQL error's `detail` quotes the whole row. */
 function serializeError({ name, code, message, stack }) {
-  const redact = (text) =>
+  const redactValues = (text) =>
     DATA_EXCEPTION_CODE.test(code) ? text?.replace(QUOTED_VALUE, '[value]') : text;
-  return { name, code, message: redact(message), stack: redact(stack) };
+  return { name, code, message: redactValues(message), stack: redactValues(stack) };
 }
 
 /** Creates a JSON logger that writes to `destination`, or to standard output. */

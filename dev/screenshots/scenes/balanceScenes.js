@@ -59,7 +59,7 @@ async function publishPlan(context, options) {
   await context.setOffline(false);
 }
 
-async function scrollToPayments(context) {
+async function scrollToSettlements(context) {
   const { page, translate } = context;
   await openBalances(context);
   await page.getByText(await translate('balances.everyone')).hover();
@@ -75,12 +75,12 @@ export const balanceScenes = [
     account: 'stressTenant',
     show: (context) => openBalances(context, 'stress'),
   },
-  { name: 'balances-payments', account: 'sita', show: scrollToPayments },
+  { name: 'balances-settlements', account: 'sita', show: scrollToSettlements },
   {
-    name: 'balances-payment-sheet',
+    name: 'balances-settlement-sheet',
     account: 'landlord',
     async show(context) {
-      await scrollToPayments(context);
+      await scrollToSettlements(context);
       await context.waitUntilSettled();
       await context.page.getByRole('button', { name: 'Rafi' }).last().click();
     },
@@ -171,12 +171,12 @@ export const balanceScenes = [
     },
   },
   {
-    name: 'payment-form',
+    name: 'settlement-form',
     account: 'sita',
     show: (context) => openScreen(context, 'RecordPayment'),
   },
   {
-    name: 'payment-form-outdated',
+    name: 'settlement-form-outdated',
     account: 'ayesha',
     show: ({ navigate, demo }) =>
       navigate('RecordPayment', {

@@ -12,7 +12,7 @@ async function openPendingRow(context) {
   await pressButton(context, 'expenses.pendingSync');
 }
 
-async function queuePayment(context) {
+async function queueSettlement(context) {
   await openTab(context, 'Balances');
   await pressButton(context, 'payments.record');
   await fillField(context, 'payments.amount', '12000');
@@ -41,7 +41,7 @@ async function rejectExpense(context) {
   await waitForText(context, 'expenses.needsAttention');
 }
 
-async function causeConflict(context) {
+async function createVersionConflict(context) {
   const expense = await openNewestExpense(context);
   await rejectWrites(context, '**/expenses/*', 'expense_version_conflict', { expense });
   await pressButton(context, 'expenses.edit');
@@ -64,11 +64,11 @@ export const outboxScenes = [
   createScene('outbox-expenses', queueExpense),
   createScene('outbox-expense-detail', queueExpense, openPendingRow),
   createScene('outbox-home', queueExpense, (context) => pressButton(context, 'common.back')),
-  createScene('outbox-balances', queuePayment),
-  createScene('outbox-payment', queuePayment, openPendingRow),
+  createScene('outbox-balances', queueSettlement),
+  createScene('outbox-settlement', queueSettlement, openPendingRow),
   createScene('outbox-rejected-detail', rejectExpense, (context) =>
     pressControl(context, 'button', 'Gas bill'),
   ),
   createScene('outbox-rejected-balances', rejectExpense, (context) => openTab(context, 'Balances')),
-  { name: 'outbox-conflict', account: 'landlord', show: causeConflict },
+  { name: 'outbox-conflict', account: 'landlord', show: createVersionConflict },
 ];

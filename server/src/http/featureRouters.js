@@ -16,8 +16,8 @@ import { createMaintenanceRouter } from '../features/maintenance/maintenanceRout
 import { createMemberRouter } from '../features/members/memberRoutes.js';
 import { createMoveOutRouter } from '../features/moveOut/moveOutRoutes.js';
 import { createNotificationRouter } from '../features/notifications/notificationRoutes.js';
-import { createReceiptRouter } from '../features/rent/receiptRoutes.js';
 import { createChargeRouter } from '../features/rent/chargeRoutes.js';
+import { createReceiptRouter } from '../features/rent/receiptRoutes.js';
 import { createSettlementRouter } from '../features/settlements/settlementRoutes.js';
 import { createSpaceRouter } from '../features/spaces/spaceRoutes.js';
 import { createTenancyRouter } from '../features/tenancies/tenancyRoutes.js';

@@ -19,11 +19,11 @@ function listCallerRecords(transaction, edit) {
 async function isAlreadyApplied(transaction, edit) {
   const { requestFingerprint, editId } = edit.input;
   const records = await listCallerRecords(transaction, edit);
-  const applied = records.find((record) => record.requestFingerprint === requestFingerprint);
-  if (!applied) return false;
+  const appliedRecord = records.find((record) => record.requestFingerprint === requestFingerprint);
+  if (!appliedRecord) return false;
   if (!editId) return true;
   return !records.some(
-    (record) => record.editId === editId && record.savedVersion > applied.savedVersion,
+    (record) => record.editId === editId && record.savedVersion > appliedRecord.savedVersion,
   );
 }
 

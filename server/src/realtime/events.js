@@ -31,7 +31,7 @@ export function publishEvent(transaction, event) {
   return publishEvents(transaction, [event]);
 }
 
-/** Applies an account's new `member` (null if it lost access) to its sockets, and tells them. */
+/** Applies an account's new `member` (null if it lost access) to its sockets, and publishes the change to them. */
 export function publishMembershipChange(transaction, { profileId, spaceId, member }) {
   const message = {
     event: { type: 'membership.changed', spaceId },

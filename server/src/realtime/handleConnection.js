@@ -41,7 +41,7 @@ export function handleConnection(context, hub, socket) {
     socket.send(JSON.stringify(frame));
   }
 
-  async function authenticate(token) {
+  async function authenticateConnection(token) {
     // Registered before the lookup, so that a sign-out during it still closes the socket.
     hub.setTokenHash(connection, hashToken(token));
     const account = await authenticateToken(context, token);
@@ -54,12 +54,12 @@ export function handleConnection(context, hub, socket) {
     sendFrame({ type: 'authenticated' });
   }
 
-  async function join(spaceId) {
+  async function joinSpace(spaceId) {
     const { memberChangeCount } = connection;
     const membership = await findMembership(context.pool, spaceId, connection.profileId);
     if (connection.memberChangeCount !== memberChangeCount) {
       // A membership of the account changed during the lookup, so the result may be stale.
-      await join(spaceId);
+      await joinSpace(spaceId);
     } else if (membership) {
       hub.joinSpace(connection, membership.space.id, membership.member);
       sendFrame({ type: 'joined', spaceId });
@@ -74,9 +74,9 @@ export function handleConnection(context, hub, socket) {
     if (!frame || (isAuthenticated && frame.type === 'authenticate')) {
       socket.close(CLOSE_CODES.malformedFrame);
     } else if (frame.type === 'authenticate') {
-      await authenticate(frame.token);
+      await authenticateConnection(frame.token);
     } else if (isAuthenticated) {
-      await join(frame.spaceId);
+      await joinSpace(frame.spaceId);
     } else {
       socket.close(CLOSE_CODES.unauthenticated);
     }

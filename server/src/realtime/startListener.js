@@ -14,7 +14,7 @@ export async function startListener({ pool, logger, limits }, { onMessage, onRec
   let reconnectTimer;
   let isClosed = false;
 
-  async function connect() {
+  async function connectClient() {
     client = new pg.Client({
       ...pool.connectionOptions,
       application_name: 'hanjip-listener',
@@ -35,14 +35,14 @@ export async function startListener({ pool, logger, limits }, { onMessage, onRec
   function scheduleReconnect() {
     if (!isClosed) {
       reconnectTimer = setTimeout(
-        () => connect().then(onReconnect, discardClient),
+        () => connectClient().then(onReconnect, discardClient),
         RECONNECT_DELAY_MS,
       );
     }
   }
 
-  await connect();
-  // A connection that a network fault cut emits nothing until a query times out on it.
+  await connectClient();
+  // A connection that a network fault interrupted emits nothing until a query times out on it.
   const heartbeatTimer = setInterval(
     () => client.query('SELECT 1').catch(discardClient),
     limits.heartbeatIntervalMs,

@@ -12,22 +12,23 @@ const BANK_DETAILS = { bankName: 'Shinhan', accountNumber: '110-123', accountHol
 
 const server = setUpTestServer();
 
-/** Creates a property whose creator entered the account for rent and handed over to `manager`. */
-async function createHandedOverProperty() {
+/** Creates a property whose creator entered the account for rent and transferred to `manager`. */
+async function createTransferredProperty() {
   const { space, path, landlord, tenants } = await createProperty(server, { tenantCount: 2 });
   const [manager, tenant] = tenants;
 
   const saveRentAccount = (user, bankDetails) => getBody(user.patch(path, { bankDetails }));
-  const handOver = (user, { memberId }) => getBody(user.put(`${path}/manager`, { memberId }));
+  const transferManagement = (user, { memberId }) =>
+    getBody(user.put(`${path}/manager`, { memberId }));
   await saveRentAccount(landlord, BANK_DETAILS);
-  await handOver(landlord, manager);
+  await transferManagement(landlord, manager);
 
   return {
     creator: landlord,
     manager,
     tenant,
     saveRentAccount,
-    handOver,
+    transferManagement,
     getRentAccount: async () => (await getBody(tenant.get(path))).bankDetails,
     clearAuthor: () =>
       server.pool.query('UPDATE spaces SET bank_details_entered_by = NULL WHERE id = $1', [
@@ -52,7 +53,7 @@ async function listTablesContaining(text) {
 }
 
 test('erases the account for rent that a former manager entered', async () => {
-  const { creator, getRentAccount } = await createHandedOverProperty();
+  const { creator, getRentAccount } = await createTransferredProperty();
 
   await deleteAccount(creator);
 
@@ -60,7 +61,7 @@ test('erases the account for rent that a former manager entered', async () => {
 });
 
 test('erases the account for rent that the next manager saved unchanged', async () => {
-  const { creator, manager, saveRentAccount, getRentAccount } = await createHandedOverProperty();
+  const { creator, manager, saveRentAccount, getRentAccount } = await createTransferredProperty();
   await saveRentAccount(manager, BANK_DETAILS);
 
   await deleteAccount(creator);
@@ -69,7 +70,7 @@ test('erases the account for rent that the next manager saved unchanged', async 
 });
 
 test('keeps an account for rent that the next manager entered', async () => {
-  const { creator, manager, saveRentAccount, getRentAccount } = await createHandedOverProperty();
+  const { creator, manager, saveRentAccount, getRentAccount } = await createTransferredProperty();
   const bankDetails = { ...BANK_DETAILS, accountNumber: '220-456' };
   await saveRentAccount(manager, bankDetails);
 
@@ -79,7 +80,7 @@ test('keeps an account for rent that the next manager entered', async () => {
 });
 
 test('erases an account for rent of an unknown author with the creator of the property', async () => {
-  const { creator, clearAuthor, getRentAccount } = await createHandedOverProperty();
+  const { creator, clearAuthor, getRentAccount } = await createTransferredProperty();
   await clearAuthor();
 
   await deleteAccount(creator);
@@ -88,9 +89,9 @@ test('erases an account for rent of an unknown author with the creator of the pr
 });
 
 test('keeps an account for rent of an unknown author when another member is deleted', async () => {
-  const { manager, tenant, handOver, clearAuthor, getRentAccount } =
-    await createHandedOverProperty();
-  await handOver(manager, tenant);
+  const { manager, tenant, transferManagement, clearAuthor, getRentAccount } =
+    await createTransferredProperty();
+  await transferManagement(manager, tenant);
   await clearAuthor();
 
   await deleteAccount(manager);

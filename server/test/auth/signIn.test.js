@@ -50,10 +50,15 @@ test('rejects a malformed email', async () => {
 test('answers a code request alike with and without an account', async () => {
   const { email } = await signUp(server);
 
-  const known = await server.anonymous.post('/auth/codes', { email });
-  const unknown = await server.anonymous.post('/auth/codes', { email: generateEmail() });
+  const knownEmailResponse = await server.anonymous.post('/auth/codes', { email });
+  const unknownEmailResponse = await server.anonymous.post('/auth/codes', {
+    email: generateEmail(),
+  });
 
-  assert.deepEqual([known.status, known.text], [unknown.status, unknown.text]);
+  assert.deepEqual(
+    [knownEmailResponse.status, knownEmailResponse.text],
+    [unknownEmailResponse.status, unknownEmailResponse.text],
+  );
 });
 
 test('rejects a wrong code', async () => {

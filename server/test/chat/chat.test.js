@@ -177,7 +177,7 @@ describe('unread count', () => {
     assert.equal(await getUnreadCount(tenant), 0);
   });
 
-  test('leaves out messages from before the join', async () => {
+  test('excludes messages from before the join', async () => {
     const { space, landlord, sendMessage, getUnreadCount } = await createChat();
     await sendMessage(landlord, 'Before');
     const laterTenant = await addLaterTenant(space);

@@ -53,7 +53,7 @@ test('counts each charge as exactly one of paid, pending and overdue', async () 
   assert.deepEqual(getCounts(summary), { paid: 2, pending: 2, overdue: 1 });
 });
 
-test('leaves a voided charge out of the counts', async () => {
+test('excludes a voided charge from the counts', async () => {
   const summary = await summarizeCharges([{ status: 'voided', rentDay: 5 }]);
 
   assert.deepEqual(getCounts(summary), { paid: 0, pending: 0, overdue: 0 });

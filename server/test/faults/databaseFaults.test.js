@@ -33,8 +33,8 @@ async function startProxiedInstance(testContext, options) {
   return { proxy, instance, createClient: (user) => createApiClient(instance.url, user.token) };
 }
 
-/** Cuts the connections while the COMMIT of the request's insert into `tableName` is in progress. */
-async function cutDuringCommit({ proxy, tableName }, sendRequest) {
+/** Destroys the connections while the COMMIT of the request's insert into `tableName` is in progress. */
+async function disconnectDuringCommit({ proxy, tableName }, sendRequest) {
   await server.pool.query(
     `CREATE FUNCTION delay_commit() RETURNS trigger LANGUAGE plpgsql
        AS 'BEGIN PERFORM pg_advisory_xact_lock(${COMMIT_LOCK_KEY}); RETURN NULL; END';
@@ -46,7 +46,7 @@ async function cutDuringCommit({ proxy, tableName }, sendRequest) {
   );
   const [response] = await Promise.all([
     sendRequest(),
-    waitForLockWaiters(server, 1).then(proxy.cutConnections),
+    waitForLockWaiters(server, 1).then(proxy.destroyConnections),
   ]).finally(releaseLock);
   await server.pool.query('DROP FUNCTION delay_commit CASCADE');
   return response;
@@ -114,7 +114,7 @@ test('frees a space that an unreachable instance has locked', async (context) =>
     await lockSpace(transaction, space.id);
     proxy.stallConnections();
     assert.equal((await addGuest(members[0], space, 'Rafi')).name, 'Rafi');
-    proxy.cutConnections();
+    proxy.destroyConnections();
   });
 
   await assert.rejects(abandonedWrite, /Connection terminated|not queryable|ECONNRESET|EPIPE/);
@@ -126,7 +126,7 @@ test('stores an expense once when its commit succeeds unacknowledged', async (co
   const request = buildExpense(members[0], members);
   const postExpense = () => createClient(members[0]).post(`${path}/expenses`, request);
 
-  const response = await cutDuringCommit({ proxy, tableName: 'expenses' }, postExpense);
+  const response = await disconnectDuringCommit({ proxy, tableName: 'expenses' }, postExpense);
 
   assertError(response, 503, 'service_unavailable');
   assertStatus(await postExpense(), 200);
@@ -139,7 +139,7 @@ test('keeps the photo of a receipt whose commit succeeds unacknowledged', async 
   const id = randomUUID();
   const uploadReceipt = () => postReceipt(property, { id, user: createClient(property.tenant) });
 
-  await cutDuringCommit({ proxy, tableName: 'receipts' }, uploadReceipt);
+  await disconnectDuringCommit({ proxy, tableName: 'receipts' }, uploadReceipt);
 
   assertStatus(await uploadReceipt(), 200);
   assertStatus(await property.landlord.get(`${property.path}/receipts/${id}/file`), 200);

@@ -101,9 +101,9 @@ test('a personal invite admits the first of two accounts that accept concurrentl
   const { space, path, landlord } = await createProperty(server, { tenantCount: 0 });
   const { inviteCode } = await createPersonalInvite(landlord, path, { monthlyRentMinor: 450_000 });
   const users = [await signUp(server), await signUp(server)];
-  const accepts = users.map((user) => () => user.post('/invites/accept', { inviteCode }));
+  const acceptRequests = users.map((user) => () => user.post('/invites/accept', { inviteCode }));
 
-  const [firstAccept, secondAccept] = await raceForSpaceLock(server, space.id, accepts);
+  const [firstAccept, secondAccept] = await raceForSpaceLock(server, space.id, acceptRequests);
 
   assertError(secondAccept, 404, 'invite_not_found');
   const charges = await listItems(landlord, `${path}/rent-charges`);

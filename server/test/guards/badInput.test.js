@@ -20,8 +20,8 @@ const INVALID_VALUES = [
 
 /** Returns `{ name, status }` for each matching field of `route`, sent with `invalidValue`. */
 async function sendInvalidFields(route, isReplaced, invalidValue) {
-  const { server, household, actors, codes } = fixture;
-  const request = buildRequest(route, { ...household.ids, ...codes });
+  const { server, space, actors, codes } = fixture;
+  const request = buildRequest(route, { ...space.ids, ...codes });
   const results = [];
   for (const { keys } of listFields(request).filter(({ value }) => isReplaced(value))) {
     const invalidRequest = replaceField(request, keys, invalidValue);

@@ -37,19 +37,23 @@ const EARLY_ERROR_CODES = [
 const MIN_SERVICE_REQUEST_RATIO = 0.25;
 const READ_PATHS = ['/home', '/notifications'];
 
-function listKnownIds({ household, foreignHousehold }) {
-  const { spaceId, memberId, expenseId } = foreignHousehold.ids;
-  return [...Object.values(household.ids), spaceId, memberId, expenseId];
+function listKnownIds({ space, foreignSpace }) {
+  const { spaceId, memberId, expenseId } = foreignSpace.ids;
+  return [...Object.values(space.ids), spaceId, memberId, expenseId];
 }
 
 /** Returns `countPerField` messages for each field of the route, and as many with broken encoding. */
 async function generateMessages(fixture, route, { seed, countPerField }) {
-  const request = buildRequest(route, { ...fixture.household.ids, ...fixture.codes });
-  const sample = (arbitrary, numRuns) => (arbitrary ? fc.sample(arbitrary, { seed, numRuns }) : []);
+  const request = buildRequest(route, { ...fixture.space.ids, ...fixture.codes });
+  const generateValues = (arbitrary, numRuns) =>
+    arbitrary ? fc.sample(arbitrary, { seed, numRuns }) : [];
   const inputCount = listFields(request).length + (request.files ? 5 : 0);
   const requestArbitrary = createRequestArbitrary(request, listKnownIds(fixture));
-  const requests = sample(requestArbitrary, countPerField * inputCount);
-  const messages = sample(createMessageArbitrary(await encodeRequest(request)), countPerField);
+  const requests = generateValues(requestArbitrary, countPerField * inputCount);
+  const messages = generateValues(
+    createMessageArbitrary(await encodeRequest(request)),
+    countPerField,
+  );
   return [...(await Promise.all(requests.map(encodeRequest))), ...messages];
 }
 
@@ -116,9 +120,9 @@ async function sendFrames(server, frames) {
 
 /** Sends each generated frame on a socket of its own; every second socket is authenticated. */
 export async function sendBadFrames(fixture, { seed, frameCount }) {
-  const { server, household, actors, state } = fixture;
+  const { server, space, actors, state } = fixture;
   const authenticateFrame = { type: 'authenticate', token: actors.tenant.token };
-  const validFrames = [authenticateFrame, { type: 'join', spaceId: household.ids.spaceId }];
+  const validFrames = [authenticateFrame, { type: 'join', spaceId: space.ids.spaceId }];
   const arbitrary = createFrameArbitrary(validFrames, listKnownIds(fixture));
   for (const [index, frame] of fc.sample(arbitrary, { seed, numRuns: frameCount }).entries()) {
     const openingFrames = index % 2 === 0 ? [] : [{ data: JSON.stringify(authenticateFrame) }];

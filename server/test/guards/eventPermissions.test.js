@@ -51,36 +51,32 @@ async function listSourceEventTypes() {
 }
 
 /** The former member's socket joins the space while they are a member, and stays open. */
-async function connectFormerMember({ server, household, actors }) {
-  const { spaceId, formerMemberId } = household.ids;
-  await joinSpace(actors.formerMember, household.inviteCode);
+async function connectFormerMember({ server, space, actors }) {
+  const { spaceId, formerMemberId } = space.ids;
+  await joinSpace(actors.formerMember, space.inviteCode);
   const socket = await connectSocket(server, actors.formerMember, spaceId);
   await getBody(actors.formerMember.delete(`/spaces/${spaceId}/members/${formerMemberId}`));
   return socket;
 }
 
-async function connectNonMember({ server, household }, user, ownSpaceId) {
+async function connectNonMember({ server, space }, user, ownSpaceId) {
   const socket = await connectSocket(server, user, ownSpaceId);
-  socket.send({ type: 'join', spaceId: household.ids.spaceId });
+  socket.send({ type: 'join', spaceId: space.ids.spaceId });
   await socket.waitForEvent('error');
   return socket;
 }
 
 /** Returns a socket for each actor that has asked to join the space, and has no frame pending. */
 async function connectActors() {
-  const { server, household, foreignHousehold, actors } = fixture;
+  const { server, space, foreignSpace, actors } = fixture;
   const formerMember = await connectFormerMember(fixture);
   const entries = await Promise.all(
     Object.entries({
-      tenant: connectSocket(server, actors.tenant, household.ids.spaceId),
-      otherTenant: connectSocket(server, actors.otherTenant, household.ids.spaceId),
-      manager: connectSocket(server, actors.manager, household.ids.spaceId),
+      tenant: connectSocket(server, actors.tenant, space.ids.spaceId),
+      otherTenant: connectSocket(server, actors.otherTenant, space.ids.spaceId),
+      manager: connectSocket(server, actors.manager, space.ids.spaceId),
       nonMember: connectNonMember(fixture, actors.nonMember),
-      foreignManager: connectNonMember(
-        fixture,
-        actors.foreignManager,
-        foreignHousehold.ids.spaceId,
-      ),
+      foreignManager: connectNonMember(fixture, actors.foreignManager, foreignSpace.ids.spaceId),
       formerMember,
     }).map(async ([actorName, connection]) => {
       const socket = await connection;
@@ -110,7 +106,7 @@ test('the table lists every event type in the source', async () => {
 
 for (const [type, routeName, recipients] of EVENTS) {
   test(`${type} reaches only ${recipients.join(', ')}`, async (context) => {
-    const { server, household, actors } = fixture;
+    const { server, space, actors } = fixture;
     const sockets = await connectActors();
     const signedOutSocket = await openSocket(server);
     context.after(() =>
@@ -118,9 +114,9 @@ for (const [type, routeName, recipients] of EVENTS) {
     );
     const route = ROUTES.find(({ name }) => name === routeName);
 
-    await sendRequest(server, actors.manager, buildRequest(route, household.ids));
+    await sendRequest(server, actors.manager, buildRequest(route, space.ids));
 
-    const expectedEvent = { type, spaceId: household.ids.spaceId };
+    const expectedEvent = { type, spaceId: space.ids.spaceId };
     const expectedDeliveries = recipients.map((actorName) => [actorName, expectedEvent]);
     assert.deepEqual(await listDeliveries(sockets, type), Object.fromEntries(expectedDeliveries));
     assert.deepEqual(signedOutSocket.frames, []);

@@ -25,9 +25,9 @@ async function failWrites(testContext, { pool }) {
   testContext.after(() => pool.query('DROP FUNCTION cast_row_to_integer CASCADE'));
 }
 
-function listLoggedSecrets({ server, household, actors, codes }) {
+function listLoggedSecrets({ server, space, actors, codes }) {
   const secrets = [
-    ...household.managerSecrets,
+    ...space.managerSecrets,
     ...Object.values(actors).flatMap(({ token, email }) => (token ? [token, email] : [])),
     ...Object.values(codes),
     BANK_DETAILS.accountNumber,
@@ -37,11 +37,11 @@ function listLoggedSecrets({ server, household, actors, codes }) {
 }
 
 test('logs no code, token, email or bank number when every write fails', async (context) => {
-  const { server, household, actors, codes } = fixture;
+  const { server, space, actors, codes } = fixture;
   await failWrites(context, server);
 
   for (const route of ROUTES) {
-    const request = buildRequest(route, { ...household.ids, ...codes });
+    const request = buildRequest(route, { ...space.ids, ...codes });
     await sendRequest(server, actors[route.permittedActors[0]], request);
   }
 

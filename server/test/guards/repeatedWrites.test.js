@@ -44,7 +44,7 @@ const fixture = setUpRouteFixture();
 
 /** Returns a function that sends the route's request, with the same id, plus `changes`. */
 function createSender(route) {
-  const request = buildRequest(route, fixture.household.ids);
+  const request = buildRequest(route, fixture.space.ids);
   return ({ contents, ...fields } = {}) =>
     sendRequest(fixture.server, fixture.actors[route.permittedActors[0]], {
       ...request,
@@ -73,10 +73,10 @@ test('every POST route is a create with a correction, or a listed action', () =>
 
 for (const route of ROUTES.filter(({ creates }) => creates)) {
   test(`${route.name} answers a repeat with the stored resource`, async () => {
-    const send = createSender(route);
-    const firstResponse = await send();
+    const sendCreate = createSender(route);
+    const firstResponse = await sendCreate();
 
-    const repeatResponse = await send();
+    const repeatResponse = await sendCreate();
 
     assertStatus(repeatResponse, 200);
     assert.deepEqual(JSON.parse(repeatResponse.text), JSON.parse(firstResponse.text));
@@ -84,10 +84,10 @@ for (const route of ROUTES.filter(({ creates }) => creates)) {
 
   for (const correction of CORRECTIONS[route.creates]) {
     test(`${route.name} refuses a repeat with other ${Object.keys(correction)}`, async () => {
-      const send = createSender(route);
-      const stored = JSON.parse((await send()).text);
+      const sendCreate = createSender(route);
+      const stored = JSON.parse((await sendCreate()).text);
 
-      const response = await send(correction);
+      const response = await sendCreate(correction);
 
       assertStatus(response, 409);
       assert.equal(response.errorCode, 'id_reused');
@@ -96,11 +96,11 @@ for (const route of ROUTES.filter(({ creates }) => creates)) {
   }
 
   test(`${route.name} accepts any repeat of a row that has no create record`, async () => {
-    const send = createSender(route);
-    await send();
+    const sendCreate = createSender(route);
+    await sendCreate();
     await fixture.server.pool.query('DELETE FROM create_records');
 
-    assertStatus(await send(CORRECTIONS[route.creates][0]), 200);
+    assertStatus(await sendCreate(CORRECTIONS[route.creates][0]), 200);
   });
 }
 
@@ -115,9 +115,9 @@ for (const route of ROUTES.filter(carriesAmount)) {
   });
 
   test(`${route.name} accepts the space's currency, and a retry without it`, async () => {
-    const send = createSender(route);
+    const sendCreate = createSender(route);
 
-    assertStatus(await send({ currency: 'KRW' }), route.status);
-    assertStatus(await send(), 200);
+    assertStatus(await sendCreate({ currency: 'KRW' }), route.status);
+    assertStatus(await sendCreate(), 200);
   });
 }

@@ -102,7 +102,7 @@ async function addImport({ path, landlord }) {
 }
 
 /** Creates a property with one of every resource. All that a tenant can own belong to `tenant`. */
-async function createHousehold(server) {
+async function createPopulatedSpace(server) {
   const property = await createProperty(server, { tenantCount: 3 });
   const { space, path, landlord } = property;
   const [tenant, otherTenant, formerMember] = property.tenants;
@@ -149,19 +149,19 @@ async function createCodes(server) {
 }
 
 async function createFixture(server) {
-  const household = await createHousehold(server);
-  const foreignHousehold = await createHousehold(server);
+  const space = await createPopulatedSpace(server);
+  const foreignSpace = await createPopulatedSpace(server);
   const actors = {
     signedOut: server.anonymous,
     nonMember: await signUp(server),
-    foreignManager: foreignHousehold.users.manager,
-    ...household.users,
+    foreignManager: foreignSpace.users.manager,
+    ...space.users,
   };
   const codes = await createCodes(server);
-  return { household, foreignHousehold, actors, codes, state: await createStateSnapshot(server) };
+  return { space, foreignSpace, actors, codes, state: await createStateSnapshot(server) };
 }
 
-/** Runs a server with two households for the calling file, and restores them before each test. */
+/** Runs a server with two spaces for the calling file, and restores them before each test. */
 export function setUpRouteFixture(serverOptions) {
   const fixture = {};
   before(async () => {

@@ -25,9 +25,9 @@ function getExpectedStatus(route, actorName) {
   return MEMBERS.includes(actorName) && route.name.includes(':spaceId') ? 403 : 404;
 }
 
-/** Lists the household's values that no response to the actor may contain. */
+/** Lists the space's values that no response to the actor may contain. */
 function listSecrets(actorName) {
-  const { ids, managerSecrets, tenantSecrets } = fixture.household;
+  const { ids, managerSecrets, tenantSecrets } = fixture.space;
   if (actorName === 'manager') return [];
   if (actorName === 'tenant') return managerSecrets;
   if (actorName === 'otherTenant') return [...managerSecrets, ...tenantSecrets];
@@ -42,17 +42,17 @@ function listLeakedSecrets(actorName, request, response) {
   );
 }
 
-function buildHouseholdRequest(route, ids) {
+function buildSpaceRequest(route, ids) {
   return buildRequest(route, { ...ids, ...fixture.codes });
 }
 
-/** Returns the foreign household's request once for each of its ids, replaced with this one's. */
+/** Returns the foreign space's request once for each of its ids, replaced with this one's. */
 function buildMixedRequests(route) {
-  const { household, foreignHousehold } = fixture;
+  const { space, foreignSpace } = fixture;
   const withoutNewId = (request) => ({ ...request, body: { ...request.body, id: undefined } });
-  const ownRequest = withoutNewId(buildHouseholdRequest(route, foreignHousehold.ids));
-  return Object.entries(household.ids)
-    .map(([name, id]) => buildHouseholdRequest(route, { ...foreignHousehold.ids, [name]: id }))
+  const ownRequest = withoutNewId(buildSpaceRequest(route, foreignSpace.ids));
+  return Object.entries(space.ids)
+    .map(([name, id]) => buildSpaceRequest(route, { ...foreignSpace.ids, [name]: id }))
     .filter((request) => !isDeepStrictEqual(withoutNewId(request), ownRequest));
 }
 
@@ -64,9 +64,9 @@ test('the table lists every route of the app', () => {
 
 for (const route of ROUTES) {
   test(`${route.name} serves only ${route.permittedActors.join(', ')}`, async () => {
-    const { server, household, actors, state } = fixture;
+    const { server, space, actors, state } = fixture;
     for (const actorName of ACTORS) {
-      const request = buildHouseholdRequest(route, household.ids);
+      const request = buildSpaceRequest(route, space.ids);
 
       const response = await sendRequest(server, actors[actorName], request);
 
@@ -98,11 +98,11 @@ for (const route of ROUTES.filter(({ creates }) => creates)) {
   const [actorName] = route.permittedActors;
 
   test(`${route.name} answers 409 for an id that belongs to another space`, async () => {
-    const { server, household, foreignHousehold, state } = fixture;
-    const request = buildHouseholdRequest(route, foreignHousehold.ids);
-    request.body.id = household.ids[route.creates];
+    const { server, space, foreignSpace, state } = fixture;
+    const request = buildSpaceRequest(route, foreignSpace.ids);
+    request.body.id = space.ids[route.creates];
 
-    const response = await sendRequest(server, foreignHousehold.users[actorName], request);
+    const response = await sendRequest(server, foreignSpace.users[actorName], request);
 
     assert.equal(response.errorCode, 'id_conflict');
     assert.ok(await state.isUnchanged());

@@ -4,16 +4,16 @@ const PATH_PARAMETER = /:(\w+)/g;
 
 /** Returns the route's valid request for `values`, the ids and codes of a fixture. */
 export function buildRequest(route, values) {
-  const resolve = (option) => (typeof option === 'function' ? option(values) : option);
+  const resolveOption = (option) => (typeof option === 'function' ? option(values) : option);
   const [method, pathTemplate] = route.name.split(' ');
-  const parameterValues = { ...values, ...resolve(route.params) };
+  const parameterValues = { ...values, ...resolveOption(route.params) };
   const parameterNames = [...pathTemplate.matchAll(PATH_PARAMETER)].map(([, name]) => name);
-  const body = resolve(route.body);
+  const body = resolveOption(route.body);
   return {
     method,
     pathTemplate,
     params: Object.fromEntries(parameterNames.map((name) => [name, parameterValues[name]])),
-    query: resolve(route.query),
+    query: resolveOption(route.query),
     body: route.creates ? { id: randomUUID(), ...body } : body,
     files: route.file && [{ fieldName: route.file[0], contents: route.file[1] }],
   };

@@ -20,22 +20,22 @@ function listTables(pool) {
 }
 
 function buildDigestSql(tables) {
-  const selects = tables
+  const selectStatements = tables
     .filter(({ name }) => !ATTEMPT_COUNTER_TABLES.includes(name))
     .map(({ name }) => `SELECT stored::text AS row_text FROM ${name} AS stored`);
   return `SELECT md5(string_agg(row_text, '' ORDER BY row_text COLLATE "C")) AS digest
-    FROM (${selects.join(' UNION ALL ')}) AS all_rows`;
+    FROM (${selectStatements.join(' UNION ALL ')}) AS all_rows`;
 }
 
 function buildRestoreSql(tables) {
-  const deletes = tables.toReversed().map(({ name }) => `DELETE FROM ${name}`);
-  const inserts = tables.map(
+  const deleteStatements = tables.toReversed().map(({ name }) => `DELETE FROM ${name}`);
+  const insertStatements = tables.map(
     ({ name, columns }) =>
       `INSERT INTO ${name} (${columns}) OVERRIDING SYSTEM VALUE
        SELECT ${columns} FROM snapshot.${name}`,
   );
   // The deletes above fire the triggers that record released photos.
-  return [...deletes, 'DELETE FROM unreferenced_photos', ...inserts].join(';');
+  return [...deleteStatements, 'DELETE FROM unreferenced_photos', ...insertStatements].join(';');
 }
 
 async function readFiles(directory) {

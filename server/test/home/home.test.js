@@ -151,7 +151,7 @@ test('asks the tenant for nothing while their receipt awaits review', async () =
   assert.deepEqual(await listAttentionTypes(property.tenant), []);
 });
 
-test('tells the tenant about a rejected receipt', async () => {
+test('lists a rejected receipt for the tenant', async () => {
   const property = await createChargedProperty(server);
   await getBody(rejectReceipt(property, await getBody(postReceipt(property))));
 
@@ -192,7 +192,7 @@ test('asks only the payer for the amount of a variable bill', async () => {
   assert.deepEqual(await listAttentionTypes(members[1]), []);
 });
 
-test('tells its creator that a bill is paused', async () => {
+test('lists a paused bill for its creator', async () => {
   const { path, members } = await createGroupWithBill(30_000);
   await getBody(members[0].delete(`${path}/members/${members[1].memberId}`));
 

@@ -72,7 +72,7 @@ test('checks the membership again after waiting for the space lock', async () =>
   assertError(response, 404, 'space_not_found');
 });
 
-test('answers 503 when the connection of a write is cut', async () => {
+test('answers 503 when the connection of a write is terminated', async () => {
   const response = await interruptWrite(({ transaction, blockedProcessId }) =>
     transaction.query('SELECT pg_terminate_backend($1, 10000)', [blockedProcessId]),
   );

@@ -68,9 +68,9 @@ for (const resourceType of ['expense', 'bill']) {
     test("keeps another member's later edit", async () => {
       const { manager, creator, sendEdit } = await createVersionedResource(resourceType);
       await getBody(sendEdit(creator, { title: 'First' }));
-      const later = await getBody(sendEdit(manager, { title: 'Later', version: 2 }));
+      const laterEdit = await getBody(sendEdit(manager, { title: 'Later', version: 2 }));
 
-      assert.deepEqual(assertStatus(await sendEdit(creator, { title: 'First' }), 200), later);
+      assert.deepEqual(assertStatus(await sendEdit(creator, { title: 'First' }), 200), laterEdit);
     });
 
     test('succeeds after a deletion', async () => {

@@ -23,10 +23,10 @@ let workDirectory;
 let restoredDatabase;
 /** The settings of the restored copy, in the form that startProductionServer reads. */
 let restoredCopy;
-let household;
+let space;
 
 /** The tenant owes the landlord 7,000, and has uploaded a receipt. */
-async function createHousehold(server) {
+async function createPopulatedSpace(server) {
   const date = `${getPeriod(getLocalDate(new Date(), 'Asia/Seoul'))}-01`;
   const property = await createChargedProperty(server, { date });
   const { path, landlord, tenant } = property;
@@ -57,7 +57,7 @@ before(async () => {
   restoredDatabase = await createTemporaryDatabase();
   const original = await startTestServer();
   try {
-    household = await createHousehold(original);
+    space = await createPopulatedSpace(original);
     await createBackup(original);
   } finally {
     // Deletes the original database and upload directory.
@@ -79,26 +79,26 @@ after(async () => {
 /** Starts a server on the restored copy, and returns a client with the landlord's old session. */
 async function connectLandlord(testContext) {
   const instance = await startProductionServer(testContext, restoredCopy);
-  return { ...household.landlord, ...instance.createClient(household.landlord) };
+  return { ...space.landlord, ...instance.createClient(space.landlord) };
 }
 
 test('the restored copy serves the balances', async (context) => {
-  assert.deepEqual(await listNets(await connectLandlord(context), household.path), [7000, -7000]);
+  assert.deepEqual(await listNets(await connectLandlord(context), space.path), [7000, -7000]);
 });
 
 test("the restored copy serves the receipt's photo", async (context) => {
   const landlord = await connectLandlord(context);
 
-  assert.deepEqual(assertStatus(await landlord.get(household.photoPath), 200), household.photo);
+  assert.deepEqual(assertStatus(await landlord.get(space.photoPath), 200), space.photo);
 });
 
 test('the restored copy accepts a new expense', async (context) => {
   const landlord = await connectLandlord(context);
-  const debt = { debtorMemberId: household.tenant.memberId, amountMinor: 500 };
+  const debt = { debtorMemberId: space.tenant.memberId, amountMinor: 500 };
 
-  await addDebt(landlord, household.path, debt);
+  await addDebt(landlord, space.path, debt);
 
-  assert.deepEqual(await listNets(landlord, household.path), [7500, -7500]);
+  assert.deepEqual(await listNets(landlord, space.path), [7500, -7500]);
 });
 
 test('the restored copy runs its due jobs without charging again', async (context) => {
@@ -110,9 +110,9 @@ test('the restored copy runs its due jobs without charging again', async (contex
 
   const sql = "SELECT FROM pgboss.job WHERE name = $1 AND state = 'completed'";
   await waitUntil(async () => (await client.query(sql, [DUE_JOBS_QUEUE])).rowCount > 0);
-  const charges = await listItems(landlord, `${household.path}/rent-charges`);
+  const charges = await listItems(landlord, `${space.path}/rent-charges`);
   assert.deepEqual(
     charges.map(({ id }) => id),
-    [household.charge.id],
+    [space.charge.id],
   );
 });

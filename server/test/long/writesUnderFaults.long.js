@@ -113,7 +113,7 @@ test('every acknowledged expense is stored once while instances are killed', asy
   await assertStoredOnce(ledger, result.acknowledgedExpenses);
 });
 
-test('every acknowledged expense is stored once while connections are cut', async (context) => {
+test('every acknowledged expense is stored once while connections are destroyed', async (context) => {
   const ledger = await createLedger(server, { memberCount: 6 });
   const instances = [await startInstance(context), await startInstance(context)];
 
@@ -123,7 +123,7 @@ test('every acknowledged expense is stored once while connections are cut', asyn
   await assertStoredOnce(ledger, result.acknowledgedExpenses);
 });
 
-test('events cross between processes again after all connections are cut', async (context) => {
+test('events cross between processes again after all connections are destroyed', async (context) => {
   const { space, path, members } = await createLedger(server, { memberCount: 2 });
   const [writer, reader] = [await startInstance(context), await startInstance(context)];
   const staleSocket = await connectSocket(reader, members[1], space.id);

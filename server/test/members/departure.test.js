@@ -127,7 +127,7 @@ test('a repeated removal succeeds', async () => {
   assertStatus(await landlord.delete(memberPath), 204);
 });
 
-test('a removed tenant cannot come back with the old code', async () => {
+test('a removed tenant cannot rejoin with the old code', async () => {
   const { space, landlord, tenant, memberPath } = await createTenantFixture();
 
   await landlord.delete(memberPath);
@@ -136,7 +136,7 @@ test('a removed tenant cannot come back with the old code', async () => {
   assertError(response, 404, 'invite_not_found');
 });
 
-test('a removed friend cannot come back with a personal invite that they saw', async () => {
+test('a removed friend cannot rejoin with a personal invite that they saw', async () => {
   const { path, members } = await createFriendGroup(server);
   const { inviteCode } = await createPersonalInvite(members[0], path);
 

@@ -39,11 +39,11 @@ test('every type has a title and a body with no placeholder left, in every langu
   }
 });
 
-test('describes a payment from the side of its receiver', () => {
+test('describes a settlement from the side of its receiver', () => {
   assert.equal(renderEnglish('settlement_recorded').title, 'Ayesha paid you ₩60,000');
 });
 
-test('describes a payment from the side of its sender', () => {
+test('describes a settlement from the side of its sender', () => {
   const { title } = renderEnglish('settlement_recorded', { toMemberId: 'other' });
   assert.equal(title, 'You paid Rafi ₩60,000');
 });

@@ -43,7 +43,7 @@ test('keeps the notification toggles when a save omits them', async () => {
   assert.deepEqual(response.body.pushEnabled, pushEnabled);
 });
 
-test('tells housemates about a new display name', async () => {
+test('notifies the other members of a new display name', async () => {
   const { space, landlord, tenants } = await createProperty(server);
   const socket = await connectSocket(server, landlord, space.id);
 
@@ -73,7 +73,7 @@ test('PATCH keeps both of two toggles that change concurrently', async () => {
   assert.deepEqual(pushEnabled, { payments: false, bills: false, announcements: true });
 });
 
-test('PATCH tells housemates about a new display name', async () => {
+test('PATCH notifies the other members of a new display name', async () => {
   const { space, landlord, tenants } = await createProperty(server);
   const socket = await connectSocket(server, landlord, space.id);
 

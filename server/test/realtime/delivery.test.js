@@ -64,7 +64,7 @@ test('private events follow a transfer of management', async () => {
   assert.deepEqual(deliveryFlags, [false, true]);
 });
 
-test("tells an account's sockets about a new membership without a join", async () => {
+test("publishes a new membership to the account's sockets without a join", async () => {
   const { space } = await createProperty(server, { tenantCount: 0 });
   const user = await signUp(server);
   const socket = await connectSocket(server, user);

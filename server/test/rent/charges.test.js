@@ -55,7 +55,7 @@ describe('isOverdue', () => {
 });
 
 describe('listing charges', () => {
-  test('isUnpaid leaves out paid charges', async () => {
+  test('isUnpaid excludes paid charges', async () => {
     const property = await createChargedProperty(server);
     await getBody(property.landlord.put(`${property.chargePath}/payment`));
     await runRentJobs(server, '2027-02-01');
@@ -191,7 +191,7 @@ describe('voiding a charge', () => {
     );
   });
 
-  test('leaves it out of the unpaid rent', async () => {
+  test('excludes it from the unpaid rent', async () => {
     const { landlord, tenant, chargePath } = await createChargedProperty(server);
     await runRentJobs(server, '2027-03-01');
 

@@ -29,7 +29,7 @@ function getTenancy({ path }, tenant) {
   return getBody(tenant.get(`${path}/members/${tenant.memberId}/tenancy`));
 }
 
-async function payAndLeave({ path, landlord, tenant, chargePath }) {
+async function payRentAndLeave({ path, landlord, tenant, chargePath }) {
   await getBody(landlord.put(`${chargePath}/payment`));
   await getBody(tenant.delete(`${path}/members/${tenant.memberId}`));
 }
@@ -160,7 +160,7 @@ test("the property's new rent day moves only the charges that follow it", async 
 
 test('a tenant who has left is not charged again', async () => {
   const property = await createChargedProperty(server);
-  await payAndLeave(property);
+  await payRentAndLeave(property);
 
   await runRentJobs(server, '2027-03-01');
 
@@ -169,7 +169,7 @@ test('a tenant who has left is not charged again', async () => {
 
 test('rejoining resets the tenancy to "rent not set"', async () => {
   const property = await createChargedProperty(server);
-  await payAndLeave(property);
+  await payRentAndLeave(property);
 
   const tenant = await joinSpace(property.tenant, property.space.inviteCode);
 
@@ -179,7 +179,7 @@ test('rejoining resets the tenancy to "rent not set"', async () => {
 
 test('a tenant who rejoins is not charged twice for one month', async () => {
   const property = await createChargedProperty(server);
-  await payAndLeave(property);
+  await payRentAndLeave(property);
   const tenant = await joinSpace(property.tenant, property.space.inviteCode);
 
   await getBody(putTenancy(property, tenant));
@@ -202,7 +202,7 @@ test('rejoining with a personal invite charges a month that the move-out voided'
 
 test('refuses to edit the tenancy of a tenant who has left', async () => {
   const property = await createChargedProperty(server);
-  await payAndLeave(property);
+  await payRentAndLeave(property);
 
   assertError(await putTenancy(property, property.tenant), 409, 'tenancy_ended');
 });

@@ -46,7 +46,7 @@ describe('the plan', () => {
     });
   }
 
-  test('keeps the other transfers when one is recorded as a payment of its amount', async () => {
+  test('keeps the other transfers when one is recorded as a settlement of its amount', async () => {
     const { plan, members, addSettlement, getPlan } = await createPlan([300, -100, -200]);
 
     await addSettlement(members[2], members[0], 200);

@@ -8,7 +8,7 @@ import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
 
-describe('recording a payment', () => {
+describe('recording a settlement', () => {
   test('moves any amount from the receiver’s net to the sender’s', async () => {
     const { path, members, getNets } = await createLedger(server);
 
@@ -85,7 +85,7 @@ describe('recording a payment', () => {
   });
 });
 
-describe('undoing a payment', () => {
+describe('undoing a settlement', () => {
   test('removes it from the list', async () => {
     const { path, members, addSettlement } = await createLedger(server);
     const settlement = await addSettlement(members[1], members[2], 700);
@@ -114,7 +114,7 @@ describe('undoing a payment', () => {
   });
 });
 
-test('lists payments newest first across pages', async () => {
+test('lists settlements newest first across pages', async () => {
   const { path, members, addSettlement } = await createLedger(server, { memberCount: 2 });
   for (let amountMinor = 1; amountMinor <= 22; amountMinor += 1) {
     await addSettlement(members[0], members[1], amountMinor);

@@ -27,35 +27,35 @@ export async function joinSpace(user, inviteCode) {
   return { ...user, memberId: member.id };
 }
 
-async function createSpace(server, { managerName, joinerNames, fields }) {
+async function createSpace(server, { managerName, joiningUserNames, fields }) {
   const manager = await signUp(server, { displayName: managerName });
   const space = await createResource(manager, '/spaces', fields);
-  const joiners = [];
-  for (const displayName of joinerNames) {
-    joiners.push(await joinSpace(await signUp(server, { displayName }), space.inviteCode));
+  const joinedUsers = [];
+  for (const displayName of joiningUserNames) {
+    joinedUsers.push(await joinSpace(await signUp(server, { displayName }), space.inviteCode));
   }
   const path = `/spaces/${space.id}`;
-  return { space, path, manager: { ...manager, memberId: space.member.id }, joiners };
+  return { space, path, manager: { ...manager, memberId: space.member.id }, joinedUsers };
 }
 
 /** Creates a property of 'Landlord' with 'Tenant 1', 'Tenant 2' and so on, whose rent is not set. */
 export async function createProperty(server, { tenantCount = 1, ...fields } = {}) {
-  const { space, path, manager, joiners } = await createSpace(server, {
+  const { space, path, manager, joinedUsers } = await createSpace(server, {
     managerName: 'Landlord',
-    joinerNames: Array.from({ length: tenantCount }, (_, index) => `Tenant ${index + 1}`),
+    joiningUserNames: Array.from({ length: tenantCount }, (_, index) => `Tenant ${index + 1}`),
     fields: { kind: 'property', name: 'Mapo House', rentDay: 25, ...fields },
   });
-  return { space, path, landlord: manager, tenants: joiners };
+  return { space, path, landlord: manager, tenants: joinedUsers };
 }
 
 /** Creates a friend group of 'Member 1' (its manager), 'Member 2' and so on. */
 export async function createFriendGroup(server, { memberCount = 2, ...fields } = {}) {
-  const { space, path, manager, joiners } = await createSpace(server, {
+  const { space, path, manager, joinedUsers } = await createSpace(server, {
     managerName: 'Member 1',
-    joinerNames: Array.from({ length: memberCount - 1 }, (_, index) => `Member ${index + 2}`),
+    joiningUserNames: Array.from({ length: memberCount - 1 }, (_, index) => `Member ${index + 2}`),
     fields: { kind: 'friend_group', name: 'Jeju Trip', ...fields },
   });
-  return { space, path, members: [manager, ...joiners] };
+  return { space, path, members: [manager, ...joinedUsers] };
 }
 
 export function addGuest(user, space, name = 'Guest') {

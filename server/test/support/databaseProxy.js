@@ -26,23 +26,23 @@ export async function startDatabaseProxy(targetDatabaseUrl) {
   const proxyUrl = new URL(targetDatabaseUrl);
   proxyUrl.host = `${HOST}:${proxyServer.address().port}`;
 
-  function cutConnections() {
+  function destroyConnections() {
     sockets.splice(0).forEach((socket) => socket.destroy());
   }
 
   return {
     databaseUrl: proxyUrl.href,
-    cutConnections,
+    destroyConnections,
 
-    /** Stops forwarding on the open connections without closing them, as when a host vanishes. */
+    /** Stops forwarding on the open connections without closing them, as when a host becomes unreachable. */
     stallConnections() {
       sockets.forEach((socket) => socket.unpipe());
     },
 
-    /** Cuts the open connections and refuses new ones until endOutage(). */
+    /** Destroys the open connections and refuses new ones until endOutage(). */
     startOutage() {
       isRefusing = true;
-      cutConnections();
+      destroyConnections();
     },
 
     endOutage() {
@@ -51,7 +51,7 @@ export async function startDatabaseProxy(targetDatabaseUrl) {
 
     close() {
       proxyServer.close();
-      cutConnections();
+      destroyConnections();
     },
   };
 }

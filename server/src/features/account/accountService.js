@@ -5,8 +5,8 @@ import { endAccountSessions } from '../auth/authService.js';
 import { deleteBankDetails, eraseRentAccounts } from '../bankDetails/bankDetailsQueries.js';
 import { departMember, listDepartureBlockers } from '../members/departureService.js';
 import { deleteUnreferencedPhotos } from '../photos/orphanedPhotos.js';
-import { deleteUnverifiedReceipts } from '../rent/receiptQueries.js';
 import { generateChargesForSpaces } from '../rent/chargeGeneration.js';
+import { deleteUnverifiedReceipts } from '../rent/receiptQueries.js';
 import { deleteSpaceRow } from '../spaces/spaceQueries.js';
 import {
   anonymizeProfile,

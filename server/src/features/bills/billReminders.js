@@ -7,20 +7,20 @@ import {
 
 /** Returns `{ memberId, type }` for each recipient of `reminder`. */
 function listRecipients({ kind, payerMemberId, otherMemberIds, responsibleMemberId }) {
-  const addressMembers = (memberIds, type) => memberIds.map((memberId) => ({ memberId, type }));
+  const buildRecipients = (memberIds, type) => memberIds.map((memberId) => ({ memberId, type }));
   switch (kind) {
     case 'before_due':
-      return addressMembers([payerMemberId, ...otherMemberIds], 'bill_due_soon');
+      return buildRecipients([payerMemberId, ...otherMemberIds], 'bill_due_soon');
     case 'amount_request':
-      return addressMembers([payerMemberId], 'bill_amount_requested');
+      return buildRecipients([payerMemberId], 'bill_amount_requested');
     case 'overdue':
       return [
-        ...addressMembers([payerMemberId], 'bill_amount_overdue'),
-        ...addressMembers(otherMemberIds, 'bill_overdue'),
+        ...buildRecipients([payerMemberId], 'bill_amount_overdue'),
+        ...buildRecipients(otherMemberIds, 'bill_overdue'),
       ];
     case 'paused':
       // A draft without a memberId would go to the whole space.
-      return responsibleMemberId ? addressMembers([responsibleMemberId], 'bill_paused') : [];
+      return responsibleMemberId ? buildRecipients([responsibleMemberId], 'bill_paused') : [];
     default:
       throw new Error(`Unknown bill reminder kind: ${kind}`);
   }

@@ -57,7 +57,7 @@ function buildRentAttentionItems({ space, charges, today }) {
 }
 
 /** Returns each space with its members, which the app caches to add an expense offline. */
-async function listHouseholds(context, profileId) {
+async function listSpacesWithMembers(context, profileId) {
   const spaces = await listSpaces(context.pool, profileId);
   const members = await describeMembers(
     context,
@@ -73,9 +73,9 @@ async function listHouseholds(context, profileId) {
 export async function getHome(context, profileId) {
   const { pool, clock } = context;
   const now = clock.now();
-  const [spaces, households, ownCharges, ...otherItemLists] = await Promise.all([
+  const [spaces, spacesWithMembers, ownCharges, ...otherItemLists] = await Promise.all([
     listOwnSpaces(pool, profileId),
-    listHouseholds(context, profileId),
+    listSpacesWithMembers(context, profileId),
     listOwnCharges(pool, { profileId, now }),
     listReceiptReviews(pool, profileId),
     listBillsAwaitingAmount(pool, profileId),
@@ -99,6 +99,6 @@ export async function getHome(context, profileId) {
   return {
     spaces: spaceStates.map(buildSpaceSummary),
     attentionItems: [...rentItems, ...otherItems],
-    households,
+    households: spacesWithMembers,
   };
 }

@@ -50,7 +50,7 @@ export async function previewRemoval({ pool }, membership, memberId) {
   return listDepartureBlockers(pool, { memberId });
 }
 
-/** Voids every code that `removedMember` could use to come back. */
+/** Voids every code that `removedMember` could use to rejoin. */
 async function voidKnownInvites(transaction, { space, removedMember, now }) {
   await replaceGeneralInvite(transaction, space.id, now);
   if (canManageInvites(space, removedMember)) {

@@ -26,7 +26,7 @@ const VISIBLE_NOTIFICATIONS = `
 
 /**
  * Inserts one row per recipient, publishes notification.created to each, and returns the pushes to
- * send as `{ notificationId, deviceToken }`. It is one statement because every write pays for it.
+ * send as `{ notificationId, deviceToken }`. It is one statement because it adds latency to every write.
  * A draft without memberId goes to every member of its space.
  *
  * OFFSET 0 keeps each subquery an index lookup. The planner expects 100 drafts, and would otherwise

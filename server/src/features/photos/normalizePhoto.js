@@ -4,7 +4,7 @@ import { ApiError } from '../../http/ApiError.js';
 
 const JPEG_QUALITY = 85;
 
-// Only these two decoders ever see uploaded bytes; libvips could also parse SVG, TIFF and others.
+// Only these two decoders receive uploaded bytes; libvips could also parse SVG, TIFF and others.
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const PNG_SIGNATURE = Buffer.from([0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a]);
 
@@ -39,7 +39,7 @@ function encodeLargeJpeg(image) {
   return encoding;
 }
 
-/** Returns `buffer` as an upright JPEG of bounded size. sharp copies no metadata, so GPS is gone. */
+/** Returns `buffer` as an upright JPEG of bounded size. sharp copies no metadata, which removes the GPS position. */
 export async function normalizePhoto(buffer) {
   if (!hasAcceptedSignature(buffer)) rejectInvalidPhoto();
 

@@ -8,7 +8,6 @@ import {
   assertSpaceCurrency,
   withManagerLock,
 } from '../../http/permissions.js';
-import { listReceipts, updateReceiptDecision } from './receiptQueries.js';
 import { assertTenantNotDeparted, getTenancy } from '../tenancies/tenancyService.js';
 import { notifyOfCharge, publishChargeChanges } from './chargeEvents.js';
 import {
@@ -18,6 +17,7 @@ import {
   updateChargeAmountAndDueDate,
   updateChargeStatus,
 } from './chargeQueries.js';
+import { listReceipts, updateReceiptDecision } from './receiptQueries.js';
 
 const PAGE_SIZE = 100;
 

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import {
   doTransfersSettleBalances,
-  isSamePayment,
+  isSameTransfer,
   simplifyDebts,
 } from '@hanjip/domain/simplification';
 
@@ -12,7 +12,7 @@ import { listBalances } from '../balances/balanceQueries.js';
 import { findPlan, replacePlan } from './settlementPlanQueries.js';
 import { findTransferSettlement } from './settlementQueries.js';
 
-/** Returns a name-based UUID (RFC 9562, version 8) for one occurrence of `payment`. */
+/** Returns a name-based UUID (RFC 9562, version 8) for one occurrence of `transfer`. */
 function deriveTransferId({ fromMemberId, toMemberId, amountMinor }, occurrenceIndex) {
   return createHash('sha256')
     .update([fromMemberId, toMemberId, amountMinor, occurrenceIndex].join(':'))
@@ -21,16 +21,16 @@ function deriveTransferId({ fromMemberId, toMemberId, amountMinor }, occurrenceI
 }
 
 /**
- * Returns the id of the next unsettled transfer with the sender, receiver and amount of `payment`.
- * The id does not depend on the plan, so phones that hold different plans, and a payment recorded
+ * Returns the id of the next unsettled transfer with the sender, receiver and amount of `transfer`.
+ * The id does not depend on the plan, so phones that hold different plans, and a settlement recorded
  * without `transferId`, all refer to the same transfer.
  */
-async function getNextTransferId(transaction, spaceId, storedPlan, payment) {
-  const storedTransfer = storedPlan?.transfers.find((transfer) => isSamePayment(transfer, payment));
+async function getNextTransferId(transaction, spaceId, storedPlan, transfer) {
+  const storedTransfer = storedPlan?.transfers.find((other) => isSameTransfer(other, transfer));
   if (storedTransfer) return storedTransfer.id;
 
   for (let occurrenceIndex = 0; ; occurrenceIndex += 1) {
-    const transferId = deriveTransferId(payment, occurrenceIndex);
+    const transferId = deriveTransferId(transfer, occurrenceIndex);
     if (!(await findTransferSettlement(transaction, spaceId, transferId))) return transferId;
   }
 }
@@ -47,11 +47,11 @@ async function ensureValidPlan(transaction, { space, member }) {
   const { balances, storedPlan, isValid } = await readPlanState(transaction, { space, member });
   if (isValid) return storedPlan;
 
-  const { transfers: payments, isMinimal } = simplifyDebts(balances);
+  const { transfers: simplifiedTransfers, isMinimal } = simplifyDebts(balances);
   const transfers = [];
-  for (const payment of payments) {
-    const id = await getNextTransferId(transaction, space.id, storedPlan, payment);
-    transfers.push({ ...payment, id });
+  for (const transfer of simplifiedTransfers) {
+    const id = await getNextTransferId(transaction, space.id, storedPlan, transfer);
+    transfers.push({ ...transfer, id });
   }
   await replacePlan(transaction, space.id, { transfers, isMinimal });
   return findPlan(transaction, space.id, member.id);
@@ -63,7 +63,7 @@ export async function getOrCreatePlan({ pool }, membership) {
   return isValid ? storedPlan : withSpaceLock(pool, membership, ensureValidPlan);
 }
 
-/** Returns the id of the transfer that the payment `input` settles. Requires the space's lock. */
+/** Returns the id of the transfer that the settlement `input` settles. Requires the space's lock. */
 export async function resolveTransferId(transaction, { space, member }, input) {
   const { transferId, allowsOutdatedTransfer } = input;
   if (!transferId) {
@@ -77,7 +77,9 @@ export async function resolveTransferId(transaction, { space, member }, input) {
   if (allowsOutdatedTransfer) return transferId;
 
   const { transfers } = await ensureValidPlan(transaction, { space, member });
-  if (!transfers.some((transfer) => transfer.id === transferId && isSamePayment(transfer, input))) {
+  if (
+    !transfers.some((transfer) => transfer.id === transferId && isSameTransfer(transfer, input))
+  ) {
     throw new ApiError('transfer_outdated');
   }
   return transferId;

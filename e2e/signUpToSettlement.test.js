@@ -23,7 +23,7 @@ async function signUpThroughScreens(displayName) {
 }
 
 /** Returns the invite code, and leaves `page` on the Balances tab. */
-async function createOwnHome(page, name) {
+async function createResidentProperty(page, name) {
   await page.getByRole('button', { name: 'Create property' }).click();
   await page.getByLabel('Property name').fill(name);
   await page.getByRole('checkbox', { name: 'I live here' }).click();
@@ -43,10 +43,14 @@ async function joinByCode(page, inviteCode, name) {
   await page.getByRole('button', { name: `Join ${name}` }).click();
 }
 
-test('two new users share a home, see an expense live and settle it to 0', async () => {
+test('two new users go from sign-up to a settled expense', async () => {
   const organiserPage = await signUpThroughScreens('Sita');
   const tenantPage = await signUpThroughScreens('Minjun');
-  await joinByCode(tenantPage, await createOwnHome(organiserPage, 'Mapo House'), 'Mapo House');
+  await joinByCode(
+    tenantPage,
+    await createResidentProperty(organiserPage, 'Mapo House'),
+    'Mapo House',
+  );
   await tenantPage.getByText('Nothing to split yet').waitFor();
   await organiserPage.getByText('2 members').last().waitFor();
 
