@@ -1,154 +1,160 @@
+import { getSignedAmount } from '@hanjip/domain/expenses';
+
 import { executeStatement, queryRow, queryRows } from '../../database/queries.js';
 
+// The tables hold a refund's amounts as negative numbers. Outside these queries, amounts are positive
+// and `isRefund` gives the direction.
+
 const EXPENSE_COLUMNS = `
-  id, space_id, sequence_number, title, amount_minor, category, expense_date, payer_member_id,
-  split_mode, recurring_bill_id, version, created_by AS created_by_member_id, created_at,
-  deleted_at`;
+  id, space_id, sequence_number, title, abs(amount_minor) AS amount_minor,
+  amount_minor < 0 AS is_refund, category, expense_date, payer_member_id, split_mode,
+  period_start_date, period_end_date, items, note,
+  CASE WHEN original_currency IS NOT NULL THEN json_strip_nulls(json_build_object(
+    'currency', original_currency, 'amountMinor', original_amount_minor, 'rate', exchange_rate::text
+  )) END AS original,
+  recurring_bill_id, version, created_by AS created_by_member_id, created_at, deleted_at`;
+
+export const PAYERS_JSON = `(
+  SELECT json_agg(
+    json_build_object('memberId', member_id, 'paidMinor', abs(paid_minor)) ORDER BY payer_order
+  )
+  FROM expense_payers WHERE expense_id = expenses.id
+)`;
 
 // $1 is the space id. The member order is read once per statement, not joined once per share.
-const SHARES_COLUMN = `(
-  SELECT json_agg(
+const SHARES_JSON = `(
+  SELECT json_strip_nulls(json_agg(
     json_build_object(
-      'memberId', member_id, 'shareMinor', share_minor, 'basisPoints', (percent * 100)::integer
+      'memberId', member_id, 'shareMinor', abs(share_minor),
+      'basisPoints', (percent * 100)::integer, 'weight', weight,
+      'originalShareMinor', original_share_minor, 'isItemsOnly', NULLIF(is_items_only, false)
     )
     ORDER BY array_position(
       ARRAY(SELECT id FROM members WHERE space_id = $1 ORDER BY member_order), member_id
     )
-  )
+  ))
   FROM expense_shares WHERE expense_id = expenses.id
-) AS shares`;
+)`;
 
-// Takes the parameters of getFilterValues.
-const FILTER_CONDITION = `
-  space_id = $1 AND NOT is_deleted AND expense_date >= $2 AND expense_date < $3
-  AND ($4::text IS NULL OR category = $4)
-  AND ($5::text IS NULL OR strpos(lower(title), lower($5)) > 0)`;
+/** Starts a statement for queryExpenses. Its first parameter must be the space id. */
+export const SELECT_EXPENSES = `
+  SELECT ${EXPENSE_COLUMNS}, ${PAYERS_JSON} AS payers, ${SHARES_JSON} AS shares,
+    to_json(ARRAY(
+      SELECT id FROM expense_photos WHERE expense_id = expenses.id ORDER BY sequence_number
+    )) AS photo_ids
+  FROM expenses`;
 
-function getFilterValues({ spaceId, fromDate, beforeDate, category, search }) {
-  return [spaceId, fromDate ?? '-infinity', beforeDate ?? 'infinity', category, search || null];
+/** A share always has `basisPoints`, and its other optional fields only where they apply. */
+export async function queryExpenses(database, sql, values) {
+  const expenses = await queryRows(database, sql, values);
+  for (const share of expenses.flatMap(({ shares }) => shares)) share.basisPoints ??= null;
+  return expenses;
 }
 
-export function findExpense(database, spaceId, expenseId) {
-  return queryRow(
-    database,
-    `SELECT ${EXPENSE_COLUMNS}, ${SHARES_COLUMN} FROM expenses WHERE space_id = $1 AND id = $2`,
-    [spaceId, expenseId],
+export async function findExpense(database, spaceId, expenseId) {
+  const sql = `${SELECT_EXPENSES} WHERE space_id = $1 AND id = $2`;
+  const [expense] = await queryExpenses(database, sql, [spaceId, expenseId]);
+  return expense;
+}
+
+const EDITABLE_COLUMNS = `
+  title, amount_minor, category, expense_date, payer_member_id, split_mode, period_start_date,
+  period_end_date, items, note, original_currency, original_amount_minor, exchange_rate`;
+
+function toExpenseRow(expense) {
+  return {
+    id: expense.id,
+    space_id: expense.spaceId,
+    recurring_bill_id: expense.recurringBillId,
+    created_by: expense.createdByMemberId,
+    created_at: expense.createdAt,
+    title: expense.title,
+    amount_minor: getSignedAmount(expense),
+    category: expense.category,
+    expense_date: expense.expenseDate,
+    payer_member_id: expense.payerMemberId,
+    split_mode: expense.splitMode,
+    period_start_date: expense.periodStartDate,
+    period_end_date: expense.periodEndDate,
+    items: expense.items,
+    note: expense.note,
+    original_currency: expense.original?.currency,
+    original_amount_minor: expense.original?.amountMinor,
+    exchange_rate: expense.original?.rate,
+  };
+}
+
+const INSERT_EXPENSES = `
+  INSERT INTO expenses (id, space_id, recurring_bill_id, created_by, created_at, ${EDITABLE_COLUMNS})
+  SELECT id, space_id, recurring_bill_id, created_by, created_at, ${EDITABLE_COLUMNS}
+  FROM json_populate_recordset(NULL::expenses, $1)`;
+
+/** Inserts only the rows of the table expenses. insertPayersAndShares completes them. */
+export function insertExpenseBatch(transaction, expenses) {
+  const rows = JSON.stringify(expenses.map(toExpenseRow));
+  return executeStatement(transaction, INSERT_EXPENSES, [rows]);
+}
+
+export async function insertPayersAndShares(transaction, spaceId, expenses) {
+  const rows = JSON.stringify(
+    expenses.map((expense) => {
+      const { id, expenseDate, payers, shares } = expense;
+      return { id, expenseDate, sign: getSignedAmount(expense, 1), payers, shares };
+    }),
   );
-}
-
-export function findLastPercentExpense(database, spaceId) {
-  return queryRow(
-    database,
-    `SELECT ${EXPENSE_COLUMNS}, ${SHARES_COLUMN} FROM expenses
-     WHERE space_id = $1 AND split_mode = 'percent' AND NOT is_deleted
-     ORDER BY sequence_number DESC
-     LIMIT 1`,
-    [spaceId],
-  );
-}
-
-/** Latest date first. `cursor` is the `[expenseDate, sequenceNumber]` to continue after. */
-export function listExpenses(database, filter, { cursor, limit }) {
-  // The index scan starts at this key, so on a first page it must be the end of the date range.
-  const startKey = cursor ?? [filter.beforeDate ?? 'infinity', 0];
-  return queryRows(
-    database,
-    `SELECT ${EXPENSE_COLUMNS}, ${SHARES_COLUMN} FROM expenses
-     WHERE ${FILTER_CONDITION} AND (expense_date, sequence_number) < ($6, $7)
-     ORDER BY expense_date DESC, sequence_number DESC
-     LIMIT $8`,
-    [...getFilterValues(filter), ...startKey, limit],
-  );
-}
-
-/** Returns the totals of every expense that matches `filter`, with the share of `memberId`. */
-export function summarizeExpenses(database, filter, memberId) {
-  return queryRow(
-    database,
-    `WITH matches AS (SELECT id, category, amount_minor FROM expenses WHERE ${FILTER_CONDITION})
-     SELECT
-       COALESCE(sum(total_minor), 0)::bigint AS total_minor,
-       COALESCE(sum(expense_count), 0)::bigint AS expense_count,
-       COALESCE(
-         json_agg(
-           json_build_object('category', category, 'totalMinor', total_minor)
-           ORDER BY total_minor DESC, category
-         ),
-         '[]'
-       ) AS category_totals,
-       (SELECT COALESCE(sum(share_minor), 0)::bigint FROM expense_shares
-        WHERE member_id = $6 AND NOT is_deleted AND expense_date >= $2 AND expense_date < $3
-          -- Without a category or a search, the dates alone select the shares.
-          AND (($4::text IS NULL AND $5::text IS NULL) OR expense_id IN (SELECT id FROM matches))
-       ) AS own_share_minor
-     FROM (
-       SELECT category, sum(amount_minor) AS total_minor, count(*) AS expense_count
-       FROM matches GROUP BY category
-     ) AS categories`,
-    [...getFilterValues(filter), memberId],
-  );
-}
-
-/**
- * Runs `sql`, an INSERT or UPDATE of one expense, and inserts `shares` in the same statement.
- * Returns the stored expense, or undefined if `sql` wrote no row.
- */
-async function writeExpenseWithShares(transaction, { sql, values, shares }) {
-  const row = await queryRow(
+  await executeStatement(
     transaction,
-    `WITH expense AS (${sql} RETURNING ${EXPENSE_COLUMNS}),
-     shares AS (
-       INSERT INTO expense_shares
-         (expense_id, space_id, expense_date, member_id, share_minor, percent)
-       SELECT id, space_id, expense_date, "memberId", "shareMinor", "basisPoints" / 100.0
-       FROM expense, json_to_recordset($${values.length + 1})
-         AS share ("memberId" uuid, "shareMinor" bigint, "basisPoints" integer)
-     )
-     TABLE expense`,
-    [...values, JSON.stringify(shares)],
+    `INSERT INTO expense_payers (expense_id, space_id, expense_date, member_id, paid_minor, payer_order)
+     SELECT id, $1, "expenseDate", "memberId", sign * "paidMinor", ordinality - 1
+     FROM json_to_recordset($2) AS expense (id uuid, "expenseDate" date, sign integer, payers json),
+       ROWS FROM (json_to_recordset(payers) AS ("memberId" uuid, "paidMinor" bigint)) WITH ORDINALITY`,
+    [spaceId, rows],
   );
-  return row && { ...row, shares };
-}
-
-function getEditableValues(expense) {
-  const { title, amountMinor, category, expenseDate, payerMemberId, splitMode } = expense;
-  return [title, amountMinor, category, expenseDate, payerMemberId, splitMode];
+  await executeStatement(
+    transaction,
+    `INSERT INTO expense_shares (
+       expense_id, space_id, expense_date, member_id, share_minor, percent, weight,
+       original_share_minor, is_items_only
+     )
+     SELECT id, $1, "expenseDate", "memberId", sign * "shareMinor", "basisPoints" / 100.0, weight,
+       "originalShareMinor", "isItemsOnly" IS TRUE
+     FROM json_to_recordset($2) AS expense (id uuid, "expenseDate" date, sign integer, shares json),
+       json_to_recordset(shares) AS share (
+         "memberId" uuid, "shareMinor" bigint, "basisPoints" integer, weight integer,
+         "originalShareMinor" bigint, "isItemsOnly" boolean
+       )`,
+    [spaceId, rows],
+  );
 }
 
 /** Returns the stored expense, or undefined if its id is taken. */
-export function insertExpense(transaction, expense) {
-  const { id, spaceId, recurringBillId, createdByMemberId, createdAt, shares } = expense;
-  return writeExpenseWithShares(transaction, {
-    sql: `INSERT INTO expenses (
-        id, space_id, recurring_bill_id, created_by, created_at,
-        title, amount_minor, category, expense_date, payer_member_id, split_mode
-      )
-      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
-      ON CONFLICT DO NOTHING`,
-    values: [
-      id,
-      spaceId,
-      recurringBillId,
-      createdByMemberId,
-      createdAt,
-      ...getEditableValues(expense),
-    ],
-    shares,
-  });
+export async function insertExpense(transaction, expense) {
+  const row = await queryRow(
+    transaction,
+    `${INSERT_EXPENSES} ON CONFLICT DO NOTHING RETURNING ${EXPENSE_COLUMNS}`,
+    [JSON.stringify([toExpenseRow(expense)])],
+  );
+  if (!row) return undefined;
+  await insertPayersAndShares(transaction, expense.spaceId, [expense]);
+  return { ...row, payers: expense.payers, shares: expense.shares, photoIds: [] };
 }
 
-/** Replaces the editable fields and the shares, and increments the version. */
+/** Replaces the editable fields, the payers and the shares, and increments the version. */
 export async function replaceExpense(transaction, expense) {
-  const { id, shares } = expense;
+  const { id, spaceId } = expense;
+  await executeStatement(transaction, 'DELETE FROM expense_payers WHERE expense_id = $1', [id]);
   await executeStatement(transaction, 'DELETE FROM expense_shares WHERE expense_id = $1', [id]);
-  return writeExpenseWithShares(transaction, {
-    sql: `UPDATE expenses
-      SET title = $2, amount_minor = $3, category = $4, expense_date = $5, payer_member_id = $6,
-        split_mode = $7, version = version + 1
-      WHERE id = $1`,
-    values: [id, ...getEditableValues(expense)],
-    shares,
-  });
+  await executeStatement(
+    transaction,
+    `UPDATE expenses
+     SET (${EDITABLE_COLUMNS}) =
+         (SELECT ${EDITABLE_COLUMNS} FROM json_populate_record(NULL::expenses, $2)),
+       version = version + 1
+     WHERE id = $1`,
+    [id, JSON.stringify(toExpenseRow(expense))],
+  );
+  await insertPayersAndShares(transaction, spaceId, [expense]);
+  return findExpense(transaction, spaceId, id);
 }
 
 /** A null `deletedAt` restores the expense. */

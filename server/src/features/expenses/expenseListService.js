@@ -1,0 +1,36 @@
+import { calculateDueDate } from '@hanjip/domain/dates';
+import { parseAmountInput } from '@hanjip/domain/money';
+
+import { buildPage } from '../../http/pagination.js';
+import { listExpenses, resolveSearchText, summarizeExpenses } from './expenseListQueries.js';
+
+const PAGE_SIZE = 30;
+const MAX_DAY_OF_MONTH = 31;
+
+/** Returns the dates that lie both in `period` and from `fromDate` to `toDate`. */
+function getDateRange({ period, fromDate, toDate }) {
+  if (!period) return { fromDate, toDate };
+  const firstDate = `${period}-01`;
+  const lastDate = calculateDueDate(period, MAX_DAY_OF_MONTH);
+  return {
+    fromDate: fromDate > firstDate ? fromDate : firstDate,
+    toDate: toDate < lastDate ? toDate : lastDate,
+  };
+}
+
+async function resolveSearch(pool, space, text) {
+  const { amountMinor } = parseAmountInput(text, space.currency);
+  return { ...(await resolveSearchText(pool, space.id, text)), amountMinor };
+}
+
+/** Returns a page of the expenses that match `query`, with the totals of all its pages. */
+export async function getExpensePage({ pool }, { space, member }, { cursor, ...query }) {
+  const search = query.search ? await resolveSearch(pool, space, query.search) : undefined;
+  const filter = { ...query, ...getDateRange(query), search, spaceId: space.id };
+  const [expenses, summary] = await Promise.all([
+    listExpenses(pool, filter, { cursor, limit: PAGE_SIZE + 1 }),
+    summarizeExpenses(pool, filter, member.id),
+  ]);
+  const page = buildPage(expenses, PAGE_SIZE, (row) => [row.expenseDate, row.sequenceNumber]);
+  return { ...page, ...summary };
+}
