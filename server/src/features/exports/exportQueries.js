@@ -1,5 +1,6 @@
 import { mapInBatches } from '../../csv/batches.js';
 import { queryRows } from '../../database/queries.js';
+import { PAYERS_JSON } from '../expenses/expenseQueries.js';
 
 /**
  * Lists a space's expenses and settlements, oldest first, from one snapshot. A settlement has
@@ -9,20 +10,22 @@ export async function listLedgerEntries(database, space) {
   const rows = await queryRows(
     database,
     `SELECT expense_date AS date, false AS is_payment, sequence_number, title, category,
-       amount_minor, payer_member_id,
-       (SELECT json_agg(json_build_object('memberId', member_id, 'shareMinor', share_minor))
+       abs(amount_minor) AS amount_minor, amount_minor < 0 AS is_refund,
+       ${PAYERS_JSON}::text AS payers,
+       (SELECT json_agg(json_build_object('memberId', member_id, 'shareMinor', abs(share_minor)))
         FROM expense_shares WHERE expense_id = expenses.id)::text AS shares
      FROM expenses WHERE space_id = $1 AND NOT is_deleted
      UNION ALL
      SELECT (settled_at AT TIME ZONE $2)::date, true, sequence_number, NULL, NULL,
-       amount_minor, from_member,
+       amount_minor, false,
+       json_build_array(json_build_object('memberId', from_member, 'paidMinor', amount_minor))::text,
        json_build_array(json_build_object('memberId', to_member, 'shareMinor', amount_minor))::text
      FROM settlements WHERE space_id = $1 AND deleted_at IS NULL
      ORDER BY date, is_payment, sequence_number`,
     [space.id, space.timeZone],
   );
   // pg would parse a json column as it arrives, megabytes at a time, and delay other requests.
-  return mapInBatches(rows, (row) => ({ ...row, shares: JSON.parse(row.shares) }));
+  return mapInBatches(rows, (row) => ({ ...row, payers: JSON.parse(row.payers), shares: JSON.parse(row.shares) }));
 }
 
 /** Lists the charges for the periods of `year`, except voided ones, by period and member order. */

@@ -1,5 +1,7 @@
 import { getLocalDate } from '@hanjip/domain/dates';
+import { getSignedAmount } from '@hanjip/domain/expenses';
 import { toDecimalString } from '@hanjip/domain/money';
+import { addNetEffects } from '@hanjip/domain/netEffects';
 import { sumIntegers } from '@hanjip/domain/splits';
 
 import { mapInBatches } from '../../csv/batches.js';
@@ -12,7 +14,6 @@ import {
 } from '../../csv/splitwiseFormat.js';
 import { writeCsv } from '../../csv/writeCsv.js';
 import { translate } from '../../i18n/translate.js';
-import { addNetEffects } from '../balances/netEffects.js';
 import { listMembers } from '../members/memberQueries.js';
 import { listLedgerEntries, listYearCharges } from './exportQueries.js';
 
@@ -33,7 +34,7 @@ const RENT_LEDGER_COLUMNS = [
 /** Returns the description and category cells of `entry`. */
 function describeEntry(entry, labelsByMemberId) {
   if (!entry.isPayment) return [entry.title, getCategoryLabel(entry.category)];
-  const senderLabel = labelsByMemberId.get(entry.payerMemberId);
+  const senderLabel = labelsByMemberId.get(entry.payers[0].memberId);
   const receiverLabel = labelsByMemberId.get(entry.shares[0].memberId);
   return [`${senderLabel} paid ${receiverLabel}`, PAYMENT_LABEL];
 }
@@ -56,7 +57,7 @@ export async function exportExpenses({ pool, clock }, space) {
     return [
       entry.date,
       ...describeEntry(entry, labelsByMemberId),
-      toDecimalString(entry.amountMinor, currency),
+      toDecimalString(getSignedAmount(entry), currency),
       currency,
       ...formatNets(addNetEffects(new Map(), entry)),
     ];

@@ -42,33 +42,6 @@ export function upsertImportedPeople(transaction, spaceId, people) {
   );
 }
 
-export function insertExpenseBatch(transaction, { spaceId, memberId, createdAt }, expenses) {
-  return executeStatement(
-    transaction,
-    `INSERT INTO expenses (
-       id, space_id, title, amount_minor, category, expense_date, payer_member_id, split_mode,
-       created_by, created_at
-     )
-     SELECT id, $1, title, "amountMinor", category, date, "payerMemberId", "splitMode", $2, $3
-     FROM json_to_recordset($4) AS expense (
-       id uuid, title text, "amountMinor" bigint, category text, date date, "payerMemberId" uuid,
-       "splitMode" text
-     )`,
-    [spaceId, memberId, createdAt, JSON.stringify(expenses)],
-  );
-}
-
-export function insertShareBatch(transaction, spaceId, expenses) {
-  return executeStatement(
-    transaction,
-    `INSERT INTO expense_shares (expense_id, member_id, space_id, share_minor, expense_date)
-     SELECT id, "memberId", $1, "shareMinor", date
-     FROM json_to_recordset($2) AS expense (id uuid, date date, shares json),
-       json_to_recordset(shares) AS share ("memberId" uuid, "shareMinor" bigint)`,
-    [spaceId, JSON.stringify(expenses)],
-  );
-}
-
 /** A file has no time of day, so each payment is settled at noon in the space's time zone. */
 export function insertSettlementBatch(transaction, { space, memberId }, payments) {
   return executeStatement(
@@ -76,10 +49,10 @@ export function insertSettlementBatch(transaction, { space, memberId }, payments
     `INSERT INTO settlements (
        id, space_id, from_member, to_member, amount_minor, settled_at, recorded_by
      )
-     SELECT gen_random_uuid(), $1, "payerMemberId", (shares -> 0 ->> 'memberId')::uuid,
-       "amountMinor", (date + time '12:00') AT TIME ZONE $2, $3
+     SELECT gen_random_uuid(), $1, (payers -> 0 ->> 'memberId')::uuid,
+       (shares -> 0 ->> 'memberId')::uuid, "amountMinor", (date + time '12:00') AT TIME ZONE $2, $3
      FROM json_to_recordset($4) AS payment (
-       "payerMemberId" uuid, shares json, "amountMinor" bigint, date date
+       payers json, shares json, "amountMinor" bigint, date date
      )`,
     [space.id, space.timeZone, memberId, JSON.stringify(payments)],
   );

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 
-import { calculateShares } from '@hanjip/domain/splits';
+import { allocateEqually } from '@hanjip/domain/allocation';
+import { addNetEffects } from '@hanjip/domain/netEffects';
 
 import { iterateBatches, mapInBatches } from '../../csv/batches.js';
 import { createOnce } from '../../http/idempotency.js';
@@ -9,16 +9,14 @@ import { withManagerLock } from '../../http/permissions.js';
 import { publishEvents } from '../../realtime/events.js';
 import { insertActivity } from '../activities/activityQueries.js';
 import { listBalances } from '../balances/balanceQueries.js';
-import { addNetEffects } from '../balances/netEffects.js';
+import { insertExpenseBatch, insertPayersAndShares } from '../expenses/expenseQueries.js';
 import { listMembers } from '../members/memberQueries.js';
 import { addGuestMember } from '../members/memberService.js';
 import {
   findImportResult,
-  insertExpenseBatch,
   insertImport,
   insertImportedFingerprints,
   insertSettlementBatch,
-  insertShareBatch,
   refreshExpenseStatistics,
   upsertImportedPeople,
 } from './importQueries.js';
@@ -32,8 +30,10 @@ function detectSplitMode({ amountMinor, shares }, memberOrders) {
   const participants = shares.toSorted(
     (first, second) => memberOrders.get(first.memberId) - memberOrders.get(second.memberId),
   );
-  const equalShares = calculateShares({ amountMinor, splitMode: 'equal', participants });
-  return isDeepStrictEqual(equalShares, participants) ? 'equal' : 'custom';
+  const isEqual = allocateEqually(amountMinor, shares.length).every(
+    (shareMinor, index) => shareMinor === participants[index].shareMinor,
+  );
+  return isEqual ? 'equal' : 'custom';
 }
 
 async function storePeople(transaction, { space, now }, people) {
@@ -52,16 +52,20 @@ async function storeExpenses(transaction, { space, member, now }, entries) {
   const expenses = await mapInBatches(entries, (entry, index) => ({
     ...entry,
     id: ids[index],
+    spaceId: space.id,
+    createdByMemberId: member.id,
+    createdAt: now,
+    expenseDate: entry.date,
+    payerMemberId: entry.payers[0].memberId,
     splitMode: detectSplitMode(entry, memberOrders),
   }));
 
-  const origin = { spaceId: space.id, memberId: member.id, createdAt: now };
   for await (const batch of iterateBatches(expenses)) {
-    await insertExpenseBatch(transaction, origin, batch);
+    await insertExpenseBatch(transaction, batch);
   }
   if (expenses.length >= LARGE_IMPORT_EXPENSE_COUNT) await refreshExpenseStatistics(transaction);
   for await (const batch of iterateBatches(expenses)) {
-    await insertShareBatch(transaction, space.id, batch);
+    await insertPayersAndShares(transaction, space.id, batch);
   }
 }
 

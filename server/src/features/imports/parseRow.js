@@ -56,12 +56,14 @@ export function parseRow(row, fileOptions) {
   // credits above the cost.
   const costMinor = Math.max(roundToMinor(Math.abs(costMillis)), creditMinor);
   const isBetweenTwoPeople = netsMinor.filter(Boolean).length === 2;
+  const isPayment = isPaymentLabel(categoryLabel) && isBetweenTwoPeople && costMinor === creditMinor;
   return {
     lineNumber,
     date,
     title: title || date,
     category: parseCategory(categoryLabel),
-    isPayment: isPaymentLabel(categoryLabel) && isBetweenTwoPeople && costMinor === creditMinor,
+    isPayment,
+    isRefund: costMillis < 0 && !isPayment,
     costMinor,
     netsMinor,
     costMillis,

@@ -1,9 +1,11 @@
+import { getSignedAmount } from '@hanjip/domain/expenses';
+import { addNetEffects } from '@hanjip/domain/netEffects';
+
 import { mapInBatches } from '../../csv/batches.js';
 import { normalizeText } from '../../csv/splitwiseFormat.js';
-import { addNetEffects } from '../balances/netEffects.js';
 import { listLedgerEntries } from '../exports/exportQueries.js';
 import { listMembers } from '../members/memberQueries.js';
-import { buildEntries } from './buildEntries.js';
+import { buildEntry } from './buildEntry.js';
 import { createFingerprinter } from './fingerprints.js';
 import { listImportedFingerprints, listImportedPeople } from './importQueries.js';
 import { matchPeople } from './matchPeople.js';
@@ -20,7 +22,7 @@ function describeContent({ date, title, isPayment }, amount, nets) {
 }
 
 function describeEntry(entry) {
-  return describeContent(entry, entry.amountMinor, [...addNetEffects(new Map(), entry)]);
+  return describeContent(entry, getSignedAmount(entry), [...addNetEffects(new Map(), entry)]);
 }
 
 /** Uses the unrounded amounts, because a rounding tie is decided by column order. */
@@ -36,8 +38,8 @@ async function listLedgerFingerprints(database, space) {
 }
 
 /**
- * Adds `entries`, `fingerprint` and `isDuplicate` to each readable row. A row is a duplicate if an
- * earlier import added it, whatever became of it since, or if the ledger holds its entries now. The
+ * Adds `entry`, `fingerprint` and `isDuplicate` to each readable row. A row is a duplicate if an
+ * earlier import added it, whatever became of it since, or if the ledger holds its entry now. The
  * second rule makes importing a space's own export add nothing.
  */
 async function classifyRows(database, { space, rows, people, members }) {
@@ -51,16 +53,15 @@ async function classifyRows(database, { space, rows, people, members }) {
   return mapInBatches(rows, (row) => {
     if (row.skipCode) return row;
 
-    const entries = buildEntries(row, memberIds);
+    const entry = buildEntry(row, memberIds);
     const fingerprint = getRowFingerprint(describeRow(row, people));
-    const entryFingerprints = entries.map((entry) => getEntryFingerprint(describeEntry(entry)));
-    const isInLedger = entryFingerprints.every((value) => ledgerFingerprints.has(value));
+    const isInLedger = ledgerFingerprints.has(getEntryFingerprint(describeEntry(entry)));
     if (isInLedger || importedFingerprints.has(fingerprint)) return { isDuplicate: true };
 
     if (memberIds.some((id, index) => departedIds.has(id) && row.netsMinor[index] !== 0)) {
       return { ...row, skipCode: 'member_departed' };
     }
-    return { entries, fingerprint };
+    return { entry, fingerprint };
   });
 }
 
@@ -99,8 +100,8 @@ export async function planImport(database, { space, file, memberMapping }) {
   });
 
   const rows = await classifyRows(database, { space, rows: file.rows, people, members });
-  const newRows = rows.filter((row) => row.entries);
-  const entries = newRows.flatMap((row) => row.entries);
+  const newRows = rows.filter((row) => row.entry);
+  const entries = newRows.map((row) => row.entry);
   const guestCount = entries.length > 0 ? people.filter(({ isNewGuest }) => isNewGuest).length : 0;
   return {
     people,
