@@ -1,63 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-// A row is [daysAgo, payer, title, amountMinor, category, split]. Without a split everyone shares
-// equally; a split is an array of member keys, { percent } or { custom }.
-const ROOM_SIZE_SPLIT = { percent: { sita: 25, minjun: 30, ayesha: 30, rafi: 15 } };
+import { addCalendarDays } from '@hanjip/domain/dates';
+import { toExpenseInput } from '@hanjip/domain/expenses';
+import { getSplitMode, SPLIT_MODES } from '@hanjip/domain/splits';
 
-const MAPO_EXPENSES = [
-  [86, 'minjun', 'Rice cooker', 89_000, 'household'],
-  [81, 'sita', 'E-mart groceries', 74_300, 'groceries'],
-  [76, 'ayesha', 'Water bill', 38_400, 'utilities', ROOM_SIZE_SPLIT],
-  [70, 'rafi', 'Halal butcher, Itaewon', 56_000, 'groceries', ['sita', 'ayesha', 'rafi']],
-  [65, 'sita', 'Bin bags and detergent', 23_900, 'household'],
-  [57, 'ayesha', 'Costco run', 168_500, 'groceries'],
-  [52, 'minjun', 'Building maintenance fee', 80_000, 'rent-other', ROOM_SIZE_SPLIT],
-  [47, 'sita', 'Fried chicken night', 48_000, 'other'],
-  [41, 'minjun', 'Winter kimchi', 62_000, 'groceries'],
-  [36, 'ayesha', 'Window insulation film', 27_500, 'household'],
-  [27, 'sita', 'E-mart groceries', 91_200, 'groceries'],
-  [22, 'minjun', 'Building maintenance fee', 80_000, 'rent-other', ROOM_SIZE_SPLIT],
-  [17, 'ayesha', 'Birthday cake for Minjun', 36_000, 'other', ['sita', 'ayesha', 'rafi']],
-  [12, 'sita', 'Humidifier', 59_000, 'household'],
-  [8, 'minjun', 'Water bill', 41_200, 'utilities', ROOM_SIZE_SPLIT],
-  [
-    6,
-    'rafi',
-    'Coupang order',
-    45_000,
-    'household',
-    { custom: { sita: 12_000, ayesha: 8000, rafi: 25_000 } },
-  ],
-  [3, 'minjun', 'Mangwon Market vegetables', 28_000, 'groceries'],
-  [1, 'sita', 'Rice and lentils', 72_000, 'groceries'],
-];
-
-const SINCHON_EXPENSES = [
-  [66, 'hana', 'Drying rack', 32_000, 'household'],
-  [44, 'arjun', 'Spices and atta', 47_500, 'groceries', ['arjun', 'nusrat']],
-  [19, 'nusrat', 'Water bill', 29_700, 'utilities'],
-  [7, 'hana', 'Homeplus groceries', 83_400, 'groceries'],
-  [2, 'arjun', 'Toilet paper', 18_900, 'household'],
-];
-
-const BUSAN_EXPENSES = [
-  [16, 'minjun', 'KTX tickets', 598_000, 'other'],
-  [15, 'hana', 'Haeundae guesthouse', 340_000, 'rent-other'],
-  [15, 'sita', 'Jagalchi seafood dinner', 185_000, 'other'],
-  [14, 'ayesha', 'Sky Capsule', 70_000, 'other', ['sita', 'ayesha', 'hana']],
-  [14, 'tom', 'Beach snacks', 31_500, 'groceries'],
-];
-
-const STRESS_EXPENSES = [
-  [
-    4,
-    'stressTenant',
-    'Replacement of the boiler, all radiators and the underfloor pipes',
-    3_000_000_000,
-    'household',
-  ],
-  [2, 'guest1', 'Groceries', 900_000_000, 'groceries'],
-];
+import { drawShopReceipt } from './drawShopReceipt.js';
+import {
+  BUSAN_EXPENSES,
+  MAPO_EXPENSES,
+  SINCHON_EXPENSES,
+  STRESS_EXPENSES,
+} from './ledgerExpenses.js';
 
 const BANK_DETAILS = {
   mapo: {
@@ -76,18 +29,45 @@ const BANK_DETAILS = {
   },
 };
 
-function buildSplit(members, split) {
-  if (Array.isArray(split)) {
-    return {
-      splitMode: 'equal',
-      participants: split.map((key) => ({ memberId: members[key].id })),
-    };
-  }
-  const participants = Object.entries(split.percent ?? split.custom).map(([key, value]) => ({
-    memberId: members[key].id,
-    ...(split.percent ? { basisPoints: value * 100 } : { shareMinor: value }),
-  }));
-  return { splitMode: split.percent ? 'percent' : 'custom', participants };
+/** The request's value of one unit in the option of each mode that has values. */
+const SCALE_BY_SPLIT_MODE = { percent: 100, custom: 1, shares: 1, days: 1 };
+
+/** Returns the request fields for the `options` of a row. A period is the 30 days up to `date`. */
+function buildOptionFields({ members, housemateKeys, date }, options) {
+  const { equal = housemateKeys, items, payers, isRefund, note, original } = options;
+  const getId = (key) => members[key].id;
+  const buildRows = (values, field, scale = 1) =>
+    Object.entries(values).map(([key, value]) => ({
+      memberId: getId(key),
+      [field]: value * scale,
+    }));
+
+  const splitMode = SPLIT_MODES.find((mode) => mode in options) ?? 'equal';
+  const { participantField } = getSplitMode(splitMode);
+  return {
+    splitMode,
+    participants: participantField
+      ? buildRows(options[splitMode], participantField, SCALE_BY_SPLIT_MODE[splitMode])
+      : equal.map((key) => ({ memberId: getId(key) })),
+    periodStartDate: addCalendarDays(date, -29),
+    periodEndDate: date,
+    items: items?.map(([title, amountMinor, keys]) => ({
+      title,
+      amountMinor,
+      memberIds: keys.map(getId),
+    })),
+    payers: payers && buildRows(payers, 'paidMinor'),
+    isRefund,
+    note,
+    original,
+  };
+}
+
+async function uploadReceipt(api, expensePath, jpeg) {
+  const form = new FormData();
+  form.append('id', randomUUID());
+  form.append('file', new Blob([jpeg], { type: 'image/jpeg' }), 'receipt.jpg');
+  await api.post(`${expensePath}/photos`, form);
 }
 
 /** Returns functions that schedule ledger entries in the space `spaceKey`. */
@@ -100,18 +80,25 @@ function createLedgerScheduler({ schedule, accounts, spaces, members: membersByS
     (accounts[key] ?? accounts[housemateKeys.find((other) => accounts[other])]).api;
 
   /** Returns the id that the expense will have. */
-  function scheduleExpense([daysAgo, payer, title, amountMinor, category, split = housemateKeys]) {
+  function scheduleExpense([daysAgo, payer, title, amountMinor, category, options = {}]) {
     const id = randomUUID();
-    schedule({ daysAgo, time: `${17 + (daysAgo % 5)}:${10 + (daysAgo % 50)}` }, ({ date }) =>
-      getApi(payer).post(`${path}/expenses`, {
-        id,
-        title,
-        amountMinor,
-        category,
-        expenseDate: date,
-        payerMemberId: members[payer].id,
-        ...buildSplit(members, split),
-      }),
+    schedule(
+      { daysAgo, time: `${17 + (daysAgo % 5)}:${10 + (daysAgo % 50)}` },
+      async ({ date }) => {
+        const expense = await getApi(payer).post(`${path}/expenses`, {
+          id,
+          title,
+          amountMinor,
+          category,
+          expenseDate: date,
+          payerMemberId: members[payer].id,
+          ...buildOptionFields({ members, housemateKeys, date }, options),
+        });
+        if (options.receiptLines) {
+          const jpeg = await drawShopReceipt(expense, options.receiptLines);
+          await uploadReceipt(getApi(payer), `${path}/expenses/${id}`, jpeg);
+        }
+      },
     );
     return id;
   }
@@ -121,8 +108,8 @@ function createLedgerScheduler({ schedule, accounts, spaces, members: membersByS
       const expensePath = `${path}/expenses/${expenseId}`;
       const expense = await getApi(editor).get(expensePath);
       await getApi(editor).put(expensePath, {
-        ...expense,
-        participants: expense.shares,
+        ...toExpenseInput(expense),
+        version: expense.version,
         ...changes,
       });
     });
