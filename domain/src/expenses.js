@@ -108,6 +108,10 @@ export function toExpenseInput(expense) {
   };
 }
 
+function isSameValue(first, second) {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
 /** Returns the input `edit` with the value of `expense` for each field or weight that it omits. */
 export function completeExpenseEdit(expense, edit) {
   const stored = toExpenseInput(expense);
@@ -121,13 +125,16 @@ export function completeExpenseEdit(expense, edit) {
     ...participant,
     weight: participant.weight ?? storedWeights.get(participant.memberId),
   }));
-  return { ...stored, ...Object.fromEntries(givenFields), participants };
+  const input = { ...stored, ...Object.fromEntries(givenFields), participants };
+  // A single payer's row that comes back unchanged follows payerMemberId and amountMinor.
+  const hasUnchangedPayers = isSameValue(edit.payers, listPayers(expense));
+  return hasUnchangedPayers ? { ...input, payers: stored.payers } : input;
 }
 
 /** Lists `{ field, before, after }` for each field of the input in which two expenses differ. */
 export function listExpenseChanges(previousExpense, expense) {
   const [before, after] = [previousExpense, expense].map(toExpenseInput);
   return Object.keys(before)
-    .filter((field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]))
+    .filter((field) => !isSameValue(before[field], after[field]))
     .map((field) => ({ field, before: before[field], after: after[field] }));
 }

@@ -7,7 +7,7 @@ export { calculatePercentShare } from './splitModes.js';
 // A split has `amountMinor`, `payerMemberId`, `splitMode` and `participants`, and where they apply
 // `periodStartDate`, `periodEndDate`, `items` and `original`.
 
-export const SPLIT_MODES = ['equal', 'percent', 'custom'];
+export const SPLIT_MODES = Object.keys(SPLIT_MODE_TABLE);
 
 export function getSplitMode(splitMode) {
   return SPLIT_MODE_TABLE[splitMode];

@@ -1,12 +1,15 @@
 import { z } from 'zod';
 
+import { isValidRate } from '../exchangeRates.js';
 import { EXPENSE_CATEGORIES } from '../expenseCategories.js';
+import { listExpenseIssues } from '../expenses.js';
 import { TOTAL_BASIS_POINTS } from '../money.js';
-import { SPLIT_MODES, sumIntegers } from '../splits.js';
+import { findSplitIssue, getSplitMode, SPLIT_MODES } from '../splits.js';
 import {
   amountMinorSchema,
   calendarDateSchema,
   createTextSchema,
+  currencySchema,
   currencyShape,
   describeIssue,
   idSchema,
@@ -17,6 +20,10 @@ import {
 } from './commonSchemas.js';
 
 export const MAX_EXPENSE_TITLE_LENGTH = 100;
+export const MAX_EXPENSE_NOTE_LENGTH = 500;
+export const MAX_EXPENSE_PHOTO_COUNT = 3;
+export const MAX_ITEM_COUNT = 50;
+export const MAX_ITEM_TITLE_LENGTH = 50;
 
 const MAX_PARTICIPANT_COUNT = 100;
 
@@ -28,6 +35,7 @@ const participantSchema = z.object({
   memberId: idSchema,
   basisPoints: z.int().min(0).max(TOTAL_BASIS_POINTS).nullish(),
   shareMinor: nonNegativeAmountMinorSchema.nullish(),
+  weight: z.int().nullish(),
 });
 
 /** The fields that say who paid and who shares. Refine the object with `validateSplit`. */
@@ -37,48 +45,39 @@ export const splitShape = {
   participants: z.array(participantSchema).max(MAX_PARTICIPANT_COUNT),
 };
 
-function findPercentIssue({ participants }) {
-  const basisPointValues = participants.map(({ basisPoints }) => basisPoints);
-  if (!basisPointValues.every(Number.isInteger)) {
-    return describeIssue('percent_required', 'Every participant needs basisPoints');
-  }
-  const remainingBasisPoints = TOTAL_BASIS_POINTS - sumIntegers(basisPointValues);
-  if (remainingBasisPoints === 0) return null;
-  return describeIssue('percent_total_mismatch', 'basisPoints must total 10000 (100%)', {
-    remainingBasisPoints,
-  });
-}
-
-function findCustomIssue({ amountMinor, participants }) {
-  const shares = participants.map(({ shareMinor }) => shareMinor);
-  if (!shares.every(Number.isInteger)) {
-    return describeIssue('amount_required', 'Every participant needs shareMinor');
-  }
-  const remainingMinor = amountMinor - sumIntegers(shares);
-  if (remainingMinor === 0) return null;
-  return describeIssue('custom_total_mismatch', 'shareMinor values must total amountMinor', {
-    remainingMinor,
-  });
-}
-
-function findSplitIssue(split) {
-  const memberIds = split.participants.map(({ memberId }) => memberId);
-  if (memberIds.length === 0) {
-    return describeIssue('participants_required', 'participants must not be empty');
-  }
-  if (new Set(memberIds).size < memberIds.length) {
-    return describeIssue('participants_duplicated', 'participants must not repeat a memberId');
-  }
-  if (split.splitMode === 'percent') return findPercentIssue(split);
-  if (split.splitMode === 'custom') return findCustomIssue(split);
-  return null;
+function addIssue(context, { field, code, message, values }) {
+  context.addIssue({ code: 'custom', path: [field], ...describeIssue(code, message, values) });
 }
 
 /** `superRefine` callback for an object that has `splitShape` and `amountMinor`. */
 export function validateSplit(split, context) {
   const issue = findSplitIssue(split);
-  if (issue) context.addIssue({ code: 'custom', path: ['participants'], ...issue });
+  if (issue) addIssue(context, issue);
 }
+
+function validateExpense(input, context) {
+  for (const issue of listExpenseIssues(input)) addIssue(context, issue);
+}
+
+const itemSchema = z.object({
+  title: createTextSchema({ max: MAX_ITEM_TITLE_LENGTH }),
+  amountMinor: amountMinorSchema,
+  memberIds: z.array(idSchema).max(MAX_PARTICIPANT_COUNT),
+});
+
+const payerSchema = z.object({ memberId: idSchema, paidMinor: amountMinorSchema });
+
+// Aborts, because validateExpense calculates with the rate.
+const rateSchema = z.string().refine(isValidRate, {
+  ...describeIssue('rate_invalid', 'rate must be a decimal string above 0'),
+  abort: true,
+});
+
+const originalSchema = z.object({
+  currency: currencySchema,
+  amountMinor: amountMinorSchema,
+  rate: rateSchema.nullish(),
+});
 
 const expenseShape = {
   title: expenseTitleSchema,
@@ -87,15 +86,26 @@ const expenseShape = {
   expenseDate: calendarDateSchema,
   ...currencyShape,
   ...splitShape,
+  periodStartDate: calendarDateSchema.nullish(),
+  periodEndDate: calendarDateSchema.nullish(),
+  items: z.array(itemSchema).max(MAX_ITEM_COUNT).nullish(),
+  payers: z.array(payerSchema).max(MAX_PARTICIPANT_COUNT).nullish(),
+  isRefund: z.boolean().optional(),
+  original: originalSchema.nullish(),
+  note: createTextSchema({ min: 0, max: MAX_EXPENSE_NOTE_LENGTH }).nullish(),
 };
 
 export const createExpenseSchema = z
   .object({ id: idSchema, ...expenseShape })
-  .superRefine(validateSplit);
+  .superRefine(validateExpense);
 
-export const updateExpenseSchema = z
-  .object({ ...versionedEditShape, ...expenseShape })
-  .superRefine(validateSplit);
+/** An edit may omit optional fields, so its sums can be checked only once the stored ones are added. */
+export const partialExpenseEditSchema = z.object({ ...versionedEditShape, ...expenseShape });
+
+export const updateExpenseSchema = partialExpenseEditSchema.superRefine(validateExpense);
+
+/** Checks only the sums, of an input whose fields are already valid. */
+export const expenseSumsSchema = z.unknown().superRefine(validateExpense);
 
 export const deleteExpenseSchema = z.object({
   version: z.union([versionSchema, z.string().transform(Number).pipe(versionSchema)]).optional(),
@@ -106,4 +116,18 @@ export const expenseFilterSchema = z.object({
   period: periodSchema.optional(),
   search: createTextSchema({ min: 0, max: MAX_EXPENSE_TITLE_LENGTH }).optional(),
   category: expenseCategorySchema.optional(),
+  fromDate: calendarDateSchema.optional(),
+  toDate: calendarDateSchema.optional(),
+  memberId: idSchema.optional(),
+  payerMemberId: idSchema.optional(),
+  amountMinor: z.string().transform(Number).pipe(amountMinorSchema).optional(),
 });
+
+export const uploadExpensePhotoSchema = z.object({ id: idSchema });
+
+export const defaultSplitSchema = z
+  .object({
+    splitMode: z.enum(SPLIT_MODES.filter((splitMode) => getSplitMode(splitMode).canBeDefault)),
+    participants: splitShape.participants,
+  })
+  .superRefine(validateSplit);

@@ -7,7 +7,9 @@ import { createBillRouter } from '../features/bills/billRoutes.js';
 import { createChatRouter } from '../features/chat/chatRoutes.js';
 import { createDashboardRouter } from '../features/dashboard/dashboardRoutes.js';
 import { createDepositRouter } from '../features/deposits/depositRoutes.js';
+import { createExpensePhotoRouter } from '../features/expenses/expensePhotoRoutes.js';
 import { createExpenseRouter } from '../features/expenses/expenseRoutes.js';
+import { createSuggestionRouter } from '../features/expenses/suggestionRoutes.js';
 import { createExportRouter } from '../features/exports/exportRoutes.js';
 import { createHomeRouter } from '../features/home/homeRoutes.js';
 import { createImportRouter } from '../features/imports/importRoutes.js';
@@ -34,6 +36,8 @@ export const FEATURE_ROUTERS = [
   createMemberRouter,
   createInviteRouter,
   createExpenseRouter,
+  createExpensePhotoRouter,
+  createSuggestionRouter,
   createBalanceRouter,
   createSettlementRouter,
   createActivityRouter,

@@ -1,51 +1,36 @@
-import { addPeriods } from '@hanjip/domain/dates';
 import { calendarDateSchema } from '@hanjip/domain/schemas/commonSchemas';
 import {
   createExpenseSchema,
   deleteExpenseSchema,
   expenseFilterSchema,
-  updateExpenseSchema,
+  partialExpenseEditSchema,
 } from '@hanjip/domain/schemas/expenseSchemas';
 import { Router } from 'express';
 import { z } from 'zod';
 
 import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
-import { buildPage, createCursorSchema } from '../../http/pagination.js';
+import { createCursorSchema } from '../../http/pagination.js';
 import { parseId, parseInput } from '../../http/validation.js';
-import { listExpenses, summarizeExpenses } from './expenseQueries.js';
+import { getExpensePage } from './expenseListService.js';
 import {
   createExpense,
   deleteExpense,
   getExpense,
-  listUsualSplitParticipants,
   restoreExpense,
   updateExpense,
 } from './expenseService.js';
 
-const PAGE_SIZE = 30;
-
 const listQuerySchema = expenseFilterSchema.extend({
   cursor: createCursorSchema(z.tuple([calendarDateSchema, z.int()])),
 });
-
-function getDateRange(period) {
-  return period ? { fromDate: `${period}-01`, beforeDate: `${addPeriods(period, 1)}-01` } : {};
-}
 
 export function createExpenseRouter(context) {
   const { pool } = context;
   const router = Router();
 
   router.get('/spaces/:spaceId/expenses', async (request, response) => {
-    const { space, member } = request.membership;
-    const { period, search, category, cursor } = parseInput(listQuerySchema, request.query);
-    const filter = { spaceId: space.id, search, category, ...getDateRange(period) };
-    const [expenses, summary] = await Promise.all([
-      listExpenses(pool, filter, { cursor, limit: PAGE_SIZE + 1 }),
-      summarizeExpenses(pool, filter, member.id),
-    ]);
-    const page = buildPage(expenses, PAGE_SIZE, (row) => [row.expenseDate, row.sequenceNumber]);
-    response.json({ ...page, ...summary });
+    const query = parseInput(listQuerySchema, request.query);
+    response.json(await getExpensePage(context, request.membership, query));
   });
 
   router.post('/spaces/:spaceId/expenses', async (request, response) => {
@@ -60,7 +45,7 @@ export function createExpenseRouter(context) {
 
   router.put('/spaces/:spaceId/expenses/:expenseId', async (request, response) => {
     const expenseId = parseId(request.params.expenseId);
-    const input = parseWriteInput(updateExpenseSchema, request);
+    const input = parseWriteInput(partialExpenseEditSchema, request);
     response.json(await updateExpense(context, request.membership, expenseId, input));
   });
 
@@ -75,11 +60,6 @@ export function createExpenseRouter(context) {
   router.post('/spaces/:spaceId/expenses/:expenseId/restore', async (request, response) => {
     const expenseId = parseId(request.params.expenseId);
     response.json(await restoreExpense(context, request.membership, expenseId));
-  });
-
-  router.get('/spaces/:spaceId/usual-split', async (request, response) => {
-    const participants = await listUsualSplitParticipants(pool, request.membership.space.id);
-    response.json({ participants });
   });
 
   return router;

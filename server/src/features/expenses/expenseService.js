@@ -1,27 +1,30 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { buildExpense, completeExpenseEdit, listExpenseChanges } from '@hanjip/domain/expenses';
 import { canChangeExpense } from '@hanjip/domain/ledgerPermissions';
-import { calculateShares } from '@hanjip/domain/splits';
+import { addNetEffects } from '@hanjip/domain/netEffects';
+import { expenseSumsSchema } from '@hanjip/domain/schemas/expenseSchemas';
 
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { withSpaceLock } from '../../http/permissions.js';
+import { parseInput } from '../../http/validation.js';
 import { assertCurrentVersion, editOnce } from '../../http/versionedEdits.js';
 import { publishEvent } from '../../realtime/events.js';
 import { insertActivity } from '../activities/activityQueries.js';
 import { assertNoneDeparted, resolveMembers } from '../balances/ledgerMembers.js';
-import { addNetEffects } from '../balances/netEffects.js';
 import { listMembers } from '../members/memberQueries.js';
 import { notifyMembers } from '../notifications/notificationService.js';
+import { lockSpace } from '../spaces/spaceQueries.js';
 import {
   findExpense,
-  findLastPercentExpense,
   insertExpense,
   replaceExpense,
   setExpenseDeletedAt,
 } from './expenseQueries.js';
 
-const EDITABLE_FIELDS = [
+/** The fields that an activity's `changedFields` can name. Its `changes` cover every field. */
+const SUMMARY_FIELDS = [
   'title',
   'amountMinor',
   'category',
@@ -37,21 +40,21 @@ export const EXPENSE_RESOURCE = {
   editableFields: ['version', 'deletedAt'],
 };
 
-function listInvolvedMemberIds({ payerMemberId, participants }) {
-  return [payerMemberId, ...participants.map(({ memberId }) => memberId)];
+function listInvolvedMemberIds({ payers, shares }) {
+  return [...payers, ...shares].map(({ memberId }) => memberId);
 }
 
-/** Returns the shares in member order, whatever order `input` lists its participants in. */
-function buildShares(input, members) {
-  const involvedMembers = resolveMembers(members, listInvolvedMemberIds(input));
-  const memberOrders = new Map(involvedMembers.map(({ id, memberOrder }) => [id, memberOrder]));
-  const participants = input.participants.toSorted(
-    (first, second) => memberOrders.get(first.memberId) - memberOrders.get(second.memberId),
-  );
-  return calculateShares({ ...input, participants }).map((share, index) => ({
-    ...share,
-    basisPoints: input.splitMode === 'percent' ? participants[index].basisPoints : null,
-  }));
+/** Returns the content to store for `input`, which may name only `members`. */
+function buildContent(input, members) {
+  const orderedMemberIds = members.map(({ id }) => id);
+  const content = buildExpense(input, orderedMemberIds);
+  resolveMembers(members, listInvolvedMemberIds(content));
+  return content;
+}
+
+/** A request need not name the space's currency, which the check of `original` depends on. */
+function assertSumsMatch(input, { currency }) {
+  parseInput(expenseSumsSchema, { ...input, currency });
 }
 
 /** Returns a Map from member id to what `expense` adds to that member's net. */
@@ -66,14 +69,19 @@ function assertDepartedNetsUnchanged(members, before, after) {
   );
 }
 
+/** Returns what an activity or a notification says about `expense`. */
+function describeExpense({ id, title, amountMinor, isRefund }) {
+  return { expenseId: id, title, amountMinor, ...(isRefund && { isRefund }) };
+}
+
 /** Adds the change to the activity list and publishes it to the space. */
 async function recordChange(transaction, { clock }, { type, actorMemberId, expense, details }) {
-  const { id, spaceId, title, amountMinor } = expense;
+  const { spaceId } = expense;
   await insertActivity(transaction, {
     spaceId,
     type,
     actorMemberId,
-    details: { expenseId: id, title, amountMinor, ...details },
+    details: { ...describeExpense(expense), ...details },
     createdAt: clock.now(),
   });
   await publishEvent(transaction, { type: 'expense.changed', spaceId });
@@ -85,8 +93,8 @@ export async function getExpense(database, spaceId, expenseId) {
   return expense;
 }
 
-async function getChangeableExpense(transaction, { space, member }, expenseId) {
-  const expense = await getExpense(transaction, space.id, expenseId);
+export async function getChangeableExpense(database, { space, member }, expenseId) {
+  const expense = await getExpense(database, space.id, expenseId);
   if (!canChangeExpense(member, expense)) throw new ApiError('forbidden');
   return expense;
 }
@@ -97,16 +105,15 @@ async function getChangeableExpense(transaction, { space, member }, expenseId) {
  * `createdByMemberId`, `actorMemberId` (null for a job) and optionally `recurringBillId`.
  */
 export async function addExpense(transaction, context, input) {
-  const { spaceId, actorMemberId, title, amountMinor } = input;
+  const { spaceId, actorMemberId } = input;
+  if (input.original) assertSumsMatch(input, await lockSpace(transaction, spaceId));
   const members = await listMembers(transaction, spaceId);
-  const memberIds = listInvolvedMemberIds(input);
+  const content = buildContent(input, members);
+  const memberIds = listInvolvedMemberIds(content);
   assertNoneDeparted(resolveMembers(members, memberIds));
 
-  const expense = await insertExpense(transaction, {
-    ...input,
-    shares: buildShares(input, members),
-    createdAt: context.clock.now(),
-  });
+  const createdAt = context.clock.now();
+  const expense = await insertExpense(transaction, { ...input, ...content, createdAt });
   if (!expense) return undefined;
 
   const type = 'expense_added';
@@ -116,7 +123,7 @@ export async function addExpense(transaction, context, input) {
     memberIds,
     actorMemberId,
     type,
-    params: { expenseId: expense.id, title, amountMinor },
+    params: describeExpense(expense),
   });
   return expense;
 }
@@ -144,14 +151,14 @@ export function createExpense(context, membership, input) {
 }
 
 async function applyExpenseEdit(transaction, context, { space, member }, { stored, input }) {
+  const completeInput = completeExpenseEdit(stored, input);
+  assertSumsMatch(completeInput, space);
   const members = await listMembers(transaction, space.id);
-  const edited = { ...stored, ...input, shares: buildShares(input, members) };
-  assertDepartedNetsUnchanged(members, stored, edited);
+  const edited = { ...stored, ...buildContent(completeInput, members) };
 
-  const changedFields = EDITABLE_FIELDS.filter(
-    (field) => !isDeepStrictEqual(stored[field], edited[field]),
-  );
-  if (changedFields.length === 0) return stored;
+  const changes = listExpenseChanges(stored, edited);
+  if (changes.length === 0) return stored;
+  assertDepartedNetsUnchanged(members, stored, edited);
 
   const expense = await replaceExpense(transaction, edited);
   await recordChange(transaction, context, {
@@ -159,7 +166,8 @@ async function applyExpenseEdit(transaction, context, { space, member }, { store
     actorMemberId: member.id,
     expense,
     details: {
-      changedFields,
+      changes,
+      changedFields: SUMMARY_FIELDS.filter((field) => !isDeepStrictEqual(stored[field], expense[field])),
       previousTitle: stored.title,
       previousAmountMinor: stored.amountMinor,
     },
@@ -218,18 +226,4 @@ export function restoreExpense(context, membership, expenseId) {
       actorMemberId: member.id,
     });
   });
-}
-
-/** Returns the participants of the last percentage split, or none if one of them has left. */
-export async function listUsualSplitParticipants(database, spaceId) {
-  const expense = await findLastPercentExpense(database, spaceId);
-  if (!expense) return [];
-
-  const participants = expense.shares.map(({ memberId, basisPoints }) => ({
-    memberId,
-    basisPoints,
-  }));
-  const memberIds = participants.map(({ memberId }) => memberId);
-  const members = resolveMembers(await listMembers(database, spaceId), memberIds);
-  return members.every(({ leftAt }) => leftAt === null) ? participants : [];
 }
