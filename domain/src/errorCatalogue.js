@@ -67,6 +67,7 @@ export const ERROR_CATALOGUE = {
   },
   expense_not_found: { status: 404, message: 'No expense with this id exists in the space.' },
   expense_deleted: { status: 409, message: 'A deleted expense must be restored before an edit.' },
+  expense_photo_limit_reached: { status: 409, message: 'The expense has details.maxCount photos.' },
   expense_version_conflict: {
     status: 409,
     message: 'version is outdated; details.expense holds the stored values.',

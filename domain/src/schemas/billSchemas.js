@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getSplitMode } from '../splits.js';
 import {
   amountMinorSchema,
   currencyShape,
@@ -16,6 +17,8 @@ import {
   validateSplit,
 } from './expenseSchemas.js';
 
+const BILL_SPLIT_MODES = ['equal', 'percent', 'custom'];
+
 const billShape = {
   title: expenseTitleSchema,
   // null: a variable bill, whose payer enters the amount each month.
@@ -25,10 +28,11 @@ const billShape = {
   endPeriod: periodSchema.nullable().default(null),
   ...currencyShape,
   ...splitShape,
+  splitMode: z.enum(BILL_SPLIT_MODES),
 };
 
 function validateBillSplit(bill, context) {
-  if (bill.amountMinor === null && bill.splitMode === 'custom') {
+  if (bill.amountMinor === null && getSplitMode(bill.splitMode).hasAmounts) {
     const issue = describeIssue(
       'bill_custom_split_not_allowed',
       'splitMode must be equal or percent when amountMinor is null',

@@ -49,6 +49,10 @@ test('keeps the old and the new values of an edit', async () => {
     amountMinor: 700,
     previousAmountMinor: 9000,
     changedFields: ['title', 'amountMinor', 'shares'],
+    changes: [
+      { field: 'title', before: 'Groceries', after: 'Rice' },
+      { field: 'amountMinor', before: 9000, after: 700 },
+    ],
   });
 });
 

@@ -20,7 +20,11 @@ describe('the expense list', () => {
     const payers = [user, kim].map(({ memberId }) => ({ memberId, paidMinor: 4500 }));
     await addExpense(kim, [user], { title: 'Café Müller', amountMinor: 12_345 });
     await addExpense(user, [user], { title: DECOMPOSED_TITLE, expenseDate: '2027-03-07' });
-    await addExpense(user, [kim], { title: 'दाल', note: 'Crème fraîche', expenseDate: '2027-03-06' });
+    await addExpense(user, [kim], {
+      title: 'दाल',
+      note: 'Crème fraîche',
+      expenseDate: '2027-03-06',
+    });
     await addExpense(user, [user], { title: 'Sofa', payers, expenseDate: '2027-02-05' });
     getPage = (query) => getBody(user.get(`${path}/expenses`).query(query));
   });
@@ -61,7 +65,11 @@ describe('the expense list', () => {
   });
 
   test('applies a month and a date range together', async () => {
-    const titles = await listTitles({ period: '2027-03', fromDate: '2027-01-01', toDate: '2027-03-06' });
+    const titles = await listTitles({
+      period: '2027-03',
+      fromDate: '2027-01-01',
+      toDate: '2027-03-06',
+    });
 
     assert.deepEqual(titles, ['दाल']);
   });

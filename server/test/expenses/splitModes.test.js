@@ -194,11 +194,27 @@ describe('a new expense is refused, and nothing is stored, for', () => {
   const withItems = (items) => ({ splitMode: 'items', items });
 
   for (const [description, buildFields, code] of [
-    ['an unknown person on an item', () => withItems([buildItem('Beer', 1, [STRANGER])]), 'member_unknown'],
-    ['an unknown second payer', ([first]) => ({ payers: buildRows([first, STRANGER], 'paidMinor', [8999, 1]) }), 'member_unknown'],
-    ['51 items', (members) => withItems(Array(51).fill(buildItem('Egg', 1, members))), 'validation_failed'],
+    [
+      'an unknown person on an item',
+      () => withItems([buildItem('Beer', 1, [STRANGER])]),
+      'member_unknown',
+    ],
+    [
+      'an unknown second payer',
+      ([first]) => ({ payers: buildRows([first, STRANGER], 'paidMinor', [8999, 1]) }),
+      'member_unknown',
+    ],
+    [
+      '51 items',
+      (members) => withItems(Array(51).fill(buildItem('Egg', 1, members))),
+      'validation_failed',
+    ],
     ['a note of 501 characters', () => ({ note: 'a'.repeat(501) }), 'validation_failed'],
-    ['a rate that is not a number', () => ({ currency: 'KRW', original: { ...YEN, rate: 'x' } }), 'validation_failed'],
+    [
+      'a rate that is not a number',
+      () => ({ currency: 'KRW', original: { ...YEN, rate: 'x' } }),
+      'validation_failed',
+    ],
     ['a rate that gives another amount', () => ({ original: YEN }), 'validation_failed'],
   ]) {
     test(description, async () => {

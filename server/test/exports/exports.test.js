@@ -38,6 +38,26 @@ test('any member exports expenses, settlements and totals in the Splitwise forma
   ]);
 });
 
+test('a refund is exported with a negative cost and reversed nets', async () => {
+  const ledger = await createLedger(server, { memberCount: 2 });
+  await ledger.addExpense(ledger.members[0], ledger.members, { isRefund: true });
+
+  const [, , row] = await getExpenseLines(ledger);
+
+  assert.equal(row, '2027-03-08,Groceries,Groceries,-9000,KRW,-4500,4500');
+});
+
+test('an expense with two payers is exported as one row', async () => {
+  const ledger = await createLedger(server);
+  const { members } = ledger;
+  const payers = members.slice(0, 2).map(({ memberId }) => ({ memberId, paidMinor: 4500 }));
+  await ledger.addExpense(members[0], members, { payers });
+
+  const [, , row] = await getExpenseLines(ledger);
+
+  assert.equal(row, '2027-03-08,Groceries,Groceries,9000,KRW,1500,1500,-3000');
+});
+
 test('an export declares UTF-8 in its header and with a byte order mark', async () => {
   const { members, path } = await createLedger(server, { memberCount: 1 });
 

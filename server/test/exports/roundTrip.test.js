@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { allocateEqually } from '@hanjip/domain/allocation';
 import { MAX_AMOUNT_MINOR } from '@hanjip/domain/money';
 import fc from 'fast-check';
 
@@ -30,7 +31,9 @@ const historyArbitrary = fc.record({
     fc.record({
       title: fc.constantFrom(...TITLES),
       amountMinor: amountArbitrary,
+      isRefund: fc.boolean(),
       payerIndex: fc.constantFrom(...MEMBER_INDEXES),
+      hasSecondPayer: fc.boolean(),
       participantIndexes: fc.subarray(MEMBER_INDEXES, { minLength: 1 }),
     }),
     { minLength: 1, maxLength: 6 },
@@ -67,9 +70,16 @@ async function createHistory({ currency, guestNames, expenses, hasDeparture }) {
   for (const name of guestNames) {
     people.push({ memberId: (await addGuest(manager, group.space, name)).id });
   }
-  for (const { payerIndex, participantIndexes, ...fields } of expenses) {
+  for (const { payerIndex, hasSecondPayer, participantIndexes, ...fields } of expenses) {
     const participants = participantIndexes.map((index) => people[index]);
     const expense = buildExpense(people[payerIndex], participants, fields);
+    if (hasSecondPayer && expense.amountMinor > 1) {
+      const paidAmounts = allocateEqually(expense.amountMinor, 2);
+      expense.payers = paidAmounts.map((paidMinor, offset) => ({
+        memberId: people[(payerIndex + offset) % people.length].memberId,
+        paidMinor,
+      }));
+    }
     await manager.post(`${group.path}/expenses`, expense).expect(201);
   }
   if (hasDeparture) await removeFirstGuest(group, people);

@@ -45,9 +45,13 @@ async function addLedger({ path, landlord }, tenant) {
   const settlement = buildSettlement(landlord, tenant, 1000);
   // Due today and without an amount, so its period 2027-03 awaits one.
   const variableBill = buildExpense(tenant, [landlord], { amountMinor: null, dueDay: 10 });
+  const expenseId = await addExpense();
+  const upload = tenant.post(`${expensesPath}/${expenseId}/photos`).field('id', randomUUID());
+  const photo = await getBody(upload.attach('file', RECEIPT_JPEG, 'photo.jpg'));
   return {
     deletedExpenseId,
-    expenseId: await addExpense(),
+    expenseId,
+    photoId: photo.id,
     settlementId: await createResourceId(tenant, `${path}/settlements`, settlement),
     billId: await createResourceId(tenant, `${path}/bills`, variableBill),
   };

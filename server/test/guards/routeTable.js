@@ -46,6 +46,22 @@ function buildExpense({ memberId, guestMemberId }) {
   };
 }
 
+function buildItemizedRefund(ids) {
+  const { memberId, guestMemberId } = ids;
+  return {
+    ...buildExpense(ids),
+    splitMode: 'items',
+    items: [{ title: 'Beer', amountMinor: 500, memberIds: [guestMemberId] }],
+    payers: [
+      { memberId, paidMinor: 10_000 },
+      { memberId: guestMemberId, paidMinor: 1 },
+    ],
+    isRefund: true,
+    original: { currency: 'JPY', amountMinor: 1093, rate: '9.15' },
+    note: 'Returned',
+  };
+}
+
 function buildBill(ids) {
   const { expenseDate, ...fields } = buildExpense(ids);
   return { ...fields, dueDay: 10, endPeriod: '2027-12' };
@@ -103,13 +119,20 @@ const ROWS = [
   [`POST ${SPACE}/invites`, MANAGER, 201, { creates: 'inviteId', body: ({ guestMemberId }) => ({ ...RENT_TERMS, guestMemberId }) }],
   [`DELETE ${SPACE}/invites/:inviteId`, MANAGER, 204],
 
-  [`GET ${SPACE}/expenses`, MEMBERS, 200, { query: { period: '2027-03', search: 'Gro', category: 'groceries', cursor: ['2027-03-31', 1] } }],
-  [`POST ${SPACE}/expenses`, MEMBERS, 201, { creates: 'expenseId', body: buildExpense }],
+  [`GET ${SPACE}/expenses`, MEMBERS, 200, { query: { period: '2027-03', search: 'Gro', category: 'groceries', fromDate: '2027-03-01', toDate: '2027-03-31', amountMinor: 9000, cursor: ['2027-03-31', 1] } }],
+  [`POST ${SPACE}/expenses`, MEMBERS, 201, { creates: 'expenseId', body: buildItemizedRefund }],
   [`GET ${EXPENSE}`, MEMBERS, 200],
   [`PUT ${EXPENSE}`, TENANT_AND_MANAGER, 200, { body: (ids) => ({ ...buildExpense(ids), version: 1 }) }],
   [`DELETE ${EXPENSE}`, TENANT_AND_MANAGER, 204, { body: { version: 1 } }],
   [`POST ${EXPENSE}/restore`, TENANT_AND_MANAGER, 200, { params: (ids) => ({ expenseId: ids.deletedExpenseId }) }],
+  [`POST ${EXPENSE}/photos`, TENANT_AND_MANAGER, 201, { creates: 'photoId', file: ['file', RECEIPT_JPEG] }],
+  [`GET ${EXPENSE}/photos/:photoId`, MEMBERS, 200],
+  [`DELETE ${EXPENSE}/photos/:photoId`, TENANT_AND_MANAGER, 204],
+  [`GET ${SPACE}/expense-suggestions`, MEMBERS, 200],
   [`GET ${SPACE}/usual-split`, MEMBERS, 200],
+  [`GET ${SPACE}/default-split`, MEMBERS, 200],
+  [`PUT ${SPACE}/default-split`, MEMBERS, 200, { body: ({ memberId }) => ({ splitMode: 'shares', participants: [{ memberId, weight: 2 }] }) }],
+  [`DELETE ${SPACE}/default-split`, MEMBERS, 204],
   [`GET ${SPACE}/activity`, MEMBERS, 200, { query: { cursor: [1000] } }],
   [`GET ${SPACE}/balances`, MEMBERS, 200],
   [`POST ${SPACE}/settlement-plan`, MEMBERS, 200],

@@ -28,10 +28,10 @@ async function listExpenses(group, expectedTitle) {
   return (await group.listItems('expenses')).filter(({ title }) => title === expectedTitle);
 }
 
-test('the English file gives 6 expenses, 1 settlement and its total row as nets', async () => {
+test('the English file gives 5 expenses, 1 settlement and its total row as nets', async () => {
   const { result, getNets } = await importEnglishFile();
 
-  assert.deepEqual([result.expenseCount, result.settlementCount, result.skippedRows], [6, 1, []]);
+  assert.deepEqual([result.expenseCount, result.settlementCount, result.skippedRows], [5, 1, []]);
   assert.deepEqual(await getNets(), [0, 6254, -307, -5947]);
 });
 
@@ -81,6 +81,20 @@ test('a row with two payers becomes one expense with both', async () => {
     expenses.map(({ payers }) => payers.map(({ paidMinor }) => paidMinor)),
     [[6750, 5250]],
   );
+});
+
+test('a heater and its refund total 0', async () => {
+  const group = await createImportGroup(server);
+  await group.importCsv(
+    buildCsv([
+      '2026-11-02,Heater,General,90.00,USD,60.00,-30.00,-30.00',
+      '2026-11-03,Heater,General,-90.00,USD,-60.00,30.00,30.00',
+    ]),
+  );
+
+  const { body } = await group.members[0].get(`${group.path}/expenses?period=2026-11`);
+
+  assert.deepEqual([body.expenseCount, body.totalMinor], [2, 0]);
 });
 
 test("a payment is settled on its date in the space's time zone", async () => {
@@ -172,7 +186,7 @@ test('an import is one entry of the activity list', async () => {
 
   assert.deepEqual(
     activities.map(({ type, details }) => [type, details]),
-    [['expenses_imported', { expenseCount: 6, settlementCount: 1 }]],
+    [['expenses_imported', { expenseCount: 5, settlementCount: 1 }]],
   );
 });
 

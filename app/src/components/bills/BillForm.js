@@ -1,4 +1,3 @@
-import { SPLIT_MODES } from '@hanjip/domain/splits';
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 
@@ -90,7 +89,7 @@ export function BillForm({ title, household, bill, schema, banner, onSubmit }) {
       <SplitEditor
         form={form}
         household={household}
-        splitModes={isVariable ? VARIABLE_SPLIT_MODES : SPLIT_MODES}
+        splitModes={isVariable ? VARIABLE_SPLIT_MODES : undefined}
       />
       <DiscardGuard form={form} />
     </FormScreen>

@@ -1,4 +1,3 @@
-import { SPLIT_MODES } from '@hanjip/domain/splits';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,8 +12,10 @@ import { UsualSplitButton } from './UsualSplitButton';
 /** With fewer rows than this, ticking each one is quicker than "Select everyone". */
 const SELECT_ALL_MIN_ROW_COUNT = 7;
 
+const EDITABLE_SPLIT_MODES = ['equal', 'percent', 'custom'];
+
 /** Edits the `splitMode` and `participants` (split rows) of `form`. */
-export function SplitEditor({ form, household, splitModes = SPLIT_MODES }) {
+export function SplitEditor({ form, household, splitModes = EDITABLE_SPLIT_MODES }) {
   const { t } = useTranslation();
   const { currency } = household.space;
   const { rows, splitMode, participants } = useSplitPreview(form, currency);

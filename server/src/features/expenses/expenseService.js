@@ -167,7 +167,9 @@ async function applyExpenseEdit(transaction, context, { space, member }, { store
     expense,
     details: {
       changes,
-      changedFields: SUMMARY_FIELDS.filter((field) => !isDeepStrictEqual(stored[field], expense[field])),
+      changedFields: SUMMARY_FIELDS.filter(
+        (field) => !isDeepStrictEqual(stored[field], expense[field]),
+      ),
       previousTitle: stored.title,
       previousAmountMinor: stored.amountMinor,
     },

@@ -25,7 +25,11 @@ export async function listLedgerEntries(database, space) {
     [space.id, space.timeZone],
   );
   // pg would parse a json column as it arrives, megabytes at a time, and delay other requests.
-  return mapInBatches(rows, (row) => ({ ...row, payers: JSON.parse(row.payers), shares: JSON.parse(row.shares) }));
+  return mapInBatches(rows, (row) => ({
+    ...row,
+    payers: JSON.parse(row.payers),
+    shares: JSON.parse(row.shares),
+  }));
 }
 
 /** Lists the charges for the periods of `year`, except voided ones, by period and member order. */

@@ -56,7 +56,8 @@ export function parseRow(row, fileOptions) {
   // credits above the cost.
   const costMinor = Math.max(roundToMinor(Math.abs(costMillis)), creditMinor);
   const isBetweenTwoPeople = netsMinor.filter(Boolean).length === 2;
-  const isPayment = isPaymentLabel(categoryLabel) && isBetweenTwoPeople && costMinor === creditMinor;
+  const isPayment =
+    isPaymentLabel(categoryLabel) && isBetweenTwoPeople && costMinor === creditMinor;
   return {
     lineNumber,
     date,

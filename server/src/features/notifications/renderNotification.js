@@ -14,6 +14,7 @@ function createExcerpt(text) {
 function getTranslationContext({ type, params, memberId, actorMemberId }) {
   switch (type) {
     case 'expense_added':
+      if (params.isRefund) return 'refund';
       return actorMemberId === null ? 'recurring' : undefined;
     case 'settlement_recorded':
     case 'settlement_undone':
