@@ -85,6 +85,14 @@ test('removing a photo deletes its file', async () => {
   assert.deepEqual([await getPhotoIds(), await countFiles()], [[], expectedFileCount]);
 });
 
+test('a repeated removal succeeds', async () => {
+  const { user, photosPath, postPhoto } = await createExpense();
+  const { id } = await getBody(postPhoto());
+  await getBody(user.delete(`${photosPath}/${id}`));
+
+  assertStatus(await user.delete(`${photosPath}/${id}`), 204);
+});
+
 test('a late retry does not bring back a removed photo', async () => {
   const { user, photosPath, postPhoto } = await createExpense();
   const { id } = await getBody(postPhoto());

@@ -92,10 +92,10 @@ export function replaceField(container, [key, ...nestedKeys], value) {
 /** Values of the field's own type pass the first checks, and so reach the service and the database. */
 function listValuesOfSameType(value, knownIds) {
   if (typeof value === 'number') return INTEGERS;
+  if (Array.isArray(value)) return [[], [...value, ...value], Array(101).fill(value[0])];
   if (UUID.test(value)) return [...knownIds, value.toUpperCase(), randomUUID()];
   if (DATE_OR_INSTANT.test(value)) return DATES;
   if (PERIOD.test(value)) return PERIODS;
-  if (Array.isArray(value)) return [[], [...value, ...value], Array(101).fill(value[0])];
   return TEXTS;
 }
 

@@ -59,6 +59,24 @@ test('flags a tenant as moved out from the day after the end date', async () => 
   );
 });
 
+test('shows housemates the move-in and move-out dates that the manager entered', async () => {
+  const { path, landlord, tenants } = await createProperty(server, { tenantCount: 2 });
+  const terms = { startDate: '2026-12-01', endDate: '2027-11-30' };
+  await getBody(putTenancy({ path, landlord }, tenants[0], terms));
+
+  const [, { moveInDate, moveOutDate }] = await listItems(tenants[1], `${path}/members`);
+
+  assert.deepEqual([moveInDate, moveOutDate], ['2026-12-01', '2027-11-30']);
+});
+
+test('does not show the day of joining as a move-in date', async () => {
+  const { path, landlord } = await createProperty(server);
+
+  const [, tenant] = await listItems(landlord, `${path}/members`);
+
+  assert.equal(tenant.moveInDate, null);
+});
+
 test('returns the stored guest for a repeated id', async () => {
   const { space, path, tenants } = await createProperty(server);
   const guest = await addGuest(tenants[0], space, 'Rafi');

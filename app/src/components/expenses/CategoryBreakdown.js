@@ -19,7 +19,7 @@ export function CategoryBreakdown({ categoryTotals, currency }) {
         {categoryTotals.map(({ category, totalMinor }) => (
           <View
             key={category}
-            style={[styles.segment, getColorStyle(category), { flexGrow: totalMinor }]}
+            style={[styles.segment, getColorStyle(category), { flexGrow: Math.max(totalMinor, 0) }]}
           />
         ))}
       </View>

@@ -3,11 +3,14 @@ import { MAX_EXPENSE_PHOTO_COUNT } from '@hanjip/domain/schemas/expenseSchemas';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { withSpaceLock } from '../../http/permissions.js';
+import { findCreateRecord } from '../../http/writeRecordQueries.js';
 import { publishEvent } from '../../realtime/events.js';
 import { deleteUnreferencedPhotos } from '../photos/orphanedPhotos.js';
 import { withStoredPhotos } from '../photos/photoStorage.js';
 import { deleteExpensePhoto, findExpensePhoto, insertExpensePhoto } from './expensePhotoQueries.js';
 import { getChangeableExpense } from './expenseService.js';
+
+const RESOURCE_TYPE = 'expense_photo';
 
 // A photo leaves the expense's version alone, so that an upload never conflicts with an edit.
 
@@ -15,7 +18,7 @@ async function attachPhoto(transaction, membership, { expenseId, input, fileName
   const { id } = input;
   const { photoIds, spaceId } = await getChangeableExpense(transaction, membership, expenseId);
   return createOnce(transaction, {
-    resourceType: 'expense_photo',
+    resourceType: RESOURCE_TYPE,
     membership,
     input,
     findStored: () => (photoIds.includes(id) ? { id, expenseId } : undefined),
@@ -44,11 +47,16 @@ export async function addExpensePhoto(context, membership, { expenseId, input, f
 async function detachPhoto(transaction, membership, photoKey) {
   const { spaceId } = await getChangeableExpense(transaction, membership, photoKey.expenseId);
   const photo = await deleteExpensePhoto(transaction, photoKey);
-  if (photo) await publishEvent(transaction, { type: 'expense.changed', spaceId });
-  return photo;
+  if (photo) {
+    await publishEvent(transaction, { type: 'expense.changed', spaceId });
+    return photo;
+  }
+  const recordKey = { spaceId, resourceType: RESOURCE_TYPE, resourceId: photoKey.photoId };
+  if (!(await findCreateRecord(transaction, recordKey))) throw new ApiError('photo_not_found');
+  return undefined;
 }
 
-/** Succeeds also if the photo is already gone. `photoKey` is `{ expenseId, photoId }`. */
+/** Succeeds also if the photo was already removed. `photoKey` is `{ expenseId, photoId }`. */
 export async function removeExpensePhoto(context, membership, photoKey) {
   const photo = await withSpaceLock(context.pool, membership, (transaction, lockedMembership) =>
     detachPhoto(transaction, lockedMembership, photoKey),

@@ -17,15 +17,17 @@ export function listMembersOfSpaces(database, spaceIds) {
   return queryRows(database, sql, [spaceIds]);
 }
 
-/** Lists the members whose tenancy ended before today in the space's time zone. */
-export async function listMovedOutMemberIds(database, spaceIds, now) {
-  const rows = await queryRows(
+/** Lists each tenant's entered dates. `hasMovedOut` follows today in the space's time zone. */
+export function listResidences(database, spaceIds, now) {
+  return queryRows(
     database,
-    `SELECT member_id FROM tenancies JOIN spaces ON spaces.id = space_id
-     WHERE space_id = ANY($1) AND end_date < ($2::timestamptz AT TIME ZONE time_zone)::date`,
+    `SELECT member_id, NULLIF(start_date, assumed_start_date) AS move_in_date,
+       end_date AS move_out_date,
+       (end_date < ($2::timestamptz AT TIME ZONE time_zone)::date) IS TRUE AS has_moved_out
+     FROM tenancies JOIN spaces ON spaces.id = space_id
+     WHERE space_id = ANY($1)`,
     [spaceIds, now],
   );
-  return rows.map(({ memberId }) => memberId);
 }
 
 export function findMember(database, spaceId, memberId) {

@@ -12,16 +12,22 @@ import {
   findProfileMember,
   insertGuest,
   listMembersOfSpaces,
-  listMovedOutMemberIds,
+  listResidences,
   updateManagerFlag,
   upsertAccountMember,
 } from './memberQueries.js';
 
-/** Lists the members with `hasMovedOut`, the one fact of a tenancy that every member may see. */
+const UNKNOWN_RESIDENCE = { moveInDate: null, moveOutDate: null, hasMovedOut: false };
+
+/** Lists the members with their dates of residence, all that every member may see of a tenancy. */
 export async function describeMembers({ pool, clock }, spaceIds) {
   const members = await listMembersOfSpaces(pool, spaceIds);
-  const movedOutIds = await listMovedOutMemberIds(pool, spaceIds, clock.now());
-  return members.map((member) => ({ ...member, hasMovedOut: movedOutIds.includes(member.id) }));
+  const residences = await listResidences(pool, spaceIds, clock.now());
+  const residencesById = new Map(residences.map(({ memberId, ...dates }) => [memberId, dates]));
+  return members.map((member) => ({
+    ...member,
+    ...(residencesById.get(member.id) ?? UNKNOWN_RESIDENCE),
+  }));
 }
 
 export function listSpaceMembers(context, space) {

@@ -53,6 +53,11 @@ export function upsertTenancy(transaction, { spaceId, memberId, today, input }) 
   );
 }
 
+export function setAssumedStartDate(transaction, memberId, assumedStartDate) {
+  const sql = 'UPDATE tenancies SET assumed_start_date = $2 WHERE member_id = $1';
+  return executeStatement(transaction, sql, [memberId, assumedStartDate]);
+}
+
 export function setRetainedDueDates(transaction, tenancyId, retainedDueDates) {
   const sql = 'UPDATE tenancies SET retained_due_dates = $2 WHERE id = $1';
   return executeStatement(transaction, sql, [tenancyId, retainedDueDates]);

@@ -12,6 +12,7 @@ import {
   closeTenancy,
   findTenancy,
   listTenancies,
+  setAssumedStartDate,
   setRetainedDueDates,
   upsertTenancy,
 } from './tenancyQueries.js';
@@ -78,8 +79,8 @@ export function saveTenancy(context, membership, memberId, input) {
     await generateChargesForSpaces(transaction, { spaceIds: [space.id], now });
 
     await publishTenancyChange(transaction, tenancyKey);
-    // The other members see no terms, but an end date changes who is in a split by default.
-    if (input.endDate !== previousTerms.endDate) {
+    // The other members see no amounts, but both dates change a split's defaults.
+    if (input.startDate !== previousTerms.startDate || input.endDate !== previousTerms.endDate) {
       await publishEvent(transaction, { type: 'member.changed', spaceId: space.id });
     }
     return getTenancy(transaction, tenancyKey);
@@ -98,6 +99,7 @@ export async function startTenancy(transaction, { spaceId, memberId, now, ...inv
     rentDay: null,
   };
   await upsertTenancy(transaction, { spaceId, memberId, today, input });
+  await setAssumedStartDate(transaction, memberId, invitedTerms.startDate ? null : today);
   await generateChargesForSpaces(transaction, { spaceIds: [spaceId], now });
   // Generation skips a period whose charge was voided before the member left.
   const tenancy = await getTenancy(transaction, { spaceId, memberId });
