@@ -21,10 +21,9 @@ export function listMembersOfSpaces(database, spaceIds) {
 export function listResidences(database, spaceIds, now) {
   return queryRows(
     database,
-    `SELECT member_id, NULLIF(start_date, assumed_start_date) AS move_in_date,
-       end_date AS move_out_date,
-       (end_date < ($2::timestamptz AT TIME ZONE time_zone)::date) IS TRUE AS has_moved_out
-     FROM tenancies JOIN spaces ON spaces.id = space_id
+    `SELECT member_id, move_in_date, move_out_date,
+       (move_out_date < ($2::timestamptz AT TIME ZONE time_zone)::date) IS TRUE AS has_moved_out
+     FROM member_residences JOIN spaces ON spaces.id = space_id
      WHERE space_id = ANY($1)`,
     [spaceIds, now],
   );
