@@ -8,8 +8,7 @@ import { EmptyState, Icon, ListRow, TextField } from '../components/ui';
 import { radii, spacing } from '../config/theme';
 import { createThemedStyles } from '../hooks/useTheme';
 import { BaseSheet } from './BaseSheet';
-import { Sheet } from './Sheet';
-import { SheetHeader } from './SheetHeader';
+import { Sheet, SheetHeader } from './Sheet';
 
 // A fixed height keeps the search field still while the result count changes.
 const SEARCH_SNAP_POINTS = ['100%'];

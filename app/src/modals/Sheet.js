@@ -2,9 +2,27 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Text } from '../components/ui';
 import { spacing } from '../config/theme';
 import { BaseSheet } from './BaseSheet';
-import { SheetHeader } from './SheetHeader';
+
+export function SheetHeader({ title, subtitle, action }) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {action}
+    </View>
+  );
+}
 
 /** A sheet as tall as its content, which scrolls when that exceeds the screen. */
 export function Sheet({ isOpen, onClose, title, subtitle, headerAction, children }) {
@@ -24,5 +42,7 @@ export function Sheet({ isOpen, onClose, title, subtitle, headerAction, children
 }
 
 const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
 });

@@ -43,7 +43,7 @@ function ChangeTransition({ value, children }) {
   return <Animated.View style={[styles.shrinkable, animatedStyle]}>{children}</Animated.View>;
 }
 
-/** `reservedWidth` is the width of a neighbour that the amount must leave room for. */
+/** `reservedWidth` is the width of a sibling on the same line, in points. */
 export function Amount({
   amountMinor,
   currency,

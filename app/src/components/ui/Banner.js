@@ -1,11 +1,25 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../config/theme';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
-import { Text } from './Text';
-import { TextSlot } from './TextSlot';
+import { Text, TextSlot } from './Text';
 import { Touchable } from './Touchable';
+
+export function OfflineBanner() {
+  const { t } = useTranslation();
+  if (useIsOnline()) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-off-outline"
+      message={t('common.offline')}
+      style={styles.offlineBanner}
+    />
+  );
+}
 
 export function Banner({
   tone = 'info',
@@ -45,6 +59,7 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
+  offlineBanner: { marginHorizontal: spacing.screen, marginBottom: spacing.md },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { IsInsideSheetContext } from './contexts';
 
-/** An unstyled input. Inside a sheet it is the sheet's input, which lifts it above the keyboard. */
+/** An unstyled input. Inside a sheet it is the sheet's input, which keeps the sheet above the keyboard. */
 export function BaseInput({ onFocus, onBlur, onFocusChange, style, ...inputProps }) {
   const { colors } = useTheme();
   const styles = useStyles();

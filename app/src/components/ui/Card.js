@@ -1,3 +1,4 @@
+import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 
 import { radii, spacing } from '../../config/theme';
@@ -22,9 +23,31 @@ export function Card({ variant = 'surface', tone, padding = spacing.lg, style, .
   );
 }
 
+export function Divider() {
+  const styles = useStyles();
+  return <View style={styles.divider} />;
+}
+
+/** A card whose child rows are separated by dividers. */
+export function RowGroup({ children, style, ...cardProps }) {
+  const styles = useStyles();
+  return (
+    <Card {...cardProps} style={[styles.group, style]}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   card: { borderRadius: radii.lg, gap: spacing.md },
   surface: { backgroundColor: colors.surface, ...shadows.card },
   outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   tinted: { backgroundColor: colors.background },
+  divider: { height: 1, backgroundColor: colors.divider },
+  group: { paddingVertical: 2, gap: 0 },
 }));

@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../config/theme';
 import { Icon } from './Icon';
-import { Text } from './Text';
-import { TextSlot } from './TextSlot';
+import { Text, TextSlot } from './Text';
 import { Touchable } from './Touchable';
 
 export function Checkbox({ isChecked, onChange, label, description, children, style }) {

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../config/theme';
-import { Text } from './Text';
-import { TextSlot } from './TextSlot';
+import { Text, TextSlot } from './Text';
 
 export function DetailRow({ label, value, isEmphasized = false }) {
   return (

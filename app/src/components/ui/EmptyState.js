@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { Button } from './Button';
 import { Illustration } from './Illustration';
-import { TextSlot } from './TextSlot';
+import { TextSlot } from './Text';
 
 // Below this window height, the large illustration would push the action off the screen.
 const MIN_HEIGHT_FOR_LARGE_ILLUSTRATION = 640;

@@ -2,8 +2,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { FieldError } from './FieldError';
-import { TextSlot } from './TextSlot';
+import { Icon } from './Icon';
+import { Text, TextSlot } from './Text';
+
+export function FieldError({ message }) {
+  if (!message) return null;
+  return (
+    <View accessible role="alert" aria-live="polite" style={styles.error}>
+      <Icon name="alert-circle-outline" size={16} color="danger" />
+      <Text variant="caption" color="danger" style={styles.errorMessage}>
+        {message}
+      </Text>
+    </View>
+  );
+}
 
 /** The label above a control and the hint or error below it. */
 export function Field({ label, hint, error, counter, children, style }) {
@@ -46,6 +58,8 @@ export const useFieldBoxStyles = createThemedStyles(({ colors }) => ({
 }));
 
 const styles = StyleSheet.create({
+  error: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  errorMessage: { flexShrink: 1 },
   field: { gap: 6 },
   footer: { flexDirection: 'row', gap: spacing.md },
   message: { flex: 1 },

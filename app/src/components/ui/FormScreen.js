@@ -6,13 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { OfflineBanner } from './OfflineBanner';
+import { OfflineBanner } from './Banner';
 import { ScreenHeader } from './ScreenHeader';
 
-// Room below the focused input for the rest of its box and its error message.
-const FIELD_CLEARANCE = 56;
+// Space below the focused input, in points, for the rest of its box and its error message.
+const FOCUSED_INPUT_MARGIN = 56;
 
-/** A form whose `footer` rides on the keyboard, with the focused field scrolled above both. */
+/** A form whose `footer` stays above the keyboard. The focused field scrolls above both. */
 export function FormScreen({ title, subtitle, actions, onBack, onClose, footer, children }) {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -31,7 +31,7 @@ export function FormScreen({ title, subtitle, actions, onBack, onClose, footer, 
       />
       <OfflineBanner />
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + FIELD_CLEARANCE}
+        bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

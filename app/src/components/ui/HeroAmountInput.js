@@ -5,7 +5,7 @@ import { sizes, spacing } from '../../config/theme';
 import { useDirection } from '../../hooks/useDirection';
 import { estimateAmountWidth } from '../../utils/estimateAmountWidth';
 import { BaseInput } from './BaseInput';
-import { FieldError } from './FieldError';
+import { FieldError } from './Field';
 import { Text } from './Text';
 
 const MAX_FONT_SIZE = 44;

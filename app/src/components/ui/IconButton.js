@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { radii, sizes } from '../../config/theme';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { copyToClipboard } from '../../services/clipboard';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -11,6 +12,17 @@ const FILLS = {
   plain: 'transparent',
   primary: 'primary',
 };
+
+export function CopyButton({ text, label, variant }) {
+  return (
+    <IconButton
+      icon="content-copy"
+      variant={variant}
+      label={label}
+      onPress={() => copyToClipboard(text)}
+    />
+  );
+}
 
 export function IconButton({
   icon,

@@ -7,7 +7,7 @@ import { radii, spacing } from '../../config/theme';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { Button } from './Button';
 import { ScreenLayoutContext } from './contexts';
-import { Divider } from './Divider';
+import { Divider } from './Card';
 import { PullToRefresh } from './PullToRefresh';
 import { SectionHeader } from './SectionHeader';
 

@@ -2,8 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../../config/theme';
 import { Icon } from './Icon';
-import { Text } from './Text';
-import { TextSlot } from './TextSlot';
+import { Text, TextSlot } from './Text';
 import { Touchable } from './Touchable';
 
 // Where `trailing` would leave the title less than this, it moves to a line of its own.

@@ -3,14 +3,21 @@ import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '../../config/theme';
+import { radii, sizes, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
+import { OfflineBanner } from './Banner';
+import { Button } from './Button';
 import { ScreenLayoutContext } from './contexts';
-import { OfflineBanner } from './OfflineBanner';
 import { PullToRefresh } from './PullToRefresh';
 import { ScreenHeader } from './ScreenHeader';
 
-const FLOATING_BUTTON_CLEARANCE = sizes.control + spacing.lg;
+const FLOATING_BUTTON_PADDING = sizes.control + spacing.lg;
+
+/** The main action of a screen. Screen positions it through its `floatingButton` prop. */
+export function FloatingButton({ icon = 'plus', ...buttonProps }) {
+  const styles = useStyles();
+  return <Button icon={icon} {...buttonProps} style={styles.button} />;
+}
 
 /**
  * The frame of a screen. A screen with tabs uses it twice: around the navigator with `hasTabBar`,
@@ -34,7 +41,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = isTab || hasTabBar ? 0 : insets.bottom;
   const bodyInset = footer ? 0 : bottomInset;
-  const bottomPadding = bodyInset + spacing.xl + (floatingButton ? FLOATING_BUTTON_CLEARANCE : 0);
+  const bottomPadding = bodyInset + spacing.xl + (floatingButton ? FLOATING_BUTTON_PADDING : 0);
   const layout = useMemo(
     () => ({ needsMargin: !isScrollable, bottomPadding }),
     [isScrollable, bottomPadding],
@@ -79,7 +86,8 @@ export function Screen({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  button: { maxWidth: '100%', borderRadius: radii.pill, ...shadows.floating },
   fill: { flex: 1 },
   screen: { flex: 1, backgroundColor: colors.background },
   scrollContent: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen },

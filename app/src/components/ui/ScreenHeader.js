@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../../config/theme';
 import { IconButton } from './IconButton';
-import { TextSlot } from './TextSlot';
+import { TextSlot } from './Text';
 
 // Below this window width, a title beside action buttons needs the smaller font to fit.
 const MIN_WIDTH_FOR_LARGE_TITLE = 360;

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { Amount } from './Amount';
-import { PROGRESS_RING_SIZE } from './ProgressRing';
-import { TextSlot } from './TextSlot';
+import { PROGRESS_RING_SIZE } from './Progress';
+import { Text, TextSlot } from './Text';
 
 // A ProgressRing and the gap before it.
 const TRAILING_WIDTH = PROGRESS_RING_SIZE + spacing.sm;
@@ -55,6 +55,21 @@ export function SummaryCard({
   );
 }
 
+/** A further currency's total, under the main amount of a SummaryCard. */
+export function SummaryLine({ label, value }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.line}>
+      <Text variant="caption" color="onDarkSecondary">
+        {label}
+      </Text>
+      <Text variant="bodyStrong" color="onDark">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { borderRadius: radii.xl, padding: spacing.xl, gap: spacing.lg, overflow: 'hidden' },
   circle: {
@@ -69,4 +84,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   figures: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 }));

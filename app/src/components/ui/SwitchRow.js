@@ -1,7 +1,7 @@
 import { StyleSheet, Switch, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
-import { IconTile } from './IconTile';
+import { IconTile } from './Icon';
 import { ListRow } from './ListRow';
 
 /** The whole row is the control; the Switch only displays `value`. */

@@ -12,6 +12,12 @@ import { getWritingDirection, markWritingDirection } from '../../utils/writingDi
 const WON_AMOUNT_PATTERN = /(₩(?:\d+(?:,\d+)*)?)/;
 const LARGE_FONT_SIZE = 20;
 
+/** Renders a prop that accepts either a string, which gets `textProps`, or a ready element. */
+export function TextSlot({ content, ...textProps }) {
+  if (typeof content !== 'string' && typeof content !== 'number') return content ?? null;
+  return content === '' ? null : <Text {...textProps}>{content}</Text>;
+}
+
 /** Sets each won amount of a string in the numeric font, which has a glyph for the won sign. */
 function applyNumericFont(content, weight) {
   if (typeof content !== 'string' || !WON_AMOUNT_PATTERN.test(content)) return content;

@@ -12,7 +12,7 @@ import { getWritingDirection } from '../../utils/writingDirection';
 import { BaseInput } from './BaseInput';
 import { Field, useFieldBoxStyles } from './Field';
 import { Icon } from './Icon';
-import { TextSlot } from './TextSlot';
+import { TextSlot } from './Text';
 
 export function TextField({
   label,

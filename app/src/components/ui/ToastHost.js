@@ -4,8 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { radii, sizes, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { Icon } from './Icon';
-import { Text } from './Text';
-import { TextSlot } from './TextSlot';
+import { Text, TextSlot } from './Text';
 import { Touchable } from './Touchable';
 
 function ToastMessage({ icon, iconColor, text1, props, isVisible, hide }) {
