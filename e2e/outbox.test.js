@@ -37,14 +37,15 @@ async function listAmounts({ members, path }, resource) {
 }
 
 /** Lets the server apply each write that has `amountMinor`, and drops its response. */
-function dropResponses(page, url, amountMinor, options) {
-  async function dropResponse(route) {
-    if (route.request().postDataJSON()?.amountMinor !== amountMinor) return route.fallback();
-    if (options?.isOnce) await page.unroute(url, dropResponse);
+function dropResponses(page, url, amountMinor, { maxCount = Infinity } = {}) {
+  let droppedCount = 0;
+  return page.route(url, async (route) => {
+    const isMatch = route.request().postDataJSON()?.amountMinor === amountMinor;
+    if (!isMatch || droppedCount === maxCount) return route.fallback();
+    droppedCount += 1;
     await route.fetch();
     await route.abort();
-  }
-  return page.route(url, dropResponse);
+  });
 }
 
 async function openStoredRiceForm() {
@@ -58,7 +59,7 @@ async function openStoredRiceForm() {
 test('an edit whose response was lost succeeds on its retry', async () => {
   const group = await openStoredRiceForm();
   const { page } = group;
-  await dropResponses(page, '**/expenses/*', 17_000, { isOnce: true });
+  await dropResponses(page, '**/expenses/*', 17_000, { maxCount: 1 });
   const retry = page.waitForResponse((response) => response.request().method() === 'PUT');
   await saveAmount(page, '17000');
 

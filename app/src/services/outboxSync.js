@@ -81,19 +81,26 @@ export function startOutboxSync() {
   const retryTimers = new Map();
   let isSending = false;
 
+  const getFailureCount = (operation) => failureCounts.get(operation) ?? 0;
+
+  /** Prefers the fewest failures, so that requests that time out cannot starve the others. */
   function findNextEntry() {
     if (signal.aborted || !useConnectionStore.getState().hasNetwork) return undefined;
     const { entries, pausedIds } = useOutboxStore.getState();
-    return entries.find(
+    const dueEntries = entries.filter(
       ({ id, status, operation }) =>
         ['queued', 'failed'].includes(status) &&
         !pausedIds.includes(id) &&
         !retryTimers.has(operation),
     );
+    dueEntries.sort(
+      (first, second) => getFailureCount(first.operation) - getFailureCount(second.operation),
+    );
+    return dueEntries[0];
   }
 
   function scheduleRetry(operation) {
-    const failureCount = failureCounts.get(operation) ?? 0;
+    const failureCount = getFailureCount(operation);
     failureCounts.set(operation, failureCount + 1);
     const timer = setTimeout(() => {
       retryTimers.delete(operation);

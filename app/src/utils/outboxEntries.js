@@ -53,10 +53,16 @@ export function addAttempt(entry, now) {
   };
 }
 
-/** A conflict carries the server's current expense, which becomes the base of the next operation. */
+/**
+ * A rejected entry starts afresh, from the server's current expense if the error carries it. It keeps
+ * its attempts only if one is known to be stored, so that discarding it still cancels that one.
+ */
 export function rejectEntry(entry, { code, details: { expense, ...details } }) {
-  const rebasedEntry = createEntry({ ...entry, stored: expense ?? entry.stored });
-  return { ...rebasedEntry, status: 'rejected', error: { code, details } };
+  const { operation, stored, version } = entry;
+  const hasStoredAttempt = operation.type === 'save' && version !== (stored?.version ?? null);
+  const baseEntry =
+    hasStoredAttempt && !expense ? entry : createEntry({ ...entry, stored: expense ?? stored });
+  return { ...baseEntry, status: 'rejected', error: { code, details } };
 }
 
 /** Converts an entry of the version 1 expense queue, whose requests name no currency. */

@@ -188,6 +188,25 @@ describe('discarding after a lost response', () => {
     expect(params.expenseId).toBe(api.getRequests(CREATE_ROUTE)[0].body.id);
   });
 
+  test('deletes a stored first attempt whose correction was refused', async () => {
+    const { api } = await openExpensesTab({
+      routes: {
+        [CREATE_ROUTE]: ({ body }) =>
+          body.title === 'Rice' ? LOST_REPLY : createErrorReply(409, 'id_reused'),
+        [UPDATE_ROUTE]: createErrorReply(409, 'member_departed', { name: 'Minjun' }),
+        [DELETE_ROUTE]: createReply(204),
+      },
+    });
+    await addExpense();
+    await pressButton(/Rice/);
+    await editExpense('Title', 'Noodles');
+    await screen.findByText('This expense couldn’t be saved');
+    await pressButton('Discard expense');
+    await pressButton('Discard');
+
+    expect((await waitForRequest(api, DELETE_ROUTE)).query.version).toBe('1');
+  });
+
   test('sends the previous content of an edited expense', async () => {
     const expense = buildExpense();
     const { api } = await openStoredExpense(expense, {
