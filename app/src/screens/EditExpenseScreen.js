@@ -11,6 +11,7 @@ import { combineQueries } from '../queries/combineQueries';
 import { useExpenseQuery } from '../queries/expenses';
 import { reportOutcome } from '../services/outboxFeedback';
 import { enqueueOperation } from '../stores/outboxStore';
+import { CONFLICT_ERROR_CODES } from '../utils/outboxEntries';
 
 /** Amounts that were typed in another currency mean nothing in `currency`, so they start empty. */
 function clearForeignAmounts(expense, currency) {
@@ -29,7 +30,11 @@ function EditExpenseForm({ household, initialExpense, entry }) {
   async function saveExpense(request) {
     const target = entry ?? { resourceType: 'expense', id: expense.id, spaceId, stored: expense };
     const queuedEntry = await enqueueOperation(target, { type: 'save', request });
-    reportOutcome(queuedEntry, { storedMessage: t('expenses.updated') });
+    // The detail screen explains a conflict, and a toast would cover that.
+    reportOutcome(queuedEntry, {
+      storedMessage: t('expenses.updated'),
+      handledErrorCodes: CONFLICT_ERROR_CODES,
+    });
     closeScreen();
   }
 

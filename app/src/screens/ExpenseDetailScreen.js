@@ -8,10 +8,11 @@ import { EntryHeadline } from '../components/outbox/EntryHeadline';
 import { OutboxActions } from '../components/outbox/OutboxActions';
 import { OutboxBanner } from '../components/outbox/OutboxBanner';
 import { DetailSkeleton } from '../components/skeletons';
-import { Banner, Button, QueryState, Screen, Text } from '../components/ui';
+import { Banner, Button, IconButton, QueryState, Screen, Text } from '../components/ui';
 import { useHousehold } from '../hooks/useHousehold';
 import { combineQueries } from '../queries/combineQueries';
 import { useExpenseQuery, useRestoreExpenseMutation } from '../queries/expenses';
+import { isConflict } from '../utils/outboxEntries';
 
 function PendingExpense({ expense, household }) {
   const { stored, status, operation } = expense.outboxEntry;
@@ -66,14 +67,22 @@ export function ExpenseDetailScreen({ navigation, route }) {
   const openForm = () => navigation.navigate('EditExpense', { spaceId, expenseId });
   const restoreExpense = () => restoreMutation.mutate(expenseId);
 
-  if (expense?.outboxEntry) {
+  const entry = expense?.outboxEntry;
+  if (entry) {
+    // In a conflict, the footer holds the choice between the versions instead of Edit.
+    const hasEditInHeader = household && isConflict(entry) && entry.operation.type === 'save';
     return (
       <Screen
         title={t('expenses.detailTitle')}
         isScrollable
+        actions={
+          hasEditInHeader && (
+            <IconButton icon="pencil-outline" label={t('expenses.edit')} onPress={openForm} />
+          )
+        }
         footer={
           <OutboxActions
-            entry={expense.outboxEntry}
+            entry={entry}
             editLabel={t('expenses.edit')}
             onEdit={household && openForm}
           />

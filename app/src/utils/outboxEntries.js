@@ -1,5 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
+export const CONFLICT_ERROR_CODES = ['expense_version_conflict', 'expense_deleted'];
+
 /**
  * An outbox entry holds what the user expects of one resource, and what the server may hold of it.
  * A later operation on the resource supersedes the entry's operation.
@@ -78,9 +80,7 @@ export function isUnsynced(entry) {
 }
 
 export function isConflict({ status, error }) {
-  return (
-    status === 'rejected' && ['expense_version_conflict', 'expense_deleted'].includes(error.code)
-  );
+  return status === 'rejected' && CONFLICT_ERROR_CODES.includes(error.code);
 }
 
 /** False while the entry is itself the cancellation of a discarded operation. */
