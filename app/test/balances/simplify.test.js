@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { useOutboxStore } from '../../src/stores/outboxStore';
 import { buildList } from '../support/builders';
 import { pressButton } from '../support/interactions';
 import { ayesha, minjun, sita } from '../support/members';
@@ -124,6 +125,15 @@ describe('the Simplify sheet', () => {
 
     await screen.findByText('1 transfer to go');
     expect(screen.queryByRole('button', { name: /Mark settled/ })).toBeNull();
+  });
+
+  test('leaves nothing in the outbox when another member has just settled the transfer', async () => {
+    await openSimplify({ [SETTLE_ROUTE]: createErrorReply(409, 'transfer_already_settled') });
+
+    await pressButton(/Mark settled/);
+
+    await screen.findAllByText('This transfer is already marked settled.');
+    await waitFor(() => expect(useOutboxStore.getState().entries).toEqual([]));
   });
 
   test('shows confetti when the last transfer is settled', async () => {

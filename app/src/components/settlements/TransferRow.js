@@ -59,7 +59,7 @@ export function TransferRow({ household, transfer, onSettle }) {
             variant="heading"
           />
         </View>
-        <View>
+        <View style={styles.action}>
           {hasButton && (
             <View aria-hidden={!isOpen} style={!isOpen && styles.hidden}>
               <Button
@@ -92,12 +92,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: spacing.sm,
   },
   avatars: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  // A button that would narrow the texts past this basis wraps below them.
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 104, alignItems: 'flex-start' },
+  // A button that would narrow the texts past this basis wraps below them and fills that line.
+  texts: { flexGrow: 1000, flexShrink: 1, flexBasis: 104, alignItems: 'flex-start' },
+  action: { flexGrow: 1 },
   hidden: { opacity: 0 },
   statusFrame: { justifyContent: 'center' },
   status: {
