@@ -37,11 +37,11 @@ export function useDisplayedPlan(spaceId) {
   const { plan: latestPlan, isFetching, refetch, applyPayments } = useSettlementPlan(spaceId);
   const [state, setState] = useState({ plan: undefined, isOutdated: false });
   const isMismatchLasting = useDebouncedValue(
-    Boolean(state.plan) && !latestPlan,
+    Boolean(state.plan) && state.plan.id !== latestPlan?.id,
     MISMATCH_TOLERANCE_MS,
   );
 
-  if (!isFetching || isMismatchLasting) {
+  if ((latestPlan && !isFetching) || isMismatchLasting) {
     const nextState = replaceEqualDeep(state, getNextState(state, latestPlan));
     if (nextState !== state) setState(nextState);
   }

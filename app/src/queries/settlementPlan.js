@@ -64,10 +64,10 @@ export function useSettlementPlan(spaceId) {
   const queries = [planQuery, balancesQuery, settlementsQuery];
   const isFetching = queries.some((query) => query.isFetching);
 
-  // The plan is fetched on mount, so the balances that it is checked against must be as recent.
+  // The balances that the plan is checked against must be as recent as the plan.
   useEffect(() => {
-    refetchBalances({ cancelRefetch: false });
-  }, [refetchBalances]);
+    if (planQuery.isFetching) refetchBalances({ cancelRefetch: false });
+  }, [planQuery.isFetching, refetchBalances]);
 
   // A receiver may have changed their account since a plan was cached.
   const [cachedAt] = useState(planQuery.dataUpdatedAt);

@@ -146,6 +146,18 @@ describe('the Simplify sheet', () => {
     ).toBeOnTheScreen();
   });
 
+  test('follows a settlement that it missed while offline', async () => {
+    const { api, setOnline } = await openSimplify(OTHER_SETTLED_ROUTES);
+    await setOnline(false);
+    api.setRoutes(ALL_SETTLED_ROUTES);
+
+    await setOnline(true);
+
+    expect(
+      await screen.findByTestId('confetti', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
+
   test('shares the open transfers with every name written out', async () => {
     const { adapters } = await openSimplify(OTHER_SETTLED_ROUTES);
 
