@@ -1,3 +1,5 @@
+import { hasAccount } from './members.js';
+
 // The server enforces these rules, and the app uses them to show only the permitted actions.
 
 /** Whether `member` may edit, delete or restore `expense`. */
@@ -9,6 +11,6 @@ export function canChangeExpense(member, expense) {
 export function canChangeSettlement(member, { sender, receiver }) {
   return (
     member.isManager ||
-    [sender, receiver].some((party) => party?.id === member.id || party?.role === 'guest')
+    [sender, receiver].some((party) => party && (party.id === member.id || !hasAccount(party)))
   );
 }

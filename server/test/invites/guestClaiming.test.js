@@ -38,7 +38,7 @@ test("attaches the account to the guest's member row", async () => {
 
   const member = assertStatus(await user.post('/invites/accept', { inviteCode }), 201);
 
-  assert.deepEqual(member, { ...guest, name: 'Rafi Ahmed', role: 'member' });
+  assert.deepEqual(member, { ...guest, name: 'Rafi Ahmed', role: 'member', hasAccount: true });
 });
 
 test('keeps every net', async () => {

@@ -21,6 +21,7 @@ import {
   putTenancy,
   runRentJobs,
 } from '../support/rentBuilders.js';
+import { addDepositEntry } from '../support/depositBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -167,7 +168,7 @@ test('a tenant who has left is not charged again', async () => {
   assert.deepEqual(await listDueDates(property, property.landlord), ['2027-01-25']);
 });
 
-test('rejoining resets the tenancy to "rent not set"', async () => {
+test('rejoining opens a tenancy whose rent is not set', async () => {
   const property = await createChargedProperty(server);
   await payRentAndLeave(property);
 
@@ -175,6 +176,35 @@ test('rejoining resets the tenancy to "rent not set"', async () => {
 
   const { monthlyRentMinor, endDate } = await getTenancy(property, tenant);
   assert.deepEqual([monthlyRentMinor, endDate], [null, null]);
+});
+
+test('a returning tenant gets a new tenancy', async () => {
+  const property = await createChargedProperty(server);
+  const previousTenancy = await getTenancy(property, property.tenant);
+  await payRentAndLeave(property);
+
+  const tenant = await joinSpace(property.tenant, property.space.inviteCode);
+
+  assert.notEqual((await getTenancy(property, tenant)).id, previousTenancy.id);
+});
+
+test("a returning tenant's deposit starts without the earlier entries", async () => {
+  const property = await createChargedProperty(server);
+  const { path, tenant } = property;
+  await addDepositEntry(property, tenant, { amountMinor: 1000, date: '2027-01-05' });
+  await addDepositEntry(property, tenant, {
+    type: 'refund',
+    amountMinor: 1000,
+    date: '2027-01-06',
+  });
+  await payRentAndLeave(property);
+
+  await joinSpace(tenant, property.space.inviteCode);
+
+  const { paidMinor, entries } = await getBody(
+    tenant.get(`${path}/members/${tenant.memberId}/deposit`),
+  );
+  assert.deepEqual({ paidMinor, entries }, { paidMinor: 0, entries: [] });
 });
 
 test('a tenant who rejoins is not charged twice for one month', async () => {

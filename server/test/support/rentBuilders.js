@@ -70,8 +70,9 @@ export function copyProperty(server, { tenant }, copyCount) {
        SELECT id, $1, 'tenant', 1, $3 FROM copied_spaces
        RETURNING space_id, id
      )
-     INSERT INTO tenancies (space_id, member_id, monthly_rent_minor, start_date, next_charge_period)
-     SELECT space_id, id, 500000, $3::date, get_period($3::date) FROM copied_members`,
+     INSERT INTO tenancies (space_id, member_id, monthly_rent_minor, start_date, opened_at,
+       next_charge_period)
+     SELECT space_id, id, 500000, $3::date, $3, get_period($3::date) FROM copied_members`,
     [tenant.profile.id, copyCount, server.clock.now()],
   );
 }

@@ -5,6 +5,7 @@ import {
   MAX_BILL_COUNT,
 } from '@hanjip/domain/bills';
 import { getLocalDate } from '@hanjip/domain/dates';
+import { hasAccount } from '@hanjip/domain/members';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { withSpaceLock } from '../../http/permissions.js';
@@ -42,7 +43,7 @@ async function assertValidMembers(transaction, spaceId, input) {
   const participantIds = input.participants.map(({ memberId }) => memberId);
   assertNoneDeparted(resolveMembers(members, [input.payerMemberId, ...participantIds]));
   const payer = members.find(({ id }) => id === input.payerMemberId);
-  if (input.amountMinor === null && payer.role === 'guest') {
+  if (input.amountMinor === null && !hasAccount(payer)) {
     throw new ApiError('bill_payer_is_guest');
   }
 }

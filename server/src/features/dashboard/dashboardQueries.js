@@ -25,7 +25,7 @@ export function listPropertySummaries(database, { profileId, now }) {
        SELECT count(*) AS tenant_count,
               count(*) FILTER (WHERE monthly_rent_minor IS NULL) AS rent_not_set_count
        FROM tenancies
-       WHERE space_id = properties.id
+       WHERE space_id = properties.id AND is_current
          AND (end_date IS NULL OR end_date >= today)
          AND member_id NOT IN (
            SELECT id FROM members WHERE space_id = properties.id AND left_at IS NOT NULL

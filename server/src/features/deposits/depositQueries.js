@@ -3,12 +3,13 @@ import { executeStatement, queryRow, queryRows } from '../../database/queries.js
 const SELECT_DEPOSITS = `
   SELECT member_id, members.left_at IS NOT NULL AS has_left,
          agreed_minor, paid_minor, deducted_minor, refunded_minor, held_minor
-  FROM deposits JOIN members ON members.id = deposits.member_id`;
+  FROM deposits JOIN members ON members.id = deposits.member_id AND is_current`;
 
 const SELECT_ENTRIES = `
   SELECT entry.id, tenancies.member_id, entry.type, entry.amount_minor, entry.note, entry.date
   FROM deposit_entries AS entry
-  JOIN tenancies ON (tenancies.space_id, tenancies.id) = (entry.space_id, entry.tenancy_id)`;
+  JOIN tenancies ON (tenancies.space_id, tenancies.id) = (entry.space_id, entry.tenancy_id)
+    AND is_current`;
 
 /** Lists every deposit when `memberId` is null. A departed tenant who never paid one is omitted. */
 export function listDeposits(database, { spaceId, memberId }) {
@@ -63,7 +64,7 @@ export function insertDepositEntry(database, { memberId, entry, createdAt }) {
     database,
     `INSERT INTO deposit_entries
        (id, space_id, tenancy_id, type, amount_minor, note, date, created_at)
-     SELECT $2, space_id, id, $3, $4, $5, $6, $7 FROM tenancies WHERE member_id = $1
+     SELECT $2, space_id, id, $3, $4, $5, $6, $7 FROM tenancies WHERE member_id = $1 AND is_current
      ON CONFLICT (id) DO NOTHING`,
     [memberId, entry.id, entry.type, entry.amountMinor, entry.note, entry.date, createdAt],
   );

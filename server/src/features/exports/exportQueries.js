@@ -40,7 +40,6 @@ export function listYearCharges(database, { space, year, today }) {
        is_charge_overdue(status, due_date, $3) AS is_overdue,
        (decided_at AT TIME ZONE $4)::date AS confirmed_date
      FROM rent_charges
-     JOIN tenancies ON tenancies.id = tenancy_id
      JOIN members ON members.id = member_id
      LEFT JOIN profiles ON profiles.id = profile_id
      WHERE rent_charges.space_id = $1 AND left(period, 4) = $2 AND status <> 'voided'

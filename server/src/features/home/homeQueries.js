@@ -13,10 +13,10 @@ export function listOwnSpaces(database, profileId) {
             tenancies.monthly_rent_minor, tenancies.rent_day, tenancies.next_charge_period,
             tenancies.start_date, tenancies.end_date,
             to_json(tenancies.retained_due_dates) AS retained_due_dates,
-            (members.joined_at AT TIME ZONE spaces.time_zone)::date AS join_date
+            (tenancies.opened_at AT TIME ZONE spaces.time_zone)::date AS join_date
      FROM members
      JOIN spaces ON spaces.id = members.space_id
-     LEFT JOIN tenancies ON tenancies.member_id = members.id
+     LEFT JOIN tenancies ON tenancies.member_id = members.id AND tenancies.is_current
      WHERE members.profile_id = $1 AND members.left_at IS NULL
      ORDER BY spaces.name, spaces.id`,
     [profileId],
@@ -34,8 +34,8 @@ export function listOwnCharges(database, { profileId, now }) {
             ) AS is_overdue
      FROM members
      JOIN spaces ON spaces.id = members.space_id
-     JOIN tenancies ON tenancies.member_id = members.id
-     JOIN rent_charges AS charge ON charge.tenancy_id = tenancies.id
+     JOIN tenancies ON tenancies.member_id = members.id AND tenancies.is_current
+     JOIN rent_charges AS charge ON charge.member_id = members.id AND NOT charge.is_duplicate
      WHERE members.profile_id = $1 AND members.left_at IS NULL
        AND (is_charge_unpaid(charge.status) OR charge.period >= tenancies.next_charge_period)
      ORDER BY charge.due_date, charge.id`,
@@ -68,7 +68,7 @@ export function listUnsetRents(database, { profileId, now }) {
             (array_agg(tenant.id ORDER BY tenant.member_order))[1] AS member_id
      FROM members AS manager
      JOIN spaces ON spaces.id = manager.space_id
-     JOIN tenancies ON tenancies.space_id = spaces.id
+     JOIN tenancies ON tenancies.space_id = spaces.id AND tenancies.is_current
      JOIN members AS tenant ON tenant.id = tenancies.member_id
      WHERE manager.profile_id = $1 AND manager.is_manager
        AND tenancies.monthly_rent_minor IS NULL AND tenant.left_at IS NULL

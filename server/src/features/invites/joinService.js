@@ -4,12 +4,12 @@ import { publishEvent } from '../../realtime/events.js';
 import { getNetMinor } from '../balances/balanceQueries.js';
 import {
   countCurrentMembers,
-  findManager,
   findMember,
   findProfileMember,
+  listManagers,
 } from '../members/memberQueries.js';
 import { addAccountMember, assertBelowMemberLimit } from '../members/memberService.js';
-import { notifyMembers } from '../notifications/notificationService.js';
+import { notifyManagers } from '../notifications/notificationService.js';
 import { lockSpace } from '../spaces/spaceQueries.js';
 import { findInviteByCode, markInviteAccepted } from './inviteQueries.js';
 
@@ -65,7 +65,7 @@ export function previewInvite(context, caller, inviteCode) {
     const invite = await getInvite(pool, inviteCode);
     const ownMember = await findProfileMember(pool, invite.spaceId, caller.profileId);
     await assertJoinable(pool, { invite, ownMember, now: clock.now() });
-    const manager = await findManager(pool, invite.spaceId);
+    const [manager] = await listManagers(pool, invite.spaceId);
     return {
       spaceName: invite.spaceName,
       spaceKind: invite.spaceKind,
@@ -95,10 +95,8 @@ async function joinSpace(transaction, context, { invite, profileId, now }) {
     await markInviteAccepted(transaction, invite.id, member.id);
     await publishEvent(transaction, { type: 'invite.changed', spaceId });
   }
-  const manager = await findManager(transaction, spaceId);
-  await notifyMembers(transaction, context, {
+  await notifyManagers(transaction, context, {
     spaceId,
-    memberIds: [manager.id],
     actorMemberId: member.id,
     type: 'member_joined',
     params: {},

@@ -4,8 +4,7 @@ import { createOnce } from '../../http/idempotency.js';
 import { assertSelfOrManager, withManagerLock, withSpaceLock } from '../../http/permissions.js';
 import { loadSequencePage } from '../../http/sequencePagination.js';
 import { publishEvent } from '../../realtime/events.js';
-import { findManager } from '../members/memberQueries.js';
-import { notifyMembers } from '../notifications/notificationService.js';
+import { notifyManagers, notifyMembers } from '../notifications/notificationService.js';
 import { withStoredPhotos } from '../photos/photoStorage.js';
 import {
   applyUpdateToRequest,
@@ -88,11 +87,9 @@ async function storeRequest(transaction, context, { space, member }, input) {
   });
   if (!request) return undefined;
 
-  const manager = await findManager(transaction, space.id);
   await publishRequestChange(transaction, space.id, request);
-  await notifyMembers(transaction, context, {
+  await notifyManagers(transaction, context, {
     spaceId: space.id,
-    memberIds: [manager.id],
     actorMemberId: member.id,
     type: 'maintenance_created',
     params: { requestId: request.id, title: request.title },

@@ -3,7 +3,7 @@ import { executeStatement, queryRow, queryRows } from '../../database/queries.js
 // The name is null once the member's account is deleted.
 const SELECT_MEMBERS = `
   SELECT members.id, space_id, coalesce(display_name, guest_name) AS name, role, is_manager,
-    member_order, joined_at, left_at
+    has_account, member_order, joined_at, left_at
   FROM members LEFT JOIN profiles ON profiles.id = members.profile_id`;
 const SELECT_SPACE_MEMBERS = `${SELECT_MEMBERS} WHERE space_id = $1`;
 
@@ -37,8 +37,9 @@ export function findProfileMember(database, spaceId, profileId) {
   return queryRow(database, `${SELECT_SPACE_MEMBERS} AND profile_id = $2`, [spaceId, profileId]);
 }
 
-export function findManager(database, spaceId) {
-  return queryRow(database, `${SELECT_SPACE_MEMBERS} AND is_manager`, [spaceId]);
+export function listManagers(database, spaceId) {
+  const sql = `${SELECT_SPACE_MEMBERS} AND is_manager ORDER BY member_order`;
+  return queryRows(database, sql, [spaceId]);
 }
 
 /** Returns `{ space, member }` if the profile is a current member of the space. */

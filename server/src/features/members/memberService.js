@@ -1,3 +1,4 @@
+import { hasAccount } from '@hanjip/domain/members';
 import { MAX_MEMBER_COUNT } from '@hanjip/domain/schemas/memberSchemas';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
@@ -102,7 +103,7 @@ export function transferManagement({ pool }, membership, { memberId }) {
     const spaceId = space.id;
     const successor = await findMember(transaction, spaceId, memberId);
     if (!successor || successor.leftAt) throw new ApiError('member_not_found');
-    if (successor.role === 'guest') throw new ApiError('account_required');
+    if (!hasAccount(successor)) throw new ApiError('account_required');
     if (successor.id !== member.id) {
       await setManagerFlag(transaction, { spaceId, memberId: member.id, isManager: false });
       await setManagerFlag(transaction, { spaceId, memberId, isManager: true });

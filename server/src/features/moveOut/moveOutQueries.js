@@ -4,7 +4,7 @@ export function findMoveOutTerms(database, memberId) {
   return queryRow(
     database,
     `SELECT end_date, (SELECT net_minor FROM member_balances WHERE member_id = $1) AS net_minor
-     FROM tenancies WHERE member_id = $1`,
+     FROM tenancies WHERE member_id = $1 AND is_current`,
     [memberId],
   );
 }
@@ -12,10 +12,10 @@ export function findMoveOutTerms(database, memberId) {
 export function listUnpaidCharges(database, { memberId, today }) {
   return queryRows(
     database,
-    `SELECT charge.id, period, amount_minor, due_date, status,
+    `SELECT id, period, amount_minor, due_date, status,
             is_charge_overdue(status, due_date, $2) AS is_overdue
-     FROM rent_charges AS charge JOIN tenancies ON tenancies.id = charge.tenancy_id
-     WHERE tenancies.member_id = $1 AND is_charge_unpaid(status)
+     FROM rent_charges
+     WHERE member_id = $1 AND is_charge_unpaid(status)
      ORDER BY period`,
     [memberId, today],
   );

@@ -45,7 +45,7 @@ export function insertNotifications(transaction, { drafts, pushToggleByType, cre
        CROSS JOIN LATERAL (
          SELECT id, space_id, profile_id FROM members
          WHERE space_id = draft."spaceId" AND (draft."memberId" IS NULL OR id = draft."memberId")
-           AND profile_id IS NOT NULL AND left_at IS NULL
+           AND has_account AND left_at IS NULL
            AND id IS DISTINCT FROM draft."actorMemberId"
          OFFSET 0
        ) AS member

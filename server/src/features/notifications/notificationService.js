@@ -1,10 +1,11 @@
+import { listManagers } from '../members/memberQueries.js';
 import { insertNotifications, upsertDeviceToken } from './notificationQueries.js';
 import { PUSH_TOGGLE_BY_TYPE } from './notificationTypes.js';
 import { enqueuePushes } from './pushDelivery.js';
 
 /**
  * Stores `{ spaceId, memberId, actorMemberId?, type, params? }` drafts in the recipients' inboxes
- * and enqueues their pushes. Guests, departed members and the actor are skipped.
+ * and enqueues their pushes. Members without an account, departed members and the actor are skipped.
  */
 export async function createNotifications(transaction, context, drafts) {
   if (drafts.length === 0) return;
@@ -25,6 +26,12 @@ export function notifyMembers(transaction, context, { memberIds, ...draft }) {
     ? [...new Set(memberIds)].map((memberId) => ({ ...draft, memberId }))
     : [draft];
   return createNotifications(transaction, context, drafts);
+}
+
+export async function notifyManagers(transaction, context, draft) {
+  const managers = await listManagers(transaction, draft.spaceId);
+  const memberIds = managers.map(({ id }) => id);
+  await notifyMembers(transaction, context, { ...draft, memberIds });
 }
 
 export function registerDeviceToken({ pool }, { profile, session }, { platform, token }) {

@@ -13,11 +13,11 @@ export function publishChargeChanges(transaction, tenants) {
   );
 }
 
-/** Notifies `recipientId` of what the member of `membership` did to `charge`. */
-export function notifyOfCharge(transaction, context, { membership, recipientId, type, charge }) {
+/** Notifies `recipientIds` of what the member of `membership` did to `charge`. */
+export function notifyOfCharge(transaction, context, { membership, recipientIds, type, charge }) {
   return notifyMembers(transaction, context, {
     spaceId: membership.space.id,
-    memberIds: [recipientId],
+    memberIds: recipientIds,
     actorMemberId: membership.member.id,
     type,
     params: { chargeId: charge.id, period: charge.period, amountMinor: charge.amountMinor },

@@ -4,7 +4,7 @@ import { executeStatement, queryRow, queryRows } from '../../database/queries.js
 const SELECT_CHARGES = `
   SELECT rent_charges.id, member_id, period, amount_minor, due_date, status,
     is_charge_overdue(status, due_date, $2) AS is_overdue,
-    decided_by AS decided_by_member_id, decided_at,
+    decided_by AS decided_by_member_id, decided_at, is_duplicate,
     (
       SELECT json_build_object('id', id, 'decision', decision, 'rejectReason', reject_reason)
       FROM receipts
@@ -13,7 +13,6 @@ const SELECT_CHARGES = `
       LIMIT 1
     ) AS latest_receipt
   FROM rent_charges
-  JOIN tenancies ON tenancies.id = tenancy_id
   WHERE rent_charges.space_id = $1`;
 
 export function findCharge(database, { spaceId, today, chargeId }) {
@@ -24,13 +23,16 @@ export function findCharge(database, { spaceId, today, chargeId }) {
   ]);
 }
 
-/** Newest period first. `cursor` is the [period, id] of the previous page's last charge. */
+/**
+ * Newest period first. `cursor` is the [period, id] of the previous page's last charge. The list
+ * of one period has at most one charge per member.
+ */
 export function listCharges(database, { spaceId, today, filters, limit }) {
   const { period = null, memberId = null, isUnpaid = false, cursor = [null, null] } = filters;
   return queryRows(
     database,
     `${SELECT_CHARGES}
-       AND ($3::text IS NULL OR period = $3)
+       AND ($3::text IS NULL OR period = $3 AND NOT is_duplicate)
        AND ($4::uuid IS NULL OR member_id = $4)
        AND (NOT $5 OR is_charge_unpaid(status))
        AND ($6::text IS NULL OR (period, rent_charges.id) < ($6, $7::uuid))
@@ -40,13 +42,13 @@ export function listCharges(database, { spaceId, today, filters, limit }) {
   );
 }
 
-/** The tenancy's charges for the period of `date` and later ones. */
-export function listChargesFromDate(database, { tenancyId, date }) {
+/** The member's charges, under any tenancy, for the period of `date` and later ones. */
+export function listChargesFromDate(database, { memberId, date }) {
   return queryRows(
     database,
     `SELECT period, amount_minor, due_date, status FROM rent_charges
-     WHERE tenancy_id = $1 AND period >= get_period($2)`,
-    [tenancyId, date],
+     WHERE member_id = $1 AND NOT is_duplicate AND period >= get_period($2)`,
+    [memberId, date],
   );
 }
 
@@ -55,8 +57,7 @@ export function listUnpaidRent(database, memberIds) {
   return queryRows(
     database,
     `SELECT member_id, SUM(amount_minor)::bigint AS unpaid_minor, COUNT(*) AS charge_count
-     FROM tenancies
-     JOIN rent_charges ON rent_charges.tenancy_id = tenancies.id
+     FROM rent_charges
      WHERE member_id = ANY ($1) AND is_charge_unpaid(status)
      GROUP BY member_id`,
     [memberIds],
@@ -64,30 +65,40 @@ export function listUnpaidRent(database, memberIds) {
 }
 
 /** Returns the number of rows inserted: 0 if the id is taken. */
-export function insertCharge(transaction, { spaceId, tenancyId, charge }) {
+export function insertCharge(transaction, { spaceId, tenancy, charge }) {
   return executeStatement(
     transaction,
-    `INSERT INTO rent_charges (id, space_id, tenancy_id, period, amount_minor, due_date)
-     VALUES ($1, $2, $3, $4, $5, $6)
+    `INSERT INTO rent_charges (id, space_id, tenancy_id, member_id, period, amount_minor, due_date)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
      ON CONFLICT (id) DO NOTHING`,
-    [charge.id, spaceId, tenancyId, charge.period, charge.amountMinor, charge.dueDate],
+    [
+      charge.id,
+      spaceId,
+      tenancy.id,
+      tenancy.memberId,
+      charge.period,
+      charge.amountMinor,
+      charge.dueDate,
+    ],
   );
 }
 
-/** Stores a result of reviseCharges. */
-export function upsertRevisedCharge(transaction, { spaceId, tenancyId, charge, now }) {
+/** Stores a result of reviseCharges. A period voided under an earlier tenancy moves to `tenancy`. */
+export function upsertRevisedCharge(transaction, { spaceId, tenancy, charge, now }) {
   const decidedAt = charge.status === 'voided' ? now : null;
   return executeStatement(
     transaction,
-    `INSERT INTO rent_charges (space_id, tenancy_id, period, amount_minor, due_date, status,
-       decided_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)
-     ON CONFLICT (tenancy_id, period) DO UPDATE SET
+    `INSERT INTO rent_charges (space_id, tenancy_id, member_id, period, amount_minor, due_date,
+       status, decided_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+     ON CONFLICT (member_id, period) WHERE NOT is_duplicate DO UPDATE SET
+       tenancy_id = excluded.tenancy_id,
        amount_minor = excluded.amount_minor, due_date = excluded.due_date,
        status = excluded.status, decided_by = NULL, decided_at = excluded.decided_at`,
     [
       spaceId,
-      tenancyId,
+      tenancy.id,
+      tenancy.memberId,
       charge.period,
       charge.amountMinor,
       charge.dueDate,

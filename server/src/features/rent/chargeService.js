@@ -87,7 +87,7 @@ export function addCharge(context, membership, input) {
         const { rentDay } = getRentTerms(tenancy, space.rentDay);
         const dueDate = input.dueDate ?? calculateDueDate(input.period, rentDay);
         const charge = { ...input, dueDate };
-        await insertCharge(transaction, { spaceId: space.id, tenancyId: tenancy.id, charge });
+        await insertCharge(transaction, { spaceId: space.id, tenancy, charge });
         await publishChargeChanges(transaction, [tenant]);
         return findChargeForPeriod();
       },
@@ -125,6 +125,7 @@ function getUnpaidStatus(latestReceipt) {
 /** Returns a paid or voided charge to the status that it had before closeCharge. */
 async function reopenCharge(transaction, { membership, charge }) {
   const { id, memberId, latestReceipt } = charge;
+  if (charge.isDuplicate) throw new ApiError('charge_exists');
   await assertTenantNotDeparted(transaction, { spaceId: membership.space.id, memberId });
   if (latestReceipt?.decision === 'verified') {
     await updateReceiptDecision(transaction, latestReceipt.id, { decision: 'none' });
@@ -146,7 +147,7 @@ export function markChargePaid(context, membership, chargeId) {
     await closeCharge(transaction, context, { membership, charge, status: 'paid' });
     await notifyOfCharge(transaction, context, {
       membership,
-      recipientId: charge.memberId,
+      recipientIds: [charge.memberId],
       type: 'rent_marked_paid',
       charge,
     });
@@ -159,7 +160,7 @@ export function undoChargePayment(context, membership, chargeId) {
     await reopenCharge(transaction, { membership, charge });
     await notifyOfCharge(transaction, context, {
       membership,
-      recipientId: charge.memberId,
+      recipientIds: [charge.memberId],
       type: 'rent_payment_undone',
       charge,
     });

@@ -29,7 +29,7 @@ export function insertOutstandingCharges(transaction, { spaceIds, now }) {
     `WITH schedules AS MATERIALIZED (
        SELECT tenancies.id AS tenancy_id, tenancies.space_id, member_id, monthly_rent_minor,
          COALESCE(tenancies.rent_day, spaces.rent_day) AS rent_day,
-         (joined_at AT TIME ZONE time_zone)::date AS join_date, start_date, end_date,
+         (opened_at AT TIME ZONE time_zone)::date AS join_date, start_date, end_date,
          retained_due_dates, next_charge_period AS first_period,
          get_last_charge_period(
            ($2::timestamptz AT TIME ZONE time_zone)::date,
@@ -38,8 +38,7 @@ export function insertOutstandingCharges(transaction, { spaceIds, now }) {
          ) AS last_period
        FROM tenancies
        JOIN spaces ON spaces.id = tenancies.space_id
-       JOIN members ON members.id = tenancies.member_id
-       WHERE tenancies.space_id = ANY ($1)
+       WHERE tenancies.space_id = ANY ($1) AND is_current
      ),
      advanced_tenancies AS (
        UPDATE tenancies SET next_charge_period = add_periods(last_period, 1)
@@ -47,8 +46,8 @@ export function insertOutstandingCharges(transaction, { spaceIds, now }) {
        WHERE tenancies.id = tenancy_id AND first_period <= last_period
      ),
      inserted_charges AS (
-       INSERT INTO rent_charges (space_id, tenancy_id, period, amount_minor, due_date)
-       SELECT space_id, tenancy_id, period, monthly_rent_minor, due_date
+       INSERT INTO rent_charges (space_id, tenancy_id, member_id, period, amount_minor, due_date)
+       SELECT space_id, tenancy_id, member_id, period, monthly_rent_minor, due_date
        FROM schedules,
          list_periods(first_period, last_period) AS period,
          COALESCE(
@@ -58,7 +57,7 @@ export function insertOutstandingCharges(transaction, { spaceIds, now }) {
        WHERE monthly_rent_minor > 0
          AND join_date <= due_date AND start_date <= due_date
          AND (end_date IS NULL OR due_date <= end_date)
-       ON CONFLICT (tenancy_id, period) DO NOTHING
+       ON CONFLICT (member_id, period) WHERE NOT is_duplicate DO NOTHING
        RETURNING tenancy_id
      )
      SELECT space_id, member_id FROM schedules

@@ -18,7 +18,6 @@ export function findReceiptFile(database, { spaceId, receiptId }) {
     `SELECT file_path, member_id
      FROM receipts
      JOIN rent_charges ON rent_charges.id = rent_charge_id
-     JOIN tenancies ON tenancies.id = tenancy_id
      WHERE receipts.space_id = $1 AND receipts.id = $2`,
     [spaceId, receiptId],
   );
@@ -62,7 +61,7 @@ export async function deleteUnverifiedReceipts(transaction, memberIds) {
   const receipts = await queryRows(
     transaction,
     `DELETE FROM receipts
-     USING rent_charges JOIN tenancies ON tenancies.id = tenancy_id
+     USING rent_charges
      WHERE rent_charges.id = rent_charge_id AND member_id = ANY ($1) AND decision <> 'verified'
      RETURNING file_path`,
     [memberIds],

@@ -2,7 +2,7 @@ import { MAX_RECEIPTS_PER_CHARGE } from '@hanjip/domain/rentCharges';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { assertSelfOrManager, withManagerLock, withSpaceLock } from '../../http/permissions.js';
-import { findManager } from '../members/memberQueries.js';
+import { listManagers } from '../members/memberQueries.js';
 import { withStoredPhotos } from '../photos/photoStorage.js';
 import { notifyOfCharge, publishChargeChanges } from './chargeEvents.js';
 import { updateChargeStatus } from './chargeQueries.js';
@@ -47,10 +47,10 @@ async function submitReceipt(transaction, context, { membership, chargeId, input
 
       await updateChargeStatus(transaction, chargeId, { status: 'submitted' });
       await publishChargeChanges(transaction, [{ spaceId, memberId: charge.memberId }]);
-      const manager = await findManager(transaction, spaceId);
+      const managers = await listManagers(transaction, spaceId);
       await notifyOfCharge(transaction, context, {
         membership,
-        recipientId: manager.id,
+        recipientIds: managers.map((manager) => manager.id),
         type: 'receipt_submitted',
         charge,
       });
@@ -103,7 +103,7 @@ export function decideReceipt(context, membership, receiptId, input) {
     await publishChargeChanges(transaction, [{ spaceId: space.id, memberId: charge.memberId }]);
     await notifyOfCharge(transaction, context, {
       membership,
-      recipientId: charge.memberId,
+      recipientIds: [charge.memberId],
       type: DECISION_NOTIFICATION_TYPES[input.decision],
       charge,
     });

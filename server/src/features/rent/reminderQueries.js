@@ -47,7 +47,6 @@ export function insertUnsentReminders(transaction, { spaceIds, now }) {
        amount_minor, due_date
      FROM inserted_reminders
      JOIN rent_charges ON rent_charges.id = rent_charge_id
-     JOIN tenancies ON tenancies.id = tenancy_id
      ORDER BY due_date`,
     [now, spaceIds],
   );

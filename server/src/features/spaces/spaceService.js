@@ -1,4 +1,5 @@
 import { canManageInvites } from '@hanjip/domain/memberPermissions';
+import { hasAccount } from '@hanjip/domain/members';
 import { withTransaction } from '../../database/withTransaction.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
@@ -125,7 +126,7 @@ export async function updateSpace({ pool, clock }, membership, changes) {
 export function deleteSpace({ pool }, membership) {
   return withManagerLock(pool, membership, async (transaction, { space, member }) => {
     const members = await listMembers(transaction, space.id);
-    if (members.some(({ id, role, leftAt }) => id !== member.id && role !== 'guest' && !leftAt)) {
+    if (members.some((other) => other.id !== member.id && hasAccount(other) && !other.leftAt)) {
       throw new ApiError('space_has_members');
     }
     await deleteSpaceRow(transaction, space.id);

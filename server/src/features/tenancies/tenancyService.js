@@ -9,12 +9,14 @@ import { generateChargesForSpaces } from '../rent/chargeGeneration.js';
 import { listChargesFromDate, upsertRevisedCharge } from '../rent/chargeQueries.js';
 import { lockSpace } from '../spaces/spaceQueries.js';
 import {
+  archiveTenancy,
+  clearAssumedStartDate,
   closeTenancy,
   findTenancy,
+  insertTenancy,
   listTenancies,
-  setAssumedStartDate,
   setRetainedDueDates,
-  upsertTenancy,
+  updateTenancyTerms,
 } from './tenancyQueries.js';
 
 export async function getTenancy(database, { spaceId, memberId }) {
@@ -23,10 +25,10 @@ export async function getTenancy(database, { spaceId, memberId }) {
   return tenancy;
 }
 
-/** A member leaves with no unpaid rent, so nothing may charge them afterwards. */
+/** A member stops being a tenant with no unpaid rent, so nothing may charge them afterwards. */
 export async function assertTenantNotDeparted(database, { spaceId, memberId }) {
   const member = await findMember(database, spaceId, memberId);
-  if (member.leftAt) throw new ApiError('tenancy_ended');
+  if (member.leftAt || member.role !== 'tenant') throw new ApiError('tenancy_ended');
 }
 
 function publishTenancyChange(transaction, { spaceId, memberId }) {
@@ -45,7 +47,7 @@ async function applyTermsChange(transaction, { space, tenancy, previousTerms, no
   const revisedCharges = reviseCharges({
     previousTerms,
     terms,
-    charges: await listChargesFromDate(transaction, { tenancyId: tenancy.id, date: today }),
+    charges: await listChargesFromDate(transaction, { memberId: tenancy.memberId, date: today }),
     nextChargePeriod: tenancy.nextChargePeriod,
     today,
   });
@@ -54,7 +56,7 @@ async function applyTermsChange(transaction, { space, tenancy, previousTerms, no
   for (const charge of revisedCharges) {
     await upsertRevisedCharge(transaction, {
       spaceId: space.id,
-      tenancyId: tenancy.id,
+      tenancy,
       charge,
       now,
     });
@@ -73,7 +75,7 @@ export function saveTenancy(context, membership, memberId, input) {
     // Periods that the job has missed are charged on the previous terms.
     await generateChargesForSpaces(transaction, { spaceIds: [space.id], now });
     const today = getLocalDate(now, space.timeZone);
-    await upsertTenancy(transaction, { ...tenancyKey, today, input });
+    await updateTenancyTerms(transaction, { memberId, today, input });
     const tenancy = await getTenancy(transaction, tenancyKey);
     await applyTermsChange(transaction, { space, tenancy, previousTerms, now });
     await generateChargesForSpaces(transaction, { spaceIds: [space.id], now });
@@ -87,7 +89,7 @@ export function saveTenancy(context, membership, memberId, input) {
   });
 }
 
-/** Creates the tenancy of a member who has just joined, or resets that of one who has rejoined. */
+/** Opens a new tenancy, also for a returning tenant, whose earlier one keeps its records. */
 export async function startTenancy(transaction, { spaceId, memberId, now, ...invitedTerms }) {
   const space = await lockSpace(transaction, spaceId);
   const today = getLocalDate(now, space.timeZone);
@@ -98,8 +100,10 @@ export async function startTenancy(transaction, { spaceId, memberId, now, ...inv
     endDate: null,
     rentDay: null,
   };
-  await upsertTenancy(transaction, { spaceId, memberId, today, input });
-  await setAssumedStartDate(transaction, memberId, invitedTerms.startDate ? null : today);
+  await archiveTenancy(transaction, memberId);
+  await insertTenancy(transaction, { spaceId, memberId, today, now });
+  await updateTenancyTerms(transaction, { memberId, today, input });
+  if (invitedTerms.startDate) await clearAssumedStartDate(transaction, memberId);
   await generateChargesForSpaces(transaction, { spaceIds: [spaceId], now });
   // Generation skips a period whose charge was voided before the member left.
   const tenancy = await getTenancy(transaction, { spaceId, memberId });
