@@ -28,6 +28,7 @@ const CORRECTIONS = {
   guestMemberId: [{ name: 'Tim' }],
   inviteId: [{ monthlyRentMinor: 45_000 }],
   expenseId: [{ amountMinor: 17_000 }, { currency: 'USD' }],
+  photoId: [{ contents: OTHER_JPEG }],
   settlementId: [{ amountMinor: 2 }],
   importId: [{ memberMapping: {} }, { contents: LEDGER_CSV.toString().replace('Rice', 'Flour') }],
   billId: [{ amountMinor: 17_000 }],

@@ -120,9 +120,9 @@ const ROWS = [
   [`DELETE ${SPACE}/invites/:inviteId`, MANAGER, 204],
 
   [`GET ${SPACE}/expenses`, MEMBERS, 200, { query: { period: '2027-03', search: 'Gro', category: 'groceries', fromDate: '2027-03-01', toDate: '2027-03-31', amountMinor: 9000, cursor: ['2027-03-31', 1] } }],
-  [`POST ${SPACE}/expenses`, MEMBERS, 201, { creates: 'expenseId', body: buildItemizedRefund }],
+  [`POST ${SPACE}/expenses`, MEMBERS, 201, { creates: 'expenseId', body: buildExpense }],
   [`GET ${EXPENSE}`, MEMBERS, 200],
-  [`PUT ${EXPENSE}`, TENANT_AND_MANAGER, 200, { body: (ids) => ({ ...buildExpense(ids), version: 1 }) }],
+  [`PUT ${EXPENSE}`, TENANT_AND_MANAGER, 200, { body: (ids) => ({ ...buildItemizedRefund(ids), version: 1 }) }],
   [`DELETE ${EXPENSE}`, TENANT_AND_MANAGER, 204, { body: { version: 1 } }],
   [`POST ${EXPENSE}/restore`, TENANT_AND_MANAGER, 200, { params: (ids) => ({ expenseId: ids.deletedExpenseId }) }],
   [`POST ${EXPENSE}/photos`, TENANT_AND_MANAGER, 201, { creates: 'photoId', file: ['file', RECEIPT_JPEG] }],
