@@ -9,19 +9,22 @@ import { FONT_ASSETS } from './src/config/fonts';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { watchDeviceState } from './src/services/deviceState';
 import { restoreSession, unloadSession } from './src/services/session';
+import { restoreThemePreference } from './src/stores/themeStore';
 
 SplashScreen.preventAutoHideAsync();
 
 /** `adapters` holds everything that differs between a phone, the browser preview and a test. */
 export function App({ adapters }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const [isSessionRestored, setIsSessionRestored] = useState(false);
-  const isReady = isSessionRestored && (areFontsLoaded || Boolean(fontError));
+  const [isStateRestored, setIsStateRestored] = useState(false);
+  const isReady = isStateRestored && (areFontsLoaded || Boolean(fontError));
 
   useEffect(() => watchDeviceState(), []);
 
   useEffect(() => {
-    restoreSession(adapters).finally(() => setIsSessionRestored(true));
+    Promise.allSettled([restoreThemePreference(), restoreSession(adapters)]).then(() =>
+      setIsStateRestored(true),
+    );
     return unloadSession;
   }, [adapters]);
 

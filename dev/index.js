@@ -1,5 +1,6 @@
 import { App } from '@hanjip/app/App';
 import { registerRootComponent } from 'expo';
+import { Fragment } from 'react';
 import { Platform } from 'react-native';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -17,7 +18,12 @@ function createAdapters() {
 }
 
 const adapters = createAdapters();
+const Root = Platform.OS === 'web' ? require('./browser/BrowserRoot').BrowserRoot : Fragment;
 
 registerRootComponent(function DevelopmentApp() {
-  return <App adapters={adapters} />;
+  return (
+    <Root>
+      <App adapters={adapters} />
+    </Root>
+  );
 });

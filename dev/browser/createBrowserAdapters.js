@@ -19,6 +19,9 @@ export function createBrowserAdapters({ apiUrl }) {
     WebSocket: window.WebSocket,
     // BottomSheetTextInput throws on blur in a browser.
     SheetTextInput: TextInput,
+    // react-native-web has neither Appearance.setColorScheme nor sendAccessibilityEvent.
+    setColorScheme: () => {},
+    setScreenReaderFocus: () => {},
     secureStorage,
     sharing,
     photos,

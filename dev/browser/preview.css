@@ -7,3 +7,9 @@ textarea {
 body {
   word-break: keep-all;
 }
+
+/* A phone draws no focus outline; a field's own border shows its focus. */
+input,
+textarea {
+  outline: none;
+}

@@ -71,6 +71,7 @@ export async function createAppPage(
     apiUrl,
     account,
     language = 'en',
+    colorScheme = 'light',
     width = 390,
     timeZone = 'Asia/Seoul',
     pixelRatio = 1,
@@ -83,6 +84,7 @@ export async function createAppPage(
     viewport: { width, height },
     deviceScaleFactor: pixelRatio,
     locale: language,
+    colorScheme,
     timezoneId: timeZone,
     permissions: ['clipboard-read', 'clipboard-write'],
   });

@@ -16,6 +16,7 @@ const USAGE = `Usage: npm run screenshots -- [name ...] [options]
 
   name               Capture the scenes whose name contains this text (default: all)
   --language <code>  Language of the device and the accounts (default: ${DEFAULT_LANGUAGE})
+  --theme <name>     The device's appearance: light or dark (default: light)
   --width <points>   Screen width (default: 390)
   --output <path>    Output directory (default: dev/.data/screenshots)
   --sheet            Also write contact sheets
@@ -23,6 +24,7 @@ const USAGE = `Usage: npm run screenshots -- [name ...] [options]
 
 Set PREVIEW_URL to use a running preview instead of exporting the web build.`;
 
+const THEME_NAMES = ['light', 'dark'];
 const SHEET_COLUMN_COUNT = 4;
 const PIXEL_RATIO = 1.5;
 const MAX_PROBLEM_LENGTH = 600;
@@ -34,6 +36,7 @@ const { values: options, positionals: nameFilters } = parseArgs({
   allowPositionals: true,
   options: {
     language: { type: 'string', default: DEFAULT_LANGUAGE },
+    theme: { type: 'string', default: 'light' },
     width: { type: 'string', default: '390' },
     output: {
       type: 'string',
@@ -77,7 +80,11 @@ async function startDemoServer(cleanups) {
 }
 
 function getOutputPath(name) {
-  return path.resolve(options.output, `${name}-${options.language}-${options.width}.png`);
+  const themeSuffix = options.theme === 'light' ? '' : `-${options.theme}`;
+  return path.resolve(
+    options.output,
+    `${name}-${options.language}-${options.width}${themeSuffix}.png`,
+  );
 }
 
 async function captureScenes(scenes, cleanups) {
@@ -91,6 +98,7 @@ async function captureScenes(scenes, cleanups) {
     previewUrl: preview.url,
     apiUrl,
     language: options.language,
+    colorScheme: options.theme,
     width: Number(options.width),
     pixelRatio: PIXEL_RATIO,
   };
@@ -126,6 +134,9 @@ async function runCommand() {
   if (options.help) {
     console.log(USAGE);
     return;
+  }
+  if (!THEME_NAMES.includes(options.theme)) {
+    throw new Error(`--theme must be light or dark; received "${options.theme}"`);
   }
   const scenes = selectScenes();
   if (scenes.length === 0) {

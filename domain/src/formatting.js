@@ -68,6 +68,7 @@ function createDateFormatters(language) {
     formatFullDate: createCalendarFormatter({ ...day, year: 'numeric' }),
     formatPeriod: createPeriodFormatter({ month: 'long', year: 'numeric' }),
     formatMonth: createPeriodFormatter({ month: 'long' }),
+    formatShortMonth: createPeriodFormatter({ month: 'short' }),
     formatYear: (year) => formatDateYear(`${year}-01-01`),
     formatTime: createInstantFormatter(time),
     formatDateTime: createInstantFormatter({ ...day, ...time }),

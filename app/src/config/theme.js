@@ -32,7 +32,7 @@ const FIXED_COLORS = {
   owingAmount: '#fda4af',
   ownBubble: '#047857',
   dangerFill: '#b91c1c',
-  toast: '#1e293b',
+  toast: '#273449',
   photoBackdrop: '#0f172a',
   onDark: '#ffffff',
   onDarkSecondary: '#ecfdf5',

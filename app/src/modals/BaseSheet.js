@@ -1,12 +1,19 @@
 import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { createContext, useEffect, useEffectEvent, useId, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IsInsideSheetContext } from '../components/ui/contexts';
 import { radii, spacing } from '../config/theme';
+import { useAdapters } from '../hooks/useAdapters';
+import { useScreenReaderHiddenProps } from '../hooks/useScreenReader';
 import { createThemedStyles } from '../hooks/useTheme';
+import { registerSheet, selectTopSheet, useOverlayStore } from '../stores/overlayStore';
+
+/** The ref for a sheet's title, which gets the screen reader's focus when the sheet opens. */
+export const SheetTitleRefContext = createContext(null);
 
 // The library's own backdrop, background and handle have accessibility labels in English only.
 function SheetBackdrop({ style, ...backdropProps }) {
@@ -45,6 +52,14 @@ function SheetHandle() {
 export function BaseSheet({ label, onClose, children, ...modalProps }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { setScreenReaderFocus } = useAdapters();
+  const id = useId();
+  const topPosition = useSharedValue(useWindowDimensions().height);
+  const isCovered = useOverlayStore((state) => selectTopSheet(state)?.id !== id);
+  const hiddenProps = useScreenReaderHiddenProps(isCovered);
+  const dialogRef = useRef(null);
+  const titleRef = useRef(null);
+  const hasOpenedRef = useRef(false);
   const modalRef = useRef(null);
   const isMountedRef = useRef(false);
 
@@ -59,6 +74,8 @@ export function BaseSheet({ label, onClose, children, ...modalProps }) {
     };
   }, []);
 
+  useLayoutEffect(() => registerSheet({ id, topPosition }), [id, topPosition]);
+
   const handleBackPress = useEffectEvent(() => {
     onClose();
     return true;
@@ -71,6 +88,13 @@ export function BaseSheet({ label, onClose, children, ...modalProps }) {
     return () => subscription.remove();
   }, []);
 
+  // The library also calls onChange when the keyboard moves an open sheet.
+  function handleChange(snapIndex) {
+    if (snapIndex < 0 || hasOpenedRef.current || !isMountedRef.current) return;
+    hasOpenedRef.current = true;
+    setScreenReaderFocus(titleRef.current ?? dialogRef.current);
+  }
+
   // A dismissal that ends after unmounting must not close a sheet that was opened since.
   function handleDismiss() {
     if (isMountedRef.current) onClose();
@@ -79,6 +103,8 @@ export function BaseSheet({ label, onClose, children, ...modalProps }) {
   return (
     <BottomSheetModal
       ref={modalRef}
+      animatedPosition={topPosition}
+      onChange={handleChange}
       onDismiss={handleDismiss}
       stackBehavior="push"
       topInset={insets.top + spacing.xxl}
@@ -94,13 +120,14 @@ export function BaseSheet({ label, onClose, children, ...modalProps }) {
     >
       <IsInsideSheetContext value>
         <View
+          ref={dialogRef}
           role="dialog"
           aria-label={label}
-          aria-modal
+          {...hiddenProps}
           onAccessibilityEscape={onClose}
           style={styles.dialog}
         >
-          {children}
+          <SheetTitleRefContext value={titleRef}>{children}</SheetTitleRefContext>
         </View>
       </IsInsideSheetContext>
     </BottomSheetModal>

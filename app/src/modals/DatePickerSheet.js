@@ -10,14 +10,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import DateTimePicker from 'react-native-ui-datepicker';
 
-import { Button, IconButton, MonthSwitcher, Text } from '../components/ui';
-import { radii } from '../config/theme';
+import { Button, IconButton, MonthSwitcher, Text, Touchable } from '../components/ui';
+import { radii, spacing } from '../config/theme';
 import { useFormatters } from '../hooks/useFormatters';
 import { createThemedStyles } from '../hooks/useTheme';
 import { getDeviceDate } from '../utils/deviceDate';
 import { Sheet } from './Sheet';
 
 const MONTHS_PER_YEAR = 12;
+// The day grid and the month grid are equally high, so that the sheet keeps its height.
+const GRID_HEIGHT = 300;
 
 /** Raises a date or period string to an optional `min` of the same format. */
 function clampToMinimum(value, min) {
@@ -32,8 +34,8 @@ function DayCell({ day, isSelected }) {
       style={[
         styles.day,
         day.isToday && styles.today,
-        isSelected && styles.selectedDay,
-        day.isDisabled && styles.disabledDay,
+        isSelected && styles.selected,
+        day.isDisabled && styles.disabled,
       ]}
     >
       <Text
@@ -62,17 +64,77 @@ function renderWeekday(weekday) {
   );
 }
 
+function MonthChooser({ selectedPeriod, minPeriod, onSelect }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatPeriod, formatShortMonth, formatYear } = useFormatters();
+  const [year, setYear] = useState(Number(selectedPeriod.slice(0, 4)));
+  const periods = Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) =>
+    addPeriods(`${year}-01`, monthIndex),
+  );
+
+  function renderMonth(period) {
+    const isSelected = period === selectedPeriod;
+    const isDisabled = Boolean(minPeriod) && period < minPeriod;
+    return (
+      <View key={period} style={styles.monthCell}>
+        <Touchable
+          aria-label={formatPeriod(period)}
+          aria-selected={isSelected}
+          disabled={isDisabled}
+          onPress={() => onSelect(period)}
+          style={[styles.month, isSelected && styles.selected, isDisabled && styles.disabled]}
+        >
+          <Text
+            variant={isSelected ? 'bodyStrong' : 'body'}
+            color={isSelected ? 'onPrimary' : 'text'}
+            align="center"
+            maxFontSizeMultiplier={1.3}
+          >
+            {formatShortMonth(period)}
+          </Text>
+        </Touchable>
+      </View>
+    );
+  }
+
+  return (
+    <View>
+      <View style={styles.yearSwitcher}>
+        <IconButton
+          icon="chevron-left"
+          variant="plain"
+          label={t('common.previousYear')}
+          isDisabled={Boolean(minPeriod) && periods[0] <= minPeriod}
+          onPress={() => setYear(year - 1)}
+        />
+        <Text variant="bodyStrong" align="center" aria-live="polite" style={styles.year}>
+          {formatYear(year)}
+        </Text>
+        <IconButton
+          icon="chevron-right"
+          variant="plain"
+          label={t('common.nextYear')}
+          onPress={() => setYear(year + 1)}
+        />
+      </View>
+      <View style={styles.monthGrid}>{periods.map(renderMonth)}</View>
+    </View>
+  );
+}
+
 /** The library draws the grid of one month. Its own header has English-only accessibility labels. */
 function Calendar({ value, minDate, onSelect }) {
-  const { t, i18n } = useTranslation();
-  const styles = useStyles();
+  const { i18n } = useTranslation();
   const minPeriod = minDate ? getPeriod(minDate) : undefined;
   const [period, setPeriod] = useState(
     getPeriod(clampToMinimum(value || getDeviceDate(), minDate)),
   );
+  const [isChoosingMonth, setIsChoosingMonth] = useState(false);
 
-  function addYears(yearCount) {
-    setPeriod(clampToMinimum(addPeriods(period, yearCount * MONTHS_PER_YEAR), minPeriod));
+  function selectPeriod(selectedPeriod) {
+    setPeriod(selectedPeriod);
+    setIsChoosingMonth(false);
   }
 
   function renderDay(day) {
@@ -80,29 +142,18 @@ function Calendar({ value, minDate, onSelect }) {
     return <DayCell day={day} isSelected={date === value} />;
   }
 
+  if (isChoosingMonth) {
+    return <MonthChooser selectedPeriod={period} minPeriod={minPeriod} onSelect={selectPeriod} />;
+  }
+
   return (
     <View>
-      <View style={styles.header}>
-        <IconButton
-          icon="chevron-double-left"
-          variant="plain"
-          label={t('common.previousYear')}
-          isDisabled={period === minPeriod}
-          onPress={() => addYears(-1)}
-        />
-        <MonthSwitcher
-          period={period}
-          onChange={setPeriod}
-          minPeriod={minPeriod}
-          style={styles.monthSwitcher}
-        />
-        <IconButton
-          icon="chevron-double-right"
-          variant="plain"
-          label={t('common.nextYear')}
-          onPress={() => addYears(1)}
-        />
-      </View>
+      <MonthSwitcher
+        period={period}
+        onChange={setPeriod}
+        onPeriodPress={() => setIsChoosingMonth(true)}
+        minPeriod={minPeriod}
+      />
       <DateTimePicker
         key={period}
         mode="single"
@@ -110,6 +161,7 @@ function Calendar({ value, minDate, onSelect }) {
         locale={i18n.language}
         date={`${period}-15`}
         minDate={minDate}
+        containerHeight={GRID_HEIGHT}
         weekdaysHeight={32}
         components={{ Day: renderDay, Weekday: renderWeekday }}
         onChange={({ date }) => onSelect(getDeviceDate(date))}
@@ -151,8 +203,21 @@ export function DatePickerSheet({ isOpen, onClose, title, value, onSelect, minDa
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  header: { flexDirection: 'row', alignItems: 'center' },
-  monthSwitcher: { flex: 1 },
+  yearSwitcher: { flexDirection: 'row', alignItems: 'center' },
+  year: { flex: 1 },
+  monthGrid: {
+    height: GRID_HEIGHT,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingTop: spacing.sm,
+  },
+  monthCell: { width: '33.33%', height: '25%', padding: spacing.xs },
+  month: {
+    flex: 1,
+    justifyContent: 'center',
+    borderRadius: radii.md,
+    backgroundColor: colors.surfaceMuted,
+  },
   day: {
     width: 40,
     height: 40,
@@ -162,6 +227,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.transparent,
   },
   today: { borderColor: colors.primaryDark },
-  selectedDay: { borderColor: colors.primary, backgroundColor: colors.primary },
-  disabledDay: { opacity: 0.3 },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  disabled: { opacity: 0.3 },
 }));

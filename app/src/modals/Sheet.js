@@ -1,16 +1,18 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '../components/ui';
 import { spacing } from '../config/theme';
-import { BaseSheet } from './BaseSheet';
+import { BaseSheet, SheetTitleRefContext } from './BaseSheet';
 
 export function SheetHeader({ title, subtitle, action }) {
+  const titleRef = useContext(SheetTitleRefContext);
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text role="heading" variant="title">
+        <Text ref={titleRef} role="heading" variant="title">
           {title}
         </Text>
         {subtitle ? (

@@ -13,17 +13,20 @@ import {
   RowGroup,
   Screen,
   SectionHeader,
+  SegmentedControl,
 } from '../components/ui';
 import { useFormatters } from '../hooks/useFormatters';
 import { DisplayNameSheet } from '../modals/DisplayNameSheet';
 import { useOptimisticProfile, useUpdateProfileMutation } from '../queries/profile';
 import { pickAccountLanguage } from '../services/language';
+import { saveThemePreference, THEME_PREFERENCES, useThemeStore } from '../stores/themeStore';
 
 export function SettingsScreen({ navigation }) {
   const { t, i18n } = useTranslation();
   const { isolateLeftToRight } = useFormatters();
   const profile = useOptimisticProfile();
   const { mutate: updateProfile } = useUpdateProfileMutation();
+  const themePreference = useThemeStore((state) => state.preference);
   const [isEditingName, setIsEditingName] = useState(false);
 
   return (
@@ -43,6 +46,18 @@ export function SettingsScreen({ navigation }) {
           }
         />
       </RowGroup>
+
+      <SectionHeader title={t('settings.appearance')} />
+      <SegmentedControl
+        variant="surface"
+        label={t('settings.appearance')}
+        options={THEME_PREFERENCES.map((value) => ({
+          value,
+          label: t(`settings.themes.${value}`),
+        }))}
+        value={themePreference}
+        onChange={saveThemePreference}
+      />
 
       <SectionHeader title={t('settings.language')} />
       <Card>

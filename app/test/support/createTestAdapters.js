@@ -20,6 +20,8 @@ export function createTestAdapters(apiUrl, overrides = {}) {
     apiUrl,
     WebSocket,
     SheetTextInput: BottomSheetTextInput,
+    setColorScheme: jest.fn(),
+    setScreenReaderFocus: jest.fn(),
     secureStorage: createMemoryStorage(),
     sharing: { shareText: jest.fn(async () => {}) },
     photos: createFakePhotos(),

@@ -192,10 +192,32 @@ describe('DatePickerSheet', () => {
   test('offers 29 February in the next year when that is a leap year', async () => {
     const onSelect = await renderDatePicker({ value: '2027-02-10' });
 
+    await pressButton('February 2027');
     await pressButton('Next year');
+    await pressButton('February 2028');
     await pressButton('29');
 
     expect(onSelect).toHaveBeenCalledWith('2028-02-29');
+  });
+
+  test('reaches a date ten months back in four presses', async () => {
+    const onSelect = await renderDatePicker({ value: '2027-01-10' });
+
+    await pressButton('January 2027');
+    await pressButton('Previous year');
+    await pressButton('March 2026');
+    await pressButton('5');
+
+    expect(onSelect).toHaveBeenCalledWith('2026-03-05');
+  });
+
+  test('disables the months before minDate', async () => {
+    await renderDatePicker({ value: '2027-05-25', minDate: '2027-03-20' });
+
+    await pressButton('May 2027');
+
+    expect(screen.getByRole('button', { name: 'February 2027' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'March 2027' })).toBeEnabled();
   });
 
   test('disables the days before minDate', async () => {

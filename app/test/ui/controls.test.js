@@ -7,6 +7,7 @@ import {
   Button,
   CodeInput,
   Icon,
+  ListRow,
   MonthSwitcher,
   Text,
   TextField,
@@ -69,6 +70,37 @@ describe('Amount', () => {
     expect(fontSize).toBeLessThan(textVariants.display.fontSize);
   });
 
+  test('limits the font scale when a long amount already fills its width', async () => {
+    await renderComponent(
+      <Amount
+        amountMinor={3_000_000_000}
+        currency="KRW"
+        variant="display"
+        reservedWidth={Dimensions.get('window').width / 2}
+      />,
+    );
+
+    expect(screen.getByText('₩3,000,000,000')).toHaveProp('maxFontSizeMultiplier', 1);
+  });
+
+  test('counts from its previous value to a new one', async () => {
+    await renderComponent(<Amount isAnimated amountMinor={1000} currency="KRW" />);
+
+    await screen.rerenderAsync(<Amount isAnimated amountMinor={9000} currency="KRW" />);
+
+    const getAmounts = () => screen.getAllByText(/₩/, { includeHiddenElements: true });
+    expect(getAmounts()).toHaveLength(2);
+    await waitFor(() => expect(getAmounts()).toHaveLength(1));
+  });
+
+  test('gives a screen reader only the final value while it counts', async () => {
+    await renderComponent(<Amount isAnimated amountMinor={1000} currency="KRW" />);
+
+    await screen.rerenderAsync(<Amount isAnimated amountMinor={9000} currency="KRW" />);
+
+    expect(screen.getByText(/₩/)).toHaveTextContent('₩9,000');
+  });
+
   test('is written left to right in Urdu', async () => {
     await renderComponent(<Amount amountMinor={-15_000} currency="KRW" />, { language: 'ur' });
 
@@ -79,6 +111,20 @@ describe('Amount', () => {
     await renderComponent(<Amount amountMinor={500} currency="KRW" />, { language: 'bn' });
 
     expect(screen.getByText(/৫০০/)).toHaveStyle({ fontFamily: 'NotoSansBengali_600SemiBold' });
+  });
+});
+
+describe('ListRow', () => {
+  test('shows the month and day of its date before the title', async () => {
+    await renderComponent(<ListRow title="Gas" date="2027-01-08" isDense onPress={jest.fn()} />);
+
+    expect(screen.getByRole('button')).toHaveTextContent('Jan8Gas');
+  });
+
+  test('does not truncate a sentence that ends in its verb', async () => {
+    await renderComponent(<ListRow title="민준님이 시타님에게 보냈어요" />, { language: 'ko' });
+
+    expect(screen.getByText(/보냈어요/)).not.toHaveProp('numberOfLines');
   });
 });
 

@@ -16,6 +16,7 @@ export function BalanceSummary({ household, balances, canSimplify, onSimplify, o
   return (
     <SummaryCard
       label={getLabel()}
+      isOwing={netMinor < 0}
       amountMinor={Math.abs(netMinor)}
       currency={household.space.currency}
       actions={

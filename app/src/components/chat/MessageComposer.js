@@ -11,7 +11,7 @@ import { useTextStyle } from '../../hooks/useTextStyle';
 import { getTextAlignmentStyle } from '../../utils/textAlignment';
 import { getWritingDirection } from '../../utils/writingDirection';
 import { validateFormValues } from '../form';
-import { BaseInput, FieldError, IconButton } from '../ui';
+import { BaseInput, FieldError, IconButton, ToastObstacle } from '../ui';
 
 const MAX_INPUT_HEIGHT = 132;
 
@@ -47,7 +47,7 @@ export function MessageComposer({ onSend }) {
   }
 
   return (
-    <View style={styles.composer}>
+    <ToastObstacle style={styles.composer}>
       {error && <FieldError message={error} />}
       <View style={styles.row}>
         <BaseInput
@@ -71,7 +71,7 @@ export function MessageComposer({ onSend }) {
           onPress={sendDraft}
         />
       </View>
-    </View>
+    </ToastObstacle>
   );
 }
 

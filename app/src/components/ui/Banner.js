@@ -1,12 +1,17 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../config/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useAnnouncement } from '../../hooks/useScreenReader';
 import { useTheme } from '../../hooks/useTheme';
+import { IsInsideFooterContext } from './contexts';
 import { Icon } from './Icon';
 import { Text, TextSlot } from './Text';
 import { Touchable } from './Touchable';
+
+const FOOTER_TEXT_PROPS = { variant: 'smallStrong', maxFontSizeMultiplier: 1.3 };
 
 export function OfflineBanner() {
   const { t } = useTranslation();
@@ -21,6 +26,7 @@ export function OfflineBanner() {
   );
 }
 
+/** Inside a form's footer it is compact, because the footer takes its height from the fields. */
 export function Banner({
   tone = 'info',
   title,
@@ -32,20 +38,25 @@ export function Banner({
   style,
 }) {
   const { tones } = useTheme();
+  const isCompact = useContext(IsInsideFooterContext);
+  const textProps = { color: tone, ...(isCompact && FOOTER_TEXT_PROPS) };
+  const spokenText = [title, message].filter((part) => typeof part === 'string').join('. ');
+  useAnnouncement(tone === 'danger' && spokenText);
+
   return (
     <View style={[styles.banner, { backgroundColor: tones[tone].background }, style]}>
-      {icon ? <Icon name={icon} size={18} color={tone} /> : null}
+      {icon && !isCompact ? <Icon name={icon} size={18} color={tone} /> : null}
       <View
         accessible
         role={tone === 'danger' ? 'alert' : undefined}
         aria-live="polite"
-        style={styles.body}
+        style={[styles.body, isCompact && styles.compactBody]}
       >
         <View style={styles.texts}>
-          <TextSlot content={title} variant="labelStrong" color={tone} />
-          <TextSlot content={message} variant={title ? 'caption' : 'label'} color={tone} />
+          <TextSlot content={title} variant="labelStrong" {...textProps} />
+          <TextSlot content={message} variant={title ? 'caption' : 'label'} {...textProps} />
         </View>
-        <TextSlot content={trailing} variant="labelStrong" color={tone} />
+        <TextSlot content={trailing} variant="labelStrong" {...textProps} />
       </View>
       {actionLabel ? (
         <Touchable onPress={() => onAction()} style={styles.action}>
@@ -75,6 +86,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingVertical: spacing.md,
   },
+  compactBody: { paddingVertical: 6 },
   // A wide `trailing` wraps below the texts instead of narrowing them past this basis.
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 2 },
   action: {

@@ -7,7 +7,7 @@ import { IsInsideSheetContext } from './contexts';
 
 /** An unstyled input. Inside a sheet it is the sheet's input, which keeps the sheet above the keyboard. */
 export function BaseInput({ onFocus, onBlur, onFocusChange, style, ...inputProps }) {
-  const { colors } = useTheme();
+  const { name: themeName, colors } = useTheme();
   const styles = useStyles();
   const { SheetTextInput } = useAdapters();
   const Input = useContext(IsInsideSheetContext) ? SheetTextInput : TextInput;
@@ -27,6 +27,7 @@ export function BaseInput({ onFocus, onBlur, onFocusChange, style, ...inputProps
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.primary}
       cursorColor={colors.primaryDark}
+      keyboardAppearance={themeName}
       maxFontSizeMultiplier={2}
       onFocus={handleFocus}
       onBlur={handleBlur}
@@ -42,7 +43,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: 0,
     color: colors.text,
     includeFontPadding: false,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/useScreenReader';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text, TextSlot } from './Text';
 
 export function FieldError({ message }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>

@@ -5,9 +5,12 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../config/theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { OfflineBanner } from './Banner';
+import { IsInsideFooterContext } from './contexts';
 import { ScreenHeader } from './ScreenHeader';
+import { ToastObstacle } from './ToastHost';
 
 // Space below the focused input, in points, for the rest of its box and its error message.
 const FOCUSED_INPUT_MARGIN = 56;
@@ -17,6 +20,7 @@ export function FormScreen({ title, subtitle, actions, onBack, onClose, footer, 
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -39,12 +43,12 @@ export function FormScreen({ title, subtitle, actions, onBack, onClose, footer, 
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={styles.footer}
+          <ToastObstacle
+            onHeightChange={setFooterHeight}
+            style={[styles.footer, isShortWindow && styles.shortFooter]}
           >
-            {footer}
-          </View>
+            <IsInsideFooterContext value>{footer}</IsInsideFooterContext>
+          </ToastObstacle>
         </KeyboardStickyView>
       ) : null}
     </View>
@@ -69,4 +73,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
+  shortFooter: { gap: 6, paddingTop: spacing.sm, paddingBottom: spacing.sm },
 }));

@@ -1,6 +1,8 @@
+import { getPeriod } from '@hanjip/domain/dates';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../../config/theme';
+import { useFormatters } from '../../hooks/useFormatters';
 import { Icon } from './Icon';
 import { Text, TextSlot } from './Text';
 import { Touchable } from './Touchable';
@@ -8,14 +10,35 @@ import { Touchable } from './Touchable';
 // Where `trailing` would leave the title less than this, it moves to a line of its own.
 const MIN_BODY_WIDTH = 68;
 
+function DateColumn({ date }) {
+  const { formatShortMonth, formatNumber } = useFormatters();
+  const textProps = { align: 'center', maxFontSizeMultiplier: 1.3 };
+  return (
+    <View style={styles.dateColumn}>
+      <Text variant="small" color="textSecondary" {...textProps}>
+        {formatShortMonth(getPeriod(date))}
+      </Text>
+      <Text variant="bodyStrong" {...textProps} style={styles.day}>
+        {formatNumber(Number(date.slice(-2)))}
+      </Text>
+    </View>
+  );
+}
+
+/**
+ * `date` is a YYYY-MM-DD string. The title wraps without a limit unless `titleLines` is given,
+ * because a truncated Korean, Hindi, Nepali, Bengali or Urdu sentence loses its verb.
+ */
 export function ListRow({
   title,
   titleAccessory,
   titleColor,
-  titleLines = 2,
+  titleLines,
   subtitle,
+  date,
   leading,
   trailing,
+  isDense = false,
   hasChevron = false,
   children,
   style,
@@ -24,10 +47,17 @@ export function ListRow({
   const { fontScale } = useWindowDimensions();
   const Container = containerProps.onPress ? Touchable : View;
   return (
-    <Container {...containerProps} style={[styles.row, style]}>
+    <Container {...containerProps} style={[styles.row, isDense && styles.denseRow, style]}>
+      {date ? <DateColumn date={date} /> : null}
       {leading}
-      <View style={styles.content}>
-        <View style={[styles.body, { flexBasis: MIN_BODY_WIDTH * fontScale }]}>
+      <View style={[styles.content, isDense && styles.denseContent]}>
+        <View
+          style={[
+            styles.body,
+            !isDense && styles.spacedLines,
+            { flexBasis: MIN_BODY_WIDTH * fontScale },
+          ]}
+        >
           <View style={styles.titleLine}>
             <Text
               variant="bodyStrong"
@@ -39,11 +69,15 @@ export function ListRow({
             </Text>
             {titleAccessory}
           </View>
-          <TextSlot content={subtitle} variant="caption" color="textSecondary" />
+          <TextSlot
+            content={subtitle}
+            variant={isDense ? 'small' : 'caption'}
+            color="textSecondary"
+          />
           {children}
         </View>
         {trailing ? (
-          <View style={styles.trailing}>
+          <View style={[styles.trailing, !isDense && styles.spacedLines]}>
             <TextSlot content={trailing} color="textSecondary" align="end" />
           </View>
         ) : null}
@@ -61,6 +95,9 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  denseRow: { gap: 10, paddingVertical: 9 },
+  dateColumn: { minWidth: 28 },
+  day: { marginTop: -3 },
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -70,8 +107,10 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
-  body: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  denseContent: { columnGap: spacing.sm },
+  spacedLines: { gap: 2 },
+  body: { flexGrow: 1, flexShrink: 1 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   title: { flexShrink: 1 },
-  trailing: { maxWidth: '75%', alignItems: 'flex-end', gap: 2 },
+  trailing: { maxWidth: '75%', alignItems: 'flex-end' },
 });

@@ -2,13 +2,22 @@ import { addPeriods } from '@hanjip/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { sizes, spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-export function MonthSwitcher({ period, onChange, minPeriod, maxPeriod, style }) {
+/** With `onPeriodPress`, the month's name is a button. */
+export function MonthSwitcher({ period, onChange, onPeriodPress, minPeriod, maxPeriod, style }) {
   const { t } = useTranslation();
   const { formatPeriod } = useFormatters();
+  const periodText = (
+    <Text variant="bodyStrong" align="center" aria-live="polite" style={styles.periodText}>
+      {formatPeriod(period)}
+    </Text>
+  );
 
   return (
     <View style={[styles.switcher, style]}>
@@ -19,9 +28,19 @@ export function MonthSwitcher({ period, onChange, minPeriod, maxPeriod, style })
         isDisabled={Boolean(minPeriod) && period <= minPeriod}
         onPress={() => onChange(addPeriods(period, -1))}
       />
-      <Text variant="bodyStrong" align="center" aria-live="polite" style={styles.period}>
-        {formatPeriod(period)}
-      </Text>
+      {onPeriodPress ? (
+        <Touchable
+          aria-label={formatPeriod(period)}
+          accessibilityHint={t('common.chooseMonth')}
+          onPress={onPeriodPress}
+          style={styles.period}
+        >
+          {periodText}
+          <Icon name="menu-down" color="primaryDark" />
+        </Touchable>
+      ) : (
+        <View style={styles.period}>{periodText}</View>
+      )}
       <IconButton
         icon="chevron-right"
         variant="plain"
@@ -35,5 +54,13 @@ export function MonthSwitcher({ period, onChange, minPeriod, maxPeriod, style })
 
 const styles = StyleSheet.create({
   switcher: { flexDirection: 'row', alignItems: 'center' },
-  period: { flex: 1 },
+  period: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  periodText: { flexShrink: 1 },
 });

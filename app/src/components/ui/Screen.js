@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, sizes, spacing } from '../../config/theme';
@@ -8,15 +8,29 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { OfflineBanner } from './Banner';
 import { Button } from './Button';
 import { ScreenLayoutContext } from './contexts';
+import { IconButton } from './IconButton';
 import { PullToRefresh } from './PullToRefresh';
 import { ScreenHeader } from './ScreenHeader';
+import { ToastObstacle } from './ToastHost';
 
 const FLOATING_BUTTON_PADDING = sizes.control + spacing.lg;
+// Below this window width divided by the font scale, the label would cover most of a list row.
+const MIN_WIDTH_FOR_FLOATING_LABEL = 330;
 
 /** The main action of a screen. Screen positions it through its `floatingButton` prop. */
-export function FloatingButton({ icon = 'plus', ...buttonProps }) {
+export function FloatingButton({ icon = 'plus', label, onPress }) {
   const styles = useStyles();
-  return <Button icon={icon} {...buttonProps} style={styles.button} />;
+  const { width, fontScale } = useWindowDimensions();
+  const Control = width / fontScale < MIN_WIDTH_FOR_FLOATING_LABEL ? IconButton : Button;
+  return (
+    <Control
+      variant="primary"
+      icon={icon}
+      label={label}
+      onPress={() => onPress()}
+      style={styles.floatingButton}
+    />
+  );
 }
 
 /**
@@ -74,20 +88,28 @@ export function Screen({
           )}
         </ScreenLayoutContext>
         {floatingButton ? (
-          <View style={[styles.floatingLayer, { bottom: bodyInset + spacing.lg }]}>
+          <ToastObstacle isBehindKeyboard style={[styles.floatingLayer, { bottom: bodyInset }]}>
             {floatingButton}
-          </View>
+          </ToastObstacle>
         ) : null}
       </View>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.lg }]}>{footer}</View>
+        <ToastObstacle isBehindKeyboard style={[styles.footer, { marginBottom: bottomInset }]}>
+          {footer}
+        </ToastObstacle>
       ) : null}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  button: { maxWidth: '100%', borderRadius: radii.pill, ...shadows.floating },
+  floatingButton: {
+    minWidth: sizes.control,
+    maxWidth: '100%',
+    minHeight: sizes.control,
+    borderRadius: radii.pill,
+    ...shadows.floating,
+  },
   fill: { flex: 1 },
   screen: { flex: 1, backgroundColor: colors.background },
   scrollContent: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen },
@@ -96,12 +118,14 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     start: spacing.screen,
     end: spacing.screen,
     alignItems: 'flex-end',
+    paddingBottom: spacing.lg,
     pointerEvents: 'box-none',
   },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.md,
+    paddingBottom: spacing.lg,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.borderStrong,
   },

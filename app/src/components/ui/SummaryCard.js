@@ -1,8 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../config/theme';
-import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/useTheme';
 import { Amount } from './Amount';
 import { PROGRESS_RING_SIZE } from './Progress';
 import { Text, TextSlot } from './Text';
@@ -10,10 +10,16 @@ import { Text, TextSlot } from './Text';
 // A ProgressRing and the gap before it.
 const TRAILING_WIDTH = PROGRESS_RING_SIZE + spacing.sm;
 
+const APPEARANCES = {
+  standard: { gradient: ['summaryStart', 'summaryEnd'], glow: 'summaryGlow', amount: 'onDark' },
+  owing: { gradient: ['owingStart', 'owingEnd'], glow: 'owingGlow', amount: 'owingAmount' },
+};
+
 export function SummaryCard({
   label,
   amountMinor,
   currency,
+  isOwing = false,
   title,
   caption,
   trailing,
@@ -21,15 +27,15 @@ export function SummaryCard({
   children,
 }) {
   const { colors } = useTheme();
-  const styles = useStyles();
+  const appearance = APPEARANCES[isOwing ? 'owing' : 'standard'];
   return (
     <LinearGradient
-      colors={[colors.summaryStart, colors.summaryEnd]}
+      colors={appearance.gradient.map((colorName) => colors[colorName])}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
       style={styles.card}
     >
-      <View style={styles.circle} />
+      <View style={[styles.circle, { backgroundColor: colors[appearance.glow] }]} />
       <View style={styles.summary}>
         <View style={styles.figures}>
           <TextSlot content={label} color="onDarkSecondary" />
@@ -40,7 +46,7 @@ export function SummaryCard({
               amountMinor={amountMinor}
               currency={currency}
               variant="display"
-              color="onDark"
+              color={appearance.amount}
               isAnimated
               reservedWidth={trailing ? TRAILING_WIDTH : 0}
             />
@@ -57,7 +63,6 @@ export function SummaryCard({
 
 /** A further currency's total, under the main amount of a SummaryCard. */
 export function SummaryLine({ label, value }) {
-  const styles = useStyles();
   return (
     <View style={styles.line}>
       <Text variant="caption" color="onDarkSecondary">
@@ -70,7 +75,7 @@ export function SummaryLine({ label, value }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { borderRadius: radii.xl, padding: spacing.xl, gap: spacing.lg, overflow: 'hidden' },
   circle: {
     position: 'absolute',
@@ -79,7 +84,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: 190,
     height: 190,
     borderRadius: radii.pill,
-    backgroundColor: colors.summaryGlow,
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   figures: { flex: 1 },
@@ -91,4 +95,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-}));
+});

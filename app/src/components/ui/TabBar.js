@@ -1,17 +1,21 @@
 import { CommonActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { ToastObstacle } from './ToastHost';
 import { Touchable } from './Touchable';
 
 const MAX_BADGE_COUNT = 99;
+// The width of the widest tab label at a font scale of 1, and its margins, in points.
+const LABEL_WIDTH = 68;
+const MAX_LABEL_SCALE = 1.3;
 
-function Tab({ title, iconName, badgeCount, isSelected, onPress }) {
+function Tab({ title, iconName, badgeCount, isSelected, maxLabelScale, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatNumber } = useFormatters();
@@ -22,6 +26,8 @@ function Tab({ title, iconName, badgeCount, isSelected, onPress }) {
       role="tab"
       aria-label={badgeCount ? t('common.tabWithUnread', { title, count: badgeCount }) : title}
       aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
       onPress={onPress}
       style={styles.tab}
     >
@@ -48,7 +54,7 @@ function Tab({ title, iconName, badgeCount, isSelected, onPress }) {
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={maxLabelScale}
       >
         {title}
       </Text>
@@ -59,6 +65,9 @@ function Tab({ title, iconName, badgeCount, isSelected, onPress }) {
 /** The `tabBar` of a bottom-tabs navigator. `options.tabBarBadge` is an unread count. */
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
+  const tabWidth = useWindowDimensions().width / state.routes.length;
+  const maxLabelScale = Math.min(Math.max(tabWidth / LABEL_WIDTH, 1), MAX_LABEL_SCALE);
+
   function selectTab(route) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (event.defaultPrevented) return;
@@ -66,35 +75,38 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   }
 
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
-    >
-      {state.routes.map((route, index) => {
-        const { title, tabBarIconName, tabBarBadge } = descriptors[route.key].options;
-        return (
-          <Tab
-            key={route.key}
-            title={title}
-            iconName={tabBarIconName}
-            badgeCount={tabBarBadge}
-            isSelected={index === state.index}
-            onPress={() => selectTab(route)}
-          />
-        );
-      })}
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <ToastObstacle
+        isBehindKeyboard
+        role="tablist"
+        style={[styles.tabs, { paddingBottom: Math.max(spacing.sm - insets.bottom, 0) }]}
+      >
+        {state.routes.map((route, index) => {
+          const { title, tabBarIconName, tabBarBadge } = descriptors[route.key].options;
+          return (
+            <Tab
+              key={route.key}
+              title={title}
+              iconName={tabBarIconName}
+              badgeCount={tabBarBadge}
+              isSelected={index === state.index}
+              maxLabelScale={maxLabelScale}
+              onPress={() => selectTab(route)}
+            />
+          );
+        })}
+      </ToastObstacle>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
-    flexDirection: 'row',
-    paddingTop: spacing.sm,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
+  tabs: { flexDirection: 'row', paddingTop: spacing.sm },
   tab: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', gap: 2 },
   iconPill: {
     width: 56,

@@ -18,6 +18,10 @@ export function TextSlot({ content, ...textProps }) {
   return content === '' ? null : <Text {...textProps}>{content}</Text>;
 }
 
+export function getMaxFontScale(variant) {
+  return textVariants[variant].fontSize >= LARGE_FONT_SIZE ? 1.4 : 2;
+}
+
 /** Sets each won amount of a string in the numeric font, which has a glyph for the won sign. */
 function applyNumericFont(content, weight) {
   if (typeof content !== 'string' || !WON_AMOUNT_PATTERN.test(content)) return content;
@@ -49,7 +53,7 @@ export function Text({
   language,
   writingDirection,
   isNumeric = false,
-  maxFontSizeMultiplier = textVariants[variant].fontSize >= LARGE_FONT_SIZE ? 1.4 : 2,
+  maxFontSizeMultiplier = getMaxFontScale(variant),
   style,
   children,
   ...textProps

@@ -1,11 +1,21 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { AccessibilityInfo, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 
 import { radii, sizes, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
+import { registerToastObstacle, selectTopSheet, useOverlayStore } from '../../stores/overlayStore';
 import { Icon } from './Icon';
 import { Text, TextSlot } from './Text';
 import { Touchable } from './Touchable';
+
+const TOAST_MARGIN = spacing.sm;
+// A toast of two lines and its margin, in points.
+const TOAST_AREA_HEIGHT = 72;
 
 function ToastMessage({ icon, iconColor, text1, props, isVisible, hide }) {
   const styles = useStyles();
@@ -18,13 +28,13 @@ function ToastMessage({ icon, iconColor, text1, props, isVisible, hide }) {
     props.onAction();
   }
 
-  // The library keeps the last toast mounted off screen, where it must not stay focusable.
+  // The library keeps a hidden toast mounted and transparent, so it must take no focus or touch.
   return (
-    <View aria-hidden={!isVisible} style={styles.toast}>
+    <View aria-hidden={!isVisible} style={[styles.toast, !isVisible && styles.hiddenToast]}>
       <Icon name={icon} color={iconColor} />
-      <View style={styles.body}>
+      <Pressable disabled={!isVisible} onPress={() => hide()} style={styles.body}>
         <TextSlot content={text1} variant="labelStrong" color="onDark" />
-      </View>
+      </Pressable>
       {props.actionLabel ? (
         <Touchable disabled={!isVisible} onPress={runAction} style={styles.action}>
           <Text variant="bodyStrong" color="primary" align="center">
@@ -37,12 +47,79 @@ function ToastMessage({ icon, iconColor, text1, props, isVisible, hide }) {
 }
 
 /** `Toast.show({ props: { actionLabel, onAction } })` adds a button to either type. */
-export const TOAST_CONFIG = {
+const TOAST_CONFIG = {
   success: (toast) => <ToastMessage icon="check-circle" iconColor="primary" {...toast} />,
   error: (toast) => <ToastMessage icon="alert-circle" iconColor="negativeBar" {...toast} />,
 };
 
+function sumHeights(obstacles) {
+  return obstacles.reduce((total, obstacle) => total + obstacle.height, 0);
+}
+
+/** Returns the height of everything that is stacked on the window's bottom edge. */
+export function calculateToastOffset({ obstacles, bottomInset, keyboardHeight }) {
+  const behindKeyboardHeight = sumHeights(obstacles.filter((entry) => entry.isBehindKeyboard));
+  const aboveKeyboardHeight = sumHeights(obstacles.filter((entry) => !entry.isBehindKeyboard));
+  return Math.max(bottomInset + behindKeyboardHeight, keyboardHeight) + aboveKeyboardHeight;
+}
+
+/**
+ * A View at the bottom of a screen. While that screen is focused, toasts appear above it. Its
+ * height must exclude the safe-area inset.
+ */
+export function ToastObstacle({ isBehindKeyboard = false, onHeightChange, ...viewProps }) {
+  const [height, setHeight] = useState(0);
+
+  useFocusEffect(
+    useCallback(
+      () => registerToastObstacle({ height, isBehindKeyboard }),
+      [height, isBehindKeyboard],
+    ),
+  );
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    setHeight(layout.height);
+    onHeightChange?.(layout.height);
+  }
+
+  return <View {...viewProps} onLayout={handleLayout} />;
+}
+
+/** Shows toasts above the top sheet, or else above the keyboard and each ToastObstacle. */
+export function ToastHost() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const obstacles = useOverlayStore((state) => state.toastObstacles);
+  const sheetTopPosition = useOverlayStore(selectTopSheet)?.topPosition;
+  const screenOffset = calculateToastOffset({
+    obstacles,
+    bottomInset: insets.bottom,
+    keyboardHeight,
+  });
+  const maxOffset = windowHeight - insets.top - TOAST_AREA_HEIGHT;
+
+  const offsetStyle = useAnimatedStyle(() => {
+    const offset = sheetTopPosition ? windowHeight - sheetTopPosition.get() : screenOffset;
+    return { transform: [{ translateY: -Math.min(offset, maxOffset) }] };
+  });
+
+  // The library's own avoidKeyboard works on iOS only.
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, styles.layer, offsetStyle]}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={TOAST_MARGIN}
+        avoidKeyboard={false}
+      />
+    </Animated.View>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  layer: { pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     minHeight: sizes.control,
@@ -52,9 +129,12 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     marginHorizontal: spacing.screen,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.onDarkOverlay,
     backgroundColor: colors.toast,
     ...shadows.card,
   },
+  hiddenToast: { pointerEvents: 'none' },
   body: { flex: 1, paddingVertical: spacing.md },
   action: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
 }));

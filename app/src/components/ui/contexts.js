@@ -6,4 +6,6 @@ import { createContext } from 'react';
  */
 export const ScreenLayoutContext = createContext({ needsMargin: false, bottomPadding: 0 });
 
+export const IsInsideFooterContext = createContext(false);
+
 export const IsInsideSheetContext = createContext(false);

@@ -33,5 +33,5 @@ export { SwitchRow } from './SwitchRow';
 export { TabBar } from './TabBar';
 export { Text } from './Text';
 export { TextField } from './TextField';
-export { TOAST_CONFIG } from './ToastHost';
+export { ToastHost, ToastObstacle } from './ToastHost';
 export { Touchable } from './Touchable';

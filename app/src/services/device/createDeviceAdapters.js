@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { I18nManager } from 'react-native';
+import { AccessibilityInfo, Appearance, I18nManager } from 'react-native';
 
 import { cacheDirectory } from './cacheDirectory';
 import { documents } from './documents';
@@ -20,6 +20,8 @@ export function createDeviceAdapters({ apiUrl }) {
     apiUrl: apiUrl.replace(/\/+$/, ''),
     WebSocket,
     SheetTextInput: BottomSheetTextInput,
+    setColorScheme: Appearance.setColorScheme,
+    setScreenReaderFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     secureStorage,
     sharing,
     photos,
