@@ -14,6 +14,7 @@ import { moveOutScenes } from './moveOutScenes.js';
 import { notificationScenes } from './notificationScenes.js';
 import { outboxScenes } from './outboxScenes.js';
 import { rentScenes } from './rentScenes.js';
+import { sharedPartScenes } from './sharedPartScenes.js';
 
 /**
  * A scene is `{ name, account?, path?, prepare?, show? }`. `account` is a key of the demo's accounts.
@@ -36,4 +37,5 @@ export const SCENES = [
   ...moveOutScenes,
   ...notificationScenes,
   ...rentScenes,
+  ...sharedPartScenes,
 ];
