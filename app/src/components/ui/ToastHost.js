@@ -87,7 +87,6 @@ export function ToastObstacle({ isBehindKeyboard = false, onHeightChange, ...vie
 
 /** Shows toasts above the top sheet, or else above the keyboard and each ToastObstacle. */
 export function ToastHost() {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
@@ -107,7 +106,7 @@ export function ToastHost() {
 
   // The library's own avoidKeyboard works on iOS only.
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, styles.layer, offsetStyle]}>
+    <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, offsetStyle]}>
       <Toast
         config={TOAST_CONFIG}
         position="bottom"
@@ -119,7 +118,6 @@ export function ToastHost() {
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  layer: { pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     minHeight: sizes.control,
