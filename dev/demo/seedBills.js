@@ -16,6 +16,10 @@ function createEqualSplit(payer, participants) {
   };
 }
 
+function createSplitAmongEveryone(payer, splitMode) {
+  return { payerMemberId: payer.id, splitMode, isForEveryone: true, participants: [] };
+}
+
 function createBill(account, space, fields) {
   const bill = { id: randomUUID(), category: 'utilities', ...fields };
   return account.api.post(`/spaces/${space.id}/bills`, bill);
@@ -28,14 +32,20 @@ function scheduleFixedBills({ schedule, accounts, spaces, members, today }) {
       title: 'Internet',
       amountMinor: 33_000,
       dueDay: getDayOfMonth(addCalendarDays(today, 2)),
-      ...createEqualSplit(ayesha, [sita, minjun, ayesha]),
+      ...createSplitAmongEveryone(ayesha, 'equal'),
     });
     await createBill(accounts.sita, spaces.mapo, {
       title: 'Water purifier',
       category: 'household',
       amountMinor: 24_000,
       dueDay: 20,
-      ...createEqualSplit(sita, [sita, minjun, ayesha]),
+      payerMemberId: sita.id,
+      splitMode: 'shares',
+      participants: [
+        { memberId: sita.id, weight: 1 },
+        { memberId: minjun.id, weight: 2 },
+        { memberId: ayesha.id, weight: 1 },
+      ],
     });
     await createBill(accounts.minjun, spaces.mapo, {
       title: 'Sofa instalment',
@@ -48,33 +58,42 @@ function scheduleFixedBills({ schedule, accounts, spaces, members, today }) {
   });
 }
 
+/** Enters the amount of a waiting period with the split that the server offers for it. */
+async function enterAmount(account, space, { billId, period, ...fields }) {
+  const path = `/spaces/${space.id}/bills`;
+  const { items } = await account.api.get(path);
+  const { title, category, waitingPeriods } = items.find(({ id }) => id === billId);
+  const { split } = waitingPeriods.find((waitingPeriod) => waitingPeriod.period === period);
+  const expense = { id: randomUUID(), title, category, ...split, ...fields };
+  await account.api.post(`${path}/${billId}/periods/${period}/expense`, expense);
+}
+
 function scheduleVariableBill({ schedule, runDueJobs, accounts, spaces, members, today }) {
-  const { sita, minjun, ayesha } = members.mapo;
   const latestDueDate = addCalendarDays(today, -1);
   const dueDay = getDayOfMonth(latestDueDate);
   const billId = randomUUID();
-  const path = `/spaces/${spaces.mapo.id}/bills`;
-  const expenseFields = {
-    title: 'City gas',
-    category: 'utilities',
-    ...createEqualSplit(sita, [sita, minjun, ayesha]),
-  };
 
   schedule({ monthsAgo: 3, day: 1 }, () =>
-    accounts.sita.api.post(path, { ...expenseFields, id: billId, amountMinor: null, dueDay }),
+    createBill(accounts.sita, spaces.mapo, {
+      id: billId,
+      title: 'City gas',
+      amountMinor: null,
+      dueDay,
+      ...createSplitAmongEveryone(members.mapo.sita, 'days'),
+    }),
   );
   schedule({ daysAgo: 1, time: '09:05' }, () => runDueJobs());
   GAS_AMOUNTS_MINOR.forEach((amountMinor, index) => {
     const monthsAgo = GAS_AMOUNTS_MINOR.length - index;
     schedule({ monthsAgo, day: dueDay, time: '19:00' }, async ({ date, period }) => {
       if (period === getPeriod(latestDueDate)) return;
-      const expense = { ...expenseFields, id: randomUUID(), amountMinor, expenseDate: date };
-      await accounts.sita.api.post(`${path}/${billId}/periods/${period}/expense`, expense);
+      const fields = { billId, period, amountMinor, expenseDate: date };
+      await enterAmount(accounts.sita, spaces.mapo, fields);
     });
   });
 }
 
-/** A guest who is removed before the bill's first due date leaves it paused. */
+/** A guest with a percentage is removed before the first due date, so that month awaits the fix. */
 function schedulePausedBill({ schedule, accounts, spaces, members, today }) {
   const { arjun, nusrat, hana } = members.sinchon;
   const path = `/spaces/${spaces.sinchon.id}`;
@@ -87,8 +106,13 @@ function schedulePausedBill({ schedule, accounts, spaces, members, today }) {
       title: 'Netflix',
       category: 'other',
       amountMinor: 17_000,
-      dueDay: getDayOfMonth(addCalendarDays(today, 10)),
-      ...createEqualSplit(hana, [arjun, nusrat, hana, guest]),
+      dueDay: getDayOfMonth(addCalendarDays(today, -1)),
+      payerMemberId: hana.id,
+      splitMode: 'percent',
+      participants: [arjun, nusrat, hana, guest].map(({ id }) => ({
+        memberId: id,
+        basisPoints: 2500,
+      })),
     });
     await accounts.landlord.api.delete(`${path}/members/${guest.id}`);
   });

@@ -1,4 +1,6 @@
+import { findBillSplit } from './billSplits.js';
 import { addPeriods, calculateDueDate, getPeriod } from './dates.js';
+import { completeWeights } from './splits.js';
 
 export const MAX_BILL_COUNT = 50;
 
@@ -31,12 +33,61 @@ export function calculateNextDueDate({ dueDay, endPeriod }, { today, storedBill 
   return dueDate < today ? today : dueDate;
 }
 
+/** Lists the periods from an ended bill's old end up to `nextDueDate`, or else up to its new end. */
+function listReopenedPeriods({ endPeriod }, { storedBill, nextDueDate }) {
+  if (!storedBill?.endPeriod || storedBill.nextDueDate) return [];
+  const lastClosedPeriod = [storedBill.endPeriod, storedBill.lastPeriod ?? ''].sort().at(-1);
+  const lastPeriod = nextDueDate ? addPeriods(getPeriod(nextDueDate), -1) : endPeriod;
+  const periods = [];
+  for (let period = lastClosedPeriod; period < lastPeriod; period = periods.at(-1)) {
+    periods.push(addPeriods(period, 1));
+  }
+  return periods;
+}
+
+/**
+ * Returns what saving `bill` on `today` does to its periods. The form shows it, and the server
+ * applies it. `storedBill` is the bill before the edit.
+ *
+ * - `fixedPeriods` awaited a fix, and are billed on the saved terms.
+ * - `unfixedPeriods` still cannot be split.
+ * - `skippedPeriods` awaited a fix, and lie after the new `endPeriod`.
+ * - `reopenedPeriods` passed while the bill had ended, and will await an amount.
+ */
+export function planBillSave(bill, { today, storedBill, members }) {
+  const nextDueDate = calculateNextDueDate(bill, { today, storedBill });
+  const plan = {
+    nextDueDate,
+    fixedPeriods: [],
+    unfixedPeriods: [],
+    skippedPeriods: [],
+    reopenedPeriods: listReopenedPeriods(bill, { storedBill, nextDueDate }),
+  };
+  for (const occurrence of storedBill?.waitingPeriods ?? []) {
+    const { period, status } = occurrence;
+    if (status !== 'awaiting_fix') continue;
+    if (bill.endPeriod && period > bill.endPeriod) plan.skippedPeriods.push(period);
+    else if (findBillSplit(bill, members, occurrence)) plan.fixedPeriods.push(period);
+    else plan.unfixedPeriods.push(period);
+  }
+  return plan;
+}
+
+/** Returns the input `edit` with the value of `storedBill` for each field or weight that it omits. */
+export function completeBillEdit(storedBill, edit) {
+  return {
+    ...edit,
+    isForEveryone: edit.isForEveryone ?? storedBill.isForEveryone,
+    participants: completeWeights(storedBill, edit),
+  };
+}
+
 /** Whether `member` may edit or stop `bill`. */
 export function canChangeBill(member, bill) {
   return member.isManager || member.id === bill.createdByMemberId;
 }
 
-/** Whether `member` may enter or skip the amount of a variable `bill`. */
+/** Whether `member` may enter the amount of a waiting period of `bill`, or skip it. */
 export function canEnterBillAmount(member, bill) {
   return member.id === bill.payerMemberId || canChangeBill(member, bill);
 }

@@ -133,6 +133,10 @@ export const ERROR_CATALOGUE = {
     status: 400,
     message: 'endPeriod must not be before the first period of the bill.',
   },
+  bill_periods_waiting: {
+    status: 409,
+    message: 'skippedPeriods must name every one of details.periods.',
+  },
   bill_amount_not_requested: {
     status: 409,
     message: 'The bill is not awaiting an amount for this period.',

@@ -1,7 +1,7 @@
 import { sumIntegers } from './allocation.js';
 import { convertAmount } from './exchangeRates.js';
 import { createIssue } from './splitModes.js';
-import { calculateShares, findSplitIssue, normalizeSplit } from './splits.js';
+import { calculateShares, completeWeights, findSplitIssue, normalizeSplit } from './splits.js';
 
 // An expense input is the body of a create or an edit. An expense is what the API returns: in place
 // of `participants` it has `payers` and `shares`, the rows of who paid and who owes. Amounts are
@@ -116,15 +116,7 @@ function isSameValue(first, second) {
 export function completeExpenseEdit(expense, edit) {
   const stored = toExpenseInput(expense);
   const givenFields = Object.entries(edit).filter(([, value]) => value !== undefined);
-  // Days are not a number of shares, so a weight is kept only within its mode.
-  const hasSameMode = edit.splitMode === stored.splitMode;
-  const storedWeights = new Map(
-    hasSameMode ? stored.participants.map(({ memberId, weight }) => [memberId, weight]) : [],
-  );
-  const participants = edit.participants.map((participant) => ({
-    ...participant,
-    weight: participant.weight ?? storedWeights.get(participant.memberId),
-  }));
+  const participants = completeWeights(stored, edit);
   const input = { ...stored, ...Object.fromEntries(givenFields), participants };
   // A single payer's row that comes back unchanged follows payerMemberId and amountMinor.
   const hasUnchangedPayers = isSameValue(edit.payers, listPayers(expense));

@@ -102,3 +102,16 @@ export function explainShare(split, memberId) {
   const mode = getSplitMode(split.splitMode);
   return mode.explainShare(withTypedTotal(split), participant ?? { memberId });
 }
+
+/** Returns the participants of `edit`, with the weight in `storedSplit` for each that omits its own. */
+export function completeWeights(storedSplit, edit) {
+  // Days are not a number of shares, so a weight is kept only within its mode.
+  const hasSameMode = edit.splitMode === storedSplit.splitMode;
+  const storedWeights = new Map(
+    hasSameMode ? storedSplit.participants.map(({ memberId, weight }) => [memberId, weight]) : [],
+  );
+  return edit.participants.map((participant) => ({
+    ...participant,
+    weight: participant.weight ?? storedWeights.get(participant.memberId),
+  }));
+}

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { calculateDueDateAfter, calculateNextDueDate } from '../src/bills.js';
+import { calculateDueDateAfter, calculateNextDueDate, planBillSave } from '../src/bills.js';
 
 test('a new bill is first due this month when its due day is still ahead', () => {
   assert.equal(calculateNextDueDate({ dueDay: 25 }, { today: '2027-06-17' }), '2027-06-25');
@@ -56,4 +56,19 @@ test('a bill is due in its end month and not after it', () => {
   const bill = { dueDay: 5, endPeriod: '2027-07' };
   assert.equal(calculateDueDateAfter('2027-06', bill), '2027-07-05');
   assert.equal(calculateDueDateAfter('2027-07', bill), null);
+});
+
+test('moving the end month of an ended bill reopens the months up to the new one', () => {
+  const storedBill = { dueDay: 5, endPeriod: '2027-01', lastPeriod: '2027-01', nextDueDate: null };
+  const plan = planBillSave(
+    { dueDay: 5, endPeriod: '2027-03' },
+    { today: '2027-06-17', storedBill },
+  );
+  assert.deepEqual(plan.reopenedPeriods, ['2027-02', '2027-03']);
+});
+
+test('an edit that leaves a bill ended reopens no month', () => {
+  const storedBill = { dueDay: 5, endPeriod: '2027-01', lastPeriod: '2027-01', nextDueDate: null };
+  const plan = planBillSave(storedBill, { today: '2027-06-17', storedBill });
+  assert.deepEqual(plan.reopenedPeriods, []);
 });

@@ -1,12 +1,24 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createBillProperty, listReminderTypes, runJobsAt } from '../support/billBuilders.js';
+import {
+  buildParticipants,
+  createBillProperty,
+  listReminderTypes,
+  runJobsAt,
+} from '../support/billBuilders.js';
 import { setSeoulTime } from '../support/clock.js';
 import { raceForSpaceLock } from '../support/locks.js';
 import { listInbox, listPushes, registerDevice } from '../support/notificationBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
+
+function buildPercentSplit(user) {
+  return {
+    splitMode: 'percent',
+    participants: buildParticipants([user], { basisPoints: [10_000] }),
+  };
+}
 
 test('sends no reminder before 09:00 on the first lead day', async () => {
   const { payer, createBill } = await createBillProperty(server, { reminderLeadDays: 3 });
@@ -125,7 +137,7 @@ test('sends no reminder for a stopped bill', async () => {
 test('a paused bill asks its creator to update it, instead of reminding', async () => {
   const { payer, participant, nonParticipant, createBill, leave } =
     await createBillProperty(server);
-  await createBill({}, nonParticipant);
+  await createBill(buildPercentSplit(participant), nonParticipant);
   await leave(participant);
 
   await runJobsAt(server, '2027-03-11T09:05', '2027-03-22T09:05');
@@ -147,10 +159,10 @@ test('a paused bill asks the manager when its creator has left', async () => {
 test('a resumed bill asks again when another member leaves in the same month', async () => {
   const { payer, participant, nonParticipant, createBill, updateBill, leave } =
     await createBillProperty(server);
-  const bill = await createBill();
+  const bill = await createBill(buildPercentSplit(participant));
   await leave(participant);
   await runJobsAt(server, '2027-03-11T09:05');
-  await updateBill(bill, { participants: [{ memberId: nonParticipant.memberId }] });
+  await updateBill(bill, buildPercentSplit(nonParticipant));
 
   await leave(nonParticipant);
   await runJobsAt(server, '2027-03-12T09:05');

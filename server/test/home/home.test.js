@@ -29,7 +29,7 @@ async function listAttentionTypes(user) {
 }
 
 /** A friend group whose first member created and pays a bill that is due on the 15th. */
-async function createGroupWithBill(amountMinor) {
+async function createGroupWithBill(amountMinor, splitMode = 'equal') {
   const group = await createFriendGroup(server);
   const [payer] = group.members;
   const request = {
@@ -39,8 +39,8 @@ async function createGroupWithBill(amountMinor) {
     category: 'utilities',
     dueDay: 15,
     payerMemberId: payer.memberId,
-    splitMode: 'equal',
-    participants: group.members.map(({ memberId }) => ({ memberId })),
+    splitMode,
+    participants: group.members.map(({ memberId }) => ({ memberId, shareMinor: 15_000 })),
   };
   return { ...group, bill: await getBody(payer.post(`${group.path}/bills`, request)) };
 }
@@ -193,7 +193,7 @@ test('asks only the payer for the amount of a variable bill', async () => {
 });
 
 test('lists a paused bill for its creator', async () => {
-  const { path, members } = await createGroupWithBill(30_000);
+  const { path, members } = await createGroupWithBill(30_000, 'custom');
   await getBody(members[0].delete(`${path}/members/${members[1].memberId}`));
 
   assert.deepEqual(await listAttentionTypes(members[0]), ['bill_paused']);

@@ -1,9 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { createResource, listItems } from './apiClient.js';
+import { createResource, getBody, listItems } from './apiClient.js';
 import { assertStatus } from './assertions.js';
 import { createProperty } from './builders.js';
 import { setSeoulTime } from './clock.js';
 import { listInbox } from './notificationBuilders.js';
+import { putTenancy } from './rentBuilders.js';
+
+/** `values` is one participant field with a value for each user, such as `{ weight: [2, 1] }`. */
+export function buildParticipants(users, values = {}) {
+  const [field] = Object.keys(values);
+  return users.map(({ memberId }, index) =>
+    field ? { memberId, [field]: values[field][index] } : { memberId },
+  );
+}
+
+function getShare({ shares }, user) {
+  return shares.find(({ memberId }) => memberId === user.memberId)?.shareMinor ?? 0;
+}
 
 /**
  * Creates a property in Seoul with three tenants, and functions for its bills. A bill defaults to
@@ -38,6 +51,13 @@ export async function createBillProperty(server, propertyFields) {
     updateBill: (bill, fields, editor = payer) =>
       editor.put(`${path}/bills/${bill.id}`, { ...bill, ...fields }),
     leave: async (user) => assertStatus(await user.delete(`${path}/members/${user.memberId}`), 204),
+    setMoveDates: (tenant, dates) =>
+      getBody(putTenancy(property, tenant, { monthlyRentMinor: null, ...dates })),
+    /** Returns the three tenants' shares of each expense, oldest first. */
+    listShares: async () =>
+      (await listResource('expenses'))
+        .map((expense) => property.tenants.map((tenant) => getShare(expense, tenant)))
+        .toReversed(),
     listBills: () => listResource('bills'),
     listExpenses: () => listResource('expenses'),
     listExpenseDates: async () =>

@@ -3,7 +3,9 @@ import { ApiError } from '../../http/ApiError.js';
 import { publishEvent } from '../../realtime/events.js';
 import { endAccountSessions } from '../auth/authService.js';
 import { deleteBankDetails, eraseRentAccounts } from '../bankDetails/bankDetailsQueries.js';
+import { generateSpaceBills } from '../bills/billGeneration.js';
 import { departMember, listDepartureBlockers } from '../members/departureService.js';
+import { listMemberSpaceIds } from '../members/memberQueries.js';
 import { deleteUnreferencedPhotos } from '../photos/orphanedPhotos.js';
 import { generateChargesForSpaces } from '../rent/chargeGeneration.js';
 import { deleteUnverifiedReceipts } from '../rent/receiptQueries.js';
@@ -66,6 +68,7 @@ async function erasePhotos(transaction, memberships) {
 
 /** Removes the account's personal data. Its ledger rows and verified receipts remain, unnamed. */
 export async function deleteAccount(context, profile) {
+  await generateSpaceBills(context, await listMemberSpaceIds(context.pool, profile.id));
   const releasedFileNames = await withTransaction(context.pool, async (transaction) => {
     // Every write locks its space before it references a profile, so the order is the same here.
     // Updating the profile waits for joins in progress, whose spaces the second call then locks.

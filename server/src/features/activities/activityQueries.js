@@ -1,12 +1,19 @@
 import { executeStatement, queryRows } from '../../database/queries.js';
 
-export function insertActivity(transaction, { spaceId, type, actorMemberId, details, createdAt }) {
+/** Stores `[{ spaceId, type, actorMemberId, details, createdAt }]` in their order. */
+export function insertActivities(transaction, activities) {
   return executeStatement(
     transaction,
     `INSERT INTO activities (space_id, type, actor_member_id, details, created_at)
-     VALUES ($1, $2, $3, $4, $5)`,
-    [spaceId, type, actorMemberId, details, createdAt],
+     SELECT "spaceId", type, "actorMemberId", details, "createdAt"
+     FROM json_to_recordset($1) AS activity
+       ("spaceId" uuid, type text, "actorMemberId" uuid, details jsonb, "createdAt" timestamptz)`,
+    [JSON.stringify(activities)],
   );
+}
+
+export function insertActivity(transaction, activity) {
+  return insertActivities(transaction, [activity]);
 }
 
 /** Newest first. `expense` is the present state of the expense that `details.expenseId` names. */

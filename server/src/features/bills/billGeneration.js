@@ -1,40 +1,66 @@
 import { randomUUID } from 'node:crypto';
 import { calculateDueDateAfter } from '@hanjip/domain/bills';
+import { findBillSplit, getNextOccurrence } from '@hanjip/domain/billSplits';
 import { getPeriod } from '@hanjip/domain/dates';
+import { buildExpense } from '@hanjip/domain/expenses';
+import { withTransaction } from '../../database/withTransaction.js';
 import { processSpaceBatches } from '../../jobs/spaceBatches.js';
-import { publishEvent } from '../../realtime/events.js';
-import { addExpense } from '../expenses/expenseService.js';
+import { publishEvents } from '../../realtime/events.js';
+import { addGeneratedExpenses } from '../expenses/expenseService.js';
 import {
-  insertOccurrence,
-  listDueBills,
+  listDueBillRows,
+  lockListedSpacesWithDueBills,
   lockSpacesWithDueBills,
-  setNextDueDate,
+  saveOccurrences,
+  setNextDueDates,
 } from './billQueries.js';
+import { loadMembersBySpaceId } from './billViews.js';
 
-/** A fixed bill becomes an expense. A variable bill awaits its amount. */
-async function createOccurrence(transaction, context, bill) {
-  const dueDate = bill.nextDueDate;
-  const occurrence = { billId: bill.id, period: getPeriod(dueDate), dueDate };
-  if (bill.amountMinor === null) {
-    await insertOccurrence(transaction, { ...occurrence, status: 'awaiting_amount' });
-    return;
-  }
-  const expense = await addExpense(transaction, context, {
-    ...bill,
+/**
+ * Returns what becomes of an occurrence that is due, as `{ occurrence, expense? }`. A fixed bill
+ * becomes an expense, a variable one awaits its amount, and one that cannot be split awaits its fix.
+ */
+export function resolveOccurrence(bill, members, dueOccurrence) {
+  const { period, dueDate } = dueOccurrence;
+  const occurrence = { billId: bill.id, period, dueDate };
+  const split = bill.isPaused ? null : findBillSplit(bill, members, dueOccurrence);
+  if (!split) return { occurrence: { ...occurrence, status: 'awaiting_fix' } };
+
+  const { title, category, amountMinor, spaceId, createdByMemberId } = bill;
+  if (amountMinor === null) return { occurrence: { ...occurrence, status: 'awaiting_amount' } };
+  const expense = {
+    ...buildExpense({ ...split, title, category, amountMinor, expenseDate: dueDate }),
     id: randomUUID(),
-    expenseDate: dueDate,
+    spaceId,
+    createdByMemberId,
     recurringBillId: bill.id,
-    actorMemberId: null,
-  });
-  await insertOccurrence(transaction, { ...occurrence, status: 'recorded', expenseId: expense.id });
+  };
+  return { occurrence: { ...occurrence, status: 'recorded', expenseId: expense.id }, expense };
 }
 
-/** Processes the bill's next due date. A due date that passes while it is paused is not billed. */
-async function advanceBill(transaction, context, bill) {
-  if (!bill.isPaused) await createOccurrence(transaction, context, bill);
-  const nextDueDate = calculateDueDateAfter(getPeriod(bill.nextDueDate), bill);
-  await setNextDueDate(transaction, bill.id, nextDueDate);
-  await publishEvent(transaction, { type: 'bill.changed', spaceId: bill.spaceId });
+/** Stores results of resolveOccurrence. */
+export async function saveResolutions(transaction, context, resolutions) {
+  const expenses = resolutions.flatMap(({ expense }) => expense ?? []);
+  const occurrences = resolutions.map(({ occurrence }) => occurrence);
+  await addGeneratedExpenses(transaction, context, expenses);
+  await saveOccurrences(transaction, occurrences);
+}
+
+/** Resolves the next occurrence of each bill, and moves the bill on to the following period. */
+async function advanceBills(transaction, context, bills) {
+  const membersBySpaceId = await loadMembersBySpaceId(transaction, bills);
+  const resolutions = bills.map((bill) =>
+    resolveOccurrence(bill, membersBySpaceId.get(bill.spaceId), getNextOccurrence(bill)),
+  );
+  await saveResolutions(transaction, context, resolutions);
+
+  const advancedBills = bills.map((bill) => ({
+    id: bill.id,
+    nextDueDate: calculateDueDateAfter(getPeriod(bill.nextDueDate), bill),
+  }));
+  await setNextDueDates(transaction, advancedBills);
+  const events = [...membersBySpaceId.keys()].map((spaceId) => ({ type: 'bill.changed', spaceId }));
+  await publishEvents(transaction, events);
 }
 
 /**
@@ -42,13 +68,23 @@ async function advanceBill(transaction, context, bill) {
  * Each pass advances the due bills by one month, so more than one is needed only after downtime.
  */
 export async function processDueBills(transaction, context, { spaceIds, now }) {
-  let dueBills = await listDueBills(transaction, { spaceIds, now });
+  let dueBills = await listDueBillRows(transaction, { spaceIds, now });
   while (dueBills.length > 0) {
-    for (const bill of dueBills) {
-      await advanceBill(transaction, context, bill);
-    }
-    dueBills = await listDueBills(transaction, { spaceIds, now });
+    await advanceBills(transaction, context, dueBills);
+    dueBills = await listDueBillRows(transaction, { spaceIds, now });
   }
+}
+
+/**
+ * Bills what is due before a member leaves. It commits on its own, because a departure that the new
+ * shares then block must leave them visible.
+ */
+export function generateSpaceBills(context, spaceIds) {
+  const now = context.clock.now();
+  return withTransaction(context.pool, async (transaction) => {
+    const lockedSpaceIds = await lockListedSpacesWithDueBills(transaction, { spaceIds, now });
+    await processDueBills(transaction, context, { spaceIds: lockedSpaceIds, now });
+  });
 }
 
 export function generateBillExpenses(context) {

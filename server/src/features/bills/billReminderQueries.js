@@ -1,22 +1,34 @@
 import { executeStatement, queryRows } from '../../database/queries.js';
 import { lockSpacesWhere } from '../../jobs/lockSpacesWhere.js';
+import { selectPreviousDueDate } from './billQueries.js';
 
-/** The reminders that the row `bill` calls for on the date `today`, sent or not. */
+/**
+ * The reminders that the row `bill` calls for on the date `today`, sent or not. Of the periods that
+ * wait, only the latest calls for one, so that several at once do not each send their own.
+ */
 const DUE_REMINDERS = `
+  WITH latest AS (
+    SELECT status, due_date FROM bill_occurrences
+    WHERE bill_id = bill.id ORDER BY period DESC LIMIT 1
+  )
   SELECT 'paused' AS kind, bill.next_due_date AS due_date
-  FROM paused_bills WHERE bill_id = bill.id
+  FROM paused_bills
+  WHERE bill_id = bill.id
+    AND NOT EXISTS (SELECT FROM bill_occurrences WHERE bill_id = bill.id AND status = 'awaiting_fix')
+  UNION ALL
+  SELECT 'awaiting_fix', due_date FROM latest WHERE status = 'awaiting_fix'
   UNION ALL
   SELECT 'before_due', bill.next_due_date
   WHERE today BETWEEN bill.next_due_date - spaces.reminder_lead_days AND bill.next_due_date
     AND NOT EXISTS (SELECT FROM paused_bills WHERE bill_id = bill.id)
   UNION ALL
   -- By 09:00 on the due date, generation has already moved next_due_date to the next month.
-  SELECT 'before_due', due_date FROM bill_occurrences
-  WHERE bill_id = bill.id AND period = get_period(today) AND due_date = today
-    AND (bill.amount_minor IS NOT NULL OR status = 'awaiting_amount')
+  SELECT 'before_due', due_date FROM latest
+  WHERE due_date = today
+    AND (status = 'awaiting_amount' OR status = 'recorded' AND bill.amount_minor IS NOT NULL)
   UNION ALL
   SELECT CASE WHEN today > due_date THEN 'overdue' ELSE 'amount_request' END, due_date
-  FROM bill_occurrences WHERE bill_id = bill.id AND status = 'awaiting_amount'`;
+  FROM latest WHERE status = 'awaiting_amount'`;
 
 /** The unsent reminders of the row `spaces` at the instant $1. None is due before 09:00 there. */
 const UNSENT_REMINDERS = `
@@ -36,7 +48,7 @@ export function lockSpacesAwaitingBillReminders(transaction, batch) {
   return lockSpacesWhere(transaction, hasUnsentReminder, batch);
 }
 
-/** Records the reminders as sent, and returns each with its bill and the bill's members. */
+/** Records the reminders as sent, and returns them. */
 export function insertUnsentBillReminders(transaction, { spaceIds, now }) {
   return queryRows(
     transaction,
@@ -50,13 +62,9 @@ export function insertUnsentBillReminders(transaction, { spaceIds, now }) {
        ON CONFLICT DO NOTHING
        RETURNING bill_id, period, kind
      )
-     SELECT inserted.bill_id, period, kind, due_date, bill.space_id, bill.title, bill.amount_minor,
-       bill.payer_member_id,
-       (SELECT responsible_member_id FROM paused_bills WHERE bill_id = bill.id),
-       ARRAY(
-         SELECT member_id FROM recurring_bill_participants
-         WHERE bill_id = bill.id AND member_id <> bill.payer_member_id
-       ) AS other_member_ids
+     SELECT inserted.bill_id, period, kind, due_date,
+       ${selectPreviousDueDate('inserted.period')} AS previous_due_date,
+       (SELECT responsible_member_id FROM paused_bills WHERE bill_id = bill.id)
      FROM inserted
      JOIN unsent USING (bill_id, period, kind)
      JOIN recurring_bills bill ON bill.id = inserted.bill_id

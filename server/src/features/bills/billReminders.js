@@ -1,13 +1,32 @@
+import { buildBillSplit, buildOccurrence } from '@hanjip/domain/billSplits';
 import { processSpaceBatches } from '../../jobs/spaceBatches.js';
 import { createNotifications } from '../notifications/notificationService.js';
+import { listBillRowsByIds } from './billQueries.js';
 import {
   insertUnsentBillReminders,
   lockSpacesAwaitingBillReminders,
 } from './billReminderQueries.js';
+import { loadMembersBySpaceId } from './billViews.js';
 
-/** Returns `{ memberId, type }` for each recipient of `reminder`. */
-function listRecipients({ kind, payerMemberId, otherMemberIds, responsibleMemberId }) {
+/** Returns those who share the reminder's period, without the payer. */
+function listOtherMemberIds(reminder, { bill, members }) {
+  const { participants } = buildBillSplit(bill, members, buildOccurrence(bill, reminder));
+  return participants.map(({ memberId }) => memberId).filter((id) => id !== bill.payerMemberId);
+}
+
+/** Selects the wording of bill_paused. */
+function getPauseReason({ kind }, { bill, members }) {
+  if (kind === 'awaiting_fix') return 'waiting';
+  const memberIds = [bill.payerMemberId, ...bill.participants.map(({ memberId }) => memberId)];
+  return members.some(({ id, leftAt }) => leftAt && memberIds.includes(id)) ? 'left' : 'movingOut';
+}
+
+/** Returns `{ memberId, type, reason? }` for each recipient of `reminder`. */
+function listRecipients(reminder, { bill, members }) {
   const buildRecipients = (memberIds, type) => memberIds.map((memberId) => ({ memberId, type }));
+  const { kind, responsibleMemberId } = reminder;
+  const { payerMemberId } = bill;
+  const otherMemberIds = listOtherMemberIds(reminder, { bill, members });
   switch (kind) {
     case 'before_due':
       return buildRecipients([payerMemberId, ...otherMemberIds], 'bill_due_soon');
@@ -19,17 +38,38 @@ function listRecipients({ kind, payerMemberId, otherMemberIds, responsibleMember
         ...buildRecipients(otherMemberIds, 'bill_overdue'),
       ];
     case 'paused':
+    case 'awaiting_fix': {
+      const reason = getPauseReason(reminder, { bill, members });
       // A draft without a memberId would go to the whole space.
-      return responsibleMemberId ? buildRecipients([responsibleMemberId], 'bill_paused') : [];
+      if (!responsibleMemberId) return [];
+      return [{ memberId: responsibleMemberId, type: 'bill_paused', reason }];
+    }
     default:
       throw new Error(`Unknown bill reminder kind: ${kind}`);
   }
 }
 
-function createDrafts(reminder) {
-  const { spaceId, billId, period, title, dueDate, amountMinor } = reminder;
-  const params = { billId, period, title, dueDate, amountMinor };
-  return listRecipients(reminder).map((recipient) => ({ ...recipient, spaceId, params }));
+function createDrafts(reminder, { bill, members }) {
+  const { billId, period, dueDate } = reminder;
+  const { spaceId, title, amountMinor } = bill;
+  return listRecipients(reminder, { bill, members }).map(({ reason, ...recipient }) => ({
+    ...recipient,
+    spaceId,
+    params: { billId, period, title, dueDate, amountMinor, reason },
+  }));
+}
+
+async function sendSpaceReminders(transaction, context, { spaceIds, now }) {
+  const reminders = await insertUnsentBillReminders(transaction, { spaceIds, now });
+  const billIds = reminders.map(({ billId }) => billId);
+  const bills = await listBillRowsByIds(transaction, billIds);
+  const billsById = new Map(bills.map((bill) => [bill.id, bill]));
+  const membersBySpaceId = await loadMembersBySpaceId(transaction, bills);
+  const drafts = reminders.flatMap((reminder) => {
+    const bill = billsById.get(reminder.billId);
+    return createDrafts(reminder, { bill, members: membersBySpaceId.get(bill.spaceId) });
+  });
+  await createNotifications(transaction, context, drafts);
 }
 
 /** A reminder row and its notifications commit together, so each reminder is sent exactly once. */
@@ -38,9 +78,7 @@ export function sendBillReminders(context) {
   return processSpaceBatches(context.pool, {
     lockSpaces: (transaction, batch) =>
       lockSpacesAwaitingBillReminders(transaction, { ...batch, now }),
-    processSpaces: async (transaction, spaceIds) => {
-      const reminders = await insertUnsentBillReminders(transaction, { spaceIds, now });
-      await createNotifications(transaction, context, reminders.flatMap(createDrafts));
-    },
+    processSpaces: (transaction, spaceIds) =>
+      sendSpaceReminders(transaction, context, { spaceIds, now }),
   });
 }

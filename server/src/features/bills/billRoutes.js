@@ -1,14 +1,14 @@
 import {
   billPeriodSchema,
   createBillSchema,
-  updateBillSchema,
+  partialBillEditSchema,
+  stopBillSchema,
 } from '@hanjip/domain/schemas/billSchemas';
 import { createExpenseSchema } from '@hanjip/domain/schemas/expenseSchemas';
 import { Router } from 'express';
 import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { buildList } from '../../http/pagination.js';
 import { parseId, parseInput } from '../../http/validation.js';
-import { listBills } from './billQueries.js';
 import {
   createBill,
   recordBillExpense,
@@ -16,6 +16,7 @@ import {
   stopBill,
   updateBill,
 } from './billService.js';
+import { listBills } from './billViews.js';
 
 const PATH = '/spaces/:spaceId/bills';
 
@@ -37,12 +38,13 @@ export function createBillRouter(context) {
 
   router.put(`${PATH}/:billId`, async (request, response) => {
     const billId = parseId(request.params.billId);
-    const input = parseWriteInput(updateBillSchema, request);
+    const input = parseWriteInput(partialBillEditSchema, request);
     response.json(await updateBill(context, request.membership, billId, input));
   });
 
   router.delete(`${PATH}/:billId`, async (request, response) => {
-    await stopBill(context, request.membership, parseId(request.params.billId));
+    const billId = parseId(request.params.billId);
+    await stopBill(context, request.membership, billId, parseInput(stopBillSchema, request.query));
     response.status(204).end();
   });
 

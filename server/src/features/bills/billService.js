@@ -1,30 +1,34 @@
 import {
-  calculateNextDueDate,
   canChangeBill,
   canEnterBillAmount,
+  completeBillEdit,
   MAX_BILL_COUNT,
+  planBillSave,
 } from '@hanjip/domain/bills';
-import { getLocalDate } from '@hanjip/domain/dates';
+import { normalizeBillParticipants } from '@hanjip/domain/billSplits';
+import { calculateDueDate, getLocalDate } from '@hanjip/domain/dates';
 import { hasAccount } from '@hanjip/domain/members';
+import { updateBillSchema } from '@hanjip/domain/schemas/billSchemas';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { withSpaceLock } from '../../http/permissions.js';
+import { parseInput } from '../../http/validation.js';
 import { editOnce } from '../../http/versionedEdits.js';
 import { publishEvent } from '../../realtime/events.js';
 import { assertNoneDeparted, resolveMembers } from '../balances/ledgerMembers.js';
 import { addExpense, EXPENSE_RESOURCE, getExpense } from '../expenses/expenseService.js';
-import { listMembers } from '../members/memberQueries.js';
-import { processDueBills } from './billGeneration.js';
+import { listMembersWithMoveDates } from '../members/memberQueries.js';
+import { processDueBills, resolveOccurrence, saveResolutions } from './billGeneration.js';
 import {
   countBills,
-  findBill,
   findOccurrence,
   insertBill,
   replaceBill,
+  saveOccurrences,
   setBillStopped,
-  updateOccurrence,
 } from './billQueries.js';
 import { deletePauseReminders } from './billReminderQueries.js';
+import { findBill } from './billViews.js';
 
 function publishBillChange(transaction, spaceId) {
   return publishEvent(transaction, { type: 'bill.changed', spaceId });
@@ -38,8 +42,13 @@ async function getPermittedBill(transaction, { space, member }, billId, isPermit
   return bill;
 }
 
-async function assertValidMembers(transaction, spaceId, input) {
-  const members = await listMembers(transaction, spaceId);
+/** A due date that the job has not reached yet is first billed on the terms that applied to it. */
+async function getChangeableBill(transaction, context, membership, { billId, now }) {
+  await processDueBills(transaction, context, { spaceIds: [membership.space.id], now });
+  return getPermittedBill(transaction, membership, billId, canChangeBill);
+}
+
+function assertValidMembers(members, input) {
   const participantIds = input.participants.map(({ memberId }) => memberId);
   assertNoneDeparted(resolveMembers(members, [input.payerMemberId, ...participantIds]));
   const payer = members.find(({ id }) => id === input.payerMemberId);
@@ -48,12 +57,17 @@ async function assertValidMembers(transaction, spaceId, input) {
   }
 }
 
-/** Only a bill that was billed before may be saved without a further due date. */
-function scheduleBill(input, { space, now, storedBill }) {
+/** Checks `input`, and returns the `bill` to store with its `plan` and the space's `members`. */
+async function prepareSave(transaction, input, { space, now, storedBill }) {
+  const members = await listMembersWithMoveDates(transaction, [space.id]);
+  assertValidMembers(members, input);
   const today = getLocalDate(now, space.timeZone);
-  const nextDueDate = calculateNextDueDate(input, { today, storedBill });
-  if (!nextDueDate && !storedBill?.lastPeriod) throw new ApiError('bill_ends_too_early');
-  return { ...input, spaceId: space.id, nextDueDate };
+  const plan = planBillSave(input, { today, storedBill, members });
+  // Only a bill that fell due before may be saved without a further due date.
+  if (!plan.nextDueDate && !storedBill?.lastPeriod) throw new ApiError('bill_ends_too_early');
+  const participants = normalizeBillParticipants(input);
+  const bill = { ...input, spaceId: space.id, nextDueDate: plan.nextDueDate, participants };
+  return { bill, plan, members };
 }
 
 /** Bills the saved bill at once if it is due today, and returns it. */
@@ -70,7 +84,6 @@ export function createBill(context, membership, input) {
       membership: { space, member },
       input,
       editableFields: ['version', 'stoppedAt'],
-
       findStored: async () => {
         const bill = await findBill(transaction, space.id, input.id);
         return bill?.createdByMemberId === member.id ? bill : undefined;
@@ -79,9 +92,8 @@ export function createBill(context, membership, input) {
         if ((await countBills(transaction, space.id)) >= MAX_BILL_COUNT) {
           throw new ApiError('bill_limit_reached', { limit: MAX_BILL_COUNT });
         }
-        await assertValidMembers(transaction, space.id, input);
         const now = context.clock.now();
-        const bill = scheduleBill(input, { space, now });
+        const { bill } = await prepareSave(transaction, input, { space, now });
         const row = { ...bill, createdByMemberId: member.id, createdAt: now };
         const isInserted = await insertBill(transaction, row);
         return isInserted ? completeSave(transaction, context, bill, now) : undefined;
@@ -90,12 +102,58 @@ export function createBill(context, membership, input) {
   );
 }
 
+function selectWaitingPeriods(bill, periods) {
+  return bill.waitingPeriods.filter(({ period }) => periods.includes(period));
+}
+
+function setPeriodStatus(transaction, bill, { occurrences, status }) {
+  const rows = occurrences.map(({ period, dueDate }) => ({
+    billId: bill.id,
+    period,
+    dueDate,
+    status,
+  }));
+  return saveOccurrences(transaction, rows);
+}
+
+/** Applies the plan of planBillSave to the periods that have passed. */
+async function applyPlan(transaction, context, { stored, bill, plan, members }) {
+  const savedBill = { ...bill, createdByMemberId: stored.createdByMemberId };
+  const resolutions = selectWaitingPeriods(stored, plan.fixedPeriods).map((occurrence) =>
+    resolveOccurrence(savedBill, members, occurrence),
+  );
+  await saveResolutions(transaction, context, resolutions);
+  await setPeriodStatus(transaction, bill, {
+    occurrences: selectWaitingPeriods(stored, plan.skippedPeriods),
+    status: 'skipped',
+  });
+  await setPeriodStatus(transaction, bill, {
+    occurrences: plan.reopenedPeriods.map((period) => ({
+      period,
+      dueDate: calculateDueDate(period, bill.dueDay),
+    })),
+    status: 'awaiting_amount',
+  });
+}
+
+async function applyBillEdit(transaction, context, { space, stored, input, now }) {
+  const edit = { ...parseInput(updateBillSchema, completeBillEdit(stored, input)), id: stored.id };
+  const save = await prepareSave(transaction, edit, { space, now, storedBill: stored });
+  await replaceBill(transaction, save.bill);
+  await applyPlan(transaction, context, { ...save, stored });
+  await deletePauseReminders(transaction, stored.id);
+  return completeSave(transaction, context, save.bill, now);
+}
+
 export function updateBill(context, membership, billId, input) {
   return withSpaceLock(context.pool, membership, async (transaction, { space, member }) => {
     const now = context.clock.now();
-    // A due date that the job has not reached yet is billed on the terms that applied to it.
-    await processDueBills(transaction, context, { spaceIds: [space.id], now });
-    const stored = await getPermittedBill(transaction, { space, member }, billId, canChangeBill);
+    const stored = await getChangeableBill(
+      transaction,
+      context,
+      { space, member },
+      { billId, now },
+    );
     return editOnce(transaction, {
       resourceType: 'bill',
       membership: { space, member },
@@ -104,33 +162,41 @@ export function updateBill(context, membership, billId, input) {
       assertEditable: () => {
         if (stored.stoppedAt) throw new ApiError('bill_not_found');
       },
-      applyEdit: async () => {
-        await assertValidMembers(transaction, space.id, input);
-
-        const bill = scheduleBill({ ...input, id: billId }, { space, now, storedBill: stored });
-        await replaceBill(transaction, bill);
-        await deletePauseReminders(transaction, billId);
-        return completeSave(transaction, context, bill, now);
-      },
+      applyEdit: () => applyBillEdit(transaction, context, { space, stored, input, now }),
     });
   });
 }
 
-/** Keeps the expenses that the bill has created. */
-export function stopBill(context, membership, billId) {
+function assertWaitingPeriodsNamed(bill, skippedPeriods) {
+  const periods = bill.waitingPeriods.map(({ period }) => period);
+  if (!periods.every((period) => skippedPeriods.includes(period))) {
+    throw new ApiError('bill_periods_waiting', { periods });
+  }
+}
+
+/**
+ * Keeps the expenses that the bill has created. `skippedPeriods` must name every waiting period.
+ * Without it they stay open, and await an amount, because a stopped bill cannot be fixed.
+ */
+export function stopBill(context, membership, billId, { skippedPeriods }) {
   return withSpaceLock(context.pool, membership, async (transaction, lockedMembership) => {
-    const bill = await getPermittedBill(transaction, lockedMembership, billId, canChangeBill);
-    if (bill.stoppedAt) return;
-    await setBillStopped(transaction, billId, context.clock.now());
+    const now = context.clock.now();
+    const bill = await getChangeableBill(transaction, context, lockedMembership, { billId, now });
+    if (skippedPeriods) assertWaitingPeriodsNamed(bill, skippedPeriods);
+    await setPeriodStatus(transaction, bill, {
+      occurrences: bill.waitingPeriods,
+      status: skippedPeriods ? 'skipped' : 'awaiting_amount',
+    });
+    await setBillStopped(transaction, billId, bill.stoppedAt ?? now);
     await publishBillChange(transaction, bill.spaceId);
   });
 }
 
-function assertAwaitingAmount(occurrence) {
-  if (occurrence?.status !== 'awaiting_amount') throw new ApiError('bill_amount_not_requested');
+function assertWaiting(occurrence) {
+  if (!occurrence?.isWaiting) throw new ApiError('bill_amount_not_requested');
 }
 
-/** Creates the expense of a variable bill for `period`. `input` follows createExpenseSchema. */
+/** Creates the expense of a waiting `period`. `input` follows createExpenseSchema. */
 export function recordBillExpense(context, membership, { billId, period }, input) {
   return withSpaceLock(context.pool, membership, async (transaction, { space, member }) => {
     await getPermittedBill(transaction, { space, member }, billId, canEnterBillAmount);
@@ -144,7 +210,7 @@ export function recordBillExpense(context, membership, { billId, period }, input
           ? getExpense(transaction, space.id, input.id)
           : undefined,
       create: async () => {
-        assertAwaitingAmount(occurrence);
+        assertWaiting(occurrence);
         const expense = await addExpense(transaction, context, {
           ...input,
           spaceId: space.id,
@@ -153,8 +219,8 @@ export function recordBillExpense(context, membership, { billId, period }, input
           recurringBillId: billId,
         });
         if (!expense) return undefined;
-        const expenseId = expense.id;
-        await updateOccurrence(transaction, { billId, period, status: 'recorded', expenseId });
+        const recorded = { ...occurrence, status: 'recorded', expenseId: expense.id };
+        await saveOccurrences(transaction, [recorded]);
         await publishBillChange(transaction, space.id);
         return expense;
       },
@@ -162,14 +228,14 @@ export function recordBillExpense(context, membership, { billId, period }, input
   });
 }
 
-/** Closes a variable bill's `period` without an expense. */
+/** Closes a waiting `period` without an expense. */
 export function skipBillPeriod(context, membership, { billId, period }) {
   return withSpaceLock(context.pool, membership, async (transaction, lockedMembership) => {
     const bill = await getPermittedBill(transaction, lockedMembership, billId, canEnterBillAmount);
     const occurrence = await findOccurrence(transaction, { billId, period });
     if (occurrence?.status === 'skipped') return;
-    assertAwaitingAmount(occurrence);
-    await updateOccurrence(transaction, { billId, period, status: 'skipped' });
+    assertWaiting(occurrence);
+    await saveOccurrences(transaction, [{ ...occurrence, status: 'skipped' }]);
     await publishBillChange(transaction, bill.spaceId);
   });
 }

@@ -95,20 +95,21 @@ export function insertExpenseBatch(transaction, expenses) {
   return executeStatement(transaction, INSERT_EXPENSES, [rows]);
 }
 
-export async function insertPayersAndShares(transaction, spaceId, expenses) {
+export async function insertPayersAndShares(transaction, expenses) {
   const rows = JSON.stringify(
     expenses.map((expense) => {
-      const { id, expenseDate, payers, shares } = expense;
-      return { id, expenseDate, sign: getSignedAmount(expense, 1), payers, shares };
+      const { id, spaceId, expenseDate, payers, shares } = expense;
+      return { id, spaceId, expenseDate, sign: getSignedAmount(expense, 1), payers, shares };
     }),
   );
   await executeStatement(
     transaction,
     `INSERT INTO expense_payers (expense_id, space_id, expense_date, member_id, paid_minor, payer_order)
-     SELECT id, $1, "expenseDate", "memberId", sign * "paidMinor", ordinality - 1
-     FROM json_to_recordset($2) AS expense (id uuid, "expenseDate" date, sign integer, payers json),
+     SELECT id, "spaceId", "expenseDate", "memberId", sign * "paidMinor", ordinality - 1
+     FROM json_to_recordset($1)
+         AS expense (id uuid, "spaceId" uuid, "expenseDate" date, sign integer, payers json),
        ROWS FROM (json_to_recordset(payers) AS ("memberId" uuid, "paidMinor" bigint)) WITH ORDINALITY`,
-    [spaceId, rows],
+    [rows],
   );
   await executeStatement(
     transaction,
@@ -116,14 +117,15 @@ export async function insertPayersAndShares(transaction, spaceId, expenses) {
        expense_id, space_id, expense_date, member_id, share_minor, percent, weight,
        original_share_minor, is_items_only
      )
-     SELECT id, $1, "expenseDate", "memberId", sign * "shareMinor", "basisPoints" / 100.0, weight,
+     SELECT id, "spaceId", "expenseDate", "memberId", sign * "shareMinor", "basisPoints" / 100.0, weight,
        "originalShareMinor", "isItemsOnly" IS TRUE
-     FROM json_to_recordset($2) AS expense (id uuid, "expenseDate" date, sign integer, shares json),
+     FROM json_to_recordset($1)
+         AS expense (id uuid, "spaceId" uuid, "expenseDate" date, sign integer, shares json),
        json_to_recordset(shares) AS share (
          "memberId" uuid, "shareMinor" bigint, "basisPoints" integer, weight integer,
          "originalShareMinor" bigint, "isItemsOnly" boolean
        )`,
-    [spaceId, rows],
+    [rows],
   );
 }
 
@@ -135,7 +137,7 @@ export async function insertExpense(transaction, expense) {
     [JSON.stringify([toExpenseRow(expense)])],
   );
   if (!row) return undefined;
-  await insertPayersAndShares(transaction, expense.spaceId, [expense]);
+  await insertPayersAndShares(transaction, [expense]);
   return { ...row, payers: expense.payers, shares: expense.shares, photoIds: [] };
 }
 
@@ -153,7 +155,7 @@ export async function replaceExpense(transaction, expense) {
      WHERE id = $1`,
     [id, JSON.stringify(toExpenseRow(expense))],
   );
-  await insertPayersAndShares(transaction, spaceId, [expense]);
+  await insertPayersAndShares(transaction, [expense]);
   return findExpense(transaction, spaceId, id);
 }
 

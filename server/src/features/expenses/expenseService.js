@@ -10,15 +10,17 @@ import { createOnce } from '../../http/idempotency.js';
 import { withSpaceLock } from '../../http/permissions.js';
 import { parseInput } from '../../http/validation.js';
 import { assertCurrentVersion, editOnce } from '../../http/versionedEdits.js';
-import { publishEvent } from '../../realtime/events.js';
-import { insertActivity } from '../activities/activityQueries.js';
+import { publishEvent, publishEvents } from '../../realtime/events.js';
+import { insertActivities, insertActivity } from '../activities/activityQueries.js';
 import { assertNoneDeparted, resolveMembers } from '../balances/ledgerMembers.js';
 import { listMembers } from '../members/memberQueries.js';
-import { notifyMembers } from '../notifications/notificationService.js';
+import { createNotifications } from '../notifications/notificationService.js';
 import { lockSpace } from '../spaces/spaceQueries.js';
 import {
   findExpense,
   insertExpense,
+  insertExpenseBatch,
+  insertPayersAndShares,
   replaceExpense,
   setExpenseDeletedAt,
 } from './expenseQueries.js';
@@ -87,6 +89,29 @@ async function recordChange(transaction, { clock }, { type, actorMemberId, expen
   await publishEvent(transaction, { type: 'expense.changed', spaceId });
 }
 
+/** Adds new `expenses` to the activity lists, publishes them, and notifies those involved. */
+async function announceExpenses(transaction, context, { expenses, actorMemberId }) {
+  const type = 'expense_added';
+  const createdAt = context.clock.now();
+  const activities = expenses.map((expense) => {
+    const details = describeExpense(expense);
+    return { spaceId: expense.spaceId, type, actorMemberId, details, createdAt };
+  });
+  const drafts = expenses.flatMap((expense) => {
+    const draft = {
+      spaceId: expense.spaceId,
+      type,
+      actorMemberId,
+      params: describeExpense(expense),
+    };
+    return [...new Set(listInvolvedMemberIds(expense))].map((memberId) => ({ ...draft, memberId }));
+  });
+  const events = expenses.map(({ spaceId }) => ({ type: 'expense.changed', spaceId }));
+  await insertActivities(transaction, activities);
+  await publishEvents(transaction, events);
+  await createNotifications(transaction, context, drafts);
+}
+
 export async function getExpense(database, spaceId, expenseId) {
   const expense = await findExpense(database, spaceId, expenseId);
   if (!expense) throw new ApiError('expense_not_found');
@@ -102,7 +127,7 @@ export async function getChangeableExpense(database, { space, member }, expenseI
 /**
  * Stores an expense in `transaction`, which must hold the space lock, and returns it, or undefined
  * if `input.id` is taken. `input` has the fields of `createExpenseSchema` with `spaceId`,
- * `createdByMemberId`, `actorMemberId` (null for a job) and optionally `recurringBillId`.
+ * `createdByMemberId`, `actorMemberId` and optionally `recurringBillId`.
  */
 export async function addExpense(transaction, context, input) {
   const { spaceId, actorMemberId } = input;
@@ -116,16 +141,21 @@ export async function addExpense(transaction, context, input) {
   const expense = await insertExpense(transaction, { ...input, ...content, createdAt });
   if (!expense) return undefined;
 
-  const type = 'expense_added';
-  await recordChange(transaction, context, { type, actorMemberId, expense });
-  await notifyMembers(transaction, context, {
-    spaceId,
-    memberIds,
-    actorMemberId,
-    type,
-    params: describeExpense(expense),
-  });
+  await announceExpenses(transaction, context, { expenses: [expense], actorMemberId });
   return expense;
+}
+
+/**
+ * Stores expenses that no member entered, in spaces that `transaction` has locked. Each is a result
+ * of buildExpense among current members, with `id`, `spaceId` and `createdByMemberId`.
+ */
+export async function addGeneratedExpenses(transaction, context, expenses) {
+  if (expenses.length === 0) return;
+  const createdAt = context.clock.now();
+  const rows = expenses.map((expense) => ({ ...expense, createdAt }));
+  await insertExpenseBatch(transaction, rows);
+  await insertPayersAndShares(transaction, rows);
+  await announceExpenses(transaction, context, { expenses, actorMemberId: null });
 }
 
 /** A repeat returns the stored expense before any rule is checked, so a retry never fails. */

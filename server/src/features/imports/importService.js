@@ -65,7 +65,7 @@ async function storeExpenses(transaction, { space, member, now }, entries) {
   }
   if (expenses.length >= LARGE_IMPORT_EXPENSE_COUNT) await refreshExpenseStatistics(transaction);
   for await (const batch of iterateBatches(expenses)) {
-    await insertPayersAndShares(transaction, space.id, batch);
+    await insertPayersAndShares(transaction, batch);
   }
 }
 

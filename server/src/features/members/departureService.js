@@ -3,6 +3,7 @@ import { ApiError } from '../../http/ApiError.js';
 import { withSpaceLock } from '../../http/permissions.js';
 import { publishEvent, publishMembershipChange } from '../../realtime/events.js';
 import { getNetMinor } from '../balances/balanceQueries.js';
+import { generateSpaceBills } from '../bills/billGeneration.js';
 import { listHeldDeposits } from '../deposits/depositQueries.js';
 import { revokeMemberInvites, revokeSpaceInvites } from '../invites/inviteQueries.js';
 import { replaceGeneralInvite } from '../invites/inviteService.js';
@@ -59,7 +60,8 @@ async function voidKnownInvites(transaction, { space, removedMember, now }) {
 }
 
 /** Removes `memberId`, who may be the caller. Removing a departed member changes nothing. */
-export function removeMember(context, membership, memberId) {
+export async function removeMember(context, membership, memberId) {
+  await generateSpaceBills(context, [membership.space.id]);
   return withSpaceLock(context.pool, membership, async (transaction, { space, member }) => {
     const removedMember = await getRemovableMember(transaction, { space, member }, memberId);
     if (removedMember.leftAt) return;

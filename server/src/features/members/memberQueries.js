@@ -17,6 +17,18 @@ export function listMembersOfSpaces(database, spaceIds) {
   return queryRows(database, sql, [spaceIds]);
 }
 
+/** Like listMembersOfSpaces, with each member's `moveInDate` and `moveOutDate`. */
+export function listMembersWithMoveDates(database, spaceIds) {
+  return queryRows(
+    database,
+    `SELECT member.*, move_in_date, move_out_date
+     FROM (${SELECT_MEMBERS} WHERE space_id = ANY($1)) AS member
+     LEFT JOIN member_residences ON member_id = member.id
+     ORDER BY member_order`,
+    [spaceIds],
+  );
+}
+
 /** Lists each tenant's entered dates. `hasMovedOut` follows today in the space's time zone. */
 export function listResidences(database, spaceIds, now) {
   return queryRows(

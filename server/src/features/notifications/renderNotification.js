@@ -23,6 +23,8 @@ function getTranslationContext({ type, params, memberId, actorMemberId }) {
       return params.status;
     case 'bill_due_soon':
       return params.amountMinor === null ? 'variable' : undefined;
+    case 'bill_paused':
+      return params.reason;
     default:
       return undefined;
   }
