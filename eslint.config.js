@@ -16,6 +16,23 @@ function restrictWorkspaceImports(workspaceNames, paths = []) {
   return { 'no-restricted-imports': ['error', { paths, patterns: [pattern] }] };
 }
 
+/** The directories of app/src, from the top layer down. A layer imports only from itself and below. */
+const APP_LAYERS = [
+  ['navigation/**', 'screens/**'],
+  ['components/!(ui)/**'],
+  ['modals/**'],
+  ['components/ui/**'],
+  ['hooks/**', 'queries/**'],
+  ['services/**', 'stores/**'],
+  ['utils/**', 'config/**', 'locales/**'],
+].map((patterns) => patterns.map((pattern) => `./app/src/${pattern}`));
+
+const APP_LAYER_ZONES = APP_LAYERS.slice(1).map((target, index) => ({
+  target,
+  from: APP_LAYERS.slice(0, index + 1).flat(),
+  message: 'Imports point down the layers of app/src.',
+}));
+
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'dev/.data/']),
   expoConfig,
@@ -43,6 +60,10 @@ export default defineConfig([
     plugins: { i18next },
     rules: {
       ...restrictWorkspaceImports(['server', 'dev']),
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: APP_LAYER_ZONES },
+      ],
       'no-console': 'error',
       'i18next/no-literal-string': [
         'error',

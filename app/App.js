@@ -4,7 +4,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
-import { AppProviders } from './src/components/AppProviders';
+import { AppProviders } from './src/navigation/AppProviders';
 import { FONT_ASSETS } from './src/config/fonts';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { watchDeviceState } from './src/services/deviceState';

@@ -1,5 +1,5 @@
 import { i18n } from '@hanjip/app/src/config/i18n';
-import { navigationRef } from '@hanjip/app/src/navigation/navigationRef';
+import { navigationRef } from '@hanjip/app/src/services/navigationRef';
 
 /** Lets the end-to-end tests and the screenshot script navigate and translate inside the page. */
 export function exposeAutomationApi() {

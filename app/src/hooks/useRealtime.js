@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { invalidateForEvent, refetchQueries } from '../queries/invalidation';
 import { useSpacesQuery } from '../queries/spaces';
+import { invalidateForEvent, refetchQueries } from '../services/invalidation';
 import { createRealtimeClient } from '../services/realtimeClient';
 import { setServerReachable, useConnectionStore } from '../stores/connectionStore';
 import { useSessionStore } from '../stores/sessionStore';

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IsInsideSheetContext } from '../components/ui/contexts';
 import { radii, spacing } from '../config/theme';
 import { useAdapters } from '../hooks/useAdapters';
+import { CurrentSpaceContext, useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useScreenReaderHiddenProps } from '../hooks/useScreenReader';
 import { createThemedStyles } from '../hooks/useTheme';
 import { registerSheet, selectTopSheet, useOverlayStore } from '../stores/overlayStore';
@@ -53,6 +54,7 @@ export function BaseSheet({ label, onClose, children, ...modalProps }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { setScreenReaderFocus } = useAdapters();
+  const currentSpace = useCurrentSpace();
   const id = useId();
   const topPosition = useSharedValue(useWindowDimensions().height);
   const isCovered = useOverlayStore((state) => selectTopSheet(state)?.id !== id);
@@ -127,7 +129,10 @@ export function BaseSheet({ label, onClose, children, ...modalProps }) {
           onAccessibilityEscape={onClose}
           style={styles.dialog}
         >
-          <SheetTitleRefContext value={titleRef}>{children}</SheetTitleRefContext>
+          {/* The library renders a sheet at the root, outside the providers of its screen. */}
+          <CurrentSpaceContext value={currentSpace}>
+            <SheetTitleRefContext value={titleRef}>{children}</SheetTitleRefContext>
+          </CurrentSpaceContext>
         </View>
       </IsInsideSheetContext>
     </BottomSheetModal>

@@ -3,10 +3,16 @@ import { Fragment } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { AccountServices } from '../components/AccountServices';
-import { useInviteLinks } from '../hooks/useInviteLinks';
+import { useInviteLinks } from '../components/invites/useInviteLinks';
+import { CurrentSpaceProvider } from '../components/spaces/CurrentSpaceProvider';
 import { useSessionStore } from '../stores/sessionStore';
-import { FIRST_PROFILE_SCREENS, SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS } from './screens';
+import { AccountServices } from './AccountServices';
+import {
+  ACCOUNT_SCREENS,
+  FIRST_PROFILE_SCREENS,
+  SIGNED_OUT_SCREENS,
+  SPACE_SCREENS,
+} from './screens';
 
 const Stack = createStackNavigator();
 
@@ -15,13 +21,28 @@ const REDUCED_MOTION_OPTIONS = { animation: 'none', gestureEnabled: Platform.OS 
 
 function selectScreens({ token, profile }) {
   if (!token) return SIGNED_OUT_SCREENS;
-  return profile ? SIGNED_IN_SCREENS : FIRST_PROFILE_SCREENS;
+  return profile ? ACCOUNT_SCREENS : FIRST_PROFILE_SCREENS;
+}
+
+function renderScreens(screens) {
+  return Object.entries(screens).map(([name, component]) => (
+    <Stack.Screen key={name} name={name} component={component} />
+  ));
+}
+
+function renderSpaceLayout({ route, children }) {
+  const { spaceId } = route.params;
+  return (
+    <CurrentSpaceProvider key={spaceId} spaceId={spaceId}>
+      {children}
+    </CurrentSpaceProvider>
+  );
 }
 
 export function RootNavigator() {
   const screens = useSessionStore(selectScreens);
   const profileId = useSessionStore((state) => state.profile?.id);
-  const isSignedIn = screens === SIGNED_IN_SCREENS;
+  const isSignedIn = screens === ACCOUNT_SCREENS;
   const isMotionReduced = useReducedMotion();
   useInviteLinks(isSignedIn);
 
@@ -35,9 +56,10 @@ export function RootNavigator() {
           ...(isMotionReduced && REDUCED_MOTION_OPTIONS),
         }}
       >
-        {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
+        {renderScreens(screens)}
+        {isSignedIn && (
+          <Stack.Group screenLayout={renderSpaceLayout}>{renderScreens(SPACE_SCREENS)}</Stack.Group>
+        )}
       </Stack.Navigator>
       {isSignedIn && <AccountServices />}
     </Fragment>

@@ -52,8 +52,21 @@ export const SIGNED_OUT_SCREENS = {
 
 export const FIRST_PROFILE_SCREENS = { CreateProfile: CreateProfileScreen };
 
-export const SIGNED_IN_SCREENS = {
+export const ACCOUNT_SCREENS = {
   Home: HomeScreen,
+  CreateGroup: CreateGroupScreen,
+  CreateProperty: CreatePropertyScreen,
+  DeleteAccount: DeleteAccountScreen,
+  Inbox: InboxScreen,
+  Join: JoinScreen,
+  Settings: SettingsScreen,
+  // These two provide their space themselves, because an outbox entry outlasts access to it.
+  ExpenseDetail: ExpenseDetailScreen,
+  PendingPayment: PendingPaymentScreen,
+};
+
+/** These take the parameter `spaceId`, and render once that space is loaded. */
+export const SPACE_SCREENS = {
   Activity: ActivityScreen,
   AddBill: AddBillScreen,
   AddExpense: AddExpenseScreen,
@@ -63,32 +76,24 @@ export const SIGNED_IN_SCREENS = {
   BillDetail: BillDetailScreen,
   Bills: BillsScreen,
   ChargeDetail: ChargeDetailScreen,
-  CreateGroup: CreateGroupScreen,
-  CreateProperty: CreatePropertyScreen,
-  DeleteAccount: DeleteAccountScreen,
   DepositDetail: DepositDetailScreen,
   DepositEntryForm: DepositEntryFormScreen,
   Deposits: DepositsScreen,
   EditBill: EditBillScreen,
   EditExpense: EditExpenseScreen,
   EditSpace: EditSpaceScreen,
-  ExpenseDetail: ExpenseDetailScreen,
   ExpenseSearch: ExpenseSearchScreen,
   Export: ExportScreen,
   Import: ImportScreen,
-  Inbox: InboxScreen,
-  Join: JoinScreen,
   Maintenance: MaintenanceScreen,
   MaintenanceDetail: MaintenanceDetailScreen,
   MaintenanceForm: MaintenanceFormScreen,
   Members: MembersScreen,
   MoveOut: MoveOutScreen,
-  PendingPayment: PendingPaymentScreen,
   PersonalInvite: PersonalInviteScreen,
   ReceiptUpload: ReceiptUploadScreen,
   RecordPayment: RecordPaymentScreen,
   RentAccount: RentAccountScreen,
-  Settings: SettingsScreen,
   Space: SpaceScreen,
   SpaceSettings: SpaceSettingsScreen,
   TenancyForm: TenancyFormScreen,

@@ -1,4 +1,4 @@
-import { getSpaceQueryKey } from './queryKeys';
+import { getSpaceQueryKey } from '../services/queryKeys';
 import { usePagedQuery } from './usePagedQuery';
 
 export function useActivityQuery(spaceId) {

@@ -1,5 +1,5 @@
 import { apiClient } from '../services/apiClient';
-import { getSpaceQueryKey } from './queryKeys';
+import { getSpaceQueryKey } from '../services/queryKeys';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 
 import { useOutboxEntries } from '../hooks/useOutboxEntries';
 import { fetchItems } from '../services/apiClient';
+import { getSpaceQueryKey } from '../services/queryKeys';
 import { addTermsToBalances, countUnsyncedEntries, listPendingTerms } from '../utils/pendingLedger';
-import { getSpaceQueryKey } from './queryKeys';
 import { useSpaceQuery } from './spaces';
 
 /**

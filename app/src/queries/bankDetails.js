@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient } from '../services/apiClient';
-import { getSpaceQueryKey } from './queryKeys';
+import { getSpaceQueryKey } from '../services/queryKeys';
 import { useApiMutation } from './useApiMutation';
 
 function getBankDetailsPath(spaceId) {

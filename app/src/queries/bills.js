@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { apiClient, fetchItems } from '../services/apiClient';
-import { invalidateForEvent } from './invalidation';
-import { getSpaceQueryKey } from './queryKeys';
+import { invalidateForEvent } from '../services/invalidation';
+import { getSpaceQueryKey } from '../services/queryKeys';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 import { useVersionedEdit } from './useVersionedEdit';
 

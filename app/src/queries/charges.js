@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { usePhotoUpload } from '../hooks/usePhotoUpload';
 import { apiClient } from '../services/apiClient';
-import { getSpaceQueryKey } from './queryKeys';
+import { getSpaceQueryKey } from '../services/queryKeys';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 
 /** The manager's actions that take no input. */

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useOutboxEntry } from '../hooks/useOutboxEntries';
 import { apiClient } from '../services/apiClient';
 import { showSuccess } from '../services/feedback';
-import { getQueryClient } from '../stores/sessionStore';
+import { getExpenseQueryKey, getSpaceQueryKey } from '../services/queryKeys';
 import { isUnsynced } from '../utils/outboxEntries';
 import { toPendingResource } from '../utils/pendingLedger';
-import { getSpaceQueryKey } from './queryKeys';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -15,10 +14,6 @@ const SEARCH_CACHE_TIME_MS = 60_000;
 
 function getExpensePath(spaceId, expenseId) {
   return `/spaces/${spaceId}/expenses/${expenseId}`;
-}
-
-function getExpenseQueryKey(spaceId, expenseId) {
-  return getSpaceQueryKey(spaceId, 'expenses', 'detail', expenseId);
 }
 
 export function useExpensesQuery(spaceId, period) {
@@ -37,10 +32,6 @@ export function useExpenseSearchQuery(spaceId, filter) {
     // Each typed prefix is its own query, so results are dropped from memory and storage soon.
     ...(filter.search && { gcTime: SEARCH_CACHE_TIME_MS }),
   });
-}
-
-export function cacheExpense(spaceId, expense) {
-  getQueryClient().setQueryData(getExpenseQueryKey(spaceId, expense.id), expense);
 }
 
 /**

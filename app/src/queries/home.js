@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 
 import { useOutboxEntries } from '../hooks/useOutboxEntries';
 import { apiClient, fetchItems } from '../services/apiClient';
+import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
 import { countUnsyncedEntries, listPendingTerms, sumTerms } from '../utils/pendingLedger';
-import { getAccountQueryKey, getSpaceQueryKey } from './queryKeys';
 
 /** Caches `data` as stale, unless a screen keeps that query current. */
 function seedQuery(queryClient, queryKey, data) {
@@ -15,8 +15,8 @@ function seedQuery(queryClient, queryKey, data) {
 
 /** Caches each space and its members, so that an expense can be added to any of them offline. */
 async function fetchHome({ client: queryClient, signal }) {
-  const { households = [], ...home } = await apiClient.get('/home', { signal });
-  for (const { space, members } of households) {
+  const { spacesWithMembers = [], ...home } = await apiClient.get('/home', { signal });
+  for (const { space, members } of spacesWithMembers) {
     const spaceKey = getSpaceQueryKey(space.id, 'space');
     seedQuery(queryClient, spaceKey, { ...queryClient.getQueryData(spaceKey), ...space });
     seedQuery(queryClient, getSpaceQueryKey(space.id, 'members'), members);

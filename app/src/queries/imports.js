@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { apiClient } from '../services/apiClient';
-import { invalidateForEvent } from './invalidation';
+import { invalidateForEvent } from '../services/invalidation';
 import { useApiMutation } from './useApiMutation';
 
 // Covers uploading 10 MB on a slow connection and then storing 50,000 rows.

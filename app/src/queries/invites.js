@@ -2,7 +2,7 @@ import { INVITE_CODE_LENGTH } from '@hanjip/domain/inviteCodes';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient, fetchItems } from '../services/apiClient';
-import { getAccountQueryKey, getSpaceQueryKey } from './queryKeys';
+import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 
 /** Looks up a complete code once: the server rate-limits failed lookups. */

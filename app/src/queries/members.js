@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { apiClient, fetchItems } from '../services/apiClient';
-import { getSpaceQueryKey } from './queryKeys';
+import { getSpaceQueryKey } from '../services/queryKeys';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 
 /** All members in member order, including those who have left. */

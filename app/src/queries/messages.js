@@ -2,9 +2,9 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { apiClient } from '../services/apiClient';
+import { refetchQueries } from '../services/invalidation';
+import { getSpaceQueryKey } from '../services/queryKeys';
 import { addOutgoingMessage, patchOutgoingMessage } from '../stores/outgoingMessageStore';
-import { refetchQueries } from './invalidation';
-import { getSpaceQueryKey } from './queryKeys';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 

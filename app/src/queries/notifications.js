@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useLanguage } from '../hooks/useLanguage';
 import { apiClient } from '../services/apiClient';
-import { getAccountQueryKey } from './queryKeys';
+import { getAccountQueryKey } from '../services/queryKeys';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 

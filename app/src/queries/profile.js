@@ -2,8 +2,8 @@ import { useMutationState, useQuery } from '@tanstack/react-query';
 
 import { useProfile } from '../hooks/useProfile';
 import { apiClient } from '../services/apiClient';
+import { getAccountQueryKey } from '../services/queryKeys';
 import { saveProfile } from '../services/session';
-import { getAccountQueryKey } from './queryKeys';
 import { useApiMutation } from './useApiMutation';
 
 const PROFILE_MUTATION_KEY = ['profile'];

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../hooks/useAdapters';
 import { apiClient } from '../services/apiClient';
-import { getAccountQueryKey } from './queryKeys';
+import { getAccountQueryKey } from '../services/queryKeys';
 
 const PERMISSION_QUERY_KEY = getAccountQueryKey('pushPermission');
 const PROMPT_QUERY_KEY = getAccountQueryKey('pushPrompt');

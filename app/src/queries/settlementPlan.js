@@ -4,8 +4,8 @@ import { useEffect, useState } from 'react';
 
 import { useOutboxEntries } from '../hooks/useOutboxEntries';
 import { apiClient } from '../services/apiClient';
+import { getSpaceQueryKey } from '../services/queryKeys';
 import { useBalancesQuery } from './balances';
-import { getSpaceQueryKey } from './queryKeys';
 import { useSettlementsQuery } from './settlements';
 
 const EMPTY_PLAN = { id: null, isMinimal: true, transfers: [] };

@@ -4,8 +4,8 @@ import { useFormatters } from '../hooks/useFormatters';
 import { apiClient } from '../services/apiClient';
 import { showError, showSuccess } from '../services/feedback';
 import { discardAndReport, reportOutcome } from '../services/outboxFeedback';
+import { getSpaceQueryKey } from '../services/queryKeys';
 import { enqueueOperation, findOutboxEntry } from '../stores/outboxStore';
-import { getSpaceQueryKey } from './queryKeys';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 

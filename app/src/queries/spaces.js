@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient, fetchItems } from '../services/apiClient';
-import { getAccountQueryKey, getSpaceQueryKey } from './queryKeys';
+import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 
 export function useSpacesQuery() {

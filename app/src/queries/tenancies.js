@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { apiClient, fetchItems } from '../services/apiClient';
-import { getSpaceQueryKey } from './queryKeys';
+import { getSpaceQueryKey } from '../services/queryKeys';
 import { useApiMutation } from './useApiMutation';
 
 /** Every tenancy for the manager, and only their own for a tenant. */

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 
 import { useIsMountedRef } from '../hooks/useIsMountedRef';
 import { showError } from '../services/feedback';
-import { invalidateForEvent } from './invalidation';
+import { invalidateForEvent } from '../services/invalidation';
 
 /**
  * A write to the API. Success outdates the same queries as the realtime event `eventType`, so the

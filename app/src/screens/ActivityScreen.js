@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { ActivityRow } from '../components/activity/ActivityRow';
+import { ActivityRow } from '../components/activities/ActivityRow';
 import { ListSkeleton } from '../components/skeletons';
 import { EmptyState, List, QueryState, Screen } from '../components/ui';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useDateLabel } from '../hooks/useDateLabel';
-import { useHousehold } from '../hooks/useHousehold';
 import { useActivityQuery } from '../queries/activity';
 import { getDeviceDate } from '../utils/deviceDate';
 
@@ -12,20 +12,17 @@ export function ActivityScreen({ navigation, route }) {
   const { spaceId } = route.params;
   const { t } = useTranslation();
   const getDateLabel = useDateLabel();
-  const householdQuery = useHousehold(spaceId);
+  const { space } = useCurrentSpace();
   const activityQuery = useActivityQuery(spaceId);
 
   return (
-    <Screen title={t('activity.title')} subtitle={householdQuery.data?.space.name}>
-      <QueryState
-        queries={[householdQuery, activityQuery]}
-        skeleton={<ListSkeleton rowCount={7} leading="tile" />}
-      >
-        {([household, { items }]) => (
+    <Screen title={t('activity.title')} subtitle={space.name}>
+      <QueryState query={activityQuery} skeleton={<ListSkeleton rowCount={7} leading="tile" />}>
+        {({ items }) => (
           <List
             query={activityQuery}
             items={items}
-            renderItem={(activity) => <ActivityRow household={household} activity={activity} />}
+            renderItem={(activity) => <ActivityRow activity={activity} />}
             getSectionTitle={({ createdAt }) => getDateLabel(getDeviceDate(createdAt))}
             empty={
               <EmptyState

@@ -3,9 +3,10 @@ import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { BillForm } from '../components/bills/BillForm';
-import { AlreadySavedSheet, FormLoader, useCloseScreen } from '../components/form';
+import { useCloseScreen } from '../components/ui/form';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useFormatters } from '../hooks/useFormatters';
-import { useHousehold } from '../hooks/useHousehold';
+import { AlreadySavedSheet } from '../modals/AlreadySavedSheet';
 import { useCreateBillMutation } from '../queries/bills';
 import { showSuccess } from '../services/feedback';
 
@@ -14,7 +15,7 @@ export function AddBillScreen({ route }) {
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormatters();
   const closeScreen = useCloseScreen();
-  const householdQuery = useHousehold(spaceId);
+  const { space } = useCurrentSpace();
   const createMutation = useCreateBillMutation(spaceId);
 
   async function saveBill(request) {
@@ -28,31 +29,20 @@ export function AddBillScreen({ route }) {
   }
 
   return (
-    <FormLoader title={t('bills.add')} query={householdQuery}>
-      {(household) => (
-        <>
-          <BillForm
-            title={t('bills.add')}
-            household={household}
-            schema={createBillSchema}
-            onSubmit={saveBill}
-          />
-          <AlreadySavedSheet
-            mutation={createMutation}
-            listFields={({ title, amountMinor, dueDay }) => [
-              [t('bills.name'), title],
-              [
-                t('expenses.amount'),
-                amountMinor === null
-                  ? t('bills.varies')
-                  : formatMoney(amountMinor, household.space.currency),
-              ],
-              [t('bills.dueDay'), formatNumber(dueDay)],
-            ]}
-            onAction={openBill}
-          />
-        </>
-      )}
-    </FormLoader>
+    <>
+      <BillForm title={t('bills.add')} schema={createBillSchema} onSubmit={saveBill} />
+      <AlreadySavedSheet
+        mutation={createMutation}
+        listFields={({ title, amountMinor, dueDay }) => [
+          [t('bills.name'), title],
+          [
+            t('expenses.amount'),
+            amountMinor === null ? t('bills.varies') : formatMoney(amountMinor, space.currency),
+          ],
+          [t('bills.dueDay'), formatNumber(dueDay)],
+        ]}
+        onAction={openBill}
+      />
+    </>
   );
 }

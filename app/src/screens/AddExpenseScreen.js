@@ -3,9 +3,8 @@ import { createExpenseSchema } from '@hanjip/domain/schemas/expenseSchemas';
 import { useTranslation } from 'react-i18next';
 
 import { ExpenseForm } from '../components/expenses/ExpenseForm';
-import { FormLoader, useCloseScreen } from '../components/form';
+import { useCloseScreen } from '../components/ui/form';
 import { useFormatters } from '../hooks/useFormatters';
-import { useHousehold } from '../hooks/useHousehold';
 import { reportOutcome } from '../services/outboxFeedback';
 import { enqueueOperation } from '../stores/outboxStore';
 import { getDeviceDate } from '../utils/deviceDate';
@@ -15,7 +14,6 @@ export function AddExpenseScreen({ route }) {
   const { t } = useTranslation();
   const { formatPeriod } = useFormatters();
   const closeScreen = useCloseScreen();
-  const householdQuery = useHousehold(spaceId);
 
   function getConfirmation(period) {
     if (period === getPeriod(getDeviceDate())) return t('expenses.added');
@@ -30,15 +28,6 @@ export function AddExpenseScreen({ route }) {
   }
 
   return (
-    <FormLoader title={t('expenses.add')} query={householdQuery}>
-      {(household) => (
-        <ExpenseForm
-          title={t('expenses.add')}
-          household={household}
-          schema={createExpenseSchema}
-          onSubmit={saveExpense}
-        />
-      )}
-    </FormLoader>
+    <ExpenseForm title={t('expenses.add')} schema={createExpenseSchema} onSubmit={saveExpense} />
   );
 }

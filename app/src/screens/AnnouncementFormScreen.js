@@ -4,15 +4,10 @@ import {
 } from '@hanjip/domain/schemas/announcementSchemas';
 import { useTranslation } from 'react-i18next';
 
-import {
-  AlreadySavedSheet,
-  DiscardGuard,
-  FormTextField,
-  SubmitButton,
-  useCloseScreen,
-  useRequestForm,
-} from '../components/form';
 import { Banner, FormScreen } from '../components/ui';
+import { FormTextField, SubmitButton, useCloseScreen, useRequestForm } from '../components/ui/form';
+import { AlreadySavedSheet } from '../modals/AlreadySavedSheet';
+import { DiscardGuard } from '../modals/DiscardGuard';
 import {
   useCreateAnnouncementMutation,
   useUpdateAnnouncementMutation,

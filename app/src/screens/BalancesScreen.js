@@ -7,11 +7,10 @@ import { MemberBalances } from '../components/balances/MemberBalances';
 import { PendingChangesBanner } from '../components/balances/PendingChangesBanner';
 import { AddExpenseButton } from '../components/expenses/AddExpenseButton';
 import { SettlementRow } from '../components/settlements/SettlementRow';
+import { SimplifySheet } from '../components/settlements/SimplifySheet';
 import { ListSkeleton } from '../components/skeletons';
 import { List, QueryState, Screen } from '../components/ui';
-import { useHousehold } from '../hooks/useHousehold';
 import { useOutboxEntries } from '../hooks/useOutboxEntries';
-import { SimplifySheet } from '../modals/SimplifySheet';
 import { useBalancesQuery } from '../queries/balances';
 import { useSettlementsQuery } from '../queries/settlements';
 import { mergePendingSettlements } from '../utils/pendingLedger';
@@ -27,30 +26,26 @@ export function BalancesScreen({ navigation, route }) {
   const { t } = useTranslation();
   const balancesQuery = useBalancesQuery(spaceId);
   const settlementsQuery = useSettlementsQuery(spaceId);
-  const householdQuery = useHousehold(spaceId);
   const entries = useOutboxEntries(spaceId);
   const [isSimplifyOpen, setIsSimplifyOpen] = useState(false);
 
   return (
     <Screen isTab floatingButton={<AddExpenseButton spaceId={spaceId} />}>
       <QueryState
-        queries={[householdQuery, balancesQuery]}
+        query={balancesQuery}
         skeleton={<ListSkeleton hasSummary summaryHeight={165} leading="circle" />}
       >
-        {([household, balances]) => (
+        {(balances) => (
           <>
             <List
               query={settlementsQuery}
               onRefresh={() => Promise.all([balancesQuery.refetch(), settlementsQuery.refetch()])}
               items={mergePendingSettlements(settlementsQuery.data?.items ?? [], entries)}
-              renderItem={(settlement) => (
-                <SettlementRow household={household} settlement={settlement} />
-              )}
+              renderItem={(settlement) => <SettlementRow settlement={settlement} />}
               getSectionTitle={() => t('payments.title')}
               header={
                 <>
                   <BalanceSummary
-                    household={household}
                     balances={balances}
                     canSimplify={hasLedgerEntries(balances)}
                     onSimplify={() => setIsSimplifyOpen(true)}
@@ -61,9 +56,9 @@ export function BalancesScreen({ navigation, route }) {
                     pendingCount={balancesQuery.pendingCount}
                   />
                   {hasLedgerEntries(balances) ? (
-                    <MemberBalances household={household} balances={balances} />
+                    <MemberBalances balances={balances} />
                   ) : (
-                    <EmptyLedger household={household} />
+                    <EmptyLedger />
                   )}
                 </>
               }
@@ -73,9 +68,7 @@ export function BalancesScreen({ navigation, route }) {
                 </QueryState>
               }
             />
-            {isSimplifyOpen && (
-              <SimplifySheet household={household} onClose={() => setIsSimplifyOpen(false)} />
-            )}
+            {isSimplifyOpen && <SimplifySheet onClose={() => setIsSimplifyOpen(false)} />}
           </>
         )}
       </QueryState>

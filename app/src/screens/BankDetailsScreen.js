@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
-import { BankDetailsForm } from '../components/bankDetails/BankDetailsForm';
-import { FormLoader } from '../components/form';
+import { BankDetailsForm } from '../components/settlements/BankDetailsForm';
+import { FormLoader } from '../components/ui/form';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useOwnBankDetailsQuery, useSetOwnBankDetailsMutation } from '../queries/bankDetails';
-import { combineQueries } from '../queries/combineQueries';
-import { useSpaceQuery } from '../queries/spaces';
 
-export function BankDetailsScreen({ route }) {
-  const { spaceId } = route.params;
+export function BankDetailsScreen() {
   const { t } = useTranslation();
-  const query = combineQueries(useSpaceQuery(spaceId), useOwnBankDetailsQuery(spaceId));
-  const mutation = useSetOwnBankDetailsMutation(spaceId);
+  const { space } = useCurrentSpace();
+  const query = useOwnBankDetailsQuery(space.id);
+  const mutation = useSetOwnBankDetailsMutation(space.id);
   const title = t('bankDetails.ownTitle');
 
   return (
     <FormLoader title={title} query={query}>
-      {([space, { bankDetails }]) => (
+      {({ bankDetails }) => (
         <BankDetailsForm
           title={title}
           visibilityMessage={t('bankDetails.ownVisibility', { spaceName: space.name })}

@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { BillPeriodBanner } from '../components/bills/BillPeriodBanner';
 import { ExpenseForm } from '../components/expenses/ExpenseForm';
-import { AlreadySavedSheet, FormLoader, useCloseScreen } from '../components/form';
 import { EmptyState, FormScreen } from '../components/ui';
+import { FormLoader, useCloseScreen } from '../components/ui/form';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useFormatters } from '../hooks/useFormatters';
-import { useHousehold } from '../hooks/useHousehold';
+import { AlreadySavedSheet } from '../modals/AlreadySavedSheet';
 import { useAmountRequestQuery, useRecordBillExpenseMutation } from '../queries/bills';
-import { combineQueries } from '../queries/combineQueries';
 import { showSuccess } from '../services/feedback';
 import { removeDepartedMembers } from '../utils/bills';
 
-function createExpenseDraft(bill, dueDate, household) {
-  const { participants, ...split } = removeDepartedMembers(bill, household);
+function createExpenseDraft(bill, dueDate, currentSpace) {
+  const { participants, ...split } = removeDepartedMembers(bill, currentSpace);
   const { title, category } = bill;
   return { ...split, title, category, expenseDate: dueDate, shares: participants };
 }
@@ -24,10 +24,8 @@ export function BillAmountScreen({ route }) {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const { formatMoney, formatPeriod } = useFormatters();
-  const query = combineQueries(
-    useHousehold(spaceId),
-    useAmountRequestQuery(spaceId, billId, period),
-  );
+  const currentSpace = useCurrentSpace();
+  const query = useAmountRequestQuery(spaceId, billId, period);
   const recordMutation = useRecordBillExpenseMutation(spaceId, billId, period);
   const title = t('bills.enterAmount');
 
@@ -41,7 +39,7 @@ export function BillAmountScreen({ route }) {
     closeScreen({ nextAction: StackActions.replace('ExpenseDetail', { spaceId, expenseId }) });
   }
 
-  function renderForm(household, amountRequest) {
+  function renderForm(currentSpace, amountRequest) {
     if (!amountRequest) {
       return (
         <FormScreen title={title}>
@@ -59,11 +57,10 @@ export function BillAmountScreen({ route }) {
     return (
       <ExpenseForm
         title={title}
-        household={household}
-        expense={createExpenseDraft(bill, dueDate, household)}
+        expense={createExpenseDraft(bill, dueDate, currentSpace)}
         schema={createExpenseSchema}
         banner={
-          <BillPeriodBanner bill={bill} period={period} currency={household.space.currency} />
+          <BillPeriodBanner bill={bill} period={period} currency={currentSpace.space.currency} />
         }
         onSubmit={saveExpense}
       />
@@ -72,14 +69,14 @@ export function BillAmountScreen({ route }) {
 
   return (
     <FormLoader title={title} query={query}>
-      {([household, amountRequest]) => (
+      {(amountRequest) => (
         <>
-          {renderForm(household, amountRequest)}
+          {renderForm(currentSpace, amountRequest)}
           <AlreadySavedSheet
             mutation={recordMutation}
             listFields={(expense) => [
               [t('expenses.title'), expense.title],
-              [t('expenses.amount'), formatMoney(expense.amountMinor, household.space.currency)],
+              [t('expenses.amount'), formatMoney(expense.amountMinor, currentSpace.space.currency)],
             ]}
             onAction={openExpense}
           />

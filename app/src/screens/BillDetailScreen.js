@@ -7,23 +7,23 @@ import { StopBillButton } from '../components/bills/StopBillButton';
 import { StoppedBillState } from '../components/bills/StoppedBillState';
 import { DetailSkeleton } from '../components/skeletons';
 import { IconButton, QueryState, Screen, Text } from '../components/ui';
-import { useHousehold } from '../hooks/useHousehold';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useBillQuery } from '../queries/bills';
-import { combineQueries } from '../queries/combineQueries';
 
 export function BillDetailScreen({ navigation, route }) {
   const { spaceId, billId } = route.params;
   const { t } = useTranslation();
-  const query = combineQueries(useHousehold(spaceId), useBillQuery(spaceId, billId));
-  const [household, bill] = query.data ?? [];
-  const canChange = Boolean(bill) && canChangeBill(household.ownMember, bill);
+  const { ownMember, space } = useCurrentSpace();
+  const query = useBillQuery(spaceId, billId);
+  const bill = query.data;
+  const canChange = Boolean(bill) && canChangeBill(ownMember, bill);
 
   function renderBill() {
     if (!bill) return <StoppedBillState />;
     return (
       <>
-        <BillAlerts bill={bill} household={household} />
-        <BillDetails bill={bill} household={household} />
+        <BillAlerts bill={bill} />
+        <BillDetails bill={bill} />
         {canChange ? (
           <StopBillButton bill={bill} />
         ) : (
@@ -38,7 +38,7 @@ export function BillDetailScreen({ navigation, route }) {
   return (
     <Screen
       title={t('bills.detailTitle')}
-      subtitle={household?.space.name}
+      subtitle={space.name}
       isScrollable
       onRefresh={query.refetch}
       actions={

@@ -4,21 +4,21 @@ import { BillRow } from '../components/bills/BillRow';
 import { BillsSummary } from '../components/bills/BillsSummary';
 import { ListSkeleton } from '../components/skeletons';
 import { EmptyState, FloatingButton, List, QueryState, Screen } from '../components/ui';
-import { useHousehold } from '../hooks/useHousehold';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useBillsQuery } from '../queries/bills';
 import { getBillSection, sortBillsBySection } from '../utils/bills';
 
 export function BillsScreen({ navigation, route }) {
   const { spaceId } = route.params;
   const { t } = useTranslation();
-  const householdQuery = useHousehold(spaceId);
+  const { space } = useCurrentSpace();
   const billsQuery = useBillsQuery(spaceId);
   const openNewBill = () => navigation.navigate('AddBill', { spaceId });
 
   return (
     <Screen
       title={t('bills.title')}
-      subtitle={householdQuery.data?.space.name}
+      subtitle={space.name}
       floatingButton={
         billsQuery.data?.length > 0 && (
           <FloatingButton label={t('bills.add')} onPress={openNewBill} />
@@ -26,19 +26,18 @@ export function BillsScreen({ navigation, route }) {
       }
     >
       <QueryState
-        queries={[householdQuery, billsQuery]}
+        query={billsQuery}
         skeleton={<ListSkeleton hasSummary rowCount={4} leading="tile" />}
       >
-        {([household, bills]) => (
+        {(bills) => (
           <List
             items={sortBillsBySection(bills)}
             query={billsQuery}
-            header={<BillsSummary bills={bills} household={household} />}
+            header={<BillsSummary bills={bills} />}
             getSectionTitle={(bill) => t(`bills.sections.${getBillSection(bill)}`)}
             renderItem={(bill) => (
               <BillRow
                 bill={bill}
-                household={household}
                 onPress={() => navigation.navigate('BillDetail', { spaceId, billId: bill.id })}
               />
             )}

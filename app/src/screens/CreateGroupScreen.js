@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AlreadySavedSheet, DiscardGuard, SubmitButton } from '../components/form';
-import { CurrencyField } from '../components/spaceForm/CurrencyField';
-import { SpaceNameField } from '../components/spaceForm/SpaceNameField';
+import { CurrencyField } from '../components/spaces/CurrencyField';
+import { SpaceNameField } from '../components/spaces/SpaceNameField';
+import { useCreateSpaceForm } from '../components/spaces/useCreateSpaceForm';
 import { FormScreen, Illustration, Text } from '../components/ui';
+import { SubmitButton } from '../components/ui/form';
 import { spacing } from '../config/theme';
-import { useCreateSpaceForm } from '../hooks/useCreateSpaceForm';
+import { AlreadySavedSheet } from '../modals/AlreadySavedSheet';
+import { DiscardGuard } from '../modals/DiscardGuard';
 
 export function CreateGroupScreen() {
   const { t } = useTranslation();

@@ -1,14 +1,16 @@
 import { SPACE_DEFAULTS } from '@hanjip/domain/schemas/spaceSchemas';
 import { useTranslation } from 'react-i18next';
 
-import { AlreadySavedSheet, DiscardGuard, SubmitButton } from '../components/form';
-import { CurrencyField } from '../components/spaceForm/CurrencyField';
-import { parseRentSchedule, RentScheduleFields } from '../components/spaceForm/RentScheduleFields';
-import { ResidentField } from '../components/spaceForm/ResidentField';
-import { SpaceNameField } from '../components/spaceForm/SpaceNameField';
-import { TimeZoneField } from '../components/spaceForm/TimeZoneField';
+import { CurrencyField } from '../components/spaces/CurrencyField';
+import { parseRentSchedule, RentScheduleFields } from '../components/spaces/RentScheduleFields';
+import { ResidentField } from '../components/spaces/ResidentField';
+import { SpaceNameField } from '../components/spaces/SpaceNameField';
+import { TimeZoneField } from '../components/spaces/TimeZoneField';
+import { useCreateSpaceForm } from '../components/spaces/useCreateSpaceForm';
 import { FormScreen } from '../components/ui';
-import { useCreateSpaceForm } from '../hooks/useCreateSpaceForm';
+import { SubmitButton } from '../components/ui/form';
+import { AlreadySavedSheet } from '../modals/AlreadySavedSheet';
+import { DiscardGuard } from '../modals/DiscardGuard';
 
 export function CreatePropertyScreen() {
   const { t } = useTranslation();

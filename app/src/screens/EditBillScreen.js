@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { BillForm } from '../components/bills/BillForm';
 import { StoppedBillState } from '../components/bills/StoppedBillState';
-import { FormLoader, useCloseScreen } from '../components/form';
 import { Banner, FormScreen } from '../components/ui';
-import { useHousehold } from '../hooks/useHousehold';
+import { FormLoader, useCloseScreen } from '../components/ui/form';
 import { useBillQuery, useUpdateBillMutation } from '../queries/bills';
-import { combineQueries } from '../queries/combineQueries';
 import { showSuccess } from '../services/feedback';
 
-function EditBillForm({ household, initialBill }) {
+function EditBillForm({ initialBill }) {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   // A refetch must not replace the version, or saving would overwrite another member's edit.
@@ -36,7 +34,6 @@ function EditBillForm({ household, initialBill }) {
     <BillForm
       key={bill.version}
       title={t('bills.edit')}
-      household={household}
       bill={bill}
       schema={updateBillSchema}
       banner={
@@ -53,13 +50,13 @@ function EditBillForm({ household, initialBill }) {
 export function EditBillScreen({ route }) {
   const { spaceId, billId } = route.params;
   const { t } = useTranslation();
-  const query = combineQueries(useHousehold(spaceId), useBillQuery(spaceId, billId));
+  const query = useBillQuery(spaceId, billId);
 
   return (
     <FormLoader title={t('bills.edit')} query={query}>
-      {([household, bill]) =>
+      {(bill) =>
         bill ? (
-          <EditBillForm household={household} initialBill={bill} />
+          <EditBillForm initialBill={bill} />
         ) : (
           <FormScreen title={t('bills.edit')}>
             <StoppedBillState />

@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExpenseForm } from '../components/expenses/ExpenseForm';
-import { FormLoader, useCloseScreen } from '../components/form';
 import { OutboxBanner } from '../components/outbox/OutboxBanner';
-import { useHousehold } from '../hooks/useHousehold';
+import { FormLoader, useCloseScreen } from '../components/ui/form';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useEditedOutboxEntry } from '../hooks/useOutboxEntries';
-import { combineQueries } from '../queries/combineQueries';
 import { useExpenseQuery } from '../queries/expenses';
 import { reportOutcome } from '../services/outboxFeedback';
 import { enqueueOperation } from '../stores/outboxStore';
@@ -20,12 +19,13 @@ function clearForeignAmounts(expense, currency) {
   return { ...expense, amountMinor: null, shares };
 }
 
-function EditExpenseForm({ household, initialExpense, entry }) {
+function EditExpenseForm({ initialExpense, entry }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const closeScreen = useCloseScreen();
   // The edit is based on the version that the form started from, whatever is fetched later.
   const [expense] = useState(initialExpense);
-  const { id: spaceId, currency } = household.space;
+  const { id: spaceId, currency } = space;
 
   async function saveExpense(request) {
     const target = entry ?? { resourceType: 'expense', id: expense.id, spaceId, stored: expense };
@@ -41,7 +41,6 @@ function EditExpenseForm({ household, initialExpense, entry }) {
   return (
     <ExpenseForm
       title={t('expenses.edit')}
-      household={household}
       expense={clearForeignAmounts(expense, currency)}
       schema={createExpenseSchema}
       identity={{ id: expense.id }}
@@ -55,13 +54,11 @@ export function EditExpenseScreen({ route }) {
   const { spaceId, expenseId } = route.params;
   const { t } = useTranslation();
   const entry = useEditedOutboxEntry(expenseId);
-  const query = combineQueries(useHousehold(spaceId), useExpenseQuery(spaceId, expenseId));
+  const query = useExpenseQuery(spaceId, expenseId);
 
   return (
     <FormLoader title={t('expenses.edit')} query={query}>
-      {([household, expense]) => (
-        <EditExpenseForm household={household} initialExpense={expense} entry={entry} />
-      )}
+      {(expense) => <EditExpenseForm initialExpense={expense} entry={entry} />}
     </FormLoader>
   );
 }

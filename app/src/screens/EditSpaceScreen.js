@@ -1,15 +1,53 @@
+import { updateSpaceSchema } from '@hanjip/domain/schemas/spaceSchemas';
 import { useTranslation } from 'react-i18next';
 
-import { FormLoader } from '../components/form';
-import { EditSpaceForm } from '../components/spaceSettings/EditSpaceForm';
-import { useSpaceQuery } from '../queries/spaces';
+import { CurrencyField } from '../components/spaces/CurrencyField';
+import { parseRentSchedule, RentScheduleFields } from '../components/spaces/RentScheduleFields';
+import { SpaceNameField } from '../components/spaces/SpaceNameField';
+import { TimeZoneField } from '../components/spaces/TimeZoneField';
+import { FormScreen } from '../components/ui';
+import { SubmitButton, useCloseScreen, useRequestForm } from '../components/ui/form';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
+import { DiscardGuard } from '../modals/DiscardGuard';
+import { useUpdateSpaceMutation } from '../queries/spaces';
+import { showSuccess } from '../services/feedback';
 
-export function EditSpaceScreen({ route }) {
+export function EditSpaceScreen() {
   const { t } = useTranslation();
-  const spaceQuery = useSpaceQuery(route.params.spaceId);
+  const { space } = useCurrentSpace();
+  const closeScreen = useCloseScreen();
+  const mutation = useUpdateSpaceMutation(space.id);
+  const isProperty = space.kind === 'property';
+
+  const form = useRequestForm({
+    defaultValues: {
+      name: space.name,
+      currency: space.currency,
+      timeZone: space.timeZone,
+      ...(isProperty && {
+        rentDay: String(space.rentDay),
+        reminderLeadDays: String(space.reminderLeadDays),
+      }),
+    },
+    schema: updateSpaceSchema,
+    buildRequest: (values, parser) => ({ ...values, ...(isProperty && parseRentSchedule(parser)) }),
+    async onSubmit(changes) {
+      await mutation.mutateAsync(changes);
+      showSuccess(t('common.saved'));
+      closeScreen();
+    },
+  });
+
   return (
-    <FormLoader title={t('spaceSettings.editDetails')} query={spaceQuery}>
-      {(space) => <EditSpaceForm space={space} />}
-    </FormLoader>
+    <FormScreen
+      title={t('spaceSettings.editDetails')}
+      footer={<SubmitButton form={form} label={t('common.save')} />}
+    >
+      <SpaceNameField form={form} kind={space.kind} />
+      <CurrencyField form={form} isLocked={space.isCurrencyLocked} />
+      {isProperty && <RentScheduleFields form={form} />}
+      <TimeZoneField form={form} />
+      <DiscardGuard form={form} />
+    </FormScreen>
   );
 }

@@ -1,28 +1,27 @@
 import { canChangeExpense } from '@hanjip/domain/ledgerPermissions';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ExpenseActions } from '../components/expenses/ExpenseActions';
 import { ExpenseSummary } from '../components/expenses/ExpenseSummary';
 import { ExpenseVersions } from '../components/expenses/ExpenseVersions';
-import { EntryHeadline } from '../components/outbox/EntryHeadline';
+import { EntryOverview } from '../components/outbox/EntryOverview';
 import { OutboxActions } from '../components/outbox/OutboxActions';
 import { OutboxBanner } from '../components/outbox/OutboxBanner';
 import { DetailSkeleton } from '../components/skeletons';
+import { CurrentSpaceProvider } from '../components/spaces/CurrentSpaceProvider';
 import { Banner, Button, IconButton, QueryState, Screen, Text } from '../components/ui';
-import { useHousehold } from '../hooks/useHousehold';
-import { combineQueries } from '../queries/combineQueries';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useExpenseQuery, useRestoreExpenseMutation } from '../queries/expenses';
 import { isConflict } from '../utils/outboxEntries';
 
-function PendingExpense({ expense, household }) {
+function PendingExpense({ expense }) {
   const { stored, status, operation } = expense.outboxEntry;
   const hasTwoVersions = status === 'rejected' && stored && operation.type === 'save';
 
   function renderExpense() {
-    if (!household) return <EntryHeadline {...expense} />;
-    if (hasTwoVersions)
-      return <ExpenseVersions household={household} own={expense} stored={stored} />;
-    return <ExpenseSummary expense={expense} household={household} />;
+    if (hasTwoVersions) return <ExpenseVersions own={expense} stored={stored} />;
+    return <ExpenseSummary expense={expense} />;
   }
 
   return (
@@ -33,8 +32,9 @@ function PendingExpense({ expense, household }) {
   );
 }
 
-function StoredExpense({ expense, household }) {
+function StoredExpense({ expense }) {
   const { t } = useTranslation();
+  const { ownMember } = useCurrentSpace();
   return (
     <>
       {expense.deletedAt && (
@@ -45,8 +45,8 @@ function StoredExpense({ expense, household }) {
           message={t('expenses.deletedMessage')}
         />
       )}
-      <ExpenseSummary expense={expense} household={household} />
-      {!canChangeExpense(household.ownMember, expense) && (
+      <ExpenseSummary expense={expense} />
+      {!canChangeExpense(ownMember, expense) && (
         <Text variant="caption" color="textSecondary" align="center">
           {t('expenses.whoCanChange')}
         </Text>
@@ -55,22 +55,19 @@ function StoredExpense({ expense, household }) {
   );
 }
 
-export function ExpenseDetailScreen({ navigation, route }) {
-  const { spaceId, expenseId } = route.params;
+function ExpenseDetail({ spaceId, expenseId, query }) {
   const { t } = useTranslation();
-  const householdQuery = useHousehold(spaceId);
-  const expenseQuery = useExpenseQuery(spaceId, expenseId);
+  const navigation = useNavigation();
+  const currentSpace = useCurrentSpace();
   const restoreMutation = useRestoreExpenseMutation(spaceId);
-  const query = combineQueries(householdQuery, expenseQuery);
-  const household = householdQuery.data;
-  const expense = expenseQuery.data;
+  const expense = query.data;
   const openForm = () => navigation.navigate('EditExpense', { spaceId, expenseId });
   const restoreExpense = () => restoreMutation.mutate(expenseId);
 
   const entry = expense?.outboxEntry;
   if (entry) {
     // In a conflict, the footer holds the choice between the versions instead of Edit.
-    const hasEditInHeader = household && isConflict(entry) && entry.operation.type === 'save';
+    const hasEditInHeader = currentSpace && isConflict(entry) && entry.operation.type === 'save';
     return (
       <Screen
         title={t('expenses.detailTitle')}
@@ -80,20 +77,14 @@ export function ExpenseDetailScreen({ navigation, route }) {
             <IconButton icon="pencil-outline" label={t('expenses.edit')} onPress={openForm} />
           )
         }
-        footer={
-          <OutboxActions
-            entry={entry}
-            editLabel={t('expenses.edit')}
-            onEdit={household && openForm}
-          />
-        }
+        footer={<OutboxActions entry={entry} editLabel={t('expenses.edit')} onEdit={openForm} />}
       >
-        <PendingExpense expense={expense} household={household} />
+        <PendingExpense expense={expense} />
       </Screen>
     );
   }
 
-  const canChange = Boolean(query.data) && canChangeExpense(household.ownMember, expense);
+  const canChange = Boolean(query.data) && canChangeExpense(currentSpace.ownMember, expense);
   return (
     <Screen
       title={t('expenses.detailTitle')}
@@ -104,7 +95,7 @@ export function ExpenseDetailScreen({ navigation, route }) {
         !expense.deletedAt && (
           <ExpenseActions
             expense={expense}
-            space={household.space}
+            space={currentSpace.space}
             onEdit={openForm}
             onRestore={restoreExpense}
           />
@@ -123,8 +114,25 @@ export function ExpenseDetailScreen({ navigation, route }) {
       }
     >
       <QueryState query={query} skeleton={<DetailSkeleton />}>
-        {() => <StoredExpense expense={expense} household={household} />}
+        {() => <StoredExpense expense={expense} />}
       </QueryState>
     </Screen>
+  );
+}
+
+export function ExpenseDetailScreen({ route }) {
+  const { spaceId, expenseId } = route.params;
+  const { t } = useTranslation();
+  const query = useExpenseQuery(spaceId, expenseId);
+  const entry = query.data?.outboxEntry;
+  const title = t('expenses.detailTitle');
+
+  return (
+    <CurrentSpaceProvider
+      spaceId={spaceId}
+      fallback={entry && <EntryOverview screenTitle={title} entry={entry} resource={query.data} />}
+    >
+      <ExpenseDetail spaceId={spaceId} expenseId={expenseId} query={query} />
+    </CurrentSpaceProvider>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getCategoryOptions } from '../components/expenses/expenseCategories';
 import { ExpenseRow } from '../components/expenses/ExpenseRow';
 import { ListSkeleton } from '../components/skeletons';
 import {
@@ -16,11 +17,10 @@ import {
   Screen,
   TextField,
 } from '../components/ui';
-import { getCategoryOptions } from '../config/expenseCategories';
 import { spacing } from '../config/theme';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useDateLabel } from '../hooks/useDateLabel';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
-import { useHousehold } from '../hooks/useHousehold';
 import { useOutboxEntries } from '../hooks/useOutboxEntries';
 import { useExpenseSearchQuery } from '../queries/expenses';
 import { toPendingResource } from '../utils/pendingLedger';
@@ -28,10 +28,11 @@ import { toPendingResource } from '../utils/pendingLedger';
 const SEARCH_DELAY_MS = 250;
 const ALL_CATEGORIES = 'all';
 
-function SearchResults({ household, results, query }) {
+function SearchResults({ results, query }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const getDateLabel = useDateLabel();
-  const entries = useOutboxEntries(household.space.id);
+  const entries = useOutboxEntries(space.id);
   const expenses = results.items.map((expense) => {
     const entry = entries.find(({ id }) => id === expense.id);
     return entry ? toPendingResource(entry) : expense;
@@ -40,16 +41,14 @@ function SearchResults({ household, results, query }) {
     <List
       query={query}
       items={expenses}
-      renderItem={(expense) => <ExpenseRow expense={expense} household={household} />}
+      renderItem={(expense) => <ExpenseRow expense={expense} />}
       getSectionTitle={(expense) => getDateLabel(expense.expenseDate)}
       header={
         results.expenseCount > 0 && (
           <RowGroup>
             <DetailRow
               label={t('expenses.resultCount', { count: results.expenseCount })}
-              value={
-                <Amount amountMinor={results.totalMinor} currency={household.space.currency} />
-              }
+              value={<Amount amountMinor={results.totalMinor} currency={space.currency} />}
             />
           </RowGroup>
         )
@@ -72,14 +71,14 @@ export function ExpenseSearchScreen({ route }) {
   const [searchText, setSearchText] = useState('');
   const [category, setCategory] = useState(ALL_CATEGORIES);
   const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
-  const householdQuery = useHousehold(spaceId);
+  const { space } = useCurrentSpace();
   const searchQuery = useExpenseSearchQuery(spaceId, {
     search: search || undefined,
     category: category === ALL_CATEGORIES ? undefined : category,
   });
 
   return (
-    <Screen title={t('expenses.search')} subtitle={householdQuery.data?.space.name}>
+    <Screen title={t('expenses.search')} subtitle={space.name}>
       <View style={styles.filters}>
         <TextField
           label={t('expenses.search')}
@@ -104,13 +103,8 @@ export function ExpenseSearchScreen({ route }) {
           onChange={setCategory}
         />
       </View>
-      <QueryState
-        queries={[householdQuery, searchQuery]}
-        skeleton={<ListSkeleton leading="tile" />}
-      >
-        {([household, results]) => (
-          <SearchResults household={household} results={results} query={searchQuery} />
-        )}
+      <QueryState query={searchQuery} skeleton={<ListSkeleton leading="tile" />}>
+        {(results) => <SearchResults results={results} query={searchQuery} />}
       </QueryState>
     </Screen>
   );

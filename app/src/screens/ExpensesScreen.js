@@ -7,9 +7,9 @@ import { ExpenseRow } from '../components/expenses/ExpenseRow';
 import { MonthSummary } from '../components/expenses/MonthSummary';
 import { ListSkeleton } from '../components/skeletons';
 import { EmptyState, List, QueryState, Screen } from '../components/ui';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useDateLabel } from '../hooks/useDateLabel';
 import { useFormatters } from '../hooks/useFormatters';
-import { useHousehold } from '../hooks/useHousehold';
 import { useOutboxEntries } from '../hooks/useOutboxEntries';
 import { useExpensesQuery } from '../queries/expenses';
 import { getDeviceDate } from '../utils/deviceDate';
@@ -21,7 +21,7 @@ export function ExpensesScreen({ navigation, route }) {
   const { formatMonth } = useFormatters();
   const getDateLabel = useDateLabel();
   const [period, setPeriod] = useState(() => getPeriod(getDeviceDate()));
-  const household = useHousehold(spaceId).data;
+  const { space, ownMember } = useCurrentSpace();
   const expensesQuery = useExpensesQuery(spaceId, period);
   const entries = useOutboxEntries(spaceId);
   const month = expensesQuery.data;
@@ -29,9 +29,7 @@ export function ExpensesScreen({ navigation, route }) {
     () => mergePendingExpenses(month?.items ?? [], entries, period),
     [month, entries, period],
   );
-  if (!household) return null;
 
-  const { space, ownMember } = household;
   const terms = listPendingTerms(entries, {
     currency: space.currency,
     readAt: expensesQuery.dataUpdatedAt,
@@ -51,7 +49,7 @@ export function ExpensesScreen({ navigation, route }) {
       <List
         query={expensesQuery}
         items={expenses}
-        renderItem={(expense) => <ExpenseRow expense={expense} household={household} />}
+        renderItem={(expense) => <ExpenseRow expense={expense} />}
         getSectionTitle={(expense) =>
           expense.isPinned ? t('expenses.notSynced') : getDateLabel(expense.expenseDate)
         }

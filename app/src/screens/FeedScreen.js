@@ -1,22 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AnnouncementCard } from '../components/feed/AnnouncementCard';
-import { FeedSkeleton } from '../components/feed/FeedSkeleton';
+import { AnnouncementCard } from '../components/announcements/AnnouncementCard';
+import { DeleteAnnouncementSheet } from '../components/announcements/DeleteAnnouncementSheet';
+import { FeedSkeleton } from '../components/announcements/FeedSkeleton';
 import { EmptyState, FloatingButton, List, QueryState, Screen } from '../components/ui';
-import { useHousehold } from '../hooks/useHousehold';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { ActionSheet } from '../modals/ActionSheet';
-import { DeleteAnnouncementSheet } from '../modals/DeleteAnnouncementSheet';
 import { useAnnouncementsQuery } from '../queries/announcements';
 
 export function FeedScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { spaceId } = route.params;
-  const householdQuery = useHousehold(spaceId);
+  const { ownMember } = useCurrentSpace();
   const announcementsQuery = useAnnouncementsQuery(spaceId);
   const [menuAnnouncement, setMenuAnnouncement] = useState(null);
   const [deletionId, setDeletionId] = useState(null);
-  const isManager = householdQuery.data?.ownMember.isManager;
+  const isManager = ownMember.isManager;
 
   function openForm(announcement) {
     navigation.navigate('AnnouncementForm', { spaceId, announcement });
@@ -35,8 +35,8 @@ export function FeedScreen({ navigation, route }) {
         )
       }
     >
-      <QueryState queries={[householdQuery, announcementsQuery]} skeleton={<FeedSkeleton />}>
-        {([household, { items }]) => (
+      <QueryState query={announcementsQuery} skeleton={<FeedSkeleton />}>
+        {({ items }) => (
           <List
             items={items}
             query={announcementsQuery}
@@ -44,7 +44,6 @@ export function FeedScreen({ navigation, route }) {
             renderItem={(announcement) => (
               <AnnouncementCard
                 announcement={announcement}
-                household={household}
                 isLatest={announcement.id === items[0].id}
                 onOpenMenu={() => setMenuAnnouncement(announcement)}
               />

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DashboardView } from '../components/dashboard/DashboardView';
+import { DashboardView } from '../components/home/DashboardView';
 import { HomeEmptyState } from '../components/home/HomeEmptyState';
 import { HomeHeader } from '../components/home/HomeHeader';
 import { HomeSkeleton } from '../components/home/HomeSkeleton';
 import { HomeView } from '../components/home/HomeView';
+import { useSpaceEntryActions } from '../components/home/useSpaceEntryActions';
 import { FloatingButton, QueryState, Screen, SegmentedControl } from '../components/ui';
 import { spacing } from '../config/theme';
-import { useSpaceEntryActions } from '../hooks/useSpaceEntryActions';
 import { ActionSheet } from '../modals/ActionSheet';
 import { useHomeQuery } from '../queries/home';
 

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { FileStep } from '../components/import/FileStep';
-import { PeopleStep } from '../components/import/PeopleStep';
-import { PreviewStep } from '../components/import/PreviewStep';
-import { ResultStep } from '../components/import/ResultStep';
-import { DetailSkeleton } from '../components/skeletons';
-import { EmptyState, QueryState, Screen } from '../components/ui';
-import { useHousehold } from '../hooks/useHousehold';
-import { useImportFlow } from '../hooks/useImportFlow';
+import { FileStep } from '../components/imports/FileStep';
+import { PeopleStep } from '../components/imports/PeopleStep';
+import { PreviewStep } from '../components/imports/PreviewStep';
+import { ResultStep } from '../components/imports/ResultStep';
+import { useImportFlow } from '../components/imports/useImportFlow';
+import { EmptyState, Screen } from '../components/ui';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 
 const STEP_COMPONENTS = {
   file: FileStep,
@@ -16,28 +15,25 @@ const STEP_COMPONENTS = {
   result: ResultStep,
 };
 
-function ImportSteps({ household }) {
-  const flow = useImportFlow(household.space);
+function ImportSteps() {
+  const { space } = useCurrentSpace();
+  const flow = useImportFlow(space);
   const Step = STEP_COMPONENTS[flow.step];
-  return <Step household={household} flow={flow} />;
+  return <Step flow={flow} />;
 }
 
-export function ImportScreen({ route }) {
+export function ImportScreen() {
   const { t } = useTranslation();
-  const query = useHousehold(route.params.spaceId);
-  if (query.data?.ownMember.isManager) return <ImportSteps household={query.data} />;
+  const { space, ownMember } = useCurrentSpace();
+  if (ownMember.isManager) return <ImportSteps />;
 
   return (
     <Screen title={t('import.title')} isScrollable>
-      <QueryState query={query} skeleton={<DetailSkeleton />}>
-        {({ space }) => (
-          <EmptyState
-            illustration="expenses"
-            title={t('import.managerOnlyTitle')}
-            message={t('import.managerOnlyMessage', { spaceName: space.name })}
-          />
-        )}
-      </QueryState>
+      <EmptyState
+        illustration="expenses"
+        title={t('import.managerOnlyTitle')}
+        message={t('import.managerOnlyMessage', { spaceName: space.name })}
+      />
     </Screen>
   );
 }

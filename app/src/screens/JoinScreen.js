@@ -1,4 +1,4 @@
-import { JoinForm } from '../components/join/JoinForm';
+import { JoinForm } from '../components/invites/JoinForm';
 
 export function JoinScreen({ route }) {
   const linkedCode = route.params?.inviteCode ?? '';

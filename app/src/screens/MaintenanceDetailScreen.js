@@ -3,25 +3,25 @@ import { useTranslation } from 'react-i18next';
 
 import { MaintenanceHistory } from '../components/maintenance/MaintenanceHistory';
 import { MaintenanceSummary } from '../components/maintenance/MaintenanceSummary';
+import { MaintenanceUpdateSheet } from '../components/maintenance/MaintenanceUpdateSheet';
 import { DetailSkeleton } from '../components/skeletons';
 import { Button, QueryState, Screen, SectionHeader } from '../components/ui';
-import { useHousehold } from '../hooks/useHousehold';
-import { MaintenanceUpdateSheet } from '../modals/MaintenanceUpdateSheet';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useMaintenanceRequestQuery } from '../queries/maintenance';
 
 export function MaintenanceDetailScreen({ route }) {
   const { t } = useTranslation();
   const { spaceId, requestId } = route.params;
-  const householdQuery = useHousehold(spaceId);
+  const { ownMember, space } = useCurrentSpace();
   const requestQuery = useMaintenanceRequestQuery(spaceId, requestId);
   const [isUpdating, setIsUpdating] = useState(false);
-  const canUpdate = Boolean(requestQuery.data && householdQuery.data?.ownMember.isManager);
+  const canUpdate = Boolean(requestQuery.data && ownMember.isManager);
 
   return (
     <Screen
       isScrollable
       title={t('maintenance.detailTitle')}
-      subtitle={householdQuery.data?.space.name}
+      subtitle={space.name}
       onRefresh={requestQuery.refetch}
       footer={
         canUpdate && (
@@ -33,12 +33,12 @@ export function MaintenanceDetailScreen({ route }) {
         )
       }
     >
-      <QueryState queries={[householdQuery, requestQuery]} skeleton={<DetailSkeleton />}>
-        {([household, request]) => (
+      <QueryState query={requestQuery} skeleton={<DetailSkeleton />}>
+        {(request) => (
           <>
-            <MaintenanceSummary request={request} household={household} />
+            <MaintenanceSummary request={request} />
             <SectionHeader title={t('maintenance.history')} />
-            <MaintenanceHistory request={request} household={household} />
+            <MaintenanceHistory request={request} />
           </>
         )}
       </QueryState>

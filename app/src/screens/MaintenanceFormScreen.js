@@ -7,17 +7,17 @@ import { StackActions } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MaintenancePhotosField } from '../components/maintenance/MaintenancePhotosField';
+import { Banner, FormScreen, ProgressBar } from '../components/ui';
 import {
-  AlreadySavedSheet,
-  DiscardGuard,
   FormField,
   FormTextField,
   SubmitButton,
   useCloseScreen,
   useRequestForm,
-} from '../components/form';
-import { MaintenancePhotosField } from '../components/maintenance/MaintenancePhotosField';
-import { Banner, FormScreen, ProgressBar } from '../components/ui';
+} from '../components/ui/form';
+import { AlreadySavedSheet } from '../modals/AlreadySavedSheet';
+import { DiscardGuard } from '../modals/DiscardGuard';
 import { useCreateMaintenanceRequestMutation } from '../queries/maintenance';
 import { showSuccess } from '../services/feedback';
 

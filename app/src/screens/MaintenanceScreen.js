@@ -7,7 +7,7 @@ import { MaintenanceRow } from '../components/maintenance/MaintenanceRow';
 import { ListSkeleton } from '../components/skeletons';
 import { ChipGroup, EmptyState, FloatingButton, List, QueryState, Screen } from '../components/ui';
 import { spacing } from '../config/theme';
-import { useHousehold } from '../hooks/useHousehold';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useMaintenanceRequestsQuery } from '../queries/maintenance';
 
 function NoRequests({ isFiltered, isManager, onClearFilter }) {
@@ -35,9 +35,9 @@ export function MaintenanceScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { spaceId } = route.params;
   const [status, setStatus] = useState(null);
-  const householdQuery = useHousehold(spaceId);
+  const { ownMember, space } = useCurrentSpace();
   const requestsQuery = useMaintenanceRequestsQuery(spaceId, status);
-  const isTenant = householdQuery.data?.ownMember.role === 'tenant';
+  const isTenant = ownMember.role === 'tenant';
   const filterOptions = [
     { value: null, label: t('maintenance.all') },
     ...MAINTENANCE_STATUSES.map((value) => ({ value, label: t(`maintenance.status.${value}`) })),
@@ -46,7 +46,7 @@ export function MaintenanceScreen({ navigation, route }) {
   return (
     <Screen
       title={t('maintenance.title')}
-      subtitle={householdQuery.data?.space.name}
+      subtitle={space.name}
       floatingButton={
         isTenant && (
           <FloatingButton
@@ -65,11 +65,8 @@ export function MaintenanceScreen({ navigation, route }) {
           onChange={setStatus}
         />
       </View>
-      <QueryState
-        queries={[householdQuery, requestsQuery]}
-        skeleton={<ListSkeleton rowCount={5} leading="tile" />}
-      >
-        {([household, { items }]) => (
+      <QueryState query={requestsQuery} skeleton={<ListSkeleton rowCount={5} leading="tile" />}>
+        {({ items }) => (
           <List
             key={status}
             items={items}
@@ -77,7 +74,6 @@ export function MaintenanceScreen({ navigation, route }) {
             renderItem={(request) => (
               <MaintenanceRow
                 request={request}
-                household={household}
                 onPress={() =>
                   navigation.navigate('MaintenanceDetail', { spaceId, requestId: request.id })
                 }
@@ -86,7 +82,7 @@ export function MaintenanceScreen({ navigation, route }) {
             empty={
               <NoRequests
                 isFiltered={status !== null}
-                isManager={household.ownMember.isManager}
+                isManager={ownMember.isManager}
                 onClearFilter={() => setStatus(null)}
               />
             }

@@ -1,32 +1,32 @@
 import { useTranslation } from 'react-i18next';
 
-import { HeldDepositCard } from '../components/moveOut/HeldDepositCard';
-import { HousemateBalanceCard } from '../components/moveOut/HousemateBalanceCard';
-import { MoveOutSummary } from '../components/moveOut/MoveOutSummary';
-import { RecurringBillsNotice } from '../components/moveOut/RecurringBillsNotice';
-import { UnpaidRentCard } from '../components/moveOut/UnpaidRentCard';
+import { HeldDepositCard } from '../components/deposits/HeldDepositCard';
+import { HousemateBalanceCard } from '../components/deposits/HousemateBalanceCard';
+import { MoveOutSummary } from '../components/deposits/MoveOutSummary';
+import { RecurringBillsNotice } from '../components/deposits/RecurringBillsNotice';
+import { UnpaidRentCard } from '../components/deposits/UnpaidRentCard';
 import { ListSkeleton } from '../components/skeletons';
 import { QueryState, Screen } from '../components/ui';
-import { useHousehold } from '../hooks/useHousehold';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useMoveOutQuery } from '../queries/moveOut';
 
 export function MoveOutScreen({ route }) {
   const { t } = useTranslation();
   const { spaceId, memberId } = route.params;
-  const householdQuery = useHousehold(spaceId);
+  const { getMemberName } = useCurrentSpace();
   const statementQuery = useMoveOutQuery(spaceId, memberId);
 
   return (
     <Screen
       title={t('moveOut.title')}
-      subtitle={householdQuery.data?.getMemberName(memberId)}
+      subtitle={getMemberName(memberId)}
       isScrollable
       onRefresh={statementQuery.refetch}
     >
-      <QueryState queries={[householdQuery, statementQuery]} skeleton={<ListSkeleton hasSummary />}>
-        {([household, statement]) => (
+      <QueryState query={statementQuery} skeleton={<ListSkeleton hasSummary />}>
+        {(statement) => (
           <>
-            <MoveOutSummary statement={statement} household={household} />
+            <MoveOutSummary statement={statement} />
             {statement.endDate && (
               <RecurringBillsNotice
                 spaceId={spaceId}
@@ -34,9 +34,9 @@ export function MoveOutScreen({ route }) {
                 endDate={statement.endDate}
               />
             )}
-            <UnpaidRentCard statement={statement} household={household} />
-            <HeldDepositCard statement={statement} household={household} />
-            <HousemateBalanceCard statement={statement} household={household} />
+            <UnpaidRentCard statement={statement} />
+            <HeldDepositCard statement={statement} />
+            <HousemateBalanceCard statement={statement} />
           </>
         )}
       </QueryState>

@@ -1,49 +1,52 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCloseScreen } from '../components/form';
-import { EntryHeadline } from '../components/outbox/EntryHeadline';
-import { OutboxActions } from '../components/outbox/OutboxActions';
-import { OutboxBanner } from '../components/outbox/OutboxBanner';
+import { EntryOverview } from '../components/outbox/EntryOverview';
+import { getSettlementLabel } from '../components/settlements/settlementLabels';
+import { CurrentSpaceProvider } from '../components/spaces/CurrentSpaceProvider';
 import { Screen } from '../components/ui';
-import { useHousehold } from '../hooks/useHousehold';
+import { useCloseScreen } from '../components/ui/form';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useOutboxEntry } from '../hooks/useOutboxEntries';
-import { getSettlementLabel } from '../utils/payments';
+
+function EditablePayment({ entry, onEdit }) {
+  const { t } = useTranslation();
+  const currentSpace = useCurrentSpace();
+  const payment = entry.operation.request;
+  return (
+    <EntryOverview
+      screenTitle={t('outbox.paymentTitle')}
+      subtitle={currentSpace.space.name}
+      entry={entry}
+      resource={{ ...payment, title: getSettlementLabel(t, currentSpace, payment) }}
+      editLabel={t('outbox.editPayment')}
+      onEdit={onEdit}
+    />
+  );
+}
 
 /** A payment that is still in the outbox. The screen closes when it leaves. */
 export function PendingPaymentScreen({ navigation, route }) {
   const { spaceId, entryId } = route.params;
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const household = useHousehold(spaceId).data;
   const entry = useOutboxEntry(entryId);
+  const title = t('outbox.paymentTitle');
 
   useEffect(() => {
     if (!entry) closeScreen();
   }, [entry, closeScreen]);
-  if (!entry) return <Screen title={t('outbox.paymentTitle')} />;
+  if (!entry) return <Screen title={title} />;
 
-  const payment = entry.operation.request;
   const openForm = () => navigation.navigate('RecordPayment', { spaceId, entryId });
   return (
-    <Screen
-      title={t('outbox.paymentTitle')}
-      subtitle={household?.space.name}
-      isScrollable
-      footer={
-        <OutboxActions
-          entry={entry}
-          editLabel={t('outbox.editPayment')}
-          onEdit={household && openForm}
-        />
+    <CurrentSpaceProvider
+      spaceId={spaceId}
+      fallback={
+        <EntryOverview screenTitle={title} entry={entry} resource={entry.operation.request} />
       }
     >
-      <OutboxBanner entry={entry} />
-      <EntryHeadline
-        title={household ? getSettlementLabel(t, household, payment) : t('outbox.paymentTitle')}
-        amountMinor={payment.amountMinor}
-        currency={payment.currency}
-      />
-    </Screen>
+      <EditablePayment entry={entry} onEdit={openForm} />
+    </CurrentSpaceProvider>
   );
 }

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormLoader } from '../components/form';
 import { PaymentForm } from '../components/settlements/PaymentForm';
-import { useHousehold } from '../hooks/useHousehold';
+import { FormLoader } from '../components/ui/form';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useEditedOutboxEntry } from '../hooks/useOutboxEntries';
 import { useBalancesQuery } from '../queries/balances';
 
@@ -24,25 +24,22 @@ function getEntryPrefill({ operation: { request }, error }, currency) {
 export function RecordPaymentScreen({ route }) {
   const { spaceId, entryId, ...prefill } = route.params;
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const entry = useEditedOutboxEntry(entryId);
-  const householdQuery = useHousehold(spaceId);
   const balancesQuery = useBalancesQuery(spaceId, { excludedEntryId: entryId });
   // Balances only improve the form, so it opens without them offline or after a failed read.
   const { isLoading, failureCount } = balancesQuery;
-  const [isReady, setIsReady] = useState(false);
-  if (!isReady && (!isLoading || failureCount > 0)) setIsReady(true);
-  const query = isReady ? householdQuery : balancesQuery;
+  const canOpen = !isLoading || failureCount > 0;
+  const [isReady, setIsReady] = useState(canOpen);
+  if (canOpen && !isReady) setIsReady(true);
+  if (!canOpen && !isReady)
+    return <FormLoader title={t('payments.record')} query={balancesQuery} />;
 
   return (
-    <FormLoader title={t('payments.record')} query={query}>
-      {(household) => (
-        <PaymentForm
-          household={household}
-          balances={balancesQuery.data}
-          prefill={entry ? getEntryPrefill(entry, household.space.currency) : prefill}
-          entry={entry}
-        />
-      )}
-    </FormLoader>
+    <PaymentForm
+      balances={balancesQuery.data}
+      prefill={entry ? getEntryPrefill(entry, space.currency) : prefill}
+      entry={entry}
+    />
   );
 }

@@ -1,26 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
-import { BankDetailsForm } from '../components/bankDetails/BankDetailsForm';
-import { FormLoader } from '../components/form';
-import { useSetRentAccountMutation, useSpaceQuery } from '../queries/spaces';
+import { BankDetailsForm } from '../components/settlements/BankDetailsForm';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
+import { useSetRentAccountMutation } from '../queries/spaces';
 
-export function RentAccountScreen({ route }) {
+export function RentAccountScreen() {
   const { t } = useTranslation();
-  const { spaceId } = route.params;
-  const spaceQuery = useSpaceQuery(spaceId);
-  const mutation = useSetRentAccountMutation(spaceId);
-  const title = t('spaceSettings.rentAccount');
+  const { space } = useCurrentSpace();
+  const mutation = useSetRentAccountMutation(space.id);
 
   return (
-    <FormLoader title={title} query={spaceQuery}>
-      {({ bankDetails }) => (
-        <BankDetailsForm
-          title={title}
-          visibilityMessage={t('spaceSettings.rentAccountIntro')}
-          bankDetails={bankDetails}
-          mutation={mutation}
-        />
-      )}
-    </FormLoader>
+    <BankDetailsForm
+      title={t('spaceSettings.rentAccount')}
+      visibilityMessage={t('spaceSettings.rentAccountIntro')}
+      bankDetails={space.bankDetails}
+      mutation={mutation}
+    />
   );
 }

@@ -1,21 +1,20 @@
 import { ManagerRentView } from '../components/rent/ManagerRentView';
 import { TenantRentView } from '../components/rent/TenantRentView';
 import { Screen } from '../components/ui';
-import { useHousehold } from '../hooks/useHousehold';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 
 export function RentScreen({ navigation, route }) {
-  const { data: household } = useHousehold(route.params.spaceId);
+  const { ownMember } = useCurrentSpace();
 
   return (
     <Screen isTab>
-      {household.ownMember.isManager ? (
+      {ownMember.isManager ? (
         <ManagerRentView
-          household={household}
           selectedPeriod={route.params.period}
           onSelectPeriod={(period) => navigation.setParams({ period })}
         />
       ) : (
-        <TenantRentView household={household} />
+        <TenantRentView />
       )}
     </Screen>
   );

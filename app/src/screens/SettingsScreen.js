@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DisplayNameSheet } from '../components/account/DisplayNameSheet';
 import { LanguageGrid } from '../components/account/LanguageGrid';
 import { NotificationSettings } from '../components/account/NotificationSettings';
 import { SignOutRow } from '../components/account/SignOutRow';
@@ -16,7 +17,6 @@ import {
   SegmentedControl,
 } from '../components/ui';
 import { useFormatters } from '../hooks/useFormatters';
-import { DisplayNameSheet } from '../modals/DisplayNameSheet';
 import { useOptimisticProfile, useUpdateProfileMutation } from '../queries/profile';
 import { pickAccountLanguage } from '../services/language';
 import { saveThemePreference, THEME_PREFERENCES, useThemeStore } from '../stores/themeStore';

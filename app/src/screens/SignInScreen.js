@@ -2,10 +2,10 @@ import { requestCodeSchema } from '@hanjip/domain/schemas/authSchemas';
 import { useTranslation } from 'react-i18next';
 
 import { StepIntro } from '../components/account/StepIntro';
-import { submitForm, useRequestForm } from '../components/form';
-import { FormTextField } from '../components/form/FormTextField';
-import { SubmitButton } from '../components/form/SubmitButton';
 import { Banner, FormScreen } from '../components/ui';
+import { submitForm, useRequestForm } from '../components/ui/form';
+import { FormTextField } from '../components/ui/form/FormTextField';
+import { SubmitButton } from '../components/ui/form/SubmitButton';
 import { useRequestCodeMutation } from '../queries/auth';
 import { getErrorMessage } from '../services/apiErrors';
 

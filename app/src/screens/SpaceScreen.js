@@ -1,26 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListSkeleton } from '../components/skeletons';
-import { SpaceActions } from '../components/space/SpaceActions';
-import { QueryState, Screen } from '../components/ui';
-import { useHousehold } from '../hooks/useHousehold';
+import { SpaceActions } from '../components/spaces/SpaceActions';
+import { Screen } from '../components/ui';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { SpaceTabs } from '../navigation/SpaceTabs';
 
-export function SpaceScreen({ route }) {
+export function SpaceScreen() {
   const { t } = useTranslation();
-  const householdQuery = useHousehold(route.params.spaceId);
-  const space = householdQuery.data?.space;
+  const { space } = useCurrentSpace();
 
   return (
     <Screen
-      title={space?.name}
-      subtitle={space && t('space.memberCount', { count: space.memberCount })}
-      actions={space && <SpaceActions space={space} />}
-      hasTabBar={Boolean(space)}
+      title={space.name}
+      subtitle={t('space.memberCount', { count: space.memberCount })}
+      actions={<SpaceActions space={space} />}
+      hasTabBar
     >
-      <QueryState query={householdQuery} skeleton={<ListSkeleton hasSummary />}>
-        {() => <SpaceTabs key={space.id} space={space} />}
-      </QueryState>
+      <SpaceTabs space={space} />
     </Screen>
   );
 }

@@ -2,39 +2,35 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LeaveSpaceRow } from '../components/members/LeaveSpaceRow';
-import { DetailSkeleton } from '../components/skeletons';
-import { DeleteSpaceRow } from '../components/spaceSettings/DeleteSpaceRow';
-import { ManagementSection } from '../components/spaceSettings/ManagementSection';
-import { RentAccountSection } from '../components/spaceSettings/RentAccountSection';
-import { SpaceDetails } from '../components/spaceSettings/SpaceDetails';
-import { QueryState, RowGroup, Screen } from '../components/ui';
+import { DeleteSpaceRow } from '../components/spaces/DeleteSpaceRow';
+import { ManagementSection } from '../components/spaces/ManagementSection';
+import { RentAccountSection } from '../components/spaces/RentAccountSection';
+import { SpaceDetails } from '../components/spaces/SpaceDetails';
+import { RowGroup, Screen } from '../components/ui';
 import { spacing } from '../config/theme';
-import { useHousehold } from '../hooks/useHousehold';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
+import { invalidateForEvent } from '../services/invalidation';
 
-export function SpaceSettingsScreen({ route }) {
+export function SpaceSettingsScreen() {
   const { t } = useTranslation();
-  const householdQuery = useHousehold(route.params.spaceId);
+  const { space, ownMember } = useCurrentSpace();
 
   return (
     <Screen
       title={t('spaceSettings.title')}
-      subtitle={householdQuery.data?.space.name}
+      subtitle={space.name}
       isScrollable
-      onRefresh={householdQuery.refetch}
+      onRefresh={() => invalidateForEvent({ type: 'space.changed', spaceId: space.id })}
     >
-      <QueryState query={householdQuery} skeleton={<DetailSkeleton />}>
-        {(household) => (
-          <>
-            <SpaceDetails space={household.space} />
-            {household.space.kind === 'property' && <RentAccountSection space={household.space} />}
-            <ManagementSection household={household} />
-            <RowGroup style={styles.destructiveRows}>
-              <LeaveSpaceRow household={household} />
-              {household.ownMember.isManager && <DeleteSpaceRow household={household} />}
-            </RowGroup>
-          </>
-        )}
-      </QueryState>
+      <>
+        <SpaceDetails space={space} />
+        {space.kind === 'property' && <RentAccountSection space={space} />}
+        <ManagementSection />
+        <RowGroup style={styles.destructiveRows}>
+          <LeaveSpaceRow />
+          {ownMember.isManager && <DeleteSpaceRow />}
+        </RowGroup>
+      </>
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormLoader } from '../components/form';
 import { TenancyForm } from '../components/rent/TenancyForm';
-import { useHousehold } from '../hooks/useHousehold';
+import { FormLoader } from '../components/ui/form';
 import { useChargesQuery } from '../queries/charges';
 import { combineQueries } from '../queries/combineQueries';
 import { useTenancyQuery } from '../queries/tenancies';
@@ -11,16 +10,13 @@ export function TenancyFormScreen({ route }) {
   const { spaceId, memberId } = route.params;
   const { t } = useTranslation();
   const query = combineQueries(
-    useHousehold(spaceId),
     useTenancyQuery(spaceId, memberId),
     useChargesQuery(spaceId, { memberId }),
   );
 
   return (
     <FormLoader title={t('tenancy.title')} query={query}>
-      {([household, tenancy, charges]) => (
-        <TenancyForm household={household} tenancy={tenancy} charges={charges} />
-      )}
+      {([tenancy, charges]) => <TenancyForm tenancy={tenancy} charges={charges} />}
     </FormLoader>
   );
 }

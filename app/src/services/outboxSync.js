@@ -1,12 +1,13 @@
 import { focusManager } from '@tanstack/react-query';
 
-import { cacheExpense } from '../queries/expenses';
-import { invalidateForEvent } from '../queries/invalidation';
 import { selectIsOnline, useConnectionStore } from '../stores/connectionStore';
 import { updateOutboxEntry, useOutboxStore } from '../stores/outboxStore';
+import { getQueryClient } from '../stores/sessionStore';
 import { calculateBackoffDelay } from '../utils/backoff';
 import { addAttempt, rejectEntry } from '../utils/outboxEntries';
 import { isConnectionError, isTransientError } from './apiErrors';
+import { invalidateForEvent } from './invalidation';
+import { getExpenseQueryKey } from './queryKeys';
 import { sendOutboxEntry } from './outboxSenders';
 
 /** Applies `getNextEntry` unless the user has superseded the operation of `sentEntry` meanwhile. */
@@ -27,7 +28,8 @@ async function removeAfterRefetch(sentEntry) {
 }
 
 async function recordAcknowledgement(sentEntry, result) {
-  if (result) cacheExpense(sentEntry.spaceId, result);
+  if (result)
+    getQueryClient().setQueryData(getExpenseQueryKey(sentEntry.spaceId, result.id), result);
   await updateSentEntry(sentEntry, (entry) => ({ ...entry, status: 'acknowledged', result }));
   // Not awaited, so that a slow read does not delay the next entry.
   Promise.allSettled([removeAfterRefetch(sentEntry)]);

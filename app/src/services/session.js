@@ -1,5 +1,4 @@
 import { i18n } from '../config/i18n';
-import { getAccountQueryKey } from '../queries/queryKeys';
 import { setServerReachable } from '../stores/connectionStore';
 import { closeOutbox, deleteOutbox, openOutbox } from '../stores/outboxStore';
 import { deleteOutgoingMessages, loadOutgoingMessages } from '../stores/outgoingMessageStore';
@@ -7,6 +6,7 @@ import { getQueryClient, useSessionStore } from '../stores/sessionStore';
 import { configureApiClient } from './apiClient';
 import { showErrorMessage } from './feedback';
 import { changeLanguage, clearUnsentLanguage, restoreLanguage } from './language';
+import { getAccountQueryKey } from './queryKeys';
 import { closeQueryCache, deleteQueryCache, openQueryCache } from './queryPersistence';
 import { openRevocationQueue } from './revocationQueue';
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
-import { getSpaceQueryKey } from '../queries/queryKeys';
+import { getSpaceQueryKey } from '../services/queryKeys';
 import {
   cancelEntry,
   createEntry,

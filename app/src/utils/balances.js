@@ -12,11 +12,11 @@ function isSettledLandlord({ getMember }, { memberId, netMinor }) {
 }
 
 /** The user first, then from the largest credit to the largest debt. A settled landlord is omitted. */
-export function listVisibleBalances(household, balances) {
+export function listVisibleBalances(currentSpace, balances) {
   const visibleBalances = sortByNetDescending(balances)
-    .filter(({ memberId }) => household.getMember(memberId))
-    .filter((balance) => !isSettledLandlord(household, balance));
-  const isOwn = ({ memberId }) => memberId === household.ownMember.id;
+    .filter(({ memberId }) => currentSpace.getMember(memberId))
+    .filter((balance) => !isSettledLandlord(currentSpace, balance));
+  const isOwn = ({ memberId }) => memberId === currentSpace.ownMember.id;
   return [
     ...visibleBalances.filter(isOwn),
     ...visibleBalances.filter((balance) => !isOwn(balance)),

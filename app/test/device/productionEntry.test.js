@@ -20,7 +20,7 @@ import { i18n } from '../../src/config/i18n';
 import { createDeviceAdapters } from '../../src/services/device/createDeviceAdapters';
 import { secureStorage } from '../../src/services/device/secureStorage';
 import { sharing } from '../../src/services/device/sharing';
-import { getCurrencyName } from '../../src/utils/currencyOptions';
+import { getCurrencyName } from '../../src/components/spaces/currencyOptions';
 import { buildProfile } from '../support/builders';
 import { createErrorReply, startApiStub } from '../support/startApiStub';
 

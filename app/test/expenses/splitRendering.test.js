@@ -1,11 +1,13 @@
-import { MemberAvatar } from '../../src/components/space/MemberAvatar';
+import { MemberAvatar } from '../../src/components/members/MemberAvatar';
 import { buildMember } from '../support/builders';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { sita } from '../support/members';
 import { openExpensesTab } from './expenseFixtures';
 
 // Every split row renders one avatar, so the avatar's calls count row renders.
-jest.mock('../../src/components/space/MemberAvatar', () => ({ MemberAvatar: jest.fn(() => null) }));
+jest.mock('../../src/components/members/MemberAvatar', () => ({
+  MemberAvatar: jest.fn(() => null),
+}));
 
 test.each([
   ['Percentage', 'Percentage for Guest 7'],

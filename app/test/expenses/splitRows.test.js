@@ -1,4 +1,8 @@
-import { createSplitRows, previewSplit, setRowsIncluded } from '../../src/utils/splitRows';
+import {
+  createSplitRows,
+  previewSplit,
+  setRowsIncluded,
+} from '../../src/components/splits/splitRows';
 
 const members = ['a', 'b', 'c'].map((id) => ({ id, role: 'tenant', leftAt: null }));
 

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 
-import { getTimeZoneLabel } from '../../src/utils/timeZones';
+import { getTimeZoneLabel } from '../../src/components/spaces/timeZones';
 import { buildSpace } from '../support/builders';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { guest, landlord, sita } from '../support/members';

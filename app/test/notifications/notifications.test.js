@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { getNotificationType } from '../../src/config/notificationTypes';
+import { getNotificationType } from '../../src/components/notifications/notificationTypes';
 import { buildList, buildSpace } from '../support/builders';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { getSpaceQueryKey } from '../../src/queries/queryKeys';
+import { getSpaceQueryKey } from '../../src/services/queryKeys';
 import { getQueryClient } from '../../src/stores/sessionStore';
 import {
   addExpense,

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
-import { getAccountQueryKey } from '../../src/queries/queryKeys';
+import { getAccountQueryKey } from '../../src/services/queryKeys';
 import { apiClient } from '../../src/services/apiClient';
 import { buildExpense, LIST_ROUTE, openExpensesTab, space } from '../expenses/expenseFixtures';
 import { buildProfile } from '../support/builders';

@@ -106,7 +106,7 @@ describe('Home', () => {
     const home = {
       spaces: [summary],
       attentionItems: [],
-      households: [{ space, members: [sita, minjun] }],
+      spacesWithMembers: [{ space, members: [sita, minjun] }],
     };
     const app = await renderApp({ routes: { 'GET /home': home } });
     await screen.findByText('Mapo House');

@@ -1,4 +1,4 @@
-import { INITIAL_ZOOM, panZoom, scaleZoom } from '../../src/utils/photoZoom';
+import { INITIAL_ZOOM, panZoom, scaleZoom } from '../../src/components/photos/photoZoom';
 
 // A square photo is fitted at 400 x 400.
 const LAYOUT = { viewport: { width: 400, height: 800 }, aspectRatio: 1 };

@@ -1,4 +1,4 @@
-import { findFeaturedCharge, summarizeCollection } from '../../src/utils/rentOverview';
+import { findFeaturedCharge, summarizeCollection } from '../../src/components/rent/rentOverview';
 
 describe('findFeaturedCharge', () => {
   test.each([

@@ -1,7 +1,7 @@
 import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '../../App';
-import { navigationRef } from '../../src/navigation/navigationRef';
+import { navigationRef } from '../../src/services/navigationRef';
 import { prepareDevice } from './prepareDevice';
 
 async function startApp(adapters) {

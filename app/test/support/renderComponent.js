@@ -1,6 +1,6 @@
 import { renderAsync } from '@testing-library/react-native';
 
-import { AppProviders } from '../../src/components/AppProviders';
+import { AppProviders } from '../../src/navigation/AppProviders';
 import { watchDeviceState } from '../../src/services/deviceState';
 import { restoreSession, unloadSession } from '../../src/services/session';
 import { addCleanup } from './cleanups';

@@ -49,7 +49,7 @@ test('is empty for a new account', async () => {
   assert.deepEqual(await getHome(await signUp(server)), {
     spaces: [],
     attentionItems: [],
-    households: [],
+    spacesWithMembers: [],
   });
 });
 
@@ -89,7 +89,7 @@ test('includes only the user’s spaces, with what their own routes return', asy
   const [space] = (await getBody(tenant.get('/spaces'))).items;
   const { items: members } = await getBody(tenant.get(`${path}/members`));
 
-  assert.deepEqual((await getHome(tenant)).households, [{ space, members }]);
+  assert.deepEqual((await getHome(tenant)).spacesWithMembers, [{ space, members }]);
 });
 
 test('gives the earliest unpaid charge as the next one', async () => {

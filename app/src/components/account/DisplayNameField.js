@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { submitForm } from '../form';
-import { FormTextField } from '../form/FormTextField';
+import { submitForm } from '../ui/form';
+import { FormTextField } from '../ui/form/FormTextField';
 
 export function DisplayNameField({ form }) {
   const { t } = useTranslation();

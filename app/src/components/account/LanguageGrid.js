@@ -1,9 +1,9 @@
 import { LANGUAGES } from '@hanjip/domain/languages';
 import { StyleSheet, View } from 'react-native';
 
-import { NATIVE_LANGUAGE_NAMES } from '../../config/languageNames';
 import { colors, radii, spacing } from '../../config/theme';
 import { Text, Touchable } from '../ui';
+import { NATIVE_LANGUAGE_NAMES } from './languageNames';
 
 export function LanguageGrid({ label, value, onChange }) {
   return (

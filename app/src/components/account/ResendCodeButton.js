@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useCountdown } from '../../hooks/useCountdown';
 import { useRequestCodeMutation } from '../../queries/auth';
 import { showSuccess } from '../../services/feedback';
 import { Button } from '../ui';
+import { useCountdown } from './useCountdown';
 
 // A new code voids the previous one, whose email may still be in transit.
 const RESEND_DELAY_SECONDS = 30;

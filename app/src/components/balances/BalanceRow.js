@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
-import { MemberAvatar } from '../space/MemberAvatar';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { MemberAvatar } from '../members/MemberAvatar';
 import { Amount, Badge, ListRow, ProgressBar, Text } from '../ui';
 
 // Equal for ordinary amounts, so that the bars of all rows share one scale.
@@ -15,14 +16,15 @@ function getDirectionLabel(t, netMinor, isOwn) {
 }
 
 /** The bar shows the net relative to `largestMagnitudeMinor`. */
-export function BalanceRow({ household, balance, largestMagnitudeMinor, onPress }) {
+export function BalanceRow({ balance, largestMagnitudeMinor, onPress }) {
   const { t } = useTranslation();
+  const { getMember, getMemberLabel, space, ownMember } = useCurrentSpace();
   const { memberId, netMinor } = balance;
-  const member = household.getMember(memberId);
+  const member = getMember(memberId);
 
   return (
     <ListRow
-      title={household.getMemberLabel(memberId)}
+      title={getMemberLabel(memberId)}
       titleLines={1}
       titleAccessory={member.role === 'guest' && <Badge label={t('common.guest')} />}
       leading={<MemberAvatar member={member} />}
@@ -30,14 +32,14 @@ export function BalanceRow({ household, balance, largestMagnitudeMinor, onPress 
         <View style={styles.amountColumn}>
           <Amount
             amountMinor={netMinor}
-            currency={household.space.currency}
+            currency={space.currency}
             align="end"
             isSigned
             isColoredBySign
             isAnimated
           />
           <Text variant="caption" color="textSecondary" align="end">
-            {getDirectionLabel(t, netMinor, memberId === household.ownMember.id)}
+            {getDirectionLabel(t, netMinor, memberId === ownMember.id)}
           </Text>
         </View>
       }

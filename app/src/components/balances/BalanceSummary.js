@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { findNetMinor } from '../../utils/balances';
 import { Button, SummaryCard } from '../ui';
 
-export function BalanceSummary({ household, balances, canSimplify, onSimplify, onRecordPayment }) {
+export function BalanceSummary({ balances, canSimplify, onSimplify, onRecordPayment }) {
   const { t } = useTranslation();
-  const netMinor = findNetMinor(balances, household.ownMember.id);
+  const { ownMember, space } = useCurrentSpace();
+  const netMinor = findNetMinor(balances, ownMember.id);
 
   function getLabel() {
     if (netMinor === 0) return t('balances.youAreSettled');
@@ -18,7 +20,7 @@ export function BalanceSummary({ household, balances, canSimplify, onSimplify, o
       label={getLabel()}
       isOwing={netMinor < 0}
       amountMinor={Math.abs(netMinor)}
-      currency={household.space.currency}
+      currency={space.currency}
       actions={
         <>
           {canSimplify && (

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { Button, EmptyState } from '../ui';
 
-export function EmptyLedger({ household }) {
+export function EmptyLedger() {
   const { t } = useTranslation();
+  const { activeMembers, space } = useCurrentSpace();
   const navigation = useNavigation();
-  const isAlone = household.activeMembers.length === 1;
+  const isAlone = activeMembers.length === 1;
 
   return (
     <EmptyState
@@ -21,7 +23,7 @@ export function EmptyLedger({ household }) {
           icon="account-plus-outline"
           variant="text"
           size="small"
-          onPress={() => navigation.navigate('Members', { spaceId: household.space.id })}
+          onPress={() => navigation.navigate('Members', { spaceId: space.id })}
         />
       )}
     </EmptyState>

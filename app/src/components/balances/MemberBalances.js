@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BalanceBreakdownSheet } from '../../modals/BalanceBreakdownSheet';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { listVisibleBalances } from '../../utils/balances';
 import { RowGroup, SectionHeader } from '../ui';
+import { BalanceBreakdownSheet } from './BalanceBreakdownSheet';
 import { BalanceRow } from './BalanceRow';
 
-export function MemberBalances({ household, balances }) {
+export function MemberBalances({ balances }) {
   const { t } = useTranslation();
+  const currentSpace = useCurrentSpace();
   const [selectedMemberId, setSelectedMemberId] = useState(null);
-  const visibleBalances = listVisibleBalances(household, balances);
+  const visibleBalances = listVisibleBalances(currentSpace, balances);
   if (visibleBalances.length === 0) return null;
 
   const largestMagnitudeMinor = Math.max(...balances.map(({ netMinor }) => Math.abs(netMinor)));
@@ -22,7 +24,6 @@ export function MemberBalances({ household, balances }) {
         {visibleBalances.map((balance) => (
           <BalanceRow
             key={balance.memberId}
-            household={household}
             balance={balance}
             largestMagnitudeMinor={largestMagnitudeMinor}
             onPress={() => setSelectedMemberId(balance.memberId)}
@@ -31,7 +32,6 @@ export function MemberBalances({ household, balances }) {
       </RowGroup>
       {selectedBalance && (
         <BalanceBreakdownSheet
-          household={household}
           balance={selectedBalance}
           onClose={() => setSelectedMemberId(null)}
         />

@@ -21,7 +21,7 @@ function AlertCard({ tone, icon, title, message, actionLabel, onAction }) {
 }
 
 /** Shows what the bill is waiting for, with a button for a member who can provide it. */
-export function BillAlerts({ bill, household: { ownMember, getMemberName } }) {
+export function BillAlerts({ bill }) {
   const { t } = useTranslation();
   const { formatDate, formatPeriod } = useFormatters();
   const navigation = useNavigation();

@@ -1,19 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormAmountField } from '../form';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { SegmentedControl, Text } from '../ui';
+import { FormAmountField } from '../ui/form';
 
 /** The choice between a fixed and a variable bill, and the amount of a fixed one. */
-export function BillAmountFields({ form, household, isVariable }) {
+export function BillAmountFields({ form, isVariable }) {
   const { t } = useTranslation();
+  const { getMember, ownMember, space } = useCurrentSpace();
 
   /** A variable bill has no amount to split by, and needs a payer who can enter one. */
   function removeFixedOnlyValues() {
     const { splitMode, payerMemberId } = form.state.values;
     form.setFieldValue('amountMinor', '');
     if (splitMode === 'custom') form.setFieldValue('splitMode', 'equal');
-    if (household.getMember(payerMemberId).role === 'guest') {
-      form.setFieldValue('payerMemberId', household.ownMember.id);
+    if (getMember(payerMemberId).role === 'guest') {
+      form.setFieldValue('payerMemberId', ownMember.id);
     }
   }
 
@@ -42,7 +44,7 @@ export function BillAmountFields({ form, household, isVariable }) {
           form={form}
           name="amountMinor"
           label={t('expenses.amount')}
-          currency={household.space.currency}
+          currency={space.currency}
           isHero
           returnKeyType="done"
         />

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getBillShare } from '../../utils/bills';
 import { CategoryTile } from '../expenses/CategoryTile';
-import { ShareRow } from '../split/ShareRow';
+import { ShareRow } from '../splits/ShareRow';
 import { Amount, Badge, Card, DetailRow, RowGroup, SectionHeader, Text } from '../ui';
 
 function BillHeading({ bill, currency }) {
@@ -35,7 +36,7 @@ function BillHeading({ bill, currency }) {
   );
 }
 
-function BillTerms({ bill, household: { space, getMemberLabel } }) {
+function BillTerms({ bill }) {
   const { t } = useTranslation();
   const { formatFullDate, formatMoney, formatPeriod } = useFormatters();
   const hasLastAmount = bill.amountMinor === null && bill.lastAmountMinor !== null;
@@ -63,25 +64,23 @@ function BillTerms({ bill, household: { space, getMemberLabel } }) {
   );
 }
 
-export function BillDetails({ bill, household }) {
+export function BillDetails({ bill }) {
   const { t } = useTranslation();
+  const { space, getMember } = useCurrentSpace();
   return (
     <>
-      <BillHeading bill={bill} currency={household.space.currency} />
-      <BillTerms bill={bill} household={household} />
+      <BillHeading bill={bill} currency={space.currency} />
+      <BillTerms bill={bill} />
       <SectionHeader title={t(`expenses.splitHeading.${bill.splitMode}`)} />
       <RowGroup>
         {bill.participants.map(({ memberId, basisPoints }) => (
           <ShareRow
             key={memberId}
-            household={household}
             memberId={memberId}
             basisPoints={basisPoints}
             shareMinor={getBillShare(bill, memberId)}
             titleAccessory={
-              household.getMember(memberId)?.leftAt && (
-                <Badge label={t('split.hasLeft')} tone="warning" />
-              )
+              getMember(memberId)?.leftAt && <Badge label={t('split.hasLeft')} tone="warning" />
             }
           />
         ))}

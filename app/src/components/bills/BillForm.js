@@ -1,23 +1,26 @@
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { DiscardGuard } from '../../modals/DiscardGuard';
+import { FormPickerField } from '../../modals/FormPickerField';
 import { toAmountInput } from '../../utils/amountInput';
 import { getBillPayerLabel, removeDepartedMembers } from '../../utils/bills';
-import { createSplitRows, parseSplitRows } from '../../utils/splitRows';
 import { CategoryField } from '../expenses/CategoryField';
-import { DiscardGuard, FormPickerField, FormTextField, useRequestForm } from '../form';
-import { createMemberOption } from '../space/createMemberOption';
-import { SplitEditor } from '../split/SplitEditor';
-import { SplitSubmitButton } from '../split/SplitSubmitButton';
+import { createMemberOption } from '../members/createMemberOption';
+import { SplitEditor } from '../splits/SplitEditor';
+import { createSplitRows, parseSplitRows } from '../splits/splitRows';
+import { SplitSubmitButton } from '../splits/SplitSubmitButton';
 import { FormScreen } from '../ui';
+import { FormTextField, useRequestForm } from '../ui/form';
 import { BillAmountFields } from './BillAmountFields';
 import { BillScheduleFields } from './BillScheduleFields';
 
 const VARIABLE_SPLIT_MODES = ['equal', 'percent'];
 
-function createDefaultValues(household, bill) {
-  const { space, members, ownMember } = household;
-  const split = bill && removeDepartedMembers(bill, household);
+function createDefaultValues(currentSpace, bill) {
+  const { space, members, ownMember } = currentSpace;
+  const split = bill && removeDepartedMembers(bill, currentSpace);
   return {
     amountType: bill?.amountMinor === null ? 'variable' : 'fixed',
     amountMinor: toAmountInput(bill?.amountMinor, space.currency),
@@ -31,19 +34,20 @@ function createDefaultValues(household, bill) {
   };
 }
 
-function listPayerOptions(t, household, isVariable) {
-  return household.activeMembers
+function listPayerOptions(t, currentSpace, isVariable) {
+  return currentSpace.activeMembers
     .filter((member) => !isVariable || member.role !== 'guest')
     .map((member) => ({
-      ...createMemberOption(household, member),
-      selectedLabel: getBillPayerLabel(t, household, member.id),
+      ...createMemberOption(currentSpace, member),
+      selectedLabel: getBillPayerLabel(t, currentSpace, member.id),
     }));
 }
 
 /** The form for a new bill, or for `bill` when given. `banner` goes above the fields. */
-export function BillForm({ title, household, bill, schema, banner, onSubmit }) {
+export function BillForm({ title, bill, schema, banner, onSubmit }) {
   const { t } = useTranslation();
-  const { space } = household;
+  const currentSpace = useCurrentSpace();
+  const { space } = currentSpace;
   const { currency } = space;
 
   function buildRequest({ amountType, participants: rows, ...values }, { parseAmount }) {
@@ -57,7 +61,7 @@ export function BillForm({ title, household, bill, schema, banner, onSubmit }) {
     };
   }
 
-  const defaultValues = createDefaultValues(household, bill);
+  const defaultValues = createDefaultValues(currentSpace, bill);
   const form = useRequestForm({ defaultValues, schema, currency, buildRequest, onSubmit });
   const isVariable = useStore(form.store, ({ values }) => values.amountType === 'variable');
 
@@ -67,7 +71,7 @@ export function BillForm({ title, household, bill, schema, banner, onSubmit }) {
       footer={<SplitSubmitButton form={form} currency={currency} label={t('bills.save')} />}
     >
       {banner}
-      <BillAmountFields form={form} household={household} isVariable={isVariable} />
+      <BillAmountFields form={form} isVariable={isVariable} />
       <FormTextField
         form={form}
         name="title"
@@ -84,13 +88,9 @@ export function BillForm({ title, household, bill, schema, banner, onSubmit }) {
         name="payerMemberId"
         label={t('expenses.payer')}
         isLabelHidden
-        options={listPayerOptions(t, household, isVariable)}
+        options={listPayerOptions(t, currentSpace, isVariable)}
       />
-      <SplitEditor
-        form={form}
-        household={household}
-        splitModes={isVariable ? VARIABLE_SPLIT_MODES : undefined}
-      />
+      <SplitEditor form={form} splitModes={isVariable ? VARIABLE_SPLIT_MODES : undefined} />
       <DiscardGuard form={form} />
     </FormScreen>
   );

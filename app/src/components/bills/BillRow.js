@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getBillPayerLabel, getBillStatus } from '../../utils/bills';
 import { CategoryTile } from '../expenses/CategoryTile';
@@ -28,9 +29,10 @@ function BillStatus({ bill }) {
   );
 }
 
-export function BillRow({ bill, household, onPress }) {
+export function BillRow({ bill, onPress }) {
   const { t } = useTranslation();
-  const { space } = household;
+  const currentSpace = useCurrentSpace();
+  const { space } = currentSpace;
 
   return (
     <ListRow
@@ -47,7 +49,7 @@ export function BillRow({ bill, household, onPress }) {
             <Amount amountMinor={bill.amountMinor} currency={space.currency} align="end" />
           )}
           <Text variant="small" color="textSecondary" align="end" numberOfLines={1}>
-            {getBillPayerLabel(t, household, bill.payerMemberId)}
+            {getBillPayerLabel(t, currentSpace, bill.payerMemberId)}
           </Text>
         </>
       }

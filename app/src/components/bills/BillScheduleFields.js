@@ -9,8 +9,9 @@ import { spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { DayOfMonthSheet } from '../../modals/DayOfMonthSheet';
-import { FormField, FormPickerField } from '../form';
+import { FormPickerField } from '../../modals/FormPickerField';
 import { Banner, SelectField } from '../ui';
+import { FormField } from '../ui/form';
 
 const END_PERIOD_COUNT = 36;
 

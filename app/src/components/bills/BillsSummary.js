@@ -4,7 +4,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { summarizeBills } from '../../utils/bills';
 import { SummaryCard } from '../ui';
 
-export function BillsSummary({ bills, household: { space, ownMember } }) {
+export function BillsSummary({ bills }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { totalMinor, ownShareMinor, variableCount } = summarizeBills(bills, ownMember.id);

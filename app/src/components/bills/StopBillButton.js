@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../modals/ConfirmSheet';
 import { useStopBillMutation } from '../../queries/bills';
 import { showSuccess } from '../../services/feedback';
-import { useCloseScreen } from '../form';
 import { Button } from '../ui';
+import { useCloseScreen } from '../ui/form';
 
 export function StopBillButton({ bill }) {
   const { t } = useTranslation();

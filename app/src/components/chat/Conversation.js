@@ -4,22 +4,24 @@ import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { spacing } from '../../config/theme';
-import { useConversation } from '../../hooks/useConversation';
-import { useMarkMessagesRead } from '../../hooks/useMarkMessagesRead';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { ActionSheet } from '../../modals/ActionSheet';
 import { copyToClipboard } from '../../services/clipboard';
 import { EmptyState } from '../ui';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
+import { useConversation } from './useConversation';
+import { useMarkMessagesRead } from './useMarkMessagesRead';
 
 /** `query` is the history query, with its data loaded. */
-export function Conversation({ household, query }) {
+export function Conversation({ query }) {
   const { t } = useTranslation();
-  const spaceId = household.space.id;
+  const { space, ownMember } = useCurrentSpace();
+  const spaceId = space.id;
   const history = query.data.items;
   const { messages, sendMessage, retryMessage, discardMessage } = useConversation({
     spaceId,
-    ownMemberId: household.ownMember.id,
+    ownMemberId: ownMember.id,
     history,
   });
   const [failedMessage, setFailedMessage] = useState(null);
@@ -37,7 +39,6 @@ export function Conversation({ household, query }) {
       {messages.length > 0 ? (
         <MessageList
           messages={messages}
-          household={household}
           query={query}
           onMessagePress={offerRetry}
           onMessageLongPress={({ body }) => copyToClipboard(body)}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, tones } from '../../config/theme';
 import { useDirection } from '../../hooks/useDirection';
 import { useFormatters } from '../../hooks/useFormatters';
-import { MemberAvatar } from '../space/MemberAvatar';
+import { MemberAvatar } from '../members/MemberAvatar';
 import { Icon, Text } from '../ui';
 
 const AVATAR_SIZE = 32;

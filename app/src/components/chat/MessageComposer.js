@@ -10,8 +10,8 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { getTextAlignmentStyle } from '../../utils/textAlignment';
 import { getWritingDirection } from '../../utils/writingDirection';
-import { validateFormValues } from '../form';
 import { BaseInput, FieldError, IconButton, ToastObstacle } from '../ui';
+import { validateFormValues } from '../ui/form';
 
 const MAX_INPUT_HEIGHT = 132;
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../../config/theme';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useDateLabel } from '../../hooks/useDateLabel';
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { getDeviceDate } from '../../utils/deviceDate';
@@ -17,14 +18,14 @@ const VISIBLE_CONTENT_POSITION = { minIndexForVisible: 0, autoscrollToTopThresho
  * chat-ui inserts a separator, keyed by its text, after every 15-minute pause. Giving it the start
  * of the day as createdAt yields exactly one separator a day; the bubble shows the real time.
  */
-function toChatUiMessage(message, household) {
+function toChatUiMessage(message, currentSpace) {
   return {
     type: 'text',
     id: message.id,
     text: message.body,
     author: {
       id: message.authorMemberId,
-      firstName: household.getMemberName(message.authorMemberId),
+      firstName: currentSpace.getMemberName(message.authorMemberId),
     },
     createdAt: startOfDay(new Date(message.createdAt)).getTime(),
     metadata: message,
@@ -44,11 +45,12 @@ function useChatUiTheme() {
 }
 
 /** `messages` are newest first. `query` is the paged history query. */
-export function MessageList({ messages, household, query, onMessagePress, onMessageLongPress }) {
+export function MessageList({ messages, query, onMessagePress, onMessageLongPress }) {
   const { t, i18n } = useTranslation();
+  const currentSpace = useCurrentSpace();
   const theme = useChatUiTheme();
   const getDateLabel = useDateLabel();
-  const ownMemberId = household.ownMember.id;
+  const ownMemberId = currentSpace.ownMember.id;
 
   // Cancelling a refetch would lose the new message that started it.
   const loadEarlierMessages = () => query.fetchNextPage({ cancelRefetch: false });
@@ -66,7 +68,7 @@ export function MessageList({ messages, household, query, onMessagePress, onMess
   function renderBubble({ child, message: { author, metadata }, nextMessageInGroup }) {
     return (
       <MessageBubble
-        author={household.getMember(author.id)}
+        author={currentSpace.getMember(author.id)}
         isOwn={author.id === ownMemberId}
         isFailed={metadata.delivery === 'failed'}
         isLastInGroup={!nextMessageInGroup}
@@ -89,7 +91,7 @@ export function MessageList({ messages, household, query, onMessagePress, onMess
 
   return (
     <Chat
-      messages={messages.map((message) => toChatUiMessage(message, household))}
+      messages={messages.map((message) => toChatUiMessage(message, currentSpace))}
       user={{ id: ownMemberId }}
       theme={theme}
       locale={i18n.language}

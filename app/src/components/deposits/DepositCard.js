@@ -2,23 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useDepositStatus } from '../../hooks/useDepositStatus';
-import { MemberAvatar } from '../space/MemberAvatar';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { MemberAvatar } from '../members/MemberAvatar';
 import { Amount, Card, CardHeading, Divider, Icon, Text } from '../ui';
 import { DepositFigures } from './DepositFigures';
+import { useDepositStatus } from './useDepositStatus';
 
-export function DepositCard({ deposit, household }) {
+export function DepositCard({ deposit }) {
   const { t } = useTranslation();
+  const { space, getMember, getMemberLabel } = useCurrentSpace();
   const navigation = useNavigation();
-  const { id: spaceId, currency } = household.space;
+  const { id: spaceId, currency } = space;
   const { memberId } = deposit;
   const status = useDepositStatus(deposit, currency);
 
   return (
     <Card onPress={() => navigation.navigate('DepositDetail', { spaceId, memberId })}>
       <CardHeading
-        leading={<MemberAvatar member={household.getMember(memberId)} />}
-        title={household.getMemberLabel(memberId)}
+        leading={<MemberAvatar member={getMember(memberId)} />}
+        title={getMemberLabel(memberId)}
         subtitle={status.text}
         subtitleColor={status.color}
         trailing={

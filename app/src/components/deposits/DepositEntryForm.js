@@ -5,27 +5,28 @@ import {
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 
-import { useDepositEntryForm } from '../../hooks/useDepositEntryForm';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
+import { AlreadySavedSheet } from '../../modals/AlreadySavedSheet';
+import { DiscardGuard } from '../../modals/DiscardGuard';
+import { FormDateField } from '../../modals/FormDateField';
 import { useDeleteDepositEntryMutation } from '../../queries/deposits';
+import { FormScreen, SegmentedControl, Text } from '../ui';
 import {
-  AlreadySavedSheet,
-  DiscardGuard,
   FormAmountField,
-  FormDateField,
   FormField,
   FormTextField,
   SubmitButton,
   useCloseScreen,
-} from '../form';
-import { FormScreen, SegmentedControl, Text } from '../ui';
+} from '../ui/form';
 import { DeleteEntryButton } from './DeleteEntryButton';
+import { useDepositEntryForm } from './useDepositEntryForm';
 
-export function DepositEntryForm({ title, household, deposit, draft }) {
+export function DepositEntryForm({ title, deposit, draft }) {
   const { t } = useTranslation();
+  const { space, getMemberName } = useCurrentSpace();
   const closeScreen = useCloseScreen();
   const { formatFullDate, formatMoney } = useFormatters();
-  const { space } = household;
   const { form, mutation, availableMinor } = useDepositEntryForm({ space, deposit, draft });
   const deleteMutation = useDeleteDepositEntryMutation({
     spaceId: space.id,
@@ -34,7 +35,7 @@ export function DepositEntryForm({ title, household, deposit, draft }) {
     onSuccess: () => closeScreen(),
   });
   const type = useStore(form.store, (state) => state.values.type);
-  const name = household.getMemberName(deposit.memberId);
+  const name = getMemberName(deposit.memberId);
   const typeOptions = DEPOSIT_ENTRY_TYPES.map((value) => ({
     value,
     label: t(`deposits.types.${value}`),

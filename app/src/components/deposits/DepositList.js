@@ -2,6 +2,7 @@ import { sumIntegers } from '@hanjip/domain/splits';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useDepositsQuery } from '../../queries/deposits';
 import { ListSkeleton } from '../skeletons';
 import { EmptyState, List, QueryState, SummaryCard } from '../ui';
@@ -25,10 +26,11 @@ function HeldSummary({ deposits, currency }) {
 }
 
 /** The manager's view: every tenant's deposit. */
-export function DepositList({ household }) {
+export function DepositList() {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const navigation = useNavigation();
-  const { id: spaceId, currency } = household.space;
+  const { id: spaceId, currency } = space;
   const depositsQuery = useDepositsQuery(spaceId);
 
   return (
@@ -38,7 +40,7 @@ export function DepositList({ household }) {
           query={depositsQuery}
           items={deposits}
           getKey={(deposit) => deposit.memberId}
-          renderItem={(deposit) => <DepositCard deposit={deposit} household={household} />}
+          renderItem={(deposit) => <DepositCard deposit={deposit} />}
           getSectionTitle={() => t('deposits.tenants')}
           isJoined={false}
           header={deposits.length > 0 && <HeldSummary deposits={deposits} currency={currency} />}

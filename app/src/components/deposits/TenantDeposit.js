@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useDepositStatus } from '../../hooks/useDepositStatus';
-import { useHousehold } from '../../hooks/useHousehold';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useDepositQuery } from '../../queries/deposits';
 import { ListSkeleton } from '../skeletons';
 import {
@@ -20,6 +19,7 @@ import {
 } from '../ui';
 import { DepositEntryRow } from './DepositEntryRow';
 import { DepositFigures } from './DepositFigures';
+import { useDepositStatus } from './useDepositStatus';
 
 /** Prefills a new entry with the part of the agreed deposit that is still to be paid, if any. */
 function createPaymentDraft({ agreedMinor, paidMinor }) {
@@ -69,11 +69,10 @@ function DepositOverview({ deposit, space, isEditable }) {
 export function TenantDeposit({ spaceId, memberId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const householdQuery = useHousehold(spaceId);
+  const { ownMember, space, getMemberName } = useCurrentSpace();
   const depositQuery = useDepositQuery(spaceId, memberId);
-  const household = householdQuery.data;
-  const isOwn = household?.ownMember.id === memberId;
-  const isEditable = household?.ownMember.isManager && depositQuery.data?.hasLeft === false;
+  const isOwn = ownMember.id === memberId;
+  const isEditable = ownMember.isManager && depositQuery.data?.hasLeft === false;
 
   function openEntryForm(entry) {
     navigation.navigate('DepositEntryForm', { spaceId, memberId, entry });
@@ -82,7 +81,7 @@ export function TenantDeposit({ spaceId, memberId }) {
   return (
     <Screen
       title={isOwn ? t('deposits.ownTitle') : t('deposits.tenantTitle')}
-      subtitle={isOwn ? household.space.name : household?.getMemberName(memberId)}
+      subtitle={isOwn ? space.name : getMemberName(memberId)}
       floatingButton={
         isEditable && (
           <FloatingButton
@@ -92,8 +91,8 @@ export function TenantDeposit({ spaceId, memberId }) {
         )
       }
     >
-      <QueryState queries={[householdQuery, depositQuery]} skeleton={<ListSkeleton hasSummary />}>
-        {([{ space }, deposit]) => (
+      <QueryState query={depositQuery} skeleton={<ListSkeleton hasSummary />}>
+        {(deposit) => (
           <List
             query={depositQuery}
             items={deposit.entries}

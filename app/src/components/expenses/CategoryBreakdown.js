@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CATEGORY_APPEARANCES } from '../../config/expenseCategories';
 import { radii, spacing, tones } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Text } from '../ui';
+import { CATEGORY_APPEARANCES } from './expenseCategories';
 
 function getColorStyle(category) {
   return { backgroundColor: tones[CATEGORY_APPEARANCES[category].tone].accent };

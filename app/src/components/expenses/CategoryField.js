@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { getCategoryOptions } from '../../config/expenseCategories';
-import { FormField } from '../form';
 import { ChipGroup } from '../ui';
+import { FormField } from '../ui/form';
+import { getCategoryOptions } from './expenseCategories';
 
 export function CategoryField({ form }) {
   const { t } = useTranslation();

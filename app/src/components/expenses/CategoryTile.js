@@ -1,5 +1,5 @@
-import { CATEGORY_APPEARANCES } from '../../config/expenseCategories';
 import { IconTile } from '../ui';
+import { CATEGORY_APPEARANCES } from './expenseCategories';
 
 export function CategoryTile({ category, size }) {
   return <IconTile {...CATEGORY_APPEARANCES[category]} size={size} />;

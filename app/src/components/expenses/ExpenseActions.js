@@ -6,8 +6,8 @@ import { ConfirmSheet } from '../../modals/ConfirmSheet';
 import { showError } from '../../services/feedback';
 import { reportOutcome } from '../../services/outboxFeedback';
 import { enqueueOperation } from '../../stores/outboxStore';
-import { useCloseScreen } from '../form';
 import { IconButton } from '../ui';
+import { useCloseScreen } from '../ui/form';
 
 /** The Edit and Delete buttons of a stored expense's header. */
 export function ExpenseActions({ expense, space, onEdit, onRestore }) {

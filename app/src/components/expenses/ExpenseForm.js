@@ -3,19 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { DiscardGuard } from '../../modals/DiscardGuard';
+import { FormDateField } from '../../modals/FormDateField';
 import { toAmountInput } from '../../utils/amountInput';
 import { getDeviceDate } from '../../utils/deviceDate';
-import { createSplitRows, parseSplitRows } from '../../utils/splitRows';
-import {
-  DiscardGuard,
-  FormAmountField,
-  FormDateField,
-  FormTextField,
-  useRequestForm,
-} from '../form';
-import { SplitEditor } from '../split/SplitEditor';
-import { SplitSubmitButton } from '../split/SplitSubmitButton';
+import { SplitEditor } from '../splits/SplitEditor';
+import { createSplitRows, parseSplitRows } from '../splits/splitRows';
+import { SplitSubmitButton } from '../splits/SplitSubmitButton';
 import { FormScreen } from '../ui';
+import { FormAmountField, FormTextField, useRequestForm } from '../ui/form';
 import { CategoryField } from './CategoryField';
 import { PayerField } from './PayerField';
 
@@ -36,12 +33,13 @@ function createDefaultValues({ space, members, ownMember }, expense) {
  * The form for a new expense, or for `expense` when given. `identity` is the part of the request
  * that the user does not edit, such as `id`, and `banner` goes above the fields.
  */
-export function ExpenseForm({ title, household, expense, schema, identity, banner, onSubmit }) {
+export function ExpenseForm({ title, expense, schema, identity, banner, onSubmit }) {
   const { t } = useTranslation();
+  const currentSpace = useCurrentSpace();
   const titleInputRef = useRef(null);
-  const { currency } = household.space;
+  const { currency } = currentSpace.space;
   const form = useRequestForm({
-    defaultValues: createDefaultValues(household, expense),
+    defaultValues: createDefaultValues(currentSpace, expense),
     schema,
     currency,
     buildRequest: (values, { parseAmount }) => ({
@@ -87,13 +85,7 @@ export function ExpenseForm({ title, household, expense, schema, identity, banne
         />
         <CategoryField form={form} />
         <View style={styles.pair}>
-          <PayerField
-            form={form}
-            household={household}
-            isLabelHidden
-            hasChevron={false}
-            style={styles.pairItem}
-          />
+          <PayerField form={form} isLabelHidden hasChevron={false} style={styles.pairItem} />
           <FormDateField
             form={form}
             name="expenseDate"
@@ -104,7 +96,7 @@ export function ExpenseForm({ title, household, expense, schema, identity, banne
           />
         </View>
       </View>
-      <SplitEditor form={form} household={household} />
+      <SplitEditor form={form} />
       <DiscardGuard form={form} />
     </FormScreen>
   );

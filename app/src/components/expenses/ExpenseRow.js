@@ -4,18 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getPayerLabel } from '../../utils/expenseLabels';
 import { isUnsynced } from '../../utils/outboxEntries';
 import { OutboxBadge } from '../outbox/OutboxBadge';
 import { Amount, Icon, ListRow, Text } from '../ui';
 import { CategoryTile } from './CategoryTile';
+import { getPayerLabel } from './expenseLabels';
 
 /** Says how the expense changed the user's own balance. */
-function OwnEffect({ expense, household }) {
+function OwnEffect({ expense }) {
   const { t } = useTranslation();
+  const { ownMember, space } = useCurrentSpace();
   const { formatMoney } = useFormatters();
-  const { ownMember, space } = household;
   const isPayer = expense.payerMemberId === ownMember.id;
   const effectMinor = addNetEffects(new Map(), expense).get(ownMember.id) ?? 0;
   const amount = formatMoney(Math.abs(effectMinor), expense.currency ?? space.currency);
@@ -35,8 +36,9 @@ function OwnEffect({ expense, household }) {
   );
 }
 
-function ExpenseStatus({ expense, household }) {
+function ExpenseStatus({ expense }) {
   const { t } = useTranslation();
+  const currentSpace = useCurrentSpace();
   if (isUnsynced(expense.outboxEntry)) {
     return (
       <View style={styles.status}>
@@ -48,19 +50,19 @@ function ExpenseStatus({ expense, household }) {
     <View style={styles.status}>
       {expense.recurringBillId && <Icon name="repeat" size={14} color="textSecondary" />}
       <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.payer}>
-        {getPayerLabel(t, household, expense.payerMemberId)}
+        {getPayerLabel(t, currentSpace, expense.payerMemberId)}
       </Text>
     </View>
   );
 }
 
-export function ExpenseRow({ expense, household }) {
+export function ExpenseRow({ expense }) {
+  const { space } = useCurrentSpace();
   const navigation = useNavigation();
-  const { space } = household;
   return (
     <ListRow
       title={expense.title}
-      subtitle={<ExpenseStatus expense={expense} household={household} />}
+      subtitle={<ExpenseStatus expense={expense} />}
       leading={<CategoryTile category={expense.category} />}
       trailing={
         <View style={styles.amounts}>
@@ -69,7 +71,7 @@ export function ExpenseRow({ expense, household }) {
             currency={expense.currency ?? space.currency}
             align="end"
           />
-          <OwnEffect expense={expense} household={household} />
+          <OwnEffect expense={expense} />
         </View>
       }
       onPress={() =>

@@ -2,18 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
-import { ShareRow } from '../split/ShareRow';
+import { ShareRow } from '../splits/ShareRow';
 import { Amount, Badge, Card, DetailRow, RowGroup, SectionHeader, Text } from '../ui';
 import { CategoryTile } from './CategoryTile';
 
 /** The read-only view of a stored or pending expense. */
-export function ExpenseSummary({ expense, household }) {
+export function ExpenseSummary({ expense }) {
   const { t } = useTranslation();
+  const currentSpace = useCurrentSpace();
   const { formatFullDate } = useFormatters();
-  const { getMemberLabel } = household;
+  const { getMemberLabel } = currentSpace;
   // A pending expense keeps the currency that it was typed in.
-  const space = { ...household.space, currency: expense.currency ?? household.space.currency };
+  const space = {
+    ...currentSpace.space,
+    currency: expense.currency ?? currentSpace.space.currency,
+  };
   return (
     <>
       <Card padding={spacing.xl}>
@@ -47,7 +52,7 @@ export function ExpenseSummary({ expense, household }) {
       <SectionHeader title={t(`expenses.splitHeading.${expense.splitMode}`)} />
       <RowGroup>
         {expense.shares.map((share) => (
-          <ShareRow key={share.memberId} household={{ ...household, space }} {...share} />
+          <ShareRow key={share.memberId} currentSpace={{ ...currentSpace, space }} {...share} />
         ))}
       </RowGroup>
     </>

@@ -5,7 +5,7 @@ import { SegmentedControl } from '../ui';
 import { ExpenseSummary } from './ExpenseSummary';
 
 /** Switches between the user's rejected version of an expense and the server's. */
-export function ExpenseVersions({ household, own, stored }) {
+export function ExpenseVersions({ own, stored }) {
   const { t } = useTranslation();
   const [selectedVersion, setSelectedVersion] = useState('own');
   return (
@@ -20,7 +20,7 @@ export function ExpenseVersions({ household, own, stored }) {
         value={selectedVersion}
         onChange={setSelectedVersion}
       />
-      <ExpenseSummary expense={selectedVersion === 'own' ? own : stored} household={household} />
+      <ExpenseSummary expense={selectedVersion === 'own' ? own : stored} />
     </>
   );
 }

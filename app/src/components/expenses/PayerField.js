@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import { getPayerLabel } from '../../utils/expenseLabels';
-import { FormPickerField } from '../form';
-import { createMemberOption } from '../space/createMemberOption';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { FormPickerField } from '../../modals/FormPickerField';
+import { createMemberOption } from '../members/createMemberOption';
+import { getPayerLabel } from './expenseLabels';
 
-export function PayerField({ form, household, ...pickerProps }) {
+export function PayerField({ form, ...pickerProps }) {
   const { t } = useTranslation();
+  const currentSpace = useCurrentSpace();
   const initialPayerId = form.options.defaultValues.payerMemberId;
-  const options = household.members
+  const options = currentSpace.members
     .filter((member) => !member.leftAt || member.id === initialPayerId)
     .map((member) => ({
-      ...createMemberOption(household, member),
-      selectedLabel: getPayerLabel(t, household, member.id),
+      ...createMemberOption(currentSpace, member),
+      selectedLabel: getPayerLabel(t, currentSpace, member.id),
     }));
   return (
     <FormPickerField

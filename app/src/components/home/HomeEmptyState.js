@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAttentionItems } from '../../hooks/useAttentionItems';
 import { useProfile } from '../../hooks/useProfile';
-import { useSpaceEntryActions } from '../../hooks/useSpaceEntryActions';
 import { EmptyState, IconTile, ListRow, RowGroup } from '../ui';
 import { AttentionList } from './AttentionList';
+import { useAttentionItems } from './useAttentionItems';
+import { useSpaceEntryActions } from './useSpaceEntryActions';
 
 export function HomeEmptyState() {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAttentionItems } from '../../hooks/useAttentionItems';
 import { List, SectionHeader } from '../ui';
 import { AttentionList } from './AttentionList';
 import { OverallBalanceSummary } from './OverallBalanceSummary';
 import { SpaceCard } from './SpaceCard';
+import { useAttentionItems } from './useAttentionItems';
 
 export function HomeView({ home, onRefresh }) {
   const { t } = useTranslation();

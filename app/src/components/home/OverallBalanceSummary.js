@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useProfile } from '../../hooks/useProfile';
-import { sumByCurrency } from '../../utils/currencyTotals';
 import { SummaryCard, SummaryLine } from '../ui';
+import { sumByCurrency } from './currencyTotals';
 
 /** The user's net across `spaces`: one currency as the main amount, and a line for each other. */
 export function OverallBalanceSummary({ spaces }) {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getFirstTab } from '../../utils/memberRoles';
+import { getFirstTab } from '../members/memberRoles';
 import { OutboxBadge } from '../outbox/OutboxBadge';
 import { ChargeStatusBadge } from '../rent/ChargeStatusBadge';
 import { Amount, Badge, Card, CardHeading, Divider, IconTile, Text } from '../ui';

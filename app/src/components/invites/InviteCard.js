@@ -2,10 +2,10 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { GeneralInviteSheet } from '../../modals/GeneralInviteSheet';
 import { Banner, Button, SummaryCard } from '../ui';
+import { GeneralInviteSheet } from './GeneralInviteSheet';
 
-export function InviteCard({ household: { space, activeMembers } }) {
+export function InviteCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isInviteCodeOpen } = useRoute().params;

@@ -7,8 +7,8 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useFormatters } from '../../hooks/useFormatters';
 import { copyToClipboard } from '../../services/clipboard';
 import { showError } from '../../services/feedback';
-import { isInviteExpired } from '../../utils/inviteExpiry';
 import { Badge, Button, Card, Text } from '../ui';
+import { isInviteExpired } from './inviteExpiry';
 
 /** An invite's code and expiry, with copy and share buttons while it is valid. */
 export function InviteCodePanel({ invite, spaceName, children }) {

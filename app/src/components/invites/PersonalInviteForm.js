@@ -2,24 +2,21 @@ import { createPersonalInviteSchema } from '@hanjip/domain/schemas/inviteSchemas
 import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
+import { AlreadySavedSheet } from '../../modals/AlreadySavedSheet';
+import { DiscardGuard } from '../../modals/DiscardGuard';
+import { FormDateField } from '../../modals/FormDateField';
 import { useCreatePersonalInviteMutation } from '../../queries/invites';
-import {
-  AlreadySavedSheet,
-  DiscardGuard,
-  FormAmountField,
-  FormDateField,
-  SubmitButton,
-  useCloseScreen,
-  useRequestForm,
-} from '../form';
 import { Banner, FormScreen, Text } from '../ui';
+import { FormAmountField, SubmitButton, useCloseScreen, useRequestForm } from '../ui/form';
 
-export function PersonalInviteForm({ household, guestMemberId }) {
+export function PersonalInviteForm({ guestMemberId }) {
   const { t } = useTranslation();
+  const { space, getMemberName } = useCurrentSpace();
   const { formatFullDate, formatMoney } = useFormatters();
   const closeScreen = useCloseScreen();
-  const { id: spaceId, name: spaceName, currency } = household.space;
+  const { id: spaceId, name: spaceName, currency } = space;
   const mutation = useCreatePersonalInviteMutation(spaceId);
 
   function openInvite({ id: inviteId }) {
@@ -59,7 +56,7 @@ export function PersonalInviteForm({ household, guestMemberId }) {
       {guestMemberId && (
         <Banner
           icon="account-arrow-up-outline"
-          message={t('invites.guestIntro', { name: household.getMemberName(guestMemberId) })}
+          message={t('invites.guestIntro', { name: getMemberName(guestMemberId) })}
         />
       )}
       <FormAmountField

@@ -2,10 +2,11 @@ import { formatInviteCode } from '@hanjip/domain/inviteCodes';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
-import { PersonalInviteSheet } from '../../modals/PersonalInviteSheet';
-import { isInviteExpired } from '../../utils/inviteExpiry';
 import { Badge, IconTile, ListRow, RowGroup, SectionHeader } from '../ui';
+import { isInviteExpired } from './inviteExpiry';
+import { PersonalInviteSheet } from './PersonalInviteSheet';
 
 function InviteRow({ invite, title, currency, onPress }) {
   const { t } = useTranslation();
@@ -27,8 +28,9 @@ function InviteRow({ invite, title, currency, onPress }) {
   );
 }
 
-export function PersonalInviteList({ household, invites }) {
+export function PersonalInviteList({ invites }) {
   const { t } = useTranslation();
+  const { getMemberName, space } = useCurrentSpace();
   const navigation = useNavigation();
   const { inviteId } = useRoute().params;
   if (invites.length === 0) return null;
@@ -37,7 +39,7 @@ export function PersonalInviteList({ household, invites }) {
   const selectedInvite = invites.find(({ id }) => id === inviteId);
   const getTitle = ({ guestMemberId }) =>
     guestMemberId
-      ? t('invites.personalForGuest', { name: household.getMemberName(guestMemberId) })
+      ? t('invites.personalForGuest', { name: getMemberName(guestMemberId) })
       : t('invites.personal');
 
   return (
@@ -49,14 +51,13 @@ export function PersonalInviteList({ household, invites }) {
             key={invite.id}
             invite={invite}
             title={getTitle(invite)}
-            currency={household.space.currency}
+            currency={space.currency}
             onPress={() => navigation.setParams({ inviteId: invite.id })}
           />
         ))}
       </RowGroup>
       {selectedInvite && (
         <PersonalInviteSheet
-          household={household}
           invite={selectedInvite}
           title={getTitle(selectedInvite)}
           onClose={() => navigation.setParams({ inviteId: undefined })}

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MAINTENANCE_STATUS_APPEARANCES } from '../../config/maintenanceStatuses';
 import { colors, radii, spacing } from '../../config/theme';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useInstantLabel } from '../../hooks/useInstantLabel';
 import { Card, IconTile, Text } from '../ui';
+import { MAINTENANCE_STATUS_APPEARANCES } from './maintenanceStatuses';
 
 const NOTE_APPEARANCE = { tone: 'purple', icon: 'message-text-outline' };
 
@@ -35,8 +36,9 @@ function HistoryEntry({ tone, icon, title, authorName, createdAt, note, isLast }
 }
 
 /** The request's status changes and notes, newest first, down to the report itself. */
-export function MaintenanceHistory({ request, household }) {
+export function MaintenanceHistory({ request }) {
   const { t } = useTranslation();
+  const { getMemberLabel } = useCurrentSpace();
   return (
     <Card>
       <View>
@@ -45,7 +47,7 @@ export function MaintenanceHistory({ request, household }) {
             key={id}
             {...(status ? MAINTENANCE_STATUS_APPEARANCES[status] : NOTE_APPEARANCE)}
             title={status ? t(`maintenance.statusChange.${status}`) : t('maintenance.noteAdded')}
-            authorName={household.getMemberLabel(authorMemberId)}
+            authorName={getMemberLabel(authorMemberId)}
             createdAt={createdAt}
             note={note}
           />

@@ -1,22 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MAINTENANCE_STATUS_APPEARANCES } from '../../config/maintenanceStatuses';
 import { spacing } from '../../config/theme';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useDateLabel } from '../../hooks/useDateLabel';
 import { getDeviceDate } from '../../utils/deviceDate';
 import { Badge, IconTile, ListRow } from '../ui';
 import { MaintenanceStatusBadge } from './MaintenanceStatusBadge';
+import { MAINTENANCE_STATUS_APPEARANCES } from './maintenanceStatuses';
 
-export function MaintenanceRow({ request, household, onPress }) {
+export function MaintenanceRow({ request, onPress }) {
   const { t } = useTranslation();
+  const { getMemberLabel } = useCurrentSpace();
   const getDateLabel = useDateLabel();
 
   return (
     <ListRow
       title={request.title}
       subtitle={t('maintenance.dateAndReporter', {
-        name: household.getMemberLabel(request.reporterMemberId),
+        name: getMemberLabel(request.reporterMemberId),
         date: getDateLabel(getDeviceDate(request.createdAt)),
       })}
       leading={

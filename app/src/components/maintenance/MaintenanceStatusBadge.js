@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { MAINTENANCE_STATUS_APPEARANCES } from '../../config/maintenanceStatuses';
 import { Badge } from '../ui';
+import { MAINTENANCE_STATUS_APPEARANCES } from './maintenanceStatuses';
 
 export function MaintenanceStatusBadge({ status }) {
   const { t } = useTranslation();

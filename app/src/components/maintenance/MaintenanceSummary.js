@@ -2,18 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../config/theme';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useInstantLabel } from '../../hooks/useInstantLabel';
 import { getMaintenancePhotoPath } from '../../queries/maintenance';
+import { MemberByline } from '../members/MemberByline';
 import { Photo } from '../photos/Photo';
-import { MemberByline } from '../space/MemberByline';
 import { Card, Divider, Text } from '../ui';
 import { MaintenanceStatusBadge } from './MaintenanceStatusBadge';
 
-export function MaintenanceSummary({ request, household }) {
+export function MaintenanceSummary({ request }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const getInstantLabel = useInstantLabel();
   const photoPaths = Array.from({ length: request.photoCount }, (_, photoIndex) =>
-    getMaintenancePhotoPath(household.space.id, request.id, photoIndex),
+    getMaintenancePhotoPath(space.id, request.id, photoIndex),
   );
 
   return (
@@ -37,7 +39,6 @@ export function MaintenanceSummary({ request, household }) {
       )}
       <Divider />
       <MemberByline
-        household={household}
         memberId={request.reporterMemberId}
         caption={getInstantLabel(request.createdAt)}
       />

@@ -1,28 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DepartureSheet } from '../../modals/DepartureSheet';
-import { getLeaveLabel } from '../../utils/memberRoles';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { IconTile, ListRow } from '../ui';
+import { DepartureSheet } from './DepartureSheet';
+import { getLeaveLabel } from './memberRoles';
 
-export function LeaveSpaceRow({ household }) {
+export function LeaveSpaceRow() {
   const { t } = useTranslation();
+  const { space, ownMember } = useCurrentSpace();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <ListRow
-        title={getLeaveLabel(household.space, t)}
+        title={getLeaveLabel(space, t)}
         titleColor="danger"
         leading={<IconTile icon="logout" tone="danger" />}
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && (
-        <DepartureSheet
-          household={household}
-          member={household.ownMember}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
+      {isSheetOpen && <DepartureSheet member={ownMember} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

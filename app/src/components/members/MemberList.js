@@ -2,19 +2,20 @@ import { canManageInvites, canRemoveMember } from '@hanjip/domain/memberPermissi
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePersonalInvites } from '../../hooks/usePersonalInvites';
-import { AddGuestSheet } from '../../modals/AddGuestSheet';
-import { DepartureSheet } from '../../modals/DepartureSheet';
-import { MemberActionSheet } from '../../modals/MemberActionSheet';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { InviteCard } from '../invites/InviteCard';
 import { PersonalInviteList } from '../invites/PersonalInviteList';
+import { usePersonalInvites } from '../invites/usePersonalInvites';
 import { List, RowGroup, SectionHeader } from '../ui';
+import { AddGuestSheet } from './AddGuestSheet';
+import { DepartureSheet } from './DepartureSheet';
 import { LeaveSpaceRow } from './LeaveSpaceRow';
+import { MemberActionSheet } from './MemberActionSheet';
 import { MemberRow } from './MemberRow';
 
-export function MemberList({ household, onRefresh }) {
+export function MemberList({ onRefresh }) {
   const { t } = useTranslation();
-  const { space, members, activeMembers, ownMember } = household;
+  const { space, members, activeMembers, ownMember } = useCurrentSpace();
   const { invites, inviteGuest } = usePersonalInvites(space);
   const [isAddingGuest, setIsAddingGuest] = useState(false);
   const [selectedMember, setSelectedMember] = useState(null);
@@ -23,7 +24,7 @@ export function MemberList({ household, onRefresh }) {
   function renderMember(member) {
     const hasActions = !member.leftAt && canRemoveMember(ownMember, member);
     const onPress = hasActions ? () => setSelectedMember(member) : undefined;
-    return <MemberRow household={household} member={member} onPress={onPress} />;
+    return <MemberRow member={member} onPress={onPress} />;
   }
 
   return (
@@ -35,10 +36,8 @@ export function MemberList({ household, onRefresh }) {
         onRefresh={onRefresh}
         header={
           <>
-            <InviteCard household={household} />
-            {canManageInvites(space, ownMember) && (
-              <PersonalInviteList household={household} invites={invites} />
-            )}
+            <InviteCard />
+            {canManageInvites(space, ownMember) && <PersonalInviteList invites={invites} />}
             <SectionHeader
               title={t('space.memberCount', { count: activeMembers.length })}
               actionLabel={t('members.addGuest')}
@@ -49,7 +48,7 @@ export function MemberList({ household, onRefresh }) {
         footer={
           !ownMember.isManager && (
             <RowGroup>
-              <LeaveSpaceRow household={household} />
+              <LeaveSpaceRow />
             </RowGroup>
           )
         }
@@ -61,7 +60,6 @@ export function MemberList({ household, onRefresh }) {
       />
       {selectedMember && (
         <MemberActionSheet
-          household={household}
           member={selectedMember}
           onClose={() => setSelectedMember(null)}
           onInviteGuest={inviteGuest}
@@ -69,11 +67,7 @@ export function MemberList({ household, onRefresh }) {
         />
       )}
       {departingMember && (
-        <DepartureSheet
-          household={household}
-          member={departingMember}
-          onClose={() => setDepartingMember(null)}
-        />
+        <DepartureSheet member={departingMember} onClose={() => setDepartingMember(null)} />
       )}
     </>
   );

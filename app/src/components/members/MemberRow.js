@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTenanciesQuery } from '../../queries/tenancies';
 import { getDeviceDate } from '../../utils/deviceDate';
-import { getRoleLabel } from '../../utils/memberRoles';
-import { MemberAvatar } from '../space/MemberAvatar';
 import { Badge, ListRow, Text } from '../ui';
+import { MemberAvatar } from './MemberAvatar';
+import { getRoleLabel } from './memberRoles';
 
 /** Shows nothing for another tenant's rent, which the server sends to the manager only. */
 function RentStatus({ space, memberId }) {
@@ -26,10 +27,10 @@ function RentStatus({ space, memberId }) {
   );
 }
 
-export function MemberRow({ household, member, onPress }) {
+export function MemberRow({ member, onPress }) {
   const { t } = useTranslation();
+  const { space, ownMember, getMemberName } = useCurrentSpace();
   const { formatFullDate } = useFormatters();
-  const { space, ownMember, getMemberName } = household;
   const isCurrentTenant = member.role === 'tenant' && !member.leftAt;
   const subtitle = member.leftAt
     ? t('members.leftOn', { date: formatFullDate(getDeviceDate(member.leftAt)) })

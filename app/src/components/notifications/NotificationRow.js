@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getNotificationType } from '../../config/notificationTypes';
 import { colors, radii } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { IconTile, ListRow, Text } from '../ui';
+import { getNotificationType } from './notificationTypes';
 
 const UNREAD_DOT_SIZE = 10;
 

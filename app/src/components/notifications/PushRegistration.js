@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 
 import { useAdapters } from '../../hooks/useAdapters';
 import { useExternalNavigation } from '../../hooks/useExternalNavigation';
-import { PushPromptSheet } from '../../modals/PushPromptSheet';
 import { useDeviceTokenRegistration, usePushPermission } from '../../queries/push';
+import { PushPromptSheet } from './PushPromptSheet';
 
 function useInboxOnPushTap() {
   const { push } = useAdapters();

@@ -8,8 +8,8 @@ import { showError } from '../../services/feedback';
 import { discardAndReport, reportOutcome } from '../../services/outboxFeedback';
 import { enqueueOperation } from '../../stores/outboxStore';
 import { isConflict, isDiscardable } from '../../utils/outboxEntries';
-import { useCloseScreen } from '../form';
 import { Button } from '../ui';
+import { useCloseScreen } from '../ui/form';
 
 function getDiscardTexts(t, { resourceType, stored, operation }) {
   if (stored || operation.type === 'delete') {

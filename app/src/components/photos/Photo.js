@@ -5,9 +5,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../config/theme';
 import { useProfile } from '../../hooks/useProfile';
-import { PhotoViewer } from '../../modals/PhotoViewer';
 import { apiClient, getAuthorizationHeader } from '../../services/apiClient';
 import { Icon, Text, Touchable } from '../ui';
+import { PhotoViewer } from './PhotoViewer';
 
 /** The native image cache ignores headers, so cacheKey is what separates the accounts. */
 function createRemoteSource(path, profileId) {

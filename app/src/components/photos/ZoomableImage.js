@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { INITIAL_ZOOM, panZoom, scaleZoom } from '../../utils/photoZoom';
+import { INITIAL_ZOOM, panZoom, scaleZoom } from './photoZoom';
 
 const DOUBLE_TAP_SCALE = 3;
 

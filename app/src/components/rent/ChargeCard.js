@@ -2,14 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Amount, Card, Text } from '../ui';
 import { ChargeNotice } from './ChargeNotice';
 import { ChargeStatusBadge } from './ChargeStatusBadge';
 
 /** A charge's amount, due date and status. `children` are its actions. */
-export function ChargeCard({ charge, household, children }) {
+export function ChargeCard({ charge, children }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const { formatMonth, formatDate } = useFormatters();
 
   return (
@@ -26,12 +28,12 @@ export function ChargeCard({ charge, household, children }) {
         </View>
         <Amount
           amountMinor={charge.amountMinor}
-          currency={household.space.currency}
+          currency={space.currency}
           variant="display"
           color={charge.status === 'voided' ? 'textSecondary' : 'text'}
         />
       </View>
-      <ChargeNotice charge={charge} household={household} />
+      <ChargeNotice charge={charge} />
       {children}
     </Card>
   );

@@ -2,28 +2,30 @@ import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
-import { ChargeActionSheet } from '../../modals/ChargeActionSheet';
-import { CorrectChargeSheet } from '../../modals/CorrectChargeSheet';
-import { isAwaitingPayment } from '../../utils/rentOverview';
 import { Screen } from '../ui';
+import { ChargeActionSheet } from './ChargeActionSheet';
 import { ChargeCard } from './ChargeCard';
 import { ChargeManagement } from './ChargeManagement';
+import { CorrectChargeSheet } from './CorrectChargeSheet';
 import { MarkPaidButton } from './MarkPaidButton';
 import { ReceiptDecisionButtons } from './ReceiptDecisionButtons';
 import { ReceiptHistory } from './ReceiptHistory';
 import { RentAccountCard } from './RentAccountCard';
+import { isAwaitingPayment } from './rentOverview';
 import { UploadReceiptButton } from './UploadReceiptButton';
 
-export function ChargeDetail({ household, charge, onRefresh }) {
+export function ChargeDetail({ charge, onRefresh }) {
   const { t } = useTranslation();
+  const currentSpace = useCurrentSpace();
   const { formatPeriod } = useFormatters();
   const [activeAction, setActiveAction] = useState(null);
-  const { space, ownMember } = household;
+  const { space, ownMember } = currentSpace;
   const isOwnCharge = charge.memberId === ownMember.id;
   const isSubmitted = charge.status === 'submitted';
-  const canManage = ownMember.isManager && !household.getMember(charge.memberId)?.leftAt;
-  const sheetProps = { household, charge, onClose: () => setActiveAction(null) };
+  const canManage = ownMember.isManager && !currentSpace.getMember(charge.memberId)?.leftAt;
+  const sheetProps = { charge, onClose: () => setActiveAction(null) };
 
   function renderFooter() {
     if (!isChargeUnpaid(charge)) return null;
@@ -38,23 +40,22 @@ export function ChargeDetail({ household, charge, onRefresh }) {
       );
     }
     if (isOwnCharge) return uploadButton;
-    return <MarkPaidButton household={household} charge={charge} />;
+    return <MarkPaidButton charge={charge} />;
   }
 
   return (
     <Screen
-      title={isOwnCharge ? t('rent.yourRent') : household.getMemberName(charge.memberId)}
+      title={isOwnCharge ? t('rent.yourRent') : currentSpace.getMemberName(charge.memberId)}
       subtitle={formatPeriod(charge.period)}
       footer={renderFooter()}
       onRefresh={onRefresh}
       isScrollable
     >
-      <ChargeCard charge={charge} household={household} />
+      <ChargeCard charge={charge} />
       {isOwnCharge && isAwaitingPayment(charge) && <RentAccountCard space={space} />}
-      <ReceiptHistory receipts={charge.receipts} household={household} />
+      <ReceiptHistory receipts={charge.receipts} />
       {canManage && (
         <ChargeManagement
-          household={household}
           charge={charge}
           isMarkPaidOffered={isOwnCharge && isAwaitingPayment(charge)}
           onSelect={setActiveAction}

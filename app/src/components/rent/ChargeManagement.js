@@ -2,15 +2,17 @@ import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { CHARGE_ACTION_APPEARANCES } from '../../config/chargeActions';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { IconTile, ListRow, RowGroup, SectionHeader } from '../ui';
+import { CHARGE_ACTION_APPEARANCES } from './chargeActions';
 
 /**
  * The manager's secondary actions on a charge. `onSelect` receives the chosen action's name.
  * `isMarkPaidOffered` is false where the screen's main button already does that.
  */
-export function ChargeManagement({ household, charge, isMarkPaidOffered, onSelect }) {
+export function ChargeManagement({ charge, isMarkPaidOffered, onSelect }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const navigation = useNavigation();
   const isUnpaid = isChargeUnpaid(charge);
   const actions = [
@@ -41,7 +43,7 @@ export function ChargeManagement({ household, charge, isMarkPaidOffered, onSelec
           hasChevron
           onPress={() =>
             navigation.navigate('TenancyForm', {
-              spaceId: household.space.id,
+              spaceId: space.id,
               memberId: charge.memberId,
             })
           }

@@ -1,14 +1,16 @@
 import { countDaysBetween } from '@hanjip/domain/dates';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
-import { getRejectReasonText } from '../../utils/rejectReasons';
 import { Banner } from '../ui';
+import { getRejectReasonText } from './rejectReasons';
 
-function PendingNotice({ charge, household }) {
+function PendingNotice({ charge }) {
   const { t } = useTranslation();
-  const dayCount = countDaysBetween(useSpaceDate(household.space), charge.dueDate);
+  const { space } = useCurrentSpace();
+  const dayCount = countDaysBetween(useSpaceDate(space), charge.dueDate);
 
   if (dayCount < 0) {
     const message = t('rent.notice.overdue', { count: -dayCount });
@@ -19,20 +21,22 @@ function PendingNotice({ charge, household }) {
   return <Banner tone="warning" icon="calendar-clock-outline" message={message} />;
 }
 
-function SubmittedNotice({ household }) {
+function SubmittedNotice() {
   const { t } = useTranslation();
-  const message = household.ownMember.isManager
+  const { ownMember } = useCurrentSpace();
+  const message = ownMember.isManager
     ? t('rent.notice.awaitingYourReview')
     : t('rent.notice.awaitingReview');
   return <Banner tone="info" icon="file-eye-outline" message={message} />;
 }
 
-function RejectedNotice({ charge: { latestReceipt }, household }) {
+function RejectedNotice({ charge: { latestReceipt } }) {
   const { t } = useTranslation();
-  const hasLandlord = household.activeMembers.some(
+  const { activeMembers, ownMember } = useCurrentSpace();
+  const hasLandlord = activeMembers.some(
     (member) => member.isManager && member.role === 'landlord',
   );
-  const isLandlordsTenant = hasLandlord && !household.ownMember.isManager;
+  const isLandlordsTenant = hasLandlord && !ownMember.isManager;
   return (
     <Banner
       tone="danger"
@@ -43,10 +47,11 @@ function RejectedNotice({ charge: { latestReceipt }, household }) {
 }
 
 /** States who made the charge paid or voided, and when. */
-function DecisionNotice({ charge, household }) {
+function DecisionNotice({ charge }) {
   const { t } = useTranslation();
+  const { getMemberName } = useCurrentSpace();
   const { formatDateTime } = useFormatters();
-  const name = household.getMemberName(charge.decidedByMemberId);
+  const name = getMemberName(charge.decidedByMemberId);
   const message = formatDateTime(charge.decidedAt);
 
   if (charge.status === 'voided') {
@@ -71,7 +76,7 @@ const NOTICES_BY_STATUS = {
 };
 
 /** Explains the charge's status in a sentence. */
-export function ChargeNotice({ charge, household }) {
+export function ChargeNotice({ charge }) {
   const Notice = NOTICES_BY_STATUS[charge.status];
-  return <Notice charge={charge} household={household} />;
+  return <Notice charge={charge} />;
 }

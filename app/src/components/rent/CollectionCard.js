@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { summarizeCollection } from '../../utils/rentOverview';
 import { Amount, Card, MonthSwitcher, ProgressBar, Text } from '../ui';
+import { summarizeCollection } from './rentOverview';
 
 function CollectionFigures({ charges, currency }) {
   const { t } = useTranslation();

@@ -3,18 +3,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
-import { AddChargeSheet } from '../../modals/AddChargeSheet';
 import { useChargesQuery } from '../../queries/charges';
 import { combineQueries } from '../../queries/combineQueries';
 import { useTenanciesQuery } from '../../queries/tenancies';
-import { buildManagerRows } from '../../utils/rentOverview';
 import { ListSkeleton } from '../skeletons';
-import { RentAccountSection } from '../spaceSettings/RentAccountSection';
+import { RentAccountSection } from '../spaces/RentAccountSection';
 import { EmptyState, List, QueryState } from '../ui';
+import { AddChargeSheet } from './AddChargeSheet';
 import { CollectionCard } from './CollectionCard';
 import { OrganiserCharge } from './OrganiserCharge';
 import { ReceiptReviewRow } from './ReceiptReviewRow';
+import { buildManagerRows } from './rentOverview';
 import { TenantChargeRow } from './TenantChargeRow';
 import { UnchargedTenantRow } from './UnchargedTenantRow';
 
@@ -34,9 +35,10 @@ function NoTenantsState({ spaceId }) {
 }
 
 /** `selectedPeriod` defaults to the current period. */
-export function ManagerRentView({ household, selectedPeriod, onSelectPeriod }) {
+export function ManagerRentView({ selectedPeriod, onSelectPeriod }) {
   const { t } = useTranslation();
-  const { space, ownMember } = household;
+  const currentSpace = useCurrentSpace();
+  const { space, ownMember } = currentSpace;
   const currentPeriod = getPeriod(useSpaceDate(space));
   const period = selectedPeriod ?? currentPeriod;
   const [tenancyToCharge, setTenancyToCharge] = useState(null);
@@ -48,23 +50,16 @@ export function ManagerRentView({ household, selectedPeriod, onSelectPeriod }) {
   );
   const [periodCharges, unpaidCharges, tenancies] = query.data ?? [];
   const rows = query.data
-    ? buildManagerRows({ period, periodCharges, unpaidCharges, tenancies, household })
+    ? buildManagerRows({ period, periodCharges, unpaidCharges, tenancies, currentSpace })
     : [];
 
   function renderRow({ section, charge, tenancy }) {
-    if (section === 'review') return <ReceiptReviewRow household={household} charge={charge} />;
+    if (section === 'review') return <ReceiptReviewRow charge={charge} />;
     if (charge) {
-      return (
-        <TenantChargeRow
-          household={household}
-          charge={charge}
-          isPeriodShown={section === 'earlier'}
-        />
-      );
+      return <TenantChargeRow charge={charge} isPeriodShown={section === 'earlier'} />;
     }
     return (
       <UnchargedTenantRow
-        household={household}
         tenancy={tenancy}
         period={period}
         onAddCharge={() => setTenancyToCharge(tenancy)}
@@ -81,7 +76,7 @@ export function ManagerRentView({ household, selectedPeriod, onSelectPeriod }) {
         onRefresh={query.refetch}
         header={
           <>
-            {ownMember.role === 'tenant' && <OrganiserCharge household={household} />}
+            {ownMember.role === 'tenant' && <OrganiserCharge />}
             {tenancies?.length !== 0 && (
               <CollectionCard
                 charges={periodCharges}
@@ -102,7 +97,6 @@ export function ManagerRentView({ household, selectedPeriod, onSelectPeriod }) {
       />
       {tenancyToCharge && (
         <AddChargeSheet
-          household={household}
           tenancy={tenancyToCharge}
           period={period}
           onClose={() => setTenancyToCharge(null)}

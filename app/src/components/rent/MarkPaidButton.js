@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChargeActionSheet } from '../../modals/ChargeActionSheet';
 import { Button } from '../ui';
+import { ChargeActionSheet } from './ChargeActionSheet';
 
 /** For the manager, on a charge that awaits payment. */
-export function MarkPaidButton({ household, charge }) {
+export function MarkPaidButton({ charge }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -19,7 +19,6 @@ export function MarkPaidButton({ household, charge }) {
       {isSheetOpen && (
         <ChargeActionSheet
           action="markPaid"
-          household={household}
           charge={charge}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -1,27 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { isAwaitingPayment } from '../../utils/rentOverview';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { Button } from '../ui';
 import { ChargeCard } from './ChargeCard';
 import { MarkPaidButton } from './MarkPaidButton';
+import { isAwaitingPayment } from './rentOverview';
 import { UploadReceiptButton } from './UploadReceiptButton';
 
 /**
  * The member's own charge, with the action that its status calls for. An organiser would have to
  * verify their own receipt, so their main action is to mark the charge as paid.
  */
-export function OwnChargeCard({ charge, household }) {
+export function OwnChargeCard({ charge }) {
   const { t } = useTranslation();
+  const { space, ownMember } = useCurrentSpace();
   const navigation = useNavigation();
-  const spaceId = household.space.id;
-  const { isManager } = household.ownMember;
+  const spaceId = space.id;
+  const { isManager } = ownMember;
 
   return (
-    <ChargeCard charge={charge} household={household}>
+    <ChargeCard charge={charge}>
       {isAwaitingPayment(charge) && (
         <>
-          {isManager && <MarkPaidButton key={charge.id} household={household} charge={charge} />}
+          {isManager && <MarkPaidButton key={charge.id} charge={charge} />}
           <UploadReceiptButton spaceId={spaceId} charge={charge} isSecondary={isManager} />
         </>
       )}

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
-import { RejectReceiptSheet } from '../../modals/RejectReceiptSheet';
 import { useDecideReceiptMutation } from '../../queries/charges';
 import { showSuccess } from '../../services/feedback';
 import { Button } from '../ui';
+import { RejectReceiptSheet } from './RejectReceiptSheet';
 
 export function ReceiptDecisionButtons({ spaceId, receiptId, size }) {
   const { t } = useTranslation();

@@ -2,28 +2,31 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getDeviceDate } from '../../utils/deviceDate';
-import { getRejectReasonText } from '../../utils/rejectReasons';
 import { Card, ListRow, RowGroup, SectionHeader, Text } from '../ui';
 import { ReceiptPhoto } from './ReceiptPhoto';
+import { getRejectReasonText } from './rejectReasons';
 
-function RejectionCaption({ receipt, household }) {
+function RejectionCaption({ receipt }) {
   const { t } = useTranslation();
+  const { getMemberName } = useCurrentSpace();
   const { formatDate } = useFormatters();
   if (receipt.decision !== 'rejected') return null;
   return (
     <Text variant="caption" color="textSecondary">
       {t('receipts.rejectedBy', {
-        name: household.getMemberName(receipt.decidedByMemberId),
+        name: getMemberName(receipt.decidedByMemberId),
         date: formatDate(getDeviceDate(receipt.decidedAt)),
       })}
     </Text>
   );
 }
 
-function EarlierReceiptRow({ receipt, household }) {
+function EarlierReceiptRow({ receipt }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const time = useFormatters().formatDateTime(receipt.uploadedAt);
   const isRejected = receipt.decision === 'rejected';
 
@@ -31,7 +34,7 @@ function EarlierReceiptRow({ receipt, household }) {
     <ListRow
       leading={
         <ReceiptPhoto
-          spaceId={household.space.id}
+          spaceId={space.id}
           receiptId={receipt.id}
           label={t('receipts.photoSentAt', { time })}
           style={styles.thumbnail}
@@ -44,14 +47,15 @@ function EarlierReceiptRow({ receipt, household }) {
         </Text>
       }
     >
-      <RejectionCaption receipt={receipt} household={household} />
+      <RejectionCaption receipt={receipt} />
     </ListRow>
   );
 }
 
 /** The latest receipt at full width, then the earlier ones. `receipts` has the newest first. */
-export function ReceiptHistory({ receipts, household }) {
+export function ReceiptHistory({ receipts }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const { formatDateTime } = useFormatters();
   const [latestReceipt, ...earlierReceipts] = receipts;
   if (!latestReceipt) return null;
@@ -60,7 +64,7 @@ export function ReceiptHistory({ receipts, household }) {
     <>
       <Card padding={spacing.md} style={styles.card}>
         <ReceiptPhoto
-          spaceId={household.space.id}
+          spaceId={space.id}
           receiptId={latestReceipt.id}
           label={t('receipts.photo')}
           contentFit="contain"
@@ -69,14 +73,14 @@ export function ReceiptHistory({ receipts, household }) {
         <Text variant="caption" color="textSecondary" style={styles.caption}>
           {t('receipts.sentAtWithZoomHint', { time: formatDateTime(latestReceipt.uploadedAt) })}
         </Text>
-        <RejectionCaption receipt={latestReceipt} household={household} />
+        <RejectionCaption receipt={latestReceipt} />
       </Card>
       {earlierReceipts.length > 0 && (
         <>
           <SectionHeader title={t('receipts.earlier')} />
           <RowGroup>
             {earlierReceipts.map((receipt) => (
-              <EarlierReceiptRow key={receipt.id} receipt={receipt} household={household} />
+              <EarlierReceiptRow key={receipt.id} receipt={receipt} />
             ))}
           </RowGroup>
         </>

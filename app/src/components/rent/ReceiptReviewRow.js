@@ -3,17 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ListRow } from '../ui';
 import { ReceiptDecisionButtons } from './ReceiptDecisionButtons';
 import { ReceiptPhoto } from './ReceiptPhoto';
 
 /** A submitted charge in the manager's list, with its receipt and the two decisions. */
-export function ReceiptReviewRow({ household, charge }) {
+export function ReceiptReviewRow({ charge }) {
   const { t } = useTranslation();
+  const { space, getMemberName, getMemberLabel } = useCurrentSpace();
   const navigation = useNavigation();
   const { formatMonth, formatMoney } = useFormatters();
-  const { id: spaceId, currency } = household.space;
+  const { id: spaceId, currency } = space;
   const receiptId = charge.latestReceipt.id;
 
   return (
@@ -22,11 +24,11 @@ export function ReceiptReviewRow({ household, charge }) {
         <ReceiptPhoto
           spaceId={spaceId}
           receiptId={receiptId}
-          label={t('receipts.photoFrom', { name: household.getMemberName(charge.memberId) })}
+          label={t('receipts.photoFrom', { name: getMemberName(charge.memberId) })}
           style={styles.thumbnail}
         />
         <ListRow
-          title={household.getMemberLabel(charge.memberId)}
+          title={getMemberLabel(charge.memberId)}
           subtitle={t('rent.monthAndAmount', {
             month: formatMonth(charge.period),
             amount: formatMoney(charge.amountMinor, currency),

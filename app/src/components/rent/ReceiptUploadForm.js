@@ -5,22 +5,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { colors, spacing } from '../../config/theme';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
+import { DiscardGuard } from '../../modals/DiscardGuard';
 import { useUploadReceiptMutation } from '../../queries/charges';
 import { showSuccess } from '../../services/feedback';
-import { DiscardGuard, FormField, SubmitButton, useCloseScreen } from '../form';
 import { Photo } from '../photos/Photo';
 import { PhotoPicker } from '../photos/PhotoPicker';
 import { FormScreen, Illustration, Text } from '../ui';
+import { FormField, SubmitButton, useCloseScreen } from '../ui/form';
 import { ChargeNotice } from './ChargeNotice';
 import { ReceiptTips } from './ReceiptTips';
 import { UploadStatus } from './UploadStatus';
 
-export function ReceiptUploadForm({ household, charge }) {
+export function ReceiptUploadForm({ charge }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const closeScreen = useCloseScreen();
   const { formatMonth, formatMoney } = useFormatters();
-  const mutation = useUploadReceiptMutation(household.space.id, charge.id);
+  const mutation = useUploadReceiptMutation(space.id, charge.id);
   const form = useForm({
     defaultValues: { receipt: null },
     async onSubmit({ value }) {
@@ -30,7 +33,7 @@ export function ReceiptUploadForm({ household, charge }) {
     },
   });
   const hasPhoto = useStore(form.store, (state) => state.values.receipt !== null);
-  const amount = formatMoney(charge.amountMinor, household.space.currency);
+  const amount = formatMoney(charge.amountMinor, space.currency);
   const screenProps = {
     title: t('receipts.upload'),
     subtitle: t('rent.monthAndAmount', { month: formatMonth(charge.period), amount }),
@@ -39,7 +42,7 @@ export function ReceiptUploadForm({ household, charge }) {
   if (!isChargeUnpaid(charge)) {
     return (
       <FormScreen {...screenProps}>
-        <ChargeNotice charge={charge} household={household} />
+        <ChargeNotice charge={charge} />
         <Text color="textSecondary">{t('receipts.notNeeded')}</Text>
       </FormScreen>
     );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { BankAccountRow } from '../bankDetails/BankAccountRow';
+import { BankAccountRow } from '../settlements/BankAccountRow';
 import { IconTile, ListRow, RowGroup } from '../ui';
 
 /** The account that rent is paid to. Without one, the manager is invited to add it. */

@@ -3,21 +3,22 @@ import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
+import { DiscardGuard } from '../../modals/DiscardGuard';
+import { FormDateField } from '../../modals/FormDateField';
+import { FormPickerField } from '../../modals/FormPickerField';
 import { useSaveTenancyMutation } from '../../queries/tenancies';
 import { showSuccess } from '../../services/feedback';
 import { toAmountInput } from '../../utils/amountInput';
+import { Button, FormScreen } from '../ui';
 import {
-  DiscardGuard,
   FormAmountField,
-  FormDateField,
-  FormPickerField,
   SubmitButton,
   useCloseScreen,
   useRequestForm,
   validateFormValues,
-} from '../form';
-import { Button, FormScreen } from '../ui';
+} from '../ui/form';
 import { NextChargePreview } from './NextChargePreview';
 
 const DAYS_OF_MONTH = Array.from({ length: 31 }, (_, index) => index + 1);
@@ -47,11 +48,11 @@ function RentDayField({ form, propertyRentDay }) {
   );
 }
 
-export function TenancyForm({ household, tenancy, charges }) {
+export function TenancyForm({ tenancy, charges }) {
   const { t } = useTranslation();
+  const { space, getMemberName } = useCurrentSpace();
   const { formatFullDate } = useFormatters();
   const closeScreen = useCloseScreen();
-  const { space } = household;
   const { currency } = space;
   const mutation = useSaveTenancyMutation(space.id, tenancy.memberId);
 
@@ -89,7 +90,7 @@ export function TenancyForm({ household, tenancy, charges }) {
   return (
     <FormScreen
       title={t('tenancy.title')}
-      subtitle={household.getMemberName(tenancy.memberId)}
+      subtitle={getMemberName(tenancy.memberId)}
       footer={
         <>
           {isPreviewPinned && preview}

@@ -3,18 +3,19 @@ import { findUpcomingCharge, getRentTerms } from '@hanjip/domain/rentSchedule';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { useChargesQuery } from '../../queries/charges';
 import { combineQueries } from '../../queries/combineQueries';
 import { useTenanciesQuery } from '../../queries/tenancies';
-import { findFeaturedCharge } from '../../utils/rentOverview';
 import { List, ListRow, QueryState } from '../ui';
 import { ChargeStatusBadge } from './ChargeStatusBadge';
 import { LeaseSummary } from './LeaseSummary';
 import { NoChargesState } from './NoChargesState';
 import { OwnChargeCard } from './OwnChargeCard';
 import { RentAccountCard } from './RentAccountCard';
+import { findFeaturedCharge } from './rentOverview';
 import { RentSkeleton } from './RentSkeleton';
 
 function MonthRow({ space, charge }) {
@@ -33,9 +34,9 @@ function MonthRow({ space, charge }) {
 }
 
 /** `tenancy` is undefined for a landlord who has transferred the management. */
-function TenantRentList({ household, charges, tenancy, onRefresh }) {
+function TenantRentList({ charges, tenancy, onRefresh }) {
   const { t } = useTranslation();
-  const { space } = household;
+  const { space } = useCurrentSpace();
   const today = useSpaceDate(space);
   const featuredCharge = findFeaturedCharge(charges);
   const otherCharges = charges.filter((charge) => charge !== featuredCharge);
@@ -69,11 +70,7 @@ function TenantRentList({ household, charges, tenancy, onRefresh }) {
       header={
         hasCharges && (
           <>
-            {featuredCharge ? (
-              <OwnChargeCard charge={featuredCharge} household={household} />
-            ) : (
-              noChargesState
-            )}
+            {featuredCharge ? <OwnChargeCard charge={featuredCharge} /> : noChargesState}
             <RentAccountCard space={space} />
           </>
         )
@@ -91,8 +88,8 @@ function TenantRentList({ household, charges, tenancy, onRefresh }) {
   );
 }
 
-export function TenantRentView({ household }) {
-  const { space, ownMember } = household;
+export function TenantRentView() {
+  const { space, ownMember } = useCurrentSpace();
   const query = combineQueries(
     useChargesQuery(space.id, { memberId: ownMember.id }),
     useTenanciesQuery(space.id),
@@ -102,7 +99,6 @@ export function TenantRentView({ household }) {
     <QueryState query={query} skeleton={<RentSkeleton />}>
       {([charges, tenancies]) => (
         <TenantRentList
-          household={household}
           charges={charges}
           tenancy={tenancies.find((tenancy) => tenancy.memberId === ownMember.id)}
           onRefresh={query.refetch}

@@ -2,20 +2,21 @@ import { findUpcomingCharge, getRentTerms } from '@hanjip/domain/rentSchedule';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
-import { MemberAvatar } from '../space/MemberAvatar';
+import { MemberAvatar } from '../members/MemberAvatar';
 import { Amount, Badge, ListRow } from '../ui';
 
 /** A tenant who has no charge for `period`: the row says why, and opens the matching remedy. */
-export function UnchargedTenantRow({ household, tenancy, period, onAddCharge }) {
+export function UnchargedTenantRow({ tenancy, period, onAddCharge }) {
   const { t } = useTranslation();
+  const { space, getMember, getMemberLabel } = useCurrentSpace();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
-  const { space } = household;
   const { memberId, monthlyRentMinor, nextChargePeriod } = tenancy;
   const rowProps = {
-    leading: <MemberAvatar member={household.getMember(memberId)} />,
-    title: household.getMemberLabel(memberId),
+    leading: <MemberAvatar member={getMember(memberId)} />,
+    title: getMemberLabel(memberId),
   };
 
   if (monthlyRentMinor === null) {

@@ -2,24 +2,20 @@ import { describeIssue } from '@hanjip/domain/schemas/commonSchemas';
 import { createSettlementSchema } from '@hanjip/domain/schemas/settlementSchemas';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { DiscardGuard } from '../../modals/DiscardGuard';
+import { FormPickerField } from '../../modals/FormPickerField';
 import { useRecordSettlement } from '../../queries/settlements';
 import { toAmountInput } from '../../utils/amountInput';
 import { suggestPayment } from '../../utils/balances';
-import { canChangePayment } from '../../utils/payments';
-import {
-  DiscardGuard,
-  FormAmountField,
-  FormPickerField,
-  SubmitButton,
-  useCloseScreen,
-  useRequestForm,
-} from '../form';
-import { createMemberOption } from '../space/createMemberOption';
+import { createMemberOption } from '../members/createMemberOption';
 import { Banner, FormScreen, Text } from '../ui';
+import { FormAmountField, SubmitButton, useCloseScreen, useRequestForm } from '../ui/form';
 import { PaymentPreview } from './PaymentPreview';
+import { canChangePayment } from './settlementLabels';
 
-function createPermittedPaymentSchema(household) {
-  return createSettlementSchema.refine((payment) => canChangePayment(household, payment), {
+function createPermittedPaymentSchema(currentSpace) {
+  return createSettlementSchema.refine((payment) => canChangePayment(currentSpace, payment), {
     path: ['toMemberId'],
     ...describeIssue('settlement_not_permitted', 'The user must be the sender or the receiver'),
   });
@@ -47,15 +43,16 @@ function getTransferFields(payment, prefill) {
 }
 
 /** `entry` is the outbox entry that the form corrects. `balances` is undefined if unknown. */
-export function PaymentForm({ household, balances, prefill, entry }) {
+export function PaymentForm({ balances, prefill, entry }) {
   const { t } = useTranslation();
+  const currentSpace = useCurrentSpace();
   const closeScreen = useCloseScreen();
-  const { currency } = household.space;
-  const recordSettlement = useRecordSettlement(household.space);
+  const { currency } = currentSpace.space;
+  const recordSettlement = useRecordSettlement(currentSpace.space);
 
   const form = useRequestForm({
-    defaultValues: getDefaultValues(household, balances ?? [], prefill),
-    schema: createPermittedPaymentSchema(household),
+    defaultValues: getDefaultValues(currentSpace, balances ?? [], prefill),
+    schema: createPermittedPaymentSchema(currentSpace),
     currency,
     buildRequest: (values, { parseAmount }) => ({
       ...values,
@@ -67,8 +64,8 @@ export function PaymentForm({ household, balances, prefill, entry }) {
     },
   });
 
-  const memberOptions = household.activeMembers.map((member) =>
-    createMemberOption(household, member),
+  const memberOptions = currentSpace.activeMembers.map((member) =>
+    createMemberOption(currentSpace, member),
   );
   const pickerProps = { form, options: memberOptions, placeholder: t('payments.choosePerson') };
 
@@ -95,7 +92,7 @@ export function PaymentForm({ household, balances, prefill, entry }) {
       />
       <FormPickerField {...pickerProps} name="fromMemberId" label={t('payments.sender')} />
       <FormPickerField {...pickerProps} name="toMemberId" label={t('payments.receiver')} />
-      {balances && <PaymentPreview form={form} household={household} balances={balances} />}
+      {balances && <PaymentPreview form={form} balances={balances} />}
       <Text variant="caption" color="textSecondary" align="center">
         {t('payments.noMoneyMoves')}
       </Text>

@@ -4,25 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { findNetMinor } from '../../utils/balances';
-import { MemberAvatar } from '../space/MemberAvatar';
+import { MemberAvatar } from '../members/MemberAvatar';
 import { Amount, ListRow, RowGroup, SectionHeader } from '../ui';
 
-function NetChangeRow({ household, balances, memberId, changeMinor }) {
+function NetChangeRow({ balances, memberId, changeMinor }) {
   const { t } = useTranslation();
+  const { space, getMemberLabel, getMember } = useCurrentSpace();
   const { formatMoney } = useFormatters();
-  const { currency } = household.space;
+  const { currency } = space;
   const netMinor = findNetMinor(balances, memberId);
 
   return (
     <ListRow
-      title={household.getMemberLabel(memberId)}
+      title={getMemberLabel(memberId)}
       titleLines={1}
       subtitle={t('payments.currentBalance', {
         amount: formatMoney(netMinor, currency, { isSigned: true }),
       })}
-      leading={<MemberAvatar member={household.getMember(memberId)} />}
+      leading={<MemberAvatar member={getMember(memberId)} />}
       trailing={
         <Amount amountMinor={netMinor + changeMinor} currency={currency} isSigned isColoredBySign />
       }
@@ -31,20 +33,20 @@ function NetChangeRow({ household, balances, memberId, changeMinor }) {
 }
 
 /** Shows what the payment in `form` leaves of the sender's and the receiver's balances. */
-export function PaymentPreview({ form, household, balances }) {
+export function PaymentPreview({ form, balances }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const values = useStore(form.store, (state) => state.values);
   const { fromMemberId, toMemberId } = values;
   if (!fromMemberId || !toMemberId || fromMemberId === toMemberId) return null;
 
-  const { amountMinor = 0 } = parseAmountInput(values.amountMinor, household.space.currency);
-  const rowProps = { household, balances };
+  const { amountMinor = 0 } = parseAmountInput(values.amountMinor, space.currency);
   return (
     <View style={styles.preview}>
       <SectionHeader title={t('payments.balancesAfter')} />
       <RowGroup variant="outlined">
-        <NetChangeRow {...rowProps} memberId={fromMemberId} changeMinor={amountMinor} />
-        <NetChangeRow {...rowProps} memberId={toMemberId} changeMinor={-amountMinor} />
+        <NetChangeRow balances={balances} memberId={fromMemberId} changeMinor={amountMinor} />
+        <NetChangeRow balances={balances} memberId={toMemberId} changeMinor={-amountMinor} />
       </RowGroup>
     </View>
   );

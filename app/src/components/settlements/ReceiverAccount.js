@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../../config/theme';
-import { BankAccountRow } from '../bankDetails/BankAccountRow';
 import { Icon } from '../ui';
+import { BankAccountRow } from './BankAccountRow';
 
 export function ReceiverAccount({ bankDetails }) {
   return (

@@ -2,25 +2,27 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useDateLabel } from '../../hooks/useDateLabel';
-import { SettlementSheet } from '../../modals/SettlementSheet';
 import { getDeviceDate } from '../../utils/deviceDate';
 import { getEntryRoute } from '../../utils/outboxEntries';
-import { getSettlementLabel } from '../../utils/payments';
 import { OutboxBadge } from '../outbox/OutboxBadge';
 import { Amount, IconTile, ListRow } from '../ui';
+import { getSettlementLabel } from './settlementLabels';
+import { SettlementSheet } from './SettlementSheet';
 
-export function SettlementRow({ household, settlement }) {
+export function SettlementRow({ settlement }) {
   const { t } = useTranslation();
+  const currentSpace = useCurrentSpace();
   const navigation = useNavigation();
   const getDateLabel = useDateLabel();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { outboxEntry, amountMinor, currency = household.space.currency } = settlement;
+  const { outboxEntry, amountMinor, currency = currentSpace.space.currency } = settlement;
 
   return (
     <>
       <ListRow
-        title={getSettlementLabel(t, household, settlement)}
+        title={getSettlementLabel(t, currentSpace, settlement)}
         subtitle={
           outboxEntry ? (
             <OutboxBadge entry={outboxEntry} />
@@ -35,11 +37,7 @@ export function SettlementRow({ household, settlement }) {
         }
       />
       {isSheetOpen && (
-        <SettlementSheet
-          household={household}
-          settlement={settlement}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <SettlementSheet settlement={settlement} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );

@@ -1,22 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../hooks/useAdapters';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { showError } from '../../services/feedback';
-import { getPaymentNames } from '../../utils/payments';
 import { IconButton } from '../ui';
+import { getPaymentNames } from './settlementLabels';
 
 /** The shared text names every member, since "you" would be wrong for those who receive it. */
-export function SharePlanButton({ household, transfers }) {
+export function SharePlanButton({ transfers }) {
   const { t } = useTranslation();
+  const currentSpace = useCurrentSpace();
   const { formatMoney } = useFormatters();
   const { sharing } = useAdapters();
-  const { name: spaceName, currency } = household.space;
+  const { name: spaceName, currency } = currentSpace.space;
 
   function sharePlan() {
     const lines = transfers.map((transfer) =>
       t('simplify.shareLine', {
-        ...getPaymentNames(household, transfer),
+        ...getPaymentNames(currentSpace, transfer),
         amount: formatMoney(transfer.amountMinor, currency),
       }),
     );

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { sizes, spacing } from '../../config/theme';
-import { canChangePayment, getSettlementLabel, getTransferLabel } from '../../utils/payments';
-import { MemberAvatar } from '../space/MemberAvatar';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { MemberAvatar } from '../members/MemberAvatar';
 import { Amount, Button, Icon, Text } from '../ui';
 import { ReceiverAccount } from './ReceiverAccount';
+import { canChangePayment, getSettlementLabel, getTransferLabel } from './settlementLabels';
 
 const AVATAR_SIZE = 30;
 
@@ -30,24 +31,25 @@ function TransferStatus({ status, isAnimated }) {
  * A transfer that is settled while on screen keeps its label, account and hidden button, so that
  * the row keeps its height and no other control moves under a second tap.
  */
-export function TransferRow({ household, transfer, onSettle }) {
+export function TransferRow({ transfer, onSettle }) {
   const { t } = useTranslation();
+  const currentSpace = useCurrentSpace();
   const isOpen = transfer.status === 'open';
   const [hasBeenOpen, setHasBeenOpen] = useState(isOpen);
   if (isOpen && !hasBeenOpen) setHasBeenOpen(true);
 
   const label = hasBeenOpen
-    ? getTransferLabel(t, household, transfer)
-    : getSettlementLabel(t, household, transfer);
-  const hasButton = hasBeenOpen && canChangePayment(household, transfer);
+    ? getTransferLabel(t, currentSpace, transfer)
+    : getSettlementLabel(t, currentSpace, transfer);
+  const hasButton = hasBeenOpen && canChangePayment(currentSpace, transfer);
 
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
         <View style={styles.avatars}>
-          <MemberAvatar member={household.getMember(transfer.fromMemberId)} size={AVATAR_SIZE} />
+          <MemberAvatar member={currentSpace.getMember(transfer.fromMemberId)} size={AVATAR_SIZE} />
           <Icon name="arrow-right" size={14} color="textSecondary" />
-          <MemberAvatar member={household.getMember(transfer.toMemberId)} size={AVATAR_SIZE} />
+          <MemberAvatar member={currentSpace.getMember(transfer.toMemberId)} size={AVATAR_SIZE} />
         </View>
         <View style={styles.texts}>
           <Text variant="caption" color="textSecondary" numberOfLines={3}>
@@ -55,7 +57,7 @@ export function TransferRow({ household, transfer, onSettle }) {
           </Text>
           <Amount
             amountMinor={transfer.amountMinor}
-            currency={household.space.currency}
+            currency={currentSpace.space.currency}
             variant="heading"
           />
         </View>

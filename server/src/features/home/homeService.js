@@ -99,6 +99,6 @@ export async function getHome(context, profileId) {
   return {
     spaces: spaceStates.map(buildSpaceSummary),
     attentionItems: [...rentItems, ...otherItems],
-    households: spacesWithMembers,
+    spacesWithMembers,
   };
 }

@@ -1,0 +1,45 @@
+import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
+import { Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../../config/theme';
+import { useDirection } from '../../hooks/useDirection';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { Badge, IconButton } from '../ui';
+import { ZoomableImage } from './ZoomableImage';
+
+export function PhotoViewer({ source, aspectRatio, label, onClose }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const direction = useDirection();
+
+  return (
+    <Modal
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      {/* On Android a Modal is a separate window, which needs its own gesture root. */}
+      <GestureHandlerRootView style={[styles.root, { direction }]}>
+        <ZoomableImage source={source} aspectRatio={aspectRatio} label={label} />
+        <View style={[styles.closeButton, { top: insets.top + spacing.md }]}>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
+        <View style={[styles.hint, { bottom: insets.bottom + spacing.xxl }]}>
+          <Badge icon="gesture-spread" label={t('photos.zoomHint')} />
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  root: { flex: 1, overflow: 'hidden', backgroundColor: colors.photoBackdrop },
+  closeButton: { position: 'absolute', start: spacing.screen },
+  hint: { position: 'absolute', alignSelf: 'center', pointerEvents: 'none' },
+}));

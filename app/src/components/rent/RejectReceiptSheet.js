@@ -1,0 +1,101 @@
+import { MAX_REJECT_REASON_LENGTH, REJECT_REASON_PRESETS } from '@hanjip/domain/rentCharges';
+import { rejectReceiptSchema } from '@hanjip/domain/schemas/rentSchemas';
+import { useStore } from '@tanstack/react-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../config/theme';
+import { Sheet } from '../../modals/Sheet';
+import { useDecideReceiptMutation } from '../../queries/charges';
+import { showSuccess } from '../../services/feedback';
+import { Icon, Text, Touchable } from '../ui';
+import { FormTextField, SubmitButton, useCloseSheet, useRequestForm } from '../ui/form';
+
+const FREE_TEXT_OPTION = 'other';
+const OPTIONS = [...REJECT_REASON_PRESETS, FREE_TEXT_OPTION];
+
+function ReasonOption({ label, isSelected, onPress }) {
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.option}
+    >
+      <Icon
+        name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+        color={isSelected ? 'primaryDark' : 'textSecondary'}
+      />
+      <Text style={styles.label}>{label}</Text>
+    </Touchable>
+  );
+}
+
+export function RejectReceiptSheet({ spaceId, receiptId, onClose }) {
+  const { t } = useTranslation();
+  const closeSheet = useCloseSheet(onClose);
+  const mutation = useDecideReceiptMutation({ spaceId, receiptId });
+  const form = useRequestForm({
+    defaultValues: { option: null, rejectReason: '' },
+    schema: rejectReceiptSchema,
+    buildRequest: ({ option, rejectReason }) => ({
+      decision: 'rejected',
+      rejectReason: option === FREE_TEXT_OPTION ? rejectReason.trim() : option,
+    }),
+    async onSubmit(request) {
+      await mutation.mutateAsync(request);
+      showSuccess(t('receipts.rejected'));
+      closeSheet();
+    },
+  });
+  const selectedOption = useStore(form.store, (state) => state.values.option);
+
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t('receipts.rejectTitle')}
+      subtitle={t('receipts.rejectSubtitle')}
+    >
+      <View role="radiogroup" aria-label={t('receipts.rejectTitle')}>
+        {OPTIONS.map((option) => (
+          <ReasonOption
+            key={option}
+            label={t(`receipts.rejectReasons.${option}`)}
+            isSelected={option === selectedOption}
+            onPress={() => form.setFieldValue('option', option)}
+          />
+        ))}
+      </View>
+      {selectedOption === FREE_TEXT_OPTION && (
+        <FormTextField
+          form={form}
+          name="rejectReason"
+          label={t('receipts.reason')}
+          maxLength={MAX_REJECT_REASON_LENGTH}
+          hasCounter
+          multiline
+          autoFocus
+        />
+      )}
+      <SubmitButton
+        form={form}
+        label={t('receipts.confirmReject')}
+        variant="danger"
+        isDisabled={selectedOption === null}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  label: { flex: 1 },
+});

@@ -1,0 +1,12 @@
+import { FormSkeleton } from '../../skeletons';
+import { FormScreen, QueryState } from '..';
+
+/** Renders `children(data)`, a whole form screen, once `query` has data; until then its state. */
+export function FormLoader({ title, query, children }) {
+  if (query.data !== undefined) return children(query.data);
+  return (
+    <FormScreen title={title}>
+      <QueryState query={query} skeleton={<FormSkeleton />} />
+    </FormScreen>
+  );
+}

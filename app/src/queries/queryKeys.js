@@ -1,9 +1,0 @@
-/** Key of data inside one space. `resource` is what invalidation.js matches events against. */
-export function getSpaceQueryKey(spaceId, resource, ...parameters) {
-  return ['space', spaceId, resource, ...parameters];
-}
-
-/** Key of data that belongs to the signed-in account and spans its spaces. */
-export function getAccountQueryKey(resource, ...parameters) {
-  return ['account', resource, ...parameters];
-}
