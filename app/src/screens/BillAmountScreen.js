@@ -1,17 +1,55 @@
 import { createExpenseSchema } from '@hanjip/domain/schemas/expenseSchemas';
 import { StackActions } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BillPeriodBanner } from '../components/bills/BillPeriodBanner';
 import { ExpenseForm } from '../components/expenses/ExpenseForm';
-import { EmptyState, FormScreen } from '../components/ui';
+import { Banner, EmptyState, FormScreen } from '../components/ui';
 import { FormLoader, useCloseScreen } from '../components/ui/form';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useFormatters } from '../hooks/useFormatters';
 import { AlreadySavedSheet } from '../modals/AlreadySavedSheet';
-import { useAmountRequestQuery, useRecordBillExpenseMutation } from '../queries/bills';
+import { ConfirmSheet } from '../modals/ConfirmSheet';
+import {
+  useAmountRequestQuery,
+  useRecordBillExpenseMutation,
+  useSkipBillPeriodMutation,
+} from '../queries/bills';
 import { showSuccess } from '../services/feedback';
 import { removeDepartedMembers } from '../utils/bills';
+
+/** Names the month whose amount is being entered, and offers to skip it. */
+function BillPeriodBanner({ bill, period, currency }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatPeriod } = useFormatters();
+  const [isConfirmingSkip, setIsConfirmingSkip] = useState(false);
+  const skipMutation = useSkipBillPeriodMutation(bill.spaceId, bill.id, period);
+  const month = formatPeriod(period);
+  const lastAmount = bill.lastAmountMinor && formatMoney(bill.lastAmountMinor, currency);
+
+  return (
+    <>
+      <Banner
+        tone="success"
+        icon="repeat"
+        title={t('bills.billForMonth', { month })}
+        message={lastAmount && t('bills.lastAmountWas', { amount: lastAmount })}
+        actionLabel={t('bills.skip')}
+        onAction={() => setIsConfirmingSkip(true)}
+      />
+      <ConfirmSheet
+        icon="skip-next-outline"
+        isOpen={isConfirmingSkip}
+        onClose={() => setIsConfirmingSkip(false)}
+        title={t('bills.skipTitle', { month })}
+        message={t('bills.skipMessage', { title: bill.title })}
+        confirmLabel={t('bills.confirmSkip')}
+        isBusy={skipMutation.isPending || skipMutation.isSuccess}
+        onConfirm={() => skipMutation.mutate()}
+      />
+    </>
+  );
+}
 
 function createExpenseDraft(bill, dueDate, currentSpace) {
   const { participants, ...split } = removeDepartedMembers(bill, currentSpace);

@@ -1,14 +1,50 @@
 import { canChangeBill } from '@hanjip/domain/bills';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BillAlerts } from '../components/bills/BillAlerts';
 import { BillDetails } from '../components/bills/BillDetails';
-import { StopBillButton } from '../components/bills/StopBillButton';
 import { StoppedBillState } from '../components/bills/StoppedBillState';
 import { DetailSkeleton } from '../components/skeletons';
-import { IconButton, QueryState, Screen, Text } from '../components/ui';
+import { Button, IconButton, QueryState, Screen, Text } from '../components/ui';
+import { useCloseScreen } from '../components/ui/form';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
-import { useBillQuery } from '../queries/bills';
+import { ConfirmSheet } from '../modals/ConfirmSheet';
+import { useBillQuery, useStopBillMutation } from '../queries/bills';
+import { showSuccess } from '../services/feedback';
+
+function StopBillButton({ bill }) {
+  const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const stopMutation = useStopBillMutation(bill.spaceId, bill.id, {
+    onSuccess() {
+      showSuccess(t('bills.stopped'));
+      closeScreen();
+    },
+  });
+
+  return (
+    <>
+      <Button
+        variant="dangerSoft"
+        icon="stop-circle-outline"
+        label={t('bills.stop')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        icon="stop-circle-outline"
+        title={t('bills.stopTitle', { title: bill.title })}
+        message={t('bills.stopMessage')}
+        confirmLabel={t('bills.confirmStop')}
+        isBusy={stopMutation.isPending}
+        onConfirm={() => stopMutation.mutate()}
+      />
+    </>
+  );
+}
 
 export function BillDetailScreen({ navigation, route }) {
   const { spaceId, billId } = route.params;

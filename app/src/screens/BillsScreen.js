@@ -1,12 +1,40 @@
 import { useTranslation } from 'react-i18next';
 
 import { BillRow } from '../components/bills/BillRow';
-import { BillsSummary } from '../components/bills/BillsSummary';
 import { ListSkeleton } from '../components/skeletons';
-import { EmptyState, FloatingButton, List, QueryState, Screen } from '../components/ui';
+import {
+  EmptyState,
+  FloatingButton,
+  List,
+  QueryState,
+  Screen,
+  SummaryCard,
+} from '../components/ui';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
+import { useFormatters } from '../hooks/useFormatters';
 import { useBillsQuery } from '../queries/bills';
-import { getBillSection, sortBillsBySection } from '../utils/bills';
+import { getBillSection, sortBillsBySection, summarizeBills } from '../utils/bills';
+
+function BillsSummary({ bills }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { totalMinor, ownShareMinor, variableCount } = summarizeBills(bills, ownMember.id);
+  if (totalMinor === 0) return null;
+
+  const amount = formatMoney(totalMinor, space.currency);
+  return (
+    <SummaryCard
+      label={t('bills.monthlyShare')}
+      amountMinor={ownShareMinor}
+      currency={space.currency}
+      caption={
+        variableCount > 0
+          ? t('bills.fixedAndVariableTotal', { amount, count: variableCount })
+          : t('bills.fixedTotal', { amount })
+      }
+    />
+  );
+}
 
 export function BillsScreen({ navigation, route }) {
   const { spaceId } = route.params;

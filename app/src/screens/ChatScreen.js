@@ -1,7 +1,30 @@
-import { ChatSkeleton } from '../components/chat/ChatSkeleton';
+import { StyleSheet, View } from 'react-native';
+
 import { Conversation } from '../components/chat/Conversation';
+import { SkeletonBlock, SkeletonGroup } from '../components/skeletons';
 import { QueryState, Screen } from '../components/ui';
+import { colors, radii } from '../config/theme';
 import { useMessagesQuery } from '../queries/messages';
+
+const BUBBLES = [
+  { width: '62%', height: 60, isOwn: false },
+  { width: '44%', height: 40, isOwn: false },
+  { width: '56%', height: 40, isOwn: true },
+  { width: '70%', height: 80, isOwn: false },
+  { width: '48%', height: 60, isOwn: true },
+];
+
+function ChatSkeleton() {
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      {BUBBLES.map(({ width, height, isOwn }) => (
+        <View key={width} style={isOwn && styles.ownRow}>
+          <SkeletonBlock width={width} height={height} radius={radii.md} style={styles.bubble} />
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+}
 
 export function ChatScreen({ route }) {
   const { spaceId } = route.params;
@@ -15,3 +38,9 @@ export function ChatScreen({ route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { flexGrow: 1, justifyContent: 'flex-end' },
+  bubble: { backgroundColor: colors.surface },
+  ownRow: { alignItems: 'flex-end' },
+});

@@ -3,14 +3,31 @@ import { useTranslation } from 'react-i18next';
 
 import { CurrencyField } from '../components/spaces/CurrencyField';
 import { parseRentSchedule, RentScheduleFields } from '../components/spaces/RentScheduleFields';
-import { ResidentField } from '../components/spaces/ResidentField';
 import { SpaceNameField } from '../components/spaces/SpaceNameField';
 import { TimeZoneField } from '../components/spaces/TimeZoneField';
 import { useCreateSpaceForm } from '../components/spaces/useCreateSpaceForm';
-import { FormScreen } from '../components/ui';
-import { SubmitButton } from '../components/ui/form';
+import { Card, Checkbox, FormScreen } from '../components/ui';
+import { FormField, SubmitButton } from '../components/ui/form';
 import { AlreadySavedSheet } from '../modals/AlreadySavedSheet';
 import { DiscardGuard } from '../modals/DiscardGuard';
+
+function ResidentField({ form }) {
+  const { t } = useTranslation();
+  return (
+    <FormField form={form} name="isResident">
+      {({ value, onChange }) => (
+        <Card variant="tinted">
+          <Checkbox
+            isChecked={value}
+            onChange={onChange}
+            label={t('spaceForm.isResident')}
+            description={t('spaceForm.isResidentHint')}
+          />
+        </Card>
+      )}
+    </FormField>
+  );
+}
 
 export function CreatePropertyScreen() {
   const { t } = useTranslation();

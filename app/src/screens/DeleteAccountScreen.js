@@ -2,14 +2,57 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeletionBlockers } from '../components/account/DeletionBlockers';
-import { DeletionEffects } from '../components/account/DeletionEffects';
 import { ListSkeleton } from '../components/skeletons';
-import { Banner, Button, QueryState, Screen } from '../components/ui';
+import {
+  Banner,
+  Button,
+  IconTile,
+  ListRow,
+  QueryState,
+  RowGroup,
+  Screen,
+  SectionHeader,
+} from '../components/ui';
 import { useUnsyncedCount } from '../hooks/useOutboxEntries';
 import { ConfirmSheet } from '../modals/ConfirmSheet';
 import { useDeleteAccountMutation, useDeletionBlockersQuery } from '../queries/profile';
 import { showSuccess } from '../services/feedback';
 import { endSession } from '../services/session';
+
+function EffectRow({ icon, tone = 'neutral', ...rowProps }) {
+  return <ListRow titleLines={0} leading={<IconTile icon={icon} tone={tone} />} {...rowProps} />;
+}
+
+function DeletionEffects() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('deleteAccount.removedHeading')} />
+      <RowGroup>
+        <EffectRow
+          icon="account-outline"
+          title={t('deleteAccount.removedProfile')}
+          subtitle={t('deleteAccount.removedProfileCaption')}
+        />
+        <EffectRow icon="bank-outline" title={t('deleteAccount.removedRecords')} />
+        <EffectRow
+          icon="home-outline"
+          title={t('deleteAccount.removedSpaces')}
+          subtitle={t('deleteAccount.removedSpacesCaption')}
+        />
+      </RowGroup>
+      <SectionHeader title={t('deleteAccount.keptHeading')} />
+      <RowGroup>
+        <EffectRow
+          icon="history"
+          tone="success"
+          title={t('deleteAccount.kept')}
+          subtitle={t('deleteAccount.keptCaption')}
+        />
+      </RowGroup>
+    </>
+  );
+}
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();

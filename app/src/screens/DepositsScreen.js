@@ -1,9 +1,113 @@
+import { sumIntegers } from '@hanjip/domain/splits';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { DepositList } from '../components/deposits/DepositList';
+import { DepositFigures } from '../components/deposits/DepositFigures';
 import { TenantDeposit } from '../components/deposits/TenantDeposit';
-import { Screen } from '../components/ui';
+import { useDepositStatus } from '../components/deposits/useDepositStatus';
+import { MemberAvatar } from '../components/members/MemberAvatar';
+import { ListSkeleton } from '../components/skeletons';
+import {
+  Amount,
+  Card,
+  CardHeading,
+  Divider,
+  EmptyState,
+  Icon,
+  List,
+  QueryState,
+  Screen,
+  SummaryCard,
+  Text,
+} from '../components/ui';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
+import { useDepositsQuery } from '../queries/deposits';
+
+function DepositCard({ deposit }) {
+  const { t } = useTranslation();
+  const { space, getMember, getMemberLabel } = useCurrentSpace();
+  const navigation = useNavigation();
+  const { id: spaceId, currency } = space;
+  const { memberId } = deposit;
+  const status = useDepositStatus(deposit, currency);
+
+  return (
+    <Card onPress={() => navigation.navigate('DepositDetail', { spaceId, memberId })}>
+      <CardHeading
+        leading={<MemberAvatar member={getMember(memberId)} />}
+        title={getMemberLabel(memberId)}
+        subtitle={status.text}
+        subtitleColor={status.color}
+        trailing={
+          <>
+            <View style={styles.caption}>
+              <Text variant="caption" color="textSecondary" align="end">
+                {t('deposits.held')}
+              </Text>
+              <Icon name="chevron-right" size={18} color="textSecondary" />
+            </View>
+            <Amount amountMinor={deposit.heldMinor} currency={currency} align="end" />
+          </>
+        }
+      />
+      <Divider />
+      <DepositFigures deposit={deposit} currency={currency} />
+    </Card>
+  );
+}
+
+function HeldSummary({ deposits, currency }) {
+  const { t } = useTranslation();
+  const heldAmounts = deposits.map((deposit) => deposit.heldMinor).filter((amount) => amount > 0);
+  return (
+    <SummaryCard
+      label={t('deposits.totalHeld')}
+      amountMinor={sumIntegers(heldAmounts)}
+      currency={currency}
+      caption={
+        heldAmounts.length > 0
+          ? t('deposits.tenantCount', { count: heldAmounts.length })
+          : t('deposits.chooseTenant')
+      }
+    />
+  );
+}
+
+/** The manager's view: every tenant's deposit. */
+function DepositList() {
+  const { t } = useTranslation();
+  const { space } = useCurrentSpace();
+  const navigation = useNavigation();
+  const { id: spaceId, currency } = space;
+  const depositsQuery = useDepositsQuery(spaceId);
+
+  return (
+    <QueryState query={depositsQuery} skeleton={<ListSkeleton hasSummary leading="circle" />}>
+      {(deposits) => (
+        <List
+          query={depositsQuery}
+          items={deposits}
+          getKey={(deposit) => deposit.memberId}
+          renderItem={(deposit) => <DepositCard deposit={deposit} />}
+          getSectionTitle={() => t('deposits.tenants')}
+          isJoined={false}
+          header={deposits.length > 0 && <HeldSummary deposits={deposits} currency={currency} />}
+          empty={
+            <EmptyState
+              illustration="deposits"
+              title={t('deposits.empty.title')}
+              message={t('deposits.empty.message')}
+              actionLabel={t('deposits.empty.action')}
+              actionIcon="account-plus-outline"
+              onAction={() => navigation.navigate('Members', { spaceId })}
+            />
+          }
+        />
+      )}
+    </QueryState>
+  );
+}
 
 export function DepositsScreen({ route }) {
   const { t } = useTranslation();
@@ -20,3 +124,7 @@ export function DepositsScreen({ route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  caption: { flexDirection: 'row', alignItems: 'center' },
+});

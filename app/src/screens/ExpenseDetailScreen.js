@@ -1,19 +1,48 @@
 import { canChangeExpense } from '@hanjip/domain/ledgerPermissions';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExpenseActions } from '../components/expenses/ExpenseActions';
 import { ExpenseSummary } from '../components/expenses/ExpenseSummary';
-import { ExpenseVersions } from '../components/expenses/ExpenseVersions';
 import { EntryOverview } from '../components/outbox/EntryOverview';
 import { OutboxActions } from '../components/outbox/OutboxActions';
 import { OutboxBanner } from '../components/outbox/OutboxBanner';
 import { DetailSkeleton } from '../components/skeletons';
 import { CurrentSpaceProvider } from '../components/spaces/CurrentSpaceProvider';
-import { Banner, Button, IconButton, QueryState, Screen, Text } from '../components/ui';
+import {
+  Banner,
+  Button,
+  IconButton,
+  QueryState,
+  Screen,
+  SegmentedControl,
+  Text,
+} from '../components/ui';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useExpenseQuery, useRestoreExpenseMutation } from '../queries/expenses';
 import { isConflict } from '../utils/outboxEntries';
+
+/** Switches between the user's rejected version of an expense and the server's. */
+function ExpenseVersions({ own, stored }) {
+  const { t } = useTranslation();
+  const [selectedVersion, setSelectedVersion] = useState('own');
+  return (
+    <>
+      <SegmentedControl
+        variant="surface"
+        label={t('expenses.detailTitle')}
+        options={[
+          { value: 'own', label: t('outbox.ownVersion') },
+          { value: 'stored', label: t('outbox.storedVersion') },
+        ]}
+        value={selectedVersion}
+        onChange={setSelectedVersion}
+      />
+      <ExpenseSummary expense={selectedVersion === 'own' ? own : stored} />
+    </>
+  );
+}
 
 function PendingExpense({ expense }) {
   const { stored, status, operation } = expense.outboxEntry;

@@ -1,9 +1,31 @@
 import { useTranslation } from 'react-i18next';
 
-import { ExpensesExport } from '../components/imports/ExpensesExport';
+import { ExportCard } from '../components/imports/ExportCard';
 import { RentLedgerExport } from '../components/imports/RentLedgerExport';
-import { EmptyState, Screen } from '../components/ui';
+import { Button, EmptyState, Screen } from '../components/ui';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
+import { useShareExportMutation } from '../queries/exports';
+
+function ExpensesExport({ space }) {
+  const { t } = useTranslation();
+  const mutation = useShareExportMutation(space, 'expenses');
+
+  return (
+    <ExportCard
+      icon="receipt-text-outline"
+      tone="teal"
+      title={t('export.expenses.title')}
+      description={t('export.expenses.description')}
+    >
+      <Button
+        label={t('export.expenses.share')}
+        icon="share-variant-outline"
+        isBusy={mutation.isPending}
+        onPress={() => mutation.mutate({})}
+      />
+    </ExportCard>
+  );
+}
 
 export function ExportScreen() {
   const { t } = useTranslation();

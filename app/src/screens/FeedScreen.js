@@ -1,13 +1,91 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AnnouncementCard } from '../components/announcements/AnnouncementCard';
-import { DeleteAnnouncementSheet } from '../components/announcements/DeleteAnnouncementSheet';
-import { FeedSkeleton } from '../components/announcements/FeedSkeleton';
-import { EmptyState, FloatingButton, List, QueryState, Screen } from '../components/ui';
+import { MemberByline } from '../components/members/MemberByline';
+import { SkeletonCard, SkeletonGroup } from '../components/skeletons';
+import {
+  Badge,
+  Card,
+  EmptyState,
+  FloatingButton,
+  IconButton,
+  List,
+  QueryState,
+  Screen,
+  Text,
+} from '../components/ui';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
+import { useInstantLabel } from '../hooks/useInstantLabel';
 import { ActionSheet } from '../modals/ActionSheet';
-import { useAnnouncementsQuery } from '../queries/announcements';
+import { ConfirmSheet } from '../modals/ConfirmSheet';
+import { useAnnouncementsQuery, useDeleteAnnouncementMutation } from '../queries/announcements';
+import { showSuccess } from '../services/feedback';
+
+function AnnouncementCard({ announcement, isLatest, onOpenMenu }) {
+  const { t } = useTranslation();
+  const { ownMember } = useCurrentSpace();
+  const getInstantLabel = useInstantLabel();
+  const time = getInstantLabel(announcement.createdAt);
+
+  return (
+    <Card tone={isLatest ? 'success' : undefined}>
+      {isLatest && <Badge tone="success" icon="bullhorn-outline" label={t('feed.latest')} />}
+      <MemberByline
+        memberId={announcement.authorMemberId}
+        caption={announcement.editedAt ? t('feed.editedCaption', { time }) : time}
+        trailing={
+          ownMember.isManager && (
+            <IconButton
+              icon="dots-horizontal"
+              variant="plain"
+              label={t('feed.options')}
+              onPress={onOpenMenu}
+            />
+          )
+        }
+      />
+      <Text selectable>{announcement.body}</Text>
+    </Card>
+  );
+}
+
+/** Open while `announcementId` is not null. */
+function DeleteAnnouncementSheet({ spaceId, announcementId, onClose }) {
+  const { t } = useTranslation();
+  const deleteMutation = useDeleteAnnouncementMutation(spaceId);
+
+  function deleteAnnouncement() {
+    deleteMutation.mutate(announcementId, {
+      onSuccess() {
+        showSuccess(t('feed.deleted'));
+        onClose();
+      },
+    });
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={announcementId !== null}
+      onClose={onClose}
+      icon="trash-can-outline"
+      title={t('feed.deleteTitle')}
+      message={t('feed.deleteMessage')}
+      confirmLabel={t('feed.deleteConfirm')}
+      isBusy={deleteMutation.isPending}
+      onConfirm={deleteAnnouncement}
+    />
+  );
+}
+
+function FeedSkeleton() {
+  return (
+    <SkeletonGroup>
+      <SkeletonCard lineCount={4} />
+      <SkeletonCard lineCount={3} />
+      <SkeletonCard lineCount={4} />
+    </SkeletonGroup>
+  );
+}
 
 export function FeedScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -1,17 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AttentionList } from '../components/home/AttentionList';
 import { DashboardView } from '../components/home/DashboardView';
-import { HomeEmptyState } from '../components/home/HomeEmptyState';
-import { HomeHeader } from '../components/home/HomeHeader';
-import { HomeSkeleton } from '../components/home/HomeSkeleton';
 import { HomeView } from '../components/home/HomeView';
-import { useSpaceEntryActions } from '../components/home/useSpaceEntryActions';
-import { FloatingButton, QueryState, Screen, SegmentedControl } from '../components/ui';
+import { useAttentionItems } from '../components/home/useAttentionItems';
+import {
+  SkeletonGroup,
+  SkeletonHeading,
+  SkeletonRows,
+  SkeletonSummary,
+} from '../components/skeletons';
+import {
+  EmptyState,
+  FloatingButton,
+  IconButton,
+  IconTile,
+  ListRow,
+  QueryState,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  SegmentedControl,
+  Wordmark,
+} from '../components/ui';
 import { spacing } from '../config/theme';
+import { useProfile } from '../hooks/useProfile';
 import { ActionSheet } from '../modals/ActionSheet';
 import { useHomeQuery } from '../queries/home';
+import { useUnreadNotificationCount } from '../queries/notifications';
+
+/** The three ways to get a property or a group, in the shape of ActionSheet's `actions`. */
+function useSpaceEntryActions() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return [
+    {
+      label: t('home.createProperty'),
+      description: t('home.createPropertyDescription'),
+      icon: 'home-plus-outline',
+      tone: 'success',
+      onPress: () => navigation.navigate('CreateProperty'),
+    },
+    {
+      label: t('home.joinWithCode'),
+      description: t('home.joinWithCodeDescription'),
+      icon: 'key-outline',
+      tone: 'info',
+      onPress: () => navigation.navigate('Join'),
+    },
+    {
+      label: t('home.newFriendGroup'),
+      description: t('home.newFriendGroupDescription'),
+      icon: 'account-group-outline',
+      tone: 'purple',
+      onPress: () => navigation.navigate('CreateGroup'),
+    },
+  ];
+}
+
+function HomeEmptyState() {
+  const { t } = useTranslation();
+  const name = useProfile().displayName;
+  const actions = useSpaceEntryActions();
+  const attentionItems = useAttentionItems({ spaces: [], attentionItems: [] });
+
+  return (
+    <>
+      <AttentionList items={attentionItems} />
+      <EmptyState
+        illustration="home"
+        title={t('home.empty.title', { name })}
+        message={t('home.empty.message')}
+      />
+      <RowGroup>
+        {actions.map(({ label, description, icon, tone, onPress }) => (
+          <ListRow
+            key={label}
+            title={label}
+            subtitle={description}
+            leading={<IconTile icon={icon} tone={tone} />}
+            onPress={onPress}
+            hasChevron
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+function InboxButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useUnreadNotificationCount();
+  return (
+    <IconButton
+      icon="bell-outline"
+      label={count > 0 ? t('inbox.openUnread', { count }) : t('inbox.title')}
+      hasBadge={count > 0}
+      onPress={() => navigation.navigate('Inbox')}
+    />
+  );
+}
+
+function HomeHeader() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ScreenHeader
+      leading={<Wordmark />}
+      actions={
+        <>
+          <InboxButton />
+          <IconButton
+            icon="cog-outline"
+            label={t('home.settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+    />
+  );
+}
+
+function HomeSkeleton() {
+  return (
+    <SkeletonGroup>
+      <SkeletonSummary />
+      <SkeletonHeading />
+      <SkeletonRows rowCount={2} leading="tile" hasTrailing />
+      <SkeletonHeading />
+      <SkeletonRows rowCount={1} leading="tile" hasTrailing />
+    </SkeletonGroup>
+  );
+}
 
 function managesProperty(spaces) {
   return spaces.some((space) => space.kind === 'property' && space.isManager);

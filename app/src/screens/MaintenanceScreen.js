@@ -3,12 +3,58 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MaintenanceRow } from '../components/maintenance/MaintenanceRow';
+import { MaintenanceStatusBadge } from '../components/maintenance/MaintenanceStatusBadge';
+import { MAINTENANCE_STATUS_APPEARANCES } from '../components/maintenance/maintenanceStatuses';
 import { ListSkeleton } from '../components/skeletons';
-import { ChipGroup, EmptyState, FloatingButton, List, QueryState, Screen } from '../components/ui';
+import {
+  Badge,
+  ChipGroup,
+  EmptyState,
+  FloatingButton,
+  IconTile,
+  List,
+  ListRow,
+  QueryState,
+  Screen,
+} from '../components/ui';
 import { spacing } from '../config/theme';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
+import { useDateLabel } from '../hooks/useDateLabel';
 import { useMaintenanceRequestsQuery } from '../queries/maintenance';
+import { getDeviceDate } from '../utils/deviceDate';
+
+function MaintenanceRow({ request, onPress }) {
+  const { t } = useTranslation();
+  const { getMemberLabel } = useCurrentSpace();
+  const getDateLabel = useDateLabel();
+
+  return (
+    <ListRow
+      title={request.title}
+      subtitle={t('maintenance.dateAndReporter', {
+        name: getMemberLabel(request.reporterMemberId),
+        date: getDateLabel(getDeviceDate(request.createdAt)),
+      })}
+      leading={
+        <IconTile
+          icon="wrench-outline"
+          tone={MAINTENANCE_STATUS_APPEARANCES[request.status].tone}
+        />
+      }
+      onPress={onPress}
+    >
+      <View style={styles.badges}>
+        <MaintenanceStatusBadge status={request.status} />
+        {request.photoCount > 0 && (
+          <Badge
+            icon="image-outline"
+            label={t('maintenance.photoCount', { count: request.photoCount })}
+          />
+        )}
+      </View>
+    </ListRow>
+  );
+}
 
 function NoRequests({ isFiltered, isManager, onClearFilter }) {
   const { t } = useTranslation();
@@ -94,5 +140,6 @@ export function MaintenanceScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
   filter: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
 });

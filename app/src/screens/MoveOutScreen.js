@@ -1,14 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { HeldDepositCard } from '../components/deposits/HeldDepositCard';
-import { HousemateBalanceCard } from '../components/deposits/HousemateBalanceCard';
 import { MoveOutSummary } from '../components/deposits/MoveOutSummary';
-import { RecurringBillsNotice } from '../components/deposits/RecurringBillsNotice';
-import { UnpaidRentCard } from '../components/deposits/UnpaidRentCard';
+import { StatementCard } from '../components/deposits/StatementCard';
+import { ChargeStatusBadge } from '../components/rent/ChargeStatusBadge';
 import { ListSkeleton } from '../components/skeletons';
-import { QueryState, Screen } from '../components/ui';
+import { Button, IconTile, ListRow, QueryState, RowGroup, Screen } from '../components/ui';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
+import { useFormatters } from '../hooks/useFormatters';
+import { useBillsQuery } from '../queries/bills';
 import { useMoveOutQuery } from '../queries/moveOut';
+import { isBilledAfter } from '../utils/bills';
+
+function UnpaidRentCard({ statement }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney, formatPeriod } = useFormatters();
+  const count = statement.unpaidCharges.length;
+
+  return (
+    <StatementCard
+      icon="home-clock-outline"
+      tone="danger"
+      title={t('moveOut.rent.title')}
+      subtitle={count > 0 ? t('moveOut.rent.monthCount', { count }) : t('moveOut.rent.cleared')}
+      amountMinor={statement.unpaidRentMinor}
+      currency={space.currency}
+    >
+      {count > 0 && (
+        <RowGroup variant="outlined">
+          {statement.unpaidCharges.map((charge) => (
+            <ListRow
+              key={charge.id}
+              title={formatPeriod(charge.period)}
+              subtitle={formatMoney(charge.amountMinor, space.currency)}
+              titleAccessory={<ChargeStatusBadge charge={charge} />}
+              onPress={() =>
+                navigation.navigate('ChargeDetail', { spaceId: space.id, chargeId: charge.id })
+              }
+              hasChevron
+            />
+          ))}
+        </RowGroup>
+      )}
+    </StatementCard>
+  );
+}
+
+function getSubtitleKey({ netMinor, isOwn }) {
+  if (netMinor === 0) return 'moveOut.balance.cleared';
+  if (netMinor > 0) return isOwn ? 'moveOut.balance.ownGetsBack' : 'moveOut.balance.getsBack';
+  return isOwn ? 'moveOut.balance.ownOwes' : 'moveOut.balance.owes';
+}
+
+function HousemateBalanceCard({ statement: { memberId, netMinor } }) {
+  const { t } = useTranslation();
+  const { space, ownMember, getMemberName } = useCurrentSpace();
+  const navigation = useNavigation();
+  const subtitleKey = getSubtitleKey({ netMinor, isOwn: ownMember.id === memberId });
+
+  return (
+    <StatementCard
+      icon="scale-balance"
+      tone="warning"
+      title={t('moveOut.balance.title')}
+      subtitle={t(subtitleKey, { name: getMemberName(memberId) })}
+      amountMinor={Math.abs(netMinor)}
+      currency={space.currency}
+    >
+      {netMinor !== 0 && (
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('moveOut.balance.settle')}
+          onPress={() => navigation.push('Space', { spaceId: space.id, screen: 'Balances' })}
+        />
+      )}
+    </StatementCard>
+  );
+}
+
+/** An end date stops the rent only: a recurring bill keeps its participants until it is edited. */
+function RecurringBillsNotice({ spaceId, memberId, endDate }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: bills = [] } = useBillsQuery(spaceId);
+  if (!bills.some((bill) => isBilledAfter(bill, memberId, endDate))) return null;
+
+  return (
+    <RowGroup>
+      <ListRow
+        title={t('moveOut.bills.title')}
+        subtitle={t('moveOut.bills.hint')}
+        leading={<IconTile icon="repeat" tone="warning" />}
+        onPress={() => navigation.navigate('Bills', { spaceId })}
+        hasChevron
+      />
+    </RowGroup>
+  );
+}
 
 export function MoveOutScreen({ route }) {
   const { t } = useTranslation();

@@ -1,10 +1,11 @@
+import { profileSchema } from '@hanjip/domain/schemas/profileSchemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
-import { DisplayNameSheet } from '../components/account/DisplayNameSheet';
+import { DisplayNameField } from '../components/account/DisplayNameField';
 import { LanguageGrid } from '../components/account/LanguageGrid';
-import { NotificationSettings } from '../components/account/NotificationSettings';
-import { SignOutRow } from '../components/account/SignOutRow';
+import { PushPermissionBanner } from '../components/notifications/PushPermissionBanner';
 import {
   Avatar,
   Card,
@@ -15,11 +16,123 @@ import {
   Screen,
   SectionHeader,
   SegmentedControl,
+  SwitchRow,
+  Text,
 } from '../components/ui';
+import { useRequestForm } from '../components/ui/form';
+import { SubmitButton } from '../components/ui/form/SubmitButton';
+import { colors } from '../config/theme';
 import { useFormatters } from '../hooks/useFormatters';
+import { useUnsyncedCount } from '../hooks/useOutboxEntries';
+import { usePendingAction } from '../hooks/usePendingAction';
+import { ConfirmSheet } from '../modals/ConfirmSheet';
+import { Sheet } from '../modals/Sheet';
 import { useOptimisticProfile, useUpdateProfileMutation } from '../queries/profile';
+import { showSuccess } from '../services/feedback';
 import { pickAccountLanguage } from '../services/language';
 import { saveThemePreference, THEME_PREFERENCES, useThemeStore } from '../stores/themeStore';
+import { signOut } from '../services/session';
+
+function NotificationSettings({ pushEnabled, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('settings.notifications')} />
+      <PushPermissionBanner />
+      <RowGroup>
+        <SwitchRow
+          label={t('settings.payments')}
+          description={t('settings.paymentsCaption')}
+          icon="cash-check"
+          tone="success"
+          value={pushEnabled.payments}
+          onChange={(payments) => onChange({ payments })}
+        />
+        <SwitchRow
+          label={t('settings.bills')}
+          description={t('settings.billsCaption')}
+          icon="calendar-clock"
+          tone="warning"
+          value={pushEnabled.bills}
+          onChange={(bills) => onChange({ bills })}
+        />
+        <SwitchRow
+          label={t('settings.announcements')}
+          description={t('settings.announcementsCaption')}
+          icon="bullhorn-outline"
+          tone="purple"
+          value={pushEnabled.announcements}
+          onChange={(announcements) => onChange({ announcements })}
+        />
+      </RowGroup>
+      <Text variant="caption" color="textSecondary">
+        {t('settings.notificationsHint')}
+      </Text>
+    </>
+  );
+}
+
+const displayNameSchema = profileSchema.pick({ displayName: true });
+
+function DisplayNameForm({ displayName, onSaved }) {
+  const { t } = useTranslation();
+  const updateProfileMutation = useUpdateProfileMutation();
+  const form = useRequestForm({
+    defaultValues: { displayName },
+    schema: displayNameSchema,
+    async onSubmit(change) {
+      await updateProfileMutation.mutateAsync(change);
+      showSuccess(t('settings.nameSaved'));
+      onSaved();
+    },
+  });
+
+  return (
+    <>
+      <DisplayNameField form={form} />
+      <SubmitButton form={form} label={t('common.save')} />
+    </>
+  );
+}
+
+function DisplayNameSheet({ isOpen, onClose, displayName }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('settings.editName')}>
+      <DisplayNameForm displayName={displayName} onSaved={onClose} />
+    </Sheet>
+  );
+}
+
+function SignOutRow() {
+  const { t } = useTranslation();
+  const unsentCount = useUnsyncedCount();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { isPending, runAction: runSignOut } = usePendingAction(signOut);
+
+  return (
+    <>
+      <ListRow
+        aria-label={t('settings.signOut')}
+        aria-busy={isPending}
+        title={t('settings.signOut')}
+        leading={<IconTile icon="logout" tone="neutral" />}
+        trailing={isPending && <ActivityIndicator color={colors.primaryDark} />}
+        onPress={unsentCount > 0 ? () => setIsConfirming(true) : runSignOut}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming && unsentCount > 0}
+        onClose={() => setIsConfirming(false)}
+        icon="cloud-off-outline"
+        title={t('outbox.signOutTitle')}
+        message={t('outbox.signOutMessage', { count: unsentCount })}
+        confirmLabel={t('settings.signOutConfirm')}
+        cancelLabel={t('settings.staySignedIn')}
+        onConfirm={runSignOut}
+      />
+    </>
+  );
+}
 
 export function SettingsScreen({ navigation }) {
   const { t, i18n } = useTranslation();

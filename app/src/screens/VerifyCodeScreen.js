@@ -3,14 +3,46 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ResendCodeButton } from '../components/account/ResendCodeButton';
 import { StepIntro } from '../components/account/StepIntro';
+import { useCountdown } from '../components/account/useCountdown';
 import { Banner, Button, CodeInput, FormScreen, Text } from '../components/ui';
 import { useFormatters } from '../hooks/useFormatters';
-import { useCreateSessionMutation } from '../queries/auth';
+import { useCreateSessionMutation, useRequestCodeMutation } from '../queries/auth';
 import { getErrorMessage, isConnectionError } from '../services/apiErrors';
+import { showSuccess } from '../services/feedback';
 
 const INVALID_CODE_ERROR = 'invalid_verification_code';
+
+// A new code voids the previous one, whose email may still be in transit.
+const RESEND_DELAY_SECONDS = 30;
+
+function ResendCodeButton({ email, isDelaySkipped, onResent }) {
+  const { t, i18n } = useTranslation();
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
+  const requestCodeMutation = useRequestCodeMutation();
+  const isWaiting = remainingSeconds > 0 && !isDelaySkipped;
+
+  function handleSuccess() {
+    restartCountdown();
+    showSuccess(t('verifyCode.resent'));
+    onResent();
+  }
+
+  return (
+    <Button
+      label={
+        isWaiting ? t('verifyCode.resendIn', { count: remainingSeconds }) : t('verifyCode.resend')
+      }
+      variant="text"
+      size="small"
+      isDisabled={isWaiting}
+      isBusy={requestCodeMutation.isPending}
+      onPress={() =>
+        requestCodeMutation.mutate({ email, language: i18n.language }, { onSuccess: handleSuccess })
+      }
+    />
+  );
+}
 
 export function VerifyCodeScreen({ navigation, route }) {
   const { email } = route.params;

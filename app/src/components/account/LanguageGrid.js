@@ -3,7 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../config/theme';
 import { Text, Touchable } from '../ui';
-import { NATIVE_LANGUAGE_NAMES } from './languageNames';
+
+/** Each language's name in that language, so that its speakers find it under any current language. */
+const NATIVE_LANGUAGE_NAMES = {
+  en: 'English',
+  ko: '한국어',
+  hi: 'हिन्दी',
+  ne: 'नेपाली',
+  bn: 'বাংলা',
+  ur: 'اردو',
+};
 
 export function LanguageGrid({ label, value, onChange }) {
   return (

@@ -8,8 +8,7 @@ import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRestoreExpenseMutation } from '../../queries/expenses';
 import { getSettlementLabel } from '../settlements/settlementLabels';
-import { Amount, Button, IconTile, Text, Touchable } from '../ui';
-import { ExpenseChanges } from './ExpenseChanges';
+import { Amount, Badge, Button, IconTile, Text, Touchable } from '../ui';
 
 const APPEARANCE_BY_TYPE = {
   expense_added: { icon: 'plus', tone: 'success' },
@@ -20,6 +19,41 @@ const APPEARANCE_BY_TYPE = {
   settlement_recorded: { icon: 'cash-check', tone: 'success' },
   settlement_undone: { icon: 'undo', tone: 'warning', isRemoval: true },
 };
+
+/** Lists what an edit changed, with the previous amount and title. */
+function ExpenseChanges({ details, currency }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const hasChanged = (field) => details.changedFields.includes(field);
+  // Shares always follow a new amount, so they alone do not mean a new split.
+  const hasNewSplit =
+    hasChanged('splitMode') || (hasChanged('shares') && !hasChanged('amountMinor'));
+  const previousAmount = formatMoney(details.previousAmountMinor, currency);
+  const labels = [
+    hasChanged('amountMinor') && t('activity.previousAmount', { amount: previousAmount }),
+    hasChanged('expenseDate') && t('activity.newDate'),
+    hasChanged('category') && t('activity.newCategory'),
+    hasChanged('payerMemberId') && t('activity.newPayer'),
+    hasNewSplit && t('activity.newSplit'),
+  ].filter(Boolean);
+
+  return (
+    <>
+      {details.previousTitle !== details.title && (
+        <Text variant="caption" color="textSecondary">
+          {t('activity.previousTitle', { title: details.previousTitle })}
+        </Text>
+      )}
+      {labels.length > 0 && (
+        <View style={styles.badges}>
+          {labels.map((label) => (
+            <Badge key={label} label={label} tone="info" />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
 
 function getTitle(t, currentSpace, { type, details }) {
   if (type === 'expenses_imported') {
@@ -100,6 +134,7 @@ export function ActivityRow({ activity }) {
 }
 
 const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: 2 },
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
   body: { flex: 1, gap: 2 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },

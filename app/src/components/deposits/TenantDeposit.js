@@ -1,10 +1,13 @@
+import { getHeldChangeMinor } from '@hanjip/domain/deposits';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useDepositQuery } from '../../queries/deposits';
 import { ListSkeleton } from '../skeletons';
 import {
+  Amount,
   Button,
   Card,
   EmptyState,
@@ -16,10 +19,39 @@ import {
   RowGroup,
   Screen,
   SummaryCard,
+  Text,
 } from '../ui';
-import { DepositEntryRow } from './DepositEntryRow';
 import { DepositFigures } from './DepositFigures';
 import { useDepositStatus } from './useDepositStatus';
+
+const ICON_TILES_BY_TYPE = {
+  paid: { icon: 'cash-plus', tone: 'success' },
+  deduction: { icon: 'cash-minus', tone: 'orange' },
+  refund: { icon: 'cash-refund', tone: 'info' },
+};
+
+function DepositEntryRow({ entry, currency, onPress }) {
+  const { t } = useTranslation();
+  const { formatFullDate } = useFormatters();
+  return (
+    <ListRow
+      title={t(`deposits.types.${entry.type}`)}
+      subtitle={formatFullDate(entry.date)}
+      leading={<IconTile {...ICON_TILES_BY_TYPE[entry.type]} />}
+      trailing={
+        <Amount
+          amountMinor={getHeldChangeMinor(entry)}
+          currency={currency}
+          color={entry.type === 'paid' ? 'primaryDark' : 'text'}
+          isSigned
+        />
+      }
+      onPress={onPress}
+    >
+      {entry.note !== '' && <Text variant="caption">{entry.note}</Text>}
+    </ListRow>
+  );
+}
 
 /** Prefills a new entry with the part of the agreed deposit that is still to be paid, if any. */
 function createPaymentDraft({ agreedMinor, paidMinor }) {

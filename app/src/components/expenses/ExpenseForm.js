@@ -6,15 +6,38 @@ import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { DiscardGuard } from '../../modals/DiscardGuard';
 import { FormDateField } from '../../modals/FormDateField';
+import { FormPickerField } from '../../modals/FormPickerField';
 import { toAmountInput } from '../../utils/amountInput';
 import { getDeviceDate } from '../../utils/deviceDate';
+import { createMemberOption } from '../members/createMemberOption';
 import { SplitEditor } from '../splits/SplitEditor';
 import { createSplitRows, parseSplitRows } from '../splits/splitRows';
 import { SplitSubmitButton } from '../splits/SplitSubmitButton';
 import { FormScreen } from '../ui';
 import { FormAmountField, FormTextField, useRequestForm } from '../ui/form';
 import { CategoryField } from './CategoryField';
-import { PayerField } from './PayerField';
+import { getPayerLabel } from './expenseLabels';
+
+function PayerField({ form, ...pickerProps }) {
+  const { t } = useTranslation();
+  const currentSpace = useCurrentSpace();
+  const initialPayerId = form.options.defaultValues.payerMemberId;
+  const options = currentSpace.members
+    .filter((member) => !member.leftAt || member.id === initialPayerId)
+    .map((member) => ({
+      ...createMemberOption(currentSpace, member),
+      selectedLabel: getPayerLabel(t, currentSpace, member.id),
+    }));
+  return (
+    <FormPickerField
+      form={form}
+      name="payerMemberId"
+      label={t('expenses.payer')}
+      options={options}
+      {...pickerProps}
+    />
+  );
+}
 
 function createDefaultValues({ space, members, ownMember }, expense) {
   const split = expense && { splitMode: expense.splitMode, participants: expense.shares };

@@ -1,9 +1,44 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../config/theme';
+import { radii, spacing, tones } from '../../config/theme';
+import { useFormatters } from '../../hooks/useFormatters';
 import { Amount, Card, IconButton, MonthSwitcher, Text } from '../ui';
-import { CategoryBreakdown } from './CategoryBreakdown';
+import { CATEGORY_APPEARANCES } from './expenseCategories';
+
+function getColorStyle(category) {
+  return { backgroundColor: tones[CATEGORY_APPEARANCES[category].tone].accent };
+}
+
+function CategoryBreakdown({ categoryTotals, currency }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  return (
+    <>
+      <View style={styles.bar}>
+        {categoryTotals.map(({ category, totalMinor }) => (
+          <View
+            key={category}
+            style={[styles.segment, getColorStyle(category), { flexGrow: Math.max(totalMinor, 0) }]}
+          />
+        ))}
+      </View>
+      <View style={styles.legend}>
+        {categoryTotals.map(({ category, totalMinor }) => (
+          <View key={category} style={styles.legendItem}>
+            <View style={[styles.dot, getColorStyle(category)]} />
+            <Text variant="small" color="textSecondary">
+              {t('expenses.categoryTotal', {
+                category: t(`categories.${category}`),
+                amount: formatMoney(totalMinor, currency),
+              })}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
 
 function MonthTotals({ space, totals }) {
   const { t } = useTranslation();
@@ -61,6 +96,11 @@ export function MonthSummary({ space, period, onChangePeriod, onSearch, totals }
 }
 
 const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: 2, height: 8, borderRadius: radii.pill, overflow: 'hidden' },
+  segment: { flexBasis: 4 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  dot: { width: 10, height: 10, borderRadius: radii.pill },
   toolbar: { flexDirection: 'row', gap: spacing.sm, marginVertical: -spacing.xs },
   switcher: { flex: 1, marginStart: -spacing.md },
   totals: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: spacing.md },

@@ -1,9 +1,68 @@
+import { formatInviteCode } from '@hanjip/domain/inviteCodes';
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useFormatters } from '../../hooks/useFormatters';
+import { ConfirmSheet } from '../../modals/ConfirmSheet';
+import { Sheet } from '../../modals/Sheet';
+import { useRegenerateInviteMutation } from '../../queries/invites';
+import { showSuccess } from '../../services/feedback';
 import { Banner, Button, SummaryCard } from '../ui';
-import { GeneralInviteSheet } from './GeneralInviteSheet';
+import { InviteCodePanel } from './InviteCodePanel';
+import { isInviteExpired } from './inviteExpiry';
+
+function GeneralInviteSheet({ space, onClose }) {
+  const { t } = useTranslation();
+  const { isolateLeftToRight } = useFormatters();
+  const mutation = useRegenerateInviteMutation(space.id);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const invite = { inviteCode: space.inviteCode, expiresAt: space.inviteExpiresAt };
+  const isExpired = isInviteExpired(invite);
+
+  function regenerateCode() {
+    mutation.mutate(undefined, {
+      onSuccess() {
+        showSuccess(t('invites.regenerated'));
+        setIsConfirming(false);
+      },
+    });
+  }
+
+  return (
+    <>
+      <Sheet
+        isOpen={!isConfirming}
+        onClose={onClose}
+        title={t('invites.generalTitle', { name: space.name })}
+        subtitle={isExpired ? undefined : t('invites.generalSubtitle')}
+      >
+        <InviteCodePanel invite={invite} spaceName={space.name} />
+        <Button
+          label={t('invites.regenerate')}
+          icon="refresh"
+          variant={isExpired ? 'primary' : 'text'}
+          size={isExpired ? 'large' : 'small'}
+          isBusy={mutation.isPending}
+          onPress={isExpired ? regenerateCode : () => setIsConfirming(true)}
+        />
+      </Sheet>
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        icon="refresh"
+        title={t('invites.regenerateTitle')}
+        message={t('invites.regenerateMessage', {
+          code: isolateLeftToRight(formatInviteCode(space.inviteCode)),
+        })}
+        confirmLabel={t('invites.replace')}
+        isBusy={mutation.isPending}
+        onConfirm={regenerateCode}
+      />
+    </>
+  );
+}
 
 export function InviteCard() {
   const { t } = useTranslation();

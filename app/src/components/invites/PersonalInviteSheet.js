@@ -8,10 +8,30 @@ import { ConfirmSheet } from '../../modals/ConfirmSheet';
 import { Sheet } from '../../modals/Sheet';
 import { useRevokeInviteMutation } from '../../queries/invites';
 import { showSuccess } from '../../services/feedback';
-import { Button } from '../ui';
+import { Button, DetailRow, RowGroup } from '../ui';
 import { useCloseSheet } from '../ui/form';
 import { InviteCodePanel } from './InviteCodePanel';
-import { InviteTerms } from './InviteTerms';
+
+/** The terms that a personal invite carries, as its creator sees them. */
+function InviteTerms({ invite, currency }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatFullDate } = useFormatters();
+  const formatAmount = (amountMinor) => formatMoney(amountMinor, currency);
+  const terms = [
+    { label: t('invites.monthlyRent'), value: invite.monthlyRentMinor, format: formatAmount },
+    { label: t('invites.deposit'), value: invite.depositAgreedMinor, format: formatAmount },
+    { label: t('invites.startDate'), value: invite.startDate, format: formatFullDate },
+  ].filter(({ value }) => value !== null);
+  if (terms.length === 0) return null;
+
+  return (
+    <RowGroup variant="outlined">
+      {terms.map(({ label, value, format }) => (
+        <DetailRow key={label} label={label} value={format(value)} />
+      ))}
+    </RowGroup>
+  );
+}
 
 export function PersonalInviteSheet({ invite, title, onClose }) {
   const { t } = useTranslation();

@@ -1,15 +1,55 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatters } from '../../hooks/useFormatters';
 import { Sheet } from '../../modals/Sheet';
 import { useDepartureBlockersQuery, useRemoveMemberMutation } from '../../queries/members';
 import { showSuccess } from '../../services/feedback';
 import { SkeletonGroup, SkeletonRows } from '../skeletons';
-import { Button, QueryState, Text } from '../ui';
+import { Button, QueryState, RowGroup, Text } from '../ui';
 import { useCloseScreen, useCloseSheet } from '../ui/form';
-import { DepartureBlockers } from './DepartureBlockers';
+import { BlockerRow } from './BlockerRow';
 
 const TAB_BY_BLOCKER_CODE = { net_not_zero: 'Balances', unpaid_rent: 'Rent' };
+
+function describeBlocker({ code, amountMinor }, amount, t) {
+  if (code === 'unpaid_rent') {
+    return {
+      title: t('departure.blockers.unpaidRent', { amount }),
+      subtitle: t('departure.blockers.unpaidRentHint'),
+    };
+  }
+  if (code === 'deposit_held') {
+    return {
+      title: t('departure.blockers.depositHeld', { amount }),
+      subtitle: t('departure.blockers.depositHeldHint'),
+    };
+  }
+  return {
+    title:
+      amountMinor < 0
+        ? t('departure.blockers.owes', { amount })
+        : t('departure.blockers.getsBack', { amount }),
+    subtitle: t('departure.blockers.settleHint'),
+  };
+}
+
+function DepartureBlockers({ blockers, currency, onSelect }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  return (
+    <RowGroup variant="outlined">
+      {blockers.map((blocker) => (
+        <BlockerRow
+          key={blocker.code}
+          blocker={blocker}
+          {...describeBlocker(blocker, formatMoney(Math.abs(blocker.amountMinor), currency), t)}
+          onPress={() => onSelect(blocker.code)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
 
 function getLeaveTexts({ name }, t) {
   return {

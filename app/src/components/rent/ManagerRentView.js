@@ -1,23 +1,115 @@
-import { addPeriods, getPeriod } from '@hanjip/domain/dates';
+import { addPeriods, calculateDueDate, getPeriod } from '@hanjip/domain/dates';
+import { getRentTerms } from '@hanjip/domain/rentSchedule';
+import { createChargeSchema } from '@hanjip/domain/schemas/rentSchemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
-import { useChargesQuery } from '../../queries/charges';
+import { AlreadySavedSheet } from '../../modals/AlreadySavedSheet';
+import { useAddChargeMutation, useChargesQuery } from '../../queries/charges';
 import { combineQueries } from '../../queries/combineQueries';
 import { useTenanciesQuery } from '../../queries/tenancies';
+import { showSuccess } from '../../services/feedback';
+import { MemberAvatar } from '../members/MemberAvatar';
 import { ListSkeleton } from '../skeletons';
 import { RentAccountSection } from '../spaces/RentAccountSection';
-import { EmptyState, List, QueryState } from '../ui';
-import { AddChargeSheet } from './AddChargeSheet';
+import { Amount, EmptyState, List, ListRow, QueryState, SectionHeader } from '../ui';
+import { ChargeFormSheet } from './ChargeFormSheet';
+import { ChargeStatusBadge } from './ChargeStatusBadge';
 import { CollectionCard } from './CollectionCard';
-import { OrganiserCharge } from './OrganiserCharge';
+import { OwnChargeCard } from './OwnChargeCard';
 import { ReceiptReviewRow } from './ReceiptReviewRow';
-import { buildManagerRows } from './rentOverview';
-import { TenantChargeRow } from './TenantChargeRow';
+import { buildManagerRows, findFeaturedCharge } from './rentOverview';
 import { UnchargedTenantRow } from './UnchargedTenantRow';
+
+function AddChargeSheet({ tenancy, period, onClose }) {
+  const { t } = useTranslation();
+  const { space } = useCurrentSpace();
+  const { formatFullDate, formatMoney } = useFormatters();
+  const mutation = useAddChargeMutation(space.id);
+  const { monthlyRentMinor, rentDay } = getRentTerms(tenancy, space.rentDay);
+  const charge = {
+    memberId: tenancy.memberId,
+    period,
+    amountMinor: monthlyRentMinor,
+    dueDate: calculateDueDate(period, rentDay),
+  };
+
+  async function addCharge(request) {
+    await mutation.mutateAsync(request);
+    showSuccess(t('rent.chargeAdded'));
+  }
+
+  return (
+    <>
+      <ChargeFormSheet
+        title={t('rent.addChargeTitle')}
+        submitLabel={t('rent.addCharge')}
+        charge={charge}
+        schema={createChargeSchema}
+        onSubmit={addCharge}
+        onClose={onClose}
+      />
+      <AlreadySavedSheet
+        mutation={mutation}
+        listFields={({ amountMinor, dueDate }) => [
+          [t('rent.amount'), formatMoney(amountMinor, space.currency)],
+          [t('rent.dueDate'), formatFullDate(dueDate)],
+        ]}
+        actionLabel={t('common.done')}
+        onAction={onClose}
+      />
+    </>
+  );
+}
+
+/** One tenant's charge in the manager's list. `isPeriodShown` names the month, not the due date. */
+function TenantChargeRow({ charge, isPeriodShown = false }) {
+  const { t } = useTranslation();
+  const { space, getMember, getMemberLabel } = useCurrentSpace();
+  const navigation = useNavigation();
+  const { formatDate, formatPeriod } = useFormatters();
+
+  return (
+    <ListRow
+      leading={<MemberAvatar member={getMember(charge.memberId)} />}
+      title={getMemberLabel(charge.memberId)}
+      subtitle={
+        isPeriodShown
+          ? formatPeriod(charge.period)
+          : t('rent.dueOn', { date: formatDate(charge.dueDate) })
+      }
+      trailing={
+        <>
+          <Amount amountMinor={charge.amountMinor} currency={space.currency} />
+          <ChargeStatusBadge charge={charge} />
+        </>
+      }
+      onPress={() =>
+        navigation.navigate('ChargeDetail', { spaceId: space.id, chargeId: charge.id })
+      }
+    />
+  );
+}
+
+/** The own charge of a manager who lives in the property, above everyone else's. */
+function OrganiserCharge() {
+  const { t } = useTranslation();
+  const { space, ownMember } = useCurrentSpace();
+  const { data: charges = [] } = useChargesQuery(space.id, { memberId: ownMember.id });
+  const featuredCharge = findFeaturedCharge(charges);
+  if (!featuredCharge) return null;
+
+  return (
+    <>
+      <OwnChargeCard charge={featuredCharge} />
+      <SectionHeader title={t('rent.everyonesRent')} />
+    </>
+  );
+}
 
 function NoTenantsState({ spaceId }) {
   const { t } = useTranslation();

@@ -2,21 +2,76 @@ import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
 import { useForm, useStore } from '@tanstack/react-form';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { DiscardGuard } from '../../modals/DiscardGuard';
 import { useUploadReceiptMutation } from '../../queries/charges';
 import { showSuccess } from '../../services/feedback';
 import { Photo } from '../photos/Photo';
 import { PhotoPicker } from '../photos/PhotoPicker';
-import { FormScreen, Illustration, Text } from '../ui';
+import { Banner, Card, FormScreen, Icon, Illustration, ProgressBar, Text } from '../ui';
 import { FormField, SubmitButton, useCloseScreen } from '../ui/form';
 import { ChargeNotice } from './ChargeNotice';
-import { ReceiptTips } from './ReceiptTips';
-import { UploadStatus } from './UploadStatus';
+
+const BASIS_POINTS_PER_PERCENT = 100;
+
+/** The progress or the failure of `mutation`, from useUploadReceiptMutation. */
+function UploadStatus({ mutation }) {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const isOnline = useIsOnline();
+
+  if (mutation.isPending) {
+    const percent = formatPercent(Math.round(mutation.progress * 100) * BASIS_POINTS_PER_PERCENT);
+    const label = t('receipts.uploading', { percent });
+    return (
+      <View style={styles.progress}>
+        <Text variant="label" color="textSecondary">
+          {label}
+        </Text>
+        <ProgressBar progress={mutation.progress} label={label} height={8} />
+      </View>
+    );
+  }
+  if (!isOnline) {
+    return <Banner tone="warning" icon="wifi-off" message={t('receipts.offlineMessage')} />;
+  }
+  if (!mutation.isError) return null;
+  return (
+    <Banner
+      tone="danger"
+      icon="alert-circle-outline"
+      title={t('receipts.failedTitle')}
+      message={t('receipts.failedMessage')}
+    />
+  );
+}
+
+/** What the photo must show for the receipt to be verified. */
+function ReceiptTips({ amountText }) {
+  const { t } = useTranslation();
+  const tips = [
+    t('receipts.tips.amount', { amount: amountText }),
+    t('receipts.tips.date'),
+    t('receipts.tips.account'),
+  ];
+
+  return (
+    <Card variant="tinted">
+      <Text variant="bodyStrong">{t('receipts.tips.title')}</Text>
+      {tips.map((tip) => (
+        <View key={tip} style={styles.tip}>
+          <Icon name="check-circle-outline" size={20} color="primaryDark" />
+          <Text style={styles.text}>{tip}</Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
 
 export function ReceiptUploadForm({ charge }) {
   const { t } = useTranslation();
@@ -104,6 +159,9 @@ export function ReceiptUploadForm({ charge }) {
 }
 
 const styles = StyleSheet.create({
+  progress: { gap: spacing.xs, paddingBottom: spacing.xs },
+  tip: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
   illustration: { alignSelf: 'center' },
   preview: {
     flexGrow: 1,

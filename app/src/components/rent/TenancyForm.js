@@ -1,3 +1,4 @@
+import { getRentTerms, previewTermsChange } from '@hanjip/domain/rentSchedule';
 import { tenancySchema } from '@hanjip/domain/schemas/rentSchemas';
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
@@ -5,13 +6,14 @@ import { useWindowDimensions } from 'react-native';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { DiscardGuard } from '../../modals/DiscardGuard';
 import { FormDateField } from '../../modals/FormDateField';
 import { FormPickerField } from '../../modals/FormPickerField';
 import { useSaveTenancyMutation } from '../../queries/tenancies';
 import { showSuccess } from '../../services/feedback';
 import { toAmountInput } from '../../utils/amountInput';
-import { Button, FormScreen } from '../ui';
+import { Banner, Button, FormScreen } from '../ui';
 import {
   FormAmountField,
   SubmitButton,
@@ -19,13 +21,59 @@ import {
   useRequestForm,
   validateFormValues,
 } from '../ui/form';
-import { NextChargePreview } from './NextChargePreview';
 
 const DAYS_OF_MONTH = Array.from({ length: 31 }, (_, index) => index + 1);
 const SHORTEST_MONTH_DAY_COUNT = 28;
 
 // In a shorter window, a pinned preview and the keyboard would leave no room for the focused field.
 const MIN_PINNED_PREVIEW_WINDOW_HEIGHT = 700;
+
+/** States what saving `request`, a valid tenancy request, does to the tenant's charges. */
+function NextChargePreview({ space, tenancy, charges, request }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatFullDate, formatPeriod } = useFormatters();
+  const today = useSpaceDate(space);
+  const { nextCharge, voidedPeriods } = previewTermsChange({
+    previousTerms: getRentTerms(tenancy, space.rentDay),
+    terms: getRentTerms({ ...tenancy, ...request }, space.rentDay),
+    charges,
+    nextChargePeriod: tenancy.nextChargePeriod,
+    today,
+  });
+
+  function getBannerProps() {
+    if (!nextCharge) {
+      const isRentSet = request.monthlyRentMinor !== null;
+      const message = isRentSet ? t('tenancy.preview.noCharge') : t('tenancy.preview.notSet');
+      return { tone: 'neutral', message };
+    }
+    const amount = formatMoney(nextCharge.amountMinor, space.currency);
+    const date = formatFullDate(nextCharge.dueDate);
+    const isPastDue = nextCharge.dueDate < today;
+    return {
+      tone: isPastDue ? 'warning' : 'success',
+      title:
+        charges.length === 0
+          ? t('tenancy.preview.firstCharge', { amount })
+          : t('tenancy.preview.nextCharge', { amount }),
+      message: isPastDue ? t('tenancy.preview.pastDue', { date }) : t('rent.dueOn', { date }),
+    };
+  }
+
+  return (
+    <>
+      {voidedPeriods.map((period) => (
+        <Banner
+          key={period}
+          tone="warning"
+          icon="cancel"
+          message={t('tenancy.preview.voided', { month: formatPeriod(period) })}
+        />
+      ))}
+      <Banner icon="calendar-check-outline" {...getBannerProps()} />
+    </>
+  );
+}
 
 function RentDayField({ form, propertyRentDay }) {
   const { t } = useTranslation();

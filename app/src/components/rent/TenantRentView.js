@@ -9,14 +9,88 @@ import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { useChargesQuery } from '../../queries/charges';
 import { combineQueries } from '../../queries/combineQueries';
 import { useTenanciesQuery } from '../../queries/tenancies';
-import { List, ListRow, QueryState } from '../ui';
+import { SkeletonCard, SkeletonGroup, SkeletonHeading, SkeletonRows } from '../skeletons';
+import {
+  Amount,
+  DetailRow,
+  EmptyState,
+  List,
+  ListRow,
+  QueryState,
+  RowGroup,
+  SectionHeader,
+} from '../ui';
 import { ChargeStatusBadge } from './ChargeStatusBadge';
-import { LeaseSummary } from './LeaseSummary';
-import { NoChargesState } from './NoChargesState';
 import { OwnChargeCard } from './OwnChargeCard';
 import { RentAccountCard } from './RentAccountCard';
 import { findFeaturedCharge } from './rentOverview';
-import { RentSkeleton } from './RentSkeleton';
+
+/** A tenant's own terms. */
+function LeaseSummary({ space, tenancy, upcomingCharge }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatFullDate } = useFormatters();
+
+  return (
+    <>
+      <SectionHeader title={t('rent.yourLease')} />
+      <RowGroup>
+        <DetailRow
+          label={t('tenancy.monthlyRent')}
+          value={<Amount amountMinor={tenancy.monthlyRentMinor} currency={space.currency} />}
+        />
+        <DetailRow label={t('tenancy.startDate')} value={formatFullDate(tenancy.startDate)} />
+        {upcomingCharge && (
+          <DetailRow label={t('rent.nextCharge')} value={formatFullDate(upcomingCharge.dueDate)} />
+        )}
+        {tenancy.endDate && (
+          <ListRow
+            title={t('rent.endsOn', { date: formatFullDate(tenancy.endDate) })}
+            subtitle={t('rent.seeMoveOut')}
+            hasChevron
+            onPress={() =>
+              navigation.navigate('MoveOut', { spaceId: space.id, memberId: tenancy.memberId })
+            }
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
+
+/** Tells a tenant why there is nothing to pay. */
+function NoChargesState({ tenancy, upcomingCharge, currency, isCompact }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatFullDate } = useFormatters();
+
+  function getTexts() {
+    if (upcomingCharge) {
+      const amount = formatMoney(upcomingCharge.amountMinor, currency);
+      const date = formatFullDate(upcomingCharge.dueDate);
+      return {
+        title: t('rent.empty.upcomingTitle'),
+        message: t('rent.empty.upcomingMessage', { amount, date }),
+      };
+    }
+    if (tenancy?.monthlyRentMinor === null) {
+      return { title: t('rent.empty.notSetTitle'), message: t('rent.empty.notSetMessage') };
+    }
+    return { title: t('rent.empty.noRentTitle'), message: t('rent.empty.noRentMessage') };
+  }
+
+  return <EmptyState illustration="rent" isCompact={isCompact} {...getTexts()} />;
+}
+
+function RentSkeleton() {
+  return (
+    <SkeletonGroup>
+      <SkeletonCard lineCount={5} />
+      <SkeletonRows rowCount={1} leading="tile" />
+      <SkeletonHeading />
+      <SkeletonRows rowCount={3} leading="none" hasTrailing />
+    </SkeletonGroup>
+  );
+}
 
 function MonthRow({ space, charge }) {
   const navigation = useNavigation();

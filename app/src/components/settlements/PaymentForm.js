@@ -1,18 +1,65 @@
+import { parseAmountInput } from '@hanjip/domain/money';
 import { describeIssue } from '@hanjip/domain/schemas/commonSchemas';
 import { createSettlementSchema } from '@hanjip/domain/schemas/settlementSchemas';
+import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { useFormatters } from '../../hooks/useFormatters';
 import { DiscardGuard } from '../../modals/DiscardGuard';
 import { FormPickerField } from '../../modals/FormPickerField';
 import { useRecordSettlement } from '../../queries/settlements';
 import { toAmountInput } from '../../utils/amountInput';
-import { suggestPayment } from '../../utils/balances';
+import { findNetMinor, suggestPayment } from '../../utils/balances';
 import { createMemberOption } from '../members/createMemberOption';
-import { Banner, FormScreen, Text } from '../ui';
+import { MemberAvatar } from '../members/MemberAvatar';
+import { Amount, Banner, FormScreen, ListRow, RowGroup, SectionHeader, Text } from '../ui';
 import { FormAmountField, SubmitButton, useCloseScreen, useRequestForm } from '../ui/form';
-import { PaymentPreview } from './PaymentPreview';
 import { canChangePayment } from './settlementLabels';
+
+function NetChangeRow({ balances, memberId, changeMinor }) {
+  const { t } = useTranslation();
+  const { space, getMemberLabel, getMember } = useCurrentSpace();
+  const { formatMoney } = useFormatters();
+  const { currency } = space;
+  const netMinor = findNetMinor(balances, memberId);
+
+  return (
+    <ListRow
+      title={getMemberLabel(memberId)}
+      titleLines={1}
+      subtitle={t('payments.currentBalance', {
+        amount: formatMoney(netMinor, currency, { isSigned: true }),
+      })}
+      leading={<MemberAvatar member={getMember(memberId)} />}
+      trailing={
+        <Amount amountMinor={netMinor + changeMinor} currency={currency} isSigned isColoredBySign />
+      }
+    />
+  );
+}
+
+/** Shows what the payment in `form` leaves of the sender's and the receiver's balances. */
+function PaymentPreview({ form, balances }) {
+  const { t } = useTranslation();
+  const { space } = useCurrentSpace();
+  const values = useStore(form.store, (state) => state.values);
+  const { fromMemberId, toMemberId } = values;
+  if (!fromMemberId || !toMemberId || fromMemberId === toMemberId) return null;
+
+  const { amountMinor = 0 } = parseAmountInput(values.amountMinor, space.currency);
+  return (
+    <View style={styles.preview}>
+      <SectionHeader title={t('payments.balancesAfter')} />
+      <RowGroup variant="outlined">
+        <NetChangeRow balances={balances} memberId={fromMemberId} changeMinor={amountMinor} />
+        <NetChangeRow balances={balances} memberId={toMemberId} changeMinor={-amountMinor} />
+      </RowGroup>
+    </View>
+  );
+}
 
 function createPermittedPaymentSchema(currentSpace) {
   return createSettlementSchema.refine((payment) => canChangePayment(currentSpace, payment), {
@@ -100,3 +147,7 @@ export function PaymentForm({ balances, prefill, entry }) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  preview: { gap: spacing.sm },
+});

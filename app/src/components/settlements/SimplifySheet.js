@@ -4,20 +4,51 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAdapters } from '../../hooks/useAdapters';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Sheet } from '../../modals/Sheet';
 import { useOwnBankDetailsQuery } from '../../queries/bankDetails';
 import { listOpenTransfers } from '../../queries/settlementPlan';
+import { showError } from '../../services/feedback';
 import { ListSkeleton } from '../skeletons';
 import { Banner, Button, Divider, EmptyState, IconButton } from '../ui';
 import { useCloseSheet } from '../ui/form';
 import { PlanProgress } from './PlanProgress';
-import { SharePlanButton } from './SharePlanButton';
+import { getPaymentNames } from './settlementLabels';
 import { TransferRow } from './TransferRow';
 import { useDisplayedPlan } from './useDisplayedPlan';
 import { useSettleTransfer } from './useSettleTransfer';
+
+/** The shared text names every member, since "you" would be wrong for those who receive it. */
+function SharePlanButton({ transfers }) {
+  const { t } = useTranslation();
+  const currentSpace = useCurrentSpace();
+  const { formatMoney } = useFormatters();
+  const { sharing } = useAdapters();
+  const { name: spaceName, currency } = currentSpace.space;
+
+  function sharePlan() {
+    const lines = transfers.map((transfer) =>
+      t('simplify.shareLine', {
+        ...getPaymentNames(currentSpace, transfer),
+        amount: formatMoney(transfer.amountMinor, currency),
+      }),
+    );
+    const heading = t('simplify.shareHeading', { spaceName });
+    return sharing.shareText([heading, ...lines].join('\n')).catch(showError);
+  }
+
+  return (
+    <IconButton
+      icon="share-variant-outline"
+      label={t('simplify.share')}
+      variant="muted"
+      onPress={sharePlan}
+    />
+  );
+}
 
 function sortOwnTransfersFirst(transfers, ownMemberId) {
   const isOwn = ({ fromMemberId, toMemberId }) => [fromMemberId, toMemberId].includes(ownMemberId);

@@ -3,14 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
-import { sizes, spacing } from '../../config/theme';
+import { colors, radii, sizes, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { Amount, Button, Icon, Text } from '../ui';
-import { ReceiverAccount } from './ReceiverAccount';
+import { BankAccountRow } from './BankAccountRow';
 import { canChangePayment, getSettlementLabel, getTransferLabel } from './settlementLabels';
 
 const AVATAR_SIZE = 30;
+
+function ReceiverAccount({ bankDetails }) {
+  return (
+    <BankAccountRow
+      bankDetails={bankDetails}
+      copyButtonVariant="surface"
+      leading={<Icon name="bank-outline" color="textSecondary" />}
+      style={styles.account}
+    />
+  );
+}
 
 /** Reanimated skips the `entering` animation under reduced motion. */
 function TransferStatus({ status, isAnimated }) {
@@ -88,6 +99,13 @@ export function TransferRow({ transfer, onSettle }) {
 }
 
 const styles = StyleSheet.create({
+  account: {
+    paddingVertical: spacing.sm,
+    paddingStart: spacing.md,
+    paddingEnd: spacing.sm,
+    borderRadius: radii.sm,
+    backgroundColor: colors.surfaceMuted,
+  },
   row: { gap: spacing.sm, paddingVertical: spacing.md },
   summary: {
     minHeight: sizes.touchTarget,

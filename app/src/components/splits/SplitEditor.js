@@ -4,16 +4,46 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { useUsualSplitQuery } from '../../queries/expenses';
 import { Button, SegmentedControl } from '../ui';
 import { SplitRow } from './SplitRow';
-import { setRowsIncluded } from './splitRows';
+import { createSplitRows, setRowsIncluded } from './splitRows';
 import { useSplitPreview } from './useSplitPreview';
-import { UsualSplitButton } from './UsualSplitButton';
 
 /** With fewer rows than this, ticking each one is quicker than "Select everyone". */
 const SELECT_ALL_MIN_ROW_COUNT = 7;
 
 const EDITABLE_SPLIT_MODES = ['equal', 'percent', 'custom'];
+
+/** Applies the last percentage split of the space, if it has one. */
+function UsualSplitButton({ form }) {
+  const { t } = useTranslation();
+  const { space, members, activeMembers } = useCurrentSpace();
+  const participants = useUsualSplitQuery(space.id).data?.participants ?? [];
+  const isApplicable = participants.every(({ memberId }) =>
+    activeMembers.some((member) => member.id === memberId),
+  );
+  if (participants.length === 0 || !isApplicable) return null;
+
+  function applyUsualSplit() {
+    const split = { splitMode: 'percent', participants };
+    form.setFieldValue('splitMode', split.splitMode);
+    form.setFieldValue(
+      'participants',
+      createSplitRows({ members, currency: space.currency, split }),
+    );
+  }
+
+  return (
+    <Button
+      variant="text"
+      size="small"
+      icon="history"
+      label={t('split.usual')}
+      onPress={applyUsualSplit}
+    />
+  );
+}
 
 /** Edits the `splitMode` and `participants` (split rows) of `form`. */
 export function SplitEditor({ form, splitModes = EDITABLE_SPLIT_MODES }) {
