@@ -157,5 +157,3 @@ const darkTheme = createTheme({
 });
 
 export const THEMES = { light: lightTheme, dark: darkTheme };
-
-export const { colors, tones, shadows, getColor } = lightTheme;

@@ -1,14 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text, Touchable } from '../components/ui';
-import { colors, radii, sizes, spacing } from '../config/theme';
+import { radii, sizes, spacing } from '../config/theme';
 import { useFormatters } from '../hooks/useFormatters';
+import { createThemedStyles } from '../hooks/useTheme';
 import { Sheet } from './Sheet';
 
 const DAYS = Array.from({ length: 31 }, (_, index) => index + 1);
 
 /** A calendar-like grid of the days 1 to 31. It closes itself before it calls `onSelect(day)`. */
 export function DayOfMonthSheet({ isOpen, onClose, title, subtitle, value, onSelect }) {
+  const styles = useStyles();
   const { formatNumber } = useFormatters();
 
   function selectDay(day) {
@@ -37,7 +39,7 @@ export function DayOfMonthSheet({ isOpen, onClose, title, subtitle, value, onSel
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
   day: {
     // Seven columns, or fewer where they would be narrower than a touch target.
@@ -48,4 +50,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   selectedDay: { backgroundColor: colors.primary },
-});
+}));

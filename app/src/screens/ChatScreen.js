@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Conversation } from '../components/chat/Conversation';
 import { SkeletonBlock, SkeletonGroup } from '../components/skeletons';
 import { QueryState, Screen } from '../components/ui';
-import { colors, radii } from '../config/theme';
+import { radii } from '../config/theme';
+import { createThemedStyles } from '../hooks/useTheme';
 import { useMessagesQuery } from '../queries/messages';
 
 const BUBBLES = [
@@ -15,6 +16,7 @@ const BUBBLES = [
 ];
 
 function ChatSkeleton() {
+  const styles = useStyles();
   return (
     <SkeletonGroup style={styles.skeleton}>
       {BUBBLES.map(({ width, height, isOwn }) => (
@@ -39,8 +41,8 @@ export function ChatScreen({ route }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   skeleton: { flexGrow: 1, justifyContent: 'flex-end' },
   bubble: { backgroundColor: colors.surface },
   ownRow: { alignItems: 'flex-end' },
-});
+}));

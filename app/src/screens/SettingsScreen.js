@@ -21,10 +21,10 @@ import {
 } from '../components/ui';
 import { useRequestForm } from '../components/ui/form';
 import { SubmitButton } from '../components/ui/form/SubmitButton';
-import { colors } from '../config/theme';
 import { useFormatters } from '../hooks/useFormatters';
 import { useUnsyncedCount } from '../hooks/useOutboxEntries';
 import { usePendingAction } from '../hooks/usePendingAction';
+import { useTheme } from '../hooks/useTheme';
 import { ConfirmSheet } from '../modals/ConfirmSheet';
 import { Sheet } from '../modals/Sheet';
 import { useOptimisticProfile, useUpdateProfileMutation } from '../queries/profile';
@@ -106,6 +106,7 @@ function DisplayNameSheet({ isOpen, onClose, displayName }) {
 
 function SignOutRow() {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const unsentCount = useUnsyncedCount();
   const [isConfirming, setIsConfirming] = useState(false);
   const { isPending, runAction: runSignOut } = usePendingAction(signOut);

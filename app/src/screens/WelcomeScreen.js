@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { LanguageGrid } from '../components/account/LanguageGrid';
 import { useIsShortWindow } from '../components/account/useIsShortWindow';
 import { Button, Logo, Text, Wordmark } from '../components/ui';
-import { colors, radii, spacing } from '../config/theme';
+import { radii, spacing } from '../config/theme';
+import { createThemedStyles } from '../hooks/useTheme';
 import { changeLanguage } from '../services/language';
 
 export function WelcomeScreen({ navigation }) {
   const { t, i18n } = useTranslation();
+  const styles = useStyles();
   const isCompact = useIsShortWindow();
 
   return (
@@ -50,7 +52,7 @@ export function WelcomeScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
   fill: { flex: 1 },
   circle: { position: 'absolute', borderRadius: radii.pill, backgroundColor: colors.background },
@@ -66,4 +68,4 @@ const styles = StyleSheet.create({
   logo: { marginBottom: spacing.md },
   languages: { flexGrow: 0.6, gap: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },
-});
+}));

@@ -1,7 +1,8 @@
 import { LANGUAGES } from '@hanjip/domain/languages';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radii, spacing } from '../../config/theme';
+import { radii, spacing } from '../../config/theme';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { Text, Touchable } from '../ui';
 
 /** Each language's name in that language, so that its speakers find it under any current language. */
@@ -15,6 +16,7 @@ const NATIVE_LANGUAGE_NAMES = {
 };
 
 export function LanguageGrid({ label, value, onChange }) {
+  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {LANGUAGES.map((language) => {
@@ -44,7 +46,7 @@ export function LanguageGrid({ label, value, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: {
     flexGrow: 1,
@@ -57,4 +59,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMuted,
   },
   selectedOption: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
-});
+}));

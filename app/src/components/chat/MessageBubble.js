@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radii, spacing, tones } from '../../config/theme';
+import { radii, spacing } from '../../config/theme';
 import { useDirection } from '../../hooks/useDirection';
 import { useFormatters } from '../../hooks/useFormatters';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { Icon, Text } from '../ui';
 
@@ -14,6 +15,7 @@ const ROW_MARGIN = 20;
 
 function DeliveryLine({ message, isOwn }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatTime } = useFormatters();
 
   if (message.delivery === 'failed') {
@@ -40,6 +42,7 @@ function DeliveryLine({ message, isOwn }) {
 
 /** The inside of a bubble. `authorName` is given for the first of an author's run of messages. */
 export function MessageContent({ message, isOwn, authorName }) {
+  const styles = useStyles();
   const isOnDark = isOwn && message.delivery !== 'failed';
   return (
     <>
@@ -60,6 +63,7 @@ export function MessageContent({ message, isOwn, authorName }) {
 
 /** Replaces chat-ui's bubble and avatar, whose corners and margins do not mirror. */
 export function MessageBubble({ author, isOwn, isFailed, isLastInGroup, children }) {
+  const styles = useStyles();
   const isMirrored = useDirection() === 'rtl';
   if (isOwn) {
     return (
@@ -86,7 +90,7 @@ export function MessageBubble({ author, isOwn, isFailed, isLastInGroup, children
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, tones }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   mirroredRow: { marginStart: ROW_MARGIN },
   avatar: { width: AVATAR_SIZE },
@@ -98,7 +102,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   tail: { borderBottomStartRadius: TAIL_RADIUS },
-  ownBubble: { marginEnd: spacing.xs, backgroundColor: colors.primaryDark },
+  ownBubble: { marginEnd: spacing.xs, backgroundColor: colors.ownBubble },
   mirroredOwnBubble: { marginEnd: spacing.xs - ROW_MARGIN },
   ownTail: { borderBottomEndRadius: TAIL_RADIUS },
   failedBubble: { backgroundColor: tones.danger.background },
@@ -116,4 +120,4 @@ const styles = StyleSheet.create({
     marginStart: 'auto',
   },
   shrinking: { flexShrink: 1, minWidth: 0 },
-});
+}));

@@ -2,12 +2,13 @@ import { createMessageSchema } from '@hanjip/domain/schemas/messageSchemas';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../config/theme';
+import { radii, sizes, spacing } from '../../config/theme';
 import { useDirection } from '../../hooks/useDirection';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTextStyle } from '../../hooks/useTextStyle';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { getTextAlignmentStyle } from '../../utils/textAlignment';
 import { getWritingDirection } from '../../utils/writingDirection';
 import { BaseInput, FieldError, IconButton, ToastObstacle } from '../ui';
@@ -18,6 +19,7 @@ const MAX_INPUT_HEIGHT = 132;
 /** Holds the draft itself, so that typing does not re-render the message list. */
 export function MessageComposer({ onSend }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const textStyle = useTextStyle('body');
   const direction = useDirection();
   const isOnline = useIsOnline();
@@ -75,7 +77,7 @@ export function MessageComposer({ onSend }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   composer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
@@ -91,4 +93,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.xl,
     backgroundColor: colors.surface,
   },
-});
+}));

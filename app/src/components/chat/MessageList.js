@@ -1,12 +1,12 @@
 import { Chat, defaultTheme } from '@flyerhq/react-native-chat-ui';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../config/theme';
+import { radii, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useDateLabel } from '../../hooks/useDateLabel';
 import { useTextStyle } from '../../hooks/useTextStyle';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { getDeviceDate } from '../../utils/deviceDate';
 import { Button } from '../ui';
 import { MessageBubble, MessageContent } from './MessageBubble';
@@ -33,6 +33,8 @@ function toChatUiMessage(message, currentSpace) {
 }
 
 function useChatUiTheme() {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const separatorTextStyle = useTextStyle('smallStrong');
   return {
     ...defaultTheme,
@@ -117,7 +119,7 @@ export function MessageList({ messages, query, onMessagePress, onMessageLongPres
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   daySeparator: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
@@ -129,4 +131,4 @@ const styles = StyleSheet.create({
     marginTop: -spacing.md,
     marginBottom: -spacing.lg,
   },
-});
+}));

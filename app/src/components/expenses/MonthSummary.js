@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, tones } from '../../config/theme';
+import { radii, spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTheme } from '../../hooks/useTheme';
 import { Amount, Card, IconButton, MonthSwitcher, Text } from '../ui';
 import { CATEGORY_APPEARANCES } from './expenseCategories';
-
-function getColorStyle(category) {
-  return { backgroundColor: tones[CATEGORY_APPEARANCES[category].tone].accent };
-}
 
 function CategoryBreakdown({ categoryTotals, currency }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const { tones } = useTheme();
+  const getColorStyle = (category) => ({
+    backgroundColor: tones[CATEGORY_APPEARANCES[category].tone].accent,
+  });
   return (
     <>
       <View style={styles.bar}>

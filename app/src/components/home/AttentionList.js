@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../config/theme';
+import { radii, sizes, spacing } from '../../config/theme';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { Button, Card, CardHeading, Icon, IconTile, Text } from '../ui';
 
 const COLLAPSED_ITEM_COUNT = 3;
 
 /** The whole card is the button, so the action is only drawn like one. */
 function ActionLabel({ label }) {
+  const styles = useStyles();
   return (
     <View style={styles.action}>
       <Text variant="labelStrong" color="primaryDark">
@@ -64,7 +66,7 @@ export function AttentionList({ items }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   action: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
@@ -72,4 +74,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
     backgroundColor: colors.primarySoft,
   },
-});
+}));

@@ -3,8 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, tones } from '../../config/theme';
+import { radii, spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTheme } from '../../hooks/useTheme';
 import { useDashboardQuery } from '../../queries/home';
 import { SkeletonCard, SkeletonGroup, SkeletonHeading, SkeletonSummary } from '../skeletons';
 import {
@@ -77,6 +78,7 @@ function CollectionSummary({ properties }) {
 }
 
 function CountTile({ label, count, tone }) {
+  const { tones } = useTheme();
   const { formatNumber } = useFormatters();
   const shownTone = count > 0 ? tone : 'neutral';
   return (

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radii, spacing } from '../../config/theme';
+import { radii, spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { getErrorMessage } from '../../services/apiErrors';
 import { Banner, Card, EmptyState, Text } from '../ui';
 import { ImportStep } from './ImportStep';
@@ -12,6 +13,7 @@ const NUMBER_BADGE_SIZE = 28;
 
 function Instructions() {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatNumber } = useFormatters();
   const instructions = [
     t('import.intro.openGroup'),
@@ -81,7 +83,7 @@ export function FileStep({ flow }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   instruction: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   number: {
     minWidth: NUMBER_BADGE_SIZE,
@@ -91,4 +93,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primarySoft,
   },
   instructionText: { flex: 1, paddingTop: 2 },
-});
+}));

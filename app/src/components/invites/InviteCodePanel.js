@@ -1,10 +1,10 @@
 import { buildInviteLink, formatInviteCode } from '@hanjip/domain/inviteCodes';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { colors, spacing } from '../../config/theme';
+import { spacing } from '../../config/theme';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useFormatters } from '../../hooks/useFormatters';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { copyToClipboard } from '../../services/clipboard';
 import { showError } from '../../services/feedback';
 import { Badge, Button, Card, Text } from '../ui';
@@ -13,6 +13,7 @@ import { isInviteExpired } from './inviteExpiry';
 /** An invite's code and expiry, with copy and share buttons while it is valid. */
 export function InviteCodePanel({ invite, spaceName, children }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { sharing } = useAdapters();
   const { formatDateTime, isolateLeftToRight } = useFormatters();
   const code = formatInviteCode(invite.inviteCode);
@@ -75,9 +76,9 @@ export function InviteCodePanel({ invite, spaceName, children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   panel: { gap: spacing.xs, paddingVertical: spacing.xxl, paddingHorizontal: spacing.sm },
   expiredPanel: { backgroundColor: colors.surfaceMuted },
   expiredCode: { textDecorationLine: 'line-through' },
   badge: { alignSelf: 'center' },
-});
+}));

@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radii, spacing } from '../../config/theme';
+import { radii, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useInstantLabel } from '../../hooks/useInstantLabel';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { Card, IconTile, Text } from '../ui';
 import { MAINTENANCE_STATUS_APPEARANCES } from './maintenanceStatuses';
 
 const NOTE_APPEARANCE = { tone: 'purple', icon: 'message-text-outline' };
 
 function HistoryEntry({ tone, icon, title, authorName, createdAt, note, isLast }) {
+  const styles = useStyles();
   const getInstantLabel = useInstantLabel();
   return (
     <View style={styles.entry}>
@@ -63,7 +65,7 @@ export function MaintenanceHistory({ request }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   entry: { flexDirection: 'row', gap: spacing.md },
   marker: { alignItems: 'center' },
   connector: { flex: 1, width: 2, marginVertical: spacing.xs, backgroundColor: colors.border },
@@ -75,4 +77,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
     backgroundColor: colors.surfaceMuted,
   },
-});
+}));

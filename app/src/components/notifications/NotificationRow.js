@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radii } from '../../config/theme';
+import { radii } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { IconTile, ListRow, Text } from '../ui';
 import { getNotificationType } from './notificationTypes';
 
@@ -10,6 +11,7 @@ const UNREAD_DOT_SIZE = 10;
 
 export function NotificationRow({ notification, onPress }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatTime } = useFormatters();
   const { type, title, body, createdAt, isRead } = notification;
   const { icon, tone } = getNotificationType(type);
@@ -41,7 +43,7 @@ export function NotificationRow({ notification, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: { alignItems: 'flex-start' },
   unreadDot: {
     width: UNREAD_DOT_SIZE,
@@ -49,4 +51,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.primaryDark,
   },
-});
+}));

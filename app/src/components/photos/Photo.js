@@ -3,8 +3,9 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '../../config/theme';
+import { radii, spacing } from '../../config/theme';
 import { useProfile } from '../../hooks/useProfile';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { apiClient, getAuthorizationHeader } from '../../services/apiClient';
 import { Icon, Text, Touchable } from '../ui';
 import { PhotoViewer } from './PhotoViewer';
@@ -20,6 +21,8 @@ function createRemoteSource(path, profileId) {
 
 function PhotoFrame({ source, label, contentFit, style }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
   const [aspectRatio, setAspectRatio] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
@@ -93,7 +96,7 @@ export function Photo({ photo, path, label, contentFit = 'cover', style }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   frame: { overflow: 'hidden', borderRadius: radii.md, backgroundColor: colors.surfaceMuted },
   centered: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
-});
+}));

@@ -1,15 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Linking, View } from 'react-native';
 
-import { colors, radii, spacing } from '../../config/theme';
+import { radii, spacing } from '../../config/theme';
 import { useAdapters } from '../../hooks/useAdapters';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { Banner, Button, IconTile, Text, Touchable } from '../ui';
 
 const DENIAL_CODES = ['camera_denied', 'library_denied'];
 const TILE_ICON_SIZE = 44;
 
 function SourceTile({ icon, label, isBusy, isDisabled, onPress }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
@@ -31,6 +34,7 @@ function SourceTile({ icon, label, isBusy, isDisabled, onPress }) {
 }
 
 function SourceButton(props) {
+  const styles = useStyles();
   return <Button {...props} variant="neutral" size="small" style={styles.button} />;
 }
 
@@ -54,6 +58,7 @@ function PickerError({ errorCode }) {
 /** Offers the camera and the photo library. `onPick` receives a non-empty array of photos. */
 export function PhotoPicker({ onPick, selectionLimit = 1, isCompact = false, isDisabled = false }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { photos: photosAdapter } = useAdapters();
   const [activeSource, setActiveSource] = useState(null);
   const [errorCode, setErrorCode] = useState(null);
@@ -92,7 +97,7 @@ export function PhotoPicker({ onPick, selectionLimit = 1, isCompact = false, isD
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   container: { gap: spacing.md },
   sources: { flexDirection: 'row', gap: spacing.sm },
   wrapping: { flexWrap: 'wrap' },
@@ -109,4 +114,4 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surfaceInput,
   },
-});
+}));

@@ -2,12 +2,13 @@ import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
 import { useForm, useStore } from '@tanstack/react-form';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, spacing } from '../../config/theme';
+import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { DiscardGuard } from '../../modals/DiscardGuard';
 import { useUploadReceiptMutation } from '../../queries/charges';
 import { showSuccess } from '../../services/feedback';
@@ -22,6 +23,7 @@ const BASIS_POINTS_PER_PERCENT = 100;
 /** The progress or the failure of `mutation`, from useUploadReceiptMutation. */
 function UploadStatus({ mutation }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatPercent } = useFormatters();
   const isOnline = useIsOnline();
 
@@ -54,6 +56,7 @@ function UploadStatus({ mutation }) {
 /** What the photo must show for the receipt to be verified. */
 function ReceiptTips({ amountText }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const tips = [
     t('receipts.tips.amount', { amount: amountText }),
     t('receipts.tips.date'),
@@ -75,6 +78,7 @@ function ReceiptTips({ amountText }) {
 
 export function ReceiptUploadForm({ charge }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { space } = useCurrentSpace();
   const closeScreen = useCloseScreen();
   const { formatMonth, formatMoney } = useFormatters();
@@ -158,7 +162,7 @@ export function ReceiptUploadForm({ charge }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   progress: { gap: spacing.xs, paddingBottom: spacing.xs },
   tip: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
@@ -169,4 +173,4 @@ const styles = StyleSheet.create({
     borderWidth: spacing.md,
     borderColor: colors.surfaceMuted,
   },
-});
+}));

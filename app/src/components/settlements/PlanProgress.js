@@ -10,7 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { tones } from '../../config/theme';
+import { useTheme } from '../../hooks/useTheme';
 import { ProgressBar } from '../ui';
 
 const CONFETTI_DURATION_MS = 1400;
@@ -19,17 +19,16 @@ const PIECE_COUNT = 24;
 
 // The multipliers scatter neighbouring pieces without a random source. Distances are in points.
 const PIECES = Array.from({ length: PIECE_COUNT }, (_, index) => ({
-  style: {
-    start: `${(100 * (index + 0.5)) / PIECE_COUNT}%`,
-    backgroundColor: tones[CONFETTI_TONES[index % CONFETTI_TONES.length]].accent,
-  },
+  start: `${(100 * (index + 0.5)) / PIECE_COUNT}%`,
+  tone: CONFETTI_TONES[index % CONFETTI_TONES.length],
   riseDistance: 20 + ((index * 17) % 40),
   driftDistance: ((index * 23) % 48) - 24,
   rotationDegrees: ((index * 277) % 720) - 360,
 }));
 
 function ConfettiPiece({ piece, progress }) {
-  const { riseDistance, driftDistance, rotationDegrees } = piece;
+  const { tones } = useTheme();
+  const { start, tone, riseDistance, driftDistance, rotationDegrees } = piece;
   const animatedStyle = useAnimatedStyle(() => {
     const time = progress.get();
     return {
@@ -42,7 +41,11 @@ function ConfettiPiece({ piece, progress }) {
       ],
     };
   });
-  return <Animated.View style={[styles.piece, piece.style, animatedStyle]} />;
+  return (
+    <Animated.View
+      style={[styles.piece, { start, backgroundColor: tones[tone].accent }, animatedStyle]}
+    />
+  );
 }
 
 function Confetti() {

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
-import { colors, radii, sizes, spacing } from '../../config/theme';
+import { radii, sizes, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { Amount, Button, Icon, Text } from '../ui';
 import { BankAccountRow } from './BankAccountRow';
@@ -13,6 +14,7 @@ import { canChangePayment, getSettlementLabel, getTransferLabel } from './settle
 const AVATAR_SIZE = 30;
 
 function ReceiverAccount({ bankDetails }) {
+  const styles = useStyles();
   return (
     <BankAccountRow
       bankDetails={bankDetails}
@@ -26,6 +28,7 @@ function ReceiverAccount({ bankDetails }) {
 /** Reanimated skips the `entering` animation under reduced motion. */
 function TransferStatus({ status, isAnimated }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isPending = status === 'pending';
   const color = isPending ? 'warning' : 'success';
   return (
@@ -44,6 +47,7 @@ function TransferStatus({ status, isAnimated }) {
  */
 export function TransferRow({ transfer, onSettle }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const currentSpace = useCurrentSpace();
   const isOpen = transfer.status === 'open';
   const [hasBeenOpen, setHasBeenOpen] = useState(isOpen);
@@ -98,7 +102,7 @@ export function TransferRow({ transfer, onSettle }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   account: {
     paddingVertical: spacing.sm,
     paddingStart: spacing.md,
@@ -127,4 +131,4 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   statusText: { flexShrink: 1 },
-});
+}));
