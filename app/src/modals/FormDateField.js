@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { SelectField } from '../components/ui';
-import { FormField } from '../components/ui/form/FormField';
+import { FormField } from '../components/ui/form/formFields';
 import { useDateLabel } from '../hooks/useDateLabel';
 import { DatePickerSheet } from './DatePickerSheet';
 

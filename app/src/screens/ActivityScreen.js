@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { ActivityRow } from '../components/activities/ActivityRow';
-import { ListSkeleton } from '../components/skeletons';
 import { EmptyState, List, QueryState, Screen } from '../components/ui';
+import { ListSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useDateLabel } from '../hooks/useDateLabel';
 import { useActivityQuery } from '../queries/activity';

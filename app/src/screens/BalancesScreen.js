@@ -7,7 +7,6 @@ import { MemberBalances } from '../components/balances/MemberBalances';
 import { AddExpenseButton } from '../components/expenses/AddExpenseButton';
 import { SettlementRow } from '../components/settlements/SettlementRow';
 import { SimplifySheet } from '../components/settlements/SimplifySheet';
-import { ListSkeleton } from '../components/skeletons';
 import {
   Banner,
   Button,
@@ -17,6 +16,7 @@ import {
   Screen,
   SummaryCard,
 } from '../components/ui';
+import { ListSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useOutboxEntries } from '../hooks/useOutboxEntries';
 import { useBalancesQuery } from '../queries/balances';

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { BillRow } from '../components/bills/BillRow';
-import { ListSkeleton } from '../components/skeletons';
 import {
   EmptyState,
   FloatingButton,
@@ -10,6 +9,7 @@ import {
   Screen,
   SummaryCard,
 } from '../components/ui';
+import { ListSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useFormatters } from '../hooks/useFormatters';
 import { useBillsQuery } from '../queries/bills';
@@ -17,6 +17,7 @@ import { getBillSection, sortBillsBySection, summarizeBills } from '../utils/bil
 
 function BillsSummary({ bills }) {
   const { t } = useTranslation();
+  const { space, ownMember } = useCurrentSpace();
   const { formatMoney } = useFormatters();
   const { totalMinor, ownShareMinor, variableCount } = summarizeBills(bills, ownMember.id);
   if (totalMinor === 0) return null;

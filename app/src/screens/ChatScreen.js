@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { Conversation } from '../components/chat/Conversation';
-import { SkeletonBlock, SkeletonGroup } from '../components/skeletons';
 import { QueryState, Screen } from '../components/ui';
+import { SkeletonBlock, SkeletonGroup } from '../components/ui/skeletons';
 import { radii } from '../config/theme';
 import { createThemedStyles } from '../hooks/useTheme';
 import { useMessagesQuery } from '../queries/messages';
@@ -35,7 +35,7 @@ export function ChatScreen({ route }) {
   return (
     <Screen isTab>
       <QueryState query={messagesQuery} skeleton={<ChatSkeleton />}>
-        {([currentSpace]) => <Conversation query={messagesQuery} />}
+        {() => <Conversation query={messagesQuery} />}
       </QueryState>
     </Screen>
   );

@@ -6,7 +6,7 @@ import { LanguageGrid } from '../components/account/LanguageGrid';
 import { StepIntro } from '../components/account/StepIntro';
 import { Field, FormScreen } from '../components/ui';
 import { useRequestForm } from '../components/ui/form';
-import { SubmitButton } from '../components/ui/form/SubmitButton';
+import { SubmitButton } from '../components/ui/form/useRequestForm';
 import { useCreateProfileMutation } from '../queries/profile';
 import { changeLanguage } from '../services/language';
 import { signOut } from '../services/session';

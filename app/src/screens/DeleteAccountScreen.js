@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeletionBlockers } from '../components/account/DeletionBlockers';
-import { ListSkeleton } from '../components/skeletons';
 import {
   Banner,
   Button,
@@ -13,6 +12,7 @@ import {
   Screen,
   SectionHeader,
 } from '../components/ui';
+import { ListSkeleton } from '../components/ui/skeletons';
 import { useUnsyncedCount } from '../hooks/useOutboxEntries';
 import { ConfirmSheet } from '../modals/ConfirmSheet';
 import { useDeleteAccountMutation, useDeletionBlockersQuery } from '../queries/profile';

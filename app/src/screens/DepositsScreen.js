@@ -7,7 +7,6 @@ import { DepositFigures } from '../components/deposits/DepositFigures';
 import { TenantDeposit } from '../components/deposits/TenantDeposit';
 import { useDepositStatus } from '../components/deposits/useDepositStatus';
 import { MemberAvatar } from '../components/members/MemberAvatar';
-import { ListSkeleton } from '../components/skeletons';
 import {
   Amount,
   Card,
@@ -21,6 +20,7 @@ import {
   SummaryCard,
   Text,
 } from '../components/ui';
+import { ListSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useDepositsQuery } from '../queries/deposits';
 

@@ -8,7 +8,6 @@ import { ExpenseSummary } from '../components/expenses/ExpenseSummary';
 import { EntryOverview } from '../components/outbox/EntryOverview';
 import { OutboxActions } from '../components/outbox/OutboxActions';
 import { OutboxBanner } from '../components/outbox/OutboxBanner';
-import { DetailSkeleton } from '../components/skeletons';
 import { CurrentSpaceProvider } from '../components/spaces/CurrentSpaceProvider';
 import {
   Banner,
@@ -19,6 +18,7 @@ import {
   SegmentedControl,
   Text,
 } from '../components/ui';
+import { DetailSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useExpenseQuery, useRestoreExpenseMutation } from '../queries/expenses';
 import { isConflict } from '../utils/outboxEntries';

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { getCategoryOptions } from '../components/expenses/expenseCategories';
 import { ExpenseRow } from '../components/expenses/ExpenseRow';
-import { ListSkeleton } from '../components/skeletons';
 import {
   Amount,
   ChipGroup,
@@ -17,6 +16,7 @@ import {
   Screen,
   TextField,
 } from '../components/ui';
+import { ListSkeleton } from '../components/ui/skeletons';
 import { spacing } from '../config/theme';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useDateLabel } from '../hooks/useDateLabel';

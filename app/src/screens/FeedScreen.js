@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MemberByline } from '../components/members/MemberByline';
-import { SkeletonCard, SkeletonGroup } from '../components/skeletons';
 import {
   Badge,
   Card,
@@ -14,6 +13,7 @@ import {
   Screen,
   Text,
 } from '../components/ui';
+import { SkeletonCard, SkeletonGroup } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useInstantLabel } from '../hooks/useInstantLabel';
 import { ActionSheet } from '../modals/ActionSheet';

@@ -8,12 +8,6 @@ import { DashboardView } from '../components/home/DashboardView';
 import { HomeView } from '../components/home/HomeView';
 import { useAttentionItems } from '../components/home/useAttentionItems';
 import {
-  SkeletonGroup,
-  SkeletonHeading,
-  SkeletonRows,
-  SkeletonSummary,
-} from '../components/skeletons';
-import {
   EmptyState,
   FloatingButton,
   IconButton,
@@ -26,6 +20,12 @@ import {
   SegmentedControl,
   Wordmark,
 } from '../components/ui';
+import {
+  SkeletonGroup,
+  SkeletonHeading,
+  SkeletonRows,
+  SkeletonSummary,
+} from '../components/ui/skeletons';
 import { spacing } from '../config/theme';
 import { useProfile } from '../hooks/useProfile';
 import { ActionSheet } from '../modals/ActionSheet';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { NotificationRow } from '../components/notifications/NotificationRow';
 import { getNotificationType } from '../components/notifications/notificationTypes';
 import { PushPermissionBanner } from '../components/notifications/PushPermissionBanner';
-import { ListSkeleton } from '../components/skeletons';
 import { EmptyState, IconButton, List, QueryState, Screen } from '../components/ui';
+import { ListSkeleton } from '../components/ui/skeletons';
 import { useDateLabel } from '../hooks/useDateLabel';
 import {
   useInboxQuery,

@@ -10,9 +10,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { InvitePreview } from '../components/invites/InvitePreview';
-import { SkeletonBlock, SkeletonGroup, SkeletonRows } from '../components/skeletons';
 import { Banner, Button, Card, CodeInput, FormScreen, Text } from '../components/ui';
 import { useCloseScreen } from '../components/ui/form';
+import { SkeletonBlock, SkeletonGroup, SkeletonRows } from '../components/ui/skeletons';
 import { radii, spacing } from '../config/theme';
 import { useAcceptInviteMutation, useInvitePreviewQuery } from '../queries/invites';
 import { getErrorMessage, isTransientError } from '../services/apiErrors';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { MaintenanceHistory } from '../components/maintenance/MaintenanceHistory';
 import { MaintenanceSummary } from '../components/maintenance/MaintenanceSummary';
 import { MaintenanceUpdateSheet } from '../components/maintenance/MaintenanceUpdateSheet';
-import { DetailSkeleton } from '../components/skeletons';
 import { Button, QueryState, Screen, SectionHeader } from '../components/ui';
+import { DetailSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useMaintenanceRequestQuery } from '../queries/maintenance';
 

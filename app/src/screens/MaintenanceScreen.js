@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { MaintenanceStatusBadge } from '../components/maintenance/MaintenanceStatusBadge';
 import { MAINTENANCE_STATUS_APPEARANCES } from '../components/maintenance/maintenanceStatuses';
-import { ListSkeleton } from '../components/skeletons';
 import {
   Badge,
   ChipGroup,
@@ -17,6 +16,7 @@ import {
   QueryState,
   Screen,
 } from '../components/ui';
+import { ListSkeleton } from '../components/ui/skeletons';
 import { spacing } from '../config/theme';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useDateLabel } from '../hooks/useDateLabel';

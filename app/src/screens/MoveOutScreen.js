@@ -5,8 +5,8 @@ import { HeldDepositCard } from '../components/deposits/HeldDepositCard';
 import { MoveOutSummary } from '../components/deposits/MoveOutSummary';
 import { StatementCard } from '../components/deposits/StatementCard';
 import { ChargeStatusBadge } from '../components/rent/ChargeStatusBadge';
-import { ListSkeleton } from '../components/skeletons';
 import { Button, IconTile, ListRow, QueryState, RowGroup, Screen } from '../components/ui';
+import { ListSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useFormatters } from '../hooks/useFormatters';
 import { useBillsQuery } from '../queries/bills';
@@ -15,6 +15,7 @@ import { isBilledAfter } from '../utils/bills';
 
 function UnpaidRentCard({ statement }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const navigation = useNavigation();
   const { formatMoney, formatPeriod } = useFormatters();
   const count = statement.unpaidCharges.length;

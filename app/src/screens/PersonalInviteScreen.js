@@ -16,7 +16,8 @@ import { DiscardGuard } from '../modals/DiscardGuard';
 import { FormDateField } from '../modals/FormDateField';
 import { useCreatePersonalInviteMutation } from '../queries/invites';
 
-function PersonalInviteForm({ guestMemberId }) {
+export function PersonalInviteScreen({ route }) {
+  const { guestMemberId } = route.params;
   const { t } = useTranslation();
   const { space, getMemberName } = useCurrentSpace();
   const { formatFullDate, formatMoney } = useFormatters();
@@ -86,10 +87,4 @@ function PersonalInviteForm({ guestMemberId }) {
       <DiscardGuard form={form} />
     </FormScreen>
   );
-}
-
-export function PersonalInviteScreen({ route }) {
-  const { t } = useTranslation();
-  const { guestMemberId } = route.params;
-  return <PersonalInviteForm guestMemberId={guestMemberId} />;
 }

@@ -20,7 +20,7 @@ import {
   Text,
 } from '../components/ui';
 import { useRequestForm } from '../components/ui/form';
-import { SubmitButton } from '../components/ui/form/SubmitButton';
+import { SubmitButton } from '../components/ui/form/useRequestForm';
 import { useFormatters } from '../hooks/useFormatters';
 import { useUnsyncedCount } from '../hooks/useOutboxEntries';
 import { usePendingAction } from '../hooks/usePendingAction';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StepIntro } from '../components/account/StepIntro';
 import { Banner, FormScreen } from '../components/ui';
 import { submitForm, useRequestForm } from '../components/ui/form';
-import { FormTextField } from '../components/ui/form/FormTextField';
-import { SubmitButton } from '../components/ui/form/SubmitButton';
+import { FormTextField } from '../components/ui/form/formFields';
+import { SubmitButton } from '../components/ui/form/useRequestForm';
 import { useRequestCodeMutation } from '../queries/auth';
 import { getErrorMessage } from '../services/apiErrors';
 

@@ -30,6 +30,11 @@ export function isTransientError(error) {
   return isConnectionError(error) || error.status === 429 || error.status >= 500;
 }
 
+/** Whether the resource is gone or closed to this account, so that a retry cannot succeed. */
+export function isAccessError(error) {
+  return !isConnectionError(error) && [403, 404].includes(error.status);
+}
+
 /** Translates an error's `code`, interpolating its `details`. */
 export function getErrorMessage(error) {
   if (isConnectionError(error) && !useConnectionStore.getState().hasNetwork) {

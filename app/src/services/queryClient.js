@@ -1,15 +1,13 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { isTransientError } from './apiErrors';
+import { isAccessError, isTransientError } from './apiErrors';
 import { showError } from './feedback';
 
 const STALE_TIME_MS = 30_000;
 
 /** Drops cached data that the server no longer lets this account read. */
 function discardInaccessibleData(error, query) {
-  if (!isTransientError(error) && [403, 404].includes(error.status)) {
-    query.setState({ data: undefined });
-  }
+  if (isAccessError(error)) query.setState({ data: undefined });
 }
 
 function showUnhandledError(error, _variables, _context, mutation) {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { ListSkeleton } from '../../src/components/skeletons';
+import { ListSkeleton } from '../../src/components/ui/skeletons';
 import { List, QueryState, Text } from '../../src/components/ui';
 import { ActionSheet } from '../../src/modals/ActionSheet';
 import { DatePickerSheet } from '../../src/modals/DatePickerSheet';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { submitForm } from '../ui/form';
-import { FormTextField } from '../ui/form/FormTextField';
+import { FormTextField } from '../ui/form/formFields';
 
 export function DisplayNameField({ form }) {
   const { t } = useTranslation();

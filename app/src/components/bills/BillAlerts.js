@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Button, Card, IconTile, ListRow } from '../ui';
 
@@ -23,6 +24,7 @@ function AlertCard({ tone, icon, title, message, actionLabel, onAction }) {
 /** Shows what the bill is waiting for, with a button for a member who can provide it. */
 export function BillAlerts({ bill }) {
   const { t } = useTranslation();
+  const { ownMember, getMemberName } = useCurrentSpace();
   const { formatDate, formatPeriod } = useFormatters();
   const navigation = useNavigation();
   const routeParams = { spaceId: bill.spaceId, billId: bill.id };

@@ -38,6 +38,7 @@ function BillHeading({ bill, currency }) {
 
 function BillTerms({ bill }) {
   const { t } = useTranslation();
+  const { space, getMemberLabel } = useCurrentSpace();
   const { formatFullDate, formatMoney, formatPeriod } = useFormatters();
   const hasLastAmount = bill.amountMinor === null && bill.lastAmountMinor !== null;
 

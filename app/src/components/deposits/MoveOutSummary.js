@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { Button, ProgressRing, SummaryCard } from '../ui';
@@ -13,6 +14,7 @@ function getEndDateKey(endDate, today) {
 
 export function MoveOutSummary({ statement }) {
   const { t } = useTranslation();
+  const { space, ownMember } = useCurrentSpace();
   const navigation = useNavigation();
   const { formatFullDate } = useFormatters();
   const today = useSpaceDate(space);

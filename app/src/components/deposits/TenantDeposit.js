@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useDepositQuery } from '../../queries/deposits';
-import { ListSkeleton } from '../skeletons';
 import {
   Amount,
   Button,
@@ -21,6 +20,7 @@ import {
   SummaryCard,
   Text,
 } from '../ui';
+import { ListSkeleton } from '../ui/skeletons';
 import { DepositFigures } from './DepositFigures';
 import { useDepositStatus } from './useDepositStatus';
 

@@ -7,7 +7,6 @@ import { radii, spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
 import { useDashboardQuery } from '../../queries/home';
-import { SkeletonCard, SkeletonGroup, SkeletonHeading, SkeletonSummary } from '../skeletons';
 import {
   Button,
   Card,
@@ -22,6 +21,7 @@ import {
   Text,
   Touchable,
 } from '../ui';
+import { SkeletonCard, SkeletonGroup, SkeletonHeading, SkeletonSummary } from '../ui/skeletons';
 import { AttentionList } from './AttentionList';
 import { sumByCurrency } from './currencyTotals';
 import { PropertyNotes } from './PropertyNotes';

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Banner, Button, DetailRow, EmptyState, RowGroup, Screen } from '../ui';
 
 export function ResultStep({ flow: { summary, importMutation } }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const navigation = useNavigation();
   const { formatNumber } = useFormatters();
   const counts = [

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ConfirmSheet } from '../../modals/ConfirmSheet';
 import { Sheet } from '../../modals/Sheet';
@@ -66,6 +67,7 @@ function GeneralInviteSheet({ space, onClose }) {
 
 export function InviteCard() {
   const { t } = useTranslation();
+  const { space, activeMembers } = useCurrentSpace();
   const navigation = useNavigation();
   const { isInviteCodeOpen } = useRoute().params;
   const isProperty = space.kind === 'property';

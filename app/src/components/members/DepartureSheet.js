@@ -1,13 +1,14 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Sheet } from '../../modals/Sheet';
 import { useDepartureBlockersQuery, useRemoveMemberMutation } from '../../queries/members';
 import { showSuccess } from '../../services/feedback';
-import { SkeletonGroup, SkeletonRows } from '../skeletons';
 import { Button, QueryState, RowGroup, Text } from '../ui';
 import { useCloseScreen, useCloseSheet } from '../ui/form';
+import { SkeletonGroup, SkeletonRows } from '../ui/skeletons';
 import { BlockerRow } from './BlockerRow';
 
 const TAB_BY_BLOCKER_CODE = { net_not_zero: 'Balances', unpaid_rent: 'Rent' };
@@ -159,6 +160,7 @@ function RemovalSheet({ space, member, onClose }) {
 
 /** Confirms that `member` leaves or is removed, or shows what must be cleared first. */
 export function DepartureSheet({ member, onClose }) {
+  const { space } = useCurrentSpace();
   if (member.isManager) return <TransferFirstSheet space={space} onClose={onClose} />;
   return <RemovalSheet space={space} member={member} onClose={onClose} />;
 }

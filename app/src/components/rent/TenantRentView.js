@@ -9,7 +9,6 @@ import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { useChargesQuery } from '../../queries/charges';
 import { combineQueries } from '../../queries/combineQueries';
 import { useTenanciesQuery } from '../../queries/tenancies';
-import { SkeletonCard, SkeletonGroup, SkeletonHeading, SkeletonRows } from '../skeletons';
 import {
   Amount,
   DetailRow,
@@ -20,6 +19,7 @@ import {
   RowGroup,
   SectionHeader,
 } from '../ui';
+import { SkeletonCard, SkeletonGroup, SkeletonHeading, SkeletonRows } from '../ui/skeletons';
 import { ChargeStatusBadge } from './ChargeStatusBadge';
 import { OwnChargeCard } from './OwnChargeCard';
 import { RentAccountCard } from './RentAccountCard';

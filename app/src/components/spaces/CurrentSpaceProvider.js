@@ -7,8 +7,8 @@ import { combineQueries } from '../../queries/combineQueries';
 import { useMembersQuery } from '../../queries/members';
 import { useSpaceQuery } from '../../queries/spaces';
 import { showErrorMessage } from '../../services/feedback';
-import { ListSkeleton } from '../skeletons';
 import { QueryState, Screen } from '../ui';
+import { ListSkeleton } from '../ui/skeletons';
 
 function createCurrentSpace(space, members, t) {
   const membersById = new Map(members.map((member) => [member.id, member]));

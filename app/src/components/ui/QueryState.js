@@ -5,7 +5,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { combineQueries } from '../../queries/combineQueries';
-import { getErrorMessage, isConnectionError } from '../../services/apiErrors';
+import { getErrorMessage, isAccessError, isConnectionError } from '../../services/apiErrors';
+import { navigationRef } from '../../services/navigationRef';
 import { ScreenLayoutContext } from './contexts';
 import { EmptyState } from './EmptyState';
 
@@ -36,6 +37,18 @@ function Placeholder({ query, skeleton }) {
   }
 
   if (!error) return skeleton;
+
+  if (isAccessError(error)) {
+    return (
+      <EmptyState
+        illustration="search"
+        title={t('common.unavailable')}
+        message={getErrorMessage(error)}
+        actionLabel={t('common.goBack')}
+        onAction={() => navigationRef.goBack()}
+      />
+    );
+  }
 
   return (
     <EmptyState

@@ -1,5 +1,5 @@
-import { FormSkeleton } from '../../skeletons';
 import { FormScreen, QueryState } from '..';
+import { FormSkeleton } from '../skeletons';
 
 /** Renders `children(data)`, a whole form screen, once `query` has data; until then its state. */
 export function FormLoader({ title, query, children }) {

@@ -1,8 +1,8 @@
-export { FormAmountField } from './FormAmountField';
-export { FormField } from './FormField';
+export { FormAmountField } from './formFields';
+export { FormField } from './formFields';
 export { FormLoader } from './FormLoader';
-export { FormTextField } from './FormTextField';
-export { SubmitButton } from './SubmitButton';
+export { FormTextField } from './formFields';
+export { SubmitButton } from './useRequestForm';
 export { useCloseScreen, useCloseSheet } from './useClose';
 export { submitForm, useRequestForm } from './useRequestForm';
 export { validateFormValues } from './validateFormValues';

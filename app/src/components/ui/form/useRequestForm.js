@@ -1,10 +1,16 @@
-import { revalidateLogic, useForm } from '@tanstack/react-form';
+import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 
 import { ApiError } from '../../../services/apiErrors';
 import { showError, showErrorMessage } from '../../../services/feedback';
+import { Button } from '..';
 import { validateFormValues } from './validateFormValues';
+
+export function SubmitButton({ form, ...buttonProps }) {
+  const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
+  return <Button isBusy={isSubmitting} onPress={() => submitForm(form)} {...buttonProps} />;
+}
 
 /**
  * A TanStack form that validates with the API's request `schema`. Field names equal the request's

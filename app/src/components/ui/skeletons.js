@@ -10,7 +10,7 @@ import Animated, {
 
 import { radii, sizes, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { Card, RowGroup } from '../ui';
+import { Card, RowGroup } from '.';
 
 const LEADING_RADII = { circle: radii.pill, tile: 14 };
 

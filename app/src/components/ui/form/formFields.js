@@ -1,7 +1,31 @@
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getAmountInputMode, regroupAmountInput } from '../../../utils/amountInput';
 import { HeroAmountInput, TextField } from '..';
-import { FormField } from './FormField';
+
+export function FormTextField({ form, name, ...textFieldProps }) {
+  return (
+    <FormField form={form} name={name}>
+      {({ value, onChange, error }) => (
+        <TextField value={value} onChangeText={onChange} error={error} {...textFieldProps} />
+      )}
+    </FormField>
+  );
+}
+
+/** Binds any control to a form field. `children` receives `{ value, onChange, error }`. */
+export function FormField({ form, name, children }) {
+  return (
+    <form.Field name={name}>
+      {(field) =>
+        children({
+          value: field.state.value,
+          onChange: field.handleChange,
+          error: field.state.meta.errors[0],
+        })
+      }
+    </form.Field>
+  );
+}
 
 /** An amount as text. `isHero` selects the large centred input. */
 export function FormAmountField({ form, name, currency, isHero = false, ...inputProps }) {
