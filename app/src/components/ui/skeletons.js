@@ -10,7 +10,7 @@ import Animated, {
 
 import { radii, sizes, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { Card, RowGroup } from '.';
+import { Card, RowGroup } from './Card';
 
 const LEADING_RADII = { circle: radii.pill, tile: 14 };
 

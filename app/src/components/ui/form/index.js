@@ -1,8 +1,5 @@
-export { FormAmountField } from './formFields';
-export { FormField } from './formFields';
+export { FormAmountField, FormField, FormTextField } from './formFields';
 export { FormLoader } from './FormLoader';
-export { FormTextField } from './formFields';
-export { SubmitButton } from './useRequestForm';
 export { useCloseScreen, useCloseSheet } from './useClose';
-export { submitForm, useRequestForm } from './useRequestForm';
+export { SubmitButton, submitForm, useRequestForm } from './useRequestForm';
 export { validateFormValues } from './validateFormValues';
