@@ -38,6 +38,7 @@ function BalanceSummary({ balances, canSimplify, onSimplify, onRecordPayment }) 
   return (
     <SummaryCard
       label={getLabel()}
+      isOwing={netMinor < 0}
       amountMinor={Math.abs(netMinor)}
       currency={space.currency}
       actions={

@@ -3,9 +3,9 @@ import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { LanguageGrid } from '../components/account/LanguageGrid';
-import { useIsShortWindow } from '../components/account/useIsShortWindow';
 import { Button, Logo, Text, Wordmark } from '../components/ui';
 import { radii, spacing } from '../config/theme';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { createThemedStyles } from '../hooks/useTheme';
 import { changeLanguage } from '../services/language';
 

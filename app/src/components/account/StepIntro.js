@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { IconTile, Text } from '../ui';
-import { useIsShortWindow } from './useIsShortWindow';
 
 /** The icon, question and explanation that open each sign-in step. */
 export function StepIntro({ icon, title, message }) {

@@ -32,6 +32,7 @@ function OverallBalanceSummary({ spaces }) {
   return (
     <SummaryCard
       label={t(mainTotal.netMinor > 0 ? 'home.summary.getBack' : 'home.summary.owe', { name })}
+      isOwing={mainTotal.netMinor < 0}
       amountMinor={Math.abs(mainTotal.netMinor)}
       currency={mainTotal.currency}
       caption={t('home.summary.groupCount', { count: mainTotal.itemCount })}
