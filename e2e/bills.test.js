@@ -26,6 +26,21 @@ test('a bill that is added in the app becomes an expense on its due date', async
   await page.getByText('From a recurring bill').waitFor();
 });
 
+test('moving the due day to one that has passed bills this month, as the form says', async () => {
+  const { space, payer, createBill, listExpenseDates } = await createBillProperty(server);
+  const bill = await createBill({ dueDay: 25 });
+  const route = { name: 'EditBill', params: { spaceId: space.id, billId: bill.id } };
+  const { page } = await openApp({ account: payer, route });
+
+  await page.getByRole('button', { name: /^Due day/ }).click();
+  await page.getByRole('radio', { name: '5', exact: true }).click();
+  await page.getByText(/this month’s bill is created when you save/).waitFor();
+  await page.getByRole('button', { name: 'Save bill' }).click();
+
+  await page.getByText('Bill saved').waitFor();
+  assert.deepEqual(await listExpenseDates(), ['2027-03-10']);
+});
+
 test('the payer of a variable bill enters its amount from the inbox', async () => {
   const { payer, createBill, listExpenses } = await createBillProperty(server);
   await createBill({ title: 'Gas', amountMinor: null });

@@ -129,6 +129,18 @@ describe('writing to the data of 1.0.0', () => {
     assert.deepEqual(await listNets(sita, recording.propertyPath), expectedNets);
   });
 
+  test('does not bill the months that a paused bill had dropped when it is fixed', async () => {
+    const sita = server.createClient('sita');
+    const billsPath = `${recording.propertyPath}/bills`;
+    const { items } = await getBody(sita.get(billsPath));
+    const bill = items.find(({ isPaused }) => isPaused);
+    const edit = { ...bill, participants: [{ memberId: bill.payerMemberId }] };
+
+    const fixed = await getBody(sita.put(`${billsPath}/${bill.id}`, edit));
+
+    assert.deepEqual([fixed.lastPeriod, fixed.nextDueDate], [null, '2027-01-25']);
+  });
+
   test('does not import the rows of an earlier import again', async () => {
     const importer = createImporter(server.createClient('sita'), recording.groupPath);
 
