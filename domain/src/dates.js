@@ -11,6 +11,7 @@ import { memoize } from './memoize.js';
 // correctly with < and >. Date objects exist only inside these functions.
 
 const DATE_FORMAT = 'yyyy-MM-dd';
+const MAX_DAY_OF_MONTH = 31;
 
 // Constructing an Intl.DateTimeFormat costs far more than using one.
 const getDateFormatter = memoize(
@@ -55,4 +56,9 @@ export function countDaysBetween(fromDate, toDate) {
 export function calculateDueDate(period, dayOfMonth) {
   const day = Math.min(dayOfMonth, getDaysInMonth(parseISO(period)));
   return `${period}-${String(day).padStart(2, '0')}`;
+}
+
+/** Returns the first and the last date of `period`. */
+export function getPeriodRange(period) {
+  return { fromDate: `${period}-01`, toDate: calculateDueDate(period, MAX_DAY_OF_MONTH) };
 }

@@ -73,6 +73,7 @@ export const ERROR_CATALOGUE = {
     message: 'version is outdated; details.expense holds the stored values.',
   },
   settlement_not_found: { status: 404, message: 'No settlement with this id exists in the space.' },
+  settlement_date_in_future: { status: 400, message: 'settlementDate must not be after tomorrow.' },
   transfer_already_settled: { status: 409, message: 'transferId already has a settlement.' },
   transfer_outdated: {
     status: 409,
@@ -117,6 +118,15 @@ export const ERROR_CATALOGUE = {
 
   // Notifications
   notification_not_found: { status: 404, message: 'The account has no notification with this id.' },
+
+  // Reminders
+  reminder_already_sent: { status: 409, message: 'The caller has reminded debtorMemberId today.' },
+  reminder_nothing_owed: { status: 409, message: 'debtorMemberId has no debt of this kind.' },
+  reminder_account_required: { status: 409, message: 'debtorMemberId has no account to notify.' },
+
+  // Archiving
+  archive_friend_group_only: { status: 409, message: 'A property cannot be archived.' },
+  archive_balance_open: { status: 409, message: "The caller's net in the space is not 0." },
 
   // Recurring bills
   bill_not_found: { status: 404, message: 'The space has no recurring bill with this id.' },

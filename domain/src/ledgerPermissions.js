@@ -14,3 +14,9 @@ export function canChangeSettlement(member, { sender, receiver }) {
     [sender, receiver].some((party) => party && (party.id === member.id || !hasAccount(party)))
   );
 }
+
+/** Whether `member`, with their `netMinor`, may send a reminder of this `kind` to the debtor. */
+export function canSendReminder(member, { debtorMemberId, kind }) {
+  const isOwed = kind === 'balance' && member.netMinor > 0;
+  return member.id !== debtorMemberId && (member.isManager || isOwed);
+}

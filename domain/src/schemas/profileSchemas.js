@@ -6,6 +6,7 @@ const pushEnabledSchema = z.object({
   payments: z.boolean(),
   bills: z.boolean(),
   announcements: z.boolean(),
+  chat: z.boolean().optional(),
 });
 
 export const profileSchema = z.object({

@@ -1,6 +1,15 @@
 import { z } from 'zod';
 
-import { amountMinorSchema, currencyShape, describeIssue, idSchema } from './commonSchemas.js';
+import {
+  amountMinorSchema,
+  calendarDateSchema,
+  createTextSchema,
+  currencyShape,
+  describeIssue,
+  idSchema,
+} from './commonSchemas.js';
+
+export const MAX_SETTLEMENT_NOTE_LENGTH = 200;
 
 export const createSettlementSchema = z
   .object({
@@ -8,6 +17,8 @@ export const createSettlementSchema = z
     fromMemberId: idSchema,
     toMemberId: idSchema,
     amountMinor: amountMinorSchema,
+    settlementDate: calendarDateSchema.optional(),
+    note: createTextSchema({ min: 0, max: MAX_SETTLEMENT_NOTE_LENGTH }).nullish(),
     transferId: idSchema.nullish(),
     allowsOutdatedTransfer: z.boolean().optional(),
     ...currencyShape,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SPACE_COLORS, SPACE_ICONS } from '../spaceAppearance.js';
 import {
   bankDetailsSchema,
   createTextSchema,
@@ -39,6 +40,11 @@ const timeZoneSchema = z
     describeIssue('time_zone_unsupported', 'timeZone must be an IANA time zone name'),
   );
 
+const appearanceShape = {
+  icon: z.enum(SPACE_ICONS).optional(),
+  color: z.enum(SPACE_COLORS).optional(),
+};
+
 export const createSpaceSchema = z.object({
   id: idSchema,
   kind: z.enum(['property', 'friend_group']),
@@ -48,6 +54,7 @@ export const createSpaceSchema = z.object({
   reminderLeadDays: reminderLeadDaysSchema.default(SPACE_DEFAULTS.reminderLeadDays),
   timeZone: timeZoneSchema.default(SPACE_DEFAULTS.timeZone),
   isResident: z.boolean().default(false),
+  ...appearanceShape,
 });
 
 /** An omitted field keeps its value; `bankDetails: null` removes the details. */
@@ -59,5 +66,6 @@ export const updateSpaceSchema = z
     reminderLeadDays: reminderLeadDaysSchema,
     timeZone: timeZoneSchema,
     bankDetails: bankDetailsSchema.nullable(),
+    ...appearanceShape,
   })
   .partial();

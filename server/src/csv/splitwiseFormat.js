@@ -1,3 +1,5 @@
+import { MAX_SETTLEMENT_NOTE_LENGTH } from '@hanjip/domain/schemas/settlementSchemas';
+
 // The vocabulary of a Splitwise export, which the import reads and the export writes. Its columns
 // are HEADER_LABELS and then one per person, whose cell is what they paid minus what they owe.
 
@@ -10,6 +12,8 @@ const FORMER_MEMBER_LABEL = 'Former member';
 // Labels follow the exporting account's language. An unknown one changes no balance: a payment
 // then becomes an expense with the same effect, and a category becomes 'other'.
 const PAYMENT_CATEGORY = /^(payment|pago|zahlung|paiement|pagamento|betaling)$/i;
+// The format has no column for a settlement's note, so it ends the description.
+const NOTE_PREFIX = ' (Note: ';
 const REMOVED_SUFFIX = / \((removed|eliminado|entfernt|supprimé|rimosso|removido|verwijderd)\)$/i;
 
 /** The export writes the first label of each category. */
@@ -70,6 +74,18 @@ export function getCategoryLabel(category) {
 
 export function isPaymentLabel(label) {
   return PAYMENT_CATEGORY.test(label);
+}
+
+export function formatSettlementDescription({ senderLabel, receiverLabel, note }) {
+  return `${senderLabel} paid ${receiverLabel}${note ? `${NOTE_PREFIX}${note})` : ''}`;
+}
+
+/** Returns the note in a result of formatSettlementDescription, or null. */
+export function parseSettlementNote(description) {
+  const prefixIndex = description.indexOf(NOTE_PREFIX);
+  if (prefixIndex === -1 || !description.endsWith(')')) return null;
+  const note = description.slice(prefixIndex + NOTE_PREFIX.length, -1);
+  return truncateText(note, MAX_SETTLEMENT_NOTE_LENGTH) || null;
 }
 
 export function getMemberColumnLabel({ name, leftAt }) {

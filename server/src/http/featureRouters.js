@@ -13,15 +13,18 @@ import { createSuggestionRouter } from '../features/expenses/suggestionRoutes.js
 import { createExportRouter } from '../features/exports/exportRoutes.js';
 import { createHomeRouter } from '../features/home/homeRoutes.js';
 import { createImportRouter } from '../features/imports/importRoutes.js';
+import { createInsightRouter } from '../features/insights/insightRoutes.js';
 import { createInviteRouter } from '../features/invites/inviteRoutes.js';
 import { createMaintenanceRouter } from '../features/maintenance/maintenanceRoutes.js';
 import { createMemberRouter } from '../features/members/memberRoutes.js';
 import { createMoveOutRouter } from '../features/moveOut/moveOutRoutes.js';
 import { createNotificationRouter } from '../features/notifications/notificationRoutes.js';
+import { createReminderRouter } from '../features/reminders/reminderRoutes.js';
 import { createChargeRouter } from '../features/rent/chargeRoutes.js';
 import { createReceiptRouter } from '../features/rent/receiptRoutes.js';
 import { createSettlementRouter } from '../features/settlements/settlementRoutes.js';
 import { createSpaceRouter } from '../features/spaces/spaceRoutes.js';
+import { createStatementRouter } from '../features/statements/statementRoutes.js';
 import { createTenancyRouter } from '../features/tenancies/tenancyRoutes.js';
 
 /**
@@ -40,6 +43,9 @@ export const FEATURE_ROUTERS = [
   createSuggestionRouter,
   createBalanceRouter,
   createSettlementRouter,
+  createStatementRouter,
+  createReminderRouter,
+  createInsightRouter,
   createActivityRouter,
   createBankDetailsRouter,
   createImportRouter,

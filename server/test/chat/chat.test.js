@@ -100,13 +100,18 @@ describe('sending', () => {
     assertError(await sendMessage(tenant, 'a'.repeat(2001)), 400, 'validation_failed');
   });
 
-  test('publishes chat.message and no notification', async () => {
+  test('publishes chat.message, and a notification for the first unread one', async () => {
     const { space, landlord, tenant, sendMessage } = await createChat();
     const socket = await connectSocket(server, tenant, space.id);
 
     await sendMessage(landlord, 'Hello');
+    await sendMessage(landlord, 'Anyone home?');
 
-    assert.deepEqual(await socket.listEvents(), [{ type: 'chat.message', spaceId: space.id }]);
+    assert.deepEqual(await socket.listEvents(), [
+      { type: 'chat.message', spaceId: space.id },
+      { type: 'notification.created', spaceId: space.id },
+      { type: 'chat.message', spaceId: space.id },
+    ]);
   });
 
   test('refuses chat in a friend group', async () => {

@@ -57,6 +57,15 @@ async function addLedger({ path, landlord }, tenant) {
   };
 }
 
+/** Sent yesterday, so that the tenant can send another today. */
+async function addReminder({ clock }, { path, landlord }, tenant) {
+  clock.advance({ days: -1 });
+  const fields = { debtorMemberId: landlord.memberId, kind: 'balance' };
+  const reminderId = await createResourceId(tenant, `${path}/reminders`, fields);
+  clock.advance({ days: 1 });
+  return reminderId;
+}
+
 async function addRent(property, tenant) {
   const { path, landlord } = property;
   const { memberId } = tenant;
@@ -121,6 +130,7 @@ async function createPopulatedSpace(server) {
   const ids = {
     ...privateIds,
     ...(await addLedger(property, tenant)),
+    reminderId: await addReminder(server, property, tenant),
     spaceId: space.id,
     memberId: tenant.memberId,
     managerMemberId: landlord.memberId,

@@ -18,7 +18,7 @@ const REQUESTS = `${SPACE}/maintenance-requests`;
 const PROFILE = {
   displayName: 'Sita',
   language: 'ne',
-  pushEnabled: { payments: true, bills: false, announcements: true },
+  pushEnabled: { payments: true, bills: false, announcements: true, chat: false },
 };
 const SPACE_FIELDS = {
   name: 'Sinchon Flat',
@@ -26,6 +26,8 @@ const SPACE_FIELDS = {
   rentDay: 31,
   reminderLeadDays: 14,
   timeZone: 'Asia/Kathmandu',
+  icon: 'apartment',
+  color: 'blue',
 };
 const RENT_TERMS = { monthlyRentMinor: 450_000, depositAgreedMinor: 0, startDate: '2027-03-01' };
 const CHARGE_FIELDS = { amountMinor: 450_000, dueDate: '2027-03-20' };
@@ -68,7 +70,14 @@ function buildBill(ids) {
 }
 
 function buildSettlement({ memberId, managerMemberId }) {
-  return { fromMemberId: managerMemberId, toMemberId: memberId, amountMinor: 1, transferId: null };
+  return {
+    fromMemberId: managerMemberId,
+    toMemberId: memberId,
+    amountMinor: 1,
+    settlementDate: '2027-03-09',
+    note: 'Cash',
+    transferId: null,
+  };
 }
 
 /**
@@ -93,6 +102,7 @@ const ROWS = [
   ['DELETE /profile', SIGNED_IN, 204, { statusByActor: { tenant: 409, manager: 409, foreignManager: 409 } }],
   ['GET /profile/deletion-blockers', SIGNED_IN, 200],
   ['GET /home', SIGNED_IN, 200],
+  ['GET /own-bank-details', SIGNED_IN, 200],
   ['GET /dashboard', SIGNED_IN, 200],
 
   ['PUT /device-tokens', SIGNED_IN, 204, { body: { platform: 'ios', token: 'device-token' } }],
@@ -107,6 +117,8 @@ const ROWS = [
   [`PATCH ${SPACE}`, MANAGER, 200, { body: { ...SPACE_FIELDS, bankDetails: BANK_DETAILS } }],
   [`DELETE ${SPACE}`, MANAGER, 409],
   [`PUT ${SPACE}/manager`, MANAGER, 200, { body: ({ memberId }) => ({ memberId }) }],
+  [`PUT ${SPACE}/archive`, MEMBERS, 409],
+  [`DELETE ${SPACE}/archive`, MEMBERS, 204],
   [`GET ${SPACE}/members`, MEMBERS, 200],
   [`POST ${SPACE}/guests`, MEMBERS, 201, { creates: 'guestMemberId', body: { name: 'Tom' } }],
   [`GET ${MEMBER}/departure-blockers`, TENANT_AND_MANAGER, 200],
@@ -136,9 +148,14 @@ const ROWS = [
   [`GET ${SPACE}/activity`, MEMBERS, 200, { query: { cursor: [1000] } }],
   [`GET ${SPACE}/balances`, MEMBERS, 200],
   [`POST ${SPACE}/settlement-plan`, MEMBERS, 200],
-  [`GET ${SPACE}/settlements`, MEMBERS, 200, { query: { cursor: ['2027-04-01T00:00:00.000Z', 1] } }],
+  [`GET ${SPACE}/settlements`, MEMBERS, 200, { query: { cursor: ['2027-04-01', 1] } }],
   [`POST ${SPACE}/settlements`, TENANT_AND_MANAGER, 201, { creates: 'settlementId', body: buildSettlement }],
+  [`GET ${SPACE}/settlements/:settlementId`, MEMBERS, 200],
   [`DELETE ${SPACE}/settlements/:settlementId`, TENANT_AND_MANAGER, 204],
+  [`GET ${MEMBER}/statement`, MEMBERS, 200, { query: { isEarlier: false, cursor: [1000] } }],
+  [`GET ${SPACE}/insights`, MEMBERS, 200, { query: { period: '2027-03', isOwn: true } }],
+  [`GET ${SPACE}/reminders`, MEMBERS, 200],
+  [`POST ${SPACE}/reminders`, TENANT, 201, { creates: 'reminderId', body: (ids) => ({ debtorMemberId: ids.managerMemberId, kind: 'balance' }) }],
   [`GET ${SPACE}/own-bank-details`, MEMBERS, 200],
   [`PUT ${SPACE}/own-bank-details`, MEMBERS, 200, { body: BANK_DETAILS }],
   [`DELETE ${SPACE}/own-bank-details`, MEMBERS, 204],

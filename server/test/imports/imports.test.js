@@ -97,7 +97,7 @@ test('a heater and its refund total 0', async () => {
   assert.deepEqual([body.expenseCount, body.totalMinor], [2, 0]);
 });
 
-test("a payment is settled on its date in the space's time zone", async () => {
+test("a settlement is recorded on its date in the space's time zone", async () => {
   const group = await importEnglishFile({ timeZone: 'America/Los_Angeles' });
 
   const [settlement] = await group.listItems('settlements');
@@ -136,7 +136,7 @@ test('a similar name is suggested but not matched', async () => {
   assert.deepEqual([person.memberId, person.suggestedMemberId], [null, guest.id]);
 });
 
-test('a name that isSimilar two members gets no suggestion', async () => {
+test('a name that is similar to two members gets no suggestion', async () => {
   const group = await createImportGroup(server);
   await addGuest(group.members[0], group.space, 'Asha Rai');
   await addGuest(group.members[0], group.space, 'Asha Kim');

@@ -29,13 +29,13 @@ test('creates the profile with every notification type enabled', async () => {
     email: user.email,
     displayName: 'सीता',
     language: 'ne',
-    pushEnabled: { payments: true, bills: true, announcements: true },
+    pushEnabled: { payments: true, bills: true, announcements: true, chat: true },
   });
 });
 
 test('keeps the notification toggles when a save omits them', async () => {
   const user = await signUp(server);
-  const pushEnabled = { payments: false, bills: true, announcements: false };
+  const pushEnabled = { payments: false, bills: true, announcements: false, chat: true };
   await user.put('/profile', { displayName: 'Sita', language: 'en', pushEnabled });
 
   const response = await user.put('/profile', { displayName: 'Sita', language: 'ko' });
@@ -70,7 +70,7 @@ test('PATCH keeps both of two toggles that change concurrently', async () => {
   ]);
 
   const { pushEnabled } = assertStatus(await user.get('/profile'), 200);
-  assert.deepEqual(pushEnabled, { payments: false, bills: false, announcements: true });
+  assert.deepEqual(pushEnabled, { payments: false, bills: false, announcements: true, chat: true });
 });
 
 test('PATCH notifies the other members of a new display name', async () => {

@@ -50,3 +50,17 @@ export function eraseRentAccounts(transaction, profileId) {
     [profileId],
   );
 }
+
+/** Lists the profile's current spaces, each with the details that it saved there or null. */
+export function listProfileBankDetails(database, profileId) {
+  return queryRows(
+    database,
+    `SELECT space_id, spaces.name AS space_name, member_bank_details.bank_details
+     FROM members
+     JOIN spaces ON spaces.id = space_id
+     LEFT JOIN member_bank_details ON member_id = members.id
+     WHERE profile_id = $1 AND left_at IS NULL
+     ORDER BY joined_at, spaces.name`,
+    [profileId],
+  );
+}

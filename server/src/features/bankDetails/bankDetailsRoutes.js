@@ -1,12 +1,17 @@
 import { bankDetailsSchema } from '@hanjip/domain/schemas/commonSchemas';
 import { Router } from 'express';
 
+import { buildList } from '../../http/pagination.js';
 import { parseInput } from '../../http/validation.js';
-import { findBankDetails } from './bankDetailsQueries.js';
+import { findBankDetails, listProfileBankDetails } from './bankDetailsQueries.js';
 import { setOwnBankDetails } from './bankDetailsService.js';
 
 export function createBankDetailsRouter(context) {
   const router = Router();
+
+  router.get('/own-bank-details', async (request, response) => {
+    response.json(buildList(await listProfileBankDetails(context.pool, request.profile.id)));
+  });
 
   router.get('/spaces/:spaceId/own-bank-details', async (request, response) => {
     const bankDetails = await findBankDetails(context.pool, request.membership.member.id);

@@ -1,5 +1,8 @@
 import { executeStatement, queryRow, queryRows } from '../../database/queries.js';
 
+// The badge shows "99+" above 99, so counting further would only cost time.
+const MAX_UNREAD_COUNT = 100;
+
 const MESSAGE_COLUMNS = 'id, sequence_number, author AS author_member_id, body, created_at';
 
 /**
@@ -49,19 +52,20 @@ export function insertMessage(transaction, { id, spaceId, memberId, body, create
   );
 }
 
-/** Counts at most `limit` messages after the member's read position. */
-export async function countUnreadMessages(database, { spaceId, memberId, joinedAt, limit }) {
-  const { unreadCount } = await queryRow(
-    database,
-    `WITH unread AS (
-       SELECT created_at FROM chat_messages
-       WHERE space_id = $1 AND sequence_number >
-         COALESCE((SELECT sequence_number FROM chat_read_positions WHERE member_id = $2), 0)
-       ORDER BY sequence_number DESC LIMIT $4
-     )
-     SELECT count(*) AS unread_count FROM unread WHERE created_at >= $3`,
-    [spaceId, memberId, joinedAt, limit],
-  );
+/** Counts the messages after the read position of the row `members`, up to MAX_UNREAD_COUNT. */
+export const UNREAD_MESSAGE_COUNT = `(
+  SELECT count(*) FROM (
+    SELECT created_at FROM chat_messages
+    WHERE space_id = members.space_id AND sequence_number >
+      COALESCE((SELECT sequence_number FROM chat_read_positions WHERE member_id = members.id), 0)
+    ORDER BY sequence_number DESC LIMIT ${MAX_UNREAD_COUNT}
+  ) AS unread
+  WHERE created_at >= members.joined_at
+)`;
+
+export async function countUnreadMessages(database, memberId) {
+  const sql = `SELECT ${UNREAD_MESSAGE_COUNT} AS unread_count FROM members WHERE id = $1`;
+  const { unreadCount } = await queryRow(database, sql, [memberId]);
   return unreadCount;
 }
 
@@ -76,5 +80,30 @@ export function advanceReadPosition(database, { spaceId, memberId, sequenceNumbe
      ON CONFLICT (member_id) DO UPDATE
      SET sequence_number = GREATEST(chat_read_positions.sequence_number, EXCLUDED.sequence_number)`,
     [spaceId, memberId, sequenceNumber],
+  );
+}
+
+/** Lists the members who have no chat notification from their current membership. */
+export async function listUnnotifiedMemberIds(database, spaceId) {
+  const rows = await queryRows(
+    database,
+    `SELECT id FROM members
+     WHERE space_id = $1 AND NOT EXISTS (
+       SELECT FROM notifications
+       WHERE member_id = members.id AND type = 'chat_message' AND created_at >= joined_at
+     )`,
+    [spaceId],
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** Deletes the member's chat notification, unless a message is still unread. */
+export function deleteReadChatNotification(database, memberId) {
+  return executeStatement(
+    database,
+    `DELETE FROM notifications USING members
+     WHERE member_id = $1 AND type = 'chat_message'
+       AND members.id = $1 AND ${UNREAD_MESSAGE_COUNT} = 0`,
+    [memberId],
   );
 }

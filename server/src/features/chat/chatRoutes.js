@@ -4,7 +4,8 @@ import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { requireProperty } from '../../http/permissions.js';
 import { sequencePageQuerySchema } from '../../http/sequencePagination.js';
 import { parseInput } from '../../http/validation.js';
-import { createMessage, getMessagePage, getUnreadCount, markMessagesRead } from './chatService.js';
+import { countUnreadMessages } from './chatQueries.js';
+import { createMessage, getMessagePage, markMessagesRead } from './chatService.js';
 
 const PATH = '/spaces/:spaceId/messages';
 
@@ -23,12 +24,13 @@ export function createChatRouter(context) {
   });
 
   router.get(`${PATH}/unread-count`, async (request, response) => {
-    response.json({ unreadCount: await getUnreadCount(context, request.membership) });
+    const unreadCount = await countUnreadMessages(context.pool, request.membership.member.id);
+    response.json({ unreadCount });
   });
 
   router.put(`${PATH}/read-position`, async (request, response) => {
     const input = parseInput(readPositionSchema, request.body);
-    await markMessagesRead(context, request.membership, input);
+    await markMessagesRead(context.pool, request.membership, input);
     response.status(204).end();
   });
 

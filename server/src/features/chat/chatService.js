@@ -2,21 +2,36 @@ import { createOnce } from '../../http/idempotency.js';
 import { withSpaceLock } from '../../http/permissions.js';
 import { loadSequencePage } from '../../http/sequencePagination.js';
 import { publishEvent } from '../../realtime/events.js';
+import { notifyMembers } from '../notifications/notificationService.js';
 import {
   advanceReadPosition,
-  countUnreadMessages,
+  deleteReadChatNotification,
   findOwnMessage,
   insertMessage,
   listMessages,
+  listUnnotifiedMemberIds,
 } from './chatQueries.js';
-
-// The badge shows "99+" above 99, so counting further would only cost time.
-const MAX_UNREAD_COUNT = 100;
 
 export function getMessagePage(context, { space, member }, { cursor }) {
   return loadSequencePage(cursor, (range) =>
     listMessages(context.pool, { spaceId: space.id, joinedAt: member.joinedAt, ...range }),
   );
+}
+
+export async function markMessagesRead(database, { space, member }, { sequenceNumber }) {
+  await advanceReadPosition(database, { spaceId: space.id, memberId: member.id, sequenceNumber });
+  await deleteReadChatNotification(database, member.id);
+}
+
+/** A member's chat notification exists until they have read everything, and prevents another. */
+async function notifyOfMessage(transaction, context, space, message) {
+  await notifyMembers(transaction, context, {
+    spaceId: space.id,
+    memberIds: await listUnnotifiedMemberIds(transaction, space.id),
+    actorMemberId: message.authorMemberId,
+    type: 'chat_message',
+    params: { body: message.body },
+  });
 }
 
 /** Sending also marks the conversation read up to the new message. */
@@ -38,31 +53,11 @@ export function createMessage(context, membership, input) {
           createdAt: context.clock.now(),
         });
         if (!message) return undefined;
-        await advanceReadPosition(transaction, {
-          spaceId: space.id,
-          memberId: member.id,
-          sequenceNumber: message.sequenceNumber,
-        });
+        await markMessagesRead(transaction, { space, member }, message);
         await publishEvent(transaction, { type: 'chat.message', spaceId: space.id });
+        await notifyOfMessage(transaction, context, space, message);
         return message;
       },
     }),
   );
-}
-
-export function getUnreadCount(context, { space, member }) {
-  return countUnreadMessages(context.pool, {
-    spaceId: space.id,
-    memberId: member.id,
-    joinedAt: member.joinedAt,
-    limit: MAX_UNREAD_COUNT,
-  });
-}
-
-export async function markMessagesRead(context, { space, member }, { sequenceNumber }) {
-  await advanceReadPosition(context.pool, {
-    spaceId: space.id,
-    memberId: member.id,
-    sequenceNumber,
-  });
 }

@@ -1,17 +1,15 @@
-import { calculateDueDate } from '@hanjip/domain/dates';
+import { getPeriodRange } from '@hanjip/domain/dates';
 import { parseAmountInput } from '@hanjip/domain/money';
 
 import { buildPage } from '../../http/pagination.js';
 import { listExpenses, resolveSearchText, summarizeExpenses } from './expenseListQueries.js';
 
 const PAGE_SIZE = 30;
-const MAX_DAY_OF_MONTH = 31;
 
 /** Returns the dates that lie both in `period` and from `fromDate` to `toDate`. */
 function getDateRange({ period, fromDate, toDate }) {
   if (!period) return { fromDate, toDate };
-  const firstDate = `${period}-01`;
-  const lastDate = calculateDueDate(period, MAX_DAY_OF_MONTH);
+  const { fromDate: firstDate, toDate: lastDate } = getPeriodRange(period);
   return {
     fromDate: fromDate > firstDate ? fromDate : firstDate,
     toDate: toDate < lastDate ? toDate : lastDate,

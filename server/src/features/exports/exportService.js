@@ -6,6 +6,7 @@ import { sumIntegers } from '@hanjip/domain/splits';
 
 import { mapInBatches } from '../../csv/batches.js';
 import {
+  formatSettlementDescription,
   getCategoryLabel,
   getMemberColumnLabel,
   HEADER_LABELS,
@@ -33,10 +34,11 @@ const RENT_LEDGER_COLUMNS = [
 
 /** Returns the description and category cells of `entry`. */
 function describeEntry(entry, labelsByMemberId) {
-  if (!entry.isPayment) return [entry.title, getCategoryLabel(entry.category)];
+  if (!entry.isSettlement) return [entry.title, getCategoryLabel(entry.category)];
   const senderLabel = labelsByMemberId.get(entry.payers[0].memberId);
   const receiverLabel = labelsByMemberId.get(entry.shares[0].memberId);
-  return [`${senderLabel} paid ${receiverLabel}`, PAYMENT_LABEL];
+  const description = formatSettlementDescription({ senderLabel, receiverLabel, note: entry.note });
+  return [description, PAYMENT_LABEL];
 }
 
 /** Returns the space's expenses and settlements as CSV text in the format of a Splitwise export. */

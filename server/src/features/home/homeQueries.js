@@ -1,4 +1,6 @@
 import { queryRows } from '../../database/queries.js';
+import { UNREAD_MESSAGE_COUNT } from '../chat/chatQueries.js';
+import { IS_ARCHIVED } from './archiveQueries.js';
 
 /** The tenancy columns are null for a member who is not a tenant. */
 export function listOwnSpaces(database, profileId) {
@@ -6,8 +8,8 @@ export function listOwnSpaces(database, profileId) {
     database,
     `SELECT spaces.id, spaces.kind, spaces.name, spaces.currency, spaces.time_zone,
             spaces.rent_day AS property_rent_day, spaces.reminder_lead_days,
-            members.role, members.is_manager,
-            (SELECT net_minor FROM member_balances WHERE member_id = members.id) AS net_minor,
+            spaces.icon, spaces.color, members.role, members.is_manager, net_minor,
+            ${IS_ARCHIVED} AS is_archived, ${UNREAD_MESSAGE_COUNT} AS unread_message_count,
             (SELECT count(*) FROM members WHERE space_id = spaces.id AND left_at IS NULL)
               AS member_count,
             tenancies.monthly_rent_minor, tenancies.rent_day, tenancies.next_charge_period,
@@ -16,6 +18,7 @@ export function listOwnSpaces(database, profileId) {
             (tenancies.opened_at AT TIME ZONE spaces.time_zone)::date AS join_date
      FROM members
      JOIN spaces ON spaces.id = members.space_id
+     JOIN member_balances ON member_balances.member_id = members.id
      LEFT JOIN tenancies ON tenancies.member_id = members.id AND tenancies.is_current
      WHERE members.profile_id = $1 AND members.left_at IS NULL
      ORDER BY spaces.name, spaces.id`,

@@ -15,6 +15,22 @@ import {
 /** Rent needs attention this many days before it is due, or earlier if the reminder is earlier. */
 const MIN_RENT_NOTICE_DAYS = 7;
 
+const SUMMARY_FIELDS = [
+  'id',
+  'kind',
+  'name',
+  'icon',
+  'color',
+  'currency',
+  'timeZone',
+  'role',
+  'isManager',
+  'memberCount',
+  'netMinor',
+  'unreadMessageCount',
+  'isArchived',
+];
+
 /** The earliest unpaid charge; else the one that generation will create next, with a null id. */
 function findNextCharge({ space, charges, today }) {
   if (space.role !== 'tenant') return null;
@@ -34,9 +50,10 @@ function findNextCharge({ space, charges, today }) {
 }
 
 function buildSpaceSummary({ space, charges, today }) {
-  const { id, kind, name, currency, timeZone, role, isManager, memberCount, netMinor } = space;
-  const nextCharge = findNextCharge({ space, charges, today });
-  return { id, kind, name, currency, timeZone, role, isManager, memberCount, netMinor, nextCharge };
+  return {
+    ...Object.fromEntries(SUMMARY_FIELDS.map((field) => [field, space[field]])),
+    nextCharge: findNextCharge({ space, charges, today }),
+  };
 }
 
 function getRentAttentionType({ space, charge, today }) {

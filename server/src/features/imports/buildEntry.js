@@ -3,12 +3,13 @@ import { getSignedAmount } from '@hanjip/domain/expenses';
 
 /**
  * Returns the ledger entry of a file row, with every net preserved. It has the shape of
- * listLedgerEntries, in which a payment is an entry that its sender paid and its receiver alone shares.
+ * listLedgerEntries, in which a settlement is an entry that its sender paid and its receiver alone
+ * shares.
  *
  * @param memberIds The member of each of `row.netsMinor`.
  */
 export function buildEntry(row, memberIds) {
-  const { date, title, category, isPayment, isRefund, costMinor } = row;
+  const { date, title, category, note, isSettlement, isRefund, costMinor } = row;
   const nets = row.netsMinor.map((netMinor, index) => ({
     memberId: memberIds[index],
     netMinor: getSignedAmount(row, netMinor),
@@ -28,5 +29,15 @@ export function buildEntry(row, memberIds) {
     ...debts.map(({ memberId, netMinor }) => ({ memberId, shareMinor: -netMinor })),
   ].filter(({ shareMinor }) => shareMinor > 0);
 
-  return { date, title, category, isPayment, isRefund, amountMinor: costMinor, payers, shares };
+  return {
+    date,
+    title,
+    category,
+    note,
+    isSettlement,
+    isRefund,
+    amountMinor: costMinor,
+    payers,
+    shares,
+  };
 }

@@ -42,19 +42,21 @@ export function upsertImportedPeople(transaction, spaceId, people) {
   );
 }
 
-/** A file has no time of day, so each payment is settled at noon in the space's time zone. */
-export function insertSettlementBatch(transaction, { space, memberId }, payments) {
+/** A file has no time of day, so each settlement is recorded at noon in the space's time zone. */
+export function insertSettlementBatch(transaction, { space, memberId }, settlements) {
   return executeStatement(
     transaction,
     `INSERT INTO settlements (
-       id, space_id, from_member, to_member, amount_minor, settled_at, recorded_by
+       id, space_id, from_member, to_member, amount_minor, settled_at, recorded_by, settlement_date,
+       note
      )
      SELECT gen_random_uuid(), $1, (payers -> 0 ->> 'memberId')::uuid,
-       (shares -> 0 ->> 'memberId')::uuid, "amountMinor", (date + time '12:00') AT TIME ZONE $2, $3
-     FROM json_to_recordset($4) AS payment (
-       payers json, shares json, "amountMinor" bigint, date date
+       (shares -> 0 ->> 'memberId')::uuid, "amountMinor", (date + time '12:00') AT TIME ZONE $2, $3,
+       date, note
+     FROM json_to_recordset($4) AS settlement (
+       payers json, shares json, "amountMinor" bigint, date date, note text
      )`,
-    [space.id, space.timeZone, memberId, JSON.stringify(payments)],
+    [space.id, space.timeZone, memberId, JSON.stringify(settlements)],
   );
 }
 

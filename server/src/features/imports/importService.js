@@ -71,12 +71,12 @@ async function storeExpenses(transaction, { space, member, now }, entries) {
 
 async function storePlan(transaction, origin, { people, entries, fingerprints, summary }) {
   const { space, member, now } = origin;
-  const expenses = entries.filter(({ isPayment }) => !isPayment);
-  const payments = entries.filter(({ isPayment }) => isPayment);
+  const expenses = entries.filter(({ isSettlement }) => !isSettlement);
+  const settlements = entries.filter(({ isSettlement }) => isSettlement);
 
   await storePeople(transaction, origin, people);
   await storeExpenses(transaction, origin, expenses);
-  for await (const batch of iterateBatches(payments)) {
+  for await (const batch of iterateBatches(settlements)) {
     await insertSettlementBatch(transaction, { space, memberId: member.id }, batch);
   }
   for await (const batch of iterateBatches(fingerprints)) {

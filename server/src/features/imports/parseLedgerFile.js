@@ -25,6 +25,7 @@ function toNamedCells({ lineNumber, cells }) {
   return {
     lineNumber,
     dateText,
+    description,
     title: truncateText(unescapeFormula(description) || categoryLabel, MAX_EXPENSE_TITLE_LENGTH),
     categoryLabel,
     costText,

@@ -1,6 +1,6 @@
 import { MAX_AMOUNT_MINOR } from '@hanjip/domain/money';
 import { sumIntegers } from '@hanjip/domain/splits';
-import { isPaymentLabel, parseCategory } from '../../csv/splitwiseFormat.js';
+import { isPaymentLabel, parseCategory, parseSettlementNote } from '../../csv/splitwiseFormat.js';
 import { MILLIS_PER_MINOR, parseMillis, roundToMinor, roundToZeroSum } from './parseAmounts.js';
 import { parseDate } from './parseDates.js';
 
@@ -56,15 +56,16 @@ export function parseRow(row, fileOptions) {
   // credits above the cost.
   const costMinor = Math.max(roundToMinor(Math.abs(costMillis)), creditMinor);
   const isBetweenTwoPeople = netsMinor.filter(Boolean).length === 2;
-  const isPayment =
+  const isSettlement =
     isPaymentLabel(categoryLabel) && isBetweenTwoPeople && costMinor === creditMinor;
   return {
     lineNumber,
     date,
     title: title || date,
     category: parseCategory(categoryLabel),
-    isPayment,
-    isRefund: costMillis < 0 && !isPayment,
+    note: isSettlement ? parseSettlementNote(row.description) : null,
+    isSettlement,
+    isRefund: costMillis < 0 && !isSettlement,
     costMinor,
     netsMinor,
     costMillis,

@@ -12,13 +12,13 @@ import { matchPeople } from './matchPeople.js';
 
 /**
  * Returns what identifies a row or an entry. It omits what differs between two exports of one
- * history: the category label, a payment's generated title, column order and uninvolved people.
+ * history: the category label, a settlement's generated title, column order and uninvolved people.
  *
  * @param nets `[personKey or memberId, net]` pairs, in the unit of `amount`.
  */
-function describeContent({ date, title, isPayment }, amount, nets) {
+function describeContent({ date, title, isSettlement }, amount, nets) {
   const involvedNets = nets.filter(([, net]) => net !== 0).map(String);
-  return [date, isPayment ? null : normalizeText(title), amount, involvedNets.sort()];
+  return [date, isSettlement ? null : normalizeText(title), amount, involvedNets.sort()];
 }
 
 function describeEntry(entry) {
@@ -66,7 +66,7 @@ async function classifyRows(database, { space, rows, people, members }) {
 }
 
 function summarizeRows(rows, entries) {
-  const settlementCount = entries.filter(({ isPayment }) => isPayment).length;
+  const settlementCount = entries.filter(({ isSettlement }) => isSettlement).length;
   const dates = [...new Set(entries.map(({ date }) => date))].sort();
   return {
     expenseCount: entries.length - settlementCount,

@@ -2,6 +2,8 @@
 export const PUSH_TOGGLE_BY_TYPE = {
   settlement_recorded: 'payments',
   settlement_undone: 'payments',
+  balance_reminder: 'payments',
+  rent_reminder: 'payments',
   receipt_submitted: 'payments',
   receipt_verified: 'payments',
   receipt_rejected: 'payments',
@@ -19,4 +21,5 @@ export const PUSH_TOGGLE_BY_TYPE = {
   maintenance_created: 'announcements',
   maintenance_updated: 'announcements',
   member_joined: 'announcements',
+  chat_message: 'chat',
 };

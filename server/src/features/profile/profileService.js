@@ -4,7 +4,7 @@ import { publishEvents } from '../../realtime/events.js';
 import { listMemberSpaceIds } from '../members/memberQueries.js';
 import { updateProfile, upsertProfile } from './profileQueries.js';
 
-const DEFAULT_PUSH_ENABLED = { payments: true, bills: true, announcements: true };
+const DEFAULT_PUSH_ENABLED = { payments: true, bills: true, announcements: true, chat: true };
 
 async function publishNameChange(transaction, previousProfile, savedProfile) {
   if (!previousProfile || previousProfile.displayName === savedProfile.displayName) return;
@@ -13,13 +13,13 @@ async function publishNameChange(transaction, previousProfile, savedProfile) {
   await publishEvents(transaction, events);
 }
 
-/** Creates or updates the session's profile. An omitted `pushEnabled` keeps its value. */
+/** Creates or updates the session's profile. An omitted push toggle keeps its value. */
 export function saveProfile({ pool, clock }, { session, profile }, input) {
   return withTransaction(pool, async (transaction) => {
     const savedProfile = await upsertProfile(transaction, {
       ...input,
       email: session.email,
-      pushEnabled: input.pushEnabled ?? profile?.pushEnabled ?? DEFAULT_PUSH_ENABLED,
+      pushEnabled: { ...DEFAULT_PUSH_ENABLED, ...profile?.pushEnabled, ...input.pushEnabled },
       now: clock.now(),
     });
     await publishNameChange(transaction, profile, savedProfile);

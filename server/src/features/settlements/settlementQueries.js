@@ -2,7 +2,8 @@ import { executeStatement, queryRow, queryRows } from '../../database/queries.js
 
 const SETTLEMENT_COLUMNS = `
   id, space_id, sequence_number, from_member AS from_member_id, to_member AS to_member_id,
-  amount_minor, transfer_id, settled_at, recorded_by AS recorded_by_member_id, deleted_at`;
+  amount_minor, settlement_date, note, transfer_id, settled_at,
+  recorded_by AS recorded_by_member_id, deleted_at`;
 
 export function findSettlement(database, spaceId, settlementId) {
   return queryRow(
@@ -21,13 +22,13 @@ export function findTransferSettlement(database, spaceId, transferId) {
   );
 }
 
-/** Newest first. `cursor` is the `[settledAt, sequenceNumber]` to continue after. */
+/** Latest date first. `cursor` is the `[settlementDate, sequenceNumber]` to continue after. */
 export function listSettlements(database, spaceId, { cursor = ['infinity', 0], limit }) {
   return queryRows(
     database,
     `SELECT ${SETTLEMENT_COLUMNS} FROM settlements
-     WHERE space_id = $1 AND deleted_at IS NULL AND (settled_at, sequence_number) < ($2, $3)
-     ORDER BY settled_at DESC, sequence_number DESC
+     WHERE space_id = $1 AND deleted_at IS NULL AND (settlement_date, sequence_number) < ($2, $3)
+     ORDER BY settlement_date DESC, sequence_number DESC
      LIMIT $4`,
     [spaceId, ...cursor, limit],
   );
@@ -38,9 +39,10 @@ export function insertSettlement(transaction, settlement) {
   return queryRow(
     transaction,
     `INSERT INTO settlements (
-       id, space_id, from_member, to_member, amount_minor, transfer_id, settled_at, recorded_by
+       id, space_id, from_member, to_member, amount_minor, transfer_id, settled_at, recorded_by,
+       settlement_date, note
      )
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
      ON CONFLICT (id) DO NOTHING
      RETURNING ${SETTLEMENT_COLUMNS}`,
     [
@@ -52,6 +54,8 @@ export function insertSettlement(transaction, settlement) {
       settlement.transferId,
       settlement.settledAt,
       settlement.recordedByMemberId,
+      settlement.settlementDate,
+      settlement.note,
     ],
   );
 }

@@ -1,3 +1,4 @@
+import { calendarDateSchema } from '@hanjip/domain/schemas/commonSchemas';
 import { createSettlementSchema } from '@hanjip/domain/schemas/settlementSchemas';
 import { Router } from 'express';
 import { z } from 'zod';
@@ -7,13 +8,13 @@ import { buildPage, createCursorSchema } from '../../http/pagination.js';
 import { parseId, parseInput } from '../../http/validation.js';
 import { getOrCreatePlan } from './settlementPlanService.js';
 import { listSettlements } from './settlementQueries.js';
-import { createSettlement, undoSettlement } from './settlementService.js';
+import { createSettlement, getSettlement, undoSettlement } from './settlementService.js';
 
 const PAGE_SIZE = 20;
 
-const instantSchema = z.iso.datetime().transform((text) => new Date(text));
-
-const listQuerySchema = z.object({ cursor: createCursorSchema(z.tuple([instantSchema, z.int()])) });
+const listQuerySchema = z.object({
+  cursor: createCursorSchema(z.tuple([calendarDateSchema, z.int()])),
+});
 
 export function createSettlementRouter(context) {
   const router = Router();
@@ -28,12 +29,19 @@ export function createSettlementRouter(context) {
       cursor,
       limit: PAGE_SIZE + 1,
     });
-    response.json(buildPage(settlements, PAGE_SIZE, (row) => [row.settledAt, row.sequenceNumber]));
+    response.json(
+      buildPage(settlements, PAGE_SIZE, (row) => [row.settlementDate, row.sequenceNumber]),
+    );
   });
 
   router.post('/spaces/:spaceId/settlements', async (request, response) => {
     const input = parseWriteInput(createSettlementSchema, request);
     sendCreateResult(response, await createSettlement(context, request.membership, input));
+  });
+
+  router.get('/spaces/:spaceId/settlements/:settlementId', async (request, response) => {
+    const settlementId = parseId(request.params.settlementId);
+    response.json(await getSettlement(context.pool, request.membership.space, settlementId));
   });
 
   router.delete('/spaces/:spaceId/settlements/:settlementId', async (request, response) => {

@@ -1,3 +1,4 @@
+import { addCalendarDays, getLocalDate } from '@hanjip/domain/dates';
 import { canChangeSettlement } from '@hanjip/domain/ledgerPermissions';
 
 import { ApiError } from '../../http/ApiError.js';
@@ -11,6 +12,19 @@ import { notifyMembers } from '../notifications/notificationService.js';
 import { resolveTransferId } from './settlementPlanService.js';
 import { findSettlement, insertSettlement, markSettlementDeleted } from './settlementQueries.js';
 
+/** Also returns an undone settlement. */
+export async function getSettlement(database, space, settlementId) {
+  const settlement = await findSettlement(database, space.id, settlementId);
+  if (!settlement) throw new ApiError('settlement_not_found');
+  return settlement;
+}
+
+/** Accepts tomorrow's date, because the phone can be in a later time zone than the space. */
+function resolveSettlementDate(today, settlementDate = today) {
+  if (settlementDate > addCalendarDays(today, 1)) throw new ApiError('settlement_date_in_future');
+  return settlementDate;
+}
+
 async function assertSettlementChangeable(transaction, { space, member }, settlement) {
   const [sender, receiver] = resolveMembers(await listMembers(transaction, space.id), [
     settlement.fromMemberId,
@@ -22,8 +36,9 @@ async function assertSettlementChangeable(transaction, { space, member }, settle
 
 /** Adds the change to the activity list, publishes it and notifies the sender and the receiver. */
 async function recordChange(transaction, context, { type, actorMemberId, settlement }) {
-  const { spaceId, fromMemberId, toMemberId, amountMinor } = settlement;
-  const details = { fromMemberId, toMemberId, amountMinor };
+  const { spaceId, fromMemberId, toMemberId, amountMinor, settlementDate, note } = settlement;
+  const params = { settlementId: settlement.id, fromMemberId, toMemberId, amountMinor };
+  const details = { ...params, settlementDate, note };
   const createdAt = context.clock.now();
   await insertActivity(transaction, { spaceId, type, actorMemberId, details, createdAt });
   await publishEvent(transaction, { type: 'settlement.changed', spaceId });
@@ -32,17 +47,20 @@ async function recordChange(transaction, context, { type, actorMemberId, settlem
     memberIds: [fromMemberId, toMemberId],
     actorMemberId,
     type,
-    params: details,
+    params,
   });
 }
 
 async function addSettlement(transaction, context, { space, member }, input) {
   await assertSettlementChangeable(transaction, { space, member }, input);
+  const now = context.clock.now();
   const settlement = await insertSettlement(transaction, {
     ...input,
     spaceId: space.id,
     transferId: await resolveTransferId(transaction, { space, member }, input),
-    settledAt: context.clock.now(),
+    settlementDate: resolveSettlementDate(getLocalDate(now, space.timeZone), input.settlementDate),
+    note: input.note || null,
+    settledAt: now,
     recordedByMemberId: member.id,
   });
   if (!settlement) return undefined;
@@ -74,8 +92,7 @@ export function createSettlement(context, membership, input) {
 
 export function undoSettlement(context, membership, settlementId) {
   return withSpaceLock(context.pool, membership, async (transaction, { space, member }) => {
-    const settlement = await findSettlement(transaction, space.id, settlementId);
-    if (!settlement) throw new ApiError('settlement_not_found');
+    const settlement = await getSettlement(transaction, space, settlementId);
     if (settlement.deletedAt) return;
     await assertSettlementChangeable(transaction, { space, member }, settlement);
 

@@ -4,7 +4,7 @@ const INVALID_PARAMETER_VALUE = '22023';
 
 const SELECT_PROFILE_SPACES = `
   SELECT spaces.id, kind, name, currency, rent_day, reminder_lead_days, time_zone, bank_details,
-    invite_code, invite_expires_at,
+    icon, color, invite_code, invite_expires_at,
     (SELECT count(*) FROM members WHERE space_id = spaces.id AND left_at IS NULL) AS member_count,
     json_build_object('id', own.id, 'role', own.role, 'isManager', own.is_manager) AS member
   FROM members AS own JOIN spaces ON spaces.id = own.space_id
@@ -38,8 +38,8 @@ export function insertSpace(database, space) {
   return queryRow(
     database,
     `INSERT INTO spaces (id, kind, name, currency, rent_day, reminder_lead_days, time_zone,
-       invite_code, invite_expires_at, created_by, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+       invite_code, invite_expires_at, created_by, created_at, icon, color)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
      ON CONFLICT (id) DO NOTHING
      RETURNING id`,
     [
@@ -54,6 +54,8 @@ export function insertSpace(database, space) {
       space.inviteExpiresAt,
       space.createdBy,
       space.createdAt,
+      space.icon,
+      space.color,
     ],
   );
 }
@@ -62,9 +64,18 @@ export function updateSpaceRow(database, space) {
   return executeStatement(
     database,
     `UPDATE spaces SET name = $2, currency = $3, rent_day = $4, reminder_lead_days = $5,
-       time_zone = $6
+       time_zone = $6, icon = $7, color = $8
      WHERE id = $1`,
-    [space.id, space.name, space.currency, space.rentDay, space.reminderLeadDays, space.timeZone],
+    [
+      space.id,
+      space.name,
+      space.currency,
+      space.rentDay,
+      space.reminderLeadDays,
+      space.timeZone,
+      space.icon,
+      space.color,
+    ],
   );
 }
 

@@ -1,5 +1,6 @@
 import { canManageInvites } from '@hanjip/domain/memberPermissions';
 import { hasAccount } from '@hanjip/domain/members';
+import { getSpaceAppearance } from '@hanjip/domain/spaceAppearance';
 import { withTransaction } from '../../database/withTransaction.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
@@ -52,6 +53,7 @@ async function insertSpaceWithManager(transaction, { input, profileId, now }) {
   const isProperty = input.kind === 'property';
   const insertedSpace = await insertSpace(transaction, {
     ...input,
+    ...getSpaceAppearance(input),
     rentDay: isProperty ? input.rentDay : null,
     inviteCode: invite.inviteCode,
     inviteExpiresAt: invite.expiresAt,
@@ -78,7 +80,15 @@ export async function createSpace({ pool, clock }, profileId, input) {
       // The membership that this request creates.
       membership: { space: input, member: { profileId } },
       input,
-      editableFields: ['name', 'currency', 'rentDay', 'reminderLeadDays', 'timeZone'],
+      editableFields: [
+        'name',
+        'currency',
+        'rentDay',
+        'reminderLeadDays',
+        'timeZone',
+        'icon',
+        'color',
+      ],
 
       findStored: async () => {
         const space = await findCreatedSpace(transaction, profileId, input.id);
