@@ -36,7 +36,13 @@ export const DEMO_FIXTURE = {
     },
     sinchon: {
       manager: 'landlord',
-      fields: { kind: 'property', name: 'Sinchon Flat', rentDay: 5 },
+      fields: {
+        kind: 'property',
+        name: 'Sinchon Flat',
+        rentDay: 5,
+        icon: 'apartment',
+        color: 'blue',
+      },
       members: {
         arjun: { monthlyRentMinor: 500_000, depositAgreedMinor: 5_000_000 },
         nusrat: { monthlyRentMinor: 480_000, depositAgreedMinor: 3_000_000 },
@@ -46,9 +52,15 @@ export const DEMO_FIXTURE = {
     },
     busan: {
       manager: 'minjun',
-      fields: { kind: 'friend_group', name: 'Busan trip' },
+      fields: { kind: 'friend_group', name: 'Busan trip', icon: 'beach' },
       members: { sita: null, ayesha: null, hana: null },
       guests: { tom: 'Tom' },
+    },
+    seoraksan: {
+      manager: 'sita',
+      fields: { kind: 'friend_group', name: 'Seoraksan hike', icon: 'mountain', color: 'orange' },
+      members: { hana: null },
+      guests: {},
     },
   },
 };

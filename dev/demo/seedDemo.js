@@ -14,6 +14,7 @@ import { seedLedger } from './seedLedger.js';
 import { seedMaintenance } from './seedMaintenance.js';
 import { seedOrganiser } from './seedOrganiser.js';
 import { seedRent } from './seedRent.js';
+import { seedSettling } from './seedSettling.js';
 
 const HISTORY_START = { monthsAgo: 3, day: 1, time: '08:00' };
 const HISTORY_MIDDLE = { monthsAgo: 1, day: 1 };
@@ -28,6 +29,7 @@ const SEEDERS = [
   seedMaintenance,
   seedOrganiser,
   seedRent,
+  seedSettling,
 ];
 
 async function signUp({ server, mailer, language }, displayName, email) {

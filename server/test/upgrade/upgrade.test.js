@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { cp, readFile } from 'node:fs/promises';
 import { after, before, describe, test } from 'node:test';
+import { getLocalDate } from '@hanjip/domain/dates';
+import { getSpaceAppearance } from '@hanjip/domain/spaceAppearance';
 import pg from 'pg';
 import { createTemporaryDatabase } from '../../../dev/databases.js';
 import { createFakeClock } from '../../../dev/fakes/createFakeClock.js';
@@ -83,6 +85,30 @@ describe('reading the data of 1.0.0', () => {
       }
     });
   }
+
+  test("dates each settlement by its time in the space's time zone", async () => {
+    const { rows } = await server.pool.query(
+      `SELECT settlement_date, settled_at, time_zone
+       FROM settlements JOIN spaces ON spaces.id = space_id`,
+    );
+
+    assert.notEqual(rows.length, 0);
+    for (const row of rows) {
+      assert.equal(row.settlement_date, getLocalDate(row.settled_at, row.time_zone));
+    }
+  });
+
+  test('gives a stored friend group the default appearance of its kind', async () => {
+    const { icon, color } = await getBody(server.createClient('sita').get(recording.groupPath));
+
+    assert.deepEqual({ icon, color }, getSpaceAppearance({ kind: 'friend_group' }));
+  });
+
+  test('enables the chat push of a stored profile', async () => {
+    const { pushEnabled } = await getBody(server.createClient('sita').get('/profile'));
+
+    assert.equal(pushEnabled.chat, true);
+  });
 
   test('serves the same receipt and maintenance photos', async () => {
     for (const { path, fileName } of recording.photos) {
