@@ -22,17 +22,17 @@ export const PAYERS_JSON = `(
 )`;
 
 // $1 is the space id. The member order is read once per statement, not joined once per share.
+// Each share is an array for toShare, which PostgreSQL builds faster than an object.
 const SHARES_JSON = `(
-  SELECT json_strip_nulls(json_agg(
-    json_build_object(
-      'memberId', member_id, 'shareMinor', abs(share_minor),
-      'basisPoints', (percent * 100)::integer, 'weight', weight,
-      'originalShareMinor', original_share_minor, 'isItemsOnly', NULLIF(is_items_only, false)
+  SELECT json_agg(
+    json_build_array(
+      member_id, abs(share_minor), (percent * 100)::integer, weight, original_share_minor,
+      is_items_only
     )
     ORDER BY array_position(
       ARRAY(SELECT id FROM members WHERE space_id = $1 ORDER BY member_order), member_id
     )
-  ))
+  )
   FROM expense_shares WHERE expense_id = expenses.id
 )`;
 
@@ -45,10 +45,17 @@ export const SELECT_EXPENSES = `
   FROM expenses`;
 
 /** A share always has `basisPoints`, and its other optional fields only where they apply. */
+function toShare([memberId, shareMinor, basisPoints, weight, originalShareMinor, isItemsOnly]) {
+  const share = { memberId, shareMinor, basisPoints };
+  if (weight !== null) share.weight = weight;
+  if (originalShareMinor !== null) share.originalShareMinor = originalShareMinor;
+  if (isItemsOnly) share.isItemsOnly = true;
+  return share;
+}
+
 export async function queryExpenses(database, sql, values) {
-  const expenses = await queryRows(database, sql, values);
-  for (const share of expenses.flatMap(({ shares }) => shares)) share.basisPoints ??= null;
-  return expenses;
+  const rows = await queryRows(database, sql, values);
+  return rows.map((row) => ({ ...row, shares: row.shares.map(toShare) }));
 }
 
 export async function findExpense(database, spaceId, expenseId) {
@@ -95,32 +102,35 @@ export function insertExpenseBatch(transaction, expenses) {
   return executeStatement(transaction, INSERT_EXPENSES, [rows]);
 }
 
-export async function insertPayersAndShares(transaction, expenses) {
+export function insertPayersAndShares(transaction, expenses) {
   const rows = JSON.stringify(
     expenses.map((expense) => {
       const { id, spaceId, expenseDate, payers, shares } = expense;
       return { id, spaceId, expenseDate, sign: getSignedAmount(expense, 1), payers, shares };
     }),
   );
-  await executeStatement(
+  return executeStatement(
     transaction,
-    `INSERT INTO expense_payers (expense_id, space_id, expense_date, member_id, paid_minor, payer_order)
-     SELECT id, "spaceId", "expenseDate", "memberId", sign * "paidMinor", ordinality - 1
-     FROM json_to_recordset($1)
-         AS expense (id uuid, "spaceId" uuid, "expenseDate" date, sign integer, payers json),
-       ROWS FROM (json_to_recordset(payers) AS ("memberId" uuid, "paidMinor" bigint)) WITH ORDINALITY`,
-    [rows],
-  );
-  await executeStatement(
-    transaction,
-    `INSERT INTO expense_shares (
+    `WITH expense AS (
+       SELECT * FROM json_to_recordset($1) AS expense (
+         id uuid, "spaceId" uuid, "expenseDate" date, sign integer, payers json, shares json
+       )
+     ),
+     inserted_payers AS (
+       INSERT INTO expense_payers
+         (expense_id, space_id, expense_date, member_id, paid_minor, payer_order)
+       SELECT id, "spaceId", "expenseDate", "memberId", sign * "paidMinor", ordinality - 1
+       FROM expense,
+         ROWS FROM (json_to_recordset(payers) AS ("memberId" uuid, "paidMinor" bigint))
+           WITH ORDINALITY
+     )
+     INSERT INTO expense_shares (
        expense_id, space_id, expense_date, member_id, share_minor, percent, weight,
        original_share_minor, is_items_only
      )
-     SELECT id, "spaceId", "expenseDate", "memberId", sign * "shareMinor", "basisPoints" / 100.0, weight,
-       "originalShareMinor", "isItemsOnly" IS TRUE
-     FROM json_to_recordset($1)
-         AS expense (id uuid, "spaceId" uuid, "expenseDate" date, sign integer, shares json),
+     SELECT id, "spaceId", "expenseDate", "memberId", sign * "shareMinor", "basisPoints" / 100.0,
+       weight, "originalShareMinor", "isItemsOnly" IS TRUE
+     FROM expense,
        json_to_recordset(shares) AS share (
          "memberId" uuid, "shareMinor" bigint, "basisPoints" integer, weight integer,
          "originalShareMinor" bigint, "isItemsOnly" boolean
