@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
@@ -17,7 +17,14 @@ const APPEARANCES = {
   },
 };
 
-export function Chip({ variant = 'muted', label, icon, isSelected = false, ...pressableProps }) {
+export function Chip({
+  variant = 'muted',
+  label,
+  icon,
+  trailingIcon,
+  isSelected = false,
+  ...pressableProps
+}) {
   const { colors } = useTheme();
   const { fill, border, color } = APPEARANCES[variant][isSelected ? 'selected' : 'idle'];
   return (
@@ -31,7 +38,25 @@ export function Chip({ variant = 'muted', label, icon, isSelected = false, ...pr
       <Text variant="label" color={color} style={styles.label}>
         {label}
       </Text>
+      {trailingIcon ? <Icon name={trailingIcon} size={16} color={color} /> : null}
     </Touchable>
+  );
+}
+
+/** A wrapping row of buttons. Each of `actions` has the props of a Chip; falsy ones are skipped. */
+export function ActionChips({ actions }) {
+  return (
+    <View style={styles.actions}>
+      {actions.filter(Boolean).map((action) => (
+        <Chip
+          key={action.label}
+          variant="surface"
+          role="button"
+          aria-checked={undefined}
+          {...action}
+        />
+      ))}
+    </View>
   );
 }
 
@@ -48,4 +73,5 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   label: { flexShrink: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

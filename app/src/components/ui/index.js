@@ -7,6 +7,7 @@ export { Button } from './Button';
 export { Card, Divider, RowGroup } from './Card';
 export { CardHeading } from './CardHeading';
 export { Checkbox } from './Checkbox';
+export { ActionChips } from './Chip';
 export { ChipGroup } from './ChipGroup';
 export { CodeInput } from './CodeInput';
 export { DetailRow } from './DetailRow';
