@@ -17,7 +17,7 @@ describe('toast offset', () => {
     ['the bottom inset', [], 0, 34],
     ['the tab bar and the floating button', [tabBar, floatingButton], 0, 166],
     ['a footer', [footer], 0, 118],
-    ['a footer on the keyboard', [footer], 300, 384],
+    ['a footer and the keyboard', [footer], 300, 384],
     ['a keyboard that covers the tab bar', [tabBar], 300, 300],
   ])('is above %s', (_title, obstacles, keyboardHeight, expectedOffset) => {
     expect(calculateToastOffset({ obstacles, bottomInset: 34, keyboardHeight })).toBe(

@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 // Where `trailing` would leave the title less than this, it moves to a line of its own.
 const MIN_BODY_WIDTH = 68;
+// Below this window width, a row with a date omits `leading` to keep its amount on the title's line.
+const MIN_WIDTH_FOR_DATE_AND_LEADING = 360;
 
 function DateColumn({ date }) {
   const { formatShortMonth, formatNumber } = useFormatters();
@@ -44,12 +46,13 @@ export function ListRow({
   style,
   ...containerProps
 }) {
-  const { fontScale } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const isLeadingVisible = !date || windowWidth >= MIN_WIDTH_FOR_DATE_AND_LEADING;
   const Container = containerProps.onPress ? Touchable : View;
   return (
     <Container {...containerProps} style={[styles.row, isDense && styles.denseRow, style]}>
       {date ? <DateColumn date={date} /> : null}
-      {leading}
+      {isLeadingVisible && leading}
       <View style={[styles.content, isDense && styles.denseContent]}>
         <View
           style={[

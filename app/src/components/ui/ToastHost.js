@@ -104,7 +104,7 @@ export function ToastHost() {
     return { transform: [{ translateY: -Math.min(offset, maxOffset) }] };
   });
 
-  // The library's own avoidKeyboard works on iOS only.
+  // The library's avoidKeyboard works on iOS only. Reanimated drops a `pointerEvents` style on web.
   return (
     <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, offsetStyle]}>
       <Toast
