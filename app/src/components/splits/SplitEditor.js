@@ -1,118 +1,149 @@
-import { useCallback } from 'react';
+import { countPeriodDays } from '@hanjip/domain/residence';
+import { getSplitMode, SPLIT_MODES } from '@hanjip/domain/splits';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
-import { useCurrentSpace } from '../../hooks/useCurrentSpace';
-import { useUsualSplitQuery } from '../../queries/expenses';
-import { Button, SegmentedControl } from '../ui';
-import { SplitRow } from './SplitRow';
-import { createSplitRows, setRowsIncluded } from './splitRows';
-import { useSplitPreview } from './useSplitPreview';
+import { useFormatters } from '../../hooks/useFormatters';
+import { DatePickerSheet } from '../../modals/DatePickerSheet';
+import { PickerSheet } from '../../modals/PickerSheet';
+import { IconTile, SegmentedControl, SelectField, Text } from '../ui';
+import { DefaultSplitActions, isSameSplit } from './DefaultSplitActions';
+import { addItem, ItemList } from './ItemList';
+import { ParticipantList } from './ParticipantList';
+import { createMonthPeriod } from './splitDraft';
+import { useDraftUpdater, useFormValue, useSplitContext, useSplitPreview } from './useSplitPreview';
 
-/** With fewer rows than this, ticking each one is quicker than "Select everyone". */
-const SELECT_ALL_MIN_ROW_COUNT = 7;
+const MORE_TAB = 'more';
 
-const EDITABLE_SPLIT_MODES = ['equal', 'percent', 'custom'];
+/** The modes that are behind More, with their icons. */
+const MORE_MODE_APPEARANCES = {
+  shares: { icon: 'chart-pie', tone: 'purple' },
+  days: { icon: 'calendar-range', tone: 'warning' },
+  items: { icon: 'receipt-text-outline', tone: 'info' },
+};
 
-/** Applies the last percentage split of the space, if it has one. */
-function UsualSplitButton({ form }) {
+const SplitModeTabs = memo(function SplitModeTabs({ splitMode, splitModes, updateDraft }) {
   const { t } = useTranslation();
-  const { space, members, activeMembers } = useCurrentSpace();
-  const participants = useUsualSplitQuery(space.id).data?.participants ?? [];
-  const isApplicable = participants.every(({ memberId }) =>
-    activeMembers.some((member) => member.id === memberId),
-  );
-  if (participants.length === 0 || !isApplicable) return null;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const moreModes = splitModes.filter((mode) => mode in MORE_MODE_APPEARANCES);
+  const isMoreSelected = moreModes.includes(splitMode);
+  const toOption = (mode) => ({ value: mode, label: t(`split.modes.${mode}`) });
+  const moreOption = {
+    value: MORE_TAB,
+    label: isMoreSelected ? toOption(splitMode).label : t('split.more'),
+    trailingIcon: 'chevron-down',
+  };
 
-  function applyUsualSplit() {
-    const split = { splitMode: 'percent', participants };
-    form.setFieldValue('splitMode', split.splitMode);
-    form.setFieldValue(
-      'participants',
-      createSplitRows({ members, currency: space.currency, split }),
-    );
+  function selectMode(mode) {
+    updateDraft((draft) => {
+      const needsItem = getSplitMode(mode).hasItems && draft.items.length === 0;
+      return { ...(needsItem ? addItem(draft) : draft), splitMode: mode };
+    });
   }
 
   return (
-    <Button
-      variant="text"
-      size="small"
-      icon="history"
-      label={t('split.usual')}
-      onPress={applyUsualSplit}
-    />
+    <>
+      <SegmentedControl
+        label={t('split.label')}
+        isSizedByLabels
+        options={[
+          ...splitModes.filter((mode) => !moreModes.includes(mode)).map(toOption),
+          ...(moreModes.length > 0 ? [moreOption] : []),
+        ]}
+        value={isMoreSelected ? MORE_TAB : splitMode}
+        onChange={(tab) => (tab === MORE_TAB ? setIsSheetOpen(true) : selectMode(tab))}
+      />
+      <PickerSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={t('split.label')}
+        options={moreModes.map((mode) => ({
+          ...toOption(mode),
+          description: t(`split.modeDescriptions.${mode}`),
+          leading: <IconTile {...MORE_MODE_APPEARANCES[mode]} />,
+        }))}
+        value={splitMode}
+        onSelect={selectMode}
+      />
+    </>
+  );
+});
+
+/** Asks for the first day and then for the last, which starts one month after it. */
+function PeriodField({ period, updateDraft }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const [openField, setOpenField] = useState(null);
+  const { periodStartDate, periodEndDate } = period;
+  const setPeriod = (nextPeriod) => updateDraft((draft) => ({ ...draft, period: nextPeriod }));
+
+  function selectStartDate(date) {
+    if (date !== periodStartDate) setPeriod(createMonthPeriod(date));
+    setOpenField('periodEndDate');
+  }
+
+  return (
+    <>
+      <SelectField
+        label={t('split.period')}
+        isLabelHidden
+        icon="calendar-range"
+        value={`${formatDate(periodStartDate)} – ${formatDate(periodEndDate)}`}
+        hasChevron={false}
+        trailing={
+          <Text variant="caption" color="textSecondary">
+            {t('split.dayCount', { count: countPeriodDays(period) })}
+          </Text>
+        }
+        onPress={() => setOpenField('periodStartDate')}
+      />
+      <DatePickerSheet
+        isOpen={openField === 'periodStartDate'}
+        onClose={() => setOpenField(null)}
+        title={t('split.firstDay')}
+        value={periodStartDate}
+        onSelect={selectStartDate}
+      />
+      <DatePickerSheet
+        isOpen={openField === 'periodEndDate'}
+        onClose={() => setOpenField(null)}
+        title={t('split.lastDay')}
+        value={periodEndDate}
+        minDate={periodStartDate}
+        onSelect={(date) => setPeriod({ periodStartDate, periodEndDate: date })}
+      />
+    </>
   );
 }
 
-/** Edits the `splitMode` and `participants` (split rows) of `form`. */
-export function SplitEditor({ form, splitModes = EDITABLE_SPLIT_MODES }) {
-  const { t } = useTranslation();
-  const { space, getMember, getMemberLabel } = useCurrentSpace();
-  const { currency } = space;
-  const { rows, splitMode, participants } = useSplitPreview(form, currency);
-  const participantsByMemberId = new Map(participants.map((entry) => [entry.memberId, entry]));
-  const isEveryoneIncluded = participants.length === rows.length;
-  const isLandlordRow = (row) => getMember(row.memberId).role === 'landlord';
-  const displayedRows = [
-    ...rows.filter((row) => !isLandlordRow(row)),
-    ...rows.filter(isLandlordRow),
-  ];
-
-  const setIncluded = useCallback(
-    (memberIds, isIncluded) =>
-      form.setFieldValue('participants', (current) =>
-        setRowsIncluded(current, memberIds, isIncluded),
-      ),
-    [form],
-  );
-  const updateRow = useCallback(
-    (memberId, changes) =>
-      form.setFieldValue('participants', (current) =>
-        current.map((row) => (row.memberId === memberId ? { ...row, ...changes } : row)),
-      ),
-    [form],
-  );
+/** Edits the draft in the `split` field of `form`; see splitDraft.js. */
+export function SplitEditor({ form, splitModes = SPLIT_MODES }) {
+  const preview = useSplitPreview(form);
+  const updateDraft = useDraftUpdater(form);
+  const isForEveryone = useFormValue(form, 'isForEveryone');
+  const { defaultSplit } = useSplitContext();
+  const { draft, mode, input, issue } = preview;
 
   return (
     <View style={styles.editor}>
-      <SegmentedControl
-        label={t('split.label')}
-        options={splitModes.map((mode) => ({ value: mode, label: t(`split.modes.${mode}`) }))}
-        value={splitMode}
-        onChange={(mode) => form.setFieldValue('splitMode', mode)}
+      <SplitModeTabs
+        splitMode={draft.splitMode}
+        splitModes={splitModes}
+        updateDraft={updateDraft}
       />
-      {rows.length >= SELECT_ALL_MIN_ROW_COUNT && (
-        <Button
-          variant="text"
-          size="small"
-          label={isEveryoneIncluded ? t('split.selectNone') : t('split.selectAll')}
-          onPress={() =>
-            setIncluded(
-              rows.map((row) => row.memberId),
-              !isEveryoneIncluded,
-            )
-          }
+      {mode.hasPeriod && <PeriodField period={draft.period} updateDraft={updateDraft} />}
+      {mode.hasItems && <ItemList preview={preview} updateDraft={updateDraft} />}
+      <ParticipantList preview={preview} isForEveryone={isForEveryone} updateDraft={updateDraft} />
+      {!isForEveryone && !mode.hasPeriod && !mode.hasItems && (
+        <DefaultSplitActions
+          form={form}
+          isDefault={Boolean(defaultSplit) && isSameSplit(input, defaultSplit)}
+          canSave={mode.canBeDefault && !issue}
+          updateDraft={updateDraft}
         />
       )}
-      <View>
-        {displayedRows.map(({ memberId, isIncluded, percentText, shareText }) => (
-          <SplitRow
-            key={memberId}
-            member={getMember(memberId)}
-            name={getMemberLabel(memberId)}
-            currency={currency}
-            splitMode={splitMode}
-            isIncluded={isIncluded}
-            text={splitMode === 'percent' ? percentText : shareText}
-            shareMinor={participantsByMemberId.get(memberId)?.shareMinor}
-            errorCode={participantsByMemberId.get(memberId)?.errorCode}
-            onToggle={setIncluded}
-            onChangeText={updateRow}
-          />
-        ))}
-      </View>
-      <UsualSplitButton form={form} />
     </View>
   );
 }

@@ -1,103 +1,193 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '../../config/theme';
-import { useFormatters } from '../../hooks/useFormatters';
+import { NUMERIC_FONT_FAMILIES } from '../../config/fonts';
+import { radii, sizes, spacing, textVariants } from '../../config/theme';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { getAmountInputMode, regroupAmountInput } from '../../utils/amountInput';
 import { MemberAvatar } from '../members/MemberAvatar';
-import { Badge, Checkbox, FieldError, Text, TextField } from '../ui';
+import { Badge, BaseInput, Checkbox, FieldError, Icon, Text, TextField, Touchable } from '../ui';
 
-function ShareInput({ splitMode, name, text, currency, onChangeText }) {
+function WeightStepper({ label, text, placeholder, weight, maxWeight, onChangeText }) {
   const { t } = useTranslation();
-  const modeProps =
-    splitMode === 'percent'
-      ? {
-          label: t('split.percentOf', { name }),
-          suffix: '%',
-          inputMode: 'decimal',
-          onChangeText: (percentText) => onChangeText({ percentText }),
-          style: styles.percentInput,
-        }
-      : {
-          label: t('split.shareOf', { name }),
-          inputMode: getAmountInputMode(currency),
-          onChangeText: (nextText) =>
-            onChangeText({ shareText: regroupAmountInput(nextText, text, currency) }),
-          style: styles.shareInput,
-        };
+  const styles = useStyles();
+
+  function renderStep({ icon, stepLabel, nextWeight }) {
+    const isDisabled = nextWeight < 0 || nextWeight > maxWeight;
+    return (
+      <Touchable
+        aria-label={stepLabel}
+        disabled={isDisabled}
+        onPress={() => onChangeText(String(nextWeight))}
+        style={[styles.step, isDisabled && styles.disabledStep]}
+      >
+        <Icon name={icon} size={20} color="primaryDark" />
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={styles.stepper}>
+      {renderStep({
+        icon: 'minus',
+        stepLabel: t('split.decrease', { label }),
+        nextWeight: weight - 1,
+      })}
+      <BaseInput
+        aria-label={label}
+        value={text ?? placeholder}
+        placeholder={placeholder}
+        inputMode="numeric"
+        maxFontSizeMultiplier={1.3}
+        selectTextOnFocus
+        onChangeText={onChangeText}
+        style={styles.weightInput}
+      />
+      {renderStep({
+        icon: 'plus',
+        stepLabel: t('split.increase', { label }),
+        nextWeight: weight + 1,
+      })}
+    </View>
+  );
+}
+
+function PercentInput({ label, text = '', placeholder, onChangeText }) {
+  const styles = useStyles();
   return (
     <TextField
+      {...NUMBER_FIELD_PROPS}
+      label={label}
       value={text}
-      placeholder="0"
-      size="small"
-      isLabelHidden
-      isNumeric
-      selectTextOnFocus
-      {...modeProps}
+      placeholder={placeholder}
+      suffix="%"
+      inputMode="decimal"
+      onChangeText={onChangeText}
+      style={styles.percentInput}
     />
   );
 }
 
-/** Memoised on primitive props, so that a keystroke re-renders only the rows that it changes. */
-export const SplitRow = memo(function SplitRow({
-  member,
-  name,
-  currency,
-  splitMode,
-  isIncluded,
-  text,
-  shareMinor,
-  errorCode,
-  onToggle,
-  onChangeText,
-}) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+export function AmountInput({ label, text = '', placeholder, currency, onChangeText }) {
+  const styles = useStyles();
   return (
-    <View>
-      <View style={styles.row}>
-        <Checkbox
-          label={name}
-          isChecked={isIncluded}
-          onChange={(isChecked) => onToggle([member.id], isChecked)}
-          style={styles.checkbox}
-        >
-          <View style={styles.member}>
-            <MemberAvatar member={member} size={36} />
-            <View style={styles.labels}>
-              <Text variant="bodyStrong" numberOfLines={1}>
-                {name}
-              </Text>
-              {(!isIncluded || (splitMode !== 'custom' && shareMinor > 0)) && (
-                <Text variant="caption" color="textSecondary">
-                  {isIncluded ? formatMoney(shareMinor, currency) : t('split.notIncluded')}
-                </Text>
-              )}
-            </View>
-            {member.leftAt && <Badge label={t('split.hasLeft')} tone="warning" />}
-          </View>
-        </Checkbox>
-        {isIncluded && splitMode !== 'equal' && (
-          <ShareInput
-            splitMode={splitMode}
-            name={name}
-            text={text}
-            currency={currency}
-            onChangeText={(changes) => onChangeText(member.id, changes)}
-          />
-        )}
+    <TextField
+      {...NUMBER_FIELD_PROPS}
+      label={label}
+      value={text}
+      placeholder={placeholder}
+      inputMode={getAmountInputMode(currency)}
+      onChangeText={(nextText) => onChangeText(regroupAmountInput(nextText, text, currency))}
+      style={styles.amountInput}
+    />
+  );
+}
+
+const NUMBER_FIELD_PROPS = {
+  size: 'small',
+  isLabelHidden: true,
+  isNumeric: true,
+  selectTextOnFocus: true,
+};
+
+const INPUTS_BY_FIELD = {
+  basisPoints: PercentInput,
+  shareMinor: AmountInput,
+  weight: WeightStepper,
+};
+
+const MemberIdentity = memo(function MemberIdentity({ member, name, caption }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.identity}>
+      <MemberAvatar member={member} size={36} />
+      <View style={styles.labels}>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {name}
+        </Text>
+        {caption ? (
+          <Text variant="caption" color="textSecondary">
+            {caption}
+          </Text>
+        ) : null}
+        {member.leftAt && <Badge label={t('split.hasLeft')} tone="warning" />}
       </View>
-      {errorCode && <FieldError message={t(`errors.${errorCode}`, { currency })} />}
     </View>
   );
 });
 
-const styles = StyleSheet.create({
+/**
+ * One member of a split or of several payers. Its props are primitive or stable, so that a keystroke
+ * renders only the rows that it changes.
+ *
+ * @param inputField The participant field that the row's input edits; without it, `trailingText` shows.
+ * @param onToggle Without it the row has no checkbox.
+ * @param inputProps `label`, `text`, `placeholder`, `currency`, `weight` and `maxWeight`.
+ */
+export const SplitRow = memo(function SplitRow({
+  member,
+  name,
+  caption,
+  trailingText,
+  isIncluded,
+  inputField,
+  error,
+  onToggle,
+  onChangeText,
+  ...inputProps
+}) {
+  const styles = useStyles();
+  const Input = INPUTS_BY_FIELD[inputField];
+  const identity = <MemberIdentity member={member} name={name} caption={caption} />;
+
+  return (
+    <View>
+      <View style={styles.row}>
+        {onToggle ? (
+          <Checkbox
+            label={name}
+            isChecked={isIncluded}
+            onChange={(isChecked) => onToggle([member.id], isChecked)}
+            style={styles.checkbox}
+          >
+            {identity}
+          </Checkbox>
+        ) : (
+          identity
+        )}
+        {Input && <Input {...inputProps} onChangeText={(text) => onChangeText(member.id, text)} />}
+        {trailingText ? (
+          <Text variant="bodyStrong" isNumeric>
+            {trailingText}
+          </Text>
+        ) : null}
+      </View>
+      {error && <FieldError message={error} />}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 52 },
   checkbox: { flex: 1 },
-  member: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1, paddingVertical: spacing.xs },
   percentInput: { width: 96 },
-  shareInput: { width: 132 },
-});
+  amountInput: { width: 132 },
+  stepper: { flexDirection: 'row', borderRadius: radii.sm, backgroundColor: colors.surfaceMuted },
+  step: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disabledStep: { opacity: 0.35 },
+  weightInput: {
+    width: sizes.touchTarget,
+    fontFamily: NUMERIC_FONT_FAMILIES.semibold,
+    fontSize: textVariants.body.fontSize,
+    textAlign: 'center',
+  },
+}));

@@ -1,40 +1,140 @@
 import { TOTAL_BASIS_POINTS } from '@hanjip/domain/money';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../config/theme';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
-import { Banner } from '../ui';
+import { MemberAvatar } from '../members/MemberAvatar';
+import { Banner, Text } from '../ui';
 import { SubmitButton } from '../ui/form';
 import { useSplitPreview } from './useSplitPreview';
 
-function SplitErrorBanner({ preview, currency }) {
+const SUMMARY_HEIGHT = 28;
+
+/** Says how far typed values are from their total. `remainder` is negative when they exceed it. */
+export function describeRemainder(t, remainder, formatValue) {
+  const values = { remainder: formatValue(Math.abs(remainder)) };
+  return remainder > 0 ? t('split.left', values) : t('split.over', values);
+}
+
+function SplitIssueBanner({ preview, style }) {
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useFormatters();
-  const { splitMode, amountMinor, participants, remainder, hasInputError } = preview;
-  if (participants.length === 0) {
-    return <Banner tone="danger" message={t('split.chooseParticipants')} />;
-  }
-  if (hasInputError) return <Banner tone="danger" message={t('split.fixShares')} />;
+  const { issue, mode, currency, amountMinor } = preview;
+  const { remainingBasisPoints, remainingMinor } = issue.values ?? {};
+  const [total, formatValue] = remainingBasisPoints
+    ? [TOTAL_BASIS_POINTS, formatPercent]
+    : [amountMinor, (valueMinor) => formatMoney(valueMinor, currency)];
+  const remainder = remainingBasisPoints ?? remainingMinor;
 
-  const isPercent = splitMode === 'percent';
-  const formatValue = (value) => (isPercent ? formatPercent(value) : formatMoney(value, currency));
-  const total = formatValue(isPercent ? TOTAL_BASIS_POINTS : amountMinor);
-  const values = { remainder: formatValue(Math.abs(remainder)) };
+  function getMessage() {
+    if (issue.code === 'participants_required') return t('split.chooseParticipants');
+    if (issue.code === 'row_invalid') return t('split.fixShares');
+    if (mode.getRequiredTotal) return t('split.mustTotal', { total: formatValue(total) });
+    return t(`errors.${issue.code}`, { currency });
+  }
+
+  // An item that is still being entered needs the next step, and is not a mistake.
+  const isIncompleteItem = mode.hasItems && !remainder;
   return (
     <Banner
-      tone="danger"
-      message={t('split.mustTotal', { total })}
-      trailing={remainder > 0 ? t('split.left', values) : t('split.over', values)}
+      tone={isIncompleteItem ? 'neutral' : 'danger'}
+      message={getMessage()}
+      trailing={remainder ? describeRemainder(t, remainder, formatValue) : undefined}
+      style={style}
     />
   );
 }
 
-/** The footer of a form with a SplitEditor: blocks saving, and says why, until the split adds up. */
-export function SplitSubmitButton({ form, currency, label }) {
-  const preview = useSplitPreview(form, currency);
+const ShareSummary = memo(function ShareSummary({ preview: { shares, currency } }) {
+  const { formatMoney } = useFormatters();
+  const { getMember, getMemberLabel } = useCurrentSpace();
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.shares}
+    >
+      {shares.map(({ memberId, shareMinor }) => {
+        const shareText = formatMoney(shareMinor, currency);
+        return (
+          <View
+            key={memberId}
+            accessible
+            aria-label={`${getMemberLabel(memberId)}, ${shareText}`}
+            style={styles.share}
+          >
+            <MemberAvatar member={getMember(memberId)} size={SUMMARY_HEIGHT} />
+            <Text variant="labelStrong" isNumeric>
+              {shareText}
+            </Text>
+          </View>
+        );
+      })}
+    </ScrollView>
+  );
+});
+
+function DailyAmount({ preview: { shares, amountMinor, totalWeight, currency } }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const amount = shares.length > 0 && formatMoney(Math.round(amountMinor / totalWeight), currency);
+  return (
+    <View style={styles.dailyAmount}>
+      <Text variant="caption" color="textSecondary" align="center">
+        {amount ? t('split.dailyAmount', { amount }) : ''}
+      </Text>
+    </View>
+  );
+}
+
+/**
+ * The footer of a form with a SplitEditor: blocks saving, and says why, until the split adds up. The
+ * reason sits beside the button, so that the footer does not grow over the row being typed in.
+ *
+ * @param keys Controls that take the place beside the button.
+ */
+export function SplitSubmitButton({ form, label, keys }) {
+  const { t } = useTranslation();
+  const preview = useSplitPreview(form);
+  const deferredPreview = useDeferredValue(preview);
+  const { issue, mode } = preview;
+  const isCompact = Boolean(keys || issue);
+
   return (
     <>
-      {!preview.isValid && <SplitErrorBanner preview={preview} currency={currency} />}
-      <SubmitButton form={form} label={label} isDisabled={!preview.isValid} />
+      {!keys && mode.hasItems && <ShareSummary preview={deferredPreview} />}
+      {!keys && mode.hasPeriod && <DailyAmount preview={preview} />}
+      {keys && issue && <SplitIssueBanner preview={preview} />}
+      <View style={styles.line}>
+        {keys || (issue && <SplitIssueBanner preview={preview} style={styles.issue} />)}
+        <SubmitButton
+          form={form}
+          label={isCompact ? t('common.save') : label}
+          aria-label={label}
+          size={keys ? 'small' : 'large'}
+          isDisabled={Boolean(issue)}
+          style={keys || !issue ? styles.wideButton : styles.narrowButton}
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: 6 },
+  issue: { flex: 1 },
+  wideButton: { flex: 1 },
+  narrowButton: { maxWidth: '36%', paddingHorizontal: spacing.lg },
+  dailyAmount: { minHeight: 20 },
+  shares: {
+    flexGrow: 1,
+    minHeight: SUMMARY_HEIGHT,
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  share: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

@@ -1,18 +1,48 @@
 import { useStore } from '@tanstack/react-form';
-import { useDeferredValue } from 'react';
+import { useCallback, useMemo } from 'react';
 
-import { previewSplit } from './splitRows';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { useExpenseSuggestions } from '../../queries/expenseSuggestions';
+import { evaluateSplit } from './evaluateSplit';
+import { resolveSplitDraft } from './splitDraft';
 
-/** Follows the split fields of `form`, and no others. */
-export function useSplitPreview(form, currency) {
-  const rows = useStore(form.store, (state) => state.values.participants);
-  const splitMode = useStore(form.store, (state) => state.values.splitMode);
-  // A new amount changes every row's share, so the rows update after the keystroke is painted.
-  const amountText = useDeferredValue(useStore(form.store, (state) => state.values.amountMinor));
-  const payerMemberId = useStore(form.store, (state) => state.values.payerMemberId);
-  return {
-    rows,
-    splitMode,
-    ...previewSplit({ rows, splitMode, currency, amountText, payerMemberId }),
-  };
+/** Returns what a split depends on besides the form's values. */
+export function useSplitContext() {
+  const { space, members } = useCurrentSpace();
+  const { defaultSplit } = useExpenseSuggestions(space.id);
+  const { currency } = space;
+  return useMemo(() => ({ members, currency, defaultSplit }), [members, currency, defaultSplit]);
+}
+
+export function useFormValue(form, name) {
+  return useStore(form.store, ({ values }) => values[name]);
+}
+
+/** Returns the result of evaluateSplit. It follows the split's fields of `form`, and no others. */
+export function useSplitPreview(form) {
+  const context = useSplitContext();
+  const split = useFormValue(form, 'split');
+  const suggestedSplit = useFormValue(form, 'suggestedSplit');
+  const amountMinor = useFormValue(form, 'amountMinor');
+  const typedCurrency = useFormValue(form, 'typedCurrency');
+  const payerMemberId = useFormValue(form, 'payerMemberId');
+  const isForEveryone = useFormValue(form, 'isForEveryone');
+  return useMemo(
+    () =>
+      evaluateSplit(
+        { split, suggestedSplit, amountMinor, typedCurrency, payerMemberId, isForEveryone },
+        context,
+      ),
+    [split, suggestedSplit, amountMinor, typedCurrency, payerMemberId, isForEveryone, context],
+  );
+}
+
+/** Returns `updateDraft(getNextDraft)`, which keeps its identity while the user types. */
+export function useDraftUpdater(form) {
+  const context = useSplitContext();
+  return useCallback(
+    (getNextDraft) =>
+      form.setFieldValue('split', getNextDraft(resolveSplitDraft(form.state.values, context))),
+    [form, context],
+  );
 }

@@ -1,0 +1,82 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { apiClient } from '../services/apiClient';
+import { showSuccess } from '../services/feedback';
+import { getSpaceQueryKey } from '../services/queryKeys';
+import { useApiMutation } from './useApiMutation';
+
+const SAME_AMOUNT_CACHE_TIME_MS = 60_000;
+
+const NO_SUGGESTIONS = {
+  recentExpenses: [],
+  titleCategories: [],
+  exchangeRates: [],
+  defaultSplit: null,
+};
+
+function getSuggestionsQueryKey(spaceId) {
+  return getSpaceQueryKey(spaceId, 'expenses', 'suggestions');
+}
+
+/** Returns what the expense form can fill in. It is empty until loaded, so it never blocks the form. */
+export function useExpenseSuggestions(spaceId) {
+  const { data } = useQuery({
+    queryKey: getSuggestionsQueryKey(spaceId),
+    queryFn: () => apiClient.get(`/spaces/${spaceId}/expense-suggestions`),
+  });
+  return data ?? NO_SUGGESTIONS;
+}
+
+/** Lists the expenses of one amount and date: from the server, or until it answers, from cached lists. */
+export function useSameAmountExpenses(spaceId, { amountMinor, expenseDate }) {
+  const queryClient = useQueryClient();
+  const params = { amountMinor, fromDate: expenseDate, toDate: expenseDate };
+  const { data } = useQuery({
+    enabled: amountMinor > 0,
+    queryKey: getSpaceQueryKey(spaceId, 'expenses', 'sameAmount', params),
+    queryFn: () => apiClient.get(`/spaces/${spaceId}/expenses`, { params }),
+    gcTime: SAME_AMOUNT_CACHE_TIME_MS,
+  });
+  const pages = data
+    ? [data]
+    : queryClient
+        .getQueriesData({ queryKey: getSpaceQueryKey(spaceId, 'expenses', 'list') })
+        .flatMap(([, list]) => list?.pages ?? []);
+  return pages
+    .flatMap((page) => page.items)
+    .filter((expense) => expense.amountMinor === amountMinor)
+    .filter((expense) => expense.expenseDate === expenseDate);
+}
+
+function useDefaultSplitMutation(spaceId, { sendRequest, successMessage }) {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    spaceId,
+    eventType: 'expense.changed',
+    mutationFn: (split) => sendRequest(`/spaces/${spaceId}/default-split`, split),
+    onSuccess(response) {
+      queryClient.setQueryData(getSuggestionsQueryKey(spaceId), (suggestions) => ({
+        ...(suggestions ?? NO_SUGGESTIONS),
+        defaultSplit: response?.defaultSplit ?? null,
+      }));
+      showSuccess(successMessage);
+    },
+  });
+}
+
+export function useSaveDefaultSplitMutation(spaceId) {
+  const { t } = useTranslation();
+  return useDefaultSplitMutation(spaceId, {
+    sendRequest: (path, split) => apiClient.put(path, split),
+    successMessage: t('split.defaultSaved'),
+  });
+}
+
+export function useRemoveDefaultSplitMutation(spaceId) {
+  const { t } = useTranslation();
+  return useDefaultSplitMutation(spaceId, {
+    sendRequest: (path) => apiClient.delete(path),
+    successMessage: t('split.defaultRemoved'),
+  });
+}
