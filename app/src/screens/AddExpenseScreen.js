@@ -1,5 +1,4 @@
 import { getPeriod } from '@hanjip/domain/dates';
-import { createExpenseSchema } from '@hanjip/domain/schemas/expenseSchemas';
 import { useTranslation } from 'react-i18next';
 
 import { ExpenseForm } from '../components/expenses/ExpenseForm';
@@ -27,7 +26,5 @@ export function AddExpenseScreen({ route }) {
     closeScreen();
   }
 
-  return (
-    <ExpenseForm title={t('expenses.add')} schema={createExpenseSchema} onSubmit={saveExpense} />
-  );
+  return <ExpenseForm title={t('expenses.add')} onSubmit={saveExpense} />;
 }

@@ -1,4 +1,3 @@
-import { createExpenseSchema } from '@hanjip/domain/schemas/expenseSchemas';
 import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,9 +51,9 @@ function BillPeriodBanner({ bill, period, currency }) {
 }
 
 function createExpenseDraft(bill, dueDate, currentSpace) {
-  const { participants, ...split } = removeDepartedMembers(bill, currentSpace);
+  const split = removeDepartedMembers(bill, currentSpace);
   const { title, category } = bill;
-  return { ...split, title, category, expenseDate: dueDate, shares: participants };
+  return { ...split, title, category, expenseDate: dueDate };
 }
 
 export function BillAmountScreen({ route }) {
@@ -95,8 +94,7 @@ export function BillAmountScreen({ route }) {
     return (
       <ExpenseForm
         title={title}
-        expense={createExpenseDraft(bill, dueDate, currentSpace)}
-        schema={createExpenseSchema}
+        input={createExpenseDraft(bill, dueDate, currentSpace)}
         banner={
           <BillPeriodBanner bill={bill} period={period} currency={currentSpace.space.currency} />
         }

@@ -1,4 +1,4 @@
-import { createExpenseSchema } from '@hanjip/domain/schemas/expenseSchemas';
+import { toExpenseInput } from '@hanjip/domain/expenses';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,10 +13,17 @@ import { enqueueOperation } from '../stores/outboxStore';
 import { CONFLICT_ERROR_CODES } from '../utils/outboxEntries';
 
 /** Amounts that were typed in another currency mean nothing in `currency`, so they start empty. */
-function clearForeignAmounts(expense, currency) {
-  if ((expense.currency ?? currency) === currency) return expense;
-  const shares = expense.shares.map((share) => ({ ...share, shareMinor: null }));
-  return { ...expense, amountMinor: null, shares };
+function toInputInCurrency(expense, currency) {
+  const input = toExpenseInput(expense);
+  if ((expense.currency ?? currency) === currency) return input;
+  return {
+    ...input,
+    amountMinor: null,
+    original: null,
+    participants: input.participants.map((participant) => ({ ...participant, shareMinor: null })),
+    payers: input.payers?.map((payer) => ({ ...payer, paidMinor: null })),
+    items: input.items?.map((item) => ({ ...item, amountMinor: null })),
+  };
 }
 
 function EditExpenseForm({ initialExpense, entry }) {
@@ -41,8 +48,7 @@ function EditExpenseForm({ initialExpense, entry }) {
   return (
     <ExpenseForm
       title={t('expenses.edit')}
-      expense={clearForeignAmounts(expense, currency)}
-      schema={createExpenseSchema}
+      input={toInputInCurrency(expense, currency)}
       identity={{ id: expense.id }}
       banner={entry?.status === 'rejected' && <OutboxBanner entry={entry} />}
       onSubmit={saveExpense}

@@ -47,6 +47,9 @@ describe('adding an expense', () => {
       expenseDate: getDeviceDate(),
       payerMemberId: sita.id,
       splitMode: 'equal',
+      periodStartDate: null,
+      periodEndDate: null,
+      items: null,
       participants: [sita, minjun, ayesha].map(({ id }) => ({ memberId: id })),
     });
   });

@@ -1,3 +1,4 @@
+import { canSplitVariableAmount, listBillSplitModes } from '@hanjip/domain/billSplits';
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,13 +10,12 @@ import { getBillPayerLabel, removeDepartedMembers } from '../../utils/bills';
 import { CategoryField } from '../expenses/CategoryField';
 import { createMemberOption } from '../members/createMemberOption';
 import { SplitEditor } from '../splits/SplitEditor';
-import { createSplitRows, parseSplitRows } from '../splits/splitRows';
+import { createSplitDraft } from '../splits/splitDraft';
+import { evaluateSplit } from '../splits/evaluateSplit';
 import { SplitSubmitButton } from '../splits/SplitSubmitButton';
 import { FormScreen, SegmentedControl, Text } from '../ui';
 import { FormAmountField, FormTextField, useRequestForm } from '../ui/form';
 import { BillScheduleFields } from './BillScheduleFields';
-
-const VARIABLE_SPLIT_MODES = ['equal', 'percent'];
 
 /** The choice between a fixed and a variable bill, and the amount of a fixed one. */
 function BillAmountFields({ form, isVariable }) {
@@ -24,9 +24,11 @@ function BillAmountFields({ form, isVariable }) {
 
   /** A variable bill has no amount to split by, and needs a payer who can enter one. */
   function removeFixedOnlyValues() {
-    const { splitMode, payerMemberId } = form.state.values;
+    const { split, payerMemberId } = form.state.values;
     form.setFieldValue('amountMinor', '');
-    if (splitMode === 'custom') form.setFieldValue('splitMode', 'equal');
+    if (!canSplitVariableAmount(split.splitMode)) {
+      form.setFieldValue('split', { ...split, splitMode: 'equal' });
+    }
     if (getMember(payerMemberId).role === 'guest') {
       form.setFieldValue('payerMemberId', ownMember.id);
     }
@@ -77,8 +79,7 @@ function createDefaultValues(currentSpace, bill) {
     dueDay: bill?.dueDay ?? 1,
     endPeriod: bill?.endPeriod ?? null,
     payerMemberId: split?.payerMemberId ?? ownMember.id,
-    splitMode: split?.splitMode ?? 'equal',
-    participants: createSplitRows({ members, currency: space.currency, split }),
+    split: createSplitDraft(split, { members, currency: space.currency, isRecurring: true }),
   };
 }
 
@@ -98,14 +99,14 @@ export function BillForm({ title, bill, schema, banner, onSubmit }) {
   const { space } = currentSpace;
   const { currency } = space;
 
-  function buildRequest({ amountType, participants: rows, ...values }, { parseAmount }) {
+  function buildRequest({ amountType, ...values }, { parseAmount }) {
     // A null amount means a variable bill, so an empty fixed amount is left out and fails the schema.
     const parseFixedAmount = () => parseAmount('amountMinor', currency) ?? undefined;
     return {
       ...values,
       version: bill?.version,
       amountMinor: amountType === 'variable' ? null : parseFixedAmount(),
-      participants: parseSplitRows({ rows, splitMode: values.splitMode, currency }),
+      ...evaluateSplit(values, { members: currentSpace.members, currency }).input,
     };
   }
 
@@ -114,10 +115,7 @@ export function BillForm({ title, bill, schema, banner, onSubmit }) {
   const isVariable = useStore(form.store, ({ values }) => values.amountType === 'variable');
 
   return (
-    <FormScreen
-      title={title}
-      footer={<SplitSubmitButton form={form} currency={currency} label={t('bills.save')} />}
-    >
+    <FormScreen title={title} footer={<SplitSubmitButton form={form} label={t('bills.save')} />}>
       {banner}
       <BillAmountFields form={form} isVariable={isVariable} />
       <FormTextField
@@ -138,7 +136,10 @@ export function BillForm({ title, bill, schema, banner, onSubmit }) {
         isLabelHidden
         options={listPayerOptions(t, currentSpace, isVariable)}
       />
-      <SplitEditor form={form} splitModes={isVariable ? VARIABLE_SPLIT_MODES : undefined} />
+      <SplitEditor
+        form={form}
+        splitModes={listBillSplitModes({ amountMinor: isVariable ? null : 0 })}
+      />
       <DiscardGuard form={form} />
     </FormScreen>
   );

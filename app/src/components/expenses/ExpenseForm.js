@@ -1,3 +1,4 @@
+import { createExpenseSchema } from '@hanjip/domain/schemas/expenseSchemas';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +12,9 @@ import { toAmountInput } from '../../utils/amountInput';
 import { getDeviceDate } from '../../utils/deviceDate';
 import { createMemberOption } from '../members/createMemberOption';
 import { SplitEditor } from '../splits/SplitEditor';
-import { createSplitRows, parseSplitRows } from '../splits/splitRows';
+import { createSplitDraft } from '../splits/splitDraft';
+import { evaluateSplit } from '../splits/evaluateSplit';
+import { useSplitContext } from '../splits/useSplitPreview';
 import { SplitSubmitButton } from '../splits/SplitSubmitButton';
 import { FormScreen } from '../ui';
 import { FormAmountField, FormTextField, useRequestForm } from '../ui/form';
@@ -40,15 +43,13 @@ function PayerField({ form, ...pickerProps }) {
 }
 
 function createDefaultValues({ space, members, ownMember }, expense) {
-  const split = expense && { splitMode: expense.splitMode, participants: expense.shares };
   return {
     amountMinor: toAmountInput(expense?.amountMinor, space.currency),
     title: expense?.title ?? '',
     category: expense?.category ?? 'other',
     expenseDate: expense?.expenseDate ?? getDeviceDate(),
     payerMemberId: expense?.payerMemberId ?? ownMember.id,
-    splitMode: expense?.splitMode ?? 'equal',
-    participants: createSplitRows({ members, currency: space.currency, split }),
+    split: expense ? createSplitDraft(expense, { members, currency: space.currency }) : null,
   };
 }
 
@@ -56,33 +57,27 @@ function createDefaultValues({ space, members, ownMember }, expense) {
  * The form for a new expense, or for `expense` when given. `identity` is the part of the request
  * that the user does not edit, such as `id`, and `banner` goes above the fields.
  */
-export function ExpenseForm({ title, expense, schema, identity, banner, onSubmit }) {
+export function ExpenseForm({ title, input: expense, identity, banner, onSubmit }) {
   const { t } = useTranslation();
   const currentSpace = useCurrentSpace();
+  const splitContext = useSplitContext();
   const titleInputRef = useRef(null);
   const { currency } = currentSpace.space;
   const form = useRequestForm({
     defaultValues: createDefaultValues(currentSpace, expense),
-    schema,
+    schema: createExpenseSchema,
     currency,
     buildRequest: (values, { parseAmount }) => ({
       ...values,
       ...identity,
       amountMinor: parseAmount('amountMinor', currency),
-      participants: parseSplitRows({
-        rows: values.participants,
-        splitMode: values.splitMode,
-        currency,
-      }),
+      ...evaluateSplit(values, splitContext).input,
     }),
     onSubmit,
   });
 
   return (
-    <FormScreen
-      title={title}
-      footer={<SplitSubmitButton form={form} currency={currency} label={t('expenses.save')} />}
-    >
+    <FormScreen title={title} footer={<SplitSubmitButton form={form} label={t('expenses.save')} />}>
       {banner}
       <View style={styles.fields}>
         <FormAmountField

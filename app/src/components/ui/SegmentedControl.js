@@ -2,30 +2,42 @@ import { View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function SegmentedControl({ options, value, onChange, label, variant = 'muted', style }) {
+/** Segments are equally wide unless `isSizedByLabels`. An option can have a `trailingIcon`. */
+export function SegmentedControl({
+  options,
+  value,
+  onChange,
+  label,
+  variant = 'muted',
+  isSizedByLabels = false,
+  style,
+}) {
   const styles = useStyles();
   return (
     <View role="tablist" aria-label={label} style={[styles.track, styles[variant], style]}>
       {options.map((option) => {
         const isSelected = option.value === value;
+        const color = isSelected ? 'onPrimary' : 'textSecondary';
         return (
           <Touchable
             key={String(option.value)}
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              isSizedByLabels ? styles.labelWidth : styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
-            <Text
-              variant="labelStrong"
-              color={isSelected ? 'onPrimary' : 'textSecondary'}
-              align="center"
-            >
+            <Text variant="labelStrong" color={color} style={styles.label} align="center">
               {option.label}
             </Text>
+            {option.trailingIcon && <Icon name={option.trailingIcon} size={16} color={color} />}
           </Touchable>
         );
       })}
@@ -38,11 +50,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
   muted: { backgroundColor: colors.surfaceMuted },
   surface: { backgroundColor: colors.surface },
   segment: {
-    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.md - 3,
   },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, flexShrink: 1 },
+  label: { flexShrink: 1 },
   selected: { backgroundColor: colors.primary },
 }));

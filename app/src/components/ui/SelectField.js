@@ -14,6 +14,7 @@ export function SelectField({
   placeholder,
   icon,
   leading,
+  trailing,
   onPress,
   hint,
   error,
@@ -39,6 +40,7 @@ export function SelectField({
         <Text color={value ? 'text' : 'textSecondary'} numberOfLines={2} style={styles.value}>
           {displayText}
         </Text>
+        {trailing}
         {hasChevron && <Icon name="chevron-down" size={20} color="textSecondary" />}
       </Touchable>
     </Field>

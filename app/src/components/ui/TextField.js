@@ -26,6 +26,7 @@ export function TextField({
   isNumeric = false,
   isLeftToRight = isNumeric,
   size = 'large',
+  align = size === 'small' ? 'end' : 'start',
   style,
   ...inputProps
 }) {
@@ -76,7 +77,7 @@ export function TextField({
             styles.input,
             { fontFamily: isNumeric ? NUMERIC_FONT_FAMILIES.semibold : fontFamily, fontSize },
             getTextAlignmentStyle(
-              isSmall ? 'end' : 'start',
+              align,
               boxDirection,
               isLeftToRight ? 'ltr' : getWritingDirection(value, layoutDirection),
             ),

@@ -8,6 +8,7 @@ export { Card, Divider, RowGroup } from './Card';
 export { CardHeading } from './CardHeading';
 export { Checkbox } from './Checkbox';
 export { ActionChips } from './Chip';
+export { Chip } from './Chip';
 export { ChipGroup } from './ChipGroup';
 export { CodeInput } from './CodeInput';
 export { DetailRow } from './DetailRow';

@@ -34,6 +34,9 @@ function createParser(values, errors) {
       if (errorCode) errors[name] = translateErrorCode(errorCode, { currency });
       return amountMinor;
     },
+    reportError(name, errorCode, errorValues) {
+      errors[name] = translateErrorCode(errorCode, errorValues);
+    },
     parseInteger(name) {
       const text = normalizeDigits(values[name]).trim();
       if (text === '') return null;
