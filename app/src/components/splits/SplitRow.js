@@ -9,31 +9,38 @@ import { getAmountInputMode, regroupAmountInput } from '../../utils/amountInput'
 import { MemberAvatar } from '../members/MemberAvatar';
 import { Badge, BaseInput, Checkbox, FieldError, Icon, Text, TextField, Touchable } from '../ui';
 
+const NUMBER_FIELD_PROPS = {
+  size: 'small',
+  isLabelHidden: true,
+  isNumeric: true,
+  selectTextOnFocus: true,
+};
+
+function StepButton({ icon, label, isDisabled, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.step, isDisabled && styles.disabledStep]}
+    >
+      <Icon name={icon} size={20} color="primaryDark" />
+    </Touchable>
+  );
+}
+
 function WeightStepper({ label, text, placeholder, weight, maxWeight, onChangeText }) {
   const { t } = useTranslation();
   const styles = useStyles();
-
-  function renderStep({ icon, stepLabel, nextWeight }) {
-    const isDisabled = nextWeight < 0 || nextWeight > maxWeight;
-    return (
-      <Touchable
-        aria-label={stepLabel}
-        disabled={isDisabled}
-        onPress={() => onChangeText(String(nextWeight))}
-        style={[styles.step, isDisabled && styles.disabledStep]}
-      >
-        <Icon name={icon} size={20} color="primaryDark" />
-      </Touchable>
-    );
-  }
-
   return (
     <View style={styles.stepper}>
-      {renderStep({
-        icon: 'minus',
-        stepLabel: t('split.decrease', { label }),
-        nextWeight: weight - 1,
-      })}
+      <StepButton
+        icon="minus"
+        label={t('split.decrease', { label })}
+        isDisabled={weight === 0}
+        onPress={() => onChangeText(String(weight - 1))}
+      />
       <BaseInput
         aria-label={label}
         value={text ?? placeholder}
@@ -44,11 +51,12 @@ function WeightStepper({ label, text, placeholder, weight, maxWeight, onChangeTe
         onChangeText={onChangeText}
         style={styles.weightInput}
       />
-      {renderStep({
-        icon: 'plus',
-        stepLabel: t('split.increase', { label }),
-        nextWeight: weight + 1,
-      })}
+      <StepButton
+        icon="plus"
+        label={t('split.increase', { label })}
+        isDisabled={weight >= maxWeight}
+        onPress={() => onChangeText(String(weight + 1))}
+      />
     </View>
   );
 }
@@ -83,13 +91,6 @@ export function AmountInput({ label, text = '', placeholder, currency, onChangeT
     />
   );
 }
-
-const NUMBER_FIELD_PROPS = {
-  size: 'small',
-  isLabelHidden: true,
-  isNumeric: true,
-  selectTextOnFocus: true,
-};
 
 const INPUTS_BY_FIELD = {
   basisPoints: PercentInput,

@@ -6,6 +6,10 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+function getLabelColor(isSelected) {
+  return isSelected ? 'onPrimary' : 'textSecondary';
+}
+
 /** Segments are equally wide unless `isSizedByLabels`. An option can have a `trailingIcon`. */
 export function SegmentedControl({
   options,
@@ -21,7 +25,7 @@ export function SegmentedControl({
     <View role="tablist" aria-label={label} style={[styles.track, styles[variant], style]}>
       {options.map((option) => {
         const isSelected = option.value === value;
-        const color = isSelected ? 'onPrimary' : 'textSecondary';
+        const color = getLabelColor(isSelected);
         return (
           <Touchable
             key={String(option.value)}
