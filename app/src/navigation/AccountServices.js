@@ -1,14 +1,40 @@
-import { useEffect } from 'react';
+import { getLocalDate } from '@hanjip/domain/dates';
+import { useEffect, useRef } from 'react';
 
 import { useLanguageSync } from '../components/account/useLanguageSync';
 import { useProfileSync } from '../components/account/useProfileSync';
 import { PushRegistration } from '../components/notifications/PushRegistration';
+import { useCurrentTime } from '../hooks/useCurrentTime';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { useRealtime } from '../hooks/useRealtime';
+import { useSpacesQuery } from '../queries/spaces';
+import { refetchQueries } from '../services/invalidation';
 import { startOutboxSync } from '../services/outboxSync';
+
+// The phone's clock can be ahead of the server's, which would then still answer for yesterday.
+const CLOCK_SKEW_ALLOWANCE_MS = 5000;
+
+/** Refetches when a new day starts in a space, because the server decides what is due or overdue. */
+function useMidnightRefetch() {
+  const spaces = useSpacesQuery().data;
+  const time = useDebouncedValue(useCurrentTime().getTime(), CLOCK_SKEW_ALLOWANCE_MS);
+  const previousTimeRef = useRef(time);
+
+  useEffect(() => {
+    const previousTime = previousTimeRef.current;
+    previousTimeRef.current = time;
+    const hasNewDay = spaces?.some(
+      ({ timeZone }) =>
+        getLocalDate(new Date(time), timeZone) !== getLocalDate(new Date(previousTime), timeZone),
+    );
+    if (hasNewDay) refetchQueries();
+  }, [spaces, time]);
+}
 
 /** Runs the background work of a signed-in account. */
 export function AccountServices() {
   useRealtime();
+  useMidnightRefetch();
   useProfileSync();
   useLanguageSync();
   useEffect(() => startOutboxSync(), []);

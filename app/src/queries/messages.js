@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { apiClient } from '../services/apiClient';
 import { refetchQueries } from '../services/invalidation';
-import { getSpaceQueryKey } from '../services/queryKeys';
+import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
 import { addOutgoingMessage, patchOutgoingMessage } from '../stores/outgoingMessageStore';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
@@ -50,11 +50,19 @@ export function useUnreadMessageCount(spaceId) {
   return data?.unreadCount ?? 0;
 }
 
+/** Reading the conversation also clears its count on Home and its row in the inbox. */
 export function useMarkMessagesReadMutation(spaceId) {
+  const outdatedKeys = [
+    getUnreadCountKey(spaceId),
+    getAccountQueryKey('home'),
+    getAccountQueryKey('notifications'),
+  ];
   return useMutation({
     mutationFn: (sequenceNumber) =>
       apiClient.put(`${getMessagesPath(spaceId)}/read-position`, { sequenceNumber }),
-    onSuccess: () => refetchQueries({ queryKey: getUnreadCountKey(spaceId) }),
+    onSuccess() {
+      for (const queryKey of outdatedKeys) refetchQueries({ queryKey });
+    },
     meta: { handledErrorCodes: ['connection_failed'] },
   });
 }

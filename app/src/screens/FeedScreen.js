@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MemberByline } from '../components/members/MemberByline';
 import {
+  ActionChips,
   Badge,
   Card,
   EmptyState,
@@ -119,6 +120,17 @@ export function FeedScreen({ navigation, route }) {
             items={items}
             query={announcementsQuery}
             isJoined={false}
+            header={
+              <ActionChips
+                actions={[
+                  {
+                    label: t('space.menu.Maintenance'),
+                    icon: 'wrench-outline',
+                    onPress: () => navigation.navigate('Maintenance', { spaceId }),
+                  },
+                ]}
+              />
+            }
             renderItem={(announcement) => (
               <AnnouncementCard
                 announcement={announcement}

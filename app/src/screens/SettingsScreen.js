@@ -64,6 +64,14 @@ function NotificationSettings({ pushEnabled, onChange }) {
           value={pushEnabled.announcements}
           onChange={(announcements) => onChange({ announcements })}
         />
+        <SwitchRow
+          label={t('space.tabs.Chat')}
+          description={t('settings.chatCaption')}
+          icon="chat-outline"
+          tone="info"
+          value={pushEnabled.chat ?? true}
+          onChange={(chat) => onChange({ chat })}
+        />
       </RowGroup>
       <Text variant="caption" color="textSecondary">
         {t('settings.notificationsHint')}

@@ -21,7 +21,7 @@ const RESOURCES_BY_EVENT_TYPE = {
   'deposit.changed': ['deposits', ...STATEMENTS],
   'announcement.created': ['announcements'],
   'announcement.changed': ['announcements', 'notifications'],
-  'chat.message': ['messages'],
+  'chat.message': ['messages', 'home', 'notifications'],
   'maintenance.changed': ['maintenance', 'dashboard'],
   'notification.created': ['notifications'],
 };

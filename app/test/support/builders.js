@@ -6,7 +6,7 @@ export function buildProfile(overrides) {
     email: 'sita@hanjip.test',
     displayName: 'Sita',
     language: 'en',
-    pushEnabled: { payments: true, bills: true, announcements: true },
+    pushEnabled: { payments: true, bills: true, announcements: true, chat: true },
     ...overrides,
   };
 }
@@ -57,5 +57,12 @@ export function createSpaceRoutes({ space, members }) {
     'GET /spaces': buildList([space]),
     'GET /spaces/:spaceId': space,
     'GET /spaces/:spaceId/members': buildList(spaceMembers),
+    'POST /spaces/:spaceId/settlement-plan': {
+      id: randomUUID(),
+      isMinimal: true,
+      transfers: [],
+      settledTransfers: [],
+    },
+    'GET /spaces/:spaceId/reminders': buildList([]),
   };
 }

@@ -6,7 +6,7 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { Text, Touchable } from '../ui';
 
 /** Each language's name in that language, so that its speakers find it under any current language. */
-const NATIVE_LANGUAGE_NAMES = {
+export const NATIVE_LANGUAGE_NAMES = {
   en: 'English',
   ko: '한국어',
   hi: 'हिन्दी',

@@ -17,12 +17,15 @@ const getBillAmountRoute = createScreenRouteGetter('BillAmount', 'billId', 'peri
 const getMaintenanceRoute = createScreenRouteGetter('MaintenanceDetail', 'requestId');
 const getMembersRoute = createScreenRouteGetter('Members');
 const getBalancesRoute = createTabRouteGetter('Balances');
+const getChatRoute = createTabRouteGetter('Chat');
 const getFeedRoute = createTabRouteGetter('Feed');
 
 const NOTIFICATION_TYPES = {
   expense_added: { icon: 'receipt-text-outline', tone: 'teal', getRoute: getExpenseRoute },
   settlement_recorded: { icon: 'cash-check', tone: 'success', getRoute: getBalancesRoute },
   settlement_undone: { icon: 'undo', tone: 'neutral', getRoute: getBalancesRoute },
+  balance_reminder: { icon: 'bell-ring-outline', tone: 'warning', getRoute: getBalancesRoute },
+  rent_reminder: { icon: 'bell-ring-outline', tone: 'warning', getRoute: getChargeRoute },
   receipt_submitted: { icon: 'file-check-outline', tone: 'info', getRoute: getChargeRoute },
   receipt_verified: { icon: 'check-decagram-outline', tone: 'success', getRoute: getChargeRoute },
   receipt_rejected: { icon: 'close-circle-outline', tone: 'danger', getRoute: getChargeRoute },
@@ -36,6 +39,7 @@ const NOTIFICATION_TYPES = {
   bill_amount_overdue: { icon: 'calendar-alert', tone: 'danger', getRoute: getBillAmountRoute },
   bill_paused: { icon: 'pause-circle-outline', tone: 'warning', getRoute: getBillRoute },
   announcement_posted: { icon: 'bullhorn-outline', tone: 'purple', getRoute: getFeedRoute },
+  chat_message: { icon: 'chat-outline', tone: 'info', getRoute: getChatRoute },
   maintenance_created: { icon: 'wrench-outline', tone: 'orange', getRoute: getMaintenanceRoute },
   maintenance_updated: { icon: 'wrench-outline', tone: 'orange', getRoute: getMaintenanceRoute },
   member_joined: { icon: 'account-plus-outline', tone: 'pink', getRoute: getMembersRoute },
