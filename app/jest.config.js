@@ -5,10 +5,17 @@ const TRANSFORMED_PACKAGES = ['@flyerhq', '@formatjs', '@shopify/flash-list'];
 
 const [packagePattern, ...otherIgnorePatterns] = transformIgnorePatterns;
 
-function createProject(platform) {
+/** The tests of code that can differ by platform: primitives, sheets, forms, adapters and start-up. */
+const PLATFORM_DEPENDENT_TESTS = [
+  '{chat,device,forms,notifications,photos,ui,upgrade}/*.test.js',
+  'account/signIn.test.js',
+  '*/*Adapter.test.js',
+];
+
+function createProject(platform, testPatterns) {
   return {
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/**/*.test.js'],
+    testMatch: testPatterns.map((pattern) => `<rootDir>/test/${pattern}`),
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/support/mockNativeModules.js',
@@ -28,7 +35,10 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    createProject('ios', ['**/*.test.js']),
+    createProject('android', PLATFORM_DEPENDENT_TESTS),
+  ],
   // The first test of a file also pays for transforming and loading React Native.
   testTimeout: 60_000,
   // The default leaves one core idle, which doubles the run time on a two-core machine.

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 
 import { getTimeZoneLabel } from '../../src/components/spaces/timeZones';
@@ -164,7 +164,8 @@ describe('the settings of a space', () => {
     await pressButton(/Transfer management/);
     await pressControl('radio', /Sita/);
 
-    await pressButton('Transfer management');
+    const sheet = await screen.findByLabelText('Make Sita the manager?');
+    await userEvent.press(within(sheet).getByRole('button', { name: 'Transfer management' }));
 
     await screen.findByText('Sita is now the manager');
     expect(listRequestBodies(api, TRANSFER_ROUTE)).toEqual([{ memberId: sita.id }]);
