@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { apiClient, fetchItems } from '../services/apiClient';
 import { invalidateForEvent } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
+import { completeCachedBill } from '../utils/bills';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 import { useVersionedEdit } from './useVersionedEdit';
 
@@ -14,10 +15,11 @@ function useBillMutation(spaceId, options) {
   return useApiMutation({ spaceId, eventType: 'bill.changed', ...options });
 }
 
-export function useBillsQuery(spaceId, options) {
+export function useBillsQuery(spaceId, { select = (bills) => bills, ...options } = {}) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'bills'),
     queryFn: () => fetchItems(getBillsPath(spaceId)),
+    select: (bills) => select(bills.map(completeCachedBill)),
     ...options,
   });
 }
@@ -36,21 +38,21 @@ function findBill(bills, billId) {
   return bills.find(({ id }) => id === billId) ?? null;
 }
 
-/** `data` is null for a bill that was stopped. */
+/** `data` is null for a bill that was stopped and has no waiting period. */
 export function useBillQuery(spaceId, billId) {
   return useBillLookup(spaceId, (bills) => findBill(bills, billId));
 }
 
-/** `data` is `{ bill, dueDate }`, or null if the bill does not await an amount for `period`. */
-export function useAmountRequestQuery(spaceId, billId, period) {
+/** `data` is the bill's entry in `waitingPeriods`, with `bill`, or null if `period` is not waiting. */
+export function useWaitingPeriodQuery(spaceId, billId, period) {
   return useBillLookup(spaceId, (bills) => {
     const bill = findBill(bills, billId);
-    const amountRequest = bill?.amountRequests.find((request) => request.period === period);
-    return amountRequest ? { bill, dueDate: amountRequest.dueDate } : null;
+    const waitingPeriod = bill?.waitingPeriods.find((entry) => entry.period === period);
+    return waitingPeriod ? { ...waitingPeriod, bill } : null;
   });
 }
 
-/** A bill that is due today becomes an expense when it is saved. */
+/** A bill that is due today becomes an expense when it is saved or stopped. */
 function invalidateExpenses(spaceId) {
   invalidateForEvent({ type: 'expense.changed', spaceId });
 }
@@ -75,10 +77,22 @@ export function useUpdateBillMutation(spaceId, billId) {
   });
 }
 
+/**
+ * Takes `skippedPeriods`, and fails with `bill_periods_waiting` if any other period is waiting.
+ * Without it, the waiting periods are kept.
+ */
 export function useStopBillMutation(spaceId, billId, { onSuccess }) {
   return useBillMutation(spaceId, {
-    mutationFn: () => apiClient.delete(`${getBillsPath(spaceId)}/${billId}`),
-    onSuccess,
+    mutationFn: ({ skippedPeriods }) =>
+      apiClient.delete(`${getBillsPath(spaceId)}/${billId}`, {
+        params: { skippedPeriods: skippedPeriods?.join(',') },
+      }),
+    onSuccess() {
+      invalidateExpenses(spaceId);
+      onSuccess();
+    },
+    onError: () => invalidateForEvent({ type: 'bill.changed', spaceId }),
+    handledErrorCodes: ['bill_periods_waiting'],
   });
 }
 

@@ -1,12 +1,14 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useOutboxEntry } from '../hooks/useOutboxEntries';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
+import { useOutboxEntries, useOutboxEntry } from '../hooks/useOutboxEntries';
 import { apiClient } from '../services/apiClient';
 import { showSuccess } from '../services/feedback';
 import { getExpenseQueryKey, getSpaceQueryKey } from '../services/queryKeys';
+import { matchesExpenseFilter } from '../utils/expenseFilters';
 import { isUnsynced } from '../utils/outboxEntries';
-import { toPendingResource } from '../utils/pendingLedger';
+import { addTermsToTotals, listPendingTerms, mergePendingExpenses, toPendingResource } from '../utils/pendingLedger';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -16,21 +18,36 @@ function getExpensePath(spaceId, expenseId) {
   return `/spaces/${spaceId}/expenses/${expenseId}`;
 }
 
-export function useExpensesQuery(spaceId, period) {
-  return usePagedQuery({
-    queryKey: getSpaceQueryKey(spaceId, 'expenses', 'list', { period }),
-    path: `/spaces/${spaceId}/expenses`,
-    params: { period },
-  });
-}
-
-export function useExpenseSearchQuery(spaceId, filter) {
-  return usePagedQuery({
-    queryKey: getSpaceQueryKey(spaceId, 'expenses', 'list', filter),
-    path: `/spaces/${spaceId}/expenses`,
+/**
+ * Returns the current space's `expenses` that match `filter` and their `totals`, both with the
+ * outbox applied. `totals` is undefined until `query` has data.
+ */
+export function useExpenseList(filter) {
+  const currentSpace = useCurrentSpace();
+  const { space, ownMember } = currentSpace;
+  const entries = useOutboxEntries(space.id);
+  const query = usePagedQuery({
+    queryKey: getSpaceQueryKey(space.id, 'expenses', 'list', filter),
+    path: `/spaces/${space.id}/expenses`,
     params: filter,
     // Each typed prefix is its own query, so results are dropped from memory and storage soon.
     ...(filter.search && { gcTime: SEARCH_CACHE_TIME_MS }),
+  });
+  const isMatch = (expense) => matchesExpenseFilter(expense, filter, currentSpace);
+  const terms = listPendingTerms(entries, { currency: space.currency, readAt: query.dataUpdatedAt });
+  return {
+    query,
+    isMatch,
+    expenses: mergePendingExpenses(query.data?.items ?? [], entries, isMatch),
+    totals: query.data && addTermsToTotals(query.data, terms, { isMatch, ownMemberId: ownMember.id }),
+  };
+}
+
+/** `params` is `{ period?, isOwn }`. Without `period`, a friend group gets its whole trip. */
+export function useInsightsQuery(spaceId, params) {
+  return useQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'expenses', 'insights', params),
+    queryFn: () => apiClient.get(`/spaces/${spaceId}/insights`, { params }),
   });
 }
 

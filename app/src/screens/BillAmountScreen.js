@@ -10,9 +10,9 @@ import { useFormatters } from '../hooks/useFormatters';
 import { AlreadySavedSheet } from '../modals/AlreadySavedSheet';
 import { ConfirmSheet } from '../modals/ConfirmSheet';
 import {
-  useAmountRequestQuery,
   useRecordBillExpenseMutation,
   useSkipBillPeriodMutation,
+  useWaitingPeriodQuery,
 } from '../queries/bills';
 import { showSuccess } from '../services/feedback';
 import { removeDepartedMembers } from '../utils/bills';
@@ -62,7 +62,7 @@ export function BillAmountScreen({ route }) {
   const closeScreen = useCloseScreen();
   const { formatMoney, formatPeriod } = useFormatters();
   const currentSpace = useCurrentSpace();
-  const query = useAmountRequestQuery(spaceId, billId, period);
+  const query = useWaitingPeriodQuery(spaceId, billId, period);
   const recordMutation = useRecordBillExpenseMutation(spaceId, billId, period);
   const title = t('bills.enterAmount');
 

@@ -1,50 +1,14 @@
 import { canChangeBill } from '@hanjip/domain/bills';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BillAlerts } from '../components/bills/BillAlerts';
 import { BillDetails } from '../components/bills/BillDetails';
+import { StopBillButton } from '../components/bills/StopBillButton';
 import { StoppedBillState } from '../components/bills/StoppedBillState';
-import { Button, IconButton, QueryState, Screen, Text } from '../components/ui';
-import { useCloseScreen } from '../components/ui/form';
+import { IconButton, QueryState, Screen, Text } from '../components/ui';
 import { DetailSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
-import { ConfirmSheet } from '../modals/ConfirmSheet';
-import { useBillQuery, useStopBillMutation } from '../queries/bills';
-import { showSuccess } from '../services/feedback';
-
-function StopBillButton({ bill }) {
-  const { t } = useTranslation();
-  const closeScreen = useCloseScreen();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const stopMutation = useStopBillMutation(bill.spaceId, bill.id, {
-    onSuccess() {
-      showSuccess(t('bills.stopped'));
-      closeScreen();
-    },
-  });
-
-  return (
-    <>
-      <Button
-        variant="dangerSoft"
-        icon="stop-circle-outline"
-        label={t('bills.stop')}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        icon="stop-circle-outline"
-        title={t('bills.stopTitle', { title: bill.title })}
-        message={t('bills.stopMessage')}
-        confirmLabel={t('bills.confirmStop')}
-        isBusy={stopMutation.isPending}
-        onConfirm={() => stopMutation.mutate()}
-      />
-    </>
-  );
-}
+import { useBillQuery } from '../queries/bills';
 
 export function BillDetailScreen({ navigation, route }) {
   const { spaceId, billId } = route.params;
@@ -52,7 +16,8 @@ export function BillDetailScreen({ navigation, route }) {
   const { ownMember, space } = useCurrentSpace();
   const query = useBillQuery(spaceId, billId);
   const bill = query.data;
-  const canChange = Boolean(bill) && canChangeBill(ownMember, bill);
+  const isActive = Boolean(bill) && !bill.stoppedAt;
+  const canChange = isActive && canChangeBill(ownMember, bill);
 
   function renderBill() {
     if (!bill) return <StoppedBillState />;
@@ -60,9 +25,8 @@ export function BillDetailScreen({ navigation, route }) {
       <>
         <BillAlerts bill={bill} />
         <BillDetails bill={bill} />
-        {canChange ? (
-          <StopBillButton bill={bill} />
-        ) : (
+        {canChange && <StopBillButton bill={bill} />}
+        {isActive && !canChange && (
           <Text variant="caption" color="textSecondary" align="center">
             {t('bills.whoCanChange')}
           </Text>

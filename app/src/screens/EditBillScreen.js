@@ -55,7 +55,7 @@ export function EditBillScreen({ route }) {
   return (
     <FormLoader title={t('bills.edit')} query={query}>
       {(bill) =>
-        bill ? (
+        bill && !bill.stoppedAt ? (
           <EditBillForm initialBill={bill} />
         ) : (
           <FormScreen title={t('bills.edit')}>

@@ -1,9 +1,9 @@
 import { canChangeExpense } from '@hanjip/domain/ledgerPermissions';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExpenseActions } from '../components/expenses/ExpenseActions';
+import { ExpenseDifferences } from '../components/expenses/ExpenseDifferences';
 import { ExpenseSummary } from '../components/expenses/ExpenseSummary';
 import { EntryOverview } from '../components/outbox/EntryOverview';
 import { OutboxActions } from '../components/outbox/OutboxActions';
@@ -15,7 +15,6 @@ import {
   IconButton,
   QueryState,
   Screen,
-  SegmentedControl,
   Text,
 } from '../components/ui';
 import { DetailSkeleton } from '../components/ui/skeletons';
@@ -23,47 +22,23 @@ import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useExpenseQuery, useRestoreExpenseMutation } from '../queries/expenses';
 import { isConflict } from '../utils/outboxEntries';
 
-/** Switches between the user's rejected version of an expense and the server's. */
-function ExpenseVersions({ own, stored }) {
-  const { t } = useTranslation();
-  const [selectedVersion, setSelectedVersion] = useState('own');
-  return (
-    <>
-      <SegmentedControl
-        variant="surface"
-        label={t('expenses.detailTitle')}
-        options={[
-          { value: 'own', label: t('outbox.ownVersion') },
-          { value: 'stored', label: t('outbox.storedVersion') },
-        ]}
-        value={selectedVersion}
-        onChange={setSelectedVersion}
-      />
-      <ExpenseSummary expense={selectedVersion === 'own' ? own : stored} />
-    </>
-  );
-}
-
 function PendingExpense({ expense }) {
   const { stored, status, operation } = expense.outboxEntry;
   const hasTwoVersions = status === 'rejected' && stored && operation.type === 'save';
 
-  function renderExpense() {
-    if (hasTwoVersions) return <ExpenseVersions own={expense} stored={stored} />;
-    return <ExpenseSummary expense={expense} />;
-  }
-
   return (
     <>
       <OutboxBanner entry={expense.outboxEntry} />
-      {renderExpense()}
+      {hasTwoVersions && <ExpenseDifferences own={expense} stored={stored} />}
+      <ExpenseSummary expense={expense} />
     </>
   );
 }
 
 function StoredExpense({ expense }) {
   const { t } = useTranslation();
-  const { ownMember } = useCurrentSpace();
+  const navigation = useNavigation();
+  const { space, ownMember } = useCurrentSpace();
   return (
     <>
       {expense.deletedAt && (
@@ -75,6 +50,14 @@ function StoredExpense({ expense }) {
         />
       )}
       <ExpenseSummary expense={expense} />
+      {!expense.deletedAt && (
+        <Button
+          variant="secondary"
+          icon="content-copy"
+          label={t('expenses.detail.duplicate')}
+          onPress={() => navigation.navigate('AddExpense', { spaceId: space.id, duplicatedExpenseId: expense.id })}
+        />
+      )}
       {!canChangeExpense(ownMember, expense) && (
         <Text variant="caption" color="textSecondary" align="center">
           {t('expenses.whoCanChange')}
@@ -87,7 +70,7 @@ function StoredExpense({ expense }) {
 function ExpenseDetail({ spaceId, expenseId, query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const currentSpace = useCurrentSpace();
+  const { ownMember } = useCurrentSpace();
   const restoreMutation = useRestoreExpenseMutation(spaceId);
   const expense = query.data;
   const openForm = () => navigation.navigate('EditExpense', { spaceId, expenseId });
@@ -96,7 +79,7 @@ function ExpenseDetail({ spaceId, expenseId, query }) {
   const entry = expense?.outboxEntry;
   if (entry) {
     // In a conflict, the footer holds the choice between the versions instead of Edit.
-    const hasEditInHeader = currentSpace && isConflict(entry) && entry.operation.type === 'save';
+    const hasEditInHeader = isConflict(entry) && entry.operation.type === 'save';
     return (
       <Screen
         title={t('expenses.detailTitle')}
@@ -113,7 +96,7 @@ function ExpenseDetail({ spaceId, expenseId, query }) {
     );
   }
 
-  const canChange = Boolean(query.data) && canChangeExpense(currentSpace.ownMember, expense);
+  const canChange = Boolean(query.data) && canChangeExpense(ownMember, expense);
   return (
     <Screen
       title={t('expenses.detailTitle')}
@@ -124,7 +107,6 @@ function ExpenseDetail({ spaceId, expenseId, query }) {
         !expense.deletedAt && (
           <ExpenseActions
             expense={expense}
-            space={currentSpace.space}
             onEdit={openForm}
             onRestore={restoreExpense}
           />

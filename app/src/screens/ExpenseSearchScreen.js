@@ -4,78 +4,69 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getCategoryOptions } from '../components/expenses/expenseCategories';
-import { ExpenseRow } from '../components/expenses/ExpenseRow';
-import {
-  Amount,
-  ChipGroup,
-  DetailRow,
-  EmptyState,
-  List,
-  QueryState,
-  RowGroup,
-  Screen,
-  TextField,
-} from '../components/ui';
-import { ListSkeleton } from '../components/ui/skeletons';
+import { ExpenseList } from '../components/expenses/ExpenseList';
+import { useExpenseTexts } from '../components/expenses/useExpenseTexts';
+import { ActionChips, Amount, ChipGroup, DetailRow, EmptyState, RowGroup, Screen, TextField } from '../components/ui';
 import { spacing } from '../config/theme';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
-import { useDateLabel } from '../hooks/useDateLabel';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
-import { useOutboxEntries } from '../hooks/useOutboxEntries';
-import { useExpenseSearchQuery } from '../queries/expenses';
-import { toPendingResource } from '../utils/pendingLedger';
+import { useExpenseList } from '../queries/expenses';
 
 const SEARCH_DELAY_MS = 250;
-const ALL_CATEGORIES = 'all';
 
-function SearchResults({ results, query }) {
+/** A chip for each part of `filter`. A press removes that part. */
+function ActiveFilters({ filter, onChange }) {
+  const { t } = useTranslation();
+  const { getMemberLabel } = useCurrentSpace();
+  const { formatDateRange } = useExpenseTexts();
+  const { fromDate, toDate, category, memberId } = filter;
+
+  function createChip(label, changes) {
+    return {
+      label,
+      'aria-label': t('expenses.removeFilter', { filter: label }),
+      trailingIcon: 'close',
+      isSelected: true,
+      onPress: () => onChange(changes),
+    };
+  }
+
+  const chips = [
+    fromDate && createChip(formatDateRange(fromDate, toDate), { fromDate: undefined, toDate: undefined }),
+    category && createChip(t(`categories.${category}`), { category: undefined }),
+    memberId && createChip(getMemberLabel(memberId), { memberId: undefined }),
+  ];
+  return chips.some(Boolean) && <ActionChips actions={chips} />;
+}
+
+function ResultTotals({ totals, hasOwnShare }) {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
-  const getDateLabel = useDateLabel();
-  const entries = useOutboxEntries(space.id);
-  const expenses = results.items.map((expense) => {
-    const entry = entries.find(({ id }) => id === expense.id);
-    return entry ? toPendingResource(entry) : expense;
-  });
   return (
-    <List
-      query={query}
-      items={expenses}
-      renderItem={(expense) => <ExpenseRow expense={expense} />}
-      getSectionTitle={(expense) => getDateLabel(expense.expenseDate)}
-      header={
-        results.expenseCount > 0 && (
-          <RowGroup>
-            <DetailRow
-              label={t('expenses.resultCount', { count: results.expenseCount })}
-              value={<Amount amountMinor={results.totalMinor} currency={space.currency} />}
-            />
-          </RowGroup>
-        )
-      }
-      empty={
-        <EmptyState
-          illustration="search"
-          title={t('expenses.noResultsTitle')}
-          message={t('expenses.noResultsMessage')}
-          isCompact
+    <RowGroup>
+      <DetailRow
+        label={t('expenses.resultCount', { count: totals.expenseCount })}
+        value={<Amount amountMinor={totals.totalMinor} currency={space.currency} />}
+      />
+      {hasOwnShare && (
+        <DetailRow
+          label={t('expenses.yourShare')}
+          value={<Amount amountMinor={totals.ownShareMinor} currency={space.currency} />}
         />
-      }
-    />
+      )}
+    </RowGroup>
   );
 }
 
+/** The route's optional `filter` has any of `fromDate` with `toDate`, `category` and `memberId`. */
 export function ExpenseSearchScreen({ route }) {
-  const { spaceId } = route.params;
   const { t } = useTranslation();
+  const { space, ownMember } = useCurrentSpace();
   const [searchText, setSearchText] = useState('');
-  const [category, setCategory] = useState(ALL_CATEGORIES);
-  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
-  const { space } = useCurrentSpace();
-  const searchQuery = useExpenseSearchQuery(spaceId, {
-    search: search || undefined,
-    category: category === ALL_CATEGORIES ? undefined : category,
-  });
+  const [filter, setFilter] = useState(route.params.filter ?? {});
+  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS) || undefined;
+  const { query, expenses, totals, isMatch } = useExpenseList({ ...filter, search });
+  const changeFilter = (changes) => setFilter({ ...filter, ...changes });
 
   return (
     <Screen title={t('expenses.search')} subtitle={space.name}>
@@ -89,27 +80,40 @@ export function ExpenseSearchScreen({ route }) {
           maxLength={MAX_EXPENSE_TITLE_LENGTH}
           returnKeyType="search"
           autoCorrect={false}
-          autoFocus
+          autoFocus={!route.params.filter}
           isLabelHidden
         />
-        <ChipGroup
-          variant="surface"
-          label={t('expenses.category')}
-          options={[
-            { value: ALL_CATEGORIES, label: t('expenses.allCategories') },
-            ...getCategoryOptions(t),
-          ]}
-          value={category}
-          onChange={setCategory}
-        />
+        <ActiveFilters filter={filter} onChange={changeFilter} />
+        {!filter.category && (
+          <ChipGroup
+            variant="surface"
+            label={t('expenses.category')}
+            options={getCategoryOptions(t)}
+            onChange={(category) => changeFilter({ category })}
+          />
+        )}
       </View>
-      <QueryState query={searchQuery} skeleton={<ListSkeleton leading="tile" />}>
-        {(results) => <SearchResults results={results} query={searchQuery} />}
-      </QueryState>
+      <ExpenseList
+        query={query}
+        expenses={expenses.filter((expense) => !expense.isPinned || isMatch(expense))}
+        header={
+          totals?.expenseCount > 0 && (
+            <ResultTotals totals={totals} hasOwnShare={filter.memberId === ownMember.id} />
+          )
+        }
+        empty={
+          <EmptyState
+            illustration="search"
+            title={t('expenses.noResultsTitle')}
+            message={t('expenses.noResultsMessage')}
+            isCompact
+          />
+        }
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+  filters: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
 });

@@ -1,71 +1,61 @@
 import { getPeriod } from '@hanjip/domain/dates';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddExpenseButton } from '../components/expenses/AddExpenseButton';
-import { ExpenseRow } from '../components/expenses/ExpenseRow';
-import { MonthSummary } from '../components/expenses/MonthSummary';
-import { EmptyState, List, QueryState, Screen } from '../components/ui';
-import { ListSkeleton } from '../components/ui/skeletons';
+import { ExpenseList } from '../components/expenses/ExpenseList';
+import { PeriodSummary } from '../components/expenses/PeriodSummary';
+import { ActionChips, EmptyState, Screen } from '../components/ui';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
-import { useDateLabel } from '../hooks/useDateLabel';
 import { useFormatters } from '../hooks/useFormatters';
-import { useOutboxEntries } from '../hooks/useOutboxEntries';
-import { useExpensesQuery } from '../queries/expenses';
+import { useExpenseList } from '../queries/expenses';
 import { getDeviceDate } from '../utils/deviceDate';
-import { addTermsToMonth, listPendingTerms, mergePendingExpenses } from '../utils/pendingLedger';
 
-export function ExpensesScreen({ navigation, route }) {
-  const { spaceId } = route.params;
+export function ExpensesScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
-  const getDateLabel = useDateLabel();
-  const [period, setPeriod] = useState(() => getPeriod(getDeviceDate()));
-  const { space, ownMember } = useCurrentSpace();
-  const expensesQuery = useExpensesQuery(spaceId, period);
-  const entries = useOutboxEntries(spaceId);
-  const month = expensesQuery.data;
-  const expenses = useMemo(
-    () => mergePendingExpenses(month?.items ?? [], entries, period),
-    [month, entries, period],
+  const { space } = useCurrentSpace();
+  // A trip is not kept by the month, so a friend group opens on all time.
+  const [period, setPeriod] = useState(() =>
+    space.kind === 'property' ? getPeriod(getDeviceDate()) : undefined,
   );
+  const { query, expenses, totals } = useExpenseList({ period });
+  const openScreen = (name, params) => navigation.navigate(name, { spaceId: space.id, ...params });
 
-  const terms = listPendingTerms(entries, {
-    currency: space.currency,
-    readAt: expensesQuery.dataUpdatedAt,
-  });
-  const totals = month && addTermsToMonth(month, terms, { period, ownMemberId: ownMember.id });
-  const emptyState = (
-    <EmptyState
-      illustration="expenses"
-      title={t('expenses.emptyTitle', { month: formatMonth(period) })}
-      message={t('expenses.emptyMessage')}
-      isCompact
-    />
-  );
+  const actions = [
+    {
+      label: t('common.search'),
+      'aria-label': t('expenses.search'),
+      icon: 'magnify',
+      onPress: () => openScreen('ExpenseSearch'),
+    },
+    { label: t('expenses.billsChip'), icon: 'repeat', onPress: () => openScreen('Bills') },
+    { label: t('insights.title'), icon: 'chart-bar', onPress: () => openScreen('Insights', { period }) },
+  ];
 
   return (
-    <Screen isTab floatingButton={<AddExpenseButton spaceId={spaceId} />}>
-      <List
-        query={expensesQuery}
-        items={expenses}
-        renderItem={(expense) => <ExpenseRow expense={expense} />}
-        getSectionTitle={(expense) =>
-          expense.isPinned ? t('expenses.notSynced') : getDateLabel(expense.expenseDate)
-        }
+    <Screen isTab floatingButton={<AddExpenseButton spaceId={space.id} />}>
+      <ExpenseList
+        query={query}
+        expenses={expenses}
+        isSingleMonth={Boolean(period)}
         header={
-          <MonthSummary
-            space={space}
-            period={period}
-            onChangePeriod={setPeriod}
-            onSearch={() => navigation.navigate('ExpenseSearch', { spaceId })}
-            totals={totals}
-          />
+          <>
+            <PeriodSummary period={period} onChangePeriod={setPeriod} totals={totals} />
+            <ActionChips actions={actions} />
+          </>
         }
-        footer={
-          <QueryState query={expensesQuery} skeleton={<ListSkeleton leading="tile" />}>
-            {() => expenses.length === 0 && emptyState}
-          </QueryState>
+        empty={
+          <EmptyState
+            illustration="expenses"
+            title={
+              period
+                ? t('expenses.emptyTitle', { month: formatMonth(period) })
+                : t('expenses.emptyAllTimeTitle')
+            }
+            message={t('expenses.emptyMessage')}
+            isCompact
+          />
         }
       />
     </Screen>

@@ -1,12 +1,25 @@
-import { calculateDueDate } from '@hanjip/domain/dates';
-import { calculateShares, sumIntegers } from '@hanjip/domain/splits';
+import { sumIntegers } from '@hanjip/domain/allocation';
+import { calculateShares, normalizeSplit } from '@hanjip/domain/splits';
 
 const SECTION_ORDER = ['attention', 'upcoming', 'ended'];
 
-/** Returns 'paused', 'amountNeeded', 'ended' or 'running'. */
+/** Adds the fields that a bill lacks if version 1.0.0 cached it. */
+export function completeCachedBill(bill) {
+  if (bill.waitingPeriods) return bill;
+  const split = { payerMemberId: bill.payerMemberId, ...normalizeSplit(bill) };
+  return {
+    ...bill,
+    isForEveryone: false,
+    nextSplit: bill.nextDueDate && !bill.isPaused ? split : null,
+    waitingPeriods: bill.amountRequests.map((request) => ({ ...request, status: 'awaiting_amount', split })),
+  };
+}
+
+/** Returns 'stopped', 'paused', 'amountNeeded', 'ended' or 'running'. */
 export function getBillStatus(bill) {
+  if (bill.stoppedAt) return 'stopped';
   if (bill.isPaused) return 'paused';
-  if (bill.amountRequests.length > 0) return 'amountNeeded';
+  if (bill.waitingPeriods.length > 0) return 'amountNeeded';
   return bill.nextDueDate ? 'running' : 'ended';
 }
 
@@ -23,10 +36,11 @@ export function sortBillsBySection(bills) {
   );
 }
 
-/** Returns the share of `memberId` in a fixed bill, and undefined for a variable one. */
-export function getBillShare(bill, memberId) {
-  if (bill.amountMinor === null) return undefined;
-  return calculateShares(bill).find((share) => share.memberId === memberId)?.shareMinor ?? 0;
+/** Returns the share of `memberId` on the next due date, or undefined if it is unknown. */
+export function getBillShare({ amountMinor, nextSplit }, memberId) {
+  if (amountMinor === null || !nextSplit) return undefined;
+  const shares = calculateShares({ ...nextSplit, amountMinor });
+  return shares.find((share) => share.memberId === memberId)?.shareMinor ?? 0;
 }
 
 export function getBillPayerLabel(t, { ownMember, getMemberName }, memberId) {
@@ -34,20 +48,13 @@ export function getBillPayerLabel(t, { ownMember, getMemberName }, memberId) {
   return t('bills.memberPays', { name: getMemberName(memberId) });
 }
 
-function willBeBilled(bill) {
-  return bill.nextDueDate !== null && !bill.isPaused;
-}
-
-/** Returns whether `bill` will give `memberId` a share on a due date later than `date`. */
-export function isBilledAfter(bill, memberId, date) {
-  const isParticipant = bill.participants.some((participant) => participant.memberId === memberId);
-  const endsLater = bill.endPeriod === null || calculateDueDate(bill.endPeriod, bill.dueDay) > date;
-  return willBeBilled(bill) && isParticipant && endsLater;
+export function getEveryoneLabel(t, space) {
+  return space.kind === 'property' ? t('bills.everyone') : t('bills.everyoneInGroup');
 }
 
 /** Totals the bills that will be due again and are not paused. */
 export function summarizeBills(bills, memberId) {
-  const runningBills = bills.filter(willBeBilled);
+  const runningBills = bills.filter((bill) => bill.nextSplit);
   const fixedBills = runningBills.filter((bill) => bill.amountMinor !== null);
   return {
     totalMinor: sumIntegers(fixedBills.map((bill) => bill.amountMinor)),

@@ -1,5 +1,4 @@
 import { sumIntegers } from '@hanjip/domain/allocation';
-import { getPeriod } from '@hanjip/domain/dates';
 import { buildExpense, getSignedAmount, listPayers } from '@hanjip/domain/expenses';
 import { addNetEffects } from '@hanjip/domain/netEffects';
 
@@ -79,16 +78,16 @@ export function addTermsToBalances(balances, terms) {
   });
 }
 
-export function addTermsToMonth(month, terms, { period, ownMemberId }) {
-  const monthTerms = terms.filter(
-    ({ entry, resource }) =>
-      entry.resourceType === 'expense' && getPeriod(resource.expenseDate) === period,
+/** Adds to the `totals` of an expense list the terms whose expense satisfies `isMatch`. */
+export function addTermsToTotals(totals, terms, { isMatch, ownMemberId }) {
+  const matchingTerms = terms.filter(
+    ({ entry, resource }) => entry.resourceType === 'expense' && isMatch(resource),
   );
   const totalsByCategory = new Map(
-    month.categoryTotals.map((row) => [row.category, row.totalMinor]),
+    totals.categoryTotals.map((row) => [row.category, row.totalMinor]),
   );
-  let totalMinor = month.totalMinor;
-  for (const { resource, sign } of monthTerms) {
+  let totalMinor = totals.totalMinor;
+  for (const { resource, sign } of matchingTerms) {
     const changeMinor = sign * getSignedAmount(resource);
     totalMinor += changeMinor;
     totalsByCategory.set(
@@ -98,12 +97,13 @@ export function addTermsToMonth(month, terms, { period, ownMemberId }) {
   }
   return {
     totalMinor,
-    ownShareMinor: month.ownShareMinor + sumTerms(monthTerms, ownMemberId, 'shareMinor'),
+    expenseCount: totals.expenseCount + sumIntegers(matchingTerms.map(({ sign }) => sign)),
+    ownShareMinor: totals.ownShareMinor + sumTerms(matchingTerms, ownMemberId, 'shareMinor'),
     categoryTotals: [...totalsByCategory]
       .map(([category, categoryMinor]) => ({ category, totalMinor: categoryMinor }))
       .filter((row) => row.totalMinor !== 0)
       .sort((first, second) => second.totalMinor - first.totalMinor),
-    pendingCount: countUnsyncedEntries(monthTerms),
+    pendingCount: countUnsyncedEntries(matchingTerms),
   };
 }
 
@@ -133,21 +133,20 @@ export function mergePendingSettlements(storedSettlements, entries) {
 }
 
 /**
- * Merges the outbox into one month's stored expenses, newest first. Entries that were rejected or
- * belong to another month come first, with `isPinned`, so that none is out of sight.
+ * Merges the outbox into the stored expenses of a list, newest first. Entries that were rejected or
+ * do not satisfy `isMatch` come first, with `isPinned`.
  */
-export function mergePendingExpenses(storedExpenses, entries, period) {
+export function mergePendingExpenses(storedExpenses, entries, isMatch) {
   const { pendingRows, storedRows } = partitionRows(storedExpenses, entries, 'expense');
-  const isListed = ({ outboxEntry, expenseDate }) =>
-    outboxEntry.status !== 'rejected' && getPeriod(expenseDate) === period;
+  const isListed = (row) => row.outboxEntry.status !== 'rejected' && isMatch(row);
   const pinnedRows = pendingRows
     .filter((row) => !isListed(row) && isUnsynced(row.outboxEntry))
     .map((row) => ({ ...row, isPinned: true }));
   const getSequenceNumber = (row) => row.sequenceNumber ?? Number.MAX_SAFE_INTEGER;
-  const monthRows = [...pendingRows.filter(isListed), ...storedRows].sort(
+  const listedRows = [...pendingRows.filter(isListed), ...storedRows].sort(
     (first, second) =>
       Date.parse(second.expenseDate) - Date.parse(first.expenseDate) ||
       getSequenceNumber(second) - getSequenceNumber(first),
   );
-  return [...pinnedRows, ...monthRows];
+  return [...pinnedRows, ...listedRows];
 }

@@ -1,3 +1,4 @@
+import { getSignedAmount } from '@hanjip/domain/expenses';
 import { canChangeExpense } from '@hanjip/domain/ledgerPermissions';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useRestoreExpenseMutation } from '../../queries/expenses';
 import { getSettlementLabel } from '../settlements/settlementLabels';
 import { Amount, Badge, Button, IconTile, Text, Touchable } from '../ui';
+import { EditChanges } from './EditChanges';
 
 const APPEARANCE_BY_TYPE = {
   expense_added: { icon: 'plus', tone: 'success' },
@@ -20,39 +22,16 @@ const APPEARANCE_BY_TYPE = {
   settlement_undone: { icon: 'undo', tone: 'warning', isRemoval: true },
 };
 
-/** Lists what an edit changed, with the previous amount and title. */
-function ExpenseChanges({ details, currency }) {
+/** Rows from version 1.0.0 have neither the date nor the note. */
+function SettlementDetails({ details: { settlementDate, note } }) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const hasChanged = (field) => details.changedFields.includes(field);
-  // Shares always follow a new amount, so they alone do not mean a new split.
-  const hasNewSplit =
-    hasChanged('splitMode') || (hasChanged('shares') && !hasChanged('amountMinor'));
-  const previousAmount = formatMoney(details.previousAmountMinor, currency);
-  const labels = [
-    hasChanged('amountMinor') && t('activity.previousAmount', { amount: previousAmount }),
-    hasChanged('expenseDate') && t('activity.newDate'),
-    hasChanged('category') && t('activity.newCategory'),
-    hasChanged('payerMemberId') && t('activity.newPayer'),
-    hasNewSplit && t('activity.newSplit'),
-  ].filter(Boolean);
-
-  return (
-    <>
-      {details.previousTitle !== details.title && (
-        <Text variant="caption" color="textSecondary">
-          {t('activity.previousTitle', { title: details.previousTitle })}
-        </Text>
-      )}
-      {labels.length > 0 && (
-        <View style={styles.badges}>
-          {labels.map((label) => (
-            <Badge key={label} label={label} tone="info" />
-          ))}
-        </View>
-      )}
-    </>
-  );
+  const { formatFullDate } = useFormatters();
+  const lines = [settlementDate && t('activity.paidOn', { date: formatFullDate(settlementDate) }), note];
+  return lines.filter(Boolean).map((line, index) => (
+    <Text key={index} variant="caption">
+      {line}
+    </Text>
+  ));
 }
 
 function getTitle(t, currentSpace, { type, details }) {
@@ -68,9 +47,10 @@ function getByline(t, currentSpace, { type, actorMemberId }, time) {
   return t(`activity.byMember.${type}`, { name: currentSpace.getMemberName(actorMemberId), time });
 }
 
-function RestoreButton({ spaceId, details }) {
+function RestoreButton({ details }) {
   const { t } = useTranslation();
-  const mutation = useRestoreExpenseMutation(spaceId);
+  const { space } = useCurrentSpace();
+  const mutation = useRestoreExpenseMutation(space.id);
   return (
     <Button
       label={t('activity.restore')}
@@ -114,7 +94,7 @@ export function ActivityRow({ activity }) {
           </Text>
           {details.amountMinor !== undefined && (
             <Amount
-              amountMinor={details.amountMinor}
+              amountMinor={getSignedAmount(details)}
               currency={space.currency}
               color={isRemoval ? 'textSecondary' : 'text'}
               style={isRemoval && styles.strikethrough}
@@ -124,17 +104,16 @@ export function ActivityRow({ activity }) {
         <Text variant="caption" color="textSecondary">
           {getByline(t, currentSpace, activity, formatTime(activity.createdAt))}
         </Text>
-        {type === 'expense_changed' && (
-          <ExpenseChanges details={details} currency={space.currency} />
-        )}
-        {isRestorable && <RestoreButton spaceId={space.id} details={details} />}
+        {details.isRefund && <Badge tone="success" label={t('expenses.detail.refund')} />}
+        {type === 'expense_changed' && <EditChanges details={details} />}
+        {details.fromMemberId && <SettlementDetails details={details} />}
+        {isRestorable && <RestoreButton details={details} />}
       </View>
     </Container>
   );
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: 2 },
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
   body: { flex: 1, gap: 2 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },

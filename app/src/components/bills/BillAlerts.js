@@ -5,61 +5,73 @@ import { StyleSheet } from 'react-native';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
-import { Button, Card, IconTile, ListRow } from '../ui';
+import { getBillStatus } from '../../utils/bills';
+import { Banner, Button, Card, IconTile, ListRow } from '../ui';
 
-function AlertCard({ tone, icon, title, message, actionLabel, onAction }) {
+function AlertCard({ icon, title, message, action }) {
   return (
-    <Card tone={tone}>
-      <ListRow
-        title={title}
-        subtitle={message}
-        leading={<IconTile icon={icon} tone={tone} />}
-        style={styles.row}
-      />
-      {onAction && <Button size="small" label={actionLabel} onPress={onAction} />}
+    <Card tone="warning">
+      <ListRow title={title} subtitle={message} leading={<IconTile icon={icon} tone="warning" />} style={styles.row} />
+      {action && <Button size="small" {...action} />}
     </Card>
+  );
+}
+
+function WaitingPeriodAlert({ bill, waitingPeriod: { period, dueDate, status } }) {
+  const { t } = useTranslation();
+  const { ownMember, getMemberName } = useCurrentSpace();
+  const { formatDate, formatPeriod } = useFormatters();
+  const navigation = useNavigation();
+  const canEnterAmount = canEnterBillAmount(ownMember, bill);
+  const month = formatPeriod(period);
+  const openForm = () => navigation.navigate('BillAmount', { spaceId: bill.spaceId, billId: bill.id, period });
+
+  // A stopped bill cannot be edited, so its periods can only be entered or skipped.
+  if (status === 'awaiting_fix' && !bill.stoppedAt) {
+    return (
+      <AlertCard
+        icon="clock-outline"
+        title={t('bills.fixNeededFor', { month })}
+        message={t('bills.billedAfterFix')}
+        action={canEnterAmount && { label: t('bills.enterOrSkip'), variant: 'secondary', onPress: openForm }}
+      />
+    );
+  }
+  return (
+    <AlertCard
+      icon="pencil-outline"
+      title={t('bills.amountNeededFor', { month })}
+      message={
+        canEnterAmount
+          ? t('bills.dueOn', { date: formatDate(dueDate) })
+          : t('bills.waitingForPayer', { name: getMemberName(bill.payerMemberId) })
+      }
+      action={canEnterAmount && { label: t('bills.enterAmount'), onPress: openForm }}
+    />
   );
 }
 
 /** Shows what the bill is waiting for, with a button for a member who can provide it. */
 export function BillAlerts({ bill }) {
   const { t } = useTranslation();
-  const { ownMember, getMemberName } = useCurrentSpace();
-  const { formatDate, formatPeriod } = useFormatters();
+  const { ownMember } = useCurrentSpace();
   const navigation = useNavigation();
-  const routeParams = { spaceId: bill.spaceId, billId: bill.id };
-  const canEnterAmount = canEnterBillAmount(ownMember, bill);
+  const status = getBillStatus(bill);
+  const openForm = () => navigation.navigate('EditBill', { spaceId: bill.spaceId, billId: bill.id });
 
   return (
     <>
-      {bill.isPaused && (
+      {status === 'stopped' && <Banner tone="warning" title={t('bills.missingTitle')} message={t('bills.stoppedMessage')} />}
+      {status === 'paused' && (
         <AlertCard
-          tone="warning"
           icon="pause"
           title={t('bills.pausedTitle')}
           message={t('bills.pausedMessage')}
-          actionLabel={t('bills.updateSplit')}
-          onAction={
-            canChangeBill(ownMember, bill) && (() => navigation.navigate('EditBill', routeParams))
-          }
+          action={canChangeBill(ownMember, bill) && { label: t('bills.updateSplit'), onPress: openForm }}
         />
       )}
-      {bill.amountRequests.map(({ period, dueDate }) => (
-        <AlertCard
-          key={period}
-          tone="warning"
-          icon="pencil-outline"
-          title={t('bills.amountNeededFor', { month: formatPeriod(period) })}
-          message={
-            canEnterAmount
-              ? t('bills.dueOn', { date: formatDate(dueDate) })
-              : t('bills.waitingForPayer', { name: getMemberName(bill.payerMemberId) })
-          }
-          actionLabel={t('bills.enterAmount')}
-          onAction={
-            canEnterAmount && (() => navigation.navigate('BillAmount', { ...routeParams, period }))
-          }
-        />
+      {bill.waitingPeriods.map((waitingPeriod) => (
+        <WaitingPeriodAlert key={waitingPeriod.period} bill={bill} waitingPeriod={waitingPeriod} />
       ))}
     </>
   );

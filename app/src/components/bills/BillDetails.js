@@ -4,13 +4,15 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getBillShare } from '../../utils/bills';
+import { getBillShare, getEveryoneLabel } from '../../utils/bills';
 import { CategoryTile } from '../expenses/CategoryTile';
-import { ShareRow } from '../splits/ShareRow';
+import { ShareRow } from '../expenses/ShareRow';
+import { useExpenseTexts } from '../expenses/useExpenseTexts';
 import { Amount, Badge, Card, DetailRow, RowGroup, SectionHeader, Text } from '../ui';
 
-function BillHeading({ bill, currency }) {
+function BillHeading({ bill }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const isVariable = bill.amountMinor === null;
   return (
     <Card padding={spacing.xl} style={styles.heading}>
@@ -23,7 +25,7 @@ function BillHeading({ bill, currency }) {
           variant="display"
           align="center"
           amountMinor={bill.amountMinor}
-          currency={currency}
+          currency={space.currency}
           style={styles.amount}
         />
       )}
@@ -40,9 +42,12 @@ function BillTerms({ bill }) {
   const { t } = useTranslation();
   const { space, getMemberLabel } = useCurrentSpace();
   const { formatFullDate, formatMoney, formatPeriod } = useFormatters();
+  const { formatDateRange } = useExpenseTexts();
+  const { periodStartDate, periodEndDate } = bill.nextSplit ?? {};
   const hasLastAmount = bill.amountMinor === null && bill.lastAmountMinor !== null;
 
   function describeNextDueDate() {
+    if (bill.stoppedAt) return t('bills.status.stopped');
     if (bill.isPaused) return t('bills.status.paused');
     return bill.nextDueDate ? formatFullDate(bill.nextDueDate) : t('bills.status.ended');
   }
@@ -50,6 +55,8 @@ function BillTerms({ bill }) {
   return (
     <RowGroup>
       <DetailRow label={t('bills.nextDue')} value={describeNextDueDate()} />
+      {periodStartDate && <DetailRow label={t('bills.nextPeriod')} value={formatDateRange(periodStartDate, periodEndDate)} />}
+      {bill.isForEveryone && <DetailRow label={t('bills.sharedBy')} value={getEveryoneLabel(t, space)} />}
       <DetailRow label={t('expenses.payer')} value={getMemberLabel(bill.payerMemberId)} />
       {hasLastAmount && (
         <DetailRow
@@ -65,25 +72,50 @@ function BillTerms({ bill }) {
   );
 }
 
-export function BillDetails({ bill }) {
+/** A participant's part on the next due date, or the reason why they have none. */
+function BillShareRow({ bill, participant: { memberId, basisPoints } }) {
   const { t } = useTranslation();
   const { space, getMember } = useCurrentSpace();
+  const { formatDate, formatPercent } = useFormatters();
+  const { describeShare } = useExpenseTexts();
+  const { nextSplit } = bill;
+  const { leftAt, moveOutDate } = getMember(memberId) ?? {};
+  const isSharing = nextSplit?.participants.some((entry) => entry.memberId === memberId);
+
+  function describeAbsence() {
+    if (leftAt) return t('split.hasLeft');
+    if (isSharing) return undefined;
+    if (moveOutDate) return t('bills.movesOutOn', { date: formatDate(moveOutDate) });
+    return nextSplit && t('bills.notResident');
+  }
+
+  function describePart() {
+    if (isSharing) return describeShare(nextSplit, memberId);
+    return Number.isInteger(basisPoints) ? formatPercent(basisPoints) : undefined;
+  }
+
+  const absence = describeAbsence();
+  return (
+    <ShareRow
+      memberId={memberId}
+      subtitle={describePart()}
+      amountMinor={isSharing ? getBillShare(bill, memberId) : undefined}
+      currency={space.currency}
+      titleAccessory={absence && <Badge label={absence} tone="warning" />}
+    />
+  );
+}
+
+export function BillDetails({ bill }) {
+  const { t } = useTranslation();
   return (
     <>
-      <BillHeading bill={bill} currency={space.currency} />
+      <BillHeading bill={bill} />
       <BillTerms bill={bill} />
       <SectionHeader title={t(`expenses.splitHeading.${bill.splitMode}`)} />
       <RowGroup>
-        {bill.participants.map(({ memberId, basisPoints }) => (
-          <ShareRow
-            key={memberId}
-            memberId={memberId}
-            basisPoints={basisPoints}
-            shareMinor={getBillShare(bill, memberId)}
-            titleAccessory={
-              getMember(memberId)?.leftAt && <Badge label={t('split.hasLeft')} tone="warning" />
-            }
-          />
+        {bill.participants.map((participant) => (
+          <BillShareRow key={participant.memberId} bill={bill} participant={participant} />
         ))}
       </RowGroup>
     </>

@@ -8,6 +8,7 @@ import { CategoryTile } from '../expenses/CategoryTile';
 import { Amount, Badge, ListRow, Text } from '../ui';
 
 const STATUS_BADGES = {
+  stopped: { tone: 'warning', icon: 'stop' },
   paused: { tone: 'warning', icon: 'pause' },
   amountNeeded: { tone: 'warning' },
 };

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ConfirmSheet } from '../../modals/ConfirmSheet';
 import { showError } from '../../services/feedback';
@@ -10,8 +11,9 @@ import { IconButton } from '../ui';
 import { useCloseScreen } from '../ui/form';
 
 /** The Edit and Delete buttons of a stored expense's header. */
-export function ExpenseActions({ expense, space, onEdit, onRestore }) {
+export function ExpenseActions({ expense, onEdit, onRestore }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const { formatMoney } = useFormatters();
   const closeScreen = useCloseScreen();
   const [isConfirming, setIsConfirming] = useState(false);

@@ -1,0 +1,166 @@
+import { getSignedAmount, listPayers } from '@hanjip/domain/expenses';
+import { addNetEffects } from '@hanjip/domain/netEffects';
+import { getSplitMode } from '@hanjip/domain/splits';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../config/theme';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getDeviceDate } from '../../utils/deviceDate';
+import { isUnsynced } from '../../utils/outboxEntries';
+import { OutboxBadge } from '../outbox/OutboxBadge';
+import { Amount, Icon, List, ListRow, QueryState, Text } from '../ui';
+import { ListSkeleton } from '../ui/skeletons';
+import { CategoryTile } from './CategoryTile';
+
+const PAID_KEYS = {
+  own: 'expenses.youPaid',
+  member: 'expenses.memberPaid',
+  ownAndMember: 'expenses.row.youAndMemberPaid',
+  several: 'expenses.row.severalPaid',
+};
+const RECEIVED_KEYS = {
+  own: 'expenses.row.youReceived',
+  member: 'expenses.row.memberReceived',
+  ownAndMember: 'expenses.row.youAndMemberReceived',
+  several: 'expenses.row.severalReceived',
+};
+
+function describePayers(t, { ownMember, getMemberName }, expense) {
+  const keys = expense.isRefund ? RECEIVED_KEYS : PAID_KEYS;
+  const payers = listPayers(expense);
+  const otherPayers = payers.filter(({ memberId }) => memberId !== ownMember.id);
+  if (otherPayers.length === 0) return t(keys.own);
+  if (otherPayers.length > 1) return t(keys.several, { payerCount: payers.length });
+  const name = getMemberName(otherPayers[0].memberId);
+  return t(payers.length === 1 ? keys.member : keys.ownAndMember, { name });
+}
+
+function hasAttachment({ note, photoIds }) {
+  return Boolean(note) || photoIds?.length > 0;
+}
+
+/** Who paid, and what is unusual about the expense. */
+function ExpenseCaption({ expense }) {
+  const { t } = useTranslation();
+  const currentSpace = useCurrentSpace();
+  const { formatMoney } = useFormatters();
+  const { original, splitMode, recurringBillId } = expense;
+  const { hasPeriod, hasItems } = getSplitMode(splitMode);
+  const parts = [
+    describePayers(t, currentSpace, expense),
+    hasPeriod && t('expenses.row.byDays'),
+    hasItems && t('expenses.row.byItems'),
+    original && formatMoney(original.amountMinor, original.currency),
+  ];
+
+  return (
+    <View style={styles.caption}>
+      {recurringBillId && <Icon name="repeat" size={13} color="textSecondary" />}
+      <Text variant="small" color="textSecondary" style={styles.captionText}>
+        {parts.filter(Boolean).join(' · ')}
+      </Text>
+      {hasAttachment(expense) && <Icon name="paperclip" size={13} color="textSecondary" />}
+    </View>
+  );
+}
+
+/** Says how the expense changed the user's own balance. */
+function OwnEffect({ expense, currency }) {
+  const { t } = useTranslation();
+  const { ownMember } = useCurrentSpace();
+  const { formatMoney } = useFormatters();
+  const effectMinor = addNetEffects(new Map(), expense).get(ownMember.id);
+
+  function getCaption() {
+    const amount = formatMoney(Math.abs(effectMinor ?? 0), currency);
+    if (effectMinor < 0) return { text: t('expenses.youOwe', { amount }), color: 'danger' };
+    if (effectMinor > 0) {
+      const key = expense.isRefund ? 'expenses.row.youGetBack' : 'expenses.youLent';
+      return { text: t(key, { amount }), color: 'primaryDark' };
+    }
+    if (effectMinor === undefined) return { text: t('expenses.notInvolved') };
+    const isOwnOnly = expense.shares.every(({ memberId }) => memberId === ownMember.id);
+    return { text: isOwnOnly ? t('expenses.ownExpense') : t('expenses.row.even') };
+  }
+
+  const { text, color = 'textSecondary' } = getCaption();
+  return (
+    <Text variant="small" color={color} align="end">
+      {text}
+    </Text>
+  );
+}
+
+function ExpenseRow({ expense }) {
+  const { t } = useTranslation();
+  const { space } = useCurrentSpace();
+  const navigation = useNavigation();
+  // A pending expense keeps the currency that it was typed in.
+  const { currency = space.currency, outboxEntry } = expense;
+  const iconLabels = [
+    expense.recurringBillId && t('expenses.recurring'),
+    hasAttachment(expense) && t('expenses.row.hasAttachment'),
+  ];
+
+  return (
+    <ListRow
+      isDense
+      date={expense.expenseDate}
+      title={expense.title}
+      titleLines={2}
+      subtitle={
+        isUnsynced(outboxEntry) ? <OutboxBadge entry={outboxEntry} /> : <ExpenseCaption expense={expense} />
+      }
+      leading={<CategoryTile category={expense.category} isRefund={expense.isRefund} size={36} />}
+      trailing={
+        <>
+          <Amount amountMinor={getSignedAmount(expense)} currency={currency} align="end" />
+          <OwnEffect expense={expense} currency={currency} />
+        </>
+      }
+      accessibilityHint={iconLabels.filter(Boolean).join('. ')}
+      onPress={() =>
+        navigation.navigate('ExpenseDetail', { spaceId: space.id, expenseId: expense.id })
+      }
+    />
+  );
+}
+
+/**
+ * Lists `expenses`, also while `query` is loading or offline, because pending ones need no response.
+ * Rows show no year, so each other year gets a heading, unless `isSingleMonth`.
+ */
+export function ExpenseList({ query, expenses, header, empty, isSingleMonth = false }) {
+  const { t } = useTranslation();
+  const { formatYear } = useFormatters();
+  const currentYear = getDeviceDate().slice(0, 4);
+
+  function getSectionTitle({ isPinned, expenseDate }) {
+    if (isPinned) return t('expenses.notSynced');
+    const year = expenseDate.slice(0, 4);
+    return isSingleMonth || year === currentYear ? undefined : formatYear(year);
+  }
+
+  return (
+    <List
+      query={query}
+      items={expenses}
+      renderItem={(expense) => <ExpenseRow expense={expense} />}
+      getSectionTitle={getSectionTitle}
+      header={header}
+      footer={
+        <QueryState query={query} skeleton={<ListSkeleton leading="tile" />}>
+          {() => expenses.length === 0 && empty}
+        </QueryState>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  captionText: { flexShrink: 1 },
+});

@@ -1,0 +1,137 @@
+import { addPeriods, getPeriod } from '@hanjip/domain/dates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, sizes, spacing } from '../../config/theme';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useTheme } from '../../hooks/useTheme';
+import { PickerSheet } from '../../modals/PickerSheet';
+import { getDeviceDate } from '../../utils/deviceDate';
+import { Amount, Card, Icon, MonthSwitcher, Text, Touchable } from '../ui';
+import { CATEGORY_APPEARANCES } from './expenseCategories';
+import { useExpenseTexts } from './useExpenseTexts';
+
+const OFFERED_PERIOD_COUNT = 12;
+
+function PeriodSwitcher({ period, onChange }) {
+  const { t } = useTranslation();
+  const { formatPeriod } = useFormatters();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const openPicker = () => setIsPickerOpen(true);
+  const periodOptions = Array.from({ length: OFFERED_PERIOD_COUNT }, (_, index) =>
+    addPeriods(getPeriod(getDeviceDate()), -index),
+  ).map((value) => ({ value, label: formatPeriod(value) }));
+
+  return (
+    <View style={styles.switcher}>
+      {period ? (
+        <MonthSwitcher period={period} onChange={onChange} onPeriodPress={openPicker} />
+      ) : (
+        <Touchable
+          aria-label={t('expenses.allTime')}
+          accessibilityHint={t('expenses.choosePeriod')}
+          onPress={openPicker}
+          style={styles.allTime}
+        >
+          <Text variant="bodyStrong">{t('expenses.allTime')}</Text>
+          <Icon name="menu-down" color="primaryDark" />
+        </Touchable>
+      )}
+      <PickerSheet
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        title={t('expenses.choosePeriod')}
+        options={[{ value: undefined, label: t('expenses.allTime') }, ...periodOptions]}
+        value={period}
+        onSelect={onChange}
+      />
+    </View>
+  );
+}
+
+function PeriodTotals({ totals }) {
+  const { t } = useTranslation();
+  const { space, ownMember } = useCurrentSpace();
+  const hasOwnShare = ownMember.role !== 'landlord' || totals.ownShareMinor !== 0;
+  return (
+    <View style={styles.totals}>
+      <View style={styles.total}>
+        <Text variant="caption" color="textSecondary">
+          {space.kind === 'property' ? t('expenses.houseTotal') : t('expenses.groupTotal')}
+        </Text>
+        <Amount variant="headline" amountMinor={totals.totalMinor} currency={space.currency} />
+      </View>
+      {hasOwnShare && (
+        <View style={styles.total}>
+          <Text variant="caption" color="textSecondary" align="end">
+            {t('expenses.yourShare')}
+          </Text>
+          <Amount variant="heading" align="end" amountMinor={totals.ownShareMinor} currency={space.currency} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** A category whose refunds reach its expenses has no segment. */
+function CategoryBar({ categoryTotals }) {
+  const { space } = useCurrentSpace();
+  const { describeCategoryTotals } = useExpenseTexts();
+  const { tones } = useTheme();
+  const segments = categoryTotals.filter(({ totalMinor }) => totalMinor > 0);
+  if (segments.length === 0) return null;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={describeCategoryTotals(categoryTotals, space.currency)}
+      style={styles.bar}
+    >
+      {segments.map(({ category, totalMinor }) => (
+        <View
+          key={category}
+          style={[
+            styles.segment,
+            { flexGrow: totalMinor, backgroundColor: tones[CATEGORY_APPEARANCES[category].tone].accent },
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** `period` is undefined for all time, and `totals` until the list has loaded. */
+export function PeriodSummary({ period, onChangePeriod, totals }) {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <PeriodSwitcher period={period} onChange={onChangePeriod} />
+      {totals && <PeriodTotals totals={totals} />}
+      {totals && <CategoryBar categoryTotals={totals.categoryTotals} />}
+      {totals?.pendingCount > 0 && (
+        <Text variant="small" color="warning">
+          {t('outbox.includesPending', { count: totals.pendingCount })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  switcher: { margin: -spacing.md },
+  allTime: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: spacing.md },
+  total: { flexGrow: 1 },
+  bar: { flexDirection: 'row', gap: 2, height: 8 },
+  segment: { flexBasis: 4, borderRadius: radii.pill },
+});
