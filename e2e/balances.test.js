@@ -76,7 +76,9 @@ test('shows an edit in the history and restores the deleted expense', async () =
   await manager.put(`${path}/expenses/${expense.id}`, buildEdit(expense, { amountMinor: 12_000 }));
   await manager.delete(`${path}/expenses/${expense.id}`);
   const page = await openScreen(creator, space, 'Activity');
-  await page.getByRole('button', { name: /₩12,000 Edited by Member 1.*Was ₩9,000/ }).waitFor();
+  await page
+    .getByRole('button', { name: /₩12,000 Edited by Member 1.*Amount changed from ₩9,000/ })
+    .waitFor();
 
   await page.getByRole('button', { name: 'Restore Groceries' }).click();
 

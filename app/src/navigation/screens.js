@@ -23,6 +23,7 @@ import { ExportScreen } from '../screens/ExportScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { ImportScreen } from '../screens/ImportScreen';
 import { InboxScreen } from '../screens/InboxScreen';
+import { InsightsScreen } from '../screens/InsightsScreen';
 import { JoinScreen } from '../screens/JoinScreen';
 import { MaintenanceScreen } from '../screens/MaintenanceScreen';
 import { MaintenanceDetailScreen } from '../screens/MaintenanceDetailScreen';
@@ -85,6 +86,7 @@ export const SPACE_SCREENS = {
   ExpenseSearch: ExpenseSearchScreen,
   Export: ExportScreen,
   Import: ImportScreen,
+  Insights: InsightsScreen,
   Maintenance: MaintenanceScreen,
   MaintenanceDetail: MaintenanceDetailScreen,
   MaintenanceForm: MaintenanceFormScreen,

@@ -8,7 +8,12 @@ import { showSuccess } from '../services/feedback';
 import { getExpenseQueryKey, getSpaceQueryKey } from '../services/queryKeys';
 import { matchesExpenseFilter } from '../utils/expenseFilters';
 import { isUnsynced } from '../utils/outboxEntries';
-import { addTermsToTotals, listPendingTerms, mergePendingExpenses, toPendingResource } from '../utils/pendingLedger';
+import {
+  addTermsToTotals,
+  listPendingTerms,
+  mergePendingExpenses,
+  toPendingResource,
+} from '../utils/pendingLedger';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -34,12 +39,16 @@ export function useExpenseList(filter) {
     ...(filter.search && { gcTime: SEARCH_CACHE_TIME_MS }),
   });
   const isMatch = (expense) => matchesExpenseFilter(expense, filter, currentSpace);
-  const terms = listPendingTerms(entries, { currency: space.currency, readAt: query.dataUpdatedAt });
+  const terms = listPendingTerms(entries, {
+    currency: space.currency,
+    readAt: query.dataUpdatedAt,
+  });
   return {
     query,
     isMatch,
     expenses: mergePendingExpenses(query.data?.items ?? [], entries, isMatch),
-    totals: query.data && addTermsToTotals(query.data, terms, { isMatch, ownMemberId: ownMember.id }),
+    totals:
+      query.data && addTermsToTotals(query.data, terms, { isMatch, ownMemberId: ownMember.id }),
   };
 }
 

@@ -9,14 +9,7 @@ import { EntryOverview } from '../components/outbox/EntryOverview';
 import { OutboxActions } from '../components/outbox/OutboxActions';
 import { OutboxBanner } from '../components/outbox/OutboxBanner';
 import { CurrentSpaceProvider } from '../components/spaces/CurrentSpaceProvider';
-import {
-  Banner,
-  Button,
-  IconButton,
-  QueryState,
-  Screen,
-  Text,
-} from '../components/ui';
+import { Banner, Button, IconButton, QueryState, Screen, Text } from '../components/ui';
 import { DetailSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useExpenseQuery, useRestoreExpenseMutation } from '../queries/expenses';
@@ -55,7 +48,12 @@ function StoredExpense({ expense }) {
           variant="secondary"
           icon="content-copy"
           label={t('expenses.detail.duplicate')}
-          onPress={() => navigation.navigate('AddExpense', { spaceId: space.id, duplicatedExpenseId: expense.id })}
+          onPress={() =>
+            navigation.navigate('AddExpense', {
+              spaceId: space.id,
+              duplicatedExpenseId: expense.id,
+            })
+          }
         />
       )}
       {!canChangeExpense(ownMember, expense) && (
@@ -105,11 +103,7 @@ function ExpenseDetail({ spaceId, expenseId, query }) {
       actions={
         canChange &&
         !expense.deletedAt && (
-          <ExpenseActions
-            expense={expense}
-            onEdit={openForm}
-            onRestore={restoreExpense}
-          />
+          <ExpenseActions expense={expense} onEdit={openForm} onRestore={restoreExpense} />
         )
       }
       footer={

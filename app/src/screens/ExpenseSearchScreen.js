@@ -6,7 +6,16 @@ import { StyleSheet, View } from 'react-native';
 import { getCategoryOptions } from '../components/expenses/expenseCategories';
 import { ExpenseList } from '../components/expenses/ExpenseList';
 import { useExpenseTexts } from '../components/expenses/useExpenseTexts';
-import { ActionChips, Amount, ChipGroup, DetailRow, EmptyState, RowGroup, Screen, TextField } from '../components/ui';
+import {
+  ActionChips,
+  Amount,
+  ChipGroup,
+  DetailRow,
+  EmptyState,
+  RowGroup,
+  Screen,
+  TextField,
+} from '../components/ui';
 import { spacing } from '../config/theme';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
@@ -32,7 +41,8 @@ function ActiveFilters({ filter, onChange }) {
   }
 
   const chips = [
-    fromDate && createChip(formatDateRange(fromDate, toDate), { fromDate: undefined, toDate: undefined }),
+    fromDate &&
+      createChip(formatDateRange(fromDate, toDate), { fromDate: undefined, toDate: undefined }),
     category && createChip(t(`categories.${category}`), { category: undefined }),
     memberId && createChip(getMemberLabel(memberId), { memberId: undefined }),
   ];

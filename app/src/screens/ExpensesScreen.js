@@ -30,7 +30,11 @@ export function ExpensesScreen({ navigation }) {
       onPress: () => openScreen('ExpenseSearch'),
     },
     { label: t('expenses.billsChip'), icon: 'repeat', onPress: () => openScreen('Bills') },
-    { label: t('insights.title'), icon: 'chart-bar', onPress: () => openScreen('Insights', { period }) },
+    {
+      label: t('insights.title'),
+      icon: 'chart-bar',
+      onPress: () => openScreen('Insights', { period }),
+    },
   ];
 
   return (

@@ -9,7 +9,21 @@ import { useExpenseTexts } from '../components/expenses/useExpenseTexts';
 import { calculateChangePercent } from '../components/insights/chartLayout';
 import { SpendingChart } from '../components/insights/SpendingChart';
 import { MemberAvatar } from '../components/members/MemberAvatar';
-import { Amount, Badge, Banner, Card, EmptyState, ListRow, MonthSwitcher, QueryState, RowGroup, Screen, SectionHeader, SegmentedControl, Text } from '../components/ui';
+import {
+  Amount,
+  Badge,
+  Banner,
+  Card,
+  EmptyState,
+  ListRow,
+  MonthSwitcher,
+  QueryState,
+  RowGroup,
+  Screen,
+  SectionHeader,
+  SegmentedControl,
+  Text,
+} from '../components/ui';
 import { ListSkeleton } from '../components/ui/skeletons';
 import { spacing } from '../config/theme';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
@@ -32,7 +46,8 @@ function ChangeBadge({ insights }) {
     month: formatMonth(addPeriods(insights.period, -1)),
   };
   if (changePercent === 0) return <Badge icon="equal" label={t('insights.same', values)} />;
-  if (changePercent > 0) return <Badge tone="warning" icon="arrow-up" label={t('insights.more', values)} />;
+  if (changePercent > 0)
+    return <Badge tone="warning" icon="arrow-up" label={t('insights.more', values)} />;
   return <Badge tone="success" icon="arrow-down" label={t('insights.less', values)} />;
 }
 
@@ -163,14 +178,21 @@ export function InsightsScreen({ navigation, route }) {
     return (
       <>
         <TotalCard insights={insights} isOwn={isOwn} onOpenExpenses={openExpenses} />
-        {categoryTotals.length > 0 && <CategoryTotals categoryTotals={categoryTotals} onOpenExpenses={openExpenses} />}
+        {categoryTotals.length > 0 && (
+          <CategoryTotals categoryTotals={categoryTotals} onOpenExpenses={openExpenses} />
+        )}
         {people.length > 0 && <PersonTotals people={people} onOpenExpenses={openExpenses} />}
       </>
     );
   }
 
   return (
-    <Screen title={t('insights.title')} subtitle={space.name} isScrollable onRefresh={query.refetch}>
+    <Screen
+      title={t('insights.title')}
+      subtitle={space.name}
+      isScrollable
+      onRefresh={query.refetch}
+    >
       <SegmentedControl
         variant="surface"
         label={t('insights.scope')}
@@ -183,7 +205,10 @@ export function InsightsScreen({ navigation, route }) {
       />
       {period && <MonthSwitcher period={period} onChange={setPeriod} style={styles.switcher} />}
       {hasPendingExpenses && <Banner tone="warning" message={t('insights.excludesPending')} />}
-      <QueryState query={query} skeleton={<ListSkeleton hasSummary summaryHeight={290} rowCount={3} leading="tile" />}>
+      <QueryState
+        query={query}
+        skeleton={<ListSkeleton hasSummary summaryHeight={290} rowCount={3} leading="tile" />}
+      >
         {renderInsights}
       </QueryState>
     </Screen>

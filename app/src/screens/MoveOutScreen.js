@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { UnbilledBills } from '../components/bills/UnbilledBills';
 import { HeldDepositCard } from '../components/deposits/HeldDepositCard';
 import { MoveOutSummary } from '../components/deposits/MoveOutSummary';
 import { StatementCard } from '../components/deposits/StatementCard';
 import { ChargeStatusBadge } from '../components/rent/ChargeStatusBadge';
-import { Button, IconTile, ListRow, QueryState, RowGroup, Screen } from '../components/ui';
+import { Button, ListRow, QueryState, RowGroup, Screen } from '../components/ui';
 import { ListSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useFormatters } from '../hooks/useFormatters';
-import { useBillsQuery } from '../queries/bills';
 import { useMoveOutQuery } from '../queries/moveOut';
-import { isBilledAfter } from '../utils/bills';
 
 function UnpaidRentCard({ statement }) {
   const { t } = useTranslation();
@@ -82,26 +81,6 @@ function HousemateBalanceCard({ statement: { memberId, netMinor } }) {
   );
 }
 
-/** An end date stops the rent only: a recurring bill keeps its participants until it is edited. */
-function RecurringBillsNotice({ spaceId, memberId, endDate }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { data: bills = [] } = useBillsQuery(spaceId);
-  if (!bills.some((bill) => isBilledAfter(bill, memberId, endDate))) return null;
-
-  return (
-    <RowGroup>
-      <ListRow
-        title={t('moveOut.bills.title')}
-        subtitle={t('moveOut.bills.hint')}
-        leading={<IconTile icon="repeat" tone="warning" />}
-        onPress={() => navigation.navigate('Bills', { spaceId })}
-        hasChevron
-      />
-    </RowGroup>
-  );
-}
-
 export function MoveOutScreen({ route }) {
   const { t } = useTranslation();
   const { spaceId, memberId } = route.params;
@@ -119,16 +98,10 @@ export function MoveOutScreen({ route }) {
         {(statement) => (
           <>
             <MoveOutSummary statement={statement} />
-            {statement.endDate && (
-              <RecurringBillsNotice
-                spaceId={spaceId}
-                memberId={memberId}
-                endDate={statement.endDate}
-              />
-            )}
             <UnpaidRentCard statement={statement} />
             <HeldDepositCard statement={statement} />
             <HousemateBalanceCard statement={statement} />
+            <UnbilledBills unbilledBills={statement.unbilledBills} />
           </>
         )}
       </QueryState>

@@ -11,7 +11,11 @@ export function completeCachedBill(bill) {
     ...bill,
     isForEveryone: false,
     nextSplit: bill.nextDueDate && !bill.isPaused ? split : null,
-    waitingPeriods: bill.amountRequests.map((request) => ({ ...request, status: 'awaiting_amount', split })),
+    waitingPeriods: bill.amountRequests.map((request) => ({
+      ...request,
+      status: 'awaiting_amount',
+      split,
+    })),
   };
 }
 

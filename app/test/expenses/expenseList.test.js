@@ -8,16 +8,20 @@ import { enterText, pressButton, pressControl } from '../support/interactions';
 import { minjun, sita } from '../support/members';
 import { enqueueExpense } from '../support/outbox';
 import { renderApp } from '../support/renderApp';
-import { buildExpense, buildExpensePage, LIST_ROUTE, openExpensesTab, space } from './expenseFixtures';
+import {
+  buildExpense,
+  buildExpensePage,
+  LIST_ROUTE,
+  openExpensesTab,
+  space,
+} from './expenseFixtures';
 
-  /** Answers with one expense titled `title` for the queries that match, and with none otherwise. */
-  function createListRoute(title, isMatch) {
-    return {
-      [LIST_ROUTE]: ({ query }) =>
-        buildExpensePage(isMatch(query) ? [buildExpense({ title })] : []),
-    };
-  }
-
+/** Answers with one expense titled `title` for the queries that match, and with none otherwise. */
+function createListRoute(title, isMatch) {
+  return {
+    [LIST_ROUTE]: ({ query }) => buildExpensePage(isMatch(query) ? [buildExpense({ title })] : []),
+  };
+}
 
 /** Returns ₩60,000 that Sita paid and shares with Minjun, after `changes` to its input. */
 function buildExpenseFromInput(changes) {
@@ -64,7 +68,6 @@ describe('the Expenses tab', () => {
     expect(await screen.findByText('Water')).toBeOnTheScreen();
   });
 
-
   test('shows a refund as a negative amount that its receiver owes', async () => {
     await openExpensesTab({ expenses: [buildExpenseFromInput({ isRefund: true })] });
 
@@ -83,7 +86,10 @@ describe('the Expenses tab', () => {
     await renderApp({
       route: { name: 'Space', params: { spaceId: space.id, screen: 'Expenses' } },
       routes: {
-        ...createSpaceRoutes({ space: { ...space, kind: 'friend_group' }, members: [sita, minjun] }),
+        ...createSpaceRoutes({
+          space: { ...space, kind: 'friend_group' },
+          members: [sita, minjun],
+        }),
         ...createListRoute('Train tickets', ({ period }) => !period),
       },
     });

@@ -40,7 +40,10 @@ describe('describeShare', () => {
     ['2 of 3 shares', { splitMode: 'shares', participants: buildParticipants('weight', [2, 1]) }],
     ['25%', { splitMode: 'percent', participants: buildParticipants('basisPoints', [2500, 7500]) }],
     ['Beer and a third of the rest', { splitMode: 'items', items: [BEER] }],
-    ['half of Beer', { splitMode: 'items', items: [{ ...BEER, amountMinor: 50_000, memberIds: ['Ana', 'Ben'] }] }],
+    [
+      'half of Beer',
+      { splitMode: 'items', items: [{ ...BEER, amountMinor: 50_000, memberIds: ['Ana', 'Ben'] }] },
+    ],
     [undefined, { splitMode: 'equal' }],
   ])('returns %s', (expectedText, fields) => {
     const split = { ...INPUT, ...normalizeSplit({ ...INPUT, ...fields }) };
@@ -51,7 +54,9 @@ describe('describeShare', () => {
 
 describe('describeExpenseChanges', () => {
   function listRows(previousFields, fields) {
-    const [previous, expense] = [previousFields, fields].map((values) => buildExpense({ ...INPUT, ...values }));
+    const [previous, expense] = [previousFields, fields].map((values) =>
+      buildExpense({ ...INPUT, ...values }),
+    );
     const context = { t, formatters, currency: 'KRW', getMemberLabel: (memberId) => memberId };
     return describeExpenseChanges(listExpenseChanges(previous, expense), expense, context).map(
       ({ label, before, after }) => [label, before, after],
@@ -59,14 +64,18 @@ describe('describeExpenseChanges', () => {
   }
 
   test('lists a removed participant beside a new amount', () => {
-    expect(listRows({}, { amountMinor: 40_000, participants: INPUT.participants.slice(0, 2) })).toEqual([
+    expect(
+      listRows({}, { amountMinor: 40_000, participants: INPUT.participants.slice(0, 2) }),
+    ).toEqual([
       ['Amount', '₩50,000', '₩40,000'],
       ['Cho', 'Included', 'Not included'],
     ]);
   });
 
   test('lists only the participant whose days changed', () => {
-    expect(listRows(buildDaySplit([30, 30]), buildDaySplit([30, 18]))).toEqual([['Ben', '30 days', '18 days']]);
+    expect(listRows(buildDaySplit([30, 30]), buildDaySplit([30, 18]))).toEqual([
+      ['Ben', '30 days', '18 days'],
+    ]);
   });
 
   test('gives custom shares in the foreign currency', () => {
@@ -76,7 +85,11 @@ describe('describeExpenseChanges', () => {
       participants: buildParticipants('shareMinor', sharesMinor),
     });
 
-    expect(listRows(buildSplit([1000, 4000]), buildSplit([2000, 3000]))[0]).toEqual(['Ana', '¥1,000', '¥2,000']);
+    expect(listRows(buildSplit([1000, 4000]), buildSplit([2000, 3000]))[0]).toEqual([
+      'Ana',
+      '¥1,000',
+      '¥2,000',
+    ]);
   });
 
   test('describes a change to several payers in one row', () => {
@@ -85,28 +98,33 @@ describe('describeExpenseChanges', () => {
       { memberId: 'Ana', paidMinor: 20_000 },
     ];
 
-    expect(listRows({}, { payerMemberId: 'Ben', payers })).toEqual([['Paid by', 'Ana', 'Ben ₩30,000 and Ana ₩20,000']]);
+    expect(listRows({}, { payerMemberId: 'Ben', payers })).toEqual([
+      ['Paid by', 'Ana', 'Ben ₩30,000 and Ana ₩20,000'],
+    ]);
   });
 
   test('lists only the item that was added', () => {
     const soap = { title: 'Soap', amountMinor: 3000, memberIds: ['Ben'] };
 
-    expect(listRows({ splitMode: 'items', items: [BEER] }, { splitMode: 'items', items: [BEER, soap] })).toEqual([
-      ['Items', 'None', 'Soap ₩3,000 (Ben)'],
-    ]);
+    expect(
+      listRows({ splitMode: 'items', items: [BEER] }, { splitMode: 'items', items: [BEER, soap] }),
+    ).toEqual([['Items', 'None', 'Soap ₩3,000 (Ben)']]);
   });
 
   test('has a row for every other field', () => {
-    const rows = listRows({}, {
-      ...buildDaySplit([1]),
-      title: 'Market',
-      category: 'other',
-      expenseDate: '2027-01-19',
-      isRefund: true,
-      note: 'Returned',
-      original: { currency: 'JPY', amountMinor: 5000 },
-      payerMemberId: 'Ben',
-    });
+    const rows = listRows(
+      {},
+      {
+        ...buildDaySplit([1]),
+        title: 'Market',
+        category: 'other',
+        expenseDate: '2027-01-19',
+        isRefund: true,
+        note: 'Returned',
+        original: { currency: 'JPY', amountMinor: 5000 },
+        payerMemberId: 'Ben',
+      },
+    );
 
     expect(rows.map(([label]) => label)).toEqual([
       ...['Title', 'Category', 'Date', 'Type', 'Note', 'Original amount', 'Paid by', 'Split'],

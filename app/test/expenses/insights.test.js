@@ -8,7 +8,10 @@ import { renderApp } from '../support/renderApp';
 import { space } from './expenseFixtures';
 
 function buildInterval(period, totalsByCategory) {
-  const categoryTotals = Object.entries(totalsByCategory).map(([category, totalMinor]) => ({ category, totalMinor }));
+  const categoryTotals = Object.entries(totalsByCategory).map(([category, totalMinor]) => ({
+    category,
+    totalMinor,
+  }));
   const totalMinor = categoryTotals.reduce((sum, row) => sum + row.totalMinor, 0);
   return { fromDate: `${period}-01`, toDate: `${period}-31`, totalMinor, categoryTotals };
 }
@@ -16,7 +19,10 @@ function buildInterval(period, totalsByCategory) {
 describe('the chart layout', () => {
   test('stacks the categories in the same order in every bar', () => {
     const bars = layOutBars(
-      [buildInterval('2026-12', { groceries: 20, utilities: 10 }), buildInterval('2027-01', { utilities: 90, groceries: 5 })],
+      [
+        buildInterval('2026-12', { groceries: 20, utilities: 10 }),
+        buildInterval('2027-01', { utilities: 90, groceries: 5 }),
+      ],
       100,
     );
 
@@ -39,9 +45,12 @@ describe('the chart layout', () => {
     [100, -20, null],
     [-20, 100, null],
     [100, null, null],
-  ])('a total of %s after %s is a change of %s percent', (totalMinor, previousTotalMinor, expectedPercent) => {
-    expect(calculateChangePercent({ totalMinor, previousTotalMinor })).toBe(expectedPercent);
-  });
+  ])(
+    'a total of %s after %s is a change of %s percent',
+    (totalMinor, previousTotalMinor, expectedPercent) => {
+      expect(calculateChangePercent({ totalMinor, previousTotalMinor })).toBe(expectedPercent);
+    },
+  );
 });
 
 describe('the Insights screen', () => {
@@ -77,7 +86,10 @@ describe('the Insights screen', () => {
 
     await pressButton('December 2026: ₩100,000. Utilities ₩60,000 and Groceries ₩40,000');
 
-    expect(getCurrentRoute().params.filter).toEqual({ fromDate: '2026-12-01', toDate: '2026-12-31' });
+    expect(getCurrentRoute().params.filter).toEqual({
+      fromDate: '2026-12-01',
+      toDate: '2026-12-31',
+    });
   });
 
   test('with Just me, a category opens only the user’s expenses', async () => {
@@ -86,11 +98,21 @@ describe('the Insights screen', () => {
 
     await pressButton(/^Utilities/);
 
-    expect(getCurrentRoute().params.filter).toMatchObject({ category: 'utilities', memberId: sita.id });
+    expect(getCurrentRoute().params.filter).toMatchObject({
+      category: 'utilities',
+      memberId: sita.id,
+    });
   });
 
   test('a trip without expenses offers to add one', async () => {
-    await openInsights({ period: null, fromDate: null, toDate: null, categoryTotals: [], intervals: [], people: [] });
+    await openInsights({
+      period: null,
+      fromDate: null,
+      toDate: null,
+      categoryTotals: [],
+      intervals: [],
+      people: [],
+    });
 
     expect(await screen.findByRole('button', { name: 'Add expense' })).toBeOnTheScreen();
   });

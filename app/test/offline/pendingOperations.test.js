@@ -20,7 +20,7 @@ import {
   space,
   UPDATE_ROUTE,
 } from '../expenses/expenseFixtures';
-import { enterText, pressButton, pressControl } from '../support/interactions';
+import { enterText, pressButton } from '../support/interactions';
 import { minjun, sita } from '../support/members';
 import { enqueueExpense } from '../support/outbox';
 import { renderApp } from '../support/renderApp';
@@ -150,11 +150,9 @@ describe('a conflicting edit', () => {
 
   test('shows both versions', async () => {
     await causeConflict();
-    expect(screen.getByText('Power')).toBeOnTheScreen();
 
-    await pressControl('tab', 'Saved version');
-
-    expect(screen.getByText('Electricity and gas')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your version: Power')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Saved version: Electricity and gas')).toBeOnTheScreen();
   });
 
   test('replaces the newer version on request', async () => {

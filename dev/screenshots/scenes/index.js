@@ -8,6 +8,7 @@ import { feedScenes } from './feedScenes.js';
 import { formScenes } from './formScenes.js';
 import { homeScenes } from './homeScenes.js';
 import { importExportScenes } from './importExportScenes.js';
+import { ledgerScenes } from './ledgerScenes.js';
 import { maintenanceScenes } from './maintenanceScenes.js';
 import { membershipScenes } from './membershipScenes.js';
 import { moveOutScenes } from './moveOutScenes.js';
@@ -32,6 +33,7 @@ export const SCENES = [
   ...formScenes,
   ...homeScenes,
   ...importExportScenes,
+  ...ledgerScenes,
   ...maintenanceScenes,
   ...membershipScenes,
   ...moveOutScenes,

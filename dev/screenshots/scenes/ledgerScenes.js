@@ -49,7 +49,11 @@ async function openOwnInsights(context) {
 }
 
 export const ledgerScenes = [
-  { name: 'expenses-group', account: 'sita', show: (context) => openTab(context, 'Expenses', 'busan') },
+  {
+    name: 'expenses-group',
+    account: 'sita',
+    show: (context) => openTab(context, 'Expenses', 'busan'),
+  },
   {
     name: 'expenses-period',
     account: 'sita',
@@ -63,7 +67,10 @@ export const ledgerScenes = [
     account: 'sita',
     async show(context) {
       await openOwnInsights(context);
-      await context.page.getByText(await context.translate('categories.groceries')).last().click();
+      await context.page
+        .getByText(await context.translate('categories.groceries'))
+        .last()
+        .click();
     },
   },
   createDetailScene('days', 'mapo', '86500'),
@@ -75,16 +82,25 @@ export const ledgerScenes = [
   { name: 'insights', account: 'sita', show: openInsights },
   { name: 'insights-own', account: 'sita', show: openOwnInsights },
   { name: 'insights-trip', account: 'sita', show: (context) => openInsights(context, 'busan') },
-  { name: 'insights-stress', account: 'stressTenant', show: (context) => openInsights(context, 'stress') },
+  {
+    name: 'insights-stress',
+    account: 'stressTenant',
+    show: (context) => openInsights(context, 'stress'),
+  },
   { name: 'insights-empty', account: 'landlord', show: openOwnInsights },
-  { name: 'insights-loading', account: 'sita', prepare: ({ holdRequests }) => holdRequests('/insights'), show: openInsights },
+  {
+    name: 'insights-loading',
+    account: 'sita',
+    prepare: ({ holdRequests }) => holdRequests('/insights'),
+    show: openInsights,
+  },
   {
     name: 'insights-offline',
     account: 'sita',
     async show(context) {
       await openTab(context, 'Expenses');
       await context.page.getByText(await context.translate('expenses.yourShare')).waitFor();
-      await context.page.context().setOffline(true);
+      await context.setOffline(true);
       await openInsights(context);
     },
   },

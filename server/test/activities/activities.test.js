@@ -48,6 +48,9 @@ test('keeps the old and the new values of an edit', async () => {
     previousTitle: 'Groceries',
     amountMinor: 700,
     previousAmountMinor: 9000,
+    splitMode: 'equal',
+    payerMemberId: user.memberId,
+    original: null,
     changedFields: ['title', 'amountMinor', 'shares'],
     changes: [
       { field: 'title', before: 'Groceries', after: 'Rice' },

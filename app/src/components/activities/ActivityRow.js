@@ -26,7 +26,10 @@ const APPEARANCE_BY_TYPE = {
 function SettlementDetails({ details: { settlementDate, note } }) {
   const { t } = useTranslation();
   const { formatFullDate } = useFormatters();
-  const lines = [settlementDate && t('activity.paidOn', { date: formatFullDate(settlementDate) }), note];
+  const lines = [
+    settlementDate && t('activity.paidOn', { date: formatFullDate(settlementDate) }),
+    note,
+  ];
   return lines.filter(Boolean).map((line, index) => (
     <Text key={index} variant="caption">
       {line}

@@ -73,7 +73,6 @@ function ChangeSummary({ details }) {
   );
 }
 
-
 /** Lists what an edit changed. `details` are those of an 'expense_changed' activity. */
 export function EditChanges({ details }) {
   return details.changes ? <ChangeList details={details} /> : <ChangeSummary details={details} />;

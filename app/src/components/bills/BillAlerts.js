@@ -11,7 +11,12 @@ import { Banner, Button, Card, IconTile, ListRow } from '../ui';
 function AlertCard({ icon, title, message, action }) {
   return (
     <Card tone="warning">
-      <ListRow title={title} subtitle={message} leading={<IconTile icon={icon} tone="warning" />} style={styles.row} />
+      <ListRow
+        title={title}
+        subtitle={message}
+        leading={<IconTile icon={icon} tone="warning" />}
+        style={styles.row}
+      />
       {action && <Button size="small" {...action} />}
     </Card>
   );
@@ -24,7 +29,8 @@ function WaitingPeriodAlert({ bill, waitingPeriod: { period, dueDate, status } }
   const navigation = useNavigation();
   const canEnterAmount = canEnterBillAmount(ownMember, bill);
   const month = formatPeriod(period);
-  const openForm = () => navigation.navigate('BillAmount', { spaceId: bill.spaceId, billId: bill.id, period });
+  const openForm = () =>
+    navigation.navigate('BillAmount', { spaceId: bill.spaceId, billId: bill.id, period });
 
   // A stopped bill cannot be edited, so its periods can only be entered or skipped.
   if (status === 'awaiting_fix' && !bill.stoppedAt) {
@@ -33,7 +39,13 @@ function WaitingPeriodAlert({ bill, waitingPeriod: { period, dueDate, status } }
         icon="clock-outline"
         title={t('bills.fixNeededFor', { month })}
         message={t('bills.billedAfterFix')}
-        action={canEnterAmount && { label: t('bills.enterOrSkip'), variant: 'secondary', onPress: openForm }}
+        action={
+          canEnterAmount && {
+            label: t('bills.enterOrSkip'),
+            variant: 'secondary',
+            onPress: openForm,
+          }
+        }
       />
     );
   }
@@ -57,17 +69,26 @@ export function BillAlerts({ bill }) {
   const { ownMember } = useCurrentSpace();
   const navigation = useNavigation();
   const status = getBillStatus(bill);
-  const openForm = () => navigation.navigate('EditBill', { spaceId: bill.spaceId, billId: bill.id });
+  const openForm = () =>
+    navigation.navigate('EditBill', { spaceId: bill.spaceId, billId: bill.id });
 
   return (
     <>
-      {status === 'stopped' && <Banner tone="warning" title={t('bills.missingTitle')} message={t('bills.stoppedMessage')} />}
+      {status === 'stopped' && (
+        <Banner
+          tone="warning"
+          title={t('bills.missingTitle')}
+          message={t('bills.stoppedMessage')}
+        />
+      )}
       {status === 'paused' && (
         <AlertCard
           icon="pause"
           title={t('bills.pausedTitle')}
           message={t('bills.pausedMessage')}
-          action={canChangeBill(ownMember, bill) && { label: t('bills.updateSplit'), onPress: openForm }}
+          action={
+            canChangeBill(ownMember, bill) && { label: t('bills.updateSplit'), onPress: openForm }
+          }
         />
       )}
       {bill.waitingPeriods.map((waitingPeriod) => (

@@ -55,8 +55,15 @@ function BillTerms({ bill }) {
   return (
     <RowGroup>
       <DetailRow label={t('bills.nextDue')} value={describeNextDueDate()} />
-      {periodStartDate && <DetailRow label={t('bills.nextPeriod')} value={formatDateRange(periodStartDate, periodEndDate)} />}
-      {bill.isForEveryone && <DetailRow label={t('bills.sharedBy')} value={getEveryoneLabel(t, space)} />}
+      {periodStartDate && (
+        <DetailRow
+          label={t('bills.nextPeriod')}
+          value={formatDateRange(periodStartDate, periodEndDate)}
+        />
+      )}
+      {bill.isForEveryone && (
+        <DetailRow label={t('bills.sharedBy')} value={getEveryoneLabel(t, space)} />
+      )}
       <DetailRow label={t('expenses.payer')} value={getMemberLabel(bill.payerMemberId)} />
       {hasLastAmount && (
         <DetailRow

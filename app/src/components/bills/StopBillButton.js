@@ -52,7 +52,10 @@ export function StopBillButton({ bill }) {
       >
         {hasWaitingPeriods && (
           <>
-            <Banner tone="warning" message={t('bills.stopWaiting', { months: formatPeriodList(namedPeriods) })} />
+            <Banner
+              tone="warning"
+              message={t('bills.stopWaiting', { months: formatPeriodList(namedPeriods) })}
+            />
             <Button
               label={t('bills.stopAndKeep')}
               isBusy={stopMutation.isPending && !isSkipping}

@@ -18,7 +18,8 @@ export function UnbilledBills({ unbilledBills = [] }) {
   function describeUnbilled({ dayCount, waitingPeriods, nextDueDate }) {
     const parts = [
       dayCount && t('bills.unbilled.dayCount', { count: dayCount }),
-      waitingPeriods.length > 0 && t('bills.unbilled.months', { months: formatPeriodList(waitingPeriods) }),
+      waitingPeriods.length > 0 &&
+        t('bills.unbilled.months', { months: formatPeriodList(waitingPeriods) }),
       nextDueDate && t('bills.dueOn', { date: formatDate(nextDueDate) }),
     ];
     return parts.filter(Boolean).join(' · ');
@@ -38,7 +39,9 @@ export function UnbilledBills({ unbilledBills = [] }) {
           titleLines={2}
           subtitle={describeUnbilled(bill)}
           hasChevron
-          onPress={() => navigation.navigate('BillDetail', { spaceId: space.id, billId: bill.billId })}
+          onPress={() =>
+            navigation.navigate('BillDetail', { spaceId: space.id, billId: bill.billId })
+          }
         />
       ))}
     </RowGroup>

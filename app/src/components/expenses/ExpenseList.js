@@ -112,7 +112,11 @@ function ExpenseRow({ expense }) {
       title={expense.title}
       titleLines={2}
       subtitle={
-        isUnsynced(outboxEntry) ? <OutboxBadge entry={outboxEntry} /> : <ExpenseCaption expense={expense} />
+        isUnsynced(outboxEntry) ? (
+          <OutboxBadge entry={outboxEntry} />
+        ) : (
+          <ExpenseCaption expense={expense} />
+        )
       }
       leading={<CategoryTile category={expense.category} isRefund={expense.isRefund} size={36} />}
       trailing={

@@ -22,8 +22,15 @@ function ExpenseHeading({ expense, currency }) {
           {expense.title}
         </Text>
       </View>
-      <Amount variant="display" align="center" amountMinor={getSignedAmount(expense)} currency={currency} />
-      {expense.isRefund && <Badge tone="success" label={t('expenses.detail.refund')} style={styles.badge} />}
+      <Amount
+        variant="display"
+        align="center"
+        amountMinor={getSignedAmount(expense)}
+        currency={currency}
+      />
+      {expense.isRefund && (
+        <Badge tone="success" label={t('expenses.detail.refund')} style={styles.badge} />
+      )}
       {expense.recurringBillId && (
         <Badge icon="repeat" label={t('expenses.recurring')} style={styles.badge} />
       )}
@@ -39,17 +46,28 @@ function ExpenseFields({ expense, currency, payerLabel }) {
   const { original, periodStartDate, periodEndDate, createdByMemberId } = expense;
   const fields = [
     [payerLabel, listPayers(expense).length === 1 && getMemberLabel(expense.payerMemberId)],
-    [t('expenses.detail.originalAmount'), original && formatMoney(original.amountMinor, original.currency)],
-    [t('expenses.detail.rate'), original && formatRate({ ...original, rate: getExchangeRate(expense, currency) }, currency)],
+    [
+      t('expenses.detail.originalAmount'),
+      original && formatMoney(original.amountMinor, original.currency),
+    ],
+    [
+      t('expenses.detail.rate'),
+      original && formatRate({ ...original, rate: getExchangeRate(expense, currency) }, currency),
+    ],
     [t('expenses.date'), formatFullDate(expense.expenseDate)],
-    [t('expenses.detail.period'), periodStartDate && formatDateRange(periodStartDate, periodEndDate)],
+    [
+      t('expenses.detail.period'),
+      periodStartDate && formatDateRange(periodStartDate, periodEndDate),
+    ],
     [t('expenses.category'), t(`categories.${expense.category}`)],
     [t('expenses.addedBy'), createdByMemberId && getMemberLabel(createdByMemberId)],
   ];
 
   return (
     <RowGroup>
-      {fields.map(([label, value]) => value && <DetailRow key={label} label={label} value={value} />).filter(Boolean)}
+      {fields
+        .map(([label, value]) => value && <DetailRow key={label} label={label} value={value} />)
+        .filter(Boolean)}
     </RowGroup>
   );
 }
@@ -103,7 +121,9 @@ function ExpenseItems({ expense, currency }) {
             key={index}
             title={item.title}
             subtitle={formatList(item.memberIds.map(getMemberLabel))}
-            trailing={<Amount amountMinor={item.amountMinor} currency={typedTotal.currency} align="end" />}
+            trailing={
+              <Amount amountMinor={item.amountMinor} currency={typedTotal.currency} align="end" />
+            }
           />
         ))}
       </RowGroup>
@@ -137,7 +157,12 @@ export function ExpenseSummary({ expense }) {
           <SectionHeader title={payerLabel} />
           <RowGroup>
             {payers.map(({ memberId, paidMinor }) => (
-              <ShareRow key={memberId} memberId={memberId} amountMinor={paidMinor} currency={currency} />
+              <ShareRow
+                key={memberId}
+                memberId={memberId}
+                amountMinor={paidMinor}
+                currency={currency}
+              />
             ))}
           </RowGroup>
         </>

@@ -68,7 +68,12 @@ function PeriodTotals({ totals }) {
           <Text variant="caption" color="textSecondary" align="end">
             {t('expenses.yourShare')}
           </Text>
-          <Amount variant="heading" align="end" amountMinor={totals.ownShareMinor} currency={space.currency} />
+          <Amount
+            variant="heading"
+            align="end"
+            amountMinor={totals.ownShareMinor}
+            currency={space.currency}
+          />
         </View>
       )}
     </View>
@@ -95,7 +100,10 @@ function CategoryBar({ categoryTotals }) {
           key={category}
           style={[
             styles.segment,
-            { flexGrow: totalMinor, backgroundColor: tones[CATEGORY_APPEARANCES[category].tone].accent },
+            {
+              flexGrow: totalMinor,
+              backgroundColor: tones[CATEGORY_APPEARANCES[category].tone].accent,
+            },
           ]}
         />
       ))}

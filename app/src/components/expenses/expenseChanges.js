@@ -23,7 +23,10 @@ function createFieldFormats({ t, formatters, getMemberLabel }) {
     if (!payers) return getMemberLabel(payerMemberId);
     return formatList(
       payers.map(({ memberId, paidMinor }) =>
-        t('expenses.changes.payer', { name: getMemberLabel(memberId), amount: formatMoney(paidMinor, currency) }),
+        t('expenses.changes.payer', {
+          name: getMemberLabel(memberId),
+          amount: formatMoney(paidMinor, currency),
+        }),
       ),
     );
   }
@@ -36,7 +39,10 @@ function createFieldFormats({ t, formatters, getMemberLabel }) {
 
   return {
     title: [t('expenses.title'), ({ title }) => title],
-    amountMinor: [t('expenses.amount'), ({ amountMinor, currency }) => formatMoney(amountMinor, currency)],
+    amountMinor: [
+      t('expenses.amount'),
+      ({ amountMinor, currency }) => formatMoney(amountMinor, currency),
+    ],
     category: [t('expenses.category'), ({ category }) => t(`categories.${category}`)],
     expenseDate: [t('expenses.date'), ({ expenseDate }) => formatFullDate(expenseDate)],
     isRefund: [
@@ -47,9 +53,18 @@ function createFieldFormats({ t, formatters, getMemberLabel }) {
     original: [t('expenses.detail.originalAmount'), formatOriginal],
     payerMemberId: [t('expenses.payer'), formatPayers],
     payers: [t('expenses.payer'), formatPayers],
-    splitMode: [t('expenses.changes.split'), ({ splitMode }) => t(`expenses.splitHeading.${splitMode}`)],
-    periodStartDate: [t('expenses.changes.periodStart'), ({ periodStartDate }) => formatOptionalDate(periodStartDate)],
-    periodEndDate: [t('expenses.changes.periodEnd'), ({ periodEndDate }) => formatOptionalDate(periodEndDate)],
+    splitMode: [
+      t('expenses.changes.split'),
+      ({ splitMode }) => t(`expenses.splitHeading.${splitMode}`),
+    ],
+    periodStartDate: [
+      t('expenses.changes.periodStart'),
+      ({ periodStartDate }) => formatOptionalDate(periodStartDate),
+    ],
+    periodEndDate: [
+      t('expenses.changes.periodEnd'),
+      ({ periodEndDate }) => formatOptionalDate(periodEndDate),
+    ],
   };
 }
 
@@ -60,10 +75,13 @@ function describeParticipants(before, after, { t, formatters, getMemberLabel }) 
     if (!participant) return t('split.notIncluded');
     const { basisPoints, shareMinor, weight } = participant;
     if (basisPoints !== undefined) return formatters.formatPercent(basisPoints);
-    if (shareMinor !== undefined) return formatters.formatMoney(shareMinor, getTypedCurrency(version));
+    if (shareMinor !== undefined)
+      return formatters.formatMoney(shareMinor, getTypedCurrency(version));
     if (weight === undefined) return t('expenses.changes.included');
     const { hasPeriod } = getSplitMode(version.splitMode);
-    return t(hasPeriod ? 'expenses.share.dayCount' : 'expenses.share.shareCount', { count: weight });
+    return t(hasPeriod ? 'expenses.share.dayCount' : 'expenses.share.shareCount', {
+      count: weight,
+    });
   }
 
   const memberIds = [...before.participants, ...after.participants].map(({ memberId }) => memberId);
@@ -141,5 +159,10 @@ export function useChangeRows(changes, expense) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { space, getMemberLabel } = useCurrentSpace();
-  return describeExpenseChanges(changes, expense, { t, formatters, getMemberLabel, currency: space.currency });
+  return describeExpenseChanges(changes, expense, {
+    t,
+    formatters,
+    getMemberLabel,
+    currency: space.currency,
+  });
 }

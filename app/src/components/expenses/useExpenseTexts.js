@@ -18,7 +18,10 @@ export function createExpenseTexts(t, formatters) {
   /** "A, B and C". Hermes has no Intl.ListFormat. `texts` must not be empty. */
   function formatList(texts) {
     return texts.reduce((first, second, index) =>
-      t(index === texts.length - 1 ? 'expenses.list.and' : 'expenses.list.comma', { first, second }),
+      t(index === texts.length - 1 ? 'expenses.list.and' : 'expenses.list.comma', {
+        first,
+        second,
+      }),
     );
   }
 
@@ -30,7 +33,10 @@ export function createExpenseTexts(t, formatters) {
       return formatPeriod(period);
     }
     const formatStart = fromDate.slice(0, 4) === toDate.slice(0, 4) ? formatDate : formatFullDate;
-    return t('expenses.detail.dateRange', { start: formatStart(fromDate), end: formatFullDate(toDate) });
+    return t('expenses.detail.dateRange', {
+      start: formatStart(fromDate),
+      end: formatFullDate(toDate),
+    });
   }
 
   /** "1 JPY = 9.15 KRW". The rate keeps the digits that were typed. */

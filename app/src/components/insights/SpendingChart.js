@@ -126,7 +126,10 @@ export function SpendingChart({ insights: { intervals, intervalUnit, period }, o
   const [chartWidth, setChartWidth] = useState(0);
   const isRightToLeft = useDirection() === 'rtl';
   const barCount = Math.min(intervals.length, VISIBLE_BAR_COUNT);
-  const barWidth = Math.min(Math.max(chartWidth / barCount, sizes.touchTarget), 2 * sizes.touchTarget);
+  const barWidth = Math.min(
+    Math.max(chartWidth / barCount, sizes.touchTarget),
+    2 * sizes.touchTarget,
+  );
   const segmentsByIndex = layOutBars(intervals, CHART_HEIGHT);
 
   // Scroll offsets in a right-to-left container differ between platforms, so the container stays
@@ -168,7 +171,12 @@ const styles = StyleSheet.create({
   bars: { flexGrow: 1, justifyContent: 'center' },
   mirroredBars: { flexDirection: 'row-reverse' },
   interval: { alignItems: 'center', gap: spacing.xs },
-  segmentIcon: { position: 'absolute', alignItems: 'center', justifyContent: 'center', paddingTop: SEGMENT_GAP },
+  segmentIcon: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: SEGMENT_GAP,
+  },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: 6 },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   swatch: { padding: 2, borderRadius: SEGMENT_RADIUS },

@@ -15,7 +15,8 @@ function sumTotals(categoryTotals) {
 /** Lists the categories that `intervals` draw, the largest overall first. Every bar stacks them so. */
 export function listChartCategories(intervals) {
   const drawnTotals = intervals.flatMap(listDrawnTotals);
-  const sumCategory = (category) => sumTotals(drawnTotals.filter((row) => row.category === category));
+  const sumCategory = (category) =>
+    sumTotals(drawnTotals.filter((row) => row.category === category));
   return EXPENSE_CATEGORIES.filter((category) => sumCategory(category) > 0).sort(
     (first, second) => sumCategory(second) - sumCategory(first),
   );
@@ -27,13 +28,17 @@ export function listChartCategories(intervals) {
  */
 export function layOutBars(intervals, chartHeight) {
   const categories = listChartCategories(intervals);
-  const maxTotalMinor = Math.max(...intervals.map((interval) => sumTotals(listDrawnTotals(interval))));
+  const maxTotalMinor = Math.max(
+    ...intervals.map((interval) => sumTotals(listDrawnTotals(interval))),
+  );
   const scalableHeight = chartHeight - categories.length * MIN_SEGMENT_HEIGHT;
 
   return intervals.map((interval) => {
     let top = chartHeight;
     return listDrawnTotals(interval)
-      .sort((first, second) => categories.indexOf(first.category) - categories.indexOf(second.category))
+      .sort(
+        (first, second) => categories.indexOf(first.category) - categories.indexOf(second.category),
+      )
       .map(({ category, totalMinor }) => {
         const height = MIN_SEGMENT_HEIGHT + (scalableHeight * totalMinor) / maxTotalMinor;
         top -= height;

@@ -197,6 +197,10 @@ async function applyExpenseEdit(transaction, context, { space, member }, { store
     expense,
     details: {
       changes,
+      // A changed weight, share or payer list cannot be read without these three.
+      splitMode: expense.splitMode,
+      payerMemberId: expense.payerMemberId,
+      original: expense.original,
       changedFields: SUMMARY_FIELDS.filter(
         (field) => !isDeepStrictEqual(stored[field], expense[field]),
       ),
