@@ -72,7 +72,7 @@ describe('totals', () => {
     await editExpense('Amount', '8000');
     await pressButton('Back');
 
-    expect(await screen.findByText('Utilities ₩8,000')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Utilities ₩8,000')).toBeOnTheScreen();
     expect(screen.queryByText('₩60,000')).toBeNull();
   });
 
