@@ -21,6 +21,12 @@ export const DEMO_FIXTURE = {
     arjun: { displayName: 'Arjun', description: 'tenant of Sinchon Flat' },
     nusrat: { displayName: 'Nusrat', description: 'tenant of Sinchon Flat' },
     hana: { displayName: 'Hana', description: 'tenant of Sinchon Flat, on the Busan trip' },
+    seojin: {
+      displayName: 'Seojin Lee',
+      description: 'landlord of Hapjeong Rooms, with tenants by name',
+    },
+    doyun: { displayName: 'Doyun Lee', description: 'second landlord of Hapjeong Rooms' },
+    haeun: { displayName: 'Haeun', description: 'tenant of Hapjeong Rooms, awaiting a merge' },
     newcomer: { displayName: 'Daniel', description: 'no property or group yet' },
   },
   spaces: {
@@ -48,6 +54,12 @@ export const DEMO_FIXTURE = {
         nusrat: { monthlyRentMinor: 480_000, depositAgreedMinor: 3_000_000 },
         hana: { monthlyRentMinor: 520_000, depositAgreedMinor: 5_000_000 },
       },
+      guests: {},
+    },
+    hapjeong: {
+      manager: 'seojin',
+      fields: { kind: 'property', name: 'Hapjeong Rooms', rentDay: 15 },
+      members: {},
       guests: {},
     },
     busan: {

@@ -12,6 +12,7 @@ import { seedInbox } from './seedInbox.js';
 import { seedInvites } from './seedInvites.js';
 import { seedLedger } from './seedLedger.js';
 import { seedMaintenance } from './seedMaintenance.js';
+import { seedMembers } from './seedMembers.js';
 import { seedOrganiser } from './seedOrganiser.js';
 import { seedRent } from './seedRent.js';
 import { seedSettling } from './seedSettling.js';
@@ -27,6 +28,7 @@ const SEEDERS = [
   seedInvites,
   seedLedger,
   seedMaintenance,
+  seedMembers,
   seedOrganiser,
   seedRent,
   seedSettling,

@@ -10,6 +10,7 @@ export function seedInvites({ schedule, accounts, spaces, members }) {
     spaces.mapo.generalInvite = await landlordApi.post(`${mapoPath}/invite-code`);
     spaces.mapo.personalInvite = await landlordApi.post(`${mapoPath}/invites`, {
       id: randomUUID(),
+      name: 'Daniel',
       monthlyRentMinor: 450_000,
       depositAgreedMinor: 3_000_000,
       startDate: addCalendarDays(date, 14),

@@ -36,15 +36,45 @@ export const ERROR_CATALOGUE = {
   departure_blocked: { status: 409, message: 'The member cannot leave; see details.blockers.' },
   management_transfer_required: {
     status: 409,
-    message: 'The manager must transfer management before leaving.',
+    message: 'The only manager must transfer management before leaving.',
   },
   account_required: { status: 409, message: 'memberId names a member without an account.' },
+  other_landlord_manages: {
+    status: 409,
+    message: 'A tenant cannot manage while another landlord does.',
+  },
+  member_has_account: { status: 409, message: 'name can be changed only without an account.' },
+  role_not_assignable: {
+    status: 409,
+    message: 'role does not fit whether the member has an account.',
+  },
+  role_change_blocked: { status: 409, message: 'The tenancy cannot end; see details.blockers.' },
+  merge_not_allowed: {
+    status: 409,
+    message:
+      'Only a member without an account merges into one with an account, and a tenant into a tenant.',
+  },
+  merge_terms_required: {
+    status: 409,
+    message: 'keptTerms is required, because both members were charged for details.periods.',
+  },
+  merge_paid_twice: {
+    status: 409,
+    message: 'Both members have a paid charge for details.periods.',
+  },
 
   invite_not_found: { status: 404, message: 'The invite is unknown, voided or used.' },
   invite_expired: { status: 410, message: 'inviteCode has expired.' },
   already_member: { status: 409, message: 'The caller is already a member of the space.' },
   invite_limit_reached: { status: 409, message: 'The space has too many open personal invites.' },
-  guest_not_found: { status: 404, message: 'guestMemberId does not name a current guest.' },
+  invite_terms_not_allowed: {
+    status: 409,
+    message: 'guestMemberId names a tenant, whose terms stay.',
+  },
+  guest_not_found: {
+    status: 404,
+    message: 'guestMemberId does not name a current member without an account.',
+  },
   guest_claim_conflict: {
     status: 409,
     message: 'The caller has an earlier member row in the space, so cannot claim a guest.',
@@ -74,6 +104,10 @@ export const ERROR_CATALOGUE = {
   },
   settlement_not_found: { status: 404, message: 'No settlement with this id exists in the space.' },
   settlement_date_in_future: { status: 400, message: 'settlementDate must not be after tomorrow.' },
+  settlement_within_member: {
+    status: 409,
+    message: 'fromMemberId and toMemberId have been merged into one member.',
+  },
   transfer_already_settled: { status: 409, message: 'transferId already has a settlement.' },
   transfer_outdated: {
     status: 409,
@@ -84,7 +118,7 @@ export const ERROR_CATALOGUE = {
   tenancy_not_found: { status: 404, message: 'The member has no tenancy in this space.' },
   tenancy_ended: { status: 409, message: 'The member of this tenancy has left the space.' },
   charge_not_found: { status: 404, message: 'No rent charge has this chargeId in this space.' },
-  charge_exists: { status: 409, message: 'The tenancy already has a charge for this period.' },
+  charge_exists: { status: 409, message: 'The member already has a charge for this period.' },
   charge_period_too_late: { status: 400, message: 'period must not be after the next period.' },
   charge_already_paid: { status: 409, message: 'The charge has status paid.' },
   charge_voided: { status: 409, message: 'The charge has status voided.' },

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { CURRENCY_CODES, MAX_AMOUNT_MINOR, normalizeDigits } from '../money.js';
+import { normalizeName } from '../names.js';
 
 const SUPPORTED_YEAR = /^(19|20|21)\d\d-/;
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
@@ -58,10 +59,8 @@ function isStorableText(text) {
   return !NUL_OR_SURROGATE.test(text.replace(SURROGATE_PAIR, ''));
 }
 
-export function createTextSchema({ min = 1, max }) {
-  return z
-    .string()
-    .trim()
+function limitText(stringSchema, { min = 1, max }) {
+  return stringSchema
     .min(min)
     .max(max)
     .refine(
@@ -70,8 +69,17 @@ export function createTextSchema({ min = 1, max }) {
     );
 }
 
+export function createTextSchema(limits) {
+  return limitText(z.string().trim(), limits);
+}
+
+/** A name that has no visible character fails like an empty one. */
+export function createNameSchema(limits) {
+  return limitText(z.string().overwrite(normalizeName), limits);
+}
+
 export const bankDetailsSchema = z.object({
-  bankName: createTextSchema({ max: 60 }),
+  bankName: createNameSchema({ max: 60 }),
   accountNumber: createTextSchema({ max: 60 }).overwrite(normalizeDigits),
-  accountHolder: createTextSchema({ max: 60 }),
+  accountHolder: createNameSchema({ max: 60 }),
 });

@@ -7,6 +7,7 @@ import {
   idSchema,
   nonNegativeAmountMinorSchema,
 } from './commonSchemas.js';
+import { personNameSchema } from './memberSchemas.js';
 
 const MAX_PASTED_MESSAGE_LENGTH = 1000;
 
@@ -24,11 +25,25 @@ export const inviteCodeSchema = z.object({
     ),
 });
 
-export const createPersonalInviteSchema = z.object({
-  id: idSchema,
-  monthlyRentMinor: nonNegativeAmountMinorSchema.nullable().default(null),
-  depositAgreedMinor: nonNegativeAmountMinorSchema.nullable().default(null),
-  startDate: calendarDateSchema.nullable().default(null),
-  guestMemberId: idSchema.nullable().default(null),
-  ...currencyShape,
-});
+export function hasTenancyTerms({ monthlyRentMinor, depositAgreedMinor, startDate }) {
+  return [monthlyRentMinor, depositAgreedMinor, startDate].some((term) => term !== null);
+}
+
+export const createPersonalInviteSchema = z
+  .object({
+    id: idSchema,
+    name: personNameSchema.nullable().default(null),
+    role: z.literal('landlord').nullable().default(null),
+    monthlyRentMinor: nonNegativeAmountMinorSchema.nullable().default(null),
+    depositAgreedMinor: nonNegativeAmountMinorSchema.nullable().default(null),
+    startDate: calendarDateSchema.nullable().default(null),
+    guestMemberId: idSchema.nullable().default(null),
+    ...currencyShape,
+  })
+  .refine((invite) => !invite.role || !(hasTenancyTerms(invite) || invite.guestMemberId), {
+    path: ['role'],
+    ...describeIssue(
+      'invite_landlord_terms',
+      'role must be null with tenancy terms or guestMemberId',
+    ),
+  });

@@ -2,12 +2,13 @@ import { z } from 'zod';
 import { SPACE_COLORS, SPACE_ICONS } from '../spaceAppearance.js';
 import {
   bankDetailsSchema,
-  createTextSchema,
+  createNameSchema,
   currencySchema,
   dayOfMonthSchema,
   describeIssue,
   idSchema,
 } from './commonSchemas.js';
+import { MAX_MEMBER_COUNT, personNameSchema } from './memberSchemas.js';
 
 const MAX_SPACE_NAME_LENGTH = 60;
 const MAX_REMINDER_LEAD_DAYS = 14;
@@ -31,7 +32,7 @@ export function isValidTimeZone(timeZone) {
   }
 }
 
-const nameSchema = createTextSchema({ max: MAX_SPACE_NAME_LENGTH });
+const nameSchema = createNameSchema({ max: MAX_SPACE_NAME_LENGTH });
 const reminderLeadDaysSchema = z.int().min(0).max(MAX_REMINDER_LEAD_DAYS);
 const timeZoneSchema = z
   .string()
@@ -55,6 +56,10 @@ export const createSpaceSchema = z.object({
   timeZone: timeZoneSchema.default(SPACE_DEFAULTS.timeZone),
   isResident: z.boolean().default(false),
   ...appearanceShape,
+  guestNames: z
+    .array(personNameSchema)
+    .max(MAX_MEMBER_COUNT - 1)
+    .optional(),
 });
 
 /** An omitted field keeps its value; `bankDetails: null` removes the details. */

@@ -17,6 +17,7 @@ const ACTION_ROUTE_NAMES = [
   'POST /invites/preview',
   'POST /invites/accept',
   'POST /spaces/:spaceId/invite-code',
+  'POST /spaces/:spaceId/members/:memberId/merge',
   'POST /spaces/:spaceId/expenses/:expenseId/restore',
   'POST /spaces/:spaceId/settlement-plan',
   'POST /spaces/:spaceId/receipts/:receiptId/decision',
@@ -26,6 +27,7 @@ const ACTION_ROUTE_NAMES = [
 const CORRECTIONS = {
   spaceId: [{ name: 'Mapo Flat' }, { currency: 'USD' }],
   guestMemberId: [{ name: 'Tim' }],
+  memberId: [{ name: 'Lee' }],
   inviteId: [{ monthlyRentMinor: 45_000 }],
   expenseId: [{ amountMinor: 17_000 }, { currency: 'USD' }],
   photoId: [{ contents: OTHER_JPEG }],

@@ -112,7 +112,7 @@ const ROWS = [
   ['PUT /notifications/:notificationId/read', TENANT, 204],
 
   ['GET /spaces', SIGNED_IN, 200],
-  ['POST /spaces', SIGNED_IN, 201, { creates: 'spaceId', body: { ...SPACE_FIELDS, kind: 'property', isResident: true } }],
+  ['POST /spaces', SIGNED_IN, 201, { creates: 'spaceId', body: { ...SPACE_FIELDS, kind: 'property', isResident: true, guestNames: ['Tom'] } }],
   [`GET ${SPACE}`, MEMBERS, 200],
   [`PATCH ${SPACE}`, MANAGER, 200, { body: { ...SPACE_FIELDS, bankDetails: BANK_DETAILS } }],
   [`DELETE ${SPACE}`, MANAGER, 409],
@@ -121,6 +121,11 @@ const ROWS = [
   [`DELETE ${SPACE}/archive`, MEMBERS, 204],
   [`GET ${SPACE}/members`, MEMBERS, 200],
   [`POST ${SPACE}/guests`, MEMBERS, 201, { creates: 'guestMemberId', body: { name: 'Tom' } }],
+  [`POST ${SPACE}/tenants`, MANAGER, 201, { creates: 'memberId', body: { name: 'Kim' } }],
+  [`PATCH ${MEMBER}`, MEMBERS, 200, { params: (ids) => ({ memberId: ids.guestMemberId }), body: { name: 'Tim' } }],
+  [`PATCH ${MEMBER}`, MANAGER, 200, { params: (ids) => ({ memberId: ids.guestMemberId }), body: { role: 'tenant' } }],
+  [`GET ${MEMBER}/merge`, MANAGER, 200, { query: ({ guestMemberId }) => ({ sourceMemberId: guestMemberId }) }],
+  [`POST ${MEMBER}/merge`, MANAGER, 200, { body: ({ guestMemberId }) => ({ sourceMemberId: guestMemberId, keptTerms: 'target' }) }],
   [`GET ${MEMBER}/departure-blockers`, TENANT_AND_MANAGER, 200],
   [`DELETE ${MEMBER}`, TENANT_AND_MANAGER, 409],
 
@@ -128,7 +133,7 @@ const ROWS = [
   ['POST /invites/accept', SIGNED_IN, 201, { body: ({ inviteCode }) => ({ inviteCode }) }],
   [`POST ${SPACE}/invite-code`, MANAGER, 200],
   [`GET ${SPACE}/invites`, MANAGER, 200],
-  [`POST ${SPACE}/invites`, MANAGER, 201, { creates: 'inviteId', body: ({ guestMemberId }) => ({ ...RENT_TERMS, guestMemberId }) }],
+  [`POST ${SPACE}/invites`, MANAGER, 201, { creates: 'inviteId', body: ({ guestMemberId }) => ({ ...RENT_TERMS, guestMemberId, name: 'Tom', role: null }) }],
   [`DELETE ${SPACE}/invites/:inviteId`, MANAGER, 204],
 
   [`GET ${SPACE}/expenses`, MEMBERS, 200, { query: { period: '2027-03', search: 'Gro', category: 'groceries', fromDate: '2027-03-01', toDate: '2027-03-31', amountMinor: 9000, cursor: ['2027-03-31', 1] } }],

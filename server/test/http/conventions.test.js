@@ -66,7 +66,10 @@ test('limits the request rate of an address', async () => {
 
 test('checks the membership again after waiting for the space lock', async () => {
   const response = await interruptWrite(({ transaction, space }) =>
-    transaction.query('UPDATE members SET left_at = joined_at WHERE space_id = $1', [space.id]),
+    transaction.query(
+      'UPDATE members SET left_at = joined_at, is_manager = false WHERE space_id = $1',
+      [space.id],
+    ),
   );
 
   assertError(response, 404, 'space_not_found');

@@ -11,7 +11,8 @@ import {
   joinSpace,
   signUp,
 } from '../support/builders.js';
-import { addDebt } from '../support/ledgerBuilders.js';
+import { addDebt, listNets } from '../support/ledgerBuilders.js';
+import { findNotification } from '../support/memberBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -101,4 +102,44 @@ test("refuses an invite for another space's guest", async () => {
   const request = { id: randomUUID(), guestMemberId: guest.id };
 
   assertError(await members[0].post(`${path}/invites`, request), 404, 'guest_not_found');
+});
+
+/** Like createClaimFixture, with an invite from the member who is not the manager. */
+async function createUnconfirmedClaim() {
+  const fixture = await createClaimFixture();
+  const { path, members, guest } = fixture;
+  await addDebt(members[0], path, { debtorMemberId: guest.id, amountMinor: 15_000 });
+  const { inviteCode } = await createPersonalInvite(members[1], path, { guestMemberId: guest.id });
+  return { ...fixture, inviteCode };
+}
+
+test("a non-manager's invite hides the guest's net", async () => {
+  const { inviteCode, user } = await createUnconfirmedClaim();
+
+  const preview = assertStatus(await user.post('/invites/preview', { inviteCode }), 200);
+
+  assert.deepEqual([preview.needsConfirmation, preview.guest.netMinor], [true, null]);
+});
+
+test("a non-manager's invite joins a new member and hands nothing over", async () => {
+  const { path, inviteCode, user } = await createUnconfirmedClaim();
+
+  await joinSpace(user, inviteCode);
+
+  assert.deepEqual(await listNets(user, path), [15_000, 0, -15_000, 0]);
+});
+
+test("the manager is asked to confirm a non-manager's invite", async () => {
+  const { members, guest, inviteCode, user } = await createUnconfirmedClaim();
+
+  const { memberId } = await joinSpace(user, inviteCode);
+
+  const { params } = await findNotification(members[0], 'member_joined');
+  assert.deepEqual(params, { memberId, canMerge: true, claimedMemberId: guest.id });
+});
+
+test("other members cannot read the manager's code for a guest", async () => {
+  const { path, members } = await createClaimFixture();
+
+  assert.deepEqual(await listItems(members[1], `${path}/invites`), []);
 });

@@ -61,6 +61,22 @@ test('returns the same member when the account repeats its accept', async () => 
   assert.equal(assertStatus(response, 200).id, memberId);
 });
 
+test("the preview of one's own used code says already_member", async () => {
+  const { inviteCode, user } = await createInviteFixture();
+  await joinSpace(user, inviteCode);
+
+  assertError(await user.post('/invites/preview', { inviteCode }), 409, 'already_member');
+});
+
+test('lists the name of the person invited', async () => {
+  const { path, landlord } = await createProperty(server, { tenantCount: 0 });
+
+  await createPersonalInvite(landlord, path, { name: 'Yuna' });
+
+  const [{ name }] = await listItems(landlord, `${path}/invites`);
+  assert.equal(name, 'Yuna');
+});
+
 test('does not readmit the account that used it and then left', async () => {
   const { path, landlord } = await createProperty(server, { tenantCount: 0 });
   const { inviteCode } = await createPersonalInvite(landlord, path);

@@ -1,53 +1,47 @@
 import { withTransaction } from '../../database/withTransaction.js';
 import { ApiError } from '../../http/ApiError.js';
-import { publishEvent } from '../../realtime/events.js';
+import { publishEvent, publishMembershipChange } from '../../realtime/events.js';
 import { endAccountSessions } from '../auth/authService.js';
 import { deleteBankDetails, eraseRentAccounts } from '../bankDetails/bankDetailsQueries.js';
 import { generateSpaceBills } from '../bills/billGeneration.js';
-import { departMember, listDepartureBlockers } from '../members/departureService.js';
-import { listMemberSpaceIds } from '../members/memberQueries.js';
+import { departMember } from '../members/departureService.js';
+import { detachProfile, listMemberSpaceIds } from '../members/memberQueries.js';
+import { notifyManagers } from '../notifications/notificationService.js';
 import { deleteUnreferencedPhotos } from '../photos/orphanedPhotos.js';
+import { publishChargeChanges } from '../rent/chargeEvents.js';
 import { generateChargesForSpaces } from '../rent/chargeGeneration.js';
+import { resetChargesToPending } from '../rent/chargeQueries.js';
 import { deleteUnverifiedReceipts } from '../rent/receiptQueries.js';
-import { deleteSpaceRow } from '../spaces/spaceQueries.js';
+import { deleteOrCloseSpace } from '../spaces/spaceDeletion.js';
 import {
   anonymizeProfile,
   deleteProfileNotifications,
   eraseMaintenancePhotos,
-  listMemberships,
   lockProfileSpaces,
 } from './accountQueries.js';
+import { planAccountDeletion } from './deletionPlan.js';
 
-async function listMembershipBlockers(database, membership) {
-  const { memberId, spaceId, spaceName, currency, isManager, hasOtherAccounts } = membership;
-  const blockers = await listDepartureBlockers(database, { memberId });
-  if (isManager && hasOtherAccounts) {
-    blockers.push({ code: 'manages_members', amountMinor: null });
-  }
-  return blockers.map((blocker) => ({ ...blocker, spaceId, spaceName, currency }));
+async function convertToTenantByName(transaction, context, { profile, spaceId, memberId }) {
+  await detachProfile(transaction, { memberId, name: profile.displayName });
+  await publishMembershipChange(transaction, { profileId: profile.id, spaceId, member: null });
+  await publishEvent(transaction, { type: 'member.changed', spaceId });
+  const draft = { spaceId, type: 'tenant_account_deleted', params: { memberId } };
+  await notifyManagers(transaction, context, draft);
 }
 
-/** Lists what prevents the deletion, as `{ code, amountMinor, spaceId, spaceName, currency }`. */
-export async function listDeletionBlockers(database, profileId) {
-  const memberships = await listMemberships(database, profileId);
-  const blockers = [];
-  for (const membership of memberships.filter(({ isActive }) => isActive)) {
-    blockers.push(...(await listMembershipBlockers(database, membership)));
-  }
-  return blockers;
-}
-
-/** Departs from the space, or deletes it if no other account could open it afterwards. */
-async function endMembership(transaction, context, membership) {
-  const { memberId, spaceId, isActive, hasOtherAccounts } = membership;
+async function endMembership(transaction, context, { profile, plan, membership }) {
+  const { memberId, spaceId, isActive, isSpaceClosed } = membership;
+  const isThisSpace = (entry) => entry.spaceId === spaceId;
   await deleteBankDetails(transaction, memberId);
-  if (!isActive) {
+  if (isSpaceClosed || plan.deletedSpaces.some(isThisSpace)) {
+    await deleteOrCloseSpace(transaction, { spaceId, now: context.clock.now() });
+  } else if (plan.retainedTenancies.some(isThisSpace)) {
+    await convertToTenantByName(transaction, context, { profile, spaceId, memberId });
+  } else if (isActive) {
+    await departMember(transaction, context, { spaceId, memberId, actorMemberId: memberId });
+  } else {
     // The space's history still shows the name that this deletion removes.
     await publishEvent(transaction, { type: 'member.changed', spaceId });
-  } else if (hasOtherAccounts) {
-    await departMember(transaction, context, { space: { id: spaceId }, memberId });
-  } else {
-    await deleteSpaceRow(transaction, spaceId);
   }
 }
 
@@ -55,6 +49,7 @@ async function endMembership(transaction, context, membership) {
 async function erasePhotos(transaction, memberships) {
   const memberIds = memberships.map(({ memberId }) => memberId);
   const receiptFileNames = await deleteUnverifiedReceipts(transaction, memberIds);
+  await publishChargeChanges(transaction, await resetChargesToPending(transaction, memberIds));
   const requests = await eraseMaintenancePhotos(transaction, memberIds);
   for (const { spaceId, memberId } of requests) {
     await publishEvent(transaction, {
@@ -66,7 +61,10 @@ async function erasePhotos(transaction, memberships) {
   return [...receiptFileNames, ...requests.flatMap(({ photos }) => photos)];
 }
 
-/** Removes the account's personal data. Its ledger rows and verified receipts remain, unnamed. */
+/**
+ * Removes the account's personal data. Its ledger rows and verified receipts remain, unnamed except
+ * where it has an open tenancy.
+ */
 export async function deleteAccount(context, profile) {
   await generateSpaceBills(context, await listMemberSpaceIds(context.pool, profile.id));
   const releasedFileNames = await withTransaction(context.pool, async (transaction) => {
@@ -76,21 +74,20 @@ export async function deleteAccount(context, profile) {
     await anonymizeProfile(transaction, profile.id, context.clock.now());
     await lockProfileSpaces(transaction, profile.id);
 
-    const memberships = await listMemberships(transaction, profile.id);
+    const now = context.clock.now();
     // Rent that the job has not charged yet is unpaid too.
-    await generateChargesForSpaces(transaction, {
-      spaceIds: memberships.map(({ spaceId }) => spaceId),
-      now: context.clock.now(),
-    });
-    const blockers = await listDeletionBlockers(transaction, profile.id);
+    const spaceIds = await listMemberSpaceIds(transaction, profile.id);
+    await generateChargesForSpaces(transaction, { spaceIds, now });
+    const plan = await planAccountDeletion(transaction, { profileId: profile.id, now });
+    const { blockers } = plan;
     if (blockers.length > 0) throw new ApiError('account_deletion_blocked', { blockers });
 
-    const fileNames = await erasePhotos(transaction, memberships);
+    const fileNames = await erasePhotos(transaction, plan.memberships);
     for (const { spaceId } of await eraseRentAccounts(transaction, profile.id)) {
       await publishEvent(transaction, { type: 'space.changed', spaceId });
     }
-    for (const membership of memberships) {
-      await endMembership(transaction, context, membership);
+    for (const membership of plan.memberships) {
+      await endMembership(transaction, context, { profile, plan, membership });
     }
     await deleteProfileNotifications(transaction, profile.id);
     await endAccountSessions(transaction, profile.email);

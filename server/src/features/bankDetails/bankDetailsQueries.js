@@ -35,6 +35,11 @@ export function updateRentAccount(transaction, { spaceId, profileId, bankDetails
   );
 }
 
+export function setRentAccountConfirmed(transaction, spaceId, isConfirmed) {
+  const sql = 'UPDATE spaces SET is_rent_account_confirmed = $2 WHERE id = $1';
+  return executeStatement(transaction, sql, [spaceId, isConfirmed]);
+}
+
 /**
  * Erases the accounts for rent that `profileId` entered, and those of an unknown author in the
  * properties that it created or manages. Returns the changed spaces as `{ spaceId }`.

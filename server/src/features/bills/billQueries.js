@@ -74,6 +74,13 @@ export function listBillRowsByIds(database, billIds) {
   return queryRows(database, `${SELECT_BILLS} WHERE bill.id = ANY ($1)`, [billIds]);
 }
 
+/** Lists the bills, stopped ones included, that name `memberId` as a participant. */
+export function listMemberBillRows(database, memberId) {
+  const sql = `${SELECT_BILLS}
+    WHERE bill.id IN (SELECT bill_id FROM recurring_bill_participants WHERE member_id = $1)`;
+  return queryRows(database, sql, [memberId]);
+}
+
 export function listDueBillRows(database, { spaceIds, now }) {
   return queryRows(
     database,
@@ -162,6 +169,17 @@ export async function replaceBill(transaction, bill) {
        is_paused_until_saved = false, version = version + 1
      WHERE id = $1`,
     [bill.id, ...getEditableValues(bill)],
+  );
+  await insertParticipants(transaction, bill);
+}
+
+/** Replaces only the participants, and increments the version. */
+export async function replaceBillParticipants(transaction, bill) {
+  await executeStatement(
+    transaction,
+    `WITH old_participants AS (DELETE FROM recurring_bill_participants WHERE bill_id = $1)
+     UPDATE recurring_bills SET version = version + 1 WHERE id = $1`,
+    [bill.id],
   );
   await insertParticipants(transaction, bill);
 }

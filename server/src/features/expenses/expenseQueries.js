@@ -75,6 +75,7 @@ function toExpenseRow(expense) {
     recurring_bill_id: expense.recurringBillId,
     created_by: expense.createdByMemberId,
     created_at: expense.createdAt,
+    version: expense.version,
     title: expense.title,
     amount_minor: getSignedAmount(expense),
     category: expense.category,
@@ -106,30 +107,33 @@ export function insertPayersAndShares(transaction, expenses) {
   const rows = JSON.stringify(
     expenses.map((expense) => {
       const { id, spaceId, expenseDate, payers, shares } = expense;
-      return { id, spaceId, expenseDate, sign: getSignedAmount(expense, 1), payers, shares };
+      const [isDeleted, sign] = [Boolean(expense.deletedAt), getSignedAmount(expense, 1)];
+      return { id, spaceId, expenseDate, isDeleted, sign, payers, shares };
     }),
   );
   return executeStatement(
     transaction,
     `WITH expense AS (
        SELECT * FROM json_to_recordset($1) AS expense (
-         id uuid, "spaceId" uuid, "expenseDate" date, sign integer, payers json, shares json
+         id uuid, "spaceId" uuid, "expenseDate" date, "isDeleted" boolean, sign integer,
+         payers json, shares json
        )
      ),
      inserted_payers AS (
        INSERT INTO expense_payers
-         (expense_id, space_id, expense_date, member_id, paid_minor, payer_order)
-       SELECT id, "spaceId", "expenseDate", "memberId", sign * "paidMinor", ordinality - 1
+         (expense_id, space_id, expense_date, is_deleted, member_id, paid_minor, payer_order)
+       SELECT id, "spaceId", "expenseDate", "isDeleted", "memberId", sign * "paidMinor",
+         ordinality - 1
        FROM expense,
          ROWS FROM (json_to_recordset(payers) AS ("memberId" uuid, "paidMinor" bigint))
            WITH ORDINALITY
      )
      INSERT INTO expense_shares (
-       expense_id, space_id, expense_date, member_id, share_minor, percent, weight,
+       expense_id, space_id, expense_date, is_deleted, member_id, share_minor, percent, weight,
        original_share_minor, is_items_only
      )
-     SELECT id, "spaceId", "expenseDate", "memberId", sign * "shareMinor", "basisPoints" / 100.0,
-       weight, "originalShareMinor", "isItemsOnly" IS TRUE
+     SELECT id, "spaceId", "expenseDate", "isDeleted", "memberId", sign * "shareMinor",
+       "basisPoints" / 100.0, weight, "originalShareMinor", "isItemsOnly" IS TRUE
      FROM expense,
        json_to_recordset(shares) AS share (
          "memberId" uuid, "shareMinor" bigint, "basisPoints" integer, weight integer,
@@ -151,22 +155,25 @@ export async function insertExpense(transaction, expense) {
   return { ...row, payers: expense.payers, shares: expense.shares, photoIds: [] };
 }
 
-/** Replaces the editable fields, the payers and the shares, and increments the version. */
-export async function replaceExpense(transaction, expense) {
-  const { id, spaceId } = expense;
-  await executeStatement(transaction, 'DELETE FROM expense_payers WHERE expense_id = $1', [id]);
-  await executeStatement(transaction, 'DELETE FROM expense_shares WHERE expense_id = $1', [id]);
+/** Replaces the editable fields, the version, the payers and the shares of each of `expenses`. */
+export async function replaceExpenses(transaction, expenses) {
+  const ids = expenses.map(({ id }) => id);
+  await executeStatement(transaction, 'DELETE FROM expense_payers WHERE expense_id = ANY ($1)', [
+    ids,
+  ]);
+  await executeStatement(transaction, 'DELETE FROM expense_shares WHERE expense_id = ANY ($1)', [
+    ids,
+  ]);
   await executeStatement(
     transaction,
     `UPDATE expenses
-     SET (${EDITABLE_COLUMNS}) =
-         (SELECT ${EDITABLE_COLUMNS} FROM json_populate_record(NULL::expenses, $2)),
-       version = version + 1
-     WHERE id = $1`,
-    [id, JSON.stringify(toExpenseRow(expense))],
+     SET (version, ${EDITABLE_COLUMNS}) =
+       (SELECT version, ${EDITABLE_COLUMNS} FROM json_populate_record(NULL::expenses, replacement))
+     FROM unnest($1::uuid[], $2::json[]) AS replacements (expense_id, replacement)
+     WHERE id = expense_id`,
+    [ids, expenses.map((expense) => JSON.stringify(toExpenseRow(expense)))],
   );
-  await insertPayersAndShares(transaction, [expense]);
-  return findExpense(transaction, spaceId, id);
+  await insertPayersAndShares(transaction, expenses);
 }
 
 /** A null `deletedAt` restores the expense. */

@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { buildExpense, completeExpenseEdit, listExpenseChanges } from '@hanjip/domain/expenses';
+import { completeExpenseEdit, listExpenseChanges } from '@hanjip/domain/expenses';
 import { canChangeExpense } from '@hanjip/domain/ledgerPermissions';
+import { retainShares } from '@hanjip/domain/memberMerges';
 import { addNetEffects } from '@hanjip/domain/netEffects';
 import { expenseSumsSchema } from '@hanjip/domain/schemas/expenseSchemas';
 
@@ -16,12 +17,13 @@ import { assertNoneDeparted, resolveMembers } from '../balances/ledgerMembers.js
 import { listMembers } from '../members/memberQueries.js';
 import { createNotifications } from '../notifications/notificationService.js';
 import { lockSpace } from '../spaces/spaceQueries.js';
+import { buildContent, listInvolvedMemberIds } from './expenseContent.js';
 import {
   findExpense,
   insertExpense,
   insertExpenseBatch,
   insertPayersAndShares,
-  replaceExpense,
+  replaceExpenses,
   setExpenseDeletedAt,
 } from './expenseQueries.js';
 
@@ -41,18 +43,6 @@ export const EXPENSE_RESOURCE = {
   resourceType: 'expense',
   editableFields: ['version', 'deletedAt'],
 };
-
-function listInvolvedMemberIds({ payers, shares }) {
-  return [...payers, ...shares].map(({ memberId }) => memberId);
-}
-
-/** Returns the content to store for `input`, which may name only `members`. */
-function buildContent(input, members) {
-  const orderedMemberIds = members.map(({ id }) => id);
-  const content = buildExpense(input, orderedMemberIds);
-  resolveMembers(members, listInvolvedMemberIds(content));
-  return content;
-}
 
 /** A request need not name the space's currency, which the check of `original` depends on. */
 function assertSumsMatch(input, { currency }) {
@@ -133,7 +123,7 @@ export async function addExpense(transaction, context, input) {
   const { spaceId, actorMemberId } = input;
   if (input.original) assertSumsMatch(input, await lockSpace(transaction, spaceId));
   const members = await listMembers(transaction, spaceId);
-  const content = buildContent(input, members);
+  const content = await buildContent(transaction, input, members);
   const memberIds = listInvolvedMemberIds(content);
   assertNoneDeparted(resolveMembers(members, memberIds));
 
@@ -184,13 +174,15 @@ async function applyExpenseEdit(transaction, context, { space, member }, { store
   const completeInput = completeExpenseEdit(stored, input);
   assertSumsMatch(completeInput, space);
   const members = await listMembers(transaction, space.id);
-  const edited = { ...stored, ...buildContent(completeInput, members) };
+  const content = await buildContent(transaction, completeInput, members);
+  const edited = { ...stored, ...retainShares(stored, content) };
 
   const changes = listExpenseChanges(stored, edited);
   if (changes.length === 0) return stored;
   assertDepartedNetsUnchanged(members, stored, edited);
 
-  const expense = await replaceExpense(transaction, edited);
+  await replaceExpenses(transaction, [{ ...edited, version: stored.version + 1 }]);
+  const expense = await getExpense(transaction, space.id, stored.id);
   await recordChange(transaction, context, {
     type: 'expense_changed',
     actorMemberId: member.id,

@@ -11,7 +11,7 @@ import { insertActivity } from '../activities/activityQueries.js';
 import { listBalances } from '../balances/balanceQueries.js';
 import { insertExpenseBatch, insertPayersAndShares } from '../expenses/expenseQueries.js';
 import { listMembers } from '../members/memberQueries.js';
-import { addGuestMember } from '../members/memberService.js';
+import { addNamedMember } from '../members/memberService.js';
 import {
   findImportResult,
   insertImport,
@@ -38,8 +38,14 @@ function detectSplitMode({ amountMinor, shares }, memberOrders) {
 
 async function storePeople(transaction, { space, now }, people) {
   for (const { memberId, guestName } of people.filter(({ isNewGuest }) => isNewGuest)) {
-    const guest = { id: memberId, spaceId: space.id, name: guestName, joinedAt: now };
-    await addGuestMember(transaction, guest);
+    const guest = {
+      id: memberId,
+      spaceId: space.id,
+      name: guestName,
+      role: 'guest',
+      joinedAt: now,
+    };
+    await addNamedMember(transaction, guest);
   }
   await upsertImportedPeople(transaction, space.id, people);
 }

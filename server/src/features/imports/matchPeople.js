@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { normalizeName } from '@hanjip/domain/names';
 import { MAX_PERSON_NAME_LENGTH } from '@hanjip/domain/schemas/memberSchemas';
 
 import {
@@ -83,7 +84,10 @@ export function matchPeople({ personLabels, members, memberMapping, importedMemb
   const people = listPersonKeys(personLabels).map((key, index) => ({
     key,
     name: names[index],
-    guestName: truncateText(stripRemovedSuffix(personLabels[index]), MAX_PERSON_NAME_LENGTH),
+    guestName: truncateText(
+      normalizeName(stripRemovedSuffix(personLabels[index])),
+      MAX_PERSON_NAME_LENGTH,
+    ),
   }));
   const memberKeys = listPersonKeys(members.map(getMemberColumnLabel));
   const memberIdsByNameKey = new Map(memberKeys.map((key, index) => [key, members[index].id]));

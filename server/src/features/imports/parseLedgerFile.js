@@ -4,6 +4,7 @@ import {
   MAX_IMPORT_ROW_COUNT,
   MAX_IMPORT_SHARE_COUNT,
 } from '@hanjip/domain/importLimits';
+import { normalizeName } from '@hanjip/domain/names';
 import { MAX_EXPENSE_TITLE_LENGTH } from '@hanjip/domain/schemas/expenseSchemas';
 import { sumIntegers } from '@hanjip/domain/splits';
 
@@ -48,7 +49,9 @@ function splitAtHeader(rows) {
   const firstDataIndex = Math.max(rows.findIndex(isDataRow), 0);
   const headerIndex = rows.slice(0, firstDataIndex).findLastIndex(isHeaderRow);
   const labels = rows[headerIndex]?.personCells;
-  if (!labels || labels.includes('')) throw new ApiError('import_format_invalid');
+  if (!labels || labels.map(normalizeName).includes('')) {
+    throw new ApiError('import_format_invalid');
+  }
   if (labels.length > MAX_IMPORT_PERSON_COUNT) {
     throw new ApiError('import_too_many_people', { maxPersonCount: MAX_IMPORT_PERSON_COUNT });
   }

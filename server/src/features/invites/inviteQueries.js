@@ -1,7 +1,9 @@
 import { executeStatement, queryRow, queryRows } from '../../database/queries.js';
 
-const PERSONAL_INVITE_COLUMNS = `id, invite_code, expires_at, monthly_rent_minor,
-  deposit_agreed_minor, start_date, guest_member_id`;
+const STORED_COLUMNS = `id, invite_code, expires_at, monthly_rent_minor, deposit_agreed_minor,
+  start_date, guest_member_id, role, needs_confirmation`;
+const PERSONAL_INVITE_COLUMNS = `${STORED_COLUMNS},
+  COALESCE(name, (SELECT guest_name FROM members WHERE members.id = guest_member_id)) AS name`;
 const IS_OPEN = 'revoked_at IS NULL AND accepted_by IS NULL';
 
 /** Finds a personal or a general invite, with its space. A general one has a null id and no terms. */
@@ -12,12 +14,13 @@ export function findInviteByCode(database, inviteCode) {
        SELECT space_id, ${PERSONAL_INVITE_COLUMNS}, revoked_at, accepted_by
        FROM personal_invites WHERE invite_code = $1
        UNION ALL
-       SELECT id, NULL, invite_code, invite_expires_at, NULL, NULL, NULL, NULL, NULL, NULL
-       FROM spaces WHERE invite_code = $1
+       SELECT id, NULL, invite_code, invite_expires_at, NULL, NULL, NULL, NULL, NULL, false, NULL,
+         NULL, NULL
+       FROM spaces WHERE invite_code = $1 AND closed_at IS NULL
      )
      SELECT invite.id, expires_at, monthly_rent_minor, deposit_agreed_minor, start_date,
-       guest_member_id, revoked_at, accepted_by,
-       space_id, name AS space_name, kind AS space_kind, currency, rent_day
+       guest_member_id, role, needs_confirmation, invite.name, revoked_at, accepted_by,
+       space_id, spaces.name AS space_name, kind AS space_kind, currency, rent_day
      FROM invite JOIN spaces ON spaces.id = invite.space_id`,
     [inviteCode],
   );
@@ -50,8 +53,8 @@ export function findCreatedInvite(database, { id, createdBy }) {
 export function insertPersonalInvite(database, invite) {
   return queryRow(
     database,
-    `INSERT INTO personal_invites (${PERSONAL_INVITE_COLUMNS}, space_id, created_by, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+    `INSERT INTO personal_invites (${STORED_COLUMNS}, name, space_id, created_by, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
      ON CONFLICT (id) DO NOTHING
      RETURNING ${PERSONAL_INVITE_COLUMNS}`,
     [
@@ -62,6 +65,9 @@ export function insertPersonalInvite(database, invite) {
       invite.depositAgreedMinor,
       invite.startDate,
       invite.guestMemberId,
+      invite.role,
+      invite.needsConfirmation,
+      invite.name,
       invite.spaceId,
       invite.createdBy,
       invite.createdAt,
@@ -84,14 +90,23 @@ export function revokeInviteById(database, { spaceId, inviteId, now }) {
   );
 }
 
-/** Revokes the open invites that the member created or, for a guest, that would claim it. */
-export function revokeMemberInvites(database, { spaceId, memberId, now }) {
+function revokeMemberInvites(database, memberColumn, { spaceId, memberId, now }) {
   return executeStatement(
     database,
     `UPDATE personal_invites SET revoked_at = $3
-     WHERE space_id = $1 AND $2 IN (created_by, guest_member_id) AND ${IS_OPEN}`,
+     WHERE space_id = $1 AND ${memberColumn} = $2 AND ${IS_OPEN}`,
     [spaceId, memberId, now],
   );
+}
+
+/** Revokes the open invites that would take over `revocation.memberId`, and returns their number. */
+export function revokeTakeOverInvites(database, revocation) {
+  return revokeMemberInvites(database, 'guest_member_id', revocation);
+}
+
+/** Revokes the open invites that `revocation.memberId` created. */
+export function revokeCreatedInvites(database, revocation) {
+  return revokeMemberInvites(database, 'created_by', revocation);
 }
 
 export function revokeSpaceInvites(database, { spaceId, now }) {

@@ -1,4 +1,6 @@
 import { canManageInvites } from '@hanjip/domain/memberPermissions';
+import { hasAccount, isGuest } from '@hanjip/domain/members';
+import { hasTenancyTerms } from '@hanjip/domain/schemas/inviteSchemas';
 import { MAX_MEMBER_COUNT } from '@hanjip/domain/schemas/memberSchemas';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
@@ -12,11 +14,10 @@ import {
   insertPersonalInvite,
   listOpenInvites,
   revokeInviteById,
-  revokeMemberInvites,
+  revokeTakeOverInvites,
   updateGeneralInvite,
 } from './inviteQueries.js';
 
-const TENANCY_TERM_FIELDS = ['monthlyRentMinor', 'depositAgreedMinor', 'startDate'];
 // For this long an expired code is reported as expired instead of unknown.
 const EXPIRED_INVITE_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
@@ -40,23 +41,29 @@ export function regenerateGeneralInvite({ pool, clock }, membership) {
   });
 }
 
-export function listPersonalInvites({ pool }, membership) {
-  assertInviteManager(membership);
-  return listOpenInvites(pool, membership.space.id);
+/** Whether accepting `invite` hands over the records of its `guestMemberId`. */
+export function isTakeOverInvite(invite) {
+  return invite.guestMemberId !== null && !invite.needsConfirmation;
 }
 
-/** Checks that `guestMemberId` is a current guest, and voids that guest's earlier invite. */
-async function prepareGuestClaim(transaction, { spaceId, guestMemberId, now }) {
-  const guest = await findMember(transaction, spaceId, guestMemberId);
-  if (guest?.role !== 'guest' || guest.leftAt) throw new ApiError('guest_not_found');
-  await revokeMemberInvites(transaction, { spaceId, memberId: guestMemberId, now });
+/** Only managers see a code that hands over a person's records. */
+export async function listPersonalInvites({ pool }, { space, member }) {
+  assertInviteManager({ space, member });
+  const invites = await listOpenInvites(pool, space.id);
+  return member.isManager ? invites : invites.filter((invite) => !isTakeOverInvite(invite));
+}
+
+/** Checks that `input.guestMemberId` can be taken over, and voids that member's earlier invite. */
+async function prepareTakeOver(transaction, { spaceId, input, now }) {
+  const member = await findMember(transaction, spaceId, input.guestMemberId);
+  if (!member || hasAccount(member) || member.leftAt) throw new ApiError('guest_not_found');
+  if (!isGuest(member) && hasTenancyTerms(input)) throw new ApiError('invite_terms_not_allowed');
+  await revokeTakeOverInvites(transaction, { spaceId, memberId: member.id, now });
 }
 
 async function issuePersonalInvite(transaction, { space, member }, input, now) {
   const spaceId = space.id;
-  if (input.guestMemberId) {
-    await prepareGuestClaim(transaction, { spaceId, guestMemberId: input.guestMemberId, now });
-  }
+  if (input.guestMemberId) await prepareTakeOver(transaction, { spaceId, input, now });
   if ((await listOpenInvites(transaction, spaceId)).length >= MAX_MEMBER_COUNT) {
     throw new ApiError('invite_limit_reached');
   }
@@ -65,6 +72,7 @@ async function issuePersonalInvite(transaction, { space, member }, input, now) {
     ...input,
     ...(await generateInvite(transaction, now)),
     spaceId,
+    needsConfirmation: input.guestMemberId !== null && !member.isManager,
     createdBy: member.id,
     createdAt: now,
   });
@@ -73,7 +81,7 @@ async function issuePersonalInvite(transaction, { space, member }, input, now) {
 export function createPersonalInvite({ pool, clock }, membership, input) {
   return withSpaceLock(pool, membership, (transaction, { space, member }) => {
     assertInviteManager({ space, member });
-    if (TENANCY_TERM_FIELDS.some((field) => input[field] !== null)) {
+    if (input.role || hasTenancyTerms(input)) {
       assertProperty(space);
     }
     return createOnce(transaction, {

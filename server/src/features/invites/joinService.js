@@ -1,17 +1,23 @@
+import { canMergeMembers } from '@hanjip/domain/memberPermissions';
+import { doesManagementPass } from '@hanjip/domain/members';
 import { withTransaction } from '../../database/withTransaction.js';
 import { ApiError } from '../../http/ApiError.js';
 import { publishEvent } from '../../realtime/events.js';
 import { getNetMinor } from '../balances/balanceQueries.js';
+import { assignLandlordsAsManagers } from '../members/managementService.js';
 import {
   countCurrentMembers,
   findMember,
   findProfileMember,
   listManagers,
+  listMembers,
 } from '../members/memberQueries.js';
 import { addAccountMember, assertBelowMemberLimit } from '../members/memberService.js';
 import { notifyManagers } from '../notifications/notificationService.js';
 import { lockSpace } from '../spaces/spaceQueries.js';
+import { findTenancy } from '../tenancies/tenancyQueries.js';
 import { findInviteByCode, markInviteAccepted } from './inviteQueries.js';
+import { isTakeOverInvite } from './inviteService.js';
 
 const FAILED_ATTEMPT_CODES = ['invite_not_found', 'invite_expired'];
 
@@ -41,21 +47,35 @@ async function getInvite(database, inviteCode) {
 
 /** @param ownMember The caller's current or departed member in the invite's space, if any. */
 async function assertJoinable(database, { invite, ownMember, now }) {
-  if (invite.acceptedBy) throw new ApiError('invite_not_found');
   if (ownMember && !ownMember.leftAt) {
     throw new ApiError('already_member', { spaceId: invite.spaceId, spaceName: invite.spaceName });
   }
+  if (invite.acceptedBy) throw new ApiError('invite_not_found');
   if (invite.expiresAt <= now) throw new ApiError('invite_expired');
-  if (!invite.guestMemberId) {
+  if (!isTakeOverInvite(invite)) {
     await assertBelowMemberLimit(database, invite.spaceId);
   } else if (ownMember) {
     throw new ApiError('guest_claim_conflict');
   }
 }
 
-async function describeGuest(database, { spaceId, guestMemberId }) {
+function getInvitedRole({ role, spaceKind }) {
+  return role ?? (spaceKind === 'property' ? 'tenant' : 'member');
+}
+
+/** A tenant by name brings their own terms. */
+async function getOfferedTerms(database, invite) {
+  const { spaceId, guestMemberId: memberId } = invite;
+  const tenancy = memberId && (await findTenancy(database, { spaceId, memberId }));
+  const { monthlyRentMinor, depositAgreedMinor, startDate, rentDay } = tenancy ?? invite;
+  return { monthlyRentMinor, depositAgreedMinor, startDate, rentDay: rentDay ?? invite.rentDay };
+}
+
+async function describeGuest(database, invite) {
+  const { spaceId, guestMemberId } = invite;
   const { name } = await findMember(database, spaceId, guestMemberId);
-  return { name, netMinor: await getNetMinor(database, guestMemberId) };
+  const netMinor = isTakeOverInvite(invite) ? await getNetMinor(database, guestMemberId) : null;
+  return { name, netMinor };
 }
 
 /** Returns what Join shows before the user confirms. `caller` is `{ profileId, ipAddress }`. */
@@ -65,20 +85,31 @@ export function previewInvite(context, caller, inviteCode) {
     const invite = await getInvite(pool, inviteCode);
     const ownMember = await findProfileMember(pool, invite.spaceId, caller.profileId);
     await assertJoinable(pool, { invite, ownMember, now: clock.now() });
-    const [manager] = await listManagers(pool, invite.spaceId);
+    const managerMembers = await listManagers(pool, invite.spaceId);
+    const managers = managerMembers.map(({ name, role }) => ({ name, role }));
     return {
       spaceName: invite.spaceName,
       spaceKind: invite.spaceKind,
       currency: invite.currency,
-      rentDay: invite.rentDay,
       memberCount: await countCurrentMembers(pool, invite.spaceId),
-      manager: { name: manager.name, role: manager.role },
-      monthlyRentMinor: invite.monthlyRentMinor,
-      depositAgreedMinor: invite.depositAgreedMinor,
-      startDate: invite.startDate,
+      manager: managers[0],
+      managers,
+      name: invite.name,
+      role: getInvitedRole(invite),
+      passesManagement: invite.role === 'landlord' && doesManagementPass(managerMembers),
+      needsConfirmation: invite.needsConfirmation,
+      ...(await getOfferedTerms(pool, invite)),
       guest: invite.guestMemberId && (await describeGuest(pool, invite)),
     };
   });
+}
+
+/** Returns the params of member_joined, which offer a merge if `member` may already be listed by name. */
+async function getMergeOffer(transaction, invite, member) {
+  const members = await listMembers(transaction, invite.spaceId);
+  const canMerge = members.some((sourceMember) => canMergeMembers(sourceMember, member));
+  if (!canMerge || isTakeOverInvite(invite)) return {};
+  return { memberId: member.id, canMerge, claimedMemberId: invite.guestMemberId };
 }
 
 async function joinSpace(transaction, context, { invite, profileId, now }) {
@@ -86,8 +117,10 @@ async function joinSpace(transaction, context, { invite, profileId, now }) {
   const member = await addAccountMember(transaction, {
     spaceId,
     profileId,
-    role: invite.spaceKind === 'property' ? 'tenant' : 'member',
-    guestMemberId,
+    role: getInvitedRole(invite),
+    claimedMember: isTakeOverInvite(invite)
+      ? await findMember(transaction, spaceId, guestMemberId)
+      : null,
     tenancyTerms: { monthlyRentMinor, depositAgreedMinor, startDate },
     now,
   });
@@ -99,9 +132,12 @@ async function joinSpace(transaction, context, { invite, profileId, now }) {
     spaceId,
     actorMemberId: member.id,
     type: 'member_joined',
-    params: {},
+    params: await getMergeOffer(transaction, invite, member),
   });
-  return member;
+  if (member.role !== 'landlord') return member;
+
+  await assignLandlordsAsManagers(transaction, context, { spaceId, actorMemberId: member.id });
+  return { ...member, isManager: true };
 }
 
 /** Returns `{ resource: member, isCreated }`. `caller` is `{ profileId, ipAddress }`. */

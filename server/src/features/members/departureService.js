@@ -1,40 +1,61 @@
-import { canManageInvites, canRemoveMember } from '@hanjip/domain/memberPermissions';
+import { canManageInvites, canRemoveMember, isSoleManager } from '@hanjip/domain/memberPermissions';
+import { hasAccount } from '@hanjip/domain/members';
 import { ApiError } from '../../http/ApiError.js';
 import { withSpaceLock } from '../../http/permissions.js';
 import { publishEvent, publishMembershipChange } from '../../realtime/events.js';
 import { getNetMinor } from '../balances/balanceQueries.js';
 import { generateSpaceBills } from '../bills/billGeneration.js';
 import { listHeldDeposits } from '../deposits/depositQueries.js';
-import { revokeMemberInvites, revokeSpaceInvites } from '../invites/inviteQueries.js';
+import {
+  revokeCreatedInvites,
+  revokeSpaceInvites,
+  revokeTakeOverInvites,
+} from '../invites/inviteQueries.js';
 import { replaceGeneralInvite } from '../invites/inviteService.js';
+import { notifyManagers, notifyMembers } from '../notifications/notificationService.js';
 import { generateChargesForSpaces } from '../rent/chargeGeneration.js';
 import { listUnpaidRent } from '../rent/chargeQueries.js';
 import { endTenancy } from '../tenancies/tenancyService.js';
-import { findMember, markMemberDeparted } from './memberQueries.js';
+import { endManagement } from './managementService.js';
+import { findMember, listManagers, markMemberDeparted } from './memberQueries.js';
 
-/** Lists the amounts that keep a member from leaving, as `{ code, amountMinor }`. */
-export async function listDepartureBlockers(database, { memberId }) {
-  const netMinor = await getNetMinor(database, memberId);
+function omitZeroAmounts(blockers) {
+  return blockers.filter(({ amountMinor }) => amountMinor !== 0);
+}
+
+/** Lists the amounts that keep a member's tenancy from ending, as `{ code, amountMinor }`. */
+export async function listTenancyBlockers(database, { memberId }) {
   const [unpaidRent] = await listUnpaidRent(database, [memberId]);
   const [heldDeposit] = await listHeldDeposits(database, [memberId]);
-  return [
-    { code: 'net_not_zero', amountMinor: netMinor },
+  return omitZeroAmounts([
     { code: 'unpaid_rent', amountMinor: unpaidRent?.unpaidMinor ?? 0 },
     { code: 'deposit_held', amountMinor: heldDeposit?.heldMinor ?? 0 },
-  ].filter(({ amountMinor }) => amountMinor !== 0);
+  ]);
+}
+
+async function listDepartureBlockers(database, { memberId }) {
+  return omitZeroAmounts([
+    { code: 'net_not_zero', amountMinor: await getNetMinor(database, memberId) },
+    ...(await listTenancyBlockers(database, { memberId })),
+  ]);
 }
 
 /** Ends a membership without any check. The caller holds the space's lock. */
-export async function departMember(transaction, { clock }, { space, memberId }) {
-  const now = clock.now();
-  const spaceId = space.id;
+export async function departMember(transaction, context, { spaceId, memberId, actorMemberId }) {
+  const now = context.clock.now();
+  const { role, isManager } = await findMember(transaction, spaceId, memberId);
+  if (isManager) await endManagement(transaction, { spaceId, memberId });
   const { profileId } = await markMemberDeparted(transaction, memberId, now);
   await endTenancy(transaction, { spaceId, memberId, now });
   if (profileId) {
     await publishMembershipChange(transaction, { profileId, spaceId, member: null });
   }
-  if ((await revokeMemberInvites(transaction, { spaceId, memberId, now })) > 0) {
+  if ((await revokeTakeOverInvites(transaction, { spaceId, memberId, now })) > 0) {
     await publishEvent(transaction, { type: 'invite.changed', spaceId });
+  }
+  if (role === 'tenant') {
+    const draft = { spaceId, actorMemberId, type: 'tenant_left', params: { memberId } };
+    await notifyManagers(transaction, context, draft);
   }
   await publishEvent(transaction, { type: 'member.changed', spaceId });
 }
@@ -56,6 +77,8 @@ async function voidKnownInvites(transaction, { space, removedMember, now }) {
   await replaceGeneralInvite(transaction, space.id, now);
   if (canManageInvites(space, removedMember)) {
     await revokeSpaceInvites(transaction, { spaceId: space.id, now });
+  } else {
+    await revokeCreatedInvites(transaction, { spaceId: space.id, memberId: removedMember.id, now });
   }
 }
 
@@ -65,15 +88,25 @@ export async function removeMember(context, membership, memberId) {
   return withSpaceLock(context.pool, membership, async (transaction, { space, member }) => {
     const removedMember = await getRemovableMember(transaction, { space, member }, memberId);
     if (removedMember.leftAt) return;
-    if (removedMember.isManager) throw new ApiError('management_transfer_required');
+    if (isSoleManager(await listManagers(transaction, space.id), removedMember)) {
+      throw new ApiError('management_transfer_required');
+    }
     const now = context.clock.now();
     // Rent that the job has not charged yet is unpaid too.
     await generateChargesForSpaces(transaction, { spaceIds: [space.id], now });
     const blockers = await listDepartureBlockers(transaction, { memberId });
     if (blockers.length > 0) throw new ApiError('departure_blocked', { blockers });
-    await departMember(transaction, context, { space, memberId });
-    if (removedMember.role !== 'guest' && removedMember.id !== member.id) {
+
+    const change = { spaceId: space.id, actorMemberId: member.id };
+    if (hasAccount(removedMember) && memberId !== member.id) {
+      // A departed member cannot be notified, so this comes first.
+      await notifyMembers(transaction, context, {
+        ...change,
+        memberIds: [memberId],
+        type: 'member_removed',
+      });
       await voidKnownInvites(transaction, { space, removedMember, now });
     }
+    await departMember(transaction, context, { ...change, memberId });
   });
 }

@@ -3,7 +3,9 @@ import { executeStatement, queryRow, queryRows } from '../../database/queries.js
 // The name is null once the member's account is deleted.
 const SELECT_MEMBERS = `
   SELECT members.id, space_id, coalesce(display_name, guest_name) AS name, role, is_manager,
-    has_account, member_order, joined_at, left_at
+    has_account, member_order, joined_at, left_at,
+    ARRAY(SELECT source_member_id FROM member_merges WHERE target_member_id = members.id)
+      AS merged_member_ids
   FROM members LEFT JOIN profiles ON profiles.id = members.profile_id`;
 const SELECT_SPACE_MEMBERS = `${SELECT_MEMBERS} WHERE space_id = $1`;
 
@@ -85,14 +87,14 @@ const NEXT_MEMBER_ORDER =
   '(SELECT coalesce(max(member_order), 0) + 1 FROM members WHERE space_id = $1)';
 
 /** Returns `{ id }`, or undefined if the id is taken. */
-export function insertGuest(transaction, { id, spaceId, name, joinedAt }) {
+export function insertNamedMember(transaction, { id, spaceId, name, role, joinedAt }) {
   return queryRow(
     transaction,
     `INSERT INTO members (space_id, id, guest_name, role, member_order, joined_at)
-     VALUES ($1, $2, $3, 'guest', ${NEXT_MEMBER_ORDER}, $4)
+     VALUES ($1, $2, $3, $4, ${NEXT_MEMBER_ORDER}, $5)
      ON CONFLICT (id) DO NOTHING
      RETURNING id`,
-    [spaceId, id, name, joinedAt],
+    [spaceId, id, name, role, joinedAt],
   );
 }
 
@@ -107,13 +109,29 @@ export function upsertAccountMember(transaction, { spaceId, profileId, role, isM
   );
 }
 
-export function attachProfileToGuest(transaction, { guestMemberId, profileId, role, now }) {
+export function attachProfile(transaction, { memberId, profileId, role, now }) {
   return executeStatement(
     transaction,
     `UPDATE members SET profile_id = $2, guest_name = NULL, role = $3, joined_at = $4
      WHERE id = $1`,
-    [guestMemberId, profileId, role, now],
+    [memberId, profileId, role, now],
   );
+}
+
+/** Turns a tenant with an account into a tenant by `name`. */
+export function detachProfile(transaction, { memberId, name }) {
+  const sql = 'UPDATE members SET profile_id = NULL, guest_name = $2 WHERE id = $1';
+  return executeStatement(transaction, sql, [memberId, name]);
+}
+
+export function updateMemberName(transaction, memberId, name) {
+  const sql = 'UPDATE members SET guest_name = $2 WHERE id = $1';
+  return executeStatement(transaction, sql, [memberId, name]);
+}
+
+export function updateMemberRole(transaction, memberId, role) {
+  const sql = 'UPDATE members SET role = $2 WHERE id = $1';
+  return executeStatement(transaction, sql, [memberId, role]);
 }
 
 /** Returns `{ id, profileId, isManager }`. */
@@ -123,9 +141,8 @@ export function updateManagerFlag(transaction, memberId, isManager) {
   return queryRow(transaction, sql, [memberId, isManager]);
 }
 
-/** Returns `{ profileId }`, which is null for a guest. */
+/** Returns `{ profileId }`, which is null for a member without an account. */
 export function markMemberDeparted(transaction, memberId, now) {
-  const sql =
-    'UPDATE members SET left_at = $2, is_manager = false WHERE id = $1 RETURNING profile_id';
+  const sql = 'UPDATE members SET left_at = $2 WHERE id = $1 RETURNING profile_id';
   return queryRow(transaction, sql, [memberId, now]);
 }

@@ -1,14 +1,25 @@
-import { createGuestSchema, transferManagementSchema } from '@hanjip/domain/schemas/memberSchemas';
+import {
+  createGuestSchema,
+  createTenantSchema,
+  mergeMembersSchema,
+  mergePreviewSchema,
+  transferManagementSchema,
+  updateMemberSchema,
+} from '@hanjip/domain/schemas/memberSchemas';
 import { Router } from 'express';
 import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { buildList } from '../../http/pagination.js';
-import { requireManager } from '../../http/permissions.js';
+import { requireManager, requireProperty } from '../../http/permissions.js';
 import { parseId, parseInput } from '../../http/validation.js';
 import { previewRemoval, removeMember } from './departureService.js';
-import { createGuest, listSpaceMembers, transferManagement } from './memberService.js';
+import { transferManagement } from './managementService.js';
+import { createGuest, createTenant, listSpaceMembers } from './memberService.js';
+import { updateMember } from './memberUpdateService.js';
+import { mergeMembers, previewMerge } from './mergeService.js';
 
 export function createMemberRouter(context) {
   const router = Router();
+  const memberPath = '/spaces/:spaceId/members/:memberId';
 
   router.get('/spaces/:spaceId/members', async (request, response) => {
     response.json(buildList(await listSpaceMembers(context, request.membership.space)));
@@ -19,12 +30,40 @@ export function createMemberRouter(context) {
     sendCreateResult(response, await createGuest(context, request.membership, input));
   });
 
-  router.get('/spaces/:spaceId/members/:memberId/departure-blockers', async (request, response) => {
+  router.post(
+    '/spaces/:spaceId/tenants',
+    requireProperty,
+    requireManager,
+    async (request, response) => {
+      const input = parseWriteInput(createTenantSchema, request);
+      sendCreateResult(response, await createTenant(context, request.membership, input));
+    },
+  );
+
+  router.patch(memberPath, async (request, response) => {
+    const memberId = parseId(request.params.memberId);
+    const changes = parseInput(updateMemberSchema, request.body);
+    response.json(await updateMember(context, request.membership, memberId, changes));
+  });
+
+  router.get(`${memberPath}/merge`, requireManager, async (request, response) => {
+    const memberId = parseId(request.params.memberId);
+    const input = parseInput(mergePreviewSchema, request.query);
+    response.json(await previewMerge(context, request.membership, memberId, input));
+  });
+
+  router.post(`${memberPath}/merge`, requireManager, async (request, response) => {
+    const memberId = parseId(request.params.memberId);
+    const input = parseInput(mergeMembersSchema, request.body);
+    response.json(await mergeMembers(context, request.membership, memberId, input));
+  });
+
+  router.get(`${memberPath}/departure-blockers`, async (request, response) => {
     const memberId = parseId(request.params.memberId);
     response.json(buildList(await previewRemoval(context, request.membership, memberId)));
   });
 
-  router.delete('/spaces/:spaceId/members/:memberId', async (request, response) => {
+  router.delete(memberPath, async (request, response) => {
     await removeMember(context, request.membership, parseId(request.params.memberId));
     response.status(204).end();
   });

@@ -7,14 +7,13 @@ import { publishEvent, publishMembershipChange } from '../../realtime/events.js'
 import { lockActiveProfile } from '../profile/profileQueries.js';
 import { startTenancy } from '../tenancies/tenancyService.js';
 import {
-  attachProfileToGuest,
+  attachProfile,
   countCurrentMembers,
   findMember,
   findProfileMember,
-  insertGuest,
+  insertNamedMember,
   listMembersOfSpaces,
   listResidences,
-  updateManagerFlag,
   upsertAccountMember,
 } from './memberQueries.js';
 
@@ -44,21 +43,21 @@ export async function assertBelowMemberLimit(database, spaceId) {
 /**
  * Makes a profile a current member of a space, whose lock the caller holds. Returns the member.
  *
- * @param guestMemberId The guest whose row, history and net the profile takes over, if any.
- * @param tenancyTerms A tenant's `{ monthlyRentMinor, depositAgreedMinor, startDate }`, if agreed.
+ * @param claimedMember The member without an account whose records the profile takes over, if any.
+ * @param tenancyTerms A new tenant's `{ monthlyRentMinor, depositAgreedMinor, startDate }`, if agreed.
  */
 export async function addAccountMember(
   transaction,
-  { spaceId, profileId, role, isManager = false, guestMemberId, tenancyTerms, now },
+  { spaceId, profileId, role, isManager = false, claimedMember, tenancyTerms, now },
 ) {
   if (!(await lockActiveProfile(transaction, profileId))) throw new ApiError('unauthenticated');
-  if (guestMemberId) {
-    await attachProfileToGuest(transaction, { guestMemberId, profileId, role, now });
+  if (claimedMember) {
+    await attachProfile(transaction, { memberId: claimedMember.id, profileId, role, now });
   } else {
     await upsertAccountMember(transaction, { spaceId, profileId, role, isManager, now });
   }
   const member = await findProfileMember(transaction, spaceId, profileId);
-  if (role === 'tenant') {
+  if (role === 'tenant' && claimedMember?.role !== 'tenant') {
     await startTenancy(transaction, { ...tenancyTerms, spaceId, memberId: member.id, now });
   }
   await publishMembershipChange(transaction, { profileId, spaceId, member });
@@ -66,49 +65,42 @@ export async function addAccountMember(
   return member;
 }
 
-/** Adds a guest to a space whose lock the caller holds. Returns undefined if the id is taken. */
-export async function addGuestMember(transaction, { id, spaceId, name, joinedAt }) {
+/**
+ * Adds a guest or a tenant by name to a space whose lock the caller holds. Returns undefined if the
+ * id is taken.
+ */
+export async function addNamedMember(transaction, { id, spaceId, name, role, joinedAt }) {
   await assertBelowMemberLimit(transaction, spaceId);
-  if (!(await insertGuest(transaction, { id, spaceId, name, joinedAt }))) return undefined;
+  const insertedRow = await insertNamedMember(transaction, { id, spaceId, name, role, joinedAt });
+  if (!insertedRow) return undefined;
+  if (role === 'tenant') await startTenancy(transaction, { spaceId, memberId: id, now: joinedAt });
   await publishEvent(transaction, { type: 'member.changed', spaceId });
   return findMember(transaction, spaceId, id);
 }
 
-export function createGuest({ pool, clock }, membership, input) {
+function createNamedMember(transaction, { clock }, membership, { input, role }) {
   const { id, name } = input;
-  return withSpaceLock(pool, membership, (transaction, { space, member }) =>
-    createOnce(transaction, {
-      resourceType: 'guest',
-      membership: { space, member },
-      input,
+  const spaceId = membership.space.id;
+  return createOnce(transaction, {
+    resourceType: role,
+    membership,
+    input,
+    editableFields: ['name', 'role'],
 
-      findStored: async () => {
-        const stored = await findMember(transaction, space.id, id);
-        return stored?.role === 'guest' ? stored : undefined;
-      },
-      create: () =>
-        addGuestMember(transaction, { id, spaceId: space.id, name, joinedAt: clock.now() }),
-    }),
+    findStored: () => findMember(transaction, spaceId, id),
+    matchesUnrecorded: (stored) => stored.role === role && !hasAccount(stored),
+    create: () => addNamedMember(transaction, { id, spaceId, name, role, joinedAt: clock.now() }),
+  });
+}
+
+export function createGuest(context, membership, input) {
+  return withSpaceLock(context.pool, membership, (transaction, lockedMembership) =>
+    createNamedMember(transaction, context, lockedMembership, { input, role: 'guest' }),
   );
 }
 
-async function setManagerFlag(transaction, { spaceId, memberId, isManager }) {
-  const member = await updateManagerFlag(transaction, memberId, isManager);
-  await publishMembershipChange(transaction, { profileId: member.profileId, spaceId, member });
-}
-
-/** Moves the manager's permissions to `memberId`. Both members keep their roles. */
-export function transferManagement({ pool }, membership, { memberId }) {
-  return withManagerLock(pool, membership, async (transaction, { space, member }) => {
-    const spaceId = space.id;
-    const successor = await findMember(transaction, spaceId, memberId);
-    if (!successor || successor.leftAt) throw new ApiError('member_not_found');
-    if (!hasAccount(successor)) throw new ApiError('account_required');
-    if (successor.id !== member.id) {
-      await setManagerFlag(transaction, { spaceId, memberId: member.id, isManager: false });
-      await setManagerFlag(transaction, { spaceId, memberId, isManager: true });
-      await publishEvent(transaction, { type: 'member.changed', spaceId });
-    }
-    return { ...successor, isManager: true };
-  });
+export function createTenant(context, membership, input) {
+  return withManagerLock(context.pool, membership, (transaction, lockedMembership) =>
+    createNamedMember(transaction, context, lockedMembership, { input, role: 'tenant' }),
+  );
 }

@@ -15,13 +15,16 @@ const NOTIFICATION_COLUMNS = `
   notification.actor_member_id, notification.type, notification.params, notification.created_at,
   notification.read_at, space.name AS space_name, space.currency,
   ${selectMemberName('notification.actor_member_id')} AS actor_name,
+  ${selectMemberName("notification.params ->> 'memberId'")} AS member_name,
+  ${selectMemberName("notification.params ->> 'claimedMemberId'")} AS claimed_name,
   ${selectMemberName("notification.params ->> 'fromMemberId'")} AS sender_name,
   ${selectMemberName("notification.params ->> 'toMemberId'")} AS receiver_name`;
 
-/** Leaves out the spaces that the recipient has left, whose screens they can no longer open. */
+/** Of a space that the recipient has left, and can no longer open, only the removal is visible. */
 const VISIBLE_NOTIFICATIONS = `
   notifications notification
-  JOIN members recipient ON recipient.id = notification.member_id AND recipient.left_at IS NULL
+  JOIN members recipient ON recipient.id = notification.member_id
+    AND (recipient.left_at IS NULL OR notification.type = 'member_removed')
   JOIN spaces space ON space.id = notification.space_id`;
 
 /**
@@ -135,6 +138,19 @@ export function updateNotifications(database, { spaceId, type, params }, changes
     database,
     'UPDATE notifications SET params = params || $4 WHERE space_id = $1 AND type = $2 AND params @> $3',
     [spaceId, type, params, changes],
+  );
+}
+
+/** Removes the notifications of `memberId` that lead to a screen or an action for managers only. */
+export function deleteManagerNotifications(database, { spaceId, memberId }) {
+  return executeStatement(
+    database,
+    `DELETE FROM notifications
+     WHERE space_id = $1 AND member_id = $2 AND (
+       type IN ('receipt_submitted', 'maintenance_created', 'manager_assigned')
+       OR params @> '{"canMerge": true}'
+     )`,
+    [spaceId, memberId],
   );
 }
 

@@ -21,5 +21,11 @@ export const PUSH_TOGGLE_BY_TYPE = {
   maintenance_created: 'announcements',
   maintenance_updated: 'announcements',
   member_joined: 'announcements',
+  member_merged: 'announcements',
+  member_removed: 'announcements',
+  manager_assigned: 'announcements',
+  management_ended: 'announcements',
+  tenant_left: 'announcements',
+  tenant_account_deleted: 'announcements',
   chat_message: 'chat',
 };

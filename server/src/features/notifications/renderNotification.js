@@ -19,6 +19,11 @@ function getTranslationContext({ type, params, memberId, actorMemberId }) {
     case 'settlement_recorded':
     case 'settlement_undone':
       return memberId === params.toMemberId ? 'received' : 'sent';
+    case 'member_joined':
+      if (params.claimedMemberId) return 'claim';
+      return params.canMerge ? 'mergeable' : undefined;
+    case 'manager_assigned':
+      return params.needsRentAccountConfirmation ? 'rentAccount' : undefined;
     case 'maintenance_updated':
       return params.status;
     case 'bill_due_soon':
@@ -39,6 +44,9 @@ export function renderNotification(notification, language) {
     context: getTranslationContext(notification),
     spaceName: notification.spaceName,
     actorName: notification.actorName ?? formerMember,
+    memberName: notification.memberName ?? formerMember,
+    claimedName: notification.claimedName ?? formerMember,
+    sourceName: params.sourceName,
     senderName: notification.senderName ?? formerMember,
     receiverName: notification.receiverName ?? formerMember,
     title: params.title,

@@ -124,3 +124,14 @@ export function updateChargeStatus(transaction, chargeId, { status, decidedBy, d
     [chargeId, status, decidedBy, decidedAt],
   );
 }
+
+/** Call after deleting the members' unverified receipts. Returns `{ spaceId, memberId }` per charge. */
+export function resetChargesToPending(transaction, memberIds) {
+  return queryRows(
+    transaction,
+    `UPDATE rent_charges SET status = 'pending'
+     WHERE member_id = ANY ($1) AND status IN ('submitted', 'rejected')
+     RETURNING space_id, member_id`,
+    [memberIds],
+  );
+}

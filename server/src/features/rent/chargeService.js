@@ -117,7 +117,7 @@ export function closeCharge(transaction, context, { membership, charge, status }
   });
 }
 
-function getUnpaidStatus(latestReceipt) {
+export function getUnpaidStatus(latestReceipt) {
   if (!latestReceipt) return 'pending';
   return latestReceipt.decision === 'rejected' ? 'rejected' : 'submitted';
 }

@@ -1,5 +1,6 @@
 import { addCalendarDays, getLocalDate } from '@hanjip/domain/dates';
 import { canChangeSettlement } from '@hanjip/domain/ledgerPermissions';
+import { findMemberById } from '@hanjip/domain/members';
 
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
@@ -51,7 +52,18 @@ async function recordChange(transaction, context, { type, actorMemberId, settlem
   });
 }
 
-async function addSettlement(transaction, context, { space, member }, input) {
+/** A phone may have queued `input` before one of its members was merged into another. */
+async function resolveMergedMembers(transaction, spaceId, input) {
+  const members = await listMembers(transaction, spaceId);
+  const [fromMemberId, toMemberId] = [input.fromMemberId, input.toMemberId].map(
+    (memberId) => findMemberById(members, memberId)?.id ?? memberId,
+  );
+  if (fromMemberId === toMemberId) throw new ApiError('settlement_within_member');
+  return { ...input, fromMemberId, toMemberId };
+}
+
+async function addSettlement(transaction, context, { space, member }, requestInput) {
+  const input = await resolveMergedMembers(transaction, space.id, requestInput);
   await assertSettlementChangeable(transaction, { space, member }, input);
   const now = context.clock.now();
   const settlement = await insertSettlement(transaction, {

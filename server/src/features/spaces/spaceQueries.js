@@ -2,9 +2,12 @@ import { executeStatement, queryRow, queryRows } from '../../database/queries.js
 
 const INVALID_PARAMETER_VALUE = '22023';
 
+const NEEDS_RENT_ACCOUNT_CONFIRMATION = `
+  bank_details IS NOT NULL AND NOT is_rent_account_confirmed AS needs_rent_account_confirmation`;
+
 const SELECT_PROFILE_SPACES = `
   SELECT spaces.id, kind, name, currency, rent_day, reminder_lead_days, time_zone, bank_details,
-    icon, color, invite_code, invite_expires_at,
+    icon, color, invite_code, invite_expires_at, ${NEEDS_RENT_ACCOUNT_CONFIRMATION},
     (SELECT count(*) FROM members WHERE space_id = spaces.id AND left_at IS NULL) AS member_count,
     json_build_object('id', own.id, 'role', own.role, 'isManager', own.is_manager) AS member
   FROM members AS own JOIN spaces ON spaces.id = own.space_id
@@ -79,8 +82,10 @@ export function updateSpaceRow(database, space) {
   );
 }
 
-export function deleteSpaceRow(database, spaceId) {
-  return executeStatement(database, 'DELETE FROM spaces WHERE id = $1', [spaceId]);
+export async function needsRentAccountConfirmation(database, spaceId) {
+  const sql = `SELECT ${NEEDS_RENT_ACCOUNT_CONFIRMATION} FROM spaces WHERE id = $1`;
+  const space = await queryRow(database, sql, [spaceId]);
+  return space.needsRentAccountConfirmation;
 }
 
 /** Returns whether any amount is stored in the space's currency. */

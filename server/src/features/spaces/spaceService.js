@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { canManageInvites } from '@hanjip/domain/memberPermissions';
 import { hasAccount } from '@hanjip/domain/members';
 import { getSpaceAppearance } from '@hanjip/domain/spaceAppearance';
@@ -6,14 +7,14 @@ import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { assertProperty, withManagerLock } from '../../http/permissions.js';
 import { publishEvent, publishMembershipChange } from '../../realtime/events.js';
-import { updateRentAccount } from '../bankDetails/bankDetailsQueries.js';
+import { setRentAccountConfirmed, updateRentAccount } from '../bankDetails/bankDetailsQueries.js';
 import { generateInvite } from '../invites/generateInvite.js';
 import { listMembers } from '../members/memberQueries.js';
-import { addAccountMember } from '../members/memberService.js';
+import { addAccountMember, addNamedMember } from '../members/memberService.js';
 import { generateChargesForSpaces } from '../rent/chargeGeneration.js';
 import { applyPropertyRentDay } from '../tenancies/tenancyService.js';
+import { deleteOrCloseSpace } from './spaceDeletion.js';
 import {
-  deleteSpaceRow,
   findCreatedSpace,
   findProfileSpace,
   hasStoredAmount,
@@ -69,6 +70,10 @@ async function insertSpaceWithManager(transaction, { input, profileId, now }) {
     isManager: true,
     now,
   });
+  for (const name of input.guestNames ?? []) {
+    const guest = { id: randomUUID(), spaceId: input.id, name, role: 'guest', joinedAt: now };
+    await addNamedMember(transaction, guest);
+  }
   return findProfileSpace(transaction, profileId, input.id);
 }
 
@@ -121,6 +126,7 @@ export async function updateSpace({ pool, clock }, membership, changes) {
       profileId: lockedMembership.member.profileId,
       bankDetails: updatedSpace.bankDetails,
     });
+    if ('bankDetails' in changes) await setRentAccountConfirmed(transaction, space.id, true);
     if (updatedSpace.rentDay !== space.rentDay) {
       await applyPropertyRentDay(transaction, {
         spaceId: space.id,
@@ -129,17 +135,17 @@ export async function updateSpace({ pool, clock }, membership, changes) {
       });
     }
     await publishEvent(transaction, { type: 'space.changed', spaceId: space.id });
-    return updatedSpace;
+    return getSpace(transaction, lockedMembership);
   });
 }
 
-export function deleteSpace({ pool }, membership) {
+export function deleteSpace({ pool, clock }, membership) {
   return withManagerLock(pool, membership, async (transaction, { space, member }) => {
     const members = await listMembers(transaction, space.id);
     if (members.some((other) => other.id !== member.id && hasAccount(other) && !other.leftAt)) {
       throw new ApiError('space_has_members');
     }
-    await deleteSpaceRow(transaction, space.id);
+    await deleteOrCloseSpace(transaction, { spaceId: space.id, now: clock.now() });
     await publishMembershipChange(transaction, {
       profileId: member.profileId,
       spaceId: space.id,

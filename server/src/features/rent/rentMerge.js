@@ -1,0 +1,130 @@
+import { sumIntegers } from '@hanjip/domain/allocation';
+import { ApiError } from '../../http/ApiError.js';
+import { publishEvents } from '../../realtime/events.js';
+import { listHeldDeposits } from '../deposits/depositQueries.js';
+import { findTenancy } from '../tenancies/tenancyQueries.js';
+import { generateChargesForSpaces } from './chargeGeneration.js';
+import { updateChargeStatus } from './chargeQueries.js';
+import { getUnpaidStatus } from './chargeService.js';
+import { listReceipts } from './receiptQueries.js';
+import {
+  absorbTenancy,
+  listChargePairs,
+  markChargeDuplicate,
+  moveReceipts,
+} from './rentMergeQueries.js';
+
+// A `merge` is `{ spaceId, sourceMemberId, targetMemberId }`, and `keptTerms` is 'source' or 'target'.
+// A charge pair is the `source` and the `target` charge of one `period`.
+
+const RENT_EVENT_TYPES = ['tenancy.changed', 'charge.changed', 'deposit.changed'];
+
+function getOtherSide(side) {
+  return side === 'source' ? 'target' : 'source';
+}
+
+/** A paid charge outranks an unpaid one, since it is the record of the payment. */
+function getChargeRank({ status }) {
+  if (status === 'voided') return 0;
+  return status === 'paid' ? 2 : 1;
+}
+
+function resolveChargePair(pair, keptTerms) {
+  const [preferredCharge, otherCharge] = [pair[keptTerms], pair[getOtherSide(keptTerms)]];
+  return getChargeRank(otherCharge) > getChargeRank(preferredCharge)
+    ? { keptCharge: otherCharge, duplicateCharge: preferredCharge }
+    : { keptCharge: preferredCharge, duplicateCharge: otherCharge };
+}
+
+async function readRentState(database, merge) {
+  const { spaceId, sourceMemberId, targetMemberId } = merge;
+  const tenancies = {
+    source: await findTenancy(database, { spaceId, memberId: sourceMemberId }),
+    target: await findTenancy(database, { spaceId, memberId: targetMemberId }),
+  };
+  const chargePairs = await listChargePairs(database, merge);
+  const sharedPairs = chargePairs.filter(
+    ({ source, target }) => source.status !== 'voided' && target.status !== 'voided',
+  );
+  return {
+    tenancies,
+    chargePairs,
+    sharedPairs,
+    requiresTermsChoice: Boolean(tenancies.source) && sharedPairs.length > 0,
+    defaultKeptTerms: tenancies.target?.monthlyRentMinor === null ? 'source' : 'target',
+  };
+}
+
+function listPeriods(chargePairs) {
+  return chargePairs.map(({ period }) => period);
+}
+
+/** Returns null unless the source is a tenant. */
+export async function previewRentMerge(database, merge) {
+  const { tenancies, sharedPairs, requiresTermsChoice, defaultKeptTerms } = await readRentState(
+    database,
+    merge,
+  );
+  if (!tenancies.source) return null;
+
+  const listVoidedCharges = (keptTerms) =>
+    sharedPairs.map((pair) => {
+      const { id, amountMinor } = resolveChargePair(pair, keptTerms).duplicateCharge;
+      return { id, period: pair.period, amountMinor };
+    });
+  const deposits = await listHeldDeposits(database, [merge.sourceMemberId, merge.targetMemberId]);
+  return {
+    sourceTerms: tenancies.source,
+    targetTerms: tenancies.target,
+    heldDepositMinor: sumIntegers(deposits.map(({ heldMinor }) => heldMinor)),
+    sharedPeriods: listPeriods(sharedPairs),
+    requiresTermsChoice,
+    defaultKeptTerms,
+    voidedCharges: { source: listVoidedCharges('source'), target: listVoidedCharges('target') },
+  };
+}
+
+async function voidDuplicateCharge(transaction, { keptCharge, duplicateCharge }, decision) {
+  await markChargeDuplicate(transaction, duplicateCharge.id, decision);
+  if (duplicateCharge.status === 'voided') return;
+  await moveReceipts(transaction, { fromChargeId: duplicateCharge.id, toChargeId: keptCharge.id });
+  if (keptCharge.status === 'paid') return;
+  const [latestReceipt] = await listReceipts(transaction, keptCharge.id);
+  await updateChargeStatus(transaction, keptCharge.id, { status: getUnpaidStatus(latestReceipt) });
+}
+
+/**
+ * Leaves the two members with one current tenancy and one charge per period, so that the caller can
+ * point the source's tenancies at the target. Requires the space's lock.
+ */
+export async function mergeRentRecords(transaction, merge, { actorMemberId, now, ...choice }) {
+  const { spaceId, targetMemberId } = merge;
+  await generateChargesForSpaces(transaction, { spaceIds: [spaceId], now });
+  const { tenancies, chargePairs, sharedPairs, ...state } = await readRentState(transaction, merge);
+
+  // A charge holds one payment, so the second would be lost.
+  const paidPairs = sharedPairs.filter(
+    ({ source, target }) => source.status === 'paid' && target.status === 'paid',
+  );
+  if (paidPairs.length > 0)
+    throw new ApiError('merge_paid_twice', { periods: listPeriods(paidPairs) });
+  if (state.requiresTermsChoice && !choice.keptTerms) {
+    throw new ApiError('merge_terms_required', { periods: listPeriods(sharedPairs) });
+  }
+
+  const keptTerms = choice.keptTerms ?? state.defaultKeptTerms;
+  for (const pair of chargePairs) {
+    const decision = { decidedBy: actorMemberId, decidedAt: now };
+    await voidDuplicateCharge(transaction, resolveChargePair(pair, keptTerms), decision);
+  }
+  if (tenancies.source) {
+    await absorbTenancy(transaction, {
+      keptTenancy: tenancies[keptTerms],
+      absorbedTenancy: tenancies[getOtherSide(keptTerms)],
+    });
+  }
+  await publishEvents(
+    transaction,
+    RENT_EVENT_TYPES.map((type) => ({ type, spaceId, privateToMemberId: targetMemberId })),
+  );
+}

@@ -1,0 +1,155 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { getBody } from '../support/apiClient.js';
+import { assertError } from '../support/assertions.js';
+import { createProperty } from '../support/builders.js';
+import { setSeoulTime } from '../support/clock.js';
+import { addDepositEntry, getDepositPath } from '../support/depositBuilders.js';
+import { addTenantByName, getMergePreview, postMerge } from '../support/memberBuilders.js';
+import { listCharges, postReceipt, putTenancy, runRentJobs } from '../support/rentBuilders.js';
+import { setUpTestServer } from '../support/testServer.js';
+
+const server = setUpTestServer();
+
+/** Creates a tenant by name, `source`, charged 400,000 for January, and a `target` without a rent. */
+async function createMergeFixture() {
+  await setSeoulTime(server, '2027-01-10');
+  const property = await createProperty(server);
+  const {
+    path,
+    landlord,
+    tenants: [target],
+  } = property;
+  const source = await addTenantByName(property);
+  await getBody(putTenancy(property, source, { monthlyRentMinor: 400_000 }));
+  const [sourceCharge] = await listCharges(property, landlord);
+  return {
+    ...property,
+    source,
+    target,
+    sourceCharge,
+    merge: (keptTerms) => postMerge(landlord, path, { source, target, keptTerms }),
+    markPaid: ({ id }) => getBody(landlord.put(`${path}/rent-charges/${id}/payment`)),
+  };
+}
+
+/** Like createMergeFixture, with the target charged 500,000 for the same month. */
+async function createDoubleCharge() {
+  const fixture = await createMergeFixture();
+  await getBody(putTenancy(fixture, fixture.target));
+  const [targetCharge] = await listCharges(fixture, fixture.target);
+  return { ...fixture, targetCharge };
+}
+
+async function describeCharges(fixture) {
+  const charges = await listCharges(fixture, fixture.target);
+  return charges
+    .map(({ period, amountMinor, status }) => `${period} ${amountMinor} ${status}`)
+    .sort();
+}
+
+test("a target without a rent continues on the source's terms", async () => {
+  const fixture = await createMergeFixture();
+
+  await getBody(fixture.merge());
+  await runRentJobs(server, '2027-02-10');
+
+  assert.deepEqual(await describeCharges(fixture), [
+    '2027-01 400000 pending',
+    '2027-02 400000 pending',
+  ]);
+});
+
+test('adds the two deposits', async () => {
+  const fixture = await createMergeFixture();
+  const { source, target } = fixture;
+  await addDepositEntry(fixture, source, { amountMinor: 1000, date: '2027-01-05' });
+  await addDepositEntry(fixture, target, { amountMinor: 2000, date: '2027-01-05' });
+
+  await getBody(fixture.merge());
+
+  assert.equal((await getBody(target.get(getDepositPath(fixture, target)))).heldMinor, 3000);
+});
+
+test('asks which terms stay when both were charged for a month', async () => {
+  const { merge } = await createDoubleCharge();
+
+  assertError(await merge(), 409, 'merge_terms_required');
+});
+
+test('previews the charge that each choice voids', async () => {
+  const { path, landlord, source, target, sourceCharge, targetCharge } = await createDoubleCharge();
+
+  const { rent } = await getBody(getMergePreview(landlord, path, { source, target }));
+
+  assert.deepEqual(rent.voidedCharges, {
+    source: [{ id: targetCharge.id, period: '2027-01', amountMinor: 500_000 }],
+    target: [{ id: sourceCharge.id, period: '2027-01', amountMinor: 400_000 }],
+  });
+});
+
+for (const [keptTerms, expectedCharges] of [
+  ['source', ['2027-01 400000 pending', '2027-01 500000 voided', '2027-02 400000 pending']],
+  ['target', ['2027-01 400000 voided', '2027-01 500000 pending', '2027-02 500000 pending']],
+]) {
+  test(`keeping the ${keptTerms}'s terms voids the other charge`, async () => {
+    const fixture = await createDoubleCharge();
+
+    await getBody(fixture.merge(keptTerms));
+    await runRentJobs(server, '2027-02-10');
+
+    assert.deepEqual(await describeCharges(fixture), expectedCharges);
+  });
+}
+
+test('a charge that the merge voided cannot be restored', async () => {
+  const { path, landlord, sourceCharge, merge } = await createDoubleCharge();
+  await getBody(merge('target'));
+
+  const response = await landlord.delete(`${path}/rent-charges/${sourceCharge.id}/void`);
+
+  assertError(response, 409, 'charge_exists');
+});
+
+test('a receipt moves to the charge that stays', async () => {
+  const { path, target, sourceCharge, targetCharge, merge } = await createDoubleCharge();
+  const chargePath = `${path}/rent-charges/${targetCharge.id}`;
+  const receipt = await getBody(postReceipt({ tenant: target, chargePath }));
+
+  await getBody(merge('source'));
+
+  const { status, latestReceipt } = await getBody(
+    target.get(`${path}/rent-charges/${sourceCharge.id}`),
+  );
+  assert.deepEqual([status, latestReceipt.id], ['submitted', receipt.id]);
+});
+
+test('a paid month stays paid under the other terms', async () => {
+  const fixture = await createDoubleCharge();
+  await fixture.markPaid(fixture.sourceCharge);
+
+  await getBody(fixture.merge('target'));
+
+  assert.deepEqual(await describeCharges(fixture), [
+    '2027-01 400000 paid',
+    '2027-01 500000 voided',
+  ]);
+});
+
+test('refuses to lose one of two payments for a month', async () => {
+  const { sourceCharge, targetCharge, markPaid, merge } = await createDoubleCharge();
+  await markPaid(sourceCharge);
+  await markPaid(targetCharge);
+
+  assertError(await merge('target'), 409, 'merge_paid_twice');
+});
+
+test('refuses to merge a tenant into a landlord', async () => {
+  const { path, landlord, source } = await createMergeFixture();
+
+  assertError(
+    await postMerge(landlord, path, { source, target: landlord }),
+    409,
+    'merge_not_allowed',
+  );
+});
