@@ -10,24 +10,29 @@ export function getExpenseDateRange(database, spaceId) {
   );
 }
 
-/** Sums `amountColumn` of `source` per category and per $4, which is 'day' or 'month'. */
-function buildTotalsSql(amountColumn, source) {
+/** Sums the `amount_minor` of `source` per category and per $4, which is 'day' or 'month'. */
+function buildTotalsSql(source) {
   return `
-    SELECT date_trunc($4, expenses.expense_date::timestamp)::date AS date, category,
-      sum(${amountColumn})::bigint AS total_minor
-    FROM ${source}
-    WHERE expenses.space_id = $1 AND NOT expenses.is_deleted
-      AND expenses.expense_date BETWEEN $2 AND $3
+    SELECT date_trunc($4, expense_date::timestamp)::date AS date, category,
+      sum(amount_minor)::bigint AS total_minor
+    FROM (${source}) AS amounts
     GROUP BY 1, 2`;
 }
 
-const SELECT_SPACE_TOTALS = buildTotalsSql('amount_minor', 'expenses');
+const SELECT_EXPENSES = `
+  SELECT id, expense_date, category, amount_minor FROM expenses
+  WHERE space_id = $1 AND NOT is_deleted AND expense_date BETWEEN $2 AND $3`;
 
-const SELECT_MEMBER_TOTALS = buildTotalsSql(
-  'share_minor',
-  `expenses JOIN expense_shares AS share ON expense_id = id AND member_id = $5
-     AND NOT share.is_deleted AND share.expense_date BETWEEN $2 AND $3`,
-);
+// A prepared plan expects few rows in a date range, and runs an inner join as a quadratic nested
+// loop. PostgreSQL never does so for a FULL JOIN, and num_nonnulls does not reduce it to another join.
+const SELECT_SHARES = `
+  SELECT expense_date, category, share_minor AS amount_minor
+  FROM (${SELECT_EXPENSES}) AS expenses
+  FULL JOIN (
+    SELECT expense_id AS id, share_minor FROM expense_shares
+    WHERE member_id = $5 AND NOT is_deleted AND expense_date BETWEEN $2 AND $3
+  ) AS shares USING (id)
+  WHERE num_nonnulls(share_minor) > 0`;
 
 /**
  * Lists `{ date, category, totalMinor }`, where `date` starts an interval of `intervalUnit`.
@@ -37,8 +42,8 @@ export function listIntervalTotals(database, filter) {
   const { spaceId, fromDate, toDate, intervalUnit, memberId } = filter;
   const values = [spaceId, fromDate, toDate, intervalUnit];
   return memberId
-    ? queryRows(database, SELECT_MEMBER_TOTALS, [...values, memberId])
-    : queryRows(database, SELECT_SPACE_TOTALS, values);
+    ? queryRows(database, buildTotalsSql(SELECT_SHARES), [...values, memberId])
+    : queryRows(database, buildTotalsSql(SELECT_EXPENSES), values);
 }
 
 /** Lists, in member order, those who paid or share an expense in the range. */

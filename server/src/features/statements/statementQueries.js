@@ -5,20 +5,23 @@ import { queryRow, queryRows } from '../../database/queries.js';
  * into a running net. Returns the totals of the whole ledger and up to `limit` `lines`, newest first,
  * from one snapshot. `earlierEntryCount` is the number of the last entry that left the net at 0:
  * the lines follow it, or with `isEarlier` go up to it.
+ *
+ * A FULL JOIN is never a nested loop, so the time stays linear whatever the planner estimates.
  */
 export function readStatement(database, { spaceId, memberId, isEarlier, beforeNumber, limit }) {
   return queryRow(
     database,
     `WITH entries AS (
-       SELECT 'expense' AS type, id, expenses.expense_date AS date, created_at AS entered_at,
-         sequence_number, COALESCE(paid_minor, 0) - COALESCE(share_minor, 0) AS change_minor
-       FROM (
+       SELECT 'expense' AS type, id, expense_date AS date, created_at AS entered_at, sequence_number,
+         COALESCE(paid_minor, 0) - COALESCE(share_minor, 0) AS change_minor
+       FROM (SELECT * FROM expenses WHERE space_id = $1 AND NOT is_deleted) AS expenses
+       FULL JOIN (
          SELECT expense_id, paid_minor FROM expense_payers WHERE member_id = $2 AND NOT is_deleted
-       ) AS payers
+       ) AS payers ON payers.expense_id = id
        FULL JOIN (
          SELECT expense_id, share_minor FROM expense_shares WHERE member_id = $2 AND NOT is_deleted
-       ) AS shares USING (expense_id)
-       JOIN expenses ON id = expense_id AND space_id = $1 AND NOT is_deleted
+       ) AS shares ON shares.expense_id = id
+       WHERE num_nonnulls(paid_minor, share_minor) > 0
        UNION ALL
        SELECT 'settlement', id, settlement_date, settled_at, sequence_number,
          CASE from_member WHEN $2 THEN amount_minor ELSE -amount_minor END
@@ -31,22 +34,22 @@ export function readStatement(database, { spaceId, memberId, isEarlier, beforeNu
      ), totals AS (
        SELECT COALESCE(sum(change_minor), 0)::bigint AS net_minor,
          max(date) FILTER (WHERE net_minor = 0) AS last_settled_date,
-         COALESCE(max(entry_number) FILTER (WHERE net_minor = 0), 0) AS earlier_entry_count
+         COALESCE(max(entry_number) FILTER (WHERE net_minor = 0), 0) AS earlier_entry_count,
+         count(*) AS entry_count
        FROM lines
      )
-     SELECT totals.*, to_json(ARRAY(
+     SELECT net_minor, last_settled_date, earlier_entry_count, to_json(ARRAY(
        SELECT json_build_object(
          'type', type, 'id', id, 'date', date, 'entryNumber', entry_number,
          'changeMinor', change_minor, 'netMinor', net_minor
        )
-       FROM (
-         SELECT * FROM lines
-         WHERE (entry_number <= earlier_entry_count) = $3 AND entry_number < $4
-         ORDER BY entry_number DESC LIMIT $5
-       ) AS page
+       FROM lines
+       WHERE entry_number > last_number - $5 AND entry_number <= last_number
+         AND ($3 OR entry_number > earlier_entry_count)
        ORDER BY entry_number DESC
      )) AS lines
-     FROM totals`,
+     FROM totals,
+       LEAST($4::bigint - 1, CASE WHEN $3 THEN earlier_entry_count ELSE entry_count END) AS last_number`,
     [spaceId, memberId, isEarlier, beforeNumber, limit],
   );
 }
