@@ -37,6 +37,8 @@ const FIXED_COLORS = {
   onDark: '#ffffff',
   onDarkSecondary: '#ecfdf5',
   onDarkOverlay: 'rgba(255, 255, 255, 0.1)',
+  qrModule: '#064e3b',
+  qrBackground: '#f0fdf4',
   switchThumb: '#ffffff',
   positiveBar: '#34d399',
   negativeBar: '#f87171',

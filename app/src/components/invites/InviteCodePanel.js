@@ -1,84 +1,122 @@
 import { buildInviteLink, formatInviteCode } from '@hanjip/domain/inviteCodes';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
 
-import { spacing } from '../../config/theme';
+import { radii, spacing } from '../../config/theme';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useFormatters } from '../../hooks/useFormatters';
-import { createThemedStyles } from '../../hooks/useTheme';
-import { copyToClipboard } from '../../services/clipboard';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { showError } from '../../services/feedback';
-import { Badge, Button, Card, Text } from '../ui';
+import { Badge, Button, Card, CopyButton, Text } from '../ui';
 import { isInviteExpired } from './inviteExpiry';
 
-/** An invite's code and expiry, with copy and share buttons while it is valid. */
-export function InviteCodePanel({ invite, spaceName, children }) {
+/** Dark on light in both themes, because some scanners cannot read an inverted code. */
+function InviteQrCode({ link }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const styles = useStyles();
-  const { sharing } = useAdapters();
-  const { formatDateTime, isolateLeftToRight } = useFormatters();
-  const code = formatInviteCode(invite.inviteCode);
-  const date = formatDateTime(invite.expiresAt);
-  const isExpired = isInviteExpired(invite);
-
-  function shareInvite() {
-    const message = t('invites.shareMessage', {
-      name: spaceName,
-      code: isolateLeftToRight(code),
-      date,
-      link: buildInviteLink(invite.inviteCode),
-    });
-    return sharing.shareText(message).catch(showError);
-  }
+  const size = useIsShortWindow() ? 132 : 168;
 
   return (
     <>
-      <Card variant="tinted" style={[styles.panel, isExpired && styles.expiredPanel]}>
-        <Text
-          variant="display"
-          color={isExpired ? 'textSecondary' : 'primaryDark'}
-          align="center"
-          writingDirection="ltr"
-          isNumeric
-          selectable={!isExpired}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          aria-label={[...invite.inviteCode].join(' ')}
-          style={isExpired && styles.expiredCode}
-        >
-          {code}
-        </Text>
-        {isExpired ? (
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('invites.scanHint')}
+      </Text>
+      <View accessible role="img" aria-label={t('invites.qrCode')} style={styles.quietZone}>
+        <QRCode
+          value={link}
+          size={size}
+          color={colors.qrModule}
+          backgroundColor={colors.qrBackground}
+        />
+      </View>
+    </>
+  );
+}
+
+function InviteCodeText({ inviteCode, isExpired = false }) {
+  const styles = useStyles();
+  return (
+    <Text
+      variant="headline"
+      color={isExpired ? 'textSecondary' : 'primaryDark'}
+      align="center"
+      writingDirection="ltr"
+      isNumeric
+      selectable={!isExpired}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      aria-label={[...inviteCode].join(' ')}
+      style={[styles.code, isExpired && styles.expiredCode]}
+    >
+      {formatInviteCode(inviteCode)}
+    </Text>
+  );
+}
+
+/** An invite's code and expiry, with its QR code and copy and share buttons while it is valid. */
+export function InviteCodePanel({ invite, spaceName, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { apiUrl, sharing } = useAdapters();
+  const { formatDateTime, isolateLeftToRight } = useFormatters();
+  const code = formatInviteCode(invite.inviteCode);
+  const date = formatDateTime(invite.expiresAt);
+  const link = buildInviteLink(apiUrl, invite.inviteCode);
+
+  function shareInvite() {
+    const values = { name: spaceName, code: isolateLeftToRight(code), date, link };
+    return sharing.shareText(t('invites.shareMessage', values)).catch(showError);
+  }
+
+  if (isInviteExpired(invite)) {
+    return (
+      <>
+        <Card variant="tinted" style={[styles.panel, styles.expiredPanel]}>
+          <InviteCodeText inviteCode={invite.inviteCode} isExpired />
           <Badge
             label={t('invites.expiredOn', { date })}
             tone="danger"
             icon="clock-alert-outline"
             style={styles.badge}
           />
-        ) : (
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('invites.validUntil', { date })}
-          </Text>
-        )}
+        </Card>
+        {children}
+      </>
+    );
+  }
+
+  return (
+    <>
+      <Card variant="tinted" style={styles.panel}>
+        <InviteQrCode link={link} />
+        <View style={styles.codeRow}>
+          <InviteCodeText inviteCode={invite.inviteCode} />
+          <CopyButton text={code} label={t('invites.copy')} variant="plain" />
+        </View>
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('invites.validUntil', { date })}
+        </Text>
       </Card>
+      <Button label={t('invites.share')} icon="share-variant-outline" onPress={shareInvite} />
       {children}
-      {!isExpired && (
-        <>
-          <Button label={t('invites.share')} icon="share-variant-outline" onPress={shareInvite} />
-          <Button
-            label={t('invites.copy')}
-            icon="content-copy"
-            variant="secondary"
-            onPress={() => copyToClipboard(code)}
-          />
-        </>
-      )}
     </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  panel: { gap: spacing.xs, paddingVertical: spacing.xxl, paddingHorizontal: spacing.sm },
-  expiredPanel: { backgroundColor: colors.surfaceMuted },
+  panel: { gap: spacing.xs, paddingVertical: spacing.md, paddingHorizontal: spacing.sm },
+  expiredPanel: { paddingVertical: spacing.xxl, backgroundColor: colors.surfaceMuted },
+  quietZone: {
+    alignSelf: 'center',
+    padding: spacing.lg,
+    borderRadius: radii.md,
+    backgroundColor: colors.qrBackground,
+  },
+  codeRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  code: { flexShrink: 1, letterSpacing: 2 },
   expiredCode: { textDecorationLine: 'line-through' },
   badge: { alignSelf: 'center' },
 }));
