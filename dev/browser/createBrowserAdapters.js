@@ -1,5 +1,6 @@
 import { TextInput } from 'react-native';
 import { documents } from './documents';
+import { photoFiles } from './photoFiles';
 import { photos } from './photos';
 import { push } from './push';
 import { secureStorage } from './secureStorage';
@@ -25,6 +26,7 @@ export function createBrowserAdapters({ apiUrl }) {
     secureStorage,
     sharing,
     photos,
+    photoFiles,
     documents,
     // A browser keeps picked files in memory.
     cacheDirectory: { deleteUserFiles: async () => {} },

@@ -3,17 +3,27 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { pauseOutboxEntry, useOutboxStore } from '../stores/outboxStore';
 import { isUnsynced } from '../utils/outboxEntries';
+import { isPhotoEntry } from '../utils/outboxPhotos';
 
-/** Returns the entries of `spaceId`, or of every space when it is omitted. */
+function useMatchingEntries(isMatch) {
+  return useOutboxStore(useShallow(({ entries }) => entries.filter(isMatch)));
+}
+
+/** Returns the expenses' and settlements' entries of `spaceId`, or of every space without it. */
 export function useOutboxEntries(spaceId) {
-  return useOutboxStore(
-    useShallow(({ entries }) => entries.filter((entry) => !spaceId || entry.spaceId === spaceId)),
+  return useMatchingEntries(
+    (entry) => !isPhotoEntry(entry) && (!spaceId || entry.spaceId === spaceId),
   );
+}
+
+/** Returns the entries that the server refused, photos included. */
+export function useRejectedEntries() {
+  return useMatchingEntries(({ status }) => status === 'rejected');
 }
 
 /** Returns how many of the account's changes exist only on this phone. */
 export function useUnsyncedCount() {
-  return useOutboxEntries().filter(isUnsynced).length;
+  return useMatchingEntries(isUnsynced).length;
 }
 
 export function useOutboxEntry(id) {

@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { apiClient } from '../services/apiClient';
@@ -19,13 +20,24 @@ function getSuggestionsQueryKey(spaceId) {
   return getSpaceQueryKey(spaceId, 'expenses', 'suggestions');
 }
 
-/** Returns what the expense form can fill in. It is empty until loaded, so it never blocks the form. */
-export function useExpenseSuggestions(spaceId) {
-  const { data } = useQuery({
+function getSuggestionsOptions(spaceId) {
+  return {
     queryKey: getSuggestionsQueryKey(spaceId),
     queryFn: () => apiClient.get(`/spaces/${spaceId}/expense-suggestions`),
-  });
-  return data ?? NO_SUGGESTIONS;
+  };
+}
+
+/** Returns what the expense form can fill in. It is empty until loaded, so it never blocks the form. */
+export function useExpenseSuggestions(spaceId) {
+  return useQuery(getSuggestionsOptions(spaceId)).data ?? NO_SUGGESTIONS;
+}
+
+/** Caches the suggestions before the form opens, so that it has them at once and offline. */
+export function usePrefetchExpenseSuggestions(spaceId) {
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    queryClient.prefetchQuery(getSuggestionsOptions(spaceId));
+  }, [queryClient, spaceId]);
 }
 
 /** Lists the expenses of one amount and date: from the server, or until it answers, from cached lists. */

@@ -15,6 +15,7 @@ import {
   useWaitingPeriodQuery,
 } from '../queries/bills';
 import { showSuccess } from '../services/feedback';
+import { enqueuePhotoChanges } from '../stores/outboxStore';
 import { removeDepartedMembers } from '../utils/bills';
 
 /** Names the month whose amount is being entered, and offers to skip it. */
@@ -66,8 +67,9 @@ export function BillAmountScreen({ route }) {
   const recordMutation = useRecordBillExpenseMutation(spaceId, billId, period);
   const title = t('bills.enterAmount');
 
-  async function saveExpense(request) {
-    await recordMutation.mutateAsync(request);
+  async function saveExpense(request, photoChanges) {
+    const expense = await recordMutation.mutateAsync(request);
+    await enqueuePhotoChanges({ spaceId, expenseId: expense.id }, photoChanges);
     showSuccess(t('expenses.added'));
     closeScreen();
   }

@@ -26,17 +26,17 @@ function toInputInCurrency(expense, currency) {
   };
 }
 
-function EditExpenseForm({ initialExpense, entry }) {
+function EditExpenseForm({ latestExpense, entry }) {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
   const closeScreen = useCloseScreen();
   // The edit is based on the version that the form started from, whatever is fetched later.
-  const [expense] = useState(initialExpense);
+  const [expense] = useState(latestExpense);
   const { id: spaceId, currency } = space;
 
-  async function saveExpense(request) {
+  async function saveExpense(request, photoChanges) {
     const target = entry ?? { resourceType: 'expense', id: expense.id, spaceId, stored: expense };
-    const queuedEntry = await enqueueOperation(target, { type: 'save', request });
+    const queuedEntry = await enqueueOperation(target, { type: 'save', request }, photoChanges);
     // The detail screen explains a conflict, and a toast would cover that.
     reportOutcome(queuedEntry, {
       storedMessage: t('expenses.updated'),
@@ -49,7 +49,7 @@ function EditExpenseForm({ initialExpense, entry }) {
     <ExpenseForm
       title={t('expenses.edit')}
       input={toInputInCurrency(expense, currency)}
-      identity={{ id: expense.id }}
+      expense={latestExpense}
       banner={entry?.status === 'rejected' && <OutboxBanner entry={entry} />}
       onSubmit={saveExpense}
     />
@@ -64,7 +64,7 @@ export function EditExpenseScreen({ route }) {
 
   return (
     <FormLoader title={t('expenses.edit')} query={query}>
-      {(expense) => <EditExpenseForm initialExpense={expense} entry={entry} />}
+      {(expense) => <EditExpenseForm latestExpense={expense} entry={entry} />}
     </FormLoader>
   );
 }

@@ -1,6 +1,9 @@
 import { toExpenseInput } from '@hanjip/domain/expenses';
 
+import { readOutboxPhoto } from '../stores/outboxStore';
 import { apiClient } from './apiClient';
+import { ApiError } from './apiErrors';
+import { postFormData } from './postFormData';
 
 // A sender brings the server to the entry's operation, whichever of its `attempts` were applied.
 // Every sequence of requests is safe to repeat.
@@ -113,7 +116,28 @@ async function sendSettlement({ spaceId, operation, attempts }, { signal }) {
   if (operation.type === 'save') await apiClient.post(path, operation.request, { signal });
 }
 
-const SENDERS_BY_RESOURCE_TYPE = { expense: sendExpense, settlement: sendSettlement };
+async function sendExpensePhoto({ id, spaceId, expenseId, operation }, { signal }) {
+  const path = `${getExpensePath({ spaceId, id: expenseId })}/photos`;
+  if (operation.type === 'delete') {
+    return deleteIfStored(() => apiClient.delete(`${path}/${id}`, { signal }), 'photo_not_found');
+  }
+
+  const file = await readOutboxPhoto(id);
+  if (!file) {
+    const message = `The photo's file is missing: id=${id}`;
+    throw new ApiError({ code: 'photo_not_found', message, status: 404 });
+  }
+  const formData = new FormData();
+  formData.append('id', id);
+  formData.append('file', file);
+  await postFormData(path, formData, { signal });
+}
+
+const SENDERS_BY_RESOURCE_TYPE = {
+  expense: sendExpense,
+  settlement: sendSettlement,
+  expensePhoto: sendExpensePhoto,
+};
 
 /**
  * Sends `entry`, whose `attempts` include its operation, and returns the saved expense if any.

@@ -5,6 +5,7 @@ import { updateOutboxEntry, useOutboxStore } from '../stores/outboxStore';
 import { getQueryClient } from '../stores/sessionStore';
 import { calculateBackoffDelay } from '../utils/backoff';
 import { addAttempt, rejectEntry } from '../utils/outboxEntries';
+import { isPhotoEntry, isWaitingForRemoval } from '../utils/outboxPhotos';
 import { isConnectionError, isTransientError } from './apiErrors';
 import { invalidateForEvent } from './invalidation';
 import { getExpenseQueryKey } from './queryKeys';
@@ -18,7 +19,8 @@ function updateSentEntry(sentEntry, getNextEntry) {
 }
 
 function refetchLedger({ resourceType, spaceId }) {
-  return invalidateForEvent({ type: `${resourceType}.changed`, spaceId });
+  const type = resourceType === 'settlement' ? 'settlement.changed' : 'expense.changed';
+  return invalidateForEvent({ type, spaceId });
 }
 
 /** The entry stays until the lists contain its result, so that its row does not vanish. */
@@ -85,7 +87,7 @@ export function startOutboxSync() {
 
   const getFailureCount = (operation) => failureCounts.get(operation) ?? 0;
 
-  /** Prefers the fewest failures, so that requests that time out cannot starve the others. */
+  /** Prefers the fewest failures, so that timeouts cannot starve the others. Photos lose a tie. */
   function findNextEntry() {
     if (signal.aborted || !useConnectionStore.getState().hasNetwork) return undefined;
     const { entries, pausedIds } = useOutboxStore.getState();
@@ -96,9 +98,11 @@ export function startOutboxSync() {
         !retryTimers.has(operation),
     );
     dueEntries.sort(
-      (first, second) => getFailureCount(first.operation) - getFailureCount(second.operation),
+      (first, second) =>
+        getFailureCount(first.operation) - getFailureCount(second.operation) ||
+        isPhotoEntry(first) - isPhotoEntry(second),
     );
-    return dueEntries[0];
+    return dueEntries.find((entry) => !isWaitingForRemoval(entry, entries));
   }
 
   function scheduleRetry(operation) {

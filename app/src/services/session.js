@@ -1,6 +1,6 @@
 import { i18n } from '../config/i18n';
 import { setServerReachable } from '../stores/connectionStore';
-import { closeOutbox, deleteOutbox, openOutbox } from '../stores/outboxStore';
+import { closeOutbox, configureOutbox, deleteOutbox, openOutbox } from '../stores/outboxStore';
 import { deleteOutgoingMessages, loadOutgoingMessages } from '../stores/outgoingMessageStore';
 import { getQueryClient, useSessionStore } from '../stores/sessionStore';
 import { configureApiClient } from './apiClient';
@@ -63,6 +63,7 @@ async function expireSession() {
 /** Loads the language, session, cache and queues from the device. Waits for no network request. */
 export async function restoreSession(deviceAdapters) {
   adapters = deviceAdapters;
+  configureOutbox(adapters);
   configureApiClient({ apiUrl: adapters.apiUrl, onSessionExpired: expireSession });
   const session = await readStoredSession();
   await restoreLanguage(session?.profile?.language);

@@ -6,7 +6,9 @@ export const CONFLICT_ERROR_CODES = ['expense_version_conflict', 'expense_delete
  * An outbox entry holds what the user expects of one resource, and what the server may hold of it.
  * A later operation on the resource supersedes the entry's operation.
  *
- * @property resourceType 'expense' or 'settlement'.
+ * @property resourceType 'expense', 'settlement' or 'expensePhoto'.
+ * @property expenseId The expense that a photo belongs to.
+ * @property photoChanges The photos to add to and remove from an expense; see outboxPhotos.js.
  * @property operation `{ type, request }`. 'save' stores `request`, 'delete' removes the resource,
  *   and 'revert' returns it to `stored`.
  * @property stored The server's resource that the operation changes, or null for a new one.
@@ -18,11 +20,21 @@ export const CONFLICT_ERROR_CODES = ['expense_version_conflict', 'expense_delete
  * @property error The `{ code, details }` of a failure or rejection.
  * @property result The expense that the server returned with its acknowledgement.
  */
-export function createEntry({ resourceType, id, spaceId, stored = null, operation }) {
+export function createEntry({
+  resourceType,
+  id,
+  spaceId,
+  expenseId,
+  photoChanges,
+  stored = null,
+  operation,
+}) {
   return {
     resourceType,
     id,
     spaceId,
+    expenseId,
+    photoChanges,
     operation,
     stored,
     version: stored?.version ?? null,
@@ -34,7 +46,8 @@ export function createEntry({ resourceType, id, spaceId, stored = null, operatio
 }
 
 export function supersedeOperation(entry, operation) {
-  if (entry.result) return createEntry({ ...entry, stored: entry.result, operation });
+  if (entry.result)
+    return createEntry({ ...entry, stored: entry.result, photoChanges: undefined, operation });
   return { ...entry, operation, status: 'queued', error: undefined };
 }
 
@@ -43,7 +56,10 @@ export function cancelEntry(entry) {
   const { attempts, stored, operation } = entry;
   if (attempts.length === 0) return null;
   const type = stored && !stored.deletedAt ? 'revert' : 'delete';
-  return supersedeOperation(entry, { type, request: stored ? undefined : operation.request });
+  return supersedeOperation(
+    { ...entry, photoChanges: undefined },
+    { type, request: stored ? undefined : operation.request },
+  );
 }
 
 export function addAttempt(entry, now) {
@@ -93,8 +109,8 @@ export function isDiscardable({ status, operation, stored }) {
 }
 
 /** Returns the `navigate` arguments of the screen that shows the entry. */
-export function getEntryRoute({ resourceType, spaceId, id }) {
-  return resourceType === 'expense'
-    ? ['ExpenseDetail', { spaceId, expenseId: id }]
-    : ['PendingPayment', { spaceId, entryId: id }];
+export function getEntryRoute({ resourceType, spaceId, id, expenseId = id }) {
+  return resourceType === 'settlement'
+    ? ['PendingPayment', { spaceId, entryId: id }]
+    : ['ExpenseDetail', { spaceId, expenseId }];
 }

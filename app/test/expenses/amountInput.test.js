@@ -1,4 +1,4 @@
-import { regroupAmountInput, toAmountInput } from '../../src/utils/amountInput';
+import { insertAmountKey, regroupAmountInput, toAmountInput } from '../../src/utils/amountInput';
 
 test.each([
   ['groups thousands as a digit is typed', '1,0000', '1,000', '10,000'],
@@ -24,4 +24,24 @@ test.each([
   [null, 'USD', ''],
 ])('writes %s %s as "%s"', (amountMinor, currency, expectedText) => {
   expect(toAmountInput(amountMinor, currency)).toBe(expectedText);
+});
+
+// "|" marks the cursor.
+test.each([
+  ['000', '12|', '12,000|'],
+  ['000', '1,2|50', '1,200,0|50'],
+  ['+', '12,|000', '12+|000'],
+  ['×', '4,500+|', '4,500×|'],
+  ['+', '|', '|'],
+])('the key %s turns %s into %s', (key, markedText, expectedText) => {
+  const start = markedText.indexOf('|');
+  const text = markedText.replace('|', '');
+
+  const { nextText, cursorIndex } = insertAmountKey(key, {
+    text,
+    selection: { start, end: start },
+    currency: 'KRW',
+  });
+
+  expect(`${nextText.slice(0, cursorIndex)}|${nextText.slice(cursorIndex)}`).toBe(expectedText);
 });

@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { WebSocket } from 'ws';
 
 import { createFakeDocuments } from './fakeDocuments';
-import { createFakePhotos } from './fakePhotos';
+import { createFakePhotoFiles, createFakePhotos } from './fakePhotos';
 import { createFakePush } from './fakePush';
 
 function createMemoryStorage() {
@@ -25,6 +25,7 @@ export function createTestAdapters(apiUrl, overrides = {}) {
     secureStorage: createMemoryStorage(),
     sharing: { shareText: jest.fn(async () => {}) },
     photos: createFakePhotos(),
+    photoFiles: createFakePhotoFiles(),
     documents: createFakeDocuments(),
     cacheDirectory: { deleteUserFiles: jest.fn(async () => {}) },
     push: createFakePush(),

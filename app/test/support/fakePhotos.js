@@ -2,17 +2,34 @@
 const JPEG_BASE64 =
   '/9j/2wBDAAYEBQYFBAYGBQYHBwYIChAKCgkJChQODwwQFxQYGBcUFhYaHSUfGhsjHBYWICwgIyYnKSopGR8tMC0oMCUoKSj/2wBDAQcHBwoIChMKChMoGhYaKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCj/wAARCAAIAAgDASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAj/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFAEBAAAAAAAAAAAAAAAAAAAAAP/EABQRAQAAAAAAAAAAAAAAAAAAAAD/2gAMAwEAAhEDEQA/AKpAB//Z';
 
+function createJpegFile() {
+  return new File([Buffer.from(JPEG_BASE64, 'base64')], 'photo.jpg', { type: 'image/jpeg' });
+}
+
 /** A photos adapter whose picker returns one new photo on each call. */
 export function createFakePhotos() {
   let photoCount = 0;
   return {
     pickPhotos: jest.fn(async () => {
       photoCount += 1;
-      const file = new File([Buffer.from(JPEG_BASE64, 'base64')], 'photo.jpg', {
-        type: 'image/jpeg',
-      });
-      return { photos: [{ uri: `file:///cache/photo-${photoCount}.jpg`, formDataPart: file }] };
+      return {
+        photos: [{ uri: `file:///cache/photo-${photoCount}.jpg`, formDataPart: createJpegFile() }],
+      };
     }),
     clearCache: jest.fn(async () => {}),
+  };
+}
+
+/** A photoFiles adapter for one account. `savedIds` holds the ids of the files that exist. */
+export function createFakePhotoFiles() {
+  const savedIds = new Set();
+  return {
+    savedIds,
+    saveFile: async (_profileId, photoId) => void savedIds.add(photoId),
+    getUri: (_profileId, photoId) => `file:///documents/${photoId}.jpg`,
+    getFormDataPart: async (_profileId, photoId) =>
+      savedIds.has(photoId) ? createJpegFile() : null,
+    deleteFile: async (_profileId, photoId) => void savedIds.delete(photoId),
+    deleteAllFiles: async () => savedIds.clear(),
   };
 }

@@ -1,4 +1,5 @@
 import { fillField, openScreen, openTab, pressButton, waitForText } from '../sceneSteps.js';
+import { expenseFormScenes } from './expenseFormScenes.js';
 
 function openExpensesTab(context, spaceKey) {
   return openTab(context, 'Expenses', spaceKey);
@@ -22,6 +23,7 @@ export async function openNewestExpense({ navigate, demo }) {
 }
 
 export const expenseScenes = [
+  ...expenseFormScenes,
   { name: 'expenses', account: 'sita', show: openExpensesTab },
   {
     name: 'expenses-stress',

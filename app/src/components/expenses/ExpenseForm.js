@@ -1,109 +1,157 @@
-import { createExpenseSchema } from '@hanjip/domain/schemas/expenseSchemas';
+import {
+  createExpenseSchema,
+  MAX_EXPENSE_NOTE_LENGTH,
+} from '@hanjip/domain/schemas/expenseSchemas';
+import { useStore } from '@tanstack/react-form';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { DiscardGuard } from '../../modals/DiscardGuard';
 import { FormDateField } from '../../modals/FormDateField';
-import { FormPickerField } from '../../modals/FormPickerField';
-import { toAmountInput } from '../../utils/amountInput';
-import { getDeviceDate } from '../../utils/deviceDate';
-import { createMemberOption } from '../members/createMemberOption';
+import { useExpenseSuggestions, useSameAmountExpenses } from '../../queries/expenseSuggestions';
 import { SplitEditor } from '../splits/SplitEditor';
-import { createSplitDraft } from '../splits/splitDraft';
-import { evaluateSplit } from '../splits/evaluateSplit';
-import { useSplitContext } from '../splits/useSplitPreview';
 import { SplitSubmitButton } from '../splits/SplitSubmitButton';
-import { FormScreen } from '../ui';
-import { FormAmountField, FormTextField, useRequestForm } from '../ui/form';
-import { CategoryField } from './CategoryField';
-import { getPayerLabel } from './expenseLabels';
+import { useFormValue } from '../splits/useSplitPreview';
+import { Banner, Chip, FormScreen } from '../ui';
+import { FormTextField, useRequestForm } from '../ui/form';
+import { AmountKeys, useAmountKeys } from './AmountKeys';
+import { ExpenseAmountField, PasteButton, useExpenseAmount } from './ExpenseAmountField';
+import { AddPhotoButton, ExpensePhotosField } from './ExpensePhotosField';
+import { ExpenseTitleField, RecentTitles } from './ExpenseTitleField';
+import { buildExpenseRequest, createExpenseValues } from './expenseValues';
+import { PayerField } from './PayerField';
 
-function PayerField({ form, ...pickerProps }) {
+const SAME_AMOUNT_DELAY_MS = 400;
+
+/** Warns when another member has entered the same amount for the same day. */
+function SameAmountWarning({ form }) {
   const { t } = useTranslation();
-  const currentSpace = useCurrentSpace();
-  const initialPayerId = form.options.defaultValues.payerMemberId;
-  const options = currentSpace.members
-    .filter((member) => !member.leftAt || member.id === initialPayerId)
-    .map((member) => ({
-      ...createMemberOption(currentSpace, member),
-      selectedLabel: getPayerLabel(t, currentSpace, member.id),
-    }));
+  const { space, ownMember, getMemberName } = useCurrentSpace();
+  const { amountMinor } = useExpenseAmount(form);
+  const settledMinor = useDebouncedValue(amountMinor, SAME_AMOUNT_DELAY_MS);
+  const expenseDate = useFormValue(form, 'expenseDate');
+  const isRefund = useFormValue(form, 'isRefund');
+  const match = useSameAmountExpenses(space.id, { amountMinor: settledMinor, expenseDate }).find(
+    (other) => other.createdByMemberId !== ownMember.id && Boolean(other.isRefund) === isRefund,
+  );
+  if (!match || settledMinor !== amountMinor) return null;
+
+  const values = { name: getMemberName(match.createdByMemberId), title: match.title };
+  return <Banner tone="warning" message={t('expenseForm.sameAmount', values)} />;
+}
+
+/** A note and a refund, which take one chip each until they are used. */
+function OptionalFields({ form }) {
+  const { t } = useTranslation();
+  const isRefund = useFormValue(form, 'isRefund');
+  const hasNote = useStore(form.store, ({ values }) => values.note !== null);
+
   return (
-    <FormPickerField
-      form={form}
-      name="payerMemberId"
-      label={t('expenses.payer')}
-      options={options}
-      {...pickerProps}
-    />
+    <View style={styles.fields}>
+      <View style={styles.pair}>
+        <Chip
+          role="checkbox"
+          icon="cash-refund"
+          label={t('expenses.detail.refund')}
+          isSelected={isRefund}
+          onPress={() => form.setFieldValue('isRefund', !isRefund)}
+        />
+        {!hasNote && (
+          <Chip
+            role="button"
+            aria-checked={undefined}
+            icon="note-text-outline"
+            label={t('expenseForm.addNote')}
+            onPress={() => form.setFieldValue('note', '')}
+          />
+        )}
+      </View>
+      {isRefund && <Banner message={t('expenseForm.refundHint')} />}
+      {hasNote && (
+        <FormTextField
+          form={form}
+          name="note"
+          label={t('expenses.detail.note')}
+          autoFocus={form.options.defaultValues.note === null}
+          multiline
+          maxLength={MAX_EXPENSE_NOTE_LENGTH}
+          hasCounter
+        />
+      )}
+    </View>
   );
 }
 
-function createDefaultValues({ space, members, ownMember }, expense) {
-  return {
-    amountMinor: toAmountInput(expense?.amountMinor, space.currency),
-    title: expense?.title ?? '',
-    category: expense?.category ?? 'other',
-    expenseDate: expense?.expenseDate ?? getDeviceDate(),
-    payerMemberId: expense?.payerMemberId ?? ownMember.id,
-    split: expense ? createSplitDraft(expense, { members, currency: space.currency }) : null,
-  };
-}
-
 /**
- * The form for a new expense, or for `expense` when given. `identity` is the part of the request
- * that the user does not edit, such as `id`, and `banner` goes above the fields.
+ * The form of an expense. `banner` goes above the fields.
+ *
+ * @param input The expense input, whole or in part, that the form starts from.
+ * @param expense The existing expense that the form edits, if any.
+ * @param onSubmit Receives the request, and the photo changes as `{ addedPhotos, removedIds }`.
  */
-export function ExpenseForm({ title, input: expense, identity, banner, onSubmit }) {
+export function ExpenseForm({ title, input, expense, banner, onSubmit }) {
   const { t } = useTranslation();
   const currentSpace = useCurrentSpace();
-  const splitContext = useSplitContext();
+  const { space, members } = currentSpace;
+  const suggestions = useExpenseSuggestions(space.id);
   const titleInputRef = useRef(null);
-  const { currency } = currentSpace.space;
   const form = useRequestForm({
-    defaultValues: createDefaultValues(currentSpace, expense),
+    defaultValues: createExpenseValues(input, currentSpace),
     schema: createExpenseSchema,
-    currency,
-    buildRequest: (values, { parseAmount }) => ({
-      ...values,
-      ...identity,
-      amountMinor: parseAmount('amountMinor', currency),
-      ...evaluateSplit(values, splitContext).input,
+    currency: space.currency,
+    buildRequest: (values, parser) => ({
+      ...buildExpenseRequest(values, parser, { space, members, ...suggestions }),
+      ...(expense && { id: expense.id }),
     }),
-    onSubmit,
+    onSubmit(request) {
+      const { addedPhotos, removedPhotoIds } = form.state.values;
+      return onSubmit(request, { addedPhotos, removedIds: removedPhotoIds });
+    },
   });
+  const { areKeysVisible, insertKey, inputProps } = useAmountKeys(form);
+  const isRefund = useFormValue(form, 'isRefund');
+
+  const footer = (
+    <>
+      {!expense && <SameAmountWarning form={form} />}
+      <SplitSubmitButton
+        form={form}
+        label={t('expenses.save')}
+        keys={areKeysVisible && <AmountKeys onPress={insertKey} />}
+      />
+    </>
+  );
 
   return (
-    <FormScreen title={title} footer={<SplitSubmitButton form={form} label={t('expenses.save')} />}>
+    <FormScreen
+      title={title}
+      subtitle={isRefund ? t('expenses.detail.refund') : undefined}
+      actions={<PasteButton form={form} />}
+      footer={footer}
+    >
       {banner}
       <View style={styles.fields}>
-        <FormAmountField
+        <ExpenseAmountField
           form={form}
-          name="amountMinor"
-          label={t('expenses.amount')}
-          currency={currency}
-          isHero
-          autoFocus={!expense?.amountMinor}
+          {...inputProps}
+          autoFocus={!input?.amountMinor}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => titleInputRef.current.focus()}
         />
-        <FormTextField
+        <ExpenseTitleField
           ref={titleInputRef}
           form={form}
-          name="title"
-          label={t('expenses.title')}
-          placeholder={t('expenses.titlePlaceholder')}
-          icon="pencil-outline"
-          isLabelHidden
-          returnKeyType="done"
+          trailing={<AddPhotoButton form={form} expense={expense} />}
         />
-        <CategoryField form={form} />
+        {!input && <RecentTitles form={form} />}
+        <ExpensePhotosField form={form} expense={expense} />
         <View style={styles.pair}>
-          <PayerField form={form} isLabelHidden hasChevron={false} style={styles.pairItem} />
+          <PayerField form={form} style={styles.pairItem} />
           <FormDateField
             form={form}
             name="expenseDate"
@@ -113,15 +161,16 @@ export function ExpenseForm({ title, input: expense, identity, banner, onSubmit 
             style={styles.pairItem}
           />
         </View>
+        <SplitEditor form={form} />
       </View>
-      <SplitEditor form={form} />
+      <OptionalFields form={form} />
       <DiscardGuard form={form} />
     </FormScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.md },
+  fields: { gap: spacing.sm },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  pairItem: { flexGrow: 1, flexBasis: 150 },
+  pairItem: { flexGrow: 1, flexBasis: 135 },
 });

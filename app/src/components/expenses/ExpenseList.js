@@ -1,4 +1,4 @@
-import { getSignedAmount, listPayers } from '@hanjip/domain/expenses';
+import { getSignedAmount } from '@hanjip/domain/expenses';
 import { addNetEffects } from '@hanjip/domain/netEffects';
 import { getSplitMode } from '@hanjip/domain/splits';
 import { useNavigation } from '@react-navigation/native';
@@ -14,32 +14,10 @@ import { OutboxBadge } from '../outbox/OutboxBadge';
 import { Amount, Icon, List, ListRow, QueryState, Text } from '../ui';
 import { ListSkeleton } from '../ui/skeletons';
 import { CategoryTile } from './CategoryTile';
+import { describePayers } from './expenseLabels';
 
-const PAID_KEYS = {
-  own: 'expenses.youPaid',
-  member: 'expenses.memberPaid',
-  ownAndMember: 'expenses.row.youAndMemberPaid',
-  several: 'expenses.row.severalPaid',
-};
-const RECEIVED_KEYS = {
-  own: 'expenses.row.youReceived',
-  member: 'expenses.row.memberReceived',
-  ownAndMember: 'expenses.row.youAndMemberReceived',
-  several: 'expenses.row.severalReceived',
-};
-
-function describePayers(t, { ownMember, getMemberName }, expense) {
-  const keys = expense.isRefund ? RECEIVED_KEYS : PAID_KEYS;
-  const payers = listPayers(expense);
-  const otherPayers = payers.filter(({ memberId }) => memberId !== ownMember.id);
-  if (otherPayers.length === 0) return t(keys.own);
-  if (otherPayers.length > 1) return t(keys.several, { payerCount: payers.length });
-  const name = getMemberName(otherPayers[0].memberId);
-  return t(payers.length === 1 ? keys.member : keys.ownAndMember, { name });
-}
-
-function hasAttachment({ note, photoIds }) {
-  return Boolean(note) || photoIds?.length > 0;
+function hasAttachment({ note, photoIds, outboxEntry }) {
+  return Boolean(note || photoIds?.length || outboxEntry?.photoChanges?.addedIds.length);
 }
 
 /** Who paid, and what is unusual about the expense. */

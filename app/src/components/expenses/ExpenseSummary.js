@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
+import { ExpensePhotoStrip } from '../photos/ExpensePhotoStrip';
 import { Amount, Badge, Card, DetailRow, ListRow, RowGroup, SectionHeader, Text } from '../ui';
 import { CategoryTile } from './CategoryTile';
 import { ShareRow } from './ShareRow';
@@ -151,6 +152,7 @@ export function ExpenseSummary({ expense }) {
           <Text selectable>{expense.note}</Text>
         </Card>
       )}
+      <ExpensePhotoStrip expense={expense} />
       <ExpenseFields expense={expense} currency={currency} payerLabel={payerLabel} />
       {payers.length > 1 && (
         <>

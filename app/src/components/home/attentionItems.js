@@ -1,6 +1,7 @@
 import { countDaysBetween, getLocalDate } from '@hanjip/domain/dates';
 
 import { getEntryRoute } from '../../utils/outboxEntries';
+import { isPhotoEntry } from '../../utils/outboxPhotos';
 
 function describeRentItem(item, { space, t, formatters }) {
   const amount = formatters.formatMoney(item.amountMinor, space.currency);
@@ -40,6 +41,7 @@ function getRejectionTitle({ resourceType, stored, operation: { request } }, { t
     const amount = formatters.formatMoney(request.amountMinor, request.currency);
     return t('outbox.rejectedPayment', { amount });
   }
+  if (resourceType === 'expensePhoto') return t('outbox.rejectedPhoto');
   if (stored) return t('outbox.rejectedChange', { title: stored.title });
   return t('home.attention.expenseRejected', { title: request.title });
 }
@@ -98,13 +100,14 @@ const DESCRIBERS_BY_TYPE = {
 /**
  * Returns `{ key, icon, tone, title, subtitle, actionLabel?, route }` for each of `items`. An item of
  * a type that a newer server added, or of a space that the user has left, is omitted. A refused
- * outbox entry outlasts its space, because it stays until the user discards it.
+ * expense or payment outlasts its space, because it stays until the user discards it.
  */
 export function describeAttentionItems(items, { spaces, now, t, formatters }) {
   return items.flatMap((item) => {
     const describeItem = DESCRIBERS_BY_TYPE[item.type];
     const space = spaces.find(({ id }) => id === item.spaceId);
-    const isRelevant = Boolean(space) || item.type === 'entry_rejected';
+    const isRelevant =
+      Boolean(space) || (item.type === 'entry_rejected' && !isPhotoEntry(item.entry));
     if (!describeItem || !isRelevant) return [];
 
     const resourceId = item.chargeId ?? item.billId ?? item.entry?.id ?? space.id;

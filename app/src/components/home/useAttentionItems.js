@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useOutboxEntries } from '../../hooks/useOutboxEntries';
+import { useRejectedEntries } from '../../hooks/useOutboxEntries';
 import { describeAttentionItems } from './attentionItems';
 
 /** Describes the server's attention items, and the outbox entries that the server refused. */
@@ -10,9 +10,11 @@ export function useAttentionItems({ spaces, attentionItems }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const now = useCurrentTime();
-  const rejectedItems = useOutboxEntries()
-    .filter(({ status }) => status === 'rejected')
-    .map((entry) => ({ type: 'entry_rejected', spaceId: entry.spaceId, entry }));
+  const rejectedItems = useRejectedEntries().map((entry) => ({
+    type: 'entry_rejected',
+    spaceId: entry.spaceId,
+    entry,
+  }));
 
   // These come first, because a collapsed list must not hide money that was not saved.
   const items = [...rejectedItems, ...attentionItems];

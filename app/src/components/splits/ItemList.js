@@ -70,23 +70,23 @@ const ItemCard = memo(function ItemCard({ item, index, currency, errorCode, onCh
           placeholder="0"
           currency={currency}
           onChangeText={(amountText) => onChange(item.key, { amountText })}
-        />
-      </View>
-      {hasError && <FieldError message={t(`errors.${errorCode}`, { currency })} />}
-      <View style={styles.memberLine}>
-        <ItemMembers
-          itemKey={item.key}
-          itemName={itemName}
-          memberIds={item.memberIds}
-          onChange={onChange}
+          style={styles.grow}
         />
         <IconButton
-          icon="trash-can-outline"
+          icon="close"
           variant="plain"
           label={t('split.removeItem', { item: itemName })}
           onPress={() => onRemove(item.key)}
+          style={styles.removeButton}
         />
       </View>
+      {hasError && <FieldError message={t(`errors.${errorCode}`, { currency })} />}
+      <ItemMembers
+        itemKey={item.key}
+        itemName={itemName}
+        memberIds={item.memberIds}
+        onChange={onChange}
+      />
     </View>
   );
 });
@@ -159,8 +159,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
   },
   line: { flexDirection: 'row', gap: spacing.sm },
-  memberLine: { flexDirection: 'row', alignItems: 'flex-end' },
-  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  removeButton: { marginHorizontal: -spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   grow: { flex: 1 },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   addButton: { paddingHorizontal: spacing.xs },

@@ -35,7 +35,8 @@ export function ParticipantList({ preview, isForEveryone, updateDraft }) {
   const { participantField } = mode;
   // A keystroke can change every row's share, so those follow after it is painted.
   const deferredPreview = useDeferredValue(preview);
-  const results = deferredPreview.draft.splitMode === draft.splitMode ? deferredPreview : preview;
+  const hasSameInputs = deferredPreview.mode.participantField === participantField;
+  const results = hasSameInputs ? deferredPreview : preview;
 
   const hasSteppers = participantField === 'weight';
   const hasCheckboxes = !hasSteppers && !isForEveryone;

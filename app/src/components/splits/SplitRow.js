@@ -77,7 +77,7 @@ function PercentInput({ label, text = '', placeholder, onChangeText }) {
   );
 }
 
-export function AmountInput({ label, text = '', placeholder, currency, onChangeText }) {
+export function AmountInput({ label, text = '', placeholder, currency, onChangeText, style }) {
   const styles = useStyles();
   return (
     <TextField
@@ -87,7 +87,7 @@ export function AmountInput({ label, text = '', placeholder, currency, onChangeT
       placeholder={placeholder}
       inputMode={getAmountInputMode(currency)}
       onChangeText={(nextText) => onChangeText(regroupAmountInput(nextText, text, currency))}
-      style={styles.amountInput}
+      style={style ?? styles.amountInput}
     />
   );
 }

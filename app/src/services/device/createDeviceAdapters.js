@@ -3,6 +3,7 @@ import { AccessibilityInfo, Appearance, I18nManager } from 'react-native';
 
 import { cacheDirectory } from './cacheDirectory';
 import { documents } from './documents';
+import { photoFiles } from './photoFiles';
 import { photos } from './photos';
 import { push } from './push';
 import { secureStorage } from './secureStorage';
@@ -25,6 +26,7 @@ export function createDeviceAdapters({ apiUrl }) {
     secureStorage,
     sharing,
     photos,
+    photoFiles,
     documents,
     cacheDirectory,
     push,

@@ -1,0 +1,96 @@
+import { MAX_EXPENSE_PHOTO_COUNT } from '@hanjip/domain/schemas/expenseSchemas';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Sheet } from '../../modals/Sheet';
+import { showErrorMessage } from '../../services/feedback';
+import { PhotoStrip, useExpensePhotos } from '../photos/ExpensePhotoStrip';
+import { PhotoPicker } from '../photos/PhotoPicker';
+import { useFormValue } from '../splits/useSplitPreview';
+import { IconButton } from '../ui';
+import { useCloseSheet } from '../ui/form';
+
+/** Returns the photos that `expense` will have once `form` is saved. */
+function useFormPhotos(form, expense) {
+  const addedPhotos = useFormValue(form, 'addedPhotos');
+  const removedPhotoIds = useFormValue(form, 'removedPhotoIds');
+  const keptPhotos = useExpensePhotos(expense).filter(({ id }) => !removedPhotoIds.includes(id));
+  return [...keptPhotos, ...addedPhotos];
+}
+
+function AddPhotosSheet({ form, selectionLimit, onClose }) {
+  const { t } = useTranslation();
+  const closeSheet = useCloseSheet(onClose);
+
+  function addPhotos(photos) {
+    const newPhotos = photos.map(({ uri }) => ({ id: randomUUID(), uri }));
+    form.setFieldValue('addedPhotos', (current) => [...current, ...newPhotos]);
+    closeSheet();
+  }
+
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t('expenseForm.addPhoto')}
+      subtitle={t('expenseForm.photosHint')}
+    >
+      <PhotoPicker selectionLimit={selectionLimit} onPick={addPhotos} />
+    </Sheet>
+  );
+}
+
+export function AddPhotoButton({ form, expense }) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const freeCount = MAX_EXPENSE_PHOTO_COUNT - useFormPhotos(form, expense).length;
+
+  function openSheet() {
+    if (freeCount > 0) setIsSheetOpen(true);
+    else showErrorMessage(t('errors.expense_photo_limit_reached'));
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="camera-outline"
+        variant="plain"
+        label={t('expenseForm.addPhoto')}
+        onPress={openSheet}
+        style={styles.addButton}
+      />
+      {isSheetOpen && (
+        <AddPhotosSheet
+          form={form}
+          selectionLimit={freeCount}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The photos of `expense` and those added in `form`, each of which can be removed. */
+export function ExpensePhotosField({ form, expense }) {
+  const photos = useFormPhotos(form, expense);
+
+  function removePhoto(photoId) {
+    const { addedPhotos, removedPhotoIds } = form.state.values;
+    if (addedPhotos.some(({ id }) => id === photoId)) {
+      form.setFieldValue(
+        'addedPhotos',
+        addedPhotos.filter(({ id }) => id !== photoId),
+      );
+    } else {
+      form.setFieldValue('removedPhotoIds', [...removedPhotoIds, photoId]);
+    }
+  }
+
+  return photos.length > 0 && <PhotoStrip photos={photos} onRemove={removePhoto} />;
+}
+
+const styles = StyleSheet.create({
+  addButton: { marginEnd: -11 },
+});
