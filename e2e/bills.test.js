@@ -62,3 +62,25 @@ test('the payer of a variable bill enters its amount from the inbox', async () =
     [26_000, 26_000],
   );
 });
+
+test('a bill by days bills a tenant who moves out for the days that the form showed', async () => {
+  const { space, payer, nonParticipant, setMoveDates, listShares } =
+    await createBillProperty(server);
+  await setMoveDates(nonParticipant, { endDate: '2027-03-10' });
+  const { page } = await openApp({
+    account: payer,
+    route: { name: 'AddBill', params: { spaceId: space.id } },
+  });
+  await page.getByRole('textbox', { name: 'Amount' }).fill('72000');
+  await page.getByRole('textbox', { name: 'Bill name' }).fill('Gas');
+  await page.getByRole('switch', { name: 'Everyone living here' }).click();
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('radio', { name: /^Days/ }).click();
+  await page.getByText('10 of 72 days').waitFor();
+
+  await page.getByRole('button', { name: 'Save bill' }).click();
+  await page.getByText('Bill saved').waitFor();
+  await runJobsAt(server, '2027-04-01T00:05');
+
+  assert.deepEqual(await listShares(), [[31_000, 31_000, 10_000]]);
+});

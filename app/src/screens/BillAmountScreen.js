@@ -19,13 +19,14 @@ import { enqueuePhotoChanges } from '../stores/outboxStore';
 import { removeDepartedMembers } from '../utils/bills';
 
 /** Names the month whose amount is being entered, and offers to skip it. */
-function BillPeriodBanner({ bill, period, currency }) {
+function BillPeriodBanner({ bill, period, onSkipped }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const { formatMoney, formatPeriod } = useFormatters();
   const [isConfirmingSkip, setIsConfirmingSkip] = useState(false);
   const skipMutation = useSkipBillPeriodMutation(bill.spaceId, bill.id, period);
   const month = formatPeriod(period);
-  const lastAmount = bill.lastAmountMinor && formatMoney(bill.lastAmountMinor, currency);
+  const lastAmount = bill.lastAmountMinor && formatMoney(bill.lastAmountMinor, space.currency);
 
   return (
     <>
@@ -45,16 +46,21 @@ function BillPeriodBanner({ bill, period, currency }) {
         message={t('bills.skipMessage', { title: bill.title })}
         confirmLabel={t('bills.confirmSkip')}
         isBusy={skipMutation.isPending || skipMutation.isSuccess}
-        onConfirm={() => skipMutation.mutate()}
+        onConfirm={() => skipMutation.mutate(undefined, { onSuccess: onSkipped })}
       />
     </>
   );
 }
 
-function createExpenseDraft(bill, dueDate, currentSpace) {
-  const split = removeDepartedMembers(bill, currentSpace);
-  const { title, category } = bill;
-  return { ...split, title, category, expenseDate: dueDate };
+function createExpenseInput({ bill, dueDate, split }, currentSpace) {
+  const { title, category, amountMinor } = bill;
+  return {
+    ...removeDepartedMembers(split, currentSpace),
+    title,
+    category,
+    amountMinor,
+    expenseDate: dueDate,
+  };
 }
 
 export function BillAmountScreen({ route }) {
@@ -65,9 +71,13 @@ export function BillAmountScreen({ route }) {
   const currentSpace = useCurrentSpace();
   const query = useWaitingPeriodQuery(spaceId, billId, period);
   const recordMutation = useRecordBillExpenseMutation(spaceId, billId, period);
+  // An attempt whose response is lost ends the wait too. The form then stays open for a correction.
+  const [submittedPeriod, setSubmittedPeriod] = useState(null);
   const title = t('bills.enterAmount');
+  const month = formatPeriod(period);
 
   async function saveExpense(request, photoChanges) {
+    setSubmittedPeriod(query.data ?? submittedPeriod);
     const expense = await recordMutation.mutateAsync(request);
     await enqueuePhotoChanges({ spaceId, expenseId: expense.id }, photoChanges);
     showSuccess(t('expenses.added'));
@@ -78,38 +88,47 @@ export function BillAmountScreen({ route }) {
     closeScreen({ nextAction: StackActions.replace('ExpenseDetail', { spaceId, expenseId }) });
   }
 
-  function renderForm(currentSpace, amountRequest) {
-    if (!amountRequest) {
+  function renderBanner(bill) {
+    if (!query.data && !recordMutation.isPending) {
+      return <Banner tone="warning" message={t('bills.enteredMeanwhile', { month })} />;
+    }
+    return (
+      <BillPeriodBanner bill={bill} period={period} onSkipped={() => setSubmittedPeriod(null)} />
+    );
+  }
+
+  function renderForm(waitingPeriod) {
+    if (!waitingPeriod) {
       return (
         <FormScreen title={title}>
           <EmptyState
             illustration="bills"
             title={t('bills.settledTitle')}
-            message={t('bills.settledMessage', { month: formatPeriod(period) })}
+            message={t('bills.settledMessage', { month })}
             actionLabel={t('common.done')}
             onAction={() => closeScreen()}
           />
         </FormScreen>
       );
     }
-    const { bill, dueDate } = amountRequest;
     return (
       <ExpenseForm
         title={title}
-        input={createExpenseDraft(bill, dueDate, currentSpace)}
-        banner={
-          <BillPeriodBanner bill={bill} period={period} currency={currentSpace.space.currency} />
-        }
+        input={createExpenseInput(waitingPeriod, currentSpace)}
+        banner={renderBanner(waitingPeriod.bill)}
         onSubmit={saveExpense}
       />
     );
   }
 
   return (
-    <FormLoader title={title} query={query}>
-      {(amountRequest) => (
+    <FormLoader
+      title={title}
+      query={submittedPeriod && !query.data ? { data: submittedPeriod } : query}
+    >
+      {(waitingPeriod) => (
         <>
-          {renderForm(currentSpace, amountRequest)}
+          {renderForm(waitingPeriod)}
           <AlreadySavedSheet
             mutation={recordMutation}
             listFields={(expense) => [

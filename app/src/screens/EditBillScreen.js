@@ -6,11 +6,13 @@ import { BillForm } from '../components/bills/BillForm';
 import { StoppedBillState } from '../components/bills/StoppedBillState';
 import { Banner, FormScreen } from '../components/ui';
 import { FormLoader, useCloseScreen } from '../components/ui/form';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useBillQuery, useUpdateBillMutation } from '../queries/bills';
 import { showSuccess } from '../services/feedback';
 
 function EditBillForm({ initialBill }) {
   const { t } = useTranslation();
+  const { getMember } = useCurrentSpace();
   const closeScreen = useCloseScreen();
   // A refetch must not replace the version, or saving would overwrite another member's edit.
   const [{ bill, hasConflict }, setEditedVersion] = useState({
@@ -18,6 +20,8 @@ function EditBillForm({ initialBill }) {
     hasConflict: false,
   });
   const updateMutation = useUpdateBillMutation(bill.spaceId, bill.id);
+  const memberIds = [bill.payerMemberId, ...bill.participants.map(({ memberId }) => memberId)];
+  const hasDepartedMember = memberIds.some((memberId) => getMember(memberId)?.leftAt);
 
   function handleSaveError({ code, details }) {
     if (code === 'bill_version_conflict')
@@ -39,7 +43,7 @@ function EditBillForm({ initialBill }) {
       banner={
         <>
           {hasConflict && <Banner tone="warning" message={t('errors.bill_version_conflict')} />}
-          {bill.isPaused && <Banner tone="warning" message={t('bills.membersRemoved')} />}
+          {hasDepartedMember && <Banner tone="warning" message={t('bills.membersRemoved')} />}
         </>
       }
       onSubmit={saveBill}

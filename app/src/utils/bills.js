@@ -67,12 +67,12 @@ export function summarizeBills(bills, memberId) {
   };
 }
 
-/** Returns the split of `bill` for a form: the user replaces a payer who has left. */
-export function removeDepartedMembers(bill, { getMember, ownMember }) {
+/** Returns `split` for a form: without those who left, and with the user for a payer who left. */
+export function removeDepartedMembers(split, { getMember, ownMember }) {
   const isCurrentMember = (memberId) => !getMember(memberId)?.leftAt;
   return {
-    splitMode: bill.splitMode,
-    payerMemberId: isCurrentMember(bill.payerMemberId) ? bill.payerMemberId : ownMember.id,
-    participants: bill.participants.filter(({ memberId }) => isCurrentMember(memberId)),
+    ...split,
+    payerMemberId: isCurrentMember(split.payerMemberId) ? split.payerMemberId : ownMember.id,
+    participants: split.participants.filter(({ memberId }) => isCurrentMember(memberId)),
   };
 }

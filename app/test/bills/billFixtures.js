@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { normalizeSplit } from '@hanjip/domain/splits';
+
 import { buildList, buildMember, buildSpace, createSpaceRoutes } from '../support/builders';
 import { guest, minjun, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
@@ -13,9 +15,19 @@ export function buildParticipants(...members) {
   return members.map(({ id }) => ({ memberId: id, basisPoints: null, shareMinor: null }));
 }
 
+/** A period that fell due on the 25th. */
+export function buildWaitingPeriod(period, status = 'awaiting_amount') {
+  const split = {
+    payerMemberId: sita.id,
+    splitMode: 'equal',
+    participants: buildParticipants(sita, minjun),
+  };
+  return { period, dueDate: `${period}-25`, status, split };
+}
+
 /** A fixed bill that Sita, the signed-in member, created, pays and shares with Minjun. */
 export function buildBill(overrides) {
-  return {
+  const bill = {
     id: randomUUID(),
     spaceId: space.id,
     title: 'Internet',
@@ -29,11 +41,17 @@ export function buildBill(overrides) {
     nextDueDate: '2027-04-25',
     lastPeriod: null,
     lastAmountMinor: null,
-    amountRequests: [],
+    waitingPeriods: [],
+    isForEveryone: false,
     isPaused: false,
     createdByMemberId: sita.id,
     version: 1,
     ...overrides,
+  };
+  const { payerMemberId, nextDueDate, isPaused } = bill;
+  return {
+    nextSplit: nextDueDate && !isPaused ? { payerMemberId, ...normalizeSplit(bill) } : null,
+    ...bill,
   };
 }
 

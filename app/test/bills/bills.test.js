@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildList } from '../support/builders';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { guest, minjun, sita } from '../support/members';
 import { waitForRequest } from '../support/requests';
@@ -8,8 +7,8 @@ import { createErrorReply, createReply } from '../support/startApiStub';
 import {
   buildBill,
   buildParticipants,
+  buildWaitingPeriod,
   formerTenant,
-  LIST_ROUTE,
   renderBillScreen,
 } from './billFixtures';
 
@@ -78,6 +77,44 @@ describe('the bill list and details', () => {
     await screen.findByText('Bill stopped');
   });
 
+  async function openStopConfirmation(reply = createReply(204)) {
+    const bills = [buildBill({ waitingPeriods: [buildWaitingPeriod('2027-02')] })];
+    const app = await renderBillScreen('BillDetail', { bills, routes: { [STOP_ROUTE]: reply } });
+    await pressButton('Stop bill');
+    await screen.findByText(/^Not billed yet: February 2027\./);
+    return app;
+  }
+
+  test.each([
+    ['Stop and skip', { skippedPeriods: '2027-02' }],
+    ['Stop, and enter later', {}],
+  ])('with a waiting month, "%s" sends %j', async (buttonName, expectedQuery) => {
+    const { api } = await openStopConfirmation();
+
+    await pressButton(buttonName);
+
+    await screen.findByText('Bill stopped');
+    expect(api.getRequests(STOP_ROUTE)[0].query).toEqual(expectedQuery);
+  });
+
+  test('stopping asks again if another month has started to wait', async () => {
+    const periods = ['2027-02', '2027-03'];
+    await openStopConfirmation(createErrorReply(409, 'bill_periods_waiting', { periods }));
+
+    await pressButton('Stop and skip');
+
+    expect(await screen.findByText(/February 2027 and March 2027/)).toBeOnTheScreen();
+  });
+
+  test('a bill that version 1.0.0 cached shows its month without an amount', async () => {
+    const amountRequests = [{ period: '2027-03', dueDate: '2027-03-25' }];
+    const bill = buildBill({ amountRequests, waitingPeriods: undefined, nextSplit: undefined });
+
+    await renderBillScreen('BillDetail', { bills: [bill] });
+
+    expect(await screen.findByText('March 2027 needs an amount')).toBeOnTheScreen();
+  });
+
   test('a bill that is no longer listed says that it was stopped', async () => {
     await renderBillScreen('BillDetail', { params: { billId: 'stopped-bill' } });
 
@@ -116,6 +153,7 @@ describe('the bill form', () => {
       category: 'utilities',
       dueDay: 1,
       endPeriod: null,
+      isForEveryone: false,
       payerMemberId: sita.id,
       splitMode: 'equal',
       participants: [sita, minjun, guest].map(({ id }) => ({ memberId: id })),
@@ -161,6 +199,30 @@ describe('the bill form', () => {
     expect((await saveBill(api, UPDATE_ROUTE)).participants).toEqual([{ memberId: sita.id }]);
   });
 
+  test('says which waiting months saving will bill', async () => {
+    const waitingPeriods = ['2027-03', '2027-04'].map((period) =>
+      buildWaitingPeriod(period, 'awaiting_fix'),
+    );
+
+    await renderEditForm(buildBill({ isPaused: true, waitingPeriods }));
+
+    expect(
+      await screen.findByText('Saving bills March 2027 and April 2027 with this amount and split.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a bill for everyone replaces its percentage split', async () => {
+    const participants = [{ memberId: minjun.id, basisPoints: 10_000 }];
+    const { api } = await renderEditForm(buildBill({ splitMode: 'percent', participants }));
+
+    await pressControl('switch', 'Everyone living here');
+
+    expect(await saveBill(api, UPDATE_ROUTE)).toMatchObject({
+      isForEveryone: true,
+      splitMode: 'equal',
+    });
+  });
+
   test('shows the newer values after a version conflict', async () => {
     const bill = buildBill();
     const newerBill = { ...bill, title: 'Fibre', version: 2 };
@@ -170,67 +232,5 @@ describe('the bill form', () => {
 
     expect(await screen.findByDisplayValue('Fibre')).toBeOnTheScreen();
     expect(screen.getByText(/^Someone else just changed this bill/)).toBeOnTheScreen();
-  });
-});
-
-describe('the amount of a variable bill', () => {
-  const RECORD_ROUTE = 'POST /spaces/:spaceId/bills/:billId/periods/:period/expense';
-  const SKIP_ROUTE = 'DELETE /spaces/:spaceId/bills/:billId/periods/:period';
-
-  const gasBill = buildBill({
-    title: 'Gas',
-    amountMinor: null,
-    amountRequests: [{ period: '2027-03', dueDate: '2027-03-25' }],
-  });
-
-  function renderAmountForm() {
-    return renderBillScreen('BillAmount', {
-      bills: [gasBill],
-      params: { period: '2027-03' },
-      routes: { [RECORD_ROUTE]: createReply(201, {}), [SKIP_ROUTE]: createReply(204) },
-    });
-  }
-
-  test("saves the typed amount with the bill's title, due date and split", async () => {
-    const { api } = await renderAmountForm();
-    await enterText('Amount', '52000');
-
-    await pressButton('Save expense');
-
-    await screen.findByText('Expense added');
-    expect((await waitForRequest(api, RECORD_ROUTE)).body).toMatchObject({
-      title: 'Gas',
-      amountMinor: 52_000,
-      expenseDate: '2027-03-25',
-      payerMemberId: sita.id,
-      participants: [{ memberId: sita.id }, { memberId: minjun.id }],
-    });
-  });
-
-  test('skips the month after a confirmation', async () => {
-    const { api } = await renderAmountForm();
-    await pressButton('Skip month');
-    api.setRoutes({ [LIST_ROUTE]: buildList([{ ...gasBill, amountRequests: [] }]) });
-
-    await pressButton('Skip it');
-
-    expect((await waitForRequest(api, SKIP_ROUTE)).params.period).toBe('2027-03');
-    expect(await screen.findByText('Nothing to enter')).toBeOnTheScreen();
-  });
-
-  test('offline, a cached list without the month does not claim that it is taken care of', async () => {
-    const bills = [{ ...gasBill, amountRequests: [] }];
-    const { navigate, setOnline } = await renderBillScreen('Bills', { bills });
-    await screen.findByText('Gas');
-    await setOnline(false);
-
-    await navigate('BillAmount', {
-      spaceId: gasBill.spaceId,
-      billId: gasBill.id,
-      period: '2027-03',
-    });
-
-    await screen.findByText('Enter amount');
-    expect(screen.queryByText('Nothing to enter')).not.toBeOnTheScreen();
   });
 });

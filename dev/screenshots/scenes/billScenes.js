@@ -24,6 +24,29 @@ const openForm = (context) => openScreen(context, 'AddBill');
 const openPurifierBill = (context) => openBill(context, 'Water purifier');
 const openPausedBill = (context) => openBill(context, 'Netflix', 'sinchon');
 
+async function openStoppedBill(context) {
+  await openBill(context, 'City gas');
+  await pressButton(context, 'bills.stop');
+  await pressButton(context, 'bills.stopAndKeep');
+  await context.page
+    .getByText(await context.translate('bills.status.stopped'), { exact: true })
+    .first()
+    .click();
+}
+
+async function openDayPreview(context) {
+  await openBill(context, 'City gas');
+  await pressButton(context, 'bills.edit');
+  const hint = context.page.getByText(await context.translate('bills.plan.daysHint'));
+  await hint.evaluate((element) => element.scrollIntoView());
+}
+
+async function fixPausedBill(context) {
+  await openPausedBill(context);
+  await pressButton(context, 'bills.updateSplit');
+  await pressButton(context, 'split.modes.equal', { role: 'tab' });
+}
+
 export const billScenes = [
   createScene('bills-list', openList),
   createScene('bills-empty', (context) => openScreen(context, 'Bills', 'busan')),
@@ -42,6 +65,12 @@ export const billScenes = [
   createScene('bill-detail-variable', (context) => openBill(context, 'City gas')),
   createScene('bill-detail-paused', openPausedBill, { account: 'hana' }),
   createScene('bill-stop', openPurifierBill, { press: ['bills.stop'] }),
+  createScene('bill-stop-waiting', (context) => openBill(context, 'City gas'), {
+    press: ['bills.stop'],
+  }),
+  createScene('bill-detail-stopped', openStoppedBill),
+  createScene('bill-edit-days', openDayPreview),
+  createScene('bill-edit-fixed', fixPausedBill, { account: 'hana' }),
   createScene('bill-add', openForm),
   createScene('bill-add-errors', openForm, { press: ['bills.save'] }),
   createScene('bill-add-variable', openForm, { press: ['bills.varies'], role: 'tab' }),

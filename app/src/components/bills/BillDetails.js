@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getBillShare, getEveryoneLabel } from '../../utils/bills';
+import { getEveryoneLabel } from '../../utils/bills';
 import { CategoryTile } from '../expenses/CategoryTile';
-import { ShareRow } from '../expenses/ShareRow';
 import { useExpenseTexts } from '../expenses/useExpenseTexts';
 import { Amount, Badge, Card, DetailRow, RowGroup, SectionHeader, Text } from '../ui';
+import { BillShares } from './BillShares';
 
 function BillHeading({ bill }) {
   const { t } = useTranslation();
@@ -79,40 +79,6 @@ function BillTerms({ bill }) {
   );
 }
 
-/** A participant's part on the next due date, or the reason why they have none. */
-function BillShareRow({ bill, participant: { memberId, basisPoints } }) {
-  const { t } = useTranslation();
-  const { space, getMember } = useCurrentSpace();
-  const { formatDate, formatPercent } = useFormatters();
-  const { describeShare } = useExpenseTexts();
-  const { nextSplit } = bill;
-  const { leftAt, moveOutDate } = getMember(memberId) ?? {};
-  const isSharing = nextSplit?.participants.some((entry) => entry.memberId === memberId);
-
-  function describeAbsence() {
-    if (leftAt) return t('split.hasLeft');
-    if (isSharing) return undefined;
-    if (moveOutDate) return t('bills.movesOutOn', { date: formatDate(moveOutDate) });
-    return nextSplit && t('bills.notResident');
-  }
-
-  function describePart() {
-    if (isSharing) return describeShare(nextSplit, memberId);
-    return Number.isInteger(basisPoints) ? formatPercent(basisPoints) : undefined;
-  }
-
-  const absence = describeAbsence();
-  return (
-    <ShareRow
-      memberId={memberId}
-      subtitle={describePart()}
-      amountMinor={isSharing ? getBillShare(bill, memberId) : undefined}
-      currency={space.currency}
-      titleAccessory={absence && <Badge label={absence} tone="warning" />}
-    />
-  );
-}
-
 export function BillDetails({ bill }) {
   const { t } = useTranslation();
   return (
@@ -120,11 +86,7 @@ export function BillDetails({ bill }) {
       <BillHeading bill={bill} />
       <BillTerms bill={bill} />
       <SectionHeader title={t(`expenses.splitHeading.${bill.splitMode}`)} />
-      <RowGroup>
-        {bill.participants.map((participant) => (
-          <BillShareRow key={participant.memberId} bill={bill} participant={participant} />
-        ))}
-      </RowGroup>
+      <BillShares bill={bill} />
     </>
   );
 }

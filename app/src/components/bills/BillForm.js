@@ -1,21 +1,58 @@
-import { canSplitVariableAmount, listBillSplitModes } from '@hanjip/domain/billSplits';
-import { useStore } from '@tanstack/react-form';
+import { listBillSplitModes } from '@hanjip/domain/billSplits';
+import { hasAccount } from '@hanjip/domain/members';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { DiscardGuard } from '../../modals/DiscardGuard';
 import { FormPickerField } from '../../modals/FormPickerField';
 import { toAmountInput } from '../../utils/amountInput';
-import { getBillPayerLabel, removeDepartedMembers } from '../../utils/bills';
+import { getBillPayerLabel, getEveryoneLabel, removeDepartedMembers } from '../../utils/bills';
 import { CategoryField } from '../expenses/CategoryField';
 import { createMemberOption } from '../members/createMemberOption';
 import { SplitEditor } from '../splits/SplitEditor';
 import { createSplitDraft } from '../splits/splitDraft';
 import { evaluateSplit } from '../splits/evaluateSplit';
 import { SplitSubmitButton } from '../splits/SplitSubmitButton';
-import { FormScreen, SegmentedControl, Text } from '../ui';
+import { useFormValue } from '../splits/useSplitPreview';
+import { FormScreen, SegmentedControl, SwitchRow, Text } from '../ui';
 import { FormAmountField, FormTextField, useRequestForm } from '../ui/form';
+import { BillSaveNotice, NextSplitPreview } from './BillSavePlan';
 import { BillScheduleFields } from './BillScheduleFields';
+
+function listOfferedSplitModes({ amountType, isForEveryone }) {
+  return listBillSplitModes({ amountMinor: amountType === 'variable' ? null : 0, isForEveryone });
+}
+
+/** Falls back to an equal split if the form's values no longer allow the selected mode. */
+function resetUnofferedSplitMode(form) {
+  const { values } = form.state;
+  if (listOfferedSplitModes(values).includes(values.split.splitMode)) return;
+  form.setFieldValue('split', { ...values.split, splitMode: 'equal' });
+}
+
+function BillSplitFields({ form }) {
+  const { t } = useTranslation();
+  const { space } = useCurrentSpace();
+  const amountType = useFormValue(form, 'amountType');
+  const isForEveryone = useFormValue(form, 'isForEveryone');
+
+  function changeIsForEveryone(value) {
+    form.setFieldValue('isForEveryone', value);
+    resetUnofferedSplitMode(form);
+  }
+
+  return (
+    <>
+      <SwitchRow
+        label={getEveryoneLabel(t, space)}
+        description={t('bills.everyoneHint')}
+        value={isForEveryone}
+        onChange={changeIsForEveryone}
+      />
+      <SplitEditor form={form} splitModes={listOfferedSplitModes({ amountType, isForEveryone })} />
+    </>
+  );
+}
 
 /** The choice between a fixed and a variable bill, and the amount of a fixed one. */
 function BillAmountFields({ form, isVariable }) {
@@ -24,12 +61,9 @@ function BillAmountFields({ form, isVariable }) {
 
   /** A variable bill has no amount to split by, and needs a payer who can enter one. */
   function removeFixedOnlyValues() {
-    const { split, payerMemberId } = form.state.values;
     form.setFieldValue('amountMinor', '');
-    if (!canSplitVariableAmount(split.splitMode)) {
-      form.setFieldValue('split', { ...split, splitMode: 'equal' });
-    }
-    if (getMember(payerMemberId).role === 'guest') {
+    resetUnofferedSplitMode(form);
+    if (!hasAccount(getMember(form.state.values.payerMemberId))) {
       form.setFieldValue('payerMemberId', ownMember.id);
     }
   }
@@ -79,13 +113,14 @@ function createDefaultValues(currentSpace, bill) {
     dueDay: bill?.dueDay ?? 1,
     endPeriod: bill?.endPeriod ?? null,
     payerMemberId: split?.payerMemberId ?? ownMember.id,
+    isForEveryone: bill?.isForEveryone ?? false,
     split: createSplitDraft(split, { members, currency: space.currency, isRecurring: true }),
   };
 }
 
 function listPayerOptions(t, currentSpace, isVariable) {
   return currentSpace.activeMembers
-    .filter((member) => !isVariable || member.role !== 'guest')
+    .filter((member) => !isVariable || hasAccount(member))
     .map((member) => ({
       ...createMemberOption(currentSpace, member),
       selectedLabel: getBillPayerLabel(t, currentSpace, member.id),
@@ -96,8 +131,7 @@ function listPayerOptions(t, currentSpace, isVariable) {
 export function BillForm({ title, bill, schema, banner, onSubmit }) {
   const { t } = useTranslation();
   const currentSpace = useCurrentSpace();
-  const { space } = currentSpace;
-  const { currency } = space;
+  const { currency } = currentSpace.space;
 
   function buildRequest({ amountType, ...values }, { parseAmount }) {
     // A null amount means a variable bill, so an empty fixed amount is left out and fails the schema.
@@ -112,10 +146,18 @@ export function BillForm({ title, bill, schema, banner, onSubmit }) {
 
   const defaultValues = createDefaultValues(currentSpace, bill);
   const form = useRequestForm({ defaultValues, schema, currency, buildRequest, onSubmit });
-  const isVariable = useStore(form.store, ({ values }) => values.amountType === 'variable');
+  const isVariable = useFormValue(form, 'amountType') === 'variable';
 
   return (
-    <FormScreen title={title} footer={<SplitSubmitButton form={form} label={t('bills.save')} />}>
+    <FormScreen
+      title={title}
+      footer={
+        <>
+          <BillSaveNotice form={form} storedBill={bill} />
+          <SplitSubmitButton form={form} label={t('bills.save')} />
+        </>
+      }
+    >
       {banner}
       <BillAmountFields form={form} isVariable={isVariable} />
       <FormTextField
@@ -128,7 +170,7 @@ export function BillForm({ title, bill, schema, banner, onSubmit }) {
         returnKeyType="done"
       />
       <CategoryField form={form} />
-      <BillScheduleFields form={form} space={space} bill={bill} />
+      <BillScheduleFields form={form} bill={bill} />
       <FormPickerField
         form={form}
         name="payerMemberId"
@@ -136,10 +178,8 @@ export function BillForm({ title, bill, schema, banner, onSubmit }) {
         isLabelHidden
         options={listPayerOptions(t, currentSpace, isVariable)}
       />
-      <SplitEditor
-        form={form}
-        splitModes={listBillSplitModes({ amountMinor: isVariable ? null : 0 })}
-      />
+      <BillSplitFields form={form} />
+      <NextSplitPreview form={form} storedBill={bill} />
       <DiscardGuard form={form} />
     </FormScreen>
   );

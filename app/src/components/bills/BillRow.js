@@ -38,6 +38,7 @@ export function BillRow({ bill, onPress }) {
   return (
     <ListRow
       title={bill.title}
+      titleLines={2}
       subtitle={<BillStatus bill={bill} />}
       leading={<CategoryTile category={bill.category} />}
       trailing={

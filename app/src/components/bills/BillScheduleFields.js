@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { DayOfMonthSheet } from '../../modals/DayOfMonthSheet';
@@ -69,8 +70,9 @@ function NextDueBanner({ form, today, storedBill }) {
   return <Banner tone="success" icon="calendar-check-outline" message={message} />;
 }
 
-export function BillScheduleFields({ form, space, bill }) {
+export function BillScheduleFields({ form, bill }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const { formatPeriod } = useFormatters();
   const today = useSpaceDate(space);
   const endPeriodOptions = listEndPeriods(today, bill?.endPeriod).map((period) => ({
