@@ -91,7 +91,9 @@ export function useStopBillMutation(spaceId, billId, { onSuccess }) {
       invalidateExpenses(spaceId);
       onSuccess();
     },
-    onError: () => invalidateForEvent({ type: 'bill.changed', spaceId }),
+    onError() {
+      invalidateForEvent({ type: 'bill.changed', spaceId });
+    },
     handledErrorCodes: ['bill_periods_waiting'],
   });
 }

@@ -45,7 +45,12 @@ export function ExpensesScreen({ navigation }) {
         isSingleMonth={Boolean(period)}
         header={
           <>
-            <PeriodSummary period={period} onChangePeriod={setPeriod} totals={totals} />
+            <PeriodSummary
+              period={period}
+              onChangePeriod={setPeriod}
+              totals={totals}
+              isLoading={query.isLoading}
+            />
             <ActionChips actions={actions} />
           </>
         }

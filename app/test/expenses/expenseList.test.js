@@ -72,7 +72,7 @@ describe('the Expenses tab', () => {
     await openExpensesTab({ expenses: [buildExpenseFromInput({ isRefund: true })] });
 
     expect(await screen.findByRole('button', { name: /Electricity/ })).toHaveTextContent(
-      /You received−₩60,000you owe ₩30,000/,
+      /−₩60,000You receivedyou owe ₩30,000/,
     );
   });
 

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { calculateChangePercent, layOutBars } from '../../src/components/insights/chartLayout';
+import {
+  calculateChangePercent,
+  layOutBars,
+  trimEmptyIntervals,
+} from '../../src/components/insights/chartLayout';
 import { createSpaceRoutes } from '../support/builders';
 import { pressButton, pressControl } from '../support/interactions';
 import { minjun, sita } from '../support/members';
@@ -37,6 +41,21 @@ describe('the chart layout', () => {
       [{ category: 'utilities', top: 0, height: 100 }],
     ]);
   });
+
+  test.each([
+    [0, 12],
+    [3, 9],
+    [11, 6],
+  ])(
+    'with the first expense at index %s of twelve months, %s bars remain',
+    (firstIndex, expectedCount) => {
+      const intervals = Array.from({ length: 12 }, (_, index) =>
+        buildInterval('2027-01', index === firstIndex ? { other: 1 } : {}),
+      );
+
+      expect(trimEmptyIntervals(intervals)).toHaveLength(expectedCount);
+    },
+  );
 
   test.each([
     [112, 100, 12],

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { addPeriods, getPeriod } from '@hanjip/domain/dates';
 import { toExpenseInput } from '@hanjip/domain/expenses';
 
 import { openScreen, openTab, pressButton } from '../sceneSteps.js';
@@ -48,6 +49,20 @@ async function openOwnInsights(context) {
   await pressButton(context, 'insights.justMe', { role: 'tab' });
 }
 
+/** Copies an expense into each of the last twelve months, so that the chart scrolls. */
+async function openYearOfInsights(context) {
+  const expense = await findExpense(context, 'mapo', 'Water bill');
+  for (let index = 1; index < 12; index += 1) {
+    await context.demo.accounts.sita.api.post(`/spaces/${expense.spaceId}/expenses`, {
+      ...toExpenseInput(expense),
+      id: randomUUID(),
+      amountMinor: 40_000 * index,
+      expenseDate: `${addPeriods(getPeriod(expense.expenseDate), -index)}-15`,
+    });
+  }
+  await openInsights(context);
+}
+
 export const ledgerScenes = [
   {
     name: 'expenses-group',
@@ -80,6 +95,7 @@ export const ledgerScenes = [
   createDetailScene('currency', 'busan', 'Tsushima bike hire'),
   { name: 'activity-changes', account: 'sita', show: openActivityAfterChanges },
   { name: 'insights', account: 'sita', show: openInsights },
+  { name: 'insights-year', account: 'sita', show: openYearOfInsights },
   { name: 'insights-own', account: 'sita', show: openOwnInsights },
   { name: 'insights-trip', account: 'sita', show: (context) => openInsights(context, 'busan') },
   {

@@ -26,11 +26,9 @@ function ExpenseCaption({ expense }) {
   const currentSpace = useCurrentSpace();
   const { formatMoney } = useFormatters();
   const { original, splitMode, recurringBillId } = expense;
-  const { hasPeriod, hasItems } = getSplitMode(splitMode);
   const parts = [
     describePayers(t, currentSpace, expense),
-    hasPeriod && t('expenses.row.byDays'),
-    hasItems && t('expenses.row.byItems'),
+    getSplitMode(splitMode).hasPeriod && t('expenses.row.byDays'),
     original && formatMoney(original.amountMinor, original.currency),
   ];
 
@@ -87,27 +85,29 @@ function ExpenseRow({ expense }) {
     <ListRow
       isDense
       date={expense.expenseDate}
-      title={expense.title}
-      titleLines={2}
-      subtitle={
-        isUnsynced(outboxEntry) ? (
-          <OutboxBadge entry={outboxEntry} />
-        ) : (
-          <ExpenseCaption expense={expense} />
-        )
-      }
       leading={<CategoryTile category={expense.category} isRefund={expense.isRefund} size={36} />}
-      trailing={
-        <>
-          <Amount amountMinor={getSignedAmount(expense)} currency={currency} align="end" />
-          <OwnEffect expense={expense} currency={currency} />
-        </>
-      }
       accessibilityHint={iconLabels.filter(Boolean).join('. ')}
       onPress={() =>
         navigation.navigate('ExpenseDetail', { spaceId: space.id, expenseId: expense.id })
       }
-    />
+    >
+      <View style={styles.line}>
+        <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
+          {expense.title}
+        </Text>
+        <Amount amountMinor={getSignedAmount(expense)} currency={currency} align="end" />
+      </View>
+      <View style={styles.line}>
+        <View style={styles.status}>
+          {isUnsynced(outboxEntry) ? (
+            <OutboxBadge entry={outboxEntry} />
+          ) : (
+            <ExpenseCaption expense={expense} />
+          )}
+        </View>
+        <OwnEffect expense={expense} currency={currency} />
+      </View>
+    </ListRow>
   );
 }
 
@@ -143,6 +143,16 @@ export function ExpenseList({ query, expenses, header, empty, isSingleMonth = fa
 }
 
 const styles = StyleSheet.create({
+  // Each line divides its own width, so that a long caption does not narrow the title.
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  title: { flexGrow: 1, flexBasis: 96 },
+  status: { flexGrow: 1, flexShrink: 1 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   captionText: { flexShrink: 1 },
 });

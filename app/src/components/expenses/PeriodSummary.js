@@ -10,10 +10,14 @@ import { useTheme } from '../../hooks/useTheme';
 import { PickerSheet } from '../../modals/PickerSheet';
 import { getDeviceDate } from '../../utils/deviceDate';
 import { Amount, Card, Icon, MonthSwitcher, Text, Touchable } from '../ui';
+import { SkeletonBlock } from '../ui/skeletons';
 import { CATEGORY_APPEARANCES } from './expenseCategories';
 import { useExpenseTexts } from './useExpenseTexts';
 
 const OFFERED_PERIOD_COUNT = 12;
+const BAR_HEIGHT = 8;
+// The height of PeriodTotals with CategoryBar, so that the chips below stay in place on loading.
+const SKELETON_HEIGHT = 71;
 
 function PeriodSwitcher({ period, onChange }) {
   const { t } = useTranslation();
@@ -84,9 +88,10 @@ function PeriodTotals({ totals }) {
 function CategoryBar({ categoryTotals }) {
   const { space } = useCurrentSpace();
   const { describeCategoryTotals } = useExpenseTexts();
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
   const segments = categoryTotals.filter(({ totalMinor }) => totalMinor > 0);
-  if (segments.length === 0) return null;
+  if (segments.length === 0)
+    return <View style={[styles.emptyBar, { backgroundColor: colors.surfaceMuted }]} />;
 
   return (
     <View
@@ -112,11 +117,12 @@ function CategoryBar({ categoryTotals }) {
 }
 
 /** `period` is undefined for all time, and `totals` until the list has loaded. */
-export function PeriodSummary({ period, onChangePeriod, totals }) {
+export function PeriodSummary({ period, onChangePeriod, totals, isLoading }) {
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
       <PeriodSwitcher period={period} onChange={onChangePeriod} />
+      {isLoading && <SkeletonBlock height={SKELETON_HEIGHT} radius={radii.sm} />}
       {totals && <PeriodTotals totals={totals} />}
       {totals && <CategoryBar categoryTotals={totals.categoryTotals} />}
       {totals?.pendingCount > 0 && (
@@ -140,6 +146,7 @@ const styles = StyleSheet.create({
   },
   totals: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: spacing.md },
   total: { flexGrow: 1 },
-  bar: { flexDirection: 'row', gap: 2, height: 8 },
+  bar: { flexDirection: 'row', gap: 2, height: BAR_HEIGHT },
+  emptyBar: { height: BAR_HEIGHT, borderRadius: radii.pill },
   segment: { flexBasis: 4, borderRadius: radii.pill },
 });

@@ -12,7 +12,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { CATEGORY_APPEARANCES } from '../expenses/expenseCategories';
 import { useExpenseTexts } from '../expenses/useExpenseTexts';
 import { Icon, Text, Touchable } from '../ui';
-import { layOutBars, listChartCategories } from './chartLayout';
+import { layOutBars, listChartCategories, trimEmptyIntervals } from './chartLayout';
 
 const CHART_HEIGHT = 160;
 // Half a bar at the edge shows that the chart scrolls.
@@ -121,7 +121,9 @@ function Legend({ categories }) {
 }
 
 /** Stacked bars that open on the latest interval. `onPress` receives `{ fromDate, toDate }`. */
-export function SpendingChart({ insights: { intervals, intervalUnit, period }, onPress }) {
+export function SpendingChart({ insights, onPress }) {
+  const { intervalUnit, period } = insights;
+  const intervals = trimEmptyIntervals(insights.intervals);
   const scrollViewRef = useRef(null);
   const [chartWidth, setChartWidth] = useState(0);
   const isRightToLeft = useDirection() === 'rtl';

@@ -2,6 +2,13 @@ import { sumIntegers } from '@hanjip/domain/allocation';
 import { EXPENSE_CATEGORIES } from '@hanjip/domain/expenseCategories';
 
 const MIN_SEGMENT_HEIGHT = 5;
+const MIN_BAR_COUNT = 6;
+
+/** Drops the intervals before the first expense, as long as MIN_BAR_COUNT remain. */
+export function trimEmptyIntervals(intervals) {
+  const firstIndex = intervals.findIndex(({ categoryTotals }) => categoryTotals.length > 0);
+  return intervals.slice(Math.max(Math.min(firstIndex, intervals.length - MIN_BAR_COUNT), 0));
+}
 
 /** A category whose refunds reach its expenses has no segment. */
 function listDrawnTotals({ categoryTotals }) {

@@ -30,6 +30,7 @@ function DateColumn({ date }) {
 /**
  * `date` is a YYYY-MM-DD string. The title wraps without a limit unless `titleLines` is given,
  * because a truncated Korean, Hindi, Nepali, Bengali or Urdu sentence loses its verb.
+ * Without `title`, `children` lay out the row's text.
  */
 export function ListRow({
   title,
@@ -61,17 +62,19 @@ export function ListRow({
             { flexBasis: MIN_BODY_WIDTH * fontScale },
           ]}
         >
-          <View style={styles.titleLine}>
-            <Text
-              variant="bodyStrong"
-              color={titleColor}
-              numberOfLines={titleLines}
-              style={styles.title}
-            >
-              {title}
-            </Text>
-            {titleAccessory}
-          </View>
+          {title !== undefined && (
+            <View style={styles.titleLine}>
+              <Text
+                variant="bodyStrong"
+                color={titleColor}
+                numberOfLines={titleLines}
+                style={styles.title}
+              >
+                {title}
+              </Text>
+              {titleAccessory}
+            </View>
+          )}
           <TextSlot
             content={subtitle}
             variant={isDense ? 'small' : 'caption'}
