@@ -89,7 +89,7 @@ export function BillAmountScreen({ route }) {
   }
 
   function renderBanner(bill) {
-    if (!query.data && !recordMutation.isPending) {
+    if (!query.data && !recordMutation.isPending && !recordMutation.isSuccess) {
       return <Banner tone="warning" message={t('bills.enteredMeanwhile', { month })} />;
     }
     return (
