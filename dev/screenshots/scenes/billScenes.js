@@ -24,14 +24,14 @@ const openForm = (context) => openScreen(context, 'AddBill');
 const openPurifierBill = (context) => openBill(context, 'Water purifier');
 const openPausedBill = (context) => openBill(context, 'Netflix', 'sinchon');
 
+/** Scenes share one database, so the stop is stubbed. */
 async function openStoppedBill(context) {
+  const { demo } = context;
+  const list = await demo.accounts.sita.api.get(`/spaces/${demo.spaces.mapo.id}/bills`);
+  const stop = { stoppedAt: new Date().toISOString(), nextDueDate: null, nextSplit: null };
+  const items = list.items.map((bill) => ({ ...bill, ...stop }));
+  await context.stubRequests('/bills', { ...list, items });
   await openBill(context, 'City gas');
-  await pressButton(context, 'bills.stop');
-  await pressButton(context, 'bills.stopAndKeep');
-  await context.page
-    .getByText(await context.translate('bills.status.stopped'), { exact: true })
-    .first()
-    .click();
 }
 
 async function openDayPreview(context) {

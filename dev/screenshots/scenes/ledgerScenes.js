@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { addPeriods, getPeriod } from '@hanjip/domain/dates';
 import { toExpenseInput } from '@hanjip/domain/expenses';
 
 import { openScreen, openTab, pressButton } from '../sceneSteps.js';
@@ -49,17 +48,17 @@ async function openOwnInsights(context) {
   await pressButton(context, 'insights.justMe', { role: 'tab' });
 }
 
-/** Copies an expense into each of the last twelve months, so that the chart scrolls. */
+/** Repeats the demo's last three months over the year, so that the chart scrolls. */
 async function openYearOfInsights(context) {
-  const expense = await findExpense(context, 'mapo', 'Water bill');
-  for (let index = 1; index < 12; index += 1) {
-    await context.demo.accounts.sita.api.post(`/spaces/${expense.spaceId}/expenses`, {
-      ...toExpenseInput(expense),
-      id: randomUUID(),
-      amountMinor: 40_000 * index,
-      expenseDate: `${addPeriods(getPeriod(expense.expenseDate), -index)}-15`,
-    });
-  }
+  const { demo } = context;
+  const insights = await demo.accounts.sita.api.get(`/spaces/${demo.spaces.mapo.id}/insights`);
+  const recentIntervals = insights.intervals.slice(-3);
+  const intervals = insights.intervals.map(({ fromDate, toDate }, index) => ({
+    ...recentIntervals[index % recentIntervals.length],
+    fromDate,
+    toDate,
+  }));
+  await context.stubRequests('/insights', { ...insights, intervals });
   await openInsights(context);
 }
 
