@@ -6,6 +6,27 @@ function createIntegerSchema({ min, max }) {
   return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
 }
 
+const storeUrlSchema = z.url({ protocol: /^https$/, error: 'must be an https:// URL' });
+
+const fingerprintListSchema = z
+  .string()
+  .toUpperCase()
+  .transform((text) => text.split(',').map((fingerprint) => fingerprint.trim()))
+  .pipe(
+    z.array(
+      z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, {
+        error: 'must list SHA-256 fingerprints as 32 colon-separated bytes',
+      }),
+    ),
+  );
+
+const ANDROID_VARIABLE_NAMES = ['ANDROID_PACKAGE', 'ANDROID_CERTIFICATE_FINGERPRINTS'];
+
+function requireAndroidVariablesTogether(variables, context) {
+  const missingNames = ANDROID_VARIABLE_NAMES.filter((name) => !variables[name]);
+  if (missingNames.length === 1) context.addIssue({ code: 'custom', path: missingNames });
+}
+
 const databaseVariablesSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, { error: 'must be a postgres:// URL' }),
 });
@@ -21,6 +42,17 @@ const serverVariablesSchema = databaseVariablesSchema.extend({
   REQUESTS_PER_MINUTE: createIntegerSchema({ min: 1, max: 1_000_000_000 }).default(
     DEFAULT_LIMITS.requestsPerMinute,
   ),
+  APP_STORE_URL: storeUrlSchema.optional(),
+  PLAY_STORE_URL: storeUrlSchema.optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, { error: 'must be <team ID>.<bundle identifier>' })
+    .optional(),
+  ANDROID_PACKAGE: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, { error: 'must be an Android package name' })
+    .optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintListSchema.optional(),
 });
 
 /** Throws an error that names each missing or invalid variable, and never includes its value. */
@@ -39,7 +71,8 @@ export function readDatabaseUrl(environment) {
 }
 
 export function readConfig(environment) {
-  const variables = parseVariables(serverVariablesSchema, environment);
+  const schema = serverVariablesSchema.superRefine(requireAndroidVariablesTogether);
+  const variables = parseVariables(schema, environment);
   return {
     databaseUrl: variables.DATABASE_URL,
     port: variables.PORT,
@@ -50,5 +83,12 @@ export function readConfig(environment) {
     uploadDirectory: variables.UPLOAD_DIRECTORY,
     pushSenderModule: variables.PUSH_SENDER_MODULE,
     requestsPerMinute: variables.REQUESTS_PER_MINUTE,
+    appLinks: {
+      appStoreUrl: variables.APP_STORE_URL,
+      playStoreUrl: variables.PLAY_STORE_URL,
+      iosAppId: variables.IOS_APP_ID,
+      androidPackage: variables.ANDROID_PACKAGE,
+      androidCertificateFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS,
+    },
   };
 }

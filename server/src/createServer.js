@@ -15,6 +15,7 @@ import { startRealtime } from './realtime/startRealtime.js';
  * @param clock `{ now() }`: the source of all business time.
  * @param mailer `{ sendMail({ to, subject, text }) }`.
  * @param pushSender `{ send(deviceToken, { type, title, body }) }`, or undefined for no push.
+ * @param appLinks The store addresses and app identifiers of readConfig(), each optional.
  * @param trustProxy The number of reverse proxies in front of the server.
  * @param limits Overrides of DEFAULT_LIMITS.
  */
@@ -26,6 +27,7 @@ export async function createServer({
   logger,
   authSecret,
   uploadDirectory,
+  appLinks = {},
   trustProxy = 0,
   limits: limitOverrides,
 }) {
@@ -38,6 +40,7 @@ export async function createServer({
     logger,
     authSecret,
     uploadDirectory,
+    appLinks,
     limits,
     rateLimiters: createRateLimiters(pool, limits),
     jobQueue: await startJobQueue(pool, logger),

@@ -66,6 +66,7 @@ async function runServer() {
     logger,
     authSecret: config.authSecret,
     uploadDirectory: config.uploadDirectory,
+    appLinks: config.appLinks,
     trustProxy: config.trustProxy,
     limits: { requestsPerMinute: config.requestsPerMinute },
   });

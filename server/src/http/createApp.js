@@ -1,6 +1,10 @@
 import express from 'express';
 import helmet from 'helmet';
 import { createSignInRouter, createSignOutRouter } from '../features/auth/authRoutes.js';
+import {
+  createAppAssociationRouter,
+  createInvitePageRouter,
+} from '../features/links/linkRoutes.js';
 import { createProfileRouter } from '../features/profile/profileRoutes.js';
 import { ApiError } from './ApiError.js';
 import { createAuthentication, requireProfile } from './authentication.js';
@@ -27,7 +31,6 @@ function createBodySizeLimit({ limits }) {
 /** Each check applies to every router that is mounted after it. */
 function createApiRouter(context) {
   const router = express.Router();
-  router.use(createRequestLimit(context));
   router.use(disableCaching);
   router.use(createBodySizeLimit(context));
   router.use(express.json({ limit: context.limits.jsonBodyBytes }));
@@ -45,6 +48,7 @@ function createApiRouter(context) {
 
 export function createApp(context, trustProxy) {
   const app = express();
+  const limitRequests = createRequestLimit(context);
   app.set('trust proxy', trustProxy);
   app.set('etag', false);
   app.use(helmet());
@@ -52,7 +56,9 @@ export function createApp(context, trustProxy) {
     await context.pool.query('SELECT 1');
     response.json({ status: 'ok' });
   });
-  app.use('/api', createApiRouter(context));
+  app.use('/api', limitRequests, createApiRouter(context));
+  app.use(createInvitePageRouter(context, limitRequests));
+  app.use(createAppAssociationRouter(context));
   app.use(() => {
     throw new ApiError('not_found');
   });

@@ -10,19 +10,29 @@ function toApiError(error) {
   return new ApiError(isConnectionError(error) ? 'service_unavailable' : 'internal_error');
 }
 
-export function createErrorHandler({ logger }) {
+function sendJsonError(request, response, { code, message, details }) {
+  response.json({ error: { code, message, details } });
+}
+
+/**
+ * @param sendError Writes the body for an ApiError.
+ * @param loggedPath Logged instead of a request's path that contains a secret.
+ */
+export function createErrorHandler({ logger }, { sendError = sendJsonError, loggedPath } = {}) {
   return (error, request, response, next) => {
     if (response.headersSent) {
       next(error);
       return;
     }
-    const { status, code, message, details } = toApiError(error);
+    const apiError = toApiError(error);
+    const { status, details } = apiError;
     if (status >= 500) {
-      logger.error({ err: error, method: request.method, path: request.path }, 'Request failed');
+      const path = loggedPath ?? request.path;
+      logger.error({ err: error, method: request.method, path }, 'Request failed');
     }
     if (details.retryAfterSeconds) {
       response.set('Retry-After', String(details.retryAfterSeconds));
     }
-    response.status(status).json({ error: { code, message, details } });
+    sendError(request, response.status(status), apiError);
   };
 }

@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
+import supertest from 'supertest';
 import { setUpRouteFixture } from './routeFixture.js';
 import { buildRequest, sendRequest } from './routeRequests.js';
-import { ACTORS, MEMBERS, ROUTES } from './routeTable.js';
+import { ACTORS, MEMBERS, PUBLIC_ROUTE_NAMES, ROUTES } from './routeTable.js';
 
-const fixture = setUpRouteFixture();
+const fixture = setUpRouteFixture({
+  appLinks: { iosAppId: 'ABCDE12345.app.hanjip.mobile', androidPackage: 'app.hanjip.mobile' },
+});
 
 /** Lists the routes of an Express router and of those mounted on it, without the /api prefix. */
 function listRouteNames(router) {
@@ -57,10 +60,25 @@ function buildMixedRequests(route) {
 }
 
 test('the table lists every route of the app', () => {
-  const tableNames = new Set(ROUTES.map(({ name }) => name));
+  const tableNames = new Set([...ROUTES.map(({ name }) => name), ...PUBLIC_ROUTE_NAMES]);
 
   assert.deepEqual(tableNames, new Set(listRouteNames(fixture.server.app.router)));
 });
+
+for (const routeName of PUBLIC_ROUTE_NAMES) {
+  test(`${routeName} serves anyone, and reveals no secret but the code in its path`, async () => {
+    const { server, codes, state } = fixture;
+    const path = routeName.replace('GET ', '').replace(':inviteCode', codes.inviteCode);
+
+    const { text } = await supertest(server.url).get(path).expect(200);
+
+    const leakedSecrets = listSecrets('signedOut').filter(
+      (secret) => text.includes(secret) && !path.includes(secret),
+    );
+    assert.deepEqual(leakedSecrets, []);
+    assert.ok(await state.isUnchanged());
+  });
+}
 
 for (const route of ROUTES) {
   test(`${route.name} serves only ${route.permittedActors.join(', ')}`, async () => {

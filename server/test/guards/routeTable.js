@@ -220,3 +220,10 @@ export const ROUTES = ROWS.map(([name, permittedActors, status, options]) => ({
   status,
   ...options,
 }));
+
+/** The routes outside /api, for browsers and the phone's system. Anyone may read them. */
+export const PUBLIC_ROUTE_NAMES = [
+  'GET /join/:inviteCode',
+  'GET /.well-known/apple-app-site-association',
+  'GET /.well-known/assetlinks.json',
+];

@@ -19,6 +19,11 @@ const INVALID_VARIABLES = {
   MAIL_FROM: 'Hanjip',
   AUTH_SECRET: 'short-secret',
   REQUESTS_PER_MINUTE: '-5',
+  APP_STORE_URL: 'javascript:void(0)',
+  PLAY_STORE_URL: 'play.example',
+  IOS_APP_ID: 'app.hanjip.mobile',
+  ANDROID_PACKAGE: 'hanjip',
+  ANDROID_CERTIFICATE_FINGERPRINTS: 'AB:CD',
 };
 
 test('trusts no proxy and loads no push sender by default', () => {
@@ -43,3 +48,21 @@ for (const [name, value] of Object.entries(INVALID_VARIABLES)) {
     );
   });
 }
+
+test('requires the certificate fingerprints with ANDROID_PACKAGE', () => {
+  assert.throws(() => readConfig({ ...REQUIRED_VARIABLES, ANDROID_PACKAGE: 'app.hanjip.mobile' }), {
+    message: 'Invalid configuration: ANDROID_CERTIFICATE_FINGERPRINTS is not set',
+  });
+});
+
+test('reads a list of certificate fingerprints in upper case', () => {
+  const buildFingerprint = (byte) => Array(32).fill(byte).join(':');
+
+  const { appLinks } = readConfig({
+    ...REQUIRED_VARIABLES,
+    ANDROID_PACKAGE: 'app.hanjip.mobile',
+    ANDROID_CERTIFICATE_FINGERPRINTS: `${buildFingerprint('ab')}, ${buildFingerprint('CD')}`,
+  });
+
+  assert.deepEqual(appLinks.androidCertificateFingerprints, ['AB', 'CD'].map(buildFingerprint));
+});

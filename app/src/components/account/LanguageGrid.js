@@ -1,19 +1,9 @@
-import { LANGUAGES } from '@hanjip/domain/languages';
+import { LANGUAGES, NATIVE_LANGUAGE_NAMES } from '@hanjip/domain/languages';
 import { View } from 'react-native';
 
 import { radii, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { Text, Touchable } from '../ui';
-
-/** Each language's name in that language, so that its speakers find it under any current language. */
-export const NATIVE_LANGUAGE_NAMES = {
-  en: 'English',
-  ko: '한국어',
-  hi: 'हिन्दी',
-  ne: 'नेपाली',
-  bn: 'বাংলা',
-  ur: 'اردو',
-};
 
 export function LanguageGrid({ label, value, onChange }) {
   const styles = useStyles();

@@ -1,5 +1,5 @@
 import { createFormatters } from '@hanjip/domain/formatting';
-import { getTextDirection, LANGUAGES } from '@hanjip/domain/languages';
+import { getTextDirection, LANGUAGES, NATIVE_LANGUAGE_NAMES } from '@hanjip/domain/languages';
 import { hasAccount } from '@hanjip/domain/members';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
@@ -16,7 +16,6 @@ import { useAnnouncement } from '../../hooks/useScreenReader';
 import { Sheet } from '../../modals/Sheet';
 import { useIsRemindedToday, useSendReminderMutation } from '../../queries/reminders';
 import { playSuccessHaptic, showError } from '../../services/feedback';
-import { NATIVE_LANGUAGE_NAMES } from '../account/LanguageGrid';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { Banner, Button, Card, ChipGroup, Divider, Field, Text } from '../ui';
 

@@ -21,9 +21,12 @@ import { isTakeOverInvite } from './inviteService.js';
 
 const FAILED_ATTEMPT_CODES = ['invite_not_found', 'invite_expired'];
 
-/** Counts an attempt before `action` runs, so that parallel guesses cannot exceed the limits. */
+/**
+ * Counts an attempt before `action` runs, so that parallel guesses cannot exceed the limits.
+ * A visitor of the invite page has no `profileId`.
+ */
 async function limitFailedAttempts({ rateLimiters }, { profileId, ipAddress }, action) {
-  await rateLimiters.inviteByAccount.consume(profileId);
+  if (profileId) await rateLimiters.inviteByAccount.consume(profileId);
   await rateLimiters.inviteByIp.consume(ipAddress);
   let isFailedAttempt = false;
   try {
@@ -33,7 +36,7 @@ async function limitFailedAttempts({ rateLimiters }, { profileId, ipAddress }, a
     throw error;
   } finally {
     if (!isFailedAttempt) {
-      await rateLimiters.inviteByAccount.refund(profileId);
+      if (profileId) await rateLimiters.inviteByAccount.refund(profileId);
       await rateLimiters.inviteByIp.refund(ipAddress);
     }
   }
@@ -45,13 +48,26 @@ async function getInvite(database, inviteCode) {
   return invite;
 }
 
+function assertInviteOpen(invite, now) {
+  if (invite.acceptedBy) throw new ApiError('invite_not_found');
+  if (invite.expiresAt <= now) throw new ApiError('invite_expired');
+}
+
+/** Returns `{ spaceName, spaceKind }`: all that a code reveals without an account. */
+export function getInvitedSpace(context, ipAddress, inviteCode) {
+  return limitFailedAttempts(context, { ipAddress }, async () => {
+    const invite = await getInvite(context.pool, inviteCode);
+    assertInviteOpen(invite, context.clock.now());
+    return { spaceName: invite.spaceName, spaceKind: invite.spaceKind };
+  });
+}
+
 /** @param ownMember The caller's current or departed member in the invite's space, if any. */
 async function assertJoinable(database, { invite, ownMember, now }) {
   if (ownMember && !ownMember.leftAt) {
     throw new ApiError('already_member', { spaceId: invite.spaceId, spaceName: invite.spaceName });
   }
-  if (invite.acceptedBy) throw new ApiError('invite_not_found');
-  if (invite.expiresAt <= now) throw new ApiError('invite_expired');
+  assertInviteOpen(invite, now);
   if (!isTakeOverInvite(invite)) {
     await assertBelowMemberLimit(database, invite.spaceId);
   } else if (ownMember) {
