@@ -1,4 +1,5 @@
 import { apiClient } from '../services/apiClient';
+import { deletePendingSignIn } from '../services/pendingSignIn';
 import { startSession } from '../services/session';
 import { useApiMutation } from './useApiMutation';
 
@@ -12,7 +13,10 @@ export function useRequestCodeMutation(options) {
 export function useCreateSessionMutation(options) {
   return useApiMutation({
     mutationFn: (request) => apiClient.post('/auth/sessions', request),
-    onSuccess: (session) => startSession(session),
+    async onSuccess(session) {
+      await startSession(session);
+      await deletePendingSignIn();
+    },
     ...options,
   });
 }

@@ -8,7 +8,7 @@ import { Field, FormScreen } from '../components/ui';
 import { useRequestForm } from '../components/ui/form';
 import { SubmitButton } from '../components/ui/form/useRequestForm';
 import { useCreateProfileMutation } from '../queries/profile';
-import { changeLanguage } from '../services/language';
+import { pickAccountLanguage } from '../services/language';
 import { signOut } from '../services/session';
 
 export function CreateProfileScreen() {
@@ -36,7 +36,7 @@ export function CreateProfileScreen() {
         <LanguageGrid
           label={t('settings.language')}
           value={i18n.language}
-          onChange={changeLanguage}
+          onChange={pickAccountLanguage}
         />
       </Field>
     </FormScreen>

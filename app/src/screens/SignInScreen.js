@@ -2,28 +2,36 @@ import { requestCodeSchema } from '@hanjip/domain/schemas/authSchemas';
 import { useTranslation } from 'react-i18next';
 
 import { StepIntro } from '../components/account/StepIntro';
-import { Banner, FormScreen } from '../components/ui';
+import { Banner, Button, FormScreen } from '../components/ui';
 import { submitForm, useRequestForm } from '../components/ui/form';
 import { FormTextField } from '../components/ui/form/formFields';
 import { SubmitButton } from '../components/ui/form/useRequestForm';
 import { useRequestCodeMutation } from '../queries/auth';
-import { getErrorMessage } from '../services/apiErrors';
+import { getErrorMessage, isConnectionError } from '../services/apiErrors';
 
 const BANNER_ERROR_CODES = ['connection_failed', 'mail_unavailable', 'rate_limited'];
 
 export function SignInScreen({ navigation }) {
   const { t, i18n } = useTranslation();
-  const { mutateAsync: requestCode, error } = useRequestCodeMutation({
+
+  function openVerifyCode({ email }, { isMailUnconfirmed }) {
+    if (navigation.isFocused()) navigation.navigate('VerifyCode', { email, isMailUnconfirmed });
+  }
+
+  const requestCodeMutation = useRequestCodeMutation({
     handledErrorCodes: BANNER_ERROR_CODES,
+    onSuccess: (response, request) => openVerifyCode(request, { isMailUnconfirmed: false }),
+    onError({ isTimeout }, request) {
+      // The server answers only after the mail server has, so the email may still arrive.
+      if (isTimeout) openVerifyCode(request, { isMailUnconfirmed: true });
+    },
   });
+  const { error, variables: lastRequest } = requestCodeMutation;
   const form = useRequestForm({
     defaultValues: { email: '' },
     schema: requestCodeSchema,
     buildRequest: ({ email }) => ({ email, language: i18n.language }),
-    async onSubmit(request) {
-      await requestCode(request);
-      if (navigation.isFocused()) navigation.navigate('VerifyCode', { email: request.email });
-    },
+    onSubmit: (request) => requestCodeMutation.mutateAsync(request),
   });
 
   return (
@@ -35,6 +43,14 @@ export function SignInScreen({ navigation }) {
             <Banner tone="danger" message={getErrorMessage(error)} />
           )}
           <SubmitButton form={form} label={t('signIn.sendCode')} />
+          {isConnectionError(error) && (
+            <Button
+              label={t('signIn.enterCode')}
+              variant="text"
+              size="small"
+              onPress={() => openVerifyCode(lastRequest, { isMailUnconfirmed: true })}
+            />
+          )}
         </>
       }
     >

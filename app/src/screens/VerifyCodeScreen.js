@@ -1,5 +1,6 @@
 import { VERIFICATION_CODE_LENGTH } from '@hanjip/domain/schemas/authSchemas';
-import { useState } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,13 +11,36 @@ import { useFormatters } from '../hooks/useFormatters';
 import { useCreateSessionMutation, useRequestCodeMutation } from '../queries/auth';
 import { getErrorMessage, isConnectionError } from '../services/apiErrors';
 import { showSuccess } from '../services/feedback';
+import { deletePendingSignIn, savePendingSignIn } from '../services/pendingSignIn';
 
 const INVALID_CODE_ERROR = 'invalid_verification_code';
 
 // A new code voids the previous one, whose email may still be in transit.
 const RESEND_DELAY_SECONDS = 30;
 
-function ResendCodeButton({ email, isDelaySkipped, onResent }) {
+/** Keeps the sign-in on the device until it succeeds or the user goes back. */
+function usePendingSignIn(navigation, routeParams) {
+  // The params of a resumed sign-in contain its earlier retryToken and requestedAt.
+  const [pendingSignIn, setPendingSignIn] = useState(() => ({
+    retryToken: randomUUID(),
+    requestedAt: Date.now(),
+    ...routeParams,
+  }));
+
+  useEffect(() => {
+    savePendingSignIn(pendingSignIn);
+  }, [pendingSignIn]);
+
+  useEffect(() => navigation.addListener('beforeRemove', deletePendingSignIn), [navigation]);
+
+  function recordCodeRequest({ isMailUnconfirmed }) {
+    setPendingSignIn({ ...pendingSignIn, requestedAt: Date.now(), isMailUnconfirmed });
+  }
+
+  return { ...pendingSignIn, recordCodeRequest };
+}
+
+function ResendCodeButton({ email, isDelaySkipped, onRequested }) {
   const { t, i18n } = useTranslation();
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const requestCodeMutation = useRequestCodeMutation();
@@ -25,7 +49,13 @@ function ResendCodeButton({ email, isDelaySkipped, onResent }) {
   function handleSuccess() {
     restartCountdown();
     showSuccess(t('verifyCode.resent'));
-    onResent();
+    onRequested({ isMailUnconfirmed: false });
+  }
+
+  function handleError({ isTimeout }) {
+    if (!isTimeout) return;
+    restartCountdown();
+    onRequested({ isMailUnconfirmed: true });
   }
 
   return (
@@ -38,14 +68,20 @@ function ResendCodeButton({ email, isDelaySkipped, onResent }) {
       isDisabled={isWaiting}
       isBusy={requestCodeMutation.isPending}
       onPress={() =>
-        requestCodeMutation.mutate({ email, language: i18n.language }, { onSuccess: handleSuccess })
+        requestCodeMutation.mutate(
+          { email, language: i18n.language },
+          { onSuccess: handleSuccess, onError: handleError },
+        )
       }
     />
   );
 }
 
 export function VerifyCodeScreen({ navigation, route }) {
-  const { email } = route.params;
+  const { email, retryToken, isMailUnconfirmed, recordCodeRequest } = usePendingSignIn(
+    navigation,
+    route.params,
+  );
   const { t } = useTranslation();
   const { isolateLeftToRight } = useFormatters();
   const [verificationCode, setVerificationCode] = useState('');
@@ -57,7 +93,7 @@ export function VerifyCodeScreen({ navigation, route }) {
   const isUnreachable = isConnectionError(error);
 
   function submitCode(code) {
-    sessionMutation.mutate({ email, verificationCode: code });
+    sessionMutation.mutate({ email, verificationCode: code, retryToken });
   }
 
   function changeCode(code) {
@@ -66,6 +102,11 @@ export function VerifyCodeScreen({ navigation, route }) {
     setVerificationCode(code);
     sessionMutation.reset();
     if (code.length === VERIFICATION_CODE_LENGTH) submitCode(code);
+  }
+
+  function handleCodeRequested(outcome) {
+    recordCodeRequest(outcome);
+    changeCode('');
   }
 
   return (
@@ -84,9 +125,11 @@ export function VerifyCodeScreen({ navigation, route }) {
       }
     >
       <StepIntro
-        icon="email-check-outline"
+        icon={isMailUnconfirmed ? 'email-alert-outline' : 'email-check-outline'}
         title={t('verifyCode.title')}
-        message={t('verifyCode.message', { email: isolateLeftToRight(email) })}
+        message={t(isMailUnconfirmed ? 'verifyCode.unconfirmedMessage' : 'verifyCode.message', {
+          email: isolateLeftToRight(email),
+        })}
       />
       <CodeInput
         label={t('verifyCode.code')}
@@ -104,7 +147,7 @@ export function VerifyCodeScreen({ navigation, route }) {
         <ResendCodeButton
           email={email}
           isDelaySkipped={isCodeInvalid}
-          onResent={() => changeCode('')}
+          onRequested={handleCodeRequested}
         />
       </View>
     </FormScreen>

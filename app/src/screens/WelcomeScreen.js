@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -7,12 +8,19 @@ import { Button, Logo, Text, Wordmark } from '../components/ui';
 import { radii, spacing } from '../config/theme';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { createThemedStyles } from '../hooks/useTheme';
-import { changeLanguage } from '../services/language';
+import { pickAccountLanguage } from '../services/language';
+import { loadPendingSignIn } from '../services/pendingSignIn';
 
 export function WelcomeScreen({ navigation }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const isCompact = useIsShortWindow();
+
+  useEffect(() => {
+    loadPendingSignIn().then((pendingSignIn) => {
+      if (pendingSignIn) navigation.navigate('VerifyCode', pendingSignIn);
+    });
+  }, [navigation]);
 
   return (
     <View style={styles.screen}>
@@ -33,7 +41,7 @@ export function WelcomeScreen({ navigation }) {
             <LanguageGrid
               label={t('welcome.chooseLanguage')}
               value={i18n.language}
-              onChange={changeLanguage}
+              onChange={pickAccountLanguage}
             />
           </View>
         </ScrollView>

@@ -8,7 +8,10 @@ const REQUEST_TIMEOUT_MS = 15_000;
 const BODILESS_STATUSES = [202, 204];
 
 /** Requests resolve with the response body and reject with an ApiError. */
-export const apiClient = axios.create({ timeout: REQUEST_TIMEOUT_MS });
+export const apiClient = axios.create({
+  timeout: REQUEST_TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
 
 /** Reads a list that the API returns in one page. */
 export async function fetchItems(path) {

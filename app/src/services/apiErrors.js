@@ -2,23 +2,31 @@ import { i18n } from '../config/i18n';
 import { useConnectionStore } from '../stores/connectionStore';
 
 const CONNECTION_ERROR_CODE = 'connection_failed';
+// Axios reports ETIMEDOUT, and not ECONNABORTED, because apiClient sets clarifyTimeoutError.
+const TIMEOUT_ERROR_CODE = 'ETIMEDOUT';
 
 /** A failed request. `status` is undefined when no response arrived. */
 export class ApiError extends Error {
-  constructor({ code, message, details = {}, status }) {
+  constructor({ code, message, details = {}, status, isTimeout = false }) {
     super(message);
     this.name = 'ApiError';
     this.code = code;
     this.details = details;
     this.status = status;
+    this.isTimeout = isTimeout;
   }
 }
 
 /** A response without the API's error body comes from a proxy, so the server was not reached. */
-export function toApiError({ response, message }) {
+export function toApiError({ response, message, code }) {
   const body = response?.data?.error;
   if (typeof body?.code === 'string') return new ApiError({ ...body, status: response.status });
-  return new ApiError({ code: CONNECTION_ERROR_CODE, message, status: response?.status });
+  return new ApiError({
+    code: CONNECTION_ERROR_CODE,
+    message,
+    status: response?.status,
+    isTimeout: code === TIMEOUT_ERROR_CODE,
+  });
 }
 
 export function isConnectionError(error) {

@@ -28,6 +28,11 @@ export async function changeLanguage(language) {
   await AsyncStorage.setItem(STORAGE_KEY, language);
 }
 
+/** Switches to the language of a profile that signs in, unless one was picked on Welcome. */
+export async function applyProfileLanguage(profileLanguage) {
+  await changeLanguage(useUnsentLanguageStore.getState().language ?? profileLanguage);
+}
+
 /** Changes the language of this device at once, and leaves it for useLanguageSync to send. */
 export async function pickAccountLanguage(language) {
   useUnsentLanguageStore.setState({ language });

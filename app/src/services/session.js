@@ -5,7 +5,7 @@ import { deleteOutgoingMessages, loadOutgoingMessages } from '../stores/outgoing
 import { getQueryClient, useSessionStore } from '../stores/sessionStore';
 import { configureApiClient } from './apiClient';
 import { showErrorMessage } from './feedback';
-import { changeLanguage, clearUnsentLanguage, restoreLanguage } from './language';
+import { applyProfileLanguage, clearUnsentLanguage, restoreLanguage } from './language';
 import { getAccountQueryKey } from './queryKeys';
 import { closeQueryCache, deleteQueryCache, openQueryCache } from './queryPersistence';
 import { openRevocationQueue } from './revocationQueue';
@@ -83,7 +83,7 @@ export function unloadSession() {
 
 /** Stores the response of a sign-in. `profile` is null on the first one. */
 export async function startSession({ token, profile }) {
-  if (profile) await changeLanguage(profile.language);
+  if (profile) await applyProfileLanguage(profile.language);
   await storeSession({ token, profile });
 }
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { i18n } from '../../src/config/i18n';
 import { buildProfile } from '../support/builders';
 import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -36,6 +37,42 @@ describe('Welcome', () => {
     await restart();
 
     expect(screen.getByRole('radio', { name: '한국어' })).toBeChecked();
+  });
+
+  async function renderWelcome() {
+    const profile = buildProfile({ language: 'ne' });
+    const routes = {
+      [SESSION_ROUTE]: createReply(201, { token: 'token', profile }),
+      'PATCH /profile': ({ body }) => ({ ...profile, ...body }),
+    };
+    return renderApp({ isSignedIn: false, routes });
+  }
+
+  async function signIn({ navigate, getCurrentRoute }) {
+    await navigate('VerifyCode', { email: EMAIL });
+    fireEvent.changeText(screen.getByLabelText(i18n.t('verifyCode.code')), '123456');
+    await waitFor(() => expect(getCurrentRoute().name).toBe('Home'));
+  }
+
+  test('keeps a picked language and saves it to an existing profile', async () => {
+    const app = await renderWelcome();
+    await pressControl('radio', '한국어');
+
+    await signIn(app);
+
+    expect(i18n.language).toBe('ko');
+    await waitFor(() =>
+      expect(app.api.getRequests('PATCH /profile')).toMatchObject([{ body: { language: 'ko' } }]),
+    );
+  });
+
+  test("uses the profile's language when none was picked", async () => {
+    const app = await renderWelcome();
+
+    await signIn(app);
+
+    expect(i18n.language).toBe('ne');
+    expect(app.api.getRequests('PATCH /profile')).toEqual([]);
   });
 });
 

@@ -18,6 +18,19 @@ export const accountScenes = [
     },
   },
   {
+    name: 'account-sign-in-offline',
+    async show(context) {
+      await context.navigate('SignIn');
+      await fillField(context, 'signIn.email', NEW_EMAIL);
+      await context.setOffline(true);
+      await pressButton(context, 'signIn.sendCode');
+    },
+  },
+  {
+    name: 'account-verify-code-unconfirmed',
+    show: ({ navigate }) => navigate('VerifyCode', { email: NEW_EMAIL, isMailUnconfirmed: true }),
+  },
+  {
     name: 'account-verify-code',
     async show(context) {
       await openVerifyCode(context);

@@ -4,20 +4,41 @@ export function upsertSignInCode(database, { email, codeHmac, expiresAt }) {
   return executeStatement(
     database,
     `INSERT INTO sign_in_codes (email, code_hmac, expires_at) VALUES ($1, $2, $3)
-     ON CONFLICT (email) DO UPDATE SET code_hmac = $2, expires_at = $3, attempt_count = 0`,
+     ON CONFLICT (email) DO UPDATE
+     SET code_hmac = $2, expires_at = $3, attempt_count = 0, retry_token_hash = NULL`,
     [email, codeHmac, expiresAt],
   );
 }
 
-/** Counts one attempt and returns `{ codeHmac }`, or undefined if no usable code is stored. */
-export function consumeSignInAttempt(database, { email, maxAttemptCount, now }) {
+/**
+ * Counts one attempt and returns `{ codeHmac }`, or undefined if no usable code is stored. A code
+ * that was already accepted is usable only with the same `retryTokenHash`.
+ */
+export function consumeSignInAttempt(database, { email, retryTokenHash, maxAttemptCount, now }) {
   return queryRow(
     database,
     `UPDATE sign_in_codes SET attempt_count = attempt_count + 1
      WHERE email = $1 AND attempt_count < $2 AND expires_at > $3
+       AND (retry_token_hash IS NULL OR retry_token_hash = $4)
      RETURNING code_hmac`,
-    [email, maxAttemptCount, now],
+    [email, maxAttemptCount, now, retryTokenHash],
   );
+}
+
+/** Restricts an accepted code to `retryTokenHash`, and gives its retries their own attempts. */
+export function restrictSignInCode(database, { email, retryTokenHash }) {
+  return executeStatement(
+    database,
+    `UPDATE sign_in_codes SET retry_token_hash = $2, attempt_count = 0
+     WHERE email = $1 AND retry_token_hash IS NULL`,
+    [email, retryTokenHash],
+  );
+}
+
+/** Keeps a newer code, which the user can request while the email of this one is still failing. */
+export function deleteUnsentSignInCode(database, { email, codeHmac }) {
+  const sql = 'DELETE FROM sign_in_codes WHERE email = $1 AND code_hmac = $2';
+  return executeStatement(database, sql, [email, codeHmac]);
 }
 
 export function deleteSignInCode(database, email) {

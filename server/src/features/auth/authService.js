@@ -1,4 +1,5 @@
 import { timingSafeEqual } from 'node:crypto';
+import { VERIFICATION_CODE_LIFETIME_MINUTES } from '@hanjip/domain/schemas/authSchemas';
 import { withTransaction } from '../../database/withTransaction.js';
 import { ApiError } from '../../http/ApiError.js';
 import { translate } from '../../i18n/translate.js';
@@ -10,9 +11,11 @@ import {
   deleteExpiredSignInCodes,
   deleteSession,
   deleteSignInCode,
+  deleteUnsentSignInCode,
   deleteUnusedSessions,
   findAccount,
   insertSession,
+  restrictSignInCode,
   updateSessionLastUse,
   upsertSignInCode,
 } from './authQueries.js';
@@ -24,7 +27,6 @@ import {
 } from './credentials.js';
 
 const MINUTE_MS = 60_000;
-const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
 const SESSION_IDLE_TIMEOUT_MS = 90 * 24 * 60 * MINUTE_MS;
 // Recording every use would turn each read into a write.
@@ -41,11 +43,12 @@ export async function sendSignInCode(context, { email, language }, ipAddress) {
   await rateLimiters.signInByEmail.consume(email);
 
   const verificationCode = generateVerificationCode();
-  const values = { verificationCode, minuteCount: CODE_LIFETIME_MINUTES };
+  const values = { verificationCode, minuteCount: VERIFICATION_CODE_LIFETIME_MINUTES };
+  const codeHmac = calculateCodeHmac(authSecret, email, verificationCode);
   await upsertSignInCode(pool, {
     email,
-    codeHmac: calculateCodeHmac(authSecret, email, verificationCode),
-    expiresAt: new Date(clock.now().getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS),
+    codeHmac,
+    expiresAt: new Date(clock.now().getTime() + VERIFICATION_CODE_LIFETIME_MINUTES * MINUTE_MS),
   });
   try {
     await mailer.sendMail({
@@ -57,20 +60,22 @@ export async function sendSignInCode(context, { email, language }, ipAddress) {
     // The message of an SMTP error can quote the email, which contains the code.
     logger.error({ errorCode: error.code, smtpStatus: error.responseCode }, 'Sign-in email failed');
     // An outage must not use up the email's requests; deleting the code keeps it from being guessed.
-    await deleteSignInCode(pool, email);
+    await deleteUnsentSignInCode(pool, { email, codeHmac });
     await rateLimiters.signInByEmail.refund(email);
     throw new ApiError('mail_unavailable');
   }
 }
 
-/** Exchanges a code for `{ token, profile }`. */
-export async function signIn({ pool, clock, authSecret }, { email, verificationCode }) {
+/** Exchanges a code for `{ token, profile }`: once, or again for the same `retryToken`. */
+export async function signIn({ pool, clock, authSecret }, { email, verificationCode, retryToken }) {
   const now = clock.now();
+  const retryTokenHash = retryToken && hashToken(retryToken);
   const codeHmac = calculateCodeHmac(authSecret, email, verificationCode);
   // A wrong code returns instead of throwing, so that its attempt is committed.
   const session = await withTransaction(pool, async (transaction) => {
     const storedCode = await consumeSignInAttempt(transaction, {
       email,
+      retryTokenHash,
       maxAttemptCount: MAX_ATTEMPT_COUNT,
       now,
     });
@@ -78,7 +83,8 @@ export async function signIn({ pool, clock, authSecret }, { email, verificationC
       return undefined;
     }
     const token = generateToken();
-    await deleteSignInCode(transaction, email);
+    if (retryTokenHash) await restrictSignInCode(transaction, { email, retryTokenHash });
+    else await deleteSignInCode(transaction, email);
     await insertSession(transaction, { tokenHash: hashToken(token), email, now });
     return { token, profile: (await findProfile(transaction, email)) ?? null };
   });
