@@ -77,6 +77,7 @@ export async function captureScene(scene, { browser, demo, mailer, outputPath, p
   const requestControls = createRequestControls(page, pageOptions.apiUrl);
   const sceneContext = {
     page,
+    apiUrl: pageOptions.apiUrl,
     demo,
     mailer,
     navigate,

@@ -30,6 +30,10 @@ const PIXEL_RATIO = 1.5;
 const MAX_PROBLEM_LENGTH = 600;
 const ERROR_LOG_LEVEL = 50;
 // Several scenes may request a sign-in code for one address.
+const APP_LINKS = {
+  appStoreUrl: 'https://apps.example/hanjip',
+  playStoreUrl: 'https://play.example/hanjip',
+};
 const SERVER_LIMITS = { signInCodesPerEmailPerHour: 1000 };
 
 const { values: options, positionals: nameFilters } = parseArgs({
@@ -65,7 +69,11 @@ function reportServerErrors({ logLines }) {
 
 /** Starts the API on a temporary database with the demo; `cleanups` receives the stop function. */
 async function startDemoServer(cleanups) {
-  const server = await startTestServer({ clock: createFakeClock(), limits: SERVER_LIMITS });
+  const server = await startTestServer({
+    clock: createFakeClock(),
+    limits: SERVER_LIMITS,
+    appLinks: APP_LINKS,
+  });
   cleanups.push(server.stop, () => reportServerErrors(server));
 
   const { clock, mailer } = server;

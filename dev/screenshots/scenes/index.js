@@ -8,6 +8,7 @@ import { feedScenes } from './feedScenes.js';
 import { formScenes } from './formScenes.js';
 import { homeScenes } from './homeScenes.js';
 import { importExportScenes } from './importExportScenes.js';
+import { invitePageScenes } from './invitePageScenes.js';
 import { ledgerScenes } from './ledgerScenes.js';
 import { maintenanceScenes } from './maintenanceScenes.js';
 import { membershipScenes } from './membershipScenes.js';
@@ -33,6 +34,7 @@ export const SCENES = [
   ...formScenes,
   ...homeScenes,
   ...importExportScenes,
+  ...invitePageScenes,
   ...ledgerScenes,
   ...maintenanceScenes,
   ...membershipScenes,
