@@ -19,6 +19,13 @@ import { usePagedQuery } from './usePagedQuery';
 
 const SEARCH_CACHE_TIME_MS = 60_000;
 
+export function useActivityQuery(spaceId) {
+  return usePagedQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'activity'),
+    path: `/spaces/${spaceId}/activity`,
+  });
+}
+
 function getExpensePath(spaceId, expenseId) {
   return `/spaces/${spaceId}/expenses/${expenseId}`;
 }

@@ -5,7 +5,7 @@ import { EmptyState, List, QueryState, Screen } from '../components/ui';
 import { ListSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useDateLabel } from '../hooks/useDateLabel';
-import { useActivityQuery } from '../queries/activity';
+import { useActivityQuery } from '../queries/expenses';
 import { getDeviceDate } from '../utils/deviceDate';
 
 export function ActivityScreen({ navigation, route }) {

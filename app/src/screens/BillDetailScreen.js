@@ -1,10 +1,9 @@
 import { canChangeBill } from '@hanjip/domain/bills';
 import { useTranslation } from 'react-i18next';
 
-import { BillAlerts } from '../components/bills/BillAlerts';
+import { BillAlerts, StoppedBillState } from '../components/bills/BillAlerts';
 import { BillDetails } from '../components/bills/BillDetails';
 import { StopBillButton } from '../components/bills/StopBillButton';
-import { StoppedBillState } from '../components/bills/StoppedBillState';
 import { IconButton, QueryState, Screen, Text } from '../components/ui';
 import { DetailSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';

@@ -2,8 +2,8 @@ import { updateBillSchema } from '@hanjip/domain/schemas/billSchemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StoppedBillState } from '../components/bills/BillAlerts';
 import { BillForm } from '../components/bills/BillForm';
-import { StoppedBillState } from '../components/bills/StoppedBillState';
 import { Banner, FormScreen } from '../components/ui';
 import { FormLoader, useCloseScreen } from '../components/ui/form';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';

@@ -6,7 +6,21 @@ import { StyleSheet } from 'react-native';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getBillStatus } from '../../utils/bills';
-import { Banner, Button, Card, IconTile, ListRow } from '../ui';
+import { Banner, Button, Card, EmptyState, IconTile, ListRow } from '../ui';
+
+export function StoppedBillState() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      illustration="bills"
+      title={t('bills.missingTitle')}
+      message={t('bills.missingMessage')}
+      actionLabel={t('common.back')}
+      onAction={navigation.goBack}
+    />
+  );
+}
 
 function AlertCard({ icon, title, message, action }) {
   return (

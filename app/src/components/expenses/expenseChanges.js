@@ -79,7 +79,7 @@ function describeParticipants(before, after, { t, formatters, getMemberLabel }) 
       return formatters.formatMoney(shareMinor, getTypedCurrency(version));
     if (weight === undefined) return t('expenses.changes.included');
     const { hasPeriod } = getSplitMode(version.splitMode);
-    return t(hasPeriod ? 'expenses.share.dayCount' : 'expenses.share.shareCount', {
+    return t(hasPeriod ? 'split.dayCount' : 'expenses.share.shareCount', {
       count: weight,
     });
   }
