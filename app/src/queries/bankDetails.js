@@ -1,32 +1,51 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { apiClient } from '../services/apiClient';
-import { getSpaceQueryKey } from '../services/queryKeys';
+import { apiClient, fetchItems } from '../services/apiClient';
+import { getAccountQueryKey } from '../services/queryKeys';
 import { useApiMutation } from './useApiMutation';
 
-function getBankDetailsPath(spaceId) {
-  return `/spaces/${spaceId}/own-bank-details`;
+const QUERY_KEY = getAccountQueryKey('bankDetails');
+
+function writeBankDetails(spaceId, bankDetails) {
+  const path = `/spaces/${spaceId}/own-bank-details`;
+  return bankDetails ? apiClient.put(path, bankDetails) : apiClient.delete(path);
 }
 
-/** `data` is `{ bankDetails }`, with null while the user has saved none. */
+/**
+ * `data` has the user's `bankDetails` in the space (null if none), their `otherSpaces` as
+ * `{ spaceId, spaceName, bankDetails }`, and the first of those with details as `sourceSpace`.
+ */
 export function useOwnBankDetailsQuery(spaceId) {
   return useQuery({
-    queryKey: getSpaceQueryKey(spaceId, 'bankDetails'),
-    queryFn: () => apiClient.get(getBankDetailsPath(spaceId)),
+    queryKey: QUERY_KEY,
+    queryFn: () => fetchItems('/own-bank-details'),
+    select(rows) {
+      const otherSpaces = rows.filter((row) => row.spaceId !== spaceId);
+      return {
+        bankDetails: rows.find((row) => row.spaceId === spaceId)?.bankDetails ?? null,
+        otherSpaces,
+        sourceSpace: otherSpaces.find((row) => row.bankDetails),
+      };
+    },
   });
 }
 
-/** Takes the new bank details, or null to remove them. */
-export function useSetOwnBankDetailsMutation(spaceId) {
+/** Takes `{ bankDetails, otherSpaceIds }`. Null `bankDetails` removes them. */
+export function useSetOwnBankDetailsMutation(spaceId, { onSuccess } = {}) {
   const queryClient = useQueryClient();
+
+  async function saveInSpace(id, bankDetails) {
+    await writeBankDetails(id, bankDetails);
+    queryClient.setQueryData(QUERY_KEY, (rows) =>
+      rows?.map((row) => (row.spaceId === id ? { ...row, bankDetails } : row)),
+    );
+  }
+
   return useApiMutation({
     spaceId,
     eventType: 'settlement.changed',
-    mutationFn: (bankDetails) =>
-      bankDetails
-        ? apiClient.put(getBankDetailsPath(spaceId), bankDetails)
-        : apiClient.delete(getBankDetailsPath(spaceId)),
-    onSuccess: (_, bankDetails) =>
-      queryClient.setQueryData(getSpaceQueryKey(spaceId, 'bankDetails'), { bankDetails }),
+    mutationFn: ({ bankDetails, otherSpaceIds = [] }) =>
+      Promise.all([spaceId, ...otherSpaceIds].map((id) => saveInSpace(id, bankDetails))),
+    onSuccess,
   });
 }

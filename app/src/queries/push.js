@@ -1,15 +1,12 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../hooks/useAdapters';
 import { apiClient } from '../services/apiClient';
 import { getAccountQueryKey } from '../services/queryKeys';
+import { DEVICE_QUERY_OPTIONS, useDeviceValue } from './deviceValues';
 
 const PERMISSION_QUERY_KEY = getAccountQueryKey('pushPermission');
-const PROMPT_QUERY_KEY = getAccountQueryKey('pushPrompt');
-const PROMPT_STORAGE_KEY = 'hanjip.isPushPromptAnswered';
-const DEVICE_QUERY_OPTIONS = { networkMode: 'always', meta: { isPersisted: false } };
 
 /** The permission is read again when the app returns to the foreground, as from system settings. */
 export function usePushPermission() {
@@ -34,17 +31,8 @@ export function usePushPermission() {
 
 /** Whether this device has yet to answer the prompt that explains the permission. */
 export function usePushPrompt() {
-  const queryClient = useQueryClient();
-  const { data: isAnswered } = useQuery({
-    ...DEVICE_QUERY_OPTIONS,
-    queryKey: PROMPT_QUERY_KEY,
-    queryFn: async () => (await AsyncStorage.getItem(PROMPT_STORAGE_KEY)) !== null,
-  });
-  const { mutate } = useMutation({
-    onMutate: () => queryClient.setQueryData(PROMPT_QUERY_KEY, true),
-    mutationFn: () => AsyncStorage.setItem(PROMPT_STORAGE_KEY, 'true'),
-  });
-  return { isUnanswered: isAnswered === false, markAnswered: () => mutate() };
+  const [answer, setAnswer] = useDeviceValue('hanjip.isPushPromptAnswered');
+  return { isUnanswered: answer === null, markAnswered: () => setAnswer('true') };
 }
 
 /**

@@ -19,7 +19,7 @@ function buildPlan({ id, isMinimal, transfers, settledTransfers = [] }, { hasCur
   const buildTransfer = (transfer, status) => ({
     ...transfer,
     status,
-    receiverBankDetails: hasCurrentAccounts ? transfer.receiverBankDetails : null,
+    receiverBankDetails: hasCurrentAccounts ? transfer.receiverBankDetails : undefined,
   });
   return {
     id,
@@ -92,6 +92,7 @@ export function useSettlementPlan(spaceId) {
   return {
     plan: getValidPlan(),
     isFetching,
+    isFirstAttemptPending: planQuery.isFetching && planQuery.failureCount === 0,
     refetch: () => Promise.all(queries.map((query) => query.refetch())),
     applyPayments,
   };

@@ -1,69 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { BalanceSummary } from '../components/balances/BalanceSummary';
+import { BankDetailsPrompt } from '../components/balances/BankDetailsPrompt';
 import { MemberBalances } from '../components/balances/MemberBalances';
+import { StatementSheet } from '../components/balances/StatementSheet';
 import { AddExpenseButton } from '../components/expenses/AddExpenseButton';
+import { ReminderSheet } from '../components/settlements/ReminderSheet';
 import { SettlementRow } from '../components/settlements/SettlementRow';
 import { SimplifySheet } from '../components/settlements/SimplifySheet';
-import {
-  Banner,
-  Button,
-  EmptyState,
-  List,
-  QueryState,
-  Screen,
-  SummaryCard,
-} from '../components/ui';
+import { TransferSheet } from '../components/settlements/TransferSheet';
+import { Banner, Button, EmptyState, List, QueryState, Screen } from '../components/ui';
 import { ListSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useOutboxEntries } from '../hooks/useOutboxEntries';
 import { useBalancesQuery } from '../queries/balances';
+import { useOwnBankDetailsQuery } from '../queries/bankDetails';
+import { listOpenTransfers, useSettlementPlan } from '../queries/settlementPlan';
 import { useSettlementsQuery } from '../queries/settlements';
 import { findNetMinor } from '../utils/balances';
 import { getEntryRoute } from '../utils/outboxEntries';
 import { mergePendingSettlements } from '../utils/pendingLedger';
-
-function BalanceSummary({ balances, canSimplify, onSimplify, onRecordPayment }) {
-  const { t } = useTranslation();
-  const { ownMember, space } = useCurrentSpace();
-  const netMinor = findNetMinor(balances, ownMember.id);
-
-  function getLabel() {
-    if (netMinor === 0) return t('balances.youAreSettled');
-    return netMinor > 0 ? t('balances.youGetBack') : t('balances.youOwe');
-  }
-
-  return (
-    <SummaryCard
-      label={getLabel()}
-      isOwing={netMinor < 0}
-      amountMinor={Math.abs(netMinor)}
-      currency={space.currency}
-      actions={
-        <>
-          {canSimplify && (
-            <Button
-              label={t('simplify.title')}
-              icon="auto-fix"
-              size="small"
-              onPress={onSimplify}
-              style={styles.action}
-            />
-          )}
-          <Button
-            label={t('payments.record')}
-            variant="onDark"
-            size="small"
-            onPress={onRecordPayment}
-            style={styles.action}
-          />
-        </>
-      }
-    />
-  );
-}
 
 /** Says which changes the balances include before they have synced, and which they leave out. */
 function PendingChangesBanner({ spaceId, pendingCount }) {
@@ -96,16 +54,16 @@ function EmptyLedger() {
   const { t } = useTranslation();
   const { activeMembers, space } = useCurrentSpace();
   const navigation = useNavigation();
-  const isAlone = activeMembers.length === 1;
+  const isOnlyMember = activeMembers.length === 1;
 
   return (
     <EmptyState
       illustration="balances"
       title={t('balances.emptyTitle')}
-      message={isAlone ? t('balances.emptyAloneMessage') : t('balances.emptyMessage')}
+      message={isOnlyMember ? t('balances.emptyAloneMessage') : t('balances.emptyMessage')}
       isCompact
     >
-      {isAlone && (
+      {isOnlyMember && (
         <Button
           label={t('balances.addPeople')}
           icon="account-plus-outline"
@@ -124,61 +82,122 @@ function hasLedgerEntries(balances) {
   );
 }
 
-export function BalancesScreen({ navigation, route }) {
-  const { spaceId } = route.params;
-  const { t } = useTranslation();
-  const balancesQuery = useBalancesQuery(spaceId);
-  const settlementsQuery = useSettlementsQuery(spaceId);
-  const entries = useOutboxEntries(spaceId);
-  const [isSimplifyOpen, setIsSimplifyOpen] = useState(false);
+/** The shared text names the user's own account only, because other members' accounts are private. */
+function BalanceReminderSheet({ debtorMemberId, balances, openTransfers, onClose }) {
+  const { space, ownMember } = useCurrentSpace();
+  const bankDetails = useOwnBankDetailsQuery(space.id).data?.bankDetails;
+  const transfers = openTransfers
+    .filter(({ fromMemberId }) => fromMemberId === debtorMemberId)
+    .map((transfer) => ({
+      ...transfer,
+      receiverBankDetails: transfer.toMemberId === ownMember.id ? bankDetails : null,
+    }));
 
   return (
-    <Screen isTab floatingButton={<AddExpenseButton spaceId={spaceId} />}>
+    <ReminderSheet
+      kind="balance"
+      debtorMemberId={debtorMemberId}
+      amountMinor={-findNetMinor(balances, debtorMemberId)}
+      transfers={transfers}
+      onClose={onClose}
+    />
+  );
+}
+
+function BalanceList({ balances, pendingCount }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { space, ownMember } = useCurrentSpace();
+  const settlementsQuery = useSettlementsQuery(space.id);
+  const entries = useOutboxEntries(space.id);
+  const { plan, isFetching, refetch } = useSettlementPlan(space.id);
+  // Null, or `{ name, ...props }` of the open sheet.
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
+  const openReminder = (memberId) => setSheet({ name: 'reminder', memberId });
+  const openTransfers = plan ? listOpenTransfers(plan) : [];
+  const netMinor = findNetMinor(balances, ownMember.id);
+  const hasEntries = hasLedgerEntries(balances);
+
+  const isReminderObsolete =
+    sheet?.name === 'reminder' && findNetMinor(balances, sheet.memberId) >= 0;
+  if (isReminderObsolete) closeSheet();
+
+  return (
+    <>
+      <List
+        query={settlementsQuery}
+        onRefresh={refetch}
+        items={mergePendingSettlements(settlementsQuery.data?.items ?? [], entries)}
+        renderItem={(settlement) => <SettlementRow settlement={settlement} />}
+        getSectionTitle={() => t('payments.title')}
+        header={
+          <>
+            <BalanceSummary
+              netMinor={netMinor}
+              openTransfers={openTransfers}
+              isPlanLoading={!plan && isFetching}
+              onSettle={(transfer) => setSheet({ name: 'transfer', plan, transferId: transfer.id })}
+              onRemind={openReminder}
+              onSimplify={hasEntries ? () => setSheet({ name: 'simplify' }) : undefined}
+              onRecordPayment={() => navigation.navigate('RecordPayment', { spaceId: space.id })}
+            />
+            <PendingChangesBanner spaceId={space.id} pendingCount={pendingCount} />
+            {netMinor > 0 && <BankDetailsPrompt />}
+            {hasEntries ? (
+              <MemberBalances
+                balances={balances}
+                onSelectMember={(memberId) => setSheet({ name: 'statement', memberId })}
+              />
+            ) : (
+              <EmptyLedger />
+            )}
+          </>
+        }
+        footer={
+          <QueryState query={settlementsQuery} skeleton={null}>
+            {() => null}
+          </QueryState>
+        }
+      />
+      {sheet?.name === 'simplify' && <SimplifySheet onClose={closeSheet} />}
+      {sheet?.name === 'transfer' && (
+        <TransferSheet plan={sheet.plan} transferId={sheet.transferId} onClose={closeSheet} />
+      )}
+      {sheet?.name === 'statement' && (
+        <StatementSheet
+          memberId={sheet.memberId}
+          balances={balances}
+          onRemind={() => openReminder(sheet.memberId)}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.name === 'reminder' && (
+        <BalanceReminderSheet
+          debtorMemberId={sheet.memberId}
+          balances={balances}
+          openTransfers={openTransfers}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}
+
+export function BalancesScreen() {
+  const { space } = useCurrentSpace();
+  const balancesQuery = useBalancesQuery(space.id);
+
+  return (
+    <Screen isTab floatingButton={<AddExpenseButton spaceId={space.id} />}>
       <QueryState
         query={balancesQuery}
-        skeleton={<ListSkeleton hasSummary summaryHeight={165} leading="circle" />}
+        skeleton={<ListSkeleton hasSummary summaryHeight={230} leading="circle" />}
       >
         {(balances) => (
-          <>
-            <List
-              query={settlementsQuery}
-              onRefresh={() => Promise.all([balancesQuery.refetch(), settlementsQuery.refetch()])}
-              items={mergePendingSettlements(settlementsQuery.data?.items ?? [], entries)}
-              renderItem={(settlement) => <SettlementRow settlement={settlement} />}
-              getSectionTitle={() => t('payments.title')}
-              header={
-                <>
-                  <BalanceSummary
-                    balances={balances}
-                    canSimplify={hasLedgerEntries(balances)}
-                    onSimplify={() => setIsSimplifyOpen(true)}
-                    onRecordPayment={() => navigation.navigate('RecordPayment', { spaceId })}
-                  />
-                  <PendingChangesBanner
-                    spaceId={spaceId}
-                    pendingCount={balancesQuery.pendingCount}
-                  />
-                  {hasLedgerEntries(balances) ? (
-                    <MemberBalances balances={balances} />
-                  ) : (
-                    <EmptyLedger />
-                  )}
-                </>
-              }
-              footer={
-                <QueryState query={settlementsQuery} skeleton={null}>
-                  {() => null}
-                </QueryState>
-              }
-            />
-            {isSimplifyOpen && <SimplifySheet onClose={() => setIsSimplifyOpen(false)} />}
-          </>
+          <BalanceList balances={balances} pendingCount={balancesQuery.pendingCount} />
         )}
       </QueryState>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
-});

@@ -2,10 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PaymentForm } from '../components/settlements/PaymentForm';
-import { FormLoader } from '../components/ui/form';
+import { canChangePayment, isPartyTo } from '../components/settlements/settlementLabels';
+import { FormScreen } from '../components/ui';
+import { FormSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useEditedOutboxEntry } from '../hooks/useOutboxEntries';
 import { useBalancesQuery } from '../queries/balances';
+import { listOpenTransfers, useSettlementPlan } from '../queries/settlementPlan';
 
 /**
  * An amount in another currency is typed again. Saving a payment whose transfer someone else has
@@ -20,26 +23,53 @@ function getEntryPrefill({ operation: { request }, error }, currency) {
   };
 }
 
-/** Records a payment, or corrects the outbox entry `entryId`. The other params prefill the form. */
+/** Completes `params` from the open transfer that matches them, the user's own one first. */
+function getPlanPrefill(currentSpace, plan, params) {
+  const ownMemberId = currentSpace.ownMember.id;
+  const transfers = listOpenTransfers(plan).filter(
+    (transfer) =>
+      canChangePayment(currentSpace, transfer) &&
+      ['fromMemberId', 'toMemberId'].every(
+        (side) => !params[side] || params[side] === transfer[side],
+      ),
+  );
+  const transfer = transfers.find((candidate) => isPartyTo(ownMemberId, candidate)) ?? transfers[0];
+  if (!transfer) return params;
+  const { id: transferId, fromMemberId, toMemberId, amountMinor } = transfer;
+  return { transferId, fromMemberId, toMemberId, amountMinor };
+}
+
+/**
+ * Records a payment, or corrects the outbox entry `entryId`. The other params prefill the form, and
+ * without an amount the plan completes them.
+ */
 export function RecordPaymentScreen({ route }) {
-  const { spaceId, entryId, ...prefill } = route.params;
+  const { spaceId, entryId, ...params } = route.params;
   const { t } = useTranslation();
-  const { space } = useCurrentSpace();
+  const currentSpace = useCurrentSpace();
   const entry = useEditedOutboxEntry(entryId);
   const balancesQuery = useBalancesQuery(spaceId, { excludedEntryId: entryId });
-  // Balances only improve the form, so it opens without them offline or after a failed read.
-  const { isLoading, failureCount } = balancesQuery;
-  const canOpen = !isLoading || failureCount > 0;
+  const { plan, isFirstAttemptPending } = useSettlementPlan(spaceId);
+  const usesPlan = !entry && !params.amountMinor;
+
+  // Balances and the plan only improve the form, so it opens without them offline or after a failure.
+  const isAwaitingBalances = balancesQuery.isLoading && balancesQuery.failureCount === 0;
+  const isAwaitingPlan = usesPlan && !plan && isFirstAttemptPending;
+  const canOpen = !isAwaitingBalances && !isAwaitingPlan;
   const [isReady, setIsReady] = useState(canOpen);
   if (canOpen && !isReady) setIsReady(true);
-  if (!canOpen && !isReady)
-    return <FormLoader title={t('payments.record')} query={balancesQuery} />;
+  if (!canOpen && !isReady) {
+    return (
+      <FormScreen title={t('payments.record')}>
+        <FormSkeleton />
+      </FormScreen>
+    );
+  }
 
-  return (
-    <PaymentForm
-      balances={balancesQuery.data}
-      prefill={entry ? getEntryPrefill(entry, space.currency) : prefill}
-      entry={entry}
-    />
-  );
+  function getPrefill() {
+    if (entry) return getEntryPrefill(entry, currentSpace.space.currency);
+    return usesPlan && plan ? getPlanPrefill(currentSpace, plan, params) : params;
+  }
+
+  return <PaymentForm balances={balancesQuery.data} prefill={getPrefill()} entry={entry} />;
 }

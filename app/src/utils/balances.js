@@ -1,3 +1,6 @@
+import { getDeviceDate } from './deviceDate';
+import { sumTerms } from './pendingLedger';
+
 /** A balance list can be a moment older than the member list, and then lacks a new member. */
 export function findNetMinor(balances, memberId) {
   return balances.find((balance) => balance.memberId === memberId)?.netMinor ?? 0;
@@ -35,4 +38,25 @@ export function suggestPayment(balances, memberId) {
   return findNetMinor(balances, memberId) > 0
     ? { fromMemberId: otherIds.at(-1) ?? null, toMemberId: memberId }
     : { fromMemberId: memberId, toMemberId: otherIds[0] ?? null };
+}
+
+/**
+ * Adds a line above the stored ones for each outbox entry that changes the net of `memberId`, so
+ * that the running net ends at the balance on screen. The line of an edit holds the difference.
+ */
+export function addTermsToStatement(statement, terms, memberId) {
+  let netMinor = statement.netMinor;
+  const pendingLines = [];
+  for (const outboxEntry of new Set(terms.map(({ entry }) => entry))) {
+    const entryTerms = terms.filter(({ entry }) => entry === outboxEntry);
+    const changeMinor = sumTerms(entryTerms, memberId, 'netMinor');
+    if (changeMinor === 0) continue;
+
+    netMinor += changeMinor;
+    const { resource } = entryTerms.at(-1);
+    const date = resource.expenseDate ?? resource.settlementDate ?? getDeviceDate();
+    const type = outboxEntry.resourceType;
+    pendingLines.unshift({ ...resource, type, date, changeMinor, netMinor, outboxEntry });
+  }
+  return { ...statement, netMinor, items: [...pendingLines, ...statement.items] };
 }

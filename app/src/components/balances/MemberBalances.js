@@ -1,160 +1,125 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { spacing } from '../../config/theme';
+import { radii, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
-import { Sheet } from '../../modals/Sheet';
+import { useFormatters } from '../../hooks/useFormatters';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { listVisibleBalances } from '../../utils/balances';
+import { estimateAmountWidth } from '../../utils/estimateAmountWidth';
 import { MemberAvatar } from '../members/MemberAvatar';
-import {
-  Amount,
-  Badge,
-  DetailRow,
-  ListRow,
-  ProgressBar,
-  RowGroup,
-  SectionHeader,
-  Text,
-} from '../ui';
+import { Amount, Badge, ListRow, RowGroup, SectionHeader } from '../ui';
+import { useBalanceSentence } from './StatementSheet';
 
-// Equal for ordinary amounts, so that the bars of all rows share one scale.
-const AMOUNT_COLUMN_MIN_WIDTH = 96;
+const MAX_BAR_WIDTH = 96;
+const MIN_BAR_WIDTH = 40;
+// The screen's and the card's margins, the avatar, a short name and the gaps, in points.
+const RESERVED_ROW_WIDTH = 216;
+const AMOUNT_FONT_SIZE = 15;
 
-function getDirectionLabel(t, netMinor, isOwn) {
-  if (netMinor === 0) return t('balances.settled');
-  if (netMinor > 0) return isOwn ? t('balances.getBack') : t('balances.getsBack');
-  return isOwn ? t('balances.owe') : t('balances.owes');
-}
-
-/** The bar shows the net relative to `largestMagnitudeMinor`. */
-function BalanceRow({ balance, largestMagnitudeMinor, onPress }) {
-  const { t } = useTranslation();
-  const { getMember, getMemberLabel, space, ownMember } = useCurrentSpace();
-  const { memberId, netMinor } = balance;
-  const member = getMember(memberId);
-
+/** A debt extends from the axis towards the row's start, a credit towards its end. */
+function DivergingBar({ ratio, width }) {
+  const styles = useStyles();
+  const barWidth = `${Math.abs(ratio) * 100}%`;
   return (
-    <ListRow
-      title={getMemberLabel(memberId)}
-      titleLines={1}
-      titleAccessory={member.role === 'guest' && <Badge label={t('common.guest')} />}
-      leading={<MemberAvatar member={member} />}
-      trailing={
-        <View style={styles.amountColumn}>
-          <Amount
-            amountMinor={netMinor}
-            currency={space.currency}
-            align="end"
-            isSigned
-            isColoredBySign
-            isAnimated
-          />
-          <Text variant="caption" color="textSecondary" align="end">
-            {getDirectionLabel(t, netMinor, memberId === ownMember.id)}
-          </Text>
-        </View>
-      }
-      onPress={onPress}
-    >
-      <ProgressBar
-        progress={netMinor === 0 ? 0 : Math.abs(netMinor) / largestMagnitudeMinor}
-        color={netMinor > 0 ? 'positiveBar' : 'negativeBar'}
-        style={styles.bar}
-      />
-    </ListRow>
+    <View style={[styles.chart, { width }]}>
+      <View style={styles.debtSide}>
+        {ratio < 0 && <View style={[styles.bar, styles.debtBar, { width: barWidth }]} />}
+      </View>
+      <View style={styles.axis} />
+      <View style={styles.creditSide}>
+        {ratio > 0 && <View style={[styles.bar, styles.creditBar, { width: barWidth }]} />}
+      </View>
+    </View>
   );
 }
 
-function BalanceBreakdownSheet({ balance, onClose }) {
-  const { t } = useTranslation();
-  const { space, getMemberLabel, getMember } = useCurrentSpace();
-  const { currency, kind } = space;
-  const terms = [
-    { label: t('balances.paid'), amountMinor: balance.paidMinor },
-    { label: t('balances.ownShares'), amountMinor: -balance.shareMinor },
-    { label: t('balances.sent'), amountMinor: balance.sentMinor },
-    { label: t('balances.received'), amountMinor: -balance.receivedMinor },
-  ];
-
-  return (
-    <Sheet
-      isOpen
-      onClose={onClose}
-      title={getMemberLabel(balance.memberId)}
-      subtitle={t('balances.breakdown')}
-      headerAction={<MemberAvatar member={getMember(balance.memberId)} size={48} />}
-    >
-      <RowGroup variant="outlined">
-        {terms.map(({ label, amountMinor }) => (
-          <DetailRow
-            key={label}
-            label={label}
-            value={<Amount amountMinor={amountMinor} currency={currency} isSigned />}
-          />
-        ))}
-        <DetailRow
-          label={t('balances.net')}
-          value={
-            <Amount
-              amountMinor={balance.netMinor}
-              currency={currency}
-              variant="title"
-              isSigned
-              isColoredBySign
-            />
-          }
-          isEmphasized
-        />
-      </RowGroup>
-      {kind === 'property' && (
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('balances.rentExcluded')}
-        </Text>
-      )}
-    </Sheet>
-  );
+/**
+ * Returns the widths that all rows share, so that their bars have one axis and one scale, or
+ * undefined if the amounts leave no room for bars.
+ */
+function useColumnWidths(largestMagnitudeMinor, currency) {
+  const { formatMoney } = useFormatters();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const widestText = formatMoney(largestMagnitudeMinor, currency, { isSigned: true });
+  const amountWidth = estimateAmountWidth(widestText) * AMOUNT_FONT_SIZE * fontScale;
+  const barWidth = Math.min(windowWidth - RESERVED_ROW_WIDTH - amountWidth, MAX_BAR_WIDTH);
+  return barWidth < MIN_BAR_WIDTH ? undefined : { amountWidth, barWidth };
 }
 
-export function MemberBalances({ balances }) {
+export function MemberBalances({ balances, onSelectMember }) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const getBalanceSentence = useBalanceSentence();
   const currentSpace = useCurrentSpace();
-  const [selectedMemberId, setSelectedMemberId] = useState(null);
+  const { space, getMember, getMemberLabel } = currentSpace;
+  const largestMagnitudeMinor = Math.max(1, ...balances.map(({ netMinor }) => Math.abs(netMinor)));
+  const columns = useColumnWidths(largestMagnitudeMinor, space.currency);
   const visibleBalances = listVisibleBalances(currentSpace, balances);
   if (visibleBalances.length === 0) return null;
 
-  const largestMagnitudeMinor = Math.max(...balances.map(({ netMinor }) => Math.abs(netMinor)));
-  const selectedBalance = balances.find(({ memberId }) => memberId === selectedMemberId);
-
   return (
     <>
-      <SectionHeader title={t('balances.everyone')} />
+      <SectionHeader
+        title={t('balances.everyone')}
+        actionLabel={t('space.menu.Activity')}
+        onAction={() => navigation.navigate('Activity', { spaceId: space.id })}
+      />
       <RowGroup>
-        {visibleBalances.map((balance) => (
-          <BalanceRow
-            key={balance.memberId}
-            balance={balance}
-            largestMagnitudeMinor={largestMagnitudeMinor}
-            onPress={() => setSelectedMemberId(balance.memberId)}
+        {visibleBalances.map(({ memberId, netMinor }) => (
+          <ListRow
+            key={memberId}
+            aria-label={getBalanceSentence(memberId, netMinor)}
+            title={getMemberLabel(memberId)}
+            titleLines={2}
+            titleAccessory={
+              getMember(memberId).role === 'guest' && <Badge label={t('common.guest')} />
+            }
+            leading={<MemberAvatar member={getMember(memberId)} size={36} />}
+            trailing={
+              <View style={styles.figures}>
+                {columns && (
+                  <DivergingBar ratio={netMinor / largestMagnitudeMinor} width={columns.barWidth} />
+                )}
+                <View style={[styles.amountColumn, { minWidth: columns?.amountWidth }]}>
+                  <Amount
+                    amountMinor={netMinor}
+                    currency={space.currency}
+                    align="end"
+                    isSigned
+                    isColoredBySign
+                    isAnimated
+                  />
+                </View>
+              </View>
+            }
+            isDense
+            onPress={() => onSelectMember(memberId)}
           />
         ))}
       </RowGroup>
-      {selectedBalance && (
-        <BalanceBreakdownSheet
-          balance={selectedBalance}
-          onClose={() => setSelectedMemberId(null)}
-        />
-      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  amountColumn: {
-    minWidth: AMOUNT_COLUMN_MIN_WIDTH,
-    maxWidth: '100%',
-    alignItems: 'flex-end',
-    gap: 2,
+const useStyles = createThemedStyles(({ colors }) => ({
+  figures: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  amountColumn: { flexShrink: 1, alignItems: 'flex-end' },
+  chart: { flexDirection: 'row', alignItems: 'center' },
+  debtSide: { flex: 1, alignItems: 'flex-end' },
+  creditSide: { flex: 1, alignItems: 'flex-start' },
+  axis: { width: 1, height: 20, backgroundColor: colors.borderStrong },
+  bar: { minWidth: 3, height: 8 },
+  debtBar: {
+    borderTopStartRadius: radii.pill,
+    borderBottomStartRadius: radii.pill,
+    backgroundColor: colors.negativeBar,
   },
-  bar: { marginVertical: spacing.xs },
-});
+  creditBar: {
+    borderTopEndRadius: radii.pill,
+    borderBottomEndRadius: radii.pill,
+    backgroundColor: colors.positiveBar,
+  },
+}));

@@ -17,9 +17,17 @@ import {
 
 /**
  * A form screen that saves or removes `bankDetails` (null if none) through `mutation`, which takes
- * the new details or null. `visibilityMessage` says who can see them.
+ * `buildVariables` of the new details or null. `visibilityMessage` says who can see them.
  */
-export function BankDetailsForm({ title, visibilityMessage, bankDetails, mutation }) {
+export function BankDetailsForm({
+  title,
+  visibilityMessage,
+  bankDetails,
+  initialValues = bankDetails,
+  mutation,
+  buildVariables = (details) => details,
+  children,
+}) {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const displayName = useProfile().displayName;
@@ -28,10 +36,10 @@ export function BankDetailsForm({ title, visibilityMessage, bankDetails, mutatio
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
   const form = useRequestForm({
-    defaultValues: bankDetails ?? { bankName: '', accountNumber: '', accountHolder: displayName },
+    defaultValues: initialValues ?? { bankName: '', accountNumber: '', accountHolder: displayName },
     schema: bankDetailsSchema,
     async onSubmit(request) {
-      await mutation.mutateAsync(request);
+      await mutation.mutateAsync(buildVariables(request));
       showSuccess(t('bankDetails.saved'));
       closeScreen();
     },
@@ -81,6 +89,7 @@ export function BankDetailsForm({ title, visibilityMessage, bankDetails, mutatio
         returnKeyType="done"
         onSubmitEditing={() => submitForm(form)}
       />
+      {children}
       {bankDetails && (
         <Button
           label={t('bankDetails.remove')}
@@ -97,7 +106,7 @@ export function BankDetailsForm({ title, visibilityMessage, bankDetails, mutatio
         message={t('bankDetails.removeMessage')}
         confirmLabel={t('common.remove')}
         isBusy={mutation.isPending}
-        onConfirm={() => mutation.mutate(null, { onSuccess: handleRemoved })}
+        onConfirm={() => mutation.mutate(buildVariables(null), { onSuccess: handleRemoved })}
       />
       <DiscardGuard form={form} />
     </FormScreen>

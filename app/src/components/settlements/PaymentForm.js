@@ -1,7 +1,11 @@
 import { parseAmountInput } from '@hanjip/domain/money';
 import { describeIssue } from '@hanjip/domain/schemas/commonSchemas';
-import { createSettlementSchema } from '@hanjip/domain/schemas/settlementSchemas';
+import {
+  createSettlementSchema,
+  MAX_SETTLEMENT_NOTE_LENGTH,
+} from '@hanjip/domain/schemas/settlementSchemas';
 import { useStore } from '@tanstack/react-form';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,14 +13,22 @@ import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { DiscardGuard } from '../../modals/DiscardGuard';
+import { FormDateField } from '../../modals/FormDateField';
 import { FormPickerField } from '../../modals/FormPickerField';
 import { useRecordSettlement } from '../../queries/settlements';
 import { toAmountInput } from '../../utils/amountInput';
 import { findNetMinor, suggestPayment } from '../../utils/balances';
+import { getDeviceDate } from '../../utils/deviceDate';
 import { createMemberOption } from '../members/createMemberOption';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { Amount, Banner, FormScreen, ListRow, RowGroup, SectionHeader, Text } from '../ui';
-import { FormAmountField, SubmitButton, useCloseScreen, useRequestForm } from '../ui/form';
+import {
+  FormAmountField,
+  FormTextField,
+  SubmitButton,
+  useCloseScreen,
+  useRequestForm,
+} from '../ui/form';
 import { canChangePayment } from './settlementLabels';
 
 function NetChangeRow({ balances, memberId, changeMinor }) {
@@ -62,10 +74,15 @@ function PaymentPreview({ form, balances }) {
 }
 
 function createPermittedPaymentSchema(currentSpace) {
-  return createSettlementSchema.refine((payment) => canChangePayment(currentSpace, payment), {
-    path: ['toMemberId'],
-    ...describeIssue('settlement_not_permitted', 'The user must be the sender or the receiver'),
-  });
+  return createSettlementSchema
+    .refine((payment) => canChangePayment(currentSpace, payment), {
+      path: ['toMemberId'],
+      ...describeIssue('settlement_not_permitted', 'The user must be the sender or the receiver'),
+    })
+    .refine(({ settlementDate }) => settlementDate <= getDeviceDate(), {
+      path: ['settlementDate'],
+      ...describeIssue('settlement_date_in_future', 'settlementDate must not be after today'),
+    });
 }
 
 /** If `prefill` names only one side, the other is the likeliest member for that side. */
@@ -78,6 +95,8 @@ function getDefaultValues({ ownMember, space }, balances, prefill) {
     fromMemberId: prefill.fromMemberId ?? suggestion.fromMemberId,
     toMemberId: prefill.toMemberId ?? suggestion.toMemberId,
     amountMinor: toAmountInput(prefill.amountMinor, space.currency),
+    settlementDate: prefill.settlementDate ?? getDeviceDate(),
+    note: prefill.note ?? '',
   };
 }
 
@@ -90,8 +109,10 @@ function getTransferFields(payment, prefill) {
 }
 
 /** `entry` is the outbox entry that the form corrects. `balances` is undefined if unknown. */
-export function PaymentForm({ balances, prefill, entry }) {
+export function PaymentForm({ balances, prefill: latestPrefill, entry }) {
   const { t } = useTranslation();
+  // The plan can change while the form is open, and the typed values belong to this prefill.
+  const [prefill] = useState(latestPrefill);
   const currentSpace = useCurrentSpace();
   const closeScreen = useCloseScreen();
   const { currency } = currentSpace.space;
@@ -104,6 +125,7 @@ export function PaymentForm({ balances, prefill, entry }) {
     buildRequest: (values, { parseAmount }) => ({
       ...values,
       amountMinor: parseAmount('amountMinor', currency),
+      note: values.note.trim() || null,
     }),
     async onSubmit(request) {
       await recordSettlement({ ...request, ...getTransferFields(request, prefill) }, { entry });
@@ -139,6 +161,16 @@ export function PaymentForm({ balances, prefill, entry }) {
       />
       <FormPickerField {...pickerProps} name="fromMemberId" label={t('payments.sender')} />
       <FormPickerField {...pickerProps} name="toMemberId" label={t('payments.receiver')} />
+      <FormDateField form={form} name="settlementDate" label={t('payments.date')} />
+      <FormTextField
+        form={form}
+        name="note"
+        label={t('payments.note')}
+        placeholder={t('payments.notePlaceholder')}
+        icon="text"
+        maxLength={MAX_SETTLEMENT_NOTE_LENGTH}
+        returnKeyType="done"
+      />
       {balances && <PaymentPreview form={form} balances={balances} />}
       <Text variant="caption" color="textSecondary" align="center">
         {t('payments.noMoneyMoves')}

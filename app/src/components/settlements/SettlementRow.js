@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
-import { useDateLabel } from '../../hooks/useDateLabel';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Sheet } from '../../modals/Sheet';
 import { useUndoSettlementMutation } from '../../queries/settlements';
@@ -13,7 +12,13 @@ import { OutboxBadge } from '../outbox/OutboxBadge';
 import { Amount, Button, DetailRow, IconTile, ListRow, RowGroup, Text } from '../ui';
 import { canChangePayment, getSettlementLabel } from './settlementLabels';
 
-function SettlementSheet({ settlement, onClose }) {
+/** A settlement that version 1.0.0 cached or queued has no `settlementDate`. */
+function getSettlementDate({ settlementDate, settledAt }) {
+  return settlementDate ?? getDeviceDate(settledAt);
+}
+
+/** A settlement from a statement lacks `recordedByMemberId`. */
+export function SettlementSheet({ settlement, onClose }) {
   const { t } = useTranslation();
   const currentSpace = useCurrentSpace();
   const { formatFullDate } = useFormatters();
@@ -29,12 +34,15 @@ function SettlementSheet({ settlement, onClose }) {
         />
         <DetailRow
           label={t('payments.date')}
-          value={formatFullDate(getDeviceDate(settlement.settledAt))}
+          value={formatFullDate(getSettlementDate(settlement))}
         />
-        <DetailRow
-          label={t('payments.recordedBy')}
-          value={currentSpace.getMemberLabel(settlement.recordedByMemberId)}
-        />
+        {settlement.note && <DetailRow label={t('payments.note')} value={settlement.note} />}
+        {settlement.recordedByMemberId && (
+          <DetailRow
+            label={t('payments.recordedBy')}
+            value={currentSpace.getMemberLabel(settlement.recordedByMemberId)}
+          />
+        )}
       </RowGroup>
       {canChangePayment(currentSpace, settlement) && (
         <>
@@ -58,7 +66,6 @@ export function SettlementRow({ settlement }) {
   const { t } = useTranslation();
   const currentSpace = useCurrentSpace();
   const navigation = useNavigation();
-  const getDateLabel = useDateLabel();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { outboxEntry, amountMinor, currency = currentSpace.space.currency } = settlement;
 
@@ -67,18 +74,22 @@ export function SettlementRow({ settlement }) {
       <ListRow
         title={getSettlementLabel(t, currentSpace, settlement)}
         subtitle={
-          outboxEntry ? (
-            <OutboxBadge entry={outboxEntry} />
-          ) : (
-            getDateLabel(getDeviceDate(settlement.settledAt))
+          settlement.note && (
+            <Text variant="small" color="textSecondary" numberOfLines={2}>
+              {settlement.note}
+            </Text>
           )
         }
-        leading={<IconTile icon="cash-check" size={40} />}
+        date={getSettlementDate(settlement)}
+        leading={<IconTile icon="cash-check" size={36} />}
+        isDense
         trailing={<Amount amountMinor={amountMinor} currency={currency} />}
         onPress={() =>
           outboxEntry ? navigation.navigate(...getEntryRoute(outboxEntry)) : setIsSheetOpen(true)
         }
-      />
+      >
+        {outboxEntry && <OutboxBadge entry={outboxEntry} />}
+      </ListRow>
       {isSheetOpen && (
         <SettlementSheet settlement={settlement} onClose={() => setIsSheetOpen(false)} />
       )}

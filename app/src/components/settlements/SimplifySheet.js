@@ -16,7 +16,7 @@ import { Banner, Button, Divider, EmptyState, IconButton } from '../ui';
 import { useCloseSheet } from '../ui/form';
 import { ListSkeleton } from '../ui/skeletons';
 import { PlanProgress } from './PlanProgress';
-import { getPaymentNames } from './settlementLabels';
+import { getPaymentNames, isPartyTo } from './settlementLabels';
 import { TransferRow } from './TransferRow';
 import { useDisplayedPlan } from './useDisplayedPlan';
 import { useSettleTransfer } from './useSettleTransfer';
@@ -51,7 +51,7 @@ function SharePlanButton({ transfers }) {
 }
 
 function sortOwnTransfersFirst(transfers, ownMemberId) {
-  const isOwn = ({ fromMemberId, toMemberId }) => [fromMemberId, toMemberId].includes(ownMemberId);
+  const isOwn = (transfer) => isPartyTo(ownMemberId, transfer);
   return [...transfers].sort((first, second) => isOwn(second) - isOwn(first));
 }
 

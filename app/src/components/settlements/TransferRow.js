@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
-import { radii, sizes, spacing } from '../../config/theme';
+import { sizes, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
-import { createThemedStyles } from '../../hooks/useTheme';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { Amount, Button, Icon, Text } from '../ui';
 import { BankAccountRow } from './BankAccountRow';
@@ -13,28 +12,25 @@ import { canChangePayment, getSettlementLabel, getTransferLabel } from './settle
 
 const AVATAR_SIZE = 30;
 
-function ReceiverAccount({ bankDetails }) {
-  const styles = useStyles();
-  return (
-    <BankAccountRow
-      bankDetails={bankDetails}
-      copyButtonVariant="surface"
-      leading={<Icon name="bank-outline" color="textSecondary" />}
-      style={styles.account}
-    />
-  );
-}
-
 /** Reanimated skips the `entering` animation under reduced motion. */
-function TransferStatus({ status, isAnimated }) {
+export function TransferStatus({ status, size = 'small', isAnimated }) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const isLarge = size === 'large';
   const isPending = status === 'pending';
   const color = isPending ? 'warning' : 'success';
   return (
     <Animated.View entering={isAnimated ? ZoomIn : undefined} style={styles.status}>
-      <Icon name={isPending ? 'cloud-upload-outline' : 'check-circle'} size={16} color={color} />
-      <Text variant="labelStrong" color={color} aria-live="polite" style={styles.statusText}>
+      <Icon
+        name={isPending ? 'cloud-upload-outline' : 'check-circle'}
+        size={isLarge ? 26 : 16}
+        color={color}
+      />
+      <Text
+        variant={isLarge ? 'heading' : 'labelStrong'}
+        color={color}
+        aria-live="polite"
+        style={styles.statusText}
+      >
         {isPending ? t('expenses.pendingSync') : t('simplify.settled')}
       </Text>
     </Animated.View>
@@ -47,7 +43,6 @@ function TransferStatus({ status, isAnimated }) {
  */
 export function TransferRow({ transfer, onSettle }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const currentSpace = useCurrentSpace();
   const isOpen = transfer.status === 'open';
   const [hasBeenOpen, setHasBeenOpen] = useState(isOpen);
@@ -96,20 +91,13 @@ export function TransferRow({ transfer, onSettle }) {
         </View>
       </View>
       {hasBeenOpen && transfer.receiverBankDetails && (
-        <ReceiverAccount bankDetails={transfer.receiverBankDetails} />
+        <BankAccountRow bankDetails={transfer.receiverBankDetails} isInset />
       )}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  account: {
-    paddingVertical: spacing.sm,
-    paddingStart: spacing.md,
-    paddingEnd: spacing.sm,
-    borderRadius: radii.sm,
-    backgroundColor: colors.surfaceMuted,
-  },
+const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingVertical: spacing.md },
   summary: {
     minHeight: sizes.touchTarget,
@@ -131,4 +119,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.xs,
   },
   statusText: { flexShrink: 1 },
-}));
+});

@@ -2,6 +2,10 @@ import { canChangeSettlement } from '@hanjip/domain/ledgerPermissions';
 
 // A payment is anything with `fromMemberId` and `toMemberId`: a planned transfer or a settlement.
 
+export function isPartyTo(memberId, { fromMemberId, toMemberId }) {
+  return memberId === fromMemberId || memberId === toMemberId;
+}
+
 export function getPaymentNames(currentSpace, { fromMemberId, toMemberId }) {
   return {
     sender: currentSpace.getMemberName(fromMemberId),

@@ -31,11 +31,14 @@ function getNextState({ plan }, latestPlan) {
 /**
  * Like useSettlementPlan, for a view that the user pays from. When the balances change, the `plan`
  * stays, with `isOutdated`, until `showLatestPlan` is called: the user may have just sent one of
- * its transfers from a banking app.
+ * its transfers from a banking app. `initialPlan` is shown, without accounts, until the first read.
  */
-export function useDisplayedPlan(spaceId) {
+export function useDisplayedPlan(spaceId, initialPlan) {
   const { plan: latestPlan, isFetching, refetch, applyPayments } = useSettlementPlan(spaceId);
-  const [state, setState] = useState({ plan: undefined, isOutdated: false });
+  const [state, setState] = useState({
+    plan: initialPlan && replaceAccounts(initialPlan),
+    isOutdated: false,
+  });
   const isMismatchLasting = useDebouncedValue(
     Boolean(state.plan) && state.plan.id !== latestPlan?.id,
     MISMATCH_TOLERANCE_MS,
@@ -51,6 +54,7 @@ export function useDisplayedPlan(spaceId) {
     isOutdated: state.isOutdated,
     isFetching,
     refetch,
+    applyPayments,
     showLatestPlan: () => setState({ plan: latestPlan, isOutdated: false }),
   };
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useOutboxEntries } from '../../hooks/useOutboxEntries';
 import { useRecordSettlement } from '../../queries/settlements';
 import { discardOutboxEntry } from '../../stores/outboxStore';
+import { getDeviceDate } from '../../utils/deviceDate';
 
 /**
  * Returns `settleTransfer(transfer, { isOutdated })`, which records the transfer through the outbox.
@@ -25,7 +26,7 @@ export function useSettleTransfer(space) {
 
     const id = randomUUID();
     const { outcome } = await recordSettlement(
-      { id, ...payment },
+      { id, ...payment, settlementDate: getDeviceDate() },
       { handledErrorCodes: ['transfer_outdated'] },
     );
     const { error } = await outcome;

@@ -1,0 +1,140 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { radii, spacing } from '../../config/theme';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { MemberAvatar } from '../members/MemberAvatar';
+import { RemindButton } from '../settlements/ReminderSheet';
+import { isPartyTo } from '../settlements/settlementLabels';
+import { Amount, Button, SummaryCard, Text } from '../ui';
+
+const MAX_TRANSFER_COUNT = 3;
+const TRANSFER_ROW_HEIGHT = 60;
+
+function OwnTransferRow({ transfer, onSettle, onRemind }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { space, ownMember, getMember, getMemberName } = useCurrentSpace();
+  const isSender = transfer.fromMemberId === ownMember.id;
+  const otherMemberId = isSender ? transfer.toMemberId : transfer.fromMemberId;
+  const name = getMemberName(otherMemberId);
+
+  return (
+    <View style={styles.transfer}>
+      <MemberAvatar member={getMember(otherMemberId)} size={32} />
+      <View style={styles.transferTexts}>
+        <Text variant="small" color="onDarkSecondary" numberOfLines={2}>
+          {isSender ? t('balances.toMember', { name }) : t('balances.fromMember', { name })}
+        </Text>
+        <Amount amountMinor={transfer.amountMinor} currency={space.currency} color="onDark" />
+      </View>
+      {isSender ? (
+        <Button
+          label={t('balances.settle')}
+          aria-label={t('balances.settleWith', { name })}
+          size="small"
+          onPress={() => onSettle(transfer)}
+          style={styles.transferButton}
+        />
+      ) : (
+        <RemindButton
+          debtorMemberId={otherMemberId}
+          remindedVariant="onDark"
+          size="small"
+          onPress={() => onRemind(otherMemberId)}
+          style={styles.transferButton}
+        />
+      )}
+    </View>
+  );
+}
+
+function OwnTransfers({ transfers, ...rowProps }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const hiddenCount = transfers.length - MAX_TRANSFER_COUNT;
+
+  return (
+    <View style={styles.transfers}>
+      {transfers.slice(0, MAX_TRANSFER_COUNT).map((transfer) => (
+        <OwnTransferRow key={transfer.id} transfer={transfer} {...rowProps} />
+      ))}
+      {hiddenCount > 0 && (
+        <Text variant="small" color="onDarkSecondary" align="center">
+          {t('balances.moreTransfers', { count: hiddenCount })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/**
+ * The user's net, with their own transfers among `openTransfers`. That list is empty while no plan
+ * zeroes the balances on screen. `onSimplify` is undefined before the first expense.
+ */
+export function BalanceSummary({
+  netMinor,
+  openTransfers,
+  isPlanLoading,
+  onSimplify,
+  onRecordPayment,
+  ...rowProps
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { ownMember, space } = useCurrentSpace();
+  const ownTransfers = openTransfers.filter((transfer) => isPartyTo(ownMember.id, transfer));
+  const actionProps = { variant: 'onDark', size: 'small', style: styles.action };
+
+  function getLabel() {
+    if (netMinor === 0) return t('balances.youAreSettled');
+    return netMinor > 0 ? t('balances.youGetBack') : t('balances.youOwe');
+  }
+
+  return (
+    <SummaryCard
+      label={getLabel()}
+      isOwing={netMinor < 0}
+      amountMinor={Math.abs(netMinor)}
+      currency={space.currency}
+      actions={
+        <>
+          {onSimplify && (
+            <Button
+              {...actionProps}
+              label={t('simplify.title')}
+              icon="auto-fix"
+              onPress={onSimplify}
+            />
+          )}
+          <Button {...actionProps} label={t('payments.record')} onPress={onRecordPayment} />
+        </>
+      }
+    >
+      {ownTransfers.length > 0 && <OwnTransfers transfers={ownTransfers} {...rowProps} />}
+      {isPlanLoading && netMinor !== 0 && <View style={[styles.transfers, styles.transfer]} />}
+    </SummaryCard>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  action: { flexGrow: 1 },
+  // The negative margin brings the card's gap down to the gap between transfers.
+  transfers: { gap: spacing.sm, marginVertical: -spacing.sm },
+  transfer: {
+    minHeight: TRANSFER_ROW_HEIGHT,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+    rowGap: spacing.sm,
+    padding: spacing.sm,
+    paddingStart: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.onDarkOverlay,
+  },
+  // A button that would narrow the texts past this basis wraps below them and fills that line.
+  transferTexts: { flexGrow: 1000, flexShrink: 1, flexBasis: 76, alignItems: 'flex-start' },
+  transferButton: { flexGrow: 1, minWidth: 76 },
+}));
