@@ -5,12 +5,19 @@ import { useOutboxEntries } from '../hooks/useOutboxEntries';
 import { apiClient, fetchItems } from '../services/apiClient';
 import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
 import { countUnsyncedEntries, listPendingTerms, sumTerms } from '../utils/pendingLedger';
+import { useApiMutation } from './useApiMutation';
 
 /** Caches `data` as stale, unless a screen keeps that query current. */
 function seedQuery(queryClient, queryKey, data) {
   if (queryClient.getQueryCache().find({ queryKey })?.isActive()) return;
   queryClient.setQueryData(queryKey, data);
   queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' });
+}
+
+function listAvatarMembers({ members = [] } = {}) {
+  return members
+    .filter(({ leftAt }) => !leftAt)
+    .map(({ id, name, memberOrder }) => ({ id, name, memberOrder }));
 }
 
 /** Caches each space and its members, so that an expense can be added to any of them offline. */
@@ -21,16 +28,23 @@ async function fetchHome({ client: queryClient, signal }) {
     seedQuery(queryClient, spaceKey, { ...queryClient.getQueryData(spaceKey), ...space });
     seedQuery(queryClient, getSpaceQueryKey(space.id, 'members'), members);
   }
-  return home;
+  const spaces = home.spaces.map((space) => ({
+    ...space,
+    members: listAvatarMembers(spacesWithMembers.find((row) => row.space.id === space.id)),
+  }));
+  return { ...home, spaces };
 }
 
 function addPendingOperations(space, { queryClient, entries, readAt }) {
   const spaceEntries = entries.filter(({ spaceId }) => spaceId === space.id);
   const terms = listPendingTerms(spaceEntries, { currency: space.currency, readAt });
   const memberId = queryClient.getQueryData(getSpaceQueryKey(space.id, 'space'))?.member.id;
+  const netMinor = space.netMinor + sumTerms(terms, memberId, 'netMinor');
   return {
     ...space,
-    netMinor: space.netMinor + sumTerms(terms, memberId, 'netMinor'),
+    netMinor,
+    // The server ends the archiving of a group once a change of the user's balance reaches it.
+    isArchived: Boolean(space.isArchived) && netMinor === 0,
     pendingCount: countUnsyncedEntries(terms),
   };
 }
@@ -52,6 +66,17 @@ export function useHomeQuery() {
     [home, queryClient, entries, readAt],
   );
   return { ...query, data };
+}
+
+/** Takes the new `isArchived`, which applies to the user's own Home only. */
+export function useArchiveSpaceMutation(spaceId, { onSuccess }) {
+  const path = `/spaces/${spaceId}/archive`;
+  return useApiMutation({
+    spaceId,
+    eventType: 'space.changed',
+    mutationFn: (isArchived) => (isArchived ? apiClient.put(path) : apiClient.delete(path)),
+    onSuccess: (_, isArchived) => onSuccess(isArchived),
+  });
 }
 
 export function useDashboardQuery() {

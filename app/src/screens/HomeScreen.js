@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AddExpenseButton } from '../components/expenses/AddExpenseButton';
 import { AttentionList } from '../components/home/AttentionList';
 import { DashboardView } from '../components/home/DashboardView';
-import { HomeView } from '../components/home/HomeView';
+import { HomeView, listActiveSpaces } from '../components/home/HomeView';
 import { useAttentionItems } from '../components/home/useAttentionItems';
 import {
   EmptyState,
-  FloatingButton,
   IconButton,
   IconTile,
   ListRow,
@@ -29,6 +29,7 @@ import {
 import { spacing } from '../config/theme';
 import { useProfile } from '../hooks/useProfile';
 import { ActionSheet } from '../modals/ActionSheet';
+import { useLastSpaceId } from '../queries/deviceValues';
 import { useHomeQuery } from '../queries/home';
 import { useUnreadNotificationCount } from '../queries/notifications';
 
@@ -148,6 +149,13 @@ function getView(spaces, selectedView) {
   return selectedView ?? (isTenant ? 'home' : 'dashboard');
 }
 
+/** Opens the last used space, or else the first. The form can switch to another. */
+function HomeAddExpenseButton({ activeSpaces }) {
+  const [lastSpaceId] = useLastSpaceId();
+  const space = activeSpaces.find(({ id }) => id === lastSpaceId) ?? activeSpaces[0];
+  return <AddExpenseButton spaceId={space.id} canSwitchSpace />;
+}
+
 export function HomeScreen() {
   const { t } = useTranslation();
   const homeQuery = useHomeQuery();
@@ -165,13 +173,15 @@ export function HomeScreen() {
   }
 
   const view = spaces && getView(spaces, selectedView);
+  const activeSpaces = listActiveSpaces(spaces ?? []);
   const openSheet = () => setIsSheetOpen(true);
 
   return (
     <Screen
       header={<HomeHeader />}
       floatingButton={
-        view === 'home' && <FloatingButton label={t('home.createOrJoin')} onPress={openSheet} />
+        view === 'home' &&
+        activeSpaces.length > 0 && <HomeAddExpenseButton activeSpaces={activeSpaces} />
       }
     >
       {spaces && managesProperty(spaces) && (
@@ -190,7 +200,7 @@ export function HomeScreen() {
       <QueryState query={homeQuery} skeleton={<HomeSkeleton />}>
         {(home) =>
           view === 'home' ? (
-            <HomeView home={home} onRefresh={homeQuery.refetch} />
+            <HomeView home={home} onRefresh={homeQuery.refetch} onCreateOrJoin={openSheet} />
           ) : (
             <DashboardView home={home} onRefresh={homeQuery.refetch} onCreateOrJoin={openSheet} />
           )

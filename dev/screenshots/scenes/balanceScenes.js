@@ -1,3 +1,4 @@
+import { getLocalDate } from '@hanjip/domain/dates';
 import { sumIntegers } from '@hanjip/domain/splits';
 
 import { openScreen, openTab, pressButton, waitForText } from '../sceneSteps.js';
@@ -11,6 +12,22 @@ function openBalances(context, spaceKey) {
 async function openSimplify(context, spaceKey) {
   await openBalances(context, spaceKey);
   await pressButton(context, 'simplify.title');
+}
+
+async function openTransfer(context) {
+  await openBalances(context);
+  await pressButton(context, 'balances.settleWith', { values: { name: 'Sita' } });
+}
+
+async function openStatement(context, memberName, spaceKey) {
+  await openBalances(context, spaceKey);
+  await context.waitUntilSettled();
+  // Of the buttons that name the member, only their balance row is titled with the name alone.
+  const rows = context.page.getByRole('button', { name: memberName });
+  await rows
+    .filter({ has: context.page.getByText(memberName, { exact: true }) })
+    .last()
+    .click();
 }
 
 /** Stubs a plan of three transfers, and the balances that its unsettled ones leave. */
@@ -85,12 +102,62 @@ export const balanceScenes = [
       await context.page.getByRole('button', { name: 'Rafi' }).last().click();
     },
   },
+  { name: 'balances-owing', account: 'ayesha', show: openBalances },
   {
-    name: 'balances-breakdown',
+    name: 'balances-bank-prompt',
+    account: 'minjun',
+    show: (context) => openBalances(context, 'busan'),
+  },
+  { name: 'transfer', account: 'ayesha', show: openTransfer },
+  {
+    name: 'transfer-pending',
+    account: 'ayesha',
+    async show(context) {
+      await openTransfer(context);
+      await context.waitUntilSettled();
+      await context.setOffline(true);
+      await pressButton(context, 'simplify.markSettled');
+    },
+  },
+  { name: 'statement', account: 'sita', show: (context) => openStatement(context, 'Ayesha') },
+  {
+    name: 'statement-earlier',
+    account: 'sita',
+    async show(context) {
+      await openStatement(context, 'Hana', 'seoraksan');
+      await pressButton(context, 'statement.showEarlier');
+    },
+  },
+  {
+    name: 'statement-error',
+    account: 'sita',
+    prepare: ({ failRequests }) => failRequests('/statement'),
+    async show(context) {
+      await openStatement(context, 'Ayesha');
+      await waitForText(context, 'common.loadFailed');
+    },
+  },
+  {
+    name: 'reminder',
     account: 'sita',
     async show(context) {
       await openBalances(context);
-      await context.page.getByRole('button', { name: 'Minjun' }).first().click();
+      await pressButton(context, 'reminders.title', { values: { name: 'Ayesha' } });
+    },
+  },
+  {
+    name: 'reminder-already-sent',
+    account: 'sita',
+    async show(context) {
+      const { demo, stubRequests } = context;
+      const reminderDate = getLocalDate(
+        await context.page.evaluate(() => new Date()),
+        'Asia/Seoul',
+      );
+      const items = [{ debtorMemberId: demo.members.mapo.ayesha.id, reminderDate }];
+      await stubRequests('/reminders', { items, nextCursor: null });
+      await openBalances(context);
+      await pressButton(context, 'reminders.remindedName', { values: { name: 'Ayesha' } });
     },
   },
   {

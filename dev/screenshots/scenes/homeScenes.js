@@ -1,4 +1,4 @@
-import { pressButton } from '../sceneSteps.js';
+import { openScreen, pressButton } from '../sceneSteps.js';
 
 async function stubSeveralCurrencies({ demo, stubRequests }) {
   const home = await demo.accounts.minjun.api.get('/home');
@@ -30,6 +30,30 @@ export const homeScenes = [
     name: 'home-create-or-join',
     account: 'sita',
     show: (context) => pressButton(context, 'home.createOrJoin'),
+  },
+  {
+    name: 'home-archived',
+    account: 'sita',
+    async show(context) {
+      await pressButton(context, 'home.archived', { values: { number: 1 } });
+      await context.page.mouse.wheel(0, 2000);
+    },
+  },
+  {
+    name: 'home-archive-menu',
+    account: 'sita',
+    async show(context) {
+      await openScreen(context, 'Space', 'busan');
+      await pressButton(context, 'space.more');
+    },
+  },
+  {
+    name: 'space-appearance',
+    account: 'sita',
+    async show(context) {
+      await context.navigate('CreateGroup');
+      await pressButton(context, 'appearance.title');
+    },
   },
   {
     name: 'home-landlord',

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { Button, Card, CardHeading, Icon, IconTile, Text } from '../ui';
+import { Button, IconTile, ListRow, RowGroup, Text } from '../ui';
 
 const COLLAPSED_ITEM_COUNT = 3;
 
-/** The whole card is the button, so the action is only drawn like one. */
+/** The whole row is the button, so the action is only drawn like one. */
 function ActionLabel({ label }) {
   const styles = useStyles();
   return (
@@ -21,23 +21,18 @@ function ActionLabel({ label }) {
   );
 }
 
-function AttentionCard({ item }) {
+function AttentionRow({ item }) {
   const navigation = useNavigation();
   return (
-    <Card tone={item.tone} onPress={() => navigation.navigate(...item.route)}>
-      <CardHeading
-        leading={<IconTile icon={item.icon} tone={item.tone} />}
-        title={item.title}
-        subtitle={item.subtitle}
-        trailing={
-          item.actionLabel ? (
-            <ActionLabel label={item.actionLabel} />
-          ) : (
-            <Icon name="chevron-right" color="textSecondary" />
-          )
-        }
-      />
-    </Card>
+    <ListRow
+      leading={<IconTile icon={item.icon} tone={item.tone} size={40} />}
+      title={item.title}
+      subtitle={item.subtitle}
+      trailing={item.actionLabel && <ActionLabel label={item.actionLabel} />}
+      hasChevron={!item.actionLabel}
+      isDense
+      onPress={() => navigation.navigate(...item.route)}
+    />
   );
 }
 
@@ -47,12 +42,15 @@ export function AttentionList({ items }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleItems = isExpanded ? items : items.slice(0, COLLAPSED_ITEM_COUNT);
   const hiddenCount = items.length - visibleItems.length;
+  if (items.length === 0) return null;
 
   return (
     <>
-      {visibleItems.map((item) => (
-        <AttentionCard key={item.key} item={item} />
-      ))}
+      <RowGroup>
+        {visibleItems.map((item) => (
+          <AttentionRow key={item.key} item={item} />
+        ))}
+      </RowGroup>
       {hiddenCount > 0 && (
         <Button
           variant="text"

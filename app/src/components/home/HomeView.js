@@ -1,12 +1,20 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useProfile } from '../../hooks/useProfile';
-import { List, SectionHeader, SummaryCard, SummaryLine } from '../ui';
+import { Button, List, SectionHeader, SummaryCard, SummaryLine } from '../ui';
 import { AttentionList } from './AttentionList';
 import { sumByCurrency } from './currencyTotals';
 import { SpaceCard } from './SpaceCard';
 import { useAttentionItems } from './useAttentionItems';
+
+/** The spaces that are not archived: properties first, then friend groups. */
+export function listActiveSpaces(spaces) {
+  return ['property', 'friend_group'].flatMap((kind) =>
+    spaces.filter((space) => space.kind === kind && !space.isArchived),
+  );
+}
 
 /** The user's net across `spaces`: one currency as the main amount, and a line for each other. */
 function OverallBalanceSummary({ spaces }) {
@@ -50,19 +58,33 @@ function OverallBalanceSummary({ spaces }) {
   );
 }
 
-export function HomeView({ home, onRefresh }) {
+function ArchivedSpaces({ spaces }) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      <Button
+        label={t('home.archived', { number: spaces.length })}
+        aria-expanded={isExpanded}
+        icon={isExpanded ? 'chevron-up' : 'archive-outline'}
+        variant="text"
+        size="small"
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && spaces.map((space) => <SpaceCard key={space.id} space={space} />)}
+    </>
+  );
+}
+
+export function HomeView({ home, onRefresh, onCreateOrJoin }) {
   const { t } = useTranslation();
   const attentionItems = useAttentionItems(home);
-  const properties = home.spaces.filter((space) => space.kind === 'property');
-  const friendGroups = home.spaces.filter((space) => space.kind === 'friend_group');
+  const archivedSpaces = home.spaces.filter((space) => space.isArchived);
 
   return (
     <List
-      items={[...properties, ...friendGroups]}
+      items={listActiveSpaces(home.spaces)}
       renderItem={(space) => <SpaceCard space={space} />}
-      getSectionTitle={(space) =>
-        space.kind === 'property' ? t('home.properties') : t('home.friendGroups')
-      }
       isJoined={false}
       onRefresh={onRefresh}
       header={
@@ -70,8 +92,15 @@ export function HomeView({ home, onRefresh }) {
           <OverallBalanceSummary spaces={home.spaces} />
           {attentionItems.length > 0 && <SectionHeader title={t('home.attention.title')} />}
           <AttentionList items={attentionItems} />
+          <SectionHeader
+            title={t('home.spaces')}
+            actionLabel={t('home.new')}
+            actionProps={{ icon: 'plus', 'aria-label': t('home.createOrJoin') }}
+            onAction={onCreateOrJoin}
+          />
         </>
       }
+      footer={archivedSpaces.length > 0 && <ArchivedSpaces spaces={archivedSpaces} />}
     />
   );
 }

@@ -1,18 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '../../config/theme';
+import { radii, spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { MemberAvatar } from '../members/MemberAvatar';
 import { getFirstTab } from '../members/memberRoles';
 import { OutboxBadge } from '../outbox/OutboxBadge';
 import { ChargeStatusBadge } from '../rent/ChargeStatusBadge';
-import { Amount, Badge, Card, CardHeading, Divider, IconTile, Text } from '../ui';
+import { SpaceTile } from '../spaces/SpaceAppearance';
+import { Amount, Badge, Card, ListRow, Text } from '../ui';
 
-const ICON_TILES_BY_KIND = {
-  property: { icon: 'home-outline', tone: 'success' },
-  friend_group: { icon: 'account-group-outline', tone: 'purple' },
-};
+const MAX_AVATAR_COUNT = 4;
+const MAX_DISPLAYED_UNREAD_COUNT = 99;
+
+/** `members` is missing from a Home that version 1.0.0 cached. */
+function MemberAvatars({ members = [], memberCount }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatNumber, isolateLeftToRight } = useFormatters();
+  const label = t('home.card.memberCount', { count: memberCount });
+  const hiddenCount = members.length - MAX_AVATAR_COUNT;
+
+  if (members.length === 0) {
+    return (
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+    );
+  }
+  return (
+    <View role="img" aria-label={label} style={styles.avatars}>
+      {members.slice(0, MAX_AVATAR_COUNT).map((member) => (
+        <View key={member.id} style={styles.avatar}>
+          <MemberAvatar member={member} size={22} />
+        </View>
+      ))}
+      {hiddenCount > 0 && (
+        <Text variant="smallStrong" color="textSecondary" style={styles.hiddenCount}>
+          {isolateLeftToRight(`+${formatNumber(hiddenCount)}`)}
+        </Text>
+      )}
+    </View>
+  );
+}
 
 function NetBalance({ netMinor, currency }) {
   const { t } = useTranslation();
@@ -25,9 +57,6 @@ function NetBalance({ netMinor, currency }) {
   }
   return (
     <>
-      <Text variant="caption" color="textSecondary" align="end">
-        {netMinor > 0 ? t('home.card.getBack') : t('home.card.owe')}
-      </Text>
       <Amount
         amountMinor={Math.abs(netMinor)}
         currency={currency}
@@ -35,6 +64,9 @@ function NetBalance({ netMinor, currency }) {
         align="end"
         isAnimated
       />
+      <Text variant="caption" color="textSecondary" align="end">
+        {netMinor > 0 ? t('home.card.getBack') : t('home.card.owe')}
+      </Text>
     </>
   );
 }
@@ -44,57 +76,76 @@ function getChargeTextKey(charge) {
   return charge.isOverdue ? 'home.card.pastCharge' : 'home.card.nextCharge';
 }
 
-/** `charge.id` is null for a month that has not been charged yet. */
-function NextCharge({ charge, currency }) {
+function NextChargeBadges({ charge, currency }) {
   const { t } = useTranslation();
   const { formatMoney, formatDate, formatMonth } = useFormatters();
+  const label = t(getChargeTextKey(charge), {
+    amount: formatMoney(charge.amountMinor, currency),
+    date: formatDate(charge.dueDate),
+    month: formatMonth(charge.period),
+  });
+  // `charge.id` is null for a month that has not been charged yet.
+  const needsStatus = Boolean(charge.id) && (charge.status !== 'pending' || charge.isOverdue);
   return (
-    <View style={styles.nextCharge}>
-      <Text variant="caption" color="textSecondary" style={styles.nextChargeText}>
-        {t(getChargeTextKey(charge), {
-          amount: formatMoney(charge.amountMinor, currency),
-          date: formatDate(charge.dueDate),
-          month: formatMonth(charge.period),
-        })}
-      </Text>
-      {charge.id ? (
-        <ChargeStatusBadge charge={charge} />
-      ) : (
-        <Badge label={t('home.card.upcoming')} />
-      )}
-    </View>
+    <>
+      <Badge label={label} />
+      {needsStatus && <ChargeStatusBadge charge={charge} />}
+    </>
   );
 }
 
-export function SpaceCard({ space }) {
+function UnreadBadge({ count }) {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const number =
+    count > MAX_DISPLAYED_UNREAD_COUNT
+      ? `${formatNumber(MAX_DISPLAYED_UNREAD_COUNT)}+`
+      : formatNumber(count);
+  return <Badge tone="info" icon="chat-outline" label={t('home.card.unread', { number })} />;
+}
+
+export function SpaceCard({ space }) {
+  const styles = useStyles();
   const navigation = useNavigation();
+  const { currency, netMinor, nextCharge, pendingCount, unreadMessageCount } = space;
   // To a landlord, "settled up" would read as a statement about rent.
-  const hasBalance = space.role !== 'landlord' || space.netMinor !== 0;
+  const hasBalance = space.role !== 'landlord' || netMinor !== 0;
+  const hasBadges = Boolean(nextCharge) || pendingCount > 0 || unreadMessageCount > 0;
+
   return (
     <Card
       onPress={() =>
         navigation.navigate('Space', { spaceId: space.id, screen: getFirstTab(space) })
       }
     >
-      <CardHeading
-        leading={<IconTile {...ICON_TILES_BY_KIND[space.kind]} />}
+      <ListRow
+        leading={<SpaceTile space={space} />}
         title={space.name}
-        subtitle={t('home.card.memberCount', { count: space.memberCount })}
-        trailing={hasBalance && <NetBalance netMinor={space.netMinor} currency={space.currency} />}
+        titleLines={2}
+        subtitle={<MemberAvatars members={space.members} memberCount={space.memberCount} />}
+        trailing={hasBalance && <NetBalance netMinor={netMinor} currency={currency} />}
+        style={styles.heading}
       />
-      {space.pendingCount > 0 && <OutboxBadge />}
-      {space.nextCharge && (
-        <>
-          <Divider />
-          <NextCharge charge={space.nextCharge} currency={space.currency} />
-        </>
+      {hasBadges && (
+        <View style={styles.badges}>
+          {nextCharge && <NextChargeBadges charge={nextCharge} currency={currency} />}
+          {unreadMessageCount > 0 && <UnreadBadge count={unreadMessageCount} />}
+          {pendingCount > 0 && <OutboxBadge />}
+        </View>
       )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  nextCharge: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  nextChargeText: { flex: 1 },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  heading: { minHeight: 0, paddingVertical: 0 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  avatars: { flexDirection: 'row', alignItems: 'center' },
+  avatar: {
+    marginEnd: -6,
+    borderRadius: radii.pill,
+    borderWidth: 1.5,
+    borderColor: colors.surface,
+  },
+  hiddenCount: { marginStart: spacing.sm },
+}));

@@ -27,12 +27,12 @@ function describeDueRent(item, context) {
   const dayCount = countDaysBetween(getLocalDate(now, space.timeZone), item.dueDate);
   if (dayCount < 0) return describeOverdueRent(item, context);
 
-  const nearTitles = [t('home.attention.rentDueToday'), t('home.attention.rentDueTomorrow')];
+  const titlesByDayCount = [t('home.attention.rentDueToday'), t('home.attention.rentDueTomorrow')];
   return {
     ...describeRentItem(item, context),
     icon: 'calendar-clock',
     tone: 'warning',
-    title: nearTitles[dayCount] ?? t('home.attention.rentDue', { count: dayCount }),
+    title: titlesByDayCount[dayCount] ?? t('home.attention.rentDue', { count: dayCount }),
   };
 }
 
