@@ -43,6 +43,21 @@ function getTransferStatus({ id, status }, { settlements, entries }) {
 }
 
 /**
+ * Returns the entries that were sent before the balances were read at `readAt` and are not yet
+ * acknowledged. The balances may or may not include them. A transfer's own payment is exempt,
+ * because the plan accounts for it.
+ */
+function listUncertainEntries(entries, readAt) {
+  return entries.filter(
+    ({ status, sentAt, operation }) =>
+      ['queued', 'failed'].includes(status) &&
+      sentAt !== null &&
+      sentAt < readAt &&
+      !operation.request?.transferId,
+  );
+}
+
+/**
  * Returns the space's `plan`: `{ id, isMinimal, transfers }`, where a transfer's `status` is 'open',
  * 'pending' (its payment is in the outbox) or 'settled'. `plan` is undefined unless its open
  * transfers zero the balances on screen.
@@ -62,7 +77,10 @@ export function useSettlementPlan(spaceId) {
     entries: useOutboxEntries(spaceId),
   };
   const queries = [planQuery, balancesQuery, settlementsQuery];
-  const isFetching = queries.some((query) => query.isFetching);
+  const uncertainEntries = listUncertainEntries(payments.entries, balancesQuery.dataUpdatedAt);
+  const isFetching =
+    queries.some((query) => query.isFetching) ||
+    uncertainEntries.some(({ status }) => status === 'queued');
 
   // The balances that the plan is checked against must be as recent as the plan.
   useEffect(() => {
@@ -83,7 +101,7 @@ export function useSettlementPlan(spaceId) {
   }
 
   function getValidPlan() {
-    if (!balances) return undefined;
+    if (!balances || uncertainEntries.length > 0) return undefined;
     const plan = planQuery.data && applyPayments(buildPlan(planQuery.data, { hasCurrentAccounts }));
     if (plan && doTransfersSettleBalances(listOpenTransfers(plan), balances)) return plan;
     return !isFetching && balances.every(({ netMinor }) => netMinor === 0) ? EMPTY_PLAN : undefined;

@@ -18,9 +18,17 @@ export function useSpaceQuery(spaceId) {
   });
 }
 
-function patchCreatedSpace({ id, kind }, { name, currency, timeZone, rentDay, reminderLeadDays }) {
+function patchCreatedSpace({ id, kind }, request) {
+  const { name, icon, color, currency, timeZone, rentDay, reminderLeadDays } = request;
   const rentSchedule = kind === 'property' && { rentDay, reminderLeadDays };
-  return apiClient.patch(`/spaces/${id}`, { name, currency, timeZone, ...rentSchedule });
+  return apiClient.patch(`/spaces/${id}`, {
+    name,
+    icon,
+    color,
+    currency,
+    timeZone,
+    ...rentSchedule,
+  });
 }
 
 export function useCreateSpaceMutation() {

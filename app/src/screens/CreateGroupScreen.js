@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CurrencyField } from '../components/spaces/CurrencyField';
+import { SpaceAppearanceField } from '../components/spaces/SpaceAppearance';
 import { SpaceNameField } from '../components/spaces/SpaceNameField';
 import { useCreateSpaceForm } from '../components/spaces/useCreateSpaceForm';
 import { FormScreen, Illustration, Text } from '../components/ui';
@@ -26,6 +27,7 @@ export function CreateGroupScreen() {
         </Text>
       </View>
       <SpaceNameField form={form} kind="friend_group" autoFocus />
+      <SpaceAppearanceField form={form} kind="friend_group" />
       <CurrencyField form={form} />
       <AlreadySavedSheet {...alreadySavedProps} />
       <DiscardGuard form={form} />

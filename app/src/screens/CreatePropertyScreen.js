@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CurrencyField } from '../components/spaces/CurrencyField';
 import { parseRentSchedule, RentScheduleFields } from '../components/spaces/RentScheduleFields';
+import { SpaceAppearanceField } from '../components/spaces/SpaceAppearance';
 import { SpaceNameField } from '../components/spaces/SpaceNameField';
 import { TimeZoneField } from '../components/spaces/TimeZoneField';
 import { useCreateSpaceForm } from '../components/spaces/useCreateSpaceForm';
@@ -48,6 +49,7 @@ export function CreatePropertyScreen() {
     >
       <SpaceNameField form={form} kind="property" autoFocus />
       <ResidentField form={form} />
+      <SpaceAppearanceField form={form} kind="property" />
       <CurrencyField form={form} />
       <RentScheduleFields form={form} />
       <TimeZoneField form={form} />

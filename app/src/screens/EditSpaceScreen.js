@@ -1,8 +1,10 @@
 import { updateSpaceSchema } from '@hanjip/domain/schemas/spaceSchemas';
+import { getSpaceAppearance } from '@hanjip/domain/spaceAppearance';
 import { useTranslation } from 'react-i18next';
 
 import { CurrencyField } from '../components/spaces/CurrencyField';
 import { parseRentSchedule, RentScheduleFields } from '../components/spaces/RentScheduleFields';
+import { SpaceAppearanceField } from '../components/spaces/SpaceAppearance';
 import { SpaceNameField } from '../components/spaces/SpaceNameField';
 import { TimeZoneField } from '../components/spaces/TimeZoneField';
 import { FormScreen } from '../components/ui';
@@ -22,6 +24,7 @@ export function EditSpaceScreen() {
   const form = useRequestForm({
     defaultValues: {
       name: space.name,
+      ...getSpaceAppearance(space),
       currency: space.currency,
       timeZone: space.timeZone,
       ...(isProperty && {
@@ -44,6 +47,7 @@ export function EditSpaceScreen() {
       footer={<SubmitButton form={form} label={t('common.save')} />}
     >
       <SpaceNameField form={form} kind={space.kind} />
+      <SpaceAppearanceField form={form} kind={space.kind} />
       <CurrencyField form={form} isLocked={space.isCurrencyLocked} />
       {isProperty && <RentScheduleFields form={form} />}
       <TimeZoneField form={form} />

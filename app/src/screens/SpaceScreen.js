@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useArchiveAction } from '../components/home/useArchiveAction';
 import { IconButton, Screen } from '../components/ui';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { ActionSheet } from '../modals/ActionSheet';
 import { SpaceTabs } from '../navigation/SpaceTabs';
+import { useLastSpaceId } from '../queries/deviceValues';
 
 const MENU_ENTRIES = [
   { routeName: 'Deposits', icon: 'safe-square-outline', tone: 'success', isPropertyOnly: true },
@@ -23,6 +25,7 @@ function SpaceActions({ space }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const archiveAction = useArchiveAction();
   const openScreen = (routeName) => navigation.navigate(routeName, { spaceId: space.id });
 
   const actions = MENU_ENTRIES.filter((entry) => !entry.isPropertyOnly || space.kind === 'property')
@@ -50,7 +53,7 @@ function SpaceActions({ space }) {
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         title={space.name}
-        actions={actions}
+        actions={[...actions, archiveAction]}
       />
     </>
   );
@@ -59,6 +62,8 @@ function SpaceActions({ space }) {
 export function SpaceScreen() {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
+  const [, setLastSpaceId] = useLastSpaceId();
+  useEffect(() => setLastSpaceId(space.id), [setLastSpaceId, space.id]);
 
   return (
     <Screen

@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { FloatingButton } from '../ui';
 
-export function AddExpenseButton({ spaceId }) {
+/** Its props are the route params of AddExpense. */
+export function AddExpenseButton(params) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
     <FloatingButton
       label={t('expenses.add')}
-      onPress={() => navigation.navigate('AddExpense', { spaceId })}
+      onPress={() => navigation.navigate('AddExpense', params)}
     />
   );
 }

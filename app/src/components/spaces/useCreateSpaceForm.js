@@ -1,4 +1,5 @@
 import { createSpaceSchema, SPACE_DEFAULTS } from '@hanjip/domain/schemas/spaceSchemas';
+import { getSpaceAppearance } from '@hanjip/domain/spaceAppearance';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -41,6 +42,7 @@ export function useCreateSpaceForm({ kind, defaultValues, parseFields }) {
   const form = useRequestForm({
     defaultValues: {
       name: '',
+      ...getSpaceAppearance({ kind }),
       currency: SPACE_DEFAULTS.currency,
       timeZone: getDeviceTimeZone(),
       ...defaultValues,

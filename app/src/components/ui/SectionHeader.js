@@ -4,7 +4,7 @@ import { spacing } from '../../config/theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
-export function SectionHeader({ title, actionLabel, onAction, style }) {
+export function SectionHeader({ title, actionLabel, actionProps, onAction, style }) {
   return (
     <View style={[styles.header, style]}>
       <Text role="heading" variant="heading" style={styles.title}>
@@ -17,6 +17,7 @@ export function SectionHeader({ title, actionLabel, onAction, style }) {
           variant="text"
           size="small"
           style={styles.action}
+          {...actionProps}
         />
       ) : null}
     </View>
