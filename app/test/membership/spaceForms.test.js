@@ -44,6 +44,8 @@ describe('creating a space', () => {
     await selectOption({ fieldName: /^Time zone/, searchText: 'bangladesh', optionName: /Dhaka/ });
 
     expect(await submitForm(api, 'Create property')).toEqual({
+      icon: 'home',
+      color: 'green',
       id: expect.any(String),
       kind: 'property',
       name: 'Mapo House',
@@ -137,6 +139,8 @@ describe('the settings of a space', () => {
     await enterText('Group name', 'Jeju');
 
     expect(await saveChanges(api)).toEqual({
+      icon: 'people',
+      color: 'purple',
       name: 'Jeju',
       currency: 'KRW',
       timeZone: 'Asia/Seoul',
