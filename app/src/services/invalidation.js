@@ -15,7 +15,7 @@ const RESOURCES_BY_EVENT_TYPE = {
   'invite.changed': ['space', 'invites'],
   'expense.changed': ['expenses', ...LEDGER],
   'settlement.changed': ['settlements', ...LEDGER],
-  'bill.changed': ['bills', 'home'],
+  'bill.changed': ['bills', 'moveOut', 'home'],
   'tenancy.changed': ['tenancies', 'members', 'charges', 'deposits', ...STATEMENTS],
   'charge.changed': ['charges', 'tenancies', ...STATEMENTS],
   'deposit.changed': ['deposits', ...STATEMENTS],

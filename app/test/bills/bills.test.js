@@ -207,7 +207,9 @@ describe('the bill form', () => {
     await renderEditForm(buildBill({ isPaused: true, waitingPeriods }));
 
     expect(
-      await screen.findByText('Saving bills March 2027 and April 2027 with this amount and split.'),
+      await screen.findByText(
+        'March 2027 and April 2027 will be billed with this amount and split.',
+      ),
     ).toBeOnTheScreen();
   });
 

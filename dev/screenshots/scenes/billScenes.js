@@ -1,5 +1,11 @@
 import { openScreen, pressButton } from '../sceneSteps.js';
 
+async function scrollToText({ page, translate }, key) {
+  await page
+    .getByText(await translate(key))
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
 async function openBill(context, title, spaceKey) {
   await openScreen(context, 'Bills', spaceKey);
   await context.page.getByText(title, { exact: true }).click();
@@ -37,8 +43,7 @@ async function openStoppedBill(context) {
 async function openDayPreview(context) {
   await openBill(context, 'City gas');
   await pressButton(context, 'bills.edit');
-  const hint = context.page.getByText(await context.translate('bills.plan.daysHint'));
-  await hint.evaluate((element) => element.scrollIntoView());
+  await scrollToText(context, 'bills.plan.daysHint');
 }
 
 async function fixPausedBill(context) {
@@ -47,7 +52,13 @@ async function fixPausedBill(context) {
   await pressButton(context, 'split.modes.equal', { role: 'tab' });
 }
 
+async function openUnbilledBills(context) {
+  await openScreen(context, 'MoveOut', 'mapo', { memberId: context.demo.members.mapo.sita.id });
+  await scrollToText(context, 'bills.unbilled.title');
+}
+
 export const billScenes = [
+  createScene('bills-unbilled', openUnbilledBills),
   createScene('bills-list', openList),
   createScene('bills-empty', (context) => openScreen(context, 'Bills', 'busan')),
   {

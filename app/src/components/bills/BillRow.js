@@ -50,7 +50,7 @@ export function BillRow({ bill, onPress }) {
           ) : (
             <Amount amountMinor={bill.amountMinor} currency={space.currency} align="end" />
           )}
-          <Text variant="small" color="textSecondary" align="end" numberOfLines={1}>
+          <Text variant="small" color="textSecondary" align="end">
             {getBillPayerLabel(t, currentSpace, bill.payerMemberId)}
           </Text>
         </>

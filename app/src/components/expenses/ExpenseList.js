@@ -97,7 +97,7 @@ function ExpenseRow({ expense }) {
         </Text>
         <Amount amountMinor={getSignedAmount(expense)} currency={currency} align="end" />
       </View>
-      <View style={styles.line}>
+      <View style={[styles.line, styles.statusLine]}>
         <View style={styles.status}>
           {isUnsynced(outboxEntry) ? (
             <OutboxBadge entry={outboxEntry} />
@@ -147,11 +147,11 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: spacing.sm,
+    columnGap: spacing.xs,
   },
   title: { flexGrow: 1, flexBasis: 96 },
+  statusLine: { alignItems: 'center' },
   status: { flexGrow: 1, flexShrink: 1 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   captionText: { flexShrink: 1 },

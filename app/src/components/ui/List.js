@@ -55,7 +55,7 @@ function JoinedRow({ isFirst, isLast, children }) {
     <View
       style={[
         styles.joinedRow,
-        isFirst && styles.firstRow,
+        isFirst ? styles.firstRow : styles.overlappedRow,
         isLast ? styles.lastRow : styles.overlappingRow,
       ]}
     >
@@ -169,6 +169,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   joinedRow: { paddingHorizontal: spacing.lg, backgroundColor: colors.surface },
   // Cells have fractional heights, which would leave a hairline of background between them.
   overlappingRow: { paddingBottom: 1, marginBottom: -1 },
+  // A recycled cell can be drawn above the next one, whose divider must be clear of the overlap.
+  overlappedRow: { paddingTop: 1 },
   firstRow: { paddingTop: 2, borderTopStartRadius: radii.lg, borderTopEndRadius: radii.lg },
   lastRow: { paddingBottom: 2, borderBottomStartRadius: radii.lg, borderBottomEndRadius: radii.lg },
 }));
