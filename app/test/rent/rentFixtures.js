@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { addCalendarDays, getLocalDate, getPeriod } from '@hanjip/domain/dates';
+import { sumIntegers } from '@hanjip/domain/splits';
 
-import { buildList } from '../support/builders';
+import { buildList, buildSpace } from '../support/builders';
+import { landlord } from '../support/members';
 
 export const TODAY = getLocalDate(new Date(), 'Asia/Seoul');
 export const CURRENT_PERIOD = getPeriod(TODAY);
@@ -18,6 +20,17 @@ export function buildTenancy(member, overrides) {
     rentDay: null,
     joinDate: '2020-01-01',
     nextChargePeriod: '2099-01',
+    version: 1,
+    room: null,
+    maintenanceFeeMinor: 0,
+    paidThroughPeriod: null,
+    rentChange: null,
+    moveInPart: null,
+    moveOutPart: null,
+    waitingLines: [],
+    creditMinor: 0,
+    isCurrent: true,
+    hasLeft: false,
     ...overrides,
   };
 }
@@ -26,6 +39,12 @@ export function buildReceipt(overrides) {
   return {
     id: randomUUID(),
     uploadedAt: '2027-01-09T03:00:00.000Z',
+    amountMinor: 450_000,
+    paidDate: '2027-01-09',
+    method: 'transfer',
+    hasPhoto: true,
+    paymentId: null,
+    isReplaced: false,
     decision: 'none',
     rejectReason: null,
     decidedByMemberId: null,
@@ -36,18 +55,25 @@ export function buildReceipt(overrides) {
 
 /** A charge of the current period that is due in 3 days. `receipts` has the newest first. */
 export function buildCharge(member, { receipts = [], ...overrides } = {}) {
+  const { id = randomUUID(), amountMinor = 450_000, status } = overrides;
+  const { paidMinor = status === 'paid' ? amountMinor : 0 } = overrides;
   return {
-    id: randomUUID(),
+    id,
     memberId: member.id,
     period: CURRENT_PERIOD,
-    amountMinor: 450_000,
+    amountMinor,
+    lines: [{ type: 'rent', amountMinor }],
+    paidMinor,
+    outstandingMinor: status === 'voided' ? 0 : amountMinor - paidMinor,
+    paidDate: paidMinor > 0 ? '2027-01-09' : null,
+    allocations: [],
     dueDate: addCalendarDays(TODAY, 3),
     status: 'pending',
     isOverdue: false,
     decidedByMemberId: null,
     decidedAt: null,
-    latestReceipt: receipts[0] ?? null,
-    receipts,
+    latestReceipt: receipts[0] ? { ...receipts[0], chargeId: id } : null,
+    receipts: receipts.map((receipt) => ({ ...receipt, chargeId: id })),
     ...overrides,
   };
 }
@@ -64,6 +90,67 @@ export function buildPaidCharge(member, overrides) {
   });
 }
 
+export function buildRentPayment(member, overrides) {
+  return {
+    id: randomUUID(),
+    memberId: member.id,
+    amountMinor: 450_000,
+    paidDate: TODAY,
+    method: 'transfer',
+    note: '',
+    chargeId: null,
+    recordedByMemberId: landlord.id,
+    recordedAt: '2027-01-09T09:00:00.000Z',
+    undoneByMemberId: null,
+    undoneAt: null,
+    corrections: [],
+    ...overrides,
+  };
+}
+
+function sumOutstanding(charges) {
+  return sumIntegers(charges.map((charge) => charge.outstandingMinor));
+}
+
+/** The response of GET rent-account. Its totals and receipts are derived from `charges`. */
+export function buildRentAccount(
+  member,
+  { tenancy = buildTenancy(member), charges = [], ...overrides } = {},
+) {
+  const sortedCharges = [...charges].sort((a, b) => a.period.localeCompare(b.period));
+  const overdueCharges = sortedCharges.filter((charge) => charge.isOverdue);
+  const { id, name, currency, timeZone, rentDay, reminderLeadDays } = buildSpace();
+  return {
+    memberId: member.id,
+    space: { id, name, currency, timeZone, rentDay, reminderLeadDays },
+    tenancy,
+    charges: sortedCharges,
+    payments: [],
+    refunds: [],
+    receipts: sortedCharges.flatMap((charge) => [...charge.receipts].reverse()),
+    deposit: {
+      memberId: member.id,
+      hasLeft: false,
+      agreedMinor: tenancy.depositAgreedMinor,
+      paidMinor: 0,
+      deductedMinor: 0,
+      refundedMinor: 0,
+      heldMinor: 0,
+      entries: [],
+      deletedEntries: [],
+    },
+    outstandingMinor: sumOutstanding(charges),
+    overdueMinor: sumOutstanding(overdueCharges),
+    overdueSinceDate: overdueCharges[0]?.dueDate ?? null,
+    creditMinor: tenancy.creditMinor,
+    nextCharge: null,
+    moveOutSettlement: null,
+    otherTenancies: [],
+    memberNames: { [member.id]: member.name, [landlord.id]: landlord.name },
+    ...overrides,
+  };
+}
+
 function matchesFilters(charge, { period, memberId, isUnpaid }) {
   return (
     (!period || charge.period === period) &&
@@ -72,8 +159,18 @@ function matchesFilters(charge, { period, memberId, isUnpaid }) {
   );
 }
 
-export function createRentRoutes({ tenancies = [], charges = [] }) {
+/** `account` overrides fields of each member's rent account. */
+export function createRentRoutes({ tenancies = [], charges = [], account }) {
   return {
+    'GET /spaces/:spaceId/members/:memberId/rent-account': ({ params: { memberId } }) =>
+      buildRentAccount(
+        { id: memberId },
+        {
+          tenancy: tenancies.find((tenancy) => tenancy.memberId === memberId),
+          charges: charges.filter((charge) => charge.memberId === memberId),
+          ...account,
+        },
+      ),
     'GET /spaces/:spaceId/tenancies': buildList(tenancies),
     'GET /spaces/:spaceId/members/:memberId/tenancy': ({ params }) =>
       tenancies.find((tenancy) => tenancy.memberId === params.memberId),

@@ -1,0 +1,64 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { apiClient, fetchItems } from '../services/apiClient';
+import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
+import { useApiMutation, useCreateMutation } from './useApiMutation';
+
+function getMemberPath(spaceId, memberId) {
+  return `/spaces/${spaceId}/members/${memberId}`;
+}
+
+/** The account of the member's latest tenancy, or of the earlier one that `tenancyId` selects. */
+export function useRentAccountQuery(spaceId, memberId, tenancyId = null) {
+  return useQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'rentAccount', memberId, tenancyId),
+    queryFn: () =>
+      apiClient.get(`${getMemberPath(spaceId, memberId)}/rent-account`, { params: { tenancyId } }),
+  });
+}
+
+/** The ended tenancies of the signed-in user. */
+export function usePastHomesQuery() {
+  return useQuery({
+    queryKey: getAccountQueryKey('pastHomes'),
+    queryFn: () => fetchItems('/past-homes'),
+  });
+}
+
+export function usePastHomeQuery(tenancyId) {
+  return useQuery({
+    queryKey: getAccountQueryKey('pastHomes', tenancyId),
+    queryFn: () => apiClient.get(`/past-homes/${tenancyId}`),
+  });
+}
+
+/** Corrects the payment `paymentId`, or records one without it. */
+export function useSaveRentPaymentMutation({ spaceId, memberId, paymentId }) {
+  const paymentsPath = `${getMemberPath(spaceId, memberId)}/rent-payments`;
+  const putPayment = (id, payment) => apiClient.put(`${paymentsPath}/${id}`, payment);
+  return useCreateMutation({
+    spaceId,
+    eventType: 'charge.changed',
+    create: (payment) =>
+      paymentId ? putPayment(paymentId, payment) : apiClient.post(paymentsPath, payment),
+    update: ({ id }, payment) => putPayment(id, payment),
+  });
+}
+
+export function useRefundCreditMutation(spaceId, memberId) {
+  return useCreateMutation({
+    spaceId,
+    eventType: 'charge.changed',
+    create: (refund) => apiClient.post(`${getMemberPath(spaceId, memberId)}/rent-refunds`, refund),
+  });
+}
+
+/** `mutate` takes a payment or a refund. */
+export function useUndoRentPaymentMutation(spaceId) {
+  return useApiMutation({
+    spaceId,
+    eventType: 'charge.changed',
+    mutationFn: ({ id, memberId }) =>
+      apiClient.delete(`${getMemberPath(spaceId, memberId)}/rent-payments/${id}`),
+  });
+}
