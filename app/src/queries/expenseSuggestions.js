@@ -40,6 +40,13 @@ export function usePrefetchExpenseSuggestions(spaceId) {
   }, [queryClient, spaceId]);
 }
 
+export function useUsualSplitQuery(spaceId) {
+  return useQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'expenses', 'usualSplit'),
+    queryFn: () => apiClient.get(`/spaces/${spaceId}/usual-split`),
+  });
+}
+
 /** Lists the expenses of one amount and date: from the server, or until it answers, from cached lists. */
 export function useSameAmountExpenses(spaceId, { amountMinor, expenseDate }) {
   const queryClient = useQueryClient();

@@ -89,13 +89,6 @@ export function useExpenseQuery(spaceId, expenseId) {
   return isUnsynced(entry) ? { ...query, data: toPendingResource(entry) } : query;
 }
 
-export function useUsualSplitQuery(spaceId) {
-  return useQuery({
-    queryKey: getSpaceQueryKey(spaceId, 'expenses', 'usualSplit'),
-    queryFn: () => apiClient.get(`/spaces/${spaceId}/usual-split`),
-  });
-}
-
 export function useRestoreExpenseMutation(spaceId) {
   const { t } = useTranslation();
   return useApiMutation({

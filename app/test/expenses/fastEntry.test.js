@@ -182,6 +182,7 @@ describe('the default split', () => {
     await screen.findByLabelText('Shares for You');
     api.setRoutes({ [SUGGESTIONS_ROUTE]: () => new Promise(() => {}) });
     await pressButton('Remove the default split');
+    await pressButton('Remove');
     await screen.findByText('Default split removed');
 
     expect(screen.getByLabelText('Shares for You')).toHaveDisplayValue('2');

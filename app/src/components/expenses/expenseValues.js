@@ -50,15 +50,25 @@ export function normalizeTitle(title) {
   return title.trim().normalize('NFC').toLowerCase();
 }
 
+const categoryIndexes = new WeakMap();
+
+/** The history can have 2,000 titles, so it is indexed once instead of on each keystroke. */
+function findEarlierCategory(title, titleCategories) {
+  if (!categoryIndexes.has(titleCategories)) {
+    const pairs = titleCategories.map((use) => [normalizeTitle(use.title), use.category]);
+    // Reversed, so that the latest use of a title is the one that remains.
+    categoryIndexes.set(titleCategories, new Map(pairs.reverse()));
+  }
+  return categoryIndexes.get(titleCategories).get(normalizeTitle(title));
+}
+
 /** Returns the chosen category, or else the one of the same title before, or of a word in it. */
 export function resolveCategory({ category, title }, { space, titleCategories }) {
   if (category) return category;
   const categories = listOfferedCategories(space);
-  const normalizedTitle = normalizeTitle(title);
-  const earlierUse = titleCategories.find((use) => normalizeTitle(use.title) === normalizedTitle);
-  const isEarlierUseful =
-    earlierUse?.category !== 'other' && categories.includes(earlierUse?.category);
-  return isEarlierUseful ? earlierUse.category : (suggestCategory(title, categories) ?? 'other');
+  const earlierCategory = findEarlierCategory(title, titleCategories);
+  if (categories.includes(earlierCategory)) return earlierCategory;
+  return suggestCategory(title, categories) ?? 'other';
 }
 
 /** Returns the typed rate, or until there is one or a charged amount, the last rate used. */

@@ -1,12 +1,13 @@
 import { normalizeSplit } from '@hanjip/domain/splits';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
-import { useUsualSplitQuery } from '../../queries/expenses';
+import { ConfirmSheet } from '../../modals/ConfirmSheet';
 import {
   useRemoveDefaultSplitMutation,
   useSaveDefaultSplitMutation,
+  useUsualSplitQuery,
 } from '../../queries/expenseSuggestions';
 import { Banner, Button } from '../ui';
 import { evaluateSplit } from './evaluateSplit';
@@ -56,6 +57,7 @@ export const DefaultSplitActions = memo(function DefaultSplitActions({
   const context = useSplitContext();
   const saveMutation = useSaveDefaultSplitMutation(space.id);
   const removeMutation = useRemoveDefaultSplitMutation(space.id);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const { defaultSplit } = context;
   const isOutdated = Boolean(defaultSplit?.isOutdated);
 
@@ -73,7 +75,7 @@ export const DefaultSplitActions = memo(function DefaultSplitActions({
   // The form keeps the split that it shows, also once that is no longer the default.
   function removeSplit() {
     updateDraft((draft) => draft);
-    removeMutation.mutate();
+    removeMutation.mutate(undefined, { onSuccess: () => setIsConfirmingRemoval(false) });
   }
 
   return (
@@ -110,10 +112,19 @@ export const DefaultSplitActions = memo(function DefaultSplitActions({
           {...BUTTON_PROPS}
           icon="bookmark-remove-outline"
           label={t('split.removeDefault')}
-          isBusy={removeMutation.isPending}
-          onPress={removeSplit}
+          onPress={() => setIsConfirmingRemoval(true)}
         />
       )}
+      <ConfirmSheet
+        isOpen={isConfirmingRemoval}
+        onClose={() => setIsConfirmingRemoval(false)}
+        icon="bookmark-remove-outline"
+        title={t('split.removeDefaultTitle')}
+        message={t('split.removeDefaultMessage')}
+        confirmLabel={t('common.remove')}
+        isBusy={removeMutation.isPending}
+        onConfirm={removeSplit}
+      />
     </>
   );
 });
