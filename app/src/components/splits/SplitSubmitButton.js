@@ -3,7 +3,7 @@ import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../config/theme';
+import { sizes, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { MemberAvatar } from '../members/MemberAvatar';
@@ -115,7 +115,7 @@ export function SplitSubmitButton({ form, label, keys }) {
           form={form}
           label={isCompact ? t('common.save') : label}
           aria-label={label}
-          size={keys ? 'small' : 'large'}
+          size={isCompact ? 'small' : 'large'}
           isDisabled={Boolean(issue)}
           style={keys || !issue ? styles.wideButton : styles.narrowButton}
         />
@@ -126,9 +126,9 @@ export function SplitSubmitButton({ form, label, keys }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: 6 },
-  issue: { flex: 1 },
+  issue: { flex: 1, minHeight: sizes.control },
   wideButton: { flex: 1 },
-  narrowButton: { maxWidth: '36%', paddingHorizontal: spacing.lg },
+  narrowButton: { minWidth: 72, maxWidth: '40%' },
   dailyAmount: { minHeight: 20 },
   shares: {
     flexGrow: 1,
