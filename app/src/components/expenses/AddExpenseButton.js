@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { usePrefetchExpenseSuggestions } from '../../queries/expenseSuggestions';
 import { FloatingButton } from '../ui';
 
 /** Its props are the route params of AddExpense. */
 export function AddExpenseButton(params) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  usePrefetchExpenseSuggestions(params.spaceId);
 
   return (
     <FloatingButton
