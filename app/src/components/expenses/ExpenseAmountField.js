@@ -2,7 +2,7 @@ import { getExchangeRate } from '@hanjip/domain/exchangeRates';
 import { parseAmountInput } from '@hanjip/domain/money';
 import { parsePaymentMessage } from '@hanjip/domain/paymentMessages';
 import { getStringAsync } from 'expo-clipboard';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -83,7 +83,7 @@ export function PasteButton({ form }) {
   );
 }
 
-function CurrencyChip({ form, currency }) {
+const CurrencyChip = memo(function CurrencyChip({ form, currency }) {
   const { t, i18n } = useTranslation();
   const { space } = useCurrentSpace();
   const { exchangeRates } = useExpenseSuggestions(space.id);
@@ -121,7 +121,7 @@ function CurrencyChip({ form, currency }) {
       />
     </View>
   );
-}
+});
 
 /** Returns the result of evaluateAmount, with the `currency` that the user types in. */
 export function useExpenseAmount(form) {

@@ -72,7 +72,7 @@ const SplitModeTabs = memo(function SplitModeTabs({ splitMode, splitModes, updat
 });
 
 /** Asks for the first day and then for the last, which starts one month after it. */
-function PeriodField({ period, updateDraft }) {
+const PeriodField = memo(function PeriodField({ period, updateDraft }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [openField, setOpenField] = useState(null);
@@ -116,7 +116,7 @@ function PeriodField({ period, updateDraft }) {
       />
     </>
   );
-}
+});
 
 /** Edits the draft in the `split` field of `form`; see splitDraft.js. */
 export function SplitEditor({ form, splitModes = SPLIT_MODES }) {

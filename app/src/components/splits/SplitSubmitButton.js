@@ -78,6 +78,11 @@ const ShareSummary = memo(function ShareSummary({ preview: { shares, currency } 
   );
 });
 
+/** An item's price can change every share, so they follow after the keystroke is painted. */
+function DeferredShareSummary({ preview }) {
+  return <ShareSummary preview={useDeferredValue(preview)} />;
+}
+
 function DailyAmount({ preview: { shares, amountMinor, totalWeight, currency } }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
@@ -100,13 +105,12 @@ function DailyAmount({ preview: { shares, amountMinor, totalWeight, currency } }
 export function SplitSubmitButton({ form, label, keys }) {
   const { t } = useTranslation();
   const preview = useSplitPreview(form);
-  const deferredPreview = useDeferredValue(preview);
   const { issue, mode } = preview;
   const isCompact = Boolean(keys || issue);
 
   return (
     <>
-      {!keys && mode.hasItems && <ShareSummary preview={deferredPreview} />}
+      {!keys && mode.hasItems && <DeferredShareSummary preview={preview} />}
       {!keys && mode.hasPeriod && <DailyAmount preview={preview} />}
       {keys && issue && <SplitIssueBanner preview={preview} />}
       <View style={styles.line}>
