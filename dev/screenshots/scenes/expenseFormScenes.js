@@ -1,6 +1,13 @@
 import sharp from 'sharp';
 
-import { chooseFile, fillField, openScreen, pressButton, pressControl } from '../sceneSteps.js';
+import {
+  chooseFile,
+  fillField,
+  openScreen,
+  pressButton,
+  pressControl,
+  waitForText,
+} from '../sceneSteps.js';
 
 const TAB_SPLIT_MODES = ['equal', 'percent', 'custom'];
 
@@ -91,5 +98,19 @@ export const expenseFormScenes = [
     await fillField(context, 'expenses.detail.note', 'Returned to the shop on Saturday');
   }),
   createFormScene('photos', { title: 'Mart' }, addPhoto),
+  createFormScene('photo-rejected', { title: 'Corner shop' }, async (context) => {
+    const json = { error: { code: 'photo_invalid', message: 'The file is not an image.' } };
+    await context.page.route('**/photos', (route) =>
+      route.fulfill({ status: 400, json, headers: { 'access-control-allow-origin': '*' } }),
+    );
+    await addPhoto(context);
+    await pressButton(context, 'expenses.save');
+    await pressButton(context, 'outbox.rejectedPhoto');
+  }),
+  createFormScene('period', { splitMode: 'days' }, async (context) => {
+    await pressButton(context, 'split.period');
+    await context.page.getByRole('button', { name: '15', exact: true }).click();
+    await waitForText(context, 'split.lastDay');
+  }),
   createFormScene('category', {}, (context) => pressButton(context, 'expenses.category')),
 ];
