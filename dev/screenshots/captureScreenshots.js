@@ -29,11 +29,11 @@ const SHEET_COLUMN_COUNT = 4;
 const PIXEL_RATIO = 1.5;
 const MAX_PROBLEM_LENGTH = 600;
 const ERROR_LOG_LEVEL = 50;
-// Several scenes may request a sign-in code for one address.
 const APP_LINKS = {
   appStoreUrl: 'https://apps.example/hanjip',
   playStoreUrl: 'https://play.example/hanjip',
 };
+// Several scenes may request a sign-in code for one address.
 const SERVER_LIMITS = { signInCodesPerEmailPerHour: 1000 };
 
 const { values: options, positionals: nameFilters } = parseArgs({

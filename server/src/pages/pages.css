@@ -118,6 +118,7 @@ nav a[aria-current='true'] {
   display: grid;
   gap: 12px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .card {

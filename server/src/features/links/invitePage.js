@@ -58,10 +58,14 @@ function renderStoreButtons({ appStoreUrl, playStoreUrl }) {
 
 /** Returns the page of a valid invite, for sendPage. */
 export function buildInvitePage({ language, inviteCode, spaceName, spaceKind, appLinks }) {
-  const tagline = translate(language, 'invitePage.tagline');
+  const isProperty = spaceKind === 'property';
+  const tagline = translate(
+    language,
+    isProperty ? 'invitePage.tagline' : 'invitePage.groupTagline',
+  );
   const content = html`
     <section class="card stack">
-      <div class="tile">${renderIcon(spaceKind === 'property' ? 'property' : 'group')}</div>
+      <div class="tile">${renderIcon(isProperty ? 'property' : 'group')}</div>
       <h1>
         <span class="overline">${translate(language, 'invitePage.invitedTo')}</span>
         <bdi>${spaceName}</bdi>
