@@ -6,6 +6,7 @@ import { ExpenseForm } from '../components/expenses/ExpenseForm';
 import { FormLoader, useCloseScreen } from '../components/ui/form';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useFormatters } from '../hooks/useFormatters';
+import { useLastSpaceId } from '../queries/deviceValues';
 import { useExpenseQuery } from '../queries/expenses';
 import { reportOutcome } from '../services/outboxFeedback';
 import { enqueueOperation } from '../stores/outboxStore';
@@ -37,10 +38,11 @@ function DuplicateExpenseForm({ expenseId, ...formProps }) {
 }
 
 export function AddExpenseScreen({ route }) {
-  const { spaceId, duplicatedExpenseId } = route.params;
+  const { spaceId, duplicatedExpenseId, canSwitchSpace } = route.params;
   const { t } = useTranslation();
   const { formatPeriod } = useFormatters();
   const closeScreen = useCloseScreen();
+  const [, setLastSpaceId] = useLastSpaceId();
 
   function getConfirmation(period) {
     if (period === getPeriod(getDeviceDate())) return t('expenses.added');
@@ -51,6 +53,7 @@ export function AddExpenseScreen({ route }) {
     const target = { resourceType: 'expense', id: request.id, spaceId };
     const entry = await enqueueOperation(target, { type: 'save', request }, photoChanges);
     reportOutcome(entry, { storedMessage: getConfirmation(getPeriod(request.expenseDate)) });
+    setLastSpaceId(spaceId);
     closeScreen();
   }
 
@@ -58,6 +61,6 @@ export function AddExpenseScreen({ route }) {
   return duplicatedExpenseId ? (
     <DuplicateExpenseForm {...formProps} expenseId={duplicatedExpenseId} />
   ) : (
-    <ExpenseForm {...formProps} />
+    <ExpenseForm {...formProps} canSwitchSpace={canSwitchSpace} />
   );
 }

@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MaintenanceStatusBadge } from '../components/maintenance/MaintenanceStatusBadge';
-import { MAINTENANCE_STATUS_APPEARANCES } from '../components/maintenance/maintenanceStatuses';
+import {
+  MAINTENANCE_STATUS_APPEARANCES,
+  MaintenanceStatusBadge,
+} from '../components/maintenance/MaintenanceSummary';
 import {
   Badge,
   ChipGroup,

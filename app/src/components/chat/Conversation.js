@@ -101,7 +101,7 @@ export function Conversation({ query }) {
   const [failedMessage, setFailedMessage] = useState(null);
   useMarkMessagesRead(spaceId, history[0]?.sequenceNumber);
 
-  function offerRetry(message) {
+  function openRetryMenu(message) {
     if (message.delivery !== 'failed') return;
     Keyboard.dismiss();
     setFailedMessage(message);
@@ -114,7 +114,7 @@ export function Conversation({ query }) {
         <MessageList
           messages={messages}
           query={query}
-          onMessagePress={offerRetry}
+          onMessagePress={openRetryMenu}
           onMessageLongPress={({ body }) => copyToClipboard(body)}
         />
       ) : (

@@ -13,6 +13,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { DiscardGuard } from '../../modals/DiscardGuard';
 import { FormDateField } from '../../modals/FormDateField';
 import { useExpenseSuggestions, useSameAmountExpenses } from '../../queries/expenseSuggestions';
+import { SpaceSwitcher } from '../home/SpaceSwitcher';
 import { SplitEditor } from '../splits/SplitEditor';
 import { SplitSubmitButton } from '../splits/SplitSubmitButton';
 import { useFormValue } from '../splits/useSplitPreview';
@@ -93,7 +94,7 @@ function OptionalFields({ form }) {
  * @param expense The existing expense that the form edits, if any.
  * @param onSubmit Receives the request, and the photo changes as `{ addedPhotos, removedIds }`.
  */
-export function ExpenseForm({ title, input, expense, banner, onSubmit }) {
+export function ExpenseForm({ title, input, expense, banner, canSwitchSpace, onSubmit }) {
   const { t } = useTranslation();
   const currentSpace = useCurrentSpace();
   const { space, members } = currentSpace;
@@ -134,6 +135,7 @@ export function ExpenseForm({ title, input, expense, banner, onSubmit }) {
       footer={footer}
     >
       {banner}
+      {canSwitchSpace && <SpaceSwitcher form={form} />}
       <View style={styles.fields}>
         <ExpenseAmountField
           form={form}

@@ -6,7 +6,7 @@ import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useInstantLabel } from '../../hooks/useInstantLabel';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { Card, IconTile, Text } from '../ui';
-import { MAINTENANCE_STATUS_APPEARANCES } from './maintenanceStatuses';
+import { MAINTENANCE_STATUS_APPEARANCES } from './MaintenanceSummary';
 
 const NOTE_APPEARANCE = { tone: 'purple', icon: 'message-text-outline' };
 

@@ -7,8 +7,21 @@ import { useInstantLabel } from '../../hooks/useInstantLabel';
 import { getMaintenancePhotoPath } from '../../queries/maintenance';
 import { MemberByline } from '../members/MemberByline';
 import { Photo } from '../photos/Photo';
-import { Card, Divider, Text } from '../ui';
-import { MaintenanceStatusBadge } from './MaintenanceStatusBadge';
+import { Badge, Card, Divider, Text } from '../ui';
+
+export const MAINTENANCE_STATUS_APPEARANCES = {
+  open: { tone: 'warning', icon: 'alert-circle-outline' },
+  in_progress: { tone: 'info', icon: 'progress-wrench' },
+  resolved: { tone: 'success', icon: 'check' },
+  closed: { tone: 'neutral', icon: 'archive-outline' },
+};
+
+export function MaintenanceStatusBadge({ status }) {
+  const { t } = useTranslation();
+  return (
+    <Badge label={t(`maintenance.status.${status}`)} {...MAINTENANCE_STATUS_APPEARANCES[status]} />
+  );
+}
 
 export function MaintenanceSummary({ request }) {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ import { useCreateMaintenanceUpdateMutation } from '../../queries/maintenance';
 import { showSuccess } from '../../services/feedback';
 import { ChipGroup, Field } from '../ui';
 import { FormField, FormTextField, SubmitButton, submitForm, useRequestForm } from '../ui/form';
-import { MAINTENANCE_STATUS_APPEARANCES } from './maintenanceStatuses';
+import { MAINTENANCE_STATUS_APPEARANCES } from './MaintenanceSummary';
 
 /** The form lives outside the sheet's content, so that closing the sheet keeps the draft. */
 export function MaintenanceUpdateSheet({ spaceId, request, isOpen, onClose }) {
