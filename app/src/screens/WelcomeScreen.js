@@ -63,9 +63,9 @@ export function WelcomeScreen({ navigation }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
   fill: { flex: 1 },
-  circle: { position: 'absolute', borderRadius: radii.pill, backgroundColor: colors.background },
-  topCircle: { top: -90, end: -100, width: 300, height: 300 },
-  sideCircle: { top: '30%', start: -90, width: 170, height: 170, opacity: 0.7 },
+  circle: { position: 'absolute', borderRadius: radii.pill, backgroundColor: colors.primarySoft },
+  topCircle: { top: -90, end: -100, width: 300, height: 300, opacity: 0.7 },
+  sideCircle: { top: '30%', start: -90, width: 170, height: 170, opacity: 0.5 },
   content: {
     flexGrow: 1,
     gap: spacing.lg,

@@ -174,6 +174,15 @@ describe('invites', () => {
     expect(setStringAsync).toHaveBeenCalledWith('K7M4-QX9P');
   });
 
+  test("shares the address of the invite's page", async () => {
+    const { adapters } = await openInviteCode();
+
+    await pressButton('Share invite');
+
+    const [message] = adapters.sharing.shareText.mock.lastCall;
+    expect(message.split('\n').at(-1)).toBe(`${adapters.apiUrl}/join/${INVITE_CODE}`);
+  });
+
   test('shares a message that Join accepts when pasted', async () => {
     const { adapters } = await openInviteCode();
 
