@@ -1,9 +1,8 @@
 import { openScreen, pressButton } from '../sceneSteps.js';
 
 async function scrollToText({ page, translate }, key) {
-  await page
-    .getByText(await translate(key))
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await page.getByText(await translate(key)).hover();
+  await page.mouse.wheel(0, 300);
 }
 
 async function openBill(context, title, spaceKey) {
