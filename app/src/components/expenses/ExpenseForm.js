@@ -153,14 +153,14 @@ export function ExpenseForm({ title, input, expense, banner, canSwitchSpace, onS
         {!input && <RecentTitles form={form} />}
         <ExpensePhotosField form={form} expense={expense} />
         <View style={styles.pair}>
-          <PayerField form={form} style={styles.pairItem} />
+          <PayerField form={form} style={styles.payer} />
           <FormDateField
             form={form}
             name="expenseDate"
             label={t('expenses.date')}
             isLabelHidden
             hasChevron={false}
-            style={styles.pairItem}
+            style={styles.date}
           />
         </View>
         <SplitEditor form={form} />
@@ -174,5 +174,6 @@ export function ExpenseForm({ title, input, expense, banner, canSwitchSpace, onS
 const styles = StyleSheet.create({
   fields: { gap: spacing.sm },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  pairItem: { flexGrow: 1, flexBasis: 135 },
+  payer: { flexGrow: 1, flexBasis: 150 },
+  date: { flexGrow: 1, flexBasis: 120 },
 });

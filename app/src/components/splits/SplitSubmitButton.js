@@ -1,7 +1,7 @@
 import { TOTAL_BASIS_POINTS } from '@hanjip/domain/money';
 import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
@@ -12,6 +12,7 @@ import { SubmitButton } from '../ui/form';
 import { useSplitPreview } from './useSplitPreview';
 
 const SUMMARY_HEIGHT = 28;
+const MAX_SUMMARY_COUNT = 4;
 
 /** Says how far typed values are from their total. `remainder` is negative when they exceed it. */
 export function describeRemainder(t, remainder, formatValue) {
@@ -48,17 +49,13 @@ function SplitIssueBanner({ preview, style }) {
   );
 }
 
+/** The first shares, as many as fit whole on one line. The rows above have all of them. */
 const ShareSummary = memo(function ShareSummary({ preview: { shares, currency } }) {
   const { formatMoney } = useFormatters();
   const { getMember, getMemberLabel } = useCurrentSpace();
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.shares}
-    >
-      {shares.map(({ memberId, shareMinor }) => {
+    <View style={styles.shares}>
+      {shares.slice(0, MAX_SUMMARY_COUNT).map(({ memberId, shareMinor }) => {
         const shareText = formatMoney(shareMinor, currency);
         return (
           <View
@@ -68,13 +65,13 @@ const ShareSummary = memo(function ShareSummary({ preview: { shares, currency } 
             style={styles.share}
           >
             <MemberAvatar member={getMember(memberId)} size={SUMMARY_HEIGHT} />
-            <Text variant="labelStrong" isNumeric>
+            <Text variant="labelStrong" isNumeric maxFontSizeMultiplier={1.3}>
               {shareText}
             </Text>
           </View>
         );
       })}
-    </ScrollView>
+    </View>
   );
 });
 
@@ -135,8 +132,10 @@ const styles = StyleSheet.create({
   narrowButton: { minWidth: 72, maxWidth: '40%' },
   dailyAmount: { minHeight: 20 },
   shares: {
-    flexGrow: 1,
-    minHeight: SUMMARY_HEIGHT,
+    height: SUMMARY_HEIGHT,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    overflow: 'hidden',
     justifyContent: 'space-between',
     gap: spacing.md,
   },
