@@ -1,22 +1,70 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { apiClient, fetchItems } from '../services/apiClient';
+import { invalidateForEvent } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 
-/** All members in member order, including those who have left. */
-export function useMembersQuery(spaceId) {
-  return useQuery({
+/** A merge changes these besides the members. */
+const MERGE_EVENT_TYPES = ['expense.changed', 'settlement.changed'];
+
+export function getMembersQueryOptions(spaceId) {
+  return queryOptions({
     queryKey: getSpaceQueryKey(spaceId, 'members'),
     queryFn: () => fetchItems(`/spaces/${spaceId}/members`),
   });
 }
 
-export function useAddGuestMutation(spaceId) {
+/** All members in member order, including those who have left. */
+export function useMembersQuery(spaceId) {
+  return useQuery(getMembersQueryOptions(spaceId));
+}
+
+/** Adds a member without an account, whose `role` is 'guest' or 'tenant'. */
+export function useAddMemberMutation(spaceId, role) {
+  const path = `/spaces/${spaceId}/${role === 'tenant' ? 'tenants' : 'guests'}`;
   return useCreateMutation({
     spaceId,
     eventType: 'member.changed',
-    create: (request) => apiClient.post(`/spaces/${spaceId}/guests`, request),
+    create: (request) => apiClient.post(path, request),
+  });
+}
+
+/** Takes `{ name }` or `{ role }`. */
+export function useUpdateMemberMutation(spaceId, memberId, options) {
+  return useApiMutation({
+    ...options,
+    spaceId,
+    eventType: 'member.changed',
+    mutationFn: (changes) => apiClient.patch(`/spaces/${spaceId}/members/${memberId}`, changes),
+  });
+}
+
+/** Never cached, because the manager decides on these figures and a merge cannot be undone. */
+export function useMergePreviewQuery(spaceId, { sourceMemberId, targetMemberId }) {
+  return useQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'mergePreview', sourceMemberId, targetMemberId),
+    queryFn: () =>
+      apiClient.get(`/spaces/${spaceId}/members/${targetMemberId}/merge`, {
+        params: { sourceMemberId },
+      }),
+    enabled: Boolean(sourceMemberId && targetMemberId),
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+}
+
+export function useMergeMembersMutation(spaceId, { onSuccess, onError }) {
+  return useApiMutation({
+    spaceId,
+    eventType: 'member.changed',
+    mutationFn: ({ targetMemberId, ...request }) =>
+      apiClient.post(`/spaces/${spaceId}/members/${targetMemberId}/merge`, request),
+    onSuccess(member) {
+      onSuccess(member);
+      for (const type of MERGE_EVENT_TYPES) invalidateForEvent({ type, spaceId });
+    },
+    onError,
   });
 }
 

@@ -49,12 +49,21 @@ export function useOptimisticProfile() {
   return pendingChanges.reduce(applyProfileChange, profile);
 }
 
-export function useDeletionBlockersQuery() {
+/** Resolves with what deleting the account would do: `{ blockers, retainedTenancies, deletedSpaces }`. */
+async function fetchDeletionPlan() {
+  const { items, retainedTenancies, deletedSpaces } = await apiClient.get(
+    '/profile/deletion-blockers',
+  );
+  return { blockers: items, retainedTenancies, deletedSpaces };
+}
+
+/** Never cached, because the user decides on it and the deletion cannot be undone. */
+export function useDeletionPlanQuery() {
   return useQuery({
-    queryKey: getAccountQueryKey('deletionBlockers'),
-    queryFn: () => apiClient.get('/profile/deletion-blockers'),
-    select: (page) => page.items,
-    staleTime: 0,
+    queryKey: getAccountQueryKey('deletionPlan'),
+    queryFn: fetchDeletionPlan,
+    gcTime: 0,
+    meta: { isPersisted: false },
   });
 }
 

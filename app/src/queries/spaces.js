@@ -36,8 +36,9 @@ export function useCreateSpaceMutation() {
     eventType: 'membership.changed',
     create: (request) => apiClient.post('/spaces', request),
     update: patchCreatedSpace,
-    // isResident decides the creator's role, which no edit can change.
-    canUpdate: ({ member }, { isResident }) => isResident === (member.role === 'tenant'),
+    // No edit can change the guests, or the creator's role, which isResident decides.
+    canUpdate: ({ member, memberCount }, { isResident, guestNames }) =>
+      isResident === (member.role === 'tenant') && memberCount === 1 && !guestNames,
   });
 }
 

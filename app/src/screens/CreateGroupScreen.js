@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CurrencyField } from '../components/spaces/CurrencyField';
+import { GuestNamesField } from '../components/spaces/GuestNamesField';
 import { SpaceAppearanceField } from '../components/spaces/SpaceAppearance';
-import { SpaceNameField } from '../components/spaces/SpaceNameField';
+import { CurrencyField, SpaceNameField } from '../components/spaces/spaceFields';
 import { useCreateSpaceForm } from '../components/spaces/useCreateSpaceForm';
 import { FormScreen, Illustration, Text } from '../components/ui';
 import { SubmitButton } from '../components/ui/form';
 import { spacing } from '../config/theme';
-import { AlreadySavedSheet } from '../modals/AlreadySavedSheet';
-import { DiscardGuard } from '../modals/DiscardGuard';
 
 export function CreateGroupScreen() {
   const { t } = useTranslation();
-  const { form, alreadySavedProps } = useCreateSpaceForm({ kind: 'friend_group' });
+  const { form, sheets } = useCreateSpaceForm({ kind: 'friend_group' });
 
   return (
     <FormScreen
@@ -29,8 +27,8 @@ export function CreateGroupScreen() {
       <SpaceNameField form={form} kind="friend_group" autoFocus />
       <SpaceAppearanceField form={form} kind="friend_group" />
       <CurrencyField form={form} />
-      <AlreadySavedSheet {...alreadySavedProps} />
-      <DiscardGuard form={form} />
+      <GuestNamesField form={form} hint={t('spaceForm.groupGuestsHint')} />
+      {sheets}
     </FormScreen>
   );
 }

@@ -1,16 +1,12 @@
 import { SPACE_DEFAULTS } from '@hanjip/domain/schemas/spaceSchemas';
 import { useTranslation } from 'react-i18next';
 
-import { CurrencyField } from '../components/spaces/CurrencyField';
-import { parseRentSchedule, RentScheduleFields } from '../components/spaces/RentScheduleFields';
+import { GuestNamesField } from '../components/spaces/GuestNamesField';
 import { SpaceAppearanceField } from '../components/spaces/SpaceAppearance';
-import { SpaceNameField } from '../components/spaces/SpaceNameField';
-import { TimeZoneField } from '../components/spaces/TimeZoneField';
+import { CurrencyField, parseRentSchedule, RentScheduleFields, SpaceNameField, TimeZoneField } from '../components/spaces/spaceFields';
 import { useCreateSpaceForm } from '../components/spaces/useCreateSpaceForm';
 import { Card, Checkbox, FormScreen } from '../components/ui';
 import { FormField, SubmitButton } from '../components/ui/form';
-import { AlreadySavedSheet } from '../modals/AlreadySavedSheet';
-import { DiscardGuard } from '../modals/DiscardGuard';
 
 function ResidentField({ form }) {
   const { t } = useTranslation();
@@ -32,7 +28,7 @@ function ResidentField({ form }) {
 
 export function CreatePropertyScreen() {
   const { t } = useTranslation();
-  const { form, alreadySavedProps } = useCreateSpaceForm({
+  const { form, sheets } = useCreateSpaceForm({
     kind: 'property',
     defaultValues: {
       isResident: false,
@@ -53,8 +49,8 @@ export function CreatePropertyScreen() {
       <CurrencyField form={form} />
       <RentScheduleFields form={form} />
       <TimeZoneField form={form} />
-      <AlreadySavedSheet {...alreadySavedProps} />
-      <DiscardGuard form={form} />
+      <GuestNamesField form={form} hint={t('spaceForm.propertyGuestsHint')} />
+      {sheets}
     </FormScreen>
   );
 }

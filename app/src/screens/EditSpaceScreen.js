@@ -2,11 +2,8 @@ import { updateSpaceSchema } from '@hanjip/domain/schemas/spaceSchemas';
 import { getSpaceAppearance } from '@hanjip/domain/spaceAppearance';
 import { useTranslation } from 'react-i18next';
 
-import { CurrencyField } from '../components/spaces/CurrencyField';
-import { parseRentSchedule, RentScheduleFields } from '../components/spaces/RentScheduleFields';
 import { SpaceAppearanceField } from '../components/spaces/SpaceAppearance';
-import { SpaceNameField } from '../components/spaces/SpaceNameField';
-import { TimeZoneField } from '../components/spaces/TimeZoneField';
+import { CurrencyField, parseRentSchedule, RentScheduleFields, SpaceNameField, TimeZoneField } from '../components/spaces/spaceFields';
 import { FormScreen } from '../components/ui';
 import { SubmitButton, useCloseScreen, useRequestForm } from '../components/ui/form';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';

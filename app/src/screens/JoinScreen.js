@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { InvitePreview } from '../components/invites/InvitePreview';
+import { getFirstTab } from '../components/members/memberRoles';
 import { Banner, Button, Card, CodeInput, FormScreen, Text } from '../components/ui';
 import { useCloseScreen } from '../components/ui/form';
 import { SkeletonBlock, SkeletonGroup, SkeletonRows } from '../components/ui/skeletons';
@@ -26,8 +27,8 @@ function JoinButton({ inviteCode, previewQuery }) {
   const closeScreen = useCloseScreen();
   const mutation = useAcceptInviteMutation();
   const { data: preview, error, isSuccess } = previewQuery;
-  const openSpace = ({ spaceId }) =>
-    closeScreen({ nextAction: StackActions.replace('Space', { spaceId }) });
+  const openSpace = (member) =>
+    closeScreen({ nextAction: StackActions.replace('Space', { spaceId: member.spaceId, screen: getFirstTab(member) }) });
 
   function joinSpace() {
     mutation.mutate(inviteCode, {
@@ -75,8 +76,25 @@ function InvitePreviewSkeleton() {
   );
 }
 
-function normalizeCodeText(text) {
-  return extractInviteCode(text) ?? normalizeInviteCode(text).slice(0, INVITE_CODE_LENGTH);
+/** Returns the part of `text` that was inserted into `previousText`, or '' if it replaced that. */
+function getInsertedText(text, previousText) {
+  const { length } = previousText;
+  // Equal characters make several indexes match, and the caret is likeliest at either end.
+  const caretIndex = [length, ...Array(length).keys()].find(
+    (index) =>
+      text.startsWith(previousText.slice(0, index)) && text.endsWith(previousText.slice(index)),
+  );
+  if (caretIndex === undefined) return '';
+  return text.slice(caretIndex, text.length - (length - caretIndex));
+}
+
+/** A whole code that is pasted into `previousCode`, at any caret index, replaces it. */
+function normalizeCodeText(text, previousCode = '') {
+  return (
+    extractInviteCode(getInsertedText(text, previousCode)) ??
+    extractInviteCode(text) ??
+    normalizeInviteCode(text).slice(0, INVITE_CODE_LENGTH)
+  );
 }
 
 /** Shows every outcome of the lookup but an invalid code, which is the code field's error. */
@@ -127,7 +145,7 @@ function JoinForm({ initialText }) {
         length={INVITE_CODE_LENGTH}
         value={inviteCode}
         onChangeText={changeCode}
-        normalizeText={normalizeCodeText}
+        normalizeText={(text) => normalizeCodeText(text, inviteCode)}
         error={isCodeInvalid ? getErrorMessage(previewQuery.error) : undefined}
         autoFocus={initialText === ''}
       />

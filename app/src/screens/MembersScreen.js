@@ -1,5 +1,9 @@
-import { canManageInvites, canRemoveMember } from '@hanjip/domain/memberPermissions';
-import { createGuestSchema } from '@hanjip/domain/schemas/memberSchemas';
+import {
+  canManageInvites,
+  canRemoveMember,
+  isSoleManager,
+} from '@hanjip/domain/memberPermissions';
+import { isGuest } from '@hanjip/domain/members';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
@@ -8,106 +12,87 @@ import { useTranslation } from 'react-i18next';
 import { InviteCard } from '../components/invites/InviteCard';
 import { isInviteExpired } from '../components/invites/inviteExpiry';
 import { PersonalInviteList } from '../components/invites/PersonalInviteList';
-import { DepartureSheet } from '../components/members/DepartureSheet';
-import { LeaveSpaceRow } from '../components/members/LeaveSpaceRow';
-import { MemberActionSheet } from '../components/members/MemberActionSheet';
+import { LeaveSpaceRow } from '../components/members/DepartureSheet';
+import { MemberActions } from '../components/members/MemberActions';
 import { MemberAvatar } from '../components/members/MemberAvatar';
+import { AddMemberSheet } from '../components/members/memberNameSheets';
 import { getRoleLabel } from '../components/members/memberRoles';
-import { Badge, List, ListRow, RowGroup, Screen, SectionHeader, Text } from '../components/ui';
 import {
-  FormTextField,
-  SubmitButton,
-  submitForm,
-  useCloseSheet,
-  useRequestForm,
-} from '../components/ui/form';
+  Badge,
+  IconTile,
+  List,
+  ListRow,
+  RowGroup,
+  Screen,
+  SectionHeader,
+  Text,
+} from '../components/ui';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useFormatters } from '../hooks/useFormatters';
-import { AlreadySavedSheet } from '../modals/AlreadySavedSheet';
-import { Sheet } from '../modals/Sheet';
 import { useCreatePersonalInviteMutation, usePersonalInvitesQuery } from '../queries/invites';
-import { useAddGuestMutation } from '../queries/members';
 import { useTenanciesQuery } from '../queries/tenancies';
-import { showSuccess } from '../services/feedback';
 import { invalidateForEvent } from '../services/invalidation';
 import { getDeviceDate } from '../utils/deviceDate';
 
 /** The open personal invites of the Members screen, whose `inviteId` parameter selects one. */
-function usePersonalInvites(space) {
+function usePersonalInvites() {
+  const { space, ownMember } = useCurrentSpace();
   const navigation = useNavigation();
-  const isEnabled = canManageInvites(space, space.member);
+  const isEnabled = canManageInvites(space, ownMember);
   const invites = usePersonalInvitesQuery(space.id, { isEnabled }).data ?? [];
   const createMutation = useCreatePersonalInviteMutation(space.id);
   const showInvite = (invite) => navigation.setParams({ inviteId: invite.id });
 
-  /** Shows the guest's valid invite, or creates one. In a property a form asks for terms first. */
-  function inviteGuest({ id: guestMemberId }) {
+  /** Shows the member's valid invite, or creates one. A guest of a property needs terms first. */
+  function inviteMember(member) {
+    const guestMemberId = member.id;
     const openInvite = invites.find((invite) => invite.guestMemberId === guestMemberId);
     if (openInvite && !isInviteExpired(openInvite)) {
       showInvite(openInvite);
-    } else if (space.kind === 'property') {
+    } else if (space.kind === 'property' && isGuest(member)) {
       navigation.navigate('PersonalInvite', { spaceId: space.id, guestMemberId });
-    } else {
+    } else if (!createMutation.isPending) {
       const onSuccess = (invite) => navigation.isFocused() && showInvite(invite);
       createMutation.mutate({ id: randomUUID(), guestMemberId }, { onSuccess });
     }
   }
 
-  return { invites, inviteGuest };
+  return { invites, inviteMember };
 }
 
-function GuestForm({ spaceId, onClose }) {
+function AddTenantCard() {
   const { t } = useTranslation();
-  const closeSheet = useCloseSheet(onClose);
-  const mutation = useAddGuestMutation(spaceId);
-  const form = useRequestForm({
-    defaultValues: { name: '' },
-    schema: createGuestSchema,
-    async onSubmit(request) {
-      await mutation.mutateAsync(request);
-      showSuccess(t('members.guestAdded', { name: request.name }));
-      closeSheet();
-    },
-  });
+  const { space } = useCurrentSpace();
+  const navigation = useNavigation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <>
-      <FormTextField
-        form={form}
-        name="name"
-        label={t('members.guestName')}
-        icon="account-outline"
-        autoCapitalize="words"
-        returnKeyType="done"
-        onSubmitEditing={() => submitForm(form)}
-      />
-      <SubmitButton form={form} label={t('common.add')} />
-      <AlreadySavedSheet
-        mutation={mutation}
-        listFields={({ name }) => [[t('members.guestName'), name]]}
-        actionLabel={t('common.done')}
-        onAction={onClose}
-      />
+      <RowGroup>
+        <ListRow
+          title={t('members.addTenant')}
+          subtitle={t('members.addTenantHint')}
+          leading={<IconTile icon="account-plus-outline" />}
+          hasChevron
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </RowGroup>
+      {isSheetOpen && (
+        <AddMemberSheet
+          role="tenant"
+          onClose={() => setIsSheetOpen(false)}
+          onAdded={({ id: memberId }) =>
+            navigation.navigate('TenancyForm', { spaceId: space.id, memberId })
+          }
+        />
+      )}
     </>
   );
 }
 
-function AddGuestSheet({ isOpen, onClose, spaceId }) {
-  const { t } = useTranslation();
-  return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={t('members.addGuest')}
-      subtitle={t('members.addGuestHint')}
-    >
-      <GuestForm spaceId={spaceId} onClose={onClose} />
-    </Sheet>
-  );
-}
-
-/** Shows nothing for another tenant's rent, which the server sends to the manager only. */
-function RentStatus({ space, memberId }) {
+/** Shows nothing for another tenant's rent, which the server sends to managers only. */
+function RentStatus({ memberId }) {
+  const { space } = useCurrentSpace();
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const tenancies = useTenanciesQuery(space.id).data;
@@ -127,7 +112,7 @@ function RentStatus({ space, memberId }) {
 
 function MemberRow({ member, onPress }) {
   const { t } = useTranslation();
-  const { space, ownMember, getMemberName } = useCurrentSpace();
+  const { ownMember, getMemberName } = useCurrentSpace();
   const { formatFullDate } = useFormatters();
   const isCurrentTenant = member.role === 'tenant' && !member.leftAt;
   const subtitle = member.leftAt
@@ -137,6 +122,7 @@ function MemberRow({ member, onPress }) {
   return (
     <ListRow
       title={getMemberName(member.id)}
+      titleLines={2}
       titleColor={member.leftAt ? 'textSecondary' : 'text'}
       titleAccessory={
         <>
@@ -149,35 +135,36 @@ function MemberRow({ member, onPress }) {
       hasChevron={Boolean(onPress)}
       onPress={onPress}
     >
-      {isCurrentTenant && <RentStatus space={space} memberId={member.id} />}
+      {isCurrentTenant && <RentStatus memberId={member.id} />}
     </ListRow>
   );
 }
 
-function MemberList({ onRefresh }) {
+/** The parameters `isInviteCodeOpen` and `inviteId` open the general or a personal invite. */
+export function MembersScreen() {
   const { t } = useTranslation();
   const { space, members, activeMembers, ownMember } = useCurrentSpace();
-  const { invites, inviteGuest } = usePersonalInvites(space);
+  const { invites, inviteMember } = usePersonalInvites();
   const [isAddingGuest, setIsAddingGuest] = useState(false);
-  const [selectedMember, setSelectedMember] = useState(null);
-  const [departingMember, setDepartingMember] = useState(null);
+  const [selectedMemberId, setSelectedMemberId] = useState(null);
 
   function renderMember(member) {
     const hasActions = !member.leftAt && canRemoveMember(ownMember, member);
-    const onPress = hasActions ? () => setSelectedMember(member) : undefined;
+    const onPress = hasActions ? () => setSelectedMemberId(member.id) : undefined;
     return <MemberRow member={member} onPress={onPress} />;
   }
 
   return (
-    <>
+    <Screen title={t('members.title')} subtitle={space.name}>
       <List
         items={[...activeMembers, ...members.filter(({ leftAt }) => leftAt)]}
         renderItem={renderMember}
         getSectionTitle={({ leftAt }) => (leftAt ? t('members.former') : undefined)}
-        onRefresh={onRefresh}
+        onRefresh={() => invalidateForEvent({ type: 'member.changed', spaceId: space.id })}
         header={
           <>
             <InviteCard />
+            {space.kind === 'property' && ownMember.isManager && <AddTenantCard />}
             {canManageInvites(space, ownMember) && <PersonalInviteList invites={invites} />}
             <SectionHeader
               title={t('space.memberCount', { count: activeMembers.length })}
@@ -187,43 +174,19 @@ function MemberList({ onRefresh }) {
           </>
         }
         footer={
-          !ownMember.isManager && (
+          !isSoleManager(activeMembers, ownMember) && (
             <RowGroup>
               <LeaveSpaceRow />
             </RowGroup>
           )
         }
       />
-      <AddGuestSheet
-        isOpen={isAddingGuest}
-        onClose={() => setIsAddingGuest(false)}
-        spaceId={space.id}
+      {isAddingGuest && <AddMemberSheet role="guest" onClose={() => setIsAddingGuest(false)} />}
+      <MemberActions
+        member={activeMembers.find(({ id }) => id === selectedMemberId)}
+        onClose={() => setSelectedMemberId(null)}
+        onInvite={inviteMember}
       />
-      {selectedMember && (
-        <MemberActionSheet
-          member={selectedMember}
-          onClose={() => setSelectedMember(null)}
-          onInviteGuest={inviteGuest}
-          onRemove={setDepartingMember}
-        />
-      )}
-      {departingMember && (
-        <DepartureSheet member={departingMember} onClose={() => setDepartingMember(null)} />
-      )}
-    </>
-  );
-}
-
-/** The parameters `isInviteCodeOpen` and `inviteId` open the general or a personal invite. */
-export function MembersScreen({ route }) {
-  const { t } = useTranslation();
-  const { spaceId } = route.params;
-  const { space } = useCurrentSpace();
-  const refreshMembers = () => invalidateForEvent({ type: 'member.changed', spaceId });
-
-  return (
-    <Screen title={t('members.title')} subtitle={space.name}>
-      <MemberList onRefresh={refreshMembers} />
     </Screen>
   );
 }

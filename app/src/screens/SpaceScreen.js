@@ -21,15 +21,16 @@ const MENU_ENTRIES = [
 ];
 
 /** The Members button and the menu in the header of a property or friend group. */
-function SpaceActions({ space }) {
+function SpaceActions() {
   const { t } = useTranslation();
+  const { space, ownMember } = useCurrentSpace();
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const archiveAction = useArchiveAction();
   const openScreen = (routeName) => navigation.navigate(routeName, { spaceId: space.id });
 
   const actions = MENU_ENTRIES.filter((entry) => !entry.isPropertyOnly || space.kind === 'property')
-    .filter((entry) => !entry.isManagerOnly || space.member.isManager)
+    .filter((entry) => !entry.isManagerOnly || ownMember.isManager)
     .map(({ routeName, icon, tone }) => ({
       label: t(`space.menu.${routeName}`),
       icon,
@@ -69,7 +70,7 @@ export function SpaceScreen() {
     <Screen
       title={space.name}
       subtitle={t('space.memberCount', { count: space.memberCount })}
-      actions={<SpaceActions space={space} />}
+      actions={<SpaceActions />}
       hasTabBar
     >
       <SpaceTabs space={space} />

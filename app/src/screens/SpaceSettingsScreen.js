@@ -1,20 +1,23 @@
+import { isSoleManager } from '@hanjip/domain/memberPermissions';
+import { doesManagementPass } from '@hanjip/domain/members';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { LeaveSpaceRow } from '../components/members/LeaveSpaceRow';
+import { LeaveSpaceRow } from '../components/members/DepartureSheet';
 import { MemberAvatar } from '../components/members/MemberAvatar';
 import { getRoleLabel } from '../components/members/memberRoles';
 import { DeleteSpaceRow } from '../components/spaces/DeleteSpaceRow';
 import { RentAccountSection } from '../components/spaces/RentAccountSection';
 import { getTimeZoneLabel } from '../components/spaces/timeZones';
 import { TransferManagementRow } from '../components/spaces/TransferManagementRow';
-import { DetailRow, ListRow, RowGroup, Screen, SectionHeader, Text } from '../components/ui';
+import { DetailRow, IconTile, ListRow, RowGroup, Screen, SectionHeader, Text } from '../components/ui';
 import { spacing } from '../config/theme';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { invalidateForEvent } from '../services/invalidation';
 
-function SpaceDetails({ space }) {
+function SpaceDetails() {
+  const { space, ownMember } = useCurrentSpace();
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const isProperty = space.kind === 'property';
@@ -27,7 +30,7 @@ function SpaceDetails({ space }) {
     <>
       <SectionHeader
         title={t('spaceSettings.details')}
-        actionLabel={space.member.isManager ? t('common.edit') : undefined}
+        actionLabel={ownMember.isManager ? t('common.edit') : undefined}
         onAction={() => navigation.navigate('EditSpace', { spaceId: space.id })}
       />
       <RowGroup>
@@ -49,25 +52,51 @@ function SpaceDetails({ space }) {
   );
 }
 
+function InviteLandlordRow() {
+  const { t } = useTranslation();
+  const { space, activeMembers } = useCurrentSpace();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={t('invites.landlord')}
+      subtitle={
+        doesManagementPass(activeMembers)
+          ? t('invites.landlordPassesTitle')
+          : t('invites.landlordShares')
+      }
+      leading={<IconTile icon="home-account" tone="info" />}
+      hasChevron
+      onPress={() => navigation.navigate('PersonalInvite', { spaceId: space.id, role: 'landlord' })}
+    />
+  );
+}
+
 function ManagementSection() {
   const { t } = useTranslation();
-  const { activeMembers, ownMember, getMemberLabel } = useCurrentSpace();
-  const manager = activeMembers.find(({ isManager }) => isManager);
+  const { space, activeMembers, ownMember, getMemberLabel, getMemberName } = useCurrentSpace();
+  const managers = activeMembers.filter(({ isManager }) => isManager);
 
   return (
     <>
       <SectionHeader title={t('spaceSettings.management')} />
       <RowGroup>
-        <ListRow
-          title={getMemberLabel(manager.id)}
-          subtitle={getRoleLabel(manager, t)}
-          leading={<MemberAvatar member={manager} size={44} />}
-        />
-        {ownMember.isManager && <TransferManagementRow />}
+        {managers.map((manager) => (
+          <ListRow
+            key={manager.id}
+            title={getMemberLabel(manager.id)}
+            titleLines={2}
+            subtitle={getRoleLabel(manager, t)}
+            leading={<MemberAvatar member={manager} size={44} />}
+          />
+        ))}
+        {ownMember.isManager && space.kind === 'property' && <InviteLandlordRow />}
+        {isSoleManager(activeMembers, ownMember) && <TransferManagementRow />}
       </RowGroup>
       {!ownMember.isManager && (
         <Text variant="caption" color="textSecondary" align="center">
-          {t('spaceSettings.managerOnly', { name: manager.name })}
+          {managers.length === 1
+            ? t('spaceSettings.managerOnly', { name: getMemberName(managers[0].id) })
+            : t('spaceSettings.managersOnly')}
         </Text>
       )}
     </>
@@ -85,16 +114,13 @@ export function SpaceSettingsScreen() {
       isScrollable
       onRefresh={() => invalidateForEvent({ type: 'space.changed', spaceId: space.id })}
     >
-      <>
-        <SpaceDetails space={space} />
-        {space.kind === 'property' && <RentAccountSection space={space} />}
+<SpaceDetails />
+        {space.kind === 'property' && <RentAccountSection />}
         <ManagementSection />
         <RowGroup style={styles.destructiveRows}>
           <LeaveSpaceRow />
           {ownMember.isManager && <DeleteSpaceRow />}
-        </RowGroup>
-      </>
-    </Screen>
+</RowGroup></Screen>
   );
 }
 

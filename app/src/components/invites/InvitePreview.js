@@ -6,12 +6,16 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { getRoleLabel } from '../members/memberRoles';
 import { Banner, Card, DetailRow, IconTile, RowGroup, Text } from '../ui';
 
-function GuestClaimNotice({ guest: { name, netMinor }, currency }) {
+/** `guest` is the guest or tenant by name whose records the invite hands over. */
+function ClaimNotice({ preview: { guest, currency, needsConfirmation } }) {
   const { t } = useTranslation();
-  const amount = useFormatters().formatMoney(Math.abs(netMinor), currency);
+  const { formatMoney } = useFormatters();
+  const { name, netMinor } = guest;
 
   function getMessage() {
+    if (needsConfirmation) return t('join.claimNeedsConfirmation');
     if (netMinor === 0) return t('join.claimSettled');
+    const amount = formatMoney(Math.abs(netMinor), currency);
     return netMinor < 0 ? t('join.claimOwes', { amount }) : t('join.claimGetsBack', { amount });
   }
 
@@ -25,22 +29,41 @@ function GuestClaimNotice({ guest: { name, netMinor }, currency }) {
   );
 }
 
+function LandlordNotice({ preview: { passesManagement, managers } }) {
+  const { t } = useTranslation();
+  if (!passesManagement) return <Banner icon="home-account" message={t('join.sharesMessage')} />;
+  return (
+    <Banner
+      tone="warning"
+      icon="account-switch-outline"
+      title={t('join.passesTitle')}
+      message={t('join.passesMessage', { name: managers[0].name })}
+    />
+  );
+}
+
+function getInvitationText({ spaceKind, role }, t) {
+  if (spaceKind !== 'property') return t('join.invitedToGroup');
+  return role === 'landlord' ? t('join.invitedAsLandlord') : t('join.invitedAsTenant');
+}
+
 /** Shows the agreed terms; without a rent, it shows who manages the space instead. */
-function PreviewFacts({ preview }) {
+function PreviewDetails({ preview }) {
   const { t } = useTranslation();
   const { formatMoney, formatFullDate, formatNumber } = useFormatters();
-  const { monthlyRentMinor, depositAgreedMinor, startDate, rentDay, currency, manager } = preview;
+  const { monthlyRentMinor, depositAgreedMinor, startDate, rentDay, currency, managers } = preview;
   const hasRent = monthlyRentMinor !== null;
 
   return (
     <RowGroup>
+      {preview.name && !preview.guest && <DetailRow label={t('join.invitee')} value={preview.name} />}
       {hasRent ? (
         <DetailRow
           label={t('join.rent')}
           value={t('members.monthlyRent', { amount: formatMoney(monthlyRentMinor, currency) })}
         />
       ) : (
-        <DetailRow label={getRoleLabel({ ...manager, isManager: true }, t)} value={manager.name} />
+        managers.map(({ name, role }, index) => <DetailRow key={index} label={getRoleLabel({ role, isManager: true }, t)} value={name} />)
       )}
       {!hasRent && (
         <DetailRow label={t('join.members')} value={formatNumber(preview.memberCount)} />
@@ -78,14 +101,15 @@ export function InvitePreview({ preview }) {
           {preview.spaceName}
         </Text>
         <Text variant="caption" color="textSecondary" align="center">
-          {isProperty ? t('join.invitedAsTenant') : t('join.invitedToGroup')}
+          {getInvitationText(preview, t)}
         </Text>
       </View>
-      {preview.guest && <GuestClaimNotice guest={preview.guest} currency={preview.currency} />}
-      <PreviewFacts preview={preview} />
-      {isProperty && preview.monthlyRentMinor === null && (
+      {preview.guest && <ClaimNotice preview={preview} />}
+{preview.role === 'landlord' && <LandlordNotice preview={preview} />}
+      <PreviewDetails preview={preview} />
+      {preview.role === 'tenant' && preview.monthlyRentMinor === null && (
         <Text variant="caption" color="textSecondary" align="center">
-          {preview.manager.role === 'landlord'
+          {preview.managers[0].role === 'landlord'
             ? t('join.landlordSetsRent')
             : t('join.organiserSetsRent')}
         </Text>

@@ -8,19 +8,24 @@ import { Badge, IconTile, ListRow, RowGroup, SectionHeader } from '../ui';
 import { isInviteExpired } from './inviteExpiry';
 import { PersonalInviteSheet } from './PersonalInviteSheet';
 
-function InviteRow({ invite, title, currency, onPress }) {
+function InviteRow({ invite, title, onPress }) {
+  const { space } = useCurrentSpace();
   const { t } = useTranslation();
   const { formatMoney, isolateLeftToRight } = useFormatters();
   const { inviteCode, monthlyRentMinor } = invite;
   const isExpired = isInviteExpired(invite);
-  const facts = [isolateLeftToRight(formatInviteCode(inviteCode))];
-  if (monthlyRentMinor !== null) facts.push(formatMoney(monthlyRentMinor, currency));
+  const details = [
+    isolateLeftToRight(formatInviteCode(inviteCode)),
+    monthlyRentMinor !== null && formatMoney(monthlyRentMinor, space.currency),
+    invite.role === 'landlord' && t('members.roles.landlord'),
+  ];
 
   return (
     <ListRow
       title={title}
+      titleLines={2}
       titleAccessory={isExpired && <Badge label={t('invites.expired')} tone="danger" />}
-      subtitle={facts.join(' · ')}
+      subtitle={details.filter(Boolean).join(' · ')}
       leading={<IconTile icon="email-fast-outline" tone={isExpired ? 'neutral' : 'info'} />}
       hasChevron
       onPress={onPress}
@@ -30,17 +35,18 @@ function InviteRow({ invite, title, currency, onPress }) {
 
 export function PersonalInviteList({ invites }) {
   const { t } = useTranslation();
-  const { getMemberName, space } = useCurrentSpace();
+  const { getMemberName } = useCurrentSpace();
   const navigation = useNavigation();
   const { inviteId } = useRoute().params;
   if (invites.length === 0) return null;
 
   // An invite that someone accepts leaves the list, which also closes its sheet.
   const selectedInvite = invites.find(({ id }) => id === inviteId);
-  const getTitle = ({ guestMemberId }) =>
-    guestMemberId
-      ? t('invites.personalForGuest', { name: getMemberName(guestMemberId) })
-      : t('invites.personal');
+
+  function getTitle(invite) {
+    const name = invite.guestMemberId ? getMemberName(invite.guestMemberId) : invite.name;
+    return name ? t('invites.personalForGuest', { name }) : t('invites.personal');
+  }
 
   return (
     <>
@@ -51,7 +57,6 @@ export function PersonalInviteList({ invites }) {
             key={invite.id}
             invite={invite}
             title={getTitle(invite)}
-            currency={space.currency}
             onPress={() => navigation.setParams({ inviteId: invite.id })}
           />
         ))}

@@ -1,4 +1,5 @@
 import { formatInviteCode } from '@hanjip/domain/inviteCodes';
+import { doesManagementPass } from '@hanjip/domain/members';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,9 +9,35 @@ import { ConfirmSheet } from '../../modals/ConfirmSheet';
 import { Sheet } from '../../modals/Sheet';
 import { useRevokeInviteMutation } from '../../queries/invites';
 import { showSuccess } from '../../services/feedback';
-import { Button, DetailRow, RowGroup } from '../ui';
+import { Banner, Button, DetailRow, RowGroup } from '../ui';
 import { useCloseSheet } from '../ui/form';
 import { InviteCodePanel } from './InviteCodePanel';
+
+/** Tells the sender of a landlord invite whether management passes or is shared. */
+export function LandlordInviteNotice() {
+  const { t } = useTranslation();
+  const { activeMembers } = useCurrentSpace();
+  if (!doesManagementPass(activeMembers)) {
+    return <Banner icon="home-account" message={t('invites.landlordShares')} />;
+  }
+  return (
+    <Banner
+      tone="warning"
+      icon="account-switch-outline"
+      title={t('invites.landlordPassesTitle')}
+      message={t('invites.landlordPasses')}
+    />
+  );
+}
+
+function describeInvite({ guestMemberId, needsConfirmation }, { getMember, getMemberName }, t) {
+  if (!guestMemberId) return t('invites.personalSubtitle');
+  const name = getMemberName(guestMemberId);
+  if (needsConfirmation) return t('invites.needsConfirmation', { name });
+  return getMember(guestMemberId)?.role === 'tenant'
+    ? t('invites.tenantIntro', { name })
+    : t('invites.guestIntro', { name });
+}
 
 /** The terms that a personal invite carries, as its creator sees them. */
 function InviteTerms({ invite, currency }) {
@@ -35,7 +62,8 @@ function InviteTerms({ invite, currency }) {
 
 export function PersonalInviteSheet({ invite, title, onClose }) {
   const { t } = useTranslation();
-  const { space, getMemberName } = useCurrentSpace();
+  const currentSpace = useCurrentSpace();
+  const { space } = currentSpace;
   const closeSheet = useCloseSheet(onClose);
   const { isolateLeftToRight } = useFormatters();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -45,14 +73,13 @@ export function PersonalInviteSheet({ invite, title, onClose }) {
       closeSheet();
     },
   });
-  const subtitle = invite.guestMemberId
-    ? t('invites.guestIntro', { name: getMemberName(invite.guestMemberId) })
-    : t('invites.personalSubtitle');
+  const subtitle = describeInvite(invite, currentSpace, t);
 
   return (
     <>
       <Sheet isOpen={!isConfirming} onClose={onClose} title={title} subtitle={subtitle}>
         <InviteCodePanel invite={invite} spaceName={space.name}>
+          {invite.role === 'landlord' && <LandlordInviteNotice />}
           <InviteTerms invite={invite} currency={space.currency} />
         </InviteCodePanel>
         <Button

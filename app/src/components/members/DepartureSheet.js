@@ -1,56 +1,19 @@
+import { canManageInvites, isSoleManager } from '@hanjip/domain/memberPermissions';
+import { hasAccount, isGuest } from '@hanjip/domain/members';
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
-import { useFormatters } from '../../hooks/useFormatters';
 import { Sheet } from '../../modals/Sheet';
+import { usePersonalInvitesQuery } from '../../queries/invites';
 import { useDepartureBlockersQuery, useRemoveMemberMutation } from '../../queries/members';
 import { showSuccess } from '../../services/feedback';
-import { Button, QueryState, RowGroup, Text } from '../ui';
+import { Banner, Button, IconTile, ListRow, QueryState, Text } from '../ui';
 import { useCloseScreen, useCloseSheet } from '../ui/form';
 import { SkeletonGroup, SkeletonRows } from '../ui/skeletons';
-import { BlockerRow } from './BlockerRow';
-
-const TAB_BY_BLOCKER_CODE = { net_not_zero: 'Balances', unpaid_rent: 'Rent' };
-
-function describeBlocker({ code, amountMinor }, amount, t) {
-  if (code === 'unpaid_rent') {
-    return {
-      title: t('departure.blockers.unpaidRent', { amount }),
-      subtitle: t('departure.blockers.unpaidRentHint'),
-    };
-  }
-  if (code === 'deposit_held') {
-    return {
-      title: t('departure.blockers.depositHeld', { amount }),
-      subtitle: t('departure.blockers.depositHeldHint'),
-    };
-  }
-  return {
-    title:
-      amountMinor < 0
-        ? t('departure.blockers.owes', { amount })
-        : t('departure.blockers.getsBack', { amount }),
-    subtitle: t('departure.blockers.settleHint'),
-  };
-}
-
-function DepartureBlockers({ blockers, currency, onSelect }) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  return (
-    <RowGroup variant="outlined">
-      {blockers.map((blocker) => (
-        <BlockerRow
-          key={blocker.code}
-          blocker={blocker}
-          {...describeBlocker(blocker, formatMoney(Math.abs(blocker.amountMinor), currency), t)}
-          onPress={() => onSelect(blocker.code)}
-        />
-      ))}
-    </RowGroup>
-  );
-}
+import { useMemberBlockers } from './blockers';
+import { getLeaveLabel } from './memberRoles';
 
 function getLeaveTexts({ name }, t) {
   return {
@@ -62,19 +25,37 @@ function getLeaveTexts({ name }, t) {
   };
 }
 
-function getRemovalTexts({ name, role }, t) {
+function getRemovalMessage(member, t) {
+  if (hasAccount(member)) return t('departure.removeMemberMessage');
+  return isGuest(member) ? t('departure.removeGuestMessage') : t('departure.removeTenantMessage');
+}
+
+function getRemovalTexts(member, name, t) {
   return {
     title: t('departure.removeTitle', { name }),
     blocked: t('departure.removeBlocked', { name }),
-    message:
-      role === 'guest' ? t('departure.removeGuestMessage') : t('departure.removeMemberMessage'),
+    message: getRemovalMessage(member, t),
     confirm: t('common.remove'),
     success: t('departure.removed', { name }),
   };
 }
 
-function TransferFirstSheet({ space, onClose }) {
+/** Says which personal invites the removal of `member`, who has an account, revokes. */
+function RevokedInvitesNotice({ member }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
+  const invites = usePersonalInvitesQuery(space.id, { isEnabled: true }).data;
+  if (invites?.length === 0) return null;
+
+  const message = canManageInvites(space, member)
+    ? t('departure.revokesAllInvites')
+    : t('departure.revokesOwnInvites');
+  return <Banner tone="warning" icon="key-remove" message={message} />;
+}
+
+function TransferFirstSheet({ onClose }) {
+  const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const navigation = useNavigation();
   const isInSettings = useRoute().name === 'SpaceSettings';
 
@@ -92,16 +73,18 @@ function TransferFirstSheet({ space, onClose }) {
   );
 }
 
-function RemovalSheet({ space, member, onClose }) {
+function RemovalSheet({ member, onClose }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { space, ownMember, getMemberName } = useCurrentSpace();
   const closeScreen = useCloseScreen();
   const closeSheet = useCloseSheet(onClose);
-  const spaceId = space.id;
-  const isOwnMember = member.id === space.member.id;
-  const texts = isOwnMember ? getLeaveTexts(space, t) : getRemovalTexts(member, t);
-  const blockersQuery = useDepartureBlockersQuery(spaceId, member.id);
-  const mutation = useRemoveMemberMutation(spaceId, {
+  const renderBlockers = useMemberBlockers(member.id, onClose);
+  const isOwnMember = member.id === ownMember.id;
+  const texts = isOwnMember
+    ? getLeaveTexts(space, t)
+    : getRemovalTexts(member, getMemberName(member.id), t);
+  const blockersQuery = useDepartureBlockersQuery(space.id, member.id);
+  const mutation = useRemoveMemberMutation(space.id, {
     memberId: member.id,
     isOwnMember,
     onSuccess() {
@@ -112,31 +95,25 @@ function RemovalSheet({ space, member, onClose }) {
     onError: () => blockersQuery.refetch(),
   });
 
-  function openBlockerScreen(code) {
-    onClose();
-    if (code === 'deposit_held') navigation.navigate('Deposits', { spaceId });
-    else navigation.popTo('Space', { spaceId, screen: TAB_BY_BLOCKER_CODE[code] });
-  }
-
   function renderContent(blockers) {
-    const isBlocked = blockers.length > 0;
+    if (blockers.length > 0) {
+      return (
+        <>
+          <Text color="textSecondary">{texts.blocked}</Text>
+          {renderBlockers(blockers)}
+        </>
+      );
+    }
     return (
       <>
-        <Text color="textSecondary">{isBlocked ? texts.blocked : texts.message}</Text>
-        {isBlocked ? (
-          <DepartureBlockers
-            blockers={blockers}
-            currency={space.currency}
-            onSelect={openBlockerScreen}
-          />
-        ) : (
-          <Button
-            label={texts.confirm}
-            variant="danger"
-            isBusy={mutation.isPending}
-            onPress={() => mutation.mutate()}
-          />
-        )}
+        <Text color="textSecondary">{texts.message}</Text>
+        {!isOwnMember && hasAccount(member) && <RevokedInvitesNotice member={member} />}
+        <Button
+          label={texts.confirm}
+          variant="danger"
+          isBusy={mutation.isPending}
+          onPress={() => mutation.mutate()}
+        />
       </>
     );
   }
@@ -160,7 +137,24 @@ function RemovalSheet({ space, member, onClose }) {
 
 /** Confirms that `member` leaves or is removed, or shows what must be cleared first. */
 export function DepartureSheet({ member, onClose }) {
-  const { space } = useCurrentSpace();
-  if (member.isManager) return <TransferFirstSheet space={space} onClose={onClose} />;
-  return <RemovalSheet space={space} member={member} onClose={onClose} />;
+  const { activeMembers } = useCurrentSpace();
+  if (isSoleManager(activeMembers, member)) return <TransferFirstSheet onClose={onClose} />;
+  return <RemovalSheet member={member} onClose={onClose} />;
+}
+
+export function LeaveSpaceRow() {
+  const { t } = useTranslation();
+  const { space, ownMember } = useCurrentSpace();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        title={getLeaveLabel(space, t)}
+        titleColor="danger"
+        leading={<IconTile icon="logout" tone="danger" />}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <DepartureSheet member={ownMember} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
 }

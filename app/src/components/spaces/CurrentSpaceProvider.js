@@ -7,12 +7,19 @@ import { combineQueries } from '../../queries/combineQueries';
 import { useMembersQuery } from '../../queries/members';
 import { useSpaceQuery } from '../../queries/spaces';
 import { showErrorMessage } from '../../services/feedback';
+import { buildDisplayNames } from '../members/memberNames';
 import { QueryState, Screen } from '../ui';
 import { ListSkeleton } from '../ui/skeletons';
 
 function createCurrentSpace(space, members, t) {
-  const membersById = new Map(members.map((member) => [member.id, member]));
-  const getMemberName = (memberId) => membersById.get(memberId)?.name ?? t('common.formerMember');
+  const membersById = new Map(
+    members.flatMap((member) =>
+      [member.id, ...(member.mergedMemberIds ?? [])].map((memberId) => [memberId, member]),
+    ),
+  );
+  const namesById = buildDisplayNames(members, t);
+  const resolveId = (memberId) => membersById.get(memberId)?.id ?? memberId;
+  const getMemberName = (memberId) => namesById.get(resolveId(memberId)) ?? t('common.formerMember');
   return {
     space,
     members,
@@ -21,7 +28,7 @@ function createCurrentSpace(space, members, t) {
     getMember: (memberId) => membersById.get(memberId),
     getMemberName,
     getMemberLabel: (memberId) =>
-      memberId === space.member.id ? t('common.you') : getMemberName(memberId),
+      resolveId(memberId) === space.member.id ? t('common.you') : getMemberName(memberId),
   };
 }
 

@@ -1,23 +1,53 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { useSetRentAccountMutation } from '../../queries/spaces';
+import { showSuccess } from '../../services/feedback';
 import { RentAccountCard } from '../rent/RentAccountCard';
-import { SectionHeader } from '../ui';
+import { Banner, Button, SectionHeader } from '../ui';
 
-export function RentAccountSection({ space }) {
+/** The account for rent. After a change of manager, it asks a manager to confirm the account. */
+export function RentAccountSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { bankDetails, member } = space;
-  if (!bankDetails && !member.isManager) return null;
+  const { space, ownMember } = useCurrentSpace();
+  const mutation = useSetRentAccountMutation(space.id);
+  const { bankDetails } = space;
+  if (!bankDetails && !ownMember.isManager) return null;
+
+  const canEdit = Boolean(bankDetails) && ownMember.isManager;
+  const needsConfirmation = canEdit && space.needsRentAccountConfirmation;
+
+  function confirmAccount() {
+    const onSuccess = () => showSuccess(t('spaceSettings.accountConfirmed'));
+    mutation.mutate(bankDetails, { onSuccess });
+  }
 
   return (
     <>
       <SectionHeader
         title={t('spaceSettings.rentAccount')}
-        actionLabel={bankDetails && member.isManager ? t('common.edit') : undefined}
+        actionLabel={canEdit ? t('common.edit') : undefined}
         onAction={() => navigation.navigate('RentAccount', { spaceId: space.id })}
       />
+      {needsConfirmation && (
+        <Banner
+          tone="warning"
+          icon="bank-check"
+          title={t('spaceSettings.confirmAccountTitle')}
+          message={t('spaceSettings.confirmAccountMessage')}
+        />
+      )}
       <RentAccountCard space={space} />
+      {needsConfirmation && (
+        <Button
+          label={t('spaceSettings.confirmAccount')}
+          icon="check"
+          isBusy={mutation.isPending}
+          onPress={confirmAccount}
+        />
+      )}
     </>
   );
 }

@@ -45,7 +45,7 @@ export function TransferManagementRow() {
         title={t('spaceSettings.transfer')}
         options={candidates.map((member) => ({
           value: member.id,
-          label: member.name,
+          label: getMemberName(member.id),
           description: getRoleLabel(member, t),
           leading: <MemberAvatar member={member} />,
         }))}

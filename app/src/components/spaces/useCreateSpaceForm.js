@@ -1,41 +1,51 @@
+import { normalizeName } from '@hanjip/domain/names';
 import { createSpaceSchema, SPACE_DEFAULTS } from '@hanjip/domain/schemas/spaceSchemas';
 import { getSpaceAppearance } from '@hanjip/domain/spaceAppearance';
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useProfile } from '../../hooks/useProfile';
+import { AlreadySavedSheet } from '../../modals/AlreadySavedSheet';
+import { DiscardGuard } from '../../modals/DiscardGuard';
 import { useCreateSpaceMutation } from '../../queries/spaces';
 import { showSuccess } from '../../services/feedback';
 import { getFirstTab, getRoleLabel } from '../members/memberRoles';
+import { useDuplicateNameCheck } from '../members/useDuplicateNameCheck';
 import { useCloseScreen, useRequestForm } from '../ui/form';
+import { useSetupSpaceId } from './SetupChecklist';
 import { getDeviceTimeZone } from './timeZones';
 
-/** Replaces the form with the new space, and opens its invite code on top of it. */
-function createOpenSpaceAction(stack, { id: spaceId, member }) {
-  const routes = [
-    ...stack.routes.slice(0, -1),
-    { name: 'Space', params: { spaceId, screen: getFirstTab(member) } },
-    { name: 'Members', params: { spaceId, isInviteCodeOpen: true } },
-  ];
-  return CommonActions.reset({ ...stack, routes, index: routes.length - 1 });
+/** Returns the typed names without the empty rows, or undefined if there are none. */
+function parseGuestNames(texts) {
+  const guestNames = texts.map(normalizeName).filter(Boolean);
+  return guestNames.length > 0 ? guestNames : undefined;
 }
 
-/** `parseFields(parser)` converts the typed text of the fields that `defaultValues` adds. */
+/**
+ * Returns the `form`, and the `sheets` that its screen renders. `parseFields(parser)` converts the
+ * typed text of the fields that `defaultValues` adds.
+ */
 export function useCreateSpaceForm({ kind, defaultValues, parseFields }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { displayName } = useProfile();
+  const [, setSetupSpaceId] = useSetupSpaceId();
+  const { confirmNames, duplicateNameSheet } = useDuplicateNameCheck();
   const closeScreen = useCloseScreen();
   const mutation = useCreateSpaceMutation();
 
-  function openSpace(space) {
-    closeScreen({ nextAction: createOpenSpaceAction(navigation.getState(), space) });
+  function openSpace({ id: spaceId, member }) {
+    setSetupSpaceId(spaceId);
+    const params = { spaceId, screen: getFirstTab(member) };
+    closeScreen({ nextAction: StackActions.replace('Space', params) });
   }
 
-  function listSpaceFields({ name, currency, member }) {
+  function listSpaceFields({ name, currency, member, memberCount }) {
     const isProperty = kind === 'property';
     return [
       [isProperty ? t('spaceForm.propertyName') : t('spaceForm.groupName'), name],
       [t('spaceForm.currency'), currency],
       [t('spaceForm.ownRole'), isProperty && getRoleLabel(member, t)],
+      [t('members.title'), t('space.memberCount', { count: memberCount })],
     ];
   }
 
@@ -45,19 +55,26 @@ export function useCreateSpaceForm({ kind, defaultValues, parseFields }) {
       ...getSpaceAppearance({ kind }),
       currency: SPACE_DEFAULTS.currency,
       timeZone: getDeviceTimeZone(),
+      guestNames: [''],
       ...defaultValues,
     },
     schema: createSpaceSchema,
-    buildRequest: (values, parser) => ({ ...values, ...parseFields?.(parser), kind }),
+    buildRequest: (values, parser) => ({ ...values, ...parseFields?.(parser), kind, guestNames: parseGuestNames(values.guestNames) }),
     async onSubmit(request) {
+      if (!(await confirmNames(request.guestNames ?? [], [displayName]))) return;
       const space = await mutation.mutateAsync(request);
       showSuccess(t('spaceForm.created', { name: space.name }));
       openSpace(space);
     },
   });
 
-  return {
-    form,
-    alreadySavedProps: { mutation, listFields: listSpaceFields, onAction: openSpace },
-  };
+  const sheets = (
+    <>
+      {duplicateNameSheet}
+      <AlreadySavedSheet mutation={mutation} listFields={listSpaceFields} onAction={openSpace} />
+      <DiscardGuard form={form} />
+    </>
+  );
+
+  return { form, sheets };
 }

@@ -1,0 +1,144 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../config/theme';
+import { PickerSheet } from '../../modals/PickerSheet';
+import { SelectField } from '../ui';
+import { FormField, FormTextField } from '../ui/form';
+import { getCurrencyName, listCurrencyOptions } from './currencyOptions';
+import { getTimeZoneLabel, listTimeZoneOptions } from './timeZones';
+
+const DAY_INPUT_PROPS = {
+  inputMode: 'numeric',
+  maxLength: 2,
+  selectTextOnFocus: true,
+  isNumeric: true,
+};
+
+/** A choice among hundreds of options, which `listOptions(value)` builds only when they are shown. */
+function SearchableField({ form, name, label, getValueLabel, listOptions, ...fieldProps }) {
+  const [options, setOptions] = useState(null);
+  return (
+    <FormField form={form} name={name}>
+      {({ value, onChange, error }) => (
+        <>
+          <SelectField
+            label={label}
+            value={getValueLabel(value)}
+            error={error}
+            onPress={() => setOptions(listOptions(value))}
+            {...fieldProps}
+          />
+          <PickerSheet
+            isOpen={options !== null}
+            onClose={() => setOptions(null)}
+            title={label}
+            options={options}
+            value={value}
+            onSelect={onChange}
+            isSearchable
+          />
+        </>
+      )}
+    </FormField>
+  );
+}
+
+
+export function CurrencyField({ form, isLocked = false }) {
+  const { t, i18n } = useTranslation();
+  return (
+    <SearchableField
+      form={form}
+      name="currency"
+      label={t('spaceForm.currency')}
+      icon="cash-multiple"
+      getValueLabel={(currency) => `${currency} · ${getCurrencyName(currency, i18n.language)}`}
+      listOptions={() => listCurrencyOptions(i18n.language)}
+      isDisabled={isLocked}
+      hasChevron={!isLocked}
+      hint={isLocked ? t('spaceForm.currencyLocked') : undefined}
+    />
+  );
+}
+
+
+export function TimeZoneField({ form }) {
+  const { t, i18n } = useTranslation();
+  return (
+    <SearchableField
+      form={form}
+      name="timeZone"
+      label={t('spaceForm.timeZone')}
+      hint={t('spaceForm.timeZoneHint')}
+      icon="earth"
+      getValueLabel={(timeZone) => getTimeZoneLabel(timeZone, i18n.language)}
+      listOptions={(timeZone) => listTimeZoneOptions(timeZone, i18n.language)}
+    />
+  );
+}
+
+
+export function SpaceNameField({ form, kind, ...inputProps }) {
+  const { t } = useTranslation();
+  const appearance =
+    kind === 'property'
+      ? {
+          icon: 'home-outline',
+          label: t('spaceForm.propertyName'),
+          placeholder: t('spaceForm.propertyNamePlaceholder'),
+        }
+      : {
+          icon: 'account-group-outline',
+          label: t('spaceForm.groupName'),
+          placeholder: t('spaceForm.groupNamePlaceholder'),
+        };
+  return (
+    <FormTextField
+      form={form}
+      name="name"
+      autoCapitalize="words"
+      returnKeyType="done"
+      {...appearance}
+      {...inputProps}
+    />
+  );
+}
+
+
+/** Converts the text of RentScheduleFields for a request. */
+export function parseRentSchedule({ parseInteger }) {
+  return { rentDay: parseInteger('rentDay'), reminderLeadDays: parseInteger('reminderLeadDays') };
+}
+
+export function RentScheduleFields({ form }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <FormTextField
+        form={form}
+        name="rentDay"
+        label={t('spaceForm.rentDay')}
+        hint={t('spaceForm.rentDayHint')}
+        icon="calendar-sync-outline"
+        style={styles.field}
+        {...DAY_INPUT_PROPS}
+      />
+      <FormTextField
+        form={form}
+        name="reminderLeadDays"
+        label={t('spaceForm.reminderLeadDays')}
+        hint={t('spaceForm.reminderLeadDaysHint')}
+        icon="bell-outline"
+        style={styles.field}
+        {...DAY_INPUT_PROPS}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  field: { flex: 1 },
+});
