@@ -9,31 +9,14 @@ import {
 } from '../server/test/support/builders.js';
 import { addDebt } from '../server/test/support/ledgerBuilders.js';
 import { fillExpenseForm, saveExpense } from './support/expenseSteps.js';
+import { clickButton, enterInviteCode, readCodeFromChecklist, readInviteCode } from './support/inviteSteps.js';
 import { setUpEndToEnd } from './support/setUpEndToEnd.js';
 
-const { server, openApp } = setUpEndToEnd();
-
-const DISPLAYED_CODE = /^[A-Z2-9]{4}-[A-Z2-9]{4}$/;
-
-function clickButton(scope, name) {
-  return scope.getByRole('button', { name, exact: typeof name === 'string' }).click();
-}
-
-function readInviteCode(page) {
-  return page.getByRole('dialog').getByText(DISPLAYED_CODE).textContent();
-}
+const environment = setUpEndToEnd();
+const { server, openApp } = environment;
 
 function openMembers(account, space) {
   return openApp({ account, route: { name: 'Members', params: { spaceId: space.id } } });
-}
-
-/** Opens Join as a new account and types `inviteCode`. */
-async function enterCode(displayName, inviteCode) {
-  const account = await signUp(server, { displayName });
-  const { page } = await openApp({ account });
-  await clickButton(page, /Join with code/);
-  await page.getByLabel('Invite code', { exact: true }).fill(inviteCode.toLowerCase());
-  return { account, page };
 }
 
 test('a tenant joins a new property by its code and appears without a refresh', async () => {
@@ -42,7 +25,7 @@ test('a tenant joins a new property by its code and appears without a refresh', 
   await page.getByLabel('Property name').fill('Mapo House');
   await page.getByRole('button', { name: 'Create property' }).last().click();
 
-  const tenant = await enterCode('Sita', await readInviteCode(page));
+  const tenant = await enterInviteCode(environment, 'Sita', await readCodeFromChecklist(page));
   await clickButton(tenant.page, 'Join Mapo House');
 
   await tenant.page.getByRole('tab', { name: 'Rent' }).waitFor();
@@ -76,7 +59,7 @@ test('a guest claims their history and net with a personal invite', async () => 
   await clickButton(page, /Rafi/);
   await clickButton(page, 'Invite to Hanjip');
 
-  const claimant = await enterCode('Rafi Ahmed', await readInviteCode(page));
+  const claimant = await enterInviteCode(environment, 'Rafi Ahmed', await readInviteCode(page));
   await claimant.page.getByText('so you’ll owe ₩15,000').waitFor();
   await clickButton(claimant.page, 'Join Jeju Trip');
 
@@ -90,7 +73,7 @@ test('a friend group goes from creation to settled', async () => {
   await clickButton(page, /New friend group/);
   await page.getByLabel('Group name').fill('Busan trip');
   await clickButton(page, 'Create group');
-  const friend = await enterCode('Hana', await readInviteCode(page));
+  const friend = await enterInviteCode(environment, 'Hana', await readCodeFromChecklist(page));
   await clickButton(friend.page, 'Join Busan trip');
 
   await fillExpenseForm(friend.page, { amount: '60000', title: 'Dinner' });

@@ -24,7 +24,11 @@ function buildPreview(overrides) {
     currency: 'KRW',
     rentDay: 22,
     memberCount: 4,
-    manager: { name: 'Jiyoung', role: 'landlord' },
+    managers: [{ name: 'Jiyoung', role: 'landlord' }],
+    name: null,
+    role: 'tenant',
+    passesManagement: false,
+    needsConfirmation: false,
     monthlyRentMinor: null,
     depositAgreedMinor: null,
     startDate: null,
@@ -66,6 +70,32 @@ test('states the debt that comes with a claimed guest', async () => {
   await openJoin({ preview: buildPreview({ guest: { name: 'Rafi', netMinor: -15_000 } }) });
 
   expect(await screen.findByText(/so you’ll owe ₩15,000/)).toBeOnTheScreen();
+});
+
+test("says that a take-over awaits the organiser's confirmation", async () => {
+  const guest = { name: 'Rafi', netMinor: null };
+  await openJoin({ preview: buildPreview({ guest, needsConfirmation: true }) });
+
+  expect(await screen.findByText(/once the organiser confirms/)).toBeOnTheScreen();
+});
+
+test('tells an invited landlord that management passes to them', async () => {
+  await openJoin({ preview: buildPreview({ role: 'landlord', passesManagement: true }) });
+
+  expect(await screen.findByText('Management passes to you')).toBeOnTheScreen();
+});
+
+test.each([
+  ['after', `${INVITE_CODE}KBCD2345`],
+  ['before', `KBCD2345${INVITE_CODE}`],
+  ['inside', 'K7M4KBCD-2345QX9P'],
+])('replaces a refused code with one that is pasted %s it', async (_position, text) => {
+  await openJoin({ preview: ALREADY_MEMBER_REPLY });
+  await screen.findByText(/already a member/);
+
+  await enterText('Invite code', text);
+
+  expect(await screen.findByDisplayValue('KBCD2345')).toBeOnTheScreen();
 });
 
 test('looks up a typed code only when it is complete', async () => {

@@ -8,7 +8,7 @@ export const FUTURE_INSTANT = '2099-01-17T03:00:00.000Z';
 /** Opens a screen of a property as `ownMember`. `spaceFields` and `routes` replace the defaults. */
 export async function openSpaceScreen(
   name,
-  { ownMember = landlord, members = [landlord, sita, guest], spaceFields, routes } = {},
+  { ownMember = landlord, members = [landlord, sita, guest], params, spaceFields, routes } = {},
 ) {
   const space = buildSpace({
     member: ownMember,
@@ -16,7 +16,7 @@ export async function openSpaceScreen(
     ...spaceFields,
   });
   const app = await renderApp({
-    route: { name, params: { spaceId: space.id } },
+    route: { name, params: { spaceId: space.id, ...params } },
     routes: {
       ...createSpaceRoutes({ space, members }),
       'GET /spaces/:spaceId/invites': buildList([]),

@@ -96,13 +96,35 @@ describe('creating a space', () => {
     expect(listRequestBodies(api, CREATE_ROUTE)).toEqual([request, request]);
   });
 
-  test("opens a new group's invite code", async () => {
-    const { api, getCurrentRoute } = await openForm('CreateGroup');
+  test('sends the typed guests without the empty row', async () => {
+    const { api } = await openForm('CreateGroup');
     await enterText('Group name', 'Busan trip');
+    await enterText('Guest 1', 'Tom');
+    await enterText('Guest 2', ' Hana ');
 
-    const { id } = await submitForm(api, 'Create group');
+    const { guestNames } = await submitForm(api, 'Create group');
 
-    const expectedRoute = { name: 'Members', params: { spaceId: id, isInviteCodeOpen: true } };
+    expect(guestNames).toEqual(['Tom', 'Hana']);
+  });
+
+  test('asks before creating two guests of the same name', async () => {
+    await openForm('CreateGroup');
+    await enterText('Group name', 'Busan trip');
+    await enterText('Guest 1', 'Tom');
+    await enterText('Guest 2', 'Tom');
+
+    await pressButton('Create group');
+
+    expect(await screen.findByText('Tom is already here')).toBeOnTheScreen();
+  });
+
+  test("opens a landlord's new property on Rent", async () => {
+    const { api, getCurrentRoute } = await openForm('CreateProperty');
+    await enterText('Property name', 'Mapo House');
+
+    const { id } = await submitForm(api, 'Create property');
+
+    const expectedRoute = { name: 'Space', params: { spaceId: id, screen: 'Rent' } };
     await waitFor(() => expect(getCurrentRoute()).toMatchObject(expectedRoute));
   });
 });

@@ -1,14 +1,15 @@
-import { pressControl } from '../sceneSteps.js';
+import { fillField, pressButton, pressControl } from '../sceneSteps.js';
 
-/** Creates a scene that opens a screen, then presses the buttons that `steps` name in order. */
+/** Creates a scene that opens a screen, then presses each step's control or types its `input`. */
 function createScene(name, account, getRoute, ...steps) {
   return {
     name,
     account,
     async show(context) {
       await context.navigate(...getRoute(context.demo));
-      for (const { key, text, role = 'button' } of steps) {
-        await pressControl(context, role, text ?? (await context.translate(key)));
+      for (const { key, text, role = 'button', input } of steps) {
+        if (input) await fillField(context, key, input);
+        else await pressControl(context, role, text ?? (await context.translate(key)));
       }
     },
   };
@@ -22,11 +23,56 @@ function openJoin(getInvite) {
   return ({ spaces }) => ['Join', { inviteCode: getInvite(spaces).inviteCode }];
 }
 
+function openMerge(spaceKey, sourceKey, targetKey) {
+  return ({ spaces, members }) => [
+    'MergeMembers',
+    {
+      spaceId: spaces[spaceKey].id,
+      sourceMemberId: members[spaceKey][sourceKey]?.id,
+      targetMemberId: members[spaceKey][targetKey].id,
+    },
+  ];
+}
+
+/** Creates a scene that types two guests into New friend group, and optionally submits it. */
+function createGuestsScene(name, { isSubmitted }) {
+  return {
+    name,
+    account: 'housemate',
+    async show(context) {
+      await context.navigate('CreateGroup');
+      await fillField(context, 'spaceForm.groupName', 'Jeju trip');
+      for (const [index, guestName] of ['Tom', 'Yuna'].entries()) {
+        const label = await context.translate('spaceForm.guestNumber', { number: index + 1 });
+        await context.page.getByRole('textbox', { name: label }).fill(guestName);
+      }
+      if (isSubmitted) await pressButton(context, 'spaceForm.createGroup');
+    },
+  };
+}
+
+/** Creates a scene of Join for the fields of `preview`, which no invite of the demo has. */
+function createPreviewScene(name, preview) {
+  return {
+    name,
+    account: 'newcomer',
+    async show({ page, demo, navigate }) {
+      await page.route('**/invites/preview', async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({ response, json: { ...(await response.json()), ...preview } });
+      });
+      await navigate(...openGeneralJoin(demo));
+    },
+  };
+}
+
+const openHapjeongMembers = openInSpace('Members', 'hapjeong');
 const openCreateProperty = () => ['CreateProperty'];
 const openMapoMembers = openInSpace('Members', 'mapo');
 const openMapoSettings = openInSpace('SpaceSettings', 'mapo');
 const openPersonalJoin = openJoin(({ mapo }) => mapo.personalInvite);
 const openGeneralJoin = openJoin(({ mapo }) => mapo.generalInvite);
+const LANDLORD_ROLE_STEP = { key: 'roleChange.actions.landlord' };
 const INVITE_CODE_STEP = { key: 'invites.showCode' };
 
 export const membershipScenes = [
@@ -42,6 +88,30 @@ export const membershipScenes = [
   }),
   createScene('create-group', 'newcomer', () => ['CreateGroup']),
 
+  createGuestsScene('create-group-guests', { isSubmitted: false }),
+  createGuestsScene('setup-group', { isSubmitted: true }),
+  createScene(
+    'setup-property',
+    'housemate',
+    openCreateProperty,
+    { key: 'spaceForm.propertyName', input: 'Seongsu Loft' },
+    { key: 'spaceForm.createProperty' },
+  ),
+
+  createPreviewScene('join-landlord', {
+    name: 'Daniel',
+    role: 'landlord',
+    passesManagement: true,
+    managers: [{ name: 'Priya', role: 'tenant' }],
+  }),
+  createPreviewScene('join-needs-confirmation', {
+    spaceKind: 'friend_group',
+    role: 'member',
+    managers: [{ name: 'Minjun', role: 'member' }],
+    guest: { name: 'Tom', netMinor: null },
+    needsConfirmation: true,
+  }),
+  createScene('join-tenant-by-name', 'newcomer', openJoin(({ hapjeong }) => hapjeong.tenantInvite)),
   createScene('join-empty', 'newcomer', () => ['Join']),
   createScene('join-personal', 'newcomer', openPersonalJoin),
   createScene('join-general', 'newcomer', openGeneralJoin),
@@ -77,7 +147,29 @@ export const membershipScenes = [
   createScene('members-leave', 'newTenant', openInSpace('Members', 'yeonnam'), {
     key: 'departure.leaveProperty',
   }),
+  createScene('members-by-name', 'seojin', openHapjeongMembers),
+  createScene('members-by-name-actions', 'seojin', openHapjeongMembers, { text: 'Kim Haeun' }),
+  createScene('members-add-tenant', 'seojin', openHapjeongMembers, { key: 'members.addTenant' }),
+  createScene('members-rename', 'landlord', openMapoMembers, { text: 'Rafi' }, { key: 'members.rename' }),
+  createScene(
+    'members-duplicate-name',
+    'landlord',
+    openMapoMembers,
+    { key: 'members.addGuest' },
+    { key: 'members.guestName', input: 'Sita' },
+    { key: 'common.add' },
+  ),
+  createScene('members-remove-landlord', 'seojin', openHapjeongMembers, { text: 'Doyun Lee' }, { key: 'common.remove' }),
+  createScene('members-role', 'organiser', openInSpace('Members', 'yeonnam'), { text: 'Yuna' }, LANDLORD_ROLE_STEP),
+  createScene('members-role-blocked', 'landlord', openMapoMembers, { text: 'Sita' }, LANDLORD_ROLE_STEP, LANDLORD_ROLE_STEP),
 
+  createScene('merge-choose', 'seojin', openMerge('hapjeong', undefined, 'haeun')),
+  createScene('merge-tenant', 'seojin', openMerge('hapjeong', 'kimByName', 'haeun')),
+  createScene('merge-guest', 'minjun', openMerge('busan', 'tom', 'hana')),
+  createScene('merge-confirm', 'minjun', openMerge('busan', 'tom', 'hana'), { key: 'merge.submit' }),
+  createScene('merge-unavailable', 'landlord', openMerge('sinchon', undefined, 'hana')),
+
+  createScene('invite-landlord-form', 'organiser', openInSpace('SpaceSettings', 'yeonnam'), { key: 'invites.landlord' }),
   createScene('invite-code', 'landlord', openMapoMembers, INVITE_CODE_STEP),
   createScene('invite-expired', 'landlord', openInSpace('Members', 'sinchon'), INVITE_CODE_STEP),
   createScene('invite-regenerate', 'landlord', openMapoMembers, INVITE_CODE_STEP, {
@@ -90,6 +182,19 @@ export const membershipScenes = [
   ]),
 
   createScene('space-settings-landlord', 'landlord', openMapoSettings),
+  createScene('space-settings-landlords', 'seojin', openInSpace('SpaceSettings', 'hapjeong')),
+  {
+    name: 'space-settings-confirm-account',
+    account: 'landlord',
+    async show({ page, demo, navigate }) {
+      await page.route(`**/api/spaces/${demo.spaces.mapo.id}`, async (route) => {
+        const response = await route.fetch();
+        const json = { ...(await response.json()), needsRentAccountConfirmation: true };
+        await route.fulfill({ response, json });
+      });
+      await navigate(...openMapoSettings(demo));
+    },
+  },
   createScene('space-settings-tenant', 'sita', openMapoSettings),
   createScene('space-settings-group', 'minjun', openInSpace('SpaceSettings', 'busan')),
   createScene('space-settings-edit', 'landlord', openInSpace('EditSpace', 'mapo')),

@@ -1,0 +1,106 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildList, buildMember } from '../support/builders';
+import { pressButton, pressControl } from '../support/interactions';
+import { guest, landlord, minjun, sita } from '../support/members';
+import { enqueueExpense } from '../support/outbox';
+import { listRequestBodies } from '../support/requests';
+import { openSpaceScreen } from './membershipFixtures';
+
+const PREVIEW_ROUTE = 'GET /spaces/:spaceId/members/:memberId/merge';
+const MERGE_ROUTE = 'POST /spaces/:spaceId/members/:memberId/merge';
+
+const tenantByName = buildMember({ name: 'Sita Rai', hasAccount: false });
+const VOIDED_CHARGE = { id: 'charge-id', period: '2027-01', amountMinor: 450_000 };
+const RENT_PREVIEW = {
+  sourceTerms: { monthlyRentMinor: 430_000, depositAgreedMinor: null },
+  targetTerms: { monthlyRentMinor: 450_000, depositAgreedMinor: null },
+  requiresTermsChoice: true,
+  defaultKeptTerms: 'target',
+  voidedCharges: { source: [VOIDED_CHARGE], target: [{ ...VOIDED_CHARGE, amountMinor: 430_000 }] },
+};
+
+function openMerge({ source, rent = null, members = [landlord, sita, guest, tenantByName] }) {
+  const preview = {
+    sourceNetMinor: -15_000,
+    targetNetMinor: 5000,
+    netMinor: -10_000,
+    expenseCount: 3,
+    sharedExpenseCount: 0,
+    customSplitCount: 0,
+    removedSettlementCount: 0,
+    sharedBills: [],
+    rent,
+  };
+  return openSpaceScreen('MergeMembers', {
+    members,
+    params: { sourceMemberId: source?.id, targetMemberId: sita.id },
+    routes: { [PREVIEW_ROUTE]: preview, [MERGE_ROUTE]: sita },
+  });
+}
+
+test('previews the combined net of the chosen member', async () => {
+  await openMerge({});
+
+  await pressButton(/^Added by name/);
+  await pressControl('radio', /Rafi/);
+
+  expect(await screen.findByText('Owes ₩10,000')).toBeOnTheScreen();
+});
+
+test('asks which terms stay before it offers the merge', async () => {
+  await openMerge({ source: tenantByName, rent: RENT_PREVIEW });
+  await screen.findByText('Which terms stay?');
+
+  await pressButton('Merge');
+
+  expect(await screen.findByText(/Choose whose terms stay/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Merge for good' })).toBeNull();
+});
+
+test('names the charge that the chosen terms void', async () => {
+  await openMerge({ source: tenantByName, rent: RENT_PREVIEW });
+
+  await pressControl('radio', /Sita Rai’s terms/);
+
+  expect(await screen.findByText('January 2027 · ₩450,000')).toBeOnTheScreen();
+});
+
+test('merges with the chosen terms after confirmation', async () => {
+  const { api } = await openMerge({ source: tenantByName, rent: RENT_PREVIEW });
+  await pressControl('radio', /Sita Rai’s terms/);
+
+  await pressButton('Merge');
+  await pressButton('Merge for good');
+
+  await screen.findByText('Merged into Sita');
+  expect(listRequestBodies(api, MERGE_ROUTE)).toEqual([
+    { sourceMemberId: tenantByName.id, keptTerms: 'source' },
+  ]);
+});
+
+test('offers Members when the source has been merged already', async () => {
+  await openMerge({ source: guest, members: [landlord, sita, tenantByName] });
+
+  expect(await screen.findByRole('button', { name: 'See members' })).toBeOnTheScreen();
+});
+
+test("counts a queued expense's share of a merged guest for the merge's target", async () => {
+  const members = [{ ...sita, mergedMemberIds: [guest.id] }, { ...minjun, isManager: true }];
+  const totals = { netMinor: 0, paidMinor: 0, shareMinor: 0, sentMinor: 0, receivedMinor: 0 };
+  const balances = buildList(members.map(({ id }) => ({ memberId: id, ...totals })));
+  const { space, setOnline } = await openSpaceScreen('Space', {
+    ownMember: sita,
+    members,
+    routes: { 'GET /spaces/:spaceId/balances': balances },
+  });
+  await screen.findByText('Record payment');
+  await setOnline(false);
+
+  await enqueueExpense(space.id, {
+    payerMemberId: minjun.id,
+    participants: [{ memberId: guest.id }, { memberId: minjun.id }],
+  });
+
+  expect(await screen.findByText('You owe')).toBeOnTheScreen();
+});

@@ -1,0 +1,27 @@
+import { signUp } from '../../server/test/support/builders.js';
+
+const DISPLAYED_CODE = /^[A-Z2-9]{4}-[A-Z2-9]{4}$/;
+
+export function clickButton(scope, name) {
+  return scope.getByRole('button', { name, exact: typeof name === 'string' }).click();
+}
+
+export function readInviteCode(page) {
+  return page.getByRole('dialog').getByText(DISPLAYED_CODE).textContent();
+}
+
+/** Opens the general invite from a new space's checklist, and returns its code. */
+export async function readCodeFromChecklist(page) {
+  await clickButton(page, /Invite or add people/);
+  await clickButton(page, 'Invite code');
+  return readInviteCode(page);
+}
+
+/** Opens Join as a new account and types `inviteCode`. */
+export async function enterInviteCode({ server, openApp }, displayName, inviteCode) {
+  const account = await signUp(server, { displayName });
+  const { page } = await openApp({ account });
+  await clickButton(page, /Join with code/);
+  await page.getByLabel('Invite code', { exact: true }).fill(inviteCode.toLowerCase());
+  return { account, page };
+}
