@@ -9,7 +9,12 @@ import {
 } from '../server/test/support/builders.js';
 import { addDebt } from '../server/test/support/ledgerBuilders.js';
 import { fillExpenseForm, saveExpense } from './support/expenseSteps.js';
-import { clickButton, enterInviteCode, readCodeFromChecklist, readInviteCode } from './support/inviteSteps.js';
+import {
+  clickButton,
+  enterInviteCode,
+  readCodeFromChecklist,
+  readInviteCode,
+} from './support/inviteSteps.js';
 import { setUpEndToEnd } from './support/setUpEndToEnd.js';
 
 const environment = setUpEndToEnd();

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { generateEmail } from '../server/test/support/builders.js';
 import { fillExpenseForm, saveExpense } from './support/expenseSteps.js';
+import { readCodeFromChecklist } from './support/inviteSteps.js';
 import { setUpEndToEnd } from './support/setUpEndToEnd.js';
 
 const { server, openApp } = setUpEndToEnd();
@@ -28,10 +29,7 @@ async function createResidentProperty(page, name) {
   await page.getByLabel('Property name').fill(name);
   await page.getByRole('checkbox', { name: 'I live here' }).click();
   await page.getByRole('button', { name: 'Create property' }).last().click();
-  const inviteCode = await page
-    .getByRole('dialog')
-    .getByText(/^\w{4}-\w{4}$/)
-    .textContent();
+  const inviteCode = await readCodeFromChecklist(page);
   await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } });
   await page.getByRole('button', { name: 'Back' }).last().click();
   return inviteCode;

@@ -1,7 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useQueries } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { getMembersQueryOptions } from '../queries/members';
 import { pauseOutboxEntry, useOutboxStore } from '../stores/outboxStore';
+import { listMerges, resolveMergedMembers } from '../utils/mergedMembers';
 import { isUnsynced } from '../utils/outboxEntries';
 import { isPhotoEntry } from '../utils/outboxPhotos';
 
@@ -9,9 +12,27 @@ function useMatchingEntries(isMatch) {
   return useOutboxStore(useShallow(({ entries }) => entries.filter(isMatch)));
 }
 
+function listCachedMerges(membersQueries) {
+  return membersQueries.flatMap(({ data }) => listMerges(data ?? []));
+}
+
+/** Like useMatchingEntries, with each member who was merged since replaced by the merge's target. */
+function useResolvedEntries(isMatch) {
+  const entries = useMatchingEntries(isMatch);
+  const spaceIds = [...new Set(entries.map(({ spaceId }) => spaceId))];
+  const merges = useQueries({
+    queries: spaceIds.map((spaceId) => ({ ...getMembersQueryOptions(spaceId), enabled: false })),
+    combine: listCachedMerges,
+  });
+  return useMemo(
+    () => entries.map((entry) => resolveMergedMembers(entry, merges)),
+    [entries, merges],
+  );
+}
+
 /** Returns the expenses' and settlements' entries of `spaceId`, or of every space without it. */
 export function useOutboxEntries(spaceId) {
-  return useMatchingEntries(
+  return useResolvedEntries(
     (entry) => !isPhotoEntry(entry) && (!spaceId || entry.spaceId === spaceId),
   );
 }
@@ -27,7 +48,7 @@ export function useUnsyncedCount() {
 }
 
 export function useOutboxEntry(id) {
-  return useOutboxStore(({ entries }) => entries.find((entry) => entry.id === id));
+  return useResolvedEntries((entry) => entry.id === id)[0];
 }
 
 /**

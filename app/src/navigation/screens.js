@@ -29,6 +29,7 @@ import { MaintenanceScreen } from '../screens/MaintenanceScreen';
 import { MaintenanceDetailScreen } from '../screens/MaintenanceDetailScreen';
 import { MaintenanceFormScreen } from '../screens/MaintenanceFormScreen';
 import { MembersScreen } from '../screens/MembersScreen';
+import { MergeMembersScreen } from '../screens/MergeMembersScreen';
 import { MoveOutScreen } from '../screens/MoveOutScreen';
 import { PendingPaymentScreen } from '../screens/PendingPaymentScreen';
 import { PersonalInviteScreen } from '../screens/PersonalInviteScreen';
@@ -91,6 +92,7 @@ export const SPACE_SCREENS = {
   MaintenanceDetail: MaintenanceDetailScreen,
   MaintenanceForm: MaintenanceFormScreen,
   Members: MembersScreen,
+  MergeMembers: MergeMembersScreen,
   MoveOut: MoveOutScreen,
   PersonalInvite: PersonalInviteScreen,
   ReceiptUpload: ReceiptUploadScreen,

@@ -10,6 +10,7 @@ import { AddExpenseButton } from '../components/expenses/AddExpenseButton';
 import { ReminderSheet } from '../components/settlements/ReminderSheet';
 import { SettlementRow } from '../components/settlements/SettlementRow';
 import { SimplifySheet } from '../components/settlements/SimplifySheet';
+import { SetupChecklist, useHasSetupChecklist } from '../components/spaces/SetupChecklist';
 import { TransferSheet } from '../components/settlements/TransferSheet';
 import { Banner, Button, EmptyState, List, QueryState, Screen } from '../components/ui';
 import { ListSkeleton } from '../components/ui/skeletons';
@@ -55,6 +56,7 @@ function EmptyLedger() {
   const { activeMembers, space } = useCurrentSpace();
   const navigation = useNavigation();
   const isOnlyMember = activeMembers.length === 1;
+  if (useHasSetupChecklist()) return null;
 
   return (
     <EmptyState
@@ -143,6 +145,7 @@ function BalanceList({ balances, pendingCount }) {
               onRecordPayment={() => navigation.navigate('RecordPayment', { spaceId: space.id })}
             />
             <PendingChangesBanner spaceId={space.id} pendingCount={pendingCount} />
+            <SetupChecklist />
             {netMinor > 0 && <BankDetailsPrompt />}
             {hasEntries ? (
               <MemberBalances

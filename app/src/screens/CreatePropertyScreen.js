@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { GuestNamesField } from '../components/spaces/GuestNamesField';
 import { SpaceAppearanceField } from '../components/spaces/SpaceAppearance';
-import { CurrencyField, parseRentSchedule, RentScheduleFields, SpaceNameField, TimeZoneField } from '../components/spaces/spaceFields';
+import {
+  CurrencyField,
+  parseRentSchedule,
+  RentScheduleFields,
+  SpaceNameField,
+  TimeZoneField,
+} from '../components/spaces/spaceFields';
 import { useCreateSpaceForm } from '../components/spaces/useCreateSpaceForm';
 import { Card, Checkbox, FormScreen } from '../components/ui';
 import { FormField, SubmitButton } from '../components/ui/form';

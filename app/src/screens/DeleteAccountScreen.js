@@ -184,7 +184,9 @@ export function DeleteAccountScreen() {
         isBusy={deleteMutation.isPending}
         onConfirm={() => deleteMutation.mutate()}
       >
-        {planQuery.data?.retainedTenancies.length > 0 && <Banner icon="home-account" message={t('deleteAccount.confirmRetained')} />}
+        {planQuery.data?.retainedTenancies.length > 0 && (
+          <Banner icon="home-account" message={t('deleteAccount.confirmRetained')} />
+        )}
         {unsyncedCount > 0 && (
           <Banner
             tone="warning"

@@ -109,18 +109,33 @@ function DepositList() {
   );
 }
 
-export function DepositsScreen({ route }) {
+/** A landlord who handed management to a tenant has no deposit and may read nobody else's. */
+function FormerManagerState() {
   const { t } = useTranslation();
-  const { spaceId } = route.params;
-  const currentSpace = useCurrentSpace();
-  const ownMember = currentSpace.ownMember;
+  const { activeMembers, getMemberName } = useCurrentSpace();
+  const navigation = useNavigation();
+  const manager = activeMembers.find(({ isManager }) => isManager);
+  return (
+    <EmptyState
+      illustration="deposits"
+      title={t('deposits.managerOnlyTitle')}
+      message={t('deposits.managerOnlyMessage', { name: getMemberName(manager.id) })}
+      actionLabel={t('common.goBack')}
+      onAction={() => navigation.goBack()}
+    />
+  );
+}
 
-  if (ownMember?.role === 'tenant' && !ownMember.isManager) {
-    return <TenantDeposit spaceId={spaceId} memberId={ownMember.id} />;
+export function DepositsScreen() {
+  const { t } = useTranslation();
+  const { space, ownMember } = useCurrentSpace();
+
+  if (ownMember.role === 'tenant' && !ownMember.isManager) {
+    return <TenantDeposit spaceId={space.id} memberId={ownMember.id} />;
   }
   return (
-    <Screen title={t('deposits.title')} subtitle={currentSpace.space.name}>
-      <DepositList />
+    <Screen title={t('deposits.title')} subtitle={space.name}>
+      {ownMember.isManager ? <DepositList /> : <FormerManagerState />}
     </Screen>
   );
 }

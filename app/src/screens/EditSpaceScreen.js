@@ -3,7 +3,13 @@ import { getSpaceAppearance } from '@hanjip/domain/spaceAppearance';
 import { useTranslation } from 'react-i18next';
 
 import { SpaceAppearanceField } from '../components/spaces/SpaceAppearance';
-import { CurrencyField, parseRentSchedule, RentScheduleFields, SpaceNameField, TimeZoneField } from '../components/spaces/spaceFields';
+import {
+  CurrencyField,
+  parseRentSchedule,
+  RentScheduleFields,
+  SpaceNameField,
+  TimeZoneField,
+} from '../components/spaces/spaceFields';
 import { FormScreen } from '../components/ui';
 import { SubmitButton, useCloseScreen, useRequestForm } from '../components/ui/form';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';

@@ -25,7 +25,8 @@ export function InboxScreen({ navigation }) {
 
   function openNotification(notification) {
     if (!notification.isRead) markReadMutation.mutate(notification.id);
-    navigation.navigate(...getNotificationType(notification.type).getRoute(notification));
+    const route = getNotificationType(notification.type).getRoute(notification);
+    if (route) navigation.navigate(...route);
   }
 
   return (

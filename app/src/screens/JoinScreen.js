@@ -28,7 +28,12 @@ function JoinButton({ inviteCode, previewQuery }) {
   const mutation = useAcceptInviteMutation();
   const { data: preview, error, isSuccess } = previewQuery;
   const openSpace = (member) =>
-    closeScreen({ nextAction: StackActions.replace('Space', { spaceId: member.spaceId, screen: getFirstTab(member) }) });
+    closeScreen({
+      nextAction: StackActions.replace('Space', {
+        spaceId: member.spaceId,
+        screen: getFirstTab(member),
+      }),
+    });
 
   function joinSpace() {
     mutation.mutate(inviteCode, {

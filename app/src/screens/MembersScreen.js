@@ -1,8 +1,4 @@
-import {
-  canManageInvites,
-  canRemoveMember,
-  isSoleManager,
-} from '@hanjip/domain/memberPermissions';
+import { canManageInvites, canRemoveMember, isSoleManager } from '@hanjip/domain/memberPermissions';
 import { isGuest } from '@hanjip/domain/members';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';

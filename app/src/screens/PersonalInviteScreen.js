@@ -30,7 +30,10 @@ function InviteeFields({ form }) {
         {({ value, onChange }) => (
           <SegmentedControl
             label={t('invites.role')}
-            options={INVITED_ROLES.map((role) => ({ value: role, label: t(`members.roles.${role}`) }))}
+            options={INVITED_ROLES.map((role) => ({
+              value: role,
+              label: t(`members.roles.${role}`),
+            }))}
             value={value}
             onChange={onChange}
           />
@@ -117,7 +120,13 @@ export function PersonalInviteScreen({ route }) {
   }
 
   const form = useRequestForm({
-    defaultValues: { role: initialRole, name: '', monthlyRentMinor: '', depositAgreedMinor: '', startDate: null },
+    defaultValues: {
+      role: initialRole,
+      name: '',
+      monthlyRentMinor: '',
+      depositAgreedMinor: '',
+      startDate: null,
+    },
     schema: createPersonalInviteSchema,
     currency,
     buildRequest,

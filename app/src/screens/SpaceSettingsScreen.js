@@ -11,7 +11,15 @@ import { DeleteSpaceRow } from '../components/spaces/DeleteSpaceRow';
 import { RentAccountSection } from '../components/spaces/RentAccountSection';
 import { getTimeZoneLabel } from '../components/spaces/timeZones';
 import { TransferManagementRow } from '../components/spaces/TransferManagementRow';
-import { DetailRow, IconTile, ListRow, RowGroup, Screen, SectionHeader, Text } from '../components/ui';
+import {
+  DetailRow,
+  IconTile,
+  ListRow,
+  RowGroup,
+  Screen,
+  SectionHeader,
+  Text,
+} from '../components/ui';
 import { spacing } from '../config/theme';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { invalidateForEvent } from '../services/invalidation';
@@ -114,13 +122,14 @@ export function SpaceSettingsScreen() {
       isScrollable
       onRefresh={() => invalidateForEvent({ type: 'space.changed', spaceId: space.id })}
     >
-<SpaceDetails />
-        {space.kind === 'property' && <RentAccountSection />}
-        <ManagementSection />
-        <RowGroup style={styles.destructiveRows}>
-          <LeaveSpaceRow />
-          {ownMember.isManager && <DeleteSpaceRow />}
-</RowGroup></Screen>
+      <SpaceDetails />
+      {space.kind === 'property' && <RentAccountSection />}
+      <ManagementSection />
+      <RowGroup style={styles.destructiveRows}>
+        <LeaveSpaceRow />
+        {ownMember.isManager && <DeleteSpaceRow />}
+      </RowGroup>
+    </Screen>
   );
 }
 

@@ -1,7 +1,7 @@
 import { getQueryClient } from '../stores/sessionStore';
 
-const OVERVIEW = ['home', 'dashboard', 'deletionBlockers'];
-const STATEMENTS = ['moveOut', 'departureBlockers', ...OVERVIEW];
+const OVERVIEW = ['home', 'dashboard', 'deletionPlan'];
+const STATEMENTS = ['moveOut', 'departureBlockers', 'mergePreview', ...OVERVIEW];
 const LEDGER = ['balances', 'settlementPlan', 'activity', 'space', ...STATEMENTS];
 const MEMBERSHIP = ['spaces', 'space', 'members', 'invites', 'tenancies', 'bankDetails'];
 const PRIVATE_RECORDS = ['charges', 'deposits', 'maintenance'];

@@ -33,7 +33,10 @@ function applyMerge(entry, merge) {
   return {
     ...entry,
     stored: stored && mergeStored(stored, merge),
-    operation: { ...operation, request: operation.request && mergeRequest(operation.request, merge) },
+    operation: {
+      ...operation,
+      request: operation.request && mergeRequest(operation.request, merge),
+    },
   };
 }
 

@@ -17,6 +17,8 @@ function getExpenseEffect(expense, memberId) {
 }
 
 function getSettlementEffect({ fromMemberId, toMemberId, amountMinor }, memberId) {
+  // A merge can make the sender and the receiver one member.
+  if (fromMemberId === toMemberId) return {};
   if (memberId === fromMemberId) return { netMinor: amountMinor, sentMinor: amountMinor };
   return memberId === toMemberId ? { netMinor: -amountMinor, receivedMinor: amountMinor } : {};
 }

@@ -135,10 +135,14 @@ describe('DeleteAccount', () => {
     currency: 'KRW',
   };
 
+  function buildDeletionPlan(blockers, fields) {
+    return { ...buildList(blockers), retainedTenancies: [], deletedSpaces: [], ...fields };
+  }
+
   function renderDeleteAccount(blockers, routes) {
     return renderApp({
       route: { name: 'DeleteAccount' },
-      routes: { [BLOCKERS_ROUTE]: buildList(blockers), ...routes },
+      routes: { [BLOCKERS_ROUTE]: buildDeletionPlan(blockers), ...routes },
     });
   }
 
@@ -152,13 +156,7 @@ describe('DeleteAccount', () => {
 
   test.each([
     ['net_not_zero', 3000, /Collect the ₩3,000/, { name: 'Space', params: { screen: 'Balances' } }],
-    [
-      'unpaid_rent',
-      450_000,
-      /₩450,000 of unpaid rent/,
-      { name: 'Space', params: { screen: 'Rent' } },
-    ],
-    ['deposit_held', 900_000, /your ₩900,000 deposit/, { name: 'Deposits', params: { spaceId } }],
+    ['holds_deposits', 900_000, /Return the ₩900,000/, { name: 'Deposits', params: { spaceId } }],
     ['manages_members', null, /Hand management/, { name: 'SpaceSettings', params: { spaceId } }],
   ])('links the %s blocker to its screen', async (code, amountMinor, label, expectedRoute) => {
     const { getCurrentRoute } = await renderDeleteAccount([{ ...debt, code, amountMinor }]);
@@ -166,6 +164,16 @@ describe('DeleteAccount', () => {
     await pressButton(label);
 
     expect(getCurrentRoute()).toMatchObject(expectedRoute);
+  });
+
+  test('says that a tenancy with unpaid rent stays, and offers the deletion', async () => {
+    const tenancy = { spaceId, spaceName: 'Mapo House', currency: 'KRW', unpaidRentMinor: 450_000 };
+    const plan = buildDeletionPlan([], { retainedTenancies: [tenancy] });
+
+    await renderDeleteAccount([], { [BLOCKERS_ROUTE]: plan });
+
+    expect(await screen.findByText('₩450,000 of rent unpaid')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Delete my account' })).toBeOnTheScreen();
   });
 
   test('signs out after a confirmed deletion', async () => {
@@ -182,7 +190,7 @@ describe('DeleteAccount', () => {
       'DELETE /profile': createErrorReply(409, 'account_deletion_blocked', { blockers: [debt] }),
     });
     await pressButton('Delete my account');
-    api.setRoutes({ [BLOCKERS_ROUTE]: buildList([debt]) });
+    api.setRoutes({ [BLOCKERS_ROUTE]: buildDeletionPlan([debt]) });
 
     await pressButton('Delete for good');
 

@@ -86,7 +86,10 @@ test('offers Members when the source has been merged already', async () => {
 });
 
 test("counts a queued expense's share of a merged guest for the merge's target", async () => {
-  const members = [{ ...sita, mergedMemberIds: [guest.id] }, { ...minjun, isManager: true }];
+  const members = [
+    { ...sita, mergedMemberIds: [guest.id] },
+    { ...minjun, isManager: true },
+  ];
   const totals = { netMinor: 0, paidMinor: 0, shareMinor: 0, sentMinor: 0, receivedMinor: 0 };
   const balances = buildList(members.map(({ id }) => ({ memberId: id, ...totals })));
   const { space, setOnline } = await openSpaceScreen('Space', {

@@ -92,7 +92,9 @@ describe('a member without an account', () => {
 
     await openSpaceScreen('AddExpense', { ownMember: sita, members });
 
-    expect(await screen.findByRole('checkbox', { name: /Minjun \(no account\)/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('checkbox', { name: /Minjun \(no account\)/ }),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -111,7 +111,11 @@ export const membershipScenes = [
     guest: { name: 'Tom', netMinor: null },
     needsConfirmation: true,
   }),
-  createScene('join-tenant-by-name', 'newcomer', openJoin(({ hapjeong }) => hapjeong.tenantInvite)),
+  createScene(
+    'join-tenant-by-name',
+    'newcomer',
+    openJoin(({ hapjeong }) => hapjeong.tenantInvite),
+  ),
   createScene('join-empty', 'newcomer', () => ['Join']),
   createScene('join-personal', 'newcomer', openPersonalJoin),
   createScene('join-general', 'newcomer', openGeneralJoin),
@@ -150,7 +154,13 @@ export const membershipScenes = [
   createScene('members-by-name', 'seojin', openHapjeongMembers),
   createScene('members-by-name-actions', 'seojin', openHapjeongMembers, { text: 'Kim Haeun' }),
   createScene('members-add-tenant', 'seojin', openHapjeongMembers, { key: 'members.addTenant' }),
-  createScene('members-rename', 'landlord', openMapoMembers, { text: 'Rafi' }, { key: 'members.rename' }),
+  createScene(
+    'members-rename',
+    'landlord',
+    openMapoMembers,
+    { text: 'Rafi' },
+    { key: 'members.rename' },
+  ),
   createScene(
     'members-duplicate-name',
     'landlord',
@@ -159,17 +169,40 @@ export const membershipScenes = [
     { key: 'members.guestName', input: 'Sita' },
     { key: 'common.add' },
   ),
-  createScene('members-remove-landlord', 'seojin', openHapjeongMembers, { text: 'Doyun Lee' }, { key: 'common.remove' }),
-  createScene('members-role', 'organiser', openInSpace('Members', 'yeonnam'), { text: 'Yuna' }, LANDLORD_ROLE_STEP),
-  createScene('members-role-blocked', 'landlord', openMapoMembers, { text: 'Sita' }, LANDLORD_ROLE_STEP, LANDLORD_ROLE_STEP),
+  createScene(
+    'members-remove-landlord',
+    'seojin',
+    openHapjeongMembers,
+    { text: 'Doyun Lee' },
+    { key: 'common.remove' },
+  ),
+  createScene(
+    'members-role',
+    'organiser',
+    openInSpace('Members', 'yeonnam'),
+    { text: 'Yuna' },
+    LANDLORD_ROLE_STEP,
+  ),
+  createScene(
+    'members-role-blocked',
+    'landlord',
+    openMapoMembers,
+    { text: 'Sita' },
+    LANDLORD_ROLE_STEP,
+    LANDLORD_ROLE_STEP,
+  ),
 
   createScene('merge-choose', 'seojin', openMerge('hapjeong', undefined, 'haeun')),
   createScene('merge-tenant', 'seojin', openMerge('hapjeong', 'kimByName', 'haeun')),
   createScene('merge-guest', 'minjun', openMerge('busan', 'tom', 'hana')),
-  createScene('merge-confirm', 'minjun', openMerge('busan', 'tom', 'hana'), { key: 'merge.submit' }),
+  createScene('merge-confirm', 'minjun', openMerge('busan', 'tom', 'hana'), {
+    key: 'merge.submit',
+  }),
   createScene('merge-unavailable', 'landlord', openMerge('sinchon', undefined, 'hana')),
 
-  createScene('invite-landlord-form', 'organiser', openInSpace('SpaceSettings', 'yeonnam'), { key: 'invites.landlord' }),
+  createScene('invite-landlord-form', 'organiser', openInSpace('SpaceSettings', 'yeonnam'), {
+    key: 'invites.landlord',
+  }),
   createScene('invite-code', 'landlord', openMapoMembers, INVITE_CODE_STEP),
   createScene('invite-expired', 'landlord', openInSpace('Members', 'sinchon'), INVITE_CODE_STEP),
   createScene('invite-regenerate', 'landlord', openMapoMembers, INVITE_CODE_STEP, {

@@ -1,3 +1,4 @@
+import { isGuest } from '@hanjip/domain/members';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -74,9 +75,7 @@ export function MemberBalances({ balances, onSelectMember }) {
             aria-label={getBalanceSentence(memberId, netMinor)}
             title={getMemberLabel(memberId)}
             titleLines={2}
-            titleAccessory={
-              getMember(memberId).role === 'guest' && <Badge label={t('common.guest')} />
-            }
+            titleAccessory={isGuest(getMember(memberId)) && <Badge label={t('common.guest')} />}
             leading={<MemberAvatar member={getMember(memberId)} size={36} />}
             trailing={
               <View style={styles.figures}>

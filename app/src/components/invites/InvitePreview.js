@@ -56,14 +56,18 @@ function PreviewDetails({ preview }) {
 
   return (
     <RowGroup>
-      {preview.name && !preview.guest && <DetailRow label={t('join.invitee')} value={preview.name} />}
+      {preview.name && !preview.guest && (
+        <DetailRow label={t('join.invitee')} value={preview.name} />
+      )}
       {hasRent ? (
         <DetailRow
           label={t('join.rent')}
           value={t('members.monthlyRent', { amount: formatMoney(monthlyRentMinor, currency) })}
         />
       ) : (
-        managers.map(({ name, role }, index) => <DetailRow key={index} label={getRoleLabel({ role, isManager: true }, t)} value={name} />)
+        managers.map(({ name, role }, index) => (
+          <DetailRow key={index} label={getRoleLabel({ role, isManager: true }, t)} value={name} />
+        ))
       )}
       {!hasRent && (
         <DetailRow label={t('join.members')} value={formatNumber(preview.memberCount)} />
@@ -105,7 +109,7 @@ export function InvitePreview({ preview }) {
         </Text>
       </View>
       {preview.guest && <ClaimNotice preview={preview} />}
-{preview.role === 'landlord' && <LandlordNotice preview={preview} />}
+      {preview.role === 'landlord' && <LandlordNotice preview={preview} />}
       <PreviewDetails preview={preview} />
       {preview.role === 'tenant' && preview.monthlyRentMinor === null && (
         <Text variant="caption" color="textSecondary" align="center">

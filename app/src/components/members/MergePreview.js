@@ -92,7 +92,9 @@ export function KeptTermsField({ rent, names, value, onChange, error }) {
           icon="cancel"
           title={t('merge.voidedCharges')}
           message={voidedCharges
-            .map(({ period, amountMinor }) => `${formatPeriod(period)} · ${formatAmount(amountMinor)}`)
+            .map(
+              ({ period, amountMinor }) => `${formatPeriod(period)} · ${formatAmount(amountMinor)}`,
+            )
             .join('\n')}
         />
       )}

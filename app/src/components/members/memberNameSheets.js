@@ -20,7 +20,9 @@ function MemberNameForm({ member, label, submitLabel, onSubmit }) {
     buildRequest: ({ name }) => (member ? { id: member.id, name } : { name }),
     async onSubmit(request) {
       // After a lost response, the member that this form added is already in the list.
-      const otherNames = activeMembers.filter(({ id }) => id !== request.id).map(({ name }) => name);
+      const otherNames = activeMembers
+        .filter(({ id }) => id !== request.id)
+        .map(({ name }) => name);
       if (await confirmNames([request.name], otherNames)) await onSubmit(request);
     },
   });
@@ -65,11 +67,7 @@ export function AddMemberSheet({ role, onClose, onAdded }) {
 
   return (
     <Sheet isOpen onClose={onClose} title={title} subtitle={subtitle}>
-      <MemberNameForm
-        label={label}
-        submitLabel={t('common.add')}
-        onSubmit={addMember}
-      />
+      <MemberNameForm label={label} submitLabel={t('common.add')} onSubmit={addMember} />
       <AlreadySavedSheet
         mutation={mutation}
         listFields={({ name }) => [[label, name]]}

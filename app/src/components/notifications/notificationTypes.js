@@ -20,6 +20,16 @@ const getBalancesRoute = createTabRouteGetter('Balances');
 const getChatRoute = createTabRouteGetter('Chat');
 const getFeedRoute = createTabRouteGetter('Feed');
 
+function getJoinRoute({ spaceId, params: { canMerge, memberId, claimedMemberId } }) {
+  if (!canMerge) return ['Members', { spaceId }];
+  const sourceMemberId = claimedMemberId ?? undefined;
+  return ['MergeMembers', { spaceId, targetMemberId: memberId, sourceMemberId }];
+}
+
+function getManagerRoute({ spaceId, params }) {
+  return [params.needsRentAccountConfirmation ? 'SpaceSettings' : 'Space', { spaceId }];
+}
+
 const NOTIFICATION_TYPES = {
   expense_added: { icon: 'receipt-text-outline', tone: 'teal', getRoute: getExpenseRoute },
   settlement_recorded: { icon: 'cash-check', tone: 'success', getRoute: getBalancesRoute },
@@ -42,13 +52,23 @@ const NOTIFICATION_TYPES = {
   chat_message: { icon: 'chat-outline', tone: 'info', getRoute: getChatRoute },
   maintenance_created: { icon: 'wrench-outline', tone: 'orange', getRoute: getMaintenanceRoute },
   maintenance_updated: { icon: 'wrench-outline', tone: 'orange', getRoute: getMaintenanceRoute },
-  member_joined: { icon: 'account-plus-outline', tone: 'pink', getRoute: getMembersRoute },
+  member_joined: { icon: 'account-plus-outline', tone: 'pink', getRoute: getJoinRoute },
+  member_merged: { icon: 'call-merge', tone: 'teal', getRoute: getBalancesRoute },
+  member_removed: { icon: 'account-remove-outline', tone: 'neutral', getRoute: () => null },
+  manager_assigned: { icon: 'account-key-outline', tone: 'purple', getRoute: getManagerRoute },
+  management_ended: { icon: 'account-switch-outline', tone: 'purple', getRoute: getBalancesRoute },
+  tenant_left: { icon: 'logout', tone: 'neutral', getRoute: getMembersRoute },
+  tenant_account_deleted: {
+    icon: 'account-off-outline',
+    tone: 'warning',
+    getRoute: getMembersRoute,
+  },
 };
 
 // A server that is newer than the installed app can send a type that is not listed above.
 const UNKNOWN_TYPE = { icon: 'bell-outline', tone: 'neutral', getRoute: getBalancesRoute };
 
-/** Returns the `icon` and `tone` of `type`, and `getRoute(notification)` -> `[name, params]`. */
+/** Returns the `icon` and `tone` of `type`, and `getRoute(notification)` -> `[name, params]` or null. */
 export function getNotificationType(type) {
   return NOTIFICATION_TYPES[type] ?? UNKNOWN_TYPE;
 }

@@ -15,6 +15,7 @@ import { useTenanciesQuery } from '../../queries/tenancies';
 import { showSuccess } from '../../services/feedback';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { RentAccountSection } from '../spaces/RentAccountSection';
+import { SetupChecklist, useHasSetupChecklist } from '../spaces/SetupChecklist';
 import { Amount, EmptyState, List, ListRow, QueryState, SectionHeader } from '../ui';
 import { ListSkeleton } from '../ui/skeletons';
 import { ChargeFormSheet } from './ChargeFormSheet';
@@ -114,6 +115,7 @@ function OrganiserCharge() {
 function NoTenantsState({ spaceId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  if (useHasSetupChecklist()) return null;
   return (
     <EmptyState
       illustration="rent"
@@ -168,6 +170,7 @@ export function ManagerRentView({ selectedPeriod, onSelectPeriod }) {
         onRefresh={query.refetch}
         header={
           <>
+            <SetupChecklist />
             {ownMember.role === 'tenant' && <OrganiserCharge />}
             {tenancies?.length !== 0 && (
               <CollectionCard
@@ -185,7 +188,7 @@ export function ManagerRentView({ selectedPeriod, onSelectPeriod }) {
             {() => <NoTenantsState spaceId={space.id} />}
           </QueryState>
         }
-        footer={query.data && <RentAccountSection space={space} />}
+        footer={query.data && <RentAccountSection />}
       />
       {tenancyToCharge && (
         <AddChargeSheet

@@ -19,7 +19,8 @@ function createCurrentSpace(space, members, t) {
   );
   const namesById = buildDisplayNames(members, t);
   const resolveId = (memberId) => membersById.get(memberId)?.id ?? memberId;
-  const getMemberName = (memberId) => namesById.get(resolveId(memberId)) ?? t('common.formerMember');
+  const getMemberName = (memberId) =>
+    namesById.get(resolveId(memberId)) ?? t('common.formerMember');
   return {
     space,
     members,

@@ -45,7 +45,6 @@ function SearchableField({ form, name, label, getValueLabel, listOptions, ...fie
   );
 }
 
-
 export function CurrencyField({ form, isLocked = false }) {
   const { t, i18n } = useTranslation();
   return (
@@ -63,7 +62,6 @@ export function CurrencyField({ form, isLocked = false }) {
   );
 }
 
-
 export function TimeZoneField({ form }) {
   const { t, i18n } = useTranslation();
   return (
@@ -78,7 +76,6 @@ export function TimeZoneField({ form }) {
     />
   );
 }
-
 
 export function SpaceNameField({ form, kind, ...inputProps }) {
   const { t } = useTranslation();
@@ -105,7 +102,6 @@ export function SpaceNameField({ form, kind, ...inputProps }) {
     />
   );
 }
-
 
 /** Converts the text of RentScheduleFields for a request. */
 export function parseRentSchedule({ parseInteger }) {

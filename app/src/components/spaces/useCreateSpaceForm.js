@@ -59,7 +59,12 @@ export function useCreateSpaceForm({ kind, defaultValues, parseFields }) {
       ...defaultValues,
     },
     schema: createSpaceSchema,
-    buildRequest: (values, parser) => ({ ...values, ...parseFields?.(parser), kind, guestNames: parseGuestNames(values.guestNames) }),
+    buildRequest: (values, parser) => ({
+      ...values,
+      ...parseFields?.(parser),
+      kind,
+      guestNames: parseGuestNames(values.guestNames),
+    }),
     async onSubmit(request) {
       if (!(await confirmNames(request.guestNames ?? [], [displayName]))) return;
       const space = await mutation.mutateAsync(request);
