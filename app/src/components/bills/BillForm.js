@@ -1,6 +1,5 @@
 import { listBillSplitModes } from '@hanjip/domain/billSplits';
 import { hasAccount } from '@hanjip/domain/members';
-import { hasAccount } from '@hanjip/domain/members';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';

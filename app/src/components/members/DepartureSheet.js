@@ -12,7 +12,7 @@ import { showSuccess } from '../../services/feedback';
 import { Banner, Button, IconTile, ListRow, QueryState, Text } from '../ui';
 import { useCloseScreen, useCloseSheet } from '../ui/form';
 import { SkeletonGroup, SkeletonRows } from '../ui/skeletons';
-import { useMemberBlockers } from './blockers';
+import { MemberBlockerList, useOpenBlockerScreen } from './blockers';
 import { getLeaveLabel } from './memberRoles';
 
 function getLeaveTexts({ name }, t) {
@@ -78,7 +78,7 @@ function RemovalSheet({ member, onClose }) {
   const { space, ownMember, getMemberName } = useCurrentSpace();
   const closeScreen = useCloseScreen();
   const closeSheet = useCloseSheet(onClose);
-  const renderBlockers = useMemberBlockers(member.id, onClose);
+  const openBlockerScreen = useOpenBlockerScreen(member.id, onClose);
   const isOwnMember = member.id === ownMember.id;
   const texts = isOwnMember
     ? getLeaveTexts(space, t)
@@ -100,7 +100,7 @@ function RemovalSheet({ member, onClose }) {
       return (
         <>
           <Text color="textSecondary">{texts.blocked}</Text>
-          {renderBlockers(blockers)}
+          <MemberBlockerList blockers={blockers} onSelect={openBlockerScreen} />
         </>
       );
     }

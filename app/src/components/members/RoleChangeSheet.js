@@ -10,7 +10,7 @@ import { getErrorMessage } from '../../services/apiErrors';
 import { showSuccess } from '../../services/feedback';
 import { Banner, Text } from '../ui';
 import { useCloseSheet } from '../ui/form';
-import { useMemberBlockers } from './blockers';
+import { MemberBlockerList, useOpenBlockerScreen } from './blockers';
 
 function getManagementEffect(members, member, role) {
   if (role === 'landlord') {
@@ -31,7 +31,7 @@ export function RoleChangeSheet({ member, role, onClose }) {
   const { t } = useTranslation();
   const { space, activeMembers, getMemberName } = useCurrentSpace();
   const closeSheet = useCloseSheet(onClose);
-  const renderBlockers = useMemberBlockers(member.id, onClose);
+  const openBlockerScreen = useOpenBlockerScreen(member.id, onClose);
   // The change's own realtime event can arrive before its response, and would reword the sheet.
   const [effects] = useState(() => listRoleChangeEffects(activeMembers, member, role));
   const name = getMemberName(member.id);
@@ -63,7 +63,7 @@ export function RoleChangeSheet({ member, role, onClose }) {
       {error?.code === 'role_change_blocked' && (
         <>
           <Banner tone="danger" message={getErrorMessage(error)} />
-          {renderBlockers(error.details.blockers)}
+          <MemberBlockerList blockers={error.details.blockers} onSelect={openBlockerScreen} />
         </>
       )}
     </ConfirmSheet>

@@ -63,31 +63,36 @@ function describeMemberBlocker({ code, amountMinor }, amount, t) {
   return { title, subtitle };
 }
 
-/** Returns `renderBlockers(blockers)` for a sheet about `memberId`, which `onClose` closes. */
-export function useMemberBlockers(memberId, onClose) {
+export function MemberBlockerList({ blockers, onSelect }) {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
   const { formatMoney } = useFormatters();
-  // Called by the sheet's owner, because a sheet's content is outside the screen's navigation context.
+  return (
+    <RowGroup variant="outlined">
+      {blockers.map((blocker) => (
+        <BlockerRow
+          key={blocker.code}
+          blocker={blocker}
+          {...describeMemberBlocker(
+            blocker,
+            formatMoney(Math.abs(blocker.amountMinor), space.currency),
+            t,
+          )}
+          onPress={() => onSelect(blocker)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+/** Returns the `onSelect` of a MemberBlockerList inside the sheet that `onClose` closes. */
+export function useOpenBlockerScreen(memberId, onClose) {
+  const { space } = useCurrentSpace();
   const navigation = useNavigation();
 
-  function openBlockerScreen(blocker) {
+  return function openBlockerScreen(blocker) {
     const [name, params] = getBlockerRoute(blocker, { spaceId: space.id, memberId });
     onClose();
     navigation.navigate(name, params, { pop: true });
-  }
-
-  function renderBlocker(blocker) {
-    const amount = formatMoney(Math.abs(blocker.amountMinor), space.currency);
-    return (
-      <BlockerRow
-        key={blocker.code}
-        blocker={blocker}
-        {...describeMemberBlocker(blocker, amount, t)}
-        onPress={() => openBlockerScreen(blocker)}
-      />
-    );
-  }
-
-  return (blockers) => <RowGroup variant="outlined">{blockers.map(renderBlocker)}</RowGroup>;
+  };
 }
