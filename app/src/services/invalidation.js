@@ -4,7 +4,8 @@ const OVERVIEW = ['home', 'dashboard', 'deletionPlan'];
 const STATEMENTS = ['moveOut', 'departureBlockers', 'mergePreview', ...OVERVIEW];
 const LEDGER = ['balances', 'settlementPlan', 'activity', 'space', ...STATEMENTS];
 const MEMBERSHIP = ['spaces', 'space', 'members', 'invites', 'tenancies', 'bankDetails'];
-const PRIVATE_RECORDS = ['charges', 'deposits', 'maintenance'];
+const RENT = ['tenancies', 'charges', 'deposits', 'rentAccount', 'rentGrid', 'rentCosts'];
+const PRIVATE_RECORDS = [...RENT, 'maintenance'];
 
 /** The space and account resources that each realtime event outdates. */
 const RESOURCES_BY_EVENT_TYPE = {
@@ -16,9 +17,9 @@ const RESOURCES_BY_EVENT_TYPE = {
   'expense.changed': ['expenses', ...LEDGER],
   'settlement.changed': ['settlements', ...LEDGER],
   'bill.changed': ['bills', 'moveOut', 'home'],
-  'tenancy.changed': ['tenancies', 'members', 'charges', 'deposits', ...STATEMENTS],
-  'charge.changed': ['charges', 'tenancies', ...STATEMENTS],
-  'deposit.changed': ['deposits', ...STATEMENTS],
+  'tenancy.changed': ['members', ...RENT, ...STATEMENTS],
+  'charge.changed': [...RENT, ...STATEMENTS],
+  'deposit.changed': [...RENT, ...STATEMENTS],
   'announcement.created': ['announcements'],
   'announcement.changed': ['announcements', 'notifications'],
   'chat.message': ['messages', 'home', 'notifications'],
