@@ -43,6 +43,15 @@ export function addPeriods(period, count) {
   return lightFormat(addMonths(parseISO(period), count), 'yyyy-MM');
 }
 
+/** Includes both ends. The list is empty if `lastPeriod` is before `firstPeriod`. */
+export function listPeriods(firstPeriod, lastPeriod) {
+  const periods = [];
+  for (let period = firstPeriod; period <= lastPeriod; period = addPeriods(period, 1)) {
+    periods.push(period);
+  }
+  return periods;
+}
+
 export function addCalendarDays(date, count) {
   return lightFormat(addDays(parseISO(date), count), DATE_FORMAT);
 }

@@ -58,10 +58,6 @@ export const ERROR_CATALOGUE = {
     status: 409,
     message: 'keptTerms is required, because both members were charged for details.periods.',
   },
-  merge_paid_twice: {
-    status: 409,
-    message: 'Both members have a paid charge for details.periods.',
-  },
 
   invite_not_found: { status: 404, message: 'The invite is unknown, voided or used.' },
   invite_expired: { status: 410, message: 'inviteCode has expired.' },
@@ -122,6 +118,40 @@ export const ERROR_CATALOGUE = {
   charge_period_too_late: { status: 400, message: 'period must not be after the next period.' },
   charge_already_paid: { status: 409, message: 'The charge has status paid.' },
   charge_voided: { status: 409, message: 'The charge has status voided.' },
+  charge_changed: { status: 409, message: 'amountMinor is not what is left of details.charge.' },
+  charge_empty: { status: 409, message: 'The voided charge has no lines to restore.' },
+  charge_paid_by_other_payments: {
+    status: 409,
+    message: 'No payment belongs to the charge alone; undo one of details.payments.',
+  },
+  tenancy_version_conflict: {
+    status: 409,
+    message: 'version is outdated; details.tenancy holds the stored terms.',
+  },
+  rent_required: {
+    status: 400,
+    message: 'paidThroughPeriod and rentChange need monthlyRentMinor.',
+  },
+  rent_change_not_future: { status: 400, message: 'rentChange.period must be a future period.' },
+  paid_through_out_of_range: {
+    status: 400,
+    message: 'paidThroughPeriod must be from 120 periods ago to 24 periods ahead.',
+  },
+  part_month_unavailable: {
+    status: 400,
+    message: 'The dates give moveInPart or moveOutPart no part of a charged cycle.',
+  },
+  date_in_future: { status: 400, message: 'The date is after tomorrow in the space.' },
+  rent_payment_not_found: { status: 404, message: 'The member has no payment with this id.' },
+  rent_payment_undone: { status: 409, message: 'An undone payment cannot be corrected.' },
+  rent_payment_refunded: { status: 409, message: 'A refund depends on the amount of the payment.' },
+  refund_exceeds_credit: { status: 409, message: 'amountMinor exceeds details.creditMinor.' },
+  rent_cost_not_found: { status: 404, message: 'The space has no cost with this costId.' },
+  end_date_required: { status: 409, message: 'The tenancy has no endDate.' },
+  move_out_changed: {
+    status: 409,
+    message: 'refundMinor is outdated, or nothing is left to settle.',
+  },
   receipt_not_found: { status: 404, message: 'No receipt has this receiptId in this space.' },
   receipt_upload_denied: { status: 403, message: 'Only the charged tenant can upload a receipt.' },
   receipt_limit_reached: { status: 409, message: 'The charge has the maximum number of receipts.' },
@@ -145,6 +175,15 @@ export const ERROR_CATALOGUE = {
   deposit_not_found: { status: 404, message: 'memberId is not a tenant of this property.' },
   deposit_closed: { status: 409, message: 'The deposit of a departed member cannot change.' },
   deposit_entry_not_found: { status: 404, message: 'The deposit entry does not exist.' },
+  deposit_entry_is_payment: { status: 409, message: 'The entry is a rent payment; correct that.' },
+  deposit_already_recorded: {
+    status: 409,
+    message: 'depositHeldMinor needs a deposit without entries.',
+  },
+  deposit_payment_exceeds_rent: {
+    status: 409,
+    message: 'A payment by deposit exceeds the rent left by details.excessMinor.',
+  },
   deposit_exceeded: {
     status: 409,
     message: 'Deductions plus refunds would exceed the deposit paid by details.excessMinor.',

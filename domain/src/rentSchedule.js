@@ -1,128 +1,182 @@
-import { addPeriods, calculateDueDate, getPeriod } from './dates.js';
+import { addCalendarDays, addPeriods, calculateDueDate, getPeriod } from './dates.js';
+import { isVoided, isVoidedByHand, replaceLines, sumAmounts } from './rentCharges.js';
 
 /**
- * @typedef {object} RentTerms
+ * @typedef {object} RentTerms A tenancy whose `rentDay` is its own, or else the property's.
  * @property {number | null} monthlyRentMinor Null while the rent is not set.
- * @property {number} rentDay The tenancy's own rent day, or else the property's.
- * @property {string} joinDate The date on which the member joined, in the property's time zone.
- * @property {string} startDate
- * @property {string | null} endDate
- * @property {string[]} [retainedDueDates] See retainDueDates.
+ * @property {string} joinDate The date on which the tenancy was entered.
+ * @property {string | null} paidThroughPeriod The last period settled before the tenancy was entered.
+ * @property {string[]} retainedDueDates See retainDueDates.
+ * @property {string[]} unavailablePeriods Those charged under the member's other tenancies.
  */
+
+/** The next period is charged at least this many days before it is due. */
+const MIN_NOTICE_DAY_COUNT = 7;
+
+export const DEFAULT_TERMS = {
+  monthlyRentMinor: null,
+  maintenanceFeeMinor: 0,
+  endDate: null,
+  paidThroughPeriod: null,
+  rentChange: null,
+  moveInPart: null,
+  moveOutPart: null,
+  retainedDueDates: [],
+  unavailablePeriods: [],
+  waitingLines: [],
+};
 
 /** @returns {RentTerms} */
 export function getRentTerms(tenancy, propertyRentDay) {
-  const { monthlyRentMinor, joinDate, startDate, endDate, retainedDueDates } = tenancy;
-  const rentDay = tenancy.rentDay ?? propertyRentDay;
-  return { monthlyRentMinor, rentDay, joinDate, startDate, endDate, retainedDueDates };
+  return { ...DEFAULT_TERMS, ...tenancy, rentDay: tenancy.rentDay ?? propertyRentDay };
 }
 
-function isWithinTenancy({ joinDate, startDate, endDate }, date) {
-  return joinDate <= date && startDate <= date && (endDate === null || date <= endDate);
+export function getAccountTerms({ tenancy, space }) {
+  return getRentTerms(tenancy, space.rentDay);
 }
 
-/**
- * Returns the charge that `terms` produce for `period`, or null. The server's set-based generation
- * states the same rule in SQL, and a property test compares the two.
- */
-export function calculateCharge(terms, period) {
-  const { monthlyRentMinor, rentDay, retainedDueDates = [] } = terms;
+/** The latest period to charge on `today`. Mirrors the SQL function get_last_charge_period. */
+export function getLastChargePeriod({ rentDay }, { reminderLeadDays }, today) {
+  const nextPeriod = addPeriods(getPeriod(today), 1);
+  const noticeEndDate = addCalendarDays(today, Math.max(MIN_NOTICE_DAY_COUNT, reminderLeadDays));
+  return calculateDueDate(nextPeriod, rentDay) <= noticeEndDate ? nextPeriod : getPeriod(today);
+}
+
+export function getScheduledDueDate({ rentDay, retainedDueDates }, period) {
   const retainedDueDate = retainedDueDates.find((date) => getPeriod(date) === period);
-  const dueDate = retainedDueDate ?? calculateDueDate(period, rentDay);
-  if (!monthlyRentMinor || !isWithinTenancy(terms, dueDate)) return null;
-  return { period, amountMinor: monthlyRentMinor, dueDate, status: 'pending' };
+  return retainedDueDate ?? calculateDueDate(period, rentDay);
+}
+
+/** The due date to suggest for a charge added by hand: in the first month, not before moving in. */
+export function getDefaultDueDate(terms, period) {
+  const dueDate = getScheduledDueDate(terms, period);
+  return period === getPeriod(terms.startDate) && dueDate < terms.startDate
+    ? terms.startDate
+    : dueDate;
+}
+
+/** The rent and fee lines of a whole month. */
+export function listRateLines(terms, period) {
+  if (terms.monthlyRentMinor === null) return [];
+  const rates = terms.rentChange && period >= terms.rentChange.period ? terms.rentChange : terms;
+  return [
+    { type: 'rent', amountMinor: rates.monthlyRentMinor },
+    { type: 'maintenance_fee', amountMinor: rates.maintenanceFeeMinor },
+  ].filter((line) => line.amountMinor > 0);
+}
+
+export function getMonthlyTotal(terms, period) {
+  return sumAmounts(listRateLines(terms, period));
+}
+
+export function isSettledBefore({ paidThroughPeriod }, period) {
+  return paidThroughPeriod !== null && period <= paidThroughPeriod;
+}
+
+function isAfterStart({ startDate, joinDate, paidThroughPeriod }, dueDate) {
+  return startDate <= dueDate && (paidThroughPeriod !== null || joinDate <= dueDate);
+}
+
+/** An agreed last part of a month ends the rent, also if the rent day changes afterwards. */
+export function isAfterEnd({ endDate, moveOutPart }, { period, dueDate }) {
+  if (moveOutPart) return period > moveOutPart.period;
+  return endDate !== null && dueDate > endDate;
+}
+
+function isWithinTenancy(terms, dueDate) {
+  const period = getPeriod(dueDate);
+  return isAfterStart(terms, dueDate) && !isAfterEnd(terms, { period, dueDate });
+}
+
+export function isPeriodBillable(terms, period) {
+  return !isSettledBefore(terms, period) && !terms.unavailablePeriods.includes(period);
+}
+
+function toPartLine(type, { amountMinor, startDate, endDate }) {
+  return { type, amountMinor, startDate, endDate };
+}
+
+export function listMoveInLines(terms, period) {
+  const isCharged = terms.moveInPart?.period === period && isPeriodBillable(terms, period);
+  return isCharged ? [toPartLine('move_in', terms.moveInPart)] : [];
+}
+
+/** Returns the `{ period, dueDate, lines }` of a month's rent, whatever the end date, or null. */
+export function calculateMonthlyRent(terms, period) {
+  const dueDate = getScheduledDueDate(terms, period);
+  if (terms.moveOutPart?.period === period) {
+    return { period, dueDate, lines: [toPartLine('move_out', terms.moveOutPart)] };
+  }
+  const lines = listRateLines(terms, period);
+  const isCharged = isPeriodBillable(terms, period) && isAfterStart(terms, dueDate);
+  return isCharged && lines.length > 0 ? { period, dueDate, lines } : null;
+}
+
+/** Like calculateMonthlyRent, but null after the end of the tenancy. */
+export function calculateRentUntilEnd(terms, period) {
+  const monthlyRent = calculateMonthlyRent(terms, period);
+  return monthlyRent && !isAfterEnd(terms, monthlyRent) ? monthlyRent : null;
+}
+
+/** Returns the charge that `terms` produce for `period`, or null. */
+export function calculateCharge(terms, period) {
+  const monthlyRent = calculateRentUntilEnd(terms, period);
+  const lines = [...listMoveInLines(terms, period), ...(monthlyRent?.lines ?? [])];
+  if (lines.length === 0) return null;
+  const dueDate = monthlyRent?.dueDate ?? terms.startDate;
+  return replaceLines({ period, dueDate, status: 'pending' }, lines);
 }
 
 /**
- * Returns `terms` with their retainedDueDates. A new rent day can fall before the start of the
- * tenancy in its first period, or after the end in its last. Such a period stays charged, on the
- * due date that it had under `previousTerms`.
+ * Returns the retainedDueDates of `terms`. A new rent day can fall before the start of the tenancy
+ * in its first period, or after the end in its last. Such a period stays charged, on the due date
+ * that it had under `previousTerms`.
  */
 export function retainDueDates(previousTerms, terms) {
   const boundaryDates = [terms.joinDate, terms.startDate, terms.endDate].filter(Boolean);
   const previousDueDates = boundaryDates
-    .map((date) => calculateCharge(previousTerms, getPeriod(date))?.dueDate)
+    .map((date) => calculateRentUntilEnd(previousTerms, getPeriod(date))?.dueDate)
     .filter((dueDate) => dueDate && isWithinTenancy(terms, dueDate));
-  const candidateDates = new Set([...(previousTerms.retainedDueDates ?? []), ...previousDueDates]);
-  const retainedDueDates = [...candidateDates].filter(
-    (dueDate) => !isWithinTenancy(terms, calculateDueDate(getPeriod(dueDate), terms.rentDay)),
+  const candidateDates = new Set([...previousTerms.retainedDueDates, ...previousDueDates]);
+  const datedTerms = { ...terms, moveOutPart: null };
+  return [...candidateDates].filter(
+    (dueDate) => !isWithinTenancy(datedTerms, calculateDueDate(getPeriod(dueDate), terms.rentDay)),
   );
-  return { ...terms, retainedDueDates };
 }
 
-/** Returns the charges that change when `previousTerms` become `terms`, in their new state. */
-export function reviseCharges({ previousTerms, terms, charges, nextChargePeriod, today }) {
-  const currentPeriod = getPeriod(today);
-  return [currentPeriod, addPeriods(currentPeriod, 1)].flatMap((period) => {
-    const storedCharge = charges.find((charge) => charge.period === period);
-    const isAwaitingGeneration = nextChargePeriod === null || period >= nextChargePeriod;
-    if (!storedCharge && isAwaitingGeneration) return [];
-
-    const previousCharge = calculateCharge(previousTerms, period);
-    const newCharge = calculateCharge(terms, period);
-    return reviseCharge({ storedCharge, previousCharge, newCharge, today }) ?? [];
-  });
-}
-
-function reviseCharge({ storedCharge, previousCharge, newCharge, today }) {
-  if (!previousCharge) {
-    const isUncharged = !storedCharge || storedCharge.status === 'voided';
-    return isUncharged && newCharge && newCharge.dueDate >= today ? newCharge : null;
-  }
-  if (storedCharge?.status !== 'pending' || storedCharge.dueDate <= today) return null;
-  if (!newCharge) return { ...storedCharge, status: 'voided' };
-
-  // A value that the terms leave unchanged keeps its manual correction. A due date never moves
-  // into the past, which would make the charge overdue without notice.
-  const isAmountChanged = newCharge.amountMinor !== previousCharge.amountMinor;
-  const isDueDateMoved = newCharge.dueDate !== previousCharge.dueDate && newCharge.dueDate >= today;
-  if (!isAmountChanged && !isDueDateMoved) return null;
-  return {
-    ...storedCharge,
-    amountMinor: isAmountChanged ? newCharge.amountMinor : storedCharge.amountMinor,
-    dueDate: isDueDateMoved ? newCharge.dueDate : storedCharge.dueDate,
-  };
-}
-
-/** Returns the next charge that generation will create, or null if it will create none. */
+/** Returns the next charge that generation will create, with the lines that wait for it, or null. */
 export function findUpcomingCharge({ terms, charges, nextChargePeriod, today }) {
-  const lowerBounds = [
+  const firstPeriod = [
     nextChargePeriod ?? getPeriod(today),
-    getPeriod(terms.joinDate),
     getPeriod(terms.startDate),
-  ];
-  const firstPeriod = lowerBounds.sort().at(-1);
-  const chargedPeriods = new Set(charges.map((charge) => charge.period));
+    terms.paidThroughPeriod ?? getPeriod(terms.joinDate),
+  ]
+    .sort()
+    .at(-1);
+  const chargedPeriods = charges
+    .filter((charge) => !isVoided(charge) || isVoidedByHand(charge))
+    .map((charge) => charge.period);
 
-  // The due date of firstPeriod may precede the start, and each stored charge occupies one period.
-  for (let offset = 0; offset <= charges.length + 1; offset += 1) {
-    const charge = calculateCharge(terms, addPeriods(firstPeriod, offset));
-    if (charge && !chargedPeriods.has(charge.period)) return charge;
-  }
-  return null;
+  // firstPeriod may have no rent, and each period that is taken defers the charge by one.
+  const skippedCount = [...chargedPeriods, ...terms.unavailablePeriods].filter(
+    (period) => period >= firstPeriod,
+  ).length;
+  const periods = Array.from({ length: skippedCount + 2 }, (_, index) =>
+    addPeriods(firstPeriod, index),
+  );
+  // A rent of 0 may change in a later period.
+  if (terms.rentChange?.period > periods.at(-1)) periods.push(terms.rentChange.period);
+
+  const charge = periods
+    .filter((period) => !chargedPeriods.includes(period))
+    .map((period) => calculateCharge(terms, period))
+    .find(Boolean);
+  return charge ? replaceLines(charge, [...charge.lines, ...terms.waitingLines]) : null;
 }
 
-/**
- * Predicts the effect of saving `terms`: the earliest charge that is created, changed or still to
- * fall due afterwards (null if there is none), and the periods whose charges are voided.
- */
-export function previewTermsChange({ terms, ...history }) {
-  const { previousTerms, charges, today } = history;
-  const change = { ...history, terms: retainDueDates(previousTerms, terms) };
-  const revisedCharges = reviseCharges(change);
-  const revisedPeriods = revisedCharges.map((charge) => charge.period);
-  const unchangedCharges = charges.filter((charge) => !revisedPeriods.includes(charge.period));
-
-  const [nextCharge = null] = [
-    ...revisedCharges,
-    ...unchangedCharges.filter((charge) => charge.dueDate > today),
-    findUpcomingCharge(change),
-  ]
-    .filter((charge) => charge?.status === 'pending')
-    .sort((first, second) => first.period.localeCompare(second.period));
-
-  const voidedPeriods = revisedCharges
-    .filter((charge) => charge.status === 'voided')
-    .map((charge) => charge.period);
-  return { nextCharge, voidedPeriods };
+export function findAccountUpcomingCharge(account, today) {
+  const { nextChargePeriod } = account.tenancy;
+  if (nextChargePeriod === null) return null;
+  const terms = getAccountTerms(account);
+  return findUpcomingCharge({ terms, charges: account.charges, nextChargePeriod, today });
 }

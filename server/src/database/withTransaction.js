@@ -20,3 +20,11 @@ export async function withTransaction(pool, action) {
     transaction.release(rollbackError);
   }
 }
+
+/** Runs `read(snapshot)`, whose statements all see the database at one instant. */
+export function withSnapshot(pool, read) {
+  return withTransaction(pool, async (snapshot) => {
+    await snapshot.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
+    return read(snapshot);
+  });
+}

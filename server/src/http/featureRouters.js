@@ -20,7 +20,9 @@ import { createMemberRouter } from '../features/members/memberRoutes.js';
 import { createMoveOutRouter } from '../features/moveOut/moveOutRoutes.js';
 import { createNotificationRouter } from '../features/notifications/notificationRoutes.js';
 import { createReminderRouter } from '../features/reminders/reminderRoutes.js';
+import { createRentAccountRouter } from '../features/rent/accountRoutes.js';
 import { createChargeRouter } from '../features/rent/chargeRoutes.js';
+import { createRentCostRouter } from '../features/rent/costRoutes.js';
 import { createReceiptRouter } from '../features/rent/receiptRoutes.js';
 import { createSettlementRouter } from '../features/settlements/settlementRoutes.js';
 import { createSpaceRouter } from '../features/spaces/spaceRoutes.js';
@@ -51,7 +53,9 @@ export const FEATURE_ROUTERS = [
   createImportRouter,
   createExportRouter,
   createTenancyRouter,
+  createRentAccountRouter,
   createChargeRouter,
+  createRentCostRouter,
   createReceiptRouter,
   createDepositRouter,
   createMoveOutRouter,

@@ -6,6 +6,7 @@ import { deleteExpiredNotifications } from '../features/notifications/inboxServi
 import { deleteOrphanedPhotos } from '../features/photos/orphanedPhotos.js';
 import { generateRentCharges } from '../features/rent/chargeGeneration.js';
 import { sendRentReminders } from '../features/rent/rentReminders.js';
+import { sendLeaseReminders } from '../features/tenancies/leaseReminders.js';
 import { DUE_JOBS_QUEUE } from './jobQueue.js';
 
 // Every UTC offset is a multiple of 15 minutes, so this reaches 00:05 in every time zone.
@@ -16,6 +17,7 @@ const DUE_JOBS = [
   // Rent
   generateRentCharges,
   sendRentReminders,
+  sendLeaseReminders,
   // Bills
   generateBillExpenses,
   sendBillReminders,

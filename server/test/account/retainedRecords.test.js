@@ -61,6 +61,7 @@ test('says beforehand which tenancy stays', async () => {
       spaceName: 'Mapo House',
       currency: 'KRW',
       unpaidRentMinor: 500_000,
+      creditMinor: 0,
       heldDepositMinor: 700_000,
       submittedChargeCount: 1,
     },

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { assertError } from '../support/assertions.js';
 import { createFriendGroup, signUp } from '../support/builders.js';
 import { createLedger } from '../support/ledgerBuilders.js';
+import { addRentPayment, createTenantAccount } from '../support/rentAccountBuilders.js';
 import { createChargedProperty, runRentJobs } from '../support/rentBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -104,12 +105,24 @@ test("the rent ledger lists a year's charges with their status and total", async
   await runRentJobs(server, '2027-03-01');
 
   assert.deepEqual(await getRentLines(property), [
-    'Month,Tenant,Due date,Status,Currency,Charged,Paid,Unpaid,Payment confirmed on',
+    'Month,Tenant,Due date,Status,Currency,Charged,Paid,Unpaid,Paid on',
     '2027-01,Tenant 1,2027-01-25,Paid,KRW,500000,500000,0,2027-01-10',
     '2027-02,Tenant 1,2027-02-25,Overdue,KRW,500000,0,500000,',
     '2027-03,Tenant 1,2027-03-25,Pending,KRW,500000,0,500000,',
     'Total,,,,KRW,1500000,500000,1000000,',
   ]);
+});
+
+test('the rent ledger has the real dates and the sum of part payments', async () => {
+  const property = await createTenantAccount(server);
+  await addRentPayment(property, { amountMinor: 100_000, paidDate: '2027-01-03' });
+  await addRentPayment(property, { amountMinor: 150_000, paidDate: '2027-01-07' });
+
+  const [, row] = await getRentLines(property);
+
+  const expected =
+    '2027-01,Tenant 1,2027-01-05,Overdue,KRW,500000,250000,250000,2027-01-03 + 2027-01-07';
+  assert.equal(row, expected);
 });
 
 test('the rent ledger leaves out other years', async () => {

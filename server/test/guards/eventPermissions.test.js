@@ -9,8 +9,8 @@ import { buildRequest, sendRequest } from './routeRequests.js';
 import { MEMBERS, ROUTES } from './routeTable.js';
 
 const SOURCE_DIRECTORY = new URL('../../src/', import.meta.url);
-// Matches `type: 'resource.change'` in JavaScript and `'type', 'resource.change'` in SQL.
-const EVENT_TYPE_LITERAL = /(?<=type(?::|',) ')\w+\.\w+(?=')/g;
+// Matches `type: 'a.b'`, `'type', 'a.b'` in SQL, and `buildTenantEvent('a.b'`.
+const EVENT_TYPE_LITERAL = /(?<=(?:type: |type', |Event\()')\w+\.\w+(?=')/g;
 
 const SPACE = '/spaces/:spaceId';
 const TENANT_AND_MANAGER = ['tenant', 'manager'];

@@ -7,12 +7,20 @@ import {
   createPersonalInvite,
   createProperty,
   generateEmail,
+  joinSpace,
   signUp,
 } from '../support/builders.js';
 import { addDepositEntry } from '../support/depositBuilders.js';
 import { buildCsv, createImporter } from '../support/importBuilders.js';
 import { buildExpense, buildSettlement } from '../support/ledgerBuilders.js';
-import { putTenancy, RECEIPT_JPEG } from '../support/rentBuilders.js';
+import { addTenantByName } from '../support/memberBuilders.js';
+import {
+  addRentPayment,
+  postRentCost,
+  selectTenant,
+  settleMoveOut,
+} from '../support/rentAccountBuilders.js';
+import { postReceipt, putTenancy, RECEIPT_JPEG, verifyReceipt } from '../support/rentBuilders.js';
 import { startTestServer } from '../support/testServer.js';
 import { createStateSnapshot } from './stateSnapshot.js';
 
@@ -66,6 +74,34 @@ async function addReminder({ clock }, { path, landlord }, tenant) {
   return reminderId;
 }
 
+const ENDED_TERMS = { monthlyRentMinor: 0, endDate: '2027-03-10' };
+
+/** The tenant pays a charge, moves out and returns. */
+async function addPastHome(property, tenant) {
+  const { space, path, landlord } = property;
+  const account = selectTenant(property, tenant);
+  const { id: tenancyId } = await getBody(putTenancy(property, tenant, ENDED_TERMS));
+  const fields = { memberId: tenant.memberId, period: '2026-06', amountMinor: 1000 };
+  const chargeId = await createResourceId(landlord, `${path}/rent-charges`, fields);
+  const receipt = await getBody(
+    postReceipt({ tenant, chargePath: `${path}/rent-charges/${chargeId}` }),
+  );
+  await getBody(verifyReceipt(property, receipt));
+  await addDepositEntry(property, tenant);
+  const { id: moveOutId } = await settleMoveOut(account);
+  await getBody(tenant.delete(account.memberPath));
+  await joinSpace(tenant, space.inviteCode);
+  return { tenancyId, pastReceiptId: receipt.id, moveOutId };
+}
+
+/** A tenant by name whose tenancy ends today with a credit of 5,000. */
+async function addPrepaidTenant(property) {
+  const tenant = await addTenantByName(property);
+  await getBody(putTenancy(property, tenant, ENDED_TERMS));
+  await addRentPayment(selectTenant(property, tenant), { amountMinor: 5000 });
+  return tenant.memberId;
+}
+
 async function addRent(property, tenant) {
   const { path, landlord } = property;
   const { memberId } = tenant;
@@ -96,6 +132,8 @@ async function addRent(property, tenant) {
     paidChargeId: await addClosedCharge('2027-01', 'payment'),
     voidedChargeId: await addClosedCharge('2027-02', 'void'),
     entryId: (await addDepositEntry(property, tenant)).id,
+    paymentId: (await addRentPayment(selectTenant(property, tenant))).id,
+    costId: (await getBody(postRentCost({ ...property, tenant }))).id,
   };
 }
 
@@ -123,6 +161,7 @@ async function createPopulatedSpace(server) {
   const invite = await createPersonalInvite(landlord, path);
 
   const privateIds = {
+    ...(await addPastHome(property, tenant)),
     ...(await addRent(property, tenant)),
     ...(await addMaintenance(property, tenant)),
     notificationId: (await listItems(tenant, '/notifications'))[0].id,
@@ -136,6 +175,7 @@ async function createPopulatedSpace(server) {
     managerMemberId: landlord.memberId,
     formerMemberId: formerMember.memberId,
     guestMemberId: (await addGuest(landlord, space)).id,
+    prepaidMemberId: await addPrepaidTenant(property),
     inviteId: invite.id,
     importId: await addImport(property),
     announcementId: await createResourceId(landlord, `${path}/announcements`, { body: 'Hello' }),

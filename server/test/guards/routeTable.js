@@ -31,6 +31,20 @@ const SPACE_FIELDS = {
 };
 const RENT_TERMS = { monthlyRentMinor: 450_000, depositAgreedMinor: 0, startDate: '2027-03-01' };
 const CHARGE_FIELDS = { amountMinor: 450_000, dueDate: '2027-03-20' };
+const TENANCY_FIELDS = {
+  ...RENT_TERMS,
+  endDate: '2028-02-29',
+  rentDay: 12,
+  room: '201',
+  maintenanceFeeMinor: 50_000,
+  paidThroughPeriod: '2027-02',
+  depositHeldMinor: 1_000_000,
+  rentChange: { period: '2027-09', monthlyRentMinor: 470_000, maintenanceFeeMinor: 0 },
+  moveInPart: { startDate: '2027-03-01', amountMinor: 1000 },
+  moveOutPart: { endDate: '2028-02-29', amountMinor: 1000 },
+  chargeCorrections: [{ period: '2027-03', amountMinor: 1000 }],
+};
+const RENT_PAYMENT = { amountMinor: 1000, paidDate: '2027-03-09', method: 'cash', note: 'Half' };
 const DEPOSIT_ENTRY = { type: 'paid', amountMinor: 5000, note: 'Key', date: '2027-03-02' };
 
 function buildExpense({ memberId, guestMemberId }) {
@@ -69,6 +83,21 @@ function buildBill(ids) {
   return { ...fields, dueDay: 10, endPeriod: '2027-12' };
 }
 
+function buildRentCost({ memberId }) {
+  return {
+    title: 'Electricity',
+    amountMinor: 90_000,
+    splitMode: 'days',
+    participants: [{ memberId, weight: 28 }],
+    periodStartDate: '2027-02-01',
+    periodEndDate: '2027-02-28',
+  };
+}
+
+function selectPrepaidTenant({ prepaidMemberId }) {
+  return { memberId: prepaidMemberId };
+}
+
 function buildSettlement({ memberId, managerMemberId }) {
   return {
     fromMemberId: managerMemberId,
@@ -104,6 +133,11 @@ const ROWS = [
   ['GET /home', SIGNED_IN, 200],
   ['GET /own-bank-details', SIGNED_IN, 200],
   ['GET /dashboard', SIGNED_IN, 200],
+  ['GET /dashboard/years/:year', SIGNED_IN, 200, { params: () => ({ year: '2027' }) }],
+  ['GET /dashboard/years/:year/payments.csv', SIGNED_IN, 200, { params: () => ({ year: '2027' }) }],
+  ['GET /past-homes', SIGNED_IN, 200],
+  ['GET /past-homes/:tenancyId', TENANT, 200],
+  ['GET /past-homes/:tenancyId/receipts/:receiptId/file', TENANT, 200, { params: (ids) => ({ receiptId: ids.pastReceiptId }) }],
 
   ['PUT /device-tokens', SIGNED_IN, 204, { body: { platform: 'ios', token: 'device-token' } }],
   ['GET /notifications', SIGNED_IN, 200, { query: { cursor: [1000] } }],
@@ -178,19 +212,31 @@ const ROWS = [
 
   [`GET ${SPACE}/tenancies`, MEMBERS, 200],
   [`GET ${MEMBER}/tenancy`, TENANT_AND_MANAGER, 200],
-  [`PUT ${MEMBER}/tenancy`, MANAGER, 200, { body: { ...RENT_TERMS, endDate: '2028-02-29', rentDay: 12 } }],
+  [`PUT ${MEMBER}/tenancy`, MANAGER, 200, { body: TENANCY_FIELDS }],
+  [`GET ${SPACE}/rent-day-preview`, MANAGER, 200, { query: { rentDay: 20 } }],
+  [`GET ${SPACE}/rent-grid`, MANAGER, 200, { query: { period: '2027-03' } }],
+  [`GET ${MEMBER}/rent-account`, TENANT_AND_MANAGER, 200],
+  [`GET ${MEMBER}/rent-account`, TENANT_AND_MANAGER, 200, { query: ({ tenancyId }) => ({ tenancyId }) }],
+  [`POST ${MEMBER}/rent-payments`, MANAGER, 201, { creates: 'paymentId', body: ({ chargeId }) => ({ ...RENT_PAYMENT, chargeId }) }],
+  [`PUT ${MEMBER}/rent-payments/:paymentId`, MANAGER, 200, { body: ({ chargeId }) => ({ ...RENT_PAYMENT, chargeId }) }],
+  [`DELETE ${MEMBER}/rent-payments/:paymentId`, MANAGER, 204],
+  [`POST ${MEMBER}/rent-refunds`, MANAGER, 201, { creates: 'paymentId', params: selectPrepaidTenant, body: RENT_PAYMENT }],
+  [`GET ${SPACE}/rent-costs`, MANAGER, 200, { query: { cursor: [1000] } }],
+  [`POST ${SPACE}/rent-costs`, MANAGER, 201, { creates: 'costId', body: buildRentCost }],
+  [`DELETE ${SPACE}/rent-costs/:costId`, MANAGER, 204],
   [`GET ${CHARGES}`, MEMBERS, 200, { query: { period: '2027-03', isUnpaid: true } }],
   [`GET ${CHARGES}`, TENANT_AND_MANAGER, 200, { query: ({ memberId }) => ({ memberId, cursor: ['2027-04', memberId] }) }],
   [`POST ${CHARGES}`, MANAGER, 201, { creates: 'chargeId', body: ({ memberId }) => ({ ...CHARGE_FIELDS, memberId, period: '2026-12' }) }],
   [`GET ${CHARGES}/:chargeId`, TENANT_AND_MANAGER, 200],
   [`PATCH ${CHARGES}/:chargeId`, MANAGER, 200, { body: CHARGE_FIELDS }],
-  [`PUT ${CHARGES}/:chargeId/payment`, MANAGER, 200],
+  [`PUT ${CHARGES}/:chargeId/payment`, MANAGER, 200, { body: { paidDate: '2027-03-09', method: 'cash' } }],
   [`DELETE ${CHARGES}/:chargeId/payment`, MANAGER, 200, { params: (ids) => ({ chargeId: ids.paidChargeId }) }],
   [`PUT ${CHARGES}/:chargeId/void`, MANAGER, 200],
   [`DELETE ${CHARGES}/:chargeId/void`, MANAGER, 200, { params: (ids) => ({ chargeId: ids.voidedChargeId }) }],
-  [`POST ${CHARGES}/:chargeId/receipts`, TENANT, 201, { creates: 'receiptId', file: ['file', RECEIPT_JPEG] }],
+  [`POST ${CHARGES}/:chargeId/receipts`, TENANT, 201, { creates: 'receiptId', body: { amountMinor: 1000, paidDate: '2027-03-09' }, file: ['file', RECEIPT_JPEG] }],
   [`GET ${SPACE}/receipts/:receiptId/file`, TENANT_AND_MANAGER, 200],
   [`POST ${SPACE}/receipts/:receiptId/decision`, MANAGER, 200, { body: { decision: 'rejected', rejectReason: 'wrong_month' } }],
+  [`POST ${SPACE}/receipts/:receiptId/decision`, MANAGER, 200, { body: ({ paymentId }) => ({ decision: 'verified', paymentId }) }],
 
   [`GET ${SPACE}/deposits`, MEMBERS, 200],
   [`GET ${MEMBER}/deposit`, TENANT_AND_MANAGER, 200],
@@ -198,6 +244,7 @@ const ROWS = [
   [`PUT ${MEMBER}/deposit/entries/:entryId`, MANAGER, 200, { body: DEPOSIT_ENTRY }],
   [`DELETE ${MEMBER}/deposit/entries/:entryId`, MANAGER, 204],
   [`GET ${MEMBER}/move-out`, TENANT_AND_MANAGER, 200],
+  [`POST ${MEMBER}/move-out`, MANAGER, 201, { creates: 'moveOutId', params: selectPrepaidTenant, body: { refundMinor: 5000, method: 'cash' } }],
 
   [`GET ${SPACE}/announcements`, MEMBERS, 200, { query: { cursor: [1000] } }],
   [`POST ${SPACE}/announcements`, MANAGER, 201, { creates: 'announcementId', body: { body: 'No water today' } }],

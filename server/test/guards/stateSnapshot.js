@@ -7,16 +7,27 @@ const ATTEMPT_COUNTER_TABLES = ['rate_limits', 'sign_in_codes'];
 // Each restore leaves a dead copy of every row, and autovacuum runs only once a minute.
 const RESTORES_PER_VACUUM = 25;
 
-/** Lists the tables in order of creation, so each one follows those that it references. */
-function listTables(pool) {
-  return queryRows(
+/** Lists the tables so that each one follows those that it references. */
+async function listTables(pool) {
+  const tables = await queryRows(
     pool,
-    `SELECT relname AS name, string_agg(quote_ident(attname), ', ') AS columns
+    `SELECT relname AS name, string_agg(quote_ident(attname), ', ') AS columns,
+       ARRAY(
+         SELECT confrelid::regclass::text FROM pg_constraint
+         WHERE conrelid = pg_class.oid AND contype = 'f' AND confrelid <> conrelid
+       ) AS referenced_names
      FROM pg_class JOIN pg_attribute ON attrelid = pg_class.oid
      WHERE relnamespace = 'public'::regnamespace AND relkind = 'r'
        AND attnum > 0 AND NOT attisdropped AND attgenerated = ''
      GROUP BY pg_class.oid ORDER BY pg_class.oid`,
   );
+  const listWithReferenced = (table) => [
+    ...tables
+      .filter(({ name }) => table.referencedNames.includes(name))
+      .flatMap(listWithReferenced),
+    table,
+  ];
+  return [...new Set(tables.flatMap(listWithReferenced))];
 }
 
 function buildDigestSql(tables) {

@@ -104,6 +104,7 @@ test('gives the earliest unpaid charge as the next one', async () => {
     id: charge.id,
     period: '2027-01',
     amountMinor: 500_000,
+    outstandingMinor: 500_000,
     dueDate: '2027-01-25',
     status: 'pending',
     isOverdue: true,

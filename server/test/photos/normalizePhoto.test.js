@@ -50,13 +50,19 @@ test('converts a transparent PNG to a JPEG on white', async () => {
 });
 
 test('shrinks the longest side to the maximum dimension', async () => {
-  const photo = await createImage({ width: 200, height: MAX_PHOTO_DIMENSION * 2 })
-    .jpeg()
-    .toBuffer();
+  const photo = await createImage({ width: 3000, height: 4000 }).jpeg().toBuffer();
 
   const { width, height } = await sharp(await normalizePhoto(photo)).metadata();
 
-  assert.deepEqual([width, height], [100, MAX_PHOTO_DIMENSION]);
+  assert.deepEqual([width, height], [1920, MAX_PHOTO_DIMENSION]);
+});
+
+test('keeps a long screenshot 1080 pixels wide', async () => {
+  const screenshot = await createImage({ width: 1440, height: 9600 }).png().toBuffer();
+
+  const { width, height } = await sharp(await normalizePhoto(screenshot)).metadata();
+
+  assert.deepEqual([width, height], [1080, 7200]);
 });
 
 test('refuses an image whose header declares too many pixels', async () => {

@@ -141,13 +141,14 @@ test('removing the end date restores the charge that it voided', async () => {
   assert.equal((await getCharge(property)).status, 'pending');
 });
 
-test('extending an ended tenancy does not bill the months in between', async () => {
+test('extending an ended tenancy charges the months that it had cut off', async () => {
   const property = await createRentedProperty(server, { terms: { endDate: '2027-01-31' } });
   await runRentJobs(server, '2027-04-10');
 
   await getBody(putTenancy(property, property.tenant, { endDate: null }));
 
-  assert.deepEqual(await listDueDates(property, property.tenant), ['2027-01-25', '2027-04-25']);
+  const expectedDueDates = ['2027-01-25', '2027-02-25', '2027-03-25', '2027-04-25'];
+  assert.deepEqual(await listDueDates(property, property.tenant), expectedDueDates);
 });
 
 test("the property's new rent day moves only the charges that follow it", async () => {

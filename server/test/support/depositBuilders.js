@@ -6,7 +6,7 @@ export function getDepositPath(property, tenant) {
 }
 
 export function buildDepositEntry(overrides) {
-  const entry = { type: 'paid', amountMinor: 1_000_000, note: 'Note', date: '2027-03-01' };
+  const entry = { type: 'paid', amountMinor: 1_000_000, note: 'Note', date: '2027-01-01' };
   return { id: randomUUID(), ...entry, ...overrides };
 }
 

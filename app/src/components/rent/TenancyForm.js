@@ -1,4 +1,5 @@
-import { getRentTerms, previewTermsChange } from '@hanjip/domain/rentSchedule';
+import { DEFAULT_TERMS } from '@hanjip/domain/rentSchedule';
+import { planTermsChange } from '@hanjip/domain/rentTerms';
 import { tenancySchema } from '@hanjip/domain/schemas/rentSchemas';
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
@@ -33,13 +34,21 @@ function NextChargePreview({ space, tenancy, charges, request }) {
   const { t } = useTranslation();
   const { formatMoney, formatFullDate, formatPeriod } = useFormatters();
   const today = useSpaceDate(space);
-  const { nextCharge, voidedPeriods } = previewTermsChange({
-    previousTerms: getRentTerms(tenancy, space.rentDay),
-    terms: getRentTerms({ ...tenancy, ...request }, space.rentDay),
-    charges,
-    nextChargePeriod: tenancy.nextChargePeriod,
-    today,
-  });
+  const payments = charges
+    .filter((charge) => charge.paidMinor > 0)
+    .map(({ id, paidMinor, paidDate }) => ({ id, chargeId: id, amountMinor: paidMinor, paidDate }));
+  const account = {
+    space,
+    // A tenancy or charge that 1.0.0 cached lacks the fields added since.
+    tenancy: { ...DEFAULT_TERMS, ...tenancy },
+    charges: charges.map((charge) => ({
+      lines: [{ type: 'rent', amountMinor: charge.amountMinor }],
+      ...charge,
+    })),
+    payments,
+    refunds: [],
+  };
+  const { nextCharge, voidedCharges } = planTermsChange(account, request, today);
 
   function getBannerProps() {
     if (!nextCharge) {
@@ -62,7 +71,7 @@ function NextChargePreview({ space, tenancy, charges, request }) {
 
   return (
     <>
-      {voidedPeriods.map((period) => (
+      {voidedCharges.map(({ period }) => (
         <Banner
           key={period}
           tone="warning"

@@ -28,9 +28,10 @@ export function listMemberships(database, { profileId, now }) {
   );
 }
 
-export async function sumHeldDeposits(database, spaceId) {
-  const sql =
-    'SELECT COALESCE(sum(held_minor), 0)::bigint AS held_minor FROM deposits WHERE space_id = $1';
+/** The deposits and the credit that the space's tenants would get back. */
+export async function sumHeldAmounts(database, spaceId) {
+  const sql = `SELECT COALESCE(sum(held_minor + credit_minor), 0)::bigint AS held_minor
+    FROM deposits JOIN tenancies ON tenancies.id = tenancy_id WHERE deposits.space_id = $1`;
   const { heldMinor } = await queryRow(database, sql, [spaceId]);
   return heldMinor;
 }

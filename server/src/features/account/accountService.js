@@ -8,10 +8,7 @@ import { departMember } from '../members/departureService.js';
 import { detachProfile, listMemberSpaceIds } from '../members/memberQueries.js';
 import { notifyManagers } from '../notifications/notificationService.js';
 import { deleteUnreferencedPhotos } from '../photos/orphanedPhotos.js';
-import { publishChargeChanges } from '../rent/chargeEvents.js';
-import { generateChargesForSpaces } from '../rent/chargeGeneration.js';
-import { resetChargesToPending } from '../rent/chargeQueries.js';
-import { deleteUnverifiedReceipts } from '../rent/receiptQueries.js';
+import { eraseUnverifiedReceipts } from '../rent/receiptService.js';
 import { deleteOrCloseSpace } from '../spaces/spaceDeletion.js';
 import {
   anonymizeProfile,
@@ -46,10 +43,9 @@ async function endMembership(transaction, context, { profile, plan, membership }
 }
 
 /** Removes the members' unverified receipts and maintenance photos, and returns their file names. */
-async function erasePhotos(transaction, memberships) {
+async function erasePhotos(transaction, context, memberships) {
   const memberIds = memberships.map(({ memberId }) => memberId);
-  const receiptFileNames = await deleteUnverifiedReceipts(transaction, memberIds);
-  await publishChargeChanges(transaction, await resetChargesToPending(transaction, memberIds));
+  const receiptFileNames = await eraseUnverifiedReceipts(transaction, context, memberIds);
   const requests = await eraseMaintenancePhotos(transaction, memberIds);
   for (const { spaceId, memberId } of requests) {
     await publishEvent(transaction, {
@@ -75,14 +71,11 @@ export async function deleteAccount(context, profile) {
     await lockProfileSpaces(transaction, profile.id);
 
     const now = context.clock.now();
-    // Rent that the job has not charged yet is unpaid too.
-    const spaceIds = await listMemberSpaceIds(transaction, profile.id);
-    await generateChargesForSpaces(transaction, { spaceIds, now });
     const plan = await planAccountDeletion(transaction, { profileId: profile.id, now });
     const { blockers } = plan;
     if (blockers.length > 0) throw new ApiError('account_deletion_blocked', { blockers });
 
-    const fileNames = await erasePhotos(transaction, plan.memberships);
+    const fileNames = await erasePhotos(transaction, context, plan.memberships);
     for (const { spaceId } of await eraseRentAccounts(transaction, profile.id)) {
       await publishEvent(transaction, { type: 'space.changed', spaceId });
     }

@@ -1,11 +1,11 @@
 import { getNetMinor } from '../balances/balanceQueries.js';
-import { listTenancyBlockers } from '../members/departureService.js';
-import { countSubmittedCharges, listMemberships, sumHeldDeposits } from './accountQueries.js';
+import { listTenancyBlockers } from '../moveOut/moveOutService.js';
+import { countSubmittedCharges, listMemberships, sumHeldAmounts } from './accountQueries.js';
 
 /** Lists what blocks the deletion: only what the user can clear without anybody else. */
 async function listMembershipBlockers(database, membership) {
   const { memberId, spaceId, spaceName, currency, isSoleManager, hasOtherAccounts } = membership;
-  const heldMinor = isSoleManager ? await sumHeldDeposits(database, spaceId) : 0;
+  const heldMinor = isSoleManager ? await sumHeldAmounts(database, spaceId) : 0;
   const blockers = [
     { code: 'net_not_zero', amountMinor: await getNetMinor(database, memberId) },
     { code: 'holds_deposits', amountMinor: heldMinor },
@@ -17,9 +17,9 @@ async function listMembershipBlockers(database, membership) {
 }
 
 /** A tenancy is open while it runs with a rent or a deposit, or any rent is unpaid or deposit held. */
-async function findOpenTenancy(database, membership) {
+async function findOpenTenancy(database, membership, now) {
   const { memberId, spaceId, spaceName, currency, hasRunningTenancy } = membership;
-  const amounts = await listTenancyBlockers(database, { memberId });
+  const amounts = await listTenancyBlockers(database, { spaceId, memberId, now });
   if (!hasRunningTenancy && amounts.length === 0) return undefined;
   const getAmount = (code) => amounts.find((amount) => amount.code === code)?.amountMinor ?? 0;
   return {
@@ -27,6 +27,7 @@ async function findOpenTenancy(database, membership) {
     spaceName,
     currency,
     unpaidRentMinor: getAmount('unpaid_rent'),
+    creditMinor: getAmount('rent_credit'),
     heldDepositMinor: getAmount('deposit_held'),
     submittedChargeCount: await countSubmittedCharges(database, memberId),
   };
@@ -43,7 +44,7 @@ export async function planAccountDeletion(database, { profileId, now }) {
   for (const membership of memberships.filter(({ isActive }) => isActive)) {
     const { spaceId, spaceName, hasOtherAccounts } = membership;
     plan.blockers.push(...(await listMembershipBlockers(database, membership)));
-    const tenancy = hasOtherAccounts && (await findOpenTenancy(database, membership));
+    const tenancy = hasOtherAccounts && (await findOpenTenancy(database, membership, now));
     if (tenancy) plan.retainedTenancies.push(tenancy);
     if (!hasOtherAccounts) plan.deletedSpaces.push({ spaceId, spaceName });
   }

@@ -1,16 +1,25 @@
+import { rentLedgerFilterSchema } from '@hanjip/domain/schemas/exportSchemas';
 import { Router } from 'express';
-import { buildList } from '../../http/pagination.js';
-import { listPropertySummaries } from './dashboardQueries.js';
+import { parseInput } from '../../http/validation.js';
+import { exportRentPayments } from '../rent/rentExports.js';
+import { getDashboard, getYearTotals } from './dashboardService.js';
 
-export function createDashboardRouter({ pool, clock }) {
+export function createDashboardRouter(context) {
   const router = Router();
 
   router.get('/dashboard', async (request, response) => {
-    const summaries = await listPropertySummaries(pool, {
-      profileId: request.profile.id,
-      now: clock.now(),
-    });
-    response.json(buildList(summaries));
+    response.json(await getDashboard(context, request.profile.id));
+  });
+
+  router.get('/dashboard/years/:year', async (request, response) => {
+    const { year } = parseInput(rentLedgerFilterSchema, request.params);
+    response.json(await getYearTotals(context, request.profile.id, year));
+  });
+
+  router.get('/dashboard/years/:year/payments.csv', async (request, response) => {
+    const { year } = parseInput(rentLedgerFilterSchema, request.params);
+    const csv = await exportRentPayments(context, request.profile, year);
+    response.attachment(`rent-payments-${year}.csv`).send(csv);
   });
 
   return router;

@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { getLocalDate } from '@hanjip/domain/dates';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import {
@@ -6,39 +9,43 @@ import {
   withManagerLock,
 } from '../../http/permissions.js';
 import { publishEvent } from '../../realtime/events.js';
+import { assertNotInFuture } from '../rent/paymentRecords.js';
+import { undoPayment } from '../rent/paymentService.js';
+import { notifyTenant } from '../rent/rentEvents.js';
+import { findTenancyId } from '../tenancies/tenancyQueries.js';
 import {
-  deleteDepositEntryRow,
   findDeposit,
   findDepositEntry,
   insertDepositEntry,
   listDepositEntries,
   listDeposits,
+  markDepositEntryDeleted,
   updateDepositEntryRow,
 } from './depositQueries.js';
 
-async function getStoredDeposit(database, depositKey) {
-  const deposit = await findDeposit(database, depositKey);
-  if (!deposit) throw new ApiError('deposit_not_found');
-  return deposit;
+// A `depositKey` is `{ spaceId, memberId, tenancyId }`.
+
+export async function getDepositKey(database, { spaceId, memberId }) {
+  const tenancyId = await findTenancyId(database, { spaceId, memberId });
+  if (!tenancyId) throw new ApiError('deposit_not_found');
+  return { spaceId, memberId, tenancyId };
 }
 
-async function getStoredEntry(database, entryKey) {
-  const entry = await findDepositEntry(database, entryKey);
-  if (!entry) throw new ApiError('deposit_entry_not_found');
-  return entry;
+function getAccountDepositKey({ space, tenancy }) {
+  return { spaceId: space.id, memberId: tenancy.memberId, tenancyId: tenancy.id };
 }
 
 /**
  * Runs `writeEntries` and rolls it back if deductions plus refunds then exceed the amount paid.
  * The caller holds the space lock, so two concurrent refunds are checked one after the other.
  */
-async function changeDeposit(transaction, { spaceId, memberId }, writeEntries) {
-  const { hasLeft } = await getStoredDeposit(transaction, { spaceId, memberId });
+async function changeDeposit(transaction, { spaceId, memberId, tenancyId }, writeEntries) {
+  const { hasLeft } = await findDeposit(transaction, tenancyId);
   if (hasLeft) throw new ApiError('deposit_closed');
 
   await writeEntries();
 
-  const { heldMinor } = await getStoredDeposit(transaction, { spaceId, memberId });
+  const { heldMinor } = await findDeposit(transaction, tenancyId);
   if (heldMinor < 0) throw new ApiError('deposit_exceeded', { excessMinor: -heldMinor });
   await publishEvent(transaction, {
     type: 'deposit.changed',
@@ -51,49 +58,145 @@ export function listVisibleDeposits({ pool }, { space, member }) {
   return listDeposits(pool, { spaceId: space.id, memberId: member.isManager ? null : member.id });
 }
 
-export async function getDeposit({ pool }, { space, member }, memberId) {
-  assertSelfOrManager(member, memberId);
-  const depositKey = { spaceId: space.id, memberId };
-  const deposit = await getStoredDeposit(pool, depositKey);
-  return { ...deposit, entries: await listDepositEntries(pool, depositKey) };
+/** Returns the totals with the entries. The caller has checked the permission. */
+export async function readDeposit(database, { spaceId, tenancyId }) {
+  const deposit = await findDeposit(database, tenancyId);
+  const entries = await listDepositEntries(database, { spaceId, tenancyId });
+  return {
+    ...deposit,
+    entries: entries.filter((entry) => !entry.deletedAt),
+    deletedEntries: entries.filter((entry) => entry.deletedAt),
+  };
 }
 
-export function createDepositEntry({ pool, clock }, membership, { memberId, entry }) {
-  const entryKey = { spaceId: membership.space.id, memberId, entryId: entry.id };
-  return withManagerLock(pool, membership, (transaction, lockedMembership) =>
-    createOnce(transaction, {
-      resourceType: 'deposit_entry',
-      membership: lockedMembership,
-      input: entry,
-      editableFields: ['type', 'amountMinor', 'note', 'date'],
+export async function getDeposit({ pool }, { space, member }, memberId) {
+  assertSelfOrManager(member, memberId);
+  return readDeposit(pool, await getDepositKey(pool, { spaceId: space.id, memberId }));
+}
 
-      findStored: () => findDepositEntry(transaction, entryKey),
-      create: async () => {
-        await changeDeposit(transaction, entryKey, () =>
-          insertDepositEntry(transaction, { memberId, entry, createdAt: clock.now() }),
-        );
-        return findDepositEntry(transaction, entryKey);
-      },
-    }),
+/** Adds an entry that no request names to the deposit of a rent account. */
+export function recordDepositEntry(transaction, account, fields) {
+  const depositKey = getAccountDepositKey(account);
+  const entry = { id: randomUUID(), note: '', date: account.today, ...fields };
+  return changeDeposit(transaction, depositKey, () =>
+    insertDepositEntry(transaction, { ...depositKey, entry, createdAt: account.now }),
   );
 }
 
-export function updateDepositEntry({ pool }, membership, { memberId, entryId, entry }) {
-  const entryKey = { spaceId: membership.space.id, memberId, entryId };
-  return withManagerLock(pool, membership, async (transaction, { space }) => {
-    assertSpaceCurrency(space, entry);
-    await getStoredEntry(transaction, entryKey);
-    await changeDeposit(transaction, entryKey, () =>
-      updateDepositEntryRow(transaction, entryId, entry),
-    );
-    return getStoredEntry(transaction, entryKey);
+/** Records the deposit that a sitting tenant has already paid. Repeating it changes nothing. */
+export async function recordOpeningDeposit(transaction, account, amountMinor) {
+  if (!amountMinor) return;
+  const { entries } = await readDeposit(transaction, getAccountDepositKey(account));
+  if (entries.some((entry) => entry.type === 'paid' && entry.amountMinor === amountMinor)) return;
+  if (entries.length > 0) throw new ApiError('deposit_already_recorded');
+  const [date] = [account.tenancy.startDate, account.today].sort();
+  await recordDepositEntry(transaction, account, { type: 'paid', amountMinor, date });
+}
+
+/** Runs a manager's `action(transaction, membership, depositKey)`. */
+function withManagedDeposit({ pool }, requestMembership, memberId, action) {
+  return withManagerLock(pool, requestMembership, async (transaction, membership) => {
+    const depositKey = await getDepositKey(transaction, { spaceId: membership.space.id, memberId });
+    return action(transaction, membership, depositKey);
   });
 }
 
-export function deleteDepositEntry({ pool }, membership, { memberId, entryId }) {
-  const entryKey = { spaceId: membership.space.id, memberId, entryId };
-  return withManagerLock(pool, membership, async (transaction) => {
-    await getStoredEntry(transaction, entryKey);
-    await changeDeposit(transaction, entryKey, () => deleteDepositEntryRow(transaction, entryId));
-  });
+export function createDepositEntry(context, requestMembership, { memberId, entry }) {
+  return withManagedDeposit(
+    context,
+    requestMembership,
+    memberId,
+    (transaction, membership, depositKey) => {
+      const findEntry = () => findDepositEntry(transaction, { ...depositKey, entryId: entry.id });
+      return createOnce(transaction, {
+        resourceType: 'deposit_entry',
+        membership,
+        input: entry,
+        editableFields: ['type', 'amountMinor', 'note', 'date'],
+
+        findStored: async () => {
+          const storedEntry = await findEntry();
+          if (storedEntry?.deletedAt) throw new ApiError('resource_deleted');
+          return storedEntry;
+        },
+        create: async () => {
+          const createdAt = context.clock.now();
+          assertNotInFuture(entry.date, getLocalDate(createdAt, membership.space.timeZone));
+          await changeDeposit(transaction, depositKey, () =>
+            insertDepositEntry(transaction, { ...depositKey, entry, createdAt }),
+          );
+          return findEntry();
+        },
+      });
+    },
+  );
+}
+
+async function getEntry(database, entryKey) {
+  const entry = await findDepositEntry(database, entryKey);
+  if (!entry) throw new ApiError('deposit_entry_not_found');
+  return entry;
+}
+
+function getCorrectableValues({ type, amountMinor, note, date }) {
+  return { type, amountMinor, note, date };
+}
+
+function notifyOfEntry(transaction, context, { membership, type, entry }) {
+  const params = { entryId: entry.id, amountMinor: entry.amountMinor };
+  return notifyTenant(transaction, context, { membership, memberId: entry.memberId, type, params });
+}
+
+export function updateDepositEntry(context, requestMembership, { memberId, entryId, entry }) {
+  return withManagedDeposit(
+    context,
+    requestMembership,
+    memberId,
+    async (transaction, membership, depositKey) => {
+      const { space, member } = membership;
+      assertSpaceCurrency(space, entry);
+      const storedEntry = await getEntry(transaction, { ...depositKey, entryId });
+      if (storedEntry.deletedAt) throw new ApiError('deposit_entry_not_found');
+      if (storedEntry.isRentPayment) throw new ApiError('deposit_entry_is_payment');
+      const [previous, values] = [storedEntry, entry].map(getCorrectableValues);
+      if (isDeepStrictEqual(previous, values)) return storedEntry;
+
+      const correctedAt = context.clock.now();
+      assertNotInFuture(values.date, getLocalDate(correctedAt, space.timeZone));
+      const correction = { correctedByMemberId: member.id, correctedAt, previous };
+      await changeDeposit(transaction, depositKey, () =>
+        updateDepositEntryRow(transaction, entryId, { values, correction }),
+      );
+      const savedEntry = await getEntry(transaction, { ...depositKey, entryId });
+      const type = 'deposit_entry_corrected';
+      await notifyOfEntry(transaction, context, { membership, type, entry: savedEntry });
+      return savedEntry;
+    },
+  );
+}
+
+/** The entry stays as evidence. Deleting a rent payment's deduction undoes that payment. */
+export function deleteDepositEntry(context, requestMembership, { memberId, entryId }) {
+  return withManagedDeposit(
+    context,
+    requestMembership,
+    memberId,
+    async (transaction, membership, depositKey) => {
+      const entry = await getEntry(transaction, { ...depositKey, entryId });
+      if (entry.deletedAt) return;
+      if (entry.isRentPayment) {
+        await undoPayment(transaction, context, membership, { memberId, paymentId: entryId });
+        return;
+      }
+      const deletion = { deletedBy: membership.member.id, deletedAt: context.clock.now() };
+      await changeDeposit(transaction, depositKey, () =>
+        markDepositEntryDeleted(transaction, entryId, deletion),
+      );
+      await notifyOfEntry(transaction, context, {
+        membership,
+        type: 'deposit_entry_deleted',
+        entry,
+      });
+    },
+  );
 }

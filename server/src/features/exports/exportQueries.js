@@ -31,19 +31,3 @@ export async function listLedgerEntries(database, space) {
     shares: JSON.parse(row.shares),
   }));
 }
-
-/** Lists the charges for the periods of `year`, except voided ones, by period and member order. */
-export function listYearCharges(database, { space, year, today }) {
-  return queryRows(
-    database,
-    `SELECT period, coalesce(display_name, guest_name) AS tenant_name, due_date, amount_minor, status,
-       is_charge_overdue(status, due_date, $3) AS is_overdue,
-       (decided_at AT TIME ZONE $4)::date AS confirmed_date
-     FROM rent_charges
-     JOIN members ON members.id = member_id
-     LEFT JOIN profiles ON profiles.id = profile_id
-     WHERE rent_charges.space_id = $1 AND left(period, 4) = $2 AND status <> 'voided'
-     ORDER BY period, member_order`,
-    [space.id, year, today, space.timeZone],
-  );
-}

@@ -3,7 +3,8 @@ import { Router } from 'express';
 
 import { requireManager, requireProperty } from '../../http/permissions.js';
 import { parseInput } from '../../http/validation.js';
-import { exportExpenses, exportRentLedger } from './exportService.js';
+import { exportRentLedger } from '../rent/rentExports.js';
+import { exportExpenses } from './exportService.js';
 
 export function createExportRouter(context) {
   const router = Router();

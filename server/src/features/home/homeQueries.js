@@ -2,24 +2,18 @@ import { queryRows } from '../../database/queries.js';
 import { UNREAD_MESSAGE_COUNT } from '../chat/chatQueries.js';
 import { IS_ARCHIVED } from './archiveQueries.js';
 
-/** The tenancy columns are null for a member who is not a tenant. */
 export function listOwnSpaces(database, profileId) {
   return queryRows(
     database,
     `SELECT spaces.id, spaces.kind, spaces.name, spaces.currency, spaces.time_zone,
-            spaces.rent_day AS property_rent_day, spaces.reminder_lead_days,
-            spaces.icon, spaces.color, members.role, members.is_manager, net_minor,
+            spaces.rent_day, spaces.reminder_lead_days,
+            spaces.icon, spaces.color, members.id AS member_id, members.role, members.is_manager, net_minor,
             ${IS_ARCHIVED} AS is_archived, ${UNREAD_MESSAGE_COUNT} AS unread_message_count,
             (SELECT count(*) FROM members WHERE space_id = spaces.id AND left_at IS NULL)
-              AS member_count,
-            tenancies.monthly_rent_minor, tenancies.rent_day, tenancies.next_charge_period,
-            tenancies.start_date, tenancies.end_date,
-            to_json(tenancies.retained_due_dates) AS retained_due_dates,
-            (tenancies.opened_at AT TIME ZONE spaces.time_zone)::date AS join_date
+              AS member_count
      FROM members
      JOIN spaces ON spaces.id = members.space_id
      JOIN member_balances ON member_balances.member_id = members.id
-     LEFT JOIN tenancies ON tenancies.member_id = members.id AND tenancies.is_current
      WHERE members.profile_id = $1 AND members.left_at IS NULL
      ORDER BY spaces.name, spaces.id`,
     [profileId],
@@ -31,7 +25,7 @@ export function listOwnCharges(database, { profileId, now }) {
   return queryRows(
     database,
     `SELECT charge.id, charge.space_id, charge.period, charge.amount_minor, charge.due_date,
-            charge.status,
+            charge.status, charge.outstanding_minor, charge.decided_by AS decided_by_member_id,
             is_charge_overdue(
               charge.status, charge.due_date, ($2::timestamptz AT TIME ZONE spaces.time_zone)::date
             ) AS is_overdue

@@ -1,8 +1,9 @@
 import { countDaysBetween, getLocalDate } from '@hanjip/domain/dates';
 import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
-import { findUpcomingCharge, getRentTerms } from '@hanjip/domain/rentSchedule';
+import { findAccountUpcomingCharge } from '@hanjip/domain/rentSchedule';
 import { describeMembers } from '../members/memberService.js';
 import { listSpaces } from '../spaces/spaceService.js';
+import { listProfileTenancies } from '../tenancies/tenancyQueries.js';
 import {
   listBillsAwaitingAmount,
   listOwnCharges,
@@ -32,27 +33,21 @@ const SUMMARY_FIELDS = [
 ];
 
 /** The earliest unpaid charge; else the one that generation will create next, with a null id. */
-function findNextCharge({ space, charges, today }) {
-  if (space.role !== 'tenant') return null;
+function findNextCharge({ space, tenancy, charges, today }) {
+  if (!tenancy) return null;
+  const charge =
+    charges.find(isChargeUnpaid) ?? findAccountUpcomingCharge({ space, tenancy, charges }, today);
+  if (!charge) return null;
 
-  const unpaidCharge = charges.find(isChargeUnpaid);
-  if (unpaidCharge) {
-    const { spaceId, ...nextCharge } = unpaidCharge;
-    return nextCharge;
-  }
-  const upcomingCharge = findUpcomingCharge({
-    terms: getRentTerms(space, space.propertyRentDay),
-    charges,
-    nextChargePeriod: space.nextChargePeriod,
-    today,
-  });
-  return upcomingCharge && { ...upcomingCharge, id: null, isOverdue: false };
+  const { id = null, period, amountMinor, dueDate, status, isOverdue = false } = charge;
+  const { outstandingMinor = Math.max(amountMinor - tenancy.creditMinor, 0) } = charge;
+  return { id, period, amountMinor, outstandingMinor, dueDate, status, isOverdue };
 }
 
-function buildSpaceSummary({ space, charges, today }) {
+function buildSpaceSummary({ space, tenancy, charges, today }) {
   return {
     ...Object.fromEntries(SUMMARY_FIELDS.map((field) => [field, space[field]])),
-    nextCharge: findNextCharge({ space, charges, today }),
+    nextCharge: findNextCharge({ space, tenancy, charges, today }),
   };
 }
 
@@ -68,8 +63,10 @@ function getRentAttentionType({ space, charge, today }) {
 function buildRentAttentionItems({ space, charges, today }) {
   return charges.flatMap((charge) => {
     const type = getRentAttentionType({ space, charge, today });
-    const { id: chargeId, spaceId, period, amountMinor, dueDate } = charge;
-    return type ? [{ type, spaceId, chargeId, period, amountMinor, dueDate }] : [];
+    const { id: chargeId, spaceId, period, amountMinor, outstandingMinor, dueDate } = charge;
+    return type
+      ? [{ type, spaceId, chargeId, period, amountMinor, outstandingMinor, dueDate }]
+      : [];
   });
 }
 
@@ -90,9 +87,10 @@ async function listSpacesWithMembers(context, profileId) {
 export async function getHome(context, profileId) {
   const { pool, clock } = context;
   const now = clock.now();
-  const [spaces, spacesWithMembers, ownCharges, ...otherItemLists] = await Promise.all([
+  const [spaces, spacesWithMembers, tenancies, ownCharges, ...otherItemLists] = await Promise.all([
     listOwnSpaces(pool, profileId),
     listSpacesWithMembers(context, profileId),
+    listProfileTenancies(pool, profileId),
     listOwnCharges(pool, { profileId, now }),
     listReceiptReviews(pool, profileId),
     listBillsAwaitingAmount(pool, profileId),
@@ -102,6 +100,7 @@ export async function getHome(context, profileId) {
 
   const spaceStates = spaces.map((space) => ({
     space,
+    tenancy: tenancies.find((tenancy) => tenancy.memberId === space.memberId),
     charges: ownCharges.filter((charge) => charge.spaceId === space.id),
     today: getLocalDate(now, space.timeZone),
   }));

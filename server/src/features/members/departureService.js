@@ -5,39 +5,23 @@ import { withSpaceLock } from '../../http/permissions.js';
 import { publishEvent, publishMembershipChange } from '../../realtime/events.js';
 import { getNetMinor } from '../balances/balanceQueries.js';
 import { generateSpaceBills } from '../bills/billGeneration.js';
-import { listHeldDeposits } from '../deposits/depositQueries.js';
 import {
   revokeCreatedInvites,
   revokeSpaceInvites,
   revokeTakeOverInvites,
 } from '../invites/inviteQueries.js';
 import { replaceGeneralInvite } from '../invites/inviteService.js';
+import { listTenancyBlockers } from '../moveOut/moveOutService.js';
 import { notifyManagers, notifyMembers } from '../notifications/notificationService.js';
-import { generateChargesForSpaces } from '../rent/chargeGeneration.js';
-import { listUnpaidRent } from '../rent/chargeQueries.js';
 import { endTenancy } from '../tenancies/tenancyService.js';
 import { endManagement } from './managementService.js';
 import { findMember, listManagers, markMemberDeparted } from './memberQueries.js';
 
-function omitZeroAmounts(blockers) {
-  return blockers.filter(({ amountMinor }) => amountMinor !== 0);
-}
-
-/** Lists the amounts that keep a member's tenancy from ending, as `{ code, amountMinor }`. */
-export async function listTenancyBlockers(database, { memberId }) {
-  const [unpaidRent] = await listUnpaidRent(database, [memberId]);
-  const [heldDeposit] = await listHeldDeposits(database, [memberId]);
-  return omitZeroAmounts([
-    { code: 'unpaid_rent', amountMinor: unpaidRent?.unpaidMinor ?? 0 },
-    { code: 'deposit_held', amountMinor: heldDeposit?.heldMinor ?? 0 },
-  ]);
-}
-
-async function listDepartureBlockers(database, { memberId }) {
-  return omitZeroAmounts([
-    { code: 'net_not_zero', amountMinor: await getNetMinor(database, memberId) },
-    ...(await listTenancyBlockers(database, { memberId })),
-  ]);
+/** Lists the amounts that keep a member from leaving, as `{ code, amountMinor }`. */
+async function listDepartureBlockers(database, { spaceId, memberId, now }) {
+  const netMinor = await getNetMinor(database, memberId);
+  const blockers = await listTenancyBlockers(database, { spaceId, memberId, now });
+  return netMinor === 0 ? blockers : [{ code: 'net_not_zero', amountMinor: netMinor }, ...blockers];
 }
 
 /** Ends a membership without any check. The caller holds the space's lock. */
@@ -67,9 +51,9 @@ async function getRemovableMember(database, { space, member }, memberId) {
   return targetMember;
 }
 
-export async function previewRemoval({ pool }, membership, memberId) {
+export async function previewRemoval({ pool, clock }, membership, memberId) {
   await getRemovableMember(pool, membership, memberId);
-  return listDepartureBlockers(pool, { memberId });
+  return listDepartureBlockers(pool, { spaceId: membership.space.id, memberId, now: clock.now() });
 }
 
 /** Voids every code that `removedMember` could use to rejoin. */
@@ -92,9 +76,7 @@ export async function removeMember(context, membership, memberId) {
       throw new ApiError('management_transfer_required');
     }
     const now = context.clock.now();
-    // Rent that the job has not charged yet is unpaid too.
-    await generateChargesForSpaces(transaction, { spaceIds: [space.id], now });
-    const blockers = await listDepartureBlockers(transaction, { memberId });
+    const blockers = await listDepartureBlockers(transaction, { spaceId: space.id, memberId, now });
     if (blockers.length > 0) throw new ApiError('departure_blocked', { blockers });
 
     const change = { spaceId: space.id, actorMemberId: member.id };

@@ -3,10 +3,9 @@ import { hasAccount } from '@hanjip/domain/members';
 import { ApiError } from '../../http/ApiError.js';
 import { assertProperty, withSpaceLock } from '../../http/permissions.js';
 import { publishEvent } from '../../realtime/events.js';
-import { generateChargesForSpaces } from '../rent/chargeGeneration.js';
+import { listTenancyBlockers } from '../moveOut/moveOutService.js';
 import { archiveTenancy } from '../tenancies/tenancyQueries.js';
 import { endTenancy, startTenancy } from '../tenancies/tenancyService.js';
-import { listTenancyBlockers } from './departureService.js';
 import { assignLandlordsAsManagers } from './managementService.js';
 import { findMember, updateMemberName, updateMemberRole } from './memberQueries.js';
 
@@ -17,9 +16,7 @@ function renameMember(transaction, { member }, { targetMember, name }) {
 }
 
 async function removeTenancy(transaction, { spaceId, memberId, now }) {
-  // Rent that the job has not charged yet is unpaid too.
-  await generateChargesForSpaces(transaction, { spaceIds: [spaceId], now });
-  const blockers = await listTenancyBlockers(transaction, { memberId });
+  const blockers = await listTenancyBlockers(transaction, { spaceId, memberId, now });
   if (blockers.length > 0) throw new ApiError('role_change_blocked', { blockers });
   await endTenancy(transaction, { spaceId, memberId, now });
   await archiveTenancy(transaction, memberId);

@@ -7,6 +7,7 @@ export const REASSIGNED_MEMBER_COLUMNS = [
   'activities.actor_member_id',
   'announcements.author',
   'chat_messages.author',
+  'deposit_entries.deleted_by',
   'expense_payers.member_id',
   'expense_shares.member_id',
   'expenses.created_by',
@@ -15,6 +16,7 @@ export const REASSIGNED_MEMBER_COLUMNS = [
   'maintenance_requests.reporter',
   'maintenance_updates.author',
   'member_merges.target_member_id',
+  'move_out_settlements.settled_by',
   'notifications.actor_member_id',
   'personal_invites.accepted_by',
   'personal_invites.created_by',
@@ -24,6 +26,8 @@ export const REASSIGNED_MEMBER_COLUMNS = [
   'recurring_bills.created_by_member_id',
   'recurring_bills.payer_member_id',
   'rent_charges.decided_by',
+  'rent_payments.recorded_by',
+  'rent_payments.undone_by',
   'settlement_transfers.from_member',
   'settlement_transfers.to_member',
   'settlements.from_member',
@@ -47,9 +51,13 @@ const TABLES_WITHOUT_SPACE_ID = ['maintenance_updates'];
 /** The jsonb columns that hold member ids. */
 const JSON_COLUMNS = [
   'activities.details',
+  'deposit_entries.corrections',
   'expenses.items',
   'imports.result',
+  'move_out_settlements.statement',
   'notifications.params',
+  'rent_costs.shares',
+  'rent_payments.corrections',
 ];
 
 function toValues({ spaceId, sourceMemberId, targetMemberId }) {

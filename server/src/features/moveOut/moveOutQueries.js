@@ -1,22 +1,35 @@
-import { queryRow, queryRows } from '../../database/queries.js';
+import { executeStatement, queryRow } from '../../database/queries.js';
 
-export function findMoveOutTerms(database, memberId) {
-  return queryRow(
-    database,
-    `SELECT end_date, (SELECT net_minor FROM member_balances WHERE member_id = $1) AS net_minor
-     FROM tenancies WHERE member_id = $1 AND is_current`,
-    [memberId],
-  );
+const SELECT_SETTLEMENTS = `
+  SELECT settlement.id, statement, settled_by AS settled_by_member_id, settled_at
+  FROM move_out_settlements AS settlement JOIN tenancies ON tenancies.id = tenancy_id
+  WHERE settlement.space_id = $1`;
+
+function toSettlement({ statement, ...settlement }) {
+  return { ...settlement, ...statement };
 }
 
-export function listUnpaidCharges(database, { memberId, today }) {
-  return queryRows(
-    database,
-    `SELECT id, period, amount_minor, due_date, status,
-            is_charge_overdue(status, due_date, $2) AS is_overdue
-     FROM rent_charges
-     WHERE member_id = $1 AND is_charge_unpaid(status)
-     ORDER BY period`,
-    [memberId, today],
+export async function findSettlement(database, { spaceId, memberId, settlementId }) {
+  const sql = `${SELECT_SETTLEMENTS} AND member_id = $2 AND settlement.id = $3`;
+  const row = await queryRow(database, sql, [spaceId, memberId, settlementId]);
+  return row && toSettlement(row);
+}
+
+/** Returns null if the tenancy has not been settled. */
+export async function findLatestSettlement(database, { spaceId, tenancyId }) {
+  const sql = `${SELECT_SETTLEMENTS} AND tenancy_id = $2 ORDER BY sequence_number DESC LIMIT 1`;
+  const row = await queryRow(database, sql, [spaceId, tenancyId]);
+  return row ? toSettlement(row) : null;
+}
+
+/** Inserts nothing if the id is taken. */
+export function insertSettlement(transaction, { space, tenancy, now }, settlement) {
+  const { id, statement, settledBy } = settlement;
+  return executeStatement(
+    transaction,
+    `INSERT INTO move_out_settlements (id, space_id, tenancy_id, statement, settled_by, settled_at)
+     VALUES ($1, $2, $3, $4, $5, $6)
+     ON CONFLICT (id) DO NOTHING`,
+    [id, space.id, tenancy.id, statement, settledBy, now],
   );
 }

@@ -30,6 +30,21 @@ function getTranslationContext({ type, params, memberId, actorMemberId }) {
       return params.amountMinor === null ? 'variable' : undefined;
     case 'bill_paused':
       return params.reason;
+    case 'receipt_submitted':
+      return params.method;
+    case 'receipt_verified':
+      return params.outstandingMinor > 0 ? 'partial' : undefined;
+    case 'rent_payment_undone':
+      return params.period ? undefined : 'unnamed';
+    case 'rent_charge_changed':
+      return params.change;
+    case 'rent_overdue':
+      return params.chargeCount ? 'several' : undefined;
+    case 'lease_ending':
+      return memberId === params.memberId ? 'own' : undefined;
+    case 'move_out_settled':
+      if (params.amountMinor === 0) return 'even';
+      return params.isOwed ? 'owed' : undefined;
     default:
       return undefined;
   }
@@ -51,6 +66,9 @@ export function renderNotification(notification, language) {
     receiverName: notification.receiverName ?? formerMember,
     title: params.title,
     amount: params.amountMinor && formatMoney(params.amountMinor, notification.currency),
+    outstanding:
+      params.outstandingMinor && formatMoney(params.outstandingMinor, notification.currency),
+    endDate: params.endDate && formatDate(params.endDate),
     dueDate: params.dueDate && formatDate(params.dueDate),
     month: params.period && formatPeriod(params.period),
     excerpt: params.body && createExcerpt(params.body),

@@ -1,4 +1,8 @@
-import { MAX_PHOTO_DIMENSION, MAX_PHOTO_PIXEL_COUNT } from '@hanjip/domain/photoLimits';
+import {
+  fitPhotoSize,
+  MAX_PHOTO_DIMENSION,
+  MAX_PHOTO_PIXEL_COUNT,
+} from '@hanjip/domain/photoLimits';
 import sharp from 'sharp';
 import { ApiError } from '../../http/ApiError.js';
 
@@ -23,7 +27,6 @@ function rejectInvalidPhoto() {
 
 function encodeJpeg(image) {
   return image
-    .resize(MAX_PHOTO_DIMENSION, MAX_PHOTO_DIMENSION, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: JPEG_QUALITY })
     .toBuffer()
@@ -45,11 +48,13 @@ export async function normalizePhoto(buffer) {
 
   // metadata() reads only the header, so the pixel count is known before any decoding.
   const image = sharp(buffer, { limitInputPixels: false, autoOrient: true });
-  const { width, height } = await image.metadata().catch(rejectInvalidPhoto);
+  const { autoOrient: uprightSize } = await image.metadata().catch(rejectInvalidPhoto);
+  const { width, height } = uprightSize;
   if (width * height > MAX_PHOTO_PIXEL_COUNT) {
     throw new ApiError('photo_too_many_pixels', { maxPixelCount: MAX_PHOTO_PIXEL_COUNT });
   }
 
-  // The app shrinks its photos before it sends them, so they never wait in the queue.
+  image.resize({ ...fitPhotoSize(uprightSize), fit: 'fill' });
+  // The app shrinks its photos before it sends them, so only a long screenshot waits in the queue.
   return width * height > MAX_PHOTO_DIMENSION ** 2 ? encodeLargeJpeg(image) : encodeJpeg(image);
 }

@@ -19,11 +19,11 @@ async function findBalanceDebt(transaction, { memberId }) {
 }
 
 /** Sums the overdue charges, or else takes the next one. A charge under review does not count. */
-async function findRentDebt(transaction, { space, memberId, today }) {
+async function findRentDebt(transaction, { space, memberId, now }) {
   assertProperty(space);
   const unpaidCharges = await listCharges(transaction, {
     spaceId: space.id,
-    today,
+    now,
     filters: { memberId, isUnpaid: true },
     limit: null,
   });
@@ -35,7 +35,7 @@ async function findRentDebt(transaction, { space, memberId, today }) {
 
   const owedCharges = charges.filter((charge) => charge.isOverdue || charge === earliestCharge);
   return {
-    amountMinor: sumIntegers(owedCharges.map(({ amountMinor }) => amountMinor)),
+    amountMinor: sumIntegers(owedCharges.map(({ outstandingMinor }) => outstandingMinor)),
     chargeId: earliestCharge.id,
     dueDate: earliestCharge.dueDate,
   };
@@ -64,11 +64,12 @@ async function assertReminderAllowed(transaction, { space, member }, input, toda
 
 async function sendReminder(transaction, context, membership, input) {
   const { space, member } = membership;
-  const today = getLocalDate(context.clock.now(), space.timeZone);
+  const now = context.clock.now();
+  const today = getLocalDate(now, space.timeZone);
   await assertReminderAllowed(transaction, membership, input, today);
 
   const { notificationType, findDebt } = REMINDER_KINDS[input.kind];
-  const debt = await findDebt(transaction, { space, memberId: input.debtorMemberId, today });
+  const debt = await findDebt(transaction, { space, memberId: input.debtorMemberId, now });
   if (!debt) throw new ApiError('reminder_nothing_owed');
 
   const reminder = await insertReminder(transaction, membership, {

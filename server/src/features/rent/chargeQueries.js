@@ -1,127 +1,111 @@
 import { executeStatement, queryRow, queryRows } from '../../database/queries.js';
 
-/** $1 is the space id and $2 is today's date in that space. */
-const SELECT_CHARGES = `
-  SELECT rent_charges.id, member_id, period, amount_minor, due_date, status,
-    is_charge_overdue(status, due_date, $2) AS is_overdue,
-    decided_by AS decided_by_member_id, decided_at, is_duplicate,
-    (
-      SELECT json_build_object('id', id, 'decision', decision, 'rejectReason', reject_reason)
-      FROM receipts
-      WHERE rent_charge_id = rent_charges.id
-      ORDER BY upload_order DESC
-      LIMIT 1
-    ) AS latest_receipt
-  FROM rent_charges
-  WHERE rent_charges.space_id = $1`;
+/** The receipt of the row `rent_charges` that awaits review, or else its newest. */
+const LATEST_RECEIPT = `(
+  SELECT json_build_object(
+    'id', id, 'decision', decision, 'rejectReason', reject_reason, 'isReplaced', is_replaced,
+    'amountMinor', amount_minor, 'paidDate', paid_date, 'method', method,
+    'hasPhoto', file_path IS NOT NULL
+  )
+  FROM receipts
+  WHERE rent_charge_id = rent_charges.id
+  ORDER BY decision = 'none' AND NOT is_replaced DESC, upload_order DESC
+  LIMIT 1
+)`;
 
-export function findCharge(database, { spaceId, today, chargeId }) {
-  return queryRow(database, `${SELECT_CHARGES} AND rent_charges.id = $3`, [
-    spaceId,
-    today,
-    chargeId,
-  ]);
+/** $1 is the current instant. */
+const SELECT_CHARGES = `
+  SELECT rent_charges.id, member_id, tenancy_id, period, lines, amount_minor, due_date, status,
+    paid_minor, outstanding_minor, paid_date, allocations,
+    is_charge_overdue(status, due_date, ($1::timestamptz AT TIME ZONE time_zone)::date) AS is_overdue,
+    decided_by AS decided_by_member_id, decided_at, is_duplicate, ${LATEST_RECEIPT} AS latest_receipt
+  FROM rent_charges JOIN spaces ON spaces.id = space_id`;
+
+export function findStoredCharge(database, { spaceId, chargeId, now }) {
+  const sql = `${SELECT_CHARGES} WHERE space_id = $2 AND rent_charges.id = $3`;
+  return queryRow(database, sql, [now, spaceId, chargeId]);
 }
 
 /**
  * Newest period first. `cursor` is the [period, id] of the previous page's last charge. The list
  * of one period has at most one charge per member.
  */
-export function listCharges(database, { spaceId, today, filters, limit }) {
+export function listCharges(database, { spaceId, now, filters, limit }) {
   const { period = null, memberId = null, isUnpaid = false, cursor = [null, null] } = filters;
   return queryRows(
     database,
     `${SELECT_CHARGES}
+     WHERE space_id = $2
        AND ($3::text IS NULL OR period = $3 AND NOT is_duplicate)
        AND ($4::uuid IS NULL OR member_id = $4)
        AND (NOT $5 OR is_charge_unpaid(status))
        AND ($6::text IS NULL OR (period, rent_charges.id) < ($6, $7::uuid))
      ORDER BY period DESC, rent_charges.id DESC
      LIMIT $8`,
-    [spaceId, today, period, memberId, isUnpaid, ...cursor, limit],
+    [now, spaceId, period, memberId, isUnpaid, ...cursor, limit],
   );
 }
 
-/** The member's charges, under any tenancy, for the period of `date` and later ones. */
-export function listChargesFromDate(database, { memberId, date }) {
+/** One per tenancy and period, oldest first. `memberIds` are the tenancies' members. */
+export function listTenancyCharges(database, { tenancyIds, memberIds, now }) {
   return queryRows(
     database,
-    `SELECT period, amount_minor, due_date, status FROM rent_charges
-     WHERE member_id = $1 AND NOT is_duplicate AND period >= get_period($2)`,
-    [memberId, date],
+    `${SELECT_CHARGES}
+     WHERE member_id = ANY ($2) AND tenancy_id = ANY ($3) AND NOT is_duplicate
+     ORDER BY period`,
+    [now, memberIds, tenancyIds],
   );
 }
 
-/** Returns `{ memberId, unpaidMinor, chargeCount }` for each of the members who has unpaid rent. */
-export function listUnpaidRent(database, memberIds) {
+export function listPeriodCharges(database, { spaceId, firstPeriod, lastPeriod, now }) {
   return queryRows(
     database,
-    `SELECT member_id, SUM(amount_minor)::bigint AS unpaid_minor, COUNT(*) AS charge_count
-     FROM rent_charges
-     WHERE member_id = ANY ($1) AND is_charge_unpaid(status)
-     GROUP BY member_id`,
-    [memberIds],
+    `${SELECT_CHARGES} WHERE space_id = $2 AND period BETWEEN $3 AND $4 AND NOT is_duplicate`,
+    [now, spaceId, firstPeriod, lastPeriod],
   );
 }
 
-/** Returns the number of rows inserted: 0 if the id is taken. */
-export function insertCharge(transaction, { spaceId, tenancy, charge }) {
+/** Inserts a charge that nothing has paid yet, unless its id is taken. */
+export function insertCharge(transaction, { space, tenancy }, charge) {
+  const { id, period, lines, amountMinor, dueDate } = charge;
   return executeStatement(
     transaction,
-    `INSERT INTO rent_charges (id, space_id, tenancy_id, member_id, period, amount_minor, due_date)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)
+    `INSERT INTO rent_charges (id, space_id, tenancy_id, member_id, period, lines, amount_minor,
+       outstanding_minor, due_date)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $7, $8)
      ON CONFLICT (id) DO NOTHING`,
     [
-      charge.id,
-      spaceId,
+      id,
+      space.id,
       tenancy.id,
       tenancy.memberId,
-      charge.period,
-      charge.amountMinor,
-      charge.dueDate,
+      period,
+      JSON.stringify(lines),
+      amountMinor,
+      dueDate,
     ],
   );
 }
 
-/** Stores a result of reviseCharges. A period voided under an earlier tenancy moves to `tenancy`. */
-export function upsertRevisedCharge(transaction, { spaceId, tenancy, charge, now }) {
-  const decidedAt = charge.status === 'voided' ? now : null;
+/** A period that the terms voided under an earlier tenancy moves to the charge's tenancy. */
+export function upsertCharges(transaction, charges) {
   return executeStatement(
     transaction,
-    `INSERT INTO rent_charges (space_id, tenancy_id, member_id, period, amount_minor, due_date,
-       status, decided_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+    `INSERT INTO rent_charges (space_id, tenancy_id, member_id, period, lines, amount_minor, due_date,
+       status, paid_minor, outstanding_minor, paid_date, allocations, decided_by, decided_at)
+     SELECT * FROM json_to_recordset($1) AS input (
+       "spaceId" uuid, "tenancyId" uuid, "memberId" uuid, period text, lines jsonb,
+       "amountMinor" bigint, "dueDate" date, status text, "paidMinor" bigint,
+       "outstandingMinor" bigint, "paidDate" date, allocations jsonb, "decidedByMemberId" uuid,
+       "decidedAt" timestamptz
+     )
      ON CONFLICT (member_id, period) WHERE NOT is_duplicate DO UPDATE SET
-       tenancy_id = excluded.tenancy_id,
-       amount_minor = excluded.amount_minor, due_date = excluded.due_date,
-       status = excluded.status, decided_by = NULL, decided_at = excluded.decided_at`,
-    [
-      spaceId,
-      tenancy.id,
-      tenancy.memberId,
-      charge.period,
-      charge.amountMinor,
-      charge.dueDate,
-      charge.status,
-      decidedAt,
-    ],
-  );
-}
-
-export function updateChargeAmountAndDueDate(transaction, chargeId, { amountMinor, dueDate }) {
-  return executeStatement(
-    transaction,
-    'UPDATE rent_charges SET amount_minor = $2, due_date = $3 WHERE id = $1',
-    [chargeId, amountMinor, dueDate],
-  );
-}
-
-/** `decidedBy` and `decidedAt` belong to the statuses paid and voided; omit them for the others. */
-export function updateChargeStatus(transaction, chargeId, { status, decidedBy, decidedAt }) {
-  return executeStatement(
-    transaction,
-    'UPDATE rent_charges SET status = $2, decided_by = $3, decided_at = $4 WHERE id = $1',
-    [chargeId, status, decidedBy, decidedAt],
+       tenancy_id = excluded.tenancy_id, lines = excluded.lines,
+       amount_minor = excluded.amount_minor, due_date = excluded.due_date, status = excluded.status,
+       paid_minor = excluded.paid_minor, outstanding_minor = excluded.outstanding_minor,
+       paid_date = excluded.paid_date, allocations = excluded.allocations,
+       decided_by = excluded.decided_by, decided_at = excluded.decided_at`,
+    [JSON.stringify(charges)],
   );
 }
 

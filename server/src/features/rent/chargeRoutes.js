@@ -1,5 +1,9 @@
 import { idSchema, periodSchema } from '@hanjip/domain/schemas/commonSchemas';
-import { correctChargeSchema, createChargeSchema } from '@hanjip/domain/schemas/rentSchemas';
+import {
+  correctChargeSchema,
+  createChargeSchema,
+  markPaidSchema,
+} from '@hanjip/domain/schemas/rentSchemas';
 import { Router } from 'express';
 import { z } from 'zod';
 import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
@@ -11,11 +15,10 @@ import {
   correctCharge,
   getChargePage,
   getChargeWithReceipts,
-  markChargePaid,
   restoreCharge,
-  undoChargePayment,
   voidCharge,
 } from './chargeService.js';
+import { markChargePaid, undoChargePayment } from './chargePayments.js';
 
 const chargeFiltersSchema = z.object({
   period: periodSchema.optional(),
@@ -54,8 +57,13 @@ export function createChargeRouter(context) {
     response.json(await correctCharge(context, request.membership, chargeId, input));
   });
 
+  router.put(`${chargePath}/payment`, managerOnly, async (request, response) => {
+    const chargeId = parseId(request.params.chargeId);
+    const input = parseInput(markPaidSchema, request.body ?? {});
+    response.json(await markChargePaid(context, request.membership, chargeId, input));
+  });
+
   router.get(chargePath, requireProperty, createChargeHandler(getChargeWithReceipts));
-  router.put(`${chargePath}/payment`, managerOnly, createChargeHandler(markChargePaid));
   router.delete(`${chargePath}/payment`, managerOnly, createChargeHandler(undoChargePayment));
   router.put(`${chargePath}/void`, managerOnly, createChargeHandler(voidCharge));
   router.delete(`${chargePath}/void`, managerOnly, createChargeHandler(restoreCharge));

@@ -1,5 +1,6 @@
-import { addPeriods, calculateDueDate, getLocalDate, getPeriod } from '@hanjip/domain/dates';
-import { getRentTerms } from '@hanjip/domain/rentSchedule';
+import { addPeriods, getPeriod } from '@hanjip/domain/dates';
+import { adjustTotal, findCharge, putCharge, sumAmounts } from '@hanjip/domain/rentCharges';
+import { getAccountTerms, getDefaultDueDate, listRateLines } from '@hanjip/domain/rentSchedule';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { buildPage } from '../../http/pagination.js';
@@ -8,35 +9,32 @@ import {
   assertSpaceCurrency,
   withManagerLock,
 } from '../../http/permissions.js';
-import { assertTenantNotDeparted, getTenancy } from '../tenancies/tenancyService.js';
-import { notifyOfCharge, publishChargeChanges } from './chargeEvents.js';
-import {
-  findCharge,
-  insertCharge,
-  listCharges,
-  updateChargeAmountAndDueDate,
-  updateChargeStatus,
-} from './chargeQueries.js';
-import { listReceipts, updateReceiptDecision } from './receiptQueries.js';
+import { changeRentAccount, saveRentAccount } from './accountStore.js';
+import { findStoredCharge, insertCharge, listCharges } from './chargeQueries.js';
+import { listReceipts } from './receiptQueries.js';
+import { describeCharge, notifyTenant } from './rentEvents.js';
 
 const PAGE_SIZE = 100;
 
-/** The values that every charge query needs: the space, and the date that defines "overdue". */
-function getChargeScope({ clock }, space) {
-  return { spaceId: space.id, today: getLocalDate(clock.now(), space.timeZone) };
-}
-
-/** Returns the charge if the member of `membership` is its tenant or the manager. */
-export async function getCharge(database, context, { space, member }, chargeId) {
-  const charge = await findCharge(database, { ...getChargeScope(context, space), chargeId });
+/** Returns the charge if the member of `membership` is its tenant or a manager. */
+export async function getCharge(database, { clock }, { space, member }, chargeId) {
+  const charge = await findStoredCharge(database, {
+    spaceId: space.id,
+    chargeId,
+    now: clock.now(),
+  });
   if (!charge) throw new ApiError('charge_not_found');
   assertSelfOrManager(member, charge.memberId);
   return charge;
 }
 
+export function assertChargeNotVoided(charge) {
+  if (charge.status === 'voided') throw new ApiError('charge_voided');
+}
+
 export function assertChargeUnpaid(charge) {
   if (charge.status === 'paid') throw new ApiError('charge_already_paid');
-  if (charge.status === 'voided') throw new ApiError('charge_voided');
+  assertChargeNotVoided(charge);
 }
 
 export async function getChargeWithReceipts(context, membership, chargeId) {
@@ -44,138 +42,163 @@ export async function getChargeWithReceipts(context, membership, chargeId) {
   return { ...charge, receipts: await listReceipts(context.pool, chargeId) };
 }
 
-export async function getChargePage(context, { space, member }, filters) {
+export async function getChargePage({ pool, clock }, { space, member }, filters) {
   const memberId = filters.memberId ?? (member.isManager ? null : member.id);
   assertSelfOrManager(member, memberId);
-  const charges = await listCharges(context.pool, {
-    ...getChargeScope(context, space),
+  const charges = await listCharges(pool, {
+    spaceId: space.id,
+    now: clock.now(),
     filters: { ...filters, memberId },
     limit: PAGE_SIZE + 1,
   });
   return buildPage(charges, PAGE_SIZE, (charge) => [charge.period, charge.id]);
 }
 
-/** Adds a charge by hand for a period that has none. dueDate defaults to the tenancy's rent day. */
-export function addCharge(context, membership, input) {
-  return withManagerLock(context.pool, membership, (transaction, { space, member }) => {
-    const scope = getChargeScope(context, space);
-    const tenant = { spaceId: space.id, memberId: input.memberId };
+/** Like changeRentAccount, for the account of `charge`: runs `applyChange(account, charge)`. */
+export function changeChargeAccount(transaction, context, { space, charge }, applyChange) {
+  const tenant = { spaceId: space.id, memberId: charge.memberId, tenancyId: charge.tenancyId };
+  // A duplicate is not part of the account, since another charge has its period.
+  if (charge.isDuplicate) throw new ApiError('charge_exists');
+  return changeRentAccount(transaction, context, tenant, (account) =>
+    applyChange(account, findCharge(account.charges, charge.period)),
+  );
+}
 
-    async function findChargeForPeriod() {
-      const filters = { memberId: input.memberId, period: input.period };
-      const [charge] = await listCharges(transaction, { ...scope, filters, limit: 1 });
-      return charge;
+/** Runs a manager's `action(transaction, membership, charge)`, and returns the charge after it. */
+export function withManagedCharge(context, requestMembership, chargeId, action) {
+  return withManagerLock(context.pool, requestMembership, async (transaction, membership) => {
+    await action(
+      transaction,
+      membership,
+      await getCharge(transaction, context, membership, chargeId),
+    );
+    return getCharge(transaction, context, membership, chargeId);
+  });
+}
+
+function notifyOfChargeChange(transaction, context, { membership, charge, change }) {
+  return notifyTenant(transaction, context, {
+    membership,
+    memberId: charge.memberId,
+    type: 'rent_charge_changed',
+    params: { ...describeCharge(charge), dueDate: charge.dueDate, change },
+  });
+}
+
+function buildAddedCharge(account, input) {
+  const { tenancy, charges, today } = account;
+  const { period, amountMinor } = input;
+  if (findCharge(charges, period)) throw new ApiError('charge_exists');
+  if (period > addPeriods(getPeriod(today), 1)) throw new ApiError('charge_period_too_late');
+
+  const terms = getAccountTerms(account);
+  const rateLines = listRateLines(terms, period);
+  const lines = sumAmounts(rateLines) === amountMinor ? rateLines : [{ type: 'rent', amountMinor }];
+  const dueDate = input.dueDate ?? getDefaultDueDate(terms, period);
+  return { ...input, memberId: tenancy.memberId, lines, dueDate };
+}
+
+/** Adds a charge by hand for a period that has none. */
+export function addCharge(context, requestMembership, input) {
+  return withManagerLock(context.pool, requestMembership, (transaction, membership) => {
+    const { memberId, period } = input;
+    const scope = { spaceId: membership.space.id, now: context.clock.now() };
+    const findStored = () => findStoredCharge(transaction, { ...scope, chargeId: input.id });
+
+    async function create() {
+      const filters = { memberId, period };
+      const [storedCharge] = await listCharges(transaction, { ...scope, filters, limit: 1 });
+      if (storedCharge) throw new ApiError('charge_exists');
+      await changeRentAccount(transaction, context, { ...scope, memberId }, async (account) => {
+        const charge = buildAddedCharge(account, input);
+        await insertCharge(transaction, account, charge);
+        await notifyOfChargeChange(transaction, context, { membership, charge, change: 'added' });
+      });
+      return findStored();
     }
 
     return createOnce(transaction, {
       resourceType: 'charge',
-      membership: { space, member },
+      membership,
       input,
       editableFields: ['amountMinor', 'dueDate', 'status'],
-
-      findStored: () => findCharge(transaction, { ...scope, chargeId: input.id }),
-      matchesUnrecorded: ({ memberId, period }) =>
-        memberId === input.memberId && period === input.period,
-      create: async () => {
-        if (await findChargeForPeriod()) throw new ApiError('charge_exists');
-        const tenancy = await getTenancy(transaction, tenant);
-        await assertTenantNotDeparted(transaction, tenant);
-        if (input.period > addPeriods(getPeriod(scope.today), 1)) {
-          throw new ApiError('charge_period_too_late');
-        }
-
-        const { rentDay } = getRentTerms(tenancy, space.rentDay);
-        const dueDate = input.dueDate ?? calculateDueDate(input.period, rentDay);
-        const charge = { ...input, dueDate };
-        await insertCharge(transaction, { spaceId: space.id, tenancy, charge });
-        await publishChargeChanges(transaction, [tenant]);
-        return findChargeForPeriod();
-      },
+      matchesUnrecorded: (stored) => stored.memberId === memberId && stored.period === period,
+      findStored,
+      create,
     });
   });
 }
 
-/** Runs a manager's `applyChange(transaction, charge, space)` and returns the changed charge. */
-function changeCharge(context, membership, chargeId, applyChange) {
-  return withManagerLock(context.pool, membership, async (transaction, lockedMembership) => {
-    const charge = await getCharge(transaction, context, lockedMembership, chargeId);
-    await applyChange(transaction, charge, lockedMembership.space);
-    await publishChargeChanges(transaction, [
-      { spaceId: membership.space.id, memberId: charge.memberId },
-    ]);
-    return getCharge(transaction, context, lockedMembership, chargeId);
+/** Stores `reviseCharge(charge)`, and tells the tenant of the `change`. */
+function saveChargeChange(transaction, context, { membership, charge, change }, reviseCharge) {
+  const target = { space: membership.space, charge };
+  return changeChargeAccount(transaction, context, target, async (account, currentCharge) => {
+    const revisedCharge = reviseCharge(currentCharge);
+    const charges = putCharge(account.charges, revisedCharge);
+    await saveRentAccount(transaction, account, { ...account, charges });
+    await notifyOfChargeChange(transaction, context, { membership, charge: revisedCharge, change });
   });
 }
 
-/** Gives an unpaid charge the status paid or voided, and records who did so and when. */
-export function closeCharge(transaction, context, { membership, charge, status }) {
-  assertChargeUnpaid(charge);
-  return updateChargeStatus(transaction, charge.id, {
-    status,
-    decidedBy: membership.member.id,
-    decidedAt: context.clock.now(),
-  });
+export function correctCharge(context, requestMembership, chargeId, input) {
+  const { amountMinor, dueDate } = input;
+  return withManagedCharge(
+    context,
+    requestMembership,
+    chargeId,
+    (transaction, membership, charge) => {
+      assertSpaceCurrency(membership.space, input);
+      assertChargeNotVoided(charge);
+      if (charge.amountMinor === amountMinor && charge.dueDate === dueDate) return undefined;
+      return saveChargeChange(
+        transaction,
+        context,
+        { membership, charge, change: 'corrected' },
+        (current) => adjustTotal({ ...current, dueDate }, amountMinor),
+      );
+    },
+  );
 }
 
-export function getUnpaidStatus(latestReceipt) {
-  if (!latestReceipt) return 'pending';
-  return latestReceipt.decision === 'rejected' ? 'rejected' : 'submitted';
+export function voidCharge(context, requestMembership, chargeId) {
+  return withManagedCharge(
+    context,
+    requestMembership,
+    chargeId,
+    (transaction, membership, charge) => {
+      if (charge.status === 'voided') return undefined;
+      const decision = { decidedByMemberId: membership.member.id, decidedAt: context.clock.now() };
+      return saveChargeChange(
+        transaction,
+        context,
+        { membership, charge, change: 'voided' },
+        (current) => ({
+          ...current,
+          ...decision,
+          status: 'voided',
+        }),
+      );
+    },
+  );
 }
 
-/** Returns a paid or voided charge to the status that it had before closeCharge. */
-async function reopenCharge(transaction, { membership, charge }) {
-  const { id, memberId, latestReceipt } = charge;
-  if (charge.isDuplicate) throw new ApiError('charge_exists');
-  await assertTenantNotDeparted(transaction, { spaceId: membership.space.id, memberId });
-  if (latestReceipt?.decision === 'verified') {
-    await updateReceiptDecision(transaction, latestReceipt.id, { decision: 'none' });
-  }
-  await updateChargeStatus(transaction, id, { status: getUnpaidStatus(latestReceipt) });
-}
-
-export function correctCharge(context, membership, chargeId, input) {
-  return changeCharge(context, membership, chargeId, (transaction, charge, space) => {
-    assertSpaceCurrency(space, input);
-    assertChargeUnpaid(charge);
-    return updateChargeAmountAndDueDate(transaction, chargeId, input);
-  });
-}
-
-export function markChargePaid(context, membership, chargeId) {
-  return changeCharge(context, membership, chargeId, async (transaction, charge) => {
-    if (charge.status === 'paid') return;
-    await closeCharge(transaction, context, { membership, charge, status: 'paid' });
-    await notifyOfCharge(transaction, context, {
-      membership,
-      recipientIds: [charge.memberId],
-      type: 'rent_marked_paid',
-      charge,
-    });
-  });
-}
-
-export function undoChargePayment(context, membership, chargeId) {
-  return changeCharge(context, membership, chargeId, async (transaction, charge) => {
-    if (charge.status !== 'paid') return;
-    await reopenCharge(transaction, { membership, charge });
-    await notifyOfCharge(transaction, context, {
-      membership,
-      recipientIds: [charge.memberId],
-      type: 'rent_payment_undone',
-      charge,
-    });
-  });
-}
-
-export function voidCharge(context, membership, chargeId) {
-  return changeCharge(context, membership, chargeId, async (transaction, charge) => {
-    if (charge.status === 'voided') return;
-    await closeCharge(transaction, context, { membership, charge, status: 'voided' });
-  });
-}
-
-export function restoreCharge(context, membership, chargeId) {
-  return changeCharge(context, membership, chargeId, async (transaction, charge) => {
-    if (charge.status === 'voided') await reopenCharge(transaction, { membership, charge });
-  });
+export function restoreCharge(context, requestMembership, chargeId) {
+  return withManagedCharge(
+    context,
+    requestMembership,
+    chargeId,
+    (transaction, membership, charge) => {
+      if (charge.status !== 'voided') return undefined;
+      if (charge.amountMinor === 0) throw new ApiError('charge_empty');
+      return saveChargeChange(
+        transaction,
+        context,
+        { membership, charge, change: 'restored' },
+        (current) => ({
+          ...current,
+          status: 'pending',
+        }),
+      );
+    },
+  );
 }

@@ -1,27 +1,51 @@
 import { MAX_RECEIPTS_PER_CHARGE } from '@hanjip/domain/rentCharges';
+import { listEffective } from '@hanjip/domain/rentPayments';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
-import { assertSelfOrManager, withManagerLock, withSpaceLock } from '../../http/permissions.js';
-import { listManagers } from '../members/memberQueries.js';
-import { withStoredPhotos } from '../photos/photoStorage.js';
-import { notifyOfCharge, publishChargeChanges } from './chargeEvents.js';
-import { updateChargeStatus } from './chargeQueries.js';
-import { assertChargeUnpaid, closeCharge, getCharge } from './chargeService.js';
 import {
+  assertSelfOrManager,
+  assertSpaceCurrency,
+  withManagerLock,
+  withSpaceLock,
+} from '../../http/permissions.js';
+import { notifyManagers } from '../notifications/notificationService.js';
+import { withStoredPhotos } from '../photos/photoStorage.js';
+import { listTenancyIds } from '../tenancies/tenancyQueries.js';
+import { updateRentAccounts } from './accountStore.js';
+import { assertChargeUnpaid, changeChargeAccount, getCharge } from './chargeService.js';
+import { findPayment } from './paymentQueries.js';
+import { assertNotInFuture, recordPayment } from './paymentRecords.js';
+import {
+  deleteUnverifiedReceipts,
   findReceipt,
   findReceiptFile,
   insertReceipt,
   listReceipts,
   updateReceiptDecision,
 } from './receiptQueries.js';
+import { describeCharge, notifyTenant } from './rentEvents.js';
 
 const DECISION_NOTIFICATION_TYPES = { verified: 'receipt_verified', rejected: 'receipt_rejected' };
 
-/** The new receipt supersedes one that awaits review, which stays in the charge's history. */
+async function addReceipt(transaction, context, { membership, account, charge }, upload) {
+  const { amountMinor = charge.outstandingMinor, paidDate = account.today } = upload;
+  const { id, filePath, method = 'transfer' } = upload;
+  assertChargeUnpaid(charge);
+  assertNotInFuture(paidDate, account.today);
+
+  const spaceId = account.space.id;
+  await notifyManagers(transaction, context, {
+    spaceId,
+    actorMemberId: membership.member.id,
+    type: 'receipt_submitted',
+    params: { ...describeCharge(charge), amountMinor, method },
+  });
+  const receipt = { id, spaceId, chargeId: charge.id, filePath, amountMinor, paidDate, method };
+  return insertReceipt(transaction, { ...receipt, uploadedAt: account.now });
+}
+
 async function submitReceipt(transaction, context, { membership, chargeId, input, filePath }) {
-  const { id } = input;
-  const spaceId = membership.space.id;
-  const charge = await getCharge(transaction, context, membership, chargeId);
+  const storedCharge = await getCharge(transaction, context, membership, chargeId);
   const storedReceipts = await listReceipts(transaction, chargeId);
 
   return createOnce(transaction, {
@@ -29,88 +53,120 @@ async function submitReceipt(transaction, context, { membership, chargeId, input
     membership,
     input,
 
-    findStored: () => storedReceipts.find((receipt) => receipt.id === id),
-    create: async () => {
-      assertChargeUnpaid(charge);
+    findStored: () => storedReceipts.find((receipt) => receipt.id === input.id),
+    create: () => {
+      assertChargeUnpaid(storedCharge);
       if (storedReceipts.length >= MAX_RECEIPTS_PER_CHARGE) {
         throw new ApiError('receipt_limit_reached');
       }
-      const uploadedAt = context.clock.now();
-      const receipt = await insertReceipt(transaction, {
-        id,
-        spaceId,
-        chargeId,
-        filePath,
-        uploadedAt,
-      });
-      if (!receipt) return undefined;
-
-      await updateChargeStatus(transaction, chargeId, { status: 'submitted' });
-      await publishChargeChanges(transaction, [{ spaceId, memberId: charge.memberId }]);
-      const managers = await listManagers(transaction, spaceId);
-      await notifyOfCharge(transaction, context, {
-        membership,
-        recipientIds: managers.map((manager) => manager.id),
-        type: 'receipt_submitted',
-        charge,
-      });
-      return receipt;
+      const target = { space: membership.space, charge: storedCharge };
+      return changeChargeAccount(transaction, context, target, (account, charge) =>
+        addReceipt(transaction, context, { membership, account, charge }, { ...input, filePath }),
+      );
     },
   });
 }
 
-export async function uploadReceipt(context, membership, { chargeId, input, files }) {
+/** Only a cash payment needs no photo. */
+export async function uploadReceipt(context, requestMembership, { chargeId, input, files }) {
+  if (files.length === 0 && input.method !== 'cash') {
+    throw new ApiError('file_required', { fieldName: 'file' });
+  }
   // Checked first, so that no image is decoded for a caller without the permission.
-  const charge = await getCharge(context.pool, context, membership, chargeId);
-  if (charge.memberId !== membership.member.id) throw new ApiError('receipt_upload_denied');
+  const charge = await getCharge(context.pool, context, requestMembership, chargeId);
+  if (charge.memberId !== requestMembership.member.id) throw new ApiError('receipt_upload_denied');
 
   return withStoredPhotos(context, files, ([filePath]) =>
-    withSpaceLock(context.pool, membership, (transaction, lockedMembership) =>
-      submitReceipt(transaction, context, {
-        membership: lockedMembership,
-        chargeId,
-        input,
-        filePath,
-      }),
+    withSpaceLock(context.pool, requestMembership, (transaction, membership) =>
+      submitReceipt(transaction, context, { membership, chargeId, input, filePath }),
     ),
   );
 }
 
-export async function getReceiptFilePath({ pool }, { space, member }, receiptId) {
-  const receiptFile = await findReceiptFile(pool, { spaceId: space.id, receiptId });
+/** `assertReadable({ memberId, tenancyId })` throws unless the caller may read that account. */
+export async function getReceiptPhotoPath(database, receiptKey, assertReadable) {
+  const receiptFile = await findReceiptFile(database, receiptKey);
   if (!receiptFile) throw new ApiError('receipt_not_found');
-  assertSelfOrManager(member, receiptFile.memberId);
+  assertReadable(receiptFile);
+  if (!receiptFile.filePath) throw new ApiError('photo_not_found');
   return receiptFile.filePath;
 }
 
-/** Repeating a decision returns the stored receipt. Only a charge's latest receipt is decided. */
-export function decideReceipt(context, membership, receiptId, input) {
-  return withManagerLock(context.pool, membership, async (transaction, { space, member }) => {
+export function getReceiptFilePath({ pool }, { space, member }, receiptId) {
+  return getReceiptPhotoPath(pool, { spaceId: space.id, receiptId }, ({ memberId }) =>
+    assertSelfOrManager(member, memberId),
+  );
+}
+
+/** Returns the id of the payment that the receipt proves: the one to link, or else a new one. */
+function resolvePaymentId(transaction, { membership, account, receipt }, input) {
+  if (input.paymentId) {
+    const isLinkable = listEffective(account.payments).some(({ id }) => id === input.paymentId);
+    if (!isLinkable) throw new ApiError('rent_payment_not_found');
+    return input.paymentId;
+  }
+  const { amountMinor, paidDate, method, chargeId } = { ...receipt, ...input };
+  const payment = { amountMinor, paidDate, method, chargeId };
+  return recordPayment(transaction, { membership, account }, payment);
+}
+
+async function saveDecision(transaction, { membership, account, receipt }, input) {
+  const { decision, rejectReason } = input;
+  const paymentId =
+    decision === 'verified'
+      ? await resolvePaymentId(transaction, { membership, account, receipt }, input)
+      : null;
+  const decider = { decidedBy: membership.member.id, decidedAt: account.now };
+  const fields = { decision, rejectReason, paymentId, ...decider };
+  return updateReceiptDecision(transaction, receipt.id, fields);
+}
+
+async function isRepeatedDecision(transaction, { tenant, receipt }, input) {
+  if (receipt.decision !== input.decision) return false;
+  if (receipt.decision === 'rejected') return true;
+  const payment = await findPayment(transaction, { ...tenant, paymentId: receipt.paymentId });
+  const stored = { ...payment, paymentId: payment.id };
+  return ['paymentId', 'amountMinor', 'paidDate', 'method'].every(
+    (field) => input[field] === undefined || input[field] === stored[field],
+  );
+}
+
+/** Repeating a decision returns the stored receipt. */
+export function decideReceipt(context, requestMembership, receiptId, input) {
+  return withManagerLock(context.pool, requestMembership, async (transaction, membership) => {
+    const { space } = membership;
     const receipt = await findReceipt(transaction, { spaceId: space.id, receiptId });
     if (!receipt) throw new ApiError('receipt_not_found');
-    if (receipt.decision === input.decision) return receipt;
-    if (receipt.decision !== 'none') throw new ApiError('receipt_already_decided');
-
     const charge = await getCharge(transaction, context, membership, receipt.chargeId);
-    if (charge.latestReceipt.id !== receipt.id) throw new ApiError('receipt_replaced');
-    assertChargeUnpaid(charge);
+    const tenant = { spaceId: space.id, memberId: charge.memberId };
+    if (await isRepeatedDecision(transaction, { tenant, receipt }, input)) return receipt;
+    if (receipt.decision !== 'none') throw new ApiError('receipt_already_decided');
+    if (receipt.isReplaced) throw new ApiError('receipt_replaced');
+    assertSpaceCurrency(space, input);
+    // The payment that closed the charge may be this same transfer, so the manager must say which.
+    if (!input.paymentId && !input.amountMinor) assertChargeUnpaid(charge);
 
-    if (input.decision === 'verified') {
-      await closeCharge(transaction, context, { membership, charge, status: 'paid' });
-    } else {
-      await updateChargeStatus(transaction, charge.id, { status: 'rejected' });
-    }
-    await publishChargeChanges(transaction, [{ spaceId: space.id, memberId: charge.memberId }]);
-    await notifyOfCharge(transaction, context, {
+    const decidedReceipt = await changeChargeAccount(
+      transaction,
+      context,
+      { space, charge },
+      (account) => saveDecision(transaction, { membership, account, receipt }, input),
+    );
+    const { outstandingMinor } = await getCharge(transaction, context, membership, charge.id);
+    await notifyTenant(transaction, context, {
       membership,
-      recipientIds: [charge.memberId],
+      memberId: charge.memberId,
       type: DECISION_NOTIFICATION_TYPES[input.decision],
-      charge,
+      params: { ...describeCharge(charge), outstandingMinor },
     });
-    return updateReceiptDecision(transaction, receipt.id, {
-      ...input,
-      decidedBy: member.id,
-      decidedAt: context.clock.now(),
-    });
+    return decidedReceipt;
   });
+}
+
+/** Deletes the members' unverified receipts, whose charges are then pending. Returns their file names. */
+export async function eraseUnverifiedReceipts(transaction, { clock }, memberIds) {
+  const receipts = await deleteUnverifiedReceipts(transaction, memberIds);
+  const tenancyIds = await listTenancyIds(transaction, memberIds);
+  await updateRentAccounts(transaction, { tenancyIds, now: clock.now() });
+  return receipts.map(({ filePath }) => filePath).filter(Boolean);
 }

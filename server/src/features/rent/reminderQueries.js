@@ -44,7 +44,7 @@ export function insertUnsentReminders(transaction, { spaceIds, now }) {
        RETURNING rent_charge_id, kind
      )
      SELECT kind, rent_charges.space_id, member_id, rent_charge_id AS charge_id, period,
-       amount_minor, due_date
+       outstanding_minor AS amount_minor, due_date
      FROM inserted_reminders
      JOIN rent_charges ON rent_charges.id = rent_charge_id
      ORDER BY due_date`,

@@ -1,17 +1,14 @@
 import { sumIntegers } from '@hanjip/domain/allocation';
 import { ApiError } from '../../http/ApiError.js';
 import { publishEvents } from '../../realtime/events.js';
-import { listHeldDeposits } from '../deposits/depositQueries.js';
-import { findTenancy } from '../tenancies/tenancyQueries.js';
-import { generateChargesForSpaces } from './chargeGeneration.js';
-import { updateChargeStatus } from './chargeQueries.js';
-import { getUnpaidStatus } from './chargeService.js';
-import { listReceipts } from './receiptQueries.js';
+import { findDeposit } from '../deposits/depositQueries.js';
+import { findTenancy, listTenancyIds } from '../tenancies/tenancyQueries.js';
+import { updateRentAccounts } from './accountStore.js';
 import {
   absorbTenancy,
   listChargePairs,
   markChargeDuplicate,
-  moveReceipts,
+  moveChargeRecords,
 } from './rentMergeQueries.js';
 
 // A `merge` is `{ spaceId, sourceMemberId, targetMemberId }`, and `keptTerms` is 'source' or 'target'.
@@ -23,10 +20,10 @@ function getOtherSide(side) {
   return side === 'source' ? 'target' : 'source';
 }
 
-/** A paid charge outranks an unpaid one, since it is the record of the payment. */
-function getChargeRank({ status }) {
+/** The charge of an earlier tenancy always stays, since that account is closed. */
+function getChargeRank({ status, isCurrent }) {
   if (status === 'voided') return 0;
-  return status === 'paid' ? 2 : 1;
+  return isCurrent ? 1 : 2;
 }
 
 function resolveChargePair(pair, keptTerms) {
@@ -72,7 +69,9 @@ export async function previewRentMerge(database, merge) {
       const { id, amountMinor } = resolveChargePair(pair, keptTerms).duplicateCharge;
       return { id, period: pair.period, amountMinor };
     });
-  const deposits = await listHeldDeposits(database, [merge.sourceMemberId, merge.targetMemberId]);
+  const deposits = await Promise.all(
+    Object.values(tenancies).map(({ id }) => findDeposit(database, id)),
+  );
   return {
     sourceTerms: tenancies.source,
     targetTerms: tenancies.target,
@@ -87,10 +86,10 @@ export async function previewRentMerge(database, merge) {
 async function voidDuplicateCharge(transaction, { keptCharge, duplicateCharge }, decision) {
   await markChargeDuplicate(transaction, duplicateCharge.id, decision);
   if (duplicateCharge.status === 'voided') return;
-  await moveReceipts(transaction, { fromChargeId: duplicateCharge.id, toChargeId: keptCharge.id });
-  if (keptCharge.status === 'paid') return;
-  const [latestReceipt] = await listReceipts(transaction, keptCharge.id);
-  await updateChargeStatus(transaction, keptCharge.id, { status: getUnpaidStatus(latestReceipt) });
+  await moveChargeRecords(transaction, {
+    fromChargeId: duplicateCharge.id,
+    toChargeId: keptCharge.id,
+  });
 }
 
 /**
@@ -98,16 +97,14 @@ async function voidDuplicateCharge(transaction, { keptCharge, duplicateCharge },
  * point the source's tenancies at the target. Requires the space's lock.
  */
 export async function mergeRentRecords(transaction, merge, { actorMemberId, now, ...choice }) {
-  const { spaceId, targetMemberId } = merge;
-  await generateChargesForSpaces(transaction, { spaceIds: [spaceId], now });
+  const { spaceId, sourceMemberId, targetMemberId } = merge;
+  const scope = {
+    tenancyIds: await listTenancyIds(transaction, [sourceMemberId, targetMemberId]),
+    now,
+  };
+  await updateRentAccounts(transaction, scope);
   const { tenancies, chargePairs, sharedPairs, ...state } = await readRentState(transaction, merge);
 
-  // A charge holds one payment, so the second would be lost.
-  const paidPairs = sharedPairs.filter(
-    ({ source, target }) => source.status === 'paid' && target.status === 'paid',
-  );
-  if (paidPairs.length > 0)
-    throw new ApiError('merge_paid_twice', { periods: listPeriods(paidPairs) });
   if (state.requiresTermsChoice && !choice.keptTerms) {
     throw new ApiError('merge_terms_required', { periods: listPeriods(sharedPairs) });
   }
@@ -123,6 +120,7 @@ export async function mergeRentRecords(transaction, merge, { actorMemberId, now,
       absorbedTenancy: tenancies[getOtherSide(keptTerms)],
     });
   }
+  await updateRentAccounts(transaction, scope);
   await publishEvents(
     transaction,
     RENT_EVENT_TYPES.map((type) => ({ type, spaceId, privateToMemberId: targetMemberId })),

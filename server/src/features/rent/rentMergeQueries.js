@@ -1,7 +1,9 @@
 import { executeStatement, queryRows } from '../../database/queries.js';
 
+const MOVED_TABLES = ['deposit_entries', 'move_out_settlements', 'rent_payments'];
+
 /** The tables with a foreign key to tenancies, all of which absorbTenancy moves. */
-export const TENANCY_RECORD_TABLES = ['deposit_entries', 'rent_charges'];
+export const TENANCY_RECORD_TABLES = [...MOVED_TABLES, 'rent_charges'];
 
 /** Lists `{ period, source, target }` for each period in which both members have a charge. */
 export function listChargePairs(database, { sourceMemberId, targetMemberId }) {
@@ -9,7 +11,8 @@ export function listChargePairs(database, { sourceMemberId, targetMemberId }) {
     database,
     `WITH charges AS (
        SELECT member_id, period,
-         json_build_object('id', id, 'status', status, 'amountMinor', amount_minor) AS charge
+         json_build_object('id', id, 'status', status, 'amountMinor', amount_minor,
+           'isCurrent', (SELECT is_current FROM tenancies WHERE id = tenancy_id)) AS charge
        FROM rent_charges WHERE member_id IN ($1, $2) AND NOT is_duplicate
      )
      SELECT period, source.charge AS source, target.charge AS target
@@ -25,16 +28,28 @@ export function markChargeDuplicate(transaction, chargeId, { decidedBy, decidedA
   return executeStatement(
     transaction,
     `UPDATE rent_charges
-     SET status = 'voided', is_duplicate = true, decided_at = COALESCE(decided_at, $3),
+     SET status = 'voided', is_duplicate = true, allocations = '[]', paid_minor = 0,
+       outstanding_minor = 0, paid_date = NULL,
+       decided_at = CASE WHEN status = 'voided' THEN decided_at ELSE $3 END,
        decided_by = CASE WHEN status = 'voided' THEN decided_by ELSE $2 END
      WHERE id = $1`,
     [chargeId, decidedBy, decidedAt],
   );
 }
 
-export function moveReceipts(transaction, { fromChargeId, toChargeId }) {
-  const sql = 'UPDATE receipts SET rent_charge_id = $2 WHERE rent_charge_id = $1';
-  return executeStatement(transaction, sql, [fromChargeId, toChargeId]);
+/** Moves the receipts and payments. The billed costs wait for another charge, so none is voided. */
+export async function moveChargeRecords(transaction, { fromChargeId, toChargeId }) {
+  for (const table of ['receipts', 'rent_payments']) {
+    const sql = `UPDATE ${table} SET rent_charge_id = $2 WHERE rent_charge_id = $1`;
+    await executeStatement(transaction, sql, [fromChargeId, toChargeId]);
+  }
+  await executeStatement(
+    transaction,
+    `UPDATE tenancies
+     SET waiting_lines = waiting_lines || jsonb_path_query_array(lines, '$[*] ? (@.type == "extra")')
+     FROM rent_charges WHERE rent_charges.id = $1 AND tenancies.id = tenancy_id`,
+    [fromChargeId],
+  );
 }
 
 /** Moves the records of `absorbedTenancy` to `keptTenancy`, and deletes it. */
@@ -44,10 +59,17 @@ export async function absorbTenancy(transaction, { keptTenancy, absorbedTenancy 
     'UPDATE rent_charges SET tenancy_id = $3, member_id = $4 WHERE member_id = $2 AND tenancy_id = $1',
     [absorbedTenancy.id, absorbedTenancy.memberId, keptTenancy.id, keptTenancy.memberId],
   );
+  const tenancyIds = [absorbedTenancy.id, keptTenancy.id];
+  for (const table of MOVED_TABLES) {
+    const sql = `UPDATE ${table} SET tenancy_id = $2 WHERE tenancy_id = $1`;
+    await executeStatement(transaction, sql, tenancyIds);
+  }
   await executeStatement(
     transaction,
-    'UPDATE deposit_entries SET tenancy_id = $2 WHERE tenancy_id = $1',
-    [absorbedTenancy.id, keptTenancy.id],
+    `UPDATE tenancies
+     SET waiting_lines = waiting_lines || (SELECT waiting_lines FROM tenancies WHERE id = $1)
+     WHERE id = $2`,
+    tenancyIds,
   );
   await executeStatement(transaction, 'DELETE FROM tenancies WHERE id = $1', [absorbedTenancy.id]);
 }

@@ -15,18 +15,25 @@ const SHARED_TABLES = [
   'notifications',
   'personal_invites',
   'recurring_bills',
+  'rent_costs',
   'settlement_plans',
   'settlements',
 ];
 
-/** Lists the departed members whose account exists and who have a charge or a deposit entry. */
+/** Lists the departed members whose account exists and who have a charge, a payment or a deposit entry. */
 async function listFormerTenantIds(database, spaceId) {
   const rows = await queryRows(
     database,
     `SELECT members.id FROM members JOIN profiles ON profiles.id = profile_id
      WHERE space_id = $1 AND left_at IS NOT NULL AND deleted_at IS NULL AND (
        EXISTS (SELECT FROM rent_charges WHERE member_id = members.id)
-       OR EXISTS (SELECT FROM deposits WHERE member_id = members.id AND paid_minor > 0)
+       OR EXISTS (
+         SELECT FROM tenancies
+         WHERE member_id = members.id AND (
+           id IN (SELECT tenancy_id FROM rent_payments WHERE space_id = $1)
+           OR id IN (SELECT tenancy_id FROM deposit_entries WHERE space_id = $1)
+         )
+       )
      )`,
     [spaceId],
   );

@@ -96,10 +96,12 @@ export async function hasStoredAmount(database, spaceId) {
        SELECT FROM expenses WHERE space_id = $1
        UNION ALL SELECT FROM settlements WHERE space_id = $1
        UNION ALL SELECT FROM rent_charges WHERE space_id = $1
+       UNION ALL SELECT FROM rent_payments WHERE space_id = $1
        UNION ALL SELECT FROM deposit_entries WHERE space_id = $1
        UNION ALL SELECT FROM recurring_bills WHERE space_id = $1 AND amount_minor IS NOT NULL
        UNION ALL SELECT FROM tenancies
-         WHERE space_id = $1 AND num_nonnulls(monthly_rent_minor, deposit_agreed_minor) > 0
+         WHERE space_id = $1
+           AND num_nonnulls(monthly_rent_minor, deposit_agreed_minor, NULLIF(maintenance_fee_minor, 0)) > 0
        UNION ALL SELECT FROM personal_invites
          WHERE space_id = $1 AND revoked_at IS NULL AND accepted_by IS NULL
            AND num_nonnulls(monthly_rent_minor, deposit_agreed_minor) > 0

@@ -11,8 +11,7 @@ import { setRentAccountConfirmed, updateRentAccount } from '../bankDetails/bankD
 import { generateInvite } from '../invites/generateInvite.js';
 import { listMembers } from '../members/memberQueries.js';
 import { addAccountMember, addNamedMember } from '../members/memberService.js';
-import { generateChargesForSpaces } from '../rent/chargeGeneration.js';
-import { applyPropertyRentDay } from '../tenancies/tenancyService.js';
+import { changePropertyTerms } from '../tenancies/tenancyService.js';
 import { deleteOrCloseSpace } from './spaceDeletion.js';
 import {
   findCreatedSpace,
@@ -104,7 +103,8 @@ export async function createSpace({ pool, clock }, profileId, input) {
   );
 }
 
-export async function updateSpace({ pool, clock }, membership, changes) {
+export async function updateSpace(context, membership, changes) {
+  const { pool } = context;
   if (PROPERTY_ONLY_FIELDS.some((field) => field in changes)) {
     assertProperty(membership.space);
   }
@@ -117,23 +117,16 @@ export async function updateSpace({ pool, clock }, membership, changes) {
     if (space.isCurrencyLocked && updatedSpace.currency !== space.currency) {
       throw new ApiError('currency_locked');
     }
-    const now = clock.now();
-    // Periods that the job has missed are charged on the previous rent day and time zone.
-    await generateChargesForSpaces(transaction, { spaceIds: [space.id], now });
-    await updateSpaceRow(transaction, updatedSpace);
+    await changePropertyTerms(transaction, context, lockedMembership, {
+      rentDay: updatedSpace.rentDay,
+      updateSpaceRow: () => updateSpaceRow(transaction, updatedSpace),
+    });
     await updateRentAccount(transaction, {
       spaceId: space.id,
       profileId: lockedMembership.member.profileId,
       bankDetails: updatedSpace.bankDetails,
     });
     if ('bankDetails' in changes) await setRentAccountConfirmed(transaction, space.id, true);
-    if (updatedSpace.rentDay !== space.rentDay) {
-      await applyPropertyRentDay(transaction, {
-        spaceId: space.id,
-        previousRentDay: space.rentDay,
-        now,
-      });
-    }
     await publishEvent(transaction, { type: 'space.changed', spaceId: space.id });
     return getSpace(transaction, lockedMembership);
   });

@@ -1,14 +1,23 @@
+import { dayOfMonthSchema } from '@hanjip/domain/schemas/commonSchemas';
 import { tenancySchema } from '@hanjip/domain/schemas/rentSchemas';
 import { Router } from 'express';
+import { z } from 'zod';
+import { parseWriteInput } from '../../http/idempotency.js';
 import { buildList } from '../../http/pagination.js';
 import { assertSelfOrManager, requireManager, requireProperty } from '../../http/permissions.js';
 import { parseId, parseInput } from '../../http/validation.js';
+import { getTenancy } from '../rent/accountStore.js';
 import { listTenancies } from './tenancyQueries.js';
-import { getTenancy, saveTenancy } from './tenancyService.js';
+import { previewRentDayChange, saveTenancy } from './tenancyService.js';
+
+const rentDayFilterSchema = z.object({
+  rentDay: z.string().transform(Number).pipe(dayOfMonthSchema),
+});
 
 export function createTenancyRouter(context) {
   const router = Router();
   const tenancyPath = '/spaces/:spaceId/members/:memberId/tenancy';
+  const managerOnly = [requireProperty, requireManager];
 
   router.get('/spaces/:spaceId/tenancies', requireProperty, async (request, response) => {
     const { space, member } = request.membership;
@@ -23,10 +32,17 @@ export function createTenancyRouter(context) {
     response.json(await getTenancy(context.pool, { spaceId: space.id, memberId }));
   });
 
-  router.put(tenancyPath, requireProperty, requireManager, async (request, response) => {
+  router.put(tenancyPath, managerOnly, async (request, response) => {
     const memberId = parseId(request.params.memberId);
-    const input = parseInput(tenancySchema, request.body);
+    const input = parseWriteInput(tenancySchema, request);
     response.json(await saveTenancy(context, request.membership, memberId, input));
+  });
+
+  router.get('/spaces/:spaceId/rent-day-preview', managerOnly, async (request, response) => {
+    const { rentDay } = parseInput(rentDayFilterSchema, request.query);
+    response.json(
+      buildList(await previewRentDayChange(context, request.membership.space, rentDay)),
+    );
   });
 
   return router;

@@ -1,135 +1,119 @@
 import { getLocalDate } from '@hanjip/domain/dates';
-import { getRentTerms, retainDueDates, reviseCharges } from '@hanjip/domain/rentSchedule';
+import { planRentDayChange, planTermsChange } from '@hanjip/domain/rentTerms';
 import { ApiError } from '../../http/ApiError.js';
 import { assertSpaceCurrency, withManagerLock } from '../../http/permissions.js';
+import { editOnce } from '../../http/versionedEdits.js';
 import { publishEvent } from '../../realtime/events.js';
-import { findMember } from '../members/memberQueries.js';
-import { publishChargeChanges } from '../rent/chargeEvents.js';
-import { generateChargesForSpaces } from '../rent/chargeGeneration.js';
-import { listChargesFromDate, upsertRevisedCharge } from '../rent/chargeQueries.js';
+import { recordOpeningDeposit } from '../deposits/depositService.js';
+import { listRentAccounts } from '../rent/accountQueries.js';
+import {
+  changeRentAccount,
+  getTenancy,
+  saveRentAccount,
+  updateRentAccounts,
+} from '../rent/accountStore.js';
+import { notifyTenant, publishTenantEvent } from '../rent/rentEvents.js';
 import { lockSpace } from '../spaces/spaceQueries.js';
 import {
   archiveTenancy,
-  clearAssumedStartDate,
   closeTenancy,
   findTenancy,
   insertTenancy,
   listTenancies,
-  setRetainedDueDates,
-  updateTenancyTerms,
 } from './tenancyQueries.js';
 
-export async function getTenancy(database, { spaceId, memberId }) {
-  const tenancy = await findTenancy(database, { spaceId, memberId });
-  if (!tenancy) throw new ApiError('tenancy_not_found');
+async function applyTerms(transaction, context, { membership, account, input }) {
+  const plan = planTermsChange(account, input, account.today);
+  if (plan.issue) throw new ApiError(plan.issue.code);
+  await saveRentAccount(transaction, account, plan.account);
+  await recordOpeningDeposit(transaction, plan.account, input.depositHeldMinor);
+
+  const { space } = membership;
+  const { memberId, version, startDate, endDate } = account.tenancy;
+  const tenancy = await getTenancy(transaction, { spaceId: space.id, memberId });
+  if (tenancy.version !== version) {
+    await notifyTenant(transaction, context, { membership, memberId, type: 'rent_terms_changed' });
+  }
+  // The other members see no amounts, but both dates change a split's defaults.
+  if (tenancy.startDate !== startDate || tenancy.endDate !== endDate) {
+    await publishEvent(transaction, { type: 'member.changed', spaceId: space.id });
+  }
   return tenancy;
 }
 
-/** A member stops being a tenant with no unpaid rent, so nothing may charge them afterwards. */
-export async function assertTenantNotDeparted(database, { spaceId, memberId }) {
-  const member = await findMember(database, spaceId, memberId);
-  if (member.leftAt || member.role !== 'tenant') throw new ApiError('tenancy_ended');
-}
-
-function publishTenancyChange(transaction, { spaceId, memberId }) {
-  return publishEvent(transaction, {
-    type: 'tenancy.changed',
-    spaceId,
-    privateToMemberId: memberId,
-  });
-}
-
-/** Brings the charges that are not yet due in line with `tenancy`, which is already stored. */
-async function applyTermsChange(transaction, { space, tenancy, previousTerms, now }) {
-  const today = getLocalDate(now, space.timeZone);
-  const terms = retainDueDates(previousTerms, getRentTerms(tenancy, space.rentDay));
-  await setRetainedDueDates(transaction, tenancy.id, terms.retainedDueDates);
-  const revisedCharges = reviseCharges({
-    previousTerms,
-    terms,
-    charges: await listChargesFromDate(transaction, { memberId: tenancy.memberId, date: today }),
-    nextChargePeriod: tenancy.nextChargePeriod,
-    today,
-  });
-  if (revisedCharges.length === 0) return;
-
-  for (const charge of revisedCharges) {
-    await upsertRevisedCharge(transaction, {
-      spaceId: space.id,
-      tenancy,
-      charge,
-      now,
+/** Without `input.version`, the terms replace whatever is stored. */
+export function saveTenancy(context, requestMembership, memberId, input) {
+  return withManagerLock(context.pool, requestMembership, (transaction, membership) => {
+    assertSpaceCurrency(membership.space, input);
+    const tenant = { spaceId: membership.space.id, memberId };
+    return changeRentAccount(transaction, context, tenant, (account) => {
+      const applyEdit = () => applyTerms(transaction, context, { membership, account, input });
+      if (input.version === undefined) return applyEdit();
+      const edit = { resourceType: 'tenancy', membership, stored: account.tenancy, input };
+      return editOnce(transaction, { ...edit, assertEditable: () => {}, applyEdit });
     });
-  }
-  await publishChargeChanges(transaction, [{ spaceId: space.id, memberId: tenancy.memberId }]);
-}
-
-export function saveTenancy(context, membership, memberId, input) {
-  return withManagerLock(context.pool, membership, async (transaction, { space }) => {
-    assertSpaceCurrency(space, input);
-    const now = context.clock.now();
-    const tenancyKey = { spaceId: space.id, memberId };
-    const previousTerms = getRentTerms(await getTenancy(transaction, tenancyKey), space.rentDay);
-    await assertTenantNotDeparted(transaction, tenancyKey);
-
-    // Periods that the job has missed are charged on the previous terms.
-    await generateChargesForSpaces(transaction, { spaceIds: [space.id], now });
-    const today = getLocalDate(now, space.timeZone);
-    await updateTenancyTerms(transaction, { memberId, today, input });
-    const tenancy = await getTenancy(transaction, tenancyKey);
-    await applyTermsChange(transaction, { space, tenancy, previousTerms, now });
-    await generateChargesForSpaces(transaction, { spaceIds: [space.id], now });
-
-    await publishTenancyChange(transaction, tenancyKey);
-    // The other members see no amounts, but both dates change a split's defaults.
-    if (input.startDate !== previousTerms.startDate || input.endDate !== previousTerms.endDate) {
-      await publishEvent(transaction, { type: 'member.changed', spaceId: space.id });
-    }
-    return getTenancy(transaction, tenancyKey);
   });
 }
 
 /** Opens a new tenancy, also for a returning tenant, whose earlier one keeps its records. */
 export async function startTenancy(transaction, { spaceId, memberId, now, ...invitedTerms }) {
-  const space = await lockSpace(transaction, spaceId);
-  const today = getLocalDate(now, space.timeZone);
-  const input = {
-    monthlyRentMinor: invitedTerms.monthlyRentMinor ?? null,
-    depositAgreedMinor: invitedTerms.depositAgreedMinor ?? null,
-    startDate: invitedTerms.startDate ?? today,
-    endDate: null,
-    rentDay: null,
-  };
+  const { monthlyRentMinor, depositAgreedMinor, startDate } = invitedTerms;
+  const { timeZone } = await lockSpace(transaction, spaceId);
+  const today = getLocalDate(now, timeZone);
   await archiveTenancy(transaction, memberId);
-  await insertTenancy(transaction, { spaceId, memberId, today, now });
-  await updateTenancyTerms(transaction, { memberId, today, input });
-  if (invitedTerms.startDate) await clearAssumedStartDate(transaction, memberId);
-  await generateChargesForSpaces(transaction, { spaceIds: [spaceId], now });
-  // Generation skips a period whose charge was voided before the member left.
-  const tenancy = await getTenancy(transaction, { spaceId, memberId });
-  const previousTerms = { ...getRentTerms(tenancy, space.rentDay), monthlyRentMinor: null };
-  await applyTermsChange(transaction, { space, tenancy, previousTerms, now });
-  await publishTenancyChange(transaction, { spaceId, memberId });
+  await insertTenancy(transaction, { spaceId, memberId, startDate, today, now });
+
+  const { id } = await getTenancy(transaction, { spaceId, memberId });
+  const [account] = await listRentAccounts(transaction, { tenancyIds: [id], now });
+  const plan = planTermsChange(account, { monthlyRentMinor, depositAgreedMinor }, today);
+  await saveRentAccount(transaction, account, plan.account);
+  await publishTenantEvent(transaction, 'tenancy.changed', account);
 }
 
 /** Does nothing for a member without a tenancy. */
 export async function endTenancy(transaction, { spaceId, memberId, now }) {
-  const space = await lockSpace(transaction, spaceId);
-  const today = getLocalDate(now, space.timeZone);
-  const endedCount = await closeTenancy(transaction, { memberId, today });
-  if (endedCount > 0) await publishTenancyChange(transaction, { spaceId, memberId });
+  const tenancy = await findTenancy(transaction, { spaceId, memberId });
+  if (!tenancy) return;
+  const [account] = await updateRentAccounts(transaction, { tenancyIds: [tenancy.id], now });
+  await closeTenancy(transaction, { tenancyId: tenancy.id, today: account.today });
+  await publishTenantEvent(transaction, 'tenancy.changed', account);
 }
 
-/** Call after spaces.rent_day has changed from `previousRentDay`. */
-export async function applyPropertyRentDay(transaction, { spaceId, previousRentDay, now }) {
-  const space = await lockSpace(transaction, spaceId);
-  if (space.rentDay === previousRentDay) return;
+async function listChargedTenancyIds(database, spaceId) {
+  const tenancies = await listTenancies(database, { spaceId });
+  return tenancies.filter(({ nextChargePeriod }) => nextChargePeriod !== null).map(({ id }) => id);
+}
 
-  const tenancies = await listTenancies(transaction, { spaceId });
-  for (const tenancy of tenancies.filter(({ nextChargePeriod }) => nextChargePeriod !== null)) {
-    const previousTerms = getRentTerms(tenancy, previousRentDay);
-    await applyTermsChange(transaction, { space, tenancy, previousTerms, now });
-    await publishTenancyChange(transaction, { spaceId, memberId: tenancy.memberId });
+function followsPropertyRentDay({ tenancy }) {
+  return tenancy.rentDay === null;
+}
+
+/** Lists what changing the property's rent day to `rentDay` would do to each tenant's charges. */
+export async function previewRentDayChange({ pool, clock }, space, rentDay) {
+  const tenancyIds = await listChargedTenancyIds(pool, space.id);
+  const accounts = await listRentAccounts(pool, { tenancyIds, now: clock.now() });
+  return accounts.filter(followsPropertyRentDay).map((account) => {
+    const plan = planRentDayChange(account, rentDay, account.today);
+    const { addedCharges, changedCharges, voidedCharges, nextCharge } = plan;
+    const { memberId } = account.tenancy;
+    return { memberId, addedCharges, changedCharges, voidedCharges, nextCharge };
+  });
+}
+
+/** Runs `updateSpaceRow()` between charging on the property's previous settings and on its new ones. */
+export async function changePropertyTerms(transaction, context, membership, options) {
+  const { rentDay, updateSpaceRow } = options;
+  const now = context.clock.now();
+  const tenancyIds = await listChargedTenancyIds(transaction, membership.space.id);
+  const accounts = await updateRentAccounts(transaction, { tenancyIds, now });
+  await updateSpaceRow();
+  if (rentDay === membership.space.rentDay) return;
+
+  for (const account of accounts.filter(followsPropertyRentDay)) {
+    const plan = planRentDayChange(account, rentDay, account.today);
+    await saveRentAccount(transaction, account, plan.account);
+    await publishTenantEvent(transaction, 'tenancy.changed', account);
+    const { memberId } = account.tenancy;
+    await notifyTenant(transaction, context, { membership, memberId, type: 'rent_terms_changed' });
   }
-  await generateChargesForSpaces(transaction, { spaceIds: [spaceId], now });
 }
