@@ -1,8 +1,7 @@
 import { getLocalDate } from '@hanjip/domain/dates';
 import { useEffect, useRef } from 'react';
 
-import { useLanguageSync } from '../components/account/useLanguageSync';
-import { useProfileSync } from '../components/account/useProfileSync';
+import { useLanguageSync, useProfileSync } from '../components/account/useProfileSync';
 import { PushRegistration } from '../components/notifications/PushRegistration';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';

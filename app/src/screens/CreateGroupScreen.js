@@ -25,9 +25,9 @@ export function CreateGroupScreen() {
         </Text>
       </View>
       <SpaceNameField form={form} kind="friend_group" autoFocus />
+      <GuestNamesField form={form} hint={t('spaceForm.groupGuestsHint')} />
       <SpaceAppearanceField form={form} kind="friend_group" />
       <CurrencyField form={form} />
-      <GuestNamesField form={form} hint={t('spaceForm.groupGuestsHint')} />
       {sheets}
     </FormScreen>
   );

@@ -1,8 +1,7 @@
 import { profileSchema } from '@hanjip/domain/schemas/profileSchemas';
 import { useTranslation } from 'react-i18next';
 
-import { DisplayNameField } from '../components/account/DisplayNameField';
-import { LanguageGrid } from '../components/account/LanguageGrid';
+import { DisplayNameField, LanguageGrid } from '../components/account/profileFields';
 import { StepIntro } from '../components/account/StepIntro';
 import { Field, FormScreen } from '../components/ui';
 import { useRequestForm } from '../components/ui/form';

@@ -66,12 +66,21 @@ function EffectRow({ icon, tone = 'neutral', ...rowProps }) {
 function RetainedTenancyRow({ tenancy }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { spaceName, currency, unpaidRentMinor, heldDepositMinor, submittedChargeCount } = tenancy;
+  const {
+    spaceName,
+    currency,
+    unpaidRentMinor,
+    heldDepositMinor,
+    creditMinor,
+    submittedChargeCount,
+  } = tenancy;
   const warnings = [
     unpaidRentMinor > 0 &&
       t('departure.blockers.unpaidRent', { amount: formatMoney(unpaidRentMinor, currency) }),
     heldDepositMinor > 0 &&
       t('departure.blockers.depositHeld', { amount: formatMoney(heldDepositMinor, currency) }),
+    creditMinor > 0 &&
+      t('departure.blockers.rentCredit', { amount: formatMoney(creditMinor, currency) }),
     submittedChargeCount > 0 && t('deleteAccount.pendingAgain'),
   ].filter(Boolean);
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MemberByline } from '../components/members/MemberByline';
+import { MemberByline } from '../components/members/MemberAvatar';
 import {
   ActionChips,
   Badge,

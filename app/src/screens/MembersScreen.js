@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InviteCard } from '../components/invites/InviteCard';
-import { isInviteExpired } from '../components/invites/inviteExpiry';
+import { isInviteExpired } from '../components/invites/InviteCodePanel';
 import { PersonalInviteList } from '../components/invites/PersonalInviteList';
 import { LeaveSpaceRow } from '../components/members/DepartureSheet';
 import { MemberActions } from '../components/members/MemberActions';

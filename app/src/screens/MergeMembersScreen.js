@@ -9,7 +9,12 @@ import {
   listMergeSources,
   listMergeTargets,
 } from '../components/members/memberRoles';
-import { KeptTermsField, MergedBalance, MergeEffects } from '../components/members/MergePreview';
+import {
+  KeptTermsField,
+  MergedBalance,
+  MergeEffects,
+  VoidedChargesNotice,
+} from '../components/members/MergePreview';
 import {
   Banner,
   Button,
@@ -108,7 +113,7 @@ function MergeForm({ source, target, isClaim, onSelect }) {
     },
   });
 
-  const rent = previewQuery.data?.rent;
+  const { rent, removedSettlementCount } = previewQuery.data ?? {};
   const keptTerms = chosenTerms ?? (rent?.requiresTermsChoice ? null : rent?.defaultKeptTerms);
   const lacksTermsChoice = keptTerms === null;
 
@@ -192,7 +197,16 @@ function MergeForm({ source, target, isClaim, onSelect }) {
         confirmLabel={t('merge.confirm')}
         isBusy={mutation.isPending}
         onConfirm={() => mutation.mutate({ ...merge, keptTerms })}
-      />
+      >
+        {rent && <VoidedChargesNotice rent={rent} keptTerms={keptTerms} />}
+        {removedSettlementCount > 0 && (
+          <Banner
+            tone="warning"
+            icon="cash-remove"
+            message={t('merge.settlements', { count: removedSettlementCount })}
+          />
+        )}
+      </ConfirmSheet>
     </FormScreen>
   );
 }

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { DisplayNameField } from '../components/account/DisplayNameField';
-import { LanguageGrid } from '../components/account/LanguageGrid';
+import { DisplayNameField, LanguageGrid } from '../components/account/profileFields';
 import { PushPermissionBanner } from '../components/notifications/PushPermissionBanner';
 import {
   Avatar,
@@ -19,8 +18,7 @@ import {
   SwitchRow,
   Text,
 } from '../components/ui';
-import { useRequestForm } from '../components/ui/form';
-import { SubmitButton } from '../components/ui/form/useRequestForm';
+import { SubmitButton, useRequestForm } from '../components/ui/form';
 import { useFormatters } from '../hooks/useFormatters';
 import { useUnsyncedCount } from '../hooks/useOutboxEntries';
 import { usePendingAction } from '../hooks/usePendingAction';
@@ -30,8 +28,8 @@ import { Sheet } from '../modals/Sheet';
 import { useOptimisticProfile, useUpdateProfileMutation } from '../queries/profile';
 import { showSuccess } from '../services/feedback';
 import { pickAccountLanguage } from '../services/language';
-import { saveThemePreference, THEME_PREFERENCES, useThemeStore } from '../stores/themeStore';
 import { signOut } from '../services/session';
+import { saveThemePreference, THEME_PREFERENCES, useThemeStore } from '../stores/themeStore';
 
 function NotificationSettings({ pushEnabled, onChange }) {
   const { t } = useTranslation();
@@ -115,7 +113,7 @@ function DisplayNameSheet({ isOpen, onClose, displayName }) {
 function SignOutRow() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const unsentCount = useUnsyncedCount();
+  const unsyncedCount = useUnsyncedCount();
   const [isConfirming, setIsConfirming] = useState(false);
   const { isPending, runAction: runSignOut } = usePendingAction(signOut);
 
@@ -127,14 +125,14 @@ function SignOutRow() {
         title={t('settings.signOut')}
         leading={<IconTile icon="logout" tone="neutral" />}
         trailing={isPending && <ActivityIndicator color={colors.primaryDark} />}
-        onPress={unsentCount > 0 ? () => setIsConfirming(true) : runSignOut}
+        onPress={unsyncedCount > 0 ? () => setIsConfirming(true) : runSignOut}
       />
       <ConfirmSheet
-        isOpen={isConfirming && unsentCount > 0}
+        isOpen={isConfirming && unsyncedCount > 0}
         onClose={() => setIsConfirming(false)}
         icon="cloud-off-outline"
         title={t('outbox.signOutTitle')}
-        message={t('outbox.signOutMessage', { count: unsentCount })}
+        message={t('outbox.signOutMessage', { count: unsyncedCount })}
         confirmLabel={t('settings.signOutConfirm')}
         cancelLabel={t('settings.staySignedIn')}
         onConfirm={runSignOut}

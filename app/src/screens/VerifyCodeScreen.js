@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StepIntro } from '../components/account/StepIntro';
-import { useCountdown } from '../components/account/useCountdown';
 import { Banner, Button, CodeInput, FormScreen, Text } from '../components/ui';
 import { useFormatters } from '../hooks/useFormatters';
 import { useCreateSessionMutation, useRequestCodeMutation } from '../queries/auth';
@@ -17,6 +16,32 @@ const INVALID_CODE_ERROR = 'invalid_verification_code';
 
 // A new code voids the previous one, whose email may still be in transit.
 const RESEND_DELAY_SECONDS = 30;
+
+const MILLISECONDS_PER_SECOND = 1000;
+
+/** Counts down from `durationSeconds` to 0, starting on mount. */
+export function useCountdown(durationSeconds) {
+  const [startTime, setStartTime] = useState(Date.now);
+  const [elapsedSeconds, setElapsedSeconds] = useState(0);
+  const remainingSeconds = Math.max(durationSeconds - elapsedSeconds, 0);
+  const isRunning = remainingSeconds > 0;
+
+  useEffect(() => {
+    if (!isRunning) return undefined;
+    // Timers are suspended in the background, so each tick reads the clock instead of counting.
+    const intervalId = setInterval(() => {
+      setElapsedSeconds(Math.round((Date.now() - startTime) / MILLISECONDS_PER_SECOND));
+    }, MILLISECONDS_PER_SECOND);
+    return () => clearInterval(intervalId);
+  }, [isRunning, startTime]);
+
+  function restartCountdown() {
+    setStartTime(Date.now());
+    setElapsedSeconds(0);
+  }
+
+  return { remainingSeconds, restartCountdown };
+}
 
 /** Keeps the sign-in on the device until it succeeds or the user goes back. */
 function usePendingSignIn(navigation, routeParams) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { LanguageGrid } from '../components/account/LanguageGrid';
+import { LanguageGrid } from '../components/account/profileFields';
 import { Button, Logo, Text, Wordmark } from '../components/ui';
 import { radii, spacing } from '../config/theme';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';

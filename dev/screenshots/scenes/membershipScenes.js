@@ -51,16 +51,35 @@ function createGuestsScene(name, { isSubmitted }) {
   };
 }
 
+/** Replaces the JSON of the responses to `urlPattern` with `transform(json)`. */
+function transformResponses(page, urlPattern, transform) {
+  return page.route(urlPattern, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: transform(await response.json()) });
+  });
+}
+
+/** Creates a scene in which two tenants and the guest of Mapo House are all called Kim. */
+function createEqualNamesScene(name, getRoute, ...steps) {
+  const renameMember = (member) =>
+    ['Minjun', 'Ayesha', 'Rafi'].includes(member.name) ? { ...member, name: 'Kim' } : member;
+  return {
+    ...createScene(name, 'sita', getRoute, ...steps),
+    prepare: ({ page }) =>
+      transformResponses(page, '**/members', (list) => ({
+        ...list,
+        items: list.items.map(renameMember),
+      })),
+  };
+}
+
 /** Creates a scene of Join for the fields of `preview`, which no invite of the demo has. */
 function createPreviewScene(name, preview) {
   return {
     name,
     account: 'newcomer',
     async show({ page, demo, navigate }) {
-      await page.route('**/invites/preview', async (route) => {
-        const response = await route.fetch();
-        await route.fulfill({ response, json: { ...(await response.json()), ...preview } });
-      });
+      await transformResponses(page, '**/invites/preview', (json) => ({ ...json, ...preview }));
       await navigate(...openGeneralJoin(demo));
     },
   };
@@ -192,6 +211,12 @@ export const membershipScenes = [
     LANDLORD_ROLE_STEP,
   ),
 
+  createEqualNamesScene('equal-names-members', openMapoMembers),
+  createEqualNamesScene('equal-names-split', openInSpace('AddExpense', 'mapo')),
+  createEqualNamesScene('equal-names-simplify', openInSpace('Space', 'mapo'), {
+    key: 'simplify.title',
+  }),
+
   createScene('merge-choose', 'seojin', openMerge('hapjeong', undefined, 'haeun')),
   createScene('merge-tenant', 'seojin', openMerge('hapjeong', 'kimByName', 'haeun')),
   createScene('merge-guest', 'minjun', openMerge('busan', 'tom', 'hana')),
@@ -220,11 +245,10 @@ export const membershipScenes = [
     name: 'space-settings-confirm-account',
     account: 'landlord',
     async show({ page, demo, navigate }) {
-      await page.route(`**/api/spaces/${demo.spaces.mapo.id}`, async (route) => {
-        const response = await route.fetch();
-        const json = { ...(await response.json()), needsRentAccountConfirmation: true };
-        await route.fulfill({ response, json });
-      });
+      await transformResponses(page, `**/api/spaces/${demo.spaces.mapo.id}`, (space) => ({
+        ...space,
+        needsRentAccountConfirmation: true,
+      }));
       await navigate(...openMapoSettings(demo));
     },
   },

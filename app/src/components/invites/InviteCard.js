@@ -11,8 +11,7 @@ import { Sheet } from '../../modals/Sheet';
 import { useRegenerateInviteMutation } from '../../queries/invites';
 import { showSuccess } from '../../services/feedback';
 import { Banner, Button, SummaryCard } from '../ui';
-import { InviteCodePanel } from './InviteCodePanel';
-import { isInviteExpired } from './inviteExpiry';
+import { InviteCodePanel, isInviteExpired } from './InviteCodePanel';
 
 function GeneralInviteSheet({ space, onClose }) {
   const { t } = useTranslation();

@@ -10,7 +10,10 @@ import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { showError } from '../../services/feedback';
 import { Badge, Button, Card, CopyButton, Text } from '../ui';
-import { isInviteExpired } from './inviteExpiry';
+
+export function isInviteExpired({ expiresAt }) {
+  return new Date(expiresAt) <= new Date();
+}
 
 /** Dark on light in both themes, because some scanners cannot read an inverted code. */
 function InviteQrCode({ link }) {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Badge, IconTile, ListRow, RowGroup, SectionHeader } from '../ui';
-import { isInviteExpired } from './inviteExpiry';
+import { isInviteExpired } from './InviteCodePanel';
 import { PersonalInviteSheet } from './PersonalInviteSheet';
 
 function InviteRow({ invite, title, onPress }) {

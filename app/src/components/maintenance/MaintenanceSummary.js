@@ -5,7 +5,7 @@ import { radii, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useInstantLabel } from '../../hooks/useInstantLabel';
 import { getMaintenancePhotoPath } from '../../queries/maintenance';
-import { MemberByline } from '../members/MemberByline';
+import { MemberByline } from '../members/MemberAvatar';
 import { Photo } from '../photos/Photo';
 import { Badge, Card, Divider, Text } from '../ui';
 

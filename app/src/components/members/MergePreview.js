@@ -20,6 +20,7 @@ export function MergedBalance({ preview, names }) {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
   const { formatMoney } = useFormatters();
+  if (preview.sourceNetMinor === 0 && preview.targetNetMinor === 0) return null;
 
   function describeNet(netMinor) {
     if (netMinor === 0) return t('merge.settled');
@@ -48,13 +49,31 @@ function describeTerms({ monthlyRentMinor, depositAgreedMinor }, formatAmount, t
   return `${rent} · ${t('merge.depositAgreed', { amount: formatAmount(depositAgreedMinor) })}`;
 }
 
+export function VoidedChargesNotice({ rent, keptTerms }) {
+  const { t } = useTranslation();
+  const { space } = useCurrentSpace();
+  const { formatMoney, formatPeriod } = useFormatters();
+  const lines = (rent.voidedCharges[keptTerms] ?? []).map(
+    ({ period, amountMinor }) =>
+      `${formatPeriod(period)} · ${formatMoney(amountMinor, space.currency)}`,
+  );
+  if (lines.length === 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="cancel"
+      title={t('merge.voidedCharges')}
+      message={lines.join('\n')}
+    />
+  );
+}
+
 /** `value` is 'source', 'target', or null until the manager has chosen. */
 export function KeptTermsField({ rent, names, value, onChange, error }) {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
-  const { formatMoney, formatPeriod } = useFormatters();
+  const { formatMoney } = useFormatters();
   const formatAmount = (amountMinor) => formatMoney(amountMinor, space.currency);
-  const voidedCharges = rent.voidedCharges[value] ?? [];
 
   function renderOption([side, terms]) {
     const isSelected = side === value;
@@ -86,18 +105,7 @@ export function KeptTermsField({ rent, names, value, onChange, error }) {
         </RowGroup>
       </View>
       <FieldError message={error} />
-      {voidedCharges.length > 0 && (
-        <Banner
-          tone="warning"
-          icon="cancel"
-          title={t('merge.voidedCharges')}
-          message={voidedCharges
-            .map(
-              ({ period, amountMinor }) => `${formatPeriod(period)} · ${formatAmount(amountMinor)}`,
-            )
-            .join('\n')}
-        />
-      )}
+      <VoidedChargesNotice rent={rent} keptTerms={value} />
     </>
   );
 }

@@ -19,8 +19,7 @@ import { useRecordSettlement } from '../../queries/settlements';
 import { toAmountInput } from '../../utils/amountInput';
 import { findNetMinor, suggestPayment } from '../../utils/balances';
 import { getDeviceDate } from '../../utils/deviceDate';
-import { createMemberOption } from '../members/createMemberOption';
-import { MemberAvatar } from '../members/MemberAvatar';
+import { createMemberOption, MemberAvatar } from '../members/MemberAvatar';
 import { Amount, Banner, FormScreen, ListRow, RowGroup, SectionHeader, Text } from '../ui';
 import {
   FormAmountField,

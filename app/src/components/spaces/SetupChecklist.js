@@ -15,7 +15,7 @@ export function useSetupSpaceId() {
   return useDeviceValue('hanjip.setupSpaceId');
 }
 
-function StepRow({ step: { name, icon, isDone, route } }) {
+function StepRow({ step: { name, icon, tone, isDone, route } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const title = t(`setup.steps.${name}.title`);
@@ -36,7 +36,7 @@ function StepRow({ step: { name, icon, isDone, route } }) {
       isDense
       title={title}
       subtitle={t(`setup.steps.${name}.hint`)}
-      leading={<IconTile icon={icon} tone="neutral" size={36} />}
+      leading={<IconTile icon={icon} tone={tone} size={36} />}
       hasChevron
       onPress={() => navigation.navigate(...route)}
     />
@@ -54,13 +54,15 @@ function ChecklistCard({ rentStep }) {
     {
       name: 'people',
       icon: 'account-plus-outline',
-      isDone: activeMembers.length > 1 && (rentStep?.hasTenants ?? true),
+      tone: 'purple',
+      isDone: activeMembers.length > 1,
       route: ['Members', params],
     },
     rentStep,
     ownMember.role !== 'landlord' && {
       name: 'expense',
       icon: 'receipt-text-plus-outline',
+      tone: 'teal',
       isDone: balances.some(({ paidMinor }) => paidMinor !== 0),
       route: ['AddExpense', params],
     },
@@ -103,7 +105,7 @@ function PropertyChecklistCard() {
   const rentStep = {
     name: 'rent',
     icon: 'cash-edit',
-    hasTenants: Boolean(firstTenant),
+    tone: 'info',
     isDone: tenancies.some(({ monthlyRentMinor }) => monthlyRentMinor !== null),
     route: firstTenant
       ? ['TenancyForm', { spaceId: space.id, memberId: firstTenant.id }]

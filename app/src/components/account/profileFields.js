@@ -1,9 +1,29 @@
 import { LANGUAGES, NATIVE_LANGUAGE_NAMES } from '@hanjip/domain/languages';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radii, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { Text, Touchable } from '../ui';
+import { submitForm } from '../ui/form';
+import { FormTextField } from '../ui/form/formFields';
+
+export function DisplayNameField({ form }) {
+  const { t } = useTranslation();
+  return (
+    <FormTextField
+      form={form}
+      name="displayName"
+      label={t('settings.displayName')}
+      icon="account-outline"
+      autoCapitalize="words"
+      autoComplete="name"
+      autoCorrect={false}
+      returnKeyType="done"
+      onSubmitEditing={() => submitForm(form)}
+    />
+  );
+}
 
 export function LanguageGrid({ label, value, onChange }) {
   const styles = useStyles();

@@ -1,3 +1,0 @@
-export function isInviteExpired({ expiresAt }) {
-  return new Date(expiresAt) <= new Date();
-}
