@@ -10,7 +10,7 @@ export const DEMO_FIXTURE = {
   accounts: {
     landlord: {
       displayName: 'Jiyoung Park',
-      description: 'landlord of Mapo House and Sinchon Flat',
+      description: 'landlord of Mapo House, Sinchon Flat and Yeonnam House',
     },
     sita: { displayName: 'Sita', description: 'tenant of Mapo House, on the Busan trip' },
     minjun: {
@@ -21,6 +21,9 @@ export const DEMO_FIXTURE = {
     arjun: { displayName: 'Arjun', description: 'tenant of Sinchon Flat' },
     nusrat: { displayName: 'Nusrat', description: 'tenant of Sinchon Flat' },
     hana: { displayName: 'Hana', description: 'tenant of Sinchon Flat, on the Busan trip' },
+    priya: { displayName: 'Priya', description: 'tenant of Yeonnam House, half paid' },
+    wei: { displayName: 'Wei', description: 'tenant of Yeonnam House, in credit' },
+    emma: { displayName: 'Emma', description: 'former tenant of Yeonnam House' },
     seojin: {
       displayName: 'Seojin Lee',
       description: 'landlord of Hapjeong Rooms, with tenants by name',
@@ -34,9 +37,9 @@ export const DEMO_FIXTURE = {
       manager: 'landlord',
       fields: { kind: 'property', name: 'Mapo House', rentDay: 25 },
       members: {
-        sita: { monthlyRentMinor: 450_000, depositAgreedMinor: 3_000_000 },
-        minjun: { monthlyRentMinor: 500_000, depositAgreedMinor: 5_000_000 },
-        ayesha: { monthlyRentMinor: 500_000, depositAgreedMinor: 3_000_000 },
+        sita: { room: 'A', monthlyRentMinor: 450_000, depositAgreedMinor: 3_000_000 },
+        minjun: { room: 'B', monthlyRentMinor: 500_000, depositAgreedMinor: 5_000_000 },
+        ayesha: { room: 'C', monthlyRentMinor: 500_000, depositAgreedMinor: 3_000_000 },
       },
       guests: { rafi: 'Rafi' },
     },
@@ -50,9 +53,36 @@ export const DEMO_FIXTURE = {
         color: 'blue',
       },
       members: {
-        arjun: { monthlyRentMinor: 500_000, depositAgreedMinor: 5_000_000 },
-        nusrat: { monthlyRentMinor: 480_000, depositAgreedMinor: 3_000_000 },
-        hana: { monthlyRentMinor: 520_000, depositAgreedMinor: 5_000_000 },
+        arjun: { room: '201', monthlyRentMinor: 500_000, depositAgreedMinor: 5_000_000 },
+        nusrat: { room: '202', monthlyRentMinor: 480_000, depositAgreedMinor: 3_000_000 },
+        hana: { room: '301', monthlyRentMinor: 520_000, depositAgreedMinor: 5_000_000 },
+      },
+      guests: {},
+    },
+    yeonnam: {
+      manager: 'landlord',
+      fields: { kind: 'property', name: 'Yeonnam House', rentDay: 5, icon: 'bed', color: 'purple' },
+      members: {
+        priya: {
+          room: '201',
+          monthlyRentMinor: 450_000,
+          maintenanceFeeMinor: 50_000,
+          depositAgreedMinor: 5_000_000,
+          depositHeldMinor: 5_000_000,
+        },
+        wei: {
+          room: '202',
+          monthlyRentMinor: 430_000,
+          maintenanceFeeMinor: 50_000,
+          depositAgreedMinor: 3_000_000,
+          depositHeldMinor: 3_000_000,
+        },
+        emma: {
+          room: '302',
+          monthlyRentMinor: 460_000,
+          depositAgreedMinor: 3_000_000,
+          depositHeldMinor: 3_000_000,
+        },
       },
       guests: {},
     },

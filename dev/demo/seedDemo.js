@@ -15,6 +15,7 @@ import { seedMaintenance } from './seedMaintenance.js';
 import { seedMembers } from './seedMembers.js';
 import { seedOrganiser } from './seedOrganiser.js';
 import { seedRent } from './seedRent.js';
+import { seedRentAccounts } from './seedRentAccounts.js';
 import { seedSettling } from './seedSettling.js';
 
 const HISTORY_START = { monthsAgo: 3, day: 1, time: '08:00' };
@@ -31,6 +32,7 @@ const SEEDERS = [
   seedMembers,
   seedOrganiser,
   seedRent,
+  seedRentAccounts,
   seedSettling,
 ];
 
