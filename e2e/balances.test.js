@@ -90,7 +90,10 @@ test('lets a debtor copy the account number that the receiver saved', async () =
   const { space, members, setNets } = await createLedger(server, { memberCount: 2 });
   await setNets([25_000, -25_000]);
   const receiverPage = await openSimplify(members[0], space);
-  await receiverPage.getByRole('button', { name: 'Add your bank details' }).click();
+  await receiverPage
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Add your bank details' })
+    .click();
   await receiverPage.getByLabel('Bank', { exact: true }).fill('Woori');
   await receiverPage.getByLabel('Account number').fill('1002-345-678901');
   await receiverPage.getByRole('button', { name: 'Save' }).click();

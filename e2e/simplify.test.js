@@ -1,11 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setTimeout } from 'node:timers/promises';
 
 import { createLedger } from '../server/test/support/ledgerBuilders.js';
 import { setUpEndToEnd } from './support/setUpEndToEnd.js';
-
-const SAMPLE_INTERVAL_MS = 400;
+import { getStableBox } from './support/stableBox.js';
 
 const { server, openApp } = setUpEndToEnd();
 
@@ -15,14 +13,6 @@ async function openSimplify(account, space) {
   await page.getByRole('button', { name: 'Simplify' }).click();
   await page.getByText(/in total/).waitFor();
   return page;
-}
-
-/** Returns the bounding box of `locator` once the sheet's spring animation has ended. */
-async function getStableBox(locator) {
-  const previousBox = await locator.boundingBox();
-  await setTimeout(SAMPLE_INTERVAL_MS);
-  const box = await locator.boundingBox();
-  return box.y === previousBox.y ? box : getStableBox(locator);
 }
 
 test('records one payment when the middle transfer is tapped twice', async () => {

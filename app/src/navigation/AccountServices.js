@@ -14,8 +14,7 @@ import { startOutboxSync } from '../services/outboxSync';
 const CLOCK_SKEW_ALLOWANCE_MS = 5000;
 
 /** Refetches when a new day starts in a space, because the server decides what is due or overdue. */
-function useMidnightRefetch() {
-  const spaces = useSpacesQuery().data;
+export function useMidnightRefetch(spaces) {
   const time = useDebouncedValue(useCurrentTime().getTime(), CLOCK_SKEW_ALLOWANCE_MS);
   const previousTimeRef = useRef(time);
 
@@ -33,7 +32,7 @@ function useMidnightRefetch() {
 /** Runs the background work of a signed-in account. */
 export function AccountServices() {
   useRealtime();
-  useMidnightRefetch();
+  useMidnightRefetch(useSpacesQuery().data);
   useProfileSync();
   useLanguageSync();
   useEffect(() => startOutboxSync(), []);

@@ -10,9 +10,13 @@ import { createReply } from '../support/startApiStub';
 export const BALANCES_ROUTE = 'GET /spaces/:spaceId/balances';
 export const SETTLEMENTS_ROUTE = 'GET /spaces/:spaceId/settlements';
 export const SETTLE_ROUTE = 'POST /spaces/:spaceId/settlements';
+export const PLAN_ROUTE = 'POST /spaces/:spaceId/settlement-plan';
+export const BANK_DETAILS_ROUTE = 'GET /own-bank-details';
 export const UNDO_ROUTE = 'DELETE /spaces/:spaceId/settlements/:settlementId';
 
 export const space = buildSpace({ member: sita, memberCount: 4 });
+
+export const bankDetails = { bankName: 'Woori', accountNumber: '1002-345', accountHolder: 'Sita' };
 
 const members = [landlord, sita, minjun, ayesha];
 
@@ -33,6 +37,25 @@ export function buildBalances(nets) {
 export function buildPayment(sender, receiver, amountMinor) {
   return { id: randomUUID(), fromMemberId: sender.id, toMemberId: receiver.id, amountMinor };
 }
+
+export function buildPlan(...transfers) {
+  return {
+    id: randomUUID(),
+    isMinimal: true,
+    transfers: transfers.map((transfer, index) => ({
+      receiverBankDetails: null,
+      ...transfer,
+      index,
+    })),
+    settledTransfers: [],
+  };
+}
+
+/** The plan that settles the default balances of renderLedgerScreen. */
+export const defaultPlan = buildPlan(
+  buildPayment(ayesha, minjun, 10_000),
+  buildPayment(ayesha, sita, 30_000),
+);
 
 /** Opens the screen `name` as Sita, who gets back ₩30,000. */
 export function renderLedgerScreen(name, { params, routes } = {}) {

@@ -1,9 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
+import { getDeviceDate } from '../../src/utils/deviceDate';
 import { enterText, pressButton } from '../support/interactions';
 import { ayesha, minjun, sita } from '../support/members';
 import { waitForRequest } from '../support/requests';
-import { buildPayment, renderLedgerScreen, SETTLE_ROUTE } from './balanceFixtures';
+import {
+  buildPayment,
+  defaultPlan,
+  PLAN_ROUTE,
+  renderLedgerScreen,
+  SETTLE_ROUTE,
+} from './balanceFixtures';
 
 describe('Record payment', () => {
   async function fillPayment(amountText, params) {
@@ -25,6 +32,27 @@ describe('Record payment', () => {
     });
   });
 
+  test("is prefilled with the user's own transfer of the plan", async () => {
+    const { api } = await renderLedgerScreen('RecordPayment', {
+      routes: { [PLAN_ROUTE]: defaultPlan },
+    });
+
+    await pressButton('Save payment');
+
+    const { body } = await waitForRequest(api, SETTLE_ROUTE);
+    expect(body).toMatchObject({ transferId: defaultPlan.transfers[1].id, amountMinor: 30_000 });
+  });
+
+  test('sends the date and the note', async () => {
+    const { api } = await fillPayment('12000');
+    await enterText('Note', ' In cash ');
+
+    await pressButton('Save payment');
+
+    const { body } = await waitForRequest(api, SETTLE_ROUTE);
+    expect(body).toMatchObject({ settlementDate: getDeviceDate(), note: 'In cash' });
+  });
+
   test('previews both balances while the amount is typed', async () => {
     await fillPayment('12000');
 
@@ -34,6 +62,12 @@ describe('Record payment', () => {
 
   test.each([
     ['decimals in won', '100.5', {}, 'KRW has no decimals. Enter a whole amount.'],
+    [
+      'a future date',
+      '100',
+      { settlementDate: '2099-01-01' },
+      'A payment can’t have a future date.',
+    ],
     [
       'one member on both sides',
       '100',

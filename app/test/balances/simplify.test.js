@@ -10,6 +10,7 @@ import {
   BALANCES_ROUTE,
   buildBalances,
   buildPayment,
+  PLAN_ROUTE,
   renderBalancesTab,
   SETTLE_ROUTE,
   SETTLEMENTS_ROUTE,
@@ -17,7 +18,6 @@ import {
   UNDO_ROUTE,
 } from './balanceFixtures';
 
-const PLAN_ROUTE = 'POST /spaces/:spaceId/settlement-plan';
 const UNAVAILABLE_TITLE = 'We can’t work this out now';
 
 const otherTransfer = { ...buildPayment(ayesha, minjun, 10_000), index: 0 };

@@ -43,6 +43,14 @@ test('offers a tenant no way to post, edit or delete', async () => {
   expect(screen.queryByRole('button', { name: 'Announcement options' })).toBeNull();
 });
 
+test('opens Maintenance', async () => {
+  const { getCurrentRoute } = await renderFeed('tenant');
+
+  await pressButton('Maintenance');
+
+  expect(getCurrentRoute().name).toBe('Maintenance');
+});
+
 test('marks an edited post', async () => {
   await renderFeed('tenant', { editedAt: new Date().toISOString() });
 

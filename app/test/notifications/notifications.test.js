@@ -114,6 +114,9 @@ describe('the inbox', () => {
   test.each([
     ['expense_added', 'ExpenseDetail', { expenseId: 'e' }],
     ['settlement_recorded', 'Space', { screen: 'Balances' }],
+    ['balance_reminder', 'Space', { screen: 'Balances' }],
+    ['rent_reminder', 'ChargeDetail', { chargeId: 'c' }],
+    ['chat_message', 'Space', { screen: 'Chat' }],
     ['announcement_posted', 'Space', { screen: 'Feed' }],
     ['maintenance_updated', 'MaintenanceDetail', { requestId: 'r' }],
     ['bill_paused', 'BillDetail', { billId: 'b' }],
@@ -121,7 +124,13 @@ describe('the inbox', () => {
     ['member_joined', 'Members', {}],
     ['type_of_a_newer_server', 'Space', { screen: 'Balances' }],
   ])('%s opens %s', (type, expectedName, expectedParams) => {
-    const params = { expenseId: 'e', requestId: 'r', billId: 'b', period: '2027-03' };
+    const params = {
+      chargeId: 'c',
+      expenseId: 'e',
+      requestId: 'r',
+      billId: 'b',
+      period: '2027-03',
+    };
 
     const route = getNotificationType(type).getRoute({ spaceId: 's', params });
 

@@ -106,7 +106,18 @@ export const balanceScenes = [
   {
     name: 'balances-bank-prompt',
     account: 'minjun',
-    show: (context) => openBalances(context, 'busan'),
+    async show(context) {
+      const bankDetails = {
+        bankName: 'Toss Bank',
+        accountNumber: '1000-2345-6789',
+        accountHolder: 'Minjun',
+      };
+      const items = [
+        { spaceId: context.demo.spaces.mapo.id, spaceName: 'Mapo House', bankDetails },
+      ];
+      await context.stubRequests('/own-bank-details', { items, nextCursor: null });
+      await openBalances(context, 'busan');
+    },
   },
   { name: 'transfer', account: 'ayesha', show: openTransfer },
   {

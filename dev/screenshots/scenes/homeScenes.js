@@ -40,6 +40,11 @@ export const homeScenes = [
     },
   },
   {
+    name: 'home-add-expense',
+    account: 'sita',
+    show: (context) => pressButton(context, 'expenses.add'),
+  },
+  {
     name: 'home-archive-menu',
     account: 'sita',
     async show(context) {
