@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { getAccountQueryKey } from '../services/queryKeys';
+import { SESSION_VALUE_PREFIX } from '../services/session';
 
 /** For a query that reads the device instead of the server. */
 export const DEVICE_QUERY_OPTIONS = { networkMode: 'always', meta: { isPersisted: false } };
@@ -29,7 +30,12 @@ export function useDeviceValue(storageKey) {
   return [value, setValue];
 }
 
+/** Like useDeviceValue, for a value that signing out deletes. */
+export function useSessionValue(name) {
+  return useDeviceValue(`${SESSION_VALUE_PREFIX}${name}`);
+}
+
 /** The space that was last opened or added to, which Home's Add expense button opens. */
 export function useLastSpaceId() {
-  return useDeviceValue('hanjip.lastSpaceId');
+  return useSessionValue('lastSpaceId');
 }

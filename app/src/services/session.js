@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { i18n } from '../config/i18n';
 import { setServerReachable } from '../stores/connectionStore';
 import { closeOutbox, configureOutbox, deleteOutbox, openOutbox } from '../stores/outboxStore';
@@ -11,6 +13,8 @@ import { closeQueryCache, deleteQueryCache, openQueryCache } from './queryPersis
 import { openRevocationQueue } from './revocationQueue';
 
 const STORAGE_KEY = 'hanjip.session';
+/** Starts each storage key whose value is deleted when the session ends. */
+export const SESSION_VALUE_PREFIX = 'hanjip.sessionValue.';
 const NO_SESSION = { token: null, profile: null };
 
 let adapters;
@@ -40,6 +44,13 @@ async function readStoredSession() {
   return JSON.parse(await adapters.secureStorage.getItem(STORAGE_KEY).catch(() => null));
 }
 
+async function deleteSessionValues() {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
+    key.startsWith(SESSION_VALUE_PREFIX),
+  );
+  await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
+}
+
 async function clearSession() {
   useSessionStore.setState(NO_SESSION);
   setServerReachable(true);
@@ -50,6 +61,7 @@ async function clearSession() {
     adapters.photos.clearCache(),
     adapters.cacheDirectory.deleteUserFiles(),
     clearUnsentLanguage(),
+    deleteSessionValues(),
     deleteQueryCache(),
   ]);
 }

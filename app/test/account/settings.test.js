@@ -82,6 +82,15 @@ describe('Settings', () => {
     ]);
   });
 
+  test('turns chat pushes off on their own', async () => {
+    const { api } = await renderSettings();
+
+    fireEvent.press(screen.getByRole('switch', { name: 'Chat' }));
+
+    const { body } = await waitForRequest(api, PROFILE_ROUTE);
+    expect(body).toEqual({ pushEnabled: { chat: false } });
+  });
+
   test('restores a toggle whose change was not saved', async () => {
     const { setOnline } = await renderSettings();
     await setOnline(false);

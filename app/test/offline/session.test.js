@@ -48,7 +48,7 @@ describe('after signing out', () => {
 
   test('an open bank details form gives way to Welcome', async () => {
     const { navigate, getCurrentRoute } = await openExpensesTab({
-      routes: { 'GET /spaces/:spaceId/own-bank-details': { bankDetails: null } },
+      routes: { 'GET /own-bank-details': { items: [], nextCursor: null } },
     });
     await navigate('BankDetails', { spaceId: space.id });
     await screen.findByLabelText('Account number');

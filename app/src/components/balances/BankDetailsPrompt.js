@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useOwnBankDetailsQuery, useSetOwnBankDetailsMutation } from '../../queries/bankDetails';
-import { useDeviceValue } from '../../queries/deviceValues';
+import { useSessionValue } from '../../queries/deviceValues';
 import { showSuccess } from '../../services/feedback';
 import { BankAccountRow } from '../settlements/BankAccountRow';
 import { Button, Card, IconButton, Text } from '../ui';
@@ -14,12 +14,12 @@ import { Button, Card, IconButton, Text } from '../ui';
 export function BankDetailsPrompt() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { space, ownMember } = useCurrentSpace();
+  const { space } = useCurrentSpace();
   const { bankDetails, sourceSpace } = useOwnBankDetailsQuery(space.id).data ?? {};
   const mutation = useSetOwnBankDetailsMutation(space.id, {
     onSuccess: () => showSuccess(t('bankDetails.saved')),
   });
-  const [dismissal, setDismissal] = useDeviceValue(`hanjip.isBankPromptDismissed.${ownMember.id}`);
+  const [dismissal, setDismissal] = useSessionValue(`isBankPromptDismissed.${space.id}`);
   if (bankDetails !== null || dismissal !== null) return null;
 
   return (

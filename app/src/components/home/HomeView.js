@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useProfile } from '../../hooks/useProfile';
@@ -70,6 +71,7 @@ function ArchivedSpaces({ spaces }) {
         variant="text"
         size="small"
         onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.archiveButton}
       />
       {isExpanded && spaces.map((space) => <SpaceCard key={space.id} space={space} />)}
     </>
@@ -104,3 +106,8 @@ export function HomeView({ home, onRefresh, onCreateOrJoin }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The floating button covers the other side.
+  archiveButton: { alignSelf: 'flex-start' },
+});

@@ -1,5 +1,5 @@
 import { createFormatters } from '@hanjip/domain/formatting';
-import { getTextDirection, LANGUAGES, NATIVE_LANGUAGE_NAMES } from '@hanjip/domain/languages';
+import { getTextDirection } from '@hanjip/domain/languages';
 import { hasAccount } from '@hanjip/domain/members';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
@@ -16,10 +16,9 @@ import { useAnnouncement } from '../../hooks/useScreenReader';
 import { Sheet } from '../../modals/Sheet';
 import { useIsRemindedToday, useSendReminderMutation } from '../../queries/reminders';
 import { playSuccessHaptic, showError } from '../../services/feedback';
+import { LanguageGrid } from '../account/profileFields';
 import { MemberAvatar } from '../members/MemberAvatar';
-import { Banner, Button, Card, ChipGroup, Divider, Field, Text } from '../ui';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: NATIVE_LANGUAGE_NAMES[value] }));
+import { Banner, Button, Card, Divider, Field, Text } from '../ui';
 
 /** The account number has a line of its own, so that it is copied without direction marks. */
 function listAccountLines(t, bankDetails) {
@@ -107,13 +106,7 @@ function MessageSection({ reminder, buttonVariant }) {
         </Text>
       </Card>
       <Field label={t('reminders.language')}>
-        <ChipGroup
-          label={t('reminders.language')}
-          options={LANGUAGE_OPTIONS}
-          value={language}
-          onChange={setLanguage}
-          isWrapping
-        />
+        <LanguageGrid label={t('reminders.language')} value={language} onChange={setLanguage} />
       </Field>
       <Button
         label={t('reminders.share')}
