@@ -22,7 +22,13 @@ async function createDebt() {
 
 /** Asserts that the toast with Undo lies wholly above `topRow`, and so above every later row. */
 async function assertToastIsAbove(page, topRow) {
-  const toastBox = await getStableBox(page.getByRole('button', { name: 'Undo', exact: true }));
+  const undoButton = page.getByRole('button', { name: 'Undo', exact: true });
+  // Until its entrance animation starts, the toast rests transparent below its final position.
+  await page.waitForFunction(
+    (element) => element.checkVisibility({ opacityProperty: true }),
+    await undoButton.elementHandle(),
+  );
+  const toastBox = await getStableBox(undoButton);
   const rowBox = await topRow.boundingBox();
   assert.ok(toastBox.y + toastBox.height <= rowBox.y, `toast y=${toastBox.y}, row y=${rowBox.y}`);
 }
