@@ -9,9 +9,9 @@ const ORGANISER_FIXTURE = {
     newTenant: { displayName: 'Yuna' },
   },
   spaces: {
-    yeonnam: {
+    mangwon: {
       manager: 'organiser',
-      fields: { kind: 'property', name: 'Yeonnam Share House', rentDay: 28, isResident: true },
+      fields: { kind: 'property', name: 'Mangwon Share House', rentDay: 28, isResident: true },
       members: { housemate: RENT_TERMS, newTenant: null },
       guests: {},
     },
@@ -31,7 +31,7 @@ export function seedOrganiser(demo) {
   demo.schedule({ monthsAgo: 0, day: 1 }, async ({ date }) => {
     await loadFixture({ ...demo, startDate: date }, ORGANISER_FIXTURE);
     const { accounts, spaces, members } = demo;
-    const path = `/spaces/${spaces.yeonnam.id}/members/${members.yeonnam.organiser.id}/tenancy`;
+    const path = `/spaces/${spaces.mangwon.id}/members/${members.mangwon.organiser.id}/tenancy`;
     await accounts.organiser.api.put(path, { ...RENT_TERMS, startDate: date });
   });
 }

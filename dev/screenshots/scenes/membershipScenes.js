@@ -161,13 +161,13 @@ export const membershipScenes = [
 
   createScene('members-landlord', 'landlord', openMapoMembers),
   createScene('members-tenant', 'sita', openMapoMembers),
-  createScene('members-organiser', 'organiser', openInSpace('Members', 'yeonnam')),
+  createScene('members-organiser', 'organiser', openInSpace('Members', 'mangwon')),
   createScene('members-group', 'sita', openInSpace('Members', 'busan')),
   createScene('members-stress', 'stressLandlord', openInSpace('Members', 'stress')),
   createScene('members-actions', 'landlord', openMapoMembers, { text: 'Sita' }),
   createScene('members-add-guest', 'sita', openMapoMembers, { key: 'members.addGuest' }),
   createScene('members-leave-blocked', 'sita', openMapoMembers, { key: 'departure.leaveProperty' }),
-  createScene('members-leave', 'newTenant', openInSpace('Members', 'yeonnam'), {
+  createScene('members-leave', 'newTenant', openInSpace('Members', 'mangwon'), {
     key: 'departure.leaveProperty',
   }),
   createScene('members-by-name', 'seojin', openHapjeongMembers),
@@ -198,7 +198,7 @@ export const membershipScenes = [
   createScene(
     'members-role',
     'organiser',
-    openInSpace('Members', 'yeonnam'),
+    openInSpace('Members', 'mangwon'),
     { text: 'Yuna' },
     LANDLORD_ROLE_STEP,
   ),
@@ -225,7 +225,7 @@ export const membershipScenes = [
   }),
   createScene('merge-unavailable', 'landlord', openMerge('sinchon', undefined, 'hana')),
 
-  createScene('invite-landlord-form', 'organiser', openInSpace('SpaceSettings', 'yeonnam'), {
+  createScene('invite-landlord-form', 'organiser', openInSpace('SpaceSettings', 'mangwon'), {
     key: 'invites.landlord',
   }),
   createScene('invite-code', 'landlord', openMapoMembers, INVITE_CODE_STEP),

@@ -83,14 +83,14 @@ export const rentScenes = [
   createTabScene('rent-tenant-submitted', 'minjun', 'mapo'),
   createTabScene('rent-tenant-paid', 'ayesha', 'mapo'),
   createTabScene('rent-tenant-overdue', 'hana', 'sinchon'),
-  createTabScene('rent-tenant-not-set', 'newTenant', 'yeonnam'),
+  createTabScene('rent-tenant-not-set', 'newTenant', 'mangwon'),
   createTabScene('rent-tenant-stress', 'stressTenant', 'stress'),
   createTabScene('rent-manager', 'landlord', 'mapo'),
   createTabScene('rent-manager-arrears', 'landlord', 'sinchon'),
   createTabScene('rent-manager-next-month', 'landlord', 'sinchon', -1),
   createTabScene('rent-manager-empty', 'housemate', 'vacant'),
   createTabScene('rent-manager-stress', 'stressLandlord', 'stress'),
-  createTabScene('rent-organiser', 'organiser', 'yeonnam'),
+  createTabScene('rent-organiser', 'organiser', 'mangwon'),
   {
     name: 'rent-loading',
     account: 'sita',
@@ -169,7 +169,7 @@ export const rentScenes = [
     name: 'tenancy-first-charge',
     account: 'organiser',
     async show(context) {
-      await openTenancyForm(context, 'yeonnam', 'newTenant');
+      await openTenancyForm(context, 'mangwon', 'newTenant');
       const name = await context.translate('tenancy.monthlyRent');
       await context.page.getByRole('textbox', { name }).fill('450000');
     },
