@@ -1,11 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
 
 import { usePhotoUpload } from '../hooks/usePhotoUpload';
 import { apiClient } from '../services/apiClient';
+import { invalidateForEvent } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 
-/** The manager's actions that take no input. */
+/** The manager's actions that need only a confirmation. */
 const ACTION_REQUESTS = {
   markPaid: { method: 'put', subresource: 'payment' },
   undoPayment: { method: 'delete', subresource: 'payment' },
@@ -68,7 +71,10 @@ export function useCorrectChargeMutation(spaceId, chargeId) {
 export function useChargeActionMutation({ spaceId, chargeId, action, onSuccess }) {
   const { method, subresource } = ACTION_REQUESTS[action];
   return useChargeMutation(spaceId, {
-    mutationFn: () => apiClient[method](`${getChargesPath(spaceId)}/${chargeId}/${subresource}`),
+    mutationFn: (request) => apiClient[method](`${getChargesPath(spaceId)}/${chargeId}/${subresource}`, request),
+    onError(error) {
+      if (error.code === 'charge_changed') invalidateForEvent({ type: 'charge.changed', spaceId });
+    },
     onSuccess,
   });
 }
@@ -81,18 +87,26 @@ export function useDecideReceiptMutation({ spaceId, receiptId, onSuccess }) {
   });
 }
 
-/** Also returns the upload's `progress`, from 0 to 1. The caller shows a connection failure. */
-export function useUploadReceiptMutation(spaceId, chargeId) {
+const RECEIPT_CONTENT_KEYS = ['photo', 'amountMinor', 'paidDate'];
+
+/**
+ * Submits a receipt, with or without `photo`, and also returns the upload's `progress`, from 0 to 1.
+ * A retry repeats the previous id. Changed content is a new receipt, which replaces a stored one.
+ */
+export function useSubmitReceiptMutation({ spaceId, chargeId, handledErrorCodes }) {
   const { uploadPhotos, progress } = usePhotoUpload();
-  const mutation = useChargeMutation(spaceId, {
-    handledErrorCodes: ['connection_failed'],
-    mutationFn: ({ id, photo }) =>
-      uploadPhotos({
-        path: `${getChargesPath(spaceId)}/${chargeId}/receipts`,
-        fields: { id },
-        fieldName: 'file',
-        photos: [photo],
-      }),
-  });
+  const lastAttemptRef = useRef(null);
+  const path = `${getChargesPath(spaceId)}/${chargeId}/receipts`;
+
+  function submitReceipt(receipt) {
+    const isRetry = RECEIPT_CONTENT_KEYS.every((key) => lastAttemptRef.current?.[key] === receipt[key]);
+    lastAttemptRef.current = { ...receipt, id: isRetry ? lastAttemptRef.current.id : randomUUID() };
+    const { photo, ...request } = lastAttemptRef.current;
+    if (!photo) return apiClient.post(path, request);
+    const fields = { ...request, amountMinor: String(request.amountMinor) };
+    return uploadPhotos({ path, fields, fieldName: 'file', photos: [photo] });
+  }
+
+  const mutation = useChargeMutation(spaceId, { handledErrorCodes, mutationFn: submitReceipt });
   return { ...mutation, progress };
 }

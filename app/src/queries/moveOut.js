@@ -1,11 +1,41 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { apiClient } from '../services/apiClient';
+import { isConnectionError } from '../services/apiErrors';
+import { invalidateForEvent } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
+import { useApiMutation } from './useApiMutation';
 
 export function useMoveOutQuery(spaceId, memberId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'moveOut', memberId),
     queryFn: () => apiClient.get(`/spaces/${spaceId}/members/${memberId}/move-out`),
+  });
+}
+
+/** A refusal also refetches the statement, because its usual cause is that the figures changed. */
+function useMoveOutMutation(spaceId, options) {
+  const eventType = 'tenancy.changed';
+  return useApiMutation({
+    spaceId,
+    eventType,
+    onError(error) {
+      if (!isConnectionError(error)) invalidateForEvent({ type: eventType, spaceId });
+    },
+    ...options,
+  });
+}
+
+export function useSettleMoveOutMutation({ spaceId, memberId, onSuccess }) {
+  return useMoveOutMutation(spaceId, {
+    mutationFn: (request) => apiClient.post(`/spaces/${spaceId}/members/${memberId}/move-out`, request),
+    onSuccess,
+  });
+}
+
+/** `mutate` takes the tenancy's terms with their `moveOutPart`. */
+export function useSaveMoveOutPartMutation(spaceId, memberId) {
+  return useMoveOutMutation(spaceId, {
+    mutationFn: (terms) => apiClient.put(`/spaces/${spaceId}/members/${memberId}/tenancy`, terms),
   });
 }

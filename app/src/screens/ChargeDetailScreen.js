@@ -1,47 +1,78 @@
-import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
+import { isChargeUnpaid, isReceiptAwaitingReview, isVoided } from '@hanjip/domain/rentCharges';
+import { listOwnPayments } from '@hanjip/domain/rentPayments';
 import { correctChargeSchema } from '@hanjip/domain/schemas/rentSchemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CHARGE_ACTION_APPEARANCES } from '../components/rent/chargeActions';
-import { ChargeActionSheet } from '../components/rent/ChargeActionSheet';
+import { CHARGE_ACTION_APPEARANCES, ChargeActionSheet } from '../components/rent/ChargeActionSheet';
 import { ChargeCard } from '../components/rent/ChargeCard';
 import { ChargeFormSheet } from '../components/rent/ChargeFormSheet';
-import { MarkPaidButton } from '../components/rent/MarkPaidButton';
+import { PayChargeButtons } from '../components/rent/PayChargeButtons';
 import { ReceiptDecisionButtons } from '../components/rent/ReceiptDecisionButtons';
 import { ReceiptHistory } from '../components/rent/ReceiptHistory';
 import { RentAccountCard } from '../components/rent/RentAccountCard';
-import { isAwaitingPayment } from '../components/rent/rentOverview';
-import { UploadReceiptButton } from '../components/rent/UploadReceiptButton';
-import { IconTile, ListRow, QueryState, RowGroup, Screen, SectionHeader } from '../components/ui';
+import { PAYMENT_METHOD_ICONS } from '../components/rent/rentLabels';
+import { PaymentSheet } from '../components/rent/RentRecordSheets';
+import { Amount, Button, IconTile, ListRow, QueryState, RowGroup, Screen, SectionHeader } from '../components/ui';
 import { DetailSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useFormatters } from '../hooks/useFormatters';
 import { useChargeQuery, useCorrectChargeMutation } from '../queries/charges';
+import { useRentAccountQuery } from '../queries/rentAccounts';
 import { showSuccess } from '../services/feedback';
 
-/**
- * The manager's secondary actions on a charge. `onSelect` receives the chosen action's name.
- * `isMarkPaidOffered` is false where the screen's main button already does that.
- */
-function ChargeManagement({ charge, isMarkPaidOffered, onSelect }) {
+/** The parts of payments that went to `charge`. A row opens its payment once `account` is loaded. */
+function ChargePayments({ charge, account, isEditable }) {
+  const { t } = useTranslation();
+  const { space } = useCurrentSpace();
+  const { formatFullDate } = useFormatters();
+  const [openedId, setOpenedId] = useState(null);
+  if (charge.allocations.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader title={t('rentStatement.payments')} />
+      <RowGroup>
+        {charge.allocations.map(({ paymentId, method, paidDate, amountMinor }) => (
+          <ListRow
+            key={paymentId}
+            title={t(`rentPayment.paidBy.${method}`)}
+            subtitle={formatFullDate(paidDate)}
+            leading={<IconTile icon={PAYMENT_METHOD_ICONS[method]} />}
+            trailing={<Amount amountMinor={amountMinor} currency={space.currency} color="success" isSigned />}
+            onPress={account && (() => setOpenedId(paymentId))}
+          />
+        ))}
+      </RowGroup>
+      {openedId && account && (
+        <PaymentSheet account={account} paymentId={openedId} isEditable={isEditable} onClose={() => setOpenedId(null)} />
+      )}
+    </>
+  );
+}
+
+/** The manager's secondary actions on a charge. `onSelect` receives the chosen action's name. */
+function ChargeManagement({ charge, canUndoPayment, onSelect }) {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
   const navigation = useNavigation();
-  const isUnpaid = isChargeUnpaid(charge);
-  const actions = [
-    isMarkPaidOffered && 'markPaid',
-    charge.status === 'paid' && 'undoPayment',
-    charge.status === 'voided' && 'restore',
-    isUnpaid && 'correct',
-    isUnpaid && 'void',
-  ].filter(Boolean);
+  const routeParams = { spaceId: space.id, memberId: charge.memberId };
+  const actions = isVoided(charge) ? ['restore'] : [canUndoPayment && 'undoPayment', 'correct', 'void'].filter(Boolean);
 
   return (
     <>
       <SectionHeader title={t('rent.manage')} />
       <RowGroup>
+        {isChargeUnpaid(charge) && (
+          <ListRow
+            title={t('rentPayment.record')}
+            subtitle={t('rentPayment.recordHint')}
+            leading={<IconTile icon="cash-plus" />}
+            hasChevron
+            onPress={() => navigation.navigate('RentPayment', { ...routeParams, chargeId: charge.id })}
+          />
+        )}
         {actions.map((name) => (
           <ListRow
             key={name}
@@ -52,16 +83,11 @@ function ChargeManagement({ charge, isMarkPaidOffered, onSelect }) {
           />
         ))}
         <ListRow
-          title={t('rent.editLease')}
-          subtitle={t('rent.editLeaseHint')}
-          leading={<IconTile icon="file-document-edit-outline" tone="neutral" />}
+          title={t('rentAccount.open')}
+          subtitle={t('rentAccount.openHint')}
+          leading={<IconTile icon="account-outline" tone="neutral" />}
           hasChevron
-          onPress={() =>
-            navigation.navigate('TenancyForm', {
-              spaceId: space.id,
-              memberId: charge.memberId,
-            })
-          }
+          onPress={() => navigation.navigate('TenantAccount', routeParams, { pop: true })}
         />
       </RowGroup>
     </>
@@ -92,52 +118,44 @@ function CorrectChargeSheet({ charge, onClose }) {
 
 function ChargeDetail({ charge, onRefresh }) {
   const { t } = useTranslation();
-  const currentSpace = useCurrentSpace();
+  const { space, ownMember, getMember, getMemberName } = useCurrentSpace();
   const { formatPeriod } = useFormatters();
   const [activeAction, setActiveAction] = useState(null);
-  const { space, ownMember } = currentSpace;
+  const { data: account } = useRentAccountQuery(space.id, charge.memberId, charge.tenancyId);
+  const { latestReceipt } = charge;
   const isOwnCharge = charge.memberId === ownMember.id;
-  const isSubmitted = charge.status === 'submitted';
-  const canManage = ownMember.isManager && !currentSpace.getMember(charge.memberId)?.leftAt;
+  const isClosed = Boolean(getMember(charge.memberId)?.leftAt) || account?.tenancy.isCurrent === false;
+  const canManage = ownMember.isManager && !isClosed;
+  const ownPayments = account ? listOwnPayments(account, charge) : [];
   const sheetProps = { charge, onClose: () => setActiveAction(null) };
 
   function renderFooter() {
-    if (!isChargeUnpaid(charge)) return null;
-    const uploadButton = isOwnCharge && <UploadReceiptButton spaceId={space.id} charge={charge} />;
-    if (canManage && isSubmitted) {
-      const receiptId = charge.latestReceipt.id;
-      return (
-        <>
-          {uploadButton}
-          <ReceiptDecisionButtons key={receiptId} spaceId={space.id} receiptId={receiptId} />
-        </>
-      );
+    if (canManage && !isVoided(charge) && latestReceipt && isReceiptAwaitingReview(latestReceipt)) {
+      return <ReceiptDecisionButtons key={latestReceipt.id} charge={charge} isCorrectionOffered />;
     }
-    if (isOwnCharge) return uploadButton;
-    return <MarkPaidButton charge={charge} />;
+    if (!isChargeUnpaid(charge)) return null;
+    if (canManage) {
+      return <Button label={t('rent.actions.markPaid.label')} icon="cash-check" onPress={() => setActiveAction('markPaid')} />;
+    }
+    return isOwnCharge && <PayChargeButtons charge={charge} />;
   }
 
   return (
     <Screen
-      title={isOwnCharge ? t('rent.yourRent') : currentSpace.getMemberName(charge.memberId)}
+      title={isOwnCharge ? t('rent.yourRent') : getMemberName(charge.memberId)}
       subtitle={formatPeriod(charge.period)}
       footer={renderFooter()}
       onRefresh={onRefresh}
       isScrollable
     >
       <ChargeCard charge={charge} />
-      {isOwnCharge && isAwaitingPayment(charge) && <RentAccountCard space={space} />}
+      {isOwnCharge && isChargeUnpaid(charge) && <RentAccountCard />}
       <ReceiptHistory receipts={charge.receipts} />
-      {canManage && (
-        <ChargeManagement
-          charge={charge}
-          isMarkPaidOffered={isOwnCharge && isAwaitingPayment(charge)}
-          onSelect={setActiveAction}
-        />
-      )}
+      <ChargePayments charge={charge} account={account} isEditable={canManage} />
+      {canManage && <ChargeManagement charge={charge} canUndoPayment={ownPayments.length > 0} onSelect={setActiveAction} />}
       {activeAction === 'correct' && <CorrectChargeSheet {...sheetProps} />}
       {activeAction && activeAction !== 'correct' && (
-        <ChargeActionSheet action={activeAction} {...sheetProps} />
+        <ChargeActionSheet action={activeAction} ownPayments={ownPayments} {...sheetProps} />
       )}
     </Screen>
   );
@@ -155,6 +173,5 @@ export function ChargeDetailScreen({ route }) {
       </Screen>
     );
   }
-  const charge = query.data;
-  return <ChargeDetail charge={charge} onRefresh={query.refetch} />;
+  return <ChargeDetail charge={query.data} onRefresh={query.refetch} />;
 }

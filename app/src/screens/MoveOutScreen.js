@@ -1,110 +1,162 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { UnbilledBills } from '../components/bills/UnbilledBills';
-import { HeldDepositCard } from '../components/deposits/HeldDepositCard';
-import { MoveOutSummary } from '../components/deposits/MoveOutSummary';
-import { StatementCard } from '../components/deposits/StatementCard';
-import { ChargeStatusBadge } from '../components/rent/ChargeStatusBadge';
-import { Button, ListRow, QueryState, RowGroup, Screen } from '../components/ui';
+import { getMoveOutStep, MoveOutAction, PartMonthOffer } from '../components/deposits/MoveOutActions';
+import { MoveOutLines } from '../components/deposits/MoveOutLines';
+import { joinParts, useWording } from '../components/rent/rentLabels';
+import { MoveOutStatementSheet } from '../components/statements/StatementSheets';
+import { Banner, Button, IconButton, IconTile, ListRow, QueryState, RowGroup, Screen, SectionHeader, SummaryCard } from '../components/ui';
 import { ListSkeleton } from '../components/ui/skeletons';
+import { spacing } from '../config/theme';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
-import { useFormatters } from '../hooks/useFormatters';
+import { useSpaceDate } from '../hooks/useSpaceDate';
 import { useMoveOutQuery } from '../queries/moveOut';
 
-function UnpaidRentCard({ statement }) {
-  const { t } = useTranslation();
-  const { space } = useCurrentSpace();
-  const navigation = useNavigation();
-  const { formatMoney, formatPeriod } = useFormatters();
-  const count = statement.unpaidCharges.length;
+/** Once settled, the statement shows the figures as they stood, unless there is more to settle. */
+function getDisplayedFigures(statement) {
+  return statement.settlement && !statement.canSettle ? statement.settlement : statement;
+}
 
+function MoveOutSummary({ statement: { memberId, refundMinor, canSettle, isClear, endDate } }) {
+  const { t } = useWording();
+  const { space, ownMember, getMemberName } = useCurrentSpace();
+  const isOwn = memberId === ownMember.id;
+  const name = getMemberName(memberId);
+
+  if (isClear) return <SummaryCard title={t('moveOut.allClear')} caption={t('moveOut.deposit.cleared')} />;
+  const owedKey = isOwn ? 'rentAccount.youOwe' : 'moveOut.owedBy';
+  const refundKey = isOwn ? 'moveOut.youGetBack' : 'moveOut.returnTo';
+  const isCalculated = canSettle || refundMinor !== 0;
+  const caption = endDate ? t('moveOut.afterRent') : t('moveOut.asOfToday');
   return (
-    <StatementCard
-      icon="home-clock-outline"
-      tone="danger"
-      title={t('moveOut.rent.title')}
-      subtitle={count > 0 ? t('moveOut.rent.monthCount', { count }) : t('moveOut.rent.cleared')}
-      amountMinor={statement.unpaidRentMinor}
+    <SummaryCard
+      label={t(refundMinor < 0 ? owedKey : refundKey, { name })}
+      isOwing={refundMinor < 0}
+      amountMinor={Math.abs(refundMinor)}
       currency={space.currency}
-    >
-      {count > 0 && (
-        <RowGroup variant="outlined">
-          {statement.unpaidCharges.map((charge) => (
-            <ListRow
-              key={charge.id}
-              title={formatPeriod(charge.period)}
-              subtitle={formatMoney(charge.amountMinor, space.currency)}
-              titleAccessory={<ChargeStatusBadge charge={charge} />}
-              onPress={() =>
-                navigation.navigate('ChargeDetail', { spaceId: space.id, chargeId: charge.id })
-              }
-              hasChevron
-            />
-          ))}
-        </RowGroup>
-      )}
-    </StatementCard>
+      caption={isCalculated ? caption : t('moveOut.deposit.cleared')}
+    />
   );
 }
 
-function getSubtitleKey({ netMinor, isOwn }) {
-  if (netMinor === 0) return 'moveOut.balance.cleared';
-  if (netMinor > 0) return isOwn ? 'moveOut.balance.ownGetsBack' : 'moveOut.balance.getsBack';
-  return isOwn ? 'moveOut.balance.ownOwes' : 'moveOut.balance.owes';
-}
-
-function HousemateBalanceCard({ statement: { memberId, netMinor } }) {
-  const { t } = useTranslation();
-  const { space, ownMember, getMemberName } = useCurrentSpace();
+function HousemateBalance({ statement: { memberId, netMinor } }) {
+  const { t, formatMoney } = useWording();
+  const { space, ownMember } = useCurrentSpace();
   const navigation = useNavigation();
-  const subtitleKey = getSubtitleKey({ netMinor, isOwn: ownMember.id === memberId });
+  const isOwn = memberId === ownMember.id;
+  const owingKey = isOwn ? 'moveOut.housemates.youOwe' : 'moveOut.housemates.owes';
+  const owedKey = isOwn ? 'moveOut.housemates.youGetBack' : 'moveOut.housemates.getsBack';
+  const amount = formatMoney(Math.abs(netMinor), space.currency);
 
   return (
-    <StatementCard
-      icon="scale-balance"
-      tone="warning"
-      title={t('moveOut.balance.title')}
-      subtitle={t(subtitleKey, { name: getMemberName(memberId) })}
-      amountMinor={Math.abs(netMinor)}
-      currency={space.currency}
-    >
-      {netMinor !== 0 && (
-        <Button
-          variant="secondary"
-          size="small"
-          label={t('moveOut.balance.settle')}
-          onPress={() => navigation.push('Space', { spaceId: space.id, screen: 'Balances' })}
+    <>
+      <SectionHeader title={t('moveOut.housemates.title')} />
+      <RowGroup>
+        {netMinor === 0 ? (
+          <ListRow title={t('moveOut.balance.cleared')} leading={<IconTile icon="check" />} />
+        ) : (
+          <ListRow
+            title={t(netMinor < 0 ? owingKey : owedKey, { amount })}
+            subtitle={t('moveOut.housemates.hint')}
+            leading={<IconTile icon="scale-balance" tone="warning" size={40} />}
+            trailing={
+              <Button
+                variant="secondary"
+                size="small"
+                label={t('moveOut.balance.settle')}
+                onPress={() => navigation.push('Space', { spaceId: space.id, screen: 'Balances' })}
+                style={styles.compactButton}
+              />
+            }
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
+
+function MoveOutStatement({ statement }) {
+  const { t, formatDateTime } = useWording();
+  const { space, ownMember, getMemberName } = useCurrentSpace();
+  const navigation = useNavigation();
+  const { memberId, deposit } = statement;
+  const figures = getDisplayedFigures(statement);
+  const isEditable = ownMember.isManager && !deposit.hasLeft && !figures.settledAt;
+  const openScreen = (name, params) => navigation.navigate(name, { spaceId: space.id, ...params });
+
+  return (
+    <>
+      <MoveOutSummary statement={statement} />
+      {figures.settledAt && (
+        <Banner
+          tone="success"
+          icon="check-circle-outline"
+          title={t('moveOut.settle.done')}
+          message={t('rentPayment.recordedBy', { name: getMemberName(figures.settledByMemberId), time: formatDateTime(figures.settledAt) })}
         />
       )}
-    </StatementCard>
+      <MoveOutLines figures={figures} currency={space.currency} onPressCharge={(chargeId) => openScreen('ChargeDetail', { chargeId })} />
+      {isEditable && deposit.heldMinor > 0 && (
+        <Button
+          variant="text"
+          size="small"
+          icon="plus"
+          label={t('moveOut.deposit.deduct')}
+          onPress={() => openScreen('DepositEntryForm', { memberId, entry: { type: 'deduction' } })}
+          style={[styles.compactButton, styles.link]}
+        />
+      )}
+      {isEditable && statement.moveOutOffer && <PartMonthOffer statement={statement} />}
+      <HousemateBalance statement={statement} />
+      <UnbilledBills unbilledBills={statement.unbilledBills} />
+    </>
   );
 }
 
 export function MoveOutScreen({ route }) {
-  const { t } = useTranslation();
   const { spaceId, memberId } = route.params;
-  const { getMemberName } = useCurrentSpace();
-  const statementQuery = useMoveOutQuery(spaceId, memberId);
+  const { t, formatDate } = useWording();
+  const { space, ownMember, getMemberName } = useCurrentSpace();
+  const today = useSpaceDate(space);
+  const query = useMoveOutQuery(spaceId, memberId);
+  const [isSharing, setIsSharing] = useState(false);
+  const statement = query.data;
+  const step = statement && getMoveOutStep(statement, ownMember);
+  const name = getMemberName(memberId);
+
+  function getEndDateText({ endDate }) {
+    if (!endDate) return t('moveOut.noEndDate');
+    return t(endDate < today ? 'moveOut.movedOutOn' : 'moveOut.movingOutOn', { date: formatDate(endDate) });
+  }
 
   return (
     <Screen
       title={t('moveOut.title')}
-      subtitle={getMemberName(memberId)}
+      subtitle={joinParts(name, statement && getEndDateText(statement))}
+      actions={statement && <IconButton icon="share-variant-outline" label={t('rentStatement.share')} onPress={() => setIsSharing(true)} />}
+      footer={step && <MoveOutAction statement={statement} step={step} />}
       isScrollable
-      onRefresh={statementQuery.refetch}
+      onRefresh={query.refetch}
     >
-      <QueryState query={statementQuery} skeleton={<ListSkeleton hasSummary />}>
-        {(statement) => (
-          <>
-            <MoveOutSummary statement={statement} />
-            <UnpaidRentCard statement={statement} />
-            <HeldDepositCard statement={statement} />
-            <HousemateBalanceCard statement={statement} />
-            <UnbilledBills unbilledBills={statement.unbilledBills} />
-          </>
-        )}
+      <QueryState query={query} skeleton={<ListSkeleton hasSummary />}>
+        {() => <MoveOutStatement statement={statement} />}
       </QueryState>
+      {isSharing && statement && (
+        <MoveOutStatementSheet
+          space={space}
+          tenantName={name}
+          figures={getDisplayedFigures(statement)}
+          netMinor={statement.netMinor}
+          onClose={() => setIsSharing(false)}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  compactButton: { paddingHorizontal: spacing.md },
+  link: { alignSelf: 'flex-start', marginVertical: -spacing.sm },
+});

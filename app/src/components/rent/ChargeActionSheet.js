@@ -1,21 +1,39 @@
-import { useTranslation } from 'react-i18next';
+import { sumAmounts } from '@hanjip/domain/rentCharges';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
-import { useFormatters } from '../../hooks/useFormatters';
 import { ConfirmSheet } from '../../modals/ConfirmSheet';
 import { useChargeActionMutation } from '../../queries/charges';
 import { showSuccess } from '../../services/feedback';
+import { Banner } from '../ui';
 import { useCloseSheet } from '../ui/form';
-import { CHARGE_ACTION_APPEARANCES } from './chargeActions';
+import { useWording } from './rentLabels';
+
+/** The icon and tone of each action that a manager can take on a rent charge. */
+export const CHARGE_ACTION_APPEARANCES = {
+  markPaid: { icon: 'cash-check', tone: 'success' },
+  undoPayment: { icon: 'undo', tone: 'warning' },
+  restore: { icon: 'restore', tone: 'success' },
+  correct: { icon: 'pencil-outline', tone: 'info' },
+  void: { icon: 'cancel', tone: 'danger' },
+};
 
 const DESTRUCTIVE_ACTIONS = ['undoPayment', 'void'];
 
-/** Confirms and runs `action`: markPaid, undoPayment, void or restore. */
-export function ChargeActionSheet({ action, charge, onClose }) {
-  const { t } = useTranslation();
+/**
+ * Confirms and runs `action`: markPaid, undoPayment, void or restore. `ownPayments` are the payments
+ * that undoPayment reverses.
+ */
+export function ChargeActionSheet({ action, charge, ownPayments, onClose }) {
+  const { t, formatMoney, formatPeriod } = useWording();
   const { space, getMemberName } = useCurrentSpace();
   const closeSheet = useCloseSheet(onClose);
-  const { formatMoney, formatPeriod } = useFormatters();
+  const [paymentId] = useState(() => randomUUID());
+  const { currency } = space;
+  const amountsByAction = { markPaid: charge.outstandingMinor, undoPayment: sumAmounts(ownPayments) };
+  const amountMinor = amountsByAction[action] ?? charge.amountMinor;
+  const request = action === 'markPaid' ? { paymentId, amountMinor, currency } : undefined;
   const mutation = useChargeActionMutation({
     spaceId: space.id,
     chargeId: charge.id,
@@ -34,13 +52,20 @@ export function ChargeActionSheet({ action, charge, onClose }) {
       title={t(`rent.actions.${action}.question`)}
       message={t(`rent.actions.${action}.consequence`, {
         name: getMemberName(charge.memberId),
-        amount: formatMoney(charge.amountMinor, space.currency),
+        amount: formatMoney(amountMinor, currency),
         month: formatPeriod(charge.period),
       })}
       confirmLabel={t(`rent.actions.${action}.confirm`)}
       isDestructive={DESTRUCTIVE_ACTIONS.includes(action)}
       isBusy={mutation.isPending}
-      onConfirm={() => mutation.mutate()}
-    />
+      onConfirm={() => mutation.mutate(request)}
+    >
+      {action === 'void' && charge.paidMinor > 0 && (
+        <Banner
+          icon="cash-refund"
+          message={t('rentAccount.becomesCredit', { amount: formatMoney(charge.paidMinor, currency) })}
+        />
+      )}
+    </ConfirmSheet>
   );
 }

@@ -1,18 +1,38 @@
-import { useTranslation } from 'react-i18next';
+import { isChargeUnpaid, isVoided } from '@hanjip/domain/rentCharges';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
-import { useFormatters } from '../../hooks/useFormatters';
-import { Amount, Card, Text } from '../ui';
+import { Amount, Card, DetailRow, ProgressBar, RowGroup, Text } from '../ui';
 import { ChargeNotice } from './ChargeNotice';
 import { ChargeStatusBadge } from './ChargeStatusBadge';
+import { getLineLabel, useWording } from './rentLabels';
 
-/** A charge's amount, due date and status. `children` are its actions. */
+function isPartlyPaid(charge) {
+  return isChargeUnpaid(charge) && charge.paidMinor > 0;
+}
+
+/** What a charge consists of, and what is left of it if it is partly paid. */
+export function ChargeLines({ charge, currency }) {
+  const wording = useWording();
+  const { t, formatMoney } = wording;
+  return (
+    <RowGroup variant="outlined">
+      {charge.lines.map((line, index) => (
+        <DetailRow key={index} label={getLineLabel(line, wording)} value={formatMoney(line.amountMinor, currency)} />
+      ))}
+      {isPartlyPaid(charge) && (
+        <DetailRow label={t('rentAccount.paidSoFar')} value={formatMoney(-charge.paidMinor, currency)} />
+      )}
+    </RowGroup>
+  );
+}
+
+/** A charge's due date, status and lines, and what is left of it. `children` are its actions. */
 export function ChargeCard({ charge, children }) {
-  const { t } = useTranslation();
-  const { space } = useCurrentSpace();
-  const { formatMonth, formatDate } = useFormatters();
+  const { t, formatMonth, formatDate, formatMoney } = useWording();
+  const { currency } = useCurrentSpace().space;
+  const hasDetails = isPartlyPaid(charge) || charge.lines.some((line) => line.type !== 'rent');
 
   return (
     <Card padding={spacing.xl}>
@@ -27,12 +47,21 @@ export function ChargeCard({ charge, children }) {
           <ChargeStatusBadge charge={charge} />
         </View>
         <Amount
-          amountMinor={charge.amountMinor}
-          currency={space.currency}
+          amountMinor={isChargeUnpaid(charge) ? charge.outstandingMinor : charge.amountMinor}
+          currency={currency}
           variant="display"
-          color={charge.status === 'voided' ? 'textSecondary' : 'text'}
+          color={isVoided(charge) ? 'textSecondary' : 'text'}
         />
+        {isPartlyPaid(charge) && (
+          <>
+            <Text color="textSecondary">
+              {t('rentAccount.leftOf', { amount: formatMoney(charge.amountMinor, currency) })}
+            </Text>
+            <ProgressBar progress={charge.paidMinor / charge.amountMinor} style={styles.progress} />
+          </>
+        )}
       </View>
+      {hasDetails && <ChargeLines charge={charge} currency={currency} />}
       <ChargeNotice charge={charge} />
       {children}
     </Card>
@@ -42,4 +71,5 @@ export function ChargeCard({ charge, children }) {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   caption: { flex: 1 },
+  progress: { marginTop: spacing.sm },
 });

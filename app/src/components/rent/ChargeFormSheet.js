@@ -5,7 +5,9 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { FormDateField } from '../../modals/FormDateField';
 import { Sheet } from '../../modals/Sheet';
 import { toAmountInput } from '../../utils/amountInput';
+import { Banner } from '../ui';
 import { FormAmountField, SubmitButton, useCloseSheet, useRequestForm } from '../ui/form';
+import { useTypedAmount } from './paymentFields';
 
 /**
  * Edits the amount and due date of `charge`. The request is `charge` with those two replaced, of
@@ -15,7 +17,7 @@ export function ChargeFormSheet({ title, submitLabel, charge, schema, onSubmit, 
   const { t } = useTranslation();
   const { space, getMemberName } = useCurrentSpace();
   const closeSheet = useCloseSheet(onClose);
-  const { formatPeriod } = useFormatters();
+  const { formatPeriod, formatMoney } = useFormatters();
   const { currency } = space;
   const form = useRequestForm({
     defaultValues: {
@@ -34,6 +36,8 @@ export function ChargeFormSheet({ title, submitLabel, charge, schema, onSubmit, 
       closeSheet();
     },
   });
+  const amountMinor = useTypedAmount(form, currency);
+  const isOverpaid = amountMinor !== null && charge.paidMinor > amountMinor;
   const subtitle = t('rent.nameAndMonth', {
     name: getMemberName(charge.memberId),
     month: formatPeriod(charge.period),
@@ -48,6 +52,7 @@ export function ChargeFormSheet({ title, submitLabel, charge, schema, onSubmit, 
         label={t('rent.amount')}
       />
       <FormDateField form={form} name="dueDate" label={t('rent.dueDate')} />
+      {isOverpaid && <Banner icon="cash-refund" message={t('rentAccount.becomesCredit', { amount: formatMoney(charge.paidMinor - amountMinor, currency) })} />}
       <SubmitButton form={form} label={submitLabel} />
     </Sheet>
   );

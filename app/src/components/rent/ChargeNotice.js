@@ -5,7 +5,7 @@ import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { Banner } from '../ui';
-import { getRejectReasonText } from './rejectReasons';
+import { getRejectReasonText } from './rentLabels';
 
 function PendingNotice({ charge }) {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getDeviceDate } from '../../utils/deviceDate';
-import { Card, ListRow, RowGroup, SectionHeader, Text } from '../ui';
+import { Amount, Card, CardHeading, IconTile, ListRow, RowGroup, SectionHeader, Text } from '../ui';
 import { ReceiptPhoto } from './ReceiptPhoto';
-import { getRejectReasonText } from './rejectReasons';
+import { getRejectReasonText } from './rentLabels';
 
 function RejectionCaption({ receipt }) {
   const { t } = useTranslation();
@@ -26,16 +26,15 @@ function RejectionCaption({ receipt }) {
 
 function EarlierReceiptRow({ receipt }) {
   const { t } = useTranslation();
-  const { space } = useCurrentSpace();
   const time = useFormatters().formatDateTime(receipt.uploadedAt);
   const isRejected = receipt.decision === 'rejected';
+  const outcome = receipt.decision === 'verified' ? t('receipts.verified') : t('receipts.replaced');
 
   return (
     <ListRow
       leading={
         <ReceiptPhoto
-          spaceId={space.id}
-          receiptId={receipt.id}
+          receipt={receipt}
           label={t('receipts.photoSentAt', { time })}
           style={styles.thumbnail}
         />
@@ -43,7 +42,7 @@ function EarlierReceiptRow({ receipt }) {
       title={t('receipts.sentAt', { time })}
       subtitle={
         <Text variant="caption" color={isRejected ? 'danger' : 'textSecondary'}>
-          {isRejected ? getRejectReasonText(receipt.rejectReason, t) : t('receipts.replaced')}
+          {isRejected ? getRejectReasonText(receipt.rejectReason, t) : outcome}
         </Text>
       }
     >
@@ -56,22 +55,24 @@ function EarlierReceiptRow({ receipt }) {
 export function ReceiptHistory({ receipts }) {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
-  const { formatDateTime } = useFormatters();
+  const { formatDateTime, formatFullDate } = useFormatters();
   const [latestReceipt, ...earlierReceipts] = receipts;
   if (!latestReceipt) return null;
 
   return (
     <>
       <Card padding={spacing.md} style={styles.card}>
-        <ReceiptPhoto
-          spaceId={space.id}
-          receiptId={latestReceipt.id}
-          label={t('receipts.photo')}
-          contentFit="contain"
-          style={styles.photo}
+        <CardHeading
+          leading={<IconTile icon={latestReceipt.hasPhoto ? 'receipt-text-outline' : 'cash'} tone="info" />}
+          title={t(`rentPayment.paidBy.${latestReceipt.method}`)}
+          subtitle={formatFullDate(latestReceipt.paidDate)}
+          trailing={<Amount amountMinor={latestReceipt.amountMinor} currency={space.currency} align="end" />}
         />
-        <Text variant="caption" color="textSecondary" style={styles.caption}>
-          {t('receipts.sentAtWithZoomHint', { time: formatDateTime(latestReceipt.uploadedAt) })}
+        {latestReceipt.hasPhoto && (
+          <ReceiptPhoto receipt={latestReceipt} label={t('receipts.photo')} contentFit="contain" style={styles.photo} />
+        )}
+        <Text variant="caption" color="textSecondary">
+          {t(latestReceipt.hasPhoto ? 'receipts.sentAtWithZoomHint' : 'receipts.sentAt', { time: formatDateTime(latestReceipt.uploadedAt) })}
         </Text>
         <RejectionCaption receipt={latestReceipt} />
       </Card>
@@ -90,8 +91,7 @@ export function ReceiptHistory({ receipts }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0 },
+  card: { gap: spacing.sm },
   photo: { width: '100%', aspectRatio: 1 },
-  caption: { paddingTop: spacing.sm },
   thumbnail: { width: 56, height: 72 },
 });

@@ -1,6 +1,6 @@
 import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
-import { useForm, useStore } from '@tanstack/react-form';
-import { randomUUID } from 'expo-crypto';
+import { uploadReceiptSchema } from '@hanjip/domain/schemas/rentSchemas';
+import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,19 +8,22 @@ import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { DiscardGuard } from '../../modals/DiscardGuard';
-import { useUploadReceiptMutation } from '../../queries/charges';
+import { useSubmitReceiptMutation } from '../../queries/charges';
 import { showSuccess } from '../../services/feedback';
+import { toAmountInput } from '../../utils/amountInput';
 import { Photo } from '../photos/Photo';
 import { PhotoPicker } from '../photos/PhotoPicker';
 import { Banner, Card, FormScreen, Icon, Illustration, ProgressBar, Text } from '../ui';
-import { FormField, SubmitButton, useCloseScreen } from '../ui/form';
+import { FormField, SubmitButton, useCloseScreen, useRequestForm } from '../ui/form';
 import { ChargeNotice } from './ChargeNotice';
+import { AmountAndDateFields } from './paymentFields';
 
 const BASIS_POINTS_PER_PERCENT = 100;
 
-/** The progress or the failure of `mutation`, from useUploadReceiptMutation. */
+/** The progress or the failure of `mutation`, from useSubmitReceiptMutation. */
 function UploadStatus({ mutation }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -82,17 +85,24 @@ export function ReceiptUploadForm({ charge }) {
   const { space } = useCurrentSpace();
   const closeScreen = useCloseScreen();
   const { formatMonth, formatMoney } = useFormatters();
-  const mutation = useUploadReceiptMutation(space.id, charge.id);
-  const form = useForm({
-    defaultValues: { receipt: null },
-    async onSubmit({ value }) {
-      await mutation.mutateAsync(value.receipt);
+  const mutation = useSubmitReceiptMutation({ spaceId: space.id, chargeId: charge.id, handledErrorCodes: ['connection_failed'] });
+  const form = useRequestForm({
+    defaultValues: {
+      photo: null,
+      amountMinor: toAmountInput(charge.outstandingMinor, space.currency),
+      paidDate: useSpaceDate(space),
+    },
+    schema: uploadReceiptSchema.omit({ id: true }),
+    currency: space.currency,
+    buildRequest: ({ paidDate }, { parseAmount }) => ({ amountMinor: parseAmount('amountMinor', space.currency), paidDate }),
+    async onSubmit(request) {
+      await mutation.mutateAsync({ ...request, photo: form.getFieldValue('photo') });
       showSuccess(t('receipts.sent'));
       closeScreen();
     },
   });
-  const hasPhoto = useStore(form.store, (state) => state.values.receipt !== null);
-  const amount = formatMoney(charge.amountMinor, space.currency);
+  const hasPhoto = useStore(form.store, (state) => state.values.photo !== null);
+  const amount = formatMoney(charge.outstandingMinor, space.currency);
   const screenProps = {
     title: t('receipts.upload'),
     subtitle: t('rent.monthAndAmount', { month: formatMonth(charge.period), amount }),
@@ -107,14 +117,13 @@ export function ReceiptUploadForm({ charge }) {
     );
   }
 
-  function renderPhotoField({ value: receipt, onChange }) {
-    // The id belongs to the photo, so a retry repeats one request and a new photo is a new receipt.
-    function selectPhoto([photo]) {
+  function renderPhotoField({ value: photo, onChange }) {
+    function selectPhoto([pickedPhoto]) {
       mutation.reset();
-      onChange({ id: randomUUID(), photo });
+      onChange(pickedPhoto);
     }
 
-    if (!receipt) {
+    if (!photo) {
       return (
         <>
           <Illustration name="rent" width={150} style={styles.illustration} />
@@ -129,7 +138,7 @@ export function ReceiptUploadForm({ charge }) {
     return (
       <>
         <Photo
-          photo={receipt.photo}
+          photo={photo}
           label={t('receipts.preview')}
           contentFit="contain"
           style={styles.preview}
@@ -154,9 +163,10 @@ export function ReceiptUploadForm({ charge }) {
         </>
       }
     >
-      <FormField form={form} name="receipt">
+      <FormField form={form} name="photo">
         {renderPhotoField}
       </FormField>
+      {hasPhoto && <AmountAndDateFields form={form} space={space} />}
       <DiscardGuard form={form} />
     </FormScreen>
   );

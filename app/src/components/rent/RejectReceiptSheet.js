@@ -14,7 +14,7 @@ import { FormTextField, SubmitButton, useCloseSheet, useRequestForm } from '../u
 const FREE_TEXT_OPTION = 'other';
 const OPTIONS = [...REJECT_REASON_PRESETS, FREE_TEXT_OPTION];
 
-function ReasonOption({ label, isSelected, onPress }) {
+export function RadioOption({ label, isSelected, onPress }) {
   return (
     <Touchable
       role="radio"
@@ -60,7 +60,7 @@ export function RejectReceiptSheet({ spaceId, receiptId, onClose }) {
     >
       <View role="radiogroup" aria-label={t('receipts.rejectTitle')}>
         {OPTIONS.map((option) => (
-          <ReasonOption
+          <RadioOption
             key={option}
             label={t(`receipts.rejectReasons.${option}`)}
             isSelected={option === selectedOption}

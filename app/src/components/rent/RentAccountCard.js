@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { BankAccountRow } from '../settlements/BankAccountRow';
 import { IconTile, ListRow, RowGroup } from '../ui';
 
 /** The account that rent is paid to. Without one, the manager is invited to add it. */
-export function RentAccountCard({ space }) {
+export function RentAccountCard() {
+  const { space } = useCurrentSpace();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { bankDetails } = space;

@@ -1,60 +1,28 @@
 import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
-import { findUpcomingCharge, getRentTerms } from '@hanjip/domain/rentSchedule';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useSpaceDate } from '../../hooks/useSpaceDate';
-import { useChargesQuery } from '../../queries/charges';
-import { combineQueries } from '../../queries/combineQueries';
-import { useTenanciesQuery } from '../../queries/tenancies';
-import {
-  Amount,
-  DetailRow,
-  EmptyState,
-  List,
-  ListRow,
-  QueryState,
-  RowGroup,
-  SectionHeader,
-} from '../ui';
+import { useRentAccountQuery } from '../../queries/rentAccounts';
+import { ActionChips, Button, EmptyState, QueryState } from '../ui';
 import { SkeletonCard, SkeletonGroup, SkeletonHeading, SkeletonRows } from '../ui/skeletons';
-import { ChargeStatusBadge } from './ChargeStatusBadge';
-import { OwnChargeCard } from './OwnChargeCard';
+import { AccountSummary, LeaseDetails } from './AccountOverview';
+import { ChargeCard } from './ChargeCard';
+import { PayChargeButtons } from './PayChargeButtons';
 import { RentAccountCard } from './RentAccountCard';
-import { findFeaturedCharge } from './rentOverview';
+import { RentHistoryList } from './RentHistoryList';
 
-/** A tenant's own terms. */
-function LeaseSummary({ space, tenancy, upcomingCharge }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { formatFullDate } = useFormatters();
-
+/**
+ * Returns the charge that a tenant should see first: the oldest that awaits their payment, else the
+ * oldest that awaits review, else the latest paid one. `charges` has the oldest period first.
+ */
+export function findFeaturedCharge(charges) {
+  const unpaidCharges = charges.filter(isChargeUnpaid);
   return (
-    <>
-      <SectionHeader title={t('rent.yourLease')} />
-      <RowGroup>
-        <DetailRow
-          label={t('tenancy.monthlyRent')}
-          value={<Amount amountMinor={tenancy.monthlyRentMinor} currency={space.currency} />}
-        />
-        <DetailRow label={t('tenancy.startDate')} value={formatFullDate(tenancy.startDate)} />
-        {upcomingCharge && (
-          <DetailRow label={t('rent.nextCharge')} value={formatFullDate(upcomingCharge.dueDate)} />
-        )}
-        {tenancy.endDate && (
-          <ListRow
-            title={t('rent.endsOn', { date: formatFullDate(tenancy.endDate) })}
-            subtitle={t('rent.seeMoveOut')}
-            hasChevron
-            onPress={() =>
-              navigation.navigate('MoveOut', { spaceId: space.id, memberId: tenancy.memberId })
-            }
-          />
-        )}
-      </RowGroup>
-    </>
+    unpaidCharges.find((charge) => charge.status !== 'submitted') ??
+    unpaidCharges[0] ??
+    charges.filter((charge) => charge.status === 'paid').at(-1)
   );
 }
 
@@ -92,92 +60,75 @@ function RentSkeleton() {
   );
 }
 
-function MonthRow({ space, charge }) {
-  const navigation = useNavigation();
-  const { formatPeriod, formatMoney } = useFormatters();
-  return (
-    <ListRow
-      title={formatPeriod(charge.period)}
-      subtitle={formatMoney(charge.amountMinor, space.currency)}
-      trailing={<ChargeStatusBadge charge={charge} />}
-      onPress={() =>
-        navigation.navigate('ChargeDetail', { spaceId: space.id, chargeId: charge.id })
-      }
-    />
-  );
-}
-
-/** `tenancy` is undefined for a landlord who has transferred the management. */
-function TenantRentList({ charges, tenancy, onRefresh }) {
+function FeaturedCharge({ charge }) {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
-  const today = useSpaceDate(space);
-  const featuredCharge = findFeaturedCharge(charges);
-  const otherCharges = charges.filter((charge) => charge !== featuredCharge);
-  const closedCharges = otherCharges.filter((charge) => !isChargeUnpaid(charge));
-  const hasLaterMonth = featuredCharge && closedCharges[0]?.period > featuredCharge.period;
-  const closedTitle = hasLaterMonth ? t('rent.otherMonths') : t('rent.earlierMonths');
-  const upcomingCharge =
-    tenancy &&
-    findUpcomingCharge({
-      terms: getRentTerms(tenancy, space.rentDay),
-      charges,
-      nextChargePeriod: tenancy.nextChargePeriod,
-      today,
-    });
-  const hasCharges = charges.length > 0;
-  const noChargesState = (
-    <NoChargesState
-      tenancy={tenancy}
-      upcomingCharge={upcomingCharge}
-      currency={space.currency}
-      isCompact={hasCharges}
-    />
-  );
+  const navigation = useNavigation();
+  const isAwaitingPayment = isChargeUnpaid(charge) && charge.status !== 'submitted';
 
   return (
-    <List
-      items={[...otherCharges.filter(isChargeUnpaid), ...closedCharges]}
-      getSectionTitle={(charge) => (isChargeUnpaid(charge) ? t('rent.stillOpen') : closedTitle)}
-      renderItem={(charge) => <MonthRow space={space} charge={charge} />}
-      onRefresh={onRefresh}
-      header={
-        hasCharges && (
-          <>
-            {featuredCharge ? <OwnChargeCard charge={featuredCharge} /> : noChargesState}
-            <RentAccountCard space={space} />
-          </>
-        )
-      }
-      empty={!hasCharges && noChargesState}
-      footer={
-        <>
-          {!hasCharges && <RentAccountCard space={space} />}
-          {tenancy?.monthlyRentMinor > 0 && (
-            <LeaseSummary space={space} tenancy={tenancy} upcomingCharge={upcomingCharge} />
-          )}
-        </>
-      }
-    />
+    <ChargeCard charge={charge}>
+      {isAwaitingPayment && <PayChargeButtons key={charge.id} charge={charge} />}
+      {!isAwaitingPayment && charge.latestReceipt && (
+        <Button
+          label={t('receipts.view')}
+          icon="receipt-text-outline"
+          variant="neutral"
+          onPress={() => navigation.navigate('ChargeDetail', { spaceId: space.id, chargeId: charge.id })}
+        />
+      )}
+    </ChargeCard>
   );
 }
 
-export function TenantRentView() {
-  const { space, ownMember } = useCurrentSpace();
-  const query = combineQueries(
-    useChargesQuery(space.id, { memberId: ownMember.id }),
-    useTenanciesQuery(space.id),
+function AccountHeader({ account }) {
+  const { t } = useTranslation();
+  const { space } = useCurrentSpace();
+  const navigation = useNavigation();
+  const { tenancy, charges, creditMinor, outstandingMinor } = account;
+  const charge = findFeaturedCharge(charges);
+  const hasSummary = creditMinor > 0 || outstandingMinor > (charge?.outstandingMinor ?? 0);
+  const routeParams = { spaceId: space.id, memberId: account.memberId };
+
+  return (
+    <>
+      {hasSummary && <AccountSummary account={account} isOwn />}
+      {charge && <FeaturedCharge charge={charge} />}
+      {!charge && !hasSummary && (
+        <NoChargesState tenancy={tenancy} upcomingCharge={account.nextCharge} currency={space.currency} isCompact />
+      )}
+      <RentAccountCard />
+      <ActionChips
+        actions={[
+          { label: t('deposits.title'), icon: 'safe-square-outline', onPress: () => navigation.navigate('DepositDetail', routeParams) },
+          tenancy.endDate && { label: t('moveOut.title'), icon: 'truck-outline', onPress: () => navigation.navigate('MoveOut', routeParams) },
+        ]}
+      />
+    </>
   );
+}
+
+function OwnAccount() {
+  const { t } = useTranslation();
+  const { space, ownMember } = useCurrentSpace();
+  const query = useRentAccountQuery(space.id, ownMember.id);
 
   return (
     <QueryState query={query} skeleton={<RentSkeleton />}>
-      {([charges, tenancies]) => (
-        <TenantRentList
-          charges={charges}
-          tenancy={tenancies.find((tenancy) => tenancy.memberId === ownMember.id)}
+      {(account) => (
+        <RentHistoryList
+          account={account}
           onRefresh={query.refetch}
+          header={<AccountHeader account={account} />}
+          footer={account.tenancy.monthlyRentMinor !== null && <LeaseDetails account={account} title={t('rent.yourLease')} />}
         />
       )}
     </QueryState>
   );
+}
+
+/** The Rent tab of a member who is not the manager. A former manager may have no tenancy. */
+export function TenantRentView() {
+  const { ownMember } = useCurrentSpace();
+  return ownMember.role === 'tenant' ? <OwnAccount /> : <NoChargesState />;
 }

@@ -1,0 +1,56 @@
+import { ClosedAccount } from '../components/rent/ClosedAccount';
+import { formatTenancyDates, useWording } from '../components/rent/rentLabels';
+import { EmptyState, IconTile, List, ListRow, QueryState, Screen } from '../components/ui';
+import { ListSkeleton } from '../components/ui/skeletons';
+import { usePastHomeQuery, usePastHomesQuery } from '../queries/rentAccounts';
+
+export function PastHomesScreen({ navigation }) {
+  const wording = useWording();
+  const { t } = wording;
+  const query = usePastHomesQuery();
+
+  return (
+    <Screen title={t('pastHomes.title')}>
+      <QueryState query={query} skeleton={<ListSkeleton />}>
+        {(homes) => (
+          <List
+            query={query}
+            items={homes}
+            getKey={(home) => home.tenancyId}
+            renderItem={(home) => (
+              <ListRow
+                title={home.spaceName}
+                titleLines={2}
+                subtitle={formatTenancyDates(home, wording)}
+                leading={<IconTile icon="home-clock-outline" tone="teal" />}
+                hasChevron
+                onPress={() => navigation.navigate('PastHome', { tenancyId: home.tenancyId })}
+              />
+            )}
+            empty={<EmptyState illustration="home" title={t('pastHomes.emptyTitle')} message={t('pastHomes.emptyMessage')} />}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+/** A former tenant's own records of one home. */
+export function PastHomeScreen({ route }) {
+  const { tenancyId } = route.params;
+  const wording = useWording();
+  const query = usePastHomeQuery(tenancyId);
+
+  return (
+    <Screen
+      title={query.data?.space.name ?? wording.t('pastHomes.title')}
+      subtitle={query.data && formatTenancyDates(query.data.tenancy, wording)}
+    >
+      <QueryState query={query} skeleton={<ListSkeleton hasSummary />}>
+        {(account) => (
+          <ClosedAccount account={account} isOwn pastHomePath={`/past-homes/${tenancyId}`} onRefresh={query.refetch} />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

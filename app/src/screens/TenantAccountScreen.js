@@ -1,0 +1,170 @@
+import { canSendReminder } from '@hanjip/domain/ledgerPermissions';
+import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AccountFigures, AccountSummary, LeaseDetails } from '../components/rent/AccountOverview';
+import { ClosedAccount } from '../components/rent/ClosedAccount';
+import { RentHistoryList } from '../components/rent/RentHistoryList';
+import { formatTenancyDates, joinParts, useWording } from '../components/rent/rentLabels';
+import { RemindButton, ReminderSheet } from '../components/settlements/ReminderSheet';
+import { Button, EmptyState, IconButton, IconTile, ListRow, QueryState, RowGroup, Screen } from '../components/ui';
+import { ListSkeleton } from '../components/ui/skeletons';
+import { spacing } from '../config/theme';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
+import { useRentAccountQuery } from '../queries/rentAccounts';
+
+function isAccountOpen({ tenancy }) {
+  return tenancy.isCurrent && !tenancy.hasLeft;
+}
+
+/** The manager's buttons on the summary card. */
+function AccountActions({ account, onRemind }) {
+  const { t } = useWording();
+  const { space, ownMember } = useCurrentSpace();
+  const navigation = useNavigation();
+  const { memberId, outstandingMinor, creditMinor } = account;
+  const canRemind = outstandingMinor > 0 && canSendReminder(ownMember, { debtorMemberId: memberId, kind: 'rent' });
+  const openForm = (params) => navigation.navigate('RentPayment', { spaceId: space.id, memberId, ...params });
+  const buttonProps = { size: 'small', style: styles.action };
+
+  return (
+    <>
+      <Button label={t('rentPayment.record')} onPress={() => openForm()} {...buttonProps} />
+      {canRemind && (
+        <RemindButton debtorMemberId={memberId} variant="onDark" icon="bell-ring-outline" onPress={onRemind} {...buttonProps} />
+      )}
+      {creditMinor > 0 && (
+        <Button label={t('rentPayment.refund')} variant="onDark" onPress={() => openForm({ isRefund: true })} {...buttonProps} />
+      )}
+    </>
+  );
+}
+
+/** Leads to the move-out statement and to the member's other tenancies. */
+function AccountLinks({ account }) {
+  const wording = useWording();
+  const { t } = wording;
+  const { space } = useCurrentSpace();
+  const navigation = useNavigation();
+  const routeParams = { spaceId: space.id, memberId: account.memberId };
+  const earlierTenancies = account.tenancy.isCurrent ? account.otherTenancies : [];
+  if (!isAccountOpen(account) && earlierTenancies.length === 0) return null;
+
+  return (
+    <RowGroup>
+      {isAccountOpen(account) && (
+        <ListRow
+          title={t('moveOut.title')}
+          subtitle={t('moveOut.description')}
+          leading={<IconTile icon="truck-outline" tone="purple" />}
+          hasChevron
+          onPress={() => navigation.navigate('MoveOut', routeParams)}
+        />
+      )}
+      {earlierTenancies.map((tenancy) => (
+        <ListRow
+          key={tenancy.id}
+          title={t('rentAccount.earlierStay')}
+          subtitle={formatTenancyDates(tenancy, wording)}
+          leading={<IconTile icon="history" tone="neutral" />}
+          hasChevron
+          onPress={() => navigation.push('TenantAccount', { ...routeParams, tenancyId: tenancy.id })}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+function OpenAccount({ account, onRefresh }) {
+  const { t } = useWording();
+  const { space, ownMember } = useCurrentSpace();
+  const navigation = useNavigation();
+  const [isReminding, setIsReminding] = useState(false);
+  const { memberId } = account;
+  const { isManager } = ownMember;
+  const openScreen = (name) => navigation.navigate(name, { spaceId: space.id, memberId });
+  const reminderMinor = account.overdueMinor || account.charges.find(isChargeUnpaid)?.outstandingMinor;
+
+  return (
+    <>
+      <RentHistoryList
+        account={account}
+        isEditable={isManager}
+        onRefresh={onRefresh}
+        header={
+          <>
+            <AccountSummary
+              account={account}
+              isOwn={memberId === ownMember.id}
+              actions={isManager && <AccountActions account={account} onRemind={() => setIsReminding(true)} />}
+            />
+            <AccountFigures
+              account={account}
+              onPressTerms={isManager ? () => openScreen('TenancyForm') : undefined}
+              onPressDeposit={() => openScreen('DepositDetail')}
+            />
+          </>
+        }
+        empty={
+          <EmptyState isCompact illustration="rent" title={t('deposits.noEntries.title')} message={t('rentAccount.emptyMessage')} />
+        }
+        footer={
+          <>
+            <LeaseDetails account={account} title={t('rentAccount.lease')} />
+            <AccountLinks account={account} />
+          </>
+        }
+      />
+      {isReminding && reminderMinor > 0 && (
+        <ReminderSheet kind="rent" debtorMemberId={memberId} amountMinor={reminderMinor} onClose={() => setIsReminding(false)} />
+      )}
+    </>
+  );
+}
+
+/** One tenant's rent account. `tenancyId` selects an earlier tenancy. */
+export function TenantAccountScreen({ navigation, route }) {
+  const { spaceId, memberId, tenancyId } = route.params;
+  const wording = useWording();
+  const { t, formatFullDate } = wording;
+  const { ownMember, getMemberName } = useCurrentSpace();
+  const query = useRentAccountQuery(spaceId, memberId, tenancyId);
+  const tenancy = query.data?.tenancy;
+  const isOpen = Boolean(tenancy) && isAccountOpen(query.data);
+
+  function getSubtitle() {
+    if (!isOpen) return formatTenancyDates(tenancy, wording);
+    return joinParts(
+      tenancy.room && t('rentAccount.room', { room: tenancy.room }),
+      t('rentAccount.since', { date: formatFullDate(tenancy.startDate) }),
+    );
+  }
+
+  return (
+    <Screen
+      title={getMemberName(memberId)}
+      subtitle={tenancy && getSubtitle()}
+      actions={
+        isOpen && ownMember.isManager && (
+          <IconButton icon="pencil-outline" label={t('rent.editLease')} onPress={() => navigation.navigate('TenancyForm', { spaceId, memberId })} />
+        )
+      }
+    >
+      <QueryState query={query} skeleton={<ListSkeleton hasSummary />}>
+        {(account) =>
+          isOpen ? (
+            <OpenAccount account={account} onRefresh={query.refetch} />
+          ) : (
+            <ClosedAccount account={account} isOwn={memberId === ownMember.id} onRefresh={query.refetch} footer={<AccountLinks account={account} />} />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, paddingHorizontal: spacing.md },
+});
