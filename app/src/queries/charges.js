@@ -1,3 +1,4 @@
+import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
 import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
@@ -6,6 +7,7 @@ import { usePhotoUpload } from '../hooks/usePhotoUpload';
 import { apiClient } from '../services/apiClient';
 import { invalidateForEvent } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
+import { getDeviceDate } from '../utils/deviceDate';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 
 /** The manager's actions that need only a confirmation. */
@@ -40,11 +42,34 @@ export function useChargesQuery(spaceId, filters) {
   });
 }
 
+/** A charge that version 1.0.0 cached is rent only, and is paid wholly or not at all. */
+function upgradeCachedCharge(charge) {
+  if (charge.lines) return charge;
+  const { amountMinor } = charge;
+  const receipts = charge.receipts.map((receipt) => ({
+    ...receipt,
+    amountMinor,
+    paidDate: getDeviceDate(receipt.uploadedAt),
+    method: 'transfer',
+    hasPhoto: true,
+  }));
+  return {
+    ...charge,
+    lines: [{ type: 'rent', amountMinor }],
+    paidMinor: charge.status === 'paid' ? amountMinor : 0,
+    outstandingMinor: isChargeUnpaid(charge) ? amountMinor : 0,
+    allocations: [],
+    receipts,
+    latestReceipt: receipts[0] ?? null,
+  };
+}
+
 /** One charge with its `receipts`, newest first. */
 export function useChargeQuery(spaceId, chargeId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'charges', chargeId),
     queryFn: () => apiClient.get(`${getChargesPath(spaceId)}/${chargeId}`),
+    select: upgradeCachedCharge,
   });
 }
 

@@ -6,9 +6,10 @@ import { invalidateForEvent } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
 import { useApiMutation } from './useApiMutation';
 
+/** The key differs from that of version 1.0.0, whose cached statement has no final figure. */
 export function useMoveOutQuery(spaceId, memberId) {
   return useQuery({
-    queryKey: getSpaceQueryKey(spaceId, 'moveOut', memberId),
+    queryKey: getSpaceQueryKey(spaceId, 'moveOut', 'statement', memberId),
     queryFn: () => apiClient.get(`/spaces/${spaceId}/members/${memberId}/move-out`),
   });
 }

@@ -20,6 +20,7 @@ import {
 } from '../components/ui/form';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useFormatters } from '../hooks/useFormatters';
+import { useSpaceDate } from '../hooks/useSpaceDate';
 import { AlreadySavedSheet } from '../modals/AlreadySavedSheet';
 import { ConfirmSheet } from '../modals/ConfirmSheet';
 import { DiscardGuard } from '../modals/DiscardGuard';
@@ -31,13 +32,12 @@ import {
 } from '../queries/deposits';
 import { showSuccess } from '../services/feedback';
 import { toAmountInput } from '../utils/amountInput';
-import { getDeviceDate } from '../utils/deviceDate';
 
 /**
  * `draft` prefills the form, and has an `id` when a stored entry is edited. `availableMinor` is the
  * amount held without this entry, which is the most that it can deduct or refund.
  */
-function useDepositEntryForm({ space, deposit, draft }) {
+function useDepositEntryForm({ space, deposit, draft, today }) {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const { formatMoney } = useFormatters();
@@ -67,7 +67,7 @@ function useDepositEntryForm({ space, deposit, draft }) {
       type: draft.type ?? 'paid',
       amountMinor: toAmountInput(draft.amountMinor, space.currency),
       note: draft.note ?? '',
-      date: draft.date ?? getDeviceDate(),
+      date: draft.date ?? today,
     },
     schema: createDepositEntrySchema.superRefine(validateAvailableAmount),
     currency: space.currency,
@@ -127,7 +127,8 @@ function DepositEntryForm({ title, deposit, draft }) {
   const { space, getMemberName } = useCurrentSpace();
   const closeScreen = useCloseScreen();
   const { formatFullDate, formatMoney } = useFormatters();
-  const { form, mutation, availableMinor } = useDepositEntryForm({ space, deposit, draft });
+  const today = useSpaceDate(space);
+  const { form, mutation, availableMinor } = useDepositEntryForm({ space, deposit, draft, today });
   const deleteMutation = useDeleteDepositEntryMutation({
     spaceId: space.id,
     memberId: deposit.memberId,
@@ -176,7 +177,7 @@ function DepositEntryForm({ title, deposit, draft }) {
           })}
         </Text>
       )}
-      <FormDateField form={form} name="date" label={t('deposits.form.date')} />
+      <FormDateField form={form} name="date" label={t('deposits.form.date')} maxDate={today} />
       <FormTextField
         form={form}
         name="note"

@@ -3,9 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DepositFigures } from '../components/deposits/DepositFigures';
+import { DepositFigures, useDepositStatus } from '../components/deposits/DepositFigures';
 import { TenantDeposit } from '../components/deposits/TenantDeposit';
-import { useDepositStatus } from '../components/deposits/useDepositStatus';
 import { MemberAvatar } from '../components/members/MemberAvatar';
 import {
   Amount,
@@ -124,6 +123,10 @@ function FormerManagerState() {
       onAction={() => navigation.goBack()}
     />
   );
+}
+
+export function DepositDetailScreen({ route }) {
+  return <TenantDeposit spaceId={route.params.spaceId} memberId={route.params.memberId} />;
 }
 
 export function DepositsScreen() {

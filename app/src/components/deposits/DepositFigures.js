@@ -1,8 +1,32 @@
+import { getDepositStatus } from '@hanjip/domain/deposits';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useFormatters } from '../../hooks/useFormatters';
 import { Amount, Text } from '../ui';
+
+const OUTSTANDING_LABEL = { key: 'deposits.status.outstanding', color: 'warning' };
+const LABELS_BY_STATUS = {
+  not_set: { key: 'deposits.status.notSet' },
+  unpaid: OUTSTANDING_LABEL,
+  partly_paid: OUTSTANDING_LABEL,
+  paid: { key: 'deposits.status.paidInFull', color: 'success' },
+  returned: { key: 'deposits.status.returned' },
+  partly_returned: { key: 'deposits.status.partlyReturned' },
+  deducted: { key: 'deposits.status.deducted' },
+};
+
+/** Returns the state of `deposit` as a short `text`, with the `color` to show it in. */
+export function useDepositStatus(deposit, currency) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  if (deposit.hasLeft) return { text: t('deposits.status.movedOut') };
+
+  const { key, color } = LABELS_BY_STATUS[getDepositStatus(deposit)];
+  const amount = formatMoney((deposit.agreedMinor ?? 0) - deposit.paidMinor, currency);
+  return { text: t(key, { amount }), color };
+}
 
 function Figure({ label, amountMinor, currency }) {
   const { t } = useTranslation();

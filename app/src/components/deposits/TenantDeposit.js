@@ -1,12 +1,9 @@
-import { getHeldChangeMinor } from '@hanjip/domain/deposits';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useDepositQuery } from '../../queries/deposits';
 import {
-  Amount,
   Button,
   Card,
   EmptyState,
@@ -18,48 +15,19 @@ import {
   RowGroup,
   Screen,
   SummaryCard,
-  Text,
 } from '../ui';
 import { ListSkeleton } from '../ui/skeletons';
-import { DepositFigures } from './DepositFigures';
-import { useDepositStatus } from './useDepositStatus';
-
-const ICON_TILES_BY_TYPE = {
-  paid: { icon: 'cash-plus', tone: 'success' },
-  deduction: { icon: 'cash-minus', tone: 'orange' },
-  refund: { icon: 'cash-refund', tone: 'info' },
-};
-
-function DepositEntryRow({ entry, currency, onPress }) {
-  const { t } = useTranslation();
-  const { formatFullDate } = useFormatters();
-  return (
-    <ListRow
-      title={t(`deposits.types.${entry.type}`)}
-      subtitle={formatFullDate(entry.date)}
-      leading={<IconTile {...ICON_TILES_BY_TYPE[entry.type]} />}
-      trailing={
-        <Amount
-          amountMinor={getHeldChangeMinor(entry)}
-          currency={currency}
-          color={entry.type === 'paid' ? 'primaryDark' : 'text'}
-          isSigned
-        />
-      }
-      onPress={onPress}
-    >
-      {entry.note !== '' && <Text variant="caption">{entry.note}</Text>}
-    </ListRow>
-  );
-}
+import { DepositEntryRow, listDepositHistory } from './DepositEntryRow';
+import { DepositFigures, useDepositStatus } from './DepositFigures';
 
 /** Prefills a new entry with the part of the agreed deposit that is still to be paid, if any. */
 function createPaymentDraft({ agreedMinor, paidMinor }) {
   return agreedMinor > paidMinor ? { type: 'paid', amountMinor: agreedMinor - paidMinor } : {};
 }
 
-function DepositOverview({ deposit, space, isEditable }) {
+function DepositOverview({ deposit, isEditable }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const navigation = useNavigation();
   const status = useDepositStatus(deposit, space.currency);
   const routeParams = { spaceId: space.id, memberId: deposit.memberId };
@@ -110,6 +78,11 @@ export function TenantDeposit({ spaceId, memberId }) {
     navigation.navigate('DepositEntryForm', { spaceId, memberId, entry });
   }
 
+  function openEntry(entry) {
+    if (!entry.isRentPayment) openEntryForm(entry);
+    else navigation.navigate('TenantAccount', { spaceId, memberId }, { pop: true });
+  }
+
   return (
     <Screen
       title={isOwn ? t('deposits.ownTitle') : t('deposits.tenantTitle')}
@@ -127,16 +100,17 @@ export function TenantDeposit({ spaceId, memberId }) {
         {(deposit) => (
           <List
             query={depositQuery}
-            items={deposit.entries}
+            items={listDepositHistory(deposit)}
             getSectionTitle={() => t('deposits.history')}
             renderItem={(entry) => (
               <DepositEntryRow
                 entry={entry}
                 currency={space.currency}
-                onPress={isEditable ? () => openEntryForm(entry) : undefined}
+                getMemberName={getMemberName}
+ onPress={isEditable && !entry.deletedAt ? () => openEntry(entry) : undefined}
               />
             )}
-            header={<DepositOverview deposit={deposit} space={space} isEditable={isEditable} />}
+            header={<DepositOverview deposit={deposit} isEditable={isEditable} />}
             empty={
               <EmptyState
                 isCompact
