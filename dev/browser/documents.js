@@ -1,5 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
+function downloadFile(fileName, content, type) {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([content], { type }));
+  link.download = fileName;
+  link.click();
+}
+
 /** The picker runs in a browser. A download stands in for the share sheet. */
 export const documents = {
   async pickCsvFile() {
@@ -10,9 +17,11 @@ export const documents = {
   },
 
   async shareCsvFile({ fileName, bytes }) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([bytes], { type: 'text/csv' }));
-    link.download = fileName;
-    link.click();
+    downloadFile(fileName, bytes, 'text/csv');
+  },
+
+  /** A page cannot write a PDF, so this downloads the document that a phone would print. */
+  async sharePdfFile({ fileName, html }) {
+    downloadFile(`${fileName}.html`, html, 'text/html');
   },
 };

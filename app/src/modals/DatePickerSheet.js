@@ -26,6 +26,10 @@ function clampToMinimum(value, min) {
   return min && value < min ? min : value;
 }
 
+function clampToMaximum(value, max) {
+  return max && value > max ? max : value;
+}
+
 function DayCell({ day, isSelected }) {
   const styles = useStyles();
   const { formatNumber } = useFormatters();
@@ -124,16 +128,17 @@ function MonthChooser({ selectedPeriod, minPeriod, onSelect }) {
 }
 
 /** The library draws the grid of one month. Its own header has English-only accessibility labels. */
-function Calendar({ value, minDate, onSelect }) {
+function Calendar({ value, minDate, maxDate, onSelect }) {
   const { i18n } = useTranslation();
   const minPeriod = minDate ? getPeriod(minDate) : undefined;
+  const maxPeriod = maxDate ? getPeriod(maxDate) : undefined;
   const [period, setPeriod] = useState(
     getPeriod(clampToMinimum(value || getDeviceDate(), minDate)),
   );
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
 
   function selectPeriod(selectedPeriod) {
-    setPeriod(selectedPeriod);
+    setPeriod(clampToMaximum(selectedPeriod, maxPeriod));
     setIsChoosingMonth(false);
   }
 
@@ -153,6 +158,7 @@ function Calendar({ value, minDate, onSelect }) {
         onChange={setPeriod}
         onPeriodPress={() => setIsChoosingMonth(true)}
         minPeriod={minPeriod}
+        maxPeriod={maxPeriod}
       />
       <DateTimePicker
         key={period}
@@ -161,6 +167,7 @@ function Calendar({ value, minDate, onSelect }) {
         locale={i18n.language}
         date={`${period}-15`}
         minDate={minDate}
+        maxDate={maxDate}
         containerHeight={GRID_HEIGHT}
         weekdaysHeight={32}
         components={{ Day: renderDay, Weekday: renderWeekday }}
@@ -170,11 +177,11 @@ function Calendar({ value, minDate, onSelect }) {
   );
 }
 
-/** `value`, `minDate` and the argument of `onSelect` are YYYY-MM-DD strings. */
-export function DatePickerSheet({ isOpen, onClose, title, value, onSelect, minDate }) {
+/** `value`, `minDate`, `maxDate` and the argument of `onSelect` are YYYY-MM-DD strings. */
+export function DatePickerSheet({ isOpen, onClose, title, value, onSelect, minDate, maxDate }) {
   const { t } = useTranslation();
   const today = getDeviceDate();
-  const isTodaySelectable = clampToMinimum(today, minDate) === today;
+  const isTodaySelectable = clampToMaximum(clampToMinimum(today, minDate), maxDate) === today;
 
   function selectDate(date) {
     onClose();
@@ -197,7 +204,7 @@ export function DatePickerSheet({ isOpen, onClose, title, value, onSelect, minDa
         )
       }
     >
-      <Calendar value={value} minDate={minDate} onSelect={selectDate} />
+      <Calendar value={value} minDate={minDate} maxDate={maxDate} onSelect={selectDate} />
     </Sheet>
   );
 }

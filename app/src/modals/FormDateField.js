@@ -6,7 +6,7 @@ import { useDateLabel } from '../hooks/useDateLabel';
 import { DatePickerSheet } from './DatePickerSheet';
 
 /** A YYYY-MM-DD date, or null while none is chosen. `formatDate` replaces labels such as "Today". */
-export function FormDateField({ form, name, label, minDate, formatDate, ...selectFieldProps }) {
+export function FormDateField({ form, name, label, minDate, maxDate, formatDate, ...selectFieldProps }) {
   const getDateLabel = useDateLabel();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
@@ -28,6 +28,7 @@ export function FormDateField({ form, name, label, minDate, formatDate, ...selec
             value={value}
             onSelect={onChange}
             minDate={minDate}
+            maxDate={maxDate}
           />
         </>
       )}

@@ -11,9 +11,8 @@ import { CreateGroupScreen } from '../screens/CreateGroupScreen';
 import { CreateProfileScreen } from '../screens/CreateProfileScreen';
 import { CreatePropertyScreen } from '../screens/CreatePropertyScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
-import { DepositDetailScreen } from '../screens/DepositDetailScreen';
 import { DepositEntryFormScreen } from '../screens/DepositEntryFormScreen';
-import { DepositsScreen } from '../screens/DepositsScreen';
+import { DepositDetailScreen, DepositsScreen } from '../screens/DepositsScreen';
 import { EditBillScreen } from '../screens/EditBillScreen';
 import { EditExpenseScreen } from '../screens/EditExpenseScreen';
 import { EditSpaceScreen } from '../screens/EditSpaceScreen';
@@ -31,16 +30,19 @@ import { MaintenanceFormScreen } from '../screens/MaintenanceFormScreen';
 import { MembersScreen } from '../screens/MembersScreen';
 import { MergeMembersScreen } from '../screens/MergeMembersScreen';
 import { MoveOutScreen } from '../screens/MoveOutScreen';
+import { PastHomeScreen, PastHomesScreen } from '../screens/PastHomesScreen';
 import { PendingPaymentScreen } from '../screens/PendingPaymentScreen';
 import { PersonalInviteScreen } from '../screens/PersonalInviteScreen';
 import { ReceiptUploadScreen } from '../screens/ReceiptUploadScreen';
 import { RecordPaymentScreen } from '../screens/RecordPaymentScreen';
 import { RentAccountScreen } from '../screens/RentAccountScreen';
+import { RentPaymentScreen } from '../screens/RentPaymentScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SpaceScreen } from '../screens/SpaceScreen';
 import { SpaceSettingsScreen } from '../screens/SpaceSettingsScreen';
 import { TenancyFormScreen } from '../screens/TenancyFormScreen';
+import { TenantAccountScreen } from '../screens/TenantAccountScreen';
 import { VerifyCodeScreen } from '../screens/VerifyCodeScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 
@@ -61,6 +63,8 @@ export const ACCOUNT_SCREENS = {
   DeleteAccount: DeleteAccountScreen,
   Inbox: InboxScreen,
   Join: JoinScreen,
+  PastHome: PastHomeScreen,
+  PastHomes: PastHomesScreen,
   Settings: SettingsScreen,
   // These two provide their space themselves, because an outbox entry outlasts access to it.
   ExpenseDetail: ExpenseDetailScreen,
@@ -98,7 +102,9 @@ export const SPACE_SCREENS = {
   ReceiptUpload: ReceiptUploadScreen,
   RecordPayment: RecordPaymentScreen,
   RentAccount: RentAccountScreen,
+  RentPayment: RentPaymentScreen,
   Space: SpaceScreen,
   SpaceSettings: SpaceSettingsScreen,
   TenancyForm: TenancyFormScreen,
+  TenantAccount: TenantAccountScreen,
 };

@@ -195,6 +195,13 @@ export function SettingsScreen({ navigation }) {
 
       <SectionHeader title={t('settings.account')} />
       <RowGroup>
+        <ListRow
+          title={t('pastHomes.title')}
+          subtitle={t('pastHomes.hint')}
+          leading={<IconTile icon="home-clock-outline" tone="teal" />}
+          hasChevron
+          onPress={() => navigation.navigate('PastHomes')}
+        />
         <SignOutRow />
         <ListRow
           aria-label={t('deleteAccount.title')}

@@ -19,6 +19,8 @@ test.each([
   [buildDirectory('ImagePicker'), 1],
   [buildDirectory('ImageManipulator'), 1],
   [buildDirectory('DocumentPicker'), 1],
+  [buildDirectory('Print'), 1],
+  [buildFile('Rent-statement-2027-Sita.pdf'), 1],
   [buildFile('Mapo-House-expenses.csv'), 1],
   [buildFile('ExponentAsset-1f2e.ttf'), 0],
   [buildDirectory('http-cache'), 0],

@@ -1,11 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
 import Share from 'react-native-share';
 
 import { documents } from '../../src/services/device/documents';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({ File: jest.fn(), Paths: { cache: 'file:///cache' } }));
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 test('a cancelled picker resolves null', async () => {
@@ -35,4 +37,16 @@ test('a shared file is written to the cache and passed to the share sheet', asyn
   expect(File).toHaveBeenCalledWith(Paths.cache, 'rent.csv');
   expect(file.write).toHaveBeenCalledWith(bytes);
   expect(Share.open).toHaveBeenCalledWith({ url: file.uri, type: 'text/csv', failOnCancel: false });
+});
+
+test('a printed statement gets its file name before it is shared', async () => {
+  const printedFile = { move: jest.fn() };
+  const namedFile = { uri: 'file:///cache/statement.pdf' };
+  printToFileAsync.mockResolvedValue({ uri: 'file:///cache/Print/1f2e.pdf' });
+  File.mockImplementation((_location, fileName) => (fileName ? namedFile : printedFile));
+
+  await documents.sharePdfFile({ fileName: 'statement.pdf', html: '<p>Rent</p>' });
+
+  expect(printedFile.move).toHaveBeenCalledWith(namedFile, { overwrite: true });
+  expect(Share.open).toHaveBeenLastCalledWith({ url: namedFile.uri, type: 'application/pdf', failOnCancel: false });
 });

@@ -8,5 +8,6 @@ export function createFakeDocuments() {
       formDataPart: file,
     })),
     shareCsvFile: jest.fn(async () => {}),
+    sharePdfFile: jest.fn(async () => {}),
   };
 }

@@ -79,8 +79,9 @@ function getChargeTextKey(charge) {
 function NextChargeBadges({ charge, currency }) {
   const { t } = useTranslation();
   const { formatMoney, formatDate, formatMonth } = useFormatters();
+  // A charge that version 1.0.0 cached has no `outstandingMinor`.
   const label = t(getChargeTextKey(charge), {
-    amount: formatMoney(charge.amountMinor, currency),
+    amount: formatMoney(charge.outstandingMinor ?? charge.amountMinor, currency),
     date: formatDate(charge.dueDate),
     month: formatMonth(charge.period),
   });

@@ -4,7 +4,8 @@ import { getEntryRoute } from '../../utils/outboxEntries';
 import { isPhotoEntry } from '../../utils/outboxPhotos';
 
 function describeRentItem(item, { space, t, formatters }) {
-  const amount = formatters.formatMoney(item.amountMinor, space.currency);
+  // An item that version 1.0.0 cached has no `outstandingMinor`.
+  const amount = formatters.formatMoney(item.outstandingMinor ?? item.amountMinor, space.currency);
   return {
     subtitle: t('home.attention.rentDetails', { name: space.name, amount }),
     route: ['Space', { spaceId: space.id, screen: 'Rent' }],

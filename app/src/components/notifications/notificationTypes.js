@@ -19,6 +19,14 @@ const getMembersRoute = createScreenRouteGetter('Members');
 const getBalancesRoute = createTabRouteGetter('Balances');
 const getChatRoute = createTabRouteGetter('Chat');
 const getFeedRoute = createTabRouteGetter('Feed');
+const getRentRoute = createTabRouteGetter('Rent');
+const getDepositRoute = createScreenRouteGetter('Deposits');
+const getMoveOutRoute = createScreenRouteGetter('MoveOut', 'memberId');
+
+/** A payment has a `chargeId` only if it named a charge. */
+function getRentPaymentRoute(notification) {
+  return (notification.params.chargeId ? getChargeRoute : getRentRoute)(notification);
+}
 
 function getJoinRoute({ spaceId, params: { canMerge, memberId, claimedMemberId } }) {
   if (!canMerge) return ['Members', { spaceId }];
@@ -40,7 +48,19 @@ const NOTIFICATION_TYPES = {
   receipt_verified: { icon: 'check-decagram-outline', tone: 'success', getRoute: getChargeRoute },
   receipt_rejected: { icon: 'close-circle-outline', tone: 'danger', getRoute: getChargeRoute },
   rent_marked_paid: { icon: 'check-decagram-outline', tone: 'success', getRoute: getChargeRoute },
-  rent_payment_undone: { icon: 'undo', tone: 'warning', getRoute: getChargeRoute },
+  rent_payment_recorded: { icon: 'cash-check', tone: 'success', getRoute: getRentRoute },
+  rent_payment_corrected: { icon: 'pencil-outline', tone: 'warning', getRoute: getRentRoute },
+  rent_payment_undone: { icon: 'undo', tone: 'warning', getRoute: getRentPaymentRoute },
+  rent_refund_recorded: { icon: 'cash-refund', tone: 'info', getRoute: getRentRoute },
+  rent_refund_undone: { icon: 'undo', tone: 'warning', getRoute: getRentRoute },
+  rent_charge_changed: { icon: 'home-edit-outline', tone: 'warning', getRoute: getChargeRoute },
+  rent_terms_changed: { icon: 'file-document-edit-outline', tone: 'info', getRoute: getRentRoute },
+  rent_cost_billed: { icon: 'flash-outline', tone: 'warning', getRoute: getRentRoute },
+  rent_cost_removed: { icon: 'flash-off-outline', tone: 'neutral', getRoute: getRentRoute },
+  deposit_entry_corrected: { icon: 'pencil-outline', tone: 'warning', getRoute: getDepositRoute },
+  deposit_entry_deleted: { icon: 'trash-can-outline', tone: 'warning', getRoute: getDepositRoute },
+  lease_ending: { icon: 'calendar-arrow-right', tone: 'warning', getRoute: getMoveOutRoute },
+  move_out_settled: { icon: 'truck-outline', tone: 'purple', getRoute: getMoveOutRoute },
   rent_due_soon: { icon: 'calendar-clock', tone: 'warning', getRoute: getChargeRoute },
   rent_overdue: { icon: 'calendar-alert', tone: 'danger', getRoute: getChargeRoute },
   bill_due_soon: { icon: 'repeat', tone: 'warning', getRoute: getBillRoute },

@@ -1,6 +1,7 @@
+import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,11 +11,28 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { Badge, IconButton } from '../ui';
 import { ZoomableImage } from './ZoomableImage';
 
+// A photo scrolls if fitting its height would leave it less than this part of the window's width.
+const MIN_FITTED_WIDTH_RATIO = 0.7;
+
+/** A long screenshot at the width of the window. */
+function ScrollingImage({ source, aspectRatio, label }) {
+  const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  return (
+    <ScrollView contentContainerStyle={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+      <Image source={source} accessibilityLabel={label} accessible style={{ width, height: width / aspectRatio }} />
+    </ScrollView>
+  );
+}
+
 export function PhotoViewer({ source, aspectRatio, label, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const direction = useDirection();
+  const { width, height } = useWindowDimensions();
+  const isScrolling = height * aspectRatio < width * MIN_FITTED_WIDTH_RATIO;
+  const FullImage = isScrolling ? ScrollingImage : ZoomableImage;
 
   return (
     <Modal
@@ -26,13 +44,13 @@ export function PhotoViewer({ source, aspectRatio, label, onClose }) {
       <StatusBar style="light" />
       {/* On Android a Modal is a separate window, which needs its own gesture root. */}
       <GestureHandlerRootView style={[styles.root, { direction }]}>
-        <ZoomableImage source={source} aspectRatio={aspectRatio} label={label} />
+        <FullImage source={source} aspectRatio={aspectRatio} label={label} />
         <View style={[styles.closeButton, { top: insets.top + spacing.md }]}>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
-        <View style={[styles.hint, { bottom: insets.bottom + spacing.xxl }]}>
+        {!isScrolling && <View style={[styles.hint, { bottom: insets.bottom + spacing.xxl }]}>
           <Badge icon="gesture-spread" label={t('photos.zoomHint')} />
-        </View>
+        </View>}
       </GestureHandlerRootView>
     </Modal>
   );

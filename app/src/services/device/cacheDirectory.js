@@ -1,19 +1,19 @@
 import { Directory, Paths } from 'expo-file-system';
 
-/** Where expo-image-picker, expo-image-manipulator and expo-document-picker write their copies. */
-const PICKER_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator', 'DocumentPicker'];
+/** Where expo-image-picker, expo-image-manipulator, expo-document-picker and expo-print write. */
+const USER_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator', 'DocumentPicker', 'Print'];
 /** expo-asset copies the app's own fonts and images to the top level under this prefix. */
 const ASSET_FILE_PREFIX = 'ExponentAsset-';
 
-/** Exports are top-level files, and on iOS picked photos can be too. */
+/** Exports and statements are top-level files, and on iOS picked photos can be too. */
 function isUserContent(entry) {
   return entry instanceof Directory
-    ? PICKER_DIRECTORY_NAMES.includes(entry.name)
+    ? USER_DIRECTORY_NAMES.includes(entry.name)
     : !entry.name.startsWith(ASSET_FILE_PREFIX);
 }
 
 export const cacheDirectory = {
-  /** Deletes picked photos, picked import files and exports. One failure does not stop the rest. */
+  /** Deletes picked files, exports and statements. One failure does not stop the rest. */
   async deleteUserFiles() {
     const entries = Paths.cache.list().filter(isUserContent);
     await Promise.allSettled(entries.map(async (entry) => entry.delete()));

@@ -1,8 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
 import Share from 'react-native-share';
 
 const CSV_MIME_TYPE = 'text/csv';
+
+// A4, in points. Only iOS reads `margins`; Android takes them from the document's @page rule.
+const PDF_PAGE = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
 
 // Android's providers label a .csv file as text/csv, text/comma-separated-values or, for a download
 // or an attachment, whatever its sender declared. The server checks the content.
@@ -33,5 +37,13 @@ export const documents = {
     file.create({ overwrite: true });
     file.write(bytes);
     await Share.open({ url: file.uri, type: CSV_MIME_TYPE, failOnCancel: false });
+  },
+
+  /** Prints `html` and shares it. expo-print gives the file a random name, so it is moved first. */
+  async sharePdfFile({ fileName, html }) {
+    const { uri } = await printToFileAsync({ html, ...PDF_PAGE });
+    const file = new File(Paths.cache, fileName);
+    await new File(uri).move(file, { overwrite: true });
+    await Share.open({ url: file.uri, type: 'application/pdf', failOnCancel: false });
   },
 };

@@ -1,4 +1,4 @@
-import { MAX_PHOTO_BYTES, MAX_PHOTO_DIMENSION } from '@hanjip/domain/photoLimits';
+import { fitPhotoSize, MAX_PHOTO_BYTES } from '@hanjip/domain/photoLimits';
 import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
@@ -30,10 +30,9 @@ function hasAcceptedType(asset) {
 async function convertToJpeg(asset) {
   const context = ImageManipulator.manipulate(asset.uri);
   try {
-    if (Math.max(asset.width, asset.height) > MAX_PHOTO_DIMENSION) {
-      const longestSide = asset.width > asset.height ? 'width' : 'height';
-      context.resize({ [longestSide]: MAX_PHOTO_DIMENSION });
-    }
+    const size = fitPhotoSize(asset);
+    const longestSide = asset.width > asset.height ? 'width' : 'height';
+    if (size[longestSide] < asset[longestSide]) context.resize({ [longestSide]: size[longestSide] });
     const image = await context.renderAsync();
     const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
     image.release();
