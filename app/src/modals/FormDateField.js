@@ -6,7 +6,15 @@ import { useDateLabel } from '../hooks/useDateLabel';
 import { DatePickerSheet } from './DatePickerSheet';
 
 /** A YYYY-MM-DD date, or null while none is chosen. `formatDate` replaces labels such as "Today". */
-export function FormDateField({ form, name, label, minDate, maxDate, formatDate, ...selectFieldProps }) {
+export function FormDateField({
+  form,
+  name,
+  label,
+  minDate,
+  maxDate,
+  formatDate,
+  ...selectFieldProps
+}) {
   const getDateLabel = useDateLabel();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (

@@ -96,7 +96,8 @@ export function useCorrectChargeMutation(spaceId, chargeId) {
 export function useChargeActionMutation({ spaceId, chargeId, action, onSuccess }) {
   const { method, subresource } = ACTION_REQUESTS[action];
   return useChargeMutation(spaceId, {
-    mutationFn: (request) => apiClient[method](`${getChargesPath(spaceId)}/${chargeId}/${subresource}`, request),
+    mutationFn: (request) =>
+      apiClient[method](`${getChargesPath(spaceId)}/${chargeId}/${subresource}`, request),
     onError(error) {
       if (error.code === 'charge_changed') invalidateForEvent({ type: 'charge.changed', spaceId });
     },
@@ -124,7 +125,9 @@ export function useSubmitReceiptMutation({ spaceId, chargeId, handledErrorCodes 
   const path = `${getChargesPath(spaceId)}/${chargeId}/receipts`;
 
   function submitReceipt(receipt) {
-    const isRetry = RECEIPT_CONTENT_KEYS.every((key) => lastAttemptRef.current?.[key] === receipt[key]);
+    const isRetry = RECEIPT_CONTENT_KEYS.every(
+      (key) => lastAttemptRef.current?.[key] === receipt[key],
+    );
     lastAttemptRef.current = { ...receipt, id: isRetry ? lastAttemptRef.current.id : randomUUID() };
     const { photo, ...request } = lastAttemptRef.current;
     if (!photo) return apiClient.post(path, request);

@@ -29,7 +29,8 @@ function useMoveOutMutation(spaceId, options) {
 
 export function useSettleMoveOutMutation({ spaceId, memberId, onSuccess }) {
   return useMoveOutMutation(spaceId, {
-    mutationFn: (request) => apiClient.post(`/spaces/${spaceId}/members/${memberId}/move-out`, request),
+    mutationFn: (request) =>
+      apiClient.post(`/spaces/${spaceId}/members/${memberId}/move-out`, request),
     onSuccess,
   });
 }

@@ -14,7 +14,16 @@ import { ReceiptHistory } from '../components/rent/ReceiptHistory';
 import { RentAccountCard } from '../components/rent/RentAccountCard';
 import { PAYMENT_METHOD_ICONS } from '../components/rent/rentLabels';
 import { PaymentSheet } from '../components/rent/RentRecordSheets';
-import { Amount, Button, IconTile, ListRow, QueryState, RowGroup, Screen, SectionHeader } from '../components/ui';
+import {
+  Amount,
+  Button,
+  IconTile,
+  ListRow,
+  QueryState,
+  RowGroup,
+  Screen,
+  SectionHeader,
+} from '../components/ui';
 import { DetailSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useFormatters } from '../hooks/useFormatters';
@@ -40,13 +49,25 @@ function ChargePayments({ charge, account, isEditable }) {
             title={t(`rentPayment.paidBy.${method}`)}
             subtitle={formatFullDate(paidDate)}
             leading={<IconTile icon={PAYMENT_METHOD_ICONS[method]} />}
-            trailing={<Amount amountMinor={amountMinor} currency={space.currency} color="success" isSigned />}
+            trailing={
+              <Amount
+                amountMinor={amountMinor}
+                currency={space.currency}
+                color="success"
+                isSigned
+              />
+            }
             onPress={account && (() => setOpenedId(paymentId))}
           />
         ))}
       </RowGroup>
       {openedId && account && (
-        <PaymentSheet account={account} paymentId={openedId} isEditable={isEditable} onClose={() => setOpenedId(null)} />
+        <PaymentSheet
+          account={account}
+          paymentId={openedId}
+          isEditable={isEditable}
+          onClose={() => setOpenedId(null)}
+        />
       )}
     </>
   );
@@ -58,7 +79,9 @@ function ChargeManagement({ charge, canUndoPayment, onSelect }) {
   const { space } = useCurrentSpace();
   const navigation = useNavigation();
   const routeParams = { spaceId: space.id, memberId: charge.memberId };
-  const actions = isVoided(charge) ? ['restore'] : [canUndoPayment && 'undoPayment', 'correct', 'void'].filter(Boolean);
+  const actions = isVoided(charge)
+    ? ['restore']
+    : [canUndoPayment && 'undoPayment', 'correct', 'void'].filter(Boolean);
 
   return (
     <>
@@ -70,7 +93,9 @@ function ChargeManagement({ charge, canUndoPayment, onSelect }) {
             subtitle={t('rentPayment.recordHint')}
             leading={<IconTile icon="cash-plus" />}
             hasChevron
-            onPress={() => navigation.navigate('RentPayment', { ...routeParams, chargeId: charge.id })}
+            onPress={() =>
+              navigation.navigate('RentPayment', { ...routeParams, chargeId: charge.id })
+            }
           />
         )}
         {actions.map((name) => (
@@ -124,7 +149,8 @@ function ChargeDetail({ charge, onRefresh }) {
   const { data: account } = useRentAccountQuery(space.id, charge.memberId, charge.tenancyId);
   const { latestReceipt } = charge;
   const isOwnCharge = charge.memberId === ownMember.id;
-  const isClosed = Boolean(getMember(charge.memberId)?.leftAt) || account?.tenancy.isCurrent === false;
+  const isClosed =
+    Boolean(getMember(charge.memberId)?.leftAt) || account?.tenancy.isCurrent === false;
   const canManage = ownMember.isManager && !isClosed;
   const ownPayments = account ? listOwnPayments(account, charge) : [];
   const sheetProps = { charge, onClose: () => setActiveAction(null) };
@@ -135,7 +161,13 @@ function ChargeDetail({ charge, onRefresh }) {
     }
     if (!isChargeUnpaid(charge)) return null;
     if (canManage) {
-      return <Button label={t('rent.actions.markPaid.label')} icon="cash-check" onPress={() => setActiveAction('markPaid')} />;
+      return (
+        <Button
+          label={t('rent.actions.markPaid.label')}
+          icon="cash-check"
+          onPress={() => setActiveAction('markPaid')}
+        />
+      );
     }
     return isOwnCharge && <PayChargeButtons charge={charge} />;
   }
@@ -152,7 +184,13 @@ function ChargeDetail({ charge, onRefresh }) {
       {isOwnCharge && isChargeUnpaid(charge) && <RentAccountCard />}
       <ReceiptHistory receipts={charge.receipts} />
       <ChargePayments charge={charge} account={account} isEditable={canManage} />
-      {canManage && <ChargeManagement charge={charge} canUndoPayment={ownPayments.length > 0} onSelect={setActiveAction} />}
+      {canManage && (
+        <ChargeManagement
+          charge={charge}
+          canUndoPayment={ownPayments.length > 0}
+          onSelect={setActiveAction}
+        />
+      )}
       {activeAction === 'correct' && <CorrectChargeSheet {...sheetProps} />}
       {activeAction && activeAction !== 'correct' && (
         <ChargeActionSheet action={activeAction} ownPayments={ownPayments} {...sheetProps} />

@@ -3,11 +3,26 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { UnbilledBills } from '../components/bills/UnbilledBills';
-import { getMoveOutStep, MoveOutAction, PartMonthOffer } from '../components/deposits/MoveOutActions';
+import {
+  getMoveOutStep,
+  MoveOutAction,
+  PartMonthOffer,
+} from '../components/deposits/MoveOutActions';
 import { MoveOutLines } from '../components/deposits/MoveOutLines';
 import { joinParts, useWording } from '../components/rent/rentLabels';
 import { MoveOutStatementSheet } from '../components/statements/StatementSheets';
-import { Banner, Button, IconButton, IconTile, ListRow, QueryState, RowGroup, Screen, SectionHeader, SummaryCard } from '../components/ui';
+import {
+  Banner,
+  Button,
+  IconButton,
+  IconTile,
+  ListRow,
+  QueryState,
+  RowGroup,
+  Screen,
+  SectionHeader,
+  SummaryCard,
+} from '../components/ui';
 import { ListSkeleton } from '../components/ui/skeletons';
 import { spacing } from '../config/theme';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
@@ -25,7 +40,8 @@ function MoveOutSummary({ statement: { memberId, refundMinor, canSettle, isClear
   const isOwn = memberId === ownMember.id;
   const name = getMemberName(memberId);
 
-  if (isClear) return <SummaryCard title={t('moveOut.allClear')} caption={t('moveOut.deposit.cleared')} />;
+  if (isClear)
+    return <SummaryCard title={t('moveOut.allClear')} caption={t('moveOut.deposit.cleared')} />;
   const owedKey = isOwn ? 'rentAccount.youOwe' : 'moveOut.owedBy';
   const refundKey = isOwn ? 'moveOut.youGetBack' : 'moveOut.returnTo';
   const isCalculated = canSettle || refundMinor !== 0;
@@ -94,10 +110,17 @@ function MoveOutStatement({ statement }) {
           tone="success"
           icon="check-circle-outline"
           title={t('moveOut.settle.done')}
-          message={t('rentPayment.recordedBy', { name: getMemberName(figures.settledByMemberId), time: formatDateTime(figures.settledAt) })}
+          message={t('rentPayment.recordedBy', {
+            name: getMemberName(figures.settledByMemberId),
+            time: formatDateTime(figures.settledAt),
+          })}
         />
       )}
-      <MoveOutLines figures={figures} currency={space.currency} onPressCharge={(chargeId) => openScreen('ChargeDetail', { chargeId })} />
+      <MoveOutLines
+        figures={figures}
+        currency={space.currency}
+        onPressCharge={(chargeId) => openScreen('ChargeDetail', { chargeId })}
+      />
       {isEditable && deposit.heldMinor > 0 && (
         <Button
           variant="text"
@@ -128,14 +151,24 @@ export function MoveOutScreen({ route }) {
 
   function getEndDateText({ endDate }) {
     if (!endDate) return t('moveOut.noEndDate');
-    return t(endDate < today ? 'moveOut.movedOutOn' : 'moveOut.movingOutOn', { date: formatDate(endDate) });
+    return t(endDate < today ? 'moveOut.movedOutOn' : 'moveOut.movingOutOn', {
+      date: formatDate(endDate),
+    });
   }
 
   return (
     <Screen
       title={t('moveOut.title')}
       subtitle={joinParts(name, statement && getEndDateText(statement))}
-      actions={statement && <IconButton icon="share-variant-outline" label={t('rentStatement.share')} onPress={() => setIsSharing(true)} />}
+      actions={
+        statement && (
+          <IconButton
+            icon="share-variant-outline"
+            label={t('rentStatement.share')}
+            onPress={() => setIsSharing(true)}
+          />
+        )
+      }
       footer={step && <MoveOutAction statement={statement} step={step} />}
       isScrollable
       onRefresh={query.refetch}

@@ -27,7 +27,13 @@ export function PastHomesScreen({ navigation }) {
                 onPress={() => navigation.navigate('PastHome', { tenancyId: home.tenancyId })}
               />
             )}
-            empty={<EmptyState illustration="home" title={t('pastHomes.emptyTitle')} message={t('pastHomes.emptyMessage')} />}
+            empty={
+              <EmptyState
+                illustration="home"
+                title={t('pastHomes.emptyTitle')}
+                message={t('pastHomes.emptyMessage')}
+              />
+            }
           />
         )}
       </QueryState>
@@ -48,7 +54,12 @@ export function PastHomeScreen({ route }) {
     >
       <QueryState query={query} skeleton={<ListSkeleton hasSummary />}>
         {(account) => (
-          <ClosedAccount account={account} isOwn pastHomePath={`/past-homes/${tenancyId}`} onRefresh={query.refetch} />
+          <ClosedAccount
+            account={account}
+            isOwn
+            pastHomePath={`/past-homes/${tenancyId}`}
+            onRefresh={query.refetch}
+          />
         )}
       </QueryState>
     </Screen>

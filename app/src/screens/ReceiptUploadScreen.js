@@ -9,7 +9,13 @@ import { PhotoPicker } from '../components/photos/PhotoPicker';
 import { ChargeNotice } from '../components/rent/ChargeNotice';
 import { AmountAndDateFields } from '../components/rent/paymentFields';
 import { Banner, Card, FormScreen, Icon, Illustration, ProgressBar, Text } from '../components/ui';
-import { FormField, FormLoader, SubmitButton, useCloseScreen, useRequestForm } from '../components/ui/form';
+import {
+  FormField,
+  FormLoader,
+  SubmitButton,
+  useCloseScreen,
+  useRequestForm,
+} from '../components/ui/form';
 import { spacing } from '../config/theme';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useFormatters } from '../hooks/useFormatters';
@@ -85,7 +91,11 @@ function ReceiptUploadForm({ charge }) {
   const { space } = useCurrentSpace();
   const closeScreen = useCloseScreen();
   const { formatMonth, formatMoney } = useFormatters();
-  const mutation = useSubmitReceiptMutation({ spaceId: space.id, chargeId: charge.id, handledErrorCodes: ['connection_failed'] });
+  const mutation = useSubmitReceiptMutation({
+    spaceId: space.id,
+    chargeId: charge.id,
+    handledErrorCodes: ['connection_failed'],
+  });
   const form = useRequestForm({
     defaultValues: {
       photo: null,
@@ -94,7 +104,10 @@ function ReceiptUploadForm({ charge }) {
     },
     schema: uploadReceiptSchema.omit({ id: true }),
     currency: space.currency,
-    buildRequest: ({ paidDate }, { parseAmount }) => ({ amountMinor: parseAmount('amountMinor', space.currency), paidDate }),
+    buildRequest: ({ paidDate }, { parseAmount }) => ({
+      amountMinor: parseAmount('amountMinor', space.currency),
+      paidDate,
+    }),
     async onSubmit(request) {
       await mutation.mutateAsync({ ...request, photo: form.getFieldValue('photo') });
       showSuccess(t('receipts.sent'));
@@ -171,7 +184,6 @@ function ReceiptUploadForm({ charge }) {
     </FormScreen>
   );
 }
-
 
 export function ReceiptUploadScreen({ route }) {
   const { spaceId, chargeId } = route.params;

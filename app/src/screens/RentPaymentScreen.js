@@ -1,17 +1,50 @@
 import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
-import { DIRECT_PAYMENT_METHODS, getMaxDepositPayment, previewRentPayment, RENT_PAYMENT_METHODS } from '@hanjip/domain/rentPayments';
-import { createRentPaymentSchema, createRentRefundSchema, MAX_RENT_NOTE_LENGTH } from '@hanjip/domain/schemas/rentSchemas';
+import {
+  DIRECT_PAYMENT_METHODS,
+  getMaxDepositPayment,
+  previewRentPayment,
+  RENT_PAYMENT_METHODS,
+} from '@hanjip/domain/rentPayments';
+import {
+  createRentPaymentSchema,
+  createRentRefundSchema,
+  MAX_RENT_NOTE_LENGTH,
+} from '@hanjip/domain/schemas/rentSchemas';
 import { useStore } from '@tanstack/react-form';
 
-import { AmountAndDateFields, PaymentMethodControl, useTypedAmount } from '../components/rent/paymentFields';
+import {
+  AmountAndDateFields,
+  PaymentMethodControl,
+  useTypedAmount,
+} from '../components/rent/paymentFields';
 import { useWording } from '../components/rent/rentLabels';
-import { Amount, DetailRow, FormScreen, IconTile, ListRow, RowGroup, SectionHeader, Text } from '../components/ui';
-import { FormField, FormLoader, FormTextField, SubmitButton, useCloseScreen, useRequestForm } from '../components/ui/form';
+import {
+  Amount,
+  DetailRow,
+  FormScreen,
+  IconTile,
+  ListRow,
+  RowGroup,
+  SectionHeader,
+  Text,
+} from '../components/ui';
+import {
+  FormField,
+  FormLoader,
+  FormTextField,
+  SubmitButton,
+  useCloseScreen,
+  useRequestForm,
+} from '../components/ui/form';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useSpaceDate } from '../hooks/useSpaceDate';
 import { AlreadySavedSheet } from '../modals/AlreadySavedSheet';
 import { DiscardGuard } from '../modals/DiscardGuard';
-import { useRefundCreditMutation, useRentAccountQuery, useSaveRentPaymentMutation } from '../queries/rentAccounts';
+import {
+  useRefundCreditMutation,
+  useRentAccountQuery,
+  useSaveRentPaymentMutation,
+} from '../queries/rentAccounts';
 import { showSuccess } from '../services/feedback';
 import { toAmountInput } from '../utils/amountInput';
 
@@ -36,19 +69,27 @@ function PaymentPreview({ form, account, paymentId, chargeId }) {
       )}
       <SectionHeader title={t('rentPayment.previewTitle')} />
       <RowGroup variant="outlined">
-        {preview.paidCharges.map(({ chargeId: id, period, amountMinor: partMinor, outstandingMinor }) => (
-          <ListRow
-            key={id}
-            title={formatPeriod(period)}
-            subtitle={
-              outstandingMinor > 0
-                ? t('rentAccount.amountLeft', { amount: formatMoney(outstandingMinor, currency) })
-                : t('deposits.status.paidInFull')
-            }
-            leading={<IconTile icon={outstandingMinor > 0 ? 'circle-half-full' : 'check'} tone={outstandingMinor > 0 ? 'warning' : 'success'} size={36} />}
-            trailing={<Amount amountMinor={partMinor} currency={currency} />}
-          />
-        ))}
+        {preview.paidCharges.map(
+          ({ chargeId: id, period, amountMinor: partMinor, outstandingMinor }) => (
+            <ListRow
+              key={id}
+              title={formatPeriod(period)}
+              subtitle={
+                outstandingMinor > 0
+                  ? t('rentAccount.amountLeft', { amount: formatMoney(outstandingMinor, currency) })
+                  : t('deposits.status.paidInFull')
+              }
+              leading={
+                <IconTile
+                  icon={outstandingMinor > 0 ? 'circle-half-full' : 'check'}
+                  tone={outstandingMinor > 0 ? 'warning' : 'success'}
+                  size={36}
+                />
+              }
+              trailing={<Amount amountMinor={partMinor} currency={currency} />}
+            />
+          ),
+        )}
         <DetailRow
           label={hasCredit ? t('rentPayment.creditAfter') : t('rentPayment.owedAfter')}
           value={formatMoney(hasCredit ? preview.creditMinor : preview.outstandingMinor, currency)}
@@ -92,10 +133,16 @@ function RentTransferScreen({ title, memberId, form, mutation, methods, children
   const name = getMemberName(memberId);
 
   return (
-    <FormScreen title={title} subtitle={name} footer={<SubmitButton form={form} label={t('common.save')} />}>
+    <FormScreen
+      title={title}
+      subtitle={name}
+      footer={<SubmitButton form={form} label={t('common.save')} />}
+    >
       <AmountAndDateFields form={form} space={space} isHero />
       <FormField form={form} name="method">
-        {({ value, onChange }) => <PaymentMethodControl methods={methods} value={value} onChange={onChange} />}
+        {({ value, onChange }) => (
+          <PaymentMethodControl methods={methods} value={value} onChange={onChange} />
+        )}
       </FormField>
       {children}
       <FormTextField
@@ -131,7 +178,8 @@ function createPaymentDraft(account, chargeId) {
 function PaymentForm({ title, account, chargeId, paymentId }) {
   const { t } = useWording();
   const { memberId, space } = account;
-  const draft = account.payments.find(({ id }) => id === paymentId) ?? createPaymentDraft(account, chargeId);
+  const draft =
+    account.payments.find(({ id }) => id === paymentId) ?? createPaymentDraft(account, chargeId);
   const mutation = useSaveRentPaymentMutation({ spaceId: space.id, memberId, paymentId });
   const form = useRentTransferForm({
     draft,
@@ -142,9 +190,20 @@ function PaymentForm({ title, account, chargeId, paymentId }) {
   const isDepositOffered = draft.method === 'deposit' || getMaxDepositPayment(account) > 0;
 
   return (
-    <RentTransferScreen title={title} memberId={memberId} form={form} mutation={mutation} methods={isDepositOffered ? RENT_PAYMENT_METHODS : DIRECT_PAYMENT_METHODS}>
+    <RentTransferScreen
+      title={title}
+      memberId={memberId}
+      form={form}
+      mutation={mutation}
+      methods={isDepositOffered ? RENT_PAYMENT_METHODS : DIRECT_PAYMENT_METHODS}
+    >
       {/* A new payment can be stored too, if its response was lost. */}
-      <PaymentPreview form={form} account={account} paymentId={paymentId ?? mutation.variables?.id} chargeId={draft.chargeId} />
+      <PaymentPreview
+        form={form}
+        account={account}
+        paymentId={paymentId ?? mutation.variables?.id}
+        chargeId={draft.chargeId}
+      />
     </RentTransferScreen>
   );
 }
@@ -161,9 +220,18 @@ function RefundForm({ title, account }) {
   });
 
   return (
-    <RentTransferScreen title={title} memberId={memberId} form={form} mutation={mutation} methods={DIRECT_PAYMENT_METHODS}>
+    <RentTransferScreen
+      title={title}
+      memberId={memberId}
+      form={form}
+      mutation={mutation}
+      methods={DIRECT_PAYMENT_METHODS}
+    >
       <RowGroup variant="outlined">
-        <DetailRow label={t('rentAccount.credit')} value={formatMoney(creditMinor, space.currency)} />
+        <DetailRow
+          label={t('rentAccount.credit')}
+          value={formatMoney(creditMinor, space.currency)}
+        />
       </RowGroup>
     </RentTransferScreen>
   );

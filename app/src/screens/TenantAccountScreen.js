@@ -9,7 +9,16 @@ import { ClosedAccount } from '../components/rent/ClosedAccount';
 import { RentHistoryList } from '../components/rent/RentHistoryList';
 import { formatTenancyDates, joinParts, useWording } from '../components/rent/rentLabels';
 import { RemindButton, ReminderSheet } from '../components/settlements/ReminderSheet';
-import { Button, EmptyState, IconButton, IconTile, ListRow, QueryState, RowGroup, Screen } from '../components/ui';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  IconTile,
+  ListRow,
+  QueryState,
+  RowGroup,
+  Screen,
+} from '../components/ui';
 import { ListSkeleton } from '../components/ui/skeletons';
 import { spacing } from '../config/theme';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
@@ -25,18 +34,31 @@ function AccountActions({ account, onRemind }) {
   const { space, ownMember } = useCurrentSpace();
   const navigation = useNavigation();
   const { memberId, outstandingMinor, creditMinor } = account;
-  const canRemind = outstandingMinor > 0 && canSendReminder(ownMember, { debtorMemberId: memberId, kind: 'rent' });
-  const openForm = (params) => navigation.navigate('RentPayment', { spaceId: space.id, memberId, ...params });
+  const canRemind =
+    outstandingMinor > 0 && canSendReminder(ownMember, { debtorMemberId: memberId, kind: 'rent' });
+  const openForm = (params) =>
+    navigation.navigate('RentPayment', { spaceId: space.id, memberId, ...params });
   const buttonProps = { size: 'small', style: styles.action };
 
   return (
     <>
       <Button label={t('rentPayment.record')} onPress={() => openForm()} {...buttonProps} />
       {canRemind && (
-        <RemindButton debtorMemberId={memberId} variant="onDark" icon="bell-ring-outline" onPress={onRemind} {...buttonProps} />
+        <RemindButton
+          debtorMemberId={memberId}
+          variant="onDark"
+          icon="bell-ring-outline"
+          onPress={onRemind}
+          {...buttonProps}
+        />
       )}
       {creditMinor > 0 && (
-        <Button label={t('rentPayment.refund')} variant="onDark" onPress={() => openForm({ isRefund: true })} {...buttonProps} />
+        <Button
+          label={t('rentPayment.refund')}
+          variant="onDark"
+          onPress={() => openForm({ isRefund: true })}
+          {...buttonProps}
+        />
       )}
     </>
   );
@@ -70,7 +92,9 @@ function AccountLinks({ account }) {
           subtitle={formatTenancyDates(tenancy, wording)}
           leading={<IconTile icon="history" tone="neutral" />}
           hasChevron
-          onPress={() => navigation.push('TenantAccount', { ...routeParams, tenancyId: tenancy.id })}
+          onPress={() =>
+            navigation.push('TenantAccount', { ...routeParams, tenancyId: tenancy.id })
+          }
         />
       ))}
     </RowGroup>
@@ -85,7 +109,8 @@ function OpenAccount({ account, onRefresh }) {
   const { memberId } = account;
   const { isManager } = ownMember;
   const openScreen = (name) => navigation.navigate(name, { spaceId: space.id, memberId });
-  const reminderMinor = account.overdueMinor || account.charges.find(isChargeUnpaid)?.outstandingMinor;
+  const reminderMinor =
+    account.overdueMinor || account.charges.find(isChargeUnpaid)?.outstandingMinor;
 
   return (
     <>
@@ -98,7 +123,11 @@ function OpenAccount({ account, onRefresh }) {
             <AccountSummary
               account={account}
               isOwn={memberId === ownMember.id}
-              actions={isManager && <AccountActions account={account} onRemind={() => setIsReminding(true)} />}
+              actions={
+                isManager && (
+                  <AccountActions account={account} onRemind={() => setIsReminding(true)} />
+                )
+              }
             />
             <AccountFigures
               account={account}
@@ -108,7 +137,12 @@ function OpenAccount({ account, onRefresh }) {
           </>
         }
         empty={
-          <EmptyState isCompact illustration="rent" title={t('deposits.noEntries.title')} message={t('rentAccount.emptyMessage')} />
+          <EmptyState
+            isCompact
+            illustration="rent"
+            title={t('deposits.noEntries.title')}
+            message={t('rentAccount.emptyMessage')}
+          />
         }
         footer={
           <>
@@ -118,7 +152,12 @@ function OpenAccount({ account, onRefresh }) {
         }
       />
       {isReminding && reminderMinor > 0 && (
-        <ReminderSheet kind="rent" debtorMemberId={memberId} amountMinor={reminderMinor} onClose={() => setIsReminding(false)} />
+        <ReminderSheet
+          kind="rent"
+          debtorMemberId={memberId}
+          amountMinor={reminderMinor}
+          onClose={() => setIsReminding(false)}
+        />
       )}
     </>
   );
@@ -147,8 +186,13 @@ export function TenantAccountScreen({ navigation, route }) {
       title={getMemberName(memberId)}
       subtitle={tenancy && getSubtitle()}
       actions={
-        isOpen && ownMember.isManager && (
-          <IconButton icon="pencil-outline" label={t('rent.editLease')} onPress={() => navigation.navigate('TenancyForm', { spaceId, memberId })} />
+        isOpen &&
+        ownMember.isManager && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('rent.editLease')}
+            onPress={() => navigation.navigate('TenancyForm', { spaceId, memberId })}
+          />
         )
       }
     >
@@ -157,7 +201,12 @@ export function TenantAccountScreen({ navigation, route }) {
           isOpen ? (
             <OpenAccount account={account} onRefresh={query.refetch} />
           ) : (
-            <ClosedAccount account={account} isOwn={memberId === ownMember.id} onRefresh={query.refetch} footer={<AccountLinks account={account} />} />
+            <ClosedAccount
+              account={account}
+              isOwn={memberId === ownMember.id}
+              onRefresh={query.refetch}
+              footer={<AccountLinks account={account} />}
+            />
           )
         }
       </QueryState>

@@ -9,6 +9,7 @@ export const DEDUCTION = {
   amountMinor: 50_000,
   note: 'Broken window',
   date: '2027-01-05',
+  corrections: [],
 };
 
 export const DEPOSIT = {
@@ -20,6 +21,7 @@ export const DEPOSIT = {
   refundedMinor: 0,
   heldMinor: 1_950_000,
   entries: [DEDUCTION],
+  deletedEntries: [],
 };
 
 export const DEPOSIT_PATH = '/spaces/:spaceId/members/:memberId/deposit';

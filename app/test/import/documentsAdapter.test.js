@@ -48,5 +48,9 @@ test('a printed statement gets its file name before it is shared', async () => {
   await documents.sharePdfFile({ fileName: 'statement.pdf', html: '<p>Rent</p>' });
 
   expect(printedFile.move).toHaveBeenCalledWith(namedFile, { overwrite: true });
-  expect(Share.open).toHaveBeenLastCalledWith({ url: namedFile.uri, type: 'application/pdf', failOnCancel: false });
+  expect(Share.open).toHaveBeenLastCalledWith({
+    url: namedFile.uri,
+    type: 'application/pdf',
+    failOnCancel: false,
+  });
 });

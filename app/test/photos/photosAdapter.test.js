@@ -64,6 +64,14 @@ test('shrinks a portrait photo by its height', async () => {
   expect(context.resize).toHaveBeenCalledWith({ height: MAX_PHOTO_DIMENSION });
 });
 
+test('keeps the width of a long screenshot', async () => {
+  const { context } = stubPickedAsset({ width: 1080, height: 7000 });
+
+  await pickPhoto();
+
+  expect(context.resize).not.toHaveBeenCalled();
+});
+
 test('does not enlarge a small photo', async () => {
   const { context } = stubPickedAsset({ width: 800, height: 600 });
 
@@ -73,7 +81,7 @@ test('does not enlarge a small photo', async () => {
 });
 
 test('refuses a photo that is still over 10 MB after shrinking', async () => {
-  stubPickedAsset({ width: 8064, resizedBytes: MAX_PHOTO_BYTES + 1 });
+  stubPickedAsset({ width: 8064, height: 6048, resizedBytes: MAX_PHOTO_BYTES + 1 });
 
   expect(await pickPhoto()).toEqual({ errorCode: 'photo_too_large' });
 });

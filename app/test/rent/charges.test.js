@@ -3,12 +3,14 @@ import { Linking } from 'react-native';
 
 import { buildProperty } from '../support/buildProperty';
 import { enterText, pressButton, pressControl } from '../support/interactions';
+import { sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
 import { createErrorReply } from '../support/startApiStub';
 import {
   buildCharge,
   buildPaidCharge,
   buildReceipt,
+  buildRentPayment,
   buildSubmittedCharge,
   createRentRoutes,
 } from './rentFixtures';
@@ -18,12 +20,16 @@ describe('a charge', () => {
   const DECISION_ROUTE = 'POST /spaces/:spaceId/receipts/:receiptId/decision';
 
   /** `createCharge(tenant, landlord)` builds the charge to open. */
-  async function openCharge(ownRole, createCharge, extraRoutes) {
+  async function openCharge(ownRole, createCharge, extraRoutes, payments = []) {
     const { space, landlord, tenant, routes } = buildProperty(ownRole);
     const charge = createCharge(tenant, { decidedByMemberId: landlord.id });
     return renderApp({
       route: { name: 'ChargeDetail', params: { spaceId: space.id, chargeId: charge.id } },
-      routes: { ...routes, ...createRentRoutes({ charges: [charge] }), ...extraRoutes },
+      routes: {
+        ...routes,
+        ...createRentRoutes({ charges: [charge], account: { payments } }),
+        ...extraRoutes,
+      },
     });
   }
 
@@ -89,13 +95,6 @@ describe('a charge', () => {
 
   test.each([
     ['Mark as paid', 'Yes, it’s paid', buildCharge, `PUT ${CHARGE_PATH}/payment`, 'Marked as paid'],
-    [
-      'Undo payment',
-      'Mark as unpaid',
-      buildPaidCharge,
-      `DELETE ${CHARGE_PATH}/payment`,
-      'Payment undone',
-    ],
     ['Void this charge', 'Void charge', buildCharge, `PUT ${CHARGE_PATH}/void`, 'Charge voided'],
     [
       'Restore this charge',
@@ -112,6 +111,87 @@ describe('a charge', () => {
 
     await screen.findByText(toastText);
     expect(api.getRequests(route)).toHaveLength(1);
+  });
+
+  describe('that is partly paid', () => {
+    const CHARGE_ID = '0b0e5a0c-3f0b-4a57-9d54-5c1f0c6f7a11';
+    const payment = buildRentPayment(sita, { amountMinor: 200_000, chargeId: CHARGE_ID });
+
+    function openPartlyPaidCharge(routes) {
+      const allocations = [{ ...payment, paymentId: payment.id }];
+      const createCharge = (tenant) =>
+        buildCharge(tenant, { id: CHARGE_ID, paidMinor: 200_000, allocations });
+      return openCharge('landlord', createCharge, routes, [payment]);
+    }
+
+    test('is marked as paid with the amount that is left', async () => {
+      const route = `PUT ${CHARGE_PATH}/payment`;
+      const { api } = await openPartlyPaidCharge({ [route]: {} });
+
+      await pressButton('Mark as paid');
+      await pressButton('Yes, it’s paid');
+
+      await screen.findByText('Marked as paid');
+      expect(api.getRequests(route)[0].body.amountMinor).toBe(250_000);
+    });
+
+    test('undoes its payment after naming the amount', async () => {
+      const route = `DELETE ${CHARGE_PATH}/payment`;
+      const { api } = await openPartlyPaidCharge({ [route]: {} });
+
+      await userEvent.press(await screen.findByText('Undo payment'));
+      await screen.findByText(/The ₩200,000 from Sita/);
+      await pressButton('Mark as unpaid');
+
+      await screen.findByText('Payment undone');
+      expect(api.getRequests(route)).toHaveLength(1);
+    });
+
+    test('says before voiding what becomes credit', async () => {
+      await openPartlyPaidCharge();
+
+      await userEvent.press(await screen.findByText('Void this charge'));
+
+      expect(await screen.findByText(/^₩200,000 already paid will/)).toBeOnTheScreen();
+    });
+
+    test('says before a correction below its payments what becomes credit', async () => {
+      await openPartlyPaidCharge();
+
+      await userEvent.press(await screen.findByText('Correct this charge'));
+      await enterText('Amount', '150000');
+
+      expect(await screen.findByText(/^₩50,000 already paid will/)).toBeOnTheScreen();
+    });
+  });
+
+  test('verifying offers to link the payment that the receipt repeats', async () => {
+    const payment = buildRentPayment(sita, { paidDate: '2027-01-09' });
+    const { api } = await openCharge('landlord', buildSubmittedCharge, { [DECISION_ROUTE]: {} }, [
+      payment,
+    ]);
+
+    await pressButton('Verify');
+    await pressButton('Verify payment');
+
+    await screen.findByText('Receipt verified');
+    expect(api.getRequests(DECISION_ROUTE)[0].body).toEqual({
+      decision: 'verified',
+      paymentId: payment.id,
+      currency: 'KRW',
+    });
+  });
+
+  test('"I paid" reports what is left as cash', async () => {
+    const route = `POST ${CHARGE_PATH}/receipts`;
+    const createCharge = (tenant) => buildCharge(tenant, { paidMinor: 200_000 });
+    const { api } = await openCharge('tenant', createCharge, { [route]: {} });
+
+    await pressButton('I paid');
+    await pressButton('Send for confirmation');
+
+    await screen.findByText('Cash payment reported');
+    expect(api.getRequests(route)[0].body).toMatchObject({ method: 'cash', amountMinor: 250_000 });
   });
 
   test('correcting a charge sends the new amount', async () => {
@@ -235,6 +315,19 @@ describe('uploading a receipt', () => {
 
     api.setRoutes({ [UPLOAD_ROUTE]: {} });
     await sendPhoto();
+
+    await screen.findByText('Receipt sent');
+    expect(new Set(listUploadedIds(api)).size).toBe(2);
+  });
+
+  test('a changed amount after a failure gets a new id', async () => {
+    const { api } = await openUploadForm({ uploadReply: STORAGE_FAILURE });
+    await sendPhoto();
+    await screen.findByText('The receipt wasn’t sent.');
+
+    api.setRoutes({ [UPLOAD_ROUTE]: {} });
+    await enterText('Amount', '200000');
+    await pressButton('Retry');
 
     await screen.findByText('Receipt sent');
     expect(new Set(listUploadedIds(api)).size).toBe(2);

@@ -1,19 +1,74 @@
 import { createShowForMember } from '../sceneBuilders.js';
+import { pressButton } from '../sceneSteps.js';
+
+const showArjun = createShowForMember('MoveOut', 'sinchon', 'arjun');
+const showPriya = createShowForMember('TenantAccount', 'yeonnam', 'priya');
+
+/** Returns a scene's `show` that runs `show` and then presses the button of each translation key. */
+function pressAfter(show, ...buttonKeys) {
+  return async (context) => {
+    await show(context);
+    for (const buttonKey of buttonKeys) await pressButton(context, buttonKey);
+  };
+}
+
+async function showPastHome({ demo, navigate }) {
+  const { items } = await demo.accounts.emma.api.get('/past-homes');
+  await navigate('PastHome', { tenancyId: items[0].tenancyId });
+}
+
+async function showPartMonth(context) {
+  const { demo } = context;
+  const path = `/spaces/${demo.spaces.sinchon.id}/members/${demo.members.sinchon.arjun.id}/move-out`;
+  const { moveOutOffer } = await demo.accounts.landlord.api.get(path);
+  await showArjun(context);
+  await context.page
+    .getByRole('button', { name: `${moveOutOffer.cycleDayCount}` })
+    .first()
+    .click();
+}
+
+function createScenes(account, showsByName) {
+  return Object.entries(showsByName).map(([name, show]) => ({ name, account, show }));
+}
 
 export const moveOutScenes = [
-  {
-    name: 'move-out-manager',
-    account: 'landlord',
-    show: createShowForMember('MoveOut', 'sinchon', 'arjun'),
-  },
-  {
-    name: 'move-out-tenant',
-    account: 'sita',
-    show: createShowForMember('MoveOut', 'mapo', 'sita'),
-  },
-  {
-    name: 'move-out-stress',
-    account: 'stressLandlord',
-    show: createShowForMember('MoveOut', 'stress', 'stressTenant'),
-  },
+  ...createScenes('landlord', {
+    'tenant-account': showPriya,
+    'tenant-account-credit': createShowForMember('TenantAccount', 'yeonnam', 'wei'),
+    'tenant-account-sitting': createShowForMember('TenantAccount', 'yeonnam', 'choi'),
+    'tenant-account-departed': createShowForMember('TenantAccount', 'yeonnam', 'emma'),
+    'tenant-account-payment': pressAfter(showPriya, 'rentPayment.paidBy.transfer'),
+    'tenant-account-statement': pressAfter(showPriya, 'rentStatement.open'),
+    'rent-payment': pressAfter(showPriya, 'rentPayment.record'),
+    'rent-refund': createShowForMember('RentPayment', 'yeonnam', 'wei', { isRefund: true }),
+    'move-out-manager': showArjun,
+    'move-out-part-month': showPartMonth,
+    'move-out-settle': pressAfter(showArjun, 'moveOut.deposit.refund'),
+    'move-out-settled': createShowForMember('MoveOut', 'yeonnam', 'emma'),
+  }),
+  ...createScenes('sita', {
+    'move-out-tenant': createShowForMember('MoveOut', 'mapo', 'sita'),
+    'past-homes-empty': ({ navigate }) => navigate('PastHomes'),
+  }),
+  ...createScenes('stressLandlord', {
+    'tenant-account-stress': createShowForMember('TenantAccount', 'stress', 'stressTenant'),
+    'move-out-stress': createShowForMember('MoveOut', 'stress', 'stressTenant'),
+  }),
+  ...createScenes('emma', {
+    'past-homes': ({ navigate }) => navigate('PastHomes'),
+    'past-home': showPastHome,
+    'past-home-deposit': pressAfter(showPastHome, 'pastHomes.depositHint'),
+    'past-home-move-out': pressAfter(showPastHome, 'moveOut.title'),
+  }),
+  ...createScenes('priya', {
+    'rent-tenant-partly-paid': createShowForMember('Space', 'yeonnam', 'priya', { screen: 'Rent' }),
+    'rent-tenant-cash': pressAfter(
+      createShowForMember('Space', 'yeonnam', 'priya', { screen: 'Rent' }),
+      'receipts.iPaid',
+    ),
+  }),
+  ...createScenes('wei', {
+    'rent-tenant-credit': createShowForMember('Space', 'yeonnam', 'wei', { screen: 'Rent' }),
+  }),
 ];

@@ -12,7 +12,9 @@ const ICON_TILES_BY_TYPE = {
 
 /** Every entry of `deposit`, including deleted ones, newest first. */
 export function listDepositHistory({ entries, deletedEntries }) {
-  return [...entries, ...deletedEntries].sort((first, second) => second.date.localeCompare(first.date));
+  return [...entries, ...deletedEntries].sort((first, second) =>
+    second.date.localeCompare(first.date),
+  );
 }
 
 /** Returns one sentence for each correction of `entry`, and one for its deletion. */
@@ -39,7 +41,9 @@ export function DepositEntryRow({ entry, currency, getMemberName, onPress }) {
   const wording = useWording();
   const { t, formatFullDate } = wording;
   const isDeleted = Boolean(entry.deletedAt);
-  const iconTile = isDeleted ? { icon: 'trash-can-outline', tone: 'neutral' } : ICON_TILES_BY_TYPE[entry.type];
+  const iconTile = isDeleted
+    ? { icon: 'trash-can-outline', tone: 'neutral' }
+    : ICON_TILES_BY_TYPE[entry.type];
   const color = entry.type === 'paid' ? 'primaryDark' : 'text';
 
   return (

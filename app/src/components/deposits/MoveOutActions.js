@@ -27,7 +27,9 @@ function PartMonthSheet({ offer, tenancy, title, onClose }) {
     defaultValues: { amountMinor: toAmountInput(offer.amountMinor, currency) },
     schema: correctChargeSchema.pick({ amountMinor: true }),
     currency,
-    buildRequest: (_values, { parseAmount }) => ({ amountMinor: parseAmount('amountMinor', currency) }),
+    buildRequest: (_values, { parseAmount }) => ({
+      amountMinor: parseAmount('amountMinor', currency),
+    }),
     async onSubmit({ amountMinor }) {
       const moveOutPart = { endDate: offer.endDate, amountMinor };
       await mutation.mutateAsync({ ...toTenancyRequest(tenancy), moveOutPart, currency });
@@ -38,8 +40,15 @@ function PartMonthSheet({ offer, tenancy, title, onClose }) {
 
   return (
     <Sheet isOpen onClose={onClose} title={title}>
-      <Text color="textSecondary">{t('moveOut.part.message', { month: formatPeriod(offer.period) })}</Text>
-      <FormAmountField form={form} name="amountMinor" currency={currency} label={t('rent.amount')} />
+      <Text color="textSecondary">
+        {t('moveOut.part.message', { month: formatPeriod(offer.period) })}
+      </Text>
+      <FormAmountField
+        form={form}
+        name="amountMinor"
+        currency={currency}
+        label={t('rent.amount')}
+      />
       <SubmitButton form={form} label={t('common.save')} />
     </Sheet>
   );
@@ -70,7 +79,14 @@ export function PartMonthOffer({ statement: { memberId, moveOutOffer: offer } })
           onPress={() => setIsSheetOpen(true)}
         />
       </RowGroup>
-      {isSheetOpen && <PartMonthSheet offer={offer} tenancy={account.tenancy} title={title} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <PartMonthSheet
+          offer={offer}
+          tenancy={account.tenancy}
+          title={title}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </>
   );
 }
@@ -89,7 +105,10 @@ function SettleSheet({ statement: { memberId, refundMinor }, depositText, onClos
       closeSheet();
     },
   });
-  const values = { name: getMemberName(memberId), amount: formatMoney(Math.abs(refundMinor), space.currency) };
+  const values = {
+    name: getMemberName(memberId),
+    amount: formatMoney(Math.abs(refundMinor), space.currency),
+  };
 
   return (
     <ConfirmSheet
@@ -98,13 +117,22 @@ function SettleSheet({ statement: { memberId, refundMinor }, depositText, onClos
       icon="cash-refund"
       isDestructive={false}
       title={t('moveOut.settle.question')}
-      message={t(refundMinor < 0 ? 'moveOut.settle.owedMessage' : 'moveOut.settle.refundMessage', values)}
+      message={t(
+        refundMinor < 0 ? 'moveOut.settle.owedMessage' : 'moveOut.settle.refundMessage',
+        values,
+      )}
       confirmLabel={t('moveOut.settle.confirm')}
       isBusy={mutation.isPending}
       onConfirm={() => mutation.mutate({ id, refundMinor, method, currency: space.currency })}
     >
       {depositText && <Text color="textSecondary">{depositText}</Text>}
-      {refundMinor > 0 && <PaymentMethodControl methods={DIRECT_PAYMENT_METHODS} value={method} onChange={setMethod} />}
+      {refundMinor > 0 && (
+        <PaymentMethodControl
+          methods={DIRECT_PAYMENT_METHODS}
+          value={method}
+          onChange={setMethod}
+        />
+      )}
     </ConfirmSheet>
   );
 }
@@ -129,14 +157,25 @@ export function MoveOutAction({ statement, step }) {
   const openSheet = () => setOpenedStep(step);
   const closeSheet = () => setOpenedStep(null);
   const depositText =
-    step === 'settle' && rentFromDepositMinor > 0 &&
+    step === 'settle' &&
+    rentFromDepositMinor > 0 &&
     t('moveOut.rentFromDeposit', { amount: formatMoney(rentFromDepositMinor, space.currency) });
   const buttonsByStep = {
-    setEndDate: { label: t('moveOut.setEndDate'), icon: 'calendar-outline', onPress: () => openScreen('TenancyForm') },
-    settle: { label: refundMinor > 0 ? t('moveOut.deposit.refund') : t('moveOut.settle.label'), onPress: openSheet },
+    setEndDate: {
+      label: t('moveOut.setEndDate'),
+      icon: 'calendar-outline',
+      onPress: () => openScreen('TenancyForm'),
+    },
+    settle: {
+      label: refundMinor > 0 ? t('moveOut.deposit.refund') : t('moveOut.settle.label'),
+      onPress: openSheet,
+    },
     recordPayment: { label: t('rentPayment.record'), onPress: () => openScreen('RentPayment') },
     leave: {
-      label: memberId === ownMember.id ? t('departure.leave') : t('moveOut.remove', { name: getMemberName(memberId) }),
+      label:
+        memberId === ownMember.id
+          ? t('departure.leave')
+          : t('moveOut.remove', { name: getMemberName(memberId) }),
       onPress: openSheet,
     },
   };
@@ -149,8 +188,12 @@ export function MoveOutAction({ statement, step }) {
         </Text>
       )}
       <Button {...buttonsByStep[step]} />
-      {openedStep === 'settle' && step === 'settle' && <SettleSheet statement={statement} depositText={depositText} onClose={closeSheet} />}
-      {openedStep === 'leave' && <DepartureSheet member={getMember(memberId)} onClose={closeSheet} />}
+      {openedStep === 'settle' && step === 'settle' && (
+        <SettleSheet statement={statement} depositText={depositText} onClose={closeSheet} />
+      )}
+      {openedStep === 'leave' && (
+        <DepartureSheet member={getMember(memberId)} onClose={closeSheet} />
+      )}
     </>
   );
 }

@@ -18,7 +18,10 @@ export function listMoveOutLines(figures, wording) {
       label: isRentPayment ? t('deposits.usedForRent') : note,
       amountMinor: -amountMinor,
     })),
-    deposit.refundedMinor > 0 && { label: t('deposits.refunded'), amountMinor: -deposit.refundedMinor },
+    deposit.refundedMinor > 0 && {
+      label: t('deposits.refunded'),
+      amountMinor: -deposit.refundedMinor,
+    },
     creditMinor > 0 && { label: t('moveOut.lines.credit'), amountMinor: creditMinor },
     ...figures.unpaidCharges.map(({ id, period, outstandingMinor }) => ({
       label: t('moveOut.lines.unpaid', { month: formatPeriod(period) }),
@@ -34,7 +37,10 @@ export function listMoveOutLines(figures, wording) {
 
 export function getMoveOutTotal({ refundMinor, settledAt }, t) {
   const refundLabel = settledAt ? t('deposits.status.returned') : t('moveOut.toReturn');
-  return { label: refundMinor < 0 ? t('moveOut.stillOwed') : refundLabel, amountMinor: Math.abs(refundMinor) };
+  return {
+    label: refundMinor < 0 ? t('moveOut.stillOwed') : refundLabel,
+    amountMinor: Math.abs(refundMinor),
+  };
 }
 
 /** The calculation of a move-out statement or settlement. `onPressCharge` receives a charge id. */
@@ -43,7 +49,13 @@ export function MoveOutLines({ figures, currency, variant, onPressCharge }) {
   const total = getMoveOutTotal(figures, wording.t);
 
   function renderLine({ label, amountMinor, chargeId }, index) {
-    const row = <DetailRow key={index} label={label} value={<Amount amountMinor={amountMinor} currency={currency} />} />;
+    const row = (
+      <DetailRow
+        key={index}
+        label={label}
+        value={<Amount amountMinor={amountMinor} currency={currency} />}
+      />
+    );
     if (!chargeId || !onPressCharge) return row;
     return (
       <Touchable key={index} onPress={() => onPressCharge(chargeId)}>
@@ -55,7 +67,11 @@ export function MoveOutLines({ figures, currency, variant, onPressCharge }) {
   return (
     <RowGroup variant={variant}>
       {listMoveOutLines(figures, wording).map(renderLine)}
-      <DetailRow isEmphasized label={total.label} value={<Amount amountMinor={total.amountMinor} currency={currency} />} />
+      <DetailRow
+        isEmphasized
+        label={total.label}
+        value={<Amount amountMinor={total.amountMinor} currency={currency} />}
+      />
     </RowGroup>
   );
 }

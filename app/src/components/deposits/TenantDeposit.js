@@ -107,7 +107,7 @@ export function TenantDeposit({ spaceId, memberId }) {
                 entry={entry}
                 currency={space.currency}
                 getMemberName={getMemberName}
- onPress={isEditable && !entry.deletedAt ? () => openEntry(entry) : undefined}
+                onPress={isEditable && !entry.deletedAt ? () => openEntry(entry) : undefined}
               />
             )}
             header={<DepositOverview deposit={deposit} isEditable={isEditable} />}

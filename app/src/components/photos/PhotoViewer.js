@@ -20,7 +20,12 @@ function ScrollingImage({ source, aspectRatio, label }) {
   const insets = useSafeAreaInsets();
   return (
     <ScrollView contentContainerStyle={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-      <Image source={source} accessibilityLabel={label} accessible style={{ width, height: width / aspectRatio }} />
+      <Image
+        source={source}
+        accessibilityLabel={label}
+        accessible
+        style={{ width, height: width / aspectRatio }}
+      />
     </ScrollView>
   );
 }
@@ -48,9 +53,11 @@ export function PhotoViewer({ source, aspectRatio, label, onClose }) {
         <View style={[styles.closeButton, { top: insets.top + spacing.md }]}>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
-        {!isScrolling && <View style={[styles.hint, { bottom: insets.bottom + spacing.xxl }]}>
-          <Badge icon="gesture-spread" label={t('photos.zoomHint')} />
-        </View>}
+        {!isScrolling && (
+          <View style={[styles.hint, { bottom: insets.bottom + spacing.xxl }]}>
+            <Badge icon="gesture-spread" label={t('photos.zoomHint')} />
+          </View>
+        )}
       </GestureHandlerRootView>
     </Modal>
   );

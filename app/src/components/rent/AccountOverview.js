@@ -104,7 +104,10 @@ export function LeaseDetails({ account, title }) {
   const formatAmount = (amountMinor) => formatMoney(amountMinor, space.currency);
   const rows = [
     monthlyRentMinor !== null && [t('tenancy.monthlyRent'), formatAmount(monthlyRentMinor)],
-    maintenanceFeeMinor > 0 && [t('rentAccount.lines.maintenance_fee'), formatAmount(maintenanceFeeMinor)],
+    maintenanceFeeMinor > 0 && [
+      t('rentAccount.lines.maintenance_fee'),
+      formatAmount(maintenanceFeeMinor),
+    ],
     rentChange && [
       t('rentAccount.eachMonthFrom', { month: formatPeriod(rentChange.period) }),
       formatAmount(rentChange.monthlyRentMinor + rentChange.maintenanceFeeMinor),

@@ -31,7 +31,10 @@ export function ChargeActionSheet({ action, charge, ownPayments, onClose }) {
   const closeSheet = useCloseSheet(onClose);
   const [paymentId] = useState(() => randomUUID());
   const { currency } = space;
-  const amountsByAction = { markPaid: charge.outstandingMinor, undoPayment: sumAmounts(ownPayments) };
+  const amountsByAction = {
+    markPaid: charge.outstandingMinor,
+    undoPayment: sumAmounts(ownPayments),
+  };
   const amountMinor = amountsByAction[action] ?? charge.amountMinor;
   const request = action === 'markPaid' ? { paymentId, amountMinor, currency } : undefined;
   const mutation = useChargeActionMutation({
@@ -63,7 +66,9 @@ export function ChargeActionSheet({ action, charge, ownPayments, onClose }) {
       {action === 'void' && charge.paidMinor > 0 && (
         <Banner
           icon="cash-refund"
-          message={t('rentAccount.becomesCredit', { amount: formatMoney(charge.paidMinor, currency) })}
+          message={t('rentAccount.becomesCredit', {
+            amount: formatMoney(charge.paidMinor, currency),
+          })}
         />
       )}
     </ConfirmSheet>

@@ -19,10 +19,17 @@ export function ChargeLines({ charge, currency }) {
   return (
     <RowGroup variant="outlined">
       {charge.lines.map((line, index) => (
-        <DetailRow key={index} label={getLineLabel(line, wording)} value={formatMoney(line.amountMinor, currency)} />
+        <DetailRow
+          key={index}
+          label={getLineLabel(line, wording)}
+          value={formatMoney(line.amountMinor, currency)}
+        />
       ))}
       {isPartlyPaid(charge) && (
-        <DetailRow label={t('rentAccount.paidSoFar')} value={formatMoney(-charge.paidMinor, currency)} />
+        <DetailRow
+          label={t('rentAccount.paidSoFar')}
+          value={formatMoney(-charge.paidMinor, currency)}
+        />
       )}
     </RowGroup>
   );

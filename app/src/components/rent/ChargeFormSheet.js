@@ -52,7 +52,14 @@ export function ChargeFormSheet({ title, submitLabel, charge, schema, onSubmit, 
         label={t('rent.amount')}
       />
       <FormDateField form={form} name="dueDate" label={t('rent.dueDate')} />
-      {isOverpaid && <Banner icon="cash-refund" message={t('rentAccount.becomesCredit', { amount: formatMoney(charge.paidMinor - amountMinor, currency) })} />}
+      {isOverpaid && (
+        <Banner
+          icon="cash-refund"
+          message={t('rentAccount.becomesCredit', {
+            amount: formatMoney(charge.paidMinor - amountMinor, currency),
+          })}
+        />
+      )}
       <SubmitButton form={form} label={submitLabel} />
     </Sheet>
   );

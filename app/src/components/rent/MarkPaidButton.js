@@ -20,6 +20,7 @@ export function MarkPaidButton({ charge }) {
         <ChargeActionSheet
           action="markPaid"
           charge={charge}
+          ownPayments={[]}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

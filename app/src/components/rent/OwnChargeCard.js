@@ -6,7 +6,6 @@ import { Button } from '../ui';
 import { ChargeCard } from './ChargeCard';
 import { MarkPaidButton } from './MarkPaidButton';
 import { isAwaitingPayment } from './rentOverview';
-import { UploadReceiptButton } from './UploadReceiptButton';
 
 /**
  * The member's own charge, with the action that its status calls for. An organiser would have to
@@ -22,10 +21,7 @@ export function OwnChargeCard({ charge }) {
   return (
     <ChargeCard charge={charge}>
       {isAwaitingPayment(charge) && (
-        <>
-          {isManager && <MarkPaidButton key={charge.id} charge={charge} />}
-          <UploadReceiptButton spaceId={spaceId} charge={charge} isSecondary={isManager} />
-        </>
+        <>{isManager && <MarkPaidButton key={charge.id} charge={charge} />}</>
       )}
       {!isAwaitingPayment(charge) && charge.latestReceipt && (
         <Button

@@ -40,7 +40,12 @@ function CashPaymentSheet({ charge, onClose }) {
   });
 
   return (
-    <Sheet isOpen onClose={onClose} title={t('rentPayment.paidBy.cash')} subtitle={t('receipts.cashHint')}>
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t('rentPayment.paidBy.cash')}
+      subtitle={t('receipts.cashHint')}
+    >
       <AmountAndDateFields form={form} space={space} />
       <SubmitButton form={form} label={t('receipts.sendCash')} />
     </Sheet>
@@ -66,11 +71,18 @@ export function PayChargeButtons({ charge }) {
         label={labelsByStatus[charge.status]}
         icon="camera-outline"
         variant={isSubmitted ? 'secondary' : 'primary'}
-        onPress={() => navigation.navigate('ReceiptUpload', { spaceId: space.id, chargeId: charge.id })}
+        onPress={() =>
+          navigation.navigate('ReceiptUpload', { spaceId: space.id, chargeId: charge.id })
+        }
         style={styles.button}
       />
       {!isSubmitted && (
-        <Button label={t('receipts.iPaid')} variant="secondary" onPress={() => setIsSheetOpen(true)} style={styles.button} />
+        <Button
+          label={t('receipts.iPaid')}
+          variant="secondary"
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.button}
+        />
       )}
       {isSheetOpen && <CashPaymentSheet charge={charge} onClose={() => setIsSheetOpen(false)} />}
     </View>

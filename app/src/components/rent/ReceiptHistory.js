@@ -63,16 +63,27 @@ export function ReceiptHistory({ receipts }) {
     <>
       <Card padding={spacing.md} style={styles.card}>
         <CardHeading
-          leading={<IconTile icon={latestReceipt.hasPhoto ? 'receipt-text-outline' : 'cash'} tone="info" />}
+          leading={
+            <IconTile icon={latestReceipt.hasPhoto ? 'receipt-text-outline' : 'cash'} tone="info" />
+          }
           title={t(`rentPayment.paidBy.${latestReceipt.method}`)}
           subtitle={formatFullDate(latestReceipt.paidDate)}
-          trailing={<Amount amountMinor={latestReceipt.amountMinor} currency={space.currency} align="end" />}
+          trailing={
+            <Amount amountMinor={latestReceipt.amountMinor} currency={space.currency} align="end" />
+          }
         />
         {latestReceipt.hasPhoto && (
-          <ReceiptPhoto receipt={latestReceipt} label={t('receipts.photo')} contentFit="contain" style={styles.photo} />
+          <ReceiptPhoto
+            receipt={latestReceipt}
+            label={t('receipts.photo')}
+            contentFit="contain"
+            style={styles.photo}
+          />
         )}
         <Text variant="caption" color="textSecondary">
-          {t(latestReceipt.hasPhoto ? 'receipts.sentAtWithZoomHint' : 'receipts.sentAt', { time: formatDateTime(latestReceipt.uploadedAt) })}
+          {t(latestReceipt.hasPhoto ? 'receipts.sentAtWithZoomHint' : 'receipts.sentAt', {
+            time: formatDateTime(latestReceipt.uploadedAt),
+          })}
         </Text>
         <RejectionCaption receipt={latestReceipt} />
       </Card>

@@ -16,7 +16,8 @@ export function ReceiptPhoto({ receipt, basePath, style, ...photoProps }) {
   const styles = useStyles();
   const currentSpace = useCurrentSpace();
 
-  if (!receipt.hasPhoto) {
+  // A receipt that version 1.0.0 cached has a photo but no `hasPhoto`.
+  if (receipt.hasPhoto === false) {
     return (
       <View accessible aria-label={t('receipts.noPhoto')} style={[styles.placeholder, style]}>
         <Icon name="cash" size={26} color="primaryDark" />

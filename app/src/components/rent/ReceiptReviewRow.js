@@ -22,8 +22,7 @@ export function ReceiptReviewRow({ charge }) {
     <View style={styles.container}>
       <View style={styles.summary}>
         <ReceiptPhoto
-          spaceId={spaceId}
-          receiptId={receiptId}
+          receipt={charge.latestReceipt}
           label={t('receipts.photoFrom', { name: getMemberName(charge.memberId) })}
           style={styles.thumbnail}
         />
@@ -38,12 +37,7 @@ export function ReceiptReviewRow({ charge }) {
           style={styles.row}
         />
       </View>
-      <ReceiptDecisionButtons
-        key={receiptId}
-        spaceId={spaceId}
-        receiptId={receiptId}
-        size="small"
-      />
+      <ReceiptDecisionButtons key={receiptId} charge={charge} size="small" />
     </View>
   );
 }

@@ -14,7 +14,13 @@ import { ChargeRecordSheet, PaymentSheet } from './RentRecordSheets';
  * @param pastHomePath The API path of a past home. Its reader has no access to the space, so a
  *   charge opens in a sheet instead of its screen.
  */
-export function RentHistoryList({ account, header, isEditable = false, pastHomePath, ...listProps }) {
+export function RentHistoryList({
+  account,
+  header,
+  isEditable = false,
+  pastHomePath,
+  ...listProps
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const entries = useMemo(() => buildRentHistory(account), [account]);
@@ -24,7 +30,8 @@ export function RentHistoryList({ account, header, isEditable = false, pastHomeP
 
   function openEntry(entry) {
     if (entry.payment || pastHomePath) setOpenedEntry(entry);
-    else navigation.navigate('ChargeDetail', { spaceId: account.space.id, chargeId: entry.charge.id });
+    else
+      navigation.navigate('ChargeDetail', { spaceId: account.space.id, chargeId: entry.charge.id });
   }
 
   return (

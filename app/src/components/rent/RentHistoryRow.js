@@ -16,7 +16,10 @@ function describeChargeStatus(charge, currency, { t, formatMoney }) {
   if (charge.status === 'paid') return { status: t('rent.status.paid'), statusColor: 'success' };
   const statusColor = charge.isOverdue ? 'danger' : 'warning';
   if (charge.paidMinor === 0) {
-    return { status: t(`rent.status.${charge.isOverdue ? 'overdue' : charge.status}`), statusColor };
+    return {
+      status: t(`rent.status.${charge.isOverdue ? 'overdue' : charge.status}`),
+      statusColor,
+    };
   }
   const amount = formatMoney(charge.outstandingMinor, currency);
   return { status: t('rentAccount.amountLeft', { amount }), statusColor };
@@ -72,7 +75,8 @@ function describeUndo({ type, payment }, account, { t, formatMoney, formatDateTi
   return {
     icon: 'undo',
     tone: 'warning',
-    title: type === 'refund_undone' ? t('rentPayment.refundUndone') : t('rent.actions.undoPayment.done'),
+    title:
+      type === 'refund_undone' ? t('rentPayment.refundUndone') : t('rent.actions.undoPayment.done'),
     subtitle: joinParts(
       formatMoney(payment.amountMinor, account.space.currency),
       getAccountMemberName(account, payment.undoneByMemberId, t),

@@ -64,7 +64,9 @@ function UndoPaymentSheet({ account, payment, isRefund, onClose }) {
       isOpen
       onClose={onClose}
       icon="undo"
-      title={isRefund ? t('rentPayment.undoRefundQuestion') : t('rent.actions.undoPayment.question')}
+      title={
+        isRefund ? t('rentPayment.undoRefundQuestion') : t('rent.actions.undoPayment.question')
+      }
       message={t('rentPayment.undoMessage', values)}
       confirmLabel={t('common.undo')}
       isBusy={mutation.isPending}
@@ -100,7 +102,12 @@ export function PaymentSheet({ account, paymentId, basePath, isEditable, onClose
   if (!payment) return null;
   if (isUndoing) {
     return (
-      <UndoPaymentSheet account={account} payment={payment} isRefund={Boolean(refund)} onClose={onClose} />
+      <UndoPaymentSheet
+        account={account}
+        payment={payment}
+        isRefund={Boolean(refund)}
+        onClose={onClose}
+      />
     );
   }
   return (
@@ -108,7 +115,10 @@ export function PaymentSheet({ account, paymentId, basePath, isEditable, onClose
       isOpen
       onClose={onClose}
       title={refund ? t('rentPayment.refunded') : t(`rentPayment.paidBy.${payment.method}`)}
-      subtitle={t('rentPayment.recordedBy', getChangeValues(payment.recordedByMemberId, payment.recordedAt))}
+      subtitle={t(
+        'rentPayment.recordedBy',
+        getChangeValues(payment.recordedByMemberId, payment.recordedAt),
+      )}
     >
       <Amount amountMinor={payment.amountMinor} currency={currency} variant="display" />
       {payment.note ? <Text>{payment.note}</Text> : null}
@@ -116,13 +126,20 @@ export function PaymentSheet({ account, paymentId, basePath, isEditable, onClose
         <Banner
           tone="warning"
           icon="undo"
-          message={t('rentPayment.undoneBy', getChangeValues(payment.undoneByMemberId, payment.undoneAt))}
+          message={t(
+            'rentPayment.undoneBy',
+            getChangeValues(payment.undoneByMemberId, payment.undoneAt),
+          )}
         />
       )}
       <RowGroup variant="outlined">
         <DetailRow label={t('deposits.form.date')} value={formatFullDate(payment.paidDate)} />
         {allocations.map(({ period, amountMinor }) => (
-          <DetailRow key={period} label={formatPeriod(period)} value={formatMoney(amountMinor, currency)} />
+          <DetailRow
+            key={period}
+            label={formatPeriod(period)}
+            value={formatMoney(amountMinor, currency)}
+          />
         ))}
       </RowGroup>
       <ReceiptPhotos
@@ -132,7 +149,12 @@ export function PaymentSheet({ account, paymentId, basePath, isEditable, onClose
       {isEditable && !payment.undoneAt && (
         <>
           {!refund && (
-            <Button label={t('rentPayment.correct')} icon="pencil-outline" variant="secondary" onPress={openCorrection} />
+            <Button
+              label={t('rentPayment.correct')}
+              icon="pencil-outline"
+              variant="secondary"
+              onPress={openCorrection}
+            />
           )}
           <Button
             label={refund ? t('rentPayment.undoRefund') : t('rent.actions.undoPayment.label')}

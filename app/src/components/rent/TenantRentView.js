@@ -74,7 +74,9 @@ function FeaturedCharge({ charge }) {
           label={t('receipts.view')}
           icon="receipt-text-outline"
           variant="neutral"
-          onPress={() => navigation.navigate('ChargeDetail', { spaceId: space.id, chargeId: charge.id })}
+          onPress={() =>
+            navigation.navigate('ChargeDetail', { spaceId: space.id, chargeId: charge.id })
+          }
         />
       )}
     </ChargeCard>
@@ -95,13 +97,26 @@ function AccountHeader({ account }) {
       {hasSummary && <AccountSummary account={account} isOwn />}
       {charge && <FeaturedCharge charge={charge} />}
       {!charge && !hasSummary && (
-        <NoChargesState tenancy={tenancy} upcomingCharge={account.nextCharge} currency={space.currency} isCompact />
+        <NoChargesState
+          tenancy={tenancy}
+          upcomingCharge={account.nextCharge}
+          currency={space.currency}
+          isCompact
+        />
       )}
       <RentAccountCard />
       <ActionChips
         actions={[
-          { label: t('deposits.title'), icon: 'safe-square-outline', onPress: () => navigation.navigate('DepositDetail', routeParams) },
-          tenancy.endDate && { label: t('moveOut.title'), icon: 'truck-outline', onPress: () => navigation.navigate('MoveOut', routeParams) },
+          {
+            label: t('deposits.title'),
+            icon: 'safe-square-outline',
+            onPress: () => navigation.navigate('DepositDetail', routeParams),
+          },
+          tenancy.endDate && {
+            label: t('moveOut.title'),
+            icon: 'truck-outline',
+            onPress: () => navigation.navigate('MoveOut', routeParams),
+          },
         ]}
       />
     </>
@@ -120,7 +135,11 @@ function OwnAccount() {
           account={account}
           onRefresh={query.refetch}
           header={<AccountHeader account={account} />}
-          footer={account.tenancy.monthlyRentMinor !== null && <LeaseDetails account={account} title={t('rent.yourLease')} />}
+          footer={
+            account.tenancy.monthlyRentMinor !== null && (
+              <LeaseDetails account={account} title={t('rent.yourLease')} />
+            )
+          }
         />
       )}
     </QueryState>

@@ -31,7 +31,9 @@ export function VerifyReceiptSheet({ account, receipt, onClose }) {
     currency: space.currency,
     buildRequest: ({ paymentId, paidDate }, { parseAmount }) => ({
       decision: 'verified',
-      ...(paymentId ? { paymentId } : { amountMinor: parseAmount('amountMinor', space.currency), paidDate }),
+      ...(paymentId
+        ? { paymentId }
+        : { amountMinor: parseAmount('amountMinor', space.currency), paidDate }),
     }),
     async onSubmit(request) {
       await mutation.mutateAsync(request);
@@ -60,7 +62,12 @@ export function VerifyReceiptSheet({ account, receipt, onClose }) {
       {payments.length > 0 && (
         <View role="radiogroup" aria-label={t('receipts.verifyTitle')}>
           {options.map(({ id, label }) => (
-            <RadioOption key={String(id)} label={label} isSelected={id === selectedId} onPress={() => form.setFieldValue('paymentId', id)} />
+            <RadioOption
+              key={String(id)}
+              label={label}
+              isSelected={id === selectedId}
+              onPress={() => form.setFieldValue('paymentId', id)}
+            />
           ))}
         </View>
       )}

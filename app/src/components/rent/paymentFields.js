@@ -19,7 +19,13 @@ export function AmountAndDateFields({ form, space, isHero = false }) {
   const today = useSpaceDate(space);
   return (
     <>
-      <FormAmountField form={form} name="amountMinor" currency={space.currency} label={t('rent.amount')} isHero={isHero} />
+      <FormAmountField
+        form={form}
+        name="amountMinor"
+        currency={space.currency}
+        label={t('rent.amount')}
+        isHero={isHero}
+      />
       <FormDateField form={form} name="paidDate" label={t('deposits.form.date')} maxDate={today} />
     </>
   );
@@ -30,7 +36,10 @@ export function PaymentMethodControl({ methods, value, onChange }) {
   return (
     <SegmentedControl
       label={t('rentPayment.method')}
-      options={methods.map((method) => ({ value: method, label: t(`rentPayment.methods.${method}`) }))}
+      options={methods.map((method) => ({
+        value: method,
+        label: t(`rentPayment.methods.${method}`),
+      }))}
       value={value}
       onChange={onChange}
     />

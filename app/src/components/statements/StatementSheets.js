@@ -42,7 +42,10 @@ function SharePdfSheet({ title, buildDocument, onClose, children }) {
       {ownLanguage !== 'ko' && (
         <SegmentedControl
           label={t('settings.language')}
-          options={[ownLanguage, 'ko'].map((value) => ({ value, label: NATIVE_LANGUAGE_NAMES[value] }))}
+          options={[ownLanguage, 'ko'].map((value) => ({
+            value,
+            label: NATIVE_LANGUAGE_NAMES[value],
+          }))}
           value={language}
           onChange={setLanguage}
         />
@@ -62,9 +65,19 @@ export function RentStatementSheet({ account, onClose }) {
   const title = t('rentStatement.titleForYear', { year: formatYear(year) });
 
   return (
-    <SharePdfSheet title={title} buildDocument={(language) => buildRentDocument({ account, year, today }, language)} onClose={onClose}>
+    <SharePdfSheet
+      title={title}
+      buildDocument={(language) => buildRentDocument({ account, year, today }, language)}
+      onClose={onClose}
+    >
       {years.length > 1 && (
-        <ChipGroup isWrapping label={title} options={years.map((value) => ({ value, label: formatYear(value) }))} value={year} onChange={setYear} />
+        <ChipGroup
+          isWrapping
+          label={title}
+          options={years.map((value) => ({ value, label: formatYear(value) }))}
+          value={year}
+          onChange={setYear}
+        />
       )}
       <RowGroup variant="outlined">
         <DetailRow label={t('rentStatement.charges')} value={formatMoney(chargedMinor, currency)} />
@@ -79,8 +92,18 @@ export function MoveOutStatementSheet({ hasPreview = false, onClose, ...inputs }
   const { t } = useWording();
   const today = useSpaceDate(inputs.space);
   return (
-    <SharePdfSheet title={t('moveOut.title')} buildDocument={(language) => buildMoveOutDocument({ ...inputs, today }, language)} onClose={onClose}>
-      {hasPreview && <MoveOutLines figures={inputs.figures} currency={inputs.space.currency} variant="outlined" />}
+    <SharePdfSheet
+      title={t('moveOut.title')}
+      buildDocument={(language) => buildMoveOutDocument({ ...inputs, today }, language)}
+      onClose={onClose}
+    >
+      {hasPreview && (
+        <MoveOutLines
+          figures={inputs.figures}
+          currency={inputs.space.currency}
+          variant="outlined"
+        />
+      )}
     </SharePdfSheet>
   );
 }

@@ -41,7 +41,8 @@ function renderCell(cell, tagName, kind) {
 }
 
 function renderRows(rows, kinds, tagName = 'td') {
-  const renderCells = (cells) => cells.map((cell, index) => renderCell(cell, tagName, kinds[index])).join('');
+  const renderCells = (cells) =>
+    cells.map((cell, index) => renderCell(cell, tagName, kinds[index])).join('');
   return rows.map((cells) => `<tr>${renderCells(cells)}</tr>`).join('');
 }
 

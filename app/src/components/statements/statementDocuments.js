@@ -21,7 +21,8 @@ function describeRow({ type, charge, payment }, currency, wording) {
   if (type === 'charge') {
     return { text: formatPeriod(charge.period), details: listLineTexts(charge, currency, wording) };
   }
-  const text = type === 'refund' ? t('rentPayment.refunded') : t(`rentPayment.paidBy.${payment.method}`);
+  const text =
+    type === 'refund' ? t('rentPayment.refunded') : t(`rentPayment.paidBy.${payment.method}`);
   return { text, details: payment.note ? [payment.note] : [] };
 }
 
@@ -40,7 +41,13 @@ export function buildRentDocument({ account, year, today }, language) {
     tenantName,
     facts: [
       [t('rentStatement.tenant'), tenantName],
-      [t('rentStatement.home'), { text: space.name, details: tenancy.room ? [t('rentAccount.room', { room: tenancy.room })] : [] }],
+      [
+        t('rentStatement.home'),
+        {
+          text: space.name,
+          details: tenancy.room ? [t('rentAccount.room', { room: tenancy.room })] : [],
+        },
+      ],
       [t('rentAccount.lease'), formatTenancyDates(tenancy, wording)],
     ],
     columns: [
@@ -60,7 +67,10 @@ export function buildRentDocument({ account, year, today }, language) {
       [t('rentStatement.charges'), formatAmount(statement.chargedMinor)],
       [t('rentStatement.payments'), formatAmount(statement.paidMinor)],
       refundedMinor > 0 && [t('deposits.refunded'), formatAmount(refundedMinor)],
-      [closingBalanceMinor < 0 ? t('rentAccount.credit') : t('moveOut.stillOwed'), formatAmount(Math.abs(closingBalanceMinor))],
+      [
+        closingBalanceMinor < 0 ? t('rentAccount.credit') : t('moveOut.stillOwed'),
+        formatAmount(Math.abs(closingBalanceMinor)),
+      ],
     ].filter(Boolean),
     notes: [getDisclaimer(today, wording)],
   };
@@ -83,17 +93,26 @@ export function buildMoveOutDocument({ space, tenantName, figures, netMinor, tod
       [t('rentStatement.tenant'), tenantName],
       [t('rentStatement.home'), space.name],
       [t('tenancy.endDate'), endDate ? formatFullDate(endDate) : t('moveOut.noEndDate')],
-      settledAt && [t('moveOut.settle.done'), formatFullDate(getLocalDate(settledAt, space.timeZone))],
+      settledAt && [
+        t('moveOut.settle.done'),
+        formatFullDate(getLocalDate(settledAt, space.timeZone)),
+      ],
       netMinor && [
         t('moveOut.housemates.title'),
-        { text: t(balanceKey, { amount: formatAmount(Math.abs(netMinor)) }), details: [t('moveOut.housemates.hint')] },
+        {
+          text: t(balanceKey, { amount: formatAmount(Math.abs(netMinor)) }),
+          details: [t('moveOut.housemates.hint')],
+        },
       ],
     ].filter(Boolean),
     columns: [
       { label: t('rentStatement.item'), kind: 'text' },
       { label: t('rent.amount'), kind: 'amount' },
     ],
-    rows: listMoveOutLines(figures, wording).map(({ label, amountMinor }) => [label, formatAmount(amountMinor)]),
+    rows: listMoveOutLines(figures, wording).map(({ label, amountMinor }) => [
+      label,
+      formatAmount(amountMinor),
+    ]),
     totals: [[total.label, formatAmount(total.amountMinor)]],
     notes: [!settledAt && t('moveOut.notSettled'), getDisclaimer(today, wording)].filter(Boolean),
   };

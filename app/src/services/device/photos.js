@@ -32,7 +32,8 @@ async function convertToJpeg(asset) {
   try {
     const size = fitPhotoSize(asset);
     const longestSide = asset.width > asset.height ? 'width' : 'height';
-    if (size[longestSide] < asset[longestSide]) context.resize({ [longestSide]: size[longestSide] });
+    if (size[longestSide] < asset[longestSide])
+      context.resize({ [longestSide]: size[longestSide] });
     const image = await context.renderAsync();
     const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
     image.release();
