@@ -5,6 +5,7 @@ import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { Button } from '../ui';
 import { ChargeCard } from './ChargeCard';
 import { MarkPaidButton } from './MarkPaidButton';
+import { PayChargeButtons } from './PayChargeButtons';
 import { isAwaitingPayment } from './rentOverview';
 
 /**
@@ -21,7 +22,10 @@ export function OwnChargeCard({ charge }) {
   return (
     <ChargeCard charge={charge}>
       {isAwaitingPayment(charge) && (
-        <>{isManager && <MarkPaidButton key={charge.id} charge={charge} />}</>
+        <>
+          {isManager && <MarkPaidButton key={charge.id} charge={charge} />}
+          <PayChargeButtons charge={charge} />
+        </>
       )}
       {!isAwaitingPayment(charge) && charge.latestReceipt && (
         <Button
