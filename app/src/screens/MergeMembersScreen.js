@@ -24,12 +24,12 @@ import {
   SelectField,
   Text,
 } from '../components/ui';
-import { useCloseScreen } from '../components/ui/form';
+import { FormLoader, useCloseScreen } from '../components/ui/form';
 import { SkeletonGroup, SkeletonRows } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { ConfirmSheet } from '../modals/ConfirmSheet';
 import { PickerSheet } from '../modals/PickerSheet';
-import { useMergeMembersMutation, useMergePreviewQuery } from '../queries/members';
+import { useMembersQuery, useMergeMembersMutation, useMergePreviewQuery } from '../queries/members';
 import { showSuccess } from '../services/feedback';
 
 /** Completes the pair only with a member of the same name, because a merge cannot be undone. */
@@ -214,7 +214,8 @@ function MergeForm({ source, target, isClaim, onSelect }) {
 /** Takes `sourceMemberId` (no account), `targetMemberId` (has joined), or both for a claim. */
 export function MergeMembersScreen({ route: { params } }) {
   const { t } = useTranslation();
-  const { activeMembers, ownMember } = useCurrentSpace();
+  const { space, activeMembers, ownMember } = useCurrentSpace();
+  const membersQuery = useMembersQuery(space.id);
   const [selection, setSelection] = useState(() => getInitialSelection(activeMembers, params));
   const { sourceMemberId, targetMemberId } = selection;
   const source = activeMembers.find(({ id }) => id === sourceMemberId);
@@ -224,6 +225,10 @@ export function MergeMembersScreen({ route: { params } }) {
   const canMerge = hasValidSource && Boolean(target || !targetMemberId);
 
   if (!ownMember.isManager) return <UnavailableMerge message={t('merge.managerOnly')} />;
+  // The cached members can predate the join that a notification announces.
+  if (!canMerge && membersQuery.fetchStatus !== 'idle') {
+    return <FormLoader title={t('merge.title')} query={{ ...membersQuery, data: undefined }} />;
+  }
   if (!canMerge) return <UnavailableMerge message={t('merge.emptyMessage')} />;
   return (
     <MergeForm

@@ -154,6 +154,7 @@ export function SettingsScreen({ navigation }) {
       <RowGroup>
         <ListRow
           title={profile.displayName}
+          titleLines={2}
           subtitle={isolateLeftToRight(profile.email)}
           leading={<Avatar name={profile.displayName} colorKey={0} size={52} />}
           trailing={

@@ -96,6 +96,15 @@ describe('a member without an account', () => {
       await screen.findByRole('checkbox', { name: /Minjun \(no account\)/ }),
     ).toBeOnTheScreen();
   });
+
+  test('is distinguished from a member of the same name among the payers', async () => {
+    const members = [landlord, sita, minjun, { ...guest, name: 'Minjun' }];
+    await openSpaceScreen('AddExpense', { ownMember: sita, members });
+
+    await pressButton(/^Paid by/);
+
+    expect(await screen.findByRole('radio', { name: /Minjun \(no account\)/ })).toBeOnTheScreen();
+  });
 });
 
 describe('landlords', () => {
