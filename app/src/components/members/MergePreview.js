@@ -63,7 +63,7 @@ export function VoidedChargesNotice({ rent, keptTerms }) {
       tone="warning"
       icon="cancel"
       title={t('merge.voidedCharges')}
-      message={lines.join('\n')}
+      message={[...lines, t('merge.voidedPayments')].join('\n')}
     />
   );
 }
