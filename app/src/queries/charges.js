@@ -1,5 +1,5 @@
 import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 
@@ -46,7 +46,7 @@ export function useChargesQuery(spaceId, filters) {
 function upgradeCachedCharge(charge) {
   if (charge.lines) return charge;
   const { amountMinor } = charge;
-  const receipts = charge.receipts.map((receipt) => ({
+  const receipts = (charge.receipts ?? [charge.latestReceipt].filter(Boolean)).map((receipt) => ({
     ...receipt,
     amountMinor,
     paidDate: getDeviceDate(receipt.uploadedAt),
@@ -62,6 +62,12 @@ function upgradeCachedCharge(charge) {
     receipts,
     latestReceipt: receipts[0] ?? null,
   };
+}
+
+/** The member's own charges as version 1.0.0 cached them, oldest first, or undefined. */
+export function useCachedOwnCharges(spaceId, memberId) {
+  const charges = useQueryClient().getQueryData(getSpaceQueryKey(spaceId, 'charges', { memberId }));
+  return charges?.map(upgradeCachedCharge).reverse();
 }
 
 /** One charge with its `receipts`, newest first. */

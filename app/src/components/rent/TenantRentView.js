@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useCachedOwnCharges } from '../../queries/charges';
 import { useRentAccountQuery } from '../../queries/rentAccounts';
-import { ActionChips, Button, EmptyState, QueryState } from '../ui';
+import { ActionChips, Button, EmptyState, List, QueryState } from '../ui';
 import { SkeletonCard, SkeletonGroup, SkeletonHeading, SkeletonRows } from '../ui/skeletons';
 import { AccountSummary, LeaseDetails } from './AccountOverview';
 import { ChargeCard } from './ChargeCard';
 import { PayChargeButtons } from './PayChargeButtons';
 import { RentAccountCard } from './RentAccountCard';
 import { RentHistoryList } from './RentHistoryList';
+import { RentHistoryRow } from './RentHistoryRow';
 
 /**
  * Returns the charge that a tenant should see first: the oldest that awaits their payment, else the
@@ -123,11 +125,36 @@ function AccountHeader({ account }) {
   );
 }
 
+/** Stands in for the account until it first loads after an upgrade from version 1.0.0. */
+function CachedCharges({ charges, onRefresh }) {
+  const { space } = useCurrentSpace();
+  const featuredCharge = findFeaturedCharge(charges);
+  return (
+    <List
+      items={charges.filter((charge) => charge !== featuredCharge).reverse()}
+      renderItem={(charge) => (
+        <RentHistoryRow entry={{ type: 'charge', charge }} account={{ space }} />
+      )}
+      onRefresh={onRefresh}
+      header={
+        <>
+          {featuredCharge && <FeaturedCharge charge={featuredCharge} />}
+          <RentAccountCard />
+        </>
+      }
+    />
+  );
+}
+
 function OwnAccount() {
   const { t } = useTranslation();
   const { space, ownMember } = useCurrentSpace();
   const query = useRentAccountQuery(space.id, ownMember.id);
+  const cachedCharges = useCachedOwnCharges(space.id, ownMember.id);
 
+  if (!query.data && cachedCharges?.length > 0) {
+    return <CachedCharges charges={cachedCharges} onRefresh={query.refetch} />;
+  }
   return (
     <QueryState query={query} skeleton={<RentSkeleton />}>
       {(account) => (
