@@ -116,6 +116,10 @@ describe('the inbox', () => {
     ['settlement_recorded', 'Space', { screen: 'Balances' }],
     ['balance_reminder', 'Space', { screen: 'Balances' }],
     ['rent_reminder', 'ChargeDetail', { chargeId: 'c' }],
+    ['rent_payment_recorded', 'Space', { screen: 'Rent' }],
+    ['rent_payment_undone', 'ChargeDetail', { chargeId: 'c' }],
+    ['deposit_entry_deleted', 'Deposits', {}],
+    ['lease_ending', 'MoveOut', { memberId: 'm' }],
     ['chat_message', 'Space', { screen: 'Chat' }],
     ['announcement_posted', 'Space', { screen: 'Feed' }],
     ['maintenance_updated', 'MaintenanceDetail', { requestId: 'r' }],
@@ -126,6 +130,7 @@ describe('the inbox', () => {
   ])('%s opens %s', (type, expectedName, expectedParams) => {
     const params = {
       chargeId: 'c',
+      memberId: 'm',
       expenseId: 'e',
       requestId: 'r',
       billId: 'b',
