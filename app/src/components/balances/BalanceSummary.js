@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { radii, spacing } from '../../config/theme';
+import { radii, spacing, textVariants } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles } from '../../hooks/useTheme';
+import { estimateAmountWidth } from '../../utils/estimateAmountWidth';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { RemindButton } from '../settlements/ReminderSheet';
 import { isPartyTo } from '../settlements/settlementLabels';
@@ -11,6 +13,7 @@ import { Amount, Button, SummaryCard, Text } from '../ui';
 
 const MAX_TRANSFER_COUNT = 3;
 const TRANSFER_ROW_HEIGHT = 60;
+const MIN_TEXTS_WIDTH = 76;
 
 function OwnTransferRow({ transfer, onSettle, onRemind }) {
   const { t } = useTranslation();
@@ -19,11 +22,15 @@ function OwnTransferRow({ transfer, onSettle, onRemind }) {
   const isSender = transfer.fromMemberId === ownMember.id;
   const otherMemberId = isSender ? transfer.toMemberId : transfer.fromMemberId;
   const name = getMemberName(otherMemberId);
+  const { fontScale } = useWindowDimensions();
+  const amountText = useFormatters().formatMoney(transfer.amountMinor, space.currency);
+  const amountWidth =
+    estimateAmountWidth(amountText) * textVariants.bodyStrong.fontSize * fontScale;
 
   return (
     <View style={styles.transfer}>
       <MemberAvatar member={getMember(otherMemberId)} size={32} />
-      <View style={styles.transferTexts}>
+      <View style={[styles.transferTexts, { flexBasis: Math.max(amountWidth, MIN_TEXTS_WIDTH) }]}>
         <Text variant="small" color="onDarkSecondary" numberOfLines={2}>
           {isSender ? t('balances.toMember', { name }) : t('balances.fromMember', { name })}
         </Text>
@@ -134,7 +141,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.md,
     backgroundColor: colors.onDarkOverlay,
   },
-  // A button that would narrow the texts past this basis wraps below them and fills that line.
-  transferTexts: { flexGrow: 1000, flexShrink: 1, flexBasis: 76, alignItems: 'flex-start' },
+  // A button that would narrow the texts past their basis wraps below them and fills that line.
+  transferTexts: { flexGrow: 1000, flexShrink: 1, alignItems: 'flex-start' },
   transferButton: { flexGrow: 1, minWidth: 76 },
 }));

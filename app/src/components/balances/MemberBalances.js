@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { radii, spacing } from '../../config/theme';
+import { radii, spacing, textVariants } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles } from '../../hooks/useTheme';
@@ -17,7 +17,6 @@ const MAX_BAR_WIDTH = 96;
 const MIN_BAR_WIDTH = 40;
 // The screen's and the card's margins, the avatar, a short name and the gaps, in points.
 const RESERVED_ROW_WIDTH = 216;
-const AMOUNT_FONT_SIZE = 15;
 
 /** A debt extends from the axis towards the row's start, a credit towards its end. */
 function DivergingBar({ ratio, width }) {
@@ -44,7 +43,8 @@ function useColumnWidths(largestMagnitudeMinor, currency) {
   const { formatMoney } = useFormatters();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const widestText = formatMoney(largestMagnitudeMinor, currency, { isSigned: true });
-  const amountWidth = estimateAmountWidth(widestText) * AMOUNT_FONT_SIZE * fontScale;
+  const amountWidth =
+    estimateAmountWidth(widestText) * textVariants.bodyStrong.fontSize * fontScale;
   const barWidth = Math.min(windowWidth - RESERVED_ROW_WIDTH - amountWidth, MAX_BAR_WIDTH);
   return barWidth < MIN_BAR_WIDTH ? undefined : { amountWidth, barWidth };
 }
