@@ -78,6 +78,7 @@ export async function captureScene(scene, { browser, demo, mailer, outputPath, p
   const sceneContext = {
     page,
     apiUrl: pageOptions.apiUrl,
+    language: pageOptions.language,
     demo,
     mailer,
     navigate,

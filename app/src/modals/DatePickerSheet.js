@@ -68,11 +68,11 @@ function renderWeekday(weekday) {
   );
 }
 
-function MonthChooser({ selectedPeriod, minPeriod, onSelect }) {
+function MonthChooser({ selectedPeriod, initialPeriod = selectedPeriod, minPeriod, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatPeriod, formatShortMonth, formatYear } = useFormatters();
-  const [year, setYear] = useState(Number(selectedPeriod.slice(0, 4)));
+  const [year, setYear] = useState(Number(initialPeriod.slice(0, 4)));
   const periods = Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) =>
     addPeriods(`${year}-01`, monthIndex),
   );
@@ -205,6 +205,38 @@ export function DatePickerSheet({ isOpen, onClose, title, value, onSelect, minDa
       }
     >
       <Calendar value={value} minDate={minDate} maxDate={maxDate} onSelect={selectDate} />
+    </Sheet>
+  );
+}
+
+/**
+ * `value`, `defaultPeriod`, `minPeriod` and the argument of `onSelect` are YYYY-MM strings. Without
+ * `value` it opens on the year of `defaultPeriod`. The button `clearLabel` selects null.
+ */
+export function MonthPickerSheet({
+  value,
+  defaultPeriod,
+  minPeriod,
+  clearLabel,
+  onSelect,
+  ...sheetProps
+}) {
+  function selectPeriod(period) {
+    sheetProps.onClose();
+    onSelect(period);
+  }
+
+  const clearButton = clearLabel && value && (
+    <Button label={clearLabel} variant="neutral" size="small" onPress={() => selectPeriod(null)} />
+  );
+  return (
+    <Sheet {...sheetProps} headerAction={clearButton}>
+      <MonthChooser
+        selectedPeriod={value}
+        initialPeriod={value ?? defaultPeriod}
+        minPeriod={minPeriod}
+        onSelect={selectPeriod}
+      />
     </Sheet>
   );
 }

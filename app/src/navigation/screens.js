@@ -1,10 +1,13 @@
 import { ActivityScreen } from '../screens/ActivityScreen';
 import { AddBillScreen } from '../screens/AddBillScreen';
 import { AddExpenseScreen } from '../screens/AddExpenseScreen';
+import { AddTenantScreen } from '../screens/AddTenantScreen';
 import { AnnouncementFormScreen } from '../screens/AnnouncementFormScreen';
 import { BankDetailsScreen } from '../screens/BankDetailsScreen';
 import { BillAmountScreen } from '../screens/BillAmountScreen';
+import { BillCostScreen } from '../screens/BillCostScreen';
 import { BillDetailScreen } from '../screens/BillDetailScreen';
+import { BilledCostsScreen } from '../screens/BilledCostsScreen';
 import { BillsScreen } from '../screens/BillsScreen';
 import { ChargeDetailScreen } from '../screens/ChargeDetailScreen';
 import { CreateGroupScreen } from '../screens/CreateGroupScreen';
@@ -37,6 +40,7 @@ import { ReceiptUploadScreen } from '../screens/ReceiptUploadScreen';
 import { RecordPaymentScreen } from '../screens/RecordPaymentScreen';
 import { RentAccountScreen } from '../screens/RentAccountScreen';
 import { RentPaymentScreen } from '../screens/RentPaymentScreen';
+import { RentYearScreen } from '../screens/RentYearScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SpaceScreen } from '../screens/SpaceScreen';
@@ -65,6 +69,7 @@ export const ACCOUNT_SCREENS = {
   Join: JoinScreen,
   PastHome: PastHomeScreen,
   PastHomes: PastHomesScreen,
+  RentYear: RentYearScreen,
   Settings: SettingsScreen,
   // These two provide their space themselves, because an outbox entry outlasts access to it.
   ExpenseDetail: ExpenseDetailScreen,
@@ -76,10 +81,13 @@ export const SPACE_SCREENS = {
   Activity: ActivityScreen,
   AddBill: AddBillScreen,
   AddExpense: AddExpenseScreen,
+  AddTenant: AddTenantScreen,
   AnnouncementForm: AnnouncementFormScreen,
   BankDetails: BankDetailsScreen,
   BillAmount: BillAmountScreen,
+  BillCost: BillCostScreen,
   BillDetail: BillDetailScreen,
+  BilledCosts: BilledCostsScreen,
   Bills: BillsScreen,
   ChargeDetail: ChargeDetailScreen,
   DepositDetail: DepositDetailScreen,

@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useOutboxEntries } from '../hooks/useOutboxEntries';
-import { apiClient, fetchItems } from '../services/apiClient';
+import { apiClient } from '../services/apiClient';
 import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
 import { countUnsyncedEntries, listPendingTerms, sumTerms } from '../utils/pendingLedger';
 import { useApiMutation } from './useApiMutation';
@@ -76,12 +76,5 @@ export function useArchiveSpaceMutation(spaceId, { onSuccess }) {
     eventType: 'space.changed',
     mutationFn: (isArchived) => (isArchived ? apiClient.put(path) : apiClient.delete(path)),
     onSuccess: (_, isArchived) => onSuccess(isArchived),
-  });
-}
-
-export function useDashboardQuery() {
-  return useQuery({
-    queryKey: getAccountQueryKey('dashboard'),
-    queryFn: () => fetchItems('/dashboard'),
   });
 }

@@ -10,8 +10,10 @@ import {
   SpaceNameField,
   TimeZoneField,
 } from '../components/spaces/spaceFields';
+import { RentDayChangeSheet } from '../components/tenancies/RentDayChangeSheet';
 import { FormScreen } from '../components/ui';
 import { SubmitButton, useCloseScreen, useRequestForm } from '../components/ui/form';
+import { useConfirmation } from '../hooks/useConfirmation';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { DiscardGuard } from '../modals/DiscardGuard';
 import { useUpdateSpaceMutation } from '../queries/spaces';
@@ -19,10 +21,12 @@ import { showSuccess } from '../services/feedback';
 
 export function EditSpaceScreen() {
   const { t } = useTranslation();
-  const { space } = useCurrentSpace();
+  const { space, activeMembers } = useCurrentSpace();
+  const { confirmation, requestConfirmation } = useConfirmation();
   const closeScreen = useCloseScreen();
   const mutation = useUpdateSpaceMutation(space.id);
   const isProperty = space.kind === 'property';
+  const hasTenants = activeMembers.some(({ role }) => role === 'tenant');
 
   const form = useRequestForm({
     defaultValues: {
@@ -38,6 +42,8 @@ export function EditSpaceScreen() {
     schema: updateSpaceSchema,
     buildRequest: (values, parser) => ({ ...values, ...(isProperty && parseRentSchedule(parser)) }),
     async onSubmit(changes) {
+      const movesDueDates = hasTenants && changes.rentDay !== space.rentDay;
+      if (movesDueDates && !(await requestConfirmation(changes.rentDay))) return;
       await mutation.mutateAsync(changes);
       showSuccess(t('common.saved'));
       closeScreen();
@@ -54,6 +60,13 @@ export function EditSpaceScreen() {
       <CurrencyField form={form} isLocked={space.isCurrencyLocked} />
       {isProperty && <RentScheduleFields form={form} />}
       <TimeZoneField form={form} />
+      {confirmation && (
+        <RentDayChangeSheet
+          rentDay={confirmation.subject}
+          onConfirm={confirmation.onConfirm}
+          onClose={confirmation.onClose}
+        />
+      )}
       <DiscardGuard form={form} />
     </FormScreen>
   );

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AddExpenseButton } from '../components/expenses/AddExpenseButton';
+import { DashboardView } from '../components/dashboard/DashboardView';
 import { AttentionList } from '../components/home/AttentionList';
-import { DashboardView } from '../components/home/DashboardView';
 import { HomeView, listActiveSpaces } from '../components/home/HomeView';
 import { useAttentionItems } from '../components/home/useAttentionItems';
 import {

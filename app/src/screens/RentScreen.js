@@ -1,4 +1,4 @@
-import { ManagerRentView } from '../components/rent/ManagerRentView';
+import { ManagerRentView } from '../components/collection/ManagerRentView';
 import { TenantRentView } from '../components/rent/TenantRentView';
 import { Screen } from '../components/ui';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';

@@ -66,5 +66,15 @@ export const homeScenes = [
     show: (context) => pressButton(context, 'home.homeView', { role: 'tab' }),
   },
   { name: 'dashboard', account: 'landlord' },
+  {
+    name: 'dashboard-empty',
+    account: 'housemate',
+    show: (context) => pressButton(context, 'home.dashboardView', { role: 'tab' }),
+  },
+  {
+    name: 'dashboard-loading',
+    account: 'landlord',
+    prepare: (context) => context.holdRequests('/api/dashboard'),
+  },
   { name: 'dashboard-stress', account: 'stressLandlord' },
 ];

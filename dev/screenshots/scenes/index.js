@@ -2,6 +2,7 @@ import { accountScenes } from './accountScenes.js';
 import { balanceScenes } from './balanceScenes.js';
 import { billScenes } from './billScenes.js';
 import { chatScenes } from './chatScenes.js';
+import { collectionScenes } from './collectionScenes.js';
 import { depositScenes } from './depositScenes.js';
 import { expenseScenes } from './expenseScenes.js';
 import { feedScenes } from './feedScenes.js';
@@ -17,6 +18,7 @@ import { notificationScenes } from './notificationScenes.js';
 import { outboxScenes } from './outboxScenes.js';
 import { rentScenes } from './rentScenes.js';
 import { sharedPartScenes } from './sharedPartScenes.js';
+import { tenancyScenes } from './tenancyScenes.js';
 
 /**
  * A scene is `{ name, account?, path?, prepare?, show? }`. `account` is a key of the demo's accounts.
@@ -27,6 +29,7 @@ export const SCENES = [
   ...balanceScenes,
   ...billScenes,
   ...chatScenes,
+  ...collectionScenes,
   ...depositScenes,
   ...expenseScenes,
   ...outboxScenes,
@@ -42,4 +45,5 @@ export const SCENES = [
   ...notificationScenes,
   ...rentScenes,
   ...sharedPartScenes,
+  ...tenancyScenes,
 ];

@@ -30,11 +30,6 @@ async function openCharge(context, chargeKey, routeName = 'ChargeDetail') {
   await context.navigate(routeName, { spaceId, chargeId: charge.id });
 }
 
-function openTenancyForm({ demo, navigate }, spaceKey, tenantKey) {
-  const memberId = demo.members[spaceKey][tenantKey].id;
-  return navigate('TenancyForm', { spaceId: demo.spaces[spaceKey].id, memberId });
-}
-
 const REJECTED = { spaceKey: 'mapo', tenantKey: 'sita' };
 const SUBMITTED = { spaceKey: 'mapo', tenantKey: 'minjun' };
 const PAID_AFTER_REJECTION = { ...SUBMITTED, monthsAgo: 1 };
@@ -85,26 +80,12 @@ export const rentScenes = [
   createTabScene('rent-tenant-overdue', 'hana', 'sinchon'),
   createTabScene('rent-tenant-not-set', 'newTenant', 'mangwon'),
   createTabScene('rent-tenant-stress', 'stressTenant', 'stress'),
-  createTabScene('rent-manager', 'landlord', 'mapo'),
-  createTabScene('rent-manager-arrears', 'landlord', 'sinchon'),
-  createTabScene('rent-manager-next-month', 'landlord', 'sinchon', -1),
-  createTabScene('rent-manager-empty', 'housemate', 'vacant'),
-  createTabScene('rent-manager-stress', 'stressLandlord', 'stress'),
-  createTabScene('rent-organiser', 'organiser', 'mangwon'),
   {
     name: 'rent-loading',
     account: 'sita',
     async show(context) {
       await context.holdRequests('/rent-charges');
       await openRentTab(context, 'mapo');
-    },
-  },
-  {
-    name: 'rent-add-charge',
-    account: 'landlord',
-    async show(context) {
-      await openRentTab(context, 'sinchon', 4);
-      await context.page.getByRole('button', { name: 'Arjun' }).click();
     },
   },
   createChargeScene('charge-review', 'landlord', SUBMITTED),
@@ -164,24 +145,5 @@ export const rentScenes = [
       await pickReceipt(context);
       await context.setOffline(true);
     },
-  },
-  {
-    name: 'tenancy-first-charge',
-    account: 'organiser',
-    async show(context) {
-      await openTenancyForm(context, 'mangwon', 'newTenant');
-      const name = await context.translate('tenancy.monthlyRent');
-      await context.page.getByRole('textbox', { name }).fill('450000');
-    },
-  },
-  {
-    name: 'tenancy-edit',
-    account: 'landlord',
-    show: (context) => openTenancyForm(context, 'mapo', 'sita'),
-  },
-  {
-    name: 'tenancy-stress',
-    account: 'stressLandlord',
-    show: (context) => openTenancyForm(context, 'stress', 'stressTenant'),
   },
 ];

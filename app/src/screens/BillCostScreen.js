@@ -1,0 +1,262 @@
+import { addPeriods, calculateDueDate, getPeriod } from '@hanjip/domain/dates';
+import { parseAmountInput } from '@hanjip/domain/money';
+import {
+  createRentCostSchema,
+  MAX_RENT_COST_TITLE_LENGTH,
+  RENT_COST_SPLIT_MODES,
+} from '@hanjip/domain/schemas/rentSchemas';
+import { calculateShares, findSplitIssue } from '@hanjip/domain/splits';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useStore } from '@tanstack/react-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { compareByRoom } from '../components/collection/collectionRows';
+import { buildCostSplit, findCostPeriod, listCostRows } from '../components/collection/costDraft';
+import { FieldRow, LeaseDateField } from '../components/tenancies/tenancyFields';
+import {
+  Amount,
+  Checkbox,
+  Field,
+  FormScreen,
+  IconTile,
+  ListRow,
+  RowGroup,
+  SegmentedControl,
+  TextField,
+} from '../components/ui';
+import {
+  FormAmountField,
+  FormField,
+  FormLoader,
+  FormTextField,
+  SubmitButton,
+  useCloseScreen,
+  useRequestForm,
+} from '../components/ui/form';
+import { spacing } from '../config/theme';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
+import { useFormatters } from '../hooks/useFormatters';
+import { useSpaceDate } from '../hooks/useSpaceDate';
+import { AlreadySavedSheet } from '../modals/AlreadySavedSheet';
+import { DiscardGuard } from '../modals/DiscardGuard';
+import { useRentAccountQuery } from '../queries/rentAccounts';
+import { useBillCostMutation } from '../queries/rentCollection';
+import { useTenanciesQuery } from '../queries/tenancies';
+import { showSuccess } from '../services/feedback';
+
+function TenantShareRow({ form, values, row, shareMinor }) {
+  const { t } = useTranslation();
+  const { space, getMemberLabel, getMemberName } = useCurrentSpace();
+  const { formatMonth } = useFormatters();
+  const today = useSpaceDate(space);
+  const { memberId, room } = row.tenancy;
+  const { data: account } = useRentAccountQuery(space.id, memberId);
+  const isBilled = row.isIncluded && shareMinor !== 0;
+
+  function describeBilling() {
+    if (!isBilled) return t('split.notIncluded');
+    return (
+      account && t('rentCosts.onMonth', { month: formatMonth(findCostPeriod(account, today)) })
+    );
+  }
+
+  function setMemberValue(name, value) {
+    form.setFieldValue(name, (previous) => ({ ...previous, [memberId]: value }));
+  }
+
+  return (
+    <View style={styles.shareRow}>
+      <Checkbox
+        isChecked={row.isIncluded}
+        onChange={(isChecked) => setMemberValue('inclusions', isChecked)}
+        label={getMemberLabel(memberId)}
+        description={[room, describeBilling()].filter(Boolean).join(' · ')}
+        style={styles.tenant}
+      />
+      {row.isIncluded && (
+        <View style={styles.share}>
+          {values.splitMode === 'days' && (
+            <TextField
+              label={t('split.inputLabels.days', { name: getMemberName(memberId) })}
+              isLabelHidden
+              size="small"
+              isNumeric
+              inputMode="numeric"
+              maxLength={3}
+              selectTextOnFocus
+              value={values.dayTexts[memberId] ?? String(row.daysAtHome)}
+              placeholder={String(row.daysAtHome)}
+              onChangeText={(text) => setMemberValue('dayTexts', text)}
+              style={styles.days}
+            />
+          )}
+          {shareMinor !== undefined && (
+            <Amount amountMinor={shareMinor} currency={space.currency} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function TenantShares({ form, values, rows }) {
+  const { t } = useTranslation();
+  const { space, members } = useCurrentSpace();
+  const { amountMinor } = parseAmountInput(values.amountMinor, space.currency);
+  const split = { ...buildCostSplit(rows, values), amountMinor };
+  const memberIds = members.map(({ id }) => id);
+  const shares = amountMinor > 0 && !findSplitIssue(split) ? calculateShares(split, memberIds) : [];
+
+  return (
+    <FormField form={form} name="participants">
+      {({ error }) => (
+        <Field
+          label={values.splitMode === 'days' ? t('rentCosts.daysAtHome') : t('rentCosts.payers')}
+          hint={t('rentCosts.hint')}
+          error={error}
+        >
+          <RowGroup variant="outlined">
+            {rows.map((row) => (
+              <TenantShareRow
+                key={row.tenancy.memberId}
+                form={form}
+                values={values}
+                row={row}
+                shareMinor={
+                  shares.find(({ memberId }) => memberId === row.tenancy.memberId)?.shareMinor
+                }
+              />
+            ))}
+          </RowGroup>
+        </Field>
+      )}
+    </FormField>
+  );
+}
+
+function BillCostForm({ tenancies }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { space } = useCurrentSpace();
+  const { formatMoney } = useFormatters();
+  const today = useSpaceDate(space);
+  const closeScreen = useCloseScreen();
+  const mutation = useBillCostMutation(space.id);
+  const { id: spaceId, currency } = space;
+  const lastPeriod = addPeriods(getPeriod(today), -1);
+
+  function showBilledCosts() {
+    closeScreen({ nextAction: StackActions.replace('BilledCosts', { spaceId }) });
+  }
+
+  const form = useRequestForm({
+    defaultValues: {
+      amountMinor: '',
+      title: '',
+      splitMode: 'equal',
+      periodStartDate: calculateDueDate(lastPeriod, 1),
+      periodEndDate: calculateDueDate(lastPeriod, 31),
+      inclusions: {},
+      dayTexts: {},
+    },
+    schema: createRentCostSchema,
+    currency,
+    buildRequest: (values, { parseAmount }) => ({
+      amountMinor: parseAmount('amountMinor', currency),
+      title: values.title,
+      ...buildCostSplit(listCostRows(tenancies, values, today), values),
+    }),
+    async onSubmit(request) {
+      await mutation.mutateAsync(request);
+      showSuccess(t('rentCosts.billed'));
+      showBilledCosts();
+    },
+  });
+  const values = useStore(form.store, (state) => state.values);
+
+  return (
+    <FormScreen
+      title={t('rentCosts.bill')}
+      subtitle={space.name}
+      footer={<SubmitButton form={form} label={t('rentCosts.submit')} />}
+    >
+      <FormAmountField
+        form={form}
+        name="amountMinor"
+        currency={currency}
+        label={t('rent.amount')}
+        isHero
+      />
+      <FormTextField
+        form={form}
+        name="title"
+        label={t('rentCosts.titleLabel')}
+        placeholder={t('rentCosts.titlePlaceholder')}
+        maxLength={MAX_RENT_COST_TITLE_LENGTH}
+      />
+      <SegmentedControl
+        label={t('split.label')}
+        options={RENT_COST_SPLIT_MODES.map((value) => ({
+          value,
+          label: t(`split.modes.${value}`),
+        }))}
+        value={values.splitMode}
+        onChange={(splitMode) => form.setFieldValue('splitMode', splitMode)}
+      />
+      {values.splitMode === 'days' && (
+        <FieldRow>
+          <LeaseDateField form={form} name="periodStartDate" label={t('split.firstDay')} />
+          <LeaseDateField
+            form={form}
+            name="periodEndDate"
+            label={t('split.lastDay')}
+            minDate={values.periodStartDate}
+          />
+        </FieldRow>
+      )}
+      <TenantShares form={form} values={values} rows={listCostRows(tenancies, values, today)} />
+      <ListRow
+        leading={<IconTile icon="history" tone="neutral" size={36} />}
+        title={t('rentCosts.listTitle')}
+        hasChevron
+        isDense
+        onPress={() => navigation.navigate('BilledCosts', { spaceId })}
+      />
+      <AlreadySavedSheet
+        mutation={mutation}
+        listFields={({ title, amountMinor }) => [
+          [t('rentCosts.titleLabel'), title],
+          [t('rent.amount'), formatMoney(amountMinor, currency)],
+        ]}
+        onAction={showBilledCosts}
+      />
+      <DiscardGuard form={form} />
+    </FormScreen>
+  );
+}
+
+export function BillCostScreen() {
+  const { t } = useTranslation();
+  const { space, activeMembers } = useCurrentSpace();
+  const query = useTenanciesQuery(space.id);
+  const isCurrent = ({ memberId }) => activeMembers.some(({ id }) => id === memberId);
+
+  return (
+    <FormLoader title={t('rentCosts.bill')} query={query}>
+      {(tenancies) => <BillCostForm tenancies={tenancies.filter(isCurrent).sort(compareByRoom)} />}
+    </FormLoader>
+  );
+}
+
+const styles = StyleSheet.create({
+  shareRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  tenant: { flex: 1 },
+  share: { alignItems: 'flex-end', gap: 2 },
+  days: { width: 64 },
+});

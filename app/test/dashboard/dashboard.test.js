@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildHomeSpace, buildPropertySummary } from '../home/homeFixtures';
+import { buildList } from '../support/builders';
+import { buildProperty } from '../support/buildProperty';
+import { pressButton } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+
+const { space, tenant, routes: spaceRoutes } = buildProperty('landlord');
+const TENANT_FIELDS = { spaceId: space.id, memberId: tenant.id, name: tenant.name, room: '201' };
+
+function openDashboard({ properties = [{}], routes, ...lists } = {}) {
+  const items = properties.map((overrides, index) =>
+    buildPropertySummary({ ...(index === 0 && { spaceId: space.id }), ...overrides }),
+  );
+  const spaces = [buildHomeSpace({ id: space.id, role: 'landlord', isManager: true })];
+  return renderApp({
+    routes: {
+      ...spaceRoutes,
+      'GET /home': { spaces, attentionItems: [] },
+      'GET /dashboard': { ...buildList(items), ...lists },
+      ...routes,
+    },
+  });
+}
+
+function buildLateTenant(overrides) {
+  return { ...TENANT_FIELDS, overdueMinor: 250_000, paidMinor: 0, lateDayCount: 13, ...overrides };
+}
+
+test('opens first for a manager who rents nowhere', async () => {
+  await openDashboard({ properties: [{ paidCount: 1, pendingCount: 2, overdueCount: 3 }] });
+
+  const name = 'Mapo House. Paid: 1. Pending: 2. Overdue: 3.';
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+test('totals the rent collected for each currency', async () => {
+  const dollarProperty = { currency: 'USD', collectedMinor: 100, chargedMinor: 900 };
+  await openDashboard({ properties: [{}, {}, dollarProperty] });
+
+  expect(await screen.findByText('₩1,000,000')).toBeOnTheScreen();
+  expect(screen.getByText('of ₩3,000,000')).toBeOnTheScreen();
+  expect(screen.getByText('$1.00 of $9.00')).toBeOnTheScreen();
+});
+
+test("states the recent months' bars in words", async () => {
+  const month = { currency: 'KRW', period: '2026-12', collectedMinor: 400, chargedMinor: 500 };
+  await openDashboard({ collections: [month] });
+
+  expect(await screen.findByLabelText('December: ₩400 of ₩500')).toBeOnTheScreen();
+});
+
+test('says where a late tenant lives and how late they are', async () => {
+  await openDashboard({ lateTenants: [buildLateTenant({ paidMinor: 200_000 })] });
+
+  expect(await screen.findByText('Mapo House 201 · 13 days · Partly paid')).toBeOnTheScreen();
+});
+
+test('reminds a late tenant of what is overdue', async () => {
+  await openDashboard({ lateTenants: [buildLateTenant()] });
+
+  await pressButton('Remind Sita');
+
+  expect(await screen.findByText('₩250,000 of rent to pay')).toBeOnTheScreen();
+});
+
+test('names a lease that ends soon', async () => {
+  const lease = { ...TENANT_FIELDS, endDate: '2027-03-31', remainingDayCount: 72 };
+  await openDashboard({ endingLeases: [lease] });
+
+  expect(await screen.findByText('Sita’s lease ends Mar 31')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Rent not set for 1 tenant', { rentNotSetCount: 1 }, { params: { screen: 'Rent' } }],
+  ['2 open maintenance requests', { openMaintenanceCount: 2 }, { name: 'Maintenance' }],
+])('"%s" opens the screen that resolves it', async (label, property, expectedRoute) => {
+  const routes = { 'GET /spaces/:spaceId': () => new Promise(() => {}) };
+  const { getCurrentRoute } = await openDashboard({ properties: [property], routes });
+
+  await pressButton(new RegExp(`^${label}`));
+
+  expect(getCurrentRoute()).toMatchObject(expectedRoute);
+});
+
+describe('the year view', () => {
+  const totals = { chargedMinor: 500_000, collectedMinor: 300_000, receivedMinor: 320_000 };
+  const months = [{ period: '2027-01', ...totals }];
+  const property = { spaceId: space.id, name: space.name, currency: 'KRW', months, ...totals };
+  const routes = {
+    'GET /dashboard/years/:year': { firstYear: 2026, ...buildList([property]) },
+  };
+
+  test("states each month's charges and receipts", async () => {
+    await openDashboard({ routes });
+
+    await pressButton('2027 totals');
+
+    const label = 'Jan: ₩500,000 charged, ₩320,000 received';
+    expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+  });
+});
