@@ -4,7 +4,6 @@ import { buildList } from '../support/builders';
 import { pressButton } from '../support/interactions';
 import { ayesha, minjun, sita } from '../support/members';
 import { enqueueExpense } from '../support/outbox';
-import { createReply } from '../support/startApiStub';
 import {
   BALANCES_ROUTE,
   buildBalances,
