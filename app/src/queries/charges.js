@@ -39,6 +39,7 @@ export function useChargesQuery(spaceId, filters) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'charges', filters),
     queryFn: () => fetchCharges(spaceId, filters),
+    select: (charges) => charges.map(upgradeCachedCharge),
   });
 }
 

@@ -84,20 +84,16 @@ test.each([
   expect(getCurrentRoute()).toMatchObject(expectedRoute);
 });
 
-describe('the year view', () => {
+test("the year view states each month's charges and payments", async () => {
   const totals = { chargedMinor: 500_000, collectedMinor: 300_000, receivedMinor: 320_000 };
   const months = [{ period: '2027-01', ...totals }];
   const property = { spaceId: space.id, name: space.name, currency: 'KRW', months, ...totals };
-  const routes = {
-    'GET /dashboard/years/:year': { firstYear: 2026, ...buildList([property]) },
-  };
+  const routes = { 'GET /dashboard/years/:year': { firstYear: 2026, ...buildList([property]) } };
+  await openDashboard({ routes });
 
-  test("states each month's charges and receipts", async () => {
-    await openDashboard({ routes });
+  await pressButton('2027 totals');
 
-    await pressButton('2027 totals');
-
-    const label = 'Jan: ₩500,000 charged, ₩320,000 received';
-    expect(await screen.findByLabelText(label)).toBeOnTheScreen();
-  });
+  expect(
+    await screen.findByLabelText('Jan: ₩500,000 charged, ₩320,000 received'),
+  ).toBeOnTheScreen();
 });

@@ -1,21 +1,23 @@
 import { buildEmptyAccount } from '@hanjip/domain/rentTerms';
 
 import { planTenancyDraft, toTenancyValues } from '../../src/components/tenancies/tenancyDraft';
+import { buildRentPayment } from '../rent/rentFixtures';
 import { buildSpace } from '../support/builders';
+import { sita } from '../support/members';
 
 const TODAY = '2027-01-18';
 const ACCOUNT = buildEmptyAccount(buildSpace({ rentDay: 5 }), TODAY);
 const SITTING_TENANT = { startDate: '2026-03-05', paidThroughPeriod: '2026-11' };
 
 /** By default, a tenant who moves in today and pays 450,000 and a fee of 50,000. */
-function planDraft(overrides) {
+function planDraft(overrides, account = ACCOUNT) {
   const values = {
     ...toTenancyValues(ACCOUNT.tenancy, 'KRW'),
     monthlyRentMinor: '450,000',
     maintenanceFeeMinor: '50,000',
     ...overrides,
   };
-  return planTenancyDraft(ACCOUNT, values, TODAY);
+  return planTenancyDraft(account, values, TODAY);
 }
 
 function listAddedCharges({ plan }) {
@@ -62,6 +64,12 @@ describe('a part of a month', () => {
     const draft = planDraft({ moveInPartDate: TODAY, moveInPart: '290,000' });
 
     expect(listAddedCharges(draft)).toEqual([['2027-01', 290_000]]);
+  });
+
+  test('is not offered for moving in once the tenant has paid rent', () => {
+    const account = { ...ACCOUNT, payments: [buildRentPayment(sita)] };
+
+    expect(planDraft({}, account).offers.moveInPart).toBeNull();
   });
 
   test('lapses when its date changes', () => {

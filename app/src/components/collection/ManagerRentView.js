@@ -21,7 +21,7 @@ import { SetupChecklist, useHasSetupChecklist } from '../spaces/SetupChecklist';
 import { ActionChips, Amount, Button, EmptyState, List, ListRow, QueryState } from '../ui';
 import { ListSkeleton } from '../ui/skeletons';
 import { CollectionCard } from './CollectionCard';
-import { buildArrearsRows, buildTenantRows, withPaidAmounts } from './collectionRows';
+import { buildArrearsRows, buildTenantRows } from './collectionRows';
 import { ReceiptReviewRow, useReviewRows } from './ReceiptReviewRow';
 import { RentGrid } from './RentGrid';
 import { ChargedTenantRow, UnchargedTenantRow } from './TenantRentRow';
@@ -154,8 +154,7 @@ export function ManagerRentView({ selectedPeriod, onSelectPeriod }) {
     unpaidChargesQuery,
     tenanciesQuery,
   );
-  const [periodCharges, unpaidCharges, tenancies] = query.data ?? [];
-  const charges = periodCharges?.map(withPaidAmounts);
+  const [charges, unpaidCharges, tenancies] = query.data ?? [];
   const hasTenancies = tenanciesQuery.data?.length !== 0;
   const hasSetupChecklist = useHasSetupChecklist();
   const reviewRows = useReviewRows(unpaidChargesQuery.data);
@@ -163,7 +162,7 @@ export function ManagerRentView({ selectedPeriod, onSelectPeriod }) {
     ? [
         ...reviewRows,
         ...buildTenantRows({ charges, tenancies, currentSpace }),
-        ...buildArrearsRows(unpaidCharges.map(withPaidAmounts), period),
+        ...buildArrearsRows(unpaidCharges, period),
       ]
     : [];
 

@@ -40,8 +40,6 @@ export function ReceiptReviewRow({ charge, isReviewed }) {
   const { formatMonth, formatMoney } = useFormatters();
   const { id: spaceId, currency } = space;
   const receipt = charge.latestReceipt;
-  // A receipt that version 1.0.0 cached has no amount.
-  const amountMinor = receipt.amountMinor ?? charge.amountMinor;
 
   return (
     <View style={styles.container}>
@@ -55,7 +53,7 @@ export function ReceiptReviewRow({ charge, isReviewed }) {
           title={getMemberLabel(charge.memberId)}
           subtitle={t('rent.monthAndAmount', {
             month: formatMonth(charge.period),
-            amount: formatMoney(amountMinor, currency),
+            amount: formatMoney(receipt.amountMinor, currency),
           })}
           hasChevron
           onPress={() => navigation.navigate('ChargeDetail', { spaceId, chargeId: charge.id })}

@@ -1,14 +1,5 @@
 import { sumIntegers } from '@hanjip/domain/allocation';
-import { isChargeUnpaid, isVoided, sumAmounts } from '@hanjip/domain/rentCharges';
-
-/** A charge that version 1.0.0 cached lacks both amounts, and is paid either wholly or not at all. */
-export function withPaidAmounts(charge) {
-  return {
-    paidMinor: charge.status === 'paid' ? charge.amountMinor : 0,
-    outstandingMinor: isChargeUnpaid(charge) ? charge.amountMinor : 0,
-    ...charge,
-  };
-}
+import { isVoided, sumAmounts } from '@hanjip/domain/rentCharges';
 
 /** Voided charges count toward nothing. */
 export function summarizeCollection(charges) {

@@ -86,10 +86,14 @@ function parseOverride(text, currency) {
   return result.amountMinor === 0 ? { errorCode: 'amount_not_positive' } : result;
 }
 
-/** The domain's offer, or else the stored part if it still belongs to the form's date. */
+/** A stored part stays editable. Moving in is no longer offered once the tenant has paid rent. */
 function findOffer({ field, offerField, dateField }, { account, values, plan }) {
-  const storedPart = account.tenancy[field];
-  return plan[offerField] ?? (storedPart?.[dateField] === values[dateField] ? storedPart : null);
+  const { tenancy, payments } = account;
+  const offer = plan[offerField];
+  if (tenancy[field]?.[dateField] === values[dateField]) return offer ?? tenancy[field];
+
+  const isEstablished = payments.length > 0 && values.startDate === tenancy.startDate;
+  return field === 'moveInPart' && isEstablished ? null : offer;
 }
 
 /**
