@@ -26,9 +26,8 @@ test('a tenant by name is charged, is claimed, and then sees their whole history
   const { page } = await openSpaceScreen(landlord, 'Members', space);
   await clickButton(page, /Add tenant by name/);
   await page.getByLabel('Tenant’s name').fill('Tanvir');
-  await clickButton(page, 'Add');
   await page.getByLabel('Monthly rent').fill('450000');
-  await clickButton(page, /^Save/);
+  await clickButton(page, 'Save');
   await page.getByRole('button', { name: /Tanvir.*₩450,000 a month/ }).waitFor();
   const [charge] = await listItems(landlord, `${path}/rent-charges`);
   await landlord.put(`${path}/rent-charges/${charge.id}/payment`, {});

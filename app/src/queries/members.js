@@ -20,13 +20,11 @@ export function useMembersQuery(spaceId) {
   return useQuery(getMembersQueryOptions(spaceId));
 }
 
-/** Adds a member without an account, whose `role` is 'guest' or 'tenant'. */
-export function useAddMemberMutation(spaceId, role) {
-  const path = `/spaces/${spaceId}/${role === 'tenant' ? 'tenants' : 'guests'}`;
+export function useAddGuestMutation(spaceId) {
   return useCreateMutation({
     spaceId,
     eventType: 'member.changed',
-    create: (request) => apiClient.post(path, request),
+    create: (request) => apiClient.post(`/spaces/${spaceId}/guests`, request),
   });
 }
 

@@ -11,7 +11,7 @@ import { PersonalInviteList } from '../components/invites/PersonalInviteList';
 import { LeaveSpaceRow } from '../components/members/DepartureSheet';
 import { MemberActions } from '../components/members/MemberActions';
 import { MemberAvatar } from '../components/members/MemberAvatar';
-import { AddMemberSheet } from '../components/members/memberNameSheets';
+import { AddGuestSheet } from '../components/members/memberNameSheets';
 import { getRoleLabel } from '../components/members/memberRoles';
 import {
   Badge,
@@ -60,29 +60,16 @@ function AddTenantCard() {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
   const navigation = useNavigation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-
   return (
-    <>
-      <RowGroup>
-        <ListRow
-          title={t('members.addTenant')}
-          subtitle={t('members.addTenantHint')}
-          leading={<IconTile icon="account-plus-outline" />}
-          hasChevron
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </RowGroup>
-      {isSheetOpen && (
-        <AddMemberSheet
-          role="tenant"
-          onClose={() => setIsSheetOpen(false)}
-          onAdded={({ id: memberId }) =>
-            navigation.navigate('TenancyForm', { spaceId: space.id, memberId })
-          }
-        />
-      )}
-    </>
+    <RowGroup>
+      <ListRow
+        title={t('members.addTenant')}
+        subtitle={t('members.addTenantHint')}
+        leading={<IconTile icon="account-plus-outline" />}
+        hasChevron
+        onPress={() => navigation.navigate('AddTenant', { spaceId: space.id })}
+      />
+    </RowGroup>
   );
 }
 
@@ -177,7 +164,7 @@ export function MembersScreen() {
           )
         }
       />
-      {isAddingGuest && <AddMemberSheet role="guest" onClose={() => setIsAddingGuest(false)} />}
+      {isAddingGuest && <AddGuestSheet onClose={() => setIsAddingGuest(false)} />}
       <MemberActions
         member={activeMembers.find(({ id }) => id === selectedMemberId)}
         onClose={() => setSelectedMemberId(null)}

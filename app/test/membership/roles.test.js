@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildList, buildMember, buildSpace } from '../support/builders';
 import { enterText, pressButton, pressControl } from '../support/interactions';
@@ -34,16 +34,12 @@ describe('a member without an account', () => {
     return app;
   }
 
-  test('is added as a tenant, whose terms open next', async () => {
-    const routes = { 'POST /spaces/:spaceId/tenants': tenantByName };
-    const { getCurrentRoute } = await openSpaceScreen('Members', { routes });
+  test('is added as a tenant through the form with the terms', async () => {
+    const { getCurrentRoute } = await openSpaceScreen('Members');
+
     await pressButton(/Add tenant by name/);
-    await enterText('Tenant’s name', 'Tanvir');
 
-    await pressButton('Add');
-
-    const expectedRoute = { name: 'TenancyForm', params: { memberId: tenantByName.id } };
-    await waitFor(() => expect(getCurrentRoute()).toMatchObject(expectedRoute));
+    expect(getCurrentRoute().name).toBe('AddTenant');
   });
 
   test('is not added when the user changes a duplicate name', async () => {

@@ -172,7 +172,6 @@ export const membershipScenes = [
   }),
   createScene('members-by-name', 'seojin', openHapjeongMembers),
   createScene('members-by-name-actions', 'seojin', openHapjeongMembers, { text: 'Kim Haeun' }),
-  createScene('members-add-tenant', 'seojin', openHapjeongMembers, { key: 'members.addTenant' }),
   createScene(
     'members-rename',
     'landlord',

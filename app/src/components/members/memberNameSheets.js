@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { AlreadySavedSheet } from '../../modals/AlreadySavedSheet';
 import { Sheet } from '../../modals/Sheet';
-import { useAddMemberMutation, useUpdateMemberMutation } from '../../queries/members';
+import { useAddGuestMutation, useUpdateMemberMutation } from '../../queries/members';
 import { showSuccess } from '../../services/feedback';
 import { FormTextField, SubmitButton, submitForm, useCloseSheet, useRequestForm } from '../ui/form';
 import { useDuplicateNameCheck } from './useDuplicateNameCheck';
@@ -45,34 +45,32 @@ function MemberNameForm({ member, label, submitLabel, onSubmit }) {
   );
 }
 
-/** Adds a member without an account, whose `role` is 'guest' or 'tenant'. */
-export function AddMemberSheet({ role, onClose, onAdded }) {
+export function AddGuestSheet({ onClose }) {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
-  const mutation = useAddMemberMutation(space.id, role);
-  const closeSheet = useCloseSheet((member) => {
-    onClose();
-    onAdded?.(member);
-  });
-  const [title, subtitle, label] =
-    role === 'tenant'
-      ? [t('members.addTenant'), t('members.addTenantHint'), t('members.tenantName')]
-      : [t('members.addGuest'), t('members.addGuestHint'), t('members.guestName')];
+  const mutation = useAddGuestMutation(space.id);
+  const closeSheet = useCloseSheet(onClose);
+  const label = t('members.guestName');
 
-  async function addMember(request) {
-    const member = await mutation.mutateAsync(request);
+  async function addGuest(request) {
+    await mutation.mutateAsync(request);
     showSuccess(t('members.guestAdded', { name: request.name }));
-    closeSheet(member);
+    closeSheet();
   }
 
   return (
-    <Sheet isOpen onClose={onClose} title={title} subtitle={subtitle}>
-      <MemberNameForm label={label} submitLabel={t('common.add')} onSubmit={addMember} />
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t('members.addGuest')}
+      subtitle={t('members.addGuestHint')}
+    >
+      <MemberNameForm label={label} submitLabel={t('common.add')} onSubmit={addGuest} />
       <AlreadySavedSheet
         mutation={mutation}
         listFields={({ name }) => [[label, name]]}
         actionLabel={t('common.done')}
-        onAction={closeSheet}
+        onAction={onClose}
       />
     </Sheet>
   );

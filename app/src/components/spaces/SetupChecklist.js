@@ -109,7 +109,7 @@ function PropertyChecklistCard() {
     isDone: tenancies.some(({ monthlyRentMinor }) => monthlyRentMinor !== null),
     route: firstTenant
       ? ['TenancyForm', { spaceId: space.id, memberId: firstTenant.id }]
-      : ['Members', { spaceId: space.id }],
+      : ['AddTenant', { spaceId: space.id }],
   };
   return <ChecklistCard rentStep={rentStep} />;
 }
