@@ -64,36 +64,41 @@ function AccountActions({ account, onRemind }) {
   );
 }
 
-/** Leads to the move-out statement and to the member's other tenancies. */
-function AccountLinks({ account }) {
-  const wording = useWording();
-  const { t } = wording;
+function MoveOutLink({ tenancy: { memberId, endDate } }) {
+  const { t, formatFullDate } = useWording();
   const { space } = useCurrentSpace();
   const navigation = useNavigation();
-  const routeParams = { spaceId: space.id, memberId: account.memberId };
-  const earlierTenancies = account.tenancy.isCurrent ? account.otherTenancies : [];
-  if (!isAccountOpen(account) && earlierTenancies.length === 0) return null;
+  return (
+    <RowGroup>
+      <ListRow
+        title={t('moveOut.title')}
+        subtitle={
+          endDate ? t('rent.endsOn', { date: formatFullDate(endDate) }) : t('moveOut.description')
+        }
+        leading={<IconTile icon="truck-outline" tone="purple" />}
+        hasChevron
+        onPress={() => navigation.navigate('MoveOut', { spaceId: space.id, memberId })}
+      />
+    </RowGroup>
+  );
+}
+
+function EarlierTenancies({ account: { memberId, space, tenancy, otherTenancies } }) {
+  const wording = useWording();
+  const navigation = useNavigation();
+  if (!tenancy.isCurrent || otherTenancies.length === 0) return null;
 
   return (
     <RowGroup>
-      {isAccountOpen(account) && (
+      {otherTenancies.map(({ id, ...dates }) => (
         <ListRow
-          title={t('moveOut.title')}
-          subtitle={t('moveOut.description')}
-          leading={<IconTile icon="truck-outline" tone="purple" />}
-          hasChevron
-          onPress={() => navigation.navigate('MoveOut', routeParams)}
-        />
-      )}
-      {earlierTenancies.map((tenancy) => (
-        <ListRow
-          key={tenancy.id}
-          title={t('rentAccount.earlierStay')}
-          subtitle={formatTenancyDates(tenancy, wording)}
+          key={id}
+          title={wording.t('rentAccount.earlierStay')}
+          subtitle={formatTenancyDates(dates, wording)}
           leading={<IconTile icon="history" tone="neutral" />}
           hasChevron
           onPress={() =>
-            navigation.push('TenantAccount', { ...routeParams, tenancyId: tenancy.id })
+            navigation.push('TenantAccount', { spaceId: space.id, memberId, tenancyId: id })
           }
         />
       ))}
@@ -106,7 +111,7 @@ function OpenAccount({ account, onRefresh }) {
   const { space, ownMember } = useCurrentSpace();
   const navigation = useNavigation();
   const [isReminding, setIsReminding] = useState(false);
-  const { memberId } = account;
+  const { memberId, tenancy } = account;
   const { isManager } = ownMember;
   const openScreen = (name) => navigation.navigate(name, { spaceId: space.id, memberId });
   const reminderMinor =
@@ -134,6 +139,7 @@ function OpenAccount({ account, onRefresh }) {
               onPressTerms={isManager ? () => openScreen('TenancyForm') : undefined}
               onPressDeposit={() => openScreen('DepositDetail')}
             />
+            {tenancy.endDate && <MoveOutLink tenancy={tenancy} />}
           </>
         }
         empty={
@@ -147,7 +153,8 @@ function OpenAccount({ account, onRefresh }) {
         footer={
           <>
             <LeaseDetails account={account} title={t('rentAccount.lease')} />
-            <AccountLinks account={account} />
+            {!tenancy.endDate && <MoveOutLink tenancy={tenancy} />}
+            <EarlierTenancies account={account} />
           </>
         }
       />
@@ -205,7 +212,7 @@ export function TenantAccountScreen({ navigation, route }) {
               account={account}
               isOwn={memberId === ownMember.id}
               onRefresh={query.refetch}
-              footer={<AccountLinks account={account} />}
+              footer={<EarlierTenancies account={account} />}
             />
           )
         }

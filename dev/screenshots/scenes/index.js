@@ -13,12 +13,12 @@ import { invitePageScenes } from './invitePageScenes.js';
 import { ledgerScenes } from './ledgerScenes.js';
 import { maintenanceScenes } from './maintenanceScenes.js';
 import { membershipScenes } from './membershipScenes.js';
-import { moveOutScenes } from './moveOutScenes.js';
 import { notificationScenes } from './notificationScenes.js';
 import { outboxScenes } from './outboxScenes.js';
 import { rentScenes } from './rentScenes.js';
 import { sharedPartScenes } from './sharedPartScenes.js';
 import { tenancyScenes } from './tenancyScenes.js';
+import { tenantAccountScenes } from './tenantAccountScenes.js';
 
 /**
  * A scene is `{ name, account?, path?, prepare?, show? }`. `account` is a key of the demo's accounts.
@@ -41,9 +41,9 @@ export const SCENES = [
   ...ledgerScenes,
   ...maintenanceScenes,
   ...membershipScenes,
-  ...moveOutScenes,
   ...notificationScenes,
   ...rentScenes,
   ...sharedPartScenes,
   ...tenancyScenes,
+  ...tenantAccountScenes,
 ];

@@ -1,4 +1,5 @@
 import { addPeriods, getPeriod } from '@hanjip/domain/dates';
+import sharp from 'sharp';
 import { drawTransferReceipt } from '../../demo/drawTransferReceipt.js';
 import { chooseFile, pressButton } from '../sceneSteps.js';
 
@@ -36,8 +37,8 @@ const PAID_AFTER_REJECTION = { ...SUBMITTED, monthsAgo: 1 };
 const OVERDUE = { spaceKey: 'sinchon', tenantKey: 'hana', monthsAgo: 1 };
 const VOIDED = { spaceKey: 'sinchon', tenantKey: 'nusrat', monthsAgo: 3 };
 
-/** Opens Sita's upload form and picks a receipt for her charge. */
-async function pickReceipt(context) {
+/** Opens Sita's upload form and picks a receipt for her charge, after `editImage(buffer)`. */
+async function pickReceipt(context, editImage = (buffer) => buffer) {
   const { page, demo } = context;
   const { bankDetails } = await demo.accounts.sita.api.get(`/spaces/${demo.spaces.mapo.id}`);
   const buffer = await drawTransferReceipt({
@@ -52,7 +53,7 @@ async function pickReceipt(context) {
   await chooseFile(context, 'photos.chooseFromLibrary', {
     name: 'receipt.jpg',
     mimeType: 'image/jpeg',
-    buffer,
+    buffer: await editImage(buffer),
   });
   await page.getByRole('button', { name: await context.translate('receipts.preview') }).waitFor();
 }
@@ -84,11 +85,12 @@ export const rentScenes = [
     name: 'rent-loading',
     account: 'sita',
     async show(context) {
-      await context.holdRequests('/rent-charges');
+      await context.holdRequests('/rent-account');
       await openRentTab(context, 'mapo');
     },
   },
   createChargeScene('charge-review', 'landlord', SUBMITTED),
+  createChargeScene('charge-verify', 'landlord', SUBMITTED, ['receipts.verifyWithChanges']),
   createChargeScene('charge-zoom', 'landlord', SUBMITTED, ['receipts.photo']),
   {
     name: 'charge-reject',
@@ -105,7 +107,7 @@ export const rentScenes = [
     account: 'landlord',
     async show(context) {
       await openCharge(context, PAID_AFTER_REJECTION);
-      const lastRow = context.page.getByText(await context.translate('rent.editLease'));
+      const lastRow = context.page.getByText(await context.translate('rentAccount.open'));
       await lastRow.scrollIntoViewIfNeeded();
     },
   },
@@ -120,6 +122,16 @@ export const rentScenes = [
     show: (context) => openCharge(context, REJECTED, 'ReceiptUpload'),
   },
   { name: 'receipt-preview', account: 'sita', show: pickReceipt },
+  {
+    name: 'receipt-long-screenshot',
+    account: 'sita',
+    async show(context) {
+      await pickReceipt(context, (buffer) =>
+        sharp(buffer).extend({ bottom: 6000, extendWith: 'repeat' }).toBuffer(),
+      );
+      await pressButton(context, 'receipts.preview');
+    },
+  },
   {
     name: 'receipt-uploading',
     account: 'sita',

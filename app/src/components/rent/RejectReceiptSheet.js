@@ -2,35 +2,16 @@ import { MAX_REJECT_REASON_LENGTH, REJECT_REASON_PRESETS } from '@hanjip/domain/
 import { rejectReceiptSchema } from '@hanjip/domain/schemas/rentSchemas';
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { sizes, spacing } from '../../config/theme';
 import { Sheet } from '../../modals/Sheet';
 import { useDecideReceiptMutation } from '../../queries/charges';
 import { showSuccess } from '../../services/feedback';
-import { Icon, Text, Touchable } from '../ui';
+import { RadioOption } from '../ui';
 import { FormTextField, SubmitButton, useCloseSheet, useRequestForm } from '../ui/form';
 
 const FREE_TEXT_OPTION = 'other';
 const OPTIONS = [...REJECT_REASON_PRESETS, FREE_TEXT_OPTION];
-
-export function RadioOption({ label, isSelected, onPress }) {
-  return (
-    <Touchable
-      role="radio"
-      aria-label={label}
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={styles.option}
-    >
-      <Icon
-        name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-        color={isSelected ? 'primaryDark' : 'textSecondary'}
-      />
-      <Text style={styles.label}>{label}</Text>
-    </Touchable>
-  );
-}
 
 export function RejectReceiptSheet({ spaceId, receiptId, onClose }) {
   const { t } = useTranslation();
@@ -88,14 +69,3 @@ export function RejectReceiptSheet({ spaceId, receiptId, onClose }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  option: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.xs,
-  },
-  label: { flex: 1 },
-});

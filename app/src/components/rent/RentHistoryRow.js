@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Amount, IconTile, ListRow, Text } from '../ui';
 import {
+  formatDateRange,
   getAccountMemberName,
   getRejectReasonText,
   joinParts,
@@ -25,14 +26,23 @@ function describeChargeStatus(charge, currency, { t, formatMoney }) {
   return { status: t('rentAccount.amountLeft', { amount }), statusColor };
 }
 
+/** Names what sets this charge apart from an ordinary month, or else its due date. */
+function getChargeSubtitle(charge, currency, wording) {
+  const { t, formatDate } = wording;
+  const partLine = charge.lines.find((line) => line.startDate);
+  if (partLine) return formatDateRange(partLine, wording);
+  const lines = charge.lines.filter(({ type }) => type === 'extra' || type === 'adjustment');
+  if (lines.length === 0) return t('rent.dueOn', { date: formatDate(charge.dueDate) });
+  return t('rentAccount.history.withLines', {
+    lines: joinParts(...listLineTexts({ lines }, currency, wording)),
+  });
+}
+
 function describeCharge({ charge }, { space: { currency } }, wording) {
-  const { t, formatPeriod, formatDate } = wording;
   return {
     icon: 'home-outline',
-    title: formatPeriod(charge.period),
-    subtitle:
-      joinParts(...listLineTexts(charge, currency, wording)) ||
-      t('rent.dueOn', { date: formatDate(charge.dueDate) }),
+    title: wording.formatPeriod(charge.period),
+    subtitle: getChargeSubtitle(charge, currency, wording),
     amountMinor: charge.amountMinor,
     isCancelled: isVoided(charge),
     ...describeChargeStatus(charge, currency, wording),

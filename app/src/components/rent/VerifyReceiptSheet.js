@@ -7,9 +7,9 @@ import { Sheet } from '../../modals/Sheet';
 import { useDecideReceiptMutation } from '../../queries/charges';
 import { showSuccess } from '../../services/feedback';
 import { toAmountInput } from '../../utils/amountInput';
+import { RadioOption } from '../ui';
 import { SubmitButton, useCloseSheet, useRequestForm } from '../ui/form';
 import { AmountAndDateFields } from './paymentFields';
-import { RadioOption } from './RejectReceiptSheet';
 import { joinParts, useWording } from './rentLabels';
 
 const MAX_LINKABLE_PAYMENT_COUNT = 4;

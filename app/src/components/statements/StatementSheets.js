@@ -45,6 +45,7 @@ function SharePdfSheet({ title, buildDocument, onClose, children }) {
           options={[ownLanguage, 'ko'].map((value) => ({
             value,
             label: NATIVE_LANGUAGE_NAMES[value],
+            language: value,
           }))}
           value={language}
           onChange={setLanguage}

@@ -30,6 +30,24 @@ export function Checkbox({ isChecked, onChange, label, description, children, st
   );
 }
 
+export function RadioOption({ label, isSelected, onPress }) {
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Icon
+        name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+        color={isSelected ? 'primaryDark' : 'textSecondary'}
+      />
+      <Text style={styles.body}>{label}</Text>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
     minHeight: sizes.touchTarget,

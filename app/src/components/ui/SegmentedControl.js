@@ -10,7 +10,10 @@ function getLabelColor(isSelected) {
   return isSelected ? 'onPrimary' : 'textSecondary';
 }
 
-/** Segments are equally wide unless `isSizedByLabels`. An option can have a `trailingIcon`. */
+/**
+ * Segments are equally wide unless `isSizedByLabels`. An option can have a `trailingIcon`,
+ * and the `language` of its label.
+ */
 export function SegmentedControl({
   options,
   value,
@@ -38,7 +41,13 @@ export function SegmentedControl({
               isSelected && styles.selected,
             ]}
           >
-            <Text variant="labelStrong" color={color} style={styles.label} align="center">
+            <Text
+              language={option.language}
+              variant="labelStrong"
+              color={color}
+              style={styles.label}
+              align="center"
+            >
               {option.label}
             </Text>
             {option.trailingIcon && <Icon name={option.trailingIcon} size={16} color={color} />}

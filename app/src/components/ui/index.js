@@ -6,7 +6,7 @@ export { BaseInput } from './BaseInput';
 export { Button } from './Button';
 export { Card, Divider, RowGroup } from './Card';
 export { CardHeading } from './CardHeading';
-export { Checkbox } from './Checkbox';
+export { Checkbox, RadioOption } from './Checkbox';
 export { ActionChips } from './Chip';
 export { Chip } from './Chip';
 export { ChipGroup } from './ChipGroup';

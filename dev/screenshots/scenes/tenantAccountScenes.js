@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createShowForMember } from '../sceneBuilders.js';
 import { pressButton } from '../sceneSteps.js';
 
@@ -28,20 +29,50 @@ async function showPartMonth(context) {
     .click();
 }
 
+async function showStatementSheet(context) {
+  await showPriya(context);
+  const name = await context.translate('rentStatement.open');
+  await context.page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Shows a corrected and a deleted deposit entry, without changing the demo's data. */
+async function showDepositChanges(context) {
+  const { demo } = context;
+  const path = `/spaces/${demo.spaces.mapo.id}/members/${demo.members.mapo.sita.id}/deposit`;
+  const deposit = await demo.accounts.landlord.api.get(path);
+  const [entry, ...otherEntries] = deposit.entries;
+  const [memberId, instant] = [demo.spaces.mapo.member.id, `${demo.today}T01:00:00Z`];
+  const correction = {
+    correctedByMemberId: memberId,
+    correctedAt: instant,
+    previous: { ...entry, amountMinor: 50_000 },
+  };
+  await context.stubRequests(path, {
+    ...deposit,
+    entries: [{ ...entry, corrections: [correction] }, ...otherEntries],
+    deletedEntries: [
+      { ...entry, id: randomUUID(), deletedByMemberId: memberId, deletedAt: instant },
+    ],
+  });
+  await createShowForMember('DepositDetail', 'mapo', 'sita')(context);
+  await context.page.getByText(entry.note).last().scrollIntoViewIfNeeded();
+}
+
 function createScenes(account, showsByName) {
   return Object.entries(showsByName).map(([name, show]) => ({ name, account, show }));
 }
 
-export const moveOutScenes = [
+export const tenantAccountScenes = [
   ...createScenes('landlord', {
     'tenant-account': showPriya,
     'tenant-account-credit': createShowForMember('TenantAccount', 'yeonnam', 'wei'),
     'tenant-account-sitting': createShowForMember('TenantAccount', 'yeonnam', 'choi'),
     'tenant-account-departed': createShowForMember('TenantAccount', 'yeonnam', 'emma'),
     'tenant-account-payment': pressAfter(showPriya, 'rentPayment.paidBy.transfer'),
-    'tenant-account-statement': pressAfter(showPriya, 'rentStatement.open'),
+    'tenant-account-statement': showStatementSheet,
     'rent-payment': pressAfter(showPriya, 'rentPayment.record'),
     'rent-refund': createShowForMember('RentPayment', 'yeonnam', 'wei', { isRefund: true }),
+    'deposits-changes': showDepositChanges,
     'move-out-manager': showArjun,
     'move-out-part-month': showPartMonth,
     'move-out-settle': pressAfter(showArjun, 'moveOut.deposit.refund'),
