@@ -27,6 +27,8 @@ test('a tenant by name is charged, is claimed, and then sees their whole history
   await clickButton(page, /Add tenant by name/);
   await page.getByLabel('Tenant’s name').fill('Tanvir');
   await page.getByLabel('Monthly rent').fill('450000');
+  await clickButton(page, 'Start date, Choose');
+  await clickButton(page.getByRole('dialog'), '1');
   await clickButton(page, 'Save');
   await page.getByRole('button', { name: /Tanvir.*₩450,000 a month/ }).waitFor();
   const [charge] = await listItems(landlord, `${path}/rent-charges`);
