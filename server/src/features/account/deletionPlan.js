@@ -16,7 +16,7 @@ async function listMembershipBlockers(database, membership) {
   return blockers.map((blocker) => ({ ...blocker, spaceId, spaceName, currency }));
 }
 
-/** A tenancy is open while it runs with a rent or a deposit, or any rent is unpaid or deposit held. */
+/** A tenancy is open while it runs with a rent or a deposit, or anything is left to pay or return. */
 async function findOpenTenancy(database, membership, now) {
   const { memberId, spaceId, spaceName, currency, hasRunningTenancy } = membership;
   const amounts = await listTenancyBlockers(database, { spaceId, memberId, now });

@@ -108,14 +108,3 @@ export function upsertCharges(transaction, charges) {
     [JSON.stringify(charges)],
   );
 }
-
-/** Call after deleting the members' unverified receipts. Returns `{ spaceId, memberId }` per charge. */
-export function resetChargesToPending(transaction, memberIds) {
-  return queryRows(
-    transaction,
-    `UPDATE rent_charges SET status = 'pending'
-     WHERE member_id = ANY ($1) AND status IN ('submitted', 'rejected')
-     RETURNING space_id, member_id`,
-    [memberIds],
-  );
-}
