@@ -1,8 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { apiClient } from '../services/apiClient';
+import { apiClient, fetchItems } from '../services/apiClient';
 import { invalidateForEvent } from '../services/invalidation';
+import { getSpaceQueryKey } from '../services/queryKeys';
 import { useApiMutation } from './useApiMutation';
 
 // Covers uploading 10 MB on a slow connection and then storing 50,000 rows.
@@ -25,12 +26,14 @@ export const FILE_ERROR_CODES = [
 function useFileUpload(spaceId, { isDryRun }) {
   const [progress, setProgress] = useState(0);
 
-  function uploadFile({ file, memberMapping = {} }) {
+  function uploadFile({ file, memberMapping = {}, exchangeRates = {}, choice = {} }) {
     const formData = new FormData();
     formData.append('id', file.importId);
     formData.append('currency', file.currency);
     formData.append('isDryRun', String(isDryRun));
     formData.append('memberMapping', JSON.stringify(memberMapping));
+    formData.append('exchangeRates', JSON.stringify(exchangeRates));
+    for (const [name, value] of Object.entries(choice)) formData.append(name, String(value));
     formData.append('file', file.formDataPart);
     setProgress(0);
     return apiClient.post(`/spaces/${spaceId}/imports`, formData, {
@@ -44,8 +47,15 @@ function useFileUpload(spaceId, { isDryRun }) {
 
 export function usePreviewImportMutation(spaceId) {
   const { uploadFile, progress } = useFileUpload(spaceId, { isDryRun: true });
-  const meta = { handledErrorCodes: FILE_ERROR_CODES };
+  const meta = { handledErrorCodes: [...FILE_ERROR_CODES, 'member_limit_reached'] };
   return { ...useMutation({ mutationFn: uploadFile, meta }), progress };
+}
+
+/** Also runs after a failure, because a request whose response was lost may have been applied. */
+function invalidateLedger(spaceId) {
+  for (const type of ['expense.changed', 'settlement.changed', 'member.changed']) {
+    invalidateForEvent({ type, spaceId });
+  }
 }
 
 export function useCreateImportMutation(spaceId) {
@@ -55,10 +65,33 @@ export function useCreateImportMutation(spaceId) {
     eventType: 'expense.changed',
     mutationFn: uploadFile,
     handledErrorCodes: ['id_reused'],
-    onSettled() {
-      invalidateForEvent({ type: 'member.changed', spaceId });
-      invalidateForEvent({ type: 'settlement.changed', spaceId });
-    },
+    onSettled: () => invalidateLedger(spaceId),
   });
   return { ...mutation, progress };
+}
+
+export function useImportsQuery(spaceId) {
+  return useQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'imports'),
+    queryFn: () => fetchItems(`/spaces/${spaceId}/imports`),
+  });
+}
+
+/** What undoing the import would remove. A confirmation must not show an earlier answer. */
+export function useUndoPreviewQuery(spaceId, importId) {
+  return useQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'imports', importId),
+    queryFn: () => apiClient.get(`/spaces/${spaceId}/imports/${importId}/undo`),
+    staleTime: 0,
+  });
+}
+
+export function useUndoImportMutation(spaceId) {
+  return useApiMutation({
+    spaceId,
+    eventType: 'expense.changed',
+    mutationFn: (importId) =>
+      apiClient.delete(`/spaces/${spaceId}/imports/${importId}`, { timeout: IMPORT_TIMEOUT_MS }),
+    onSettled: () => invalidateLedger(spaceId),
+  });
 }

@@ -16,8 +16,7 @@ const STEP_COMPONENTS = {
 };
 
 function ImportSteps() {
-  const { space } = useCurrentSpace();
-  const flow = useImportFlow(space);
+  const flow = useImportFlow();
   const Step = STEP_COMPONENTS[flow.step];
   return <Step flow={flow} />;
 }

@@ -76,6 +76,15 @@ export function isPaymentLabel(label) {
   return PAYMENT_CATEGORY.test(label);
 }
 
+/** A row that changes no net names its payers with +0, which any other reader takes for 0. */
+export function formatPayerMark(zeroText) {
+  return `+${zeroText}`;
+}
+
+export function isPayerMark(cell) {
+  return /^\+0([.,]0+)?$/.test(cell);
+}
+
 export function formatSettlementDescription({ senderLabel, receiverLabel, note }) {
   return `${senderLabel} paid ${receiverLabel}${note ? `${NOTE_PREFIX}${note})` : ''}`;
 }
@@ -90,6 +99,10 @@ export function parseSettlementNote(description) {
 
 export function getMemberColumnLabel({ name, leftAt }) {
   return `${name ?? FORMER_MEMBER_LABEL}${leftAt ? ' (removed)' : ''}`;
+}
+
+export function hasRemovedSuffix(label) {
+  return REMOVED_SUFFIX.test(label.normalize('NFC'));
 }
 
 export function stripRemovedSuffix(label) {

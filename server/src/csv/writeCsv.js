@@ -6,10 +6,17 @@ import { iterateBatches } from './batches.js';
 const BYTE_ORDER_MARK = '\ufeff';
 const NEWLINE = '\r\n';
 
-// Text that a spreadsheet would evaluate; a negative number is not. Papa Parse prefixes a match with
-// an apostrophe. Leading apostrophes match too, so that unescapeFormula is its exact inverse.
-const FORMULA = /^(?!-\d+(\.\d+)?$)'*[=+\-@\t\r]/;
+// Text that a spreadsheet would evaluate; a negative number and +0 are not. Papa Parse prefixes a
+// match with an apostrophe. Leading apostrophes match too, so that unescapeFormula is its inverse.
+const FORMULA = /^(?!(-\d+|\+0)(\.\d+)?$)'*[=+\-@\t\r]/;
 const FORMULA_ESCAPE = /^'(?='*[=+\-@\t\r])/;
+
+const NUMBER_OR_DATE = /^([-+]?\d+(\.\d+)?|\d{4}-\d\d(-\d\d)?)$/;
+
+/** Text is always quoted, because a spreadsheet may also split at semicolons, tabs or spaces. */
+function isTextCell(cell) {
+  return cell !== '' && !NUMBER_OR_DATE.test(cell);
+}
 
 export function unescapeFormula(cell) {
   return cell.replace(FORMULA_ESCAPE, '');
@@ -19,7 +26,7 @@ export function unescapeFormula(cell) {
 export async function writeCsv(rows) {
   let text = BYTE_ORDER_MARK;
   for await (const batch of iterateBatches(rows)) {
-    text += Papa.unparse(batch, { escapeFormulae: FORMULA, newline: NEWLINE }) + NEWLINE;
+    text += Papa.unparse(batch, { quotes: isTextCell, escapeFormulae: FORMULA, newline: NEWLINE }) + NEWLINE;
   }
   return text;
 }

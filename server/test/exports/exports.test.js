@@ -79,6 +79,25 @@ test('a title or a name that is a formula is written as text', async () => {
   assert.equal(row, `2027-03-08,"'=SUM(A1)",Groceries,9000,KRW,9000,-9000`);
 });
 
+test('a title with a semicolon is quoted', async () => {
+  const ledger = await createLedger(server, { memberCount: 2 });
+  await ledger.addExpense(ledger.members[0], ledger.members, { title: 'a;=1+1' });
+
+  const [, , row] = await getExpenseLines(ledger);
+
+  assert.equal(row, '2027-03-08,"a;=1+1",Groceries,9000,KRW,4500,-4500');
+});
+
+test('an expense only for its payer has +0 in the cell of the payer', async () => {
+  const ledger = await createLedger(server, { memberCount: 2 });
+  const [, payer] = ledger.members;
+  await ledger.addExpense(payer, [payer]);
+
+  const [, , row] = await getExpenseLines(ledger);
+
+  assert.equal(row, '2027-03-08,Groceries,Groceries,9000,KRW,0,+0');
+});
+
 test('deleted expenses and undone settlements are left out', async () => {
   const ledger = await createLedger(server, { memberCount: 2 });
   const [first, second] = ledger.members;

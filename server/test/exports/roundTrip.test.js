@@ -14,6 +14,7 @@ const server = setUpTestServer();
 
 const GUEST_COUNT = 3;
 const MEMBER_INDEXES = [0, 1, 2, 3];
+const PERIODS = ['2027-02', '2027-03'];
 const NAMES = ['Sam', 'Sam', 'SAM', 'Sam (2)', 'Member 1', '민준', '=A1', 'Kim, "J"', '-5'];
 const TITLES = ['=SUM(A1)', "'=1", '-5', '+82', 'Payment', 'Total balance', '김치; 쌀', 'a,"b"'];
 
@@ -34,6 +35,8 @@ const historyArbitrary = fc.record({
       isRefund: fc.boolean(),
       payerIndex: fc.constantFrom(...MEMBER_INDEXES),
       hasSecondPayer: fc.boolean(),
+      expenseDate: fc.constantFrom(...PERIODS.map((period) => `${period}-08`)),
+      original: fc.constantFrom(null, { currency: 'JPY', amountMinor: 1234 }),
       participantIndexes: fc.subarray(MEMBER_INDEXES, { minLength: 1 }),
     }),
     { minLength: 1, maxLength: 6 },
@@ -86,13 +89,22 @@ async function createHistory({ currency, guestNames, expenses, hasDeparture }) {
   return group;
 }
 
+function listMonthTotals({ members: [manager], path }) {
+  return Promise.all(
+    PERIODS.map(async (period) => {
+      const { body } = await manager.get(`${path}/expenses?period=${period}`).expect(200);
+      return body.totalMinor;
+    }),
+  );
+}
+
 function checkHistories(checkHistory) {
   const examples = EXAMPLE_HISTORIES.map((history) => [history]);
   const parameters = { seed: 20270110, numRuns: 20, examples };
   return fc.assert(fc.asyncProperty(historyArbitrary, checkHistory), parameters);
 }
 
-test('export followed by import into another space preserves every net', () =>
+test('export followed by import into another space preserves every net and month total', () =>
   checkHistories(async (history) => {
     const source = await createHistory(history);
     const target = await createImportGroup(server, { currency: history.currency });
@@ -103,12 +115,8 @@ test('export followed by import into another space preserves every net', () =>
 
     const currentNets = await source.getNets();
     const expectedNets = history.hasDeparture ? currentNets.toSpliced(1, 0, 0) : currentNets;
-    // An import without entries adds no guests, and a missing member's net is 0.
-    const storedNets = await target.getNets();
-    assert.deepEqual(
-      MEMBER_INDEXES.map((index) => storedNets[index] ?? 0),
-      expectedNets,
-    );
+    assert.deepEqual(await target.getNets(), currentNets);
+    assert.deepEqual(await listMonthTotals(target), await listMonthTotals(source));
     assert.deepEqual(
       people.map(({ fileTotalMinor }) => fileTotalMinor),
       expectedNets,

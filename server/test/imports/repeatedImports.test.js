@@ -122,3 +122,39 @@ test('a row with half a won is recognised after a new column order', async () =>
 
   assert.equal(countAddedEntries(await group.importCsv(laterCsv)), 0);
 });
+
+test('a preview points out a missing person and suggests their new name', async () => {
+  const group = await createImportedGroup();
+  const chandra = (await group.listItems('members')).at(-1);
+
+  const preview = await group.previewCsv(ENGLISH_CSV.replaceAll('Chandra', 'Moon'));
+
+  assert.deepEqual(preview.missingMemberIds, [chandra.id]);
+  assert.equal(preview.people[2].suggestedMemberId, chandra.id);
+});
+
+test('a deleted expense stays deleted through a rename and a later export', async () => {
+  const group = await createImportedGroup();
+  const chandra = (await group.listItems('members')).at(-1);
+  const [expense] = await group.listItems('expenses');
+  await group.members[0].delete(`${group.path}/expenses/${expense.id}`).expect(204);
+  const laterCsv = `${ENGLISH_CSV.replaceAll('Chandra', 'Moon')}${LAUNDRY_ROW}`;
+
+  const result = await group.importCsv(laterCsv, { memberMapping: { Moon: chandra.id } });
+
+  assert.equal(countAddedEntries(result), 1);
+  assert.equal(countAddedEntries(await group.importCsv(laterCsv)), 0);
+});
+
+test('a file whose entries were all deleted by hand is imported again', async () => {
+  const group = await createImportedGroup();
+  for (const resource of ['expenses', 'settlements']) {
+    for (const { id } of await group.listItems(resource)) {
+      await group.members[0].delete(`${group.path}/${resource}/${id}`).expect(204);
+    }
+  }
+
+  await group.importCsv(ENGLISH_CSV);
+
+  assert.deepEqual(await group.getNets(), ENGLISH_NETS);
+});

@@ -13,6 +13,12 @@ function readFixture(fileName) {
 export const ENGLISH_CSV = readFixture('english.csv');
 export const SPANISH_CSV = readFixture('spanish.csv');
 
+/** ENGLISH_CSV after its power bill was changed from 90.00 to 120.00. */
+export const CHANGED_ENGLISH_CSV = ENGLISH_CSV.replace(
+  '90.00,USD,60.00,-30.00,-30.00',
+  '120.00,USD,80.00,-40.00,-40.00',
+).replace('62.54,-3.07,-59.47', '82.54,-13.07,-69.47');
+
 /** Returns an export with these rows, whose first row is on line 2. */
 export function buildCsv(rows, people = 'Asha,Bora,Chandra') {
   return [`Date,Description,Category,Cost,Currency,${people}`, ...rows].join('\n');
@@ -20,10 +26,11 @@ export function buildCsv(rows, people = 'Asha,Bora,Chandra') {
 
 /** Returns functions that import into and read the space at `path` as `user`. */
 export function createImporter(user, path) {
-  function postImport(csv, { id = randomUUID(), isDryRun, memberMapping } = {}) {
+  function postImport(csv, { id = randomUUID(), ...fields } = {}) {
     const request = user.post(`${path}/imports`).field('id', id);
-    if (isDryRun) request.field('isDryRun', 'true');
-    if (memberMapping) request.field('memberMapping', JSON.stringify(memberMapping));
+    for (const [name, value] of Object.entries(fields)) {
+      request.field(name, typeof value === 'string' ? value : JSON.stringify(value));
+    }
     return request.attach('file', Buffer.from(csv), 'export.csv');
   }
 
@@ -33,6 +40,9 @@ export function createImporter(user, path) {
     importCsv: async (csv, options) => assertStatus(await postImport(csv, options), 201),
     previewCsv: async (csv, options) =>
       assertStatus(await postImport(csv, { ...options, isDryRun: true }), 200),
+    deleteImport: (importId) => user.delete(`${path}/imports/${importId}`),
+    previewUndo: async (importId) =>
+      assertStatus(await user.get(`${path}/imports/${importId}/undo`), 200),
     getNets: () => listNets(user, path),
     exportCsv: async () => (await user.get(`${path}/expenses.csv`).expect(200)).text,
   };

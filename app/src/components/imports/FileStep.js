@@ -6,8 +6,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { getErrorMessage } from '../../services/apiErrors';
 import { Banner, Card, EmptyState, Text } from '../ui';
-import { ImportStep } from './ImportStep';
-import { UploadButton } from './UploadButton';
+import { PastImports } from './PastImports';
+import { ImportStep, UploadButton } from './stepParts';
 
 const NUMBER_BADGE_SIZE = 28;
 
@@ -77,6 +77,7 @@ export function FileStep({ flow }) {
           isCompact
         />
       )}
+      <PastImports />
       <Instructions />
       <Banner icon="sync" message={t('import.intro.repeat')} />
     </ImportStep>

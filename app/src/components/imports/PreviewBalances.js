@@ -4,31 +4,29 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useBalancesQuery } from '../../queries/balances';
-import { findNetMinor } from '../../utils/balances';
 import { Amount, Badge, ListRow, RowGroup, SectionHeader, Text } from '../ui';
-import { PersonAvatar } from './PersonAvatar';
+import { PersonAvatar } from './stepParts';
 
-/** The file's total matches the resulting net, or else what the import adds to the current net. */
-function differsFromFile({ netMinor, currentNetMinor, fileTotalMinor }) {
-  return ![null, netMinor, netMinor - currentNetMinor].includes(fileTotalMinor);
+function differsFromFile({ importedNetMinor, fileTotalMinor }) {
+  return fileTotalMinor !== null && fileTotalMinor !== importedNetMinor;
 }
 
 function FileComparison({ person, currency }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { netMinor, fileTotalMinor } = person;
+  const { importedNetMinor, fileTotalMinor, matchesFile } = person;
   const total = formatMoney(fileTotalMinor, currency, { isSigned: true });
-  const difference = formatMoney(Math.abs(netMinor - fileTotalMinor), currency);
+  const difference = formatMoney(Math.abs(importedNetMinor - fileTotalMinor), currency);
 
   return (
     <View style={styles.comparison}>
       <Text variant="caption" color="textSecondary">
         {t('import.preview.fileTotal', { amount: total })}
       </Text>
-      {differsFromFile(person) ? (
+      {differsFromFile(person) && (
         <Badge tone="warning" label={t('import.preview.difference', { amount: difference })} />
-      ) : (
+      )}
+      {matchesFile && (
         <Badge tone="success" icon="check" label={t('import.preview.matchesFile')} />
       )}
     </View>
@@ -36,15 +34,10 @@ function FileComparison({ person, currency }) {
 }
 
 /** Each person's net after the import, beside the total that the file states for them. */
-export function PreviewBalances({ people: previewPeople }) {
+export function PreviewBalances({ people }) {
   const { t } = useTranslation();
   const { space, getMemberLabel } = useCurrentSpace();
-  const { id: spaceId, currency } = space;
-  const balances = useBalancesQuery(spaceId).data ?? [];
-  const people = previewPeople.map((person) => ({
-    ...person,
-    currentNetMinor: findNetMinor(balances, person.memberId),
-  }));
+  const { currency } = space;
 
   return (
     <>

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
+import { ConfirmSheet } from '../../modals/ConfirmSheet';
 import { Badge, Banner, Button, EmptyState, List, ListRow, SummaryCard, Text } from '../ui';
-import { ImportStep } from './ImportStep';
+import { ImportChoice } from './ImportChoice';
 import { PreviewBalances } from './PreviewBalances';
-import { UploadButton } from './UploadButton';
+import { RemovalDetails, ReturningMembers } from './RemovalDetails';
+import { ImportStep, UploadButton } from './stepParts';
 
 function NewEntriesCard({ summary }) {
   const { t } = useTranslation();
@@ -35,7 +38,7 @@ function NewEntriesCard({ summary }) {
 }
 
 /** What the import would add, or why it would add nothing. */
-function PreviewSummary({ space, summary, hasNewEntries }) {
+function PreviewSummary({ summary, hasNewEntries }) {
   const { t } = useTranslation();
   const { duplicateCount, skippedRows } = summary;
   const duplicateMessage =
@@ -58,15 +61,18 @@ function PreviewSummary({ space, summary, hasNewEntries }) {
   }
 
   const currencyMessage = skippedRows.some(({ code }) => code === 'other_currency')
-    ? t('import.preview.otherCurrency', { currency: space.currency, spaceName: space.name })
+    ? t('import.preview.needsRate')
     : undefined;
   return (
+    <>
     <EmptyState
       illustration="search"
       title={t('import.preview.nothingNew')}
       message={duplicateMessage ?? currencyMessage}
       isCompact
     />
+    {duplicateMessage && <Banner icon="undo" message={t('import.preview.undoHint')} />}
+</>
   );
 }
 
@@ -83,42 +89,99 @@ function SkippedRow({ row: { lineNumber, code, title, currency } }) {
   );
 }
 
-export function PreviewStep({ flow }) {
+function countEntries({ expenseCount, settlementCount }) {
+  return expenseCount + settlementCount;
+}
+
+function PreviewFooter({ flow }) {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
   const navigation = useNavigation();
-  const { summary } = flow;
-  const entryCount = summary.expenseCount + summary.settlementCount;
-  const hasNewEntries = entryCount > 0;
-  const skippedTitle = t('import.preview.skippedCount', { count: summary.skippedRows.length });
+  const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
+  const { summary, previewMutation, importMutation } = flow;
+  const { removal, isChoiceRequired } = summary;
+  const entryCount = countEntries(summary);
 
-  const footer = hasNewEntries ? (
-    <UploadButton
-      mutation={flow.importMutation}
-      processingLabel={t('import.progress.saving')}
-      label={t('import.preview.confirm', { count: entryCount })}
-      icon="tray-arrow-down"
-      onPress={flow.confirmImport}
-    />
-  ) : (
-    <Button
-      label={t('common.done')}
-      onPress={() => navigation.popTo('Space', { spaceId: space.id })}
-    />
-  );
+  if (entryCount === 0 && !removal && !isChoiceRequired) {
+    const openSpace = () => navigation.popTo('Space', { spaceId: space.id });
+    return <Button label={t('common.done')} onPress={openSpace} />;
+  }
+
+  function getLabel() {
+    if (isChoiceRequired) return t('import.choice.required');
+    return removal ? t('import.choice.replace') : t('import.preview.confirm', { count: entryCount });
+  }
+
+  function confirmReplacement() {
+    setIsConfirmationOpen(false);
+    flow.confirmImport();
+  }
 
   return (
-    <ImportStep stepNumber={3} footer={footer}>
+    <>
+      <UploadButton
+        mutation={previewMutation.isPending ? previewMutation : importMutation}
+        processingLabel={previewMutation.isPending ? t('import.progress.reading') : t('import.progress.saving')}
+        label={getLabel()}
+        icon={isChoiceRequired ? undefined : 'tray-arrow-down'}
+        isDisabled={isChoiceRequired}
+        onPress={removal ? () => setIsConfirmationOpen(true) : flow.confirmImport}
+      />
+      {removal && (
+        <ConfirmSheet
+          isOpen={isConfirmationOpen}
+          onClose={() => setIsConfirmationOpen(false)}
+          icon="swap-horizontal"
+          title={t('import.choice.confirmTitle')}
+          message={t('import.choice.confirmMessage')}
+          confirmLabel={t('import.choice.confirm')}
+          onConfirm={confirmReplacement}
+        >
+          <RemovalDetails removal={removal} />
+        </ConfirmSheet>
+      )}
+    </>
+  );
+}
+
+function PreviewHeader({ flow }) {
+  const { t } = useTranslation();
+  const { summary } = flow;
+  const hasNewEntries = countEntries(summary) > 0;
+
+  return (
+    <>
+      <ImportChoice flow={flow} hasNewEntries={hasNewEntries} />
+      {summary.mismatchedTotals.map(({ lineNumber }) => (
+        <Banner
+          key={lineNumber}
+          tone="warning"
+          icon="alert-outline"
+          message={t('import.preview.totalMismatch', { lineNumber })}
+        />
+      ))}
+      {!summary.isChoiceRequired && (
+        <>
+          <PreviewSummary summary={summary} hasNewEntries={hasNewEntries} />
+          <ReturningMembers memberIds={summary.returningMemberIds} />
+          {hasNewEntries && <PreviewBalances people={summary.people} />}
+        </>
+      )}
+    </>
+  );
+}
+
+export function PreviewStep({ flow }) {
+  const { t } = useTranslation();
+  const { skippedRows } = flow.summary;
+
+  return (
+    <ImportStep stepNumber={3} footer={<PreviewFooter flow={flow} />}>
       <List
-        header={
-          <>
-            <PreviewSummary space={space} summary={summary} hasNewEntries={hasNewEntries} />
-            {hasNewEntries && <PreviewBalances people={summary.people} />}
-          </>
-        }
-        items={summary.skippedRows}
+        header={<PreviewHeader flow={flow} />}
+        items={skippedRows}
         getKey={({ lineNumber }) => String(lineNumber)}
-        getSectionTitle={() => skippedTitle}
+        getSectionTitle={() => t('import.preview.skippedCount', { count: skippedRows.length })}
         renderItem={(row) => <SkippedRow row={row} />}
       />
     </ImportStep>

@@ -5,6 +5,7 @@ import { addNetEffects } from '@hanjip/domain/netEffects';
 
 import { mapInBatches } from '../../csv/batches.js';
 import {
+  formatPayerMark,
   formatSettlementDescription,
   getCategoryLabel,
   getMemberColumnLabel,
@@ -39,6 +40,14 @@ export async function exportExpenses({ pool, clock }, space) {
   const formatNets = (netsByMemberId) =>
     members.map(({ id }) => toDecimalString(netsByMemberId.get(id) ?? 0, currency));
 
+  function formatPersonCells(entry) {
+    const effects = addNetEffects(new Map(), entry);
+    const cells = formatNets(effects);
+    if ([...effects.values()].some((netMinor) => netMinor !== 0)) return cells;
+    const isPayer = ({ id }) => entry.payers.some(({ memberId }) => memberId === id);
+    return cells.map((cell, index) => (isPayer(members[index]) ? formatPayerMark(cell) : cell));
+  }
+
   const totalsByMemberId = new Map();
   const entryRows = await mapInBatches(entries, (entry) => {
     addNetEffects(totalsByMemberId, entry);
@@ -47,7 +56,7 @@ export async function exportExpenses({ pool, clock }, space) {
       ...describeEntry(entry, labelsByMemberId),
       toDecimalString(getSignedAmount(entry), currency),
       currency,
-      ...formatNets(addNetEffects(new Map(), entry)),
+      ...formatPersonCells(entry),
     ];
   });
 

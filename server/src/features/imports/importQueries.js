@@ -1,45 +1,92 @@
 import { executeStatement, queryRow, queryRows } from '../../database/queries.js';
 
-export async function findImportResult(database, spaceId, importId) {
-  const sql = 'SELECT result FROM imports WHERE space_id = $1 AND id = $2';
-  const row = await queryRow(database, sql, [spaceId, importId]);
-  return row?.result;
+export function findImport(database, spaceId, importId) {
+  const sql = 'SELECT result, undone_at FROM imports WHERE space_id = $1 AND id = $2';
+  return queryRow(database, sql, [spaceId, importId]);
 }
 
-/** Returns the number of rows inserted: 0 if the id is taken. */
-export function insertImport(transaction, { spaceId, result, createdAt }) {
-  return executeStatement(
-    transaction,
-    `INSERT INTO imports (id, space_id, result, created_at) VALUES ($1, $2, $3, $4)
-     ON CONFLICT (id) DO NOTHING`,
-    [result.id, spaceId, result, createdAt],
+/** Lists a space's imports, undone ones included, oldest first. */
+export function listImports(database, spaceId) {
+  return queryRows(
+    database,
+    `SELECT id, series_id, created_member_ids, created_at, undone_at,
+       result - 'skippedRows' AS summary
+     FROM imports WHERE space_id = $1 ORDER BY created_at, sequence_number`,
+    [spaceId],
   );
 }
 
-export async function listImportedFingerprints(database, spaceId) {
-  const sql = 'SELECT fingerprint FROM imported_rows WHERE space_id = $1';
-  const rows = await queryRows(database, sql, [spaceId]);
-  return rows.map(({ fingerprint }) => fingerprint);
+/** Returns the number of rows inserted: 0 if the id is taken. */
+export function insertImport(transaction, { spaceId, result, seriesId, createdMemberIds, createdAt }) {
+  return executeStatement(
+    transaction,
+    `INSERT INTO imports (id, space_id, result, series_id, created_member_ids, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6)
+     ON CONFLICT (id) DO NOTHING`,
+    [result.id, spaceId, result, seriesId, createdMemberIds, createdAt],
+  );
 }
 
-export function insertImportedFingerprints(transaction, spaceId, fingerprints) {
-  const sql = 'INSERT INTO imported_rows (space_id, fingerprint) SELECT $1, unnest($2::text[])';
-  return executeStatement(transaction, sql, [spaceId, fingerprints]);
+/** Marks the entries of `importIds` as deleted, and deletes their imported rows. */
+export async function markImportsUndone(transaction, { spaceId, importIds, now }) {
+  if (importIds.length === 0) return;
+  for (const table of ['expenses', 'settlements']) {
+    await executeStatement(
+      transaction,
+      `UPDATE ${table} SET deleted_at = $2
+       WHERE deleted_at IS NULL
+         AND id = ANY (ARRAY(SELECT entry_id FROM imported_rows WHERE import_id = ANY ($1)))`,
+      [importIds, now],
+    );
+  }
+  await executeStatement(transaction, 'DELETE FROM imported_rows WHERE import_id = ANY ($1)', [importIds]);
+  await executeStatement(
+    transaction,
+    'UPDATE imports SET undone_at = $2 WHERE id = ANY ($1) AND undone_at IS NULL',
+    [importIds, now],
+  );
+  // Without any imported row, a remembered match could only repeat a mistake.
+  await executeStatement(
+    transaction,
+    `DELETE FROM imported_people
+     WHERE space_id = $1 AND NOT EXISTS (SELECT FROM imported_rows WHERE space_id = $1)`,
+    [spaceId],
+  );
+}
+
+export function listImportedRows(database, spaceId) {
+  const sql = 'SELECT fingerprint, import_id, entry_id FROM imported_rows WHERE space_id = $1';
+  return queryRows(database, sql, [spaceId]);
+}
+
+export function insertImportedRows(transaction, { spaceId, importId }, entries) {
+  return executeStatement(
+    transaction,
+    `INSERT INTO imported_rows (space_id, import_id, fingerprint, entry_id)
+     SELECT $1, $2, unnest($3::text[]), unnest($4::uuid[])`,
+    [spaceId, importId, entries.map(({ fingerprint }) => fingerprint), entries.map(({ id }) => id)],
+  );
 }
 
 export function listImportedPeople(database, spaceId) {
-  const sql = 'SELECT person_key, member_id FROM imported_people WHERE space_id = $1';
+  const sql = 'SELECT person_key, row_key, member_id FROM imported_people WHERE space_id = $1';
   return queryRows(database, sql, [spaceId]);
 }
 
 export function upsertImportedPeople(transaction, spaceId, people) {
   return executeStatement(
     transaction,
-    `INSERT INTO imported_people (space_id, person_key, member_id)
-     SELECT $1, person_key, member_id FROM unnest($2::text[], $3::uuid[]) AS person (person_key, member_id)
-     ON CONFLICT (space_id, person_key) DO UPDATE SET member_id = excluded.member_id`,
-    [spaceId, people.map(({ key }) => key), people.map(({ memberId }) => memberId)],
+    `INSERT INTO imported_people (space_id, person_key, row_key, member_id)
+     SELECT $1, key, "rowKey", "memberId"
+     FROM json_to_recordset($2) AS person (key text, "rowKey" text, "memberId" uuid)
+     ON CONFLICT (space_id, person_key)
+       DO UPDATE SET row_key = excluded.row_key, member_id = excluded.member_id`,
+    [spaceId, JSON.stringify(people)],
   );
+}
+
+export function clearMemberDeparture(transaction, memberId) {
+  return executeStatement(transaction, 'UPDATE members SET left_at = NULL WHERE id = $1', [memberId]);
 }
 
 /** A file has no time of day, so each settlement is recorded at noon in the space's time zone. */
@@ -50,11 +97,11 @@ export function insertSettlementBatch(transaction, { space, memberId }, settleme
        id, space_id, from_member, to_member, amount_minor, settled_at, recorded_by, settlement_date,
        note
      )
-     SELECT gen_random_uuid(), $1, (payers -> 0 ->> 'memberId')::uuid,
+     SELECT id, $1, (payers -> 0 ->> 'memberId')::uuid,
        (shares -> 0 ->> 'memberId')::uuid, "amountMinor", (date + time '12:00') AT TIME ZONE $2, $3,
        date, note
      FROM json_to_recordset($4) AS settlement (
-       payers json, shares json, "amountMinor" bigint, date date, note text
+       id uuid, payers json, shares json, "amountMinor" bigint, date date, note text
      )`,
     [space.id, space.timeZone, memberId, JSON.stringify(settlements)],
   );

@@ -5,7 +5,9 @@ import { Router } from 'express';
 import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { acceptFiles } from '../../http/multipart.js';
 import { requireManager } from '../../http/permissions.js';
+import { parseId } from '../../http/validation.js';
 import { createImport, previewImport } from './importService.js';
+import { listPastImports, previewUndo, undoImport } from './undoService.js';
 
 export function createImportRouter(context) {
   const router = Router();
@@ -24,6 +26,19 @@ export function createImportRouter(context) {
       }
     },
   );
+
+  router.get('/spaces/:spaceId/imports', requireManager, async (request, response) => {
+    response.json({ items: await listPastImports(context, request.membership.space) });
+  });
+
+  router.get('/spaces/:spaceId/imports/:importId/undo', requireManager, async (request, response) => {
+    response.json(await previewUndo(context, request.membership.space, parseId(request.params.importId)));
+  });
+
+  router.delete('/spaces/:spaceId/imports/:importId', requireManager, async (request, response) => {
+    await undoImport(context, request.membership, parseId(request.params.importId));
+    response.status(204).end();
+  });
 
   return router;
 }

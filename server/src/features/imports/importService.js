@@ -1,71 +1,58 @@
 import { randomUUID } from 'node:crypto';
 
-import { allocateEqually } from '@hanjip/domain/allocation';
-import { addNetEffects } from '@hanjip/domain/netEffects';
+import { MAX_MEMBER_COUNT } from '@hanjip/domain/schemas/memberSchemas';
 
-import { iterateBatches, mapInBatches } from '../../csv/batches.js';
+import { iterateBatches } from '../../csv/batches.js';
+import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { withManagerLock } from '../../http/permissions.js';
-import { publishEvents } from '../../realtime/events.js';
-import { insertActivity } from '../activities/activityQueries.js';
-import { listBalances } from '../balances/balanceQueries.js';
+import { publishEvent } from '../../realtime/events.js';
 import { insertExpenseBatch, insertPayersAndShares } from '../expenses/expenseQueries.js';
-import { listMembers } from '../members/memberQueries.js';
-import { addNamedMember } from '../members/memberService.js';
+import { insertNamedMember, markMemberDeparted } from '../members/memberQueries.js';
+import { describeChoice, describePlan } from './describePlan.js';
 import {
-  findImportResult,
+  findImport,
   insertImport,
-  insertImportedFingerprints,
+  insertImportedRows,
   insertSettlementBatch,
   refreshExpenseStatistics,
   upsertImportedPeople,
 } from './importQueries.js';
 import { parseLedgerFile } from './parseLedgerFile.js';
 import { planImport } from './planImport.js';
+import { readmitGuests, recordLedgerChange, removeImports } from './undoService.js';
 
 const LARGE_IMPORT_EXPENSE_COUNT = 1000;
 
-/** An entry is an equal split only if saving it again as one would give the same shares. */
-function detectSplitMode({ amountMinor, shares }, memberOrders) {
-  const participants = shares.toSorted(
-    (first, second) => memberOrders.get(first.memberId) - memberOrders.get(second.memberId),
-  );
-  const isEqual = allocateEqually(amountMinor, shares.length).every(
-    (shareMinor, index) => shareMinor === participants[index].shareMinor,
-  );
-  return isEqual ? 'equal' : 'custom';
-}
-
-async function storePeople(transaction, { space, now }, people) {
-  for (const { memberId, guestName } of people.filter(({ isNewGuest }) => isNewGuest)) {
-    const guest = {
-      id: memberId,
-      spaceId: space.id,
-      name: guestName,
-      role: 'guest',
-      joinedAt: now,
-    };
-    await addNamedMember(transaction, guest);
+function assertWithinMemberLimit({ history, newGuests, returningMembers }, details) {
+  const memberCount =
+    history.members.filter(({ leftAt }) => !leftAt).length +
+    newGuests.filter(({ isDeparted }) => !isDeparted).length +
+    returningMembers.length;
+  if (memberCount > MAX_MEMBER_COUNT) {
+    throw new ApiError('member_limit_reached', { maxMemberCount: MAX_MEMBER_COUNT, ...details });
   }
-  await upsertImportedPeople(transaction, space.id, people);
 }
 
-async function storeExpenses(transaction, { space, member, now }, entries) {
-  const members = await listMembers(transaction, space.id);
-  const memberOrders = new Map(members.map(({ id, memberOrder }) => [id, memberOrder]));
-  // Ascending ids keep consecutive inserts on the same index pages.
-  const ids = entries.map(() => randomUUID()).sort();
-  const expenses = await mapInBatches(entries, (entry, index) => ({
-    ...entry,
-    id: ids[index],
-    spaceId: space.id,
-    createdByMemberId: member.id,
-    createdAt: now,
-    expenseDate: entry.date,
-    payerMemberId: entry.payers[0].memberId,
-    splitMode: detectSplitMode(entry, memberOrders),
-  }));
+/** An import that repeats an undone one counts as the creator of that one's guests. */
+function listCreatedMemberIds({ history, removedImportIds, people, newGuests }) {
+  const inheritedIds = history.imports
+    .filter(({ id, undoneAt }) => undoneAt || removedImportIds.includes(id))
+    .flatMap(({ createdMemberIds }) => createdMemberIds);
+  const inheritedPeople = people.filter(({ memberId }) => inheritedIds.includes(memberId));
+  return [...inheritedPeople, ...newGuests].map(({ memberId }) => memberId);
+}
 
+async function storeGuests(transaction, { space, now }, guests) {
+  const spaceId = space.id;
+  for (const { memberId: id, guestName: name, isDeparted } of guests) {
+    await insertNamedMember(transaction, { id, spaceId, name, role: 'guest', joinedAt: now });
+    if (isDeparted) await markMemberDeparted(transaction, id, now);
+  }
+  if (guests.length > 0) await publishEvent(transaction, { type: 'member.changed', spaceId });
+}
+
+async function storeExpenses(transaction, expenses) {
   for await (const batch of iterateBatches(expenses)) {
     await insertExpenseBatch(transaction, batch);
   }
@@ -75,60 +62,69 @@ async function storeExpenses(transaction, { space, member, now }, entries) {
   }
 }
 
-async function storePlan(transaction, origin, { people, entries, fingerprints, summary }) {
+async function storeRows(transaction, origin, { importId, newRows }) {
   const { space, member, now } = origin;
+  // Ascending ids keep consecutive inserts on the same index pages.
+  const ids = newRows.map(() => randomUUID()).sort();
+  const entries = newRows.map(({ entry, fingerprint }, index) => ({
+    ...entry,
+    fingerprint,
+    id: ids[index],
+    spaceId: space.id,
+    createdByMemberId: member.id,
+    createdAt: now,
+  }));
   const expenses = entries.filter(({ isSettlement }) => !isSettlement);
   const settlements = entries.filter(({ isSettlement }) => isSettlement);
 
-  await storePeople(transaction, origin, people);
-  await storeExpenses(transaction, origin, expenses);
+  await storeExpenses(transaction, expenses);
   for await (const batch of iterateBatches(settlements)) {
     await insertSettlementBatch(transaction, { space, memberId: member.id }, batch);
   }
-  for await (const batch of iterateBatches(fingerprints)) {
-    await insertImportedFingerprints(transaction, space.id, batch);
+  for await (const batch of iterateBatches(entries)) {
+    await insertImportedRows(transaction, { spaceId: space.id, importId }, batch);
   }
-  await insertActivity(transaction, {
-    spaceId: space.id,
-    type: 'expenses_imported',
-    actorMemberId: member.id,
-    details: { expenseCount: summary.expenseCount, settlementCount: summary.settlementCount },
-    createdAt: now,
-  });
-  await publishEvents(transaction, [
-    { type: 'expense.changed', spaceId: space.id },
-    { type: 'settlement.changed', spaceId: space.id },
-  ]);
+  await recordLedgerChange(transaction, origin, { type: 'expenses_imported', entries });
 }
 
-/** Returns each member's net as it will be once `entries` are added. */
-async function calculateResultingNets(database, spaceId, entries) {
-  const balances = await listBalances(database, spaceId);
-  const netsByMemberId = new Map(balances.map(({ memberId, netMinor }) => [memberId, netMinor]));
-  await mapInBatches(entries, (entry) => addNetEffects(netsByMemberId, entry));
-  return netsByMemberId;
+/** Returns the import's result, or undefined if `importId` is taken. */
+async function storePlan(transaction, origin, { importId, plan }) {
+  const { space, now } = origin;
+  const { newRows, removedImportIds, remainder } = plan;
+  const result = { id: importId, ...plan.summary };
+  const insertedCount = await insertImport(transaction, {
+    spaceId: space.id,
+    result,
+    seriesId: plan.continuedSeries?.id ?? importId,
+    createdMemberIds: listCreatedMemberIds(plan),
+    createdAt: now,
+  });
+  if (insertedCount === 0) return undefined;
+
+  const { removedEntries } = remainder;
+  await removeImports(transaction, origin, { importIds: removedImportIds, removedEntries });
+  await readmitGuests(transaction, space.id, plan.returningMembers);
+  if (newRows.length > 0) {
+    await storeGuests(transaction, origin, plan.newGuests);
+    await upsertImportedPeople(transaction, space.id, plan.people);
+    await storeRows(transaction, origin, { importId, newRows });
+  }
+  return result;
 }
 
 /** Returns the result that createImport would have now, with each person's match and net. */
-export async function previewImport({ pool }, { space }, { id, buffer, memberMapping }) {
-  const file = await parseLedgerFile(buffer, space.currency);
-  const plan = await planImport(pool, { space, file, memberMapping });
-  const netsByMemberId = await calculateResultingNets(pool, space.id, plan.entries);
-  const people = plan.people.map(({ name, memberId, isNewGuest, suggestedMemberId }, index) => ({
-    name,
-    memberId: isNewGuest ? null : memberId,
-    suggestedMemberId,
-    netMinor: netsByMemberId.get(memberId) ?? 0,
-    fileTotalMinor: file.totalsMinor[index] ?? null,
-  }));
-  return { id, ...plan.summary, people };
+export async function previewImport({ pool }, { space }, input) {
+  const file = await parseLedgerFile(input.buffer);
+  const plan = await planImport(pool, { space, file, input });
+  const preview = await describePlan(plan, { space, file, input });
+  // With the preview, the user can still match people to members and so add fewer guests.
+  assertWithinMemberLimit(plan, { preview });
+  return preview;
 }
 
 export async function createImport({ pool, clock }, membership, input) {
-  const { id, buffer, memberMapping } = input;
   // Parsed before the lock, so that an invalid file does not delay the space's other writes.
-  const { currency } = membership.space;
-  const parsedFile = await parseLedgerFile(buffer, currency);
+  const file = await parseLedgerFile(input.buffer);
 
   return withManagerLock(pool, membership, (transaction, { space, member }) =>
     createOnce(transaction, {
@@ -136,20 +132,17 @@ export async function createImport({ pool, clock }, membership, input) {
       membership: { space, member },
       input,
 
-      findStored: () => findImportResult(transaction, space.id, id),
+      async findStored() {
+        const storedImport = await findImport(transaction, space.id, input.id);
+        if (storedImport?.undoneAt) throw new ApiError('resource_deleted');
+        return storedImport?.result;
+      },
       async create() {
-        const now = clock.now();
-        const hasCurrencyChanged = space.currency !== currency;
-        const file = hasCurrencyChanged
-          ? await parseLedgerFile(buffer, space.currency)
-          : parsedFile;
-        const plan = await planImport(transaction, { space, file, memberMapping });
-        const result = { id, ...plan.summary };
-        if (!(await insertImport(transaction, { spaceId: space.id, result, createdAt: now }))) {
-          return undefined;
-        }
-        if (plan.entries.length > 0) await storePlan(transaction, { space, member, now }, plan);
-        return result;
+        const plan = await planImport(transaction, { space, file, input });
+        if (plan.isChoiceRequired) throw new ApiError('import_choice_required', describeChoice(plan));
+        assertWithinMemberLimit(plan);
+        const origin = { space, member, now: clock.now() };
+        return storePlan(transaction, origin, { importId: input.id, plan });
       },
     }),
   );

@@ -1,17 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
+import { findMemberById } from '@hanjip/domain/members';
 import { normalizeName } from '@hanjip/domain/names';
 import { MAX_PERSON_NAME_LENGTH } from '@hanjip/domain/schemas/memberSchemas';
 
 import {
   getMemberColumnLabel,
+  hasRemovedSuffix,
   normalizeText,
   stripRemovedSuffix,
   truncateText,
 } from '../../csv/splitwiseFormat.js';
 import { ApiError } from '../../http/ApiError.js';
 import { resolveMembers } from '../balances/ledgerMembers.js';
-import { createFingerprinter } from './fingerprints.js';
+import { createFingerprinter, describeRow } from './fingerprints.js';
 
 /** A key survives a change of letter case and a removal, and differs between equal names. */
 function listPersonKeys(labels) {
@@ -71,38 +73,101 @@ function suggestMemberId(person, unmatchedPeople, unmatchedMembers) {
   return similarPeople.length === 1 ? member.id : null;
 }
 
-/**
- * Gives each person of a file a `memberId`: the one in `memberMapping`, else that of an earlier
- * import, else that of the member with the same name, else a new id with `isNewGuest`. A merely
- * similar name is never matched; it is returned as `suggestedMemberId` for the user to confirm.
- */
-export function matchPeople({ personLabels, members, memberMapping, importedMemberIdsByKey }) {
-  const names = listUniqueNames(personLabels);
-  const requestedMapping = new Map(Object.entries(memberMapping));
-  assertValidMapping(requestedMapping, names, members);
+/** A phone can still name a member who has been merged into another. */
+function resolveMergedMembers(memberMapping, members) {
+  return new Map(
+    Object.entries(memberMapping).map(([name, memberId]) => [
+      name,
+      memberId && (findMemberById(members, memberId)?.id ?? memberId),
+    ]),
+  );
+}
 
-  const people = listPersonKeys(personLabels).map((key, index) => ({
+/**
+ * Adds the `rowKey` that stands for each person in row fingerprints. A new name that is matched to the
+ * member of one of `absentPeople` is a rename, and continues under that person's key.
+ */
+function addRowKeys(people, { importedPeople, absentPeople }) {
+  const usedKeys = new Set(people.map(({ key }) => key));
+  return people.map((person) => {
+    const earlierPerson =
+      importedPeople.find(({ personKey }) => personKey === person.key) ??
+      absentPeople.find(({ memberId }) => memberId === person.memberId);
+    if (!earlierPerson || usedKeys.has(earlierPerson.rowKey)) return { ...person, rowKey: person.key };
+    usedKeys.add(earlierPerson.rowKey);
+    return { ...person, rowKey: earlierPerson.rowKey };
+  });
+}
+
+/** Returns the one of `missingPeople` under whose key a row of `people[personIndex]` was imported. */
+function findRenamedPerson(personIndex, { people, missingPeople, rows, importedFingerprints, currency }) {
+  const rowKeys = people.map(({ rowKey }) => rowKey);
+  const firstRow = rows.find((row) => !row.skipCode && row.netsMillis[personIndex] !== 0);
+  if (!firstRow) return undefined;
+  return missingPeople.find(({ rowKey }) => {
+    const content = describeRow(firstRow, rowKeys.with(personIndex, rowKey), currency);
+    return importedFingerprints.has(createFingerprinter()(content));
+  });
+}
+
+function listPeople(personLabels) {
+  const names = listUniqueNames(personLabels);
+  return listPersonKeys(personLabels).map((key, index) => ({
     key,
     name: names[index],
     guestName: truncateText(
       normalizeName(stripRemovedSuffix(personLabels[index])),
       MAX_PERSON_NAME_LENGTH,
     ),
+    isRemoved: hasRemovedSuffix(personLabels[index]),
   }));
-  const memberKeys = listPersonKeys(members.map(getMemberColumnLabel));
-  const memberIdsByNameKey = new Map(memberKeys.map((key, index) => [key, members[index].id]));
-  const mapping = completeMapping(requestedMapping, people, [
-    importedMemberIdsByKey,
-    memberIdsByNameKey,
-  ]);
+}
 
-  const matchedIds = [...mapping.values()];
-  const unmatchedPeople = people.filter(({ name }) => !mapping.get(name));
-  const unmatchedMembers = members.filter(({ id, leftAt }) => !leftAt && !matchedIds.includes(id));
+function assignMembers(people, { members, importedPeople, memberMapping }) {
+  const requestedMapping = resolveMergedMembers(memberMapping, members);
+  assertValidMapping(requestedMapping, people.map(({ name }) => name), members);
+  const memberKeys = listPersonKeys(members.map(getMemberColumnLabel));
+  const mapping = completeMapping(requestedMapping, people, [
+    new Map(importedPeople.map(({ personKey, memberId }) => [personKey, memberId])),
+    new Map(memberKeys.map((key, index) => [key, members[index].id])),
+  ]);
   return people.map((person) => {
     const memberId = mapping.get(person.name);
-    if (memberId) return { ...person, memberId, isNewGuest: false, suggestedMemberId: null };
-    const suggestedMemberId = suggestMemberId(person, unmatchedPeople, unmatchedMembers);
-    return { ...person, memberId: randomUUID(), isNewGuest: true, suggestedMemberId };
+    return { ...person, memberId: memberId ?? randomUUID(), isNewGuest: !memberId };
   });
+}
+
+/**
+ * Gives each of the file's `people` a `memberId`: the one in `memberMapping`, else that of an earlier
+ * import, else that of the member with the same name, else a new id with `isNewGuest`. A likely rename
+ * or a similar name is never matched; it is returned as `suggestedMemberId` for the user to confirm.
+ * `missingMembers` were in an earlier import and have no name in this file.
+ */
+export function matchPeople({ file, history, memberMapping, currency }) {
+  const { members, importedPeople, importedRows } = history;
+  const filePeople = assignMembers(listPeople(file.personLabels), { members, importedPeople, memberMapping });
+  const absentPeople = importedPeople.filter(({ personKey }) =>
+    filePeople.every(({ key }) => key !== personKey),
+  );
+  const people = addRowKeys(filePeople, { importedPeople, absentPeople });
+
+  const isUnmatched = (id) => people.every(({ memberId }) => memberId !== id);
+  const missingPeople = absentPeople.filter(({ memberId }) => isUnmatched(memberId));
+  const unmatchedPeople = people.filter(({ isNewGuest }) => isNewGuest);
+  const unmatchedMembers = members.filter(({ id, leftAt }) => !leftAt && isUnmatched(id));
+  const importedFingerprints = new Set(importedRows.map(({ fingerprint }) => fingerprint));
+  const renameOptions = { people, missingPeople, rows: file.rows, importedFingerprints, currency };
+
+  const suggestedIds = people.map((person, index) => {
+    if (!person.isNewGuest) return null;
+    const renamedPerson = findRenamedPerson(index, renameOptions);
+    return renamedPerson?.memberId ?? suggestMemberId(person, unmatchedPeople, unmatchedMembers);
+  });
+  return {
+    people: people.map((person, index) => ({
+      ...person,
+      suggestedMemberId: suggestedIds.indexOf(suggestedIds[index]) === index ? suggestedIds[index] : null,
+    })),
+    missingMembers: members.filter(({ id }) => missingPeople.some(({ memberId }) => memberId === id)),
+  };
 }

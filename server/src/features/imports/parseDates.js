@@ -1,4 +1,4 @@
-import { calendarDateSchema } from '@hanjip/domain/schemas/commonSchemas';
+import { parseMonthNameDate, parseNumericDate } from '@hanjip/domain/importDates';
 
 import { ApiError } from '../../http/ApiError.js';
 
@@ -6,14 +6,11 @@ const MONTH_COUNT = 12;
 
 // Three numbers, and optionally a time of day. Korean spreadsheets write "2027. 1. 31.".
 const NUMERIC_DATE = /^(\d{1,4})[-/.] ?(\d{1,2})[-/.] ?(\d{1,4})\.?(?:[T ]\d{1,2}:\d\d.*)?$/i;
+// 2027년 1월 31일, or its Japanese and Chinese form, and optionally a weekday or a time of day.
+const LABELLED_DATE = /^(\d{4}) ?[년年] ?(\d{1,2}) ?[월月] ?(\d{1,2}) ?[일日]/;
 
 function splitDate(text) {
-  return text.match(NUMERIC_DATE)?.slice(1) ?? [];
-}
-
-function toCalendarDate(year, month, day) {
-  const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  return calendarDateSchema.safeParse(date).success ? date : null;
+  return (text.match(NUMERIC_DATE) ?? text.match(LABELLED_DATE))?.slice(1) ?? [];
 }
 
 /** Returns the order that a date such as 31/01/2027 proves: 'dayFirst', 'monthFirst' or null. */
@@ -32,8 +29,8 @@ export function detectDateOrder(text) {
  */
 export function parseDate(text, { dateOrder, lineNumber }) {
   const [first, second, third] = splitDate(text);
-  if (first === undefined) return null;
-  if (first.length === 4) return toCalendarDate(first, second, third);
+  if (first === undefined) return parseMonthNameDate(text);
+  if (first.length === 4) return parseNumericDate(first, second, third);
 
   const order = Number(first) === Number(second) ? 'dayFirst' : dateOrder;
   // A two-digit year can be the first or the last number.
@@ -41,6 +38,6 @@ export function parseDate(text, { dateOrder, lineNumber }) {
     throw new ApiError('import_date_ambiguous', { lineNumber, value: text });
   }
   return order === 'dayFirst'
-    ? toCalendarDate(third, second, first)
-    : toCalendarDate(third, first, second);
+    ? parseNumericDate(third, second, first)
+    : parseNumericDate(third, first, second);
 }

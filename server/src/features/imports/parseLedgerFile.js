@@ -4,6 +4,7 @@ import {
   MAX_IMPORT_ROW_COUNT,
   MAX_IMPORT_SHARE_COUNT,
 } from '@hanjip/domain/importLimits';
+import { CURRENCY_CODES } from '@hanjip/domain/money';
 import { normalizeName } from '@hanjip/domain/names';
 import { MAX_EXPENSE_TITLE_LENGTH } from '@hanjip/domain/schemas/expenseSchemas';
 import { sumIntegers } from '@hanjip/domain/splits';
@@ -14,7 +15,7 @@ import { unescapeFormula } from '../../csv/writeCsv.js';
 import { ApiError } from '../../http/ApiError.js';
 import { detectDecimalMark, isNumberText } from './parseAmounts.js';
 import { detectDateOrder } from './parseDates.js';
-import { CURRENCY_CODE, parseRow, parseTotals } from './parseRow.js';
+import { CURRENCY_CODE, parseRow, parseTotal } from './parseRow.js';
 import { createRowLimitError, readCsvRows } from './readCsvRows.js';
 
 const ZERO_CELL = /^[-0.,]*$/;
@@ -118,12 +119,13 @@ function countPayers({ netsMinor = [] }) {
 }
 
 /**
- * Parses a Splitwise export into `{ personLabels, rows, totalsMinor }`. Each row's `netsMinor` and
- * `totalsMinor` are in the order of `personLabels`. Rows in another `currency` get a `skipCode`.
+ * Parses a Splitwise export into `{ personLabels, rows, totals }`, with one total per currency.
+ * A row's `netsMinor` and a total's `totalsMinor` are in its own currency and the order of `personLabels`.
  */
-export async function parseLedgerFile(buffer, currency) {
+export async function parseLedgerFile(buffer) {
   const fileRows = await mapInBatches(await readCsvRows(buffer), toNamedCells);
   const { personLabels, bodyRows } = await dropTextColumns(splitAtHeader(fileRows));
+  if (personLabels.length === 0) throw new ApiError('import_format_invalid');
   const totalRows = findTotalRows(bodyRows);
   const entryRows = bodyRows.filter((row) => row !== totalRows.get(row.currency));
   if (entryRows.length > MAX_IMPORT_ROW_COUNT) throw createRowLimitError();
@@ -131,7 +133,6 @@ export async function parseLedgerFile(buffer, currency) {
 
   const options = {
     ...(await detectNotation(bodyRows)),
-    currency,
     personCount: personLabels.length,
   };
   const rows = await mapInBatches(entryRows, (row) => parseRow(row, options));
@@ -139,6 +140,8 @@ export async function parseLedgerFile(buffer, currency) {
   return {
     personLabels,
     rows,
-    totalsMinor: parseTotals(totalRows.get(currency), options),
+    totals: [...totalRows.values()]
+      .filter(({ currency }) => CURRENCY_CODES.includes(currency))
+      .map((totalRow) => parseTotal(totalRow, rows, options)),
   };
 }

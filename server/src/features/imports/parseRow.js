@@ -1,6 +1,6 @@
-import { MAX_AMOUNT_MINOR } from '@hanjip/domain/money';
+import { CURRENCY_CODES, MAX_AMOUNT_MINOR } from '@hanjip/domain/money';
 import { sumIntegers } from '@hanjip/domain/splits';
-import { isPaymentLabel, parseCategory, parseSettlementNote } from '../../csv/splitwiseFormat.js';
+import { isPayerMark, isPaymentLabel, parseCategory, parseSettlementNote } from '../../csv/splitwiseFormat.js';
 import { MILLIS_PER_MINOR, parseMillis, roundToMinor, roundToZeroSum } from './parseAmounts.js';
 import { parseDate } from './parseDates.js';
 
@@ -32,35 +32,37 @@ function findAmountSkipCode(costMillis, netsMillis) {
 /** Returns a row with its values, or with the `skipCode` that says why it has none. */
 export function parseRow(row, fileOptions) {
   const { lineNumber, title, currency, categoryLabel } = row;
-  const options = { ...fileOptions, lineNumber };
-  const skipRow = (skipCode) => ({ lineNumber, title, skipCode });
+  const options = { ...fileOptions, lineNumber, currency };
+  const skipRow = (skipCode, netsMillis) => ({ lineNumber, title, currency, skipCode, netsMillis });
 
   if (!CURRENCY_CODE.test(currency) || row.personCells.length > options.personCount) {
     return skipRow('columns_invalid');
   }
-  if (currency !== options.currency) return { ...skipRow('other_currency'), currency };
+  if (!CURRENCY_CODES.includes(currency)) return skipRow('other_currency');
 
   const date = parseDate(row.dateText, options);
-  if (!date) return skipRow('date_invalid');
-
   const costMillis = parseMillis(row.costText, options);
   const netsMillis = parsePersonCells(row, options);
-  const amountSkipCode = findAmountSkipCode(costMillis, netsMillis);
-  if (amountSkipCode) return skipRow(amountSkipCode);
+  const skipCode = date ? findAmountSkipCode(costMillis, netsMillis) : 'date_invalid';
+  if (skipCode) return skipRow(skipCode, netsMillis);
 
   const netsMinor = roundToZeroSum(netsMillis);
   const creditMinor = sumCredits(netsMinor);
-  if (creditMinor === 0) return skipRow('no_balance_change');
 
   // A refund has a negative cost, and its cells already have the right signs. Rounding can lift the
   // credits above the cost.
   const costMinor = Math.max(roundToMinor(Math.abs(costMillis)), creditMinor);
+  const markedPayerIndexes = [...row.personCells.keys()].filter((index) => isPayerMark(row.personCells[index]));
+  const hasPayer = creditMinor > 0 || markedPayerIndexes.length > 0;
+  if (!hasPayer || costMinor === 0) return skipRow('no_balance_change', netsMillis);
+
   const isBetweenTwoPeople = netsMinor.filter(Boolean).length === 2;
   const isSettlement =
     isPaymentLabel(categoryLabel) && isBetweenTwoPeople && costMinor === creditMinor;
   return {
     lineNumber,
     date,
+    currency,
     title: title || date,
     category: parseCategory(categoryLabel),
     note: isSettlement ? parseSettlementNote(row.description) : null,
@@ -68,14 +70,21 @@ export function parseRow(row, fileOptions) {
     isRefund: costMillis < 0 && !isSettlement,
     costMinor,
     netsMinor,
+    markedPayerIndexes,
     costMillis,
     netsMillis,
   };
 }
 
-export function parseTotals(totalRow, options) {
-  if (!totalRow) return [];
-  return parsePersonCells(totalRow, { ...options, lineNumber: totalRow.lineNumber }).map(
-    (millis) => (millis === null ? null : roundToMinor(millis)),
-  );
+/** Returns the values of a total row. `matchesRows` is whether its currency's `rows` add up to them. */
+export function parseTotal(totalRow, rows, options) {
+  const { lineNumber, currency } = totalRow;
+  const totalsMillis = parsePersonCells(totalRow, { ...options, lineNumber, currency });
+  const currencyRows = rows.filter((row) => row.currency === currency);
+  const matchesRows = totalsMillis.every((totalMillis, index) => {
+    const sumMillis = sumIntegers(currencyRows.map(({ netsMillis }) => netsMillis?.[index] ?? 0));
+    return totalMillis === null || roundToMinor(sumMillis - totalMillis) === 0;
+  });
+  const totalsMinor = totalsMillis.map((millis) => (millis === null ? null : roundToMinor(millis)));
+  return { lineNumber, currency, totalsMinor, matchesRows };
 }

@@ -1,76 +1,88 @@
-import { getSignedAmount } from '@hanjip/domain/expenses';
 import { addNetEffects } from '@hanjip/domain/netEffects';
 
-import { mapInBatches } from '../../csv/batches.js';
-import { normalizeText } from '../../csv/splitwiseFormat.js';
-import { listLedgerEntries } from '../exports/exportQueries.js';
-import { listMembers } from '../members/memberQueries.js';
-import { buildEntry } from './buildEntry.js';
-import { createFingerprinter } from './fingerprints.js';
-import { listImportedFingerprints, listImportedPeople } from './importQueries.js';
+import { assertNoneDeparted } from '../balances/ledgerMembers.js';
+import { addEntries, markDuplicates } from './classifyRows.js';
+import {
+  calculateNets,
+  classifyDepartedMembers,
+  countEntries,
+  getUndoableImport,
+  listSeries,
+  loadHistory,
+  subtractImports,
+} from './importHistory.js';
 import { matchPeople } from './matchPeople.js';
 
-/**
- * Returns what identifies a row or an entry. It omits what differs between two exports of one
- * history: the category label, a settlement's generated title, column order and uninvolved people.
- *
- * @param nets `[personKey or memberId, net]` pairs, in the unit of `amount`.
- */
-function describeContent({ date, title, isSettlement }, amount, nets) {
-  const involvedNets = nets.filter(([, net]) => net !== 0).map(String);
-  return [date, isSettlement ? null : normalizeText(title), amount, involvedNets.sort()];
-}
-
-function describeEntry(entry) {
-  return describeContent(entry, getSignedAmount(entry), [...addNetEffects(new Map(), entry)]);
-}
-
-/** Uses the unrounded amounts, because a rounding tie is decided by column order. */
-function describeRow(row, people) {
-  const nets = people.map(({ key }, personIndex) => [key, row.netsMillis[personIndex]]);
-  return describeContent(row, row.costMillis, nets);
-}
-
-async function listLedgerFingerprints(database, space) {
-  const getFingerprint = createFingerprinter();
-  const entries = await listLedgerEntries(database, space);
-  return mapInBatches(entries, (entry) => getFingerprint(describeEntry(entry)));
+/** Returns a function that counts the imported rows that the file has changed or lacks. */
+function createMissingRowCounter(markedRows) {
+  const fingerprints = new Set(markedRows.map(({ fingerprint }) => fingerprint));
+  const entryIds = new Set(markedRows.map(({ ledgerEntryId }) => ledgerEntryId));
+  return (importedRows) =>
+    importedRows.filter((row) => !fingerprints.has(row.fingerprint) && !entryIds.has(row.entryId))
+      .length;
 }
 
 /**
- * Adds `entry`, `fingerprint` and `isDuplicate` to each readable row. A row is a duplicate if an
- * earlier import added it, whatever became of it since, or if the ledger holds its entry now. The
- * second rule makes importing a space's own export add nothing.
+ * Compares the file's `rows` with the earlier imports. A series whose entries were all deleted by
+ * hand counts as undone, so its imports are among `removedImportIds` without being chosen.
  */
-async function classifyRows(database, { space, rows, people, members }) {
-  const importedFingerprints = new Set(await listImportedFingerprints(database, space.id));
-  const ledgerFingerprints = new Set(await listLedgerFingerprints(database, space));
-  const getRowFingerprint = createFingerprinter();
-  const getEntryFingerprint = createFingerprinter();
-  const memberIds = people.map(({ memberId }) => memberId);
-  const departedIds = new Set(members.filter(({ leftAt }) => leftAt).map(({ id }) => id));
+async function compareWithHistory(history, { rows, replacedImportId }) {
+  const countMissingRows = createMissingRowCounter(await markDuplicates(rows, history));
+  const ledgerIds = new Set(history.ledgerEntries.map(({ id }) => id));
+  const replacedImport = replacedImportId && getUndoableImport(history.imports, replacedImportId);
+  const allSeries = listSeries(history).map((series) => ({
+    ...series,
+    missingRowCount: countMissingRows(series.rows),
+    isEmpty: !series.rows.some(({ entryId }) => ledgerIds.has(entryId)),
+    isReplaced: series.id === replacedImport?.seriesId,
+  }));
+  const isRemoved = ({ isEmpty, isReplaced }) => isEmpty || isReplaced;
 
-  return mapInBatches(rows, (row) => {
-    if (row.skipCode) return row;
+  return {
+    changedSeries: allSeries.filter((series) => !series.isEmpty && series.missingRowCount > 0),
+    continuedSeries: allSeries.find((series) => !isRemoved(series) && series.missingRowCount === 0),
+    removedImportIds: allSeries.filter(isRemoved).flatMap(({ importIds }) => importIds),
+    isReplacing: allSeries.some(({ isReplaced }) => isReplaced),
+    missingPermanentRowCount: countMissingRows(history.importedRows.filter((row) => !row.importId)),
+  };
+}
 
-    const entry = buildEntry(row, memberIds);
-    const fingerprint = getRowFingerprint(describeRow(row, people));
-    const isInLedger = ledgerFingerprints.has(getEntryFingerprint(describeEntry(entry)));
-    if (isInLedger || importedFingerprints.has(fingerprint)) return { isDuplicate: true };
+function isNewRow({ entry, skipCode }) {
+  return Boolean(entry) && !skipCode;
+}
 
-    if (memberIds.some((id, index) => departedIds.has(id) && row.netsMinor[index] !== 0)) {
-      return { ...row, skipCode: 'member_departed' };
-    }
-    return { entry, fingerprint };
+function listNewEntries(rows) {
+  return rows.filter(isNewRow).map(({ entry }) => entry);
+}
+
+/**
+ * Skips the new rows of each departed member whose net the import would change. That changes other
+ * nets, so it repeats. Throws if a departed member's net changes even without their rows.
+ */
+async function skipDepartedRows(rows, { members, ledgerEntries, createdMemberIds }) {
+  const getNet = await calculateNets([...ledgerEntries, ...listNewEntries(rows)]);
+  const { returningMembers, blockingMembers } = classifyDepartedMembers(members, {
+    getNet,
+    createdMemberIds,
   });
+  if (blockingMembers.length === 0) return { rows, getNet, returningMembers };
+
+  function isBlocked(row) {
+    if (!isNewRow(row)) return false;
+    const effects = addNetEffects(new Map(), row.entry);
+    return blockingMembers.some(({ id }) => (effects.get(id) ?? 0) !== 0);
+  }
+  if (!rows.some(isBlocked)) assertNoneDeparted(blockingMembers);
+  return skipDepartedRows(
+    rows.map((row) => (isBlocked(row) ? { ...row, skipCode: 'member_departed' } : row)),
+    { members, ledgerEntries, createdMemberIds },
+  );
 }
 
 function summarizeRows(rows, entries) {
-  const settlementCount = entries.filter(({ isSettlement }) => isSettlement).length;
   const dates = [...new Set(entries.map(({ date }) => date))].sort();
   return {
-    expenseCount: entries.length - settlementCount,
-    settlementCount,
+    ...countEntries(entries),
     duplicateCount: rows.filter(({ isDuplicate }) => isDuplicate).length,
     firstDate: dates.at(0) ?? null,
     lastDate: dates.at(-1) ?? null,
@@ -80,33 +92,51 @@ function summarizeRows(rows, entries) {
         lineNumber,
         code: skipCode,
         title,
-        currency,
+        ...(skipCode === 'other_currency' && { currency }),
       })),
   };
 }
 
-/**
- * Calculates what importing `file`, a result of parseLedgerFile, would do, without writing.
- * Returns the `people`, new `entries` and `fingerprints` to store, and the `summary` to respond with.
- */
-export async function planImport(database, { space, file, memberMapping }) {
-  const members = await listMembers(database, space.id);
-  const importedPeople = await listImportedPeople(database, space.id);
-  const people = matchPeople({
-    personLabels: file.personLabels,
-    members,
-    memberMapping,
-    importedMemberIdsByKey: new Map(importedPeople.map((row) => [row.personKey, row.memberId])),
-  });
+/** Calculates what importing `file`, a result of parseLedgerFile, would do, without writing. */
+export async function planImport(database, { space, file, input }) {
+  const { memberMapping, replacedImportId, keepsEarlierImports, exchangeRates = {} } = input;
+  const { currency } = space;
+  const history = await loadHistory(database, space);
+  const { members } = history;
+  const { people, missingMembers } = matchPeople({ file, history, memberMapping, currency });
+  const fileRows = await addEntries(file.rows, { people, members, currency, exchangeRates });
 
-  const rows = await classifyRows(database, { space, rows: file.rows, people, members });
-  const newRows = rows.filter((row) => row.entry);
-  const entries = newRows.map((row) => row.entry);
-  const guestCount = entries.length > 0 ? people.filter(({ isNewGuest }) => isNewGuest).length : 0;
+  const comparison = await compareWithHistory(history, { rows: fileRows, replacedImportId });
+  const remainder = subtractImports(history, comparison.removedImportIds);
+  const { rows, getNet, returningMembers } = await skipDepartedRows(
+    await markDuplicates(fileRows, remainder),
+    {
+      members,
+      ledgerEntries: remainder.ledgerEntries,
+      createdMemberIds: history.imports.flatMap(({ createdMemberIds }) => createdMemberIds),
+    },
+  );
+
+  const entries = listNewEntries(rows);
+  const hasNewEntries = entries.length > 0;
+  const newGuests = people
+    .filter(({ isNewGuest }) => isNewGuest && hasNewEntries)
+    .map((person) => ({ ...person, isDeparted: person.isRemoved && getNet(person.memberId) === 0 }));
+  const needsReplaceOrKeep = comparison.changedSeries.length > 0 && !comparison.isReplacing;
+  const needsKeep = comparison.missingPermanentRowCount > 0 && hasNewEntries;
+
   return {
+    ...comparison,
+    history,
+    remainder,
     people,
-    entries,
-    fingerprints: newRows.map((row) => row.fingerprint),
-    summary: { ...summarizeRows(rows, entries), guestCount },
+    missingMembers,
+    newGuests,
+    returningMembers,
+    rows,
+    newRows: rows.filter(isNewRow),
+    getNet,
+    isChoiceRequired: !keepsEarlierImports && (needsReplaceOrKeep || needsKeep),
+    summary: { ...summarizeRows(rows, entries), guestCount: newGuests.length },
   };
 }
