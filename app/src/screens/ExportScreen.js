@@ -6,8 +6,9 @@ import { Button, EmptyState, Screen } from '../components/ui';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useShareExportMutation } from '../queries/exports';
 
-function ExpensesExport({ space }) {
+function ExpensesExport() {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const mutation = useShareExportMutation(space, 'expenses');
 
   return (
@@ -34,7 +35,7 @@ export function ExportScreen() {
   return (
     <Screen title={t('export.title')} subtitle={space.name} isScrollable>
       <EmptyState illustration="expenses" message={t('export.intro')} isCompact />
-      <ExpensesExport space={space} />
+      <ExpensesExport />
       {space.kind === 'property' && ownMember.isManager && <RentLedgerExport space={space} />}
     </Screen>
   );

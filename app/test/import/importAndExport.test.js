@@ -1,5 +1,5 @@
 import { MAX_IMPORT_BYTES } from '@hanjip/domain/importLimits';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildProperty } from '../support/buildProperty';
 import { pressButton, pressControl } from '../support/interactions';
@@ -10,7 +10,7 @@ describe('Import', () => {
   const IMPORT_ROUTE = 'POST /spaces/:spaceId/imports';
 
   function buildSummary({ tenant }, overrides) {
-    const person = { memberId: null, suggestedMemberId: null };
+    const person = { memberId: null, suggestedMemberId: null, matchesFile: false };
     return {
       expenseCount: 2,
       settlementCount: 1,
@@ -19,25 +19,35 @@ describe('Import', () => {
       firstDate: '2026-11-02',
       lastDate: '2026-11-28',
       skippedRows: [],
+      changedImports: [],
+      missingPermanentRowCount: 0,
+      isChoiceRequired: false,
+      removal: null,
+      missingMemberIds: [],
+      returningMemberIds: [],
+      otherCurrencies: [],
+      mismatchedTotals: [],
       people: [
         {
           ...person,
           name: 'Sita Rai',
           suggestedMemberId: tenant.id,
           netMinor: 14000,
+          importedNetMinor: 14000,
           fileTotalMinor: 14000,
+          matchesFile: true,
         },
-        { ...person, name: 'Bora', netMinor: -14000, fileTotalMinor: -13999 },
+        { ...person, name: 'Bora', netMinor: -14000, importedNetMinor: -14000, fileTotalMinor: -13999 },
       ],
       ...overrides,
     };
   }
 
-  async function openImport({ role = 'landlord', summary, reply, documents } = {}) {
+  async function openImport({ role = 'landlord', summary, reply, documents, routes } = {}) {
     const property = buildProperty(role);
     const app = await renderApp({
       route: { name: 'Import', params: { spaceId: property.space.id } },
-      routes: { ...property.routes, [IMPORT_ROUTE]: reply ?? buildSummary(property, summary) },
+      routes: { ...property.routes, 'GET /spaces/:spaceId/imports': { items: [] }, [IMPORT_ROUTE]: reply ?? buildSummary(property, summary), ...routes },
       adapters: { documents },
     });
     return { ...app, ...property };
@@ -130,17 +140,64 @@ describe('Import', () => {
   });
 
   test('the preview does not count an existing balance as a difference', async () => {
-    const { api, tenant } = await openImport();
-    const people = [{ name: 'Sita', memberId: tenant.id, netMinor: 7000, fileTotalMinor: 2000 }];
-    api.setRoutes({
-      [IMPORT_ROUTE]: buildSummary({ tenant }, { people }),
-      'GET /spaces/:spaceId/balances': { items: [{ memberId: tenant.id, netMinor: 5000 }] },
-    });
+    const amounts = { netMinor: 7000, importedNetMinor: 2000, fileTotalMinor: 2000 };
+    const people = [{ name: 'Sita', memberId: null, matchesFile: true, ...amounts }];
+    await openPreview({ summary: { people } });
 
+    expect(screen.queryByText(/Differs by/)).toBeNull();
+  });
+
+  test('a typed rate is sent with the preview', async () => {
+    const { api } = await openImport({ summary: { otherCurrencies: [{ currency: 'USD', rowCount: 1 }] } });
     await pressButton('Choose file');
+
+    await fireEvent.changeText(await screen.findByLabelText('Rate from USD to KRW'), '1,400.5');
     await pressButton('Preview import');
 
-    expect(await screen.findByText('Matches the file')).toBeOnTheScreen();
+    await screen.findByText('Ready to import');
+    expect(listSentValues(api, 'exchangeRates').at(-1)).toBe('{"USD":"1400.5"}');
+  });
+
+  test('a file above the member limit can still be matched to members', async () => {
+    const details = { maxMemberCount: 100, preview: buildSummary(buildProperty('landlord')) };
+    await openImport({ reply: createErrorReply(409, 'member_limit_reached', details) });
+
+    await pressButton('Choose file');
+
+    expect(await screen.findByText('Who is who?')).toBeOnTheScreen();
+  });
+
+  test('a changed file is not added to an import of 1.0.0 without a warning', async () => {
+    await openPreview({ summary: { missingPermanentRowCount: 1, isChoiceRequired: true } });
+
+    expect(screen.getByText('This could count expenses twice')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Choose an option above' })).toBeDisabled();
+  });
+
+  test('the preview names a total row that disagrees', async () => {
+    await openPreview({ summary: { mismatchedTotals: [{ lineNumber: 10, currency: 'KRW' }] } });
+
+    expect(screen.getByText(/The total on line 10 doesn’t match/)).toBeOnTheScreen();
+  });
+
+  test('the confirmation of an undo lists an entry that was edited since', async () => {
+    const counts = { expenseCount: 2, settlementCount: 0 };
+    const pastImport = { id: 'import-1', createdAt: '2027-01-09T03:00:00Z', canUndo: true, ...counts };
+    const routes = {
+      'GET /spaces/:spaceId/imports': { items: [pastImport] },
+      'GET /spaces/:spaceId/imports/:importId/undo': {
+        ...counts,
+        editedCount: 1,
+        editedEntries: [{ id: 'sofa', title: 'Blue sofa', date: '2026-11-20', amountMinor: 9000 }],
+        returningMemberIds: [],
+        blockingMemberIds: [],
+      },
+    };
+    await openImport({ routes });
+
+    await pressButton(/^Undo the import of/);
+
+    expect(await screen.findByText('Blue sofa')).toBeOnTheScreen();
   });
 
   test('the preview gives the line and reason of a skipped row', async () => {

@@ -30,12 +30,12 @@ test('any member exports expenses, settlements and totals in the Splitwise forma
   await ledger.addSettlement(second, first, 2000);
 
   assert.deepEqual(await getExpenseLines(ledger), [
-    'Date,Description,Category,Cost,Currency,Member 1,Member 2',
+    '"Date","Description","Category","Cost","Currency","Member 1","Member 2"',
     '',
-    '2027-03-08,"쌀, 달걀",Groceries,9000,KRW,4500,-4500',
-    '2027-03-10,Member 2 paid Member 1,Payment,2000,KRW,-2000,2000',
+    '2027-03-08,"쌀, 달걀","Groceries",9000,"KRW",4500,-4500',
+    '2027-03-10,"Member 2 paid Member 1","Payment",2000,"KRW",-2000,2000',
     '',
-    '2027-03-10,Total balance," "," ",KRW,2500,-2500',
+    '2027-03-10,"Total balance"," "," ","KRW",2500,-2500',
   ]);
 });
 
@@ -45,7 +45,7 @@ test('a refund is exported with a negative cost and reversed nets', async () => 
 
   const [, , row] = await getExpenseLines(ledger);
 
-  assert.equal(row, '2027-03-08,Groceries,Groceries,-9000,KRW,-4500,4500');
+  assert.equal(row, '2027-03-08,"Groceries","Groceries",-9000,"KRW",-4500,4500');
 });
 
 test('an expense with two payers is exported as one row', async () => {
@@ -56,7 +56,7 @@ test('an expense with two payers is exported as one row', async () => {
 
   const [, , row] = await getExpenseLines(ledger);
 
-  assert.equal(row, '2027-03-08,Groceries,Groceries,9000,KRW,1500,1500,-3000');
+  assert.equal(row, '2027-03-08,"Groceries","Groceries",9000,"KRW",1500,1500,-3000');
 });
 
 test('an export declares UTF-8 in its header and with a byte order mark', async () => {
@@ -75,8 +75,8 @@ test('a title or a name that is a formula is written as text', async () => {
 
   const [header, , row] = await getExpenseLines(ledger);
 
-  assert.equal(header, `Date,Description,Category,Cost,Currency,Member 1,"'@Sam"`);
-  assert.equal(row, `2027-03-08,"'=SUM(A1)",Groceries,9000,KRW,9000,-9000`);
+  assert.equal(header, `"Date","Description","Category","Cost","Currency","Member 1","'@Sam"`);
+  assert.equal(row, `2027-03-08,"'=SUM(A1)","Groceries",9000,"KRW",9000,-9000`);
 });
 
 test('a title with a semicolon is quoted', async () => {
@@ -85,7 +85,7 @@ test('a title with a semicolon is quoted', async () => {
 
   const [, , row] = await getExpenseLines(ledger);
 
-  assert.equal(row, '2027-03-08,"a;=1+1",Groceries,9000,KRW,4500,-4500');
+  assert.equal(row, '2027-03-08,"a;=1+1","Groceries",9000,"KRW",4500,-4500');
 });
 
 test('an expense only for its payer has +0 in the cell of the payer', async () => {
@@ -95,7 +95,7 @@ test('an expense only for its payer has +0 in the cell of the payer', async () =
 
   const [, , row] = await getExpenseLines(ledger);
 
-  assert.equal(row, '2027-03-08,Groceries,Groceries,9000,KRW,0,+0');
+  assert.equal(row, '2027-03-08,"Groceries","Groceries",9000,"KRW",0,+0');
 });
 
 test('deleted expenses and undone settlements are left out', async () => {
@@ -108,7 +108,7 @@ test('deleted expenses and undone settlements are left out', async () => {
 
   const [, ...rows] = await getExpenseLines(ledger);
 
-  assert.deepEqual(rows.filter(Boolean), ['2027-03-10,Total balance," "," ",KRW,0,0']);
+  assert.deepEqual(rows.filter(Boolean), ['2027-03-10,"Total balance"," "," ","KRW",0,0']);
 });
 
 test('a non-member cannot export', async () => {
@@ -124,11 +124,11 @@ test("the rent ledger lists a year's charges with their status and total", async
   await runRentJobs(server, '2027-03-01');
 
   assert.deepEqual(await getRentLines(property), [
-    'Month,Tenant,Due date,Status,Currency,Charged,Paid,Unpaid,Paid on',
-    '2027-01,Tenant 1,2027-01-25,Paid,KRW,500000,500000,0,2027-01-10',
-    '2027-02,Tenant 1,2027-02-25,Overdue,KRW,500000,0,500000,',
-    '2027-03,Tenant 1,2027-03-25,Pending,KRW,500000,0,500000,',
-    'Total,,,,KRW,1500000,500000,1000000,',
+    '"Month","Tenant","Due date","Status","Currency","Charged","Paid","Unpaid","Paid on"',
+    '2027-01,"Tenant 1",2027-01-25,"Paid","KRW",500000,500000,0,2027-01-10',
+    '2027-02,"Tenant 1",2027-02-25,"Overdue","KRW",500000,0,500000,',
+    '2027-03,"Tenant 1",2027-03-25,"Pending","KRW",500000,0,500000,',
+    '"Total",,,,"KRW",1500000,500000,1000000,',
   ]);
 });
 
@@ -140,14 +140,14 @@ test('the rent ledger has the real dates and the sum of part payments', async ()
   const [, row] = await getRentLines(property);
 
   const expected =
-    '2027-01,Tenant 1,2027-01-05,Overdue,KRW,500000,250000,250000,2027-01-03 + 2027-01-07';
+    '2027-01,"Tenant 1",2027-01-05,"Overdue","KRW",500000,250000,250000,"2027-01-03 + 2027-01-07"';
   assert.equal(row, expected);
 });
 
 test('the rent ledger leaves out other years', async () => {
   const [, ...rows] = await getRentLines(await createChargedProperty(server), 2026);
 
-  assert.deepEqual(rows, ['Total,,,,KRW,0,0,0,']);
+  assert.deepEqual(rows, ['"Total",,,,"KRW",0,0,0,']);
 });
 
 test('the rent ledger leaves out voided charges', async () => {
@@ -156,7 +156,7 @@ test('the rent ledger leaves out voided charges', async () => {
 
   const [, ...rows] = await getRentLines(property);
 
-  assert.deepEqual(rows, ['Total,,,,KRW,0,0,0,']);
+  assert.deepEqual(rows, ['"Total",,,,"KRW",0,0,0,']);
 });
 
 test('a tenant cannot export the rent ledger', async () => {

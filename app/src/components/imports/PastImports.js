@@ -8,7 +8,8 @@ import { Sheet } from '../../modals/Sheet';
 import { useImportsQuery, useUndoImportMutation, useUndoPreviewQuery } from '../../queries/imports';
 import { getErrorMessage } from '../../services/apiErrors';
 import { showSuccess } from '../../services/feedback';
-import { Banner, Button, IconTile, ListRow, RowGroup, SectionHeader, SkeletonRows, Text } from '../ui';
+import { Banner, Button, IconTile, ListRow, RowGroup, SectionHeader, Text } from '../ui';
+import { SkeletonGroup, SkeletonRows } from '../ui/skeletons';
 import { RemovalDetails, ReturningMembers } from './RemovalDetails';
 
 /** Returns a function that formats an import's `createdAt` as a date in the space's time zone. */
@@ -45,7 +46,7 @@ function UndoConfirmation({ importId, onClose }) {
     );
   }
   // A cached answer may lack an edit that was made since.
-  if (!query.isFetchedAfterMount) return <SkeletonRows />;
+  if (!query.isFetchedAfterMount) return <SkeletonGroup><SkeletonRows /></SkeletonGroup>;
 
   const { blockingMemberIds, returningMemberIds } = query.data;
   if (blockingMemberIds.length > 0) {
