@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 
-import { CHANGED_ENGLISH_CSV, createImportGroup, ENGLISH_CSV } from '../server/test/support/importBuilders.js';
+import {
+  CHANGED_ENGLISH_CSV,
+  createImportGroup,
+  ENGLISH_CSV,
+} from '../server/test/support/importBuilders.js';
 import { createLedger } from '../server/test/support/ledgerBuilders.js';
 import { createChargedProperty } from '../server/test/support/rentBuilders.js';
 import { setUpEndToEnd } from './support/setUpEndToEnd.js';

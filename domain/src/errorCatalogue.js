@@ -267,5 +267,14 @@ export const ERROR_CATALOGUE = {
     status: 400,
     message: 'memberMapping has the key details.name, which is not a person of the file.',
   },
+  import_choice_required: {
+    status: 409,
+    message: 'file changes or lacks imported rows. Send replacedImportId or keepsEarlierImports.',
+  },
+  import_not_found: { status: 404, message: 'The space has no import with this id.' },
+  import_not_undoable: {
+    status: 409,
+    message: 'An import of version 1.0.0 cannot be undone or replaced.',
+  },
   import_member_repeated: { status: 400, message: 'memberMapping repeats a member id.' },
 };

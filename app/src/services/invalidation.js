@@ -14,7 +14,7 @@ const RESOURCES_BY_EVENT_TYPE = {
   'member.changed': [...MEMBERSHIP, ...PRIVATE_RECORDS, ...LEDGER, 'bills'],
   'membership.changed': ['spaces', 'space', 'notifications', ...OVERVIEW],
   'invite.changed': ['space', 'invites'],
-  'expense.changed': ['expenses', ...LEDGER],
+  'expense.changed': ['expenses', 'imports', ...LEDGER],
   'settlement.changed': ['settlements', ...LEDGER],
   'bill.changed': ['bills', 'moveOut', 'home'],
   'tenancy.changed': ['members', ...RENT, ...STATEMENTS],

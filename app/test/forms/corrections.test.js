@@ -311,12 +311,18 @@ test('an import is shown as stored', async () => {
     firstDate: '2026-11-02',
     lastDate: '2026-11-28',
     skippedRows: [],
+    changedImports: [],
+    missingMemberIds: [],
+    returningMemberIds: [],
+    otherCurrencies: [],
+    mismatchedTotals: [],
     people: [
-      { name: 'Bora', memberId: null, suggestedMemberId: null, netMinor: 0, fileTotalMinor: 0 },
+      { name: 'Bora', memberId: null, suggestedMemberId: null, netMinor: 0, fileTotalMinor: null },
     ],
   };
   const storedReply = createIdReusedReply({ ...summary, expenseCount: 77 });
   await renderPropertyScreen('Import', {
+    'GET /spaces/:spaceId/imports': { items: [] },
     [importRoute]: createReplySequence(summary, summary, storedReply),
   });
   await pressButton('Choose file');

@@ -37,7 +37,13 @@ describe('Import', () => {
           fileTotalMinor: 14000,
           matchesFile: true,
         },
-        { ...person, name: 'Bora', netMinor: -14000, importedNetMinor: -14000, fileTotalMinor: -13999 },
+        {
+          ...person,
+          name: 'Bora',
+          netMinor: -14000,
+          importedNetMinor: -14000,
+          fileTotalMinor: -13999,
+        },
       ],
       ...overrides,
     };
@@ -47,7 +53,12 @@ describe('Import', () => {
     const property = buildProperty(role);
     const app = await renderApp({
       route: { name: 'Import', params: { spaceId: property.space.id } },
-      routes: { ...property.routes, 'GET /spaces/:spaceId/imports': { items: [] }, [IMPORT_ROUTE]: reply ?? buildSummary(property, summary), ...routes },
+      routes: {
+        ...property.routes,
+        'GET /spaces/:spaceId/imports': { items: [] },
+        [IMPORT_ROUTE]: reply ?? buildSummary(property, summary),
+        ...routes,
+      },
       adapters: { documents },
     });
     return { ...app, ...property };
@@ -148,7 +159,9 @@ describe('Import', () => {
   });
 
   test('a typed rate is sent with the preview', async () => {
-    const { api } = await openImport({ summary: { otherCurrencies: [{ currency: 'USD', rowCount: 1 }] } });
+    const { api } = await openImport({
+      summary: { otherCurrencies: [{ currency: 'USD', rowCount: 1 }] },
+    });
     await pressButton('Choose file');
 
     await fireEvent.changeText(await screen.findByLabelText('Rate from USD to KRW'), '1,400.5');
@@ -182,7 +195,12 @@ describe('Import', () => {
 
   test('the confirmation of an undo lists an entry that was edited since', async () => {
     const counts = { expenseCount: 2, settlementCount: 0 };
-    const pastImport = { id: 'import-1', createdAt: '2027-01-09T03:00:00Z', canUndo: true, ...counts };
+    const pastImport = {
+      id: 'import-1',
+      createdAt: '2027-01-09T03:00:00Z',
+      canUndo: true,
+      ...counts,
+    };
     const routes = {
       'GET /spaces/:spaceId/imports': { items: [pastImport] },
       'GET /spaces/:spaceId/imports/:importId/undo': {

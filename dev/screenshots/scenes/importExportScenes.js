@@ -18,8 +18,20 @@ const OTHER_CURRENCY_CSV = SAMPLE_CSV.replaceAll(',KRW,', ',EUR,');
 const MISMATCHED_TOTAL_CSV = SAMPLE_CSV.replace('74500.00', '84500.00');
 
 const PAST_IMPORTS = [
-  { id: 'latest', createdAt: '2026-10-02T03:00:00Z', expenseCount: 42, settlementCount: 3, canUndo: true },
-  { id: 'first', createdAt: '2026-03-14T03:00:00Z', expenseCount: 118, settlementCount: 9, canUndo: false },
+  {
+    id: 'latest',
+    createdAt: '2026-10-02T03:00:00Z',
+    expenseCount: 42,
+    settlementCount: 3,
+    canUndo: true,
+  },
+  {
+    id: 'first',
+    createdAt: '2026-03-14T03:00:00Z',
+    expenseCount: 118,
+    settlementCount: 9,
+    canUndo: false,
+  },
 ];
 const CHANGED_IMPORTS = [{ ...PAST_IMPORTS[0], rowCount: 45, missingRowCount: 2 }];
 const REMOVAL = {
@@ -109,7 +121,9 @@ export const importExportScenes = [
     await context.page.getByText('Souvenirs').scrollIntoViewIfNeeded();
   }),
   createImportScene('import-preview-empty', (context) => openPreview(context, OTHER_CURRENCY_CSV)),
-  createImportScene('import-preview-total', (context) => openPreview(context, MISMATCHED_TOTAL_CSV)),
+  createImportScene('import-preview-total', (context) =>
+    openPreview(context, MISMATCHED_TOTAL_CSV),
+  ),
   createImportScene('import-rate-error', async (context) => {
     await chooseCsv(context);
     await context.page.getByRole('textbox').fill('0');

@@ -26,7 +26,9 @@ export function unescapeFormula(cell) {
 export async function writeCsv(rows) {
   let text = BYTE_ORDER_MARK;
   for await (const batch of iterateBatches(rows)) {
-    text += Papa.unparse(batch, { quotes: isTextCell, escapeFormulae: FORMULA, newline: NEWLINE }) + NEWLINE;
+    text +=
+      Papa.unparse(batch, { quotes: isTextCell, escapeFormulae: FORMULA, newline: NEWLINE }) +
+      NEWLINE;
   }
   return text;
 }

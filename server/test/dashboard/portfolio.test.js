@@ -92,10 +92,10 @@ test("the year's export has a row for each payment and refund", async () => {
   const { text } = await property.landlord.get('/dashboard/years/2027/payments.csv').expect(200);
 
   assert.deepEqual(text.trim().split('\r\n'), [
-    'Paid on,Property,Room,Tenant,Method,Currency,Paid,Note',
-    `2027-01-07,Mapo House,201,Tenant 1,Transfer,KRW,700000,"'=1+1"`,
-    '2027-01-08,Mapo House,201,Tenant 1,Cash,KRW,400000,',
-    '2027-01-09,Mapo House,201,Tenant 1,Transfer,KRW,-100000,',
+    '"Paid on","Property","Room","Tenant","Method","Currency","Paid","Note"',
+    `2027-01-07,"Mapo House",201,"Tenant 1","Transfer","KRW",700000,"'=1+1"`,
+    '2027-01-08,"Mapo House",201,"Tenant 1","Cash","KRW",400000,',
+    '2027-01-09,"Mapo House",201,"Tenant 1","Transfer","KRW",-100000,',
   ]);
 });
 

@@ -199,7 +199,10 @@ const ROWS = [
   [`PUT ${SPACE}/own-bank-details`, MEMBERS, 200, { body: BANK_DETAILS }],
   [`DELETE ${SPACE}/own-bank-details`, MEMBERS, 204],
 
-  [`POST ${SPACE}/imports`, MANAGER, 201, { creates: 'importId', body: ({ memberId }) => ({ isDryRun: false, memberMapping: { Asha: memberId } }), file: ['file', LEDGER_CSV] }],
+  [`POST ${SPACE}/imports`, MANAGER, 201, { creates: 'importId', body: ({ memberId }) => ({ isDryRun: false, keepsEarlierImports: true, memberMapping: { Asha: memberId } }), file: ['file', LEDGER_CSV] }],
+  [`GET ${SPACE}/imports`, MANAGER, 200],
+  [`GET ${SPACE}/imports/:importId/undo`, MANAGER, 200],
+  [`DELETE ${SPACE}/imports/:importId`, MANAGER, 204],
   [`GET ${SPACE}/expenses.csv`, MEMBERS, 200],
   [`GET ${SPACE}/rent-ledger.csv`, MANAGER, 200, { query: { year: 2027 } }],
 

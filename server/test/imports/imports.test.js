@@ -331,6 +331,9 @@ test('a preview of a first import matches the file', async () => {
 
   const { people, mismatchedTotals } = await group.previewCsv(ENGLISH_CSV);
 
-  assert.deepEqual(people.map(({ matchesFile }) => matchesFile), [true, true, true]);
+  assert.deepEqual(
+    people.map(({ matchesFile }) => matchesFile),
+    [true, true, true],
+  );
   assert.deepEqual(mismatchedTotals, []);
 });

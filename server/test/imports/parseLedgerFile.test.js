@@ -191,9 +191,7 @@ test('reads thousands separators in won', async () => {
 });
 
 test('rounds decimals of won so that the row still sums to 0', async () => {
-  const row = await parseRow(
-    '2026-11-02,Gas,General,10000.00,KRW,6666.66,-3333.33,-3333.33',
-  );
+  const row = await parseRow('2026-11-02,Gas,General,10000.00,KRW,6666.66,-3333.33,-3333.33');
 
   assert.deepEqual(row.netsMinor, [6666, -3333, -3333]);
 });

@@ -6,7 +6,12 @@ import { sumIntegers } from '@hanjip/domain/allocation';
 import fc from 'fast-check';
 
 import { assertError, assertStatus } from '../support/assertions.js';
-import { buildCsv, CHANGED_ENGLISH_CSV, createImportGroup, ENGLISH_CSV } from '../support/importBuilders.js';
+import {
+  buildCsv,
+  CHANGED_ENGLISH_CSV,
+  createImportGroup,
+  ENGLISH_CSV,
+} from '../support/importBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -48,7 +53,8 @@ for (const [description, csv] of [
 test('a preview names the import whose rows have changed', async () => {
   const group = await createImportedGroup();
 
-  const [{ id, rowCount, missingRowCount }] = (await group.previewCsv(CHANGED_ENGLISH_CSV)).changedImports;
+  const [{ id, rowCount, missingRowCount }] = (await group.previewCsv(CHANGED_ENGLISH_CSV))
+    .changedImports;
 
   assert.deepEqual([id, rowCount, missingRowCount], [group.importId, 6, 1]);
 });
@@ -58,7 +64,10 @@ test('a preview that would count rows twice does not match the file', async () =
 
   const { people } = await group.previewCsv(ENGLISH_CSV.replaceAll('Chandra', 'Moon'));
 
-  assert.deepEqual(people.slice(0, 2).map(({ matchesFile }) => matchesFile), [false, false]);
+  assert.deepEqual(
+    people.slice(0, 2).map(({ matchesFile }) => matchesFile),
+    [false, false],
+  );
 });
 
 test('a replacement gives the nets of the new file', async () => {
@@ -124,7 +133,11 @@ test('a later export adds its new row to an import of 1.0.0', async () => {
 test('an import of 1.0.0 can be neither replaced nor undone', async () => {
   const { importId, postImport, deleteImport } = await createUpgradedGroup();
 
-  assertError(await postImport(ENGLISH_CSV, { replacedImportId: importId }), 409, 'import_not_undoable');
+  assertError(
+    await postImport(ENGLISH_CSV, { replacedImportId: importId }),
+    409,
+    'import_not_undoable',
+  );
   assertError(await deleteImport(importId), 409, 'import_not_undoable');
 });
 

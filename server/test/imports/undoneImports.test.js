@@ -32,14 +32,19 @@ test('an undo removes the expenses and settlements of the import', async () => {
 
   await group.deleteImport(group.importId).expect(204);
 
-  assert.deepEqual([await group.listItems('expenses'), await group.listItems('settlements')], [[], []]);
+  assert.deepEqual(
+    [await group.listItems('expenses'), await group.listItems('settlements')],
+    [[], []],
+  );
 });
 
 test('a file with two people swapped can be undone and imported correctly', async () => {
   const group = await createImportGroup(server);
   const asha = await addGuest(group.members[0], group.space, 'Asha');
   const bora = await addGuest(group.members[0], group.space, 'Bora');
-  const { id } = await group.importCsv(ENGLISH_CSV, { memberMapping: { Asha: bora.id, Bora: asha.id } });
+  const { id } = await group.importCsv(ENGLISH_CSV, {
+    memberMapping: { Asha: bora.id, Bora: asha.id },
+  });
 
   await group.deleteImport(id).expect(204);
   await group.importCsv(ENGLISH_CSV);
@@ -72,7 +77,10 @@ test('the list has only imports that added entries and are not undone', async ()
 
   const imports = await group.listItems('imports');
 
-  assert.deepEqual(imports.map((item) => [item.id, item.canUndo]), [[id, true]]);
+  assert.deepEqual(
+    imports.map((item) => [item.id, item.canUndo]),
+    [[id, true]],
+  );
 });
 
 test('the preview of an undo lists an expense that was edited since', async () => {
@@ -83,7 +91,10 @@ test('the preview of an undo lists an expense that was edited since', async () =
 
   const { editedEntries } = await group.previewUndo(group.importId);
 
-  assert.deepEqual(editedEntries.map(({ title }) => title), ['Blue sofa']);
+  assert.deepEqual(
+    editedEntries.map(({ title }) => title),
+    ['Blue sofa'],
+  );
 });
 
 test("an undo that would change a departed member's net is refused", async () => {
@@ -97,7 +108,9 @@ test("a replacement that keeps a departed member's net is accepted", async () =>
   const group = await createImportedGroup({ guestNames: ['Chandra'] });
   await removeChandra(group);
 
-  const result = await group.importCsv(ENGLISH_CSV.replace('Sofa', 'Couch'), { replacedImportId: group.importId });
+  const result = await group.importCsv(ENGLISH_CSV.replace('Sofa', 'Couch'), {
+    replacedImportId: group.importId,
+  });
 
   assert.deepEqual([result.expenseCount, result.skippedRows], [5, []]);
 });
@@ -124,7 +137,9 @@ test('a file with a removed person can be undone and imported again', async () =
 async function createMergedGroup() {
   const group = await createImportedGroup();
   const { manager, path, chandraId } = group;
-  await manager.post(`${path}/members/${manager.memberId}/merge`, { sourceMemberId: chandraId }).expect(200);
+  await manager
+    .post(`${path}/members/${manager.memberId}/merge`, { sourceMemberId: chandraId })
+    .expect(200);
   return group;
 }
 
@@ -139,7 +154,10 @@ test('an import can be undone after one of its guests was merged', async () => {
 test('a replacement that names a merged guest is stored for the remaining member', async () => {
   const group = await createMergedGroup();
 
-  await group.importCsv(ENGLISH_CSV, { replacedImportId: group.importId, memberMapping: { Chandra: group.chandraId } });
+  await group.importCsv(ENGLISH_CSV, {
+    replacedImportId: group.importId,
+    memberMapping: { Chandra: group.chandraId },
+  });
 
   assert.deepEqual(await group.getNets(), [-5947, 6254, -307]);
 });

@@ -18,6 +18,7 @@ const APPEARANCE_BY_TYPE = {
   expense_deleted: { icon: 'trash-can-outline', tone: 'danger', isRemoval: true },
   expense_restored: { icon: 'restore', tone: 'purple' },
   expenses_imported: { icon: 'tray-arrow-down', tone: 'teal' },
+  import_undone: { icon: 'undo', tone: 'warning' },
   settlement_recorded: { icon: 'cash-check', tone: 'success' },
   settlement_undone: { icon: 'undo', tone: 'warning', isRemoval: true },
 };
@@ -38,7 +39,7 @@ function SettlementDetails({ details: { settlementDate, note } }) {
 }
 
 function getTitle(t, currentSpace, { type, details }) {
-  if (type === 'expenses_imported') {
+  if (['expenses_imported', 'import_undone'].includes(type)) {
     return t('activity.importedCount', { count: details.expenseCount + details.settlementCount });
   }
   return details.title ?? getSettlementLabel(t, currentSpace, details);

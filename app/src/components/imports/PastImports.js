@@ -46,7 +46,12 @@ function UndoConfirmation({ importId, onClose }) {
     );
   }
   // A cached answer may lack an edit that was made since.
-  if (!query.isFetchedAfterMount) return <SkeletonGroup><SkeletonRows /></SkeletonGroup>;
+  if (!query.isFetchedAfterMount)
+    return (
+      <SkeletonGroup>
+        <SkeletonRows />
+      </SkeletonGroup>
+    );
 
   const { blockingMemberIds, returningMemberIds } = query.data;
   if (blockingMemberIds.length > 0) {

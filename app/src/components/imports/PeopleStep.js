@@ -14,12 +14,15 @@ function MemberPicker({ flow, name, onClose }) {
   const currentSpace = useCurrentSpace();
   const selectedId = flow.memberMapping[name];
   const { missingMemberIds, people } = flow.summary;
-  const wasImported = (id) => missingMemberIds.includes(id) || people.some(({ memberId }) => memberId === id);
+  const wasImported = (id) =>
+    missingMemberIds.includes(id) || people.some(({ memberId }) => memberId === id);
   const members = currentSpace.members.filter(({ id, leftAt }) => !leftAt || wasImported(id));
 
   const memberOptions = members.map(({ id }) => {
     const mappedName = id !== selectedId && findMappedName(flow.memberMapping, id);
-    const missingLabel = missingMemberIds.includes(id) ? t('import.people.missingLabel') : undefined;
+    const missingLabel = missingMemberIds.includes(id)
+      ? t('import.people.missingLabel')
+      : undefined;
     return {
       value: id,
       label: currentSpace.getMemberLabel(id),
@@ -135,13 +138,13 @@ export function PeopleStep({ flow }) {
         <Text color="textSecondary">{t('import.people.message')}</Text>
       </View>
       <MissingPeople memberIds={flow.summary.missingMemberIds} />
-        <ListRow
-          title={flow.file.name}
-          subtitle={t('import.people.count', { count: people.length })}
-          leading={<IconTile icon="file-table-outline" tone="teal" />}
-          style={styles.file}
-        />
-        {people.map(renderPerson)}
+      <ListRow
+        title={flow.file.name}
+        subtitle={t('import.people.count', { count: people.length })}
+        leading={<IconTile icon="file-table-outline" tone="teal" />}
+        style={styles.file}
+      />
+      {people.map(renderPerson)}
       <ExchangeRates flow={flow} />
       {editedName !== null && (
         <MemberPicker flow={flow} name={editedName} onClose={() => setEditedName(null)} />

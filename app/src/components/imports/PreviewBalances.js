@@ -26,9 +26,7 @@ function FileComparison({ person, currency }) {
       {differsFromFile(person) && (
         <Badge tone="warning" label={t('import.preview.difference', { amount: difference })} />
       )}
-      {matchesFile && (
-        <Badge tone="success" icon="check" label={t('import.preview.matchesFile')} />
-      )}
+      {matchesFile && <Badge tone="success" icon="check" label={t('import.preview.matchesFile')} />}
     </View>
   );
 }

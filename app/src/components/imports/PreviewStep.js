@@ -65,14 +65,14 @@ function PreviewSummary({ summary, hasNewEntries }) {
     : undefined;
   return (
     <>
-    <EmptyState
-      illustration="search"
-      title={t('import.preview.nothingNew')}
-      message={duplicateMessage ?? currencyMessage}
-      isCompact
-    />
-    {duplicateMessage && <Banner icon="undo" message={t('import.preview.undoHint')} />}
-</>
+      <EmptyState
+        illustration="search"
+        title={t('import.preview.nothingNew')}
+        message={duplicateMessage ?? currencyMessage}
+        isCompact
+      />
+      {duplicateMessage && <Banner icon="undo" message={t('import.preview.undoHint')} />}
+    </>
   );
 }
 
@@ -109,7 +109,9 @@ function PreviewFooter({ flow }) {
 
   function getLabel() {
     if (isChoiceRequired) return t('import.choice.required');
-    return removal ? t('import.choice.replace') : t('import.preview.confirm', { count: entryCount });
+    return removal
+      ? t('import.choice.replace')
+      : t('import.preview.confirm', { count: entryCount });
   }
 
   function confirmReplacement() {
@@ -121,7 +123,9 @@ function PreviewFooter({ flow }) {
     <>
       <UploadButton
         mutation={previewMutation.isPending ? previewMutation : importMutation}
-        processingLabel={previewMutation.isPending ? t('import.progress.reading') : t('import.progress.saving')}
+        processingLabel={
+          previewMutation.isPending ? t('import.progress.reading') : t('import.progress.saving')
+        }
         label={getLabel()}
         icon={isChoiceRequired ? undefined : 'tray-arrow-down'}
         isDisabled={isChoiceRequired}

@@ -47,8 +47,14 @@ export function RemovalDetails({ removal }) {
   return (
     <>
       <View>
-        <DetailRow label={t('import.removal.expenses')} value={formatNumber(removal.expenseCount)} />
-        <DetailRow label={t('import.removal.payments')} value={formatNumber(removal.settlementCount)} />
+        <DetailRow
+          label={t('import.removal.expenses')}
+          value={formatNumber(removal.expenseCount)}
+        />
+        <DetailRow
+          label={t('import.removal.payments')}
+          value={formatNumber(removal.settlementCount)}
+        />
       </View>
       {removal.editedCount > 0 && <EditedEntries removal={removal} />}
     </>

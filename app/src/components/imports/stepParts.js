@@ -40,8 +40,6 @@ export function PersonAvatar({ memberId, size = 40 }) {
   );
 }
 
-
-
 /** A button that shows the upload of `mutation`, and `processingLabel` once the file is sent. */
 export function UploadButton({ mutation, processingLabel, ...buttonProps }) {
   const { t } = useTranslation();

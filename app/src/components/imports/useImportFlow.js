@@ -129,7 +129,10 @@ export function useImportFlow() {
     function onError(error) {
       if (error.code === 'member_limit_reached') showError(error);
     }
-    previewMutation.mutate({ file, memberMapping, exchangeRates, choice: nextChoice }, { onSuccess, onError });
+    previewMutation.mutate(
+      { file, memberMapping, exchangeRates, choice: nextChoice },
+      { onSuccess, onError },
+    );
   }
 
   function confirmImport() {

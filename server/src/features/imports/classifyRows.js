@@ -14,7 +14,10 @@ function findConversionSkipCode(row, { rate, currency }) {
 
 /** People who are not members yet follow the members, in the order in which they will be added. */
 function getMemberOrders(members, people) {
-  const memberIds = new Set([...members.map(({ id }) => id), ...people.map(({ memberId }) => memberId)]);
+  const memberIds = new Set([
+    ...members.map(({ id }) => id),
+    ...people.map(({ memberId }) => memberId),
+  ]);
   return new Map([...memberIds].map((memberId, index) => [memberId, index]));
 }
 
@@ -46,10 +49,7 @@ export function addEntries(rows, { people, members, currency, exchangeRates }) {
 export async function markDuplicates(rows, { importedRows, ledgerEntries }) {
   const getFingerprint = createFingerprinter();
   const ledgerIdsByFingerprint = new Map(
-    await mapInBatches(ledgerEntries, (entry) => [
-      getFingerprint(describeEntry(entry)),
-      entry.id,
-    ]),
+    await mapInBatches(ledgerEntries, (entry) => [getFingerprint(describeEntry(entry)), entry.id]),
   );
   const importedFingerprints = new Set(importedRows.map(({ fingerprint }) => fingerprint));
 

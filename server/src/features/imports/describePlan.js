@@ -62,7 +62,10 @@ export async function describePlan(plan, { space, file, input }) {
   const getImportedNet = await calculateNets(listImportedEntries(plan));
 
   const people = plan.people.map(({ name, memberId, isNewGuest, suggestedMemberId }, index) => {
-    const { fileTotalMinor, isComplete } = sumFileTotals(file.totals, index, { currency, exchangeRates });
+    const { fileTotalMinor, isComplete } = sumFileTotals(file.totals, index, {
+      currency,
+      exchangeRates,
+    });
     const importedNetMinor = getImportedNet(memberId);
     return {
       name,

@@ -64,7 +64,13 @@ export function describeRemoval(removedEntries) {
     editedCount: editedEntries.length,
     editedEntries: editedEntries
       .slice(0, MAX_LISTED_ENTRY_COUNT)
-      .map(({ id, title, date, amountMinor, isRefund }) => ({ id, title, date, amountMinor, isRefund })),
+      .map(({ id, title, date, amountMinor, isRefund }) => ({
+        id,
+        title,
+        date,
+        amountMinor,
+        isRefund,
+      })),
   };
 }
 

@@ -17,7 +17,10 @@ export function listImports(database, spaceId) {
 }
 
 /** Returns the number of rows inserted: 0 if the id is taken. */
-export function insertImport(transaction, { spaceId, result, seriesId, createdMemberIds, createdAt }) {
+export function insertImport(
+  transaction,
+  { spaceId, result, seriesId, createdMemberIds, createdAt },
+) {
   return executeStatement(
     transaction,
     `INSERT INTO imports (id, space_id, result, series_id, created_member_ids, created_at)
@@ -39,7 +42,9 @@ export async function markImportsUndone(transaction, { spaceId, importIds, now }
       [importIds, now],
     );
   }
-  await executeStatement(transaction, 'DELETE FROM imported_rows WHERE import_id = ANY ($1)', [importIds]);
+  await executeStatement(transaction, 'DELETE FROM imported_rows WHERE import_id = ANY ($1)', [
+    importIds,
+  ]);
   await executeStatement(
     transaction,
     'UPDATE imports SET undone_at = $2 WHERE id = ANY ($1) AND undone_at IS NULL',
@@ -86,7 +91,9 @@ export function upsertImportedPeople(transaction, spaceId, people) {
 }
 
 export function clearMemberDeparture(transaction, memberId) {
-  return executeStatement(transaction, 'UPDATE members SET left_at = NULL WHERE id = $1', [memberId]);
+  return executeStatement(transaction, 'UPDATE members SET left_at = NULL WHERE id = $1', [
+    memberId,
+  ]);
 }
 
 /** A file has no time of day, so each settlement is recorded at noon in the space's time zone. */

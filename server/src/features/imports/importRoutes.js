@@ -31,9 +31,15 @@ export function createImportRouter(context) {
     response.json({ items: await listPastImports(context, request.membership.space) });
   });
 
-  router.get('/spaces/:spaceId/imports/:importId/undo', requireManager, async (request, response) => {
-    response.json(await previewUndo(context, request.membership.space, parseId(request.params.importId)));
-  });
+  router.get(
+    '/spaces/:spaceId/imports/:importId/undo',
+    requireManager,
+    async (request, response) => {
+      response.json(
+        await previewUndo(context, request.membership.space, parseId(request.params.importId)),
+      );
+    },
+  );
 
   router.delete('/spaces/:spaceId/imports/:importId', requireManager, async (request, response) => {
     await undoImport(context, request.membership, parseId(request.params.importId));

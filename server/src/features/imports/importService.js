@@ -139,7 +139,8 @@ export async function createImport({ pool, clock }, membership, input) {
       },
       async create() {
         const plan = await planImport(transaction, { space, file, input });
-        if (plan.isChoiceRequired) throw new ApiError('import_choice_required', describeChoice(plan));
+        if (plan.isChoiceRequired)
+          throw new ApiError('import_choice_required', describeChoice(plan));
         assertWithinMemberLimit(plan);
         const origin = { space, member, now: clock.now() };
         return storePlan(transaction, origin, { importId: input.id, plan });

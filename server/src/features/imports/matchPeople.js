@@ -93,14 +93,18 @@ function addRowKeys(people, { importedPeople, absentPeople }) {
     const earlierPerson =
       importedPeople.find(({ personKey }) => personKey === person.key) ??
       absentPeople.find(({ memberId }) => memberId === person.memberId);
-    if (!earlierPerson || usedKeys.has(earlierPerson.rowKey)) return { ...person, rowKey: person.key };
+    if (!earlierPerson || usedKeys.has(earlierPerson.rowKey))
+      return { ...person, rowKey: person.key };
     usedKeys.add(earlierPerson.rowKey);
     return { ...person, rowKey: earlierPerson.rowKey };
   });
 }
 
 /** Returns the one of `missingPeople` under whose key a row of `people[personIndex]` was imported. */
-function findRenamedPerson(personIndex, { people, missingPeople, rows, importedFingerprints, currency }) {
+function findRenamedPerson(
+  personIndex,
+  { people, missingPeople, rows, importedFingerprints, currency },
+) {
   const rowKeys = people.map(({ rowKey }) => rowKey);
   const firstRow = rows.find((row) => !row.skipCode && row.netsMillis[personIndex] !== 0);
   if (!firstRow) return undefined;
@@ -125,7 +129,11 @@ function listPeople(personLabels) {
 
 function assignMembers(people, { members, importedPeople, memberMapping }) {
   const requestedMapping = resolveMergedMembers(memberMapping, members);
-  assertValidMapping(requestedMapping, people.map(({ name }) => name), members);
+  assertValidMapping(
+    requestedMapping,
+    people.map(({ name }) => name),
+    members,
+  );
   const memberKeys = listPersonKeys(members.map(getMemberColumnLabel));
   const mapping = completeMapping(requestedMapping, people, [
     new Map(importedPeople.map(({ personKey, memberId }) => [personKey, memberId])),
@@ -145,7 +153,11 @@ function assignMembers(people, { members, importedPeople, memberMapping }) {
  */
 export function matchPeople({ file, history, memberMapping, currency }) {
   const { members, importedPeople, importedRows } = history;
-  const filePeople = assignMembers(listPeople(file.personLabels), { members, importedPeople, memberMapping });
+  const filePeople = assignMembers(listPeople(file.personLabels), {
+    members,
+    importedPeople,
+    memberMapping,
+  });
   const absentPeople = importedPeople.filter(({ personKey }) =>
     filePeople.every(({ key }) => key !== personKey),
   );
@@ -166,8 +178,11 @@ export function matchPeople({ file, history, memberMapping, currency }) {
   return {
     people: people.map((person, index) => ({
       ...person,
-      suggestedMemberId: suggestedIds.indexOf(suggestedIds[index]) === index ? suggestedIds[index] : null,
+      suggestedMemberId:
+        suggestedIds.indexOf(suggestedIds[index]) === index ? suggestedIds[index] : null,
     })),
-    missingMembers: members.filter(({ id }) => missingPeople.some(({ memberId }) => memberId === id)),
+    missingMembers: members.filter(({ id }) =>
+      missingPeople.some(({ memberId }) => memberId === id),
+    ),
   };
 }

@@ -1,6 +1,11 @@
 import { CURRENCY_CODES, MAX_AMOUNT_MINOR } from '@hanjip/domain/money';
 import { sumIntegers } from '@hanjip/domain/splits';
-import { isPayerMark, isPaymentLabel, parseCategory, parseSettlementNote } from '../../csv/splitwiseFormat.js';
+import {
+  isPayerMark,
+  isPaymentLabel,
+  parseCategory,
+  parseSettlementNote,
+} from '../../csv/splitwiseFormat.js';
 import { MILLIS_PER_MINOR, parseMillis, roundToMinor, roundToZeroSum } from './parseAmounts.js';
 import { parseDate } from './parseDates.js';
 
@@ -52,7 +57,9 @@ export function parseRow(row, fileOptions) {
   // A refund has a negative cost, and its cells already have the right signs. Rounding can lift the
   // credits above the cost.
   const costMinor = Math.max(roundToMinor(Math.abs(costMillis)), creditMinor);
-  const markedPayerIndexes = [...row.personCells.keys()].filter((index) => isPayerMark(row.personCells[index]));
+  const markedPayerIndexes = [...row.personCells.keys()].filter((index) =>
+    isPayerMark(row.personCells[index]),
+  );
   const hasPayer = creditMinor > 0 || markedPayerIndexes.length > 0;
   if (!hasPayer || costMinor === 0) return skipRow('no_balance_change', netsMillis);
 

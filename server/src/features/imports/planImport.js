@@ -121,7 +121,10 @@ export async function planImport(database, { space, file, input }) {
   const hasNewEntries = entries.length > 0;
   const newGuests = people
     .filter(({ isNewGuest }) => isNewGuest && hasNewEntries)
-    .map((person) => ({ ...person, isDeparted: person.isRemoved && getNet(person.memberId) === 0 }));
+    .map((person) => ({
+      ...person,
+      isDeparted: person.isRemoved && getNet(person.memberId) === 0,
+    }));
   const needsReplaceOrKeep = comparison.changedSeries.length > 0 && !comparison.isReplacing;
   const needsKeep = comparison.missingPermanentRowCount > 0 && hasNewEntries;
 

@@ -49,7 +49,9 @@ export async function removeImports(transaction, origin, { importIds, removedEnt
 export async function listPastImports({ pool }, space) {
   const imports = await listImports(pool, space.id);
   return imports
-    .filter(({ undoneAt, summary }) => !undoneAt && summary.expenseCount + summary.settlementCount > 0)
+    .filter(
+      ({ undoneAt, summary }) => !undoneAt && summary.expenseCount + summary.settlementCount > 0,
+    )
     .map(({ id, createdAt, seriesId, summary }) => ({
       id,
       createdAt,
@@ -67,11 +69,18 @@ async function planUndo(database, space, importId) {
   const { createdMemberIds } = getUndoableImport(history.imports, importId);
   const { removedEntries, ledgerEntries } = subtractImports(history, [importId]);
   const getNet = await calculateNets(ledgerEntries);
-  return { removedEntries, ...classifyDepartedMembers(history.members, { getNet, createdMemberIds }) };
+  return {
+    removedEntries,
+    ...classifyDepartedMembers(history.members, { getNet, createdMemberIds }),
+  };
 }
 
 export async function previewUndo({ pool }, space, importId) {
-  const { removedEntries, returningMembers, blockingMembers } = await planUndo(pool, space, importId);
+  const { removedEntries, returningMembers, blockingMembers } = await planUndo(
+    pool,
+    space,
+    importId,
+  );
   return {
     ...describeRemoval(removedEntries),
     returningMemberIds: returningMembers.map(({ id }) => id),
@@ -82,7 +91,11 @@ export async function previewUndo({ pool }, space, importId) {
 /** An undone import has no rows left, so a repeat changes nothing. */
 export function undoImport({ pool, clock }, membership, importId) {
   return withManagerLock(pool, membership, async (transaction, { space, member }) => {
-    const { removedEntries, returningMembers, blockingMembers } = await planUndo(transaction, space, importId);
+    const { removedEntries, returningMembers, blockingMembers } = await planUndo(
+      transaction,
+      space,
+      importId,
+    );
     assertNoneDeparted(blockingMembers);
     await readmitGuests(transaction, space.id, returningMembers);
     const origin = { space, member, now: clock.now() };
