@@ -1,4 +1,4 @@
-import { format, isValid, parse } from 'date-fns';
+import { addDays, format, isValid, parse } from 'date-fns';
 import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
@@ -15,6 +15,11 @@ const MONTH_NAME_LOCALES = [enUS, es, de, fr, pt, it, nl];
 
 // A two-digit year is resolved to within 50 years of this date.
 const REFERENCE_DATE = new Date(2030, 0, 1);
+
+// A spreadsheet stores a date as the number of days since this one.
+const SERIAL_EPOCH = new Date(1899, 11, 30);
+// 1982 to 2064.
+const SERIAL_DATE = /^[3-5]\d{4}$/;
 
 const MONTH = String.raw`(?<month>\p{L}{3,10}\.?)`;
 const YEAR_AND_TIME = String.raw`(?<year>\d{4}|\d{2})(?:,? \d{1,2}:\d\d.*)?$`;
@@ -33,6 +38,11 @@ function parseWithPattern(text, pattern, locale) {
 
 export function parseNumericDate(year, month, day) {
   return parseWithPattern(`${year} ${month} ${day}`, 'yyyy M d');
+}
+
+/** Parses a date cell that has lost its format, such as 46328. */
+export function parseSerialDate(text) {
+  return SERIAL_DATE.test(text) ? format(addDays(SERIAL_EPOCH, Number(text)), 'yyyy-MM-dd') : null;
 }
 
 /** Parses dates such as 2-Nov-26, 2 Nov 2026 and November 2, 2026. */

@@ -52,6 +52,8 @@ const EQUIVALENT_FILES = {
   'day-first dates': ENGLISH_CSV.replace(/(\d{4})-(\d\d)-(\d\d)/g, '$3/$2/$1'),
   'month-first dates': ENGLISH_CSV.replace(/(\d{4})-(\d\d)-0?(\d+)/g, '$2/$3/$1'),
   'Korean dates': ENGLISH_CSV.replace(/(\d{4})-(\d\d)-0?(\d+)/g, '$1. $2. $3.'),
+  'trailing minus signs': ENGLISH_CSV.replace(/,-([\d.]+)/g, ',$1-'),
+  'full-width currency codes': ENGLISH_CSV.replace('USD', 'ＵＳＤ'),
   'no trailing zeros': ENGLISH_CSV.replaceAll('.00', ''),
   'accounting negatives': ENGLISH_CSV.replace(/,-([\d.]+)/g, ',($$$1)'),
 };
@@ -64,6 +66,7 @@ for (const [description, csv] of Object.entries(EQUIVALENT_FILES)) {
 
 for (const dateText of [
   '2-Nov-26',
+  '46328',
   '2 Nov 2026',
   '2026년 11월 2일',
   'November 2, 2026',

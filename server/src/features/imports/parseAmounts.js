@@ -9,6 +9,7 @@ export const MILLIS_PER_MINOR = 1000;
 
 const MAX_AMOUNT_LENGTH = 40;
 const IGNORED_CHARACTER = /[\s'’\p{Sc}]/gu;
+const TRAILING_MINUS = /^([\d.,]+)-$/;
 const SIGNED_NUMBER =
   /^\+?(?<positive>[\d.,]+)$|^[-−–](?<negative>[\d.,]+)$|^\((?<bracketed>[\d.,]+)\)$/;
 
@@ -23,7 +24,8 @@ const DECIMAL_MARKS = Object.keys(NUMBER_BY_DECIMAL_MARK);
 /** Returns `{ sign, digits }`, where `digits` keeps its separators, or null. */
 function splitSign(text) {
   if (text.length > MAX_AMOUNT_LENGTH) return null;
-  const match = normalizeDigits(text).replace(IGNORED_CHARACTER, '').match(SIGNED_NUMBER);
+  const compactText = normalizeDigits(text).replace(IGNORED_CHARACTER, '');
+  const match = compactText.replace(TRAILING_MINUS, '-$1').match(SIGNED_NUMBER);
   if (!match) return null;
   const { positive, negative, bracketed } = match.groups;
   return { sign: positive ? 1 : -1, digits: positive ?? negative ?? bracketed };

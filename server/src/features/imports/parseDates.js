@@ -1,4 +1,4 @@
-import { parseMonthNameDate, parseNumericDate } from '@hanjip/domain/importDates';
+import { parseMonthNameDate, parseNumericDate, parseSerialDate } from '@hanjip/domain/importDates';
 
 import { ApiError } from '../../http/ApiError.js';
 
@@ -29,7 +29,7 @@ export function detectDateOrder(text) {
  */
 export function parseDate(text, { dateOrder, lineNumber }) {
   const [first, second, third] = splitDate(text);
-  if (first === undefined) return parseMonthNameDate(text);
+  if (first === undefined) return parseSerialDate(text) ?? parseMonthNameDate(text);
   if (first.length === 4) return parseNumericDate(first, second, third);
 
   const order = Number(first) === Number(second) ? 'dayFirst' : dateOrder;

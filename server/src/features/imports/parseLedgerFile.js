@@ -31,7 +31,7 @@ function toNamedCells({ lineNumber, cells }) {
     title: truncateText(unescapeFormula(description) || categoryLabel, MAX_EXPENSE_TITLE_LENGTH),
     categoryLabel,
     costText,
-    currency: currency.toUpperCase(),
+    currency: currency.normalize('NFKC').replace(/\.$/, '').toUpperCase(),
     personCells: cells.slice(HEADER_LABELS.length),
   };
 }
