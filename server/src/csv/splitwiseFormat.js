@@ -14,7 +14,8 @@ const FORMER_MEMBER_LABEL = 'Former member';
 const PAYMENT_CATEGORY = /^(payment|pago|zahlung|paiement|pagamento|betaling)$/i;
 // The format has no column for a settlement's note, so it ends the description.
 const NOTE_PREFIX = ' (Note: ';
-const REMOVED_SUFFIX = / [(（](removed|eliminado|entfernt|supprimé|rimosso|removido|verwijderd)[)）]$/i;
+const REMOVED_SUFFIX =
+  / [(（](removed|eliminado|entfernt|supprimé|rimosso|removido|verwijderd)[)）]$/i;
 
 /** The export writes the first label of each category. */
 const LABELS_BY_CATEGORY = {
