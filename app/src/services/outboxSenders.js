@@ -10,12 +10,9 @@ import { postFormData } from './postFormData';
 
 const FIRST_VERSION = 1;
 
-async function deleteIfStored(sendDeletion, notFoundCode) {
-  try {
-    await sendDeletion();
-  } catch (error) {
-    if (error.code !== notFoundCode) throw error;
-  }
+/** Succeeds also if the create has not reached the server, which then refuses it if it arrives. */
+async function sendDeletion(path, { signal }, params) {
+  await apiClient.delete(path, { params: { ...params, cancelsCreate: true }, signal });
 }
 
 /** Calls `sendRequest(version)`, and again with the current version if only this entry changed it. */
@@ -65,14 +62,8 @@ async function createExpense(entry, context) {
 }
 
 function deleteExpense(entry, context) {
-  const sendRequest = (version) =>
-    apiClient.delete(getExpensePath(entry), {
-      params: { version, editId: entry.editId },
-      signal: context.signal,
-    });
-  return deleteIfStored(
-    () => sendVersioned(entry.version ?? FIRST_VERSION, context, sendRequest),
-    'expense_not_found',
+  return sendVersioned(entry.version ?? FIRST_VERSION, context, (version) =>
+    sendDeletion(getExpensePath(entry), context, { version, editId: entry.editId }),
   );
 }
 
@@ -107,20 +98,13 @@ async function sendSettlement({ spaceId, operation, attempts }, { signal }) {
   const path = `/spaces/${spaceId}/settlements`;
   const supersededIds = new Set(attempts.map(({ request }) => request.id));
   if (operation.type === 'save') supersededIds.delete(operation.request.id);
-  for (const id of supersededIds) {
-    await deleteIfStored(
-      () => apiClient.delete(`${path}/${id}`, { signal }),
-      'settlement_not_found',
-    );
-  }
+  for (const id of supersededIds) await sendDeletion(`${path}/${id}`, { signal });
   if (operation.type === 'save') await apiClient.post(path, operation.request, { signal });
 }
 
 async function sendExpensePhoto({ id, spaceId, expenseId, operation }, { signal }) {
   const path = `${getExpensePath({ spaceId, id: expenseId })}/photos`;
-  if (operation.type === 'delete') {
-    return deleteIfStored(() => apiClient.delete(`${path}/${id}`, { signal }), 'photo_not_found');
-  }
+  if (operation.type === 'delete') return sendDeletion(`${path}/${id}`, { signal });
 
   const file = await readOutboxPhoto(id);
   if (!file) {

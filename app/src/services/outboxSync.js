@@ -11,6 +11,20 @@ import { invalidateForEvent } from './invalidation';
 import { getExpenseQueryKey } from './queryKeys';
 import { sendOutboxEntry } from './outboxSenders';
 
+/** How long an unanswered entry holds up the next one. */
+const MAX_SEND_DELAY_MS = 2000;
+
+/** Resolves when `promise` settles, or at the latest after `timeoutMs`. */
+function waitWithTimeout(promise, timeoutMs) {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, timeoutMs);
+    promise.finally(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
+
 /** Applies `getNextEntry` unless the user has superseded the operation of `sentEntry` meanwhile. */
 function updateSentEntry(sentEntry, getNextEntry) {
   return updateOutboxEntry(sentEntry.id, (entry) =>
@@ -75,14 +89,15 @@ async function syncEntry({ id, sentAt }, signal) {
 }
 
 /**
- * Sends the outbox oldest first: on every change, on reconnect and on foreground. A failed operation
- * waits out its own backoff while the others go on. Returns the function that stops it.
+ * Sends the outbox oldest first: on every change, on reconnect and on foreground. A slow or failed
+ * operation holds up only its own resource. Returns the function that stops it.
  */
 export function startOutboxSync() {
   const abortController = new AbortController();
   const { signal } = abortController;
   const failureCounts = new WeakMap();
   const retryTimers = new Map();
+  const inFlightIds = new Set();
   let isSending = false;
 
   const getFailureCount = (operation) => failureCounts.get(operation) ?? 0;
@@ -95,6 +110,7 @@ export function startOutboxSync() {
       ({ id, status, operation }) =>
         ['queued', 'failed'].includes(status) &&
         !pausedIds.includes(id) &&
+        !inFlightIds.has(id) &&
         !retryTimers.has(operation),
     );
     dueEntries.sort(
@@ -115,15 +131,23 @@ export function startOutboxSync() {
     retryTimers.set(operation, timer);
   }
 
+  async function sendEntry(entry) {
+    inFlightIds.add(entry.id);
+    try {
+      await syncEntry(entry, signal);
+    } catch {
+      if (!signal.aborted) scheduleRetry(entry.operation);
+    }
+    inFlightIds.delete(entry.id);
+    // The entry may have been corrected while it was in flight.
+    sendEntries();
+  }
+
   async function sendEntries() {
     if (isSending) return;
     isSending = true;
     for (let entry = findNextEntry(); entry; entry = findNextEntry()) {
-      try {
-        await syncEntry(entry, signal);
-      } catch {
-        if (!signal.aborted) scheduleRetry(entry.operation);
-      }
+      await waitWithTimeout(sendEntry(entry), MAX_SEND_DELAY_MS);
     }
     isSending = false;
   }

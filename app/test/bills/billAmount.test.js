@@ -41,6 +41,24 @@ describe('the amount of a variable bill', () => {
     });
   });
 
+  test('uploads its photo to the expense of the month', async () => {
+    const uploadRoute = 'POST /spaces/:spaceId/expenses/:expenseId/photos';
+    const { api } = await renderAmountForm();
+    api.setRoutes({
+      [RECORD_ROUTE]: ({ body }) => createReply(201, { id: body.id }),
+      [uploadRoute]: createReply(201, {}),
+    });
+    await enterText('Amount', '52000');
+    await pressButton('Add a photo');
+    await pressButton('Take photo');
+    await screen.findByRole('button', { name: 'Photo 1' });
+
+    await pressButton('Save expense');
+
+    const { params } = await waitForRequest(api, uploadRoute);
+    expect(params.expenseId).toBe(api.getRequests(RECORD_ROUTE)[0].body.id);
+  });
+
   test('keeps a correction when a refresh reports the attempt whose response was lost', async () => {
     const { api } = await renderAmountForm();
     api.setRoutes({ [RECORD_ROUTE]: HTML_PAGE_REPLY });

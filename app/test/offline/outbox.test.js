@@ -15,6 +15,7 @@ import {
 import { buildProfile } from '../support/builders';
 import { enterText, pressButton } from '../support/interactions';
 import { sita } from '../support/members';
+import { enqueueExpense } from '../support/outbox';
 import { waitForRequest } from '../support/requests';
 import { createErrorReply, createReply, HTML_PAGE_REPLY } from '../support/startApiStub';
 
@@ -56,6 +57,40 @@ test('sends the next expense while the lists are still being refetched', async (
   await addExpense({ title: 'Eggs' });
 
   await waitForSentTitles(api, ['Rice', 'Eggs']);
+});
+
+describe('while the request of one expense hangs', () => {
+  async function addHangingExpense() {
+    let releaseRequest;
+    const reply = new Promise((resolve) => (releaseRequest = resolve));
+    const { api } = await openExpensesTab(failFirstCreate(reply));
+    api.setRoutes({ [UPDATE_ROUTE]: ({ body }) => buildExpense({ id: body.id }) });
+    await addExpense({ title: 'Rice' });
+    await waitForSentTitles(api, ['Rice']);
+    return { api, releaseRequest };
+  }
+
+  test('stores the next expense', async () => {
+    const { api } = await addHangingExpense();
+    await addExpense({ title: 'Eggs' });
+
+    await screen.findByText('Expense added');
+    expect(getSentTitles(api)).toEqual(['Rice', 'Eggs']);
+  });
+
+  test('sends its correction only after its response', async () => {
+    const { api, releaseRequest } = await addHangingExpense();
+    await pressButton(/Rice/);
+    await pressButton('Edit expense');
+    await enterText('Title', 'Brown rice');
+    await pressButton('Save expense');
+    await enqueueExpense(space.id, { title: 'Eggs' });
+    await waitForSentTitles(api, ['Rice', 'Eggs']);
+
+    releaseRequest(createErrorReply(500, 'internal_error'));
+
+    await waitForSentTitles(api, ['Rice', 'Eggs', 'Brown rice']);
+  });
 });
 
 test('sends the outbox after the app is killed and restarted', async () => {
@@ -235,6 +270,8 @@ test('offers on Home to discard an expense of a property that the user has lost'
   });
   await restart();
   await setOnline(true);
+  // The refetch replaces the cached Home, and with it the row to press.
+  await screen.findByText(/^Welcome, /);
   await pressButton(/Rice wasn’t saved/);
 
   expect(await screen.findByRole('button', { name: 'Discard expense' })).toBeOnTheScreen();

@@ -172,6 +172,65 @@ describe('a conflicting edit', () => {
   });
 });
 
+describe('an edit of an expense that someone else deleted', () => {
+  const expense = buildExpense();
+
+  async function editDeletedExpense() {
+    let deletedAt = new Date().toISOString();
+    const app = await openStoredExpense(expense, {
+      [UPDATE_ROUTE]: ({ body }) =>
+        deletedAt
+          ? createErrorReply(409, 'expense_deleted')
+          : { ...expense, title: body.title, version: 2 },
+      [RESTORE_ROUTE]() {
+        deletedAt = null;
+        return expense;
+      },
+    });
+    await pressButton('Edit expense');
+    app.api.setRoutes({
+      'GET /spaces/:spaceId/expenses/:expenseId': () => ({ ...expense, deletedAt }),
+    });
+    await enterText('Title', 'Power');
+    await pressButton('Save expense');
+    await screen.findByText(/^Someone deleted this expense/);
+    return app;
+  }
+
+  test('restores the expense with the edit on request', async () => {
+    const { api } = await editDeletedExpense();
+    await pressButton('Keep my version');
+
+    await screen.findByText('Expense updated');
+    expect(api.getRequests(UPDATE_ROUTE).at(-1).body.title).toBe('Power');
+  });
+
+  test('leaves the expense deleted when it is discarded', async () => {
+    const { api } = await editDeletedExpense();
+    await discardChange();
+
+    await screen.findByText('Change discarded');
+    expect(api.getRequests(RESTORE_ROUTE)).toEqual([]);
+  });
+});
+
+test('“Delete anyway” deletes the version that someone else saved', async () => {
+  const expense = buildExpense();
+  const details = { expense: { ...expense, version: 2 } };
+  const { api } = await openStoredExpense(expense, {
+    [DELETE_ROUTE]: ({ query }) =>
+      query.version === '2'
+        ? createReply(204)
+        : createErrorReply(409, 'expense_version_conflict', details),
+  });
+  await deleteExpense();
+  await pressButton(/Needs attention/);
+  await pressButton('Delete anyway');
+
+  await screen.findByText('Expense deleted');
+  expect(api.getRequests(DELETE_ROUTE).map(({ query }) => query.version)).toEqual(['1', '2']);
+});
+
 describe('discarding after a lost response', () => {
   test('deletes a new expense', async () => {
     const { api } = await openExpensesTab({
@@ -182,7 +241,8 @@ describe('discarding after a lost response', () => {
     await pressButton('Discard expense');
     await pressButton('Discard');
 
-    const { params } = await waitForRequest(api, DELETE_ROUTE);
+    const { params, query } = await waitForRequest(api, DELETE_ROUTE);
+    expect(query.cancelsCreate).toBe('true');
     expect(params.expenseId).toBe(api.getRequests(CREATE_ROUTE)[0].body.id);
   });
 
@@ -263,6 +323,14 @@ describe('a payment', () => {
     expect([SETTLE_ROUTE, UNDO_ROUTE].map((route) => api.getRequests(route).length)).toEqual([
       1, 0,
     ]);
+  });
+
+  test('that the user may no longer record says who can', async () => {
+    await renderBalancesTab({ [SETTLE_ROUTE]: createErrorReply(403, 'forbidden') });
+    await recordPayment();
+    await pressButton(/Needs attention/);
+
+    expect(await screen.findByText(/^Only the two people in this payment/)).toBeOnTheScreen();
   });
 
   test('that was refused is reachable from Home after its space is gone', async () => {

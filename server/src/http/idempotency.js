@@ -1,8 +1,15 @@
+import { z } from 'zod';
+
 import { ApiError } from './ApiError.js';
 import { calculateFingerprint, calculateRequestFingerprint } from './fingerprints.js';
-import { assertSpaceCurrency } from './permissions.js';
+import { assertSpaceCurrency, withSpaceLock } from './permissions.js';
 import { parseInput } from './validation.js';
 import { findCreateRecord, insertCreateRecord } from './writeRecordQueries.js';
+
+/** The record of an id that was deleted before it was created matches no request. */
+const CANCELLED_FINGERPRINTS = { requestFingerprint: 'cancelled', stateFingerprint: 'cancelled' };
+
+const deletionOptionsSchema = z.object({ cancelsCreate: z.stringbool().optional() });
 
 /** Parses the body of a create or a versioned edit, and adds its `requestFingerprint`. */
 export function parseWriteInput(schema, request) {
@@ -66,6 +73,34 @@ export async function createOnce(transaction, options) {
   // A record outlives its resource. The rollback keeps a late retry from undoing the deletion.
   if (!isFirstCreate) throw new ApiError('resource_deleted');
   return { resource, isCreated: true };
+}
+
+/** Returns the `cancelsCreate` option of a DELETE request. */
+export function parseDeletionOptions(request) {
+  return parseInput(deletionOptionsSchema, request.query);
+}
+
+/**
+ * Returns the result of `deleteStored(transaction, lockedMembership)` under the space lock.
+ * A create that timed out can arrive after its own deletion. So with `cancelsCreate`, the error
+ * `notFoundCode` records the id instead, and createOnce refuses it from then on.
+ */
+export function deleteOrCancelCreate(pool, membership, options) {
+  const { resourceType, resourceId, notFoundCode, cancelsCreate, deleteStored } = options;
+
+  return withSpaceLock(pool, membership, async (transaction, { space, member }) => {
+    try {
+      return await deleteStored(transaction, { space, member });
+    } catch (error) {
+      if (!cancelsCreate || error.code !== notFoundCode) throw error;
+    }
+    await insertCreateRecord(
+      transaction,
+      { spaceId: space.id, resourceId, resourceType },
+      { profileId: member.profileId, currency: space.currency, ...CANCELLED_FINGERPRINTS },
+    );
+    return undefined;
+  });
 }
 
 export function sendCreateResult(response, { resource, isCreated }) {

@@ -100,3 +100,13 @@ test('a late retry does not bring back a removed photo', async () => {
 
   assertError(await postPhoto(id), 409, 'resource_deleted');
 });
+
+test('an upload that arrives after the removal of its photo is not stored', async () => {
+  const { user, photosPath, postPhoto, getPhotoIds } = await createExpense();
+  const id = randomUUID();
+  assertStatus(await user.delete(`${photosPath}/${id}?cancelsCreate=true`), 204);
+
+  assertError(await postPhoto(id), 409, 'resource_deleted');
+
+  assert.deepEqual(await getPhotoIds(), []);
+});

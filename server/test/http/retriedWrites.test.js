@@ -4,7 +4,7 @@ import { after, before, describe, test } from 'node:test';
 import { createResource, getBody, listItems } from '../support/apiClient.js';
 import { assertError, assertStatus } from '../support/assertions.js';
 import { createFriendGroup, createProperty } from '../support/builders.js';
-import { buildExpense } from '../support/ledgerBuilders.js';
+import { buildExpense, buildSettlement } from '../support/ledgerBuilders.js';
 import { startTestServer } from '../support/testServer.js';
 
 let server;
@@ -165,3 +165,20 @@ test('the write records of a space are deleted with it', async () => {
   );
   assert.equal(rowCount, 0);
 });
+
+for (const [resourceType, buildRequest] of [
+  ['expense', (members) => buildExpense(members[0], members)],
+  ['settlement', (members) => buildSettlement(...members, 9000)],
+]) {
+  test(`a create that arrives after the deletion of its ${resourceType} is not stored`, async () => {
+    const { path, members } = await createFriendGroup(server, { memberCount: 2 });
+    const [user] = members;
+    const request = buildRequest(members);
+    const listPath = `${path}/${resourceType}s`;
+    assertStatus(await user.delete(`${listPath}/${request.id}?cancelsCreate=true`), 204);
+
+    assertError(await user.post(listPath, request), 409, 'resource_deleted');
+
+    assert.deepEqual(await listItems(user, listPath), []);
+  });
+}

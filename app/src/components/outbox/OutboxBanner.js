@@ -15,6 +15,9 @@ function RejectionBanner({ entry }) {
       if (operation.type === 'delete') return t('outbox.deletionConflictMessage');
       return stored.deletedAt ? t('outbox.deletedConflictMessage') : t('outbox.conflictMessage');
     }
+    if (error.code === 'forbidden' && entry.resourceType === 'settlement') {
+      return t('outbox.forbiddenPaymentMessage');
+    }
     if (error.code !== 'currency_changed') return getErrorMessage(error);
     return t('outbox.currencyChangedMessage', {
       amount: formatMoney(operation.request.amountMinor, operation.request.currency),

@@ -1,7 +1,7 @@
 import { uploadExpensePhotoSchema } from '@hanjip/domain/schemas/expenseSchemas';
 import { Router } from 'express';
 
-import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
+import { parseDeletionOptions, parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { parseId } from '../../http/validation.js';
 import { acceptPhotos, sendPhoto } from '../photos/photoStorage.js';
 import {
@@ -37,7 +37,8 @@ export function createExpensePhotoRouter(context) {
   });
 
   router.delete(`${PATH}/:photoId`, async (request, response) => {
-    await removeExpensePhoto(context, request.membership, parsePhotoKey(request.params));
+    const photoKey = parsePhotoKey(request.params);
+    await removeExpensePhoto(context, request.membership, photoKey, parseDeletionOptions(request));
     response.status(204).end();
   });
 

@@ -1,7 +1,7 @@
 import { MAX_EXPENSE_PHOTO_COUNT } from '@hanjip/domain/schemas/expenseSchemas';
 
 import { ApiError } from '../../http/ApiError.js';
-import { createOnce } from '../../http/idempotency.js';
+import { createOnce, deleteOrCancelCreate } from '../../http/idempotency.js';
 import { withSpaceLock } from '../../http/permissions.js';
 import { findCreateRecord } from '../../http/writeRecordQueries.js';
 import { publishEvent } from '../../realtime/events.js';
@@ -57,10 +57,15 @@ async function detachPhoto(transaction, membership, photoKey) {
 }
 
 /** Succeeds also if the photo was already removed. `photoKey` is `{ expenseId, photoId }`. */
-export async function removeExpensePhoto(context, membership, photoKey) {
-  const photo = await withSpaceLock(context.pool, membership, (transaction, lockedMembership) =>
-    detachPhoto(transaction, lockedMembership, photoKey),
-  );
+export async function removeExpensePhoto(context, membership, photoKey, { cancelsCreate }) {
+  const photo = await deleteOrCancelCreate(context.pool, membership, {
+    resourceType: RESOURCE_TYPE,
+    resourceId: photoKey.photoId,
+    notFoundCode: 'photo_not_found',
+    cancelsCreate,
+    deleteStored: (transaction, lockedMembership) =>
+      detachPhoto(transaction, lockedMembership, photoKey),
+  });
   if (photo) await deleteUnreferencedPhotos(context, [photo.fileName]);
 }
 

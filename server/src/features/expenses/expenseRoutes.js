@@ -8,7 +8,7 @@ import {
 import { Router } from 'express';
 import { z } from 'zod';
 
-import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
+import { parseDeletionOptions, parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { createCursorSchema } from '../../http/pagination.js';
 import { parseId, parseInput } from '../../http/validation.js';
 import { getExpensePage } from './expenseListService.js';
@@ -53,7 +53,8 @@ export function createExpenseRouter(context) {
     const expenseId = parseId(request.params.expenseId);
     // Some proxies drop the body of a DELETE, so the query string can carry the version too.
     const input = parseInput(deleteExpenseSchema, { ...request.query, ...request.body });
-    await deleteExpense(context, request.membership, expenseId, input);
+    const options = { ...input, ...parseDeletionOptions(request) };
+    await deleteExpense(context, request.membership, expenseId, options);
     response.status(204).end();
   });
 

@@ -7,7 +7,7 @@ import { addNetEffects } from '@hanjip/domain/netEffects';
 import { expenseSumsSchema } from '@hanjip/domain/schemas/expenseSchemas';
 
 import { ApiError } from '../../http/ApiError.js';
-import { createOnce } from '../../http/idempotency.js';
+import { createOnce, deleteOrCancelCreate } from '../../http/idempotency.js';
 import { withSpaceLock } from '../../http/permissions.js';
 import { parseInput } from '../../http/validation.js';
 import { assertCurrentVersion, editOnce } from '../../http/versionedEdits.js';
@@ -229,8 +229,8 @@ async function changeDeletedAt(transaction, context, { stored, deletedAt, actorM
 }
 
 /** Without a `version`, deletes whichever version is stored. */
-export function deleteExpense(context, membership, expenseId, { version, editId }) {
-  return withSpaceLock(context.pool, membership, async (transaction, { space, member }) => {
+export function deleteExpense(context, membership, expenseId, { version, editId, cancelsCreate }) {
+  async function deleteStored(transaction, { space, member }) {
     const stored = await getChangeableExpense(transaction, { space, member }, expenseId);
     if (stored.deletedAt) return;
     await assertCurrentVersion(transaction, {
@@ -241,6 +241,14 @@ export function deleteExpense(context, membership, expenseId, { version, editId 
     });
     const deletedAt = context.clock.now();
     await changeDeletedAt(transaction, context, { stored, deletedAt, actorMemberId: member.id });
+  }
+
+  return deleteOrCancelCreate(context.pool, membership, {
+    resourceType: 'expense',
+    resourceId: expenseId,
+    notFoundCode: 'expense_not_found',
+    cancelsCreate,
+    deleteStored,
   });
 }
 

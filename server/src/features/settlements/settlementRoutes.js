@@ -3,7 +3,7 @@ import { createSettlementSchema } from '@hanjip/domain/schemas/settlementSchemas
 import { Router } from 'express';
 import { z } from 'zod';
 
-import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
+import { parseDeletionOptions, parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { buildPage, createCursorSchema } from '../../http/pagination.js';
 import { parseId, parseInput } from '../../http/validation.js';
 import { getOrCreatePlan } from './settlementPlanService.js';
@@ -45,7 +45,8 @@ export function createSettlementRouter(context) {
   });
 
   router.delete('/spaces/:spaceId/settlements/:settlementId', async (request, response) => {
-    await undoSettlement(context, request.membership, parseId(request.params.settlementId));
+    const settlementId = parseId(request.params.settlementId);
+    await undoSettlement(context, request.membership, settlementId, parseDeletionOptions(request));
     response.status(204).end();
   });
 

@@ -3,7 +3,7 @@ import { canChangeSettlement } from '@hanjip/domain/ledgerPermissions';
 import { findMemberById } from '@hanjip/domain/members';
 
 import { ApiError } from '../../http/ApiError.js';
-import { createOnce } from '../../http/idempotency.js';
+import { createOnce, deleteOrCancelCreate } from '../../http/idempotency.js';
 import { withSpaceLock } from '../../http/permissions.js';
 import { publishEvent } from '../../realtime/events.js';
 import { insertActivity } from '../activities/activityQueries.js';
@@ -102,8 +102,8 @@ export function createSettlement(context, membership, input) {
   );
 }
 
-export function undoSettlement(context, membership, settlementId) {
-  return withSpaceLock(context.pool, membership, async (transaction, { space, member }) => {
+export function undoSettlement(context, membership, settlementId, { cancelsCreate }) {
+  async function deleteStored(transaction, { space, member }) {
     const settlement = await getSettlement(transaction, space, settlementId);
     if (settlement.deletedAt) return;
     await assertSettlementChangeable(transaction, { space, member }, settlement);
@@ -114,5 +114,13 @@ export function undoSettlement(context, membership, settlementId) {
       actorMemberId: member.id,
       settlement,
     });
+  }
+
+  return deleteOrCancelCreate(context.pool, membership, {
+    resourceType: 'settlement',
+    resourceId: settlementId,
+    notFoundCode: 'settlement_not_found',
+    cancelsCreate,
+    deleteStored,
   });
 }
