@@ -2,6 +2,7 @@ import { createLogger } from '@hanjip/server/createLogger';
 import { createServer } from '@hanjip/server/createServer';
 import { createPool } from '@hanjip/server/database/createPool';
 import { runMigrations } from '@hanjip/server/database/runMigrations';
+import { API_MARKER_HEADER } from '@hanjip/domain/apiHeaders';
 import cors from 'cors';
 import express from 'express';
 
@@ -30,7 +31,9 @@ export async function startApiServer({
     limits: LIMITS,
     ...dependencies,
   });
-  const corsApp = express().use(cors()).use(server.app);
+  const corsApp = express()
+    .use(cors({ exposedHeaders: [API_MARKER_HEADER] }))
+    .use(server.app);
   const boundPort = await server.attach(corsApp.listen(port, host));
 
   return {

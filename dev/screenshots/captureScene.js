@@ -1,3 +1,5 @@
+import { API_RESPONSE_HEADERS } from '@hanjip/domain/apiHeaders';
+
 import { createAppPage } from '../preview/createAppPage.js';
 
 const IDLE_PERIOD_MS = 300;
@@ -41,13 +43,16 @@ function createRequestControls(page, apiUrl) {
     return page.route(matchesUrl, handleRoute);
   }
 
+  function stubRequests(pattern, json, status = 200) {
+    const response = { status, json, headers: API_RESPONSE_HEADERS };
+    return routeRequests(pattern, (route) => route.fulfill(response));
+  }
+
   return {
     holdRequests: (pattern) =>
       routeRequests(pattern, (route) => pendingRequests.delete(route.request())),
-    failRequests: (pattern) =>
-      routeRequests(pattern, (route) => route.fulfill({ status: 500, json: SERVER_ERROR })),
-    stubRequests: (pattern, json, status = 200) =>
-      routeRequests(pattern, (route) => route.fulfill({ status, json })),
+    failRequests: (pattern) => stubRequests(pattern, SERVER_ERROR, 500),
+    stubRequests,
 
     /** Waits until an idle period of the DOM passes in which no request is pending or starts. */
     async waitUntilSettled() {

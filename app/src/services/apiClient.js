@@ -2,7 +2,7 @@ import axios from 'axios';
 
 import { setServerReachable } from '../stores/connectionStore';
 import { useSessionStore } from '../stores/sessionStore';
-import { isConnectionError, toApiError } from './apiErrors';
+import { hasApiMarker, isConnectionError, toApiError } from './apiErrors';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const BODILESS_STATUSES = [202, 204];
@@ -24,7 +24,7 @@ export function getAuthorizationHeader() {
   return token ? `Bearer ${token}` : undefined;
 }
 
-/** The API answers with no body, a JSON object or, on a .csv path, CSV. Proxies answer otherwise. */
+/** The API answers with no body, a JSON object or, on a .csv path, CSV. A proxy can truncate it. */
 function hasApiShape({ status, data, headers, config }) {
   if (config.url.endsWith('.csv')) return /^text\/csv\b/.test(headers['content-type']);
   if (BODILESS_STATUSES.includes(status)) return !data;
@@ -33,7 +33,7 @@ function hasApiShape({ status, data, headers, config }) {
 
 function readResponseBody(response) {
   const { status, config } = response;
-  if (!hasApiShape(response)) {
+  if (!hasApiMarker(response) || !hasApiShape(response)) {
     const message = `The response is not from the API: url=${config.url}, status=${status}`;
     throw Object.assign(new Error(message), { config });
   }

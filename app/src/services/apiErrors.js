@@ -1,3 +1,5 @@
+import { API_MARKER_HEADER } from '@hanjip/domain/apiHeaders';
+
 import { i18n } from '../config/i18n';
 import { useConnectionStore } from '../stores/connectionStore';
 
@@ -17,9 +19,13 @@ export class ApiError extends Error {
   }
 }
 
-/** A response without the API's error body comes from a proxy, so the server was not reached. */
+export function hasApiMarker(response) {
+  return Boolean(response?.headers[API_MARKER_HEADER]);
+}
+
+/** A response without the API's marker and error body comes from a proxy, so the server was not reached. */
 export function toApiError({ response, message, code }) {
-  const body = response?.data?.error;
+  const body = hasApiMarker(response) ? response.data?.error : undefined;
   if (typeof body?.code === 'string') return new ApiError({ ...body, status: response.status });
   return new ApiError({
     code: CONNECTION_ERROR_CODE,

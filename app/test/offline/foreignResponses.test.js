@@ -8,7 +8,12 @@ import { buildExpense, LIST_ROUTE, openExpensesTab, space } from '../expenses/ex
 import { buildProfile } from '../support/builders';
 import { renderApp } from '../support/renderApp';
 import { renderComponent } from '../support/renderComponent';
-import { createReply, createTextReply, HTML_PAGE_REPLY } from '../support/startApiStub';
+import {
+  createProxyReply,
+  createReply,
+  createTextReply,
+  HTML_PAGE_REPLY,
+} from '../support/startApiStub';
 
 test.each([
   ['an HTML page', 'GET', '/home', HTML_PAGE_REPLY],
@@ -19,6 +24,9 @@ test.each([
   ['truncated JSON', 'GET', '/home', createTextReply('application/json', '{"items":[')],
   ['a JSON array', 'GET', '/home', createReply(200, [])],
   ['a gateway’s JSON error', 'GET', '/home', createReply(401, { error: { code: 401 } })],
+  ['a proxy’s JSON object', 'POST', '/spaces', createProxyReply(200, { login: 'required' })],
+  ['a proxy’s 204', 'DELETE', '/profile', createProxyReply(204)],
+  ['a proxy’s error code', 'GET', '/home', createProxyReply(401, { error: { code: 'Denied' } })],
 ])('%s for %s %s is a connection failure', async (_description, method, url, reply) => {
   await renderComponent(<View />, { routes: { [`${method} ${url}`]: reply } });
 

@@ -2,13 +2,14 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { URL } from 'node:url';
+import { API_RESPONSE_HEADERS } from '@hanjip/domain/apiHeaders';
 import { waitFor } from '@testing-library/react-native';
 import { WebSocketServer } from 'ws';
 
 class Reply {
-  constructor(status, contentType, text) {
+  constructor(status, contentType, text, headers = API_RESPONSE_HEADERS) {
     this.status = status;
-    this.contentType = contentType;
+    this.headers = { ...headers, 'Content-Type': contentType };
     this.text = text;
   }
 }
@@ -19,6 +20,11 @@ export function createReply(status, body) {
 
 export function createTextReply(contentType, text) {
   return new Reply(200, contentType, text);
+}
+
+/** A JSON reply without the API's marker header. */
+export function createProxyReply(status, body) {
+  return new Reply(status, 'application/json', JSON.stringify(body), {});
 }
 
 /** What a captive portal or a misconfigured proxy answers. */
@@ -77,7 +83,7 @@ export async function startApiStub(initialRoutes) {
     requests.push(request);
     const reply = await resolveReply(request);
     if (reply) {
-      response.writeHead(reply.status, { 'Content-Type': reply.contentType });
+      response.writeHead(reply.status, reply.headers);
       response.end(reply.text);
     } else if (request.method !== 'GET') {
       throw new Error(`The API stub has no route for ${request.method} ${request.path}`);

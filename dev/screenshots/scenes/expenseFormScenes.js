@@ -57,7 +57,44 @@ function createFormScene(name, options, change) {
   };
 }
 
+/** Scenes share one database, so the default split is stubbed. */
+function createDefaultSplitScene(name, { isOutdated }) {
+  return {
+    ...createFormScene(name),
+    async prepare({ demo, stubRequests }) {
+      const path = `/spaces/${demo.spaces.mapo.id}/expense-suggestions`;
+      const { sita, minjun, ayesha } = demo.members.mapo;
+      const participants = [sita, minjun, ayesha].map(({ id }, index) => ({
+        memberId: id,
+        weight: index === 0 ? 2 : 1,
+      }));
+      const defaultSplit = { splitMode: 'shares', participants, isOutdated };
+      await stubRequests(path, { ...(await demo.accounts.sita.api.get(path)), defaultSplit });
+    },
+  };
+}
+
+async function enterHousemateAmount(context) {
+  const { accounts, members, spaces } = context.demo;
+  const { items } = await accounts.sita.api.get(`/spaces/${spaces.mapo.id}/expenses`);
+  const expense = {
+    ...items[0],
+    title: 'City gas',
+    amountMinor: 45_000,
+    isRefund: false,
+    expenseDate: context.demo.today,
+    createdByMemberId: members.mapo.minjun.id,
+  };
+  await context.stubRequests('amountMinor=45000', { items: [expense] });
+  await fillField(context, 'expenses.amount', '45000');
+  const name = members.mapo.minjun.name;
+  await waitForText(context, 'expenseForm.sameAmount', { name, title: expense.title });
+}
+
 export const expenseFormScenes = [
+  createDefaultSplitScene('default-split', { isOutdated: false }),
+  createDefaultSplitScene('default-split-outdated', { isOutdated: true }),
+  createFormScene('same-amount', {}, enterHousemateAmount),
   createFormScene('sum', { title: '' }, (context) =>
     fillField(context, 'expenses.amount', '12000+3500'),
   ),
@@ -100,9 +137,7 @@ export const expenseFormScenes = [
   createFormScene('photos', { title: 'Mart' }, addPhoto),
   createFormScene('photo-rejected', { title: 'Corner shop' }, async (context) => {
     const json = { error: { code: 'photo_invalid', message: 'The file is not an image.' } };
-    await context.page.route('**/photos', (route) =>
-      route.fulfill({ status: 400, json, headers: { 'access-control-allow-origin': '*' } }),
-    );
+    await context.stubRequests(/\/photos$/, json, 400);
     await addPhoto(context);
     await pressButton(context, 'expenses.save');
     await pressButton(context, 'outbox.rejectedPhoto');

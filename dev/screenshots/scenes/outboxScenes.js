@@ -1,3 +1,5 @@
+import { API_RESPONSE_HEADERS } from '@hanjip/domain/apiHeaders';
+
 import { fillField, openTab, pressButton, pressControl, waitForText } from '../sceneSteps.js';
 import { fillForm, openNewestExpense } from './expenseScenes.js';
 
@@ -12,10 +14,14 @@ async function openPendingRow(context) {
   await pressButton(context, 'expenses.pendingSync');
 }
 
-async function queueSettlement(context) {
+async function fillSettlementForm(context) {
   await openTab(context, 'Balances');
   await pressButton(context, 'payments.record');
   await fillField(context, 'payments.amount', '12000');
+}
+
+async function queueSettlement(context) {
+  await fillSettlementForm(context);
   await context.waitUntilSettled();
   await context.setOffline(true);
   await pressButton(context, 'payments.save');
@@ -25,7 +31,7 @@ async function queueSettlement(context) {
 function rejectWrites({ page }, url, code, details) {
   const response = {
     status: 409,
-    headers: { 'Access-Control-Allow-Origin': '*' },
+    headers: API_RESPONSE_HEADERS,
     json: { error: { code, message: code, details } },
   };
   return page.route(url, (route) =>
@@ -50,6 +56,13 @@ async function createVersionConflict(context) {
   await waitForText(context, 'outbox.ownVersion');
 }
 
+async function rejectSettlement(context) {
+  await rejectWrites(context, '**/settlements', 'forbidden');
+  await fillSettlementForm(context);
+  await pressButton(context, 'payments.save');
+  await pressButton(context, 'expenses.needsAttention');
+}
+
 function createScene(name, ...steps) {
   return {
     name,
@@ -70,5 +83,6 @@ export const outboxScenes = [
     pressControl(context, 'button', 'Gas bill'),
   ),
   createScene('outbox-rejected-balances', rejectExpense, (context) => openTab(context, 'Balances')),
+  createScene('outbox-rejected-settlement', rejectSettlement),
   { name: 'outbox-conflict', account: 'landlord', show: createVersionConflict },
 ];

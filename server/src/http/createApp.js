@@ -1,3 +1,4 @@
+import { API_RESPONSE_HEADERS } from '@hanjip/domain/apiHeaders';
 import express from 'express';
 import helmet from 'helmet';
 import { createSignInRouter, createSignOutRouter } from '../features/auth/authRoutes.js';
@@ -12,6 +13,11 @@ import { createErrorHandler } from './errorHandler.js';
 import { FEATURE_ROUTERS } from './featureRouters.js';
 import { createMembershipCheck } from './permissions.js';
 import { createRequestLimit } from './rateLimits.js';
+
+function markApiResponse(request, response, next) {
+  response.set(API_RESPONSE_HEADERS);
+  next();
+}
 
 function disableCaching(request, response, next) {
   response.set('Cache-Control', 'no-store');
@@ -52,6 +58,7 @@ export function createApp(context, trustProxy) {
   app.set('trust proxy', trustProxy);
   app.set('etag', false);
   app.use(helmet());
+  app.use('/api', markApiResponse);
   app.get(['/health', '/api/health'], async (request, response) => {
     await context.pool.query('SELECT 1');
     response.json({ status: 'ok' });
