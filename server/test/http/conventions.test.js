@@ -93,3 +93,9 @@ test("logs a database error without the row's values", async () => {
 
   assert.ok(!server.logLines.at(-1).includes(space.inviteCode));
 });
+
+test('marks an error before authentication as a response of the API', async () => {
+  const response = await supertest(server.url).get('/api/home');
+
+  assert.equal(response.headers['x-hanjip-api'], '1');
+});
