@@ -26,7 +26,7 @@ export function EditSpaceScreen() {
   const closeScreen = useCloseScreen();
   const mutation = useUpdateSpaceMutation(space.id);
   const isProperty = space.kind === 'property';
-  const hasTenants = activeMembers.some(({ role }) => role === 'tenant');
+  const hasTenants = isProperty && activeMembers.some(({ role }) => role === 'tenant');
 
   const form = useRequestForm({
     defaultValues: {

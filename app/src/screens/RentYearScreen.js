@@ -212,7 +212,14 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1 },
-  tableRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  labelColumn: { flex: 1 },
-  amountColumn: { flex: 2, flexDirection: 'row', justifyContent: 'flex-end' },
+  // An amount that is too long for its column moves to the next line.
+  tableRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
+  labelColumn: { flexGrow: 1 },
+  amountColumn: { minWidth: '38%', flexDirection: 'row', justifyContent: 'flex-end' },
 });

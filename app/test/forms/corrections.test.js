@@ -147,7 +147,7 @@ test('a charge is corrected with an edit', async () => {
   };
   const { api } = await renderPropertyScreen('Space', routes, { screen: 'Rent' });
   await pressButton('Previous month');
-  await userEvent.press(await screen.findByText('Not charged'));
+  await pressButton('Add a charge for Sita');
   await enterText('Amount', '45,000');
 
   await userEvent.press(await screen.findByLabelText('Add charge'));

@@ -146,12 +146,16 @@ describe('the settings of a space', () => {
     expect(screen.queryByRole('button', { name: /Edit|Transfer|Delete/ })).toBeNull();
   });
 
-  test('saves a new rent day', async () => {
-    const { api } = await openSpaceScreen('EditSpace', { routes: UPDATE_ROUTES });
-
+  test('saves a new rent day once its effect is confirmed', async () => {
+    const routes = { ...UPDATE_ROUTES, 'GET /spaces/:spaceId/rent-day-preview': { items: [] } };
+    const { api } = await openSpaceScreen('EditSpace', { routes });
     await enterText('Rent day', '5');
+    await pressButton('Save');
 
-    expect(await saveChanges(api)).toMatchObject({ name: 'Mapo House', rentDay: 5 });
+    await pressButton('Save these changes');
+
+    const { body } = await waitForRequest(api, UPDATE_ROUTE);
+    expect(body).toMatchObject({ name: 'Mapo House', rentDay: 5 });
   });
 
   test('sends no rent settings for a friend group', async () => {

@@ -4,17 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { Amount, Card, MonthSwitcher, ProgressBar, Text } from '../ui';
 import { SkeletonBlock, SkeletonGroup } from '../ui/skeletons';
 import { summarizeCollection } from './collectionRows';
 
 const BAR_HEIGHT = 8;
+// A longer total may not fit beside the collected amount.
+const MAX_INLINE_TOTAL_LENGTH = 15;
 
 function CollectionFigures({ charges }) {
   const { t } = useTranslation();
   const { currency } = useCurrentSpace().space;
   const { formatMoney } = useFormatters();
   const { collectedMinor, chargedMinor, paidCount, chargeCount } = summarizeCollection(charges);
+  const totalText = t('dashboard.ofTotal', { amount: formatMoney(chargedMinor, currency) });
+  // Independent of collectedMinor, so that a payment never changes the card's height.
+  const isStacked = useIsNarrowWindow() || totalText.length > MAX_INLINE_TOTAL_LENGTH;
 
   if (chargeCount === 0) {
     return (
@@ -25,10 +31,10 @@ function CollectionFigures({ charges }) {
   }
   return (
     <>
-      <View style={styles.amounts}>
+      <View style={!isStacked && styles.inlineAmounts}>
         <Amount amountMinor={collectedMinor} currency={currency} variant="headline" isAnimated />
-        <Text variant="caption" color="textSecondary" align="end" style={styles.total}>
-          {t('dashboard.ofTotal', { amount: formatMoney(chargedMinor, currency) })}
+        <Text variant="caption" color="textSecondary">
+          {totalText}
         </Text>
       </View>
       <ProgressBar
@@ -69,6 +75,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.md,
   },
-  amounts: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  total: { flex: 1 },
+  inlineAmounts: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

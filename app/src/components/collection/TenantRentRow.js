@@ -3,20 +3,18 @@ import { findUpcomingCharge, getRentTerms, isSettledBefore } from '@hanjip/domai
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../hooks/useTheme';
 import { useUndoRentPaymentMutation } from '../../queries/rentAccounts';
 import { useMarkPaidMutation } from '../../queries/rentCollection';
 import { showSuccess } from '../../services/feedback';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { Amount, Icon, Text, Touchable } from '../ui';
-
-// Below this window width divided by the font scale, the avatar gives its room to the name.
-const MIN_WIDTH_FOR_AVATAR = 360;
 
 const CONTROL_APPEARANCES = {
   unpaid: { icon: 'check', fill: 'transparent', border: 'textSecondary', color: 'borderStrong' },
@@ -51,7 +49,7 @@ function RowControl({ appearance, label, isBusy = false, onPress }) {
 function RowLayout({ memberId, room, note, amountMinor, status, routeName, control }) {
   const navigation = useNavigation();
   const { space, getMember, getMemberLabel } = useCurrentSpace();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <View style={styles.row}>
@@ -61,14 +59,14 @@ function RowLayout({ memberId, room, note, amountMinor, status, routeName, contr
         }
         style={styles.summary}
       >
-        {width / fontScale >= MIN_WIDTH_FOR_AVATAR && (
-          <MemberAvatar member={getMember(memberId)} size={36} />
-        )}
+        {!isNarrowWindow && <MemberAvatar member={getMember(memberId)} size={36} />}
         <View style={styles.fill}>
           <View style={styles.line}>
-            <Text variant="bodyStrong" numberOfLines={2} style={styles.fill}>
-              {getMemberLabel(memberId)}
-            </Text>
+            <View style={styles.fill}>
+              <Text variant="bodyStrong" numberOfLines={2}>
+                {getMemberLabel(memberId)}
+              </Text>
+            </View>
             {amountMinor !== undefined && (
               <Amount amountMinor={amountMinor} currency={space.currency} style={styles.figure} />
             )}

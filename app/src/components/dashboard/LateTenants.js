@@ -1,4 +1,5 @@
 import { canSendReminder } from '@hanjip/domain/ledgerPermissions';
+import { isolateText } from '@hanjip/domain/textDirection';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useLanguage } from '../../hooks/useLanguage';
 import { sumByCurrency } from '../home/currencyTotals';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { RemindButton, ReminderSheet } from '../settlements/ReminderSheet';
@@ -50,10 +53,12 @@ function RemindAction({ tenant: { memberId, overdueMinor } }) {
 function LateTenantRow({ tenant }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const language = useLanguage();
+  const isNarrowWindow = useIsNarrowWindow();
   const { spaceId, memberId, spaceName, room } = tenant;
   const name = tenant.name ?? t('common.formerMember');
   const details = [
-    [spaceName, room].filter(Boolean).join(' '),
+    isolateText([spaceName, room].filter(Boolean).join(' '), language),
     t('dashboard.lateDays', { count: tenant.lateDayCount }),
     tenant.paidMinor > 0 && t('collection.states.partly_paid'),
   ];
@@ -63,12 +68,14 @@ function LateTenantRow({ tenant }) {
       <ListRow
         isDense
         leading={
-          <CurrentSpaceProvider
-            spaceId={spaceId}
-            fallback={<Avatar name={name} size={AVATAR_SIZE} />}
-          >
-            <TenantAvatar memberId={memberId} />
-          </CurrentSpaceProvider>
+          !isNarrowWindow && (
+            <CurrentSpaceProvider
+              spaceId={spaceId}
+              fallback={<Avatar name={name} size={AVATAR_SIZE} />}
+            >
+              <TenantAvatar memberId={memberId} />
+            </CurrentSpaceProvider>
+          )
         }
         title={name}
         titleLines={2}
