@@ -1,6 +1,7 @@
 import { getHeldChangeMinor } from '@hanjip/domain/deposits';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../config/theme';
 import { joinParts, useWording } from '../rent/rentLabels';
 import { Amount, IconTile, ListRow, Text } from '../ui';
 
@@ -47,31 +48,34 @@ export function DepositEntryRow({ entry, currency, getMemberName, onPress }) {
   const color = entry.type === 'paid' ? 'primaryDark' : 'text';
 
   return (
-    <ListRow
-      title={entry.isRentPayment ? t('deposits.usedForRent') : t(`deposits.types.${entry.type}`)}
-      subtitle={formatFullDate(entry.date)}
-      leading={<IconTile {...iconTile} />}
-      trailing={
-        <Amount
-          amountMinor={getHeldChangeMinor(entry)}
-          currency={currency}
-          color={isDeleted ? 'textSecondary' : color}
-          isSigned
-          style={isDeleted && styles.deleted}
-        />
-      }
-      onPress={onPress}
-    >
-      {entry.note ? <Text variant="caption">{entry.note}</Text> : null}
+    <View>
+      <ListRow
+        title={entry.isRentPayment ? t('deposits.usedForRent') : t(`deposits.types.${entry.type}`)}
+        subtitle={formatFullDate(entry.date)}
+        leading={<IconTile {...iconTile} />}
+        trailing={
+          <Amount
+            amountMinor={getHeldChangeMinor(entry)}
+            currency={currency}
+            color={isDeleted ? 'textSecondary' : color}
+            isSigned
+            style={isDeleted && styles.deleted}
+          />
+        }
+        onPress={onPress}
+      >
+        {entry.note ? <Text variant="caption">{entry.note}</Text> : null}
+      </ListRow>
       {listChangeTexts({ entry, currency, getMemberName }, wording).map((text, index) => (
-        <Text key={index} variant="small" color="warning">
+        <Text key={index} variant="small" color="warning" style={styles.change}>
           {text}
         </Text>
       ))}
-    </ListRow>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  change: { paddingBottom: spacing.md },
   deleted: { textDecorationLine: 'line-through' },
 });

@@ -5,7 +5,7 @@ import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../../config/theme';
+import { sizes, spacing } from '../../config/theme';
 import { useDirection } from '../../hooks/useDirection';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { Badge, IconButton } from '../ui';
@@ -18,8 +18,10 @@ const MIN_FITTED_WIDTH_RATIO = 0.7;
 function ScrollingImage({ source, aspectRatio, label }) {
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  // The image starts below the close button.
+  const paddingTop = insets.top + sizes.touchTarget + 2 * spacing.md;
   return (
-    <ScrollView contentContainerStyle={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+    <ScrollView contentContainerStyle={{ paddingTop, paddingBottom: insets.bottom }}>
       <Image
         source={source}
         accessibilityLabel={label}

@@ -11,8 +11,13 @@ const APPEARANCES = {
   voided: { tone: 'neutral', icon: 'cancel' },
 };
 
+/** Returns the `label`, `tone` and `icon` of the charge's status. Overdue takes precedence. */
+export function getChargeStatusAppearance(charge, t) {
+  const state = charge.isOverdue ? 'overdue' : charge.status;
+  return { label: t(`rent.status.${state}`), ...APPEARANCES[state] };
+}
+
 export function ChargeStatusBadge({ charge }) {
   const { t } = useTranslation();
-  const state = charge.isOverdue ? 'overdue' : charge.status;
-  return <Badge label={t(`rent.status.${state}`)} {...APPEARANCES[state]} />;
+  return <Badge {...getChargeStatusAppearance(charge, t)} />;
 }

@@ -1,7 +1,8 @@
-import { isReceiptAwaitingReview, isVoided } from '@hanjip/domain/rentCharges';
+import { isChargeUnpaid, isReceiptAwaitingReview, isVoided } from '@hanjip/domain/rentCharges';
 import { StyleSheet } from 'react-native';
 
 import { Amount, IconTile, ListRow, Text } from '../ui';
+import { getChargeStatusAppearance } from './ChargeStatusBadge';
 import {
   formatDateRange,
   getAccountMemberName,
@@ -13,15 +14,8 @@ import {
 } from './rentLabels';
 
 function describeChargeStatus(charge, currency, { t, formatMoney }) {
-  if (isVoided(charge)) return { status: t('rent.status.voided') };
-  if (charge.status === 'paid') return { status: t('rent.status.paid'), statusColor: 'success' };
-  const statusColor = charge.isOverdue ? 'danger' : 'warning';
-  if (charge.paidMinor === 0) {
-    return {
-      status: t(`rent.status.${charge.isOverdue ? 'overdue' : charge.status}`),
-      statusColor,
-    };
-  }
+  const { label, tone: statusColor } = getChargeStatusAppearance(charge, t);
+  if (!isChargeUnpaid(charge) || charge.paidMinor === 0) return { status: label, statusColor };
   const amount = formatMoney(charge.outstandingMinor, currency);
   return { status: t('rentAccount.amountLeft', { amount }), statusColor };
 }
