@@ -62,6 +62,15 @@ test('a repeated undo leaves a later import of the same file', async () => {
   assert.deepEqual(await group.getNets(), [0, 6254, -307, -5947]);
 });
 
+test('an undo is one entry of the activity list', async () => {
+  const group = await createImportedGroup();
+
+  await group.deleteImport(group.importId).expect(204);
+
+  const [{ details }] = await group.listItems('activity');
+  assert.deepEqual(details, { expenseCount: 5, settlementCount: 1, isUndone: true });
+});
+
 test('a late retry of an undone import is refused', async () => {
   const group = await createImportedGroup();
   await group.deleteImport(group.importId).expect(204);

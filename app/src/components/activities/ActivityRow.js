@@ -39,13 +39,20 @@ function SettlementDetails({ details: { settlementDate, note } }) {
 }
 
 function getTitle(t, currentSpace, { type, details }) {
-  if (['expenses_imported', 'import_undone'].includes(type)) {
+  if (type === 'expenses_imported') {
     return t('activity.importedCount', { count: details.expenseCount + details.settlementCount });
   }
   return details.title ?? getSettlementLabel(t, currentSpace, details);
 }
 
-function getByline(t, currentSpace, { type, actorMemberId }, time) {
+/** The API lists the undo of an import under the import's type. */
+function getDisplayedType({ type, details }) {
+  return details.isUndone ? 'import_undone' : type;
+}
+
+function getByline(t, currentSpace, activity, time) {
+  const { actorMemberId } = activity;
+  const type = getDisplayedType(activity);
   if (actorMemberId === null) return t('activity.byRecurringBill', { time });
   if (actorMemberId === currentSpace.ownMember.id) return t(`activity.byYou.${type}`, { time });
   return t(`activity.byMember.${type}`, { name: currentSpace.getMemberName(actorMemberId), time });
@@ -76,7 +83,7 @@ export function ActivityRow({ activity }) {
   const navigation = useNavigation();
   const { space, ownMember } = currentSpace;
   const { type, details, expense } = activity;
-  const { icon, tone, isRemoval } = APPEARANCE_BY_TYPE[type];
+  const { icon, tone, isRemoval } = APPEARANCE_BY_TYPE[getDisplayedType(activity)];
   const isRestorable =
     type === 'expense_deleted' && expense.isDeleted && canChangeExpense(ownMember, expense);
 

@@ -53,7 +53,7 @@ export async function markDuplicates(rows, { importedRows, ledgerEntries }) {
   );
   const importedFingerprints = new Set(importedRows.map(({ fingerprint }) => fingerprint));
 
-  return rows.map((row) => {
+  return mapInBatches(rows, (row) => {
     const { fingerprint } = row;
     const ledgerEntryId = ledgerIdsByFingerprint.get(row.entryFingerprint);
     const isDuplicate = ledgerEntryId || importedFingerprints.has(fingerprint);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { MAX_MEMBER_COUNT } from '@hanjip/domain/schemas/memberSchemas';
 
-import { iterateBatches } from '../../csv/batches.js';
+import { iterateBatches, mapInBatches } from '../../csv/batches.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { withManagerLock } from '../../http/permissions.js';
@@ -66,7 +66,7 @@ async function storeRows(transaction, origin, { importId, newRows }) {
   const { space, member, now } = origin;
   // Ascending ids keep consecutive inserts on the same index pages.
   const ids = newRows.map(() => randomUUID()).sort();
-  const entries = newRows.map(({ entry, fingerprint }, index) => ({
+  const entries = await mapInBatches(newRows, ({ entry, fingerprint }, index) => ({
     ...entry,
     fingerprint,
     id: ids[index],
@@ -84,7 +84,7 @@ async function storeRows(transaction, origin, { importId, newRows }) {
   for await (const batch of iterateBatches(entries)) {
     await insertImportedRows(transaction, { spaceId: space.id, importId }, batch);
   }
-  await recordLedgerChange(transaction, origin, { type: 'expenses_imported', entries });
+  await recordLedgerChange(transaction, origin, { entries });
 }
 
 /** Returns the import's result, or undefined if `importId` is taken. */

@@ -16,13 +16,17 @@ import { clearMemberDeparture, listImports, markImportsUndone } from './importQu
 
 // An `origin` is `{ space, member, now }`: where, by whom and when a change is made.
 
-/** Adds a change of many entries to the activity list, and publishes it to the space. */
-export async function recordLedgerChange(transaction, { space, member, now }, { type, entries }) {
+/** Adds an import or its undo to the activity list, and publishes it to the space. */
+export async function recordLedgerChange(
+  transaction,
+  { space, member, now },
+  { entries, isUndone = false },
+) {
   await insertActivity(transaction, {
     spaceId: space.id,
-    type,
+    type: 'expenses_imported',
     actorMemberId: member.id,
-    details: countEntries(entries),
+    details: { ...countEntries(entries), ...(isUndone && { isUndone }) },
     createdAt: now,
   });
   await publishEvents(transaction, [
@@ -42,7 +46,7 @@ export async function readmitGuests(transaction, spaceId, guests) {
 export async function removeImports(transaction, origin, { importIds, removedEntries }) {
   await markImportsUndone(transaction, { spaceId: origin.space.id, importIds, now: origin.now });
   if (removedEntries.length === 0) return;
-  await recordLedgerChange(transaction, origin, { type: 'import_undone', entries: removedEntries });
+  await recordLedgerChange(transaction, origin, { entries: removedEntries, isUndone: true });
 }
 
 /** Lists the imports that added entries and are not undone, latest first. */
