@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { sumByCurrency } from '../home/currencyTotals';
-import { SummaryCard, SummaryLine } from '../ui';
+import { SUMMARY_TRAILING_WIDTH, SummaryCard, SummaryLine } from '../ui';
 
-const CHART_WIDTH = 80;
 const CHART_HEIGHT = 56;
 const MIN_BAR_HEIGHT = 4;
 
@@ -87,7 +86,7 @@ export function CollectionSummary({ properties, collections }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   chart: {
-    width: CHART_WIDTH,
+    width: SUMMARY_TRAILING_WIDTH,
     height: CHART_HEIGHT,
     alignSelf: 'flex-end',
     flexDirection: 'row',

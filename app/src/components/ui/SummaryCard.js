@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { Amount } from './Amount';
-import { PROGRESS_RING_SIZE } from './Progress';
 import { Text, TextSlot } from './Text';
 
-// A ProgressRing and the gap before it.
-const TRAILING_WIDTH = PROGRESS_RING_SIZE + spacing.sm;
+/** The width that the amount leaves for `trailing`, in points. */
+export const SUMMARY_TRAILING_WIDTH = 80;
 
 const APPEARANCES = {
   standard: { gradient: ['summaryStart', 'summaryEnd'], glow: 'summaryGlow', amount: 'onDark' },
@@ -48,7 +47,7 @@ export function SummaryCard({
               variant="display"
               color={appearance.amount}
               isAnimated
-              reservedWidth={trailing ? TRAILING_WIDTH : 0}
+              reservedWidth={trailing ? SUMMARY_TRAILING_WIDTH + spacing.sm : 0}
             />
           )}
           <TextSlot content={caption} color="onDarkSecondary" />
