@@ -15,7 +15,11 @@ async function openChargeRoute({ space, charge }, account, routeName) {
 /** Opens the charge's receipt full screen as the landlord, and returns the loaded image. */
 async function openReceiptViewer(property) {
   const page = await openChargeRoute(property, property.landlord, 'ChargeDetail');
-  await page.getByRole('button', { name: 'Receipt photo' }).click();
+  const thumbnail = page.getByRole('button', { name: 'Receipt photo' });
+  // The viewer's layout depends on the aspect ratio, which is known once the thumbnail has loaded.
+  await thumbnail.waitFor();
+  await thumbnail.getByLabel('Loading').waitFor({ state: 'detached' });
+  await thumbnail.click();
   const image = page.getByRole('dialog').getByRole('img', { name: 'Receipt photo' });
   await image.evaluate((element) => element.decode());
   return { page, image };
@@ -24,7 +28,7 @@ async function openReceiptViewer(property) {
 test('a large photo with EXIF orientation 6 reaches the landlord shrunk and upright', async () => {
   const property = await createChargedProperty(server);
   const buffer = await sharp({
-    create: { width: 3200, height: 800, channels: 3, background: 'red' },
+    create: { width: 3200, height: 2400, channels: 3, background: 'red' },
   })
     .withMetadata({ orientation: 6 })
     .jpeg()
@@ -40,7 +44,25 @@ test('a large photo with EXIF orientation 6 reaches the landlord shrunk and upri
 
   const { image } = await openReceiptViewer(property);
   const size = await image.evaluate((element) => [element.naturalWidth, element.naturalHeight]);
-  assert.deepEqual(size, [640, 2560]);
+  assert.deepEqual(size, [1920, 2560]);
+});
+
+test('a long screenshot opens at the width of the screen', async () => {
+  const property = await createChargedProperty(server);
+  const file = await sharp({
+    create: { width: 1080, height: 6000, channels: 3, background: 'red' },
+  })
+    .jpeg()
+    .toBuffer();
+  await getBody(postReceipt(property, { file }));
+
+  const { page, image } = await openReceiptViewer(property);
+
+  await page.waitForFunction(
+    ([element, width]) => element.getBoundingClientRect().height > 5 * width,
+    [await image.elementHandle(), page.viewportSize().width],
+  );
+  assert.equal(await image.evaluate((element) => element.naturalWidth), 1080);
 });
 
 test('a double tap zooms the full-screen photo to three times its size', async () => {
