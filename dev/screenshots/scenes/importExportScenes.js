@@ -128,7 +128,6 @@ export const importExportScenes = [
     await chooseCsv(context);
     await context.page.getByRole('textbox').fill('0');
     await pressButton(context, 'import.people.preview');
-    await context.page.getByRole('textbox').evaluate((input) => input.scrollIntoView());
   }),
   createImportScene('import-people-missing', async (context) => {
     const preview = await openPreview(context);
@@ -153,6 +152,12 @@ export const importExportScenes = [
   createImportScene('import-undo', (context) =>
     openUndo(context, (path) => context.stubRequests(path, REMOVAL)),
   ),
+  createImportScene('import-undo-blocked', async (context) => {
+    const blockingMemberIds = [context.demo.members.busan.ayesha.id];
+    await openUndo(context, (path) =>
+      context.stubRequests(path, { ...REMOVAL, blockingMemberIds }),
+    );
+  }),
   createImportScene('import-undo-loading', (context) => openUndo(context, context.holdRequests)),
   createImportScene('import-undo-error', (context) => openUndo(context, context.failRequests)),
   createImportScene('import-progress', async (context) => {

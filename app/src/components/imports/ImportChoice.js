@@ -73,8 +73,10 @@ export function ImportChoice({ flow, hasNewEntries }) {
             />
           ))}
           <ChoiceRow
-            title={t('import.choice.keepTitle')}
-            description={t('import.choice.keepDescription')}
+            title={canReplace ? t('import.choice.keepTitle') : t('import.choice.addTitle')}
+            description={
+              canReplace ? t('import.choice.keepDescription') : t('import.choice.addDescription')
+            }
             isSelected={Boolean(choice.keepsEarlierImports)}
             onPress={() => selectChoice({ keepsEarlierImports: true })}
           />

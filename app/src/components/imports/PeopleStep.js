@@ -131,21 +131,21 @@ export function PeopleStep({ flow }) {
         />
       }
     >
-      <View style={styles.intro}>
-        <Text role="heading" variant="title">
-          {t('import.people.title')}
-        </Text>
-        <Text color="textSecondary">{t('import.people.message')}</Text>
-      </View>
-      <MissingPeople memberIds={flow.summary.missingMemberIds} />
       <ListRow
         title={flow.file.name}
         subtitle={t('import.people.count', { count: people.length })}
         leading={<IconTile icon="file-table-outline" tone="teal" />}
         style={styles.file}
       />
-      {people.map(renderPerson)}
       <ExchangeRates flow={flow} />
+      <View style={styles.intro}>
+        <Text role="heading" variant="heading">
+          {t('import.people.title')}
+        </Text>
+        <Text color="textSecondary">{t('import.people.message')}</Text>
+      </View>
+      <MissingPeople memberIds={flow.summary.missingMemberIds} />
+      {people.map(renderPerson)}
       {editedName !== null && (
         <MemberPicker flow={flow} name={editedName} onClose={() => setEditedName(null)} />
       )}
