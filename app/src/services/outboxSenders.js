@@ -70,7 +70,8 @@ function deleteExpense(entry, context) {
 /** If someone else has changed the expense since, their version stands. */
 async function revertEdit(entry, context) {
   try {
-    return await editExpense(entry, toExpenseInput(entry.stored), context);
+    const request = { ...toExpenseInput(entry.stored), cancelsAttempts: true };
+    return await editExpense(entry, request, context);
   } catch (error) {
     if (!error.details?.expense) throw error;
     return error.details.expense;
@@ -82,13 +83,10 @@ async function sendExpense(entry, context) {
   if (operation.type === 'delete') return deleteExpense(entry, context);
   if (version === null) return createExpense(entry, context);
 
-  const wasAttempted = (type) => attempts.some((attempt) => attempt.type === type);
-  let expense;
-  if (stored?.deletedAt || wasAttempted('delete')) {
+  if (stored?.deletedAt || attempts.some(({ type }) => type === 'delete')) {
     const { signal } = context;
-    expense = await apiClient.post(`${getExpensePath(entry)}/restore`, undefined, { signal });
+    await apiClient.post(`${getExpensePath(entry)}/restore`, undefined, { signal });
   }
-  if (!wasAttempted('save')) return expense;
   if (operation.type === 'save') return editExpense(entry, operation.request, context);
   return revertEdit(entry, context);
 }

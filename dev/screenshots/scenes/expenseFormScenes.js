@@ -87,8 +87,10 @@ async function enterHousemateAmount(context) {
   };
   await context.stubRequests('amountMinor=45000', { items: [expense] });
   await fillField(context, 'expenses.amount', '45000');
-  const name = members.mapo.minjun.name;
-  await waitForText(context, 'expenseForm.sameAmount', { name, title: expense.title });
+  await context.page
+    .getByText(members.mapo.minjun.name)
+    .filter({ hasText: expense.title })
+    .waitFor();
 }
 
 export const expenseFormScenes = [

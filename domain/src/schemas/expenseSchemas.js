@@ -100,7 +100,12 @@ export const createExpenseSchema = z
   .superRefine(validateExpense);
 
 /** An edit may omit optional fields, so its sums can be checked only once the stored ones are added. */
-export const partialExpenseEditSchema = z.object({ ...versionedEditShape, ...expenseShape });
+export const partialExpenseEditSchema = z.object({
+  ...versionedEditShape,
+  ...expenseShape,
+  /** Raises the version even if nothing changes. */
+  cancelsAttempts: z.boolean().optional(),
+});
 
 export const updateExpenseSchema = partialExpenseEditSchema.superRefine(validateExpense);
 

@@ -182,3 +182,23 @@ for (const [resourceType, buildRequest] of [
     assert.deepEqual(await listItems(user, listPath), []);
   });
 }
+
+describe('after an unchanged expense edit with cancelsAttempts', () => {
+  async function cancelAttempts() {
+    const resource = await createVersionedResource('expense');
+    assertStatus(await resource.sendEdit(resource.creator, { cancelsAttempts: true }), 200);
+    return resource;
+  }
+
+  test('an edit that arrives late is a conflict', async () => {
+    const { creator, sendEdit } = await cancelAttempts();
+
+    assertError(await sendEdit(creator, { title: 'Late' }), 409, 'expense_version_conflict');
+  });
+
+  test('a deletion that arrives late is a conflict', async () => {
+    const { creator, resourcePath } = await cancelAttempts();
+
+    assertError(await creator.delete(`${resourcePath}?version=1`), 409, 'expense_version_conflict');
+  });
+});

@@ -170,6 +170,14 @@ export function createExpense(context, membership, input) {
   );
 }
 
+/** Makes an edit or a deletion that names the stored version, and is still in transit, conflict. */
+async function incrementVersion(transaction, stored) {
+  const expense = { ...stored, version: stored.version + 1 };
+  await replaceExpenses(transaction, [expense]);
+  await publishEvent(transaction, { type: 'expense.changed', spaceId: stored.spaceId });
+  return expense;
+}
+
 async function applyExpenseEdit(transaction, context, { space, member }, { stored, input }) {
   const completeInput = completeExpenseEdit(stored, input);
   assertSumsMatch(completeInput, space);
@@ -178,7 +186,9 @@ async function applyExpenseEdit(transaction, context, { space, member }, { store
   const edited = { ...stored, ...retainShares(stored, content) };
 
   const changes = listExpenseChanges(stored, edited);
-  if (changes.length === 0) return stored;
+  if (changes.length === 0) {
+    return input.cancelsAttempts ? incrementVersion(transaction, stored) : stored;
+  }
   assertDepartedNetsUnchanged(members, stored, edited);
 
   await replaceExpenses(transaction, [{ ...edited, version: stored.version + 1 }]);
