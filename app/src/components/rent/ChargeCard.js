@@ -68,9 +68,9 @@ export function ChargeCard({ charge, children }) {
           </>
         )}
       </View>
-      {hasDetails && <ChargeLines charge={charge} currency={currency} />}
       <ChargeNotice charge={charge} />
       {children}
+      {hasDetails && <ChargeLines charge={charge} currency={currency} />}
     </Card>
   );
 }

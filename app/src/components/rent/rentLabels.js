@@ -1,6 +1,8 @@
 import { REJECT_REASON_PRESETS } from '@hanjip/domain/rentCharges';
+import { isolateText } from '@hanjip/domain/textDirection';
 import { useTranslation } from 'react-i18next';
 
+import { i18n } from '../../config/i18n';
 import { useFormatters } from '../../hooks/useFormatters';
 
 export const PAYMENT_METHOD_ICONS = {
@@ -52,7 +54,10 @@ export function getAccountMemberName(account, memberId, t) {
   return account.memberNames[memberId] ?? t('common.formerMember');
 }
 
-/** Joins the parts of a subtitle. Falsy parts are skipped. */
+/** Joins the parts of a subtitle, each in its own direction. Falsy parts are skipped. */
 export function joinParts(...parts) {
-  return parts.filter(Boolean).join(' · ');
+  return parts
+    .filter(Boolean)
+    .map((part) => isolateText(part, i18n.language))
+    .join(' · ');
 }
