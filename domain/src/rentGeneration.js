@@ -31,12 +31,19 @@ export function addMonthlyRent(charge, monthlyRent) {
   return { ...addLines(charge, monthlyRent), dueDate: monthlyRent.dueDate };
 }
 
+function listLinesWithoutMoveIn(charge) {
+  return charge.lines.filter((line) => !isMoveInLine(line));
+}
+
+export function removeMoveInPart(charge) {
+  return replaceLines(charge, listLinesWithoutMoveIn(charge));
+}
+
 /** Returns `charge`, which may be undefined, with the first part of a month that `terms` give it. */
 export function applyMoveInPart(charge, terms, period) {
   const lines = listMoveInLines(terms, period);
-  const otherLines = charge?.lines.filter((line) => !isMoveInLine(line));
-  if (lines.length === 0) return charge && replaceLines(charge, otherLines);
-  const chargeWithoutPart = charge && { ...charge, lines: otherLines };
+  if (lines.length === 0) return charge;
+  const chargeWithoutPart = charge && { ...charge, lines: listLinesWithoutMoveIn(charge) };
   return addLines(chargeWithoutPart, { period, dueDate: terms.startDate, lines });
 }
 

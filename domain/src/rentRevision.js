@@ -5,6 +5,7 @@ import {
   applyMoveInPart,
   generateCharges,
   hasMonthlyRent,
+  removeMoveInPart,
   revisePeriods,
 } from './rentGeneration.js';
 import {
@@ -12,6 +13,7 @@ import {
   getAccountTerms,
   isAfterEnd,
   isSettledBefore,
+  listMoveInLines,
   retainDueDates,
 } from './rentSchedule.js';
 
@@ -82,6 +84,13 @@ function reviseUnchargedPeriod(storedCharge, change) {
   return isCharged ? addMonthlyRent(charge, dueRent) : charge;
 }
 
+/** A part that the previous terms did not give came from a merged tenancy, and stays owed. */
+function isMoveInPartRemoved({ previousTerms, terms }, period) {
+  return (
+    listMoveInLines(previousTerms, period).length > 0 && listMoveInLines(terms, period).length === 0
+  );
+}
+
 function reviseCharge(storedCharge, period, { previousTerms, terms, today }) {
   const previousRent = calculateMonthlyRent(previousTerms, period);
   const rent = calculateMonthlyRent(terms, period);
@@ -89,6 +98,7 @@ function reviseCharge(storedCharge, period, { previousTerms, terms, today }) {
   const charge = hasMonthlyRent(storedCharge)
     ? reviseChargedPeriod(storedCharge, change)
     : reviseUnchargedPeriod(storedCharge, change);
+  if (charge && isMoveInPartRemoved(change, period)) return removeMoveInPart(charge);
   return applyMoveInPart(charge, terms, period);
 }
 

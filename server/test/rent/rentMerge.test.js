@@ -6,9 +6,16 @@ import { createProperty } from '../support/builders.js';
 import { setSeoulTime } from '../support/clock.js';
 import { addDepositEntry, getDepositPath } from '../support/depositBuilders.js';
 import { addTenantByName, getMergePreview, postMerge } from '../support/memberBuilders.js';
-import { getAccount, postRentCost, selectTenant } from '../support/rentAccountBuilders.js';
+import {
+  addRentPayment,
+  getAccount,
+  postRentCost,
+  selectTenant,
+} from '../support/rentAccountBuilders.js';
 import { listCharges, postReceipt, putTenancy, runRentJobs } from '../support/rentBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
+
+const TARGET_TERMS = { startDate: '2027-02-01' };
 
 const server = setUpTestServer();
 
@@ -155,6 +162,64 @@ test('a cost on the voided charge moves to the one that stays', async () => {
   await getBody(fixture.merge('target'));
 
   assert.equal((await getTargetAccount(fixture)).outstandingMinor, 530_000);
+});
+
+test("the source's credit pays the target's later charges", async () => {
+  const fixture = await createMergeFixture();
+  await addRentPayment(selectTenant(fixture, fixture.source), { amountMinor: 900_000 });
+
+  await getBody(fixture.merge());
+  await runRentJobs(server, '2027-02-10');
+
+  const { outstandingMinor, creditMinor } = await getTargetAccount(fixture);
+  assert.deepEqual([outstandingMinor, creditMinor], [0, 100_000]);
+});
+
+/** Gives the source `sourceTerms`, and merges it on the terms of a target charged from February. */
+async function mergeOnTargetTerms(sourceTerms) {
+  const fixture = await createMergeFixture();
+  await getBody(putTenancy(fixture, fixture.source, { monthlyRentMinor: 400_000, ...sourceTerms }));
+  const targetTenancy = await getBody(putTenancy(fixture, fixture.target, TARGET_TERMS));
+  await getBody(fixture.merge('target'));
+  return { ...fixture, targetTenancy };
+}
+
+test("a later change of terms keeps the source's part of a month", async () => {
+  const startDate = '2027-01-18';
+  const fixture = await mergeOnTargetTerms({
+    startDate,
+    moveInPart: { startDate, amountMinor: 90_000 },
+  });
+
+  await getBody(putTenancy(fixture, fixture.target, { ...TARGET_TERMS, room: '201' }));
+
+  assert.equal((await getTargetAccount(fixture)).outstandingMinor, 490_000);
+});
+
+test('does not charge the months that the source had paid in advance', async () => {
+  const fixture = await mergeOnTargetTerms({ paidThroughPeriod: '2027-02' });
+
+  await runRentJobs(server, '2027-03-10');
+
+  assert.deepEqual(await describeCharges(fixture), [
+    '2027-01 400000 voided',
+    '2027-03 500000 pending',
+  ]);
+});
+
+test("a target without a room gets the source's", async () => {
+  const fixture = await mergeOnTargetTerms({ room: '201' });
+
+  assert.equal((await getTargetAccount(fixture)).tenancy.room, '201');
+});
+
+test('an edit of the terms that began before the merge is a conflict', async () => {
+  const fixture = await mergeOnTargetTerms({ room: '201' });
+  const { version } = fixture.targetTenancy;
+
+  const response = await putTenancy(fixture, fixture.target, { version, room: null });
+
+  assertError(response, 409, 'tenancy_version_conflict');
 });
 
 test('refuses to merge a tenant into a landlord', async () => {

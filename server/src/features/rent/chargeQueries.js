@@ -108,3 +108,17 @@ export function upsertCharges(transaction, charges) {
     [JSON.stringify(charges)],
   );
 }
+
+/** Frees the period of a charge for another. One that was already voided keeps its decision. */
+export function markChargeDuplicate(transaction, chargeId, { decidedBy, decidedAt }) {
+  return executeStatement(
+    transaction,
+    `UPDATE rent_charges
+     SET status = 'voided', is_duplicate = true, allocations = '[]', paid_minor = 0,
+       outstanding_minor = 0, paid_date = NULL,
+       decided_at = CASE WHEN status = 'voided' THEN decided_at ELSE $3 END,
+       decided_by = CASE WHEN status = 'voided' THEN decided_by ELSE $2 END
+     WHERE id = $1`,
+    [chargeId, decidedBy, decidedAt],
+  );
+}

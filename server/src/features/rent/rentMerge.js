@@ -4,12 +4,8 @@ import { publishEvents } from '../../realtime/events.js';
 import { findDeposit } from '../deposits/depositQueries.js';
 import { findTenancy, listTenancyIds } from '../tenancies/tenancyQueries.js';
 import { updateRentAccounts } from './accountStore.js';
-import {
-  absorbTenancy,
-  listChargePairs,
-  markChargeDuplicate,
-  moveChargeRecords,
-} from './rentMergeQueries.js';
+import { markChargeDuplicate } from './chargeQueries.js';
+import { absorbTenancy, listChargePairs, moveChargeRecords } from './rentMergeQueries.js';
 
 // A `merge` is `{ spaceId, sourceMemberId, targetMemberId }`, and `keptTerms` is 'source' or 'target'.
 // A charge pair is the `source` and the `target` charge of one `period`.

@@ -23,20 +23,6 @@ export function listChargePairs(database, { sourceMemberId, targetMemberId }) {
   );
 }
 
-/** A charge that was already voided keeps who voided it, and when. */
-export function markChargeDuplicate(transaction, chargeId, { decidedBy, decidedAt }) {
-  return executeStatement(
-    transaction,
-    `UPDATE rent_charges
-     SET status = 'voided', is_duplicate = true, allocations = '[]', paid_minor = 0,
-       outstanding_minor = 0, paid_date = NULL,
-       decided_at = CASE WHEN status = 'voided' THEN decided_at ELSE $3 END,
-       decided_by = CASE WHEN status = 'voided' THEN decided_by ELSE $2 END
-     WHERE id = $1`,
-    [chargeId, decidedBy, decidedAt],
-  );
-}
-
 /** Moves the receipts and payments. The billed costs wait for another charge, so none is voided. */
 export async function moveChargeRecords(transaction, { fromChargeId, toChargeId }) {
   for (const table of ['receipts', 'rent_payments']) {
@@ -52,7 +38,10 @@ export async function moveChargeRecords(transaction, { fromChargeId, toChargeId 
   );
 }
 
-/** Moves the records of `absorbedTenancy` to `keptTenancy`, and deletes it. */
+/**
+ * Moves the records of `absorbedTenancy` to `keptTenancy`, and deletes it. Its paid_through_period
+ * is a record of payment too. The new version makes an edit of either tenancy a conflict.
+ */
 export async function absorbTenancy(transaction, { keptTenancy, absorbedTenancy }) {
   await executeStatement(
     transaction,
@@ -66,9 +55,12 @@ export async function absorbTenancy(transaction, { keptTenancy, absorbedTenancy 
   }
   await executeStatement(
     transaction,
-    `UPDATE tenancies
-     SET waiting_lines = waiting_lines || (SELECT waiting_lines FROM tenancies WHERE id = $1)
-     WHERE id = $2`,
+    `UPDATE tenancies AS kept
+     SET waiting_lines = kept.waiting_lines || absorbed.waiting_lines,
+       paid_through_period = GREATEST(kept.paid_through_period, absorbed.paid_through_period),
+       room = COALESCE(kept.room, absorbed.room),
+       version = GREATEST(kept.version, absorbed.version) + 1
+     FROM tenancies AS absorbed WHERE absorbed.id = $1 AND kept.id = $2`,
     tenancyIds,
   );
   await executeStatement(transaction, 'DELETE FROM tenancies WHERE id = $1', [absorbedTenancy.id]);
