@@ -6,6 +6,7 @@ import { assertError, assertStatus } from '../support/assertions.js';
 import { createPersonalInvite, joinSpace } from '../support/builders.js';
 import { addDepositEntry } from '../support/depositBuilders.js';
 import {
+  changeTerms,
   createTenantAccount,
   getAccount,
   getPeriodCharge,
@@ -32,8 +33,8 @@ async function createPastHome(options) {
   return { ...property, tenancyId, homePath, photoPath: `${homePath}/receipts/${receipt.id}/file` };
 }
 
-async function rejoin({ landlord, tenant, path }) {
-  const { inviteCode } = await createPersonalInvite(landlord, path);
+async function rejoin({ landlord, tenant, path }, inviteFields) {
+  const { inviteCode } = await createPersonalInvite(landlord, path, inviteFields);
   await joinSpace(tenant, inviteCode);
 }
 
@@ -96,6 +97,37 @@ test("a returning tenant's account starts empty", async () => {
 
   const { charges, payments, deposit } = await getAccount(home);
   assert.deepEqual([charges, payments, deposit.paidMinor], [[], [], 0]);
+});
+
+test('a former tenant who returns as a landlord has no current tenancy', async () => {
+  const home = await createPastHome();
+
+  await rejoin(home, { role: 'landlord' });
+
+  assert.deepEqual(await listItems(home.landlord, `${home.path}/tenancies`), []);
+});
+
+function postJanuaryCharge({ landlord, tenant, path }) {
+  const fields = { memberId: tenant.memberId, period: '2027-01', amountMinor: 100_000 };
+  return landlord.post(`${path}/rent-charges`, { id: randomUUID(), ...fields });
+}
+
+test('a month that the earlier end date voided can be charged to a returning tenant', async () => {
+  const property = await createTenantAccount(server, { rentDay: 25 });
+  await changeTerms(property, { endDate: '2027-01-10' });
+  await getBody(property.tenant.delete(property.memberPath));
+  await rejoin(property);
+
+  assertStatus(await postJanuaryCharge(property), 201);
+
+  assert.equal((await getAccount(property)).outstandingMinor, 100_000);
+});
+
+test('a month that the earlier tenancy paid cannot be charged again', async () => {
+  const home = await createPastHome();
+  await rejoin(home);
+
+  assertError(await postJanuaryCharge(home), 409, 'charge_exists');
 });
 
 test("the manager reads a returning tenant's earlier tenancy", async () => {

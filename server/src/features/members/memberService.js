@@ -5,6 +5,7 @@ import { createOnce } from '../../http/idempotency.js';
 import { withManagerLock, withSpaceLock } from '../../http/permissions.js';
 import { publishEvent, publishMembershipChange } from '../../realtime/events.js';
 import { lockActiveProfile } from '../profile/profileQueries.js';
+import { archiveTenancy } from '../tenancies/tenancyQueries.js';
 import { startTenancy } from '../tenancies/tenancyService.js';
 import {
   attachProfile,
@@ -57,6 +58,8 @@ export async function addAccountMember(
     await upsertAccountMember(transaction, { spaceId, profileId, role, isManager, now });
   }
   const member = await findProfileMember(transaction, spaceId, profileId);
+  // A former tenant's tenancy stays current until they return, in whichever role.
+  if (!claimedMember) await archiveTenancy(transaction, member.id);
   if (role === 'tenant' && claimedMember?.role !== 'tenant') {
     await startTenancy(transaction, { ...tenancyTerms, spaceId, memberId: member.id, now });
   }
@@ -86,7 +89,6 @@ function createNamedMember(transaction, { clock }, membership, { input, role }) 
     membership,
     input,
     editableFields: ['name', 'role'],
-
     findStored: () => findMember(transaction, spaceId, id),
     matchesUnrecorded: (stored) => stored.role === role && !hasAccount(stored),
     create: () => addNamedMember(transaction, { id, spaceId, name, role, joinedAt: clock.now() }),

@@ -10,7 +10,12 @@ import {
   withManagerLock,
 } from '../../http/permissions.js';
 import { changeRentAccount, saveRentAccount } from './accountStore.js';
-import { findStoredCharge, insertCharge, listCharges } from './chargeQueries.js';
+import {
+  findStoredCharge,
+  insertCharge,
+  listCharges,
+  markChargeDuplicate,
+} from './chargeQueries.js';
 import { listReceipts } from './receiptQueries.js';
 import { describeCharge, notifyTenant } from './rentEvents.js';
 
@@ -88,7 +93,9 @@ function notifyOfChargeChange(transaction, context, { membership, charge, change
 function buildAddedCharge(account, input) {
   const { tenancy, charges, today } = account;
   const { period, amountMinor } = input;
-  if (findCharge(charges, period)) throw new ApiError('charge_exists');
+  if (findCharge(charges, period) || tenancy.unavailablePeriods.includes(period)) {
+    throw new ApiError('charge_exists');
+  }
   if (period > addPeriods(getPeriod(today), 1)) throw new ApiError('charge_period_too_late');
 
   const terms = getAccountTerms(account);
@@ -96,6 +103,14 @@ function buildAddedCharge(account, input) {
   const lines = sumAmounts(rateLines) === amountMinor ? rateLines : [{ type: 'rent', amountMinor }];
   const dueDate = input.dueDate ?? getDefaultDueDate(terms, period);
   return { ...input, memberId: tenancy.memberId, lines, dueDate };
+}
+
+/** The terms of an earlier tenancy may have voided a charge for `period`, which nobody can restore. */
+async function releasePeriod(transaction, { space, tenancy, now }, period) {
+  const filters = { memberId: tenancy.memberId, period };
+  const [charge] = await listCharges(transaction, { spaceId: space.id, now, filters, limit: 1 });
+  if (!charge) return;
+  await markChargeDuplicate(transaction, charge.id, { decidedBy: null, decidedAt: now });
 }
 
 /** Adds a charge by hand for a period that has none. */
@@ -106,11 +121,9 @@ export function addCharge(context, requestMembership, input) {
     const findStored = () => findStoredCharge(transaction, { ...scope, chargeId: input.id });
 
     async function create() {
-      const filters = { memberId, period };
-      const [storedCharge] = await listCharges(transaction, { ...scope, filters, limit: 1 });
-      if (storedCharge) throw new ApiError('charge_exists');
       await changeRentAccount(transaction, context, { ...scope, memberId }, async (account) => {
         const charge = buildAddedCharge(account, input);
+        await releasePeriod(transaction, account, period);
         await insertCharge(transaction, account, charge);
         await notifyOfChargeChange(transaction, context, { membership, charge, change: 'added' });
       });

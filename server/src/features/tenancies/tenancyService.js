@@ -14,13 +14,7 @@ import {
 } from '../rent/accountStore.js';
 import { notifyTenant, publishTenantEvent } from '../rent/rentEvents.js';
 import { lockSpace } from '../spaces/spaceQueries.js';
-import {
-  archiveTenancy,
-  closeTenancy,
-  findTenancy,
-  insertTenancy,
-  listTenancies,
-} from './tenancyQueries.js';
+import { closeTenancy, findTenancy, insertTenancy, listTenancies } from './tenancyQueries.js';
 
 async function applyTerms(transaction, context, { membership, account, input }) {
   const plan = planTermsChange(account, input, account.today);
@@ -55,12 +49,11 @@ export function saveTenancy(context, requestMembership, memberId, input) {
   });
 }
 
-/** Opens a new tenancy, also for a returning tenant, whose earlier one keeps its records. */
+/** Opens a new tenancy for a member who has no current one. */
 export async function startTenancy(transaction, { spaceId, memberId, now, ...invitedTerms }) {
   const { monthlyRentMinor, depositAgreedMinor, startDate } = invitedTerms;
   const { timeZone } = await lockSpace(transaction, spaceId);
   const today = getLocalDate(now, timeZone);
-  await archiveTenancy(transaction, memberId);
   await insertTenancy(transaction, { spaceId, memberId, startDate, today, now });
 
   const { id } = await getTenancy(transaction, { spaceId, memberId });
