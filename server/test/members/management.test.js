@@ -1,11 +1,18 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { sendLeaseReminders } from '../../src/features/tenancies/leaseReminders.js';
 import { getBody, listItems } from '../support/apiClient.js';
 import { assertError, assertStatus } from '../support/assertions.js';
 import { createPersonalInvite, createProperty, signUp } from '../support/builders.js';
+import { setSeoulTime } from '../support/clock.js';
 import { addLandlord, findNotification, listManagerNames } from '../support/memberBuilders.js';
-import { createChargedProperty, postReceipt } from '../support/rentBuilders.js';
+import {
+  createChargedProperty,
+  createRentedProperty,
+  postReceipt,
+  putTenancy,
+} from '../support/rentBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const BANK_DETAILS = { bankName: 'Shinhan', accountNumber: '110-123', accountHolder: 'Kim' };
@@ -154,6 +161,25 @@ test("a former manager's inbox loses the receipts that they can no longer open",
   await transferManagement(property.landlord, property.path, property.tenant);
 
   assert.equal(await findNotification(property.landlord, 'receipt_submitted'), undefined);
+});
+
+test("a former manager's inbox keeps only the lease reminder of their own tenancy", async () => {
+  const terms = { endDate: '2027-06-30' };
+  const property = await createRentedProperty(server, { isResident: true, terms });
+  const { path, landlord: organiser, tenant } = property;
+  await getBody(putTenancy(property, organiser, terms));
+  await setSeoulTime(server, '2027-04-01');
+  await sendLeaseReminders(server.context);
+
+  await transferManagement(organiser, path, tenant);
+
+  const notifications = await listItems(organiser, '/notifications');
+  assert.deepEqual(
+    notifications
+      .filter(({ type }) => type === 'lease_ending')
+      .map(({ params }) => params.memberId),
+    [organiser.memberId],
+  );
 });
 
 test('a removed member can read the notification of the removal', async () => {

@@ -149,6 +149,7 @@ export function deleteManagerNotifications(database, { spaceId, memberId }) {
      WHERE space_id = $1 AND member_id = $2 AND (
        type IN ('receipt_submitted', 'maintenance_created', 'manager_assigned')
        OR params @> '{"canMerge": true}'
+       OR type = 'lease_ending' AND (params ->> 'memberId')::uuid <> member_id
      )`,
     [spaceId, memberId],
   );
