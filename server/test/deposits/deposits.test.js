@@ -130,6 +130,24 @@ test('refuses an entry dated a year ahead', async () => {
   assertError(await postEntry({ date: '2028-03-10' }), 400, 'date_in_future');
 });
 
+test('refuses to move an entry a year ahead', async () => {
+  const { landlord, payment, paymentPath } = await createPaidDeposit();
+
+  const response = await landlord.put(paymentPath, { ...payment, date: '2028-03-10' });
+
+  assertError(response, 400, 'date_in_future');
+});
+
+test('corrects the amount of an entry that is stored with a future date', async () => {
+  const { landlord, payment, paymentPath, getDeposit } = await createPaidDeposit();
+  const date = '2028-03-10';
+  await server.pool.query('UPDATE deposit_entries SET date = $2 WHERE id = $1', [payment.id, date]);
+
+  await landlord.put(paymentPath, { ...payment, date, amountMinor: 900_000 }).expect(200);
+
+  assert.equal((await getDeposit()).heldMinor, 900_000);
+});
+
 test('refuses a deduction without a note', async () => {
   const { postEntry } = await createPaidDeposit();
 

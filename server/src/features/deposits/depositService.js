@@ -113,7 +113,6 @@ export function createDepositEntry(context, requestMembership, { memberId, entry
         membership,
         input: entry,
         editableFields: ['type', 'amountMinor', 'note', 'date'],
-
         findStored: async () => {
           const storedEntry = await findEntry();
           if (storedEntry?.deletedAt) throw new ApiError('resource_deleted');
@@ -162,7 +161,10 @@ export function updateDepositEntry(context, requestMembership, { memberId, entry
       if (isDeepStrictEqual(previous, values)) return storedEntry;
 
       const correctedAt = context.clock.now();
-      assertNotInFuture(values.date, getLocalDate(correctedAt, space.timeZone));
+      // An entry that is already stored with a future date must stay correctable.
+      if (values.date !== previous.date) {
+        assertNotInFuture(values.date, getLocalDate(correctedAt, space.timeZone));
+      }
       const correction = { correctedByMemberId: member.id, correctedAt, previous };
       await changeDeposit(transaction, depositKey, () =>
         updateDepositEntryRow(transaction, entryId, { values, correction }),
