@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { cp, readFile } from 'node:fs/promises';
 import { after, before, describe, test } from 'node:test';
 import { getLocalDate } from '@hanjip/domain/dates';
+import { getDepositStatus } from '@hanjip/domain/deposits';
 import { getSpaceAppearance } from '@hanjip/domain/spaceAppearance';
 import pg from 'pg';
 import { createTemporaryDatabase } from '../../../dev/databases.js';
@@ -23,11 +24,12 @@ function readFixture(fileName, encoding) {
 const recording = JSON.parse(await readFixture('api.json', 'utf8'));
 const device = JSON.parse(await readFixture('device.json', 'utf8'));
 
-async function loadDump(databaseUrl) {
+async function loadDump(databaseUrl, additionalSql) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   try {
     await client.query(await readFixture('database.sql', 'utf8'));
+    await client.query(additionalSql);
     // pg-boss compares these with the database's clock, which the fake clock does not control.
     await client.query(`UPDATE pgboss.job SET start_after = now(), keep_until = 'infinity'`);
   } finally {
@@ -35,8 +37,11 @@ async function loadDump(databaseUrl) {
   }
 }
 
-/** Runs a server on a migrated copy of the fixture for the calling suite, after its first job run. */
-function setUpUpgradedServer() {
+/**
+ * Runs a server on a migrated copy of the fixture for the calling suite, after its first job run.
+ * `additionalSql` changes the copy before the migrations.
+ */
+function setUpUpgradedServer(additionalSql = '') {
   const server = {
     createClient: (user) => createApiClient(server.url, recording.tokens[user]),
   };
@@ -44,7 +49,7 @@ function setUpUpgradedServer() {
   before(async () => {
     database = await createTemporaryDatabase();
     const { databaseUrl } = database;
-    await loadDump(databaseUrl);
+    await loadDump(databaseUrl, additionalSql);
     await runMigrations(databaseUrl);
     const clock = createFakeClock(recording.recordedAt);
     Object.assign(server, await startTestServer({ databaseUrl, clock }));
@@ -173,5 +178,37 @@ describe('writing to the data of 1.0.0', () => {
     const { duplicateCount } = await importer.previewCsv(await readFixture('import.csv', 'utf8'));
 
     assert.equal(duplicateCount, 3);
+  });
+});
+
+describe('a tenant who left and returned under 1.0.0', () => {
+  // This member paid November, got a deposit of 1,000,000 back, and left on 9 November 2026.
+  const memberId = '99806744-ef0a-4175-9fe7-d969073c6b2e';
+  const server = setUpUpgradedServer(`
+    UPDATE public.members SET left_at = NULL, joined_at = '2027-01-08 03:00:00+00'
+    WHERE id = '${memberId}';
+    UPDATE public.tenancies SET start_date = '2027-01-08', end_date = NULL
+    WHERE member_id = '${memberId}'`);
+
+  function getAccount(query = '') {
+    const accountPath = `${recording.propertyPath}/members/${memberId}/rent-account`;
+    return getBody(server.createClient('jiyoung').get(`${accountPath}${query}`));
+  }
+
+  test('has the new deposit wholly still to pay', async () => {
+    const { deposit } = await getAccount();
+
+    assert.equal(getDepositStatus(deposit), 'unpaid');
+  });
+
+  test('has the earlier records in an earlier tenancy', async () => {
+    const [{ id }] = (await getAccount()).otherTenancies;
+
+    const { charges, payments, deposit } = await getAccount(`?tenancyId=${id}`);
+
+    assert.deepEqual(
+      [charges.map(({ status }) => status), payments.length, getDepositStatus(deposit)],
+      [['paid'], 1, 'returned'],
+    );
   });
 });
