@@ -124,11 +124,11 @@ test("the rent ledger lists a year's charges with their status and total", async
   await runRentJobs(server, '2027-03-01');
 
   assert.deepEqual(await getRentLines(property), [
-    '"Month","Tenant","Due date","Status","Currency","Charged","Paid","Unpaid","Paid on"',
-    '2027-01,"Tenant 1",2027-01-25,"Paid","KRW",500000,500000,0,2027-01-10',
-    '2027-02,"Tenant 1",2027-02-25,"Overdue","KRW",500000,0,500000,',
-    '2027-03,"Tenant 1",2027-03-25,"Pending","KRW",500000,0,500000,',
-    '"Total",,,,"KRW",1500000,500000,1000000,',
+    '"Month","Tenant","Due date","Status","Currency","Charged","Paid","Unpaid","Payment confirmed on","Paid on"',
+    '2027-01,"Tenant 1",2027-01-25,"Paid","KRW",500000,500000,0,2027-01-10,2027-01-10',
+    '2027-02,"Tenant 1",2027-02-25,"Overdue","KRW",500000,0,500000,,',
+    '2027-03,"Tenant 1",2027-03-25,"Pending","KRW",500000,0,500000,,',
+    '"Total",,,,"KRW",1500000,500000,1000000,,',
   ]);
 });
 
@@ -140,14 +140,14 @@ test('the rent ledger has the real dates and the sum of part payments', async ()
   const [, row] = await getRentLines(property);
 
   const expected =
-    '2027-01,"Tenant 1",2027-01-05,"Overdue","KRW",500000,250000,250000,"2027-01-03 + 2027-01-07"';
+    '2027-01,"Tenant 1",2027-01-05,"Overdue","KRW",500000,250000,250000,,"2027-01-03 + 2027-01-07"';
   assert.equal(row, expected);
 });
 
 test('the rent ledger leaves out other years', async () => {
   const [, ...rows] = await getRentLines(await createChargedProperty(server), 2026);
 
-  assert.deepEqual(rows, ['"Total",,,,"KRW",0,0,0,']);
+  assert.deepEqual(rows, ['"Total",,,,"KRW",0,0,0,,']);
 });
 
 test('the rent ledger leaves out voided charges', async () => {
@@ -156,7 +156,7 @@ test('the rent ledger leaves out voided charges', async () => {
 
   const [, ...rows] = await getRentLines(property);
 
-  assert.deepEqual(rows, ['"Total",,,,"KRW",0,0,0,']);
+  assert.deepEqual(rows, ['"Total",,,,"KRW",0,0,0,,']);
 });
 
 test('a tenant cannot export the rent ledger', async () => {

@@ -1,4 +1,5 @@
 import { sumIntegers } from '@hanjip/domain/allocation';
+import { getLocalDate } from '@hanjip/domain/dates';
 import { toDecimalString } from '@hanjip/domain/money';
 import { isVoided } from '@hanjip/domain/rentCharges';
 import { writeCsv } from '../../csv/writeCsv.js';
@@ -16,6 +17,7 @@ const LEDGER_COLUMNS = [
   'charged',
   'paid',
   'unpaid',
+  'confirmedDate',
   'paidDate',
 ];
 
@@ -78,6 +80,7 @@ export async function exportRentLedger({ pool, clock }, space, { year, language 
           ...summarizeCharges([charge], space.currency),
           tenant: name ?? translate(language, 'formerMember'),
           status: getLabel(language, `statuses.${charge.isOverdue ? 'overdue' : charge.status}`),
+          confirmedDate: charge.decidedAt && getLocalDate(charge.decidedAt, space.timeZone),
           paidDate: formatPaidDates(charge),
         })),
     )
