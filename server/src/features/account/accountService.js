@@ -2,7 +2,7 @@ import { withTransaction } from '../../database/withTransaction.js';
 import { ApiError } from '../../http/ApiError.js';
 import { publishEvent, publishMembershipChange } from '../../realtime/events.js';
 import { endAccountSessions } from '../auth/authService.js';
-import { deleteBankDetails, eraseRentAccounts } from '../bankDetails/bankDetailsQueries.js';
+import { deleteBankDetails, eraseRentBankDetails } from '../bankDetails/bankDetailsQueries.js';
 import { generateSpaceBills } from '../bills/billGeneration.js';
 import { departMember } from '../members/departureService.js';
 import { detachProfile, listMemberSpaceIds } from '../members/memberQueries.js';
@@ -76,7 +76,7 @@ export async function deleteAccount(context, profile) {
     if (blockers.length > 0) throw new ApiError('account_deletion_blocked', { blockers });
 
     const fileNames = await erasePhotos(transaction, context, plan.memberships);
-    for (const { spaceId } of await eraseRentAccounts(transaction, profile.id)) {
+    for (const { spaceId } of await eraseRentBankDetails(transaction, profile.id)) {
       await publishEvent(transaction, { type: 'space.changed', spaceId });
     }
     for (const membership of plan.memberships) {

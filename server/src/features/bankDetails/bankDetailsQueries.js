@@ -26,7 +26,7 @@ export function deleteBankDetails(transaction, memberId) {
 }
 
 /** Saving the stored `bankDetails` again does not make `profileId` their author. */
-export function updateRentAccount(transaction, { spaceId, profileId, bankDetails }) {
+export function updateRentBankDetails(transaction, { spaceId, profileId, bankDetails }) {
   return executeStatement(
     transaction,
     `UPDATE spaces SET bank_details = $3, bank_details_entered_by = $2
@@ -44,7 +44,7 @@ export function setRentAccountConfirmed(transaction, spaceId, isConfirmed) {
  * Erases the accounts for rent that `profileId` entered, and those of an unknown author in the
  * properties that it created or manages. Returns the changed spaces as `{ spaceId }`.
  */
-export function eraseRentAccounts(transaction, profileId) {
+export function eraseRentBankDetails(transaction, profileId) {
   return queryRows(
     transaction,
     `UPDATE spaces SET bank_details = NULL, bank_details_entered_by = NULL

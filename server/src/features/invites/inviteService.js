@@ -88,7 +88,6 @@ export function createPersonalInvite({ pool, clock }, membership, input) {
       resourceType: 'invite',
       membership: { space, member },
       input,
-
       findStored: () => findCreatedInvite(transaction, { id: input.id, createdBy: member.id }),
       create: () => issuePersonalInvite(transaction, { space, member }, input, clock.now()),
     });

@@ -105,8 +105,9 @@ async function closeAccount(
     await recordPayment(transaction, { membership, account }, payment);
   }
   const amountMinor = deposit.heldMinor - rentFromDepositMinor;
-  if (amountMinor > 0)
+  if (amountMinor > 0) {
     await recordDepositEntry(transaction, account, { type: 'refund', amountMinor });
+  }
 }
 
 async function settleAccount(transaction, context, { membership, account }, input) {
@@ -138,7 +139,6 @@ export function settleMoveOut(context, requestMembership, memberId, input) {
       resourceType: 'move_out',
       membership,
       input,
-
       findStored,
       create: () =>
         changeRentAccount(transaction, context, tenant, (account) =>

@@ -95,7 +95,6 @@ export function createReminder(context, membership, input) {
       resourceType: 'reminder',
       membership: lockedMembership,
       input,
-
       findStored: () => findOwnReminder(transaction, lockedMembership, input.id),
       create: () => sendReminder(transaction, context, lockedMembership, input),
     }),

@@ -71,7 +71,6 @@ export function createCost(context, requestMembership, input) {
       membership,
       input,
       editableFields: ['deletedAt'],
-
       findStored,
       create: () => billCost(transaction, context, membership, input).then(findStored),
     });

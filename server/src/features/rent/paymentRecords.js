@@ -26,8 +26,9 @@ export async function recordPayment(transaction, { membership, account }, paymen
 
 export function recordRefund(transaction, { membership, account }, refund) {
   const { creditMinor } = account.tenancy;
-  if (refund.amountMinor > creditMinor)
+  if (refund.amountMinor > creditMinor) {
     throw new ApiError('refund_exceeds_credit', { creditMinor });
+  }
   const sources = selectRefundSources(account, refund.amountMinor);
   return recordPayment(transaction, { membership, account }, { ...refund, sources });
 }

@@ -52,7 +52,6 @@ async function submitReceipt(transaction, context, { membership, chargeId, input
     resourceType: 'receipt',
     membership,
     input,
-
     findStored: () => storedReceipts.find((receipt) => receipt.id === input.id),
     create: () => {
       assertChargeUnpaid(storedCharge);

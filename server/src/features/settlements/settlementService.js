@@ -92,7 +92,6 @@ export function createSettlement(context, membership, input) {
       membership: { space, member },
       input,
       editableFields: ['deletedAt'],
-
       findStored: async () => {
         const settlement = await findSettlement(transaction, space.id, input.id);
         return settlement?.recordedByMemberId === member.id ? settlement : undefined;

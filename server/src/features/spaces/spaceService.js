@@ -7,7 +7,10 @@ import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { assertProperty, withManagerLock } from '../../http/permissions.js';
 import { publishEvent, publishMembershipChange } from '../../realtime/events.js';
-import { setRentAccountConfirmed, updateRentAccount } from '../bankDetails/bankDetailsQueries.js';
+import {
+  setRentAccountConfirmed,
+  updateRentBankDetails,
+} from '../bankDetails/bankDetailsQueries.js';
 import { generateInvite } from '../invites/generateInvite.js';
 import { listMembers } from '../members/memberQueries.js';
 import { addAccountMember, addNamedMember } from '../members/memberService.js';
@@ -93,7 +96,6 @@ export async function createSpace({ pool, clock }, profileId, input) {
         'icon',
         'color',
       ],
-
       findStored: async () => {
         const space = await findCreatedSpace(transaction, profileId, input.id);
         return space && hideRestrictedInvite(space);
@@ -121,7 +123,7 @@ export async function updateSpace(context, membership, changes) {
       rentDay: updatedSpace.rentDay,
       updateSpaceRow: () => updateSpaceRow(transaction, updatedSpace),
     });
-    await updateRentAccount(transaction, {
+    await updateRentBankDetails(transaction, {
       spaceId: space.id,
       profileId: lockedMembership.member.profileId,
       bankDetails: updatedSpace.bankDetails,
