@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildHomeSpace, buildPropertySummary } from '../home/homeFixtures';
-import { buildList } from '../support/builders';
+import { buildList, buildMember, createSpaceRoutes } from '../support/builders';
 import { buildProperty } from '../support/buildProperty';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -63,6 +63,14 @@ test('reminds a late tenant of what is overdue', async () => {
   await pressButton('Remind Sita');
 
   expect(await screen.findByText('₩250,000 of rent to pay')).toBeOnTheScreen();
+});
+
+test('tells a late tenant from another with the same name', async () => {
+  const members = [tenant, buildMember({ name: tenant.name })];
+  const routes = createSpaceRoutes({ space, members });
+  await openDashboard({ lateTenants: [buildLateTenant()], routes });
+
+  expect(await screen.findByText('Sita (1)')).toBeOnTheScreen();
 });
 
 test('names a lease that ends soon', async () => {

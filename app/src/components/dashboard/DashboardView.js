@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQueries } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useDashboardQuery } from '../../queries/dashboard';
+import { getMembersQueryOptions } from '../../queries/members';
 import { AttentionList } from '../home/AttentionList';
 import { useAttentionItems } from '../home/useAttentionItems';
+import { buildDisplayNames } from '../members/memberNames';
 import { Button, IconTile, List, ListRow, QueryState, RowGroup, SectionHeader } from '../ui';
 import { SkeletonGroup, SkeletonHeading, SkeletonRows, SkeletonSummary } from '../ui/skeletons';
 import { CollectionSummary } from './CollectionSummary';
@@ -15,10 +18,26 @@ import { PropertyRow } from './PropertyRow';
 /** The attention items of Home that listDashboardTasks covers. */
 const TASK_ITEM_TYPES = ['receipts_to_review', 'rent_not_set'];
 
+/** Gives each of `tenants` the name that their property shows, which tells equal names apart. */
+function useDisplayNames(tenants) {
+  const { t } = useTranslation();
+  const spaceIds = [...new Set(tenants.map(({ spaceId }) => spaceId))];
+  const queries = useQueries({ queries: spaceIds.map(getMembersQueryOptions) });
+  const namesById = new Map(queries.flatMap(({ data = [] }) => [...buildDisplayNames(data, t)]));
+  return tenants.map((tenant) => ({
+    ...tenant,
+    name: namesById.get(tenant.memberId) ?? tenant.name ?? t('common.formerMember'),
+  }));
+}
+
 function TaskList({ dashboard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const tasks = listDashboardTasks(dashboard, { t, formatters: useFormatters() });
+  const endingLeases = useDisplayNames(dashboard.endingLeases);
+  const tasks = listDashboardTasks(
+    { ...dashboard, endingLeases },
+    { t, formatters: useFormatters() },
+  );
   if (tasks.length === 0) return null;
 
   return (
@@ -44,7 +63,7 @@ function DashboardOverview({ dashboard, attentionItems }) {
   const { formatYear } = useFormatters();
   const { properties, collections } = dashboard;
   const year = Number(properties[0].period.slice(0, 4));
-  const lateTenants = dashboard.lateTenants.map((tenant) => {
+  const lateTenants = useDisplayNames(dashboard.lateTenants).map((tenant) => {
     const { name, currency } = properties.find(({ spaceId }) => spaceId === tenant.spaceId);
     return { ...tenant, spaceName: name, currency };
   });

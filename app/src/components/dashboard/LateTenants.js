@@ -55,8 +55,7 @@ function LateTenantRow({ tenant }) {
   const navigation = useNavigation();
   const language = useLanguage();
   const isNarrowWindow = useIsNarrowWindow();
-  const { spaceId, memberId, spaceName, room } = tenant;
-  const name = tenant.name ?? t('common.formerMember');
+  const { spaceId, memberId, name, spaceName, room } = tenant;
   const details = [
     isolateText([spaceName, room].filter(Boolean).join(' '), language),
     t('dashboard.lateDays', { count: tenant.lateDayCount }),
