@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { screen } from '@testing-library/react-native';
 
-import { buildList, buildSpace, createSpaceRoutes } from '../support/builders';
+import { buildList, buildPlan, buildSpace, createSpaceRoutes } from '../support/builders';
 import { ayesha, landlord, minjun, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
 import { createReply } from '../support/startApiStub';
@@ -36,19 +36,6 @@ export function buildBalances(nets) {
 
 export function buildPayment(sender, receiver, amountMinor) {
   return { id: randomUUID(), fromMemberId: sender.id, toMemberId: receiver.id, amountMinor };
-}
-
-export function buildPlan(...transfers) {
-  return {
-    id: randomUUID(),
-    isMinimal: true,
-    transfers: transfers.map((transfer, index) => ({
-      receiverBankDetails: null,
-      ...transfer,
-      index,
-    })),
-    settledTransfers: [],
-  };
 }
 
 /** The plan that settles the default balances of renderLedgerScreen. */

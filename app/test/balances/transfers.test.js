@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { getDeviceDate } from '../../src/utils/deviceDate';
+import { buildPlan } from '../support/builders';
 import { pressButton } from '../support/interactions';
 import { minjun, sita } from '../support/members';
 import { waitForRequest } from '../support/requests';
@@ -10,7 +11,6 @@ import {
   bankDetails,
   buildBalances,
   buildPayment,
-  buildPlan,
   defaultPlan,
   PLAN_ROUTE,
   renderBalancesTab,

@@ -4,7 +4,7 @@ import { buildExpense as buildContent } from '@hanjip/domain/expenses';
 import { screen } from '@testing-library/react-native';
 
 import { getDeviceDate } from '../../src/utils/deviceDate';
-import { buildSpace, createSpaceRoutes } from '../support/builders';
+import { buildExpensePage, buildSpace, createSpaceRoutes } from '../support/builders';
 import { enterText, pressButton } from '../support/interactions';
 import { ayesha, landlord, minjun, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
@@ -43,19 +43,6 @@ export function buildExpense(overrides) {
 
 export function acceptExpense({ body }) {
   return createReply(201, buildExpense({ id: body.id, ...buildContent(body) }));
-}
-
-export function buildExpensePage(items, overrides) {
-  const totalMinor = items.reduce((sum, expense) => sum + expense.amountMinor, 0);
-  return {
-    items,
-    nextCursor: null,
-    totalMinor,
-    ownShareMinor: 0,
-    expenseCount: items.length,
-    categoryTotals: [],
-    ...overrides,
-  };
 }
 
 /** Opens the Expenses tab as Sita. */

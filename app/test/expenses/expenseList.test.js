@@ -3,18 +3,12 @@ import { buildExpense as buildContent, toExpenseInput } from '@hanjip/domain/exp
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { getDeviceDate } from '../../src/utils/deviceDate';
-import { createSpaceRoutes } from '../support/builders';
+import { buildExpensePage, createSpaceRoutes } from '../support/builders';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { minjun, sita } from '../support/members';
 import { enqueueExpense } from '../support/outbox';
 import { renderApp } from '../support/renderApp';
-import {
-  buildExpense,
-  buildExpensePage,
-  LIST_ROUTE,
-  openExpensesTab,
-  space,
-} from './expenseFixtures';
+import { buildExpense, LIST_ROUTE, openExpensesTab, space } from './expenseFixtures';
 
 /** Answers with one expense titled `title` for the queries that match, and with none otherwise. */
 function createListRoute(title, isMatch) {

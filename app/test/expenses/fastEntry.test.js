@@ -2,20 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
 import { getDeviceDate } from '../../src/utils/deviceDate';
-import { createSpaceRoutes } from '../support/builders';
+import { buildExpensePage, createSpaceRoutes } from '../support/builders';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { ayesha, minjun, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
 import { waitForRequest } from '../support/requests';
 import { createReply } from '../support/startApiStub';
-import {
-  acceptExpense,
-  buildExpense,
-  buildExpensePage,
-  CREATE_ROUTE,
-  LIST_ROUTE,
-  space,
-} from './expenseFixtures';
+import { acceptExpense, buildExpense, CREATE_ROUTE, LIST_ROUTE, space } from './expenseFixtures';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 

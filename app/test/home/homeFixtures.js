@@ -5,15 +5,23 @@ export function buildHomeSpace(overrides) {
     id: randomUUID(),
     kind: 'property',
     name: 'Mapo House',
+    icon: 'home',
+    color: 'green',
     currency: 'KRW',
     timeZone: 'Asia/Seoul',
     role: 'tenant',
     isManager: false,
     memberCount: 4,
     netMinor: 0,
+    unreadMessageCount: 0,
+    isArchived: false,
     nextCharge: null,
     ...overrides,
   };
+}
+
+export function buildHome(overrides) {
+  return { spaces: [], attentionItems: [], spacesWithMembers: [], ...overrides };
 }
 
 export function buildPropertySummary(overrides) {
@@ -34,6 +42,18 @@ export function buildPropertySummary(overrides) {
     earlierUnpaidPeriodCount: 0,
     earliestUnpaidPeriod: null,
     openMaintenanceCount: 0,
+    ...overrides,
+  };
+}
+
+export function buildDashboard(overrides) {
+  return {
+    items: [],
+    nextCursor: null,
+    lateTenants: [],
+    receiptsToReview: [],
+    endingLeases: [],
+    collections: [],
     ...overrides,
   };
 }

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getCarriedValues } from '../../src/components/home/SpaceSwitcher';
-import { buildPlan } from '../balances/balanceFixtures';
-import { buildSpace } from '../support/builders';
+import { buildPlan, buildSpace } from '../support/builders';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { minjun, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';

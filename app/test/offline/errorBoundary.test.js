@@ -6,12 +6,12 @@ import { getQueryClient } from '../../src/stores/sessionStore';
 import {
   addExpense,
   buildExpense,
-  buildExpensePage,
   CREATE_ROUTE,
   LIST_ROUTE,
   openExpensesTab,
   space,
 } from '../expenses/expenseFixtures';
+import { buildExpensePage } from '../support/builders';
 import { pressButton } from '../support/interactions';
 import { waitForRequest } from '../support/requests';
 

@@ -11,7 +11,6 @@ import {
 import {
   addExpense,
   buildExpense,
-  buildExpensePage,
   CREATE_ROUTE,
   DELETE_ROUTE,
   LIST_ROUTE,
@@ -20,6 +19,7 @@ import {
   space,
   UPDATE_ROUTE,
 } from '../expenses/expenseFixtures';
+import { buildExpensePage } from '../support/builders';
 import { enterText, pressButton } from '../support/interactions';
 import { minjun, sita } from '../support/members';
 import { enqueueExpense } from '../support/outbox';

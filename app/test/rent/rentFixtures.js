@@ -20,6 +20,8 @@ export function buildTenancy(member, overrides) {
     rentDay: null,
     joinDate: '2020-01-01',
     nextChargePeriod: '2099-01',
+    retainedDueDates: [],
+    unavailablePeriods: [],
     version: 1,
     room: null,
     maintenanceFeeMinor: 0,

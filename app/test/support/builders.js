@@ -17,8 +17,13 @@ export function buildMember(overrides) {
     name: 'Sita',
     role: 'tenant',
     isManager: false,
+    hasAccount: overrides?.role !== 'guest',
     joinedAt: '2026-10-01T00:00:00.000Z',
     leftAt: null,
+    mergedMemberIds: [],
+    moveInDate: null,
+    moveOutDate: null,
+    hasMovedOut: false,
     ...overrides,
   };
 }
@@ -34,8 +39,12 @@ export function buildSpace({ member = buildMember(), ...overrides } = {}) {
     reminderLeadDays: 3,
     timeZone: 'Asia/Seoul',
     bankDetails: null,
+    icon: 'home',
+    color: 'green',
     inviteCode: null,
     inviteExpiresAt: null,
+    needsRentAccountConfirmation: false,
+    isCurrencyLocked: false,
     memberCount: 1,
     member: { id: member.id, role: member.role, isManager: member.isManager },
     ...overrides,
@@ -44,6 +53,32 @@ export function buildSpace({ member = buildMember(), ...overrides } = {}) {
 
 export function buildList(items) {
   return { items, nextCursor: null };
+}
+
+export function buildExpensePage(items, overrides) {
+  const totalMinor = items.reduce((sum, expense) => sum + expense.amountMinor, 0);
+  return {
+    items,
+    nextCursor: null,
+    totalMinor,
+    ownShareMinor: 0,
+    expenseCount: items.length,
+    categoryTotals: [],
+    ...overrides,
+  };
+}
+
+export function buildPlan(...transfers) {
+  return {
+    id: randomUUID(),
+    isMinimal: true,
+    transfers: transfers.map((transfer, index) => ({
+      receiverBankDetails: null,
+      ...transfer,
+      index,
+    })),
+    settledTransfers: [],
+  };
 }
 
 /** Returns the routes that every screen inside a space reads. `members` is in member order. */
@@ -57,12 +92,5 @@ export function createSpaceRoutes({ space, members }) {
     'GET /spaces': buildList([space]),
     'GET /spaces/:spaceId': space,
     'GET /spaces/:spaceId/members': buildList(spaceMembers),
-    'POST /spaces/:spaceId/settlement-plan': {
-      id: randomUUID(),
-      isMinimal: true,
-      transfers: [],
-      settledTransfers: [],
-    },
-    'GET /spaces/:spaceId/reminders': buildList([]),
   };
 }

@@ -5,6 +5,7 @@ import { getLocales } from 'expo-localization';
 import { buildProfile } from './builders';
 import { addCleanup } from './cleanups';
 import { createTestAdapters } from './createTestAdapters';
+import { createDefaultRoutes } from './defaultRoutes';
 import { startApiStub } from './startApiStub';
 
 const SESSION_STORAGE_KEY = 'hanjip.session';
@@ -34,7 +35,7 @@ export async function prepareDevice({
   isSignedIn = true,
   profile = buildProfile({ language }),
 }) {
-  const api = await startApiStub(routes);
+  const api = await startApiStub({ ...createDefaultRoutes(profile), ...routes });
   addCleanup(api.close);
   getLocales.mockReturnValue([{ languageCode: language }]);
 

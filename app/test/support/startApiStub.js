@@ -27,12 +27,15 @@ export function createProxyReply(status, body) {
   return new Reply(status, 'application/json', JSON.stringify(body), {});
 }
 
-/** What a captive portal or a misconfigured proxy answers. */
+/** The response of a captive portal or a misconfigured proxy. */
 export const HTML_PAGE_REPLY = createTextReply('text/html', '<html>Sign in to Wi-Fi</html>');
 
 export function createErrorReply(status, code, details = {}) {
   return createReply(status, { error: { code, message: `Stubbed error: code=${code}`, details } });
 }
+
+/** A route's value that never responds, for a test of a loading or sending state. */
+export const PENDING_REPLY = new Promise(() => {});
 
 /** Returns the path parameters if `request` matches a route such as 'GET /spaces/:spaceId'. */
 function matchRoute(route, { method, path }) {
@@ -56,13 +59,12 @@ async function readRequest(incomingMessage) {
 }
 
 /**
- * Starts an HTTP and WebSocket server on loopback that answers from a route table.
+ * Starts an HTTP and WebSocket server on loopback that responds from a route table.
  *
- * A GET without a route stays pending, so a test lists only the data that it is about. Any other
- * request without a route is logged as an error, which fails the test.
+ * A request without a route is logged as an error, which fails the test.
  *
- * @param initialRoutes Maps 'METHOD /path/:param' to a JSON body, a Reply, or a function from
- *   `{ body, params, query, headers }` to either. Of several matching routes the last one answers.
+ * @param initialRoutes Maps 'METHOD /path/:param' to a JSON body, a Reply, a promise of either, or
+ *   a function from `{ body, params, query, headers }` to one. The last matching route responds.
  */
 export async function startApiStub(initialRoutes) {
   const routes = { ...initialRoutes };
@@ -71,10 +73,12 @@ export async function startApiStub(initialRoutes) {
 
   async function resolveReply(request) {
     const route = Object.keys(routes).findLast((candidate) => matchRoute(candidate, request));
-    if (!route) return undefined;
+    if (!route) throw new Error(`The API stub has no route for ${request.method} ${request.path}`);
     const handler = routes[route];
     const params = matchRoute(route, request);
-    const result = typeof handler === 'function' ? await handler({ ...request, params }) : handler;
+    const result = await (typeof handler === 'function'
+      ? handler({ ...request, params })
+      : handler);
     return result instanceof Reply ? result : createReply(200, result);
   }
 
@@ -82,12 +86,8 @@ export async function startApiStub(initialRoutes) {
     const request = await readRequest(incomingMessage);
     requests.push(request);
     const reply = await resolveReply(request);
-    if (reply) {
-      response.writeHead(reply.status, reply.headers);
-      response.end(reply.text);
-    } else if (request.method !== 'GET') {
-      throw new Error(`The API stub has no route for ${request.method} ${request.path}`);
-    }
+    response.writeHead(reply.status, reply.headers);
+    response.end(reply.text);
   }
 
   const httpServer = createServer((incomingMessage, response) =>

@@ -1,0 +1,44 @@
+import { buildDashboard, buildHome } from '../home/homeFixtures';
+import { buildRentAccount } from '../rent/rentFixtures';
+import { buildExpensePage, buildList, buildPlan } from './builders';
+
+const EMPTY_LIST = buildList([]);
+
+/** Returns empty responses to the reads that screens make besides those that a test is about. */
+export function createDefaultRoutes(profile) {
+  return {
+    'GET /profile': profile,
+    'GET /home': buildHome(),
+    'GET /dashboard': buildDashboard(),
+    'GET /notifications': EMPTY_LIST,
+    'GET /notifications/unread-count': { unreadCount: 0 },
+    'GET /own-bank-details': EMPTY_LIST,
+    'GET /spaces': EMPTY_LIST,
+    'GET /spaces/:spaceId/activity': EMPTY_LIST,
+    'GET /spaces/:spaceId/announcements': EMPTY_LIST,
+    'GET /spaces/:spaceId/balances': EMPTY_LIST,
+    'GET /spaces/:spaceId/bills': EMPTY_LIST,
+    'GET /spaces/:spaceId/deposits': EMPTY_LIST,
+    'GET /spaces/:spaceId/expense-suggestions': {
+      recentExpenses: [],
+      titleCategories: [],
+      exchangeRates: [],
+      defaultSplit: null,
+    },
+    'GET /spaces/:spaceId/expenses': buildExpensePage([]),
+    'GET /spaces/:spaceId/invites': EMPTY_LIST,
+    'GET /spaces/:spaceId/maintenance-requests': EMPTY_LIST,
+    'GET /spaces/:spaceId/members/:memberId/rent-account': ({ params }) =>
+      buildRentAccount({ id: params.memberId }),
+    'GET /spaces/:spaceId/messages': EMPTY_LIST,
+    'GET /spaces/:spaceId/messages/unread-count': { unreadCount: 0 },
+    'GET /spaces/:spaceId/reminders': EMPTY_LIST,
+    'GET /spaces/:spaceId/rent-charges': EMPTY_LIST,
+    'GET /spaces/:spaceId/rent-costs': EMPTY_LIST,
+    'GET /spaces/:spaceId/rent-grid': { periods: [], rows: [] },
+    'GET /spaces/:spaceId/settlements': EMPTY_LIST,
+    'GET /spaces/:spaceId/tenancies': EMPTY_LIST,
+    'GET /spaces/:spaceId/usual-split': { participants: [] },
+    'POST /spaces/:spaceId/settlement-plan': buildPlan(),
+  };
+}
