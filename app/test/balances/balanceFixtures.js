@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { screen } from '@testing-library/react-native';
 
+import { getDeviceDate } from '../../src/utils/deviceDate';
 import { buildList, buildPlan, buildSpace, createSpaceRoutes } from '../support/builders';
 import { ayesha, landlord, minjun, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
@@ -34,14 +35,28 @@ export function buildBalances(nets) {
   );
 }
 
-export function buildPayment(sender, receiver, amountMinor) {
+export function buildTransfer(sender, receiver, amountMinor) {
   return { id: randomUUID(), fromMemberId: sender.id, toMemberId: receiver.id, amountMinor };
+}
+
+export function buildSettlement(sender, receiver) {
+  return {
+    ...buildTransfer(sender, receiver, 5000),
+    spaceId: space.id,
+    sequenceNumber: 1,
+    settlementDate: getDeviceDate(),
+    note: null,
+    transferId: randomUUID(),
+    settledAt: new Date().toISOString(),
+    recordedByMemberId: sender.id,
+    deletedAt: null,
+  };
 }
 
 /** The plan that settles the default balances of renderLedgerScreen. */
 export const defaultPlan = buildPlan(
-  buildPayment(ayesha, minjun, 10_000),
-  buildPayment(ayesha, sita, 30_000),
+  buildTransfer(ayesha, minjun, 10_000),
+  buildTransfer(ayesha, sita, 30_000),
 );
 
 /** Opens the screen `name` as Sita, who gets back ₩30,000. */

@@ -7,7 +7,7 @@ import { enqueueExpense } from '../support/outbox';
 import {
   BALANCES_ROUTE,
   buildBalances,
-  buildPayment,
+  buildSettlement,
   renderBalancesTab,
   renderLedgerScreen,
   SETTLEMENTS_ROUTE,
@@ -16,11 +16,6 @@ import {
 } from './balanceFixtures';
 
 describe('the Balances tab', () => {
-  function buildSettlement(sender, receiver) {
-    const settledAt = new Date().toISOString();
-    return { ...buildPayment(sender, receiver, 5000), settledAt, recordedByMemberId: sender.id };
-  }
-
   test('lists the user first, then credits before debts, without a settled landlord', async () => {
     await renderBalancesTab({ [BALANCES_ROUTE]: buildBalances([0, -1000, -2000, 3000]) });
 

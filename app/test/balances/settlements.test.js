@@ -5,7 +5,7 @@ import { enterText, pressButton } from '../support/interactions';
 import { ayesha, minjun, sita } from '../support/members';
 import { waitForRequest } from '../support/requests';
 import {
-  buildPayment,
+  buildTransfer,
   defaultPlan,
   PLAN_ROUTE,
   renderLedgerScreen,
@@ -102,7 +102,7 @@ describe('Record payment', () => {
     ['names the transfer while the amount is unchanged', '30000', true],
     ['names no transfer once the amount has changed', '12000', false],
   ])('%s', async (_, amountText, isSameTransfer) => {
-    const { id: transferId, ...payment } = buildPayment(ayesha, sita, 30_000);
+    const { id: transferId, ...payment } = buildTransfer(ayesha, sita, 30_000);
     const { api } = await fillPayment(amountText, { ...payment, transferId });
 
     await pressButton('Save payment');

@@ -9,7 +9,7 @@ import { createErrorReply, createReply } from '../support/startApiStub';
 import {
   BALANCES_ROUTE,
   buildBalances,
-  buildPayment,
+  buildTransfer,
   PLAN_ROUTE,
   renderBalancesTab,
   SETTLE_ROUTE,
@@ -20,8 +20,8 @@ import {
 
 const UNAVAILABLE_TITLE = 'We can’t work this out now';
 
-const otherTransfer = { ...buildPayment(ayesha, minjun, 10_000), index: 0 };
-const ownTransfer = { ...buildPayment(ayesha, sita, 30_000), index: 1 };
+const otherTransfer = { ...buildTransfer(ayesha, minjun, 10_000), index: 0 };
+const ownTransfer = { ...buildTransfer(ayesha, sita, 30_000), index: 1 };
 const plan = {
   id: 'first-plan',
   isMinimal: true,
@@ -38,7 +38,7 @@ const ALL_SETTLED_ROUTES = {
   [BALANCES_ROUTE]: buildBalances([0, 0, 0, 0]),
 };
 const NEWER_PLAN_ROUTES = {
-  [PLAN_ROUTE]: { ...plan, id: 'newer-plan', transfers: [buildPayment(minjun, sita, 700)] },
+  [PLAN_ROUTE]: { ...plan, id: 'newer-plan', transfers: [buildTransfer(minjun, sita, 700)] },
   [BALANCES_ROUTE]: buildBalances([0, 700, -700, 0]),
 };
 
@@ -195,7 +195,7 @@ describe('an outdated plan', () => {
   test('ticks a transfer that another member settles', async () => {
     const { api } = await openOutdatedPlan();
     const settlement = {
-      ...buildPayment(ayesha, sita, 30_000),
+      ...buildTransfer(ayesha, sita, 30_000),
       transferId: ownTransfer.id,
       settledAt: new Date().toISOString(),
     };

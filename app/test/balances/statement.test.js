@@ -4,7 +4,7 @@ import { addTermsToStatement } from '../../src/utils/balances';
 import { pressButton } from '../support/interactions';
 import { ayesha, sita } from '../support/members';
 import { enqueueExpense } from '../support/outbox';
-import { buildPayment, renderBalancesTab, space } from './balanceFixtures';
+import { buildTransfer, renderBalancesTab, space } from './balanceFixtures';
 
 const STATEMENT_ROUTE = 'GET /spaces/:spaceId/members/:memberId/statement';
 
@@ -20,7 +20,7 @@ const expenseLine = {
   netMinor: 30_000,
 };
 const settlementLine = {
-  ...buildPayment(ayesha, sita, 5000),
+  ...buildTransfer(ayesha, sita, 5000),
   type: 'settlement',
   date: '2027-01-02',
   note: 'In cash',
@@ -98,7 +98,7 @@ describe('addTermsToStatement', () => {
   const statement = { netMinor: 1000, items: [] };
 
   function buildTerm(entry, amountMinor, sign) {
-    return { entry, sign, resource: buildPayment(sita, ayesha, amountMinor) };
+    return { entry, sign, resource: buildTransfer(sita, ayesha, amountMinor) };
   }
 
   test('gives a pending edit one line with the difference', () => {

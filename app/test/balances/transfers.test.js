@@ -10,7 +10,7 @@ import {
   BALANCES_ROUTE,
   bankDetails,
   buildBalances,
-  buildPayment,
+  buildTransfer,
   defaultPlan,
   PLAN_ROUTE,
   renderBalancesTab,
@@ -20,7 +20,7 @@ import {
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
-const transfer = buildPayment(sita, minjun, 15_000);
+const transfer = buildTransfer(sita, minjun, 15_000);
 
 async function openTransfer(receiverBankDetails = bankDetails) {
   const app = await renderBalancesTab({
@@ -83,7 +83,7 @@ describe('the transfer sheet', () => {
     const { api } = await openTransfer();
     api.setRoutes({
       [BALANCES_ROUTE]: buildBalances([0, -18_000, 18_000, 0]),
-      [PLAN_ROUTE]: buildPlan(buildPayment(sita, minjun, 18_000)),
+      [PLAN_ROUTE]: buildPlan(buildTransfer(sita, minjun, 18_000)),
     });
 
     await api.emitEvent({ type: 'expense.changed', spaceId: space.id });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { addPeriods } from '@hanjip/domain/dates';
 import { normalizeSplit } from '@hanjip/domain/splits';
 
 import { buildList, buildMember, buildSpace, createSpaceRoutes } from '../support/builders';
@@ -15,14 +16,20 @@ export function buildParticipants(...members) {
   return members.map(({ id }) => ({ memberId: id, basisPoints: null, shareMinor: null }));
 }
 
+function buildSplit(bill) {
+  return { payerMemberId: bill.payerMemberId, ...normalizeSplit(bill) };
+}
+
 /** A period that fell due on the 25th. */
 export function buildWaitingPeriod(period, status = 'awaiting_amount') {
-  const split = {
-    payerMemberId: sita.id,
-    splitMode: 'equal',
-    participants: buildParticipants(sita, minjun),
+  return {
+    period,
+    dueDate: `${period}-25`,
+    periodStartDate: `${addPeriods(period, -1)}-25`,
+    periodEndDate: `${period}-24`,
+    status,
+    split: buildSplit(buildBill()),
   };
-  return { period, dueDate: `${period}-25`, status, split };
 }
 
 /** A fixed bill that Sita, the signed-in member, created, pays and shares with Minjun. */
@@ -40,17 +47,22 @@ export function buildBill(overrides) {
     endPeriod: null,
     nextDueDate: '2027-04-25',
     lastPeriod: null,
+    lastDueDate: null,
     lastAmountMinor: null,
     waitingPeriods: [],
     isForEveryone: false,
     isPaused: false,
+    stoppedAt: null,
     createdByMemberId: sita.id,
     version: 1,
     ...overrides,
   };
-  const { payerMemberId, nextDueDate, isPaused } = bill;
+  const { nextDueDate, isPaused, waitingPeriods } = bill;
   return {
-    nextSplit: nextDueDate && !isPaused ? { payerMemberId, ...normalizeSplit(bill) } : null,
+    nextSplit: nextDueDate && !isPaused ? buildSplit(bill) : null,
+    amountRequests: waitingPeriods
+      .filter(({ status }) => status === 'awaiting_amount')
+      .map(({ period, dueDate }) => ({ period, dueDate })),
     ...bill,
   };
 }

@@ -9,11 +9,15 @@ export const DEDUCTION = {
   amountMinor: 50_000,
   note: 'Broken window',
   date: '2027-01-05',
+  isRentPayment: false,
   corrections: [],
+  deletedByMemberId: null,
+  deletedAt: null,
 };
 
 export const DEPOSIT = {
   memberId: minjun.id,
+  tenancyId: '0b9f6c1e-3f57-4d0a-9a52-7c1e5b8d2a64',
   hasLeft: false,
   agreedMinor: 3_000_000,
   paidMinor: 2_000_000,

@@ -18,18 +18,29 @@ export const RESTORE_ROUTE = 'POST /spaces/:spaceId/expenses/:expenseId/restore'
 
 export const space = buildSpace({ member: sita, memberCount: 4 });
 
-export function buildExpense(overrides) {
+export function buildExpense(overrides = {}) {
+  const { amountMinor = 60_000, payerMemberId = sita.id } = overrides;
   return {
     id: randomUUID(),
     spaceId: space.id,
+    sequenceNumber: 1,
     title: 'Electricity',
-    amountMinor: 60_000,
+    amountMinor,
+    isRefund: false,
     category: 'utilities',
     expenseDate: getDeviceDate(),
-    payerMemberId: sita.id,
+    payerMemberId,
+    payers: [{ memberId: payerMemberId, paidMinor: amountMinor }],
     splitMode: 'equal',
+    periodStartDate: null,
+    periodEndDate: null,
+    items: null,
+    note: null,
+    original: null,
+    photoIds: [],
     version: 1,
     createdByMemberId: sita.id,
+    createdAt: '2027-01-09T03:00:00.000Z',
     deletedAt: null,
     recurringBillId: null,
     shares: [sita, minjun].map(({ id }) => ({

@@ -9,9 +9,13 @@ import { landlord } from '../support/members';
 export const TODAY = getLocalDate(new Date(), 'Asia/Seoul');
 export const CURRENT_PERIOD = getPeriod(TODAY);
 
+function getTenancyId(member) {
+  return `tenancy-of-${member.id}`;
+}
+
 export function buildTenancy(member, overrides) {
   return {
-    id: randomUUID(),
+    id: getTenancyId(member),
     memberId: member.id,
     monthlyRentMinor: 450_000,
     depositAgreedMinor: 3_000_000,
@@ -55,6 +59,12 @@ export function buildReceipt(overrides) {
   };
 }
 
+function summarizeReceipt(receipt) {
+  const { id, decision, rejectReason, isReplaced, amountMinor, paidDate, method, hasPhoto } =
+    receipt;
+  return { id, decision, rejectReason, isReplaced, amountMinor, paidDate, method, hasPhoto };
+}
+
 /** A charge of the current period that is due in 3 days. `receipts` has the newest first. */
 export function buildCharge(member, { receipts = [], ...overrides } = {}) {
   const { id = randomUUID(), amountMinor = 450_000, status } = overrides;
@@ -62,6 +72,7 @@ export function buildCharge(member, { receipts = [], ...overrides } = {}) {
   return {
     id,
     memberId: member.id,
+    tenancyId: getTenancyId(member),
     period: CURRENT_PERIOD,
     amountMinor,
     lines: [{ type: 'rent', amountMinor }],
@@ -72,9 +83,10 @@ export function buildCharge(member, { receipts = [], ...overrides } = {}) {
     dueDate: addCalendarDays(TODAY, 3),
     status: 'pending',
     isOverdue: false,
+    isDuplicate: false,
     decidedByMemberId: null,
     decidedAt: null,
-    latestReceipt: receipts[0] ? { ...receipts[0], chargeId: id } : null,
+    latestReceipt: receipts[0] ? summarizeReceipt(receipts[0]) : null,
     receipts: receipts.map((receipt) => ({ ...receipt, chargeId: id })),
     ...overrides,
   };
@@ -96,11 +108,14 @@ export function buildRentPayment(member, overrides) {
   return {
     id: randomUUID(),
     memberId: member.id,
+    tenancyId: getTenancyId(member),
+    isRefund: false,
     amountMinor: 450_000,
     paidDate: TODAY,
     method: 'transfer',
     note: '',
     chargeId: null,
+    sources: [],
     recordedByMemberId: landlord.id,
     recordedAt: '2027-01-09T09:00:00.000Z',
     undoneByMemberId: null,
@@ -126,12 +141,13 @@ export function buildRentAccount(
     memberId: member.id,
     space: { id, name, currency, timeZone, rentDay, reminderLeadDays },
     tenancy,
-    charges: sortedCharges,
+    charges: sortedCharges.map(({ receipts: _receipts, ...charge }) => charge),
     payments: [],
     refunds: [],
     receipts: sortedCharges.flatMap((charge) => [...charge.receipts].reverse()),
     deposit: {
       memberId: member.id,
+      tenancyId: tenancy.id,
       hasLeft: false,
       agreedMinor: tenancy.depositAgreedMinor,
       paidMinor: 0,
