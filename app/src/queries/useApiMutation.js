@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useContext, useRef } from 'react';
 
 import { useIsMountedRef } from '../hooks/useIsMountedRef';
 import { showError } from '../services/feedback';
@@ -8,7 +9,7 @@ import { invalidateForEvent } from '../services/invalidation';
 /**
  * A write to the API. Success outdates the same queries as the realtime event `eventType`, so the
  * author sees the change without a socket. A failure shows a translated toast, unless its code is in
- * `handledErrorCodes` and the caller is still mounted to display it.
+ * `handledErrorCodes` and the caller is still visible to display it.
  */
 export function useApiMutation({
   spaceId,
@@ -19,6 +20,12 @@ export function useApiMutation({
   ...options
 }) {
   const isMountedRef = useIsMountedRef();
+  const navigation = useContext(NavigationContext);
+
+  // A closed screen stays mounted until its transition ends. `navigation` is undefined outside a screen.
+  function isCallerVisible() {
+    return isMountedRef.current && (navigation?.isFocused() ?? true);
+  }
 
   return useMutation({
     ...options,
@@ -28,7 +35,7 @@ export function useApiMutation({
       invalidateForEvent({ type: eventType, spaceId });
     },
     onError(error, ...parameters) {
-      if (handledErrorCodes.includes(error.code) && !isMountedRef.current) showError(error);
+      if (handledErrorCodes.includes(error.code) && !isCallerVisible()) showError(error);
       if (error.code === 'id_reused') invalidateForEvent({ type: eventType, spaceId });
       if (error.code === 'currency_changed') invalidateForEvent({ type: 'space.changed', spaceId });
       return onError?.(error, ...parameters);

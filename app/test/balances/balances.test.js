@@ -54,7 +54,7 @@ describe('the Balances tab', () => {
     expect(screen.getByText('Nothing to split yet')).toBeOnTheScreen();
   });
 
-  test('includes a pending expense and says so', async () => {
+  test('includes a pending expense and shows a notice', async () => {
     const { setOnline } = await renderBalancesTab();
     await setOnline(false);
 
@@ -133,7 +133,7 @@ describe('Activity', () => {
     expect(screen.queryByText('Restore')).not.toBeOnTheScreen();
   });
 
-  test('offers no restore once the expense is back', async () => {
+  test('offers no restore once the expense is restored', async () => {
     await renderActivity('expense_deleted', { isDeleted: false });
 
     expect(screen.queryByText('Restore')).not.toBeOnTheScreen();

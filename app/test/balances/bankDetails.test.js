@@ -73,7 +73,7 @@ describe('the bank details form', () => {
 });
 
 describe('a user who is owed money and has no bank details', () => {
-  test('is told who will see them', async () => {
+  test('sees who can read them', async () => {
     await renderBalancesTab(createRoutes({}));
 
     expect(await screen.findByText(/^Only people who owe you money in Mapo/)).toBeOnTheScreen();

@@ -89,7 +89,7 @@ describe('Record payment', () => {
     expect(api.getRequests(SETTLE_ROUTE)).toEqual([]);
   });
 
-  test('says that an offline payment is only on this phone', async () => {
+  test('states that an offline payment is only on this phone', async () => {
     const { setOnline } = await fillPayment('12000');
     await setOnline(false);
 

@@ -101,7 +101,7 @@ describe('the Simplify sheet', () => {
     );
   });
 
-  test('ticks a transfer that another member settles', async () => {
+  test('checks a transfer that another member settles', async () => {
     const { api } = await openSimplify();
 
     await publishChange(api, OTHER_SETTLED_ROUTES);
@@ -192,7 +192,7 @@ describe('an outdated plan', () => {
     expect(await screen.findByText('Minjun pays you')).toBeOnTheScreen();
   });
 
-  test('ticks a transfer that another member settles', async () => {
+  test('checks a transfer that another member settles', async () => {
     const { api } = await openOutdatedPlan();
     const settlement = {
       ...buildTransfer(ayesha, sita, 30_000),
@@ -217,7 +217,7 @@ describe('an outdated plan', () => {
     ]);
   });
 
-  test('keeps the transfer’s id when only the server knows that it is outdated', async () => {
+  test('keeps the transfer’s id when only the server detects that it is outdated', async () => {
     const { api } = await openSimplify({
       [SETTLE_ROUTE]: ({ body }) =>
         body.allowsOutdatedTransfer

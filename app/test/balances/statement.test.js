@@ -87,7 +87,7 @@ describe('a statement', () => {
     expect(screen.getByText('You get back ₩35,000')).toBeOnTheScreen();
   });
 
-  test('says when it does not end at the balance', async () => {
+  test('warns when its total differs from the balance', async () => {
     await openOwnStatement({ netMinor: 12_000 });
 
     expect(await screen.findByText(/aren’t in this list yet/)).toBeOnTheScreen();
@@ -101,7 +101,7 @@ describe('addTermsToStatement', () => {
     return { entry, sign, resource: buildTransfer(sita, ayesha, amountMinor) };
   }
 
-  test('gives a pending edit one line with the difference', () => {
+  test('adds one line for a pending edit, with the difference', () => {
     const entry = { resourceType: 'settlement' };
     const terms = [buildTerm(entry, 300, -1), buildTerm(entry, 500, 1)];
 

@@ -64,7 +64,7 @@ describe('the transfer sheet', () => {
     expect(setStringAsync).toHaveBeenLastCalledWith(expectedText);
   });
 
-  test('says when the receiver has no account', async () => {
+  test('shows a notice when the receiver has no bank account', async () => {
     await openTransfer(null);
 
     expect(await screen.findByText(/^Minjun hasn’t added an account/)).toBeOnTheScreen();

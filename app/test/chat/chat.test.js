@@ -8,7 +8,7 @@ import { buildList } from '../support/builders';
 import { buildProperty } from '../support/buildProperty';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { createReply } from '../support/startApiStub';
+import { createReply, PENDING_REPLY } from '../support/startApiStub';
 
 const LIST_ROUTE = 'GET /spaces/:spaceId/messages';
 const SEND_ROUTE = 'POST /spaces/:spaceId/messages';
@@ -68,13 +68,13 @@ async function emitAfterReconnect(api, event) {
 }
 
 describe('history', () => {
-  test('names the sender once for a run of messages', async () => {
+  test('names the sender once for consecutive messages', async () => {
     await renderChat({ [LIST_ROUTE]: buildList([buildMessage(2), buildMessage(1)]) });
 
     expect(screen.getAllByText('Jiyoung')).toHaveLength(1);
   });
 
-  test('shows one separator a day, however long the pauses are', async () => {
+  test('shows one separator a day, regardless of the gaps between messages', async () => {
     const messages = [0, 60, 300].map((minuteCount, index) =>
       buildMessage(3 - index, { createdAt: subMinutes(startOfToday(), minuteCount).toISOString() }),
     );
@@ -98,8 +98,8 @@ describe('history', () => {
 });
 
 describe('sending', () => {
-  test('shows a message as sending until the server answers', async () => {
-    await renderChat({ [SEND_ROUTE]: () => new Promise(() => {}) });
+  test('shows a message as sending until the server responds', async () => {
+    await renderChat({ [SEND_ROUTE]: PENDING_REPLY });
 
     sendMessage('Hello');
 
@@ -174,7 +174,7 @@ describe('sending', () => {
   });
 
   test('marks a message as failed if a restart interrupted it', async () => {
-    const app = await renderChat({ [SEND_ROUTE]: () => new Promise(() => {}) });
+    const app = await renderChat({ [SEND_ROUTE]: PENDING_REPLY });
     sendMessage('Hello');
     await screen.findByText('Sending');
 

@@ -1,3 +1,4 @@
+import { createDefaultRoutes } from '../support/defaultRoutes';
 import './removeUnsupportedIntl';
 
 import { LANGUAGES } from '@hanjip/domain/languages';
@@ -48,12 +49,14 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 
 const INVITE_LINK = 'hanjip://join/K7QM2XPD';
 
+const profile = buildProfile();
+
 let api;
 let RootComponent;
 
 beforeAll(async () => {
   api = await startApiStub({
-    'GET /home': { spaces: [], attentionItems: [] },
+    ...createDefaultRoutes(profile),
     'POST /invites/preview': createErrorReply(404, 'invite_not_found'),
   });
   global.WebSocket = WebSocket;
@@ -65,7 +68,7 @@ beforeAll(async () => {
 afterAll(() => api.close());
 
 async function startSignedIn() {
-  const session = { token: 'stored-token', profile: buildProfile() };
+  const session = { token: 'stored-token', profile };
   const storedValues = { 'hanjip.session': JSON.stringify(session) };
   SecureStore.getItemAsync.mockImplementation(async (key) => storedValues[key] ?? null);
   await renderAsync(<RootComponent />);
@@ -155,7 +158,7 @@ describe('createDeviceAdapters', () => {
 });
 
 describe('secureStorage', () => {
-  test('stores a value that stays on this device', async () => {
+  test('stores a value with device-only accessibility', async () => {
     await secureStorage.setItem('key', 'value');
 
     expect(SecureStore.setItemAsync).toHaveBeenCalledWith('key', 'value', {

@@ -20,7 +20,7 @@ function createDraft(context, splitMode, textsByMemberId = {}) {
   );
 }
 
-function evaluate(context, split, amountMinor = '10,000') {
+function evaluateDraft(context, split, amountMinor = '10,000') {
   return evaluateSplit({ split, amountMinor, payerMemberId: 'a' }, context);
 }
 
@@ -31,7 +31,7 @@ describe('percentages and custom amounts', () => {
   const context = createContext('abcd');
 
   test('untyped rows share the remainder', () => {
-    const preview = evaluate(context, createDraft(context, 'percent', { a: '40' }));
+    const preview = evaluateDraft(context, createDraft(context, 'percent', { a: '40' }));
 
     expect(listValues(preview, 'basisPoints')).toEqual([4000, 2000, 2000, 2000]);
   });
@@ -39,39 +39,39 @@ describe('percentages and custom amounts', () => {
   test('a typed row keeps its value when another member is excluded', () => {
     const draft = setRowsIncluded(createDraft(context, 'custom', { a: '4,000' }), ['b'], false);
 
-    expect(listShares(evaluate(context, draft))).toEqual([4000, 3000, 3000]);
+    expect(listShares(evaluateDraft(context, draft))).toEqual([4000, 3000, 3000]);
   });
 
   test('typed rows below the total are an issue with the remainder', () => {
     const draft = createDraft(context, 'percent', { a: '50', b: '30', c: '15', d: '0' });
 
-    expect(evaluate(context, draft).issue.values).toEqual({ remainingBasisPoints: 500 });
+    expect(evaluateDraft(context, draft).issue.values).toEqual({ remainingBasisPoints: 500 });
   });
 
   test('a text that does not parse is an issue, even if the others total 100%', () => {
     const draft = createDraft(context, 'percent', { a: '100', b: 'x' });
 
-    expect(evaluate(context, draft).issue.code).toBe('row_invalid');
+    expect(evaluateDraft(context, draft).issue.code).toBe('row_invalid');
   });
 
   test('an amount that does not parse is not an issue of the split', () => {
     const draft = createDraft(context, 'custom', { a: '50' });
 
-    expect(evaluate(context, draft, '100.015').issue).toBeNull();
+    expect(evaluateDraft(context, draft, '100.015').issue).toBeNull();
   });
 });
 
 describe('shares and days', () => {
   test('an untyped row has one share', () => {
     const context = createContext('abcd');
-    const preview = evaluate(context, createDraft(context, 'shares', { a: '2' }), '100,001');
+    const preview = evaluateDraft(context, createDraft(context, 'shares', { a: '2' }), '100,001');
 
     expect(listShares(preview)).toEqual([40_001, 20_000, 20_000, 20_000]);
   });
 
   test('days start from the move-in date, and a typed row overrides them', () => {
     const context = createContext('abcd', { d: { moveInDate: '2026-12-01' } });
-    const preview = evaluate(context, createDraft(context, 'days', { c: '18' }), '86,500');
+    const preview = evaluateDraft(context, createDraft(context, 'days', { c: '18' }), '86,500');
 
     expect(listShares(preview)).toEqual([28_207, 28_206, 16_924, 13_163]);
   });
@@ -79,12 +79,14 @@ describe('shares and days', () => {
   test('a tenant who has moved out shares their days in the period', () => {
     const context = createContext('ab', { b: { moveOutDate: '2026-11-24', hasMovedOut: true } });
 
-    expect(listValues(evaluate(context, createDraft(context, 'days')), 'weight')).toEqual([30, 10]);
+    expect(listValues(evaluateDraft(context, createDraft(context, 'days')), 'weight')).toEqual([
+      30, 10,
+    ]);
   });
 
   test('more days than the period has are the row’s error', () => {
     const context = createContext('ab');
-    const { rows } = evaluate(context, createDraft(context, 'days', { b: '31' }));
+    const { rows } = evaluateDraft(context, createDraft(context, 'days', { b: '31' }));
 
     expect(rows[1].errorCode).toBe('days_invalid');
   });
@@ -93,7 +95,7 @@ describe('shares and days', () => {
     const context = createContext('ab', { b: { moveOutDate: '2026-11-24', hasMovedOut: true } });
     const split = { splitMode: 'days', ...PERIOD, participants: [{ memberId: 'a', weight: 30 }] };
 
-    expect(evaluate(context, createSplitDraft(split, context)).input).toMatchObject(split);
+    expect(evaluateDraft(context, createSplitDraft(split, context)).input).toMatchObject(split);
   });
 });
 
@@ -104,19 +106,23 @@ test('items go to their people, the rest to the participants, and an empty item 
     { title: '', amountText: '8,000', memberIds: ['a'] },
     { title: '', amountText: '', memberIds: [] },
   ];
-  const preview = evaluate(context, { ...createDraft(context, 'items'), items }, '50,000');
+  const preview = evaluateDraft(context, { ...createDraft(context, 'items'), items }, '50,000');
 
   expect(listShares(preview)).toEqual([18_000, 16_000, 16_000]);
 });
 
 describe('a member who joins while the form is open', () => {
   test('shares an untouched split', () => {
-    expect(listValues(evaluate(createContext('abc'), null), 'memberId')).toEqual(['a', 'b', 'c']);
+    expect(listValues(evaluateDraft(createContext('abc'), null), 'memberId')).toEqual([
+      'a',
+      'b',
+      'c',
+    ]);
   });
 
   test('gets an excluded row in a typed split', () => {
     const draft = createDraft(createContext('ab'), 'percent', { a: '70' });
-    const { rows } = evaluate(createContext('abc'), draft);
+    const { rows } = evaluateDraft(createContext('abc'), draft);
 
     expect(rows.map(({ isIncluded, value }) => isIncluded && value)).toEqual([7000, 3000, false]);
   });
@@ -129,7 +135,7 @@ test.each([
   const participants = [{ memberId: 'a', weight: 2 }];
   const defaultSplit = { splitMode: 'shares', participants, isOutdated };
 
-  expect(evaluate({ ...createContext('ab'), defaultSplit }, null).input.splitMode).toBe(mode);
+  expect(evaluateDraft({ ...createContext('ab'), defaultSplit }, null).input.splitMode).toBe(mode);
 });
 
 test('an earlier custom split is reused as an equal one among those who remain', () => {

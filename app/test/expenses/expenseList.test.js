@@ -10,7 +10,7 @@ import { enqueueExpense } from '../support/outbox';
 import { renderApp } from '../support/renderApp';
 import { buildExpense, LIST_ROUTE, openExpensesTab, space } from './expenseFixtures';
 
-/** Answers with one expense titled `title` for the queries that match, and with none otherwise. */
+/** Responds with one expense titled `title` for the queries that match, and with none otherwise. */
 function createListRoute(title, isMatch) {
   return {
     [LIST_ROUTE]: ({ query }) => buildExpensePage(isMatch(query) ? [buildExpense({ title })] : []),

@@ -7,7 +7,7 @@ import { enterText, pressButton, pressControl } from '../support/interactions';
 import { ayesha, minjun, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
 import { waitForRequest } from '../support/requests';
-import { createReply } from '../support/startApiStub';
+import { createReply, PENDING_REPLY } from '../support/startApiStub';
 import { acceptExpense, buildExpense, CREATE_ROUTE, LIST_ROUTE, space } from './expenseFixtures';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
@@ -173,7 +173,7 @@ describe('the default split', () => {
       routes: { 'DELETE /spaces/:spaceId/default-split': createReply(204) },
     });
     await screen.findByLabelText('Shares for You');
-    api.setRoutes({ [SUGGESTIONS_ROUTE]: () => new Promise(() => {}) });
+    api.setRoutes({ [SUGGESTIONS_ROUTE]: PENDING_REPLY });
     await pressButton('Remove the default split');
     await pressButton('Remove');
     await screen.findByText('Default split removed');

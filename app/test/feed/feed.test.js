@@ -36,7 +36,7 @@ async function composeAnnouncement(text) {
   fireEvent.changeText(await screen.findByPlaceholderText(/What should everyone/), text);
 }
 
-test('offers a tenant no way to post, edit or delete', async () => {
+test('offers a tenant no post, edit or delete action', async () => {
   await renderFeed('tenant');
 
   expect(screen.queryByRole('button', { name: 'New announcement' })).toBeNull();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { buildBill, renderBillScreen } from '../bills/billFixtures';
+import { buildBill, buildWaitingPeriod, renderBillScreen } from '../bills/billFixtures';
 import { DEDUCTION, DEPOSIT_PATH, renderDepositRoute } from '../deposits/depositFixtures';
 import { buildCharge, buildTenancy, createRentRoutes } from '../rent/rentFixtures';
 import { buildList, buildSpace } from '../support/builders';
@@ -18,7 +18,7 @@ function createIdReusedReply(stored, { isEdited = false } = {}) {
   return createErrorReply(409, 'id_reused', { stored, isEdited });
 }
 
-/** Returns a route handler that answers with each of `replies` in turn. */
+/** Returns a route handler that responds with each of `replies` in turn. */
 function createReplySequence(...replies) {
   return () => replies.shift();
 }
@@ -117,10 +117,10 @@ describe('a bill', () => {
 
 test("a bill's amount is corrected with an edit of its expense", async () => {
   const updateRoute = 'PUT /spaces/:spaceId/expenses/:expenseId';
-  const amountRequests = [{ period: '2027-03', dueDate: '2027-03-25' }];
+  const waitingPeriods = [buildWaitingPeriod('2027-03')];
   const expense = { id: randomUUID(), version: 1 };
   const { api } = await renderBillScreen('BillAmount', {
-    bills: [buildBill({ amountMinor: null, amountRequests })],
+    bills: [buildBill({ amountMinor: null, waitingPeriods })],
     params: { period: '2027-03' },
     routes: {
       'POST /spaces/:spaceId/bills/:billId/periods/:period/expense': createIdReusedReply(expense),

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildList } from '../support/builders';
 import { buildProperty } from '../support/buildProperty';
 import { enterText, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -20,8 +19,7 @@ async function renderWithPendingRoute(name, route) {
     route: { name, params: { spaceId: space.id } },
     routes: {
       ...routes,
-      'GET /spaces/:spaceId/invites': buildList([]),
-      [route]: () => pendingReply,
+      [route]: pendingReply,
     },
   });
   return { ...app, sendReply };
@@ -80,6 +78,15 @@ test('a refusal that a closed form would have displayed becomes a toast', async 
   sendReply(createErrorReply(409, 'id_reused', { stored: { body: 'No water' }, isEdited: true }));
 
   expect(await screen.findByText(/latest changes weren’t saved/)).toBeOnTheScreen();
+});
+
+test('a refusal becomes a toast while its form is mounted but not focused', async () => {
+  const { navigate, sendReply } = await postAnnouncement();
+  await navigate('Settings');
+
+  sendReply(createErrorReply(409, 'id_reused', { stored: { body: 'No water' }, isEdited: true }));
+
+  expect(await screen.findByText(/^This was already saved with different/)).toBeOnTheScreen();
 });
 
 test('the response to a closed sheet leaves a reopened sheet open', async () => {

@@ -2,17 +2,16 @@ import { addCalendarDays, getLocalDate } from '@hanjip/domain/dates';
 import { screen } from '@testing-library/react-native';
 
 import { advanceDateInBackground } from '../support/advanceDateInBackground';
-import { buildList } from '../support/builders';
 import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { buildHomeSpace } from './homeFixtures';
+import { buildHome, buildHomeSpace } from './homeFixtures';
 
 const TENANT_SPACE = buildHomeSpace();
 const MANAGED_SPACE = buildHomeSpace({ role: 'landlord', isManager: true });
 
 function renderHome({ spaces = [TENANT_SPACE], attentionItems = [] }) {
   return renderApp({
-    routes: { 'GET /home': { spaces, attentionItems }, 'GET /dashboard': buildList([]) },
+    routes: { 'GET /home': buildHome({ spaces, attentionItems }) },
   });
 }
 
@@ -23,7 +22,7 @@ function buildRentItem(dayCount) {
 }
 
 describe('Home', () => {
-  test('offers the three ways to start when the user has no space', async () => {
+  test('offers the three create and join actions when the user has no space', async () => {
     await renderHome({ spaces: [] });
 
     for (const name of [/Create property/, /Join with code/, /New friend group/]) {
@@ -50,7 +49,7 @@ describe('Home', () => {
     expect(await screen.findByText('In USD, you owe')).toBeOnTheScreen();
   });
 
-  test('does not call nets that cancel out settled', async () => {
+  test('does not label nets that sum to zero as settled', async () => {
     await renderHome({ spaces: [5000, -5000].map((netMinor) => buildHomeSpace({ netMinor })) });
 
     expect(await screen.findByText('Overall, you’re even')).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import { buildPlan, buildSpace } from '../support/builders';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { minjun, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
-import { buildHomeSpace } from './homeFixtures';
+import { buildHome, buildHomeSpace } from './homeFixtures';
 
 const house = buildHomeSpace();
 const trip = buildHomeSpace({ kind: 'friend_group', name: 'Busan trip' });
@@ -17,7 +17,7 @@ function renderHome(spaces) {
   }));
   return renderApp({
     routes: {
-      'GET /home': { spaces, attentionItems: [], spacesWithMembers },
+      'GET /home': buildHome({ spaces, spacesWithMembers }),
       'POST /spaces/:spaceId/settlement-plan': buildPlan(),
     },
   });
@@ -84,7 +84,7 @@ describe('Add expense on Home', () => {
   test.each([
     ['12,000', 'KRW'],
     ['', null],
-  ])('carries the amount "%s" to a dollar space in currency %s', (amountMinor, expected) => {
+  ])('passes the amount "%s" to a dollar space in currency %s', (amountMinor, expected) => {
     const values = { amountMinor, typedCurrency: null };
 
     const { typedCurrency } = getCarriedValues(values, house, { ...trip, currency: 'USD' });

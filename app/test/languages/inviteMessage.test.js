@@ -5,7 +5,7 @@ import { LANGUAGES } from '@hanjip/domain/languages';
 import { i18n } from '../../src/config/i18n';
 
 describe.each(LANGUAGES)('the invite message in %s, without its link', (language) => {
-  test.each(['SUNSHADE', 'EAST-GATE'])('gives the code and not the name %s', (name) => {
+  test.each(['SUNSHADE', 'EAST-GATE'])('contains the code and not the name %s', (name) => {
     const code = createFormatters(language).isolateLeftToRight('K7M4-QX9P');
 
     const message = i18n.t('invites.shareMessage', {

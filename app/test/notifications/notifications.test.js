@@ -42,7 +42,7 @@ describe('the inbox', () => {
     });
   }
 
-  test('the bell announces a notification that arrives while Home is open', async () => {
+  test('the notifications button announces a notification that arrives while Home is open', async () => {
     const { api } = await renderApp({ routes: { [COUNT_ROUTE]: { unreadCount: 0 } } });
     await screen.findByRole('button', { name: 'Notifications' });
 
@@ -54,7 +54,7 @@ describe('the inbox', () => {
     ).toBeOnTheScreen();
   });
 
-  test('an empty inbox says what will appear in it', async () => {
+  test('an empty inbox shows what will appear in it', async () => {
     await renderInbox([]);
 
     expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();

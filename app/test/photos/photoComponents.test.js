@@ -27,13 +27,13 @@ function getImageSource() {
 }
 
 describe('PhotoPicker', () => {
-  test('hands the picked photos on', async () => {
+  test('passes the picked photos to its callback', async () => {
     const photos = [{ uri: 'file:///a.jpg' }];
 
     expect(await pickWithResult({ photos })).toHaveBeenCalledWith(photos);
   });
 
-  test('hands nothing on when the user cancels', async () => {
+  test('does not call its callback when the user cancels', async () => {
     expect(await pickWithResult({ photos: [] })).not.toHaveBeenCalled();
   });
 
@@ -52,7 +52,7 @@ describe('PhotoPicker', () => {
     expect(openSettings).toHaveBeenCalled();
   });
 
-  test('says why a photo was refused', async () => {
+  test('shows the reason for a refused photo', async () => {
     await pickWithResult({ errorCode: 'photo_too_large' });
 
     expect(screen.getByText(/still over 10 MB/)).toBeOnTheScreen();
@@ -141,7 +141,7 @@ describe('usePhotoUpload', () => {
     expect(result.current.progress).toBe(0.4);
   });
 
-  test('outlasts the request timeout while it makes progress', () => {
+  test('continues past the request timeout while it makes progress', () => {
     const { config } = startPendingUpload();
 
     jest.advanceTimersByTime(apiClient.defaults.timeout - 1);

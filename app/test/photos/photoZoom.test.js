@@ -3,7 +3,7 @@ import { INITIAL_ZOOM, panZoom, scaleZoom } from '../../src/components/photos/ph
 // A square photo is fitted at 400 x 400.
 const LAYOUT = { viewport: { width: 400, height: 800 }, aspectRatio: 1 };
 
-test('keeps the focal point in place while zooming', () => {
+test('keeps the focal point fixed while zooming', () => {
   const zoom = scaleZoom(INITIAL_ZOOM, { scale: 3, focalX: 100, focalY: -50 }, LAYOUT);
 
   expect(zoom).toEqual({ scale: 3, x: -200, y: 100 });

@@ -40,7 +40,7 @@ function pickPhoto(source = 'library') {
   return photos.pickPhotos({ source, selectionLimit: 1 });
 }
 
-test('shrinks a 3 MB HEIC that is 12 MB as a JPEG, and accepts it', async () => {
+test('downscales a 3 MB HEIC that is 12 MB as a JPEG, and accepts it', async () => {
   const { image } = stubPickedAsset({
     mimeType: 'image/heic',
     width: 8064,
@@ -56,7 +56,7 @@ test('shrinks a 3 MB HEIC that is 12 MB as a JPEG, and accepts it', async () => 
   expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
 });
 
-test('shrinks a portrait photo by its height', async () => {
+test('downscales a portrait photo by its height', async () => {
   const { context } = stubPickedAsset({ width: 3024, height: 4032 });
 
   await pickPhoto();
@@ -80,7 +80,7 @@ test('does not enlarge a small photo', async () => {
   expect(context.resize).not.toHaveBeenCalled();
 });
 
-test('refuses a photo that is still over 10 MB after shrinking', async () => {
+test('refuses a photo that is still over 10 MB after downscaling', async () => {
   stubPickedAsset({ width: 8064, height: 6048, resizedBytes: MAX_PHOTO_BYTES + 1 });
 
   expect(await pickPhoto()).toEqual({ errorCode: 'photo_too_large' });

@@ -93,7 +93,7 @@ describe('Amount', () => {
     await waitFor(() => expect(getAmounts()).toHaveLength(1));
   });
 
-  test('gives a screen reader only the final value while it counts', async () => {
+  test('exposes to a screen reader only the final value while it counts', async () => {
     await renderComponent(<Amount isAnimated amountMinor={1000} currency="KRW" />);
 
     await screen.rerenderAsync(<Amount isAnimated amountMinor={9000} currency="KRW" />);
