@@ -57,7 +57,7 @@ export function buildBill(overrides) {
     version: 1,
     ...overrides,
   };
-  const { nextDueDate, isPaused, waitingPeriods } = bill;
+  const { nextDueDate, isPaused, waitingPeriods = [] } = bill;
   return {
     nextSplit: nextDueDate && !isPaused ? buildSplit(bill) : null,
     amountRequests: waitingPeriods

@@ -68,6 +68,8 @@ export async function openExpensesTab({
     routes: {
       ...createSpaceRoutes({ space, members }),
       [LIST_ROUTE]: buildExpensePage(expenses),
+      'GET /spaces/:spaceId/expenses/:expenseId': ({ params: { expenseId } }) =>
+        expenses.find(({ id }) => id === expenseId) ?? buildExpense({ id: expenseId }),
       [CREATE_ROUTE]: acceptExpense,
       ...routes,
     },

@@ -30,6 +30,7 @@ export function buildMember(overrides) {
 
 /** @param member The signed-in account's member in this space. */
 export function buildSpace({ member = buildMember(), ...overrides } = {}) {
+  const isFriendGroup = overrides.kind === 'friend_group';
   return {
     id: randomUUID(),
     kind: 'property',
@@ -39,8 +40,8 @@ export function buildSpace({ member = buildMember(), ...overrides } = {}) {
     reminderLeadDays: 3,
     timeZone: 'Asia/Seoul',
     bankDetails: null,
-    icon: 'home',
-    color: 'green',
+    icon: isFriendGroup ? 'people' : 'home',
+    color: isFriendGroup ? 'purple' : 'green',
     inviteCode: null,
     inviteExpiresAt: null,
     needsRentAccountConfirmation: false,
@@ -53,6 +54,12 @@ export function buildSpace({ member = buildMember(), ...overrides } = {}) {
 
 export function buildList(items) {
   return { items, nextCursor: null };
+}
+
+export function buildMemberList(spaceId, members) {
+  return buildList(
+    members.map((member, index) => ({ spaceId, memberOrder: index + 1, ...member })),
+  );
 }
 
 export function buildExpensePage(items, overrides) {
@@ -83,14 +90,9 @@ export function buildPlan(...transfers) {
 
 /** Returns the routes that every screen inside a space reads. `members` is in member order. */
 export function createSpaceRoutes({ space, members }) {
-  const spaceMembers = members.map((member, index) => ({
-    spaceId: space.id,
-    memberOrder: index + 1,
-    ...member,
-  }));
   return {
     'GET /spaces': buildList([space]),
     'GET /spaces/:spaceId': space,
-    'GET /spaces/:spaceId/members': buildList(spaceMembers),
+    'GET /spaces/:spaceId/members': buildMemberList(space.id, members),
   };
 }

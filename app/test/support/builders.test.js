@@ -16,23 +16,16 @@ import {
   buildSubmittedCharge,
   buildTenancy,
 } from '../rent/rentFixtures';
-import {
-  buildExpensePage,
-  buildList,
-  buildProfile,
-  buildSpace,
-  createSpaceRoutes,
-} from './builders';
+import { buildExpensePage, buildList, buildMemberList, buildProfile, buildSpace } from './builders';
 import { createDefaultRoutes } from './defaultRoutes';
 import { minjun, sita } from './members';
 
 const SAMPLE_SCRIPT_PATH = require.resolve('../../../server/test/support/printSampleResponses');
 
-const spaceRoutes = createSpaceRoutes({ space: buildSpace(), members: [sita] });
 const builtResponses = {
   profile: buildProfile(),
   space: buildSpace(),
-  members: spaceRoutes['GET /spaces/:spaceId/members'],
+  members: buildMemberList(buildSpace().id, [sita]),
   home: buildHome({ spaces: [buildHomeSpace()] }),
   expense: buildExpense(),
   expensePage: buildExpensePage([buildExpense()]),

@@ -1,10 +1,11 @@
 import { buildDashboard, buildHome } from '../home/homeFixtures';
 import { buildRentAccount } from '../rent/rentFixtures';
-import { buildExpensePage, buildList, buildPlan } from './builders';
+import { buildExpensePage, buildList, buildMemberList, buildPlan, buildSpace } from './builders';
+import { sita } from './members';
 
 const EMPTY_LIST = buildList([]);
 
-/** Returns empty responses to the reads that screens make besides those that a test is about. */
+/** Returns the routes that a test need not list: an account and a space without any records. */
 export function createDefaultRoutes(profile) {
   return {
     'GET /profile': profile,
@@ -14,6 +15,7 @@ export function createDefaultRoutes(profile) {
     'GET /notifications/unread-count': { unreadCount: 0 },
     'GET /own-bank-details': EMPTY_LIST,
     'GET /spaces': EMPTY_LIST,
+    'GET /spaces/:spaceId': ({ params }) => buildSpace({ id: params.spaceId, member: sita }),
     'GET /spaces/:spaceId/activity': EMPTY_LIST,
     'GET /spaces/:spaceId/announcements': EMPTY_LIST,
     'GET /spaces/:spaceId/balances': EMPTY_LIST,
@@ -26,8 +28,10 @@ export function createDefaultRoutes(profile) {
       defaultSplit: null,
     },
     'GET /spaces/:spaceId/expenses': buildExpensePage([]),
+    'GET /spaces/:spaceId/imports': EMPTY_LIST,
     'GET /spaces/:spaceId/invites': EMPTY_LIST,
     'GET /spaces/:spaceId/maintenance-requests': EMPTY_LIST,
+    'GET /spaces/:spaceId/members': ({ params }) => buildMemberList(params.spaceId, [sita]),
     'GET /spaces/:spaceId/members/:memberId/rent-account': ({ params }) =>
       buildRentAccount({ id: params.memberId }),
     'GET /spaces/:spaceId/messages': EMPTY_LIST,
