@@ -4,6 +4,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { i18n } from '../../src/config/i18n';
 import { buildList, buildProfile } from '../support/builders';
+import { PENDING_SPACE_ROUTES } from '../support/defaultRoutes';
 import { pressButton, pressControl } from '../support/interactions';
 import { enqueueExpense } from '../support/outbox';
 import { renderApp } from '../support/renderApp';
@@ -151,7 +152,7 @@ describe('DeleteAccount', () => {
   function renderDeleteAccount(blockers, routes) {
     return renderApp({
       route: { name: 'DeleteAccount' },
-      routes: { [BLOCKERS_ROUTE]: buildDeletionPlan(blockers), ...routes },
+      routes: { ...PENDING_SPACE_ROUTES, [BLOCKERS_ROUTE]: buildDeletionPlan(blockers), ...routes },
     });
   }
 

@@ -32,7 +32,11 @@ async function deleteAccount() {
   const app = await renderApp({
     route: { name: 'DeleteAccount' },
     routes: {
-      'GET /profile/deletion-blockers': buildList([]),
+      'GET /profile/deletion-blockers': {
+        ...buildList([]),
+        retainedTenancies: [],
+        deletedSpaces: [],
+      },
       'DELETE /profile': createReply(204),
     },
   });

@@ -4,6 +4,7 @@ import { addTermsToStatement } from '../../src/utils/balances';
 import { pressButton } from '../support/interactions';
 import { ayesha, sita } from '../support/members';
 import { enqueueExpense } from '../support/outbox';
+import { PENDING_REPLY } from '../support/startApiStub';
 import { buildTransfer, renderBalancesTab, space } from './balanceFixtures';
 
 const STATEMENT_ROUTE = 'GET /spaces/:spaceId/members/:memberId/statement';
@@ -58,7 +59,8 @@ describe('a statement', () => {
   });
 
   test('opens the expense of a row', async () => {
-    const { getCurrentRoute } = await openOwnStatement();
+    const { api, getCurrentRoute } = await openOwnStatement();
+    api.setRoutes({ 'GET /spaces/:spaceId/expenses/:expenseId': PENDING_REPLY });
 
     await pressButton(/City gas/);
 

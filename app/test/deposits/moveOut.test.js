@@ -4,7 +4,7 @@ import { getMoveOutStep } from '../../src/components/deposits/MoveOutActions';
 import { buildCharge } from '../rent/rentFixtures';
 import { pressButton } from '../support/interactions';
 import { landlord, minjun } from '../support/members';
-import { createErrorReply } from '../support/startApiStub';
+import { createErrorReply, PENDING_REPLY } from '../support/startApiStub';
 import { DEPOSIT, renderDepositRoute } from './depositFixtures';
 
 const MOVE_OUT_PATH = '/spaces/:spaceId/members/:memberId/move-out';
@@ -48,7 +48,8 @@ test.each([
 });
 
 test('links an unpaid month to its charge', async () => {
-  const { getCurrentRoute } = await renderStatement();
+  const routes = { 'GET /spaces/:spaceId/rent-charges/:chargeId': PENDING_REPLY };
+  const { getCurrentRoute } = await renderStatement({ routes });
 
   await pressButton(/January 2027/);
 

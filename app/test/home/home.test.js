@@ -2,6 +2,7 @@ import { addCalendarDays, getLocalDate } from '@hanjip/domain/dates';
 import { screen } from '@testing-library/react-native';
 
 import { advanceDateInBackground } from '../support/advanceDateInBackground';
+import { PENDING_SPACE_ROUTES } from '../support/defaultRoutes';
 import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { buildHome, buildHomeSpace } from './homeFixtures';
@@ -11,7 +12,7 @@ const MANAGED_SPACE = buildHomeSpace({ role: 'landlord', isManager: true });
 
 function renderHome({ spaces = [TENANT_SPACE], attentionItems = [] }) {
   return renderApp({
-    routes: { 'GET /home': buildHome({ spaces, attentionItems }) },
+    routes: { ...PENDING_SPACE_ROUTES, 'GET /home': buildHome({ spaces, attentionItems }) },
   });
 }
 

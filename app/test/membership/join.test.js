@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
+import { PENDING_SPACE_ROUTES } from '../support/defaultRoutes';
 import { enterText, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { listRequestBodies } from '../support/requests';
@@ -40,7 +41,11 @@ function buildPreview(overrides) {
 function openJoin({ preview = buildPreview(), accept, inviteCode = INVITE_CODE } = {}) {
   return renderApp({
     route: { name: 'Join', params: { inviteCode } },
-    routes: { [PREVIEW_ROUTE]: preview, [ACCEPT_ROUTE]: accept ?? { spaceId: SPACE_ID } },
+    routes: {
+      ...PENDING_SPACE_ROUTES,
+      [PREVIEW_ROUTE]: preview,
+      [ACCEPT_ROUTE]: accept ?? { spaceId: SPACE_ID },
+    },
   });
 }
 

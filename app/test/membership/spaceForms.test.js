@@ -3,6 +3,7 @@ import { getCalendars } from 'expo-localization';
 
 import { getTimeZoneLabel } from '../../src/components/spaces/timeZones';
 import { buildSpace } from '../support/builders';
+import { PENDING_SPACE_ROUTES } from '../support/defaultRoutes';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { guest, landlord, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
@@ -18,7 +19,10 @@ describe('creating a space', () => {
   }
 
   function openForm(name, reply = createSpaceReply) {
-    return renderApp({ route: { name }, routes: { [CREATE_ROUTE]: reply } });
+    return renderApp({
+      route: { name },
+      routes: { ...PENDING_SPACE_ROUTES, [CREATE_ROUTE]: reply },
+    });
   }
 
   async function submitForm(api, label) {

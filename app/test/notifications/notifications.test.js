@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 
 import { getNotificationType } from '../../src/components/notifications/notificationTypes';
 import { buildList, buildSpace } from '../support/builders';
+import { PENDING_SPACE_ROUTES } from '../support/defaultRoutes';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { waitForRequest } from '../support/requests';
@@ -34,6 +35,7 @@ describe('the inbox', () => {
     return renderApp({
       route: { name: 'Inbox' },
       routes: {
+        ...PENDING_SPACE_ROUTES,
         'GET /notifications': buildList(notifications),
         [COUNT_ROUTE]: { unreadCount: notifications.filter(({ isRead }) => !isRead).length },
         [READ_ROUTE]: createReply(204),

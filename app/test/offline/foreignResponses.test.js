@@ -13,6 +13,7 @@ import {
   createReply,
   createTextReply,
   HTML_PAGE_REPLY,
+  PENDING_REPLY,
 } from '../support/startApiStub';
 
 test.each([
@@ -46,7 +47,8 @@ test('an HTML page leaves the cached list under the offline banner', async () =>
 });
 
 test('a socket frame that is not an event shows the offline banner', async () => {
-  const { api } = await renderApp();
+  // Any API response would remove the banner.
+  const { api } = await renderApp({ routes: { 'GET /.*': PENDING_REPLY } });
   await api.emitEvent('<html></html>');
 
   expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();

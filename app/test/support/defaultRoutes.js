@@ -2,8 +2,12 @@ import { buildDashboard, buildHome } from '../home/homeFixtures';
 import { buildRentAccount } from '../rent/rentFixtures';
 import { buildExpensePage, buildList, buildMemberList, buildPlan, buildSpace } from './builders';
 import { sita } from './members';
+import { PENDING_REPLY } from './startApiStub';
 
 const EMPTY_LIST = buildList([]);
+
+/** Keeps a space's screen loading, so that the current route is 'Space' and not one of its tabs. */
+export const PENDING_SPACE_ROUTES = { 'GET /spaces/:spaceId': PENDING_REPLY };
 
 /** Returns the routes that a test need not list: an account and a space without any records. */
 export function createDefaultRoutes(profile) {
