@@ -6,6 +6,7 @@ import { openExpensesTab } from './expenseFixtures';
 
 // A split row renders its avatar whenever its name or share changes, so the calls count those rows.
 jest.mock('../../src/components/members/MemberAvatar', () => ({
+  ...jest.requireActual('../../src/components/members/MemberAvatar'),
   MemberAvatar: jest.fn(() => null),
 }));
 
