@@ -32,7 +32,7 @@ export function createDefaultRoutes(profile) {
       defaultSplit: null,
     },
     'GET /spaces/:spaceId/expenses': buildExpensePage([]),
-    'GET /spaces/:spaceId/imports': EMPTY_LIST,
+    'GET /spaces/:spaceId/imports': { items: [] },
     'GET /spaces/:spaceId/invites': EMPTY_LIST,
     'GET /spaces/:spaceId/maintenance-requests': EMPTY_LIST,
     'GET /spaces/:spaceId/members': ({ params }) => buildMemberList(params.spaceId, [sita]),
