@@ -7,7 +7,12 @@ import { loadPendingSignIn, savePendingSignIn } from '../../src/services/pending
 import { buildProfile } from '../support/builders';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { createErrorReply, createReply, HTML_PAGE_REPLY } from '../support/startApiStub';
+import {
+  createErrorReply,
+  createReply,
+  HTML_PAGE_REPLY,
+  PENDING_REPLY,
+} from '../support/startApiStub';
 
 const EMAIL = 'mira@example.com';
 const CODE_ROUTE = 'POST /auth/codes';
@@ -35,7 +40,7 @@ async function enterCode() {
 
 describe('an email that is not confirmed', () => {
   test('opens the code field after a timeout, without claiming that it was sent', async () => {
-    await renderSignedOut('SignIn', { [CODE_ROUTE]: () => new Promise(() => {}) });
+    await renderSignedOut('SignIn', { [CODE_ROUTE]: PENDING_REPLY });
     apiClient.defaults.timeout = 50;
 
     await submitEmail();

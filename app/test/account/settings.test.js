@@ -176,7 +176,7 @@ describe('DeleteAccount', () => {
     expect(getCurrentRoute()).toMatchObject(expectedRoute);
   });
 
-  test('says that a tenancy with unpaid rent stays, and offers the deletion', async () => {
+  test('states that a tenancy with unpaid rent stays, and offers the deletion', async () => {
     const tenancy = { spaceId, spaceName: 'Mapo House', currency: 'KRW', unpaidRentMinor: 450_000 };
     const plan = buildDeletionPlan([], { retainedTenancies: [tenancy] });
 

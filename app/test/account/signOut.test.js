@@ -103,7 +103,7 @@ describe('a session that was signed out offline', () => {
     await waitForRevocation(api);
   });
 
-  test('does not end the next session when the server answers 401', async () => {
+  test('does not end the next session when the server responds with 401', async () => {
     const { adapters, setOnline } = await signOutOffline(createErrorReply(401, 'unauthenticated'));
     await act(() => startSession({ token: 'other-token', profile: buildProfile() }));
 

@@ -115,7 +115,7 @@ describe('the bill list and details', () => {
     expect(await screen.findByText('March 2027 needs an amount')).toBeOnTheScreen();
   });
 
-  test('a bill that is no longer listed says that it was stopped', async () => {
+  test('a bill that is no longer listed states that it was stopped', async () => {
     await renderBillScreen('BillDetail', { params: { billId: 'stopped-bill' } });
 
     expect(await screen.findByText('This bill was stopped')).toBeOnTheScreen();
@@ -199,7 +199,7 @@ describe('the bill form', () => {
     expect((await saveBill(api, UPDATE_ROUTE)).participants).toEqual([{ memberId: sita.id }]);
   });
 
-  test('says which waiting months saving will bill', async () => {
+  test('shows which waiting months saving will bill', async () => {
     const waitingPeriods = ['2027-03', '2027-04'].map((period) =>
       buildWaitingPeriod(period, 'awaiting_fix'),
     );

@@ -34,7 +34,7 @@ describe('buildTenantRows', () => {
     expect(listRows({ tenancies }).map(({ tenancy }) => tenancy.room)).toEqual(['9', '10', null]);
   });
 
-  test("puts an organiser's own row first", () => {
+  test("sorts an organiser's own row first", () => {
     const tenancies = [buildTenancy(sita, { room: '1' }), buildTenancy(minjun, { room: '2' })];
 
     expect(listRows({ tenancies, ownMember: minjun })[0].memberId).toBe(minjun.id);

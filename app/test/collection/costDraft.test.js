@@ -42,7 +42,7 @@ test('an excluded tenant is no participant', () => {
 test.each([
   ['a charge that is not yet due', '2027-01-25', '2027-01'],
   ['the next charge once the last is due', '2027-01-05', '2027-02'],
-])('a cost lands on %s', (description, dueDate, expectedPeriod) => {
+])('a cost is billed on %s', (description, dueDate, expectedPeriod) => {
   const account = buildRentAccount(sita, {
     tenancy: buildTenancy(sita, { nextChargePeriod: '2027-02' }),
     charges: [buildCharge(sita, { period: '2027-01', dueDate })],

@@ -135,7 +135,7 @@ test("lists an earlier month's unpaid rent below the current month", async () =>
   expect(await screen.findByText('Unpaid from earlier months')).toBeOnTheScreen();
 });
 
-test('a charge added by hand includes the fee and is not due before moving in', async () => {
+test('a charge added manually includes the fee and is not due before moving in', async () => {
   const route = 'POST /spaces/:spaceId/rent-charges';
   const startDate = `${CURRENT_PERIOD}-18`;
   const tenancies = [buildTenancy(sita, { startDate, rentDay: 5, maintenanceFeeMinor: 50_000 })];

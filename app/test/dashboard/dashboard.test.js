@@ -1,10 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildHomeSpace, buildPropertySummary } from '../home/homeFixtures';
+import {
+  buildDashboard,
+  buildHome,
+  buildHomeSpace,
+  buildPropertySummary,
+} from '../home/homeFixtures';
 import { buildList, buildMember, createSpaceRoutes } from '../support/builders';
 import { buildProperty } from '../support/buildProperty';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { PENDING_REPLY } from '../support/startApiStub';
 
 const { space, tenant, routes: spaceRoutes } = buildProperty('landlord');
 const TENANT_FIELDS = { spaceId: space.id, memberId: tenant.id, name: tenant.name, room: '201' };
@@ -17,8 +23,8 @@ function openDashboard({ properties = [{}], routes, ...lists } = {}) {
   return renderApp({
     routes: {
       ...spaceRoutes,
-      'GET /home': { spaces, attentionItems: [] },
-      'GET /dashboard': { ...buildList(items), ...lists },
+      'GET /home': buildHome({ spaces }),
+      'GET /dashboard': buildDashboard({ items, ...lists }),
       ...routes,
     },
   });
@@ -51,7 +57,7 @@ test("states the recent months' bars in words", async () => {
   expect(await screen.findByLabelText('December: ₩400 of ₩500')).toBeOnTheScreen();
 });
 
-test('says where a late tenant lives and how late they are', async () => {
+test('shows the room and the overdue days of a late tenant', async () => {
   await openDashboard({ lateTenants: [buildLateTenant({ paidMinor: 200_000 })] });
 
   expect(await screen.findByText('Mapo House 201 · 13 days · Partly paid')).toBeOnTheScreen();
@@ -84,7 +90,7 @@ test.each([
   ['Rent not set for 1 tenant', { rentNotSetCount: 1 }, { params: { screen: 'Rent' } }],
   ['2 open maintenance requests', { openMaintenanceCount: 2 }, { name: 'Maintenance' }],
 ])('"%s" opens the screen that resolves it', async (label, property, expectedRoute) => {
-  const routes = { 'GET /spaces/:spaceId': () => new Promise(() => {}) };
+  const routes = { 'GET /spaces/:spaceId': PENDING_REPLY };
   const { getCurrentRoute } = await openDashboard({ properties: [property], routes });
 
   await pressButton(new RegExp(`^${label}`));

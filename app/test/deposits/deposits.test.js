@@ -22,7 +22,7 @@ function renderEntryForm(entry) {
 }
 
 describe('Deposits', () => {
-  test('tells the manager what a tenant has still to pay', async () => {
+  test('shows the manager what a tenant has still to pay', async () => {
     await renderDepositRoute('Deposits', {
       routes: { 'GET /spaces/:spaceId/deposits': buildList([DEPOSIT]) },
     });
@@ -30,7 +30,7 @@ describe('Deposits', () => {
     expect(await screen.findByText('₩1,000,000 still to pay')).toBeOnTheScreen();
   });
 
-  test('shows a tenant their own entries without a way to change them', async () => {
+  test('shows a tenant their own entries read-only', async () => {
     await renderDepositRoute('Deposits', { member: minjun });
 
     expect(await screen.findByText('Broken window')).toBeOnTheScreen();
@@ -82,7 +82,7 @@ describe('deposit entry form', () => {
     expect(await screen.findByText('Say what the deduction is for.')).toBeOnTheScreen();
   });
 
-  test('says by how much a refund exceeds the deposit', async () => {
+  test('shows the amount by which a refund exceeds the deposit', async () => {
     await renderEntryForm({ type: 'refund' });
 
     await saveAmount('2000000');

@@ -28,7 +28,7 @@ const TWO_PAYERS = [
 ];
 
 describe('the Expenses tab', () => {
-  test('says what the user lent or owes on each expense', async () => {
+  test('shows what the user lent or owes on each expense', async () => {
     await openExpensesTab({
       expenses: [buildExpense(), buildExpense({ payerMemberId: minjun.id })],
     });

@@ -78,7 +78,7 @@ describe('describeExpenseChanges', () => {
     ]);
   });
 
-  test('gives custom shares in the foreign currency', () => {
+  test('formats custom shares in the foreign currency', () => {
     const buildSplit = (sharesMinor) => ({
       original: { currency: 'JPY', amountMinor: 5000 },
       splitMode: 'custom',

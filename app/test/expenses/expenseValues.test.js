@@ -42,7 +42,7 @@ describe('another currency', () => {
     });
   });
 
-  test('takes a charged amount in place of the rate', () => {
+  test('uses a charged amount instead of the rate', () => {
     const { request } = submitValues({ ...yenValues, chargedMinor: '118,000' });
 
     expect([request.amountMinor, request.original.rate]).toEqual([118_000, undefined]);

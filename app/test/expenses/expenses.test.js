@@ -67,7 +67,7 @@ describe('adding an expense', () => {
     expect(screen.getByRole('checkbox', { name: 'Minjun' })).not.toBeChecked();
   });
 
-  test('blocks a custom split that exceeds the amount and says by how much', async () => {
+  test('blocks a custom split that exceeds the amount and shows the excess', async () => {
     await openForm({ splitMode: 'Custom' });
     for (const name of ['You', 'Minjun', 'Ayesha']) await enterText(`Share for ${name}`, '3,334');
 

@@ -100,7 +100,7 @@ describe('Paste', () => {
     });
   });
 
-  test('says that other text has no amount', async () => {
+  test('states that other text has no amount', async () => {
     getStringAsync.mockResolvedValue('See you at 7:30, room 301');
     await openForm();
     await pressButton('Paste');
@@ -110,7 +110,7 @@ describe('Paste', () => {
   });
 });
 
-test('a recent title brings its category and split', async () => {
+test('a recent title prefills its category and split', async () => {
   const expense = buildExpense({
     title: 'Bin bags',
     splitMode: 'shares',

@@ -42,7 +42,7 @@ test('Retry returns to Home', async () => {
   await waitFor(() => expect(getCurrentRoute().name).toBe('Home'));
 });
 
-test('Retry drops the stored query cache', async () => {
+test('Retry clears the stored query cache', async () => {
   await crashExpensesTab();
   await waitFor(async () => expect(await readStoredText()).toContain('corrupt'));
 

@@ -61,7 +61,7 @@ test.each([
     getAccountQueryKey('notifications', 'inbox', 'en'),
     { pages: ['<html></html>'], pageParams: [null] },
   ],
-])('starts with a 1.0.0 cache that holds HTML as %s', async (_description, queryKey, data) => {
+])('starts with a 1.0.0 cache that contains HTML as %s', async (_description, queryKey, data) => {
   const profile = buildProfile();
   const header = { buster: `1:${profile.id}`, timestamp: Date.now() };
   const state = { data, dataUpdatedAt: Date.now(), status: 'success', fetchStatus: 'idle' };

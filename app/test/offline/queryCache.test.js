@@ -45,7 +45,7 @@ test('shows a visited screen when the network is up but the server is unreachabl
   expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
 });
 
-test('says that a month never visited needs a connection', async () => {
+test('states that a month never visited needs a connection', async () => {
   const { setOnline } = await openExpensesTab();
   await setOnline(false);
   await pressButton('Previous month');
@@ -86,7 +86,7 @@ test('stores the newest queries within the size limit', async () => {
   expect((await readStoredText()).length).toBeLessThanOrEqual(MAX_CACHE_BYTES);
 });
 
-test('drops cached data once the account loses access', async () => {
+test('evicts cached data once the account loses access', async () => {
   const { api } = await cacheExpensesTab();
   api.setRoutes({ 'GET /spaces/:spaceId': createErrorReply(404, 'space_not_found') });
   await api.emitEvent({ type: 'membership.changed', spaceId: space.id });

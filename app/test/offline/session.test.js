@@ -46,7 +46,7 @@ describe('after signing out', () => {
     expect(useSessionStore.getState().token).toBeNull();
   });
 
-  test('an open bank details form gives way to Welcome', async () => {
+  test('an open bank details form is replaced by Welcome', async () => {
     const { navigate, getCurrentRoute } = await openExpensesTab({
       routes: { 'GET /own-bank-details': { items: [], nextCursor: null } },
     });

@@ -70,7 +70,7 @@ describe('a charge', () => {
     });
   });
 
-  test('verifying a replaced receipt says that a newer one has arrived', async () => {
+  test('verifying a replaced receipt states that a newer one has arrived', async () => {
     const routes = { [DECISION_ROUTE]: createErrorReply(409, 'receipt_replaced') };
     await openCharge('landlord', buildSubmittedCharge, routes);
 
@@ -79,7 +79,7 @@ describe('a charge', () => {
     expect(await screen.findByText(/A newer receipt has just arrived/)).toBeOnTheScreen();
   });
 
-  test('verifying without a connection says so', async () => {
+  test('verifying offline shows a connection error', async () => {
     const { setOnline } = await openCharge('landlord', buildSubmittedCharge);
     await screen.findByRole('button', { name: 'Verify' });
     await setOnline(false);
@@ -147,7 +147,7 @@ describe('a charge', () => {
       expect(api.getRequests(route)).toHaveLength(1);
     });
 
-    test('says before voiding what becomes credit', async () => {
+    test('states before voiding what becomes credit', async () => {
       await openPartlyPaidCharge();
 
       await userEvent.press(await screen.findByText('Void this charge'));
@@ -155,7 +155,7 @@ describe('a charge', () => {
       expect(await screen.findByText(/^₩200,000 already paid will/)).toBeOnTheScreen();
     });
 
-    test('says before a correction below its payments what becomes credit', async () => {
+    test('states before a correction below its payments what becomes credit', async () => {
       await openPartlyPaidCharge();
 
       await userEvent.press(await screen.findByText('Correct this charge'));
@@ -274,7 +274,7 @@ describe('uploading a receipt', () => {
     expect(getCurrentRoute().name).toBe('Home');
   });
 
-  test('the progress shows until the server answers', async () => {
+  test('the progress shows until the server responds', async () => {
     let finishUpload;
     const pendingReply = new Promise((resolve) => (finishUpload = resolve));
     await openUploadForm({ uploadReply: () => pendingReply });
@@ -333,7 +333,7 @@ describe('uploading a receipt', () => {
     expect(new Set(listUploadedIds(api)).size).toBe(2);
   });
 
-  test('without a connection the form says that sending needs one', async () => {
+  test('without a connection the form states that sending needs one', async () => {
     const { setOnline } = await openUploadForm();
     await screen.findByRole('button', { name: 'Take photo' });
 
@@ -373,7 +373,7 @@ describe('uploading a receipt', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
-  test('a paid charge takes no receipt', async () => {
+  test('a paid charge accepts no receipt', async () => {
     await openUploadForm({ createCharge: buildPaidCharge });
 
     expect(await screen.findByText(/no receipt is needed/)).toBeOnTheScreen();

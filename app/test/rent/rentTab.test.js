@@ -62,7 +62,7 @@ describe('a tenant', () => {
     expect(setString).toHaveBeenCalledWith('110-123');
   });
 
-  test('is told when the rent is not set', async () => {
+  test('sees a notice when the rent is not set', async () => {
     await openRentTab(sita, { tenancies: [buildTenancy(sita, { monthlyRentMinor: null })] });
 
     expect(await screen.findByText('Your rent isn’t set yet')).toBeOnTheScreen();

@@ -30,7 +30,7 @@ test.each([
   expect(findFeaturedCharge(charges)).toBe(charges[expectedIndex]);
 });
 
-test('the history says who undid a payment and when', async () => {
+test('the history shows who undid a payment and when', async () => {
   const undo = { undoneByMemberId: landlord.id, undoneAt: '2027-01-09T09:00:00.000Z' };
 
   await openAccount({ payments: [buildRentPayment(sita, undo)] });
@@ -72,7 +72,7 @@ test('a corrected payment keeps the charge that it names', async () => {
   });
 });
 
-test('the payment form says what an overpayment leaves as credit', async () => {
+test('the payment form shows what an overpayment leaves as credit', async () => {
   await openAccount({ charges: [buildCharge(sita)] }, { routeName: 'RentPayment' });
 
   await enterText('Amount', '500000');
@@ -93,7 +93,7 @@ test('a refund is prefilled with the credit', async () => {
   expect(api.getRequests(route)[0].body.amountMinor).toBe(50_000);
 });
 
-test("a departed tenant's account takes no payment", async () => {
+test("a departed tenant's account accepts no payment", async () => {
   await openAccount({ tenancy: buildTenancy(sita, { hasLeft: true }) });
   await screen.findByText('Nothing owed');
 

@@ -33,7 +33,7 @@ test('charges the months after "paid up to", each with its correction', () => {
   ]);
 });
 
-test('drops the correction of a month that is no longer added', () => {
+test('discards the correction of a month that is no longer added', () => {
   const draft = planDraft({ ...SITTING_TENANT, chargeCorrections: { '2026-10': '1' } });
 
   expect(draft.adjustments.chargeCorrections).toEqual([]);

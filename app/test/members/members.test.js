@@ -6,7 +6,7 @@ import { buildList } from '../support/builders';
 import { enterText, pressButton } from '../support/interactions';
 import { guest, landlord, sita } from '../support/members';
 import { createReply } from '../support/startApiStub';
-import { FUTURE_INSTANT, INVITE_CODE, openSpaceScreen } from './membershipFixtures';
+import { FUTURE_INSTANT, INVITE_CODE, openSpaceScreen } from './memberFixtures';
 
 jest.mock('expo-clipboard');
 
@@ -54,7 +54,7 @@ describe('members', () => {
     expect(getCurrentRoute()).toMatchObject({ name: 'TenancyForm', params: { memberId: sita.id } });
   });
 
-  test('gives a tenant no action on another account', async () => {
+  test('offers a tenant no action on another account', async () => {
     await openSpaceScreen('Members', { ownMember: sita });
 
     await screen.findByText('Jiyoung');

@@ -17,7 +17,12 @@ import { enterText, pressButton } from '../support/interactions';
 import { sita } from '../support/members';
 import { enqueueExpense } from '../support/outbox';
 import { waitForRequest } from '../support/requests';
-import { createErrorReply, createReply, HTML_PAGE_REPLY } from '../support/startApiStub';
+import {
+  createErrorReply,
+  createReply,
+  HTML_PAGE_REPLY,
+  PENDING_REPLY,
+} from '../support/startApiStub';
 
 async function queueExpensesOffline(titles, options) {
   const app = await openExpensesTab(options);
@@ -35,7 +40,7 @@ function waitForSentTitles(api, expectedTitles) {
   return waitFor(() => expect(getSentTitles(api)).toEqual(expectedTitles));
 }
 
-/** Answers the first create with `firstReply` and accepts the later ones. */
+/** Responds to the first create with `firstReply` and accepts the later ones. */
 function failFirstCreate(firstReply) {
   const replies = [firstReply];
   return { routes: { [CREATE_ROUTE]: (request) => replies.shift() ?? acceptExpense(request) } };
@@ -52,7 +57,7 @@ test('sends queued expenses in order on reconnect', async () => {
 
 test('sends the next expense while the lists are still being refetched', async () => {
   const { api } = await openExpensesTab();
-  api.setRoutes({ [LIST_ROUTE]: () => new Promise(() => {}) });
+  api.setRoutes({ [LIST_ROUTE]: PENDING_REPLY });
   await addExpense({ title: 'Rice' });
   await addExpense({ title: 'Eggs' });
 
@@ -162,7 +167,7 @@ test('never sends an expense that was discarded offline', async () => {
   await waitForSentTitles(api, ['Eggs']);
 });
 
-test('says that an expense was added only once the server has stored it', async () => {
+test('states that an expense was added only once the server has stored it', async () => {
   let acceptRequest;
   const acceptance = new Promise((resolve) => (acceptRequest = resolve));
   const { api } = await openExpensesTab({
@@ -188,7 +193,7 @@ test('an HTML page with status 200 acknowledges nothing', async () => {
   await waitFor(() => expect(storeExpense).toHaveBeenCalled());
 });
 
-describe('when the server answers 500 to one expense', () => {
+describe('when the server responds with 500 to one expense', () => {
   async function addFailingExpense() {
     const app = await openExpensesTab({
       routes: {
@@ -204,7 +209,7 @@ describe('when the server answers 500 to one expense', () => {
     return app;
   }
 
-  test('says what went wrong', async () => {
+  test('shows the error', async () => {
     await addFailingExpense();
     await pressButton(/Rice/);
 
@@ -262,7 +267,7 @@ test('keeps the form open when the outbox cannot be stored', async () => {
   expect(getCurrentRoute().name).toBe('AddExpense');
 });
 
-test('offers on Home to discard an expense of a property that the user has lost', async () => {
+test('offers on Home to discard an expense of a property that the user can no longer access', async () => {
   const { api, restart, setOnline } = await queueExpensesOffline(['Rice']);
   api.setRoutes({
     'GET /home': { spaces: [], attentionItems: [] },

@@ -5,7 +5,7 @@ import { pressButton, pressControl } from '../support/interactions';
 import { guest, landlord, minjun, sita } from '../support/members';
 import { enqueueExpense } from '../support/outbox';
 import { listRequestBodies } from '../support/requests';
-import { openSpaceScreen } from './membershipFixtures';
+import { openSpaceScreen } from './memberFixtures';
 
 const PREVIEW_ROUTE = 'GET /spaces/:spaceId/members/:memberId/merge';
 const MERGE_ROUTE = 'POST /spaces/:spaceId/members/:memberId/merge';

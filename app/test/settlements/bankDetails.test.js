@@ -10,7 +10,7 @@ import {
   renderBalancesTab,
   renderLedgerScreen,
   space,
-} from './balanceFixtures';
+} from '../balances/balanceFixtures';
 
 const SAVE_ROUTE = 'PUT /spaces/:spaceId/own-bank-details';
 const REMOVE_ROUTE = 'DELETE /spaces/:spaceId/own-bank-details';

@@ -25,7 +25,7 @@ import { minjun, sita } from '../support/members';
 import { enqueueExpense } from '../support/outbox';
 import { renderApp } from '../support/renderApp';
 import { waitForRequest } from '../support/requests';
-import { createErrorReply, createReply } from '../support/startApiStub';
+import { createErrorReply, createReply, PENDING_REPLY } from '../support/startApiStub';
 
 const LOST_REPLY = createReply(504, 'Gateway Timeout');
 
@@ -62,7 +62,7 @@ describe('totals', () => {
     expect(screen.getByText('Includes 1 change that hasn’t synced yet.')).toBeOnTheScreen();
   });
 
-  test('the month counts a pending edit in place of the stored amount', async () => {
+  test('the month counts a pending edit instead of the stored amount', async () => {
     const expense = buildExpense();
     const categoryTotals = [{ category: 'utilities', totalMinor: 60_000 }];
     const { setOnline } = await openStoredExpense(expense, {
@@ -90,7 +90,7 @@ describe('totals', () => {
   });
 
   test('balances that already include an unacknowledged expense do not count it twice', async () => {
-    const { api } = await renderBalancesTab({ [CREATE_ROUTE]: () => new Promise(() => {}) });
+    const { api } = await renderBalancesTab({ [CREATE_ROUTE]: PENDING_REPLY });
     await enqueueExpense(ledgerSpace.id);
     await waitForRequest(api, CREATE_ROUTE);
     api.setRoutes({ [BALANCES_ROUTE]: buildBalances([0, 35_000, 4000, -39_000]) });
@@ -329,7 +329,7 @@ describe('a payment', () => {
     ]);
   });
 
-  test('that the user may no longer record says who can', async () => {
+  test('that the user may no longer record shows who can', async () => {
     await renderBalancesTab({ [SETTLE_ROUTE]: createErrorReply(403, 'forbidden') });
     await recordPayment();
     await pressButton(/Needs attention/);
@@ -337,7 +337,7 @@ describe('a payment', () => {
     expect(await screen.findByText(/^Only the two people in this payment/)).toBeOnTheScreen();
   });
 
-  test('that was refused is reachable from Home after its space is gone', async () => {
+  test('that was refused is reachable from Home after its space becomes inaccessible', async () => {
     const { api, restart } = await renderBalancesTab({
       [SETTLE_ROUTE]: createErrorReply(404, 'space_not_found'),
     });

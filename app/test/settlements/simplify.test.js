@@ -16,7 +16,7 @@ import {
   SETTLEMENTS_ROUTE,
   space,
   UNDO_ROUTE,
-} from './balanceFixtures';
+} from '../balances/balanceFixtures';
 
 const UNAVAILABLE_TITLE = 'We can’t work this out now';
 

@@ -99,7 +99,7 @@ describe('shares and days', () => {
   });
 });
 
-test('items go to their people, the rest to the participants, and an empty item is skipped', () => {
+test('assigns items to their members and the remainder to the participants, and an empty item is skipped', () => {
   const context = createContext('abc');
   const items = [
     { title: 'Beer', amountText: '12,000', memberIds: ['b', 'c'] },

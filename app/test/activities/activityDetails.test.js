@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildList, createSpaceRoutes } from '../support/builders';
 import { minjun, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
-import { space } from './expenseFixtures';
+import { space } from '../expenses/expenseFixtures';
 
 const EXPENSE_DETAILS = { expenseId: 'gas', title: 'Gas', amountMinor: 66_000 };
 

@@ -6,7 +6,7 @@ import { enterText, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { listRequestBodies } from '../support/requests';
 import { createErrorReply } from '../support/startApiStub';
-import { INVITE_CODE } from './membershipFixtures';
+import { INVITE_CODE } from '../members/memberFixtures';
 
 jest.mock('expo-clipboard');
 
@@ -64,7 +64,7 @@ test('shows the rent, due day and deposit of a personal invite', async () => {
   expect(screen.getByText('₩3,000,000')).toBeOnTheScreen();
 });
 
-test('says that the landlord sets the rent of a general invite', async () => {
+test('states that the landlord sets the rent of a general invite', async () => {
   await openJoin();
 
   expect(await screen.findByText(/Your landlord will set your rent/)).toBeOnTheScreen();
@@ -77,14 +77,14 @@ test('states the debt that comes with a claimed guest', async () => {
   expect(await screen.findByText(/so you’ll owe ₩15,000/)).toBeOnTheScreen();
 });
 
-test("says that a take-over awaits the organiser's confirmation", async () => {
+test("states that a take-over awaits the organiser's confirmation", async () => {
   const guest = { name: 'Rafi', netMinor: null };
   await openJoin({ preview: buildPreview({ guest, needsConfirmation: true }) });
 
   expect(await screen.findByText(/once the organiser confirms/)).toBeOnTheScreen();
 });
 
-test('tells an invited landlord that management passes to them', async () => {
+test('shows an invited landlord that management passes to them', async () => {
   await openJoin({ preview: buildPreview({ role: 'landlord', passesManagement: true }) });
 
   expect(await screen.findByText('Management passes to you')).toBeOnTheScreen();

@@ -30,7 +30,7 @@ async function saveExpenseWithPhotoOffline(routes) {
   return { ...app, savedIds, expenseId: useOutboxStore.getState().entries[0].id };
 }
 
-test('a photo survives a restart, follows its expense and then leaves the phone', async () => {
+test('a photo persists across a restart, uploads after its expense and is then deleted locally', async () => {
   const app = await saveExpenseWithPhotoOffline({ [UPLOAD_ROUTE]: createReply(201, {}) });
   await app.restart();
   await app.setOnline(true);
@@ -80,7 +80,7 @@ test('removing a photo that is still to be added cancels it', () => {
   expect(photoChanges).toEqual({ addedIds: [], removedIds: ['stored'] });
 });
 
-test('an upload waits for the removal that makes room for it', () => {
+test('an upload waits for the removal that frees its slot', () => {
   const entries = addPhotoEntries(
     [],
     { expenseId: 'expense' },

@@ -16,7 +16,7 @@ import {
   renderBalancesTab,
   SETTLE_ROUTE,
   space,
-} from './balanceFixtures';
+} from '../balances/balanceFixtures';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 

@@ -2,7 +2,7 @@ import { MemberAvatar } from '../../src/components/members/MemberAvatar';
 import { buildMember } from '../support/builders';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { sita } from '../support/members';
-import { openExpensesTab } from './expenseFixtures';
+import { openExpensesTab } from '../expenses/expenseFixtures';
 
 // A split row renders its avatar whenever its name or share changes, so the calls count those rows.
 jest.mock('../../src/components/members/MemberAvatar', () => ({

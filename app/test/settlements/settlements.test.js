@@ -10,7 +10,7 @@ import {
   PLAN_ROUTE,
   renderLedgerScreen,
   SETTLE_ROUTE,
-} from './balanceFixtures';
+} from '../balances/balanceFixtures';
 
 describe('Record payment', () => {
   async function fillPayment(amountText, params) {

@@ -9,7 +9,7 @@ import { guest, landlord, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
 import { listRequestBodies, waitForRequest } from '../support/requests';
 import { createErrorReply, createReply } from '../support/startApiStub';
-import { openSpaceScreen } from './membershipFixtures';
+import { openSpaceScreen } from '../members/memberFixtures';
 
 describe('creating a space', () => {
   const CREATE_ROUTE = 'POST /spaces';
@@ -205,7 +205,7 @@ describe('the settings of a space', () => {
     expect(listRequestBodies(api, TRANSFER_ROUTE)).toEqual([{ memberId: sita.id }]);
   });
 
-  test('tells the manager to transfer management before leaving', async () => {
+  test('prompts the manager to transfer management before leaving', async () => {
     await openSpaceScreen('SpaceSettings');
 
     await pressButton('Leave property');

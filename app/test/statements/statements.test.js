@@ -7,7 +7,7 @@ import {
 } from '../../src/components/statements/statementDocuments';
 import { DEPOSIT } from '../deposits/depositFixtures';
 import { sita } from '../support/members';
-import { buildCharge, buildRentAccount, buildRentPayment } from './rentFixtures';
+import { buildCharge, buildRentAccount, buildRentPayment } from '../rent/rentFixtures';
 
 const TODAY = '2027-02-01';
 
@@ -43,7 +43,7 @@ test.each(LANGUAGES)('a statement in %s has the direction of its language', (lan
   );
 });
 
-test('a move-out statement says that it is not settled and not a tax document', () => {
+test('a move-out statement states that it is not settled and not a tax document', () => {
   const figures = {
     endDate: TODAY,
     deposit: DEPOSIT,

@@ -9,7 +9,7 @@ import { createSpaceRoutes } from '../support/builders';
 import { pressButton, pressControl } from '../support/interactions';
 import { minjun, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
-import { space } from './expenseFixtures';
+import { space } from '../expenses/expenseFixtures';
 
 function buildInterval(period, totalsByCategory) {
   const categoryTotals = Object.entries(totalsByCategory).map(([category, totalMinor]) => ({
@@ -94,7 +94,7 @@ describe('the Insights screen', () => {
     });
   }
 
-  test('says in words how the month compares with the last', async () => {
+  test('describes the change from the previous month in text', async () => {
     await openInsights();
 
     expect(await screen.findByText('12% more than December')).toBeOnTheScreen();

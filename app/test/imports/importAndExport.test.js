@@ -4,7 +4,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildProperty } from '../support/buildProperty';
 import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { createErrorReply, createTextReply } from '../support/startApiStub';
+import { createErrorReply, createTextReply, PENDING_REPLY } from '../support/startApiStub';
 
 describe('Import', () => {
   const IMPORT_ROUTE = 'POST /spaces/:spaceId/imports';
@@ -77,7 +77,7 @@ describe('Import', () => {
     return api.getRequests(IMPORT_ROUTE).map(({ body }) => body.match(pattern)[1]);
   }
 
-  test('a member who is not the manager is told who can import', async () => {
+  test('a member who is not the manager sees who can import', async () => {
     await openImport({ role: 'tenant' });
 
     expect(await screen.findByText('Only the manager can import')).toBeOnTheScreen();
@@ -218,7 +218,7 @@ describe('Import', () => {
     expect(await screen.findByText('Blue sofa')).toBeOnTheScreen();
   });
 
-  test('the preview gives the line and reason of a skipped row', async () => {
+  test('the preview shows the line and reason of a skipped row', async () => {
     const skippedRows = [{ lineNumber: 4, code: 'other_currency', title: 'eSIM', currency: 'USD' }];
     await openPreview({ summary: { skippedRows } });
 
@@ -252,7 +252,7 @@ describe('Import', () => {
 
   test('progress is shown until the import responds', async () => {
     const { api } = await openPreview();
-    api.setRoutes({ [IMPORT_ROUTE]: () => new Promise(() => {}) });
+    api.setRoutes({ [IMPORT_ROUTE]: PENDING_REPLY });
 
     await pressButton('Import 3 entries');
 

@@ -5,7 +5,7 @@ import { enterText, pressButton, pressControl } from '../support/interactions';
 import { guest, landlord, minjun, sita } from '../support/members';
 import { waitForRequest } from '../support/requests';
 import { createErrorReply } from '../support/startApiStub';
-import { FUTURE_INSTANT, openSpaceScreen } from './membershipFixtures';
+import { FUTURE_INSTANT, openSpaceScreen } from './memberFixtures';
 
 const UPDATE_ROUTE = 'PATCH /spaces/:spaceId/members/:memberId';
 const INVITES_ROUTE = 'GET /spaces/:spaceId/invites';
@@ -104,7 +104,7 @@ describe('a member without an account', () => {
 });
 
 describe('landlords', () => {
-  test('an organiser is told that a landlord invite passes management', async () => {
+  test('an organiser sees that a landlord invite passes management', async () => {
     await openSpaceScreen('PersonalInvite', { ownMember: organiser, members: [organiser] });
 
     await pressControl('tab', 'Landlord');
@@ -146,7 +146,7 @@ describe('landlords', () => {
     expect(await screen.findByText('₩50,000 of rent paid ahead')).toBeOnTheScreen();
   });
 
-  test('removing a landlord says that it cancels the personal invites', async () => {
+  test('removing a landlord states that it cancels the personal invites', async () => {
     await openSpaceScreen('Members', {
       members: [landlord, secondLandlord],
       routes: {
