@@ -42,8 +42,8 @@ test('the manager imports a Splitwise file and finds it in Balances and Activity
   await page.getByRole('button', { name: 'Import 6 entries' }).click();
   await page.getByRole('button', { name: 'See balances' }).click();
 
-  await page.getByRole('button', { name: /You.*\+\$62\.54/ }).waitFor();
-  await page.getByRole('button', { name: /Chandra.*−\$59\.47/ }).waitFor();
+  await page.getByRole('button', { name: /^You get back \$62\.54/ }).waitFor();
+  await page.getByRole('button', { name: /^Chandra owes \$59\.47/ }).waitFor();
   await navigate('Activity', { spaceId: space.id });
   await page.getByText('6 entries from a file').waitFor();
 });
