@@ -20,7 +20,7 @@ function combineRows(first, second, combineWeights) {
 }
 
 /** Returns one row per member, at the index of that member's first row. */
-function mergeRows(rows, merge, combineWeights = (first, second) => first + second) {
+export function mergeRows(rows, merge, combineWeights = (first, second) => first + second) {
   const rowsByMemberId = new Map();
   for (const row of rows) {
     const memberId = replaceMemberId(row.memberId, merge);

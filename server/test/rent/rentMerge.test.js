@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { getBody } from '../support/apiClient.js';
+import { getBody, listItems } from '../support/apiClient.js';
 import { assertError } from '../support/assertions.js';
 import { createProperty } from '../support/builders.js';
 import { setSeoulTime } from '../support/clock.js';
@@ -162,6 +162,33 @@ test('a cost on the voided charge moves to the one that stays', async () => {
   await getBody(fixture.merge('target'));
 
   assert.equal((await getTargetAccount(fixture)).outstandingMinor, 530_000);
+});
+
+test('a cost that was billed to both lists one share with their sum', async () => {
+  const fixture = await createDoubleCharge();
+  const { path, landlord, source, target } = fixture;
+  await getBody(postRentCost(fixture, { tenants: [source, target], amountMinor: 60_000 }));
+
+  await getBody(fixture.merge('target'));
+
+  const [{ shares }] = await listItems(landlord, `${path}/rent-costs`);
+  assert.deepEqual(
+    shares.map(({ memberId, shareMinor }) => [memberId, shareMinor]),
+    [[target.memberId, 60_000]],
+  );
+});
+
+test("previews the charge that a guest's earlier tenancy voids", async () => {
+  const { path, landlord, source, target, sourceCharge, targetCharge, markPaid } =
+    await createDoubleCharge();
+  await markPaid(sourceCharge);
+  await getBody(landlord.patch(`${path}/members/${source.memberId}`, { role: 'guest' }));
+
+  const { rent } = await getBody(getMergePreview(landlord, path, { source, target }));
+
+  assert.deepEqual(rent.voidedCharges[rent.defaultKeptTerms], [
+    { id: targetCharge.id, period: '2027-01', amountMinor: 500_000 },
+  ]);
 });
 
 test("the source's credit pays the target's later charges", async () => {

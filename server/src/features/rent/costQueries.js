@@ -41,6 +41,17 @@ export function insertCost(transaction, { spaceId, cost, createdAt }) {
   );
 }
 
+/** Lists the costs, deleted ones included, in which both members have a share. */
+export function listCommonCosts(database, { spaceId, sourceMemberId, targetMemberId }) {
+  const shares = [{ memberId: sourceMemberId }, { memberId: targetMemberId }];
+  return queryRows(database, `${SELECT_COSTS} AND shares @> $2`, [spaceId, JSON.stringify(shares)]);
+}
+
+export function updateCostShares(transaction, costId, shares) {
+  const sql = 'UPDATE rent_costs SET shares = $2 WHERE id = $1';
+  return executeStatement(transaction, sql, [costId, JSON.stringify(shares)]);
+}
+
 export function markCostDeleted(transaction, costId, deletedAt) {
   const sql = 'UPDATE rent_costs SET deleted_at = $2 WHERE id = $1';
   return executeStatement(transaction, sql, [costId, deletedAt]);

@@ -1,10 +1,12 @@
 import { sumIntegers } from '@hanjip/domain/allocation';
+import { mergeRows } from '@hanjip/domain/memberMerges';
 import { ApiError } from '../../http/ApiError.js';
 import { publishEvents } from '../../realtime/events.js';
 import { findDeposit } from '../deposits/depositQueries.js';
 import { findTenancy, listTenancyIds } from '../tenancies/tenancyQueries.js';
 import { updateRentAccounts } from './accountStore.js';
 import { markChargeDuplicate } from './chargeQueries.js';
+import { listCommonCosts, updateCostShares } from './costQueries.js';
 import { absorbTenancy, listChargePairs, moveChargeRecords } from './rentMergeQueries.js';
 
 // A `merge` is `{ spaceId, sourceMemberId, targetMemberId }`, and `keptTerms` is 'source' or 'target'.
@@ -52,13 +54,13 @@ function listPeriods(chargePairs) {
   return chargePairs.map(({ period }) => period);
 }
 
-/** Returns null unless the source is a tenant. */
+/** Returns null for a guest, unless an earlier tenancy of theirs shares a period with the target. */
 export async function previewRentMerge(database, merge) {
   const { tenancies, sharedPairs, requiresTermsChoice, defaultKeptTerms } = await readRentState(
     database,
     merge,
   );
-  if (!tenancies.source) return null;
+  if (!tenancies.source && sharedPairs.length === 0) return null;
 
   const listVoidedCharges = (keptTerms) =>
     sharedPairs.map((pair) => {
@@ -66,11 +68,13 @@ export async function previewRentMerge(database, merge) {
       return { id, period: pair.period, amountMinor };
     });
   const deposits = await Promise.all(
-    Object.values(tenancies).map(({ id }) => findDeposit(database, id)),
+    Object.values(tenancies)
+      .filter(Boolean)
+      .map(({ id }) => findDeposit(database, id)),
   );
   return {
-    sourceTerms: tenancies.source,
-    targetTerms: tenancies.target,
+    sourceTerms: tenancies.source ?? null,
+    targetTerms: tenancies.target ?? null,
     heldDepositMinor: sumIntegers(deposits.map(({ heldMinor }) => heldMinor)),
     sharedPeriods: listPeriods(sharedPairs),
     requiresTermsChoice,
@@ -86,6 +90,12 @@ async function voidDuplicateCharge(transaction, { keptCharge, duplicateCharge },
     fromChargeId: duplicateCharge.id,
     toChargeId: keptCharge.id,
   });
+}
+
+async function mergeCostShares(transaction, merge) {
+  for (const { id, shares } of await listCommonCosts(transaction, merge)) {
+    await updateCostShares(transaction, id, mergeRows(shares, merge));
+  }
 }
 
 /**
@@ -116,6 +126,7 @@ export async function mergeRentRecords(transaction, merge, { actorMemberId, now,
       absorbedTenancy: tenancies[getOtherSide(keptTerms)],
     });
   }
+  await mergeCostShares(transaction, merge);
   await updateRentAccounts(transaction, scope);
   await publishEvents(
     transaction,
