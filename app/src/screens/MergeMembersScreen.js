@@ -131,7 +131,7 @@ function MergeForm({ source, target, isClaim, onSelect }) {
   function renderPreview(preview) {
     return (
       <>
-        {rent && (
+        {rent?.sourceTerms && (
           <KeptTermsField
             rent={rent}
             names={names}
