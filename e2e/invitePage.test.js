@@ -40,6 +40,16 @@ test('requests nothing but the document', async () => {
   assert.deepEqual(requestedUrls, [page.url()]);
 });
 
+test("loads both weights of the app's typeface", async () => {
+  const { page } = await openInvitePage();
+
+  const statuses = await page.evaluate(async () =>
+    [...(await window.document.fonts.ready)].map((font) => font.status),
+  );
+
+  assert.deepEqual(statuses, ['loaded', 'loaded']);
+});
+
 test('fits a long name on a small phone', async () => {
   const { page } = await openInvitePage({ name: 'W'.repeat(40) });
 

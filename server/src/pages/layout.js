@@ -9,13 +9,24 @@ import {
 import { translate } from '../i18n/translate.js';
 import { html, Markup } from './html.js';
 
-const STYLESHEET = readFileSync(new URL('pages.css', import.meta.url), 'utf8');
+/** The font files hold only Latin characters, 7 kB each. Other scripts use the system's font. */
+function buildFontFace(fileName, weight) {
+  const base64 = readFileSync(new URL(`fonts/${fileName}`, import.meta.url), 'base64');
+  return `@font-face { font-family: Poppins; font-weight: ${weight}; src: url(data:font/woff2;base64,${base64}); }`;
+}
+
+const STYLESHEET = [
+  buildFontFace('Poppins-Regular-Latin.woff2', 400),
+  buildFontFace('Poppins-Bold-Latin.woff2', 700),
+  readFileSync(new URL('pages.css', import.meta.url), 'utf8'),
+].join('\n');
 const STYLE_ELEMENT = new Markup(`<style>${STYLESHEET}</style>`);
 
-// A page runs no script and requests nothing: its styles and images are part of the document.
+// A page runs no script and requests nothing: its styles, fonts and images are part of the document.
 const CONTENT_SECURITY_POLICY = [
   "default-src 'none'",
   `style-src 'sha256-${createHash('sha256').update(STYLESHEET).digest('base64')}'`,
+  'font-src data:',
   'img-src data:',
   "base-uri 'none'",
   "form-action 'none'",

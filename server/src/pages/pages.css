@@ -40,7 +40,7 @@ body {
   padding: 28px 20px 12px;
   background: var(--background);
   color: var(--text);
-  font-family: system-ui, sans-serif;
+  font-family: Poppins, system-ui, sans-serif;
   line-height: 1.5;
   overflow-wrap: anywhere;
 }
@@ -139,6 +139,13 @@ nav a[aria-current='true'] {
   stroke-width: 2;
 }
 
+.store-mark {
+  flex: none;
+  width: 22px;
+  height: 22px;
+  fill: currentColor;
+}
+
 .tile {
   display: grid;
   place-items: center;
@@ -184,7 +191,7 @@ nav a[aria-current='true'] {
   border-radius: 16px;
   background: var(--surface);
   color: var(--text);
-  font-weight: 600;
+  font-weight: 700;
   text-decoration: none;
 }
 

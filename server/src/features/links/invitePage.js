@@ -8,7 +8,14 @@ const ICON_PATHS = {
     'M9 5a3 3 0 1 0 0 6 3 3 0 0 0 0-6ZM3 19c0-6.5 12-6.5 12 0ZM16 5.2a3 3 0 0 1 0 5.6M18 14.5c2 .8 3 2.3 3 4.5h-2',
   clock: 'M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18ZM12 7v5l3 2',
   alert: 'M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18ZM12 7.5V13M12 16.5h.01',
-  download: 'M12 4v11M7 10.5l5 5 5-5M5 20h14',
+};
+
+// Filled shapes from Material Design Icons.
+const STORE_MARK_PATHS = {
+  appStore:
+    'M18.7 19.5Q17.9 20.7 17.4 21.2Q16.5 21.9 15.7 22Q15 22 14.1 21.6Q13.1 21.2 12.4 21.2Q11.8 21.2 11.3 21.3Q11.1 21.4 10.5 21.6Q9.7 22 9.1 22Q8.2 22 7.4 21.2Q6.8 20.7 6 19.5Q5.1 18.1 4.5 16.5Q3.8 14.6 3.8 12.8Q3.9 10.8 4.7 9.4Q5.3 8.2 6.4 7.6Q7.5 6.9 8.8 6.9Q9.6 6.9 10.9 7.4Q11.8 7.7 12.1 7.7Q12.4 7.7 13.3 7.4Q14.1 7.1 14.5 7Q15.3 6.8 15.9 6.8Q16.8 6.9 17.5 7.2Q18.8 7.7 19.5 8.8Q18.9 9.2 18.4 9.8Q17.4 11.1 17.4 12.6Q17.4 14 18.1 15Q18.6 15.8 19.4 16.3Q19.8 16.6 20.1 16.7L20.1 16.7Q19.5 18.2 18.7 19.5ZM13 3.5Q13.5 2.9 14.4 2.4Q15.2 2 15.9 2Q16 2.9 15.8 3.7Q15.5 4.5 14.9 5.2Q14.3 5.9 13.5 6.3Q12.8 6.7 12 6.6Q11.9 5.8 12.2 4.9Q12.5 4.1 13 3.5Z',
+  googlePlay:
+    'M3 20.5V3.5Q3 3 3.2 2.7Q3.5 2.3 3.8 2.2L13.7 12L3.8 21.8Q3.5 21.7 3.2 21.3Q3 21 3 20.5ZM16.8 15.1 6 21.3 14.5 12.8ZM20.2 10.8Q20.8 11.3 20.8 12Q20.8 12.7 20.2 13.2L17.9 14.5L15.4 12L17.9 9.5ZM6 2.7 16.8 8.9 14.5 11.2Z',
 };
 
 const NOT_FOUND_PROBLEM = {
@@ -44,15 +51,20 @@ function renderIcon(iconName) {
   </svg>`;
 }
 
+function renderStoreButton({ name, url, markPath }) {
+  return html`<a class="button" href="${url}">
+    <svg class="store-mark" viewBox="0 0 24 24" aria-hidden="true"><path d="${markPath}" /></svg>
+    ${name}
+  </a>`;
+}
+
 function renderStoreButtons({ appStoreUrl, playStoreUrl }) {
   const buttons = [
-    { name: 'App Store', url: appStoreUrl },
-    { name: 'Google Play', url: playStoreUrl },
+    { name: 'App Store', url: appStoreUrl, markPath: STORE_MARK_PATHS.appStore },
+    { name: 'Google Play', url: playStoreUrl, markPath: STORE_MARK_PATHS.googlePlay },
   ]
     .filter(({ url }) => url)
-    .map(
-      ({ name, url }) => html`<a class="button" href="${url}">${renderIcon('download')}${name}</a>`,
-    );
+    .map(renderStoreButton);
   return buttons.length > 0 && html`<div class="buttons">${buttons}</div>`;
 }
 
