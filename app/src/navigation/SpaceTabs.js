@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { TabBar } from '../components/ui';
+import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useUnreadMessageCount } from '../queries/messages';
 import { BalancesScreen } from '../screens/BalancesScreen';
 import { ChatScreen } from '../screens/ChatScreen';
@@ -22,8 +23,9 @@ const PROPERTY_TABS = [
   { name: 'Chat', component: ChatScreen, icon: 'chat-outline' },
 ];
 
-function Tabs({ spaceId, tabs, badges = {} }) {
+function Tabs({ tabs, badges = {} }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   return (
     <Tab.Navigator
       backBehavior="none"
@@ -35,7 +37,7 @@ function Tabs({ spaceId, tabs, badges = {} }) {
           key={name}
           name={name}
           component={component}
-          initialParams={{ spaceId }}
+          initialParams={{ spaceId: space.id }}
           options={{
             title: t(`space.tabs.${name}`),
             tabBarIconName: icon,
@@ -47,12 +49,13 @@ function Tabs({ spaceId, tabs, badges = {} }) {
   );
 }
 
-function PropertyTabs({ spaceId }) {
-  const unreadCount = useUnreadMessageCount(spaceId);
-  return <Tabs spaceId={spaceId} tabs={PROPERTY_TABS} badges={{ Chat: unreadCount }} />;
+function PropertyTabs() {
+  const { space } = useCurrentSpace();
+  const unreadCount = useUnreadMessageCount(space.id);
+  return <Tabs tabs={PROPERTY_TABS} badges={{ Chat: unreadCount }} />;
 }
 
-export function SpaceTabs({ space }) {
-  if (space.kind === 'property') return <PropertyTabs spaceId={space.id} />;
-  return <Tabs spaceId={space.id} tabs={GROUP_TABS} />;
+export function SpaceTabs() {
+  const { space } = useCurrentSpace();
+  return space.kind === 'property' ? <PropertyTabs /> : <Tabs tabs={GROUP_TABS} />;
 }

@@ -10,8 +10,8 @@ import { AddExpenseButton } from '../components/expenses/AddExpenseButton';
 import { ReminderSheet } from '../components/settlements/ReminderSheet';
 import { SettlementRow } from '../components/settlements/SettlementRow';
 import { SimplifySheet } from '../components/settlements/SimplifySheet';
-import { SetupChecklist, useHasSetupChecklist } from '../components/spaces/SetupChecklist';
 import { TransferSheet } from '../components/settlements/TransferSheet';
+import { SetupChecklist, useHasSetupChecklist } from '../components/spaces/SetupChecklist';
 import { Banner, Button, EmptyState, List, QueryState, Screen } from '../components/ui';
 import { ListSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
@@ -25,10 +25,11 @@ import { getEntryRoute } from '../utils/outboxEntries';
 import { mergePendingSettlements } from '../utils/pendingLedger';
 
 /** Says which changes the balances include before they have synced, and which they leave out. */
-function PendingChangesBanner({ spaceId, pendingCount }) {
+function PendingChangesBanner({ pendingCount }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const navigation = useNavigation();
-  const rejectedEntries = useOutboxEntries(spaceId).filter(({ status }) => status === 'rejected');
+  const rejectedEntries = useOutboxEntries(space.id).filter(({ status }) => status === 'rejected');
 
   return (
     <>
@@ -144,7 +145,7 @@ function BalanceList({ balances, pendingCount }) {
               onSimplify={hasEntries ? () => setSheet({ name: 'simplify' }) : undefined}
               onRecordPayment={() => navigation.navigate('RecordPayment', { spaceId: space.id })}
             />
-            <PendingChangesBanner spaceId={space.id} pendingCount={pendingCount} />
+            <PendingChangesBanner pendingCount={pendingCount} />
             <SetupChecklist />
             {netMinor > 0 && <BankDetailsPrompt />}
             {hasEntries ? (

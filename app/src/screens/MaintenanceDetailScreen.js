@@ -44,7 +44,6 @@ export function MaintenanceDetailScreen({ route }) {
       </QueryState>
       {canUpdate && (
         <MaintenanceUpdateSheet
-          spaceId={spaceId}
           request={requestQuery.data}
           isOpen={isUpdating}
           onClose={() => setIsUpdating(false)}

@@ -73,7 +73,7 @@ export function SpaceScreen() {
       actions={<SpaceActions />}
       hasTabBar
     >
-      <SpaceTabs space={space} />
+      <SpaceTabs />
     </Screen>
   );
 }

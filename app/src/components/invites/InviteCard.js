@@ -13,8 +13,9 @@ import { showSuccess } from '../../services/feedback';
 import { Banner, Button, SummaryCard } from '../ui';
 import { InviteCodePanel, isInviteExpired } from './InviteCodePanel';
 
-function GeneralInviteSheet({ space, onClose }) {
+function GeneralInviteSheet({ onClose }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const { isolateLeftToRight } = useFormatters();
   const mutation = useRegenerateInviteMutation(space.id);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -38,7 +39,7 @@ function GeneralInviteSheet({ space, onClose }) {
         title={t('invites.generalTitle', { name: space.name })}
         subtitle={isExpired ? undefined : t('invites.generalSubtitle')}
       >
-        <InviteCodePanel invite={invite} spaceName={space.name} />
+        <InviteCodePanel invite={invite} />
         <Button
           label={t('invites.regenerate')}
           icon="refresh"
@@ -103,10 +104,7 @@ export function InviteCard() {
         }
       />
       {isInviteCodeOpen && (
-        <GeneralInviteSheet
-          space={space}
-          onClose={() => navigation.setParams({ isInviteCodeOpen: false })}
-        />
+        <GeneralInviteSheet onClose={() => navigation.setParams({ isInviteCodeOpen: false })} />
       )}
     </>
   );

@@ -5,6 +5,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { radii, spacing } from '../../config/theme';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
@@ -60,8 +61,9 @@ function InviteCodeText({ inviteCode, isExpired = false }) {
 }
 
 /** An invite's code and expiry, with its QR code and copy and share buttons while it is valid. */
-export function InviteCodePanel({ invite, spaceName, children }) {
+export function InviteCodePanel({ invite, children }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const styles = useStyles();
   const { apiUrl, sharing } = useAdapters();
   const { formatDateTime, isolateLeftToRight } = useFormatters();
@@ -70,7 +72,7 @@ export function InviteCodePanel({ invite, spaceName, children }) {
   const link = buildInviteLink(apiUrl, invite.inviteCode);
 
   function shareInvite() {
-    const values = { name: spaceName, code: isolateLeftToRight(code), date, link };
+    const values = { name: space.name, code: isolateLeftToRight(code), date, link };
     return sharing.shareText(t('invites.shareMessage', values)).catch(showError);
   }
 

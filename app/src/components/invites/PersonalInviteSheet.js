@@ -40,10 +40,11 @@ function describeInvite({ guestMemberId, needsConfirmation }, { getMember, getMe
 }
 
 /** The terms that a personal invite carries, as its creator sees them. */
-function InviteTerms({ invite, currency }) {
+function InviteTerms({ invite }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const { formatMoney, formatFullDate } = useFormatters();
-  const formatAmount = (amountMinor) => formatMoney(amountMinor, currency);
+  const formatAmount = (amountMinor) => formatMoney(amountMinor, space.currency);
   const terms = [
     { label: t('invites.monthlyRent'), value: invite.monthlyRentMinor, format: formatAmount },
     { label: t('invites.deposit'), value: invite.depositAgreedMinor, format: formatAmount },
@@ -78,9 +79,9 @@ export function PersonalInviteSheet({ invite, title, onClose }) {
   return (
     <>
       <Sheet isOpen={!isConfirming} onClose={onClose} title={title} subtitle={subtitle}>
-        <InviteCodePanel invite={invite} spaceName={space.name}>
+        <InviteCodePanel invite={invite}>
           {invite.role === 'landlord' && <LandlordInviteNotice />}
-          <InviteTerms invite={invite} currency={space.currency} />
+          <InviteTerms invite={invite} />
         </InviteCodePanel>
         <Button
           label={t('invites.revoke')}

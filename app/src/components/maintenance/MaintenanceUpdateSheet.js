@@ -7,6 +7,7 @@ import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { AlreadySavedSheet } from '../../modals/AlreadySavedSheet';
 import { Sheet } from '../../modals/Sheet';
 import { useCreateMaintenanceUpdateMutation } from '../../queries/maintenance';
@@ -16,11 +17,12 @@ import { FormField, FormTextField, SubmitButton, submitForm, useRequestForm } fr
 import { MAINTENANCE_STATUS_APPEARANCES } from './MaintenanceSummary';
 
 /** The form lives outside the sheet's content, so that closing the sheet keeps the draft. */
-export function MaintenanceUpdateSheet({ spaceId, request, isOpen, onClose }) {
+export function MaintenanceUpdateSheet({ request, isOpen, onClose }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   // This form outlives a save, so it needs a new id for each update.
   const updateIdRef = useRef(null);
-  const updateMutation = useCreateMaintenanceUpdateMutation(spaceId, request.id);
+  const updateMutation = useCreateMaintenanceUpdateMutation(space.id, request.id);
   const statusOptions = MAINTENANCE_STATUSES.map((status) => ({
     value: status,
     label: t(`maintenance.status.${status}`),

@@ -78,8 +78,8 @@ export function SimplifySheet({ onClose }) {
   const { space, ownMember } = useCurrentSpace();
   const { formatMoney } = useFormatters();
   const navigation = useNavigation();
-  const { plan, isOutdated, isFetching, refetch, showLatestPlan } = useDisplayedPlan(space.id);
-  const settleTransfer = useSettleTransfer(space);
+  const { plan, isOutdated, isFetching, refetch, showLatestPlan } = useDisplayedPlan();
+  const settleTransfer = useSettleTransfer();
   const lacksBankDetails = useOwnBankDetailsQuery(space.id).data?.bankDetails === null;
 
   const transfers = sortOwnTransfersFirst(plan?.transfers ?? [], ownMember.id);

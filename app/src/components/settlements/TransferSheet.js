@@ -75,8 +75,8 @@ export function TransferSheet({ plan: initialPlan, transferId, onClose }) {
   const currentSpace = useCurrentSpace();
   const { space } = currentSpace;
   const navigation = useNavigation();
-  const { plan, isOutdated, isFetching, applyPayments } = useDisplayedPlan(space.id, initialPlan);
-  const settleTransfer = useSettleTransfer(space);
+  const { plan, isOutdated, isFetching, applyPayments } = useDisplayedPlan(initialPlan);
+  const settleTransfer = useSettleTransfer();
   // A settled plan is replaced once the balances change again.
   const transfer =
     findTransfer(plan, transferId) ?? findTransfer(applyPayments(initialPlan), transferId);

@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { listOpenTransfers, useSettlementPlan } from '../../queries/settlementPlan';
 
@@ -33,8 +34,9 @@ function getNextState({ plan }, latestPlan) {
  * stays, with `isOutdated`, until `showLatestPlan` is called: the user may have just sent one of
  * its transfers from a banking app. `initialPlan` is shown, without accounts, until the first read.
  */
-export function useDisplayedPlan(spaceId, initialPlan) {
-  const { plan: latestPlan, isFetching, refetch, applyPayments } = useSettlementPlan(spaceId);
+export function useDisplayedPlan(initialPlan) {
+  const { space } = useCurrentSpace();
+  const { plan: latestPlan, isFetching, refetch, applyPayments } = useSettlementPlan(space.id);
   const [state, setState] = useState({
     plan: initialPlan && replaceAccounts(initialPlan),
     isOutdated: false,

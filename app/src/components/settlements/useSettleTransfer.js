@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useOutboxEntries } from '../../hooks/useOutboxEntries';
 import { useRecordSettlement } from '../../queries/settlements';
 import { discardOutboxEntry } from '../../stores/outboxStore';
@@ -9,7 +10,8 @@ import { getDeviceDate } from '../../utils/deviceDate';
  * Returns `settleTransfer(transfer, { isOutdated })`, which records the transfer through the outbox.
  * If the user must confirm the payment first, it resolves to the route params for RecordPayment.
  */
-export function useSettleTransfer(space) {
+export function useSettleTransfer() {
+  const { space } = useCurrentSpace();
   const recordSettlement = useRecordSettlement(space);
   const entries = useOutboxEntries(space.id);
 

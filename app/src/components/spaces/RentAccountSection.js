@@ -39,7 +39,7 @@ export function RentAccountSection() {
           message={t('spaceSettings.confirmAccountMessage')}
         />
       )}
-      <RentAccountCard space={space} />
+      <RentAccountCard />
       {needsConfirmation && (
         <Button
           label={t('spaceSettings.confirmAccount')}
