@@ -12,6 +12,7 @@ export const MAX_REJECT_REASON_LENGTH = 300;
 export const MAX_RECEIPTS_PER_CHARGE = 20;
 
 const UNPAID_STATUSES = ['pending', 'submitted', 'rejected'];
+const PAYABLE_STATUSES = ['pending', 'rejected'];
 
 /** In the order in which a charge lists them. */
 const LINE_TYPES = ['move_in', 'rent', 'maintenance_fee', 'move_out', 'extra', 'adjustment'];
@@ -19,6 +20,15 @@ const LINE_TYPES = ['move_in', 'rent', 'maintenance_fee', 'move_out', 'extra', '
 /** Mirrors the SQL function is_charge_unpaid. */
 export function isChargeUnpaid(charge) {
   return UNPAID_STATUSES.includes(charge.status);
+}
+
+/**
+ * Sets `isOverdue` on a `charge` whose due date has passed since the server sent it. Mirrors the SQL
+ * function is_charge_overdue.
+ */
+export function markOverdue(charge, today) {
+  const isOverdue = PAYABLE_STATUSES.includes(charge.status) && today > charge.dueDate;
+  return isOverdue ? { ...charge, isOverdue } : charge;
 }
 
 export function isVoided(charge) {

@@ -45,6 +45,16 @@ describe('a tenant', () => {
     expect(await screen.findByText('Due today')).toBeOnTheScreen();
   });
 
+  test('sees the charge as overdue once its due date passes offline', async () => {
+    const { setOnline } = await openRentTab(sita, { charges: [buildCharge(sita)] });
+    await screen.findByText('Due in 3 days');
+    await setOnline(false);
+
+    await advanceDateInBackground(4);
+
+    expect(await screen.findByText('Overdue')).toBeOnTheScreen();
+  });
+
   test('reads a preset rejection reason as a sentence', async () => {
     const receipts = [buildReceipt({ decision: 'rejected', rejectReason: 'amount_unreadable' })];
     await openRentTab(sita, { charges: [buildCharge(sita, { status: 'rejected', receipts })] });

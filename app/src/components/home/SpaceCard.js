@@ -1,9 +1,11 @@
+import { markOverdue } from '@hanjip/domain/rentCharges';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radii, spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { getFirstTab } from '../members/memberRoles';
@@ -76,12 +78,13 @@ function getChargeTextKey(charge) {
   return charge.isOverdue ? 'home.card.pastCharge' : 'home.card.nextCharge';
 }
 
-function NextChargeBadges({ charge, currency }) {
+function NextChargeBadges({ space }) {
   const { t } = useTranslation();
+  const charge = markOverdue(space.nextCharge, useSpaceDate(space));
   const { formatMoney, formatDate, formatMonth } = useFormatters();
   // A charge that version 1.0.0 cached has no `outstandingMinor`.
   const label = t(getChargeTextKey(charge), {
-    amount: formatMoney(charge.outstandingMinor ?? charge.amountMinor, currency),
+    amount: formatMoney(charge.outstandingMinor ?? charge.amountMinor, space.currency),
     date: formatDate(charge.dueDate),
     month: formatMonth(charge.period),
   });
@@ -129,7 +132,7 @@ export function SpaceCard({ space }) {
       />
       {hasBadges && (
         <View style={styles.badges}>
-          {nextCharge && <NextChargeBadges charge={nextCharge} currency={currency} />}
+          {nextCharge && <NextChargeBadges space={space} />}
           {unreadMessageCount > 0 && <UnreadBadge count={unreadMessageCount} />}
           {pendingCount > 0 && <OutboxBadge />}
         </View>

@@ -1,8 +1,9 @@
-import { isChargeUnpaid, isVoided } from '@hanjip/domain/rentCharges';
+import { isChargeUnpaid, isVoided, markOverdue } from '@hanjip/domain/rentCharges';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { Amount, Card, DetailRow, ProgressBar, RowGroup, Text } from '../ui';
 import { ChargeNotice } from './ChargeNotice';
 import { ChargeStatusBadge } from './ChargeStatusBadge';
@@ -38,7 +39,9 @@ export function ChargeLines({ charge, currency }) {
 /** A charge's due date, status and lines, and what is left of it. `children` are its actions. */
 export function ChargeCard({ charge, children }) {
   const { t, formatMonth, formatDate, formatMoney } = useWording();
-  const { currency } = useCurrentSpace().space;
+  const { space } = useCurrentSpace();
+  const { currency } = space;
+  const today = useSpaceDate(space);
   const hasDetails = isPartlyPaid(charge) || charge.lines.some((line) => line.type !== 'rent');
 
   return (
@@ -51,7 +54,7 @@ export function ChargeCard({ charge, children }) {
               date: formatDate(charge.dueDate),
             })}
           </Text>
-          <ChargeStatusBadge charge={charge} />
+          <ChargeStatusBadge charge={markOverdue(charge, today)} />
         </View>
         <Amount
           amountMinor={isChargeUnpaid(charge) ? charge.outstandingMinor : charge.amountMinor}
