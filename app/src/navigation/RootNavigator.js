@@ -1,9 +1,8 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { Fragment } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useInviteLinks } from '../components/invites/useInviteLinks';
+import { HasPendingInviteContext, useInviteLinks } from '../components/invites/useInviteLinks';
 import { CurrentSpaceProvider } from '../components/spaces/CurrentSpaceProvider';
 import { useSessionStore } from '../stores/sessionStore';
 import { AccountServices } from './AccountServices';
@@ -44,11 +43,11 @@ export function RootNavigator() {
   const profileId = useSessionStore((state) => state.profile?.id);
   const isSignedIn = screens === ACCOUNT_SCREENS;
   const isMotionReduced = useReducedMotion();
-  useInviteLinks(isSignedIn);
+  const hasPendingInvite = useInviteLinks(isSignedIn);
 
   // The key unmounts an account's screens together with its profile and its query client.
   return (
-    <Fragment key={profileId}>
+    <HasPendingInviteContext key={profileId} value={hasPendingInvite}>
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
@@ -62,7 +61,7 @@ export function RootNavigator() {
         )}
       </Stack.Navigator>
       {isSignedIn && <AccountServices />}
-    </Fragment>
+    </HasPendingInviteContext>
   );
 }
 

@@ -1,10 +1,11 @@
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { LanguageGrid } from '../components/account/profileFields';
-import { Button, Logo, Text, Wordmark } from '../components/ui';
+import { HasPendingInviteContext } from '../components/invites/useInviteLinks';
+import { Banner, Button, Logo, Text, Wordmark } from '../components/ui';
 import { radii, spacing } from '../config/theme';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { createThemedStyles } from '../hooks/useTheme';
@@ -15,6 +16,7 @@ export function WelcomeScreen({ navigation }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const isCompact = useIsShortWindow();
+  const hasPendingInvite = useContext(HasPendingInviteContext);
 
   useEffect(() => {
     loadPendingSignIn().then((pendingSignIn) => {
@@ -34,7 +36,15 @@ export function WelcomeScreen({ navigation }) {
               <Wordmark size={isCompact ? 36 : 48} />
               <Text variant={isCompact ? 'title' : 'headline'}>{t('welcome.headline')}</Text>
             </View>
-            <Text color="textSecondary">{t('welcome.tagline')}</Text>
+            {hasPendingInvite ? (
+              <Banner
+                tone="success"
+                icon="email-heart-outline"
+                message={t('welcome.pendingInvite')}
+              />
+            ) : (
+              <Text color="textSecondary">{t('welcome.tagline')}</Text>
+            )}
           </View>
           <View style={styles.languages}>
             <Text variant="heading">{t('welcome.chooseLanguage')}</Text>

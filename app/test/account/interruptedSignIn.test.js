@@ -98,6 +98,14 @@ describe('a restart during sign-in', () => {
     expect(await loadPendingSignIn()).toBeNull();
   });
 
+  test('says on Welcome that an invite is pending', async () => {
+    Linking.getInitialURL.mockResolvedValueOnce('https://hanjip.example/join/K7QM2XPD');
+
+    await renderSignedOut('Welcome');
+
+    expect(await screen.findByText(/^You have an invite/)).toBeOnTheScreen();
+  });
+
   test('opens the invite link after the first sign-in', async () => {
     Linking.getInitialURL.mockResolvedValueOnce('https://hanjip.example/join/K7QM2XPD?lang=ko');
     const { restart } = await renderSignedOut('VerifyCode', {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildList } from '../support/builders';
+import { buildList, createSpaceRoutes } from '../support/builders';
 import { pressButton } from '../support/interactions';
 import { ayesha, minjun, sita } from '../support/members';
 import { enqueueExpense } from '../support/outbox';
@@ -46,6 +46,18 @@ describe('the Balances tab', () => {
     await renderBalancesTab({ [BALANCES_ROUTE]: buildBalances([0, 0, 0, 0]) });
 
     expect(screen.queryByRole('button', { name: 'Simplify' })).toBeNull();
+  });
+
+  test('offers no Record payment to the only member', async () => {
+    await renderLedgerScreen('Space', {
+      routes: {
+        ...createSpaceRoutes({ space, members: [sita] }),
+        [BALANCES_ROUTE]: buildBalances([0, 0, 0, 0]),
+      },
+    });
+    await screen.findByText('Nothing to split yet');
+
+    expect(screen.queryByRole('button', { name: 'Record payment' })).toBeNull();
   });
 
   test('shows the empty state before the first expense', async () => {

@@ -44,6 +44,12 @@ describe('Home', () => {
     expect(screen.getByText('Hi Sita. Overall, you get back')).toBeOnTheScreen();
   });
 
+  test('names the only space with an open balance', async () => {
+    await renderHome({ spaces: [buildHomeSpace({ netMinor: 30_000 })] });
+
+    expect(await screen.findByText('in Mapo House')).toBeOnTheScreen();
+  });
+
   test('shows the net of another currency on its own line', async () => {
     await renderHome({ spaces: MIXED_CURRENCY_SPACES });
 
@@ -57,11 +63,22 @@ describe('Home', () => {
   });
 
   test('shows the next charge', async () => {
-    const charge = { id: 'a', period: '2027-01', amountMinor: 450_000, dueDate: '2027-01-25' };
+    const charge = { id: 'a', period: '2099-01', amountMinor: 450_000, dueDate: '2099-01-25' };
     const nextCharge = { ...charge, status: 'pending', isOverdue: false };
     await renderHome({ spaces: [buildHomeSpace({ nextCharge })] });
 
     expect(await screen.findByText('Next: ₩450,000 on Jan 25')).toBeOnTheScreen();
+  });
+
+  test('shows the next charge as overdue once its due date passes offline', async () => {
+    const nextCharge = { ...buildRentItem(0), id: 'a', status: 'pending', isOverdue: false };
+    const { setOnline } = await renderHome({ spaces: [buildHomeSpace({ nextCharge })] });
+    await screen.findByText(/^Next: /);
+    await setOnline(false);
+
+    await advanceDateInBackground(1);
+
+    expect(await screen.findByText('Overdue')).toBeOnTheScreen();
   });
 
   test('counts the days to a due date on the device', async () => {

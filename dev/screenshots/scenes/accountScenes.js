@@ -8,6 +8,7 @@ function openVerifyCode({ navigate }) {
 
 export const accountScenes = [
   { name: 'account-welcome', async show() {} },
+  { name: 'account-welcome-invited', path: '/join/K7M4QX9P' },
   { name: 'account-sign-in', show: ({ navigate }) => navigate('SignIn') },
   {
     name: 'account-sign-in-invalid',

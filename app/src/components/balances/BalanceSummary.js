@@ -90,7 +90,7 @@ export function BalanceSummary({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { ownMember, space } = useCurrentSpace();
+  const { activeMembers, ownMember, space } = useCurrentSpace();
   const ownTransfers = openTransfers.filter((transfer) => isPartyTo(ownMember.id, transfer));
   const actionProps = { variant: 'onDark', size: 'small', style: styles.action };
 
@@ -106,17 +106,19 @@ export function BalanceSummary({
       amountMinor={Math.abs(netMinor)}
       currency={space.currency}
       actions={
-        <>
-          {onSimplify && (
-            <Button
-              {...actionProps}
-              label={t('simplify.title')}
-              icon="auto-fix"
-              onPress={onSimplify}
-            />
-          )}
-          <Button {...actionProps} label={t('payments.record')} onPress={onRecordPayment} />
-        </>
+        activeMembers.length > 1 && (
+          <>
+            {onSimplify && (
+              <Button
+                {...actionProps}
+                label={t('simplify.title')}
+                icon="auto-fix"
+                onPress={onSimplify}
+              />
+            )}
+            <Button {...actionProps} label={t('payments.record')} onPress={onRecordPayment} />
+          </>
+        )
       }
     >
       {ownTransfers.length > 0 && <OwnTransfers transfers={ownTransfers} {...rowProps} />}

@@ -15,8 +15,8 @@ import { useBalanceSentence } from './StatementSheet';
 
 const MAX_BAR_WIDTH = 96;
 const MIN_BAR_WIDTH = 40;
-// The screen's and the card's margins, the avatar, a short name and the gaps, in points.
-const RESERVED_ROW_WIDTH = 216;
+// The screen's and the card's margins, the avatar, a name of ten letters and the gaps, in points.
+const RESERVED_ROW_WIDTH = 232;
 
 /** A debt extends from the axis towards the row's start, a credit towards its end. */
 function DivergingBar({ ratio, width }) {

@@ -38,13 +38,19 @@ function OverallBalanceSummary({ spaces }) {
     );
   }
 
+  const mainSpaces = unsettledSpaces.filter(({ currency }) => currency === mainTotal.currency);
+  const caption =
+    mainSpaces.length === 1
+      ? t('home.summary.inSpace', { name: mainSpaces[0].name })
+      : t('home.summary.acrossSpaces', { number: mainSpaces.length });
+
   return (
     <SummaryCard
       label={t(mainTotal.netMinor > 0 ? 'home.summary.getBack' : 'home.summary.owe', { name })}
       isOwing={mainTotal.netMinor < 0}
       amountMinor={Math.abs(mainTotal.netMinor)}
       currency={mainTotal.currency}
-      caption={t('home.summary.groupCount', { count: mainTotal.itemCount })}
+      caption={caption}
     >
       {otherTotals.map(({ currency, netMinor }) => (
         <SummaryLine

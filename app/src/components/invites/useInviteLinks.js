@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useEffect, useState } from 'react';
+import { createContext, useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 
 import { useExternalNavigation } from '../../hooks/useExternalNavigation';
@@ -7,9 +7,13 @@ import { useExternalNavigation } from '../../hooks/useExternalNavigation';
 const INVITE_LINK_PATTERN = /\/join\/([\w-]+)/i;
 const STORAGE_KEY = 'hanjip.pendingInviteLink';
 
+/** Holds the result of useInviteLinks. */
+export const HasPendingInviteContext = createContext(false);
+
 /**
  * Opens Join for `https://<server>/join/CODE` and `hanjip://join/CODE`. A link that arrives before
  * sign-in is stored until then, because the system can stop the app while the user reads the email.
+ * Returns whether a link is pending.
  */
 export function useInviteLinks(isSignedIn) {
   const navigate = useExternalNavigation();
@@ -41,4 +45,6 @@ export function useInviteLinks(isSignedIn) {
     });
     return () => clearTimeout(timer);
   }, [pendingLink, isSignedIn, navigate]);
+
+  return pendingLink !== null;
 }
