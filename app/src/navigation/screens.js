@@ -27,17 +27,17 @@ import { ImportScreen } from '../screens/ImportScreen';
 import { InboxScreen } from '../screens/InboxScreen';
 import { InsightsScreen } from '../screens/InsightsScreen';
 import { JoinScreen } from '../screens/JoinScreen';
-import { MaintenanceScreen } from '../screens/MaintenanceScreen';
 import { MaintenanceDetailScreen } from '../screens/MaintenanceDetailScreen';
 import { MaintenanceFormScreen } from '../screens/MaintenanceFormScreen';
+import { MaintenanceScreen } from '../screens/MaintenanceScreen';
 import { MembersScreen } from '../screens/MembersScreen';
 import { MergeMembersScreen } from '../screens/MergeMembersScreen';
 import { MoveOutScreen } from '../screens/MoveOutScreen';
 import { PastHomeScreen, PastHomesScreen } from '../screens/PastHomesScreen';
-import { PendingPaymentScreen } from '../screens/PendingPaymentScreen';
+import { PendingSettlementScreen } from '../screens/PendingSettlementScreen';
 import { PersonalInviteScreen } from '../screens/PersonalInviteScreen';
 import { ReceiptUploadScreen } from '../screens/ReceiptUploadScreen';
-import { RecordPaymentScreen } from '../screens/RecordPaymentScreen';
+import { RecordSettlementScreen } from '../screens/RecordSettlementScreen';
 import { RentAccountScreen } from '../screens/RentAccountScreen';
 import { RentPaymentScreen } from '../screens/RentPaymentScreen';
 import { RentYearScreen } from '../screens/RentYearScreen';
@@ -73,7 +73,7 @@ export const ACCOUNT_SCREENS = {
   Settings: SettingsScreen,
   // These two provide their space themselves, because an outbox entry outlasts access to it.
   ExpenseDetail: ExpenseDetailScreen,
-  PendingPayment: PendingPaymentScreen,
+  PendingSettlement: PendingSettlementScreen,
 };
 
 /** These take the parameter `spaceId`, and render once that space is loaded. */
@@ -108,7 +108,7 @@ export const SPACE_SCREENS = {
   MoveOut: MoveOutScreen,
   PersonalInvite: PersonalInviteScreen,
   ReceiptUpload: ReceiptUploadScreen,
-  RecordPayment: RecordPaymentScreen,
+  RecordSettlement: RecordSettlementScreen,
   RentAccount: RentAccountScreen,
   RentPayment: RentPaymentScreen,
   Space: SpaceScreen,

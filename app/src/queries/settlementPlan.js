@@ -44,7 +44,7 @@ function getTransferStatus({ id, status }, { settlements, entries }) {
 
 /**
  * Returns the entries that were sent before the balances were read at `readAt` and are not yet
- * acknowledged. The balances may or may not include them. A transfer's own payment is exempt,
+ * acknowledged. The balances may or may not include them. A transfer's own settlement is exempt,
  * because the plan accounts for it.
  */
 function listUncertainEntries(entries, readAt) {
@@ -59,7 +59,7 @@ function listUncertainEntries(entries, readAt) {
 
 /**
  * Returns the space's `plan`: `{ id, isMinimal, transfers }`, where a transfer's `status` is 'open',
- * 'pending' (its payment is in the outbox) or 'settled'. `plan` is undefined unless its open
+ * 'pending' (its settlement is in the outbox) or 'settled'. `plan` is undefined unless its open
  * transfers zero the balances on screen.
  */
 export function useSettlementPlan(spaceId) {
@@ -72,12 +72,12 @@ export function useSettlementPlan(spaceId) {
   const balancesQuery = useBalancesQuery(spaceId);
   const { data: balances, refetch: refetchBalances } = balancesQuery;
   const settlementsQuery = useSettlementsQuery(spaceId);
-  const payments = {
+  const records = {
     settlements: settlementsQuery.data?.items ?? [],
     entries: useOutboxEntries(spaceId),
   };
   const queries = [planQuery, balancesQuery, settlementsQuery];
-  const uncertainEntries = listUncertainEntries(payments.entries, balancesQuery.dataUpdatedAt);
+  const uncertainEntries = listUncertainEntries(records.entries, balancesQuery.dataUpdatedAt);
   const isFetching =
     queries.some((query) => query.isFetching) ||
     uncertainEntries.some(({ status }) => status === 'queued');
@@ -92,17 +92,18 @@ export function useSettlementPlan(spaceId) {
   const hasCurrentAccounts = planQuery.dataUpdatedAt !== cachedAt;
 
   /** Updates the statuses in `plan` from the outbox and the loaded settlements. */
-  function applyPayments(plan) {
+  function applySettlements(plan) {
     const transfers = plan.transfers.map((transfer) => ({
       ...transfer,
-      status: getTransferStatus(transfer, payments),
+      status: getTransferStatus(transfer, records),
     }));
     return { ...plan, transfers };
   }
 
   function getValidPlan() {
     if (!balances || uncertainEntries.length > 0) return undefined;
-    const plan = planQuery.data && applyPayments(buildPlan(planQuery.data, { hasCurrentAccounts }));
+    const plan =
+      planQuery.data && applySettlements(buildPlan(planQuery.data, { hasCurrentAccounts }));
     if (plan && doTransfersSettleBalances(listOpenTransfers(plan), balances)) return plan;
     return !isFetching && balances.every(({ netMinor }) => netMinor === 0) ? EMPTY_PLAN : undefined;
   }
@@ -112,6 +113,6 @@ export function useSettlementPlan(spaceId) {
     isFetching,
     isFirstAttemptPending: planQuery.isFetching && planQuery.failureCount === 0,
     refetch: () => Promise.all(queries.map((query) => query.refetch())),
-    applyPayments,
+    applySettlements,
   };
 }

@@ -23,12 +23,12 @@ export function useUndoSettlementMutation(spaceId) {
     eventType: 'settlement.changed',
     mutationFn: (settlementId) =>
       apiClient.delete(`/spaces/${spaceId}/settlements/${settlementId}`),
-    onSuccess: () => showSuccess(t('payments.undone')),
+    onSuccess: () => showSuccess(t('settlements.undone')),
   });
 }
 
 /**
- * Returns `recordSettlement(request, { entry, handledErrorCodes })`, which resolves once the payment
+ * Returns `recordSettlement(request, { entry, handledErrorCodes })`, which resolves once the settlement
  * is in the outbox, with the promise `outcome` of reportOutcome. `entry` is the one that it corrects.
  */
 export function useRecordSettlement(space) {
@@ -43,14 +43,14 @@ export function useRecordSettlement(space) {
 
     function undoSettlement() {
       if (findOutboxEntry(target.id))
-        discardAndReport(target.id, t('payments.undone')).catch(showError);
+        discardAndReport(target.id, t('settlements.undone')).catch(showError);
       else undoMutation.mutate(request.id);
     }
 
     const undoAction = { actionLabel: t('common.undo'), onAction: undoSettlement };
     const amount = formatMoney(request.amountMinor, space.currency);
     const outcome = reportOutcome(queuedEntry, {
-      storedMessage: t('payments.recorded', { amount }),
+      storedMessage: t('settlements.recorded', { amount }),
       storedAction: undoAction,
       pendingAction: undoAction,
       handledErrorCodes,

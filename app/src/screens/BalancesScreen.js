@@ -133,7 +133,7 @@ function BalanceList({ balances, pendingCount }) {
         onRefresh={refetch}
         items={mergePendingSettlements(settlementsQuery.data?.items ?? [], entries)}
         renderItem={(settlement) => <SettlementRow settlement={settlement} />}
-        getSectionTitle={() => t('payments.title')}
+        getSectionTitle={() => t('settlements.title')}
         header={
           <>
             <BalanceSummary
@@ -143,7 +143,9 @@ function BalanceList({ balances, pendingCount }) {
               onSettle={(transfer) => setSheet({ name: 'transfer', plan, transferId: transfer.id })}
               onRemind={openReminder}
               onSimplify={hasEntries ? () => setSheet({ name: 'simplify' }) : undefined}
-              onRecordPayment={() => navigation.navigate('RecordPayment', { spaceId: space.id })}
+              onRecordSettlement={() =>
+                navigation.navigate('RecordSettlement', { spaceId: space.id })
+              }
             />
             <PendingChangesBanner pendingCount={pendingCount} />
             <SetupChecklist />

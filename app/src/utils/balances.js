@@ -27,11 +27,11 @@ export function listVisibleBalances(currentSpace, balances) {
 }
 
 /**
- * Returns the likeliest `{ fromMemberId, toMemberId }` of a payment that involves `memberId`: from
+ * Returns the likeliest `{ fromMemberId, toMemberId }` of a settlement that involves `memberId`: from
  * the largest debtor if they are owed, else to the largest creditor. The other side is null when
  * there is no other member.
  */
-export function suggestPayment(balances, memberId) {
+export function suggestSettlement(balances, memberId) {
   const otherIds = sortByNetDescending(balances)
     .map((balance) => balance.memberId)
     .filter((id) => id !== memberId);

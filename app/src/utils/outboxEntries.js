@@ -111,6 +111,6 @@ export function isDiscardable({ status, operation, stored }) {
 /** Returns the `navigate` arguments of the screen that shows the entry. */
 export function getEntryRoute({ resourceType, spaceId, id, expenseId = id }) {
   return resourceType === 'settlement'
-    ? ['PendingPayment', { spaceId, entryId: id }]
+    ? ['PendingSettlement', { spaceId, entryId: id }]
     : ['ExpenseDetail', { spaceId, expenseId }];
 }

@@ -76,7 +76,7 @@ describe('the Balances tab', () => {
     expect(screen.getByText('Includes 1 change that hasn’t synced yet.')).toBeOnTheScreen();
   });
 
-  test('undoes a payment that the user received', async () => {
+  test('undoes a settlement that the user received', async () => {
     const settlement = buildSettlement(ayesha, sita);
     const { api } = await renderBalancesTab({ [SETTLEMENTS_ROUTE]: buildList([settlement]) });
 
@@ -87,7 +87,7 @@ describe('the Balances tab', () => {
     expect(api.getRequests(UNDO_ROUTE)[0].params.settlementId).toBe(settlement.id);
   });
 
-  test('offers no undo for a payment between two other members', async () => {
+  test('offers no undo for a settlement between two other members', async () => {
     await renderBalancesTab({ [SETTLEMENTS_ROUTE]: buildList([buildSettlement(ayesha, minjun)]) });
 
     await pressButton(/Ayesha paid Minjun/);

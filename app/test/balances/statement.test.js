@@ -70,7 +70,7 @@ describe('a statement', () => {
     });
   });
 
-  test('opens a payment from the older history', async () => {
+  test('opens a settlement from the older history', async () => {
     await openOwnStatement();
 
     await pressButton('Show older history');

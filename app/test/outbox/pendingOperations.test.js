@@ -296,8 +296,8 @@ describe('discarding after a lost response', () => {
   });
 });
 
-describe('a payment', () => {
-  async function recordPayment() {
+describe('a settlement', () => {
+  async function recordSettlement() {
     await pressButton('Record payment');
     await enterText('Amount', '12000');
     await pressButton('Save payment');
@@ -306,7 +306,7 @@ describe('a payment', () => {
   test('is listed as pending and counted in the balances offline', async () => {
     const { setOnline } = await renderBalancesTab();
     await setOnline(false);
-    await recordPayment();
+    await recordSettlement();
 
     expect(await screen.findByRole('button', { name: /Pending sync/ })).toHaveTextContent(
       /Ayesha paid you/,
@@ -317,11 +317,11 @@ describe('a payment', () => {
   test('is never sent after an offline Undo', async () => {
     const { api, setOnline } = await renderBalancesTab();
     await setOnline(false);
-    await recordPayment();
+    await recordSettlement();
     await pressButton('Undo');
     await screen.findByText('Payment undone');
     await setOnline(true);
-    await recordPayment();
+    await recordSettlement();
 
     await screen.findByText('Payment of ₩12,000 recorded');
     expect([SETTLE_ROUTE, UNDO_ROUTE].map((route) => api.getRequests(route).length)).toEqual([
@@ -331,7 +331,7 @@ describe('a payment', () => {
 
   test('that the user may no longer record shows who can', async () => {
     await renderBalancesTab({ [SETTLE_ROUTE]: createErrorReply(403, 'forbidden') });
-    await recordPayment();
+    await recordSettlement();
     await pressButton(/Needs attention/);
 
     expect(await screen.findByText(/^Only the two people in this payment/)).toBeOnTheScreen();
@@ -341,7 +341,7 @@ describe('a payment', () => {
     const { api, restart } = await renderBalancesTab({
       [SETTLE_ROUTE]: createErrorReply(404, 'space_not_found'),
     });
-    await recordPayment();
+    await recordSettlement();
     await screen.findByText('Needs attention');
     api.setRoutes({ 'GET /home': { spaces: [], attentionItems: [] } });
     await restart();

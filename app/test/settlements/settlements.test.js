@@ -13,14 +13,14 @@ import {
 } from '../balances/balanceFixtures';
 
 describe('Record payment', () => {
-  async function fillPayment(amountText, params) {
-    const app = await renderLedgerScreen('RecordPayment', { params });
+  async function fillSettlementForm(amountText, params) {
+    const app = await renderLedgerScreen('RecordSettlement', { params });
     await enterText('Amount', amountText);
     return app;
   }
 
-  test('records a payment from the largest debtor to a user who is owed', async () => {
-    const { api } = await fillPayment('12000');
+  test('records a settlement from the largest debtor to a user who is owed', async () => {
+    const { api } = await fillSettlementForm('12000');
 
     await pressButton('Save payment');
 
@@ -33,7 +33,7 @@ describe('Record payment', () => {
   });
 
   test("is prefilled with the user's own transfer of the plan", async () => {
-    const { api } = await renderLedgerScreen('RecordPayment', {
+    const { api } = await renderLedgerScreen('RecordSettlement', {
       routes: { [PLAN_ROUTE]: defaultPlan },
     });
 
@@ -44,7 +44,7 @@ describe('Record payment', () => {
   });
 
   test('sends the date and the note', async () => {
-    const { api } = await fillPayment('12000');
+    const { api } = await fillSettlementForm('12000');
     await enterText('Note', ' In cash ');
 
     await pressButton('Save payment');
@@ -54,7 +54,7 @@ describe('Record payment', () => {
   });
 
   test('previews both balances while the amount is typed', async () => {
-    await fillPayment('12000');
+    await fillSettlementForm('12000');
 
     expect(await screen.findByText('−₩28,000')).toBeOnTheScreen();
     expect(screen.getByText('+₩18,000')).toBeOnTheScreen();
@@ -81,7 +81,7 @@ describe('Record payment', () => {
       /you or a guest/,
     ],
   ])('refuses %s without a request', async (_, amountText, params, expectedMessage) => {
-    const { api } = await fillPayment(amountText, params);
+    const { api } = await fillSettlementForm(amountText, params);
 
     await pressButton('Save payment');
 
@@ -89,8 +89,8 @@ describe('Record payment', () => {
     expect(api.getRequests(SETTLE_ROUTE)).toEqual([]);
   });
 
-  test('states that an offline payment is only on this phone', async () => {
-    const { setOnline } = await fillPayment('12000');
+  test('states that an offline settlement is only on this phone', async () => {
+    const { setOnline } = await fillSettlementForm('12000');
     await setOnline(false);
 
     await pressButton('Save payment');
@@ -102,8 +102,8 @@ describe('Record payment', () => {
     ['names the transfer while the amount is unchanged', '30000', true],
     ['names no transfer once the amount has changed', '12000', false],
   ])('%s', async (_, amountText, isSameTransfer) => {
-    const { id: transferId, ...payment } = buildTransfer(ayesha, sita, 30_000);
-    const { api } = await fillPayment(amountText, { ...payment, transferId });
+    const { id: transferId, ...settlement } = buildTransfer(ayesha, sita, 30_000);
+    const { api } = await fillSettlementForm(amountText, { ...settlement, transferId });
 
     await pressButton('Save payment');
 

@@ -251,13 +251,13 @@ export const balanceScenes = [
   {
     name: 'settlement-form',
     account: 'sita',
-    show: (context) => openScreen(context, 'RecordPayment'),
+    show: (context) => openScreen(context, 'RecordSettlement'),
   },
   {
     name: 'settlement-form-outdated',
     account: 'ayesha',
     show: ({ navigate, demo }) =>
-      navigate('RecordPayment', {
+      navigate('RecordSettlement', {
         spaceId: demo.spaces.mapo.id,
         fromMemberId: demo.members.mapo.ayesha.id,
         toMemberId: demo.members.mapo.sita.id,

@@ -16,15 +16,15 @@ async function openPendingRow(context) {
 
 async function fillSettlementForm(context) {
   await openTab(context, 'Balances');
-  await pressButton(context, 'payments.record');
-  await fillField(context, 'payments.amount', '12000');
+  await pressButton(context, 'settlements.record');
+  await fillField(context, 'settlements.amount', '12000');
 }
 
 async function queueSettlement(context) {
   await fillSettlementForm(context);
   await context.waitUntilSettled();
   await context.setOffline(true);
-  await pressButton(context, 'payments.save');
+  await pressButton(context, 'settlements.save');
 }
 
 /** Answers the writes to `url` with a 409 that has `code` and `details`. */
@@ -59,7 +59,7 @@ async function createVersionConflict(context) {
 async function rejectSettlement(context) {
   await rejectWrites(context, '**/settlements', 'forbidden');
   await fillSettlementForm(context);
-  await pressButton(context, 'payments.save');
+  await pressButton(context, 'settlements.save');
   await pressButton(context, 'expenses.needsAttention');
 }
 

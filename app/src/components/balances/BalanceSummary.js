@@ -85,7 +85,7 @@ export function BalanceSummary({
   openTransfers,
   isPlanLoading,
   onSimplify,
-  onRecordPayment,
+  onRecordSettlement,
   ...rowProps
 }) {
   const { t } = useTranslation();
@@ -116,7 +116,7 @@ export function BalanceSummary({
                 onPress={onSimplify}
               />
             )}
-            <Button {...actionProps} label={t('payments.record')} onPress={onRecordPayment} />
+            <Button {...actionProps} label={t('settlements.record')} onPress={onRecordSettlement} />
           </>
         )
       }

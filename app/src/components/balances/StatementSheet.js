@@ -35,7 +35,7 @@ export function useBalanceSentence() {
     });
 }
 
-function StatementActions({ memberId, balances, onRemind, onRecordPayment }) {
+function StatementActions({ memberId, balances, onRemind, onRecordSettlement }) {
   const { t } = useTranslation();
   const { ownMember } = useCurrentSpace();
   const netMinor = findNetMinor(balances, memberId);
@@ -55,9 +55,9 @@ function StatementActions({ memberId, balances, onRemind, onRecordPayment }) {
         />
       )}
       <Button
-        label={t('payments.record')}
+        label={t('settlements.record')}
         onPress={() =>
-          onRecordPayment({ [netMinor < 0 ? 'fromMemberId' : 'toMemberId']: memberId })
+          onRecordSettlement({ [netMinor < 0 ? 'fromMemberId' : 'toMemberId']: memberId })
         }
         style={styles.action}
       />
@@ -90,9 +90,9 @@ export function StatementSheet({ memberId, balances, onRemind, onClose }) {
     else navigation.navigate('ExpenseDetail', { spaceId: space.id, expenseId: line.id });
   }
 
-  function openPaymentForm(params) {
+  function openSettlementForm(params) {
     onClose();
-    navigation.navigate('RecordPayment', { spaceId: space.id, ...params });
+    navigation.navigate('RecordSettlement', { spaceId: space.id, ...params });
   }
 
   return (
@@ -126,7 +126,7 @@ export function StatementSheet({ memberId, balances, onRemind, onClose }) {
               memberId={memberId}
               balances={balances}
               onRemind={onRemind}
-              onRecordPayment={openPaymentForm}
+              onRecordSettlement={openSettlementForm}
             />
           </>
         )}

@@ -10,7 +10,7 @@ import { getDeviceDate } from '../../utils/deviceDate';
 import { getEntryRoute } from '../../utils/outboxEntries';
 import { OutboxBadge } from '../outbox/OutboxBadge';
 import { Amount, Button, DetailRow, IconTile, ListRow, RowGroup, Text } from '../ui';
-import { canChangePayment, getSettlementLabel } from './settlementLabels';
+import { canUserChangeSettlement, getSettlementLabel } from './settlementLabels';
 
 /** A settlement that version 1.0.0 cached or queued has no `settlementDate`. */
 function getSettlementDate({ settlementDate, settledAt }) {
@@ -29,28 +29,28 @@ export function SettlementSheet({ settlement, onClose }) {
     <Sheet isOpen onClose={onClose} title={getSettlementLabel(t, currentSpace, settlement)}>
       <RowGroup variant="outlined">
         <DetailRow
-          label={t('payments.amount')}
+          label={t('settlements.amount')}
           value={<Amount amountMinor={settlement.amountMinor} currency={space.currency} />}
         />
         <DetailRow
-          label={t('payments.date')}
+          label={t('settlements.date')}
           value={formatFullDate(getSettlementDate(settlement))}
         />
-        {settlement.note && <DetailRow label={t('payments.note')} value={settlement.note} />}
+        {settlement.note && <DetailRow label={t('settlements.note')} value={settlement.note} />}
         {settlement.recordedByMemberId && (
           <DetailRow
-            label={t('payments.recordedBy')}
+            label={t('settlements.recordedBy')}
             value={currentSpace.getMemberLabel(settlement.recordedByMemberId)}
           />
         )}
       </RowGroup>
-      {canChangePayment(currentSpace, settlement) && (
+      {canUserChangeSettlement(currentSpace, settlement) && (
         <>
           <Text variant="caption" color="textSecondary">
-            {t('payments.undoMessage')}
+            {t('settlements.undoMessage')}
           </Text>
           <Button
-            label={t('payments.undo')}
+            label={t('settlements.undo')}
             icon="undo"
             variant="dangerSoft"
             isBusy={undoMutation.isPending}

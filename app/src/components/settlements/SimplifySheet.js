@@ -16,7 +16,7 @@ import { Banner, Button, Divider, EmptyState, IconButton } from '../ui';
 import { useCloseSheet } from '../ui/form';
 import { ListSkeleton } from '../ui/skeletons';
 import { PlanProgress } from './PlanProgress';
-import { getPaymentNames, isPartyTo } from './settlementLabels';
+import { getPartyNames, isPartyTo } from './settlementLabels';
 import { TransferRow } from './TransferRow';
 import { useDisplayedPlan } from './useDisplayedPlan';
 import { useSettleTransfer } from './useSettleTransfer';
@@ -32,7 +32,7 @@ function SharePlanButton({ transfers }) {
   function sharePlan() {
     const lines = transfers.map((transfer) =>
       t('simplify.shareLine', {
-        ...getPaymentNames(currentSpace, transfer),
+        ...getPartyNames(currentSpace, transfer),
         amount: formatMoney(transfer.amountMinor, currency),
       }),
     );
@@ -55,7 +55,7 @@ function sortOwnTransfersFirst(transfers, ownMemberId) {
   return [...transfers].sort((first, second) => isOwn(second) - isOwn(first));
 }
 
-function UnavailableState({ onRetry, onRecordPayment }) {
+function UnavailableState({ onRetry, onRecordSettlement }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
@@ -68,7 +68,7 @@ function UnavailableState({ onRetry, onRecordPayment }) {
       onAction={onRetry}
       isCompact
     >
-      <Button label={t('payments.record')} variant="secondary" onPress={onRecordPayment} />
+      <Button label={t('settlements.record')} variant="secondary" onPress={onRecordSettlement} />
     </EmptyState>
   );
 }
@@ -95,7 +95,7 @@ export function SimplifySheet({ onClose }) {
 
   async function handleSettle(transfer) {
     const confirmationParams = await settleTransfer(transfer, { isOutdated });
-    if (confirmationParams) closeAndNavigate('RecordPayment', confirmationParams);
+    if (confirmationParams) closeAndNavigate('RecordSettlement', confirmationParams);
   }
 
   function getSubtitle() {
@@ -136,7 +136,7 @@ export function SimplifySheet({ onClose }) {
       return (
         <UnavailableState
           onRetry={refetch}
-          onRecordPayment={() => closeAndNavigate('RecordPayment')}
+          onRecordSettlement={() => closeAndNavigate('RecordSettlement')}
         />
       );
     }

@@ -8,7 +8,7 @@ import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { Amount, Button, Icon, Text } from '../ui';
 import { BankAccountRow } from './BankAccountRow';
-import { canChangePayment, getSettlementLabel, getTransferLabel } from './settlementLabels';
+import { canUserChangeSettlement, getSettlementLabel, getTransferLabel } from './settlementLabels';
 
 const AVATAR_SIZE = 30;
 
@@ -51,7 +51,7 @@ export function TransferRow({ transfer, onSettle }) {
   const label = hasBeenOpen
     ? getTransferLabel(t, currentSpace, transfer)
     : getSettlementLabel(t, currentSpace, transfer);
-  const hasButton = hasBeenOpen && canChangePayment(currentSpace, transfer);
+  const hasButton = hasBeenOpen && canUserChangeSettlement(currentSpace, transfer);
 
   return (
     <View style={styles.row}>

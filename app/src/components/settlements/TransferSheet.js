@@ -54,7 +54,7 @@ function TransferAmount({ amountMinor }) {
     <InsetRow
       icon="cash"
       title={formatMoney(amountMinor, currency)}
-      subtitle={t('payments.amount')}
+      subtitle={t('settlements.amount')}
       trailing={
         <CopyButton
           text={toDecimalString(amountMinor, currency)}
@@ -75,22 +75,22 @@ export function TransferSheet({ plan: initialPlan, transferId, onClose }) {
   const currentSpace = useCurrentSpace();
   const { space } = currentSpace;
   const navigation = useNavigation();
-  const { plan, isOutdated, isFetching, applyPayments } = useDisplayedPlan(initialPlan);
+  const { plan, isOutdated, isFetching, applySettlements } = useDisplayedPlan(initialPlan);
   const settleTransfer = useSettleTransfer();
   // A settled plan is replaced once the balances change again.
   const transfer =
-    findTransfer(plan, transferId) ?? findTransfer(applyPayments(initialPlan), transferId);
+    findTransfer(plan, transferId) ?? findTransfer(applySettlements(initialPlan), transferId);
   const { fromMemberId, toMemberId, amountMinor, status } = transfer;
   const isOpen = status === 'open';
 
-  const openPaymentForm = useCloseSheet((params) => {
+  const openSettlementForm = useCloseSheet((params) => {
     onClose();
-    navigation.navigate('RecordPayment', { spaceId: space.id, ...params });
+    navigation.navigate('RecordSettlement', { spaceId: space.id, ...params });
   });
 
   async function handleSettle() {
     const confirmationParams = await settleTransfer(transfer, { isOutdated });
-    if (confirmationParams) openPaymentForm(confirmationParams);
+    if (confirmationParams) openSettlementForm(confirmationParams);
   }
 
   return (
@@ -127,7 +127,7 @@ export function TransferSheet({ plan: initialPlan, transferId, onClose }) {
           label={t('transfer.otherAmount')}
           variant="text"
           size="small"
-          onPress={() => openPaymentForm({ fromMemberId, toMemberId })}
+          onPress={() => openSettlementForm({ fromMemberId, toMemberId })}
         />
       ) : (
         <Button label={t('common.done')} variant="secondary" size="small" onPress={onClose} />

@@ -36,7 +36,7 @@ function getNextState({ plan }, latestPlan) {
  */
 export function useDisplayedPlan(initialPlan) {
   const { space } = useCurrentSpace();
-  const { plan: latestPlan, isFetching, refetch, applyPayments } = useSettlementPlan(space.id);
+  const { plan: latestPlan, isFetching, refetch, applySettlements } = useSettlementPlan(space.id);
   const [state, setState] = useState({
     plan: initialPlan && replaceAccounts(initialPlan),
     isOutdated: false,
@@ -52,11 +52,11 @@ export function useDisplayedPlan(initialPlan) {
   }
 
   return {
-    plan: state.plan && applyPayments(state.plan),
+    plan: state.plan && applySettlements(state.plan),
     isOutdated: state.isOutdated,
     isFetching,
     refetch,
-    applyPayments,
+    applySettlements,
     showLatestPlan: () => setState({ plan: latestPlan, isOutdated: false }),
   };
 }

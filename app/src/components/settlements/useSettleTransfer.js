@@ -8,7 +8,7 @@ import { getDeviceDate } from '../../utils/deviceDate';
 
 /**
  * Returns `settleTransfer(transfer, { isOutdated })`, which records the transfer through the outbox.
- * If the user must confirm the payment first, it resolves to the route params for RecordPayment.
+ * If the user must confirm the settlement first, it resolves to the route params for RecordSettlement.
  */
 export function useSettleTransfer() {
   const { space } = useCurrentSpace();
@@ -17,24 +17,24 @@ export function useSettleTransfer() {
 
   return async function settleTransfer(transfer, { isOutdated = false } = {}) {
     const { id: transferId, fromMemberId, toMemberId, amountMinor } = transfer;
-    const payment = { transferId, fromMemberId, toMemberId, amountMinor };
+    const settlement = { transferId, fromMemberId, toMemberId, amountMinor };
 
     const rejectedEntry = entries.find(
       ({ status, operation }) =>
         status === 'rejected' && operation.request?.transferId === transferId,
     );
     if (rejectedEntry) return { entryId: rejectedEntry.id };
-    if (isOutdated) return { ...payment, isTransferOutdated: true };
+    if (isOutdated) return { ...settlement, isTransferOutdated: true };
 
     const id = randomUUID();
     const { outcome } = await recordSettlement(
-      { id, ...payment, settlementDate: getDeviceDate() },
+      { id, ...settlement, settlementDate: getDeviceDate() },
       { handledErrorCodes: ['transfer_outdated'] },
     );
     const { error } = await outcome;
     if (error?.code === 'transfer_outdated') return { entryId: id };
     if (error?.code === 'transfer_already_settled') {
-      // The ledger holds this payment, and the outbox has just shown the error's message.
+      // The ledger holds this settlement, and the outbox has just shown the error's message.
       await discardOutboxEntry(id);
     }
     return undefined;

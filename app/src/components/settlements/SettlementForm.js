@@ -17,7 +17,7 @@ import { FormDateField } from '../../modals/FormDateField';
 import { FormPickerField } from '../../modals/FormPickerField';
 import { useRecordSettlement } from '../../queries/settlements';
 import { toAmountInput } from '../../utils/amountInput';
-import { findNetMinor, suggestPayment } from '../../utils/balances';
+import { findNetMinor, suggestSettlement } from '../../utils/balances';
 import { getDeviceDate } from '../../utils/deviceDate';
 import { createMemberOption, MemberAvatar } from '../members/MemberAvatar';
 import { Amount, Banner, FormScreen, ListRow, RowGroup, SectionHeader, Text } from '../ui';
@@ -28,7 +28,7 @@ import {
   useCloseScreen,
   useRequestForm,
 } from '../ui/form';
-import { canChangePayment } from './settlementLabels';
+import { canUserChangeSettlement } from './settlementLabels';
 
 function NetChangeRow({ balances, memberId, changeMinor }) {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ function NetChangeRow({ balances, memberId, changeMinor }) {
     <ListRow
       title={getMemberLabel(memberId)}
       titleLines={1}
-      subtitle={t('payments.currentBalance', {
+      subtitle={t('settlements.currentBalance', {
         amount: formatMoney(netMinor, currency, { isSigned: true }),
       })}
       leading={<MemberAvatar member={getMember(memberId)} />}
@@ -52,8 +52,8 @@ function NetChangeRow({ balances, memberId, changeMinor }) {
   );
 }
 
-/** Shows what the payment in `form` leaves of the sender's and the receiver's balances. */
-function PaymentPreview({ form, balances }) {
+/** Shows what the settlement in `form` leaves of the sender's and the receiver's balances. */
+function SettlementPreview({ form, balances }) {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
   const values = useStore(form.store, (state) => state.values);
@@ -63,7 +63,7 @@ function PaymentPreview({ form, balances }) {
   const { amountMinor = 0 } = parseAmountInput(values.amountMinor, space.currency);
   return (
     <View style={styles.preview}>
-      <SectionHeader title={t('payments.balancesAfter')} />
+      <SectionHeader title={t('settlements.balancesAfter')} />
       <RowGroup variant="outlined">
         <NetChangeRow balances={balances} memberId={fromMemberId} changeMinor={amountMinor} />
         <NetChangeRow balances={balances} memberId={toMemberId} changeMinor={-amountMinor} />
@@ -72,9 +72,9 @@ function PaymentPreview({ form, balances }) {
   );
 }
 
-function createPermittedPaymentSchema(currentSpace) {
+function createPermittedSettlementSchema(currentSpace) {
   return createSettlementSchema
-    .refine((payment) => canChangePayment(currentSpace, payment), {
+    .refine((settlement) => canUserChangeSettlement(currentSpace, settlement), {
       path: ['toMemberId'],
       ...describeIssue('settlement_not_permitted', 'The user must be the sender or the receiver'),
     })
@@ -86,7 +86,7 @@ function createPermittedPaymentSchema(currentSpace) {
 
 /** If `prefill` names only one side, the other is the likeliest member for that side. */
 function getDefaultValues({ ownMember, space }, balances, prefill) {
-  const suggestion = suggestPayment(
+  const suggestion = suggestSettlement(
     balances,
     prefill.fromMemberId ?? prefill.toMemberId ?? ownMember.id,
   );
@@ -99,16 +99,18 @@ function getDefaultValues({ ownMember, space }, balances, prefill) {
   };
 }
 
-/** The payment settles the prefilled transfer only while it still equals it. */
-function getTransferFields(payment, prefill) {
+/** The settlement settles the prefilled transfer only while it still equals it. */
+function getTransferFields(settlement, prefill) {
   const isSameTransfer =
     prefill.transferId &&
-    ['fromMemberId', 'toMemberId', 'amountMinor'].every((name) => payment[name] === prefill[name]);
+    ['fromMemberId', 'toMemberId', 'amountMinor'].every(
+      (name) => settlement[name] === prefill[name],
+    );
   return isSameTransfer ? { transferId: prefill.transferId, allowsOutdatedTransfer: true } : {};
 }
 
 /** `entry` is the outbox entry that the form corrects. `balances` is undefined if unknown. */
-export function PaymentForm({ balances, prefill: latestPrefill, entry }) {
+export function SettlementForm({ balances, prefill: latestPrefill, entry }) {
   const { t } = useTranslation();
   // The plan can change while the form is open, and the typed values belong to this prefill.
   const [prefill] = useState(latestPrefill);
@@ -119,7 +121,7 @@ export function PaymentForm({ balances, prefill: latestPrefill, entry }) {
 
   const form = useRequestForm({
     defaultValues: getDefaultValues(currentSpace, balances ?? [], prefill),
-    schema: createPermittedPaymentSchema(currentSpace),
+    schema: createPermittedSettlementSchema(currentSpace),
     currency,
     buildRequest: (values, { parseAmount }) => ({
       ...values,
@@ -135,44 +137,44 @@ export function PaymentForm({ balances, prefill: latestPrefill, entry }) {
   const memberOptions = currentSpace.activeMembers.map((member) =>
     createMemberOption(currentSpace, member),
   );
-  const pickerProps = { form, options: memberOptions, placeholder: t('payments.choosePerson') };
+  const pickerProps = { form, options: memberOptions, placeholder: t('settlements.choosePerson') };
 
   return (
     <FormScreen
-      title={t('payments.record')}
-      footer={<SubmitButton form={form} label={t('payments.save')} />}
+      title={t('settlements.record')}
+      footer={<SubmitButton form={form} label={t('settlements.save')} />}
     >
       {prefill.isTransferOutdated && (
         <Banner
           tone="warning"
           icon="update"
           title={t('simplify.outdatedTitle')}
-          message={t('payments.outdatedMessage')}
+          message={t('settlements.outdatedMessage')}
         />
       )}
       <FormAmountField
         form={form}
         name="amountMinor"
         currency={currency}
-        label={t('payments.amount')}
+        label={t('settlements.amount')}
         autoFocus={!prefill.amountMinor}
         isHero
       />
-      <FormPickerField {...pickerProps} name="fromMemberId" label={t('payments.sender')} />
-      <FormPickerField {...pickerProps} name="toMemberId" label={t('payments.receiver')} />
-      <FormDateField form={form} name="settlementDate" label={t('payments.date')} />
+      <FormPickerField {...pickerProps} name="fromMemberId" label={t('settlements.sender')} />
+      <FormPickerField {...pickerProps} name="toMemberId" label={t('settlements.receiver')} />
+      <FormDateField form={form} name="settlementDate" label={t('settlements.date')} />
       <FormTextField
         form={form}
         name="note"
-        label={t('payments.note')}
-        placeholder={t('payments.notePlaceholder')}
+        label={t('settlements.note')}
+        placeholder={t('settlements.notePlaceholder')}
         icon="text"
         maxLength={MAX_SETTLEMENT_NOTE_LENGTH}
         returnKeyType="done"
       />
-      {balances && <PaymentPreview form={form} balances={balances} />}
+      {balances && <SettlementPreview form={form} balances={balances} />}
       <Text variant="caption" color="textSecondary" align="center">
-        {t('payments.noMoneyMoves')}
+        {t('settlements.noMoneyMoves')}
       </Text>
       <DiscardGuard form={form} />
     </FormScreen>

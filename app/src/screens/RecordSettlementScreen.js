@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PaymentForm } from '../components/settlements/PaymentForm';
-import { canChangePayment, isPartyTo } from '../components/settlements/settlementLabels';
+import { SettlementForm } from '../components/settlements/SettlementForm';
+import { canUserChangeSettlement, isPartyTo } from '../components/settlements/settlementLabels';
 import { FormScreen } from '../components/ui';
 import { FormSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
@@ -11,8 +11,8 @@ import { useBalancesQuery } from '../queries/balances';
 import { listOpenTransfers, useSettlementPlan } from '../queries/settlementPlan';
 
 /**
- * An amount in another currency is typed again. Saving a payment whose transfer someone else has
- * settled records a second payment, which names no transfer.
+ * An amount in another currency is typed again. Saving a settlement whose transfer someone else has
+ * settled records a second settlement, which names no transfer.
  */
 function getEntryPrefill({ operation: { request }, error }, currency) {
   return {
@@ -28,7 +28,7 @@ function getPlanPrefill(currentSpace, plan, params) {
   const ownMemberId = currentSpace.ownMember.id;
   const transfers = listOpenTransfers(plan).filter(
     (transfer) =>
-      canChangePayment(currentSpace, transfer) &&
+      canUserChangeSettlement(currentSpace, transfer) &&
       ['fromMemberId', 'toMemberId'].every(
         (side) => !params[side] || params[side] === transfer[side],
       ),
@@ -40,10 +40,10 @@ function getPlanPrefill(currentSpace, plan, params) {
 }
 
 /**
- * Records a payment, or corrects the outbox entry `entryId`. The other params prefill the form, and
+ * Records a settlement, or corrects the outbox entry `entryId`. The other params prefill the form, and
  * without an amount the plan completes them.
  */
-export function RecordPaymentScreen({ route }) {
+export function RecordSettlementScreen({ route }) {
   const { spaceId, entryId, ...params } = route.params;
   const { t } = useTranslation();
   const currentSpace = useCurrentSpace();
@@ -60,7 +60,7 @@ export function RecordPaymentScreen({ route }) {
   if (canOpen && !isReady) setIsReady(true);
   if (!canOpen && !isReady) {
     return (
-      <FormScreen title={t('payments.record')}>
+      <FormScreen title={t('settlements.record')}>
         <FormSkeleton />
       </FormScreen>
     );
@@ -71,5 +71,5 @@ export function RecordPaymentScreen({ route }) {
     return usesPlan && plan ? getPlanPrefill(currentSpace, plan, params) : params;
   }
 
-  return <PaymentForm balances={balancesQuery.data} prefill={getPrefill()} entry={entry} />;
+  return <SettlementForm balances={balancesQuery.data} prefill={getPrefill()} entry={entry} />;
 }

@@ -9,24 +9,24 @@ import { useCloseScreen } from '../components/ui/form';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useOutboxEntry } from '../hooks/useOutboxEntries';
 
-function EditablePayment({ entry, onEdit }) {
+function EditableSettlement({ entry, onEdit }) {
   const { t } = useTranslation();
   const currentSpace = useCurrentSpace();
-  const payment = entry.operation.request;
+  const settlement = entry.operation.request;
   return (
     <EntryOverview
       screenTitle={t('outbox.paymentTitle')}
       subtitle={currentSpace.space.name}
       entry={entry}
-      resource={{ ...payment, title: getSettlementLabel(t, currentSpace, payment) }}
+      resource={{ ...settlement, title: getSettlementLabel(t, currentSpace, settlement) }}
       editLabel={t('outbox.editPayment')}
       onEdit={onEdit}
     />
   );
 }
 
-/** A payment that is still in the outbox. The screen closes when it leaves. */
-export function PendingPaymentScreen({ navigation, route }) {
+/** A settlement that is still in the outbox. The screen closes when it leaves. */
+export function PendingSettlementScreen({ navigation, route }) {
   const { spaceId, entryId } = route.params;
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
@@ -38,7 +38,7 @@ export function PendingPaymentScreen({ navigation, route }) {
   }, [entry, closeScreen]);
   if (!entry) return <Screen title={title} />;
 
-  const openForm = () => navigation.navigate('RecordPayment', { spaceId, entryId });
+  const openForm = () => navigation.navigate('RecordSettlement', { spaceId, entryId });
   return (
     <CurrentSpaceProvider
       spaceId={spaceId}
@@ -46,7 +46,7 @@ export function PendingPaymentScreen({ navigation, route }) {
         <EntryOverview screenTitle={title} entry={entry} resource={entry.operation.request} />
       }
     >
-      <EditablePayment entry={entry} onEdit={openForm} />
+      <EditableSettlement entry={entry} onEdit={openForm} />
     </CurrentSpaceProvider>
   );
 }
