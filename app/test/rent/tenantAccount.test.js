@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { findFeaturedCharge } from '../../src/components/rent/TenantRentView';
+import { findPrimaryCharge } from '../../src/components/rent/TenantRentView';
 import { buildProperty } from '../support/buildProperty';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { landlord, sita } from '../support/members';
@@ -24,10 +24,10 @@ test.each([
   ['a charge that awaits payment over an older one in review', ['submitted', 'pending'], 1],
   ['a charge in review over a paid one', ['submitted', 'paid'], 0],
   ['the latest paid charge over a voided one', ['paid', 'paid', 'voided'], 1],
-])('findFeaturedCharge chooses %s', (_description, statuses, expectedIndex) => {
+])('findPrimaryCharge chooses %s', (_description, statuses, expectedIndex) => {
   const charges = statuses.map((status) => ({ status }));
 
-  expect(findFeaturedCharge(charges)).toBe(charges[expectedIndex]);
+  expect(findPrimaryCharge(charges)).toBe(charges[expectedIndex]);
 });
 
 test('the history shows who undid a payment and when', async () => {

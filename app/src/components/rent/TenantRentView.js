@@ -19,7 +19,7 @@ import { RentHistoryRow } from './RentHistoryRow';
  * Returns the charge that a tenant should see first: the oldest that awaits their payment, else the
  * oldest that awaits review, else the latest paid one. `charges` has the oldest period first.
  */
-export function findFeaturedCharge(charges) {
+export function findPrimaryCharge(charges) {
   const unpaidCharges = charges.filter(isChargeUnpaid);
   return (
     unpaidCharges.find((charge) => charge.status !== 'submitted') ??
@@ -62,7 +62,7 @@ function RentSkeleton() {
   );
 }
 
-function FeaturedCharge({ charge }) {
+function PrimaryCharge({ charge }) {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
   const navigation = useNavigation();
@@ -90,14 +90,14 @@ function AccountHeader({ account }) {
   const { space } = useCurrentSpace();
   const navigation = useNavigation();
   const { tenancy, charges, creditMinor, outstandingMinor } = account;
-  const charge = findFeaturedCharge(charges);
+  const charge = findPrimaryCharge(charges);
   const hasSummary = creditMinor > 0 || outstandingMinor > (charge?.outstandingMinor ?? 0);
   const routeParams = { spaceId: space.id, memberId: account.memberId };
 
   return (
     <>
       {hasSummary && <AccountSummary account={account} isOwn />}
-      {charge && <FeaturedCharge charge={charge} />}
+      {charge && <PrimaryCharge charge={charge} />}
       {!charge && !hasSummary && (
         <NoChargesState
           tenancy={tenancy}
@@ -128,17 +128,17 @@ function AccountHeader({ account }) {
 /** Stands in for the account until it first loads after an upgrade from version 1.0.0. */
 function CachedCharges({ charges, onRefresh }) {
   const { space } = useCurrentSpace();
-  const featuredCharge = findFeaturedCharge(charges);
+  const primaryCharge = findPrimaryCharge(charges);
   return (
     <List
-      items={charges.filter((charge) => charge !== featuredCharge).reverse()}
+      items={charges.filter((charge) => charge !== primaryCharge).reverse()}
       renderItem={(charge) => (
         <RentHistoryRow entry={{ type: 'charge', charge }} account={{ space }} />
       )}
       onRefresh={onRefresh}
       header={
         <>
-          {featuredCharge && <FeaturedCharge charge={featuredCharge} />}
+          {primaryCharge && <PrimaryCharge charge={primaryCharge} />}
           <RentAccountCard />
         </>
       }

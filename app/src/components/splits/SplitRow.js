@@ -98,11 +98,11 @@ const INPUTS_BY_FIELD = {
   weight: WeightStepper,
 };
 
-const MemberIdentity = memo(function MemberIdentity({ member, name, caption }) {
+const MemberSummary = memo(function MemberSummary({ member, name, caption }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.identity}>
+    <View style={styles.memberSummary}>
       <MemberAvatar member={member} size={36} />
       <View style={styles.labels}>
         <Text variant="bodyStrong" numberOfLines={1}>
@@ -141,7 +141,7 @@ export const SplitRow = memo(function SplitRow({
 }) {
   const styles = useStyles();
   const Input = INPUTS_BY_FIELD[inputField];
-  const identity = <MemberIdentity member={member} name={name} caption={caption} />;
+  const memberSummary = <MemberSummary member={member} name={name} caption={caption} />;
 
   return (
     <View>
@@ -153,10 +153,10 @@ export const SplitRow = memo(function SplitRow({
             onChange={(isChecked) => onToggle([member.id], isChecked)}
             style={styles.checkbox}
           >
-            {identity}
+            {memberSummary}
           </Checkbox>
         ) : (
-          identity
+          memberSummary
         )}
         {Input && <Input {...inputProps} onChangeText={(text) => onChangeText(member.id, text)} />}
         {trailingText ? (
@@ -173,7 +173,7 @@ export const SplitRow = memo(function SplitRow({
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 52 },
   checkbox: { flex: 1 },
-  identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  memberSummary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1, paddingVertical: spacing.xs },
   percentInput: { width: 96 },
   amountInput: { width: 132 },
