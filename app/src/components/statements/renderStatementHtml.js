@@ -7,9 +7,9 @@ const STYLES = `
   header { padding-bottom: 12px; border-bottom: 3px solid #047857; }
   h1 { margin: 0; font-size: 26px; }
   .brand { color: #047857; font-size: 15px; font-weight: 800; }
-  .details { margin: 16px 0; }
-  .details td { padding: 2px 0; border: 0; }
-  .details td:first-child { width: 28%; color: #55647a; }
+  .header-rows { margin: 16px 0; }
+  .header-rows td { padding: 2px 0; border: 0; }
+  .header-rows td:first-child { width: 28%; color: #55647a; }
   table { width: 100%; border-collapse: collapse; }
   tr { break-inside: avoid; }
   th, td { padding: 8px; border-bottom: 1px solid #e2e8f0; text-align: start; vertical-align: top; }
@@ -50,10 +50,10 @@ function renderRows(rows, kinds, tagName = 'td') {
  * Returns a statement as a printable HTML document without scripts or external resources. Every
  * string is escaped.
  *
- * @param details `[label, value]` pairs above the table. `totals` are pairs below it.
+ * @param headerRows `[label, value]` pairs above the table. `totals` are pairs below it.
  * @param columns `{ label, kind }`, where `kind` is date, text or amount.
  */
-export function renderStatementHtml({ language, title, details, columns, rows, totals, notes }) {
+export function renderStatementHtml({ language, title, headerRows, columns, rows, totals, notes }) {
   const kinds = columns.map((column) => column.kind);
   return `<!DOCTYPE html>
 <html lang="${language}" dir="${getTextDirection(language)}">
@@ -66,7 +66,7 @@ export function renderStatementHtml({ language, title, details, columns, rows, t
 </head>
 <body>
 <header><div class="brand">Hanjip</div><h1>${escapeHtml(title)}</h1></header>
-<table class="details">${renderRows(details, ['text', 'text'])}</table>
+<table class="header-rows">${renderRows(headerRows, ['text', 'text'])}</table>
 <table>
 <thead>${renderRows([columns.map((column) => column.label)], kinds, 'th')}</thead>
 <tbody>${renderRows(rows, kinds)}</tbody>

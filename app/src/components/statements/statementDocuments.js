@@ -39,7 +39,7 @@ export function buildRentDocument({ account, year, today }, language) {
     language,
     title: t('rentStatement.titleForYear', { year: formatYear(year) }),
     tenantName,
-    details: [
+    headerRows: [
       [t('rentStatement.tenant'), tenantName],
       [
         t('rentStatement.home'),
@@ -89,7 +89,7 @@ export function buildMoveOutDocument({ space, tenantName, figures, netMinor, tod
     language,
     title: t('moveOut.title'),
     tenantName,
-    details: [
+    headerRows: [
       [t('rentStatement.tenant'), tenantName],
       [t('rentStatement.home'), space.name],
       [t('tenancy.endDate'), endDate ? formatFullDate(endDate) : t('moveOut.noEndDate')],
