@@ -66,6 +66,16 @@ test('names the charge that the chosen terms void', async () => {
   expect(await screen.findByText(/January 2027 · ₩450,000/)).toBeOnTheScreen();
 });
 
+test("names the charge that a guest's earlier tenancy voids", async () => {
+  const rent = { ...RENT_PREVIEW, sourceTerms: null, requiresTermsChoice: false };
+  await openMerge({ source: guest, rent });
+  await screen.findByText('Owes ₩10,000');
+
+  await pressButton('Merge');
+
+  expect(await screen.findByText(/January 2027 · ₩430,000/)).toBeOnTheScreen();
+});
+
 test('merges with the chosen terms after confirmation', async () => {
   const { api } = await openMerge({ source: tenantByName, rent: RENT_PREVIEW });
   await pressControl('radio', /Sita Rai’s terms/);
