@@ -32,7 +32,7 @@ test('an open dashboard shows a new receipt and opens it for review', async () =
   await getBody(postReceipt(property));
   await page.getByRole('button', { name: '1 receipt to review' }).click();
 
-  await page.getByRole('button', { name: 'Verify' }).waitFor();
+  await page.getByRole('button', { name: 'Verify', exact: true }).waitFor();
 });
 
 test('the year view exports a payment with its real date', async () => {
