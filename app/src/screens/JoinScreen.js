@@ -144,7 +144,7 @@ function JoinForm({ initialText }) {
       title={t('join.title')}
       footer={<JoinButton inviteCode={inviteCode} previewQuery={previewQuery} />}
     >
-      <Text color="textSecondary">{t('join.intro')}</Text>
+      {initialText === '' && <Text color="textSecondary">{t('join.intro')}</Text>}
       <CodeInput
         label={t('join.code')}
         length={INVITE_CODE_LENGTH}

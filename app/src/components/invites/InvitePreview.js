@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { getRoleLabel } from '../members/memberRoles';
 import { Banner, Card, DetailRow, IconTile, RowGroup, Text } from '../ui';
 
@@ -91,16 +92,20 @@ function PreviewDetails({ preview }) {
 export function InvitePreview({ preview }) {
   const { t } = useTranslation();
   const isProperty = preview.spaceKind === 'property';
+  // In a short window the icon would push the notices below the Join button.
+  const hasIcon = !useIsShortWindow();
 
   return (
     <Card variant="tinted">
       <View aria-live="polite" style={styles.heading}>
-        <IconTile
-          icon={isProperty ? 'home-heart' : 'account-group'}
-          tone="surface"
-          size={72}
-          style={styles.icon}
-        />
+        {hasIcon && (
+          <IconTile
+            icon={isProperty ? 'home-heart' : 'account-group'}
+            tone="surface"
+            size={72}
+            style={styles.icon}
+          />
+        )}
         <Text role="heading" variant="title" align="center">
           {preview.spaceName}
         </Text>
