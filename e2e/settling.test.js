@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createLedger } from '../server/test/support/ledgerBuilders.js';
+import { waitUntil } from '../server/test/support/waitUntil.js';
 import { getStableBox } from './support/stableBox.js';
 import { setUpEndToEnd } from './support/setUpEndToEnd.js';
 
@@ -23,14 +24,12 @@ async function createDebt() {
 /** Asserts that the toast with Undo lies wholly above `topRow`, and so above every later row. */
 async function assertToastIsAbove(page, topRow) {
   const undoButton = page.getByRole('button', { name: 'Undo', exact: true });
-  // Until its entrance animation starts, the toast rests transparent below its final position.
-  await page.waitForFunction(
-    (element) => element.checkVisibility({ opacityProperty: true }),
-    await undoButton.elementHandle(),
-  );
-  const toastBox = await getStableBox(undoButton);
-  const rowBox = await topRow.boundingBox();
-  assert.ok(toastBox.y + toastBox.height <= rowBox.y, `toast y=${toastBox.y}, row y=${rowBox.y}`);
+  await undoButton.waitFor();
+  // The toast slides in from below, and waitUntil throws if it never arrives above the row.
+  await waitUntil(async () => {
+    const [toastBox, rowBox] = await Promise.all([undoButton.boundingBox(), topRow.boundingBox()]);
+    return toastBox.y + toastBox.height <= rowBox.y;
+  });
 }
 
 test('a debtor settles a transfer in three taps from Home', async () => {
