@@ -39,6 +39,14 @@ function listUpcomingCharges(account, today) {
   return [...upcomingCharges, { period, dueDate, amountMinor: sumAmounts(lines), lines }];
 }
 
+/** Without an end date, rent that is paid and not yet due is neither earned nor credit. */
+export function calculatePrepaidRent(account, today) {
+  if (account.tenancy.endDate !== null) return 0;
+  return allocateRentPayments(account)
+    .charges.filter(({ dueDate }) => dueDate > today)
+    .reduce((total, { paidMinor }) => total + paidMinor, 0);
+}
+
 /** `refundMinor` is the one figure of moving out. It is negative when the tenant owes. */
 export function calculateMoveOut(account, { heldMinor, today }) {
   const { charges, creditMinor, outstandingMinor } = allocateRentPayments(account);

@@ -34,7 +34,8 @@ function getDisplayedFigures(statement) {
   return statement.settlement && !statement.canSettle ? statement.settlement : statement;
 }
 
-function MoveOutSummary({ statement: { memberId, refundMinor, canSettle, isClear, endDate } }) {
+function MoveOutSummary({ statement }) {
+  const { memberId, refundMinor, prepaidRentMinor, canSettle, isClear, endDate } = statement;
   const { t } = useWording();
   const { space, ownMember, getMemberName } = useCurrentSpace();
   const isOwn = memberId === ownMember.id;
@@ -44,7 +45,7 @@ function MoveOutSummary({ statement: { memberId, refundMinor, canSettle, isClear
     return <SummaryCard title={t('moveOut.allClear')} caption={t('moveOut.deposit.cleared')} />;
   const owedKey = isOwn ? 'rentAccount.youOwe' : 'moveOut.owedBy';
   const refundKey = isOwn ? 'moveOut.youGetBack' : 'moveOut.returnTo';
-  const isCalculated = canSettle || refundMinor !== 0;
+  const isCalculated = canSettle || refundMinor !== 0 || prepaidRentMinor > 0;
   const caption = endDate ? t('moveOut.afterRent') : t('moveOut.asOfToday');
   return (
     <SummaryCard
@@ -94,7 +95,7 @@ function HousemateBalance({ statement: { memberId, netMinor } }) {
 }
 
 function MoveOutStatement({ statement }) {
-  const { t, formatDateTime } = useWording();
+  const { t, formatDateTime, formatMoney } = useWording();
   const { space, ownMember, getMemberName } = useCurrentSpace();
   const navigation = useNavigation();
   const { memberId, deposit } = statement;
@@ -105,6 +106,15 @@ function MoveOutStatement({ statement }) {
   return (
     <>
       <MoveOutSummary statement={statement} />
+      {statement.prepaidRentMinor > 0 && (
+        <Banner
+          icon="calendar-clock"
+          title={t('moveOut.prepaidTitle', {
+            amount: formatMoney(statement.prepaidRentMinor, space.currency),
+          })}
+          message={t('moveOut.prepaidMessage')}
+        />
+      )}
       {figures.settledAt && (
         <Banner
           tone="success"

@@ -23,6 +23,7 @@ const STATEMENT = {
   netMinor: -12_000,
   unbilledBills: [],
   moveOutOffer: null,
+  prepaidRentMinor: 0,
   isClear: false,
   canSettle: true,
   settlement: null,
@@ -45,6 +46,12 @@ test.each([
   [null, 'the tenant has left', landlord, { deposit: { hasLeft: true } }],
 ])('the next step is %s when %s', (expectedStep, _description, member, overrides) => {
   expect(getMoveOutStep({ ...STATEMENT, ...overrides }, member)).toBe(expectedStep);
+});
+
+test('names rent that is paid ahead while there is no end date', async () => {
+  await renderStatement({ endDate: null, canSettle: false, prepaidRentMinor: 450_000 });
+
+  expect(await screen.findByText('₩450,000 of rent is paid ahead')).toBeOnTheScreen();
 });
 
 test('links an unpaid month to its charge', async () => {

@@ -37,6 +37,15 @@ test('leaves out paid rent', async () => {
   assert.deepEqual([statement.unpaidCharges, statement.unpaidRentMinor], [[], 0]);
 });
 
+test('is not clear while rent is paid ahead and no end date is set', async () => {
+  const property = await createChargedProperty(server);
+  await getBody(property.landlord.put(`${property.chargePath}/payment`));
+
+  const statement = await getBody(requestStatement(property));
+
+  assert.deepEqual([statement.prepaidRentMinor, statement.isClear], [500_000, false]);
+});
+
 test('states the deposit held, with its deductions', async () => {
   const property = await createRentedProperty(server);
   await addDepositEntry(property, property.tenant, { amountMinor: 3_000_000 });

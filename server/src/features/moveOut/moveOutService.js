@@ -1,5 +1,9 @@
 import { describeUnbilledShare } from '@hanjip/domain/billSplits';
-import { calculateMoveOut, generateRemainingCharges } from '@hanjip/domain/moveOut';
+import {
+  calculateMoveOut,
+  calculatePrepaidRent,
+  generateRemainingCharges,
+} from '@hanjip/domain/moveOut';
 import { generateCharges } from '@hanjip/domain/rentGeneration';
 import { getMoveOutOffer } from '@hanjip/domain/rentProration';
 import { withSnapshot } from '../../database/withTransaction.js';
@@ -71,14 +75,17 @@ export function getMoveOutStatement({ pool, clock }, { space, member }, memberId
     const [account] = await listRentAccounts(snapshot, scope);
     const figures = await readFigures(snapshot, account);
     const netMinor = await getNetMinor(snapshot, memberId);
+    const prepaidRentMinor = calculatePrepaidRent(account, account.today);
+    const blockers = listBlockers(figures, figures.deposit.heldMinor);
     return {
       memberId,
       tenancyId,
       ...figures,
       netMinor,
+      prepaidRentMinor,
       unbilledBills: await listUnbilledBills(snapshot, { spaceId, memberId, today: account.today }),
       moveOutOffer: account.tenancy.moveOutPart ? null : getMoveOutOffer(account),
-      isClear: netMinor === 0 && listBlockers(figures, figures.deposit.heldMinor).length === 0,
+      isClear: netMinor === 0 && prepaidRentMinor === 0 && blockers.length === 0,
       canSettle: figures.endDate !== null && hasAmountToSettle(figures),
       settlement: await findLatestSettlement(snapshot, { spaceId, tenancyId }),
     };
