@@ -91,6 +91,64 @@ test('a landlord enters 14 sitting tenants in at most 12 taps each, and ticks of
   );
 });
 
+/** Saves a sitting tenant who owes December and January. The terms are stored, but the response is lost. */
+async function addTenantAndDropResponse(property) {
+  const page = await openScreen(property, 'AddTenant');
+  await getField(page, 'Tenant’s name').fill('Tanvir');
+  await getField(page, 'Monthly rent').fill('45000');
+  await getButton(page, 'Start date, Choose').click();
+  for (const name of [
+    'January 2027',
+    'Previous year',
+    'March 2026',
+    '15',
+    'Paid up to, Optional',
+  ]) {
+    await getButton(page, name).click();
+  }
+  await getButton(page, 'November 2026').click();
+  await page.route(
+    /\/tenancy$/,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  const failure = page.waitForEvent('requestfailed', (request) => request.method() === 'PUT');
+  await getButton(page, 'Save').click();
+  await failure;
+  return page;
+}
+
+test('amounts that are corrected after a lost response are stored', async () => {
+  await setSeoulTime(server, '2027-01-18');
+  const property = await createProperty(server, { tenantCount: 0, rentDay: 5 });
+  const page = await addTenantAndDropResponse(property);
+
+  await getField(page, 'Monthly rent').fill('450000');
+  await page.getByRole('textbox', { name: /December 2026/ }).fill('200000');
+  await getButton(page, 'Save').click();
+
+  await page.getByText('Tanvir was added').waitFor();
+  const charges = await listCharges(property, property.landlord);
+  assert.deepEqual(
+    charges.map(({ amountMinor }) => amountMinor),
+    [450_000, 200_000],
+  );
+});
+
+test('months that stay charged after a lost response are pointed out', async () => {
+  await setSeoulTime(server, '2027-01-18');
+  const property = await createProperty(server, { tenantCount: 0, rentDay: 5 });
+  const page = await addTenantAndDropResponse(property);
+
+  await getField(page, 'Monthly rent').fill('0');
+  await getButton(page, 'Save').click();
+
+  await page.getByText(/an earlier try had charged different months/).waitFor();
+});
+
 test('marking a charge as paid and undoing it moves no control', async () => {
   const property = await createChargedProperty(server);
   const page = await openRentTab(property);

@@ -4,13 +4,14 @@ import { apiClient } from '../services/apiClient';
 import { isConnectionError } from '../services/apiErrors';
 import { invalidateForEvent } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
+import { getMemberPath } from './rentAccounts';
 import { useApiMutation } from './useApiMutation';
 
 /** The key differs from that of version 1.0.0, whose cached statement has no final figure. */
 export function useMoveOutQuery(spaceId, memberId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'moveOut', 'statement', memberId),
-    queryFn: () => apiClient.get(`/spaces/${spaceId}/members/${memberId}/move-out`),
+    queryFn: () => apiClient.get(`${getMemberPath(spaceId, memberId)}/move-out`),
   });
 }
 
@@ -30,7 +31,7 @@ function useMoveOutMutation(spaceId, options) {
 export function useSettleMoveOutMutation({ spaceId, memberId, onSuccess }) {
   return useMoveOutMutation(spaceId, {
     mutationFn: (request) =>
-      apiClient.post(`/spaces/${spaceId}/members/${memberId}/move-out`, request),
+      apiClient.post(`${getMemberPath(spaceId, memberId)}/move-out`, request),
     onSuccess,
   });
 }
@@ -38,6 +39,6 @@ export function useSettleMoveOutMutation({ spaceId, memberId, onSuccess }) {
 /** `mutate` takes the tenancy's terms with their `moveOutPart`. */
 export function useSaveMoveOutPartMutation(spaceId, memberId) {
   return useMoveOutMutation(spaceId, {
-    mutationFn: (terms) => apiClient.put(`/spaces/${spaceId}/members/${memberId}/tenancy`, terms),
+    mutationFn: (terms) => apiClient.put(`${getMemberPath(spaceId, memberId)}/tenancy`, terms),
   });
 }

@@ -4,7 +4,7 @@ import { apiClient, fetchItems } from '../services/apiClient';
 import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 
-function getMemberPath(spaceId, memberId) {
+export function getMemberPath(spaceId, memberId) {
   return `/spaces/${spaceId}/members/${memberId}`;
 }
 

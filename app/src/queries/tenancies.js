@@ -1,14 +1,14 @@
+import { findCharge, isVoided } from '@hanjip/domain/rentCharges';
 import { useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { apiClient, fetchItems } from '../services/apiClient';
+import { isTransientError } from '../services/apiErrors';
 import { invalidateForEvent } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
+import { getMemberPath } from './rentAccounts';
 import { useApiMutation } from './useApiMutation';
 import { useVersionedEdit } from './useVersionedEdit';
-
-function getMemberPath(spaceId, memberId) {
-  return `/spaces/${spaceId}/members/${memberId}`;
-}
 
 /** Every tenancy for the manager, and only their own for a tenant. */
 export function useTenanciesQuery(spaceId) {
@@ -28,13 +28,56 @@ export function useRentDayPreviewQuery(spaceId, rentDay) {
   });
 }
 
-/** The request needs the `version` that was edited. A conflict refetches the stored terms. */
+function listActiveCharges({ charges }) {
+  return charges.filter((charge) => !isVoided(charge));
+}
+
+/** Gives each charge that `plan` adds its planned total. Returns whether the planned periods are charged. */
+async function correctAddedCharges(spaceId, memberId, plan) {
+  const account = await apiClient.get(`${getMemberPath(spaceId, memberId)}/rent-account`);
+  const storedCharges = listActiveCharges(account);
+  for (const { id, period, amountMinor, dueDate } of storedCharges) {
+    const addedCharge = findCharge(plan.addedCharges, period);
+    if (addedCharge && addedCharge.amountMinor !== amountMinor) {
+      const correction = { amountMinor: addedCharge.amountMinor, dueDate };
+      await apiClient.patch(`/spaces/${spaceId}/rent-charges/${id}`, correction);
+    }
+  }
+  const plannedCharges = listActiveCharges(plan.account);
+  return (
+    plannedCharges.length === storedCharges.length &&
+    plannedCharges.every(({ period }) => findCharge(storedCharges, period))
+  );
+}
+
+/**
+ * An attempt whose response was lost can have added charges, which a retry leaves as they are. So
+ * after such a failure, `saveTerms` also corrects them to the form's `plan`, a result of
+ * planTermsChange. It returns `{ matchesPlan }`, which is false if other periods are charged.
+ */
+function useSaveTerms(spaceId, putTerms) {
+  const mayBeStoredRef = useRef(false);
+
+  return async function saveTerms(memberId, terms, plan) {
+    try {
+      await putTerms(`${getMemberPath(spaceId, memberId)}/tenancy`, terms);
+    } catch (error) {
+      mayBeStoredRef.current ||= isTransientError(error);
+      throw error;
+    }
+    if (!mayBeStoredRef.current) return { matchesPlan: true };
+    return { matchesPlan: await correctAddedCharges(spaceId, memberId, plan) };
+  };
+}
+
+/** `request` needs the `version` that was edited. A conflict refetches the stored terms. */
 export function useSaveTenancyMutation(spaceId, memberId) {
   const { putEdit } = useVersionedEdit('tenancy');
+  const saveTerms = useSaveTerms(spaceId, putEdit);
   return useApiMutation({
     spaceId,
     eventType: 'tenancy.changed',
-    mutationFn: (request) => putEdit(`${getMemberPath(spaceId, memberId)}/tenancy`, request),
+    mutationFn: ({ request, plan }) => saveTerms(memberId, request, plan),
     onError({ code }) {
       if (code === 'tenancy_version_conflict') {
         invalidateForEvent({ type: 'tenancy.changed', spaceId });
@@ -55,12 +98,13 @@ async function saveTenantName(spaceId, { id, name }) {
 
 /** Creates a tenant without an account and saves their terms. Both requests are idempotent. */
 export function useAddTenantMutation(spaceId) {
+  const saveTerms = useSaveTerms(spaceId, apiClient.put);
   return useApiMutation({
     spaceId,
     eventType: 'member.changed',
-    async mutationFn({ id, name, ...terms }) {
+    async mutationFn({ request: { id, name, ...terms }, plan }) {
       await saveTenantName(spaceId, { id, name });
-      await apiClient.put(`${getMemberPath(spaceId, id)}/tenancy`, terms);
+      return saveTerms(id, terms, plan);
     },
   });
 }

@@ -1,4 +1,4 @@
-import { buildEmptyAccount } from '@hanjip/domain/rentTerms';
+import { buildEmptyAccount, planTermsChange } from '@hanjip/domain/rentTerms';
 import { createTenantSchema, MAX_PERSON_NAME_LENGTH } from '@hanjip/domain/schemas/memberSchemas';
 import { tenancySchema } from '@hanjip/domain/schemas/rentSchemas';
 import { useStore } from '@tanstack/react-form';
@@ -34,7 +34,7 @@ import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useSpaceDate } from '../hooks/useSpaceDate';
 import { DiscardGuard } from '../modals/DiscardGuard';
 import { useAddTenantMutation } from '../queries/tenancies';
-import { showSuccess } from '../services/feedback';
+import { showErrorMessage, showSuccess } from '../services/feedback';
 
 const addTenantSchema = createTenantSchema.and(tenancySchema);
 
@@ -106,16 +106,14 @@ function AddTenantForm({ sharedValues, addedCount, onAddAnother }) {
     }),
     async onSubmit(request) {
       // The member with the request's own id is an earlier attempt to add the same tenant.
-      const otherMembers = activeMembers.filter(({ id }) => id !== request.id);
-      if (
-        !(await confirmNames(
-          [request.name],
-          otherMembers.map(({ name }) => name),
-        ))
-      )
-        return;
-      await mutation.mutateAsync(request);
-      showSuccess(t('members.guestAdded', { name: request.name }));
+      const otherNames = activeMembers
+        .filter(({ id }) => id !== request.id)
+        .map(({ name }) => name);
+      if (!(await confirmNames([request.name], otherNames))) return;
+      const plan = planTermsChange(account, request, today);
+      const { matchesPlan } = await mutation.mutateAsync({ request, plan });
+      if (matchesPlan) showSuccess(t('members.guestAdded', { name: request.name }));
+      else showErrorMessage(t('tenancy.savedWithOtherMonths'));
       if (isAddingAnotherRef.current) onAddAnother(pickSharedValues(form.state.values));
       else closeScreen();
     },

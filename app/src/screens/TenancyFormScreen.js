@@ -36,7 +36,7 @@ import { ConfirmSheet } from '../modals/ConfirmSheet';
 import { DiscardGuard } from '../modals/DiscardGuard';
 import { useRentAccountQuery } from '../queries/rentAccounts';
 import { useSaveTenancyMutation } from '../queries/tenancies';
-import { showSuccess } from '../services/feedback';
+import { showErrorMessage, showSuccess } from '../services/feedback';
 
 // In a shorter window, a pinned banner and the keyboard would leave no room for the focused field.
 const MIN_PINNED_BANNER_WINDOW_HEIGHT = 700;
@@ -80,10 +80,12 @@ function TenancyForm({ account }) {
       version: tenancy.version,
     }),
     async onSubmit(request) {
-      const changes = listChargeChanges(planTermsChange(account, request, today));
+      const plan = planTermsChange(account, request, today);
+      const changes = listChargeChanges(plan);
       if (needsConfirmation(changes) && !(await requestConfirmation(changes))) return;
-      await mutation.mutateAsync(request);
-      showSuccess(t('tenancy.saved'));
+      const { matchesPlan } = await mutation.mutateAsync({ request, plan });
+      if (matchesPlan) showSuccess(t('tenancy.saved'));
+      else showErrorMessage(t('tenancy.savedWithOtherMonths'));
       closeScreen();
     },
   });
