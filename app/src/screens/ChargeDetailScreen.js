@@ -193,7 +193,12 @@ function ChargeDetail({ charge, onRefresh }) {
       )}
       {activeAction === 'correct' && <CorrectChargeSheet {...sheetProps} />}
       {activeAction && activeAction !== 'correct' && (
-        <ChargeActionSheet action={activeAction} ownPayments={ownPayments} {...sheetProps} />
+        <ChargeActionSheet
+          action={activeAction}
+          account={account}
+          ownPayments={ownPayments}
+          {...sheetProps}
+        />
       )}
     </Screen>
   );

@@ -6,7 +6,13 @@ import { enterText, pressButton, pressControl } from '../support/interactions';
 import { landlord, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
 import { createReply } from '../support/startApiStub';
-import { buildCharge, buildRentAccount, buildRentPayment, buildTenancy } from './rentFixtures';
+import {
+  buildCharge,
+  buildReceipt,
+  buildRentAccount,
+  buildRentPayment,
+  buildTenancy,
+} from './rentFixtures';
 
 const MEMBER_PATH = '/spaces/:spaceId/members/:memberId';
 
@@ -52,6 +58,41 @@ test('a payment is undone after confirmation', async () => {
 
   await screen.findByText('Payment undone');
   expect(api.getRequests(route)[0].params.paymentId).toBe(payment.id);
+});
+
+test('undoing a payment from the deposit says that the amount returns to it', async () => {
+  await openAccount({ payments: [buildRentPayment(sita, { method: 'deposit' })] });
+
+  await pressButton(/Paid from the deposit/);
+  await pressButton('Undo payment');
+
+  expect(await screen.findByText('₩450,000 goes back into the deposit.')).toBeOnTheScreen();
+});
+
+test("undoing a receipt's payment says that the receipt reopens", async () => {
+  const payment = buildRentPayment(sita);
+  const receipt = buildReceipt({ decision: 'verified', paymentId: payment.id, hasPhoto: false });
+  await openAccount({ charges: [buildCharge(sita, { receipts: [receipt] })], payments: [payment] });
+
+  await pressButton(/Paid by transfer/);
+  await pressButton('Undo payment');
+
+  expect(await screen.findByText('Its receipt will wait for your review again.')).toBeOnTheScreen();
+});
+
+test('an earlier tenancy opens with its own records', async () => {
+  const dates = { startDate: '2018-01-01', endDate: '2018-12-31' };
+  const tenancy = buildTenancy(sita, { id: 'earlier-tenancy', isCurrent: false, ...dates });
+  const payments = [buildRentPayment(sita, { method: 'cash' })];
+  const getAccount = ({ query }) =>
+    query.tenancyId === tenancy.id
+      ? buildRentAccount(sita, { tenancy, payments })
+      : buildRentAccount(sita, { otherTenancies: [{ id: tenancy.id, ...dates }] });
+  await openAccount({}, { routes: { [`GET ${MEMBER_PATH}/rent-account`]: getAccount } });
+
+  await pressButton(/Dec 31, 2018/);
+
+  expect(await screen.findByText('Paid in cash')).toBeOnTheScreen();
 });
 
 test('a corrected payment keeps the charge that it names', async () => {

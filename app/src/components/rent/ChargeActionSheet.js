@@ -9,6 +9,7 @@ import { showSuccess } from '../../services/feedback';
 import { Banner } from '../ui';
 import { useCloseSheet } from '../ui/form';
 import { useWording } from './rentLabels';
+import { UndoEffects } from './RentRecordSheets';
 
 /** The icon and tone of each action that a manager can take on a rent charge. */
 export const CHARGE_ACTION_APPEARANCES = {
@@ -23,9 +24,9 @@ const DESTRUCTIVE_ACTIONS = ['undoPayment', 'void'];
 
 /**
  * Confirms and runs `action`: markPaid, undoPayment, void or restore. `ownPayments` are the payments
- * that undoPayment reverses.
+ * of `account` that undoPayment reverses.
  */
-export function ChargeActionSheet({ action, charge, ownPayments, onClose }) {
+export function ChargeActionSheet({ action, account, charge, ownPayments, onClose }) {
   const { t, formatMoney, formatPeriod } = useWording();
   const { space, getMemberName } = useCurrentSpace();
   const closeSheet = useCloseSheet(onClose);
@@ -63,6 +64,7 @@ export function ChargeActionSheet({ action, charge, ownPayments, onClose }) {
       isBusy={mutation.isPending}
       onConfirm={() => mutation.mutate(request)}
     >
+      {action === 'undoPayment' && <UndoEffects account={account} payments={ownPayments} />}
       {action === 'void' && charge.paidMinor > 0 && (
         <Banner
           icon="cash-refund"

@@ -1,3 +1,4 @@
+import { sumAmounts } from '@hanjip/domain/rentCharges';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -45,6 +46,24 @@ export function ChargeRecordSheet({ account, charge, basePath, onClose }) {
   );
 }
 
+/** Says what undoing `payments` of `account` does to its deposit and its receipts. */
+export function UndoEffects({ account, payments }) {
+  const { t, formatMoney } = useWording();
+  const depositMinor = sumAmounts(payments.filter(({ method }) => method === 'deposit'));
+  const amount = formatMoney(depositMinor, account.space.currency);
+  const hasReceipt = account.receipts.some(({ paymentId }) =>
+    payments.some(({ id }) => id === paymentId),
+  );
+  return (
+    <>
+      {depositMinor > 0 && (
+        <Banner icon="safe-square-outline" message={t('rentPayment.undoDeposit', { amount })} />
+      )}
+      {hasReceipt && <Banner icon="file-eye-outline" message={t('rentPayment.undoReceipt')} />}
+    </>
+  );
+}
+
 function UndoPaymentSheet({ account, payment, isRefund, onClose }) {
   const { t, formatMoney, formatFullDate } = useWording();
   const closeSheet = useCloseSheet(onClose);
@@ -71,7 +90,9 @@ function UndoPaymentSheet({ account, payment, isRefund, onClose }) {
       confirmLabel={t('common.undo')}
       isBusy={mutation.isPending}
       onConfirm={() => mutation.mutate(payment, { onSuccess: reportSuccess })}
-    />
+    >
+      <UndoEffects account={account} payments={[payment]} />
+    </ConfirmSheet>
   );
 }
 
