@@ -80,6 +80,16 @@ test('moving out takes a part month and unpaid rent from the deposit, then remov
   assert.equal(deposit.hasLeft, true);
 });
 
+test('a part month lists the charge that it changes before saving', async () => {
+  const property = await createTenantAccount(server, { terms: { endDate: '2027-01-10' } });
+  const page = await openRoute(property.landlord, 'MoveOut', property);
+
+  await page.getByRole('button', { name: /Charge only Jan 5/ }).click();
+  await fillAmount(page, '100000');
+
+  await page.getByText(/₩100,000.*₩500,000/).waitFor();
+});
+
 async function createDepartedTenant() {
   const property = await createTenantAccount(server, { terms: { endDate: '2027-01-10' } });
   const { landlord, tenant, memberPath } = property;

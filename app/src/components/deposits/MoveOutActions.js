@@ -1,11 +1,12 @@
 import { DIRECT_PAYMENT_METHODS } from '@hanjip/domain/rentPayments';
-import { toTenancyRequest } from '@hanjip/domain/rentTerms';
+import { planTermsChange, toTenancyRequest } from '@hanjip/domain/rentTerms';
 import { correctChargeSchema } from '@hanjip/domain/schemas/rentSchemas';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { ConfirmSheet } from '../../modals/ConfirmSheet';
 import { Sheet } from '../../modals/Sheet';
 import { useSaveMoveOutPartMutation, useSettleMoveOutMutation } from '../../queries/moveOut';
@@ -13,16 +14,23 @@ import { useRentAccountQuery } from '../../queries/rentAccounts';
 import { showSuccess } from '../../services/feedback';
 import { toAmountInput } from '../../utils/amountInput';
 import { DepartureSheet } from '../members/DepartureSheet';
-import { PaymentMethodControl } from '../rent/paymentFields';
+import { PaymentMethodControl, useTypedAmount } from '../rent/paymentFields';
 import { formatDateRange, useWording } from '../rent/rentLabels';
+import { ChargeChanges, listChargeChanges } from '../tenancies/ChargeChanges';
 import { Button, IconTile, ListRow, RowGroup, Text } from '../ui';
 import { FormAmountField, SubmitButton, useCloseSheet, useRequestForm } from '../ui/form';
 
-function PartMonthSheet({ offer, tenancy, title, onClose }) {
+function PartMonthSheet({ offer, account, title, onClose }) {
   const { t, formatPeriod } = useWording();
-  const { id: spaceId, currency } = useCurrentSpace().space;
+  const { space } = useCurrentSpace();
+  const { currency } = space;
+  const today = useSpaceDate(space);
   const closeSheet = useCloseSheet(onClose);
-  const mutation = useSaveMoveOutPartMutation(spaceId, tenancy.memberId);
+  const mutation = useSaveMoveOutPartMutation(space.id, account.memberId);
+  const buildTerms = (amountMinor) => ({
+    ...toTenancyRequest(account.tenancy),
+    moveOutPart: { endDate: offer.endDate, amountMinor },
+  });
   const form = useRequestForm({
     defaultValues: { amountMinor: toAmountInput(offer.amountMinor, currency) },
     schema: correctChargeSchema.pick({ amountMinor: true }),
@@ -31,12 +39,13 @@ function PartMonthSheet({ offer, tenancy, title, onClose }) {
       amountMinor: parseAmount('amountMinor', currency),
     }),
     async onSubmit({ amountMinor }) {
-      const moveOutPart = { endDate: offer.endDate, amountMinor };
-      await mutation.mutateAsync({ ...toTenancyRequest(tenancy), moveOutPart, currency });
+      await mutation.mutateAsync({ ...buildTerms(amountMinor), currency });
       showSuccess(t('common.saved'));
       closeSheet();
     },
   });
+  const typedMinor = useTypedAmount(form, currency);
+  const plan = typedMinor > 0 ? planTermsChange(account, buildTerms(typedMinor), today) : null;
 
   return (
     <Sheet isOpen onClose={onClose} title={title}>
@@ -49,6 +58,7 @@ function PartMonthSheet({ offer, tenancy, title, onClose }) {
         currency={currency}
         label={t('rent.amount')}
       />
+      {plan && <ChargeChanges changes={listChargeChanges(plan)} />}
       <SubmitButton form={form} label={t('common.save')} />
     </Sheet>
   );
@@ -82,7 +92,7 @@ export function PartMonthOffer({ statement: { memberId, moveOutOffer: offer } })
       {isSheetOpen && (
         <PartMonthSheet
           offer={offer}
-          tenancy={account.tenancy}
+          account={account}
           title={title}
           onClose={() => setIsSheetOpen(false)}
         />
