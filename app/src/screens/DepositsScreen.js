@@ -95,11 +95,11 @@ function DepositList() {
           empty={
             <EmptyState
               illustration="deposits"
-              title={t('deposits.empty.title')}
-              message={t('deposits.empty.message')}
-              actionLabel={t('deposits.empty.action')}
+              title={t('rent.empty.noTenantsTitle')}
+              message={t('collection.noTenantsMessage')}
+              actionLabel={t('addTenant.title')}
               actionIcon="account-plus-outline"
-              onAction={() => navigation.navigate('Members', { spaceId })}
+              onAction={() => navigation.navigate('AddTenant', { spaceId })}
             />
           }
         />
@@ -126,7 +126,7 @@ function FormerManagerState() {
 }
 
 export function DepositDetailScreen({ route }) {
-  return <TenantDeposit spaceId={route.params.spaceId} memberId={route.params.memberId} />;
+  return <TenantDeposit memberId={route.params.memberId} />;
 }
 
 export function DepositsScreen() {
@@ -134,7 +134,7 @@ export function DepositsScreen() {
   const { space, ownMember } = useCurrentSpace();
 
   if (ownMember.role === 'tenant' && !ownMember.isManager) {
-    return <TenantDeposit spaceId={space.id} memberId={ownMember.id} />;
+    return <TenantDeposit memberId={ownMember.id} />;
   }
   return (
     <Screen title={t('deposits.title')} subtitle={space.name}>

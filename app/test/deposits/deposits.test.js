@@ -22,6 +22,16 @@ function renderEntryForm(entry) {
 }
 
 describe('Deposits', () => {
+  test('offers to add a tenant by name when there is none', async () => {
+    await renderDepositRoute('Deposits', {
+      routes: { 'GET /spaces/:spaceId/deposits': buildList([]) },
+    });
+
+    await pressButton('Add tenant');
+
+    expect(await screen.findByLabelText('Tenant’s name')).toBeOnTheScreen();
+  });
+
   test('shows the manager what a tenant has still to pay', async () => {
     await renderDepositRoute('Deposits', {
       routes: { 'GET /spaces/:spaceId/deposits': buildList([DEPOSIT]) },

@@ -66,10 +66,11 @@ function DepositOverview({ deposit, isEditable }) {
 }
 
 /** The whole screen for one tenant's deposit, as that tenant or the manager sees it. */
-export function TenantDeposit({ spaceId, memberId }) {
+export function TenantDeposit({ memberId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { ownMember, space, getMemberName } = useCurrentSpace();
+  const spaceId = space.id;
   const depositQuery = useDepositQuery(spaceId, memberId);
   const isOwn = ownMember.id === memberId;
   const isEditable = ownMember.isManager && depositQuery.data?.hasLeft === false;
