@@ -134,6 +134,13 @@ export function LeaseDetails({ account, title }) {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: spacing.sm },
-  tile: { flex: 1, gap: 0, alignItems: 'flex-start', paddingVertical: spacing.md },
+  // A tile takes a whole row if its amount does not fit half of one.
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: {
+    flexGrow: 1,
+    minWidth: '48%',
+    gap: 0,
+    alignItems: 'flex-start',
+    paddingVertical: spacing.md,
+  },
 });
