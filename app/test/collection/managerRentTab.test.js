@@ -173,3 +173,11 @@ test('an empty property offers to add a tenant', async () => {
 
   expect(getCurrentRoute().name).toBe('AddTenant');
 });
+
+test("a tenant's row opens their account", async () => {
+  await openRentTab({ charges: [buildCharge(sita, { paidMinor: 200_000 })] });
+
+  await pressButton(/₩250,000 left/);
+
+  expect(await screen.findByRole('button', { name: 'Record payment' })).toBeOnTheScreen();
+});

@@ -81,6 +81,20 @@ describe('Home', () => {
     expect(await screen.findByText('Overdue')).toBeOnTheScreen();
   });
 
+  test('shows what is left of a partly paid next charge', async () => {
+    const charge = { id: 'a', period: '2027-01', amountMinor: 450_000, dueDate: '2027-01-25' };
+    const nextCharge = { ...charge, status: 'pending', outstandingMinor: 250_000 };
+    await renderHome({ spaces: [buildHomeSpace({ nextCharge })] });
+
+    expect(await screen.findByText('Next: ₩250,000 on Jan 25')).toBeOnTheScreen();
+  });
+
+  test('asks for what is left of partly paid rent', async () => {
+    await renderHome({ attentionItems: [{ ...buildRentItem(3), outstandingMinor: 250_000 }] });
+
+    expect(await screen.findByText(/₩250,000/)).toBeOnTheScreen();
+  });
+
   test('counts the days to a due date on the device', async () => {
     await renderHome({ attentionItems: [-1, 0, 3].map(buildRentItem) });
 
