@@ -112,6 +112,23 @@ export function useChargeActionMutation({ spaceId, chargeId, action, onSuccess }
   });
 }
 
+/** Also updates the list of the charge's period without waiting for a refetch. */
+export function useMarkPaidMutation({ spaceId, chargeId, onSuccess }) {
+  const queryClient = useQueryClient();
+  return useChargeActionMutation({
+    spaceId,
+    chargeId,
+    action: 'markPaid',
+    onSuccess(paidCharge, request) {
+      queryClient.setQueryData(
+        getSpaceQueryKey(spaceId, 'charges', { period: paidCharge.period }),
+        (charges) => charges?.map((cached) => (cached.id === paidCharge.id ? paidCharge : cached)),
+      );
+      onSuccess(paidCharge, request);
+    },
+  });
+}
+
 export function useDecideReceiptMutation({ spaceId, receiptId, onSuccess }) {
   return useChargeMutation(spaceId, {
     mutationFn: (request) =>

@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { compareByRoom } from '../components/collection/collectionRows';
 import { buildCostSplit, findCostPeriod, listCostRows } from '../components/collection/costDraft';
+import { joinParts } from '../components/rent/rentLabels';
 import { FieldRow, LeaseDateField } from '../components/tenancies/tenancyFields';
 import {
   Amount,
@@ -71,7 +72,7 @@ function TenantShareRow({ form, values, row, shareMinor }) {
         isChecked={row.isIncluded}
         onChange={(isChecked) => setMemberValue('inclusions', isChecked)}
         label={getMemberLabel(memberId)}
-        description={[room, describeBilling()].filter(Boolean).join(' · ')}
+        description={joinParts(room, describeBilling())}
         style={styles.tenant}
       />
       {row.isIncluded && (

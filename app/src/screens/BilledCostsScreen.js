@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MemberAvatar } from '../components/members/MemberAvatar';
+import { joinParts } from '../components/rent/rentLabels';
 import {
   Amount,
   Button,
@@ -36,7 +37,7 @@ function ShareRow({ share: { memberId, shareMinor, weight, period } }) {
       leading={<MemberAvatar member={getMember(memberId)} size={36} />}
       title={getMemberLabel(memberId)}
       titleLines={2}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinParts(...details)}
       trailing={<Amount amountMinor={shareMinor} currency={space.currency} />}
     />
   );

@@ -179,7 +179,7 @@ function ReceiptUploadForm({ charge }) {
       <FormField form={form} name="photo">
         {renderPhotoField}
       </FormField>
-      {hasPhoto && <AmountAndDateFields form={form} space={space} />}
+      {hasPhoto && <AmountAndDateFields form={form} />}
       <DiscardGuard form={form} />
     </FormScreen>
   );

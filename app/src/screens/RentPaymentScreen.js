@@ -138,7 +138,7 @@ function RentTransferScreen({ title, memberId, form, mutation, methods, children
       subtitle={name}
       footer={<SubmitButton form={form} label={t('common.save')} />}
     >
-      <AmountAndDateFields form={form} space={space} isHero />
+      <AmountAndDateFields form={form} isHero />
       <FormField form={form} name="method">
         {({ value, onChange }) => (
           <PaymentMethodControl methods={methods} value={value} onChange={onChange} />

@@ -10,10 +10,12 @@ import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../hooks/useTheme';
+import { useMarkPaidMutation } from '../../queries/charges';
 import { useUndoRentPaymentMutation } from '../../queries/rentAccounts';
-import { useMarkPaidMutation } from '../../queries/rentCollection';
 import { showSuccess } from '../../services/feedback';
 import { MemberAvatar } from '../members/MemberAvatar';
+import { describeChargeStatus } from '../rent/ChargeStatusBadge';
+import { joinParts, useWording } from '../rent/rentLabels';
 import { Amount, Icon, Text, Touchable } from '../ui';
 
 const CONTROL_APPEARANCES = {
@@ -78,7 +80,7 @@ function RowLayout({ memberId, room, note, amountMinor, status, routeName, contr
               numberOfLines={status ? 1 : undefined}
               style={styles.fill}
             >
-              {[room, note].filter(Boolean).join(' · ')}
+              {joinParts(room, note)}
             </Text>
             {status && (
               <Text
@@ -99,26 +101,16 @@ function RowLayout({ memberId, room, note, amountMinor, status, routeName, contr
 }
 
 function useChargeStatus(charge) {
-  const { t } = useTranslation();
+  const wording = useWording();
+  const { t, formatDate } = wording;
   const { space } = useCurrentSpace();
-  const { formatDate, formatMoney } = useFormatters();
-  const { status, isOverdue, paidMinor, paidDate } = charge;
+  const { status, paidDate } = charge;
 
-  if (status === 'paid') {
-    const label = paidDate
-      ? t('collection.paidOn', { date: formatDate(paidDate) })
-      : t('rent.status.paid');
-    return { label, color: 'success' };
+  if (status === 'paid' && paidDate) {
+    return { label: t('collection.paidOn', { date: formatDate(paidDate) }), color: 'success' };
   }
-  if (status === 'voided') return { label: t('rent.status.voided'), color: 'textSecondary' };
   if (status === 'submitted') return { label: t('rent.status.submitted'), color: 'info' };
-
-  const color = isOverdue || status === 'rejected' ? 'danger' : 'warning';
-  if (paidMinor > 0) {
-    const amount = formatMoney(charge.outstandingMinor, space.currency);
-    return { label: t('collection.amountLeft', { amount }), color };
-  }
-  return { label: t(`rent.status.${isOverdue ? 'overdue' : status}`), color };
+  return describeChargeStatus(charge, space.currency, wording);
 }
 
 /** Marks an unpaid charge as paid. Any other charge opens, so that a second tap changes nothing. */
@@ -138,7 +130,9 @@ function ChargeControl({ charge }) {
     );
   }
 
-  const markPaidMutation = useMarkPaidMutation(space, charge, {
+  const markPaidMutation = useMarkPaidMutation({
+    spaceId: space.id,
+    chargeId: charge.id,
     onSuccess({ allocations }, { paymentId }) {
       const payment = allocations.find((allocation) => allocation.paymentId === paymentId);
       if (!payment) return showSuccess(t('errors.charge_already_paid'));
@@ -156,7 +150,13 @@ function ChargeControl({ charge }) {
         appearance="unpaid"
         label={t('collection.markPaid', { name })}
         isBusy={markPaidMutation.isPending}
-        onPress={() => markPaidMutation.mutate({ paymentId: randomUUID() })}
+        onPress={() =>
+          markPaidMutation.mutate({
+            paymentId: randomUUID(),
+            amountMinor: charge.outstandingMinor,
+            currency: space.currency,
+          })
+        }
       />
     );
   }

@@ -1,5 +1,4 @@
 import { canSendReminder } from '@hanjip/domain/ledgerPermissions';
-import { isolateText } from '@hanjip/domain/textDirection';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,9 +8,9 @@ import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
-import { useLanguage } from '../../hooks/useLanguage';
 import { sumByCurrency } from '../home/currencyTotals';
 import { MemberAvatar } from '../members/MemberAvatar';
+import { joinParts } from '../rent/rentLabels';
 import { RemindButton, ReminderSheet } from '../settlements/ReminderSheet';
 import { CurrentSpaceProvider } from '../spaces/CurrentSpaceProvider';
 import { Amount, Avatar, Button, ListRow, RowGroup, SectionHeader } from '../ui';
@@ -53,11 +52,10 @@ function RemindAction({ tenant: { memberId, overdueMinor } }) {
 function LateTenantRow({ tenant }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const language = useLanguage();
   const isNarrowWindow = useIsNarrowWindow();
   const { spaceId, memberId, name, spaceName, room } = tenant;
   const details = [
-    isolateText([spaceName, room].filter(Boolean).join(' '), language),
+    [spaceName, room].filter(Boolean).join(' '),
     t('dashboard.lateDays', { count: tenant.lateDayCount }),
     tenant.paidMinor > 0 && t('collection.states.partly_paid'),
   ];
@@ -81,7 +79,7 @@ function LateTenantRow({ tenant }) {
         titleAccessory={
           <Amount amountMinor={tenant.overdueMinor} currency={tenant.currency} color="danger" />
         }
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinParts(...details)}
         onPress={() => navigation.navigate('TenantAccount', { spaceId, memberId })}
         style={styles.summary}
       />

@@ -6,12 +6,8 @@ import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { Amount, Card, DetailRow, ProgressBar, RowGroup, Text } from '../ui';
 import { ChargeNotice } from './ChargeNotice';
-import { ChargeStatusBadge } from './ChargeStatusBadge';
+import { ChargeStatusBadge, isPartlyPaid } from './ChargeStatusBadge';
 import { getLineLabel, useWording } from './rentLabels';
-
-function isPartlyPaid(charge) {
-  return isChargeUnpaid(charge) && charge.paidMinor > 0;
-}
 
 /** What a charge consists of, and what is left of it if it is partly paid. */
 export function ChargeLines({ charge, currency }) {

@@ -46,7 +46,7 @@ function CashPaymentSheet({ charge, onClose }) {
       title={t('rentPayment.paidBy.cash')}
       subtitle={t('receipts.cashHint')}
     >
-      <AmountAndDateFields form={form} space={space} />
+      <AmountAndDateFields form={form} />
       <SubmitButton form={form} label={t('receipts.sendCash')} />
     </Sheet>
   );

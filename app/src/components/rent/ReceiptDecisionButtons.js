@@ -73,9 +73,7 @@ export function ReceiptDecisionButtons({ charge, size, isCorrectionOffered = fal
           onPress={() => verifyReceipt({ isCorrecting: true })}
         />
       )}
-      {openSheet === 'reject' && (
-        <RejectReceiptSheet spaceId={spaceId} receiptId={receipt.id} onClose={closeSheet} />
-      )}
+      {openSheet === 'reject' && <RejectReceiptSheet receiptId={receipt.id} onClose={closeSheet} />}
       {openSheet === 'verify' && accountQuery.data && (
         <VerifyReceiptSheet account={accountQuery.data} receipt={receipt} onClose={closeSheet} />
       )}

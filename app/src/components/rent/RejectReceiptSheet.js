@@ -4,6 +4,7 @@ import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { Sheet } from '../../modals/Sheet';
 import { useDecideReceiptMutation } from '../../queries/charges';
 import { showSuccess } from '../../services/feedback';
@@ -13,10 +14,11 @@ import { FormTextField, SubmitButton, useCloseSheet, useRequestForm } from '../u
 const FREE_TEXT_OPTION = 'other';
 const OPTIONS = [...REJECT_REASON_PRESETS, FREE_TEXT_OPTION];
 
-export function RejectReceiptSheet({ spaceId, receiptId, onClose }) {
+export function RejectReceiptSheet({ receiptId, onClose }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const closeSheet = useCloseSheet(onClose);
-  const mutation = useDecideReceiptMutation({ spaceId, receiptId });
+  const mutation = useDecideReceiptMutation({ spaceId: space.id, receiptId });
   const form = useRequestForm({
     defaultValues: { option: null, rejectReason: '' },
     schema: rejectReceiptSchema,

@@ -1,8 +1,8 @@
-import { isChargeUnpaid, isReceiptAwaitingReview, isVoided } from '@hanjip/domain/rentCharges';
+import { isReceiptAwaitingReview, isVoided } from '@hanjip/domain/rentCharges';
 import { StyleSheet } from 'react-native';
 
 import { Amount, IconTile, ListRow, Text } from '../ui';
-import { getChargeStatusAppearance } from './ChargeStatusBadge';
+import { describeChargeStatus } from './ChargeStatusBadge';
 import {
   formatDateRange,
   getAccountMemberName,
@@ -12,13 +12,6 @@ import {
   PAYMENT_METHOD_ICONS,
   useWording,
 } from './rentLabels';
-
-function describeChargeStatus(charge, currency, { t, formatMoney }) {
-  const { label, tone: statusColor } = getChargeStatusAppearance(charge, t);
-  if (!isChargeUnpaid(charge) || charge.paidMinor === 0) return { status: label, statusColor };
-  const amount = formatMoney(charge.outstandingMinor, currency);
-  return { status: t('rentAccount.amountLeft', { amount }), statusColor };
-}
 
 /** Names what sets this charge apart from an ordinary month, or else its due date. */
 function getChargeSubtitle(charge, currency, wording) {
@@ -33,13 +26,15 @@ function getChargeSubtitle(charge, currency, wording) {
 }
 
 function describeCharge({ charge }, { space: { currency } }, wording) {
+  const { label, color } = describeChargeStatus(charge, currency, wording);
   return {
     icon: 'home-outline',
     title: wording.formatPeriod(charge.period),
     subtitle: getChargeSubtitle(charge, currency, wording),
     amountMinor: charge.amountMinor,
     isCancelled: isVoided(charge),
-    ...describeChargeStatus(charge, currency, wording),
+    status: label,
+    statusColor: color,
   };
 }
 

@@ -71,7 +71,7 @@ export function VerifyReceiptSheet({ account, receipt, onClose }) {
           ))}
         </View>
       )}
-      {selectedId === null && <AmountAndDateFields form={form} space={space} />}
+      {selectedId === null && <AmountAndDateFields form={form} />}
       <SubmitButton form={form} label={t('receipts.verifyTitle')} />
     </Sheet>
   );

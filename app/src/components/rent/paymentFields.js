@@ -2,6 +2,7 @@ import { parseAmountInput } from '@hanjip/domain/money';
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { FormDateField } from '../../modals/FormDateField';
 import { SegmentedControl } from '../ui';
@@ -13,9 +14,10 @@ export function useTypedAmount(form, currency) {
   return parseAmountInput(text, currency).amountMinor ?? null;
 }
 
-/** The fields `amountMinor` and `paidDate`, which cannot be later than today in `space`. */
-export function AmountAndDateFields({ form, space, isHero = false }) {
+/** The fields `amountMinor` and `paidDate`, which cannot be later than today in the space. */
+export function AmountAndDateFields({ form, isHero = false }) {
   const { t } = useTranslation();
+  const { space } = useCurrentSpace();
   const today = useSpaceDate(space);
   return (
     <>
