@@ -8,7 +8,6 @@ import { useProfile } from '../../hooks/useProfile';
 import { AlreadySavedSheet } from '../../modals/AlreadySavedSheet';
 import { DiscardGuard } from '../../modals/DiscardGuard';
 import { useCreateSpaceMutation } from '../../queries/spaces';
-import { showSuccess } from '../../services/feedback';
 import { getFirstTab, getRoleLabel } from '../members/memberRoles';
 import { useDuplicateNameCheck } from '../members/useDuplicateNameCheck';
 import { useCloseScreen, useRequestForm } from '../ui/form';
@@ -67,9 +66,7 @@ export function useCreateSpaceForm({ kind, defaultValues, parseFields }) {
     }),
     async onSubmit(request) {
       if (!(await confirmNames(request.guestNames ?? [], [displayName]))) return;
-      const space = await mutation.mutateAsync(request);
-      showSuccess(t('spaceForm.created', { name: space.name }));
-      openSpace(space);
+      openSpace(await mutation.mutateAsync(request));
     },
   });
 
