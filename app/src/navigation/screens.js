@@ -38,7 +38,7 @@ import { PendingSettlementScreen } from '../screens/PendingSettlementScreen';
 import { PersonalInviteScreen } from '../screens/PersonalInviteScreen';
 import { ReceiptUploadScreen } from '../screens/ReceiptUploadScreen';
 import { RecordSettlementScreen } from '../screens/RecordSettlementScreen';
-import { RentAccountScreen } from '../screens/RentAccountScreen';
+import { RentBankDetailsScreen } from '../screens/RentBankDetailsScreen';
 import { RentPaymentScreen } from '../screens/RentPaymentScreen';
 import { RentYearScreen } from '../screens/RentYearScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -109,7 +109,7 @@ export const SPACE_SCREENS = {
   PersonalInvite: PersonalInviteScreen,
   ReceiptUpload: ReceiptUploadScreen,
   RecordSettlement: RecordSettlementScreen,
-  RentAccount: RentAccountScreen,
+  RentBankDetails: RentBankDetailsScreen,
   RentPayment: RentPaymentScreen,
   Space: SpaceScreen,
   SpaceSettings: SpaceSettingsScreen,

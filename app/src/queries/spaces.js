@@ -54,7 +54,7 @@ export function useUpdateSpaceMutation(spaceId, buildChanges = (changes) => chan
 }
 
 /** Takes the new bank details, or null to remove them. */
-export function useSetRentAccountMutation(spaceId) {
+export function useSetRentBankDetailsMutation(spaceId) {
   return useUpdateSpaceMutation(spaceId, (bankDetails) => ({ bankDetails }));
 }
 

@@ -11,7 +11,7 @@ import { ChargeFormSheet } from '../components/rent/ChargeFormSheet';
 import { PayChargeButtons } from '../components/rent/PayChargeButtons';
 import { ReceiptDecisionButtons } from '../components/rent/ReceiptDecisionButtons';
 import { ReceiptHistory } from '../components/rent/ReceiptHistory';
-import { RentAccountCard } from '../components/rent/RentAccountCard';
+import { RentBankDetailsCard } from '../components/rent/RentBankDetailsCard';
 import { PAYMENT_METHOD_ICONS } from '../components/rent/rentLabels';
 import { PaymentSheet } from '../components/rent/RentRecordSheets';
 import {
@@ -181,7 +181,7 @@ function ChargeDetail({ charge, onRefresh }) {
       isScrollable
     >
       <ChargeCard charge={charge} />
-      {isOwnCharge && isChargeUnpaid(charge) && <RentAccountCard />}
+      {isOwnCharge && isChargeUnpaid(charge) && <RentBankDetailsCard />}
       <ReceiptHistory receipts={charge.receipts} />
       <ChargePayments charge={charge} account={account} isEditable={canManage} />
       {canManage && (

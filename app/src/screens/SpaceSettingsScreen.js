@@ -8,7 +8,7 @@ import { LeaveSpaceRow } from '../components/members/DepartureSheet';
 import { MemberAvatar } from '../components/members/MemberAvatar';
 import { getRoleLabel } from '../components/members/memberRoles';
 import { DeleteSpaceRow } from '../components/spaces/DeleteSpaceRow';
-import { RentAccountSection } from '../components/spaces/RentAccountSection';
+import { RentBankDetailsSection } from '../components/spaces/RentBankDetailsSection';
 import { getTimeZoneLabel } from '../components/spaces/timeZones';
 import { TransferManagementRow } from '../components/spaces/TransferManagementRow';
 import {
@@ -123,7 +123,7 @@ export function SpaceSettingsScreen() {
       onRefresh={() => invalidateForEvent({ type: 'space.changed', spaceId: space.id })}
     >
       <SpaceDetails />
-      {space.kind === 'property' && <RentAccountSection />}
+      {space.kind === 'property' && <RentBankDetailsSection />}
       <ManagementSection />
       <RowGroup style={styles.destructiveRows}>
         <LeaveSpaceRow />

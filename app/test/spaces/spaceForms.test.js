@@ -185,7 +185,7 @@ describe('the settings of a space', () => {
   });
 
   test('saves the account for rent', async () => {
-    const { api } = await openSpaceScreen('RentAccount', { routes: UPDATE_ROUTES });
+    const { api } = await openSpaceScreen('RentBankDetails', { routes: UPDATE_ROUTES });
 
     await enterText('Bank', 'Shinhan');
     await enterText('Account number', '110-123');

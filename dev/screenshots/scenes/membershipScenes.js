@@ -254,7 +254,7 @@ export const membershipScenes = [
   createScene('space-settings-tenant', 'sita', openMapoSettings),
   createScene('space-settings-group', 'minjun', openInSpace('SpaceSettings', 'busan')),
   createScene('space-settings-edit', 'landlord', openInSpace('EditSpace', 'mapo')),
-  createScene('space-settings-account', 'landlord', openInSpace('RentAccount', 'mapo')),
+  createScene('space-settings-account', 'landlord', openInSpace('RentBankDetails', 'mapo')),
   createScene('space-settings-successors', 'landlord', openMapoSettings, {
     key: 'spaceSettings.transfer',
   }),

@@ -16,7 +16,7 @@ import { useTenanciesQuery } from '../../queries/tenancies';
 import { showSuccess } from '../../services/feedback';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { ChargeFormSheet } from '../rent/ChargeFormSheet';
-import { RentAccountSection } from '../spaces/RentAccountSection';
+import { RentBankDetailsSection } from '../spaces/RentBankDetailsSection';
 import { SetupChecklist, useHasSetupChecklist } from '../spaces/SetupChecklist';
 import { ActionChips, Amount, Button, EmptyState, List, ListRow, QueryState } from '../ui';
 import { ListSkeleton } from '../ui/skeletons';
@@ -221,7 +221,7 @@ export function ManagerRentView({ selectedPeriod, onSelectPeriod }) {
             <>
               {(hasTenancies || hasSetupChecklist) && <ManagerActions />}
               {hasTenancies && <RentGrid query={gridQuery} />}
-              <RentAccountSection />
+              <RentBankDetailsSection />
             </>
           )
         }

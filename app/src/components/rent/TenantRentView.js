@@ -11,7 +11,7 @@ import { SkeletonCard, SkeletonGroup, SkeletonHeading, SkeletonRows } from '../u
 import { AccountSummary, LeaseDetails } from './AccountOverview';
 import { ChargeCard } from './ChargeCard';
 import { PayChargeButtons } from './PayChargeButtons';
-import { RentAccountCard } from './RentAccountCard';
+import { RentBankDetailsCard } from './RentBankDetailsCard';
 import { RentHistoryList } from './RentHistoryList';
 import { RentHistoryRow } from './RentHistoryRow';
 
@@ -106,11 +106,11 @@ function AccountHeader({ account }) {
           isCompact
         />
       )}
-      <RentAccountCard />
+      <RentBankDetailsCard />
       <ActionChips
         actions={[
           {
-            label: t('deposits.title'),
+            label: t('deposits.tenantTitle'),
             icon: 'safe-square-outline',
             onPress: () => navigation.navigate('DepositDetail', routeParams),
           },
@@ -139,7 +139,7 @@ function CachedCharges({ charges, onRefresh }) {
       header={
         <>
           {primaryCharge && <PrimaryCharge charge={primaryCharge} />}
-          <RentAccountCard />
+          <RentBankDetailsCard />
         </>
       }
     />

@@ -6,7 +6,7 @@ import { BankAccountRow } from '../settlements/BankAccountRow';
 import { IconTile, ListRow, RowGroup } from '../ui';
 
 /** The account that rent is paid to. Without one, the manager is invited to add it. */
-export function RentAccountCard() {
+export function RentBankDetailsCard() {
   const { space } = useCurrentSpace();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -25,7 +25,7 @@ export function RentAccountCard() {
           subtitle={t('rent.addAccountHint')}
           leading={bankIcon}
           hasChevron
-          onPress={() => navigation.navigate('RentAccount', { spaceId: space.id })}
+          onPress={() => navigation.navigate('RentBankDetails', { spaceId: space.id })}
         />
       )}
     </RowGroup>

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { BankDetailsForm } from '../components/settlements/BankDetailsForm';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
-import { useSetRentAccountMutation } from '../queries/spaces';
+import { useSetRentBankDetailsMutation } from '../queries/spaces';
 
-export function RentAccountScreen() {
+export function RentBankDetailsScreen() {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
-  const mutation = useSetRentAccountMutation(space.id);
+  const mutation = useSetRentBankDetailsMutation(space.id);
 
   return (
     <BankDetailsForm

@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
-import { useSetRentAccountMutation } from '../../queries/spaces';
+import { useSetRentBankDetailsMutation } from '../../queries/spaces';
 import { showSuccess } from '../../services/feedback';
-import { RentAccountCard } from '../rent/RentAccountCard';
+import { RentBankDetailsCard } from '../rent/RentBankDetailsCard';
 import { Banner, Button, SectionHeader } from '../ui';
 
 /** The account for rent. After a change of manager, it asks a manager to confirm the account. */
-export function RentAccountSection() {
+export function RentBankDetailsSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { space, ownMember } = useCurrentSpace();
-  const mutation = useSetRentAccountMutation(space.id);
+  const mutation = useSetRentBankDetailsMutation(space.id);
   const { bankDetails } = space;
   if (!bankDetails && !ownMember.isManager) return null;
 
@@ -29,7 +29,7 @@ export function RentAccountSection() {
       <SectionHeader
         title={t('spaceSettings.rentAccount')}
         actionLabel={canEdit ? t('common.edit') : undefined}
-        onAction={() => navigation.navigate('RentAccount', { spaceId: space.id })}
+        onAction={() => navigation.navigate('RentBankDetails', { spaceId: space.id })}
       />
       {needsConfirmation && (
         <Banner
@@ -39,7 +39,7 @@ export function RentAccountSection() {
           message={t('spaceSettings.confirmAccountMessage')}
         />
       )}
-      <RentAccountCard />
+      <RentBankDetailsCard />
       {needsConfirmation && (
         <Button
           label={t('spaceSettings.confirmAccount')}
