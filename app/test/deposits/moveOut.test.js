@@ -103,3 +103,28 @@ test('shows a tenant the deductions and the rent still to fall due', async () =>
   expect(await screen.findByText('Broken window')).toBeOnTheScreen();
   expect(screen.getByText('February 2027, still to fall due')).toBeOnTheScreen();
 });
+
+test('a billed cost that is still to fall due has its own line', async () => {
+  const lines = [
+    { type: 'rent', amountMinor: 123_000 },
+    { type: 'extra', title: 'Gas', amountMinor: 40_000 },
+  ];
+
+  await renderStatement({ upcomingCharges: [{ period: '2027-02', amountMinor: 163_000, lines }] });
+
+  expect(await screen.findByText('Gas')).toBeOnTheScreen();
+  expect(screen.getByText(/₩40,000/)).toBeOnTheScreen();
+  expect(screen.getByText(/₩123,000/)).toBeOnTheScreen();
+});
+
+test('a billed cost that is already charged is not listed again', async () => {
+  const lines = [
+    { type: 'extra', title: 'Gas', amountMinor: 40_000 },
+    { type: 'rent', amountMinor: 123_000 },
+  ];
+
+  await renderStatement({ upcomingCharges: [{ period: '2027-02', amountMinor: 123_000, lines }] });
+
+  expect(await screen.findByText(/₩123,000/)).toBeOnTheScreen();
+  expect(screen.queryByText('Gas')).not.toBeOnTheScreen();
+});

@@ -44,6 +44,17 @@ test('the history shows who undid a payment and when', async () => {
   expect(await screen.findByText(/^₩450,000 · Jiyoung · Jan 9/)).toBeOnTheScreen();
 });
 
+test("the history names a part month's billed cost", async () => {
+  const lines = [
+    { type: 'move_out', amountMinor: 100_000, startDate: '2027-02-05', endDate: '2027-02-10' },
+    { type: 'extra', title: 'Gas', amountMinor: 40_000 },
+  ];
+
+  await openAccount({ charges: [buildCharge(sita, { amountMinor: 140_000, lines })] });
+
+  expect(await screen.findByText(/Feb 10.* · With Gas ₩40,000/)).toBeOnTheScreen();
+});
+
 test('a payment is undone after confirmation', async () => {
   const route = `DELETE ${MEMBER_PATH}/rent-payments/:paymentId`;
   const payment = buildRentPayment(sita);

@@ -1,3 +1,5 @@
+import { isExtraLine, sumAmounts } from '@hanjip/domain/rentCharges';
+
 import { formatDateRange, useWording } from '../rent/rentLabels';
 import { Amount, DetailRow, RowGroup, Touchable } from '../ui';
 
@@ -5,6 +7,18 @@ function getUpcomingLabel({ period, lines }, wording) {
   const partLine = lines.find((line) => line.type === 'move_out');
   const dates = partLine ? formatDateRange(partLine, wording) : wording.formatPeriod(period);
   return wording.t('moveOut.lines.upcoming', { dates });
+}
+
+/** Lists the rent of a charge that is still to fall due, and each of its billed costs by name. */
+function listUpcomingLines(charge, wording) {
+  // Of a charge that is already stored, `amountMinor` is only the addition, while `lines` has all.
+  const isWholeCharge = sumAmounts(charge.lines) === charge.amountMinor;
+  const extraLines = isWholeCharge ? charge.lines.filter(isExtraLine) : [];
+  const rentMinor = charge.amountMinor - sumAmounts(extraLines);
+  return [
+    rentMinor !== 0 && { label: getUpcomingLabel(charge, wording), amountMinor: -rentMinor },
+    ...extraLines.map(({ title, amountMinor }) => ({ label: title, amountMinor: -amountMinor })),
+  ];
 }
 
 /** Lists the signed amounts that add up to `figures.refundMinor`, as `{ label, amountMinor }`. */
@@ -28,10 +42,7 @@ export function listMoveOutLines(figures, wording) {
       amountMinor: -outstandingMinor,
       chargeId: id,
     })),
-    ...figures.upcomingCharges.map((charge) => ({
-      label: getUpcomingLabel(charge, wording),
-      amountMinor: -charge.amountMinor,
-    })),
+    ...figures.upcomingCharges.flatMap((charge) => listUpcomingLines(charge, wording)),
   ].filter(Boolean);
 }
 

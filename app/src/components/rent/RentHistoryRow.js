@@ -17,12 +17,13 @@ import {
 function getChargeSubtitle(charge, currency, wording) {
   const { t, formatDate } = wording;
   const partLine = charge.lines.find((line) => line.startDate);
-  if (partLine) return formatDateRange(partLine, wording);
   const lines = charge.lines.filter(({ type }) => type === 'extra' || type === 'adjustment');
-  if (lines.length === 0) return t('rent.dueOn', { date: formatDate(charge.dueDate) });
-  return t('rentAccount.history.withLines', {
-    lines: joinParts(...listLineTexts({ lines }, currency, wording)),
-  });
+  if (!partLine && lines.length === 0) return t('rent.dueOn', { date: formatDate(charge.dueDate) });
+  const lineTexts = joinParts(...listLineTexts({ lines }, currency, wording));
+  return joinParts(
+    partLine && formatDateRange(partLine, wording),
+    lineTexts && t('rentAccount.history.withLines', { lines: lineTexts }),
+  );
 }
 
 function describeCharge({ charge }, { space: { currency } }, wording) {
