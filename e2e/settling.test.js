@@ -47,8 +47,11 @@ test('the toast of a settled transfer appears above its sheet', async () => {
   const { space, debtor } = await createDebt();
   const page = await openSpaceFromHome(debtor, space);
   await page.getByRole('button', { name: 'Settle with Member 1' }).click();
+  const button = page.getByRole('button', { name: 'Mark settled' });
+  // A click during the opening animation makes Playwright scroll the sheet's container.
+  await getStableBox(button);
 
-  await page.getByRole('button', { name: 'Mark settled' }).click();
+  await button.click();
 
   await assertToastIsAbove(page, page.getByRole('heading', { name: 'You pay Member 1' }));
 });
