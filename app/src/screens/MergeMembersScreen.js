@@ -1,9 +1,9 @@
+import { isSameName } from '@hanjip/domain/memberNames';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MemberAvatar } from '../components/members/MemberAvatar';
-import { isSameName } from '../components/members/memberNames';
 import {
   getRoleLabel,
   listMergeSources,

@@ -49,7 +49,7 @@ describe('app keys', () => {
   test('every key is used', () => {
     const allSource = readSourceText('app', 'domain', 'server');
     // A template such as `categories.${category}` uses every key below its prefix.
-    const templatePrefixes = [...appSource.matchAll(/`([\w.]+\.)\$\{/g)].map(
+    const templatePrefixes = [...readSourceText('app', 'domain').matchAll(/`([\w.]+\.)\$\{/g)].map(
       ([, prefix]) => prefix,
     );
     function isUsed(key) {

@@ -1,6 +1,6 @@
 import { buildExpense } from '@hanjip/domain/expenses';
+import { buildDisplayNames } from '@hanjip/domain/memberNames';
 
-import { buildDisplayNames } from '../../src/components/members/memberNames';
 import { listRoleChangeEffects } from '../../src/components/members/RoleChangeSheet';
 import { getNotificationType } from '../../src/components/notifications/notificationTypes';
 import { i18n } from '../../src/config/i18n';

@@ -22,6 +22,17 @@ async function getUnreadCount(user) {
   return assertStatus(await user.get('/notifications/unread-count'), 200).unreadCount;
 }
 
+test('distinguishes a member from a guest with the same name', async () => {
+  const { space, actor, reader, notifyReader } = await createInbox();
+  const guest = await addGuest(actor, space, 'Member 1');
+  const params = { fromMemberId: guest.id, toMemberId: reader.memberId, amountMinor: 5000 };
+  await notifyReader({ type: 'settlement_recorded', params });
+
+  const [{ title }] = await listInbox(reader);
+
+  assert.equal(title, 'Member 1 (no account) paid you ₩5,000');
+});
+
 test('lists a notification with its text and the ids of its screen', async () => {
   const { space, reader, notifyReader } = await createInbox();
   const params = { expenseId: 'expense-1', title: 'Gas', amountMinor: 60_000 };

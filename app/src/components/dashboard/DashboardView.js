@@ -1,3 +1,4 @@
+import { buildDisplayNames } from '@hanjip/domain/memberNames';
 import { useNavigation } from '@react-navigation/native';
 import { useQueries } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { useDashboardQuery } from '../../queries/dashboard';
 import { getMembersQueryOptions } from '../../queries/members';
 import { AttentionList } from '../home/AttentionList';
 import { useAttentionItems } from '../home/useAttentionItems';
-import { buildDisplayNames } from '../members/memberNames';
 import { Button, IconTile, List, ListRow, QueryState, RowGroup, SectionHeader } from '../ui';
 import { SkeletonGroup, SkeletonHeading, SkeletonRows, SkeletonSummary } from '../ui/skeletons';
 import { CollectionSummary } from './CollectionSummary';

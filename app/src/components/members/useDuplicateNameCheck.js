@@ -1,8 +1,8 @@
+import { isSameName } from '@hanjip/domain/memberNames';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '../../modals/ConfirmSheet';
-import { isSameName } from './memberNames';
 
 /**
  * `confirmNames(newNames, existingNames)` resolves with true unless a new name repeats another and

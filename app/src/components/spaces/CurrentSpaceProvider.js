@@ -1,3 +1,4 @@
+import { buildDisplayNames } from '@hanjip/domain/memberNames';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { combineQueries } from '../../queries/combineQueries';
 import { useMembersQuery } from '../../queries/members';
 import { useSpaceQuery } from '../../queries/spaces';
 import { showErrorMessage } from '../../services/feedback';
-import { buildDisplayNames } from '../members/memberNames';
 import { QueryState, Screen } from '../ui';
 import { ListSkeleton } from '../ui/skeletons';
 

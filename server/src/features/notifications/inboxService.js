@@ -7,20 +7,31 @@ import {
   setNotificationRead,
   setNotificationsRead,
 } from './notificationQueries.js';
-import { renderNotification } from './renderNotification.js';
+import { renderNotifications } from './renderNotification.js';
 
 const RETENTION_MS = 365 * 24 * 60 * 60 * 1000;
 
-function toInboxItem(notification, language) {
-  const { id, sequenceNumber, spaceId, type, params, createdAt, readAt } = notification;
-  const text = renderNotification(notification, language);
-  return { id, sequenceNumber, spaceId, type, params, createdAt, isRead: readAt !== null, ...text };
+function toInboxItem(notification) {
+  const { id, sequenceNumber, spaceId, type, params, createdAt, readAt, title, body } =
+    notification;
+  return {
+    id,
+    sequenceNumber,
+    spaceId,
+    type,
+    params,
+    createdAt,
+    isRead: readAt !== null,
+    title,
+    body,
+  };
 }
 
 export function getInboxPage({ pool }, profile, { cursor, language = profile.language }) {
   return loadSequencePage(cursor, async (range) => {
     const notifications = await listNotifications(pool, { profileId: profile.id, ...range });
-    return notifications.map((notification) => toInboxItem(notification, language));
+    const rows = notifications.map((notification) => ({ ...notification, language }));
+    return (await renderNotifications(pool, rows)).map(toInboxItem);
   });
 }
 

@@ -1,24 +1,11 @@
 import { executeStatement, queryRow, queryRows } from '../../database/queries.js';
 import { REALTIME_CHANNEL } from '../../realtime/events.js';
 
-function selectMemberName(memberIdExpression) {
-  return `(
-    SELECT COALESCE(profiles.display_name, members.guest_name)
-    FROM members LEFT JOIN profiles ON profiles.id = members.profile_id
-    WHERE members.id = (${memberIdExpression})::uuid
-  )`;
-}
-
-/** The columns that renderNotification needs. */
+/** The columns that renderNotifications needs. */
 const NOTIFICATION_COLUMNS = `
   notification.id, notification.sequence_number, notification.space_id, notification.member_id,
   notification.actor_member_id, notification.type, notification.params, notification.created_at,
-  notification.read_at, space.name AS space_name, space.currency,
-  ${selectMemberName('notification.actor_member_id')} AS actor_name,
-  ${selectMemberName("notification.params ->> 'memberId'")} AS member_name,
-  ${selectMemberName("notification.params ->> 'claimedMemberId'")} AS claimed_name,
-  ${selectMemberName("notification.params ->> 'fromMemberId'")} AS sender_name,
-  ${selectMemberName("notification.params ->> 'toMemberId'")} AS receiver_name`;
+  notification.read_at, space.name AS space_name, space.currency`;
 
 /** Of a space that the recipient has left, and can no longer open, only the removal is visible. */
 const VISIBLE_NOTIFICATIONS = `

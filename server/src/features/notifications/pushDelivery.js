@@ -1,6 +1,6 @@
 import { enqueueJobs } from '../../jobs/jobQueue.js';
 import { listPushNotifications } from './notificationQueries.js';
-import { renderNotification } from './renderNotification.js';
+import { renderNotifications } from './renderNotification.js';
 
 const PUSH_QUEUE = 'push';
 const RETRY_LIMIT = 2;
@@ -33,9 +33,8 @@ async function awaitWithTimeout(promise, timeoutMs) {
   }
 }
 
-function sendPush({ pushSender, limits }, notification) {
-  const { type, deviceToken, language } = notification;
-  const payload = { type, ...renderNotification(notification, language) };
+function sendPush({ pushSender, limits }, { deviceToken, type, title, body }) {
+  const payload = { type, title, body };
   return awaitWithTimeout(pushSender.send(deviceToken, payload), limits.pushTimeoutMs);
 }
 
@@ -45,7 +44,8 @@ function sendPush({ pushSender, limits }, notification) {
  */
 async function processPushJobs(context, jobs) {
   const pushes = jobs.map(({ id, data }) => ({ jobId: id, ...data }));
-  const notifications = await listPushNotifications(context.pool, pushes);
+  const rows = await listPushNotifications(context.pool, pushes);
+  const notifications = await renderNotifications(context.pool, rows);
   const failedJobIds = [];
 
   await Promise.all(

@@ -1,5 +1,7 @@
 import { createFormatters } from '@hanjip/domain/formatting';
+import { buildDisplayNames } from '@hanjip/domain/memberNames';
 import { translate } from '../../i18n/translate.js';
+import { listMembersOfSpaces } from '../members/memberQueries.js';
 
 // Push services limit a payload to 4 kB, and an announcement can be longer than that.
 const MAX_EXCERPT_LENGTH = 140;
@@ -77,4 +79,33 @@ export function renderNotification(notification, language) {
     title: translate(language, `notifications.${type}.title`, values),
     body: translate(language, `notifications.${type}.body`, values),
   };
+}
+
+function getMemberNames({ actorMemberId, params, language }, spaceMembers) {
+  const namesById = buildDisplayNames(spaceMembers, (key, values) =>
+    translate(language, key, values),
+  );
+  return {
+    actorName: namesById.get(actorMemberId),
+    memberName: namesById.get(params.memberId),
+    claimedName: namesById.get(params.claimedMemberId),
+    senderName: namesById.get(params.fromMemberId),
+    receiverName: namesById.get(params.toMemberId),
+  };
+}
+
+/** Adds `title` and `body` to each row, in its `language`, with members named as the app names them. */
+export async function renderNotifications(database, notifications) {
+  const members = await listMembersOfSpaces(
+    database,
+    notifications.map(({ spaceId }) => spaceId),
+  );
+  return notifications.map((notification) => {
+    const spaceMembers = members.filter(({ spaceId }) => spaceId === notification.spaceId);
+    const names = getMemberNames(notification, spaceMembers);
+    return {
+      ...notification,
+      ...renderNotification({ ...notification, ...names }, notification.language),
+    };
+  });
 }

@@ -1,5 +1,5 @@
-import { hasAccount } from '@hanjip/domain/members';
-import { normalizeName } from '@hanjip/domain/names';
+import { hasAccount } from './members.js';
+import { normalizeName } from './names.js';
 
 function getComparisonKey(name) {
   return normalizeName(name).normalize('NFC').toLowerCase();
