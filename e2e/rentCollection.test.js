@@ -92,7 +92,7 @@ test('a landlord enters 14 sitting tenants in at most 12 taps each, and ticks of
 });
 
 /** Saves a sitting tenant who owes December and January. The terms are stored, but the response is lost. */
-async function addTenantAndDropResponse(property) {
+async function addTenantAndDropResponse(property, { depositHeld = '' } = {}) {
   const page = await openScreen(property, 'AddTenant');
   await getField(page, 'Tenant’s name').fill('Tanvir');
   await getField(page, 'Monthly rent').fill('45000');
@@ -107,6 +107,7 @@ async function addTenantAndDropResponse(property) {
     await getButton(page, name).click();
   }
   await getButton(page, 'November 2026').click();
+  await getField(page, 'Deposit already held').fill(depositHeld);
   await page.route(
     /\/tenancy$/,
     async (route) => {
@@ -146,7 +147,18 @@ test('months that stay charged after a lost response are pointed out', async () 
   await getField(page, 'Monthly rent').fill('0');
   await getButton(page, 'Save').click();
 
-  await page.getByText(/an earlier try had charged different months/).waitFor();
+  await page.getByText(/an earlier try had recorded other months/).waitFor();
+});
+
+test('a deposit that stays recorded after a lost response is pointed out', async () => {
+  await setSeoulTime(server, '2027-01-18');
+  const property = await createProperty(server, { tenantCount: 0, rentDay: 5 });
+  const page = await addTenantAndDropResponse(property, { depositHeld: '3000000' });
+
+  await getField(page, 'Deposit already held').fill('');
+  await getButton(page, 'Save').click();
+
+  await page.getByText(/an earlier try had recorded other months or a deposit/).waitFor();
 });
 
 test('marking a charge as paid and undoing it moves no control', async () => {

@@ -33,8 +33,7 @@ function listActiveCharges({ charges }) {
 }
 
 /** Gives each charge that `plan` adds its planned total. Returns whether the planned periods are charged. */
-async function correctAddedCharges(spaceId, memberId, plan) {
-  const account = await apiClient.get(`${getMemberPath(spaceId, memberId)}/rent-account`);
+async function correctAddedCharges(spaceId, account, plan) {
   const storedCharges = listActiveCharges(account);
   for (const { id, period, amountMinor, dueDate } of storedCharges) {
     const addedCharge = findCharge(plan.addedCharges, period);
@@ -53,20 +52,29 @@ async function correctAddedCharges(spaceId, memberId, plan) {
 /**
  * An attempt whose response was lost can have added charges, which a retry leaves as they are. So
  * after such a failure, `saveTerms` also corrects them to the form's `plan`, a result of
- * planTermsChange. It returns `{ matchesPlan }`, which is false if other periods are charged.
+ * planTermsChange. It returns `{ matchesPlan }`, which is false if other periods are charged, or if
+ * a deposit is stored that the form no longer states.
  */
 function useSaveTerms(spaceId, putTerms) {
-  const mayBeStoredRef = useRef(false);
+  const unansweredTermsRef = useRef([]);
 
   return async function saveTerms(memberId, terms, plan) {
+    const memberPath = getMemberPath(spaceId, memberId);
+    const unansweredTerms = unansweredTermsRef.current;
     try {
-      await putTerms(`${getMemberPath(spaceId, memberId)}/tenancy`, terms);
+      await putTerms(`${memberPath}/tenancy`, terms);
     } catch (error) {
-      mayBeStoredRef.current ||= isTransientError(error);
+      if (isTransientError(error)) unansweredTerms.push(terms);
       throw error;
     }
-    if (!mayBeStoredRef.current) return { matchesPlan: true };
-    return { matchesPlan: await correctAddedCharges(spaceId, memberId, plan) };
+    if (unansweredTerms.length === 0) return { matchesPlan: true };
+
+    const account = await apiClient.get(`${memberPath}/rent-account`);
+    const hasPlannedPeriods = await correctAddedCharges(spaceId, account, plan);
+    const isDepositCleared =
+      !terms.depositHeldMinor && unansweredTerms.some(({ depositHeldMinor }) => depositHeldMinor);
+    const hasUnplannedDeposit = isDepositCleared && account.deposit.entries.length > 0;
+    return { matchesPlan: hasPlannedPeriods && !hasUnplannedDeposit };
   };
 }
 

@@ -113,7 +113,7 @@ function AddTenantForm({ sharedValues, addedCount, onAddAnother }) {
       const plan = planTermsChange(account, request, today);
       const { matchesPlan } = await mutation.mutateAsync({ request, plan });
       if (matchesPlan) showSuccess(t('members.guestAdded', { name: request.name }));
-      else showErrorMessage(t('tenancy.savedWithOtherMonths'));
+      else showErrorMessage(t('tenancy.savedWithEarlierTry'));
       if (isAddingAnotherRef.current) onAddAnother(pickSharedValues(form.state.values));
       else closeScreen();
     },

@@ -85,7 +85,7 @@ function TenancyForm({ account }) {
       if (needsConfirmation(changes) && !(await requestConfirmation(changes))) return;
       const { matchesPlan } = await mutation.mutateAsync({ request, plan });
       if (matchesPlan) showSuccess(t('tenancy.saved'));
-      else showErrorMessage(t('tenancy.savedWithOtherMonths'));
+      else showErrorMessage(t('tenancy.savedWithEarlierTry'));
       closeScreen();
     },
   });
