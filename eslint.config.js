@@ -3,6 +3,8 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import i18next from 'eslint-plugin-i18next';
 import globals from 'globals';
 
+const STYLE_SHEET_CALL =
+  "CallExpression:matches([callee.object.name='StyleSheet'], [callee.name='createThemedStyles'])";
 const PHYSICAL_STYLE_PROPERTY =
   '/^(left|right|(margin|padding)(Left|Right)|border(Top|Bottom)?(Left|Right)(Width|Color|Radius))$/';
 
@@ -86,8 +88,12 @@ export default defineConfig([
       'no-restricted-syntax': [
         'error',
         {
-          selector: `CallExpression:matches([callee.object.name='StyleSheet'], [callee.name='createThemedStyles']) Property[key.name=${PHYSICAL_STYLE_PROPERTY}]`,
+          selector: `${STYLE_SHEET_CALL} Property[key.name=${PHYSICAL_STYLE_PROPERTY}]`,
           message: 'Use the start/end property so that the layout mirrors for right-to-left text.',
+        },
+        {
+          selector: `${STYLE_SHEET_CALL} Property[key.name='direction']`,
+          message: 'Set direction inline: react-native-web rejects it in a StyleSheet.',
         },
       ],
     },

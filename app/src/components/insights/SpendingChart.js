@@ -148,7 +148,7 @@ export function SpendingChart({ insights, onPress }) {
         showsHorizontalScrollIndicator={false}
         onLayout={({ nativeEvent }) => setChartWidth(nativeEvent.layout.width)}
         onContentSizeChange={scrollToLatest}
-        style={styles.scrollView}
+        style={[styles.scrollView, { direction: 'ltr' }]}
         contentContainerStyle={[styles.bars, isRightToLeft && styles.mirroredBars]}
       >
         {intervals.map((interval, index) => (
@@ -169,7 +169,7 @@ export function SpendingChart({ insights, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  scrollView: { direction: 'ltr', flexGrow: 0, marginHorizontal: -BAR_GAP / 2 },
+  scrollView: { flexGrow: 0, marginHorizontal: -BAR_GAP / 2 },
   bars: { flexGrow: 1, justifyContent: 'center' },
   mirroredBars: { flexDirection: 'row-reverse' },
   interval: { alignItems: 'center', gap: spacing.xs },
