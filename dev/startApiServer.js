@@ -7,6 +7,7 @@ import cors from 'cors';
 import express from 'express';
 
 const AUTH_SECRET = 'hanjip-development-secret-not-for-production';
+const OPERATOR = { name: 'Hanjip Demo', email: 'support@hanjip.test' };
 // A developer signs in to the same test logins far more often than the production limits allow.
 const LIMITS = { signInCodesPerEmailPerHour: 1000, signInCodesPerIpPerHour: 1000 };
 
@@ -28,6 +29,7 @@ export async function startApiServer({
     pool,
     logger,
     authSecret: AUTH_SECRET,
+    operator: OPERATOR,
     limits: LIMITS,
     ...dependencies,
   });

@@ -1,3 +1,4 @@
+import parseAddresses from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
 import { DEFAULT_LIMITS } from './limits.js';
 
@@ -42,6 +43,14 @@ const serverVariablesSchema = databaseVariablesSchema.extend({
   REQUESTS_PER_MINUTE: createIntegerSchema({ min: 1, max: 1_000_000_000 }).default(
     DEFAULT_LIMITS.requestsPerMinute,
   ),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_EMAIL: z.email({ error: 'must be an email address' }).optional(),
+  MIN_APP_VERSION: z
+    .string()
+    .regex(/^(0|[1-9]\d{0,5})(\.(0|[1-9]\d{0,5})){2}$/, {
+      error: 'must be <major>.<minor>.<patch>',
+    })
+    .optional(),
   APP_STORE_URL: storeUrlSchema.optional(),
   PLAY_STORE_URL: storeUrlSchema.optional(),
   IOS_APP_ID: z
@@ -66,6 +75,13 @@ function parseVariables(schema, environment) {
   throw new Error(`Invalid configuration: ${problems.join('; ')}`);
 }
 
+/** The name and the address each default to those of MAIL_FROM. */
+function resolveOperator({ OPERATOR_NAME, OPERATOR_EMAIL, MAIL_FROM }) {
+  const [sender] = parseAddresses(MAIL_FROM, { flatten: true });
+  const email = OPERATOR_EMAIL ?? sender.address;
+  return { name: OPERATOR_NAME ?? (sender.name || email), email };
+}
+
 export function readDatabaseUrl(environment) {
   return parseVariables(databaseVariablesSchema, environment).DATABASE_URL;
 }
@@ -83,6 +99,8 @@ export function readConfig(environment) {
     uploadDirectory: variables.UPLOAD_DIRECTORY,
     pushSenderModule: variables.PUSH_SENDER_MODULE,
     requestsPerMinute: variables.REQUESTS_PER_MINUTE,
+    operator: resolveOperator(variables),
+    minAppVersion: variables.MIN_APP_VERSION,
     appLinks: {
       appStoreUrl: variables.APP_STORE_URL,
       playStoreUrl: variables.PLAY_STORE_URL,

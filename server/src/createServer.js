@@ -15,6 +15,8 @@ import { startRealtime } from './realtime/startRealtime.js';
  * @param clock `{ now() }`: the source of all business time.
  * @param mailer `{ sendMail({ to, subject, text }) }`.
  * @param pushSender `{ send(deviceToken, { type, title, body }) }`, or undefined for no push.
+ * @param operator `{ name, email }` of whoever runs this deployment.
+ * @param minAppVersion The oldest app version that the API serves, or undefined for every version.
  * @param appLinks The store addresses and app identifiers of readConfig(), each optional.
  * @param trustProxy The number of reverse proxies in front of the server.
  * @param limits Overrides of DEFAULT_LIMITS.
@@ -27,6 +29,8 @@ export async function createServer({
   logger,
   authSecret,
   uploadDirectory,
+  operator,
+  minAppVersion,
   appLinks = {},
   trustProxy = 0,
   limits: limitOverrides,
@@ -40,6 +44,8 @@ export async function createServer({
     logger,
     authSecret,
     uploadDirectory,
+    operator,
+    minAppVersion,
     appLinks,
     limits,
     rateLimiters: createRateLimiters(pool, limits),

@@ -66,6 +66,8 @@ async function runServer() {
     logger,
     authSecret: config.authSecret,
     uploadDirectory: config.uploadDirectory,
+    operator: config.operator,
+    minAppVersion: config.minAppVersion,
     appLinks: config.appLinks,
     trustProxy: config.trustProxy,
     limits: { requestsPerMinute: config.requestsPerMinute },

@@ -19,6 +19,8 @@ const INVALID_VARIABLES = {
   MAIL_FROM: 'Hanjip',
   AUTH_SECRET: 'short-secret',
   REQUESTS_PER_MINUTE: '-5',
+  OPERATOR_EMAIL: 'support',
+  MIN_APP_VERSION: '1.1',
   APP_STORE_URL: 'javascript:void(0)',
   PLAY_STORE_URL: 'play.example',
   IOS_APP_ID: 'app.hanjip.mobile',
@@ -30,6 +32,28 @@ test('trusts no proxy and loads no push sender by default', () => {
   const { trustProxy, pushSenderModule } = readConfig(REQUIRED_VARIABLES);
 
   assert.deepEqual([trustProxy, pushSenderModule], [0, undefined]);
+});
+
+test('reads the operator from its variables', () => {
+  const { operator } = readConfig({
+    ...REQUIRED_VARIABLES,
+    OPERATOR_NAME: 'Example Homes',
+    OPERATOR_EMAIL: 'support@example.com',
+  });
+
+  assert.deepEqual(operator, { name: 'Example Homes', email: 'support@example.com' });
+});
+
+test('takes the operator from MAIL_FROM by default', () => {
+  const { operator } = readConfig(REQUIRED_VARIABLES);
+
+  assert.deepEqual(operator, { name: 'Hanjip', email: 'sign-in@example.com' });
+});
+
+test('names the operator by its address when MAIL_FROM has no name', () => {
+  const { operator } = readConfig({ ...REQUIRED_VARIABLES, MAIL_FROM: 'sign-in@example.com' });
+
+  assert.equal(operator.name, 'sign-in@example.com');
 });
 
 for (const name of Object.keys(REQUIRED_VARIABLES)) {

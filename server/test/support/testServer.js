@@ -55,6 +55,7 @@ export async function startTestServer(options = {}) {
     pushSender: createFakePushSender(),
     logger: createLogger({ write: (line) => logLines.push(line) }),
     authSecret: 'test-secret-with-at-least-32-characters',
+    operator: { name: 'Example Homes', email: 'operator@example.com' },
     uploadDirectory,
     ...options,
   };
