@@ -269,9 +269,12 @@ test('keeps the form open when the outbox cannot be stored', async () => {
 
 test('offers on Home to discard an expense of a property that the user can no longer access', async () => {
   const { api, restart, setOnline } = await queueExpensesOffline(['Rice']);
+  const notFoundReply = createErrorReply(404, 'space_not_found');
   api.setRoutes({
     'GET /home': { spaces: [], attentionItems: [] },
-    [CREATE_ROUTE]: createErrorReply(404, 'space_not_found'),
+    'GET /spaces/:spaceId': notFoundReply,
+    'GET /spaces/:spaceId/members': notFoundReply,
+    [CREATE_ROUTE]: notFoundReply,
   });
   await restart();
   await setOnline(true);
@@ -279,7 +282,10 @@ test('offers on Home to discard an expense of a property that the user can no lo
   await screen.findByText(/^Welcome, /);
   await pressButton(/Rice wasn’t saved/);
 
-  expect(await screen.findByRole('button', { name: 'Discard expense' })).toBeOnTheScreen();
+  // One synchronous step: the refusal of a cached space remounts the button.
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Discard expense' })).toBeOnTheScreen(),
+  );
 });
 
 describe('after the session expires', () => {
