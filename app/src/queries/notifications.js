@@ -16,6 +16,12 @@ export function useInboxQuery() {
   });
 }
 
+/** Returns the newest notifications in the profile's language, which is the language of pushes. */
+export async function fetchPushedNotifications() {
+  const { items } = await apiClient.get('/notifications');
+  return items;
+}
+
 export function useUnreadNotificationCount() {
   const { data } = useQuery({
     queryKey: getAccountQueryKey('notifications', 'unreadCount'),

@@ -113,6 +113,58 @@ describe('the inbox', () => {
     expect(request.body).toEqual({ lastSequenceNumber: 9 });
   });
 
+  describe('after a tap on a push', () => {
+    const { title, body } = buildNotification();
+
+    function launchFromPush(notifications) {
+      function subscribeToTaps(listener) {
+        listener({ title, body });
+        return () => {};
+      }
+      return renderApp({
+        adapters: { push: { subscribeToTaps } },
+        routes: {
+          ...PENDING_SPACE_ROUTES,
+          'GET /notifications': buildList(notifications),
+          [READ_ROUTE]: createReply(204),
+        },
+      });
+    }
+
+    test('opens the subject of the unread notification with its text', async () => {
+      const notification = buildNotification();
+      const { getCurrentRoute } = await launchFromPush([
+        buildNotification({ title: 'Rent is overdue' }),
+        notification,
+        buildNotification({ isRead: true }),
+      ]);
+
+      await waitFor(() =>
+        expect(getCurrentRoute()).toMatchObject({
+          name: 'ChargeDetail',
+          params: { chargeId: notification.params.chargeId },
+        }),
+      );
+    });
+
+    test('marks its notification read', async () => {
+      const notification = buildNotification();
+      const { api } = await launchFromPush([notification]);
+
+      const request = await waitForRequest(api, READ_ROUTE);
+
+      expect(request.params).toEqual({ notificationId: notification.id });
+    });
+
+    test('stays open if two unread notifications have its text', async () => {
+      const { getCurrentRoute } = await launchFromPush([buildNotification(), buildNotification()]);
+
+      await screen.findAllByText(title);
+
+      expect(getCurrentRoute().name).toBe('Inbox');
+    });
+  });
+
   test.each([
     ['expense_added', 'ExpenseDetail', { expenseId: 'e' }],
     ['settlement_recorded', 'Space', { screen: 'Balances' }],
@@ -149,10 +201,10 @@ describe('push registration', () => {
   const TOKEN_ROUTE = 'PUT /device-tokens';
   const PROMPT_TITLE = 'Never miss a due date';
 
-  function renderWithPermission(permission, { spaces = [buildSpace()], route, push } = {}) {
+  function renderWithPermission(permission, { spaces = [buildSpace()], route } = {}) {
     return renderApp({
       route,
-      adapters: { push: { getPermission: async () => permission, ...push } },
+      adapters: { push: { getPermission: async () => permission } },
       routes: {
         'GET /spaces': buildList(spaces),
         'GET /notifications': buildList([]),
@@ -231,16 +283,5 @@ describe('push registration', () => {
     await pressButton('Open settings');
 
     expect(Linking.openSettings).toHaveBeenCalled();
-  });
-
-  test('a push that launched the app opens the inbox', async () => {
-    function subscribeToTaps(listener) {
-      listener();
-      return () => {};
-    }
-
-    await renderWithPermission('unavailable', { push: { subscribeToTaps } });
-
-    expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
   });
 });

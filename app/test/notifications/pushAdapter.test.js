@@ -12,6 +12,21 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
 }));
 
+const PUSH_TEXT = { title: 'Rent is due on Jan 25', body: 'Your rent is ₩450,000.' };
+
+function buildResponse(content = PUSH_TEXT) {
+  return { actionIdentifier: 'default', notification: { request: { content } } };
+}
+
+test('shows a push with its sound while the app is open, without which Android has no banner', async () => {
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+
+  expect(await handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldPlaySound: true,
+  });
+});
+
 test.each([
   [{ status: 'granted', granted: true, canAskAgain: true }, 'granted'],
   [{ status: 'undetermined', granted: false, canAskAgain: true }, 'requestable'],
@@ -31,16 +46,28 @@ test('returns the native token in the shape of the request', async () => {
 
 test('reports the push that launched the app', () => {
   const listener = jest.fn();
-  Notifications.getLastNotificationResponse.mockReturnValue({ actionIdentifier: 'default' });
+  Notifications.getLastNotificationResponse.mockReturnValue(buildResponse());
 
   push.subscribeToTaps(listener);
 
-  expect(listener).toHaveBeenCalledTimes(1);
+  expect(listener.mock.calls).toEqual([[PUSH_TEXT]]);
+});
+
+test("reads the text of a push from Android's system tray out of its data", () => {
+  const listener = jest.fn();
+  const { title, body } = PUSH_TEXT;
+  Notifications.getLastNotificationResponse.mockReturnValue(
+    buildResponse({ title, data: { title, message: body } }),
+  );
+
+  push.subscribeToTaps(listener);
+
+  expect(listener.mock.calls).toEqual([[PUSH_TEXT]]);
 });
 
 test('clears the push that launched the app for the next subscriber', () => {
   Notifications.clearLastNotificationResponse.mockClear();
-  Notifications.getLastNotificationResponse.mockReturnValue({ actionIdentifier: 'default' });
+  Notifications.getLastNotificationResponse.mockReturnValue(buildResponse());
 
   push.subscribeToTaps(jest.fn());
 
@@ -54,9 +81,9 @@ test('reports a push that is tapped while the app runs', () => {
   expect(listener).not.toHaveBeenCalled();
 
   const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
-  emitResponse({ actionIdentifier: 'default' });
+  emitResponse(buildResponse());
 
-  expect(listener).toHaveBeenCalledTimes(1);
+  expect(listener.mock.calls).toEqual([[PUSH_TEXT]]);
 });
 
 test('unregister resolves when Android cannot reach FCM', async () => {

@@ -1,14 +1,13 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAdapters } from '../../hooks/useAdapters';
-import { useExternalNavigation } from '../../hooks/useExternalNavigation';
 import { ConfirmSheet } from '../../modals/ConfirmSheet';
 import { useDeviceTokenRegistration, usePushPermission, usePushPrompt } from '../../queries/push';
 import { useSpacesQuery } from '../../queries/spaces';
 import { navigationRef } from '../../services/navigationRef';
 import { IconTile, ListRow } from '../ui';
+import { usePushTaps } from './usePushTaps';
 
 function subscribeToNavigation(listener) {
   return navigationRef.addListener('state', listener);
@@ -65,26 +64,10 @@ function PushPromptSheet({ onAccept }) {
   );
 }
 
-function useInboxOnPushTap() {
-  const { push } = useAdapters();
-  const navigate = useExternalNavigation();
-  useEffect(() => {
-    let timer;
-    const unsubscribe = push.subscribeToTaps(() => {
-      // On a cold start the navigator becomes ready after this effect has run.
-      timer = setTimeout(() => navigate('Inbox'));
-    });
-    return () => {
-      unsubscribe();
-      clearTimeout(timer);
-    };
-  }, [push, navigate]);
-}
-
 /** Asks for the push permission, registers the device's token and opens tapped pushes. */
 export function PushRegistration() {
   const { permission, requestPermission } = usePushPermission();
   useDeviceTokenRegistration({ isEnabled: permission === 'granted' });
-  useInboxOnPushTap();
+  usePushTaps();
   return permission === 'requestable' ? <PushPromptSheet onAccept={requestPermission} /> : null;
 }

@@ -8,7 +8,8 @@ Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: false,
+    // Android shows no banner for a silent notification.
+    shouldPlaySound: true,
     shouldSetBadge: false,
   }),
 });
@@ -17,6 +18,12 @@ Notifications.setNotificationHandler({
 function toPermission({ granted, canAskAgain }) {
   if (granted) return 'granted';
   return canAskAgain ? 'requestable' : 'blocked';
+}
+
+/** A push that Android's system tray displayed keeps only the `data` of its FCM message. */
+function getPushText(response) {
+  const { title, body, data } = response.notification.request.content;
+  return { title, body: body ?? data?.message };
 }
 
 export const push = {
@@ -47,14 +54,15 @@ export const push = {
     await Promise.allSettled([Notifications.unregisterForNotificationsAsync()]);
   },
 
-  /** Calls `listener` for each tapped push, including the one that launched the app. */
+  /** Calls `listener({ title, body })` for each tapped push, also the one that launched the app. */
   subscribeToTaps(listener) {
-    function handleTap() {
+    function handleTap(response) {
       Notifications.clearLastNotificationResponse();
-      listener();
+      listener(getPushText(response));
     }
     const subscription = Notifications.addNotificationResponseReceivedListener(handleTap);
-    if (Notifications.getLastNotificationResponse()) handleTap();
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) handleTap(launchResponse);
     return () => subscription.remove();
   },
 };

@@ -72,7 +72,8 @@ export function listNotifications(database, { profileId, beforeSequenceNumber, l
 export function listPushNotifications(database, pushes) {
   return queryRows(
     database,
-    `SELECT ${NOTIFICATION_COLUMNS}, push."jobId", push."deviceToken", profile.language
+    `SELECT ${NOTIFICATION_COLUMNS}, push."jobId", push."deviceToken", device.platform,
+       profile.language
      FROM ${VISIBLE_NOTIFICATIONS}
      JOIN json_to_recordset($1) AS push ("jobId" uuid, "notificationId" uuid, "deviceToken" text)
        ON push."notificationId" = notification.id
@@ -156,4 +157,8 @@ export function upsertDeviceToken(database, { token, platform, profileId, sessio
      ON CONFLICT (token) DO UPDATE SET platform = $2, profile_id = $3, session_id = $4`,
     [token, platform, profileId, sessionId],
   );
+}
+
+export function deleteDeviceToken(database, token) {
+  return executeStatement(database, 'DELETE FROM device_tokens WHERE token = $1', [token]);
 }

@@ -1,5 +1,5 @@
 import { enqueueJobs } from '../../jobs/jobQueue.js';
-import { listPushNotifications } from './notificationQueries.js';
+import { deleteDeviceToken, listPushNotifications } from './notificationQueries.js';
 import { renderNotifications } from './renderNotification.js';
 
 const PUSH_QUEUE = 'push';
@@ -33,9 +33,18 @@ async function awaitWithTimeout(promise, timeoutMs) {
   }
 }
 
-function sendPush({ pushSender, limits }, { deviceToken, type, title, body }) {
-  const payload = { type, title, body };
-  return awaitWithTimeout(pushSender.send(deviceToken, payload), limits.pushTimeoutMs);
+/** A token that the sender reports as unregistered is deleted, which also cancels its queued pushes. */
+async function sendPush(
+  { pool, pushSender, limits },
+  { deviceToken, platform, type, title, body },
+) {
+  try {
+    const sending = pushSender.send(deviceToken, { type, title, body }, { platform });
+    await awaitWithTimeout(sending, limits.pushTimeoutMs);
+  } catch (error) {
+    if (error?.code !== 'token_unregistered') throw error;
+    await deleteDeviceToken(pool, deviceToken);
+  }
 }
 
 /**
