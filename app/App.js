@@ -7,8 +7,10 @@ import { useEffect, useState } from 'react';
 import { AppProviders } from './src/navigation/AppProviders';
 import { FONT_ASSETS } from './src/config/fonts';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { UpdateScreen } from './src/screens/UpdateScreen';
 import { watchDeviceState } from './src/services/deviceState';
 import { restoreSession, unloadSession } from './src/services/session';
+import { useConnectionStore } from './src/stores/connectionStore';
 import { restoreThemePreference } from './src/stores/themeStore';
 
 SplashScreen.preventAutoHideAsync();
@@ -17,6 +19,7 @@ SplashScreen.preventAutoHideAsync();
 export function App({ adapters }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const [isStateRestored, setIsStateRestored] = useState(false);
+  const requiredUpdate = useConnectionStore((state) => state.requiredUpdate);
   const isReady = isStateRestored && (areFontsLoaded || Boolean(fontError));
 
   useEffect(() => watchDeviceState(), []);
@@ -35,7 +38,7 @@ export function App({ adapters }) {
   if (!isReady) return null;
   return (
     <AppProviders adapters={adapters}>
-      <RootNavigator />
+      {requiredUpdate ? <UpdateScreen requiredUpdate={requiredUpdate} /> : <RootNavigator />}
     </AppProviders>
   );
 }

@@ -1,3 +1,4 @@
+import appConfig from '@hanjip/app/app.json';
 import { TextInput } from 'react-native';
 import { documents } from './documents';
 import { photoFiles } from './photoFiles';
@@ -17,6 +18,7 @@ export function createBrowserAdapters({ apiUrl }) {
   return {
     // An automated page sets window.hanjipApiUrl, so that one bundle serves many test servers.
     apiUrl: window.hanjipApiUrl ?? replaceHostname(apiUrl),
+    appVersion: appConfig.expo.version,
     WebSocket: window.WebSocket,
     // BottomSheetTextInput throws on blur in a browser.
     SheetTextInput: TextInput,

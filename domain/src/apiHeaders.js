@@ -1,4 +1,7 @@
 /** Every response of the API has this header, so that the app can tell it from a proxy's. */
 export const API_MARKER_HEADER = 'x-hanjip-api';
 
+/** The app sends its version in this header. */
+export const APP_VERSION_HEADER = 'x-app-version';
+
 export const API_RESPONSE_HEADERS = { [API_MARKER_HEADER]: '1' };

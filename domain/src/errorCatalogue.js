@@ -11,6 +11,7 @@ export const ERROR_CATALOGUE = {
   resource_deleted: { status: 409, message: 'The resource with this id has been deleted.' },
   currency_changed: { status: 409, message: 'currency differs from details.spaceCurrency.' },
   payload_too_large: { status: 413, message: 'The request body exceeds the size limit.' },
+  update_required: { status: 426, message: 'X-App-Version is below details.minAppVersion.' },
   rate_limited: { status: 429, message: 'Rate limit exceeded; see details.retryAfterSeconds.' },
   internal_error: { status: 500, message: 'An unexpected error occurred.' },
   service_unavailable: { status: 503, message: 'The database is unreachable.' },

@@ -1,8 +1,9 @@
+import { APP_VERSION_HEADER } from '@hanjip/domain/apiHeaders';
 import axios from 'axios';
 
-import { setServerReachable } from '../stores/connectionStore';
+import { setRequiredUpdate, setServerReachable } from '../stores/connectionStore';
 import { useSessionStore } from '../stores/sessionStore';
-import { hasApiMarker, isConnectionError, toApiError } from './apiErrors';
+import { hasApiMarker, isConnectionError, isUpdateRequiredError, toApiError } from './apiErrors';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const BODILESS_STATUSES = [202, 204];
@@ -41,8 +42,9 @@ function readResponseBody(response) {
   return response.data;
 }
 
-export function configureApiClient({ apiUrl, onSessionExpired }) {
+export function configureApiClient({ apiUrl, appVersion, onSessionExpired }) {
   apiClient.defaults.baseURL = `${apiUrl}/api`;
+  apiClient.defaults.headers.common[APP_VERSION_HEADER] = appVersion;
   apiClient.interceptors.request.clear();
   apiClient.interceptors.response.clear();
 
@@ -60,6 +62,7 @@ export function configureApiClient({ apiUrl, onSessionExpired }) {
   apiClient.interceptors.response.use(null, async (cause) => {
     if (axios.isCancel(cause)) throw cause;
     const error = toApiError(cause);
+    if (isUpdateRequiredError(error)) setRequiredUpdate(error.details);
     const sentHeader = cause.config?.headers.Authorization;
     if (sentHeader && sentHeader === getAuthorizationHeader()) {
       setServerReachable(!isConnectionError(error));

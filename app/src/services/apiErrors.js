@@ -39,9 +39,18 @@ export function isConnectionError(error) {
   return error?.code === CONNECTION_ERROR_CODE;
 }
 
+export function isUpdateRequiredError(error) {
+  return error.code === 'update_required';
+}
+
 /** Whether the same request can succeed later without a change. */
 export function isTransientError(error) {
-  return isConnectionError(error) || error.status === 429 || error.status >= 500;
+  return (
+    isConnectionError(error) ||
+    isUpdateRequiredError(error) ||
+    error.status === 429 ||
+    error.status >= 500
+  );
 }
 
 /** Whether the resource is gone or closed to this account, so that a retry cannot succeed. */

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { i18n } from '../config/i18n';
-import { setServerReachable } from '../stores/connectionStore';
+import { setRequiredUpdate, setServerReachable } from '../stores/connectionStore';
 import { closeOutbox, configureOutbox, deleteOutbox, openOutbox } from '../stores/outboxStore';
 import { deleteOutgoingMessages, loadOutgoingMessages } from '../stores/outgoingMessageStore';
 import { getQueryClient, useSessionStore } from '../stores/sessionStore';
@@ -76,7 +76,11 @@ async function expireSession() {
 export async function restoreSession(deviceAdapters) {
   adapters = deviceAdapters;
   configureOutbox(adapters);
-  configureApiClient({ apiUrl: adapters.apiUrl, onSessionExpired: expireSession });
+  configureApiClient({
+    apiUrl: adapters.apiUrl,
+    appVersion: adapters.appVersion,
+    onSessionExpired: expireSession,
+  });
   const session = await readStoredSession();
   await restoreLanguage(session?.profile?.language);
   if (session) await activateSession(session);
@@ -88,6 +92,7 @@ export async function restoreSession(deviceAdapters) {
 export function unloadSession() {
   useSessionStore.setState(NO_SESSION);
   setServerReachable(true);
+  setRequiredUpdate(null);
   revocationQueue?.close();
   closeQueryCache();
   closeOutbox();

@@ -18,6 +18,7 @@ function createMemoryStorage() {
 export function createTestAdapters(apiUrl, overrides = {}) {
   const adapters = {
     apiUrl,
+    appVersion: '1.2.3',
     WebSocket,
     SheetTextInput: BottomSheetTextInput,
     setColorScheme: jest.fn(),

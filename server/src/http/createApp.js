@@ -8,6 +8,7 @@ import {
 } from '../features/links/linkRoutes.js';
 import { createProfileRouter } from '../features/profile/profileRoutes.js';
 import { ApiError } from './ApiError.js';
+import { createAppVersionCheck } from './appVersionCheck.js';
 import { createAuthentication, requireProfile } from './authentication.js';
 import { createErrorHandler } from './errorHandler.js';
 import { FEATURE_ROUTERS } from './featureRouters.js';
@@ -58,7 +59,7 @@ export function createApp(context, trustProxy) {
   app.set('trust proxy', trustProxy);
   app.set('etag', false);
   app.use(helmet());
-  app.use('/api', markApiResponse);
+  app.use('/api', markApiResponse, createAppVersionCheck(context));
   app.get(['/health', '/api/health'], async (request, response) => {
     await context.pool.query('SELECT 1');
     response.json({ status: 'ok' });

@@ -20,6 +20,7 @@ import {
   InboxDrawing,
   OfflineDrawing,
   SearchDrawing,
+  UpdateDrawing,
 } from './illustrations/statusIllustrations';
 
 const DRAWINGS_BY_NAME = {
@@ -36,6 +37,7 @@ const DRAWINGS_BY_NAME = {
   offline: OfflineDrawing,
   rent: RentDrawing,
   search: SearchDrawing,
+  update: UpdateDrawing,
 };
 
 /** A decorative drawing. All drawings share a 200 by 160 canvas, the backdrop and the outline. */

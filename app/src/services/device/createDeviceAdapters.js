@@ -1,4 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { nativeApplicationVersion } from 'expo-application';
 import { AccessibilityInfo, Appearance, I18nManager } from 'react-native';
 
 import { cacheDirectory } from './cacheDirectory';
@@ -19,6 +20,7 @@ export function createDeviceAdapters({ apiUrl }) {
   }
   return {
     apiUrl: apiUrl.replace(/\/+$/, ''),
+    appVersion: nativeApplicationVersion,
     WebSocket,
     SheetTextInput: BottomSheetTextInput,
     setColorScheme: Appearance.setColorScheme,

@@ -49,3 +49,16 @@ export function ErrorDrawing({ palette }) {
     </>
   );
 }
+
+export function UpdateDrawing({ palette }) {
+  return (
+    <>
+      <Rect x={64} y={22} width={66} height={108} rx={14} fill={palette.paper} />
+      <Path d="M90 33h14M88 119h18" />
+      <Path d="M79 72l18-16 18 16v19q0 4-4 4H83q-4 0-4-4Z" fill={palette.mint} />
+      <Path d="M97 57v38" />
+      <Circle cx={134} cy={108} r={20} fill={palette.yellow} />
+      <Path d="M134 117V99m-8 8 8-8 8 8" />
+    </>
+  );
+}
