@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useOutboxEntries } from '../hooks/useOutboxEntries';
-import { fetchItems } from '../services/apiClient';
 import { getSpaceQueryKey } from '../services/queryKeys';
 import { addTermsToBalances, countUnsyncedEntries, listPendingTerms } from '../utils/pendingLedger';
+import { createListQueryFn } from './queryFunctions';
 import { useSpaceQuery } from './spaces';
 
 /**
@@ -14,7 +14,7 @@ import { useSpaceQuery } from './spaces';
 export function useBalancesQuery(spaceId, { excludedEntryId } = {}) {
   const query = useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'balances'),
-    queryFn: () => fetchItems(`/spaces/${spaceId}/balances`),
+    queryFn: createListQueryFn(`/spaces/${spaceId}/balances`),
   });
   const currency = useSpaceQuery(spaceId).data?.currency;
   const entries = useOutboxEntries(spaceId);

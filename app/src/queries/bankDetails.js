@@ -1,7 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { apiClient, fetchItems } from '../services/apiClient';
+import { apiClient } from '../services/apiClient';
 import { getAccountQueryKey } from '../services/queryKeys';
+import { createListQueryFn } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
 
 const QUERY_KEY = getAccountQueryKey('bankDetails');
@@ -18,7 +19,7 @@ function writeBankDetails(spaceId, bankDetails) {
 export function useOwnBankDetailsQuery(spaceId) {
   return useQuery({
     queryKey: QUERY_KEY,
-    queryFn: () => fetchItems('/own-bank-details'),
+    queryFn: createListQueryFn('/own-bank-details'),
     select(rows) {
       const otherSpaces = rows.filter((row) => row.spaceId !== spaceId);
       return {

@@ -1,9 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { apiClient, fetchItems } from '../services/apiClient';
+import { apiClient } from '../services/apiClient';
 import { invalidateForEvent } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
+import { getExpensePath } from '../utils/apiPaths';
 import { completeCachedBill } from '../utils/bills';
+import { createListQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 import { useVersionedEdit } from './useVersionedEdit';
 
@@ -18,7 +20,7 @@ function useBillMutation(spaceId, options) {
 export function useBillsQuery(spaceId, { select = (bills) => bills, ...options } = {}) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'bills'),
-    queryFn: () => fetchItems(getBillsPath(spaceId)),
+    queryFn: createListQueryFn(getBillsPath(spaceId)),
     select: (bills) => select(bills.map(completeCachedBill)),
     ...options,
   });
@@ -106,7 +108,7 @@ export function useRecordBillExpenseMutation(spaceId, billId, period) {
     create: (request) =>
       apiClient.post(`${getBillsPath(spaceId)}/${billId}/periods/${period}/expense`, request),
     update: (expense, request) =>
-      putCorrection(`/spaces/${spaceId}/expenses/${expense.id}`, expense, request),
+      putCorrection(getExpensePath(spaceId, expense.id), expense, request),
     onSuccess: () => invalidateExpenses(spaceId),
   });
 }

@@ -8,6 +8,7 @@ import { apiClient } from '../services/apiClient';
 import { invalidateForEvent } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
 import { getDeviceDate } from '../utils/deviceDate';
+import { createQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 
 /** The manager's actions that need only a confirmation. */
@@ -23,11 +24,12 @@ function getChargesPath(spaceId) {
 }
 
 /** Reads every page, because the screens compute totals and "no charge" from the whole list. */
-async function fetchCharges(spaceId, filters) {
+async function fetchCharges(context, spaceId, filters) {
   const charges = [];
   let cursor = null;
   do {
-    const page = await apiClient.get(getChargesPath(spaceId), { params: { ...filters, cursor } });
+    const params = { ...filters, cursor };
+    const page = await createQueryFn(getChargesPath(spaceId), { params })(context);
     charges.push(...page.items);
     cursor = page.nextCursor;
   } while (cursor);
@@ -38,7 +40,7 @@ async function fetchCharges(spaceId, filters) {
 export function useChargesQuery(spaceId, filters) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'charges', filters),
-    queryFn: () => fetchCharges(spaceId, filters),
+    queryFn: (context) => fetchCharges(context, spaceId, filters),
     select: (charges) => charges.map(upgradeCachedCharge),
   });
 }
@@ -75,7 +77,7 @@ export function useCachedOwnCharges(spaceId, memberId) {
 export function useChargeQuery(spaceId, chargeId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'charges', chargeId),
-    queryFn: () => apiClient.get(`${getChargesPath(spaceId)}/${chargeId}`),
+    queryFn: createQueryFn(`${getChargesPath(spaceId)}/${chargeId}`),
     select: upgradeCachedCharge,
   });
 }

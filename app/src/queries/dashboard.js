@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { apiClient } from '../services/apiClient';
 import { getAccountQueryKey } from '../services/queryKeys';
+import { createQueryFn } from './queryFunctions';
 
 const EMPTY_DASHBOARD = {
   lateTenants: [],
@@ -19,7 +19,7 @@ function toDashboard(data) {
 export function useDashboardQuery() {
   return useQuery({
     queryKey: getAccountQueryKey('dashboard'),
-    queryFn: () => apiClient.get('/dashboard'),
+    queryFn: createQueryFn('/dashboard'),
     select: toDashboard,
   });
 }
@@ -28,6 +28,6 @@ export function useDashboardQuery() {
 export function useRentYearQuery(year) {
   return useQuery({
     queryKey: getAccountQueryKey('dashboard', year),
-    queryFn: () => apiClient.get(`/dashboard/years/${year}`),
+    queryFn: createQueryFn(`/dashboard/years/${year}`),
   });
 }

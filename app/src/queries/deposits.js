@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { apiClient, fetchItems } from '../services/apiClient';
+import { apiClient } from '../services/apiClient';
 import { getSpaceQueryKey } from '../services/queryKeys';
+import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 
 function getDepositPath(spaceId, memberId) {
@@ -11,7 +12,7 @@ function getDepositPath(spaceId, memberId) {
 export function useDepositsQuery(spaceId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'deposits'),
-    queryFn: () => fetchItems(`/spaces/${spaceId}/deposits`),
+    queryFn: createListQueryFn(`/spaces/${spaceId}/deposits`),
   });
 }
 
@@ -24,7 +25,7 @@ function upgradeCachedDeposit(deposit) {
 export function useDepositQuery(spaceId, memberId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'deposits', memberId),
-    queryFn: () => apiClient.get(getDepositPath(spaceId, memberId)),
+    queryFn: createQueryFn(getDepositPath(spaceId, memberId)),
     select: upgradeCachedDeposit,
   });
 }

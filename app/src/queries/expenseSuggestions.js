@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { apiClient } from '../services/apiClient';
 import { showSuccess } from '../services/feedback';
 import { getSpaceQueryKey } from '../services/queryKeys';
+import { createQueryFn } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
 
 const SAME_AMOUNT_CACHE_TIME_MS = 60_000;
@@ -23,7 +24,7 @@ function getSuggestionsQueryKey(spaceId) {
 function getSuggestionsOptions(spaceId) {
   return {
     queryKey: getSuggestionsQueryKey(spaceId),
-    queryFn: () => apiClient.get(`/spaces/${spaceId}/expense-suggestions`),
+    queryFn: createQueryFn(`/spaces/${spaceId}/expense-suggestions`),
   };
 }
 
@@ -43,7 +44,7 @@ export function usePrefetchExpenseSuggestions(spaceId) {
 export function useUsualSplitQuery(spaceId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'expenses', 'usualSplit'),
-    queryFn: () => apiClient.get(`/spaces/${spaceId}/usual-split`),
+    queryFn: createQueryFn(`/spaces/${spaceId}/usual-split`),
   });
 }
 
@@ -54,7 +55,7 @@ export function useSameAmountExpenses(spaceId, { amountMinor, expenseDate }) {
   const { data } = useQuery({
     enabled: amountMinor > 0,
     queryKey: getSpaceQueryKey(spaceId, 'expenses', 'sameAmount', params),
-    queryFn: () => apiClient.get(`/spaces/${spaceId}/expenses`, { params }),
+    queryFn: createQueryFn(`/spaces/${spaceId}/expenses`, { params }),
     gcTime: SAME_AMOUNT_CACHE_TIME_MS,
   });
   const pages = data

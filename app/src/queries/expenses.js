@@ -6,6 +6,7 @@ import { useOutboxEntries, useOutboxEntry } from '../hooks/useOutboxEntries';
 import { apiClient } from '../services/apiClient';
 import { showSuccess } from '../services/feedback';
 import { getExpenseQueryKey, getSpaceQueryKey } from '../services/queryKeys';
+import { getExpensePath } from '../utils/apiPaths';
 import { matchesExpenseFilter } from '../utils/expenseFilters';
 import { isUnsynced } from '../utils/outboxEntries';
 import {
@@ -14,6 +15,7 @@ import {
   mergePendingExpenses,
   toPendingResource,
 } from '../utils/pendingLedger';
+import { createQueryFn } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -24,10 +26,6 @@ export function useActivityQuery(spaceId) {
     queryKey: getSpaceQueryKey(spaceId, 'activity'),
     path: `/spaces/${spaceId}/activity`,
   });
-}
-
-function getExpensePath(spaceId, expenseId) {
-  return `/spaces/${spaceId}/expenses/${expenseId}`;
 }
 
 /**
@@ -63,7 +61,7 @@ export function useExpenseList(filter) {
 export function useInsightsQuery(spaceId, params) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'expenses', 'insights', params),
-    queryFn: () => apiClient.get(`/spaces/${spaceId}/insights`, { params }),
+    queryFn: createQueryFn(`/spaces/${spaceId}/insights`, { params }),
   });
 }
 
@@ -77,7 +75,7 @@ export function useExpenseQuery(spaceId, expenseId) {
   const query = useQuery({
     enabled: !isUnsynced(entry),
     queryKey: getExpenseQueryKey(spaceId, expenseId),
-    queryFn: () => apiClient.get(getExpensePath(spaceId, expenseId)),
+    queryFn: createQueryFn(getExpensePath(spaceId, expenseId)),
     initialData: () =>
       queryClient
         .getQueriesData({ queryKey: getSpaceQueryKey(spaceId, 'expenses', 'list') })

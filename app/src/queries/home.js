@@ -5,6 +5,7 @@ import { useOutboxEntries } from '../hooks/useOutboxEntries';
 import { apiClient } from '../services/apiClient';
 import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
 import { countUnsyncedEntries, listPendingTerms, sumTerms } from '../utils/pendingLedger';
+import { createQueryFn } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
 
 /** Caches `data` as stale, unless a screen keeps that query current. */
@@ -21,8 +22,9 @@ function listAvatarMembers({ members = [] } = {}) {
 }
 
 /** Caches each space and its members, so that an expense can be added to any of them offline. */
-async function fetchHome({ client: queryClient, signal }) {
-  const { spacesWithMembers = [], ...home } = await apiClient.get('/home', { signal });
+async function fetchHome(context) {
+  const queryClient = context.client;
+  const { spacesWithMembers = [], ...home } = await createQueryFn('/home')(context);
   for (const { space, members } of spacesWithMembers) {
     const spaceKey = getSpaceQueryKey(space.id, 'space');
     seedQuery(queryClient, spaceKey, { ...queryClient.getQueryData(spaceKey), ...space });

@@ -1,9 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { apiClient, fetchItems } from '../services/apiClient';
+import { apiClient } from '../services/apiClient';
 import { invalidateForEvent } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
+import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
 
 // Covers uploading 10 MB on a slow connection and then storing 50,000 rows.
@@ -73,7 +74,7 @@ export function useCreateImportMutation(spaceId) {
 export function useImportsQuery(spaceId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'imports'),
-    queryFn: () => fetchItems(`/spaces/${spaceId}/imports`),
+    queryFn: createListQueryFn(`/spaces/${spaceId}/imports`),
   });
 }
 
@@ -81,7 +82,7 @@ export function useImportsQuery(spaceId) {
 export function useUndoPreviewQuery(spaceId, importId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'imports', importId),
-    queryFn: () => apiClient.get(`/spaces/${spaceId}/imports/${importId}/undo`),
+    queryFn: createQueryFn(`/spaces/${spaceId}/imports/${importId}/undo`),
     staleTime: 0,
   });
 }

@@ -1,15 +1,16 @@
 import { INVITE_CODE_LENGTH } from '@hanjip/domain/inviteCodes';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { apiClient, fetchItems } from '../services/apiClient';
+import { apiClient } from '../services/apiClient';
 import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
+import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 
 /** Looks up a complete code once: the server rate-limits failed lookups. */
 export function useInvitePreviewQuery(inviteCode) {
   return useQuery({
     queryKey: getAccountQueryKey('invitePreview', inviteCode),
-    queryFn: () => apiClient.post('/invites/preview', { inviteCode }),
+    queryFn: createQueryFn('/invites/preview', { method: 'post', data: { inviteCode } }),
     enabled: inviteCode.length === INVITE_CODE_LENGTH,
     // Offline, this fails at once instead of waiting for a connection.
     networkMode: 'always',
@@ -52,7 +53,7 @@ export function useRegenerateInviteMutation(spaceId) {
 export function usePersonalInvitesQuery(spaceId, { isEnabled }) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'invites'),
-    queryFn: () => fetchItems(`/spaces/${spaceId}/invites`),
+    queryFn: createListQueryFn(`/spaces/${spaceId}/invites`),
     enabled: isEnabled,
   });
 }

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { usePhotoUpload } from '../hooks/usePhotoUpload';
 import { apiClient } from '../services/apiClient';
 import { getSpaceQueryKey } from '../services/queryKeys';
+import { createQueryFn } from './queryFunctions';
 import { useCreateMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -26,7 +27,7 @@ export function useMaintenanceRequestsQuery(spaceId, status) {
 export function useMaintenanceRequestQuery(spaceId, requestId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'maintenance', 'detail', requestId),
-    queryFn: () => apiClient.get(`${getRequestsPath(spaceId)}/${requestId}`),
+    queryFn: createQueryFn(`${getRequestsPath(spaceId)}/${requestId}`),
   });
 }
 

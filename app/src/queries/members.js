@@ -1,8 +1,9 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
-import { apiClient, fetchItems } from '../services/apiClient';
+import { apiClient } from '../services/apiClient';
 import { invalidateForEvent } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
+import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 
 /** A merge changes these besides the members. */
@@ -11,7 +12,7 @@ const MERGE_EVENT_TYPES = ['expense.changed', 'settlement.changed'];
 export function getMembersQueryOptions(spaceId) {
   return queryOptions({
     queryKey: getSpaceQueryKey(spaceId, 'members'),
-    queryFn: () => fetchItems(`/spaces/${spaceId}/members`),
+    queryFn: createListQueryFn(`/spaces/${spaceId}/members`),
   });
 }
 
@@ -42,10 +43,9 @@ export function useUpdateMemberMutation(spaceId, memberId, options) {
 export function useMergePreviewQuery(spaceId, { sourceMemberId, targetMemberId }) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'mergePreview', sourceMemberId, targetMemberId),
-    queryFn: () =>
-      apiClient.get(`/spaces/${spaceId}/members/${targetMemberId}/merge`, {
-        params: { sourceMemberId },
-      }),
+    queryFn: createQueryFn(`/spaces/${spaceId}/members/${targetMemberId}/merge`, {
+      params: { sourceMemberId },
+    }),
     enabled: Boolean(sourceMemberId && targetMemberId),
     gcTime: 0,
     meta: { isPersisted: false },
@@ -70,7 +70,7 @@ export function useMergeMembersMutation(spaceId, { onSuccess, onError }) {
 export function useDepartureBlockersQuery(spaceId, memberId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'departureBlockers', memberId),
-    queryFn: () => fetchItems(`/spaces/${spaceId}/members/${memberId}/departure-blockers`),
+    queryFn: createListQueryFn(`/spaces/${spaceId}/members/${memberId}/departure-blockers`),
     gcTime: 0,
     meta: { isPersisted: false },
   });

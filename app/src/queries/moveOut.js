@@ -4,6 +4,7 @@ import { apiClient } from '../services/apiClient';
 import { isConnectionError } from '../services/apiErrors';
 import { invalidateForEvent } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
+import { createQueryFn } from './queryFunctions';
 import { getMemberPath } from './rentAccounts';
 import { useApiMutation } from './useApiMutation';
 
@@ -11,7 +12,7 @@ import { useApiMutation } from './useApiMutation';
 export function useMoveOutQuery(spaceId, memberId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'moveOut', 'statement', memberId),
-    queryFn: () => apiClient.get(`${getMemberPath(spaceId, memberId)}/move-out`),
+    queryFn: createQueryFn(`${getMemberPath(spaceId, memberId)}/move-out`),
   });
 }
 

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useLanguage } from '../hooks/useLanguage';
 import { apiClient } from '../services/apiClient';
 import { getAccountQueryKey } from '../services/queryKeys';
+import { createQueryFn } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -25,7 +26,7 @@ export async function fetchPushedNotifications() {
 export function useUnreadNotificationCount() {
   const { data } = useQuery({
     queryKey: getAccountQueryKey('notifications', 'unreadCount'),
-    queryFn: () => apiClient.get('/notifications/unread-count'),
+    queryFn: createQueryFn('/notifications/unread-count'),
   });
   return data?.unreadCount ?? 0;
 }

@@ -4,6 +4,7 @@ import { useProfile } from '../hooks/useProfile';
 import { apiClient } from '../services/apiClient';
 import { getAccountQueryKey } from '../services/queryKeys';
 import { saveProfile } from '../services/session';
+import { createQueryFn } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
 
 const PROFILE_MUTATION_KEY = ['profile'];
@@ -15,7 +16,7 @@ function applyProfileChange(profile, change) {
 export function useProfileQuery() {
   return useQuery({
     queryKey: getAccountQueryKey('profile'),
-    queryFn: () => apiClient.get('/profile'),
+    queryFn: createQueryFn('/profile'),
     // The session holds the profile; a restored copy could be older than that one.
     meta: { isPersisted: false },
   });
@@ -50,10 +51,9 @@ export function useOptimisticProfile() {
 }
 
 /** Resolves with what deleting the account would do: `{ blockers, retainedTenancies, deletedSpaces }`. */
-async function fetchDeletionPlan() {
-  const { items, retainedTenancies, deletedSpaces } = await apiClient.get(
-    '/profile/deletion-blockers',
-  );
+async function fetchDeletionPlan(context) {
+  const fetchPlan = createQueryFn('/profile/deletion-blockers');
+  const { items, retainedTenancies, deletedSpaces } = await fetchPlan(context);
   return { blockers: items, retainedTenancies, deletedSpaces };
 }
 

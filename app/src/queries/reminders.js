@@ -1,15 +1,16 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useSpaceDate } from '../hooks/useSpaceDate';
-import { apiClient, fetchItems } from '../services/apiClient';
+import { apiClient } from '../services/apiClient';
 import { getSpaceQueryKey } from '../services/queryKeys';
+import { createListQueryFn } from './queryFunctions';
 
 /** Whether the user has reminded `debtorMemberId` today, which the server allows only once. */
 export function useIsRemindedToday(space, debtorMemberId) {
   const today = useSpaceDate(space);
   const { data: reminders = [] } = useQuery({
     queryKey: getSpaceQueryKey(space.id, 'reminders'),
-    queryFn: () => fetchItems(`/spaces/${space.id}/reminders`),
+    queryFn: createListQueryFn(`/spaces/${space.id}/reminders`),
   });
   return reminders.some(
     (reminder) => reminder.debtorMemberId === debtorMemberId && reminder.reminderDate === today,

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { apiClient, fetchItems } from '../services/apiClient';
+import { apiClient } from '../services/apiClient';
 import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
+import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 
 export function getMemberPath(spaceId, memberId) {
@@ -12,8 +13,9 @@ export function getMemberPath(spaceId, memberId) {
 export function useRentAccountQuery(spaceId, memberId, tenancyId = null) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'rentAccount', memberId, tenancyId),
-    queryFn: () =>
-      apiClient.get(`${getMemberPath(spaceId, memberId)}/rent-account`, { params: { tenancyId } }),
+    queryFn: createQueryFn(`${getMemberPath(spaceId, memberId)}/rent-account`, {
+      params: { tenancyId },
+    }),
   });
 }
 
@@ -21,14 +23,14 @@ export function useRentAccountQuery(spaceId, memberId, tenancyId = null) {
 export function usePastHomesQuery() {
   return useQuery({
     queryKey: getAccountQueryKey('pastHomes'),
-    queryFn: () => fetchItems('/past-homes'),
+    queryFn: createListQueryFn('/past-homes'),
   });
 }
 
 export function usePastHomeQuery(tenancyId) {
   return useQuery({
     queryKey: getAccountQueryKey('pastHomes', tenancyId),
-    queryFn: () => apiClient.get(`/past-homes/${tenancyId}`),
+    queryFn: createQueryFn(`/past-homes/${tenancyId}`),
   });
 }
 

@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { apiClient } from '../services/apiClient';
 import { getSpaceQueryKey } from '../services/queryKeys';
+import { createQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -9,7 +10,7 @@ import { usePagedQuery } from './usePagedQuery';
 export function useRentGridQuery(spaceId, period) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'rentGrid', period),
-    queryFn: () => apiClient.get(`/spaces/${spaceId}/rent-grid`, { params: { period } }),
+    queryFn: createQueryFn(`/spaces/${spaceId}/rent-grid`, { params: { period } }),
     placeholderData: keepPreviousData,
   });
 }

@@ -3,9 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useOutboxEntries } from '../hooks/useOutboxEntries';
-import { apiClient } from '../services/apiClient';
 import { getSpaceQueryKey } from '../services/queryKeys';
 import { useBalancesQuery } from './balances';
+import { createQueryFn } from './queryFunctions';
 import { useSettlementsQuery } from './settlements';
 
 const EMPTY_PLAN = { id: null, isMinimal: true, transfers: [] };
@@ -66,7 +66,7 @@ export function useSettlementPlan(spaceId) {
   // The request is a POST because it can store a plan, but repeating it is as safe as a read.
   const planQuery = useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'settlementPlan'),
-    queryFn: () => apiClient.post(`/spaces/${spaceId}/settlement-plan`),
+    queryFn: createQueryFn(`/spaces/${spaceId}/settlement-plan`, { method: 'post' }),
     staleTime: 0,
   });
   const balancesQuery = useBalancesQuery(spaceId);

@@ -1,20 +1,21 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { apiClient, fetchItems } from '../services/apiClient';
+import { apiClient } from '../services/apiClient';
 import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
+import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 
 export function useSpacesQuery() {
   return useQuery({
     queryKey: getAccountQueryKey('spaces'),
-    queryFn: () => fetchItems('/spaces'),
+    queryFn: createListQueryFn('/spaces'),
   });
 }
 
 export function useSpaceQuery(spaceId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'space'),
-    queryFn: () => apiClient.get(`/spaces/${spaceId}`),
+    queryFn: createQueryFn(`/spaces/${spaceId}`),
   });
 }
 

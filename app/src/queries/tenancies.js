@@ -2,10 +2,11 @@ import { findCharge, isVoided } from '@hanjip/domain/rentCharges';
 import { useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
 
-import { apiClient, fetchItems } from '../services/apiClient';
+import { apiClient } from '../services/apiClient';
 import { isTransientError } from '../services/apiErrors';
 import { invalidateForEvent } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
+import { createListQueryFn } from './queryFunctions';
 import { getMemberPath } from './rentAccounts';
 import { useApiMutation } from './useApiMutation';
 import { useVersionedEdit } from './useVersionedEdit';
@@ -14,7 +15,7 @@ import { useVersionedEdit } from './useVersionedEdit';
 export function useTenanciesQuery(spaceId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'tenancies'),
-    queryFn: () => fetchItems(`/spaces/${spaceId}/tenancies`),
+    queryFn: createListQueryFn(`/spaces/${spaceId}/tenancies`),
   });
 }
 
@@ -22,7 +23,7 @@ export function useTenanciesQuery(spaceId) {
 export function useRentDayPreviewQuery(spaceId, rentDay) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'charges', 'rentDayPreview', rentDay),
-    queryFn: () => fetchItems(`/spaces/${spaceId}/rent-day-preview?rentDay=${rentDay}`),
+    queryFn: createListQueryFn(`/spaces/${spaceId}/rent-day-preview?rentDay=${rentDay}`),
     gcTime: 0,
     meta: { isPersisted: false },
   });

@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
-import { apiClient } from '../services/apiClient';
+import { createQueryFn } from './queryFunctions';
 
 function mergePages({ pages }) {
   return { ...pages[0], items: pages.flatMap((page) => page.items) };
@@ -9,7 +9,8 @@ function mergePages({ pages }) {
 /** Reads a keyset-paginated list. `data` is the first page with the `items` of all loaded pages. */
 export function usePagedQuery({ path, params, ...options }) {
   return useInfiniteQuery({
-    queryFn: ({ pageParam }) => apiClient.get(path, { params: { ...params, cursor: pageParam } }),
+    queryFn: (context) =>
+      createQueryFn(path, { params: { ...params, cursor: context.pageParam } })(context),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: mergePages,

@@ -3,25 +3,23 @@ import { useRef, useState } from 'react';
 
 import { apiClient } from '../services/apiClient';
 import { ApiError } from '../services/apiErrors';
+import { sendVersionedRequest } from '../services/versionedRequests';
 
-/**
- * One form's edits of a `resourceType`, 'bill' or 'expense'. An attempt whose response was lost
- * still raises the stored version, so a conflict with only this form's edits is resent.
- */
+/** One form's edits of a `resourceType`, 'bill' or 'expense'. */
 export function useVersionedEdit(resourceType) {
   const [editId] = useState(() => randomUUID());
   const ownVersionRef = useRef(0);
   const conflictCode = `${resourceType}_version_conflict`;
 
-  async function putEdit(path, request) {
-    const version = Math.max(request.version, ownVersionRef.current);
-    try {
-      return await apiClient.put(path, { ...request, version, editId });
-    } catch (error) {
-      if (error.code !== conflictCode || !error.details.hasOnlyOwnEdits) throw error;
-      ownVersionRef.current = error.details[resourceType].version;
-      return apiClient.put(path, { ...request, version: ownVersionRef.current, editId });
-    }
+  function saveVersion(version) {
+    ownVersionRef.current = version;
+  }
+
+  function putEdit(path, request) {
+    const latestVersion = Math.max(request.version, ownVersionRef.current);
+    return sendVersionedRequest({ resourceType, version: latestVersion, saveVersion }, (version) =>
+      apiClient.put(path, { ...request, version, editId }),
+    );
   }
 
   /** The `update` of useCreateMutation. A conflict fails like a create of an edited resource. */

@@ -14,12 +14,6 @@ export const apiClient = axios.create({
   transitional: { clarifyTimeoutError: true },
 });
 
-/** Reads a list that the API returns in one page. */
-export async function fetchItems(path) {
-  const { items } = await apiClient.get(path);
-  return items;
-}
-
 export function getAuthorizationHeader() {
   const { token } = useSessionStore.getState();
   return token ? `Bearer ${token}` : undefined;

@@ -1,9 +1,11 @@
 import { toExpenseInput } from '@hanjip/domain/expenses';
 
 import { readOutboxPhoto } from '../stores/outboxStore';
+import { getExpensePath } from '../utils/apiPaths';
 import { apiClient } from './apiClient';
 import { ApiError } from './apiErrors';
 import { postFormData } from './postFormData';
+import { sendVersionedRequest } from './versionedRequests';
 
 // A sender brings the server to the entry's operation, whichever of its `attempts` were applied.
 // Every sequence of requests is safe to repeat.
@@ -15,26 +17,12 @@ async function sendDeletion(path, { signal }, params) {
   await apiClient.delete(path, { params: { ...params, cancelsCreate: true }, signal });
 }
 
-/** Calls `sendRequest(version)`, and again with the current version if only this entry changed it. */
-async function sendVersioned(version, { saveVersion }, sendRequest) {
-  try {
-    return await sendRequest(version);
-  } catch (error) {
-    if (!error.details?.hasOnlyOwnEdits) throw error;
-    await saveVersion(error.details.expense.version);
-    return sendRequest(error.details.expense.version);
-  }
-}
-
-function getExpensePath({ spaceId, id }) {
-  return `/spaces/${spaceId}/expenses/${id}`;
-}
-
 async function editExpense(entry, request, context) {
-  const { signal } = context;
-  const path = getExpensePath(entry);
+  const { signal, saveVersion } = context;
+  const path = getExpensePath(entry.spaceId, entry.id);
+  const target = { resourceType: 'expense', version: entry.version, saveVersion };
   try {
-    return await sendVersioned(entry.version, context, (version) =>
+    return await sendVersionedRequest(target, (version) =>
       apiClient.put(path, { ...request, version, editId: entry.editId }, { signal }),
     );
   } catch (error) {
@@ -62,8 +50,11 @@ async function createExpense(entry, context) {
 }
 
 function deleteExpense(entry, context) {
-  return sendVersioned(entry.version ?? FIRST_VERSION, context, (version) =>
-    sendDeletion(getExpensePath(entry), context, { version, editId: entry.editId }),
+  const { saveVersion } = context;
+  const path = getExpensePath(entry.spaceId, entry.id);
+  const target = { resourceType: 'expense', version: entry.version ?? FIRST_VERSION, saveVersion };
+  return sendVersionedRequest(target, (version) =>
+    sendDeletion(path, context, { version, editId: entry.editId }),
   );
 }
 
@@ -85,7 +76,9 @@ async function sendExpense(entry, context) {
 
   if (stored?.deletedAt || attempts.some(({ type }) => type === 'delete')) {
     const { signal } = context;
-    await apiClient.post(`${getExpensePath(entry)}/restore`, undefined, { signal });
+    await apiClient.post(`${getExpensePath(entry.spaceId, entry.id)}/restore`, undefined, {
+      signal,
+    });
   }
   if (operation.type === 'save') return editExpense(entry, operation.request, context);
   return revertEdit(entry, context);
@@ -101,7 +94,7 @@ async function sendSettlement({ spaceId, operation, attempts }, { signal }) {
 }
 
 async function sendExpensePhoto({ id, spaceId, expenseId, operation }, { signal }) {
-  const path = `${getExpensePath({ spaceId, id: expenseId })}/photos`;
+  const path = `${getExpensePath(spaceId, expenseId)}/photos`;
   if (operation.type === 'delete') return sendDeletion(`${path}/${id}`, { signal });
 
   const file = await readOutboxPhoto(id);

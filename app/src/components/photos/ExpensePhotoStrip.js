@@ -12,6 +12,7 @@ import {
   getOutboxPhotoUri,
   useOutboxStore,
 } from '../../stores/outboxStore';
+import { getExpensePath } from '../../utils/apiPaths';
 import { listExpensePhotos } from '../../utils/outboxPhotos';
 import { Banner, Button, Icon, Touchable } from '../ui';
 import { Photo } from './Photo';
@@ -27,7 +28,7 @@ export function useExpensePhotos(expense) {
   return listExpensePhotos(expense, entries).map((photo) =>
     photo.status
       ? { ...photo, uri: getOutboxPhotoUri(photo.id) }
-      : { ...photo, path: `/spaces/${space.id}/expenses/${expense.id}/photos/${photo.id}` },
+      : { ...photo, path: `${getExpensePath(space.id, expense.id)}/photos/${photo.id}` },
   );
 }
 

@@ -1,0 +1,3 @@
+export function getExpensePath(spaceId, expenseId) {
+  return `/spaces/${spaceId}/expenses/${expenseId}`;
+}
