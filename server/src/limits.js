@@ -1,6 +1,9 @@
 /** `createServer({ limits })` overrides any of these. */
 export const DEFAULT_LIMITS = {
-  signInCodesPerEmailPerHour: 5,
+  // Codes of any purpose. At five attempts each, an email takes fewer than 100 guesses an hour.
+  signInCodesPerEmailPerHour: 19,
+  // Per email and IP address: the wrong guesses that count against the codes of other addresses.
+  crossNetworkGuessesPerHour: 5,
   signInCodesPerIpPerHour: 60,
   failedInvitesPerAccountPerHour: 20,
   failedInvitesPerIpPerHour: 100,

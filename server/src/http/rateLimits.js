@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from './ApiError.js';
+import { getNetworkKey } from './networkKey.js';
 
 const MINUTE_SECONDS = 60;
 const HOUR_SECONDS = 3600;
@@ -34,18 +35,30 @@ function createSharedHourlyLimiter(pool, keyPrefix, points) {
   });
   return {
     consume: (key) => consumePoint(limiter, hashKey(key)),
+    tryConsume: async (key) => (await limiter.penalty(hashKey(key))).consumedPoints <= points,
     refund: (key) => limiter.reward(hashKey(key)),
   };
 }
 
-/** Creates the limiters that all instances share. `consume(key)` throws rate_limited. */
+/** Wraps `limiter` so that its keys are IP addresses, counted by network. */
+function createNetworkLimiter(limiter) {
+  return {
+    consume: (ipAddress) => limiter.consume(getNetworkKey(ipAddress)),
+    refund: (ipAddress) => limiter.refund(getNetworkKey(ipAddress)),
+  };
+}
+
+/**
+ * Creates the limiters that all instances share. Over the limit, `consume(key)` throws rate_limited
+ * and `tryConsume(key)` resolves with false.
+ */
 export function createRateLimiters(pool, limits) {
   const createLimiter = (keyPrefix, points) => createSharedHourlyLimiter(pool, keyPrefix, points);
   return {
-    signInByEmail: createLimiter('sign-in-email', limits.signInCodesPerEmailPerHour),
-    signInByIp: createLimiter('sign-in-ip', limits.signInCodesPerIpPerHour),
+    crossNetworkGuesses: createLimiter('cross-network-guess', limits.crossNetworkGuessesPerHour),
+    signInByIp: createNetworkLimiter(createLimiter('sign-in-ip', limits.signInCodesPerIpPerHour)),
     inviteByAccount: createLimiter('invite-account', limits.failedInvitesPerAccountPerHour),
-    inviteByIp: createLimiter('invite-ip', limits.failedInvitesPerIpPerHour),
+    inviteByIp: createNetworkLimiter(createLimiter('invite-ip', limits.failedInvitesPerIpPerHour)),
   };
 }
 
@@ -56,7 +69,7 @@ export function createRequestLimit({ limits }) {
     duration: MINUTE_SECONDS,
   });
   return async (request, response, next) => {
-    await consumePoint(limiter, request.ip);
+    await consumePoint(limiter, getNetworkKey(request.ip));
     next();
   };
 }

@@ -67,7 +67,7 @@ test('the clean-up deletes only expired sign-in codes', async () => {
 
   await server.runDueJobs();
 
-  const sql = 'SELECT FROM sign_in_codes WHERE email = $1';
+  const sql = 'SELECT FROM verification_codes WHERE email = $1';
   assert.equal(await hasRow(sql, expiredEmail), false);
   assert.equal(await hasRow(sql, activeEmail), true);
 });

@@ -115,7 +115,7 @@ test('uses five attempts for fifty parallel guesses', async () => {
 
   await submitWrongCodes(credentials, 50);
 
-  const sql = 'SELECT attempt_count FROM sign_in_codes WHERE email = $1';
+  const sql = 'SELECT attempt_count FROM verification_codes WHERE email = $1';
   const { rows } = await server.pool.query(sql, [credentials.email]);
   assert.deepEqual(rows, [{ attempt_count: 5 }]);
 });
@@ -125,7 +125,7 @@ test('stores neither the code nor the token in clear text', async () => {
   const { verificationCode } = await requestCode(email);
 
   const { rows } = await server.pool.query(
-    `SELECT code_hmac, token_hash FROM sign_in_codes JOIN sessions ON auth_subject = email
+    `SELECT code_hmac, token_hash FROM verification_codes JOIN sessions ON auth_subject = email
      WHERE email = $1`,
     [email],
   );

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { queryRow, queryRows } from '../../src/database/queries.js';
 
 // A refused request may still be counted as an attempt.
-const ATTEMPT_COUNTER_TABLES = ['rate_limits', 'sign_in_codes'];
+const ATTEMPT_COUNTER_TABLES = ['rate_limits', 'verification_codes', 'code_requests'];
 // Each restore leaves a dead copy of every row, and autovacuum runs only once a minute.
 const RESTORES_PER_VACUUM = 25;
 

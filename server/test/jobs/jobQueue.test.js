@@ -14,7 +14,7 @@ async function storeExpiredCode() {
 }
 
 async function countSignInCodes() {
-  return (await server.pool.query('SELECT FROM sign_in_codes')).rowCount;
+  return (await server.pool.query('SELECT FROM verification_codes')).rowCount;
 }
 
 test('enqueues a job only if its transaction commits', async () => {

@@ -1,60 +1,29 @@
 import { executeStatement, queryRow, queryRows } from '../../database/queries.js';
 
-export function upsertSignInCode(database, { email, codeHmac, expiresAt }) {
+export function insertSession(database, { tokenHash, retryTokenHash, email, device, now }) {
   return executeStatement(
     database,
-    `INSERT INTO sign_in_codes (email, code_hmac, expires_at) VALUES ($1, $2, $3)
-     ON CONFLICT (email) DO UPDATE
-     SET code_hmac = $2, expires_at = $3, attempt_count = 0, retry_token_hash = NULL`,
-    [email, codeHmac, expiresAt],
+    `INSERT INTO sessions (token_hash, retry_token_hash, auth_subject, device_name, platform, last_used_at)
+     VALUES ($1, $2, $3, $4, $5, $6)`,
+    [tokenHash, retryTokenHash, email, device?.name, device?.platform, now],
   );
 }
 
-/**
- * Counts one attempt and returns `{ codeHmac }`, or undefined if no usable code is stored. A code
- * that was already accepted is usable only with the same `retryTokenHash`.
- */
-export function consumeSignInAttempt(database, { email, retryTokenHash, maxAttemptCount, now }) {
-  return queryRow(
+/** Most recently used first. A session that named no device takes its push token's platform. */
+export function listSessions(database, { email, currentSessionId, usedAfter }) {
+  return queryRows(
     database,
-    `UPDATE sign_in_codes SET attempt_count = attempt_count + 1
-     WHERE email = $1 AND attempt_count < $2 AND expires_at > $3
-       AND (retry_token_hash IS NULL OR retry_token_hash = $4)
-     RETURNING code_hmac`,
-    [email, maxAttemptCount, now, retryTokenHash],
+    `SELECT id, device_name, last_used_at, id = $2 AS is_current,
+       coalesce(platform, (SELECT min(platform) FROM device_tokens WHERE session_id = sessions.id)) AS platform
+     FROM sessions WHERE auth_subject = $1 AND last_used_at > $3
+     ORDER BY is_current DESC, last_used_at DESC, id`,
+    [email, currentSessionId, usedAfter],
   );
 }
 
-/** Restricts an accepted code to `retryTokenHash`, and gives its retries their own attempts. */
-export function restrictSignInCode(database, { email, retryTokenHash }) {
-  return executeStatement(
-    database,
-    `UPDATE sign_in_codes SET retry_token_hash = $2, attempt_count = 0
-     WHERE email = $1 AND retry_token_hash IS NULL`,
-    [email, retryTokenHash],
-  );
-}
-
-/** Keeps a newer code, which the user can request while the email of this one is still failing. */
-export function deleteUnsentSignInCode(database, { email, codeHmac }) {
-  const sql = 'DELETE FROM sign_in_codes WHERE email = $1 AND code_hmac = $2';
-  return executeStatement(database, sql, [email, codeHmac]);
-}
-
-export function deleteSignInCode(database, email) {
-  return executeStatement(database, 'DELETE FROM sign_in_codes WHERE email = $1', [email]);
-}
-
-export function deleteExpiredSignInCodes(database, now) {
-  return executeStatement(database, 'DELETE FROM sign_in_codes WHERE expires_at <= $1', [now]);
-}
-
-export function insertSession(database, { tokenHash, email, now }) {
-  return executeStatement(
-    database,
-    'INSERT INTO sessions (token_hash, auth_subject, last_used_at) VALUES ($1, $2, $3)',
-    [tokenHash, email, now],
-  );
+export function moveSessions(database, { previousEmail, email }) {
+  const sql = 'UPDATE sessions SET auth_subject = $2 WHERE auth_subject = $1';
+  return executeStatement(database, sql, [previousEmail, email]);
 }
 
 /** Returns `{ session, profile }`, with a null profile before the account has one. */
@@ -83,20 +52,25 @@ export function updateSessionLastUse(database, sessionId, now) {
 }
 
 /** Returns the token hashes of the deleted sessions. */
-async function deleteSessionsWhere(database, condition, value) {
+async function deleteSessionsWhere(database, condition, values) {
   const sql = `DELETE FROM sessions WHERE ${condition} RETURNING token_hash`;
-  const rows = await queryRows(database, sql, [value]);
+  const rows = await queryRows(database, sql, values);
   return rows.map(({ tokenHash }) => tokenHash);
 }
 
-export function deleteSession(database, sessionId) {
-  return deleteSessionsWhere(database, 'id = $1', sessionId);
+export function deleteSession(database, { email, sessionId }) {
+  return deleteSessionsWhere(database, 'auth_subject = $1 AND id = $2', [email, sessionId]);
+}
+
+export function deleteRetriedSession(database, { email, retryTokenHash }) {
+  const condition = 'auth_subject = $1 AND retry_token_hash = $2';
+  return deleteSessionsWhere(database, condition, [email, retryTokenHash]);
 }
 
 export function deleteAccountSessions(database, email) {
-  return deleteSessionsWhere(database, 'auth_subject = $1', email);
+  return deleteSessionsWhere(database, 'auth_subject = $1', [email]);
 }
 
 export function deleteUnusedSessions(database, usedAfter) {
-  return deleteSessionsWhere(database, 'last_used_at <= $1', usedAfter);
+  return deleteSessionsWhere(database, 'last_used_at <= $1', [usedAfter]);
 }

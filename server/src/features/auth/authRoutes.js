@@ -1,18 +1,27 @@
 import { createSessionSchema, requestCodeSchema } from '@hanjip/domain/schemas/authSchemas';
 import { Router } from 'express';
 import { parseInput } from '../../http/validation.js';
-import { sendSignInCode, signIn, signOut } from './authService.js';
+import {
+  CODE_PURPOSES,
+  sendVerificationCode,
+} from '../verificationCodes/verificationCodeService.js';
+import { signIn, signOut } from './authService.js';
 
 export function createSignInRouter(context) {
   const router = Router();
 
   router.post('/auth/codes', async (request, response) => {
-    await sendSignInCode(context, parseInput(requestCodeSchema, request.body), request.ip);
+    await sendVerificationCode(context, {
+      ...parseInput(requestCodeSchema, request.body),
+      purpose: CODE_PURPOSES.signIn,
+      ipAddress: request.ip,
+    });
     response.status(202).end();
   });
 
   router.post('/auth/sessions', async (request, response) => {
-    response.status(201).json(await signIn(context, parseInput(createSessionSchema, request.body)));
+    const input = parseInput(createSessionSchema, request.body);
+    response.status(201).json(await signIn(context, { ...input, ipAddress: request.ip }));
   });
 
   return router;
@@ -22,7 +31,8 @@ export function createSignOutRouter(context) {
   const router = Router();
 
   router.delete('/auth/sessions/current', async (request, response) => {
-    await signOut(context, request.session);
+    const { id: sessionId, email } = request.session;
+    await signOut(context, { email, sessionId });
     response.status(204).end();
   });
 

@@ -1,33 +1,26 @@
-import { timingSafeEqual } from 'node:crypto';
-import { VERIFICATION_CODE_LIFETIME_MINUTES } from '@hanjip/domain/schemas/authSchemas';
 import { withTransaction } from '../../database/withTransaction.js';
 import { ApiError } from '../../http/ApiError.js';
-import { translate } from '../../i18n/translate.js';
 import { publishSessionEnds } from '../../realtime/events.js';
 import { findProfile } from '../profile/profileQueries.js';
+import { deleteAccountCodes } from '../verificationCodes/verificationCodeQueries.js';
 import {
-  consumeSignInAttempt,
+  CODE_PURPOSES,
+  deleteExpiredCodeRecords,
+  redeemVerificationCode,
+} from '../verificationCodes/verificationCodeService.js';
+import {
   deleteAccountSessions,
-  deleteExpiredSignInCodes,
+  deleteRetriedSession,
   deleteSession,
-  deleteSignInCode,
-  deleteUnsentSignInCode,
   deleteUnusedSessions,
   findAccount,
   insertSession,
-  restrictSignInCode,
+  listSessions,
   updateSessionLastUse,
-  upsertSignInCode,
 } from './authQueries.js';
-import {
-  calculateCodeHmac,
-  generateToken,
-  generateVerificationCode,
-  hashToken,
-} from './credentials.js';
+import { generateToken, hashToken } from './credentials.js';
 
 const MINUTE_MS = 60_000;
-const MAX_ATTEMPT_COUNT = 5;
 const SESSION_IDLE_TIMEOUT_MS = 90 * 24 * 60 * MINUTE_MS;
 // Recording every use would turn each read into a write.
 const LAST_USE_RESOLUTION_MS = 60 * MINUTE_MS;
@@ -36,58 +29,25 @@ function getSessionCutoff(now) {
   return new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS);
 }
 
-/** Emails a new code. It never reads profiles, so it cannot reveal whether `email` has one. */
-export async function sendSignInCode(context, { email, language }, ipAddress) {
-  const { pool, clock, mailer, logger, authSecret, rateLimiters } = context;
-  await rateLimiters.signInByIp.consume(ipAddress);
-  await rateLimiters.signInByEmail.consume(email);
-
-  const verificationCode = generateVerificationCode();
-  const values = { verificationCode, minuteCount: VERIFICATION_CODE_LIFETIME_MINUTES };
-  const codeHmac = calculateCodeHmac(authSecret, email, verificationCode);
-  await upsertSignInCode(pool, {
-    email,
-    codeHmac,
-    expiresAt: new Date(clock.now().getTime() + VERIFICATION_CODE_LIFETIME_MINUTES * MINUTE_MS),
-  });
-  try {
-    await mailer.sendMail({
-      to: email,
-      subject: translate(language, 'signInEmail.subject', values),
-      text: translate(language, 'signInEmail.body', values),
-    });
-  } catch (error) {
-    // The message of an SMTP error can quote the email, which contains the code.
-    logger.error({ errorCode: error.code, smtpStatus: error.responseCode }, 'Sign-in email failed');
-    // An outage must not use up the email's requests; deleting the code keeps it from being guessed.
-    await deleteUnsentSignInCode(pool, { email, codeHmac });
-    await rateLimiters.signInByEmail.refund(email);
-    throw new ApiError('mail_unavailable');
+async function createSession(transaction, { email, retryToken, device, now }) {
+  const retryTokenHash = retryToken && hashToken(retryToken);
+  // The phone never received the token of an earlier attempt, which would be listed as a second phone.
+  if (retryTokenHash) {
+    const tokenHashes = await deleteRetriedSession(transaction, { email, retryTokenHash });
+    await publishSessionEnds(transaction, tokenHashes);
   }
+  const token = generateToken();
+  const tokenHash = hashToken(token);
+  await insertSession(transaction, { tokenHash, retryTokenHash, email, device, now });
+  return { token, profile: (await findProfile(transaction, email)) ?? null };
 }
 
 /** Exchanges a code for `{ token, profile }`: once, or again for the same `retryToken`. */
-export async function signIn({ pool, clock, authSecret }, { email, verificationCode, retryToken }) {
-  const now = clock.now();
-  const retryTokenHash = retryToken && hashToken(retryToken);
-  const codeHmac = calculateCodeHmac(authSecret, email, verificationCode);
-  // A wrong code returns instead of throwing, so that its attempt is committed.
-  const session = await withTransaction(pool, async (transaction) => {
-    const storedCode = await consumeSignInAttempt(transaction, {
-      email,
-      retryTokenHash,
-      maxAttemptCount: MAX_ATTEMPT_COUNT,
-      now,
-    });
-    if (!storedCode || !timingSafeEqual(Buffer.from(storedCode.codeHmac), Buffer.from(codeHmac))) {
-      return undefined;
-    }
-    const token = generateToken();
-    if (retryTokenHash) await restrictSignInCode(transaction, { email, retryTokenHash });
-    else await deleteSignInCode(transaction, email);
-    await insertSession(transaction, { tokenHash: hashToken(token), email, now });
-    return { token, profile: (await findProfile(transaction, email)) ?? null };
-  });
+export async function signIn(context, request) {
+  const attempt = { ...request, purpose: CODE_PURPOSES.signIn };
+  const session = await redeemVerificationCode(context, attempt, (transaction) =>
+    createSession(transaction, { ...request, now: context.clock.now() }),
+  );
   if (!session) throw new ApiError('invalid_verification_code');
   return session;
 }
@@ -105,22 +65,31 @@ export async function authenticateToken({ pool, clock }, token) {
   return account;
 }
 
-export function signOut({ pool }, session) {
-  return withTransaction(pool, async (transaction) => {
-    await publishSessionEnds(transaction, await deleteSession(transaction, session.id));
+export function listAccountSessions({ pool, clock }, currentSession) {
+  return listSessions(pool, {
+    email: currentSession.email,
+    currentSessionId: currentSession.id,
+    usedAfter: getSessionCutoff(clock.now()),
   });
 }
 
-/** Signs `email` out on every device, and voids its pending sign-in code. */
+/** Ends the session if it belongs to `email`: closes its sockets and deletes its device token. */
+export function signOut({ pool }, { email, sessionId }) {
+  return withTransaction(pool, async (transaction) => {
+    await publishSessionEnds(transaction, await deleteSession(transaction, { email, sessionId }));
+  });
+}
+
+/** Signs `email` out on every device, and voids its pending codes. */
 export async function endAccountSessions(transaction, email) {
-  await deleteSignInCode(transaction, email);
+  await deleteAccountCodes(transaction, { email });
   await publishSessionEnds(transaction, await deleteAccountSessions(transaction, email));
 }
 
 export function deleteExpiredCredentials({ pool, clock }) {
   const now = clock.now();
   return withTransaction(pool, async (transaction) => {
-    await deleteExpiredSignInCodes(transaction, now);
+    await deleteExpiredCodeRecords(transaction, now);
     const tokenHashes = await deleteUnusedSessions(transaction, getSessionCutoff(now));
     await publishSessionEnds(transaction, tokenHashes);
   });

@@ -7,9 +7,13 @@ export function generateVerificationCode() {
   return String(randomInt(10 ** VERIFICATION_CODE_LENGTH)).padStart(VERIFICATION_CODE_LENGTH, '0');
 }
 
-/** Keyed, because an unkeyed hash of six digits can be reversed by trying them all. */
+/** Keyed, because an unkeyed hash of six digits or an IP address can be reversed by trying them all. */
+export function calculateHmac(authSecret, text) {
+  return createHmac('sha256', authSecret).update(text).digest('hex');
+}
+
 export function calculateCodeHmac(authSecret, email, verificationCode) {
-  return createHmac('sha256', authSecret).update(`${email}:${verificationCode}`).digest('hex');
+  return calculateHmac(authSecret, `${email}:${verificationCode}`);
 }
 
 export function generateToken() {
