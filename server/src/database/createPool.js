@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { createSpaceLocks } from './spaceLocks.js';
 
 const MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -15,7 +16,8 @@ typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
 /**
  * `pool.connectionOptions` holds the address and the timeouts, for connections outside the pool.
  *
- * @param timeoutMs Bounds a statement, a pause inside a transaction, and the wait for a reply.
+ * @param timeoutMs Bounds a statement, a pause inside a transaction, and the wait for a reply or
+ *   for a space's lock.
  */
 export function createPool(databaseUrl, logger, timeoutMs = DEFAULT_TIMEOUT_MS) {
   const connectionOptions = {
@@ -32,5 +34,5 @@ export function createPool(databaseUrl, logger, timeoutMs = DEFAULT_TIMEOUT_MS) 
   // a checked-out client reports the same error through its pending or next query.
   pool.on('error', (error) => logger.warn({ err: error }, 'Idle database connection lost'));
   pool.on('connect', (client) => client.on('error', () => {}));
-  return Object.assign(pool, { connectionOptions });
+  return Object.assign(pool, { connectionOptions, spaceLocks: createSpaceLocks(timeoutMs) });
 }

@@ -1,6 +1,5 @@
-import { withTransaction } from '../database/withTransaction.js';
+import { withSpaceTransaction } from '../database/spaceLocks.js';
 import { findMembership } from '../features/members/memberQueries.js';
-import { lockSpace } from '../features/spaces/spaceQueries.js';
 import { ApiError } from './ApiError.js';
 import { parseId } from './validation.js';
 
@@ -25,10 +24,9 @@ export function createMembershipCheck({ pool }) {
  * writes to one space. The membership is read again, since it may have changed during the wait.
  */
 export function withSpaceLock(pool, { space, member }, action) {
-  return withTransaction(pool, async (transaction) => {
-    await lockSpace(transaction, space.id);
-    return action(transaction, await getMembership(transaction, space.id, member.profileId));
-  });
+  return withSpaceTransaction(pool, space.id, async (transaction) =>
+    action(transaction, await getMembership(transaction, space.id, member.profileId)),
+  );
 }
 
 function assertManager(member) {

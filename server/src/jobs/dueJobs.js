@@ -28,8 +28,8 @@ const DUE_JOBS = [
   deleteExpiredNotifications,
 ];
 
-/** Runs every due job in order. A failure does not stop later jobs, but rejects at the end. */
-export async function runDueJobs(context) {
+/** Runs every job in order, and returns the errors. A failure does not stop later jobs. */
+async function runJobsInOrder(context) {
   const errors = [];
   for (const job of DUE_JOBS) {
     try {
@@ -39,6 +39,18 @@ export async function runDueJobs(context) {
       errors.push(error);
     }
   }
+  return errors;
+}
+
+/**
+ * Runs every due job, and rejects at the end if one failed. The first pass leaves out the spaces
+ * that are busy, so that no job of another space waits for them. A second pass then does.
+ */
+export async function runDueJobs(context) {
+  const busySpaceIds = new Set();
+  const deferBusySpace = (spaceId) => busySpaceIds.add(spaceId);
+  const errors = await runJobsInOrder({ ...context, deferBusySpace });
+  if (busySpaceIds.size > 0) errors.push(...(await runJobsInOrder(context)));
   if (errors.length > 0) throw new AggregateError(errors, `Due jobs failed: ${errors.join('; ')}`);
 }
 

@@ -16,14 +16,18 @@ export function holdSpaceLock(server, spaceId) {
   return holdLock(server, (transaction) => lockSpace(transaction, spaceId));
 }
 
-/** Resolves with the backend process ids once `waiterCount` connections wait for a lock. */
-export function waitForLockWaiters({ pool }, waiterCount) {
+/** Counts the transactions that wait in the server's memory behind another one of their space. */
+export function countQueuedTransactions({ pool }) {
+  return [...pool.spaceLocks.queuesBySpaceId.values()].reduce((sum, { size }) => sum + size, 0);
+}
+
+/** Resolves once `waiterCount` transactions wait for a lock, in PostgreSQL or in `server`'s memory. */
+export function waitForLockWaiters(server, waiterCount) {
   return waitUntil(async () => {
-    const { rows } = await pool.query(
-      `SELECT pid FROM pg_stat_activity
-       WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+    const { rowCount } = await server.pool.query(
+      `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
     );
-    return rows.length === waiterCount && rows.map(({ pid }) => pid);
+    return rowCount + countQueuedTransactions(server) === waiterCount;
   });
 }
 

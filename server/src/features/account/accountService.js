@@ -1,4 +1,4 @@
-import { withTransaction } from '../../database/withTransaction.js';
+import { withMultiSpaceTransaction } from '../../database/spaceLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import { publishEvent, publishMembershipChange } from '../../realtime/events.js';
 import { endAccountSessions } from '../auth/authService.js';
@@ -62,8 +62,10 @@ async function erasePhotos(transaction, context, memberships) {
  * where it has an open tenancy.
  */
 export async function deleteAccount(context, profile) {
-  await generateSpaceBills(context, await listMemberSpaceIds(context.pool, profile.id));
-  const releasedFileNames = await withTransaction(context.pool, async (transaction) => {
+  const { pool } = context;
+  const spaceIds = await listMemberSpaceIds(pool, profile.id);
+  await generateSpaceBills(context, spaceIds);
+  const releasedFileNames = await withMultiSpaceTransaction(pool, spaceIds, async (transaction) => {
     // Every write locks its space before it references a profile, so the order is the same here.
     // Updating the profile waits for joins in progress, whose spaces the second call then locks.
     await lockProfileSpaces(transaction, profile.id);

@@ -3,14 +3,14 @@ import { calculateDueDateAfter } from '@hanjip/domain/bills';
 import { findBillSplit, getNextOccurrence } from '@hanjip/domain/billSplits';
 import { getPeriod } from '@hanjip/domain/dates';
 import { buildExpense } from '@hanjip/domain/expenses';
-import { withTransaction } from '../../database/withTransaction.js';
+import { withSpaceTransaction } from '../../database/spaceLocks.js';
 import { processSpaceBatches } from '../../jobs/spaceBatches.js';
 import { publishEvents } from '../../realtime/events.js';
 import { addGeneratedExpenses } from '../expenses/expenseService.js';
 import {
+  filterSpacesWithDueBills,
+  HAS_DUE_BILL,
   listDueBillRows,
-  lockListedSpacesWithDueBills,
-  lockSpacesWithDueBills,
   saveOccurrences,
   setNextDueDates,
 } from './billQueries.js';
@@ -79,18 +79,20 @@ export async function processDueBills(transaction, context, { spaceIds, now }) {
  * Bills what is due before a member leaves. It commits on its own, because a departure that the new
  * shares then block must leave them visible.
  */
-export function generateSpaceBills(context, spaceIds) {
+export async function generateSpaceBills(context, spaceIds) {
   const now = context.clock.now();
-  return withTransaction(context.pool, async (transaction) => {
-    const lockedSpaceIds = await lockListedSpacesWithDueBills(transaction, { spaceIds, now });
-    await processDueBills(transaction, context, { spaceIds: lockedSpaceIds, now });
-  });
+  for (const spaceId of await filterSpacesWithDueBills(context.pool, { spaceIds, now })) {
+    await withSpaceTransaction(context.pool, spaceId, (transaction) =>
+      processDueBills(transaction, context, { spaceIds: [spaceId], now }),
+    );
+  }
 }
 
 export function generateBillExpenses(context) {
   const now = context.clock.now();
-  return processSpaceBatches(context.pool, {
-    lockSpaces: (transaction, batch) => lockSpacesWithDueBills(transaction, { ...batch, now }),
+  return processSpaceBatches(context, {
+    dueCondition: HAS_DUE_BILL,
+    now,
     processSpaces: (transaction, spaceIds) =>
       processDueBills(transaction, context, { spaceIds, now }),
   });

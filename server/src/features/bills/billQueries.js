@@ -1,5 +1,4 @@
 import { executeStatement, queryRow, queryRows } from '../../database/queries.js';
-import { lockSpacesWhere } from '../../jobs/lockSpacesWhere.js';
 
 const IS_WAITING = "status IN ('awaiting_amount', 'awaiting_fix')";
 
@@ -46,7 +45,7 @@ const SELECT_BILLS = `
 /** Whether the row `bill` of the row `spaces` is due at the instant $1. */
 const IS_BILL_DUE = 'bill.next_due_date <= ($1::timestamptz AT TIME ZONE spaces.time_zone)::date';
 
-const HAS_DUE_BILL = `EXISTS (
+export const HAS_DUE_BILL = `EXISTS (
   SELECT FROM recurring_bills bill WHERE bill.space_id = spaces.id AND ${IS_BILL_DUE}
 )`;
 
@@ -100,17 +99,10 @@ export async function countBills(database, spaceId) {
   return billCount;
 }
 
-export function lockSpacesWithDueBills(transaction, batch) {
-  return lockSpacesWhere(transaction, HAS_DUE_BILL, batch);
-}
-
-/** Locks, in id order, those of `spaceIds` that have a due bill, and returns their ids. */
-export async function lockListedSpacesWithDueBills(transaction, { spaceIds, now }) {
-  const spaces = await queryRows(
-    transaction,
-    `SELECT id FROM spaces WHERE id = ANY ($2) AND ${HAS_DUE_BILL} ORDER BY id FOR NO KEY UPDATE`,
-    [now, spaceIds],
-  );
+/** Returns those of `spaceIds` that have a due bill. */
+export async function filterSpacesWithDueBills(database, { spaceIds, now }) {
+  const sql = `SELECT id FROM spaces WHERE id = ANY ($2) AND ${HAS_DUE_BILL}`;
+  const spaces = await queryRows(database, sql, [now, spaceIds]);
   return spaces.map(({ id }) => id);
 }
 

@@ -1,5 +1,4 @@
 import { executeStatement, queryRows } from '../../database/queries.js';
-import { lockSpacesWhere } from '../../jobs/lockSpacesWhere.js';
 import { selectPreviousDueDate } from './billQueries.js';
 
 /**
@@ -43,10 +42,7 @@ const UNSENT_REMINDERS = `
       WHERE (sent.bill_id, sent.period, sent.kind) = (bill.id, get_period(due.due_date), due.kind)
     )`;
 
-export function lockSpacesAwaitingBillReminders(transaction, batch) {
-  const hasUnsentReminder = `(SELECT true FROM (${UNSENT_REMINDERS}) AS unsent LIMIT 1)`;
-  return lockSpacesWhere(transaction, hasUnsentReminder, batch);
-}
+export const HAS_UNSENT_BILL_REMINDER = `(SELECT true FROM (${UNSENT_REMINDERS}) AS unsent LIMIT 1)`;
 
 /** Records the reminders as sent, and returns them. */
 export function insertUnsentBillReminders(transaction, { spaceIds, now }) {

@@ -2,10 +2,7 @@ import { buildBillSplit, buildOccurrence } from '@hanjip/domain/billSplits';
 import { processSpaceBatches } from '../../jobs/spaceBatches.js';
 import { createNotifications } from '../notifications/notificationService.js';
 import { listBillRowsByIds } from './billQueries.js';
-import {
-  insertUnsentBillReminders,
-  lockSpacesAwaitingBillReminders,
-} from './billReminderQueries.js';
+import { HAS_UNSENT_BILL_REMINDER, insertUnsentBillReminders } from './billReminderQueries.js';
 import { loadMembersBySpaceId } from './billViews.js';
 
 /** Returns those who share the reminder's period, without the payer. */
@@ -75,9 +72,9 @@ async function sendSpaceReminders(transaction, context, { spaceIds, now }) {
 /** A reminder row and its notifications commit together, so each reminder is sent exactly once. */
 export function sendBillReminders(context) {
   const now = context.clock.now();
-  return processSpaceBatches(context.pool, {
-    lockSpaces: (transaction, batch) =>
-      lockSpacesAwaitingBillReminders(transaction, { ...batch, now }),
+  return processSpaceBatches(context, {
+    dueCondition: HAS_UNSENT_BILL_REMINDER,
+    now,
     processSpaces: (transaction, spaceIds) =>
       sendSpaceReminders(transaction, context, { spaceIds, now }),
   });

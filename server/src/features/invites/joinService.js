@@ -1,6 +1,6 @@
 import { canMergeMembers } from '@hanjip/domain/memberPermissions';
 import { doesManagementPass } from '@hanjip/domain/members';
-import { withTransaction } from '../../database/withTransaction.js';
+import { withSpaceTransaction } from '../../database/spaceLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import { publishEvent } from '../../realtime/events.js';
 import { getNetMinor } from '../balances/balanceQueries.js';
@@ -14,7 +14,6 @@ import {
 } from '../members/memberQueries.js';
 import { addAccountMember, assertBelowMemberLimit } from '../members/memberService.js';
 import { notifyManagers } from '../notifications/notificationService.js';
-import { lockSpace } from '../spaces/spaceQueries.js';
 import { findTenancy } from '../tenancies/tenancyQueries.js';
 import { findInviteByCode, markInviteAccepted } from './inviteQueries.js';
 import { isTakeOverInvite } from './inviteService.js';
@@ -159,10 +158,9 @@ async function joinSpace(transaction, context, { invite, profileId, now }) {
 /** Returns `{ resource: member, isCreated }`. `caller` is `{ profileId, ipAddress }`. */
 export function acceptInvite(context, caller, inviteCode) {
   const { profileId } = caller;
-  return limitFailedAttempts(context, caller, () =>
-    withTransaction(context.pool, async (transaction) => {
-      const { spaceId } = await getInvite(transaction, inviteCode);
-      await lockSpace(transaction, spaceId);
+  return limitFailedAttempts(context, caller, async () => {
+    const { spaceId } = await getInvite(context.pool, inviteCode);
+    return withSpaceTransaction(context.pool, spaceId, async (transaction) => {
       // The code may have been used or voided while this transaction waited for the lock.
       const invite = await getInvite(transaction, inviteCode);
       const ownMember = await findProfileMember(transaction, spaceId, profileId);
@@ -173,6 +171,6 @@ export function acceptInvite(context, caller, inviteCode) {
       await assertJoinable(transaction, { invite, ownMember, now });
       const member = await joinSpace(transaction, context, { invite, profileId, now });
       return { resource: member, isCreated: true };
-    }),
-  );
+    });
+  });
 }

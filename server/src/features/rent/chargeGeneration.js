@@ -1,5 +1,4 @@
 import { queryRows } from '../../database/queries.js';
-import { lockSpacesWhere } from '../../jobs/lockSpacesWhere.js';
 import { processSpaceBatches } from '../../jobs/spaceBatches.js';
 import { TENANCY_TABLES } from '../tenancies/tenancyQueries.js';
 import { ACCOUNT_COLUMNS, buildAccount, listRentAccounts } from './accountQueries.js';
@@ -13,6 +12,10 @@ const IS_GENERATION_DUE = `(
     ${TODAY}, COALESCE(tenancies.rent_day, spaces.rent_day), reminder_lead_days
   )
   OR rent_change ->> 'period' <= get_period(${TODAY})
+)`;
+
+const HAS_DUE_TENANCY = `(
+  SELECT true FROM tenancies WHERE space_id = spaces.id AND ${IS_GENERATION_DUE} LIMIT 1
 )`;
 
 /** Most tenancies only gain an unpaid charge, which their earlier records cannot affect. */
@@ -38,13 +41,11 @@ async function listDueAccounts(transaction, { spaceIds, now }) {
 }
 
 /** Creates every charge that is outstanding, including those of periods missed during downtime. */
-export function generateRentCharges({ pool, clock }) {
-  const now = clock.now();
-  const condition = `(
-    SELECT true FROM tenancies WHERE space_id = spaces.id AND ${IS_GENERATION_DUE} LIMIT 1
-  )`;
-  return processSpaceBatches(pool, {
-    lockSpaces: (transaction, batch) => lockSpacesWhere(transaction, condition, { ...batch, now }),
+export function generateRentCharges(context) {
+  const now = context.clock.now();
+  return processSpaceBatches(context, {
+    dueCondition: HAS_DUE_TENANCY,
+    now,
     processSpaces: async (transaction, spaceIds) =>
       saveGeneratedCharges(transaction, await listDueAccounts(transaction, { spaceIds, now })),
   });

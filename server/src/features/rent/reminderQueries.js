@@ -1,5 +1,4 @@
 import { queryRows } from '../../database/queries.js';
-import { lockSpacesWhere } from '../../jobs/lockSpacesWhere.js';
 
 /**
  * The unsent reminders of the row `spaces` at the instant $1. A submitted charge has none, and
@@ -22,14 +21,7 @@ const UNSENT_REMINDERS = `
       WHERE reminders.rent_charge_id = rent_charges.id AND reminders.kind = reminder.kind
     )`;
 
-/** Locks and returns the next spaces, in id order, that have a reminder to send at `batch.now`. */
-export function lockSpacesAwaitingReminders(transaction, batch) {
-  return lockSpacesWhere(
-    transaction,
-    `(SELECT true FROM (${UNSENT_REMINDERS}) AS unsent_reminders LIMIT 1)`,
-    batch,
-  );
-}
+export const HAS_UNSENT_REMINDER = `(SELECT true FROM (${UNSENT_REMINDERS}) AS unsent LIMIT 1)`;
 
 /** Records the reminders as sent, and returns each with its charge and tenant. */
 export function insertUnsentReminders(transaction, { spaceIds, now }) {

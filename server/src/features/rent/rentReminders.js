@@ -1,7 +1,7 @@
 import { sumAmounts } from '@hanjip/domain/rentCharges';
 import { processSpaceBatches } from '../../jobs/spaceBatches.js';
 import { createNotifications } from '../notifications/notificationService.js';
-import { insertUnsentReminders, lockSpacesAwaitingReminders } from './reminderQueries.js';
+import { HAS_UNSENT_REMINDER, insertUnsentReminders } from './reminderQueries.js';
 
 const NOTIFICATION_TYPES = { before_due: 'rent_due_soon', overdue: 'rent_overdue' };
 
@@ -26,8 +26,9 @@ function combineOverdueReminders(reminders) {
 /** A reminder row and its notification commit together, so each reminder is sent exactly once. */
 export function sendRentReminders(context) {
   const now = context.clock.now();
-  return processSpaceBatches(context.pool, {
-    lockSpaces: (transaction, batch) => lockSpacesAwaitingReminders(transaction, { ...batch, now }),
+  return processSpaceBatches(context, {
+    dueCondition: HAS_UNSENT_REMINDER,
+    now,
     processSpaces: async (transaction, spaceIds) => {
       const reminders = await insertUnsentReminders(transaction, { spaceIds, now });
       await createNotifications(

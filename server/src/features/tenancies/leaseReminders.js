@@ -1,7 +1,6 @@
 import { addCalendarDays } from '@hanjip/domain/dates';
 import { findLeaseReminderDate } from '@hanjip/domain/moveOut';
 import { executeStatement, queryRows } from '../../database/queries.js';
-import { lockSpacesWhere } from '../../jobs/lockSpacesWhere.js';
 import { processSpaceBatches } from '../../jobs/spaceBatches.js';
 import { createNotifications } from '../notifications/notificationService.js';
 
@@ -47,12 +46,9 @@ function listNotifications({ spaceId, memberId, endDate, today, recipientIds }) 
 /** Reminds the tenant and the managers. Reminders missed during downtime are sent as one. */
 export function sendLeaseReminders(context) {
   const now = context.clock.now();
-  return processSpaceBatches(context.pool, {
-    lockSpaces: (transaction, batch) =>
-      lockSpacesWhere(transaction, `(SELECT true FROM (${DUE_TENANCIES}) AS due LIMIT 1)`, {
-        ...batch,
-        now,
-      }),
+  return processSpaceBatches(context, {
+    dueCondition: `(SELECT true FROM (${DUE_TENANCIES}) AS due LIMIT 1)`,
+    now,
     processSpaces: async (transaction, spaceIds) => {
       const tenancies = await listDueTenancies(transaction, { spaceIds, now });
       await scheduleNextReminders(transaction, tenancies);

@@ -1,0 +1,14 @@
+/**
+ * Returns the result of `task()`, run in the p-queue `queue`. A task that has not started within
+ * `timeoutMs` never runs, and the call rejects with `createTimeoutError()`.
+ */
+export function runQueued(queue, { timeoutMs, createTimeoutError }, task) {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(createTimeoutError()), timeoutMs);
+  function startTask() {
+    // An abort after the start would free the queue's slot while the task still runs.
+    clearTimeout(timer);
+    return task();
+  }
+  return queue.add(startTask, { signal: controller.signal });
+}
