@@ -1,9 +1,10 @@
-import { APP_VERSION_HEADER } from '@hanjip/domain/apiHeaders';
+import { APP_VERSION_HEADER, WRITE_ID_HEADER } from '@hanjip/domain/apiHeaders';
 import axios from 'axios';
 
 import { setRequiredUpdate, setServerReachable } from '../stores/connectionStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { hasApiMarker, isConnectionError, isUpdateRequiredError, toApiError } from './apiErrors';
+import { endWrite, startWrite } from './ownWrites';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const BODILESS_STATUSES = [202, 204];
@@ -26,12 +27,18 @@ function hasApiShape({ status, data, headers, config }) {
   return typeof data === 'object' && data !== null && !Array.isArray(data);
 }
 
+function endRequest(config, outcome) {
+  const writeId = config?.headers[WRITE_ID_HEADER];
+  if (writeId) endWrite(writeId, outcome);
+}
+
 function readResponseBody(response) {
   const { status, config } = response;
   if (!hasApiMarker(response) || !hasApiShape(response)) {
     const message = `The response is not from the API: url=${config.url}, status=${status}`;
     throw Object.assign(new Error(message), { config });
   }
+  endRequest(config, { isSuccess: true });
   setServerReachable(true);
   return response.data;
 }
@@ -46,6 +53,7 @@ export function configureApiClient({ apiUrl, appVersion, onSessionExpired }) {
   apiClient.interceptors.request.use(
     (config) => {
       config.headers.Authorization ??= getAuthorizationHeader();
+      if (config.method !== 'get') config.headers[WRITE_ID_HEADER] = startWrite();
       return config;
     },
     null,
@@ -54,6 +62,7 @@ export function configureApiClient({ apiUrl, appVersion, onSessionExpired }) {
 
   apiClient.interceptors.response.use(readResponseBody);
   apiClient.interceptors.response.use(null, async (cause) => {
+    endRequest(cause.config, { isSuccess: false });
     if (axios.isCancel(cause)) throw cause;
     const error = toApiError(cause);
     if (isUpdateRequiredError(error)) setRequiredUpdate(error.details);

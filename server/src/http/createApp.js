@@ -7,6 +7,7 @@ import {
   createInvitePageRouter,
 } from '../features/links/linkRoutes.js';
 import { createProfileRouter } from '../features/profile/profileRoutes.js';
+import { trackWriteOrigin } from '../realtime/writeOrigin.js';
 import { ApiError } from './ApiError.js';
 import { createAppVersionCheck } from './appVersionCheck.js';
 import { createAuthentication, requireProfile } from './authentication.js';
@@ -44,6 +45,7 @@ function createApiRouter(context) {
   router.use(createSignInRouter(context));
 
   router.use(createAuthentication(context));
+  router.use(trackWriteOrigin);
   router.use(createSignOutRouter(context));
   router.use(createProfileRouter(context));
 

@@ -1,3 +1,4 @@
+import { AsyncResource } from 'node:async_hooks';
 import multer from 'multer';
 import { ApiError } from './ApiError.js';
 
@@ -21,6 +22,8 @@ export function acceptFiles({ fieldName, minCount = 0, maxCount, maxFileBytes })
   }).array(fieldName);
 
   return (request, response, next) => {
+    // The parser calls back from a stream event, which lacks the context that getWriteOrigin reads.
+    const continueRequest = AsyncResource.bind(next);
     parseBody(request, response, (error) => {
       if (error) return next(toApiError(error, { maxCount, maxFileBytes }));
 
@@ -28,7 +31,7 @@ export function acceptFiles({ fieldName, minCount = 0, maxCount, maxFileBytes })
       if (request.files.length < minCount) {
         return next(new ApiError('file_required', { fieldName }));
       }
-      return next();
+      return continueRequest();
     });
   };
 }

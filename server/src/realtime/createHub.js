@@ -18,6 +18,12 @@ function createConnectionIndex() {
   };
 }
 
+/** Only the author's sockets get `writeId`, so that nobody else can pass off a write as theirs. */
+function sendEvent(connection, { event, origin }) {
+  const writeId = origin?.profileId === connection.profileId ? origin.writeId : undefined;
+  connection.socket.send(JSON.stringify({ ...event, writeId }));
+}
+
 /** Routes the messages of events.js to the connections of this instance. */
 export function createHub() {
   const byTokenHash = createConnectionIndex();
@@ -43,22 +49,20 @@ export function createHub() {
     }
   }
 
-  function deliverToAccount({ event, profileId, changedMember }) {
-    const frame = JSON.stringify(event);
+  function deliverToAccount({ event, origin, profileId, changedMember }) {
     for (const connection of byProfileId.get(profileId)) {
       if (changedMember !== undefined) {
         applyMemberChange(connection, event.spaceId, changedMember);
       }
-      connection.socket.send(frame);
+      sendEvent(connection, { event, origin });
     }
   }
 
-  function deliverToSpace({ event, privateToMemberId }) {
-    const frame = JSON.stringify(event);
+  function deliverToSpace({ event, origin, privateToMemberId }) {
     for (const connection of bySpaceId.get(event.spaceId)) {
       const member = connection.membersBySpaceId.get(event.spaceId);
       if (privateToMemberId === undefined || privateToMemberId === member.id || member.isManager) {
-        connection.socket.send(frame);
+        sendEvent(connection, { event, origin });
       }
     }
   }

@@ -1,14 +1,16 @@
 import { executeStatement } from '../database/queries.js';
+import { getWriteOrigin } from './writeOrigin.js';
 
 export const REALTIME_CHANNEL = 'realtime';
 
 /** PostgreSQL delivers the messages to every instance, in order, if `transaction` commits. */
 async function publishMessages(transaction, messages) {
   if (messages.length > 0) {
+    const origin = getWriteOrigin();
     await executeStatement(
       transaction,
       'SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload',
-      [REALTIME_CHANNEL, messages.map((message) => JSON.stringify(message))],
+      [REALTIME_CHANNEL, messages.map((message) => JSON.stringify({ ...message, origin }))],
     );
   }
 }
