@@ -1,3 +1,5 @@
+import { createClockFormatter, getDateTimeSeparator } from './clockTime.js';
+import { getLocalDate } from './dates.js';
 import { memoize } from './memoize.js';
 import { getCurrencyDecimals, toDecimalString } from './money.js';
 import { isolateLeftToRight } from './textDirection.js';
@@ -54,24 +56,22 @@ function createDateFormatters(language) {
     const formatCalendarDate = createCalendarFormatter(options);
     return (period) => formatCalendarDate(`${period}-01`);
   }
-  function createInstantFormatter(options) {
-    const format = new Intl.DateTimeFormat(language, options);
-    return (instant) => format.format(new Date(instant));
-  }
 
   const day = { month: 'short', day: 'numeric' };
-  const time = { hour: 'numeric', minute: '2-digit' };
+  const formatDate = createCalendarFormatter(day);
+  const formatTime = createClockFormatter(language);
   const formatDateYear = createCalendarFormatter({ year: 'numeric' });
   return {
-    formatDate: createCalendarFormatter(day),
+    formatDate,
     formatWeekdayDate: createCalendarFormatter({ ...day, weekday: 'short' }),
     formatFullDate: createCalendarFormatter({ ...day, year: 'numeric' }),
     formatPeriod: createPeriodFormatter({ month: 'long', year: 'numeric' }),
     formatMonth: createPeriodFormatter({ month: 'long' }),
     formatShortMonth: createPeriodFormatter({ month: 'short' }),
     formatYear: (year) => formatDateYear(`${year}-01-01`),
-    formatTime: createInstantFormatter(time),
-    formatDateTime: createInstantFormatter({ ...day, ...time }),
+    formatTime,
+    formatDateTime: (instant) =>
+      formatDate(getLocalDate(instant)) + getDateTimeSeparator(language) + formatTime(instant),
   };
 }
 
