@@ -57,6 +57,12 @@ function createTwoWeightFamilies(typefaceName) {
   return { regular, medium: regular, semibold, bold: semibold };
 }
 
+/** Ascent plus descent per point of font size, for the fonts that are taller than their lines. */
+export const TALL_FONT_HEIGHT_RATIOS = {
+  NotoSansArabic_400Regular: 2.112,
+  NotoSansArabic_600SemiBold: 2.112,
+};
+
 /** `lineHeightRatio` leaves room for the marks that a script stacks above and below its letters. */
 export const TYPEFACES_BY_LANGUAGE = {
   en: { families: POPPINS_FAMILIES, lineHeightRatio: 1.42 },
@@ -65,5 +71,6 @@ export const TYPEFACES_BY_LANGUAGE = {
   // Poppins draws the Devanagari digits, which Nepali uses, as Latin ones.
   ne: { families: createTwoWeightFamilies('NotoSansDevanagari'), lineHeightRatio: 1.6 },
   bn: { families: createTwoWeightFamilies('NotoSansBengali'), lineHeightRatio: 1.6 },
-  ur: { families: createTwoWeightFamilies('NotoSansArabic'), lineHeightRatio: 1.8 },
+  // iOS keeps the whole descent of 0.738 in a line, and Urdu's marks reach 1.111 above the baseline.
+  ur: { families: createTwoWeightFamilies('NotoSansArabic'), lineHeightRatio: 1.9 },
 };

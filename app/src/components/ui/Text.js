@@ -1,6 +1,6 @@
-import { PixelRatio, StyleSheet, Text as NativeText } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, Text as NativeText } from 'react-native';
 
-import { NUMERIC_FONT_FAMILIES } from '../../config/fonts';
+import { NUMERIC_FONT_FAMILIES, TALL_FONT_HEIGHT_RATIOS } from '../../config/fonts';
 import { textVariants } from '../../config/theme';
 import { useDirection } from '../../hooks/useDirection';
 import { useTextStyle } from '../../hooks/useTextStyle';
@@ -37,13 +37,26 @@ function applyNumericFont(content, weight) {
   );
 }
 
+function getFontScale(maxFontScale) {
+  return Math.min(PixelRatio.getFontScale(), maxFontScale);
+}
+
 /**
  * `adjustsFontSizeToFit` on iOS shrinks text to 4 points when layout rounds its box to just under
  * a fixed `lineHeight`, because no font size then fits. One spare point prevents that.
  */
-function getFittingStyle(style, maxFontSizeMultiplier) {
-  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier);
-  return { minHeight: StyleSheet.flatten(style).lineHeight * fontScale + 1 };
+function getFittingStyle(style, maxFontScale) {
+  return { minHeight: StyleSheet.flatten(style).lineHeight * getFontScale(maxFontScale) + 1 };
+}
+
+/**
+ * Android centres a font that is taller than its line. iOS takes the whole excess from the top,
+ * which raises the text by half of it, so this lowers it again.
+ */
+function getCenteringStyle(style, maxFontScale) {
+  const { fontFamily, fontSize, lineHeight } = StyleSheet.flatten(style);
+  const excessHeight = fontSize * (TALL_FONT_HEIGHT_RATIOS[fontFamily] ?? 0) - lineHeight;
+  return excessHeight > 0 && { top: (excessHeight / 2) * getFontScale(maxFontScale) };
 }
 
 export function Text({
@@ -64,6 +77,12 @@ export function Text({
   const { weight } = textVariants[variant];
   const baseDirection = writingDirection ?? getWritingDirection(children, layoutDirection);
   const content = markWritingDirection(children, baseDirection);
+  const fontStyle = [
+    textStyle,
+    isNumeric && [styles.numeric, { fontFamily: NUMERIC_FONT_FAMILIES[weight] }],
+  ];
+  const needsCentering = Platform.OS === 'ios' && textStyle.fontFamily in TALL_FONT_HEIGHT_RATIOS;
+  const maxFontScale = textProps.allowFontScaling === false ? 1 : maxFontSizeMultiplier;
 
   return (
     <NativeText
@@ -72,12 +91,11 @@ export function Text({
       {...textProps}
       style={[
         styles.text,
-        textStyle,
+        fontStyle,
         getTextAlignmentStyle(align, layoutDirection, baseDirection),
         { color: getColor(color) },
-        isNumeric && [styles.numeric, { fontFamily: NUMERIC_FONT_FAMILIES[weight] }],
-        textProps.adjustsFontSizeToFit &&
-          getFittingStyle([textStyle, style], maxFontSizeMultiplier),
+        textProps.adjustsFontSizeToFit && getFittingStyle([fontStyle, style], maxFontScale),
+        needsCentering && getCenteringStyle([fontStyle, style], maxFontScale),
         style,
       ]}
     >
