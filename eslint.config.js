@@ -18,6 +18,12 @@ function restrictWorkspaceImports(workspaceNames, paths = []) {
   return { 'no-restricted-imports': ['error', { paths, patterns: [pattern] }] };
 }
 
+const LOCAL_DATE_IMPORT = {
+  name: '@hanjip/domain/dates',
+  importNames: ['getLocalDate'],
+  message: 'Use getTimeZoneDate or getDeviceDate: Hermes throws for a time zone that it lacks.',
+};
+
 /** The directories of app/src, from the top layer down. A layer imports only from itself and below. */
 const APP_LAYERS = [
   ['navigation/**', 'screens/**'],
@@ -61,7 +67,7 @@ export default defineConfig([
     files: ['app/*.js', 'app/src/**'],
     plugins: { i18next },
     rules: {
-      ...restrictWorkspaceImports(['server', 'dev']),
+      ...restrictWorkspaceImports(['server', 'dev'], [LOCAL_DATE_IMPORT]),
       'import/no-restricted-paths': [
         'error',
         { basePath: import.meta.dirname, zones: APP_LAYER_ZONES },
@@ -98,5 +104,6 @@ export default defineConfig([
       ],
     },
   },
+  { files: ['app/src/utils/deviceDate.js'], rules: restrictWorkspaceImports(['server', 'dev']) },
   { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
 ]);

@@ -1,8 +1,7 @@
-import { getLocalDate } from '@hanjip/domain/dates';
-
+import { getTimeZoneDate } from '../utils/deviceDate';
 import { useCurrentTime } from './useCurrentTime';
 
 /** Returns today's YYYY-MM-DD date in the time zone of `space`, by which rent and bills fall due. */
 export function useSpaceDate(space) {
-  return getLocalDate(useCurrentTime(), space.timeZone);
+  return getTimeZoneDate(useCurrentTime(), space.timeZone);
 }

@@ -1,4 +1,3 @@
-import { getLocalDate } from '@hanjip/domain/dates';
 import { useEffect, useRef } from 'react';
 
 import { useLanguageSync, useProfileSync } from '../components/account/useProfileSync';
@@ -9,6 +8,7 @@ import { useRealtime } from '../hooks/useRealtime';
 import { useSpacesQuery } from '../queries/spaces';
 import { refetchQueries } from '../services/invalidation';
 import { startOutboxSync } from '../services/outboxSync';
+import { getTimeZoneDate } from '../utils/deviceDate';
 
 // The phone's clock can be ahead of the server's, which would then still answer for yesterday.
 const CLOCK_SKEW_ALLOWANCE_MS = 5000;
@@ -23,7 +23,8 @@ export function useMidnightRefetch(spaces) {
     previousTimeRef.current = time;
     const hasNewDay = spaces?.some(
       ({ timeZone }) =>
-        getLocalDate(new Date(time), timeZone) !== getLocalDate(new Date(previousTime), timeZone),
+        getTimeZoneDate(new Date(time), timeZone) !==
+        getTimeZoneDate(new Date(previousTime), timeZone),
     );
     if (hasNewDay) refetchQueries();
   }, [spaces, time]);

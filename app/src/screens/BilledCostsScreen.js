@@ -1,4 +1,3 @@
-import { getLocalDate } from '@hanjip/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,6 +21,7 @@ import { ConfirmSheet } from '../modals/ConfirmSheet';
 import { Sheet } from '../modals/Sheet';
 import { useRemoveCostMutation, useRentCostsQuery } from '../queries/rentCollection';
 import { showSuccess } from '../services/feedback';
+import { getTimeZoneDate } from '../utils/deviceDate';
 
 function ShareRow({ share: { memberId, shareMinor, weight, period } }) {
   const { t } = useTranslation();
@@ -97,7 +97,7 @@ export function BilledCostsScreen() {
     return (
       <ListRow
         isDense
-        date={getLocalDate(new Date(cost.createdAt), space.timeZone)}
+        date={getTimeZoneDate(new Date(cost.createdAt), space.timeZone)}
         title={cost.title}
         titleLines={2}
         subtitle={t('dashboard.tenantCount', { count: cost.shares.length })}

@@ -1,4 +1,4 @@
-import { updateSpaceSchema } from '@hanjip/domain/schemas/spaceSchemas';
+import { timeZoneNameSchema, updateSpaceSchema } from '@hanjip/domain/schemas/spaceSchemas';
 import { getSpaceAppearance } from '@hanjip/domain/spaceAppearance';
 import { useTranslation } from 'react-i18next';
 
@@ -39,7 +39,7 @@ export function EditSpaceScreen() {
         reminderLeadDays: String(space.reminderLeadDays),
       }),
     },
-    schema: updateSpaceSchema,
+    schema: updateSpaceSchema.extend({ timeZone: timeZoneNameSchema.optional() }),
     buildRequest: (values, parser) => ({ ...values, ...(isProperty && parseRentSchedule(parser)) }),
     async onSubmit(changes) {
       const movesDueDates = hasTenants && changes.rentDay !== space.rentDay;

@@ -23,6 +23,10 @@ export const SPACE_DEFAULTS = {
 // Abbreviations ('IST') and offsets ('+09:00') mean different zones to Intl and to PostgreSQL.
 const IANA_TIME_ZONE_PATTERN = /^(UTC|[A-Za-z]+(\/[A-Za-z0-9_+-]+){1,2})$/;
 
+/** Checks only the form of the name. A phone's forms use it, because a phone knows fewer zones. */
+export const timeZoneNameSchema = z.string().regex(IANA_TIME_ZONE_PATTERN);
+
+/** Whether this runtime's Intl knows `timeZone`. */
 export function isValidTimeZone(timeZone) {
   try {
     new Intl.DateTimeFormat('en', { timeZone });

@@ -1,4 +1,4 @@
-import { countDaysBetween, getLocalDate } from '@hanjip/domain/dates';
+import { countDaysBetween } from '@hanjip/domain/dates';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -6,6 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useRejectedEntries } from '../../hooks/useOutboxEntries';
 import { getEntryRoute } from '../../utils/outboxEntries';
 import { isPhotoEntry } from '../../utils/outboxPhotos';
+import { getTimeZoneDate } from '../../utils/deviceDate';
 
 function describeRentItem(item, { space, t, formatters }) {
   // An item that version 1.0.0 cached has no `outstandingMinor`.
@@ -29,7 +30,7 @@ function describeOverdueRent(item, context) {
 /** Counts the days on the device, because a cached item can be days old. */
 function describeDueRent(item, context) {
   const { space, now, t } = context;
-  const dayCount = countDaysBetween(getLocalDate(now, space.timeZone), item.dueDate);
+  const dayCount = countDaysBetween(getTimeZoneDate(now, space.timeZone), item.dueDate);
   if (dayCount < 0) return describeOverdueRent(item, context);
 
   const titlesByDayCount = [t('home.attention.rentDueToday'), t('home.attention.rentDueTomorrow')];

@@ -1,4 +1,3 @@
-import { getLocalDate } from '@hanjip/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,13 +9,14 @@ import { getErrorMessage } from '../../services/apiErrors';
 import { showSuccess } from '../../services/feedback';
 import { Banner, Button, IconTile, ListRow, RowGroup, SectionHeader, Text } from '../ui';
 import { SkeletonGroup, SkeletonRows } from '../ui/skeletons';
+import { getTimeZoneDate } from '../../utils/deviceDate';
 import { RemovalDetails, ReturningMembers } from './RemovalDetails';
 
 /** Returns a function that formats an import's `createdAt` as a date in the space's time zone. */
 export function useImportDateFormatter() {
   const { space } = useCurrentSpace();
   const { formatFullDate } = useFormatters();
-  return (createdAt) => formatFullDate(getLocalDate(new Date(createdAt), space.timeZone));
+  return (createdAt) => formatFullDate(getTimeZoneDate(new Date(createdAt), space.timeZone));
 }
 
 function UndoConfirmation({ importId, onClose }) {

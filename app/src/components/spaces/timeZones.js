@@ -1,4 +1,4 @@
-import { isValidTimeZone, SPACE_DEFAULTS } from '@hanjip/domain/schemas/spaceSchemas';
+import { SPACE_DEFAULTS, timeZoneNameSchema } from '@hanjip/domain/schemas/spaceSchemas';
 import timeZones from '@vvo/tzdb/raw-time-zones.json';
 import { getCalendars } from 'expo-localization';
 
@@ -15,7 +15,7 @@ export function getTimeZoneLabel(timeZone, language) {
 export function getDeviceTimeZone() {
   const [{ timeZone }] = getCalendars();
   const currentName = timeZones.find(({ group }) => group.includes(timeZone))?.name ?? timeZone;
-  return isValidTimeZone(currentName) ? currentName : SPACE_DEFAULTS.timeZone;
+  return timeZoneNameSchema.safeParse(currentName).success ? currentName : SPACE_DEFAULTS.timeZone;
 }
 
 /** Lists the zones with `selectedTimeZone` first. Search also matches the descriptions. */

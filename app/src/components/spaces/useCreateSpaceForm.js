@@ -1,5 +1,9 @@
 import { normalizeName } from '@hanjip/domain/names';
-import { createSpaceSchema, SPACE_DEFAULTS } from '@hanjip/domain/schemas/spaceSchemas';
+import {
+  createSpaceSchema,
+  SPACE_DEFAULTS,
+  timeZoneNameSchema,
+} from '@hanjip/domain/schemas/spaceSchemas';
 import { getSpaceAppearance } from '@hanjip/domain/spaceAppearance';
 import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -57,7 +61,7 @@ export function useCreateSpaceForm({ kind, defaultValues, parseFields }) {
       guestNames: [''],
       ...defaultValues,
     },
-    schema: createSpaceSchema,
+    schema: createSpaceSchema.extend({ timeZone: timeZoneNameSchema }),
     buildRequest: (values, parser) => ({
       ...values,
       ...parseFields?.(parser),

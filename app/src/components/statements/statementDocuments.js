@@ -1,10 +1,10 @@
-import { getLocalDate } from '@hanjip/domain/dates';
 import { createFormatters } from '@hanjip/domain/formatting';
 import { buildRentStatement } from '@hanjip/domain/rentHistory';
 
 import { i18n } from '../../config/i18n';
 import { getMoveOutTotal, listMoveOutLines } from '../deposits/MoveOutLines';
 import { formatTenancyDates, getAccountMemberName, listLineTexts } from '../rent/rentLabels';
+import { getTimeZoneDate } from '../../utils/deviceDate';
 
 // Each function here returns the argument of renderStatementHtml, in any language of the app.
 
@@ -95,7 +95,7 @@ export function buildMoveOutDocument({ space, tenantName, figures, netMinor, tod
       [t('tenancy.endDate'), endDate ? formatFullDate(endDate) : t('moveOut.noEndDate')],
       settledAt && [
         t('moveOut.settle.done'),
-        formatFullDate(getLocalDate(settledAt, space.timeZone)),
+        formatFullDate(getTimeZoneDate(settledAt, space.timeZone)),
       ],
       netMinor && [
         t('moveOut.housemates.title'),
