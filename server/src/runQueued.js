@@ -1,3 +1,5 @@
+import { AsyncResource } from 'node:async_hooks';
+
 /**
  * Returns the result of `task()`, run in the p-queue `queue`. A task that has not started within
  * `timeoutMs` never runs, and the call rejects with `createTimeoutError()`.
@@ -10,5 +12,6 @@ export function runQueued(queue, { timeoutMs, createTimeoutError }, task) {
     clearTimeout(timer);
     return task();
   }
-  return queue.add(startTask, { signal: controller.signal });
+  // Unbound, the task would see the AsyncLocalStorage values of the one that ran before it.
+  return queue.add(AsyncResource.bind(startTask), { signal: controller.signal });
 }

@@ -57,7 +57,8 @@ function runIfUnlocked(pool, spaceId, action) {
 }
 
 function runAfterShortWait(pool, spaceId, action) {
-  return pool.spaceLocks.waitingConnections.add(() =>
+  const { waitingConnections, timeoutMs } = pool.spaceLocks;
+  return runQueued(waitingConnections, { timeoutMs, createTimeoutError }, () =>
     withTransaction(pool, async (transaction) => {
       await transaction.query(SET_LOCK_TIMEOUT);
       await executeStatement(transaction, LOCK_SPACE, [spaceId]);
