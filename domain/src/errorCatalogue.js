@@ -226,6 +226,12 @@ export const ERROR_CATALOGUE = {
     message: 'The bill is not awaiting an amount for this period.',
   },
 
+  // Chat
+  message_not_found: {
+    status: 404,
+    message: 'messageId names no message that the caller can see.',
+  },
+
   // Announcements and maintenance
   announcement_not_found: {
     status: 404,

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { startReportEmailWorker } from './features/chat/reportEmails.js';
 import { startPushWorker } from './features/notifications/pushDelivery.js';
 import { createApp } from './http/createApp.js';
 import { drainHttpServer } from './http/drainHttpServer.js';
@@ -52,6 +53,7 @@ export async function createServer({
     jobQueue: await startJobQueue(pool, logger),
   };
   await startPushWorker(context);
+  await startReportEmailWorker(context);
   const realtime = await startRealtime(context);
   let attachedServer;
 

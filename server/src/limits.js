@@ -7,6 +7,7 @@ export const DEFAULT_LIMITS = {
   signInCodesPerIpPerHour: 60,
   failedInvitesPerAccountPerHour: 20,
   failedInvitesPerIpPerHour: 100,
+  messageReportsPerAccountPerHour: 20,
   // Per IP address and instance. Mobile carriers put many phones behind one address.
   requestsPerMinute: 12_000,
   // Any request: three photos and their text fields.

@@ -9,3 +9,7 @@ export const createMessageSchema = z.object({
 });
 
 export const readPositionSchema = z.object({ sequenceNumber: z.int().positive() });
+
+export const REPORT_REASONS = ['harassment', 'inappropriate', 'spam', 'other'];
+
+export const messageReportSchema = z.object({ reason: z.enum(REPORT_REASONS) });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-function encodeCursor(sortKey) {
+export function encodeCursor(sortKey) {
   return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
 }
 

@@ -57,6 +57,7 @@ export function createRateLimiters(pool, limits) {
   return {
     crossNetworkGuesses: createLimiter('cross-network-guess', limits.crossNetworkGuessesPerHour),
     signInByIp: createNetworkLimiter(createLimiter('sign-in-ip', limits.signInCodesPerIpPerHour)),
+    messageReportByAccount: createLimiter('message-report', limits.messageReportsPerAccountPerHour),
     inviteByAccount: createLimiter('invite-account', limits.failedInvitesPerAccountPerHour),
     inviteByIp: createNetworkLimiter(createLimiter('invite-ip', limits.failedInvitesPerIpPerHour)),
   };

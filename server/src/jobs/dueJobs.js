@@ -1,6 +1,7 @@
 import { deleteExpiredCredentials } from '../features/auth/authService.js';
 import { generateBillExpenses } from '../features/bills/billGeneration.js';
 import { sendBillReminders } from '../features/bills/billReminders.js';
+import { sendReportEmails } from '../features/chat/reportEmails.js';
 import { deleteExpiredInvites } from '../features/invites/inviteService.js';
 import { deleteExpiredNotifications } from '../features/notifications/inboxService.js';
 import { deleteOrphanedPhotos } from '../features/photos/orphanedPhotos.js';
@@ -21,6 +22,8 @@ const DUE_JOBS = [
   // Bills
   generateBillExpenses,
   sendBillReminders,
+  // Chat
+  sendReportEmails,
   // Clean-up
   deleteExpiredCredentials,
   deleteExpiredInvites,

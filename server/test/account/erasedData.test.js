@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { createResource, getBody } from '../support/apiClient.js';
 import { createProperty, joinSpace, signUp } from '../support/builders.js';
 import { buildExpense, buildSettlement } from '../support/ledgerBuilders.js';
+import { listTablesContaining } from '../support/listTablesContaining.js';
 import { createMaintenanceFixture } from '../support/maintenanceBuilders.js';
 import { RECEIPT_JPEG } from '../support/rentBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -39,17 +40,6 @@ async function createTransferredProperty() {
 
 function deleteAccount(user) {
   return getBody(user.delete('/profile'));
-}
-
-async function listTablesContaining(text) {
-  const { rows } = await server.pool.query(
-    `SELECT tablename FROM pg_tables
-     WHERE schemaname IN ('public', 'pgboss') AND strpos(
-       query_to_xml(format('TABLE %I.%I', schemaname, tablename), false, false, '')::text, $1
-     ) > 0`,
-    [text],
-  );
-  return rows.map(({ tablename }) => tablename);
 }
 
 test('erases the account for rent that a former manager entered', async () => {
@@ -129,9 +119,9 @@ test('leaves the name, email and bank details in no table', async () => {
   await getBody(landlord.post(`${path}/settlement-plan`));
   await createResource(user, `${path}/settlements`, buildSettlement(landlord, user, 9000));
   await createResource(user, `${path}/messages`, { body: 'Hello' });
-  assert.notDeepEqual(await listTablesContaining(name), []);
+  assert.notDeepEqual(await listTablesContaining(server, name), []);
 
   await deleteAccount(user);
 
-  assert.deepEqual(await listTablesContaining(name), []);
+  assert.deepEqual(await listTablesContaining(server, name), []);
 });

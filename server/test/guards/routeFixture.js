@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach } from 'node:test';
+import { insertReport } from '../../src/features/chat/reportQueries.js';
 import { createResource, getBody, listItems } from '../support/apiClient.js';
 import {
   addGuest,
@@ -146,6 +147,21 @@ async function addMaintenance({ path, landlord }, tenant) {
   return { requestId, updateId: await createResourceId(landlord, updatesPath, { note: 'Seen' }) };
 }
 
+/** Inserts the report directly, because sending its email would change the snapshot later. */
+async function addChat({ pool, clock }, { path }, { tenant, otherTenant }) {
+  const messageId = await createResourceId(tenant, `${path}/messages`, { body: 'Hello' });
+  const reporterProfileId = otherTenant.profile.id;
+  await insertReport(pool, {
+    messageId,
+    reporterProfileId,
+    reason: 'spam',
+    createdAt: clock.now(),
+  });
+  await getBody(otherTenant.put(`${path}/messages/${messageId}/author-block`));
+  const [{ id: blockId }] = await listItems(otherTenant, '/blocks');
+  return { messageId, blockId };
+}
+
 async function addImport({ path, landlord }) {
   const csv = buildCsv(['2027-01-01,Taxi,General,2000,KRW,1000,-1000'], 'Dev,Eun');
   const { id } = await createImporter(landlord, path).importCsv(csv);
@@ -179,7 +195,7 @@ async function createPopulatedSpace(server) {
     inviteId: invite.id,
     importId: await addImport(property),
     announcementId: await createResourceId(landlord, `${path}/announcements`, { body: 'Hello' }),
-    messageId: await createResourceId(tenant, `${path}/messages`, { body: 'Hello' }),
+    ...(await addChat(server, property, { tenant, otherTenant })),
   };
   return {
     ids,

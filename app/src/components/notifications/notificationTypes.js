@@ -15,6 +15,7 @@ const getChargeRoute = createScreenRouteGetter('ChargeDetail', 'chargeId');
 const getBillRoute = createScreenRouteGetter('BillDetail', 'billId');
 const getBillAmountRoute = createScreenRouteGetter('BillAmount', 'billId', 'period');
 const getMaintenanceRoute = createScreenRouteGetter('MaintenanceDetail', 'requestId');
+const getReportRoute = createScreenRouteGetter('MessageReport', 'messageId');
 const getMembersRoute = createScreenRouteGetter('Members');
 const getBalancesRoute = createTabRouteGetter('Balances');
 const getChatRoute = createTabRouteGetter('Chat');
@@ -70,6 +71,7 @@ const NOTIFICATION_TYPES = {
   bill_paused: { icon: 'pause-circle-outline', tone: 'warning', getRoute: getBillRoute },
   announcement_posted: { icon: 'bullhorn-outline', tone: 'purple', getRoute: getFeedRoute },
   chat_message: { icon: 'chat-outline', tone: 'info', getRoute: getChatRoute },
+  chat_message_reported: { icon: 'flag-outline', tone: 'danger', getRoute: getReportRoute },
   maintenance_created: { icon: 'wrench-outline', tone: 'orange', getRoute: getMaintenanceRoute },
   maintenance_updated: { icon: 'wrench-outline', tone: 'orange', getRoute: getMaintenanceRoute },
   member_joined: { icon: 'account-plus-outline', tone: 'pink', getRoute: getJoinRoute },

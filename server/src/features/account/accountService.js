@@ -4,6 +4,7 @@ import { publishEvent, publishMembershipChange } from '../../realtime/events.js'
 import { endAccountSessions } from '../auth/authService.js';
 import { deleteBankDetails, eraseRentBankDetails } from '../bankDetails/bankDetailsQueries.js';
 import { generateSpaceBills } from '../bills/billGeneration.js';
+import { deleteProfileBlocks } from '../chat/blockQueries.js';
 import { departMember } from '../members/departureService.js';
 import { detachProfile, listMemberSpaceIds } from '../members/memberQueries.js';
 import { notifyManagers } from '../notifications/notificationService.js';
@@ -85,6 +86,7 @@ export async function deleteAccount(context, profile) {
       await endMembership(transaction, context, { profile, plan, membership });
     }
     await deleteProfileNotifications(transaction, profile.id);
+    await deleteProfileBlocks(transaction, profile.id);
     await endAccountSessions(transaction, profile.email);
     return fileNames;
   });

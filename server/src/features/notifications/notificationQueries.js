@@ -135,7 +135,7 @@ export function deleteManagerNotifications(database, { spaceId, memberId }) {
     database,
     `DELETE FROM notifications
      WHERE space_id = $1 AND member_id = $2 AND (
-       type IN ('receipt_submitted', 'maintenance_created', 'manager_assigned')
+       type IN ('receipt_submitted', 'maintenance_created', 'manager_assigned', 'chat_message_reported')
        OR params @> '{"canMerge": true}'
        OR type = 'lease_ending' AND (params ->> 'memberId')::uuid <> member_id
      )`,

@@ -39,5 +39,6 @@ export const PUSH_TOGGLE_BY_TYPE = {
   management_ended: 'announcements',
   tenant_left: 'announcements',
   tenant_account_deleted: 'announcements',
+  chat_message_reported: 'announcements',
   chat_message: 'chat',
 };
