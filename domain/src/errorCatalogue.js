@@ -21,6 +21,13 @@ export const ERROR_CATALOGUE = {
     status: 401,
     message: 'verificationCode is wrong, expired, used or out of attempts.',
   },
+  // Not 401, which on a route with a session means that the session has ended.
+  invalid_email_change_code: {
+    status: 400,
+    message: 'verificationCode is wrong, expired, used or out of attempts.',
+  },
+  email_unchanged: { status: 409, message: "email is already the account's address." },
+  email_taken: { status: 409, message: 'email belongs to another account.' },
   mail_unavailable: { status: 503, message: 'The SMTP server did not accept the message.' },
   profile_required: { status: 403, message: 'This route needs a profile; call PUT /profile.' },
   profile_not_found: { status: 404, message: 'The account has no profile yet.' },

@@ -14,6 +14,7 @@ const OTHER_JPEG = await sharp({ create: { width: 8, height: 8, channels: 3, bac
 const ACTION_ROUTE_NAMES = [
   'POST /auth/codes',
   'POST /auth/sessions',
+  'POST /profile/email-codes',
   'POST /invites/preview',
   'POST /invites/accept',
   'POST /spaces/:spaceId/invite-code',

@@ -209,13 +209,22 @@ async function createPopulatedSpace(server) {
   };
 }
 
-/** Returns the valid codes that the routes outside a space take. */
-async function createCodes(server) {
+/** Returns the valid codes and ids that the routes outside a space take. */
+async function createCodes(server, tenant) {
   const { space } = await createFriendGroup(server, { memberCount: 1 });
   const email = generateEmail();
   await getBody(server.anonymous.post('/auth/codes', { email }));
   const verificationCode = server.mailer.getVerificationCode(email);
-  return { inviteCode: space.inviteCode, email, verificationCode };
+  const newEmail = generateEmail();
+  await getBody(tenant.post('/profile/email-codes', { email: newEmail }));
+  const { items: sessions } = await getBody(tenant.get('/auth/sessions'));
+  return {
+    inviteCode: space.inviteCode,
+    email,
+    verificationCode,
+    emailChange: { email: newEmail, verificationCode: server.mailer.getVerificationCode(newEmail) },
+    sessionId: sessions[0].id,
+  };
 }
 
 async function createFixture(server) {
@@ -227,7 +236,7 @@ async function createFixture(server) {
     foreignManager: foreignSpace.users.manager,
     ...space.users,
   };
-  const codes = await createCodes(server);
+  const codes = await createCodes(server, actors.tenant);
   return { space, foreignSpace, actors, codes, state: await createStateSnapshot(server) };
 }
 

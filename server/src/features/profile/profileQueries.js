@@ -1,4 +1,4 @@
-import { queryRow } from '../../database/queries.js';
+import { executeStatement, queryRow } from '../../database/queries.js';
 
 const PROFILE_COLUMNS = 'id, auth_subject AS email, display_name, language, push_enabled';
 
@@ -24,15 +24,27 @@ export function upsertProfile(database, { email, displayName, language, pushEnab
   );
 }
 
-/** Changes only the given fields and push toggles. Undefined if the account has no profile. */
-export function updateProfile(database, { email, displayName, language, pushEnabled = {} }) {
+/** Changes only the given fields and push toggles. Undefined if the account is deleted. */
+export function updateProfile(database, { profileId, displayName, language, pushEnabled = {} }) {
   return queryRow(
     database,
     `UPDATE profiles
      SET display_name = coalesce($2, display_name), language = coalesce($3, language),
        push_enabled = push_enabled || $4::jsonb
-     WHERE auth_subject = $1
+     WHERE id = $1 AND deleted_at IS NULL
      RETURNING ${PROFILE_COLUMNS}`,
-    [email, displayName, language, pushEnabled],
+    [profileId, displayName, language, pushEnabled],
   );
+}
+
+/** Locks the profile and returns its email, which is null if the account is deleted. */
+export async function lockProfileEmail(transaction, profileId) {
+  const sql = 'SELECT auth_subject AS email FROM profiles WHERE id = $1 FOR UPDATE';
+  const { email } = await queryRow(transaction, sql, [profileId]);
+  return email;
+}
+
+export function updateProfileEmail(database, { profileId, email }) {
+  const sql = 'UPDATE profiles SET auth_subject = $2 WHERE id = $1';
+  return executeStatement(database, sql, [profileId, email]);
 }
