@@ -40,6 +40,7 @@ export const ERROR_CATALOGUE = {
   space_has_members: { status: 409, message: 'The space has another member with an account.' },
 
   member_not_found: { status: 404, message: 'The member id does not name a current member.' },
+  space_limit_reached: { status: 409, message: 'The account is in details.maxSpaceCount spaces.' },
   member_limit_reached: { status: 409, message: 'The space has details.maxMemberCount members.' },
   departure_blocked: { status: 409, message: 'The member cannot leave; see details.blockers.' },
   management_transfer_required: {
@@ -171,6 +172,10 @@ export const ERROR_CATALOGUE = {
   file_required: { status: 400, message: 'The request has no file in the expected field.' },
   too_many_files: { status: 400, message: 'The request has more than details.maxCount files.' },
   file_too_large: { status: 413, message: 'A file is larger than details.maxFileBytes.' },
+  daily_photo_limit_reached: {
+    status: 409,
+    message: 'The account uploaded details.maxCount photos within 24 hours.',
+  },
   photo_invalid: { status: 415, message: 'A file is not a complete JPEG or PNG image.' },
   photo_too_many_pixels: {
     status: 413,

@@ -13,6 +13,11 @@ export const DEFAULT_LIMITS = {
   // Any request: three photos and their text fields.
   requestBodyBytes: 32 * 1024 * 1024,
   jsonBodyBytes: 100 * 1024,
+  // Per account and instance. An upload holds its photos in memory.
+  parallelPhotoUploadsPerAccount: 4,
+  photosPerAccountPerDay: 200,
+  // Per account and instance. A phone has one, and its previous one can linger for a minute.
+  socketsPerAccount: 20,
   socketFrameBytes: 1024,
   socketFramesPerMinute: 1200,
   heartbeatIntervalMs: 30_000,

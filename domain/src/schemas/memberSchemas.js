@@ -3,6 +3,8 @@ import { createNameSchema, idSchema } from './commonSchemas.js';
 
 /** Counts current members, those without an account included. */
 export const MAX_MEMBER_COUNT = 100;
+/** The spaces in which one account is a current member. */
+export const MAX_SPACE_COUNT = 200;
 export const MAX_PERSON_NAME_LENGTH = 60;
 
 export const personNameSchema = createNameSchema({ max: MAX_PERSON_NAME_LENGTH });
