@@ -1,74 +1,90 @@
 import { queryRow } from '../../database/queries.js';
 import { queryExpenses, SELECT_EXPENSES } from './expenseQueries.js';
 
-/** Returns `text` as the key that stored text is compared with, and the members whom it names. */
-export function resolveSearchText(database, spaceId, text) {
-  return queryRow(
-    database,
-    `SELECT normalize_search_text($2) AS key,
-       ARRAY(
-         SELECT members.id::text FROM members LEFT JOIN profiles ON profiles.id = profile_id
-         WHERE space_id = $1 AND strpos(
-           normalize_search_text(coalesce(display_name, guest_name)), normalize_search_text($2)
-         ) > 0
-       ) AS member_ids`,
-    [spaceId, text],
-  );
+// A statement has a condition only for the filters in use. With `$2 IS NULL OR …` instead, PostgreSQL
+// plans it again for each request, which takes longer than running it.
+
+/** Returns the `values` of a statement, with the space id as $1, and `bind(value)`, which adds one. */
+function createParameters(spaceId) {
+  const values = [spaceId];
+  return { values, bind: (value) => `$${values.push(value)}` };
 }
 
-// Takes the parameters of getFilterValues. It reads only columns that expenses_date_index includes.
-const FILTER_CONDITION = `
-  space_id = $1 AND NOT is_deleted AND expense_date BETWEEN $2 AND $3
-  AND ($4::text IS NULL OR category = $4)
-  AND ($5::bigint IS NULL OR abs(amount_minor) = $5)
-  AND ($6::uuid IS NULL
-    OR EXISTS (SELECT FROM expense_payers WHERE expense_id = expenses.id AND member_id = $6))
-  AND ($7::uuid IS NULL
-    OR EXISTS (SELECT FROM expense_shares WHERE expense_id = expenses.id AND member_id = $7)
-    OR EXISTS (SELECT FROM expense_payers WHERE expense_id = expenses.id AND member_id = $7))
-  AND ($8::text IS NULL
-    OR strpos(title_key, $8) > 0
-    OR abs(amount_minor) = $9::bigint
-    OR id IN (SELECT id FROM expenses WHERE space_id = $1 AND strpos(note_key, $8) > 0 AND note_key IS NOT NULL)
-    OR ($10::uuid[] <> '{}'
-      AND EXISTS (SELECT FROM expense_payers WHERE expense_id = expenses.id AND member_id = ANY ($10))))`;
+function buildDateCondition({ fromDate, toDate }, bind) {
+  if (!fromDate && !toDate) return 'true';
+  return `expense_date BETWEEN ${bind(fromDate ?? '-infinity')} AND ${bind(toDate ?? 'infinity')}`;
+}
 
-/** `search` is a result of resolveSearchText, with the `amountMinor` that the text reads as. */
-function getFilterValues(filter) {
-  const { spaceId, fromDate = '-infinity', toDate = 'infinity', search } = filter;
+function buildMemberCondition(table, memberId) {
+  return `EXISTS (SELECT FROM ${table} WHERE expense_id = expenses.id AND member_id = ${memberId})`;
+}
+
+function buildSearchCondition({ text, amountMinor }, bind) {
+  // As a subquery, the text is normalized once and not for each row.
+  const searchKey = `(SELECT normalize_search_text(${bind(text)}))`;
+  return `(
+    strpos(title_key, ${searchKey}) > 0
+    OR abs(amount_minor) = ${bind(amountMinor)}
+    OR id IN (
+      SELECT id FROM expenses
+      WHERE space_id = $1 AND note_key IS NOT NULL AND strpos(note_key, ${searchKey}) > 0
+      UNION ALL
+      SELECT expense_id FROM expense_payers WHERE member_id = ANY (ARRAY(
+        SELECT members.id FROM members LEFT JOIN profiles ON profiles.id = profile_id
+        WHERE space_id = $1
+          AND strpos(normalize_search_text(coalesce(display_name, guest_name)), ${searchKey}) > 0
+      ))
+    )
+  )`;
+}
+
+/** Lists the conditions other than the dates. They read only columns of expenses_date_index. */
+function listContentConditions({ category, amountMinor, payerMemberId, memberId, search }, bind) {
   return [
-    spaceId,
-    fromDate,
-    toDate,
-    filter.category,
-    filter.amountMinor,
-    filter.payerMemberId,
-    filter.memberId,
-    search?.key,
-    search?.amountMinor,
-    search?.memberIds,
-  ];
+    category && `category = ${bind(category)}`,
+    amountMinor && `abs(amount_minor) = ${bind(amountMinor)}`,
+    payerMemberId && buildMemberCondition('expense_payers', bind(payerMemberId)),
+    memberId &&
+      `(${buildMemberCondition('expense_shares', bind(memberId))}
+        OR ${buildMemberCondition('expense_payers', bind(memberId))})`,
+    search && buildSearchCondition(search, bind),
+  ].filter(Boolean);
+}
+
+function buildMatchSource(conditions) {
+  return `expenses WHERE space_id = $1 AND NOT is_deleted AND ${conditions.join(' AND ')}`;
 }
 
 /** Latest date first. `cursor` is the `[expenseDate, sequenceNumber]` to continue after. */
 export function listExpenses(database, filter, { cursor, limit }) {
+  const { values, bind } = createParameters(filter.spaceId);
   // The index scan starts at this key, so on a first page it must be the end of the date range.
   const startKey = cursor ?? [filter.toDate ?? 'infinity', Number.MAX_SAFE_INTEGER];
-  return queryExpenses(
-    database,
-    `${SELECT_EXPENSES}
-     WHERE ${FILTER_CONDITION} AND (expense_date, sequence_number) < ($11, $12)
-     ORDER BY expense_date DESC, sequence_number DESC
-     LIMIT $13`,
-    [...getFilterValues(filter), ...startKey, limit],
-  );
+  const matchSource = buildMatchSource([
+    buildDateCondition(filter, bind),
+    ...listContentConditions(filter, bind),
+    `(expense_date, sequence_number) < (${startKey.map(bind).join(', ')})`,
+  ]);
+  const order = 'ORDER BY expense_date DESC, sequence_number DESC';
+  // The ids come from the index alone, so only the rows of the page are read from the table.
+  const pageIds = `ARRAY(SELECT id FROM ${matchSource} ${order} LIMIT ${bind(limit)})`;
+  return queryExpenses(database, `${SELECT_EXPENSES} WHERE id = ANY (${pageIds}) ${order}`, values);
 }
 
 /** Returns the totals of every expense that matches `filter`, with the share of `ownMemberId`. */
 export function summarizeExpenses(database, filter, ownMemberId) {
+  const { values, bind } = createParameters(filter.spaceId);
+  const dateCondition = buildDateCondition(filter, bind);
+  const contentConditions = listContentConditions(filter, bind);
+  // The dates select the shares without a join. In a FILTER, the subquery is always a hash lookup.
+  const shareFilter =
+    contentConditions.length > 0 ? 'FILTER (WHERE expense_id IN (SELECT id FROM matches))' : '';
   return queryRow(
     database,
-    `WITH matches AS (SELECT id, category, amount_minor FROM expenses WHERE ${FILTER_CONDITION})
+    `WITH matches AS (
+       SELECT id, category, amount_minor
+       FROM ${buildMatchSource([dateCondition, ...contentConditions])}
+     )
      SELECT
        COALESCE(sum(total_minor), 0)::bigint AS total_minor,
        COALESCE(sum(expense_count), 0)::bigint AS expense_count,
@@ -79,15 +95,13 @@ export function summarizeExpenses(database, filter, ownMemberId) {
          ),
          '[]'
        ) AS category_totals,
-       (SELECT COALESCE(sum(share_minor), 0)::bigint FROM expense_shares
-        WHERE member_id = $11 AND NOT is_deleted AND expense_date BETWEEN $2 AND $3
-          -- Without another filter, the dates alone select the shares.
-          AND (num_nonnulls($4, $5, $6, $7, $8) = 0 OR expense_id IN (SELECT id FROM matches))
+       (SELECT COALESCE(sum(share_minor) ${shareFilter}, 0)::bigint FROM expense_shares
+        WHERE member_id = ${bind(ownMemberId)} AND NOT is_deleted AND ${dateCondition}
        ) AS own_share_minor
      FROM (
        SELECT category, sum(amount_minor) AS total_minor, count(*) AS expense_count
        FROM matches GROUP BY category
      ) AS categories`,
-    [...getFilterValues(filter), ownMemberId],
+    values,
   );
 }

@@ -2,7 +2,7 @@ import { getPeriodRange } from '@hanjip/domain/dates';
 import { parseAmountInput } from '@hanjip/domain/money';
 
 import { buildPage } from '../../http/pagination.js';
-import { listExpenses, resolveSearchText, summarizeExpenses } from './expenseListQueries.js';
+import { listExpenses, summarizeExpenses } from './expenseListQueries.js';
 
 const PAGE_SIZE = 30;
 
@@ -16,14 +16,13 @@ function getDateRange({ period, fromDate, toDate }) {
   };
 }
 
-async function resolveSearch(pool, space, text) {
-  const { amountMinor } = parseAmountInput(text, space.currency);
-  return { ...(await resolveSearchText(pool, space.id, text)), amountMinor };
+function parseSearch(text, { currency }) {
+  return { text, amountMinor: parseAmountInput(text, currency).amountMinor };
 }
 
 /** Returns a page of the expenses that match `query`, with the totals of all its pages. */
 export async function getExpensePage({ pool }, { space, member }, { cursor, ...query }) {
-  const search = query.search ? await resolveSearch(pool, space, query.search) : undefined;
+  const search = query.search ? parseSearch(query.search, space) : undefined;
   const filter = { ...query, ...getDateRange(query), search, spaceId: space.id };
   const [expenses, summary] = await Promise.all([
     listExpenses(pool, filter, { cursor, limit: PAGE_SIZE + 1 }),

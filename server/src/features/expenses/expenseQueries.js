@@ -22,19 +22,18 @@ export const PAYERS_JSON = `(
 )`;
 
 // $1 is the space id. The member order is read once per statement, not joined once per share.
-// Each share is an array for toShare, which PostgreSQL builds faster than an object.
-const SHARES_JSON = `(
-  SELECT json_agg(
-    json_build_array(
-      member_id, abs(share_minor), (percent * 100)::integer, weight, original_share_minor,
-      is_items_only
-    )
-    ORDER BY array_position(
+// Each share is an array that starts with its member's position. toShares sorts and names the cells,
+// which would take PostgreSQL longer than reading them.
+const SHARES_JSON = `to_json(ARRAY(
+  SELECT json_build_array(
+    array_position(
       ARRAY(SELECT id FROM members WHERE space_id = $1 ORDER BY member_order), member_id
-    )
+    ),
+    member_id, abs(share_minor), (percent * 100)::integer, weight, original_share_minor,
+    is_items_only
   )
   FROM expense_shares WHERE expense_id = expenses.id
-)`;
+))`;
 
 /** Starts a statement for queryExpenses. Its first parameter must be the space id. */
 export const SELECT_EXPENSES = `
@@ -53,9 +52,15 @@ function toShare([memberId, shareMinor, basisPoints, weight, originalShareMinor,
   return share;
 }
 
+function toShares(shareRows) {
+  return shareRows
+    .toSorted(([firstIndex], [secondIndex]) => firstIndex - secondIndex)
+    .map((cells) => toShare(cells.slice(1)));
+}
+
 export async function queryExpenses(database, sql, values) {
   const rows = await queryRows(database, sql, values);
-  return rows.map((row) => ({ ...row, shares: row.shares.map(toShare) }));
+  return rows.map((row) => ({ ...row, shares: toShares(row.shares) }));
 }
 
 export async function findExpense(database, spaceId, expenseId) {
@@ -103,56 +108,66 @@ export function insertExpenseBatch(transaction, expenses) {
   return executeStatement(transaction, INSERT_EXPENSES, [rows]);
 }
 
-export function insertPayersAndShares(transaction, expenses) {
-  const rows = JSON.stringify(
+function toPartsJson(expenses) {
+  return JSON.stringify(
     expenses.map((expense) => {
       const { id, spaceId, expenseDate, payers, shares } = expense;
       const [isDeleted, sign] = [Boolean(expense.deletedAt), getSignedAmount(expense, 1)];
       return { id, spaceId, expenseDate, isDeleted, sign, payers, shares };
     }),
   );
-  return executeStatement(
-    transaction,
-    `WITH expense AS (
-       SELECT * FROM json_to_recordset($1) AS expense (
-         id uuid, "spaceId" uuid, "expenseDate" date, "isDeleted" boolean, sign integer,
-         payers json, shares json
-       )
-     ),
-     inserted_payers AS (
-       INSERT INTO expense_payers
-         (expense_id, space_id, expense_date, is_deleted, member_id, paid_minor, payer_order)
-       SELECT id, "spaceId", "expenseDate", "isDeleted", "memberId", sign * "paidMinor",
-         ordinality - 1
-       FROM expense,
-         ROWS FROM (json_to_recordset(payers) AS ("memberId" uuid, "paidMinor" bigint))
-           WITH ORDINALITY
-     )
-     INSERT INTO expense_shares (
-       expense_id, space_id, expense_date, is_deleted, member_id, share_minor, percent, weight,
-       original_share_minor, is_items_only
-     )
-     SELECT id, "spaceId", "expenseDate", "isDeleted", "memberId", sign * "shareMinor",
-       "basisPoints" / 100.0, weight, "originalShareMinor", "isItemsOnly" IS TRUE
-     FROM expense,
-       json_to_recordset(shares) AS share (
-         "memberId" uuid, "shareMinor" bigint, "basisPoints" integer, weight integer,
-         "originalShareMinor" bigint, "isItemsOnly" boolean
-       )`,
-    [rows],
-  );
 }
+
+/** Returns WITH queries that insert the payers and shares in `partsExpression`, from toPartsJson. */
+function buildPartInserts(partsExpression) {
+  return `
+    expense AS (
+      SELECT * FROM json_to_recordset(${partsExpression}) AS expense (
+        id uuid, "spaceId" uuid, "expenseDate" date, "isDeleted" boolean, sign integer,
+        payers json, shares json
+      )
+    ),
+    inserted_payers AS (
+      INSERT INTO expense_payers
+        (expense_id, space_id, expense_date, is_deleted, member_id, paid_minor, payer_order)
+      SELECT id, "spaceId", "expenseDate", "isDeleted", "memberId", sign * "paidMinor",
+        ordinality - 1
+      FROM expense,
+        ROWS FROM (json_to_recordset(payers) AS ("memberId" uuid, "paidMinor" bigint))
+          WITH ORDINALITY
+    ),
+    inserted_shares AS (
+      INSERT INTO expense_shares (
+        expense_id, space_id, expense_date, is_deleted, member_id, share_minor, percent, weight,
+        original_share_minor, is_items_only
+      )
+      SELECT id, "spaceId", "expenseDate", "isDeleted", "memberId", sign * "shareMinor",
+        "basisPoints" / 100.0, weight, "originalShareMinor", "isItemsOnly" IS TRUE
+      FROM expense,
+        json_to_recordset(shares) AS share (
+          "memberId" uuid, "shareMinor" bigint, "basisPoints" integer, weight integer,
+          "originalShareMinor" bigint, "isItemsOnly" boolean
+        )
+    )`;
+}
+
+export function insertPayersAndShares(transaction, expenses) {
+  const sql = `WITH ${buildPartInserts('$1')} SELECT`;
+  return executeStatement(transaction, sql, [toPartsJson(expenses)]);
+}
+
+const INSERT_EXPENSE_WITH_PARTS = `
+  WITH inserted AS (${INSERT_EXPENSES} ON CONFLICT DO NOTHING RETURNING ${EXPENSE_COLUMNS}),
+    ${buildPartInserts('(SELECT $2::json FROM inserted)')}
+  SELECT * FROM inserted`;
 
 /** Returns the stored expense, or undefined if its id is taken. */
 export async function insertExpense(transaction, expense) {
-  const row = await queryRow(
-    transaction,
-    `${INSERT_EXPENSES} ON CONFLICT DO NOTHING RETURNING ${EXPENSE_COLUMNS}`,
-    [JSON.stringify([toExpenseRow(expense)])],
-  );
-  if (!row) return undefined;
-  await insertPayersAndShares(transaction, [expense]);
-  return { ...row, payers: expense.payers, shares: expense.shares, photoIds: [] };
+  const row = await queryRow(transaction, INSERT_EXPENSE_WITH_PARTS, [
+    JSON.stringify([toExpenseRow(expense)]),
+    toPartsJson([expense]),
+  ]);
+  return row && { ...row, payers: expense.payers, shares: expense.shares, photoIds: [] };
 }
 
 /** Replaces the editable fields, the version, the payers and the shares of each of `expenses`. */
