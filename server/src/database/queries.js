@@ -1,3 +1,5 @@
+import { memoize } from '@hanjip/domain/memoize';
+
 // In each function `database` is the pool or a transaction. `sql` is prepared once per connection,
 // so it must come from a fixed set of texts, with every value passed in `values`.
 
@@ -10,9 +12,9 @@ function getStatementName(sql) {
   return statementNames.get(sql);
 }
 
-function toCamelCase(columnName) {
-  return columnName.replace(/_([a-z])/g, (match, letter) => letter.toUpperCase());
-}
+const toCamelCase = memoize((columnName) =>
+  columnName.replace(/_([a-z])/g, (match, letter) => letter.toUpperCase()),
+);
 
 function runStatement(database, sql, values) {
   return database.query({ name: getStatementName(sql), text: sql, values, rowMode: 'array' });

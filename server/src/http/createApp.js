@@ -13,7 +13,7 @@ import { createAppVersionCheck } from './appVersionCheck.js';
 import { createAuthentication, requireProfile } from './authentication.js';
 import { createErrorHandler } from './errorHandler.js';
 import { FEATURE_ROUTERS } from './featureRouters.js';
-import { createMembershipCheck } from './permissions.js';
+import { requireMembership } from './permissions.js';
 import { createRequestLimit } from './rateLimits.js';
 
 function markApiResponse(request, response, next) {
@@ -44,13 +44,13 @@ function createApiRouter(context) {
   router.use(express.json({ limit: context.limits.jsonBodyBytes }));
   router.use(createSignInRouter(context));
 
-  router.use(createAuthentication(context));
+  router.use('{/spaces/:spaceId}', createAuthentication(context));
   router.use(trackWriteOrigin);
   router.use(createSignOutRouter(context));
   router.use(createProfileRouter(context));
 
   router.use(requireProfile);
-  router.use('/spaces/:spaceId', createMembershipCheck(context));
+  router.use('/spaces/:spaceId', requireMembership);
   router.use(FEATURE_ROUTERS.map((createRouter) => createRouter(context)));
   return router;
 }

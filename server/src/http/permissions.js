@@ -1,22 +1,15 @@
 import { withSpaceTransaction } from '../database/spaceLocks.js';
 import { findMembership } from '../features/members/memberQueries.js';
 import { ApiError } from './ApiError.js';
-import { parseId } from './validation.js';
 
 /** A non-member gets the same 404 as for a space that does not exist. */
-async function getMembership(database, spaceId, profileId) {
-  const membership = await findMembership(database, spaceId, profileId);
+function assertMembership(membership) {
   if (!membership) throw new ApiError('space_not_found');
-  return membership;
 }
 
-/** Returns the middleware that sets `request.membership` to the caller's `{ space, member }`. */
-export function createMembershipCheck({ pool }) {
-  return async (request, response, next) => {
-    const spaceId = parseId(request.params.spaceId, 'space_not_found');
-    request.membership = await getMembership(pool, spaceId, request.profile.id);
-    next();
-  };
+export function requireMembership(request, response, next) {
+  assertMembership(request.membership);
+  next();
 }
 
 /**
@@ -24,9 +17,11 @@ export function createMembershipCheck({ pool }) {
  * writes to one space. The membership is read again, since it may have changed during the wait.
  */
 export function withSpaceLock(pool, { space, member }, action) {
-  return withSpaceTransaction(pool, space.id, async (transaction) =>
-    action(transaction, await getMembership(transaction, space.id, member.profileId)),
-  );
+  return withSpaceTransaction(pool, space.id, async (transaction) => {
+    const lockedMembership = await findMembership(transaction, space.id, member.profileId);
+    assertMembership(lockedMembership);
+    return action(transaction, lockedMembership);
+  });
 }
 
 function assertManager(member) {

@@ -1,4 +1,5 @@
 import { executeStatement, queryRow, queryRows } from '../../database/queries.js';
+import { SELECT_MEMBERSHIPS, toMembership } from '../members/memberQueries.js';
 
 export function insertSession(database, { tokenHash, retryTokenHash, email, device, now }) {
   return executeStatement(
@@ -26,21 +27,28 @@ export function moveSessions(database, { previousEmail, email }) {
   return executeStatement(database, sql, [previousEmail, email]);
 }
 
-/** Returns `{ session, profile }`, with a null profile before the account has one. */
-export async function findAccount(database, { tokenHash, usedAfter }) {
+/**
+ * Returns `{ session, profile, membership }`, with a null profile before the account has one.
+ * `membership` is set if the account is a current member of `spaceId`, which saves a request below
+ * a space its second round trip.
+ */
+export async function findAccount(database, { tokenHash, usedAfter, spaceId }) {
   const row = await queryRow(
     database,
     `SELECT sessions.id AS session_id, sessions.last_used_at, profiles.id,
-       sessions.auth_subject AS email, display_name, language, push_enabled
+       sessions.auth_subject AS email, display_name, language, push_enabled, membership.*
      FROM sessions LEFT JOIN profiles USING (auth_subject)
-     WHERE token_hash = $1 AND last_used_at > $2`,
-    [tokenHash, usedAfter],
+     LEFT JOIN (${SELECT_MEMBERSHIPS}) AS membership ON membership.profile_id = profiles.id
+     WHERE token_hash = $2 AND last_used_at > $3`,
+    [spaceId, tokenHash, usedAfter],
   );
   if (!row) return undefined;
-  const { sessionId, lastUsedAt, ...profile } = row;
+  const { sessionId, lastUsedAt, id, email, displayName, language, pushEnabled, ...memberRow } =
+    row;
   return {
-    session: { id: sessionId, email: row.email, lastUsedAt },
-    profile: profile.id ? profile : null,
+    session: { id: sessionId, email, lastUsedAt },
+    profile: id ? { id, email, displayName, language, pushEnabled } : null,
+    membership: memberRow.memberId ? toMembership(memberRow) : undefined,
   };
 }
 

@@ -52,12 +52,13 @@ export async function signIn(context, request) {
   return session;
 }
 
-/** Returns `{ session, profile }` for a valid token, or undefined, and records the use. */
-export async function authenticateToken({ pool, clock }, token) {
+/** Returns the result of findAccount for a valid token, or undefined, and records the use. */
+export async function authenticateToken({ pool, clock }, token, spaceId) {
   const now = clock.now();
   const account = await findAccount(pool, {
     tokenHash: hashToken(token),
     usedAfter: getSessionCutoff(now),
+    spaceId,
   });
   if (account && now - account.session.lastUsedAt >= LAST_USE_RESOLUTION_MS) {
     await updateSessionLastUse(pool, account.session.id, now);

@@ -56,19 +56,26 @@ export function listManagers(database, spaceId) {
   return queryRows(database, sql, [spaceId]);
 }
 
+/** The current members of the space $1, as rows for toMembership. */
+export const SELECT_MEMBERSHIPS = `
+  SELECT space_id, kind, name, currency, rent_day, reminder_lead_days, time_zone,
+    members.id AS member_id, profile_id, role, is_manager, joined_at
+  FROM members JOIN spaces ON spaces.id = members.space_id
+  WHERE space_id = $1 AND left_at IS NULL`;
+
+export function toMembership(row) {
+  const { spaceId, memberId, profileId, role, isManager, joinedAt, ...space } = row;
+  return {
+    space: { id: spaceId, ...space },
+    member: { id: memberId, profileId, role, isManager, joinedAt },
+  };
+}
+
 /** Returns `{ space, member }` if the profile is a current member of the space. */
 export async function findMembership(database, spaceId, profileId) {
-  const row = await queryRow(
-    database,
-    `SELECT spaces.id, kind, name, currency, rent_day, reminder_lead_days, time_zone,
-       members.id AS member_id, role, is_manager, joined_at
-     FROM members JOIN spaces ON spaces.id = members.space_id
-     WHERE space_id = $1 AND profile_id = $2 AND left_at IS NULL`,
-    [spaceId, profileId],
-  );
-  if (!row) return undefined;
-  const { memberId, role, isManager, joinedAt, ...space } = row;
-  return { space, member: { id: memberId, profileId, role, isManager, joinedAt } };
+  const sql = `${SELECT_MEMBERSHIPS} AND profile_id = $2`;
+  const row = await queryRow(database, sql, [spaceId, profileId]);
+  return row && toMembership(row);
 }
 
 export async function listMemberSpaceIds(database, profileId) {
