@@ -3,7 +3,7 @@ import { startReportEmailWorker } from './features/chat/reportEmails.js';
 import { startPushWorker } from './features/notifications/pushDelivery.js';
 import { createApp } from './http/createApp.js';
 import { drainHttpServer } from './http/drainHttpServer.js';
-import { createRateLimiters } from './http/rateLimits.js';
+import { createParallelRequestLimit, createRateLimiters } from './http/rateLimits.js';
 import { runDueJobs, scheduleDueJobs } from './jobs/dueJobs.js';
 import { startJobQueue, stopJobQueue } from './jobs/jobQueue.js';
 import { DEFAULT_LIMITS } from './limits.js';
@@ -50,6 +50,7 @@ export async function createServer({
     appLinks,
     limits,
     rateLimiters: createRateLimiters(pool, limits),
+    limitParallelUploads: createParallelRequestLimit(limits.parallelPhotoUploadsPerAccount),
     jobQueue: await startJobQueue(pool, logger),
   };
   await startPushWorker(context);

@@ -1,10 +1,12 @@
 import { createHash } from 'node:crypto';
+import { finished } from 'node:stream';
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from './ApiError.js';
 import { getNetworkKey } from './networkKey.js';
 
 const MINUTE_SECONDS = 60;
 const HOUR_SECONDS = 3600;
+const DAY_SECONDS = 24 * HOUR_SECONDS;
 
 async function consumePoint(limiter, key) {
   try {
@@ -23,7 +25,7 @@ function hashKey(key) {
   return createHash('sha256').update(String(key)).digest('base64url');
 }
 
-function createSharedHourlyLimiter(pool, keyPrefix, points) {
+function createSharedLimiter(pool, { keyPrefix, points, duration }) {
   const limiter = new RateLimiterPostgres({
     storeClient: pool,
     storeType: 'pool',
@@ -31,11 +33,12 @@ function createSharedHourlyLimiter(pool, keyPrefix, points) {
     tableCreated: true,
     keyPrefix,
     points,
-    duration: HOUR_SECONDS,
+    duration,
   });
   return {
     consume: (key) => consumePoint(limiter, hashKey(key)),
-    tryConsume: async (key) => (await limiter.penalty(hashKey(key))).consumedPoints <= points,
+    tryConsume: async (key, count = 1) =>
+      (await limiter.penalty(hashKey(key), count)).consumedPoints <= points,
     refund: (key) => limiter.reward(hashKey(key)),
   };
 }
@@ -53,11 +56,13 @@ function createNetworkLimiter(limiter) {
  * and `tryConsume(key)` resolves with false.
  */
 export function createRateLimiters(pool, limits) {
-  const createLimiter = (keyPrefix, points) => createSharedHourlyLimiter(pool, keyPrefix, points);
+  const createLimiter = (keyPrefix, points, duration = HOUR_SECONDS) =>
+    createSharedLimiter(pool, { keyPrefix, points, duration });
   return {
     crossNetworkGuesses: createLimiter('cross-network-guess', limits.crossNetworkGuessesPerHour),
     signInByIp: createNetworkLimiter(createLimiter('sign-in-ip', limits.signInCodesPerIpPerHour)),
     messageReportByAccount: createLimiter('message-report', limits.messageReportsPerAccountPerHour),
+    photoByAccount: createLimiter('photo-account', limits.photosPerAccountPerDay, DAY_SECONDS),
     inviteByAccount: createLimiter('invite-account', limits.failedInvitesPerAccountPerHour),
     inviteByIp: createNetworkLimiter(createLimiter('invite-ip', limits.failedInvitesPerIpPerHour)),
   };
@@ -71,6 +76,25 @@ export function createRequestLimit({ limits }) {
   });
   return async (request, response, next) => {
     await consumePoint(limiter, getNetworkKey(request.ip));
+    next();
+  };
+}
+
+/** Returns middleware that refuses a request while `maxCount` others of its account have passed it. */
+export function createParallelRequestLimit(maxCount) {
+  const countsByProfileId = new Map();
+  function addToCount(profileId, difference) {
+    const count = (countsByProfileId.get(profileId) ?? 0) + difference;
+    if (count === 0) countsByProfileId.delete(profileId);
+    else countsByProfileId.set(profileId, count);
+  }
+  return ({ profile }, response, next) => {
+    if (countsByProfileId.get(profile.id) === maxCount) {
+      throw new ApiError('rate_limited', { retryAfterSeconds: 1 });
+    }
+    addToCount(profile.id, 1);
+    // Unlike a 'close' listener, this also runs if the client has already disconnected.
+    finished(response, () => addToCount(profile.id, -1));
     next();
   };
 }

@@ -4,7 +4,7 @@ import { CLOSE_CODES } from './closeCodes.js';
 function createConnectionIndex() {
   const connectionsByKey = new Map();
   return {
-    get: (key) => connectionsByKey.get(key) ?? [],
+    get: (key) => connectionsByKey.get(key) ?? new Set(),
     add(key, connection) {
       connectionsByKey.set(key, (connectionsByKey.get(key) ?? new Set()).add(connection));
     },
@@ -69,6 +69,8 @@ export function createHub() {
 
   return {
     joinSpace,
+
+    countConnections: (profileId) => byProfileId.get(profileId).size,
 
     setTokenHash(connection, tokenHash) {
       connection.tokenHash = tokenHash;

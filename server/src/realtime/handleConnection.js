@@ -2,7 +2,7 @@ import { idSchema } from '@hanjip/domain/schemas/commonSchemas';
 import { z } from 'zod';
 import { authenticateToken } from '../features/auth/authService.js';
 import { hashToken } from '../features/auth/credentials.js';
-import { findMembership } from '../features/members/memberQueries.js';
+import { listProfileMembers } from '../features/members/memberQueries.js';
 import { CLOSE_CODES } from './closeCodes.js';
 
 const RATE_WINDOW_MS = 60_000;
@@ -33,6 +33,7 @@ export function handleConnection(context, hub, socket) {
     () => socket.terminate(),
     context.limits.heartbeatIntervalMs,
   );
+  const requestedSpaceIds = [];
   let rateWindow = { startTimeMs: 0, frameCount: 0 };
   // Frames are handled one at a time, so a join may directly follow its authenticate.
   let pendingWork = Promise.resolve();
@@ -49,23 +50,41 @@ export function handleConnection(context, hub, socket) {
       socket.close(CLOSE_CODES.unauthenticated);
       return;
     }
+    if (hub.countConnections(account.profile.id) >= context.limits.socketsPerAccount) {
+      socket.close(CLOSE_CODES.rateLimited, 'The account has too many open sockets');
+      return;
+    }
     clearTimeout(authenticationTimer);
     hub.setProfileId(connection, account.profile.id);
     sendFrame({ type: 'authenticated' });
   }
 
-  async function joinSpace(spaceId) {
+  async function loadMembers(spaceIds) {
     const { memberChangeCount } = connection;
-    const membership = await findMembership(context.pool, spaceId, connection.profileId);
-    if (connection.memberChangeCount !== memberChangeCount) {
-      // A membership of the account changed during the lookup, so the result may be stale.
-      await joinSpace(spaceId);
-    } else if (membership) {
-      hub.joinSpace(connection, membership.space.id, membership.member);
-      sendFrame({ type: 'joined', spaceId });
-    } else {
-      sendFrame({ type: 'error', code: 'space_not_found', spaceId });
+    const members = await listProfileMembers(context.pool, connection.profileId, spaceIds);
+    // A membership of the account that changed during the lookup may have made the result stale.
+    return connection.memberChangeCount === memberChangeCount ? members : loadMembers(spaceIds);
+  }
+
+  async function joinRequestedSpaces() {
+    const spaceIds = requestedSpaceIds.splice(0);
+    const members = await loadMembers(spaceIds);
+    if (socket.readyState !== socket.OPEN) return;
+    for (const spaceId of spaceIds) {
+      const member = members.find((candidate) => candidate.spaceId === spaceId);
+      if (member) {
+        hub.joinSpace(connection, spaceId, member);
+        sendFrame({ type: 'joined', spaceId });
+      } else {
+        sendFrame({ type: 'error', code: 'space_not_found', spaceId });
+      }
     }
+  }
+
+  /** The lookup waits behind the frames that have already arrived, so their joins share it. */
+  function requestJoin(spaceId) {
+    if (requestedSpaceIds.length === 0) enqueueWork(joinRequestedSpaces);
+    requestedSpaceIds.push(spaceId);
   }
 
   async function handleFrame(frame) {
@@ -76,7 +95,7 @@ export function handleConnection(context, hub, socket) {
     } else if (frame.type === 'authenticate') {
       await authenticateConnection(frame.token);
     } else if (isAuthenticated) {
-      await joinSpace(frame.spaceId);
+      requestJoin(frame.spaceId);
     } else {
       socket.close(CLOSE_CODES.unauthenticated);
     }

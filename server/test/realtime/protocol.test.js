@@ -46,6 +46,35 @@ test('closes a socket that exceeds the frame rate', async () => {
   assert.equal(await socket.waitForClose(), 4429);
 });
 
+test('answers each of several joins, in order', async () => {
+  const { space, landlord } = await createProperty(server, { tenantCount: 0 });
+  const socket = await connectSocket(server, landlord);
+  const unknownSpaceId = randomUUID();
+
+  socket.send({ type: 'join', spaceId: unknownSpaceId });
+  socket.send({ type: 'join', spaceId: space.id });
+  await socket.waitForEvent('joined');
+
+  assert.deepEqual(
+    socket.frames.filter(({ type }) => ['error', 'joined'].includes(type)),
+    [
+      { type: 'error', code: 'space_not_found', spaceId: unknownSpaceId },
+      { type: 'joined', spaceId: space.id },
+    ],
+  );
+});
+
+test("closes the socket that exceeds its account's limit", async () => {
+  const instance = await server.startInstance({ limits: { socketsPerAccount: 1 } });
+  const user = await signUp(server);
+  await connectSocket(instance, user);
+  const socket = await openSocket(instance);
+
+  socket.send({ type: 'authenticate', token: user.token });
+
+  assert.equal(await socket.waitForClose(), 4429);
+});
+
 test('the heartbeat drops only the socket that does not answer pings', async () => {
   const user = await signUp(server);
   const instance = await server.startInstance({ limits: { heartbeatIntervalMs: 1000 } });

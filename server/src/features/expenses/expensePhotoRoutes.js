@@ -21,7 +21,7 @@ export function createExpensePhotoRouter(context) {
 
   router.post(
     PATH,
-    acceptPhotos({ fieldName: 'file', minCount: 1, maxCount: 1 }),
+    acceptPhotos(context, { fieldName: 'file', minCount: 1, maxCount: 1 }),
     async (request, response) => {
       const expenseId = parseId(request.params.expenseId);
       const input = parseWriteInput(uploadExpensePhotoSchema, request);

@@ -37,7 +37,7 @@ export function createMaintenanceRouter(context) {
 
   router.post(
     PATH,
-    acceptPhotos({ fieldName: 'photos', maxCount: MAX_MAINTENANCE_PHOTO_COUNT }),
+    acceptPhotos(context, { fieldName: 'photos', maxCount: MAX_MAINTENANCE_PHOTO_COUNT }),
     async (request, response) => {
       const input = parseWriteInput(createMaintenanceRequestSchema, request);
       const result = await createRequest(context, request.membership, input, request.files);

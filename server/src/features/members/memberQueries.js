@@ -78,6 +78,22 @@ export async function findMembership(database, spaceId, profileId) {
   return row && toMembership(row);
 }
 
+/** Returns the profile's current members in `spaceIds`, as `{ id, spaceId, isManager }`. */
+export function listProfileMembers(database, profileId, spaceIds) {
+  return queryRows(
+    database,
+    `SELECT id, space_id, is_manager FROM members
+     WHERE profile_id = $1 AND space_id = ANY ($2) AND left_at IS NULL`,
+    [profileId, spaceIds],
+  );
+}
+
+export async function countCurrentSpaces(database, profileId) {
+  const sql = 'SELECT count(*) FROM members WHERE profile_id = $1 AND left_at IS NULL';
+  const { count } = await queryRow(database, sql, [profileId]);
+  return count;
+}
+
 export async function listMemberSpaceIds(database, profileId) {
   const sql = 'SELECT space_id FROM members WHERE profile_id = $1';
   const rows = await queryRows(database, sql, [profileId]);

@@ -1,5 +1,5 @@
 import { hasAccount } from '@hanjip/domain/members';
-import { MAX_MEMBER_COUNT } from '@hanjip/domain/schemas/memberSchemas';
+import { MAX_MEMBER_COUNT, MAX_SPACE_COUNT } from '@hanjip/domain/schemas/memberSchemas';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { withManagerLock, withSpaceLock } from '../../http/permissions.js';
@@ -10,6 +10,7 @@ import { startTenancy } from '../tenancies/tenancyService.js';
 import {
   attachProfile,
   countCurrentMembers,
+  countCurrentSpaces,
   findMember,
   findProfileMember,
   insertNamedMember,
@@ -52,6 +53,9 @@ export async function addAccountMember(
   { spaceId, profileId, role, isManager = false, claimedMember, tenancyTerms, now },
 ) {
   if (!(await lockActiveProfile(transaction, profileId))) throw new ApiError('unauthenticated');
+  if ((await countCurrentSpaces(transaction, profileId)) >= MAX_SPACE_COUNT) {
+    throw new ApiError('space_limit_reached', { maxSpaceCount: MAX_SPACE_COUNT });
+  }
   if (claimedMember) {
     await attachProfile(transaction, { memberId: claimedMember.id, profileId, role, now });
   } else {

@@ -9,8 +9,23 @@ import { normalizePhoto } from './normalizePhoto.js';
 import { deleteUnreferencedPhotos } from './orphanedPhotos.js';
 import { insertPendingUploads } from './photoQueries.js';
 
-export function acceptPhotos({ fieldName, minCount, maxCount }) {
-  return acceptFiles({ fieldName, minCount, maxCount, maxFileBytes: MAX_PHOTO_BYTES });
+/** Returns the middleware that reads a request's photos, within the limits of its account. */
+export function acceptPhotos(context, { fieldName, minCount, maxCount }) {
+  async function limitDailyPhotos({ profile, files }, response, next) {
+    const isAllowed =
+      files.length === 0 ||
+      (await context.rateLimiters.photoByAccount.tryConsume(profile.id, files.length));
+    if (!isAllowed) {
+      const details = { maxCount: context.limits.photosPerAccountPerDay };
+      throw new ApiError('daily_photo_limit_reached', details);
+    }
+    next();
+  }
+  return [
+    context.limitParallelUploads,
+    acceptFiles({ fieldName, minCount, maxCount, maxFileBytes: MAX_PHOTO_BYTES }),
+    limitDailyPhotos,
+  ];
 }
 
 function createStorageError({ logger, uploadDirectory }, error) {

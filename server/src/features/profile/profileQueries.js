@@ -7,9 +7,9 @@ export function findProfile(database, email) {
   return queryRow(database, sql, [email]);
 }
 
-/** Keeps the account from being deleted until the transaction ends. Undefined if it already is. */
+/** Delays the account's deletion and its other joins. Returns undefined if it is already deleted. */
 export function lockActiveProfile(transaction, profileId) {
-  const sql = 'SELECT id FROM profiles WHERE id = $1 AND deleted_at IS NULL FOR KEY SHARE';
+  const sql = 'SELECT id FROM profiles WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE';
   return queryRow(transaction, sql, [profileId]);
 }
 

@@ -12,7 +12,7 @@ export function createReceiptRouter(context) {
   router.post(
     '/spaces/:spaceId/rent-charges/:chargeId/receipts',
     requireProperty,
-    acceptPhotos({ fieldName: 'file', minCount: 0, maxCount: 1 }),
+    acceptPhotos(context, { fieldName: 'file', minCount: 0, maxCount: 1 }),
     async (request, response) => {
       const chargeId = parseId(request.params.chargeId);
       const input = parseWriteInput(uploadReceiptSchema, request);
