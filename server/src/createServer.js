@@ -15,7 +15,7 @@ import { startRealtime } from './realtime/startRealtime.js';
  * @param pool From createPool(). The caller ends it after close().
  * @param clock `{ now() }`: the source of all business time.
  * @param mailer `{ sendMail({ to, subject, text }) }`.
- * @param pushSender `{ send(deviceToken, { type, title, body }) }`, or undefined for no push.
+ * @param pushSender `{ send(deviceToken, { type, title, body }, { platform }) }`, or undefined for no push.
  * @param operator `{ name, email }` of whoever runs this deployment.
  * @param minAppVersion The oldest app version that the API serves, or undefined for every version.
  * @param appLinks The store addresses and app identifiers of readConfig(), each optional.
