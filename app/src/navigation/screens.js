@@ -9,6 +9,7 @@ import { BillCostScreen } from '../screens/BillCostScreen';
 import { BillDetailScreen } from '../screens/BillDetailScreen';
 import { BilledCostsScreen } from '../screens/BilledCostsScreen';
 import { BillsScreen } from '../screens/BillsScreen';
+import { BlockedPeopleScreen } from '../screens/BlockedPeopleScreen';
 import { ChargeDetailScreen } from '../screens/ChargeDetailScreen';
 import { CreateGroupScreen } from '../screens/CreateGroupScreen';
 import { CreateProfileScreen } from '../screens/CreateProfileScreen';
@@ -32,6 +33,7 @@ import { MaintenanceFormScreen } from '../screens/MaintenanceFormScreen';
 import { MaintenanceScreen } from '../screens/MaintenanceScreen';
 import { MembersScreen } from '../screens/MembersScreen';
 import { MergeMembersScreen } from '../screens/MergeMembersScreen';
+import { MessageReportScreen } from '../screens/MessageReportScreen';
 import { MoveOutScreen } from '../screens/MoveOutScreen';
 import { PastHomeScreen, PastHomesScreen } from '../screens/PastHomesScreen';
 import { PendingSettlementScreen } from '../screens/PendingSettlementScreen';
@@ -62,6 +64,7 @@ export const FIRST_PROFILE_SCREENS = { CreateProfile: CreateProfileScreen };
 
 export const ACCOUNT_SCREENS = {
   Home: HomeScreen,
+  BlockedPeople: BlockedPeopleScreen,
   CreateGroup: CreateGroupScreen,
   CreateProperty: CreatePropertyScreen,
   DeleteAccount: DeleteAccountScreen,
@@ -105,6 +108,7 @@ export const SPACE_SCREENS = {
   MaintenanceForm: MaintenanceFormScreen,
   Members: MembersScreen,
   MergeMembers: MergeMembersScreen,
+  MessageReport: MessageReportScreen,
   MoveOut: MoveOutScreen,
   PersonalInvite: PersonalInviteScreen,
   ReceiptUpload: ReceiptUploadScreen,

@@ -4,64 +4,106 @@ import { useEffect } from 'react';
 import { apiClient } from '../services/apiClient';
 import { refetchQueries } from '../services/invalidation';
 import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
-import { addOutgoingMessage, patchOutgoingMessage } from '../stores/outgoingMessageStore';
+import {
+  addOutgoingMessage,
+  patchOutgoingMessage,
+  removeOutgoingMessage,
+} from '../stores/outgoingMessageStore';
+import {
+  appendEarlierPage,
+  applyChanges,
+  applyDeletions,
+  convertCachedPages,
+  trimHistory,
+} from '../utils/chatHistory';
+import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
-import { usePagedQuery } from './usePagedQuery';
+
+const BLOCKS_KEY = getAccountQueryKey('messages', 'blocks');
 
 function getMessagesPath(spaceId) {
   return `/spaces/${spaceId}/messages`;
 }
 
 function getHistoryKey(spaceId) {
+  return getSpaceQueryKey(spaceId, 'messages', 'conversation');
+}
+
+/** The key under which version 1.0.0 cached the history, as pages. */
+function getCachedPagesKey(spaceId) {
   return getSpaceQueryKey(spaceId, 'messages', 'history');
 }
 
-function getUnreadCountKey(spaceId) {
-  return getSpaceQueryKey(spaceId, 'messages', 'unreadCount');
+function updateHistory(queryClient, spaceId, getNextHistory) {
+  queryClient.setQueryData(getHistoryKey(spaceId), (history) => history && getNextHistory(history));
 }
 
-function keepFirstPage(data) {
-  return data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+async function fetchHistory(spaceId, { client: queryClient, queryKey, signal }) {
+  const changes = await apiClient.get(`${getMessagesPath(spaceId)}/changes`, {
+    params: { cursor: queryClient.getQueryData(queryKey)?.syncCursor },
+    signal,
+  });
+  queryClient.removeQueries({ queryKey: getCachedPagesKey(spaceId) });
+  // The cache is read again, because an earlier page can arrive during the request.
+  return applyChanges(queryClient.getQueryData(queryKey), changes);
+}
+
+/** The history of utils/chatHistory.js. A refetch is one request, however many pages are loaded. */
+export function useHistoryQuery(spaceId, options) {
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: getHistoryKey(spaceId),
+    queryFn: (context) => fetchHistory(spaceId, context),
+    initialData() {
+      const cachedPages = queryClient.getQueryData(getCachedPagesKey(spaceId));
+      return cachedPages && convertCachedPages(cachedPages);
+    },
+    ...options,
+  });
 }
 
 /**
- * The history, newest first. A refetch reads the loaded pages again from the newest message, so no
- * missed event can leave a gap. Older pages are dropped on unmount to keep that refetch short.
+ * Keeps the history current while its property is open, and then trims it to the newest messages.
+ * Returns 0 until the count has loaded. The server stops counting at 100.
  */
-export function useMessagesQuery(spaceId) {
+export function useUnreadMessageCount(spaceId) {
   const queryClient = useQueryClient();
-  useEffect(
-    () => () => queryClient.setQueryData(getHistoryKey(spaceId), keepFirstPage),
-    [queryClient, spaceId],
-  );
-  return usePagedQuery({
-    queryKey: getHistoryKey(spaceId),
-    path: getMessagesPath(spaceId),
+  useEffect(() => () => updateHistory(queryClient, spaceId, trimHistory), [queryClient, spaceId]);
+  const { data: unreadCount = 0 } = useHistoryQuery(spaceId, {
     refetchOnMount: 'always',
+    select: (history) => history.unreadCount,
   });
+  return unreadCount;
 }
 
-/** Returns 0 until the count has loaded. The server stops counting at 100. */
-export function useUnreadMessageCount(spaceId) {
-  const { data } = useQuery({
-    queryKey: getUnreadCountKey(spaceId),
-    queryFn: () => apiClient.get(`${getMessagesPath(spaceId)}/unread-count`),
+/** Takes the history to extend. */
+export function useLoadEarlierMessagesMutation(spaceId) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: ({ earlierBoundary }) =>
+      apiClient.get(getMessagesPath(spaceId), {
+        params: { beforeSequenceNumber: earlierBoundary },
+      }),
+    onSuccess: (page, requestedHistory) =>
+      updateHistory(queryClient, spaceId, (history) =>
+        appendEarlierPage(history, { page, requestedHistory }),
+      ),
+    meta: { handledErrorCodes: ['connection_failed'] },
   });
-  return data?.unreadCount ?? 0;
 }
 
 /** Reading the conversation also clears its count on Home and its row in the inbox. */
 export function useMarkMessagesReadMutation(spaceId) {
-  const outdatedKeys = [
-    getUnreadCountKey(spaceId),
-    getAccountQueryKey('home'),
-    getAccountQueryKey('notifications'),
-  ];
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (sequenceNumber) =>
       apiClient.put(`${getMessagesPath(spaceId)}/read-position`, { sequenceNumber }),
-    onSuccess() {
-      for (const queryKey of outdatedKeys) refetchQueries({ queryKey });
+    onSuccess(_response, sequenceNumber) {
+      updateHistory(queryClient, spaceId, (history) =>
+        history.lastSequenceNumber > sequenceNumber ? history : { ...history, unreadCount: 0 },
+      );
+      refetchQueries({ queryKey: getAccountQueryKey('home') });
+      refetchQueries({ queryKey: getAccountQueryKey('notifications') });
     },
     meta: { handledErrorCodes: ['connection_failed'] },
   });
@@ -85,6 +127,63 @@ export function useSendMessageMutation(spaceId) {
       }),
     onSuccess: ({ sequenceNumber }, { id }) =>
       patchOutgoingMessage(id, { delivery: 'sent', sequenceNumber }),
-    onError: (_error, { id }) => patchOutgoingMessage(id, { delivery: 'failed' }),
+    onError: ({ code }, { id }) =>
+      code === 'resource_deleted'
+        ? removeOutgoingMessage(id)
+        : patchOutgoingMessage(id, { delivery: 'failed' }),
+  });
+}
+
+export function useDeleteMessageMutation(spaceId) {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    spaceId,
+    eventType: 'chat.message',
+    mutationFn: (messageId) => apiClient.delete(`${getMessagesPath(spaceId)}/${messageId}`),
+    onSuccess: (_response, messageId) =>
+      updateHistory(queryClient, spaceId, (history) => applyDeletions(history, [messageId])),
+  });
+}
+
+export function useReportMessageMutation(spaceId, messageId) {
+  return useMutation({
+    mutationFn: (request) =>
+      apiClient.put(`${getMessagesPath(spaceId)}/${messageId}/report`, request),
+  });
+}
+
+/** It is not persisted, because no later change would erase a deleted message's text from it. */
+export function useMessageReportQuery(spaceId, messageId) {
+  return useQuery({
+    queryKey: getSpaceQueryKey(spaceId, 'messages', 'report', messageId),
+    queryFn: createQueryFn(`${getMessagesPath(spaceId)}/${messageId}/report`),
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+}
+
+/** Takes a message. Its author's messages are hidden at once, before the refetch that follows. */
+export function useBlockAuthorMutation(spaceId) {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    spaceId,
+    eventType: 'chat.message',
+    mutationFn: ({ id }) => apiClient.put(`${getMessagesPath(spaceId)}/${id}/author-block`),
+    onSuccess: (_response, { authorMemberId }) =>
+      updateHistory(queryClient, spaceId, (history) => ({
+        ...history,
+        items: history.items.filter((message) => message.authorMemberId !== authorMemberId),
+      })),
+  });
+}
+
+export function useBlocksQuery() {
+  return useQuery({ queryKey: BLOCKS_KEY, queryFn: createListQueryFn('/blocks') });
+}
+
+export function useUnblockMutation() {
+  return useApiMutation({
+    eventType: 'chat.message',
+    mutationFn: (blockId) => apiClient.delete(`/blocks/${blockId}`),
   });
 }

@@ -5,7 +5,7 @@ import { QueryState, Screen } from '../components/ui';
 import { SkeletonBlock, SkeletonGroup } from '../components/ui/skeletons';
 import { radii } from '../config/theme';
 import { createThemedStyles } from '../hooks/useTheme';
-import { useMessagesQuery } from '../queries/messages';
+import { useHistoryQuery } from '../queries/messages';
 
 const BUBBLES = [
   { width: '62%', height: 60, isOwn: false },
@@ -30,12 +30,12 @@ function ChatSkeleton() {
 
 export function ChatScreen({ route }) {
   const { spaceId } = route.params;
-  const messagesQuery = useMessagesQuery(spaceId);
+  const historyQuery = useHistoryQuery(spaceId);
 
   return (
     <Screen isTab>
-      <QueryState query={messagesQuery} skeleton={<ChatSkeleton />}>
-        {() => <Conversation query={messagesQuery} />}
+      <QueryState query={historyQuery} skeleton={<ChatSkeleton />}>
+        {(history) => <Conversation history={history} />}
       </QueryState>
     </Screen>
   );

@@ -203,6 +203,13 @@ export function SettingsScreen({ navigation }) {
           hasChevron
           onPress={() => navigation.navigate('PastHomes')}
         />
+        <ListRow
+          title={t('chat.block.listTitle')}
+          subtitle={t('chat.block.listHint')}
+          leading={<IconTile icon="account-cancel-outline" tone="orange" />}
+          hasChevron
+          onPress={() => navigation.navigate('BlockedPeople')}
+        />
         <SignOutRow />
         <ListRow
           aria-label={t('deleteAccount.title')}

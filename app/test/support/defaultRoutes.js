@@ -1,3 +1,4 @@
+import { buildChanges } from '../chat/messageBuilders';
 import { buildDashboard, buildHome } from '../home/homeFixtures';
 import { buildRentAccount } from '../rent/rentFixtures';
 import { buildExpensePage, buildList, buildMemberList, buildPlan, buildSpace } from './builders';
@@ -38,8 +39,7 @@ export function createDefaultRoutes(profile) {
     'GET /spaces/:spaceId/members': ({ params }) => buildMemberList(params.spaceId, [sita]),
     'GET /spaces/:spaceId/members/:memberId/rent-account': ({ params }) =>
       buildRentAccount({ id: params.memberId }),
-    'GET /spaces/:spaceId/messages': EMPTY_LIST,
-    'GET /spaces/:spaceId/messages/unread-count': { unreadCount: 0 },
+    'GET /spaces/:spaceId/messages/changes': buildChanges([]),
     'GET /spaces/:spaceId/reminders': EMPTY_LIST,
     'GET /spaces/:spaceId/rent-charges': EMPTY_LIST,
     'GET /spaces/:spaceId/rent-costs': EMPTY_LIST,

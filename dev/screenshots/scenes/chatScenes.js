@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createStateScenes } from '../sceneBuilders.js';
-import { fillField, openTab, pressButton, waitForText } from '../sceneSteps.js';
+import { fillField, openScreen, openTab, pressButton, waitForText } from '../sceneSteps.js';
+
+const OWN_TEXT = 'I can let them in';
+const OTHER_TEXT = 'There’s a parcel for you by the door, Sita';
 
 async function sendMessage(context, text) {
   await fillField(context, 'chat.messageLabel', text);
@@ -9,10 +12,35 @@ async function sendMessage(context, text) {
 
 async function sendFailingMessage(context) {
   await openTab(context, 'Chat');
-  await context.page.getByText('I can let them in').waitFor();
+  await context.page.getByText(OWN_TEXT).waitFor();
   await context.page.route('**/messages', (route) => route.fulfill({ status: 502 }));
   await sendMessage(context, 'Thank you!');
   await waitForText(context, 'chat.notSent');
+}
+
+/** Returns a scene's `show` that opens the menu of a message, and then the action `actionKey`. */
+function createShowForMessage(text, actionKey, values) {
+  return async (context) => {
+    await openTab(context, 'Chat');
+    await context.page.getByText(text).click();
+    if (actionKey) await pressButton(context, actionKey, { values });
+  };
+}
+
+/** Returns the `id` and the API `path` of the new message. */
+async function postMessage(account, space, body) {
+  const id = randomUUID();
+  await account.api.post(`/spaces/${space.id}/messages`, { id, body });
+  return { id, path: `/spaces/${space.id}/messages/${id}` };
+}
+
+async function openReport(context) {
+  const { accounts, spaces } = context.demo;
+  const body = 'Cheap phone plans for students! Send me a photo of your passport and bank card.';
+  const { id, path } = await postMessage(accounts.minjun, spaces.mapo, body);
+  await accounts.sita.api.put(`${path}/report`, { reason: 'spam' });
+  await openScreen(context, 'MessageReport', 'mapo', { messageId: id });
+  await context.page.getByText(body).waitFor();
 }
 
 export const chatScenes = [
@@ -40,13 +68,57 @@ export const chatScenes = [
     account: 'stressTenant',
     async show(context) {
       const { accounts, spaces } = context.demo;
-      await accounts.stressLandlord.api.post(`/spaces/${spaces.stress.id}/messages`, {
-        id: randomUUID(),
-        body: `https://example.com/${'long'.repeat(25)}`,
-      });
+      const link = `https://example.com/${'long'.repeat(25)}`;
+      await postMessage(accounts.stressLandlord, spaces.stress, link);
       await openTab(context, 'Chat', 'stress');
       await sendMessage(context, 'شکریہ، میں کل صبح دس بجے گھر پر ہوں گی اور دروازہ کھول دوں گی۔');
     },
   },
-  ...createStateScenes('chat', '/messages', (context, key) => openTab(context, 'Chat', key)),
+  { name: 'chat-actions', account: 'landlord', show: createShowForMessage(OTHER_TEXT) },
+  {
+    name: 'chat-delete',
+    account: 'sita',
+    show: createShowForMessage(OWN_TEXT, 'chat.deleteForEveryone'),
+  },
+  {
+    name: 'chat-report',
+    account: 'sita',
+    async show(context) {
+      await createShowForMessage(OTHER_TEXT, 'chat.report.action')(context);
+      await pressButton(context, 'chat.report.reasons.spam', { role: 'radio' });
+    },
+  },
+  {
+    name: 'chat-block',
+    account: 'sita',
+    show: createShowForMessage(OTHER_TEXT, 'chat.block.action', { name: 'Minjun' }),
+  },
+  { name: 'chat-reported', account: 'landlord', show: openReport },
+  {
+    name: 'chat-reported-deleted',
+    account: 'landlord',
+    async show(context) {
+      await openReport(context);
+      await pressButton(context, 'chat.deleteForEveryone');
+      await pressButton(context, 'chat.deleteMessage');
+      await waitForText(context, 'errors.message_not_found');
+    },
+  },
+  {
+    name: 'chat-blocked-empty',
+    account: 'sita',
+    show: ({ navigate }) => navigate('BlockedPeople'),
+  },
+  {
+    name: 'chat-blocked',
+    account: 'ayesha',
+    async show({ demo: { accounts, spaces }, navigate }) {
+      const { path } = await postMessage(accounts.minjun, spaces.mapo, 'Who took my yoghurt?');
+      await accounts.ayesha.api.put(`${path}/author-block`);
+      await navigate('BlockedPeople');
+    },
+  },
+  ...createStateScenes('chat', '/messages/changes', (context, key) =>
+    openTab(context, 'Chat', key),
+  ),
 ];

@@ -2,36 +2,35 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useShallow } from 'zustand/react/shallow';
 
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { ActionSheet } from '../../modals/ActionSheet';
-import {
-  useMarkMessagesReadMutation,
-  useSendMessageMutation,
-  useUnreadMessageCount,
-} from '../../queries/messages';
-import { copyToClipboard } from '../../services/clipboard';
+import { useDeviceValue } from '../../queries/deviceValues';
+import { useMarkMessagesReadMutation, useSendMessageMutation } from '../../queries/messages';
 import { removeOutgoingMessage, useOutgoingMessageStore } from '../../stores/outgoingMessageStore';
-import { EmptyState } from '../ui';
+import { EmptyState, Text } from '../ui';
+import { MessageActions } from './MessageActions';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
+
+const ACTIONS_USED_KEY = 'hanjip.hasUsedMessageActions';
 
 /** A failed send can be stored too, when only its response was lost. */
 function isInHistory(outgoingMessage, history) {
   return (
-    history.some(({ id }) => id === outgoingMessage.id) ||
-    outgoingMessage.sequenceNumber <= history[0]?.sequenceNumber
+    history.items.some(({ id }) => id === outgoingMessage.id) ||
+    history.deletedIds.includes(outgoingMessage.id) ||
+    outgoingMessage.sequenceNumber <= history.lastSequenceNumber
   );
 }
 
 /** An outgoing message is listed after the history, so it must not start an earlier day. */
 function getListedTime(outgoingMessage, history) {
-  const newestTime = history[0]?.createdAt;
+  const newestTime = history.items[0]?.createdAt;
   return newestTime > outgoingMessage.createdAt ? newestTime : outgoingMessage.createdAt;
 }
 
@@ -65,58 +64,46 @@ function useConversation({ spaceId, ownMemberId, history }) {
     sendMessage({ id, body });
   }
 
-  return {
-    messages: [...unlistedMessages, ...history],
-    sendMessage,
-    retryMessage,
-    discardMessage: ({ id }) => removeOutgoingMessage(id),
-  };
+  return { messages: [...unlistedMessages, ...history.items], sendMessage, retryMessage };
 }
 
-/** Marks the chat read up to `sequenceNumber` while its tab is shown and the app is in front. */
-function useMarkMessagesRead(spaceId, sequenceNumber) {
+/** Marks the chat read while its tab is shown and the app is in front. */
+function useMarkMessagesRead(spaceId, { lastSequenceNumber, unreadCount }) {
   const isScreenFocused = useIsFocused();
   const isAppFocused = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const isOnline = useIsOnline();
-  const unreadCount = useUnreadMessageCount(spaceId);
   const { mutate: markRead } = useMarkMessagesReadMutation(spaceId);
   const shouldMarkRead = isScreenFocused && isAppFocused && isOnline && unreadCount > 0;
 
   useEffect(() => {
-    if (shouldMarkRead && sequenceNumber) markRead(sequenceNumber);
-  }, [shouldMarkRead, sequenceNumber, markRead]);
+    if (shouldMarkRead) markRead(lastSequenceNumber);
+  }, [shouldMarkRead, lastSequenceNumber, markRead]);
 }
 
-/** `query` is the history query, with its data loaded. */
-export function Conversation({ query }) {
+export function Conversation({ history }) {
   const { t } = useTranslation();
   const { space, ownMember } = useCurrentSpace();
   const spaceId = space.id;
-  const history = query.data.items;
-  const { messages, sendMessage, retryMessage, discardMessage } = useConversation({
+  const { messages, sendMessage, retryMessage } = useConversation({
     spaceId,
     ownMemberId: ownMember.id,
     history,
   });
-  const [failedMessage, setFailedMessage] = useState(null);
-  useMarkMessagesRead(spaceId, history[0]?.sequenceNumber);
+  const [selectedMessage, setSelectedMessage] = useState(null);
+  const [hasUsedActions, setHasUsedActions] = useDeviceValue(ACTIONS_USED_KEY);
+  const hasMessages = messages.length > 0 || history.earlierBoundary !== null;
+  useMarkMessagesRead(spaceId, history);
 
-  function openRetryMenu(message) {
-    if (message.delivery !== 'failed') return;
-    Keyboard.dismiss();
-    setFailedMessage(message);
+  function selectMessage(message) {
+    setSelectedMessage(message);
+    if (!hasUsedActions) setHasUsedActions('true');
   }
 
   return (
     // automaticOffset pads by the keyboard's overlap with this view, which excludes the tab bar.
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.conversation}>
-      {messages.length > 0 ? (
-        <MessageList
-          messages={messages}
-          query={query}
-          onMessagePress={openRetryMenu}
-          onMessageLongPress={({ body }) => copyToClipboard(body)}
-        />
+      {hasMessages ? (
+        <MessageList messages={messages} history={history} onMessageSelect={selectMessage} />
       ) : (
         <ScrollView contentContainerStyle={styles.emptyContent}>
           <EmptyState
@@ -126,29 +113,18 @@ export function Conversation({ query }) {
           />
         </ScrollView>
       )}
+      {hasMessages && hasUsedActions === null && (
+        <View style={styles.hint}>
+          <Text variant="small" color="textSecondary" align="center">
+            {t('chat.actionsHint')}
+          </Text>
+        </View>
+      )}
       <MessageComposer onSend={sendMessage} />
-      <ActionSheet
-        isOpen={failedMessage !== null}
-        onClose={() => setFailedMessage(null)}
-        title={t('chat.notSentTitle')}
-        actions={[
-          {
-            label: t('chat.sendAgain'),
-            icon: 'refresh',
-            onPress: () => retryMessage(failedMessage),
-          },
-          {
-            label: t('common.copy'),
-            icon: 'content-copy',
-            onPress: () => copyToClipboard(failedMessage.body),
-          },
-          {
-            label: t('chat.deleteMessage'),
-            icon: 'trash-can-outline',
-            isDestructive: true,
-            onPress: () => discardMessage(failedMessage),
-          },
-        ]}
+      <MessageActions
+        message={selectedMessage}
+        onClose={() => setSelectedMessage(null)}
+        onRetry={retryMessage}
       />
     </KeyboardAvoidingView>
   );
@@ -156,5 +132,6 @@ export function Conversation({ query }) {
 
 const styles = StyleSheet.create({
   conversation: { flex: 1 },
+  hint: { paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
   emptyContent: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.screen },
 });

@@ -7,6 +7,7 @@ import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useDateLabel } from '../../hooks/useDateLabel';
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { useLoadEarlierMessagesMutation } from '../../queries/messages';
 import { getDeviceDate } from '../../utils/deviceDate';
 import { Button } from '../ui';
 import { MessageBubble, MessageContent } from './MessageBubble';
@@ -46,16 +47,19 @@ function useChatUiTheme() {
   };
 }
 
-/** `messages` are newest first. `query` is the paged history query. */
-export function MessageList({ messages, query, onMessagePress, onMessageLongPress }) {
+/** `messages` are newest first: `history` and the outgoing ones. */
+export function MessageList({ messages, history, onMessageSelect }) {
   const { t, i18n } = useTranslation();
   const currentSpace = useCurrentSpace();
   const theme = useChatUiTheme();
   const getDateLabel = useDateLabel();
   const ownMemberId = currentSpace.ownMember.id;
+  const loadEarlierMutation = useLoadEarlierMessagesMutation(currentSpace.space.id);
+  const hasEarlier = history.earlierBoundary !== null;
 
-  // Cancelling a refetch would lose the new message that started it.
-  const loadEarlierMessages = () => query.fetchNextPage({ cancelRefetch: false });
+  function loadEarlierMessages() {
+    if (!loadEarlierMutation.isPending) loadEarlierMutation.mutate(history);
+  }
 
   function renderContent({ author, metadata }, _messageWidth, isNameShown) {
     return (
@@ -81,13 +85,13 @@ export function MessageList({ messages, query, onMessagePress, onMessageLongPres
   }
 
   // chat-ui ignores onEndReached when a scroll lands exactly on the end, and never retries it.
-  const earlierMessagesButton = query.hasNextPage ? (
+  const earlierMessagesButton = hasEarlier ? (
     <Button
       variant="text"
       size="small"
       label={t('chat.loadEarlier')}
-      isBusy={query.isFetchingNextPage}
-      onPress={() => void loadEarlierMessages()}
+      isBusy={loadEarlierMutation.isPending}
+      onPress={loadEarlierMessages}
     />
   ) : null;
 
@@ -104,15 +108,17 @@ export function MessageList({ messages, query, onMessagePress, onMessageLongPres
       renderBubble={renderBubble}
       // The built-in input ignores the tab bar and, on edge-to-edge Android, the keyboard.
       customBottomComponent={() => null}
-      isLastPage={!query.hasNextPage}
+      isLastPage={!hasEarlier}
       onEndReached={loadEarlierMessages}
-      onMessagePress={({ metadata }) => onMessagePress(metadata)}
-      onMessageLongPress={({ metadata }) => onMessageLongPress(metadata)}
+      // A screen reader's double tap is a press, and chat-ui's row takes no accessibility action.
+      onMessagePress={({ metadata }) => onMessageSelect(metadata)}
+      onMessageLongPress={({ metadata }) => onMessageSelect(metadata)}
       flatListProps={{
         // Removes chat-ui's bottom inset, which the tab bar already covers.
         contentContainerStyle: undefined,
         initialNumToRender: 20,
         maintainVisibleContentPosition: VISIBLE_CONTENT_POSITION,
+        ListEmptyComponent: null,
         ListFooterComponent: earlierMessagesButton,
       }}
     />
