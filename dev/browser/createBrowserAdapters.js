@@ -19,6 +19,7 @@ export function createBrowserAdapters({ apiUrl }) {
     // An automated page sets window.hanjipApiUrl, so that one bundle serves many test servers.
     apiUrl: window.hanjipApiUrl ?? replaceHostname(apiUrl),
     appVersion: appConfig.expo.version,
+    deviceInfo: { name: 'Browser preview' },
     WebSocket: window.WebSocket,
     // BottomSheetTextInput throws on blur in a browser.
     SheetTextInput: TextInput,

@@ -10,6 +10,7 @@ import { BillDetailScreen } from '../screens/BillDetailScreen';
 import { BilledCostsScreen } from '../screens/BilledCostsScreen';
 import { BillsScreen } from '../screens/BillsScreen';
 import { BlockedPeopleScreen } from '../screens/BlockedPeopleScreen';
+import { ChangeEmailScreen } from '../screens/ChangeEmailScreen';
 import { ChargeDetailScreen } from '../screens/ChargeDetailScreen';
 import { CreateGroupScreen } from '../screens/CreateGroupScreen';
 import { CreateProfileScreen } from '../screens/CreateProfileScreen';
@@ -44,6 +45,7 @@ import { RentBankDetailsScreen } from '../screens/RentBankDetailsScreen';
 import { RentPaymentScreen } from '../screens/RentPaymentScreen';
 import { RentYearScreen } from '../screens/RentYearScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { SignedInPhonesScreen } from '../screens/SignedInPhonesScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SpaceScreen } from '../screens/SpaceScreen';
 import { SpaceSettingsScreen } from '../screens/SpaceSettingsScreen';
@@ -65,6 +67,7 @@ export const FIRST_PROFILE_SCREENS = { CreateProfile: CreateProfileScreen };
 export const ACCOUNT_SCREENS = {
   Home: HomeScreen,
   BlockedPeople: BlockedPeopleScreen,
+  ChangeEmail: ChangeEmailScreen,
   CreateGroup: CreateGroupScreen,
   CreateProperty: CreatePropertyScreen,
   DeleteAccount: DeleteAccountScreen,
@@ -74,6 +77,7 @@ export const ACCOUNT_SCREENS = {
   PastHomes: PastHomesScreen,
   RentYear: RentYearScreen,
   Settings: SettingsScreen,
+  SignedInPhones: SignedInPhonesScreen,
   // These two provide their space themselves, because an outbox entry outlasts access to it.
   ExpenseDetail: ExpenseDetailScreen,
   PendingSettlement: PendingSettlementScreen,

@@ -40,6 +40,15 @@ export function useUpdateProfileMutation(options) {
   });
 }
 
+export function useChangeEmailMutation(options) {
+  return useApiMutation({
+    ...options,
+    scope: { id: 'profile' },
+    mutationFn: (request) => apiClient.put('/profile/email', request),
+    onSuccess: (profile) => saveProfile(profile),
+  });
+}
+
 /** Returns the profile with the changes that are still being saved. A failed change drops out. */
 export function useOptimisticProfile() {
   const profile = useProfile();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { DisplayNameField, LanguageGrid } from '../components/account/profileFields';
+import { SignOutAction } from '../components/account/SignOutAction';
 import { PushPermissionBanner } from '../components/notifications/PushPermissionBanner';
 import {
   Avatar,
@@ -20,15 +21,11 @@ import {
 } from '../components/ui';
 import { SubmitButton, useRequestForm } from '../components/ui/form';
 import { useFormatters } from '../hooks/useFormatters';
-import { useUnsyncedCount } from '../hooks/useOutboxEntries';
-import { usePendingAction } from '../hooks/usePendingAction';
 import { useTheme } from '../hooks/useTheme';
-import { ConfirmSheet } from '../modals/ConfirmSheet';
 import { Sheet } from '../modals/Sheet';
 import { useOptimisticProfile, useUpdateProfileMutation } from '../queries/profile';
 import { showSuccess } from '../services/feedback';
 import { pickAccountLanguage } from '../services/language';
-import { signOut } from '../services/session';
 import { saveThemePreference, THEME_PREFERENCES, useThemeStore } from '../stores/themeStore';
 
 function NotificationSettings({ pushEnabled, onChange }) {
@@ -113,31 +110,19 @@ function DisplayNameSheet({ isOpen, onClose, displayName }) {
 function SignOutRow() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const unsyncedCount = useUnsyncedCount();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const { isPending, runAction: runSignOut } = usePendingAction(signOut);
-
   return (
-    <>
-      <ListRow
-        aria-label={t('settings.signOut')}
-        aria-busy={isPending}
-        title={t('settings.signOut')}
-        leading={<IconTile icon="logout" tone="neutral" />}
-        trailing={isPending && <ActivityIndicator color={colors.primaryDark} />}
-        onPress={unsyncedCount > 0 ? () => setIsConfirming(true) : runSignOut}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming && unsyncedCount > 0}
-        onClose={() => setIsConfirming(false)}
-        icon="cloud-off-outline"
-        title={t('outbox.signOutTitle')}
-        message={t('outbox.signOutMessage', { count: unsyncedCount })}
-        confirmLabel={t('settings.signOutConfirm')}
-        cancelLabel={t('settings.staySignedIn')}
-        onConfirm={runSignOut}
-      />
-    </>
+    <SignOutAction>
+      {({ isPending, onPress }) => (
+        <ListRow
+          aria-label={t('settings.signOut')}
+          aria-busy={isPending}
+          title={t('settings.signOut')}
+          leading={<IconTile icon="logout" tone="neutral" />}
+          trailing={isPending && <ActivityIndicator color={colors.primaryDark} />}
+          onPress={onPress}
+        />
+      )}
+    </SignOutAction>
   );
 }
 
@@ -156,7 +141,7 @@ export function SettingsScreen({ navigation }) {
           title={profile.displayName}
           titleLines={2}
           subtitle={isolateLeftToRight(profile.email)}
-          leading={<Avatar name={profile.displayName} colorKey={0} size={52} />}
+          leading={<Avatar name={profile.displayName} colorKey={0} size={44} />}
           trailing={
             <IconButton
               icon="pencil-outline"
@@ -165,6 +150,18 @@ export function SettingsScreen({ navigation }) {
               onPress={() => setIsEditingName(true)}
             />
           }
+        />
+        <ListRow
+          title={t('changeEmail.title')}
+          leading={<IconTile icon="email-edit-outline" tone="neutral" />}
+          hasChevron
+          onPress={() => navigation.navigate('ChangeEmail')}
+        />
+        <ListRow
+          title={t('phones.title')}
+          leading={<IconTile icon="cellphone-key" tone="neutral" />}
+          hasChevron
+          onPress={() => navigation.navigate('SignedInPhones')}
         />
       </RowGroup>
 

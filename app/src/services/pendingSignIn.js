@@ -4,6 +4,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 const STORAGE_KEY = 'hanjip.pendingSignIn';
 const CODE_LIFETIME_MS = VERIFICATION_CODE_LIFETIME_MINUTES * 60_000;
 
+export function isCodeExpired({ requestedAt }, nowMs) {
+  return nowMs - requestedAt >= CODE_LIFETIME_MS;
+}
+
 /**
  * Stores a sign-in that awaits its code, because the system can stop the app while the user reads
  * the email.
@@ -22,7 +26,7 @@ export function deletePendingSignIn() {
 export async function loadPendingSignIn() {
   const pendingSignIn = JSON.parse(await AsyncStorage.getItem(STORAGE_KEY));
   if (!pendingSignIn) return null;
-  if (Date.now() - pendingSignIn.requestedAt < CODE_LIFETIME_MS) return pendingSignIn;
+  if (!isCodeExpired(pendingSignIn, Date.now())) return pendingSignIn;
   await deletePendingSignIn();
   return null;
 }

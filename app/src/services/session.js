@@ -7,6 +7,7 @@ import { deleteOutgoingMessages, loadOutgoingMessages } from '../stores/outgoing
 import { getQueryClient, useSessionStore } from '../stores/sessionStore';
 import { configureApiClient } from './apiClient';
 import { showErrorMessage } from './feedback';
+import { isFromEarlierInstallation, markInstallation } from './installation';
 import { applyProfileLanguage, clearUnsentLanguage, restoreLanguage } from './language';
 import { getAccountQueryKey } from './queryKeys';
 import { closeQueryCache, deleteQueryCache, openQueryCache } from './queryPersistence';
@@ -42,6 +43,16 @@ async function storeSession(session) {
 /** Android's keystore can fail to decrypt a value. The user then signs in again. */
 async function readStoredSession() {
   return JSON.parse(await adapters.secureStorage.getItem(STORAGE_KEY).catch(() => null));
+}
+
+/** Returns the stored session, unless it has outlasted an uninstall. That one is revoked. */
+async function loadSession() {
+  const session = await readStoredSession();
+  if (!session || !(await isFromEarlierInstallation(session, adapters.secureStorage)))
+    return session;
+  await revocationQueue.add(session.token);
+  await adapters.secureStorage.removeItem(STORAGE_KEY);
+  return null;
 }
 
 async function deleteSessionValues() {
@@ -81,11 +92,12 @@ export async function restoreSession(deviceAdapters) {
     appVersion: adapters.appVersion,
     onSessionExpired: expireSession,
   });
-  const session = await readStoredSession();
+  revocationQueue = await openRevocationQueue(adapters);
+  const session = await loadSession();
   await restoreLanguage(session?.profile?.language);
   if (session) await activateSession(session);
-  revocationQueue = await openRevocationQueue(adapters);
   revocationQueue.flush();
+  await markInstallation(adapters.secureStorage);
 }
 
 /** Unloads the account from memory and leaves everything that restoreSession reads. */

@@ -19,6 +19,7 @@ export function createTestAdapters(apiUrl, overrides = {}) {
   const adapters = {
     apiUrl,
     appVersion: '1.2.3',
+    deviceInfo: { name: 'iPhone 15', platform: 'ios' },
     WebSocket,
     SheetTextInput: BottomSheetTextInput,
     setColorScheme: jest.fn(),

@@ -1,9 +1,27 @@
 import { fillField, pressButton, waitForText } from '../sceneSteps.js';
 
 const NEW_EMAIL = 'mira@hanjip.test';
+const OTHER_SESSIONS = [
+  { deviceName: 'Galaxy S24', platform: 'android', lastUsedAt: '2027-01-09T03:00:00Z' },
+  { deviceName: 'iPhone SE (3rd generation)', platform: 'ios', lastUsedAt: '2026-12-28T03:00:00Z' },
+  { deviceName: null, platform: null, lastUsedAt: '2026-11-20T03:00:00Z' },
+];
 
 function openVerifyCode({ navigate }) {
   return navigate('VerifyCode', { email: NEW_EMAIL });
+}
+
+async function requestEmailChange(context, email = NEW_EMAIL) {
+  await context.navigate('ChangeEmail');
+  await fillField(context, 'changeEmail.newEmail', email);
+  await pressButton(context, 'signIn.sendCode');
+}
+
+async function openPhones({ stubRequests, navigate }, otherSessions) {
+  const sessions = [{ isCurrent: true }, ...otherSessions];
+  const items = sessions.map((session, index) => ({ id: String(index), ...session }));
+  await stubRequests('/auth/sessions', { items, nextCursor: null });
+  await navigate('SignedInPhones');
 }
 
 export const accountScenes = [
@@ -84,6 +102,65 @@ export const accountScenes = [
       await context.waitUntilSettled();
       await context.navigate('Settings');
       await pressButton(context, 'settings.signOut');
+    },
+  },
+  {
+    name: 'account-change-email',
+    account: 'sita',
+    show: ({ navigate }) => navigate('ChangeEmail'),
+  },
+  {
+    name: 'account-change-email-unchanged',
+    account: 'sita',
+    show: (context) => requestEmailChange(context, context.demo.accounts.sita.email),
+  },
+  {
+    name: 'account-change-email-wrong-code',
+    account: 'sita',
+    async show(context) {
+      await requestEmailChange(context);
+      await fillField(context, 'verifyCode.code', '482916');
+    },
+  },
+  {
+    name: 'account-change-email-taken',
+    account: 'sita',
+    async show(context) {
+      const { email } = context.demo.accounts.minjun;
+      await requestEmailChange(context, email);
+      await waitForText(context, 'verifyCode.title');
+      await fillField(context, 'verifyCode.code', context.mailer.getVerificationCode(email));
+    },
+  },
+  {
+    name: 'account-phones',
+    account: 'sita',
+    show: (context) => openPhones(context, OTHER_SESSIONS),
+  },
+  { name: 'account-phones-only', account: 'sita', show: (context) => openPhones(context, []) },
+  {
+    name: 'account-phones-confirm',
+    account: 'sita',
+    async show(context) {
+      await openPhones(context, OTHER_SESSIONS);
+      await pressButton(context, 'phones.signOutLabel', { values: { name: 'Galaxy S24' } });
+    },
+  },
+  {
+    name: 'account-phones-loading',
+    account: 'sita',
+    async show({ holdRequests, navigate }) {
+      await holdRequests('/auth/sessions');
+      await navigate('SignedInPhones');
+    },
+  },
+  {
+    name: 'account-phones-error',
+    account: 'sita',
+    async show(context) {
+      await context.failRequests('/auth/sessions');
+      await context.navigate('SignedInPhones');
+      await waitForText(context, 'common.loadFailed');
     },
   },
   {

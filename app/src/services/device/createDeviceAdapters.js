@@ -3,6 +3,7 @@ import { nativeApplicationVersion } from 'expo-application';
 import { AccessibilityInfo, Appearance, I18nManager } from 'react-native';
 
 import { cacheDirectory } from './cacheDirectory';
+import { deviceInfo } from './deviceInfo';
 import { documents } from './documents';
 import { photoFiles } from './photoFiles';
 import { photos } from './photos';
@@ -21,6 +22,7 @@ export function createDeviceAdapters({ apiUrl }) {
   return {
     apiUrl: apiUrl.replace(/\/+$/, ''),
     appVersion: nativeApplicationVersion,
+    deviceInfo,
     WebSocket,
     SheetTextInput: BottomSheetTextInput,
     setColorScheme: Appearance.setColorScheme,

@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { apiClient } from '../services/apiClient';
+import { refetchQueries } from '../services/invalidation';
+import { getAccountQueryKey } from '../services/queryKeys';
+import { createListQueryFn } from './queryFunctions';
+import { useApiMutation } from './useApiMutation';
+
+const SESSIONS_QUERY_KEY = getAccountQueryKey('sessions');
+
+/** Never cached, because an outdated list would hide a phone that has signed in since. */
+export function useSessionsQuery() {
+  return useQuery({
+    queryKey: SESSIONS_QUERY_KEY,
+    queryFn: createListQueryFn('/auth/sessions'),
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+}
+
+export function useRevokeSessionMutation() {
+  return useApiMutation({
+    mutationFn: (sessionId) => apiClient.delete(`/auth/sessions/${sessionId}`),
+    onSuccess: () => refetchQueries({ queryKey: SESSIONS_QUERY_KEY }),
+  });
+}
