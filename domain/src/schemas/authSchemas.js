@@ -5,9 +5,10 @@ import { deviceTokenSchema } from './notificationSchemas.js';
 
 export const VERIFICATION_CODE_LENGTH = 6;
 export const VERIFICATION_CODE_LIFETIME_MINUTES = 10;
+export const MAX_EMAIL_LENGTH = 254;
 const MAX_DEVICE_NAME_LENGTH = 60;
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
 
 export const verificationCodeSchema = z
   .string()

@@ -1,7 +1,9 @@
 import { API_RESPONSE_HEADERS } from '@hanjip/domain/apiHeaders';
 import express from 'express';
 import helmet from 'helmet';
+import { createDeletionPageRouter } from '../features/account/deletionPageRoutes.js';
 import { createSignInRouter, createSignOutRouter } from '../features/auth/authRoutes.js';
+import { createLegalPageRouter } from '../features/legal/legalRoutes.js';
 import {
   createAppAssociationRouter,
   createInvitePageRouter,
@@ -68,6 +70,8 @@ export function createApp(context, trustProxy) {
   });
   app.use('/api', limitRequests, createApiRouter(context));
   app.use(createInvitePageRouter(context, limitRequests));
+  app.use(createLegalPageRouter(context, limitRequests));
+  app.use(createDeletionPageRouter(context, limitRequests));
   app.use(createAppAssociationRouter(context));
   app.use(() => {
     throw new ApiError('not_found');

@@ -15,6 +15,7 @@ import { createHomeRouter } from '../features/home/homeRoutes.js';
 import { createImportRouter } from '../features/imports/importRoutes.js';
 import { createInsightRouter } from '../features/insights/insightRoutes.js';
 import { createInviteRouter } from '../features/invites/inviteRoutes.js';
+import { createOperatorRouter } from '../features/legal/legalRoutes.js';
 import { createMaintenanceRouter } from '../features/maintenance/maintenanceRoutes.js';
 import { createMemberRouter } from '../features/members/memberRoutes.js';
 import { createMoveOutRouter } from '../features/moveOut/moveOutRoutes.js';
@@ -35,6 +36,7 @@ import { createTenancyRouter } from '../features/tenancies/tenancyRoutes.js';
  */
 export const FEATURE_ROUTERS = [
   createAccountRouter,
+  createOperatorRouter,
   createSpaceRouter,
   createHomeRouter,
   createDashboardRouter,

@@ -59,6 +59,7 @@ export function createRateLimiters(pool, limits) {
   const createLimiter = (keyPrefix, points, duration = HOUR_SECONDS) =>
     createSharedLimiter(pool, { keyPrefix, points, duration });
   return {
+    codeForms: createLimiter('code-form', 1),
     crossNetworkGuesses: createLimiter('cross-network-guess', limits.crossNetworkGuessesPerHour),
     signInByIp: createNetworkLimiter(createLimiter('sign-in-ip', limits.signInCodesPerIpPerHour)),
     messageReportByAccount: createLimiter('message-report', limits.messageReportsPerAccountPerHour),

@@ -29,7 +29,7 @@ const CONTENT_SECURITY_POLICY = [
   'font-src data:',
   'img-src data:',
   "base-uri 'none'",
-  "form-action 'none'",
+  "form-action 'self'",
   "frame-ancestors 'none'",
 ].join('; ');
 

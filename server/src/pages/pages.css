@@ -10,6 +10,10 @@
   --primary-soft: #d1fae5;
   --warning: #92400e;
   --warning-soft: #fef3c7;
+  --danger: #b91c1c;
+  --danger-soft: #fee2e2;
+  --danger-fill: #b91c1c;
+  --border: #e2e8f0;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -22,6 +26,9 @@
     --primary-soft: #0f3d2e;
     --warning: #fcd34d;
     --warning-soft: #3d2f0c;
+    --danger: #fca5a5;
+    --danger-soft: #451a1a;
+    --border: #24352f;
   }
 }
 
@@ -83,11 +90,12 @@ a {
   color: var(--primary-dark);
 }
 
-a:active {
+a:active,
+button:active {
   opacity: 0.7;
 }
 
-a:focus-visible {
+:focus-visible {
   outline: 2px solid var(--primary-dark);
   outline-offset: 2px;
 }
@@ -162,6 +170,11 @@ nav a[aria-current='true'] {
   color: var(--warning);
 }
 
+.tile.danger {
+  background: var(--danger-soft);
+  color: var(--danger);
+}
+
 .tile .icon {
   width: 36px;
   height: 36px;
@@ -188,10 +201,14 @@ nav a[aria-current='true'] {
   gap: 8px;
   min-height: 56px;
   padding: 8px 12px;
+  border: 0;
   border-radius: 16px;
   background: var(--surface);
   color: var(--text);
+  font: inherit;
   font-weight: 700;
+  text-align: center;
+  cursor: pointer;
   text-decoration: none;
 }
 
@@ -199,6 +216,17 @@ nav a[aria-current='true'] {
   margin-top: 8px;
   background: var(--primary);
   color: var(--on-primary);
+}
+
+.button.danger {
+  background: var(--danger-fill);
+  color: #ffffff;
+}
+
+.button.text {
+  min-height: 44px;
+  background: none;
+  color: var(--primary-dark);
 }
 
 .code {
@@ -209,4 +237,124 @@ nav a[aria-current='true'] {
   line-height: 1.2;
   -webkit-user-select: all;
   user-select: all;
+}
+
+.section {
+  display: grid;
+  gap: 8px;
+}
+
+.section h2 {
+  font-size: 1.125rem;
+}
+
+.caption {
+  display: block;
+  color: var(--text-secondary);
+  font-size: 0.8125rem;
+  font-weight: 400;
+}
+
+.lead {
+  color: var(--text);
+  font-size: 1rem;
+}
+
+.address {
+  color: var(--text);
+  font-weight: 700;
+}
+
+a.address {
+  justify-self: start;
+  padding-block: 10px;
+  color: var(--primary-dark);
+}
+
+.rows {
+  padding-inline: 16px;
+  border-radius: 20px;
+  background: var(--surface);
+  font-size: 0.9375rem;
+}
+
+.rows > div {
+  display: grid;
+  gap: 2px;
+  padding-block: 14px;
+}
+
+.rows > div + div {
+  border-top: 1px solid var(--border);
+}
+
+dt {
+  font-weight: 700;
+}
+
+dd {
+  color: var(--text-secondary);
+}
+
+dd.warning {
+  color: var(--warning);
+}
+
+form {
+  display: grid;
+  gap: 6px;
+  text-align: start;
+  text-wrap: wrap;
+}
+
+label {
+  font-size: 0.875rem;
+  font-weight: 700;
+}
+
+#field {
+  width: 100%;
+  min-height: 56px;
+  padding-inline: 14px;
+  border: 1px solid var(--text-secondary);
+  border-radius: 16px;
+  background: none;
+  font-family: inherit;
+}
+
+#field:not(.code) {
+  color: var(--text);
+  font-size: 1rem;
+}
+
+#field.code {
+  text-align: center;
+  -webkit-user-select: text;
+  user-select: text;
+}
+
+#field[aria-invalid] {
+  border-color: var(--danger);
+}
+
+.error {
+  color: var(--danger);
+  font-size: 0.875rem;
+}
+
+.checkbox {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: 44px;
+  margin-bottom: 8px;
+  font-size: 0.9375rem;
+  font-weight: 400;
+}
+
+.checkbox input {
+  flex: none;
+  width: 24px;
+  height: 24px;
+  accent-color: var(--danger-fill);
 }

@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import supertest from 'supertest';
 import { setUpRouteFixture } from './routeFixture.js';
 import { buildRequest, sendRequest } from './routeRequests.js';
-import { ACTORS, MEMBERS, PUBLIC_ROUTE_NAMES, ROUTES } from './routeTable.js';
+import { ACTORS, FORM_ROUTE_NAMES, MEMBERS, PUBLIC_ROUTE_NAMES, ROUTES } from './routeTable.js';
 
 const fixture = setUpRouteFixture({
   appLinks: { iosAppId: 'ABCDE12345.app.hanjip.mobile', androidPackage: 'app.hanjip.mobile' },
@@ -60,7 +60,11 @@ function buildMixedRequests(route) {
 }
 
 test('the table lists every route of the app', () => {
-  const tableNames = new Set([...ROUTES.map(({ name }) => name), ...PUBLIC_ROUTE_NAMES]);
+  const tableNames = new Set([
+    ...ROUTES.map(({ name }) => name),
+    ...PUBLIC_ROUTE_NAMES,
+    ...FORM_ROUTE_NAMES,
+  ]);
 
   assert.deepEqual(tableNames, new Set(listRouteNames(fixture.server.app.router)));
 });

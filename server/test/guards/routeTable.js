@@ -134,6 +134,7 @@ const ROWS = [
   ['PUT /profile/email', SIGNED_IN, 200, { body: ({ emailChange }) => ({ ...emailChange }), statusByActor: { otherTenant: 400, manager: 400, nonMember: 400, formerMember: 400, foreignManager: 400 } }],
   ['DELETE /profile', SIGNED_IN, 204, { statusByActor: { tenant: 409, manager: 409, foreignManager: 409 } }],
   ['GET /profile/deletion-blockers', SIGNED_IN, 200],
+  ['GET /operator', SIGNED_IN, 200],
   ['GET /home', SIGNED_IN, 200],
   ['GET /own-bank-details', SIGNED_IN, 200],
   ['GET /dashboard', SIGNED_IN, 200],
@@ -286,6 +287,12 @@ export const ROUTES = ROWS.map(([name, permittedActors, status, options]) => ({
 /** The routes outside /api, for browsers and the phone's system. Anyone may read them. */
 export const PUBLIC_ROUTE_NAMES = [
   'GET /join/:inviteCode',
+  'GET /privacy',
+  'GET /terms',
+  'GET /delete-account',
   'GET /.well-known/apple-app-site-association',
   'GET /.well-known/assetlinks.json',
 ];
+
+/** Forms of pages, which an emailed code authorizes. account/deletionPage.test.js covers them. */
+export const FORM_ROUTE_NAMES = ['POST /delete-account'];

@@ -1,14 +1,7 @@
 import { buildInviteDeepLink, formatInviteCode } from '@hanjip/domain/inviteCodes';
 import { translate } from '../../i18n/translate.js';
 import { html } from '../../pages/html.js';
-
-const ICON_PATHS = {
-  property: 'M4 10.5 12 4l8 6.5V20H4ZM10 20v-6h4v6',
-  group:
-    'M9 5a3 3 0 1 0 0 6 3 3 0 0 0 0-6ZM3 19c0-6.5 12-6.5 12 0ZM16 5.2a3 3 0 0 1 0 5.6M18 14.5c2 .8 3 2.3 3 4.5h-2',
-  clock: 'M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18ZM12 7v5l3 2',
-  alert: 'M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18ZM12 7.5V13M12 16.5h.01',
-};
+import { renderNotice, renderTile } from '../../pages/parts.js';
 
 // Filled shapes from Material Design Icons.
 const STORE_MARK_PATHS = {
@@ -45,12 +38,6 @@ const SERVER_PROBLEM = {
   messageKey: 'invitePage.unavailableMessage',
 };
 
-function renderIcon(iconName) {
-  return html`<svg class="icon" viewBox="0 0 24 24" aria-hidden="true">
-    <path d="${ICON_PATHS[iconName]}" />
-  </svg>`;
-}
-
 function renderStoreButton({ name, url, markPath }) {
   return html`<a class="button" href="${url}">
     <svg class="store-mark" viewBox="0 0 24 24" aria-hidden="true"><path d="${markPath}" /></svg>
@@ -77,7 +64,7 @@ export function buildInvitePage({ language, inviteCode, spaceName, spaceKind, ap
   );
   const content = html`
     <section class="card stack">
-      <div class="tile">${renderIcon(isProperty ? 'property' : 'group')}</div>
+      ${renderTile(isProperty ? 'property' : 'group')}
       <h1>
         <span class="overline">${translate(language, 'invitePage.invitedTo')}</span>
         <bdi>${spaceName}</bdi>
@@ -103,12 +90,6 @@ export function buildInviteErrorPage({ language, errorCode }) {
   const { iconName, titleKey, messageKey } = PROBLEMS_BY_ERROR_CODE[errorCode] ?? SERVER_PROBLEM;
   const title = translate(language, titleKey);
   const description = translate(language, messageKey);
-  const content = html`
-    <section class="card stack">
-      <div class="tile warning">${renderIcon(iconName)}</div>
-      <h1>${title}</h1>
-      <p>${description}</p>
-    </section>
-  `;
+  const content = renderNotice({ iconName, tone: 'warning', title, text: description });
   return { language, title, description, content };
 }
