@@ -20,6 +20,7 @@ export async function openSocket(server, options) {
     frames,
     send: (frame) => socket.send(typeof frame === 'string' ? frame : JSON.stringify(frame)),
     waitForEvent: (type) => waitUntil(() => frames.find((frame) => frame.type === type)),
+    getCloseCode: () => closeCode,
     waitForClose: () => waitUntil(() => closeCode),
     close: () => socket.close(),
   };
