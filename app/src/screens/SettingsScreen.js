@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { AboutSection } from '../components/account/aboutLinks';
 import { DisplayNameField, LanguageGrid } from '../components/account/profileFields';
 import { SignOutAction } from '../components/account/SignOutAction';
 import { PushPermissionBanner } from '../components/notifications/PushPermissionBanner';
@@ -217,6 +218,8 @@ export function SettingsScreen({ navigation }) {
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </RowGroup>
+
+      <AboutSection />
 
       <DisplayNameSheet
         isOpen={isEditingName}

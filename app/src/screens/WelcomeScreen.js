@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { LegalLinks } from '../components/account/aboutLinks';
 import { LanguageGrid } from '../components/account/profileFields';
 import { HasPendingInviteContext } from '../components/invites/useInviteLinks';
 import { Banner, Button, Logo, Text, Wordmark } from '../components/ui';
@@ -61,9 +62,12 @@ export function WelcomeScreen({ navigation }) {
             icon="email-outline"
             onPress={() => navigation.navigate('SignIn')}
           />
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('welcome.signInHint')}
+          <Text variant="caption" color="textSecondary" align="center" style={styles.hint}>
+            {isCompact
+              ? t('welcome.consent')
+              : `${t('welcome.signInHint')}\n${t('welcome.consent')}`}
           </Text>
+          <LegalLinks />
         </View>
       </SafeAreaView>
     </View>
@@ -85,5 +89,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   intro: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
   logo: { marginBottom: spacing.md },
   languages: { flexGrow: 0.6, gap: spacing.sm },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },
+  footer: { paddingHorizontal: spacing.xxl, paddingTop: spacing.md },
+  hint: { marginTop: spacing.sm },
 }));

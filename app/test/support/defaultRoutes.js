@@ -18,6 +18,7 @@ export function createDefaultRoutes(profile) {
     'GET /dashboard': buildDashboard(),
     'GET /notifications': EMPTY_LIST,
     'GET /notifications/unread-count': { unreadCount: 0 },
+    'GET /operator': { name: 'Example Homes', email: 'operator@example.com' },
     'GET /own-bank-details': EMPTY_LIST,
     'GET /spaces': EMPTY_LIST,
     'GET /spaces/:spaceId': ({ params }) => buildSpace({ id: params.spaceId, member: sita }),

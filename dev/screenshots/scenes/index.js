@@ -14,11 +14,13 @@ import { ledgerScenes } from './ledgerScenes.js';
 import { maintenanceScenes } from './maintenanceScenes.js';
 import { membershipScenes } from './membershipScenes.js';
 import { notificationScenes } from './notificationScenes.js';
+import { operatorPageScenes } from './operatorPageScenes.js';
 import { outboxScenes } from './outboxScenes.js';
 import { rentScenes } from './rentScenes.js';
 import { sharedPartScenes } from './sharedPartScenes.js';
 import { tenancyScenes } from './tenancyScenes.js';
 import { tenantAccountScenes } from './tenantAccountScenes.js';
+import { versionScenes } from './versionScenes.js';
 
 /**
  * A scene is `{ name, account?, path?, prepare?, show? }`. `account` is a key of the demo's accounts.
@@ -42,8 +44,10 @@ export const SCENES = [
   ...maintenanceScenes,
   ...membershipScenes,
   ...notificationScenes,
+  ...operatorPageScenes,
   ...rentScenes,
   ...sharedPartScenes,
   ...tenancyScenes,
   ...tenantAccountScenes,
+  ...versionScenes,
 ];
