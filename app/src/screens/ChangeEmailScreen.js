@@ -86,17 +86,18 @@ export function ChangeEmailScreen({ navigation }) {
   const [abandonedEmail, setAbandonedEmail] = useState('');
   // Read from the profile, whose refetch also reveals a change whose response was lost.
   const isChanged = change?.email === currentEmail;
-  const [isFinished, setIsFinished] = useState(false);
 
   const finishChange = useEffectEvent(() => {
     showSuccess(t('changeEmail.changed', { email: isolateLeftToRight(currentEmail) }));
-    setIsFinished(true);
-    setChange(null);
     closeScreen();
   });
+  const clearChange = useEffectEvent(() => setChange(null));
 
   useEffect(() => {
-    if (isChanged) finishChange();
+    if (!isChanged) return undefined;
+    finishChange();
+    // Cleared on unmount, so that the email step does not appear while the screen closes.
+    return () => clearChange();
   }, [isChanged]);
 
   function abandonChange() {
@@ -104,8 +105,7 @@ export function ChangeEmailScreen({ navigation }) {
     setChange(null);
   }
 
-  // A finished screen stays mounted while it closes, and must not open the keyboard again.
-  if (change === undefined || isFinished) return <FormScreen onBack={navigation.goBack} />;
+  if (change === undefined) return <FormScreen onBack={navigation.goBack} />;
   if (change) {
     return <ConfirmChangeStep change={change} onRequested={setChange} onBack={abandonChange} />;
   }
