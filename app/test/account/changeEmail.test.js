@@ -1,0 +1,69 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { useSessionStore } from '../../src/stores/sessionStore';
+import { buildProfile } from '../support/builders';
+import { enterText, pressButton } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { createErrorReply, createReply } from '../support/startApiStub';
+
+const NEW_EMAIL = 'new@example.com';
+
+const profile = buildProfile();
+
+async function requestCode(routes, email = NEW_EMAIL) {
+  const app = await renderApp({
+    profile,
+    route: { name: 'ChangeEmail' },
+    routes: { 'POST /profile/email-codes': createReply(202), ...routes },
+  });
+  await enterText('New email', email);
+  await pressButton('Send code');
+  return app;
+}
+
+test('refuses the current email beside the field', async () => {
+  await requestCode({}, profile.email);
+
+  expect(await screen.findByText('That’s already your email.')).toBeOnTheScreen();
+});
+
+test('stays signed in after a wrong code', async () => {
+  await requestCode({ 'PUT /profile/email': createErrorReply(400, 'invalid_email_change_code') });
+
+  await enterText('6-digit code', '482916');
+
+  expect(await screen.findByText(/That code is wrong/)).toBeOnTheScreen();
+  expect(useSessionStore.getState().token).toBe('test-token');
+});
+
+test('offers another email when the address has an account', async () => {
+  await requestCode({ 'PUT /profile/email': createErrorReply(409, 'email_taken') });
+  await enterText('6-digit code', '482916');
+
+  await pressButton('Use another email');
+
+  expect(await screen.findByLabelText('New email')).toHaveDisplayValue(NEW_EMAIL);
+});
+
+test('returns to the code after a restart', async () => {
+  const app = await requestCode();
+  await screen.findByLabelText('6-digit code');
+
+  await app.restart();
+  await app.navigate('ChangeEmail');
+
+  expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
+});
+
+test('finishes once a refetch shows a change whose response was lost', async () => {
+  let currentProfile = profile;
+  const app = await requestCode({ 'GET /profile': () => currentProfile });
+  await screen.findByLabelText('6-digit code');
+  await app.setOnline(false);
+  currentProfile = { ...profile, email: NEW_EMAIL };
+
+  await app.setOnline(true);
+
+  await waitFor(() => expect(app.getCurrentRoute().name).toBe('Home'));
+  expect(useSessionStore.getState().profile.email).toBe(NEW_EMAIL);
+});
