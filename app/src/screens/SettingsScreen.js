@@ -1,11 +1,10 @@
 import { profileSchema } from '@hanjip/domain/schemas/profileSchemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import { AboutSection } from '../components/account/aboutLinks';
 import { DisplayNameField, LanguageGrid } from '../components/account/profileFields';
-import { SignOutAction } from '../components/account/SignOutAction';
+import { SignOutRow } from '../components/account/SignOutRow';
 import { PushPermissionBanner } from '../components/notifications/PushPermissionBanner';
 import {
   Avatar,
@@ -22,7 +21,6 @@ import {
 } from '../components/ui';
 import { SubmitButton, useRequestForm } from '../components/ui/form';
 import { useFormatters } from '../hooks/useFormatters';
-import { useTheme } from '../hooks/useTheme';
 import { Sheet } from '../modals/Sheet';
 import { useOptimisticProfile, useUpdateProfileMutation } from '../queries/profile';
 import { showSuccess } from '../services/feedback';
@@ -105,25 +103,6 @@ function DisplayNameSheet({ isOpen, onClose, displayName }) {
     <Sheet isOpen={isOpen} onClose={onClose} title={t('settings.editName')}>
       <DisplayNameForm displayName={displayName} onSaved={onClose} />
     </Sheet>
-  );
-}
-
-function SignOutRow() {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  return (
-    <SignOutAction>
-      {({ isPending, onPress }) => (
-        <ListRow
-          aria-label={t('settings.signOut')}
-          aria-busy={isPending}
-          title={t('settings.signOut')}
-          leading={<IconTile icon="logout" tone="neutral" />}
-          trailing={isPending && <ActivityIndicator color={colors.primaryDark} />}
-          onPress={onPress}
-        />
-      )}
-    </SignOutAction>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SignOutAction } from '../components/account/SignOutAction';
+import { SignOutRow } from '../components/account/SignOutRow';
 import {
   IconButton,
   IconTile,
@@ -41,29 +41,17 @@ function PhoneRow({ name, platform, status, tone, signOutButton }) {
   );
 }
 
-function SignOutButton({ name, onPress }) {
-  const { t } = useTranslation();
-  const label = t('phones.signOutLabel', { name });
-  return <IconButton icon="logout" variant="muted" label={label} onPress={onPress} />;
-}
-
 /** Described by the phone itself, because a session that began in 1.0.0 has no name. */
 function ThisPhoneRow() {
   const { t } = useTranslation();
   const { deviceInfo } = useAdapters();
-  const name = deviceInfo.name ?? t('phones.thisPhone');
   return (
-    <SignOutAction>
-      {({ onPress }) => (
-        <PhoneRow
-          name={name}
-          platform={deviceInfo.platform}
-          status={t('phones.inUse')}
-          tone="success"
-          signOutButton={<SignOutButton name={name} onPress={onPress} />}
-        />
-      )}
-    </SignOutAction>
+    <PhoneRow
+      name={deviceInfo.name ?? t('phones.thisPhone')}
+      platform={deviceInfo.platform}
+      status={t('phones.inUse')}
+      tone="success"
+    />
   );
 }
 
@@ -98,7 +86,14 @@ function OtherPhones({ sessions }) {
         // The server records the last use to the hour, so a time of day would mislead.
         status={t('phones.lastUsed', { date: getDateLabel(getDeviceDate(lastUsedAt)) })}
         tone="neutral"
-        signOutButton={<SignOutButton name={name} onPress={openConfirmation} />}
+        signOutButton={
+          <IconButton
+            icon="logout"
+            variant="muted"
+            label={t('phones.signOutLabel', { name })}
+            onPress={openConfirmation}
+          />
+        }
       />
     );
   }
@@ -141,6 +136,7 @@ export function SignedInPhonesScreen() {
             <SectionHeader title={t('phones.thisPhone')} />
             <RowGroup>
               <ThisPhoneRow />
+              <SignOutRow />
             </RowGroup>
             <SectionHeader title={t('phones.otherPhones')} />
             <OtherPhones sessions={sessions.filter(({ isCurrent }) => !isCurrent)} />

@@ -87,7 +87,7 @@ export async function deleteAccount(context, profile) {
     }
     await deleteProfileNotifications(transaction, profile.id);
     await deleteProfileBlocks(transaction, profile.id);
-    await endAccountSessions(transaction, profile.email);
+    await endAccountSessions(transaction, { email: profile.email, profileId: profile.id });
     return fileNames;
   });
   await deleteUnreferencedPhotos(context, releasedFileNames);

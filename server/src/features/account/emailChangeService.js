@@ -30,7 +30,7 @@ async function moveAccount(transaction, { profileId, email }) {
   await lockEmail(transaction, previousEmail);
 
   // A sign-in at the new address that never created a profile must not gain this account.
-  await endAccountSessions(transaction, email);
+  await endAccountSessions(transaction, { email });
   await deleteAccountCodes(transaction, { email: previousEmail, profileId });
   await updateProfileEmail(transaction, { profileId, email });
   await moveSessions(transaction, { previousEmail, email });

@@ -81,9 +81,9 @@ export function signOut({ pool }, { email, sessionId }) {
   });
 }
 
-/** Signs `email` out on every device, and voids its pending codes. */
-export async function endAccountSessions(transaction, email) {
-  await deleteAccountCodes(transaction, { email });
+/** Signs `email` out on every device, and voids the pending codes of it and of `profileId`. */
+export async function endAccountSessions(transaction, { email, profileId }) {
+  await deleteAccountCodes(transaction, { email, profileId });
   await publishSessionEnds(transaction, await deleteAccountSessions(transaction, email));
 }
 
