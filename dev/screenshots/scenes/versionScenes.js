@@ -20,7 +20,7 @@ export const versionScenes = [
       await waitUntilSettled();
       await page
         .getByText(await translate('about.title'))
-        .evaluate((title) => title.scrollIntoView());
+        .evaluate((title) => title.scrollIntoView({ block: 'center' }));
     },
   },
   {
