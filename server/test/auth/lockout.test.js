@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { assertError, assertStatus } from '../support/assertions.js';
 import { generateEmail } from '../support/builders.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const server = setUpTestServer({ trustProxy: 1 });
 
@@ -130,6 +131,22 @@ test('sends a code again once the earlier requests have left the window', async 
   server.clock.advance({ minutes: 70 });
 
   assertStatus(await owner.sendCodeRequest(), 202);
+});
+
+test('counts a code that was guessed at before its email failed', async () => {
+  const { email, stranger } = createCallers();
+  let failMail;
+  const mailer = { sendMail: () => new Promise((resolve, reject) => (failMail = reject)) };
+  const instance = await server.startInstance({ mailer });
+  const slowRequest = Promise.resolve(instance.anonymous.post('/auth/codes', { email }));
+  await waitUntil(() => failMail);
+  await stranger.submitWrongCodes(1);
+  failMail(new Error('SMTP timeout'));
+  await slowRequest;
+
+  await requestCodesFromManyAddresses(email);
+
+  assert.equal(listMessages(email).length, 18);
 });
 
 test('the clean-up deletes the requests that have left the window', async () => {
