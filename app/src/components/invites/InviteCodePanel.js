@@ -1,7 +1,7 @@
 import { buildInviteLink, formatInviteCode } from '@hanjip/domain/inviteCodes';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import QRCode from 'react-qr-code';
 
 import { radii, spacing } from '../../config/theme';
 import { useAdapters } from '../../hooks/useAdapters';
@@ -32,8 +32,9 @@ function InviteQrCode({ link }) {
         <QRCode
           value={link}
           size={size}
-          color={colors.qrModule}
-          backgroundColor={colors.qrBackground}
+          level="M"
+          fgColor={colors.qrModule}
+          bgColor={colors.qrBackground}
         />
       </View>
     </>
