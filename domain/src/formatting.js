@@ -63,6 +63,7 @@ function createDateFormatters(language) {
   const formatDateYear = createCalendarFormatter({ year: 'numeric' });
   return {
     formatDate,
+    formatWeekday: createCalendarFormatter({ weekday: 'short' }),
     formatWeekdayDate: createCalendarFormatter({ ...day, weekday: 'short' }),
     formatFullDate: createCalendarFormatter({ ...day, year: 'numeric' }),
     formatPeriod: createPeriodFormatter({ month: 'long', year: 'numeric' }),

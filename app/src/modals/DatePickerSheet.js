@@ -1,14 +1,8 @@
-import 'dayjs/locale/bn';
-import 'dayjs/locale/hi';
-import 'dayjs/locale/ko';
-import 'dayjs/locale/ne';
-import 'dayjs/locale/ur';
-
-import { addPeriods, getPeriod } from '@hanjip/domain/dates';
+import { addCalendarDays, addPeriods, getPeriod } from '@hanjip/domain/dates';
+import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import DateTimePicker from 'react-native-ui-datepicker';
 
 import { Button, IconButton, MonthSwitcher, Text, Touchable } from '../components/ui';
 import { radii, spacing } from '../config/theme';
@@ -18,6 +12,8 @@ import { getDeviceDate } from '../utils/deviceDate';
 import { Sheet } from './Sheet';
 
 const MONTHS_PER_YEAR = 12;
+const DAYS_PER_WEEK = 7;
+const MAX_WEEKS_PER_MONTH = 6;
 // The day grid and the month grid are equally high, so that the sheet keeps its height.
 const GRID_HEIGHT = 300;
 
@@ -30,41 +26,88 @@ function clampToMaximum(value, max) {
   return max && value > max ? max : value;
 }
 
-function DayCell({ day, isSelected }) {
-  const styles = useStyles();
-  const { formatNumber } = useFormatters();
-  return (
-    <View
-      style={[
-        styles.day,
-        day.isToday && styles.today,
-        isSelected && styles.selected,
-        day.isDisabled && styles.disabled,
-      ]}
-    >
-      <Text
-        variant={isSelected ? 'bodyStrong' : 'body'}
-        color={isSelected ? 'onPrimary' : 'text'}
-        align="center"
-        maxFontSizeMultiplier={1.3}
-      >
-        {formatNumber(day.number)}
-      </Text>
-    </View>
+function isInRange(value, min, max) {
+  return clampToMaximum(clampToMinimum(value, min), max) === value;
+}
+
+/** Returns the dates of six weeks, each from Sunday, the first of which has the start of `period`. */
+function listWeeks(period) {
+  const firstDate = `${period}-01`;
+  const firstWeekdayIndex = parseISO(firstDate).getDay();
+  return Array.from({ length: MAX_WEEKS_PER_MONTH }, (_, weekIndex) =>
+    Array.from({ length: DAYS_PER_WEEK }, (_, weekdayIndex) =>
+      addCalendarDays(firstDate, weekIndex * DAYS_PER_WEEK + weekdayIndex - firstWeekdayIndex),
+    ),
   );
 }
 
-function renderWeekday(weekday) {
+function DayChooser({ period, selectedDate, minDate, maxDate, onSelect }) {
+  const styles = useStyles();
+  const { formatNumber, formatWeekday, formatWeekdayDate } = useFormatters();
+  const today = getDeviceDate();
+  const weeks = listWeeks(period);
+
+  function renderWeekday(date) {
+    return (
+      <View key={date} style={styles.dayCell}>
+        <Text
+          variant="small"
+          color="textSecondary"
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {formatWeekday(date)}
+        </Text>
+      </View>
+    );
+  }
+
+  function renderDay(date) {
+    if (getPeriod(date) !== period) return <View key={date} style={styles.dayCell} />;
+    const isSelected = date === selectedDate;
+    const isDisabled = !isInRange(date, minDate, maxDate);
+    return (
+      <Touchable
+        key={date}
+        accessibilityHint={formatWeekdayDate(date)}
+        aria-selected={isSelected}
+        disabled={isDisabled}
+        onPress={() => onSelect(date)}
+        style={styles.dayCell}
+      >
+        <View
+          style={[
+            styles.day,
+            date === today && styles.today,
+            isSelected && styles.selected,
+            isDisabled && styles.disabled,
+          ]}
+        >
+          <Text
+            variant={isSelected ? 'bodyStrong' : 'body'}
+            color={isSelected ? 'onPrimary' : 'text'}
+            align="center"
+            maxFontSizeMultiplier={1.3}
+          >
+            {formatNumber(Number(date.slice(-2)))}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  }
+
   return (
-    <Text
-      variant="small"
-      color="textSecondary"
-      align="center"
-      numberOfLines={1}
-      adjustsFontSizeToFit
-    >
-      {weekday.name.short}
-    </Text>
+    <View style={styles.dayGrid}>
+      <View aria-hidden style={styles.weekdays}>
+        {weeks[0].map(renderWeekday)}
+      </View>
+      {weeks.map((dates) => (
+        <View key={dates[0]} style={styles.week}>
+          {dates.map(renderDay)}
+        </View>
+      ))}
+    </View>
   );
 }
 
@@ -127,9 +170,7 @@ function MonthChooser({ selectedPeriod, initialPeriod = selectedPeriod, minPerio
   );
 }
 
-/** The library draws the grid of one month. Its own header has English-only accessibility labels. */
 function Calendar({ value, minDate, maxDate, onSelect }) {
-  const { i18n } = useTranslation();
   const minPeriod = minDate ? getPeriod(minDate) : undefined;
   const maxPeriod = maxDate ? getPeriod(maxDate) : undefined;
   const [period, setPeriod] = useState(
@@ -140,11 +181,6 @@ function Calendar({ value, minDate, maxDate, onSelect }) {
   function selectPeriod(selectedPeriod) {
     setPeriod(clampToMaximum(selectedPeriod, maxPeriod));
     setIsChoosingMonth(false);
-  }
-
-  function renderDay(day) {
-    const date = `${period}-${String(day.number).padStart(2, '0')}`;
-    return <DayCell day={day} isSelected={date === value} />;
   }
 
   if (isChoosingMonth) {
@@ -160,18 +196,12 @@ function Calendar({ value, minDate, maxDate, onSelect }) {
         minPeriod={minPeriod}
         maxPeriod={maxPeriod}
       />
-      <DateTimePicker
-        key={period}
-        mode="single"
-        hideHeader
-        locale={i18n.language}
-        date={`${period}-15`}
+      <DayChooser
+        period={period}
+        selectedDate={value}
         minDate={minDate}
         maxDate={maxDate}
-        containerHeight={GRID_HEIGHT}
-        weekdaysHeight={32}
-        components={{ Day: renderDay, Weekday: renderWeekday }}
-        onChange={({ date }) => onSelect(getDeviceDate(date))}
+        onSelect={onSelect}
       />
     </View>
   );
@@ -181,7 +211,7 @@ function Calendar({ value, minDate, maxDate, onSelect }) {
 export function DatePickerSheet({ isOpen, onClose, title, value, onSelect, minDate, maxDate }) {
   const { t } = useTranslation();
   const today = getDeviceDate();
-  const isTodaySelectable = clampToMaximum(clampToMinimum(today, minDate), maxDate) === today;
+  const isTodaySelectable = isInRange(today, minDate, maxDate);
 
   function selectDate(date) {
     onClose();
@@ -257,7 +287,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.md,
     backgroundColor: colors.surfaceMuted,
   },
+  dayGrid: { height: GRID_HEIGHT },
+  weekdays: { height: 32, flexDirection: 'row' },
+  week: { flex: 1, flexDirection: 'row' },
+  dayCell: { flex: 1, justifyContent: 'center' },
   day: {
+    alignSelf: 'center',
     width: 40,
     height: 40,
     justifyContent: 'center',
