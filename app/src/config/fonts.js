@@ -1,7 +1,6 @@
 import { Montserrat_500Medium } from '@expo-google-fonts/montserrat/500Medium';
 import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
 import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
-import { Montserrat_900Black } from '@expo-google-fonts/montserrat/900Black';
 import { NotoSansArabic_400Regular } from '@expo-google-fonts/noto-sans-arabic/400Regular';
 import { NotoSansArabic_600SemiBold } from '@expo-google-fonts/noto-sans-arabic/600SemiBold';
 import { NotoSansBengali_400Regular } from '@expo-google-fonts/noto-sans-bengali/400Regular';
@@ -19,7 +18,6 @@ export const FONT_ASSETS = {
   Montserrat_500Medium,
   Montserrat_600SemiBold,
   Montserrat_700Bold,
-  Montserrat_900Black,
   NotoSansArabic_400Regular,
   NotoSansArabic_600SemiBold,
   NotoSansBengali_400Regular,
@@ -33,8 +31,6 @@ export const FONT_ASSETS = {
   Pretendard_400Regular: require('../../assets/fonts/Pretendard-Regular.otf'),
   Pretendard_600SemiBold: require('../../assets/fonts/Pretendard-SemiBold.otf'),
 };
-
-export const WORDMARK_FONT_FAMILY = 'Montserrat_900Black';
 
 /** Font families by weight for amounts and codes. Poppins has no glyph for the won sign. */
 export const NUMERIC_FONT_FAMILIES = {

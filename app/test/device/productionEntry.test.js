@@ -11,12 +11,7 @@ import { Linking } from 'react-native';
 import Share from 'react-native-share';
 import { WebSocket } from 'ws';
 
-import {
-  FONT_ASSETS,
-  NUMERIC_FONT_FAMILIES,
-  TYPEFACES_BY_LANGUAGE,
-  WORDMARK_FONT_FAMILY,
-} from '../../src/config/fonts';
+import { FONT_ASSETS, NUMERIC_FONT_FAMILIES, TYPEFACES_BY_LANGUAGE } from '../../src/config/fonts';
 import { i18n } from '../../src/config/i18n';
 import { createDeviceAdapters } from '../../src/services/device/createDeviceAdapters';
 import { secureStorage } from '../../src/services/device/secureStorage';
@@ -182,7 +177,6 @@ test('sharing does not treat a dismissed share sheet as a failure', async () => 
 test('loads exactly the fonts that are in use', () => {
   const expectedFamilies = new Set([
     'MaterialDesignIcons',
-    WORDMARK_FONT_FAMILY,
     ...Object.values(NUMERIC_FONT_FAMILIES),
     ...Object.values(TYPEFACES_BY_LANGUAGE).flatMap(({ families }) => Object.values(families)),
   ]);
