@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { PickerSheet } from '../../modals/PickerSheet';
 import { Sheet } from '../../modals/Sheet';
 import { toAmountInput } from '../../utils/amountInput';
 import { createMemberOption, MemberAvatar } from '../members/MemberAvatar';
+import { AmountInput } from '../splits/splitInputs';
 import { SplitRow } from '../splits/SplitRow';
 import { describeRemainder } from '../splits/SplitSubmitButton';
 import { useFormValue } from '../splits/useSplitPreview';
@@ -26,10 +27,28 @@ function setPayers(form, payers) {
   if (payers?.length > 0) form.setFieldValue('payerMemberId', payers[0].memberId);
 }
 
+const PayerRow = memo(function PayerRow({ text, paidMinor, onChangeText, ...rowProps }) {
+  const { t } = useTranslation();
+  const { getMemberLabel } = useCurrentSpace();
+  const { memberId, isIncluded, currency } = rowProps;
+  return (
+    <SplitRow {...rowProps}>
+      {isIncluded && (
+        <AmountInput
+          label={t('expenseForm.payerAmount', { name: getMemberLabel(memberId) })}
+          text={text}
+          placeholder={toAmountInput(paidMinor, currency)}
+          currency={currency}
+          onChangeText={(nextText) => onChangeText(memberId, nextText)}
+        />
+      )}
+    </SplitRow>
+  );
+});
+
 function PayerAmounts({ form, members }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { getMemberLabel } = useCurrentSpace();
   const { typedMinor, currency } = useExpenseAmount(form);
   const payers = useFormValue(form, 'payers') ?? [];
   const { rows, remainderMinor } = evaluatePayers(payers, { typedMinor, currency });
@@ -52,19 +71,15 @@ function PayerAmounts({ form, members }) {
 
   function renderRow(member) {
     const row = rows.find(({ memberId }) => memberId === member.id);
-    const name = getMemberLabel(member.id);
     return (
-      <SplitRow
+      <PayerRow
         key={member.id}
-        member={member}
-        name={name}
+        memberId={member.id}
         isIncluded={Boolean(row)}
-        inputField={row && 'shareMinor'}
-        label={t('expenseForm.payerAmount', { name })}
         text={row?.text}
-        placeholder={toAmountInput(row?.value, currency)}
+        paidMinor={row?.value}
         currency={currency}
-        error={row?.errorCode && t(`errors.${row.errorCode}`, { currency })}
+        errorCode={row?.errorCode}
         onToggle={setIncluded}
         onChangeText={setText}
       />

@@ -10,7 +10,7 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { Button, Chip, FieldError, IconButton, Text, TextField } from '../ui';
 import { getItemPlaceholder } from './evaluateSplit';
 import { createItemDraft } from './splitDraft';
-import { AmountInput } from './SplitRow';
+import { AmountInput } from './splitInputs';
 
 const ItemMembers = memo(function ItemMembers({ itemKey, itemName, memberIds, onChange }) {
   const { t } = useTranslation();
