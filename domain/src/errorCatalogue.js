@@ -14,7 +14,7 @@ export const ERROR_CATALOGUE = {
   update_required: { status: 426, message: 'X-App-Version is below details.minAppVersion.' },
   rate_limited: { status: 429, message: 'Rate limit exceeded; see details.retryAfterSeconds.' },
   internal_error: { status: 500, message: 'An unexpected error occurred.' },
-  service_unavailable: { status: 503, message: 'The database is unreachable.' },
+  service_unavailable: { status: 503, message: 'The database is unreachable or busy.' },
 
   // Sign-in and profile
   invalid_verification_code: {
@@ -259,6 +259,7 @@ export const ERROR_CATALOGUE = {
   },
 
   // Imports
+  import_busy: { status: 429, message: 'The import queue is full; see details.retryAfterSeconds.' },
   import_not_utf8: { status: 400, message: 'file is not UTF-8 text.' },
   import_format_invalid: {
     status: 400,

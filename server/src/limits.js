@@ -16,6 +16,13 @@ export const DEFAULT_LIMITS = {
   // Per account and instance. An upload holds its photos in memory.
   parallelPhotoUploadsPerAccount: 4,
   photosPerAccountPerDay: 200,
+  // Per account and instance.
+  parallelImportsPerAccount: 4,
+  parallelExportsPerAccount: 10,
+  // Imports, dry runs and undos that wait their turn on an instance. Each holds its file in memory.
+  waitingLargeImports: 4,
+  waitingSmallImports: 100,
+  importWaitMs: 120_000,
   // Per account and instance. A phone has one, and its previous one can linger for a minute.
   socketsPerAccount: 20,
   socketFrameBytes: 1024,

@@ -1,10 +1,9 @@
 import Papa from 'papaparse';
 
-import { iterateBatches } from './batches.js';
-
 // Excel reads a file without a byte order mark in the system's code page, which garbles Korean.
 const BYTE_ORDER_MARK = '\ufeff';
 const NEWLINE = '\r\n';
+const CHUNK_LENGTH = 16 * 1024;
 
 // Text that a spreadsheet would evaluate; a negative number and +0 are not. Papa Parse prefixes a
 // match with an apostrophe. Leading apostrophes match too, so that unescapeFormula is its inverse.
@@ -22,13 +21,15 @@ export function unescapeFormula(cell) {
   return cell.replace(FORMULA_ESCAPE, '');
 }
 
-/** Returns the CSV text of `rows`, each an array of cells. */
-export async function writeCsv(rows) {
-  let text = BYTE_ORDER_MARK;
-  for await (const batch of iterateBatches(rows)) {
-    text +=
-      Papa.unparse(batch, { quotes: isTextCell, escapeFormulae: FORMULA, newline: NEWLINE }) +
-      NEWLINE;
+/** Yields the CSV text of `rows`, an async iterable of cell arrays, in chunks. */
+export async function* writeCsv(rows) {
+  let chunk = BYTE_ORDER_MARK;
+  for await (const row of rows) {
+    chunk += Papa.unparse([row], { quotes: isTextCell, escapeFormulae: FORMULA }) + NEWLINE;
+    if (chunk.length >= CHUNK_LENGTH) {
+      yield chunk;
+      chunk = '';
+    }
   }
-  return text;
+  yield chunk;
 }

@@ -7,11 +7,12 @@ const HEAP_LIMIT_MEGABYTES = 128;
 const REPORTER_URL = new URL('reportPeakMemory.js', import.meta.url);
 
 /** Starts the production entry with a heap limit, and returns it with a property's manager. */
-export async function startHeapLimitedServer(testContext, server, variables) {
+export async function startHeapLimitedServer(testContext, server, options = {}) {
+  const { heapLimitMegabytes = HEAP_LIMIT_MEGABYTES, ...variables } = options;
   server.clock.set(new Date());
   const { path, landlord } = await createProperty(server, { tenantCount: 0 });
   const { url, script, createClient } = await startProductionServer(testContext, server, {
-    NODE_OPTIONS: `--max-old-space-size=${HEAP_LIMIT_MEGABYTES} --import=${REPORTER_URL}`,
+    NODE_OPTIONS: `--max-old-space-size=${heapLimitMegabytes} --import=${REPORTER_URL}`,
     ...variables,
   });
 
@@ -22,7 +23,14 @@ export async function startHeapLimitedServer(testContext, server, variables) {
     return Math.round(script.output.match(/peakRssKilobytes=(\d+)/)[1] / 1024);
   }
 
-  return { url, path, token: landlord.token, client: createClient(landlord), measurePeakMegabytes };
+  return {
+    url,
+    path,
+    token: landlord.token,
+    client: createClient(landlord),
+    createClient,
+    measurePeakMegabytes,
+  };
 }
 
 export function postPhoto({ client, path }, photo) {

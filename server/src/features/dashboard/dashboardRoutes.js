@@ -1,11 +1,14 @@
 import { rentLedgerFilterSchema } from '@hanjip/domain/schemas/exportSchemas';
 import { Router } from 'express';
+import { sendCsv } from '../../csv/sendCsv.js';
+import { createParallelRequestLimit } from '../../http/rateLimits.js';
 import { parseInput } from '../../http/validation.js';
-import { exportRentPayments } from '../rent/rentExports.js';
+import { iterateRentPaymentRows } from '../rent/rentExports.js';
 import { getDashboard, getYearTotals } from './dashboardService.js';
 
 export function createDashboardRouter(context) {
   const router = Router();
+  const limitParallelExports = createParallelRequestLimit(context.limits.parallelExportsPerAccount);
 
   router.get('/dashboard', async (request, response) => {
     response.json(await getDashboard(context, request.profile.id));
@@ -16,11 +19,18 @@ export function createDashboardRouter(context) {
     response.json(await getYearTotals(context, request.profile.id, year));
   });
 
-  router.get('/dashboard/years/:year/payments.csv', async (request, response) => {
-    const { year } = parseInput(rentLedgerFilterSchema, request.params);
-    const csv = await exportRentPayments(context, request.profile, year);
-    response.attachment(`rent-payments-${year}.csv`).send(csv);
-  });
+  router.get(
+    '/dashboard/years/:year/payments.csv',
+    limitParallelExports,
+    async (request, response) => {
+      const { year } = parseInput(rentLedgerFilterSchema, request.params);
+      const options = { profile: request.profile, year, now: context.clock.now() };
+      await sendCsv(context, response, {
+        fileName: `rent-payments-${year}.csv`,
+        iterateCsvRows: (snapshot) => iterateRentPaymentRows(snapshot, options),
+      });
+    },
+  );
 
   return router;
 }

@@ -1,33 +1,53 @@
-import { mapInBatches } from '../../csv/batches.js';
-import { queryRows } from '../../database/queries.js';
+import { iterateRows } from '../../database/iterateRows.js';
+import { queryRow, queryRows } from '../../database/queries.js';
 import { PAYERS_JSON } from '../expenses/expenseQueries.js';
 
 /**
- * Lists a space's expenses and settlements, oldest first, from one snapshot. A settlement has
+ * Yields a space's expenses and settlements, oldest first. A settlement has
  * `isSettlement`, no title and no category: its sender is the payer and its receiver has the one share.
  */
-export async function listLedgerEntries(database, space) {
-  const rows = await queryRows(
-    database,
+export function iterateLedgerEntries(transaction, space) {
+  return iterateRows(
+    transaction,
     `SELECT id, version, expense_date AS date, false AS is_settlement, sequence_number, title, category, note,
        abs(amount_minor) AS amount_minor, amount_minor < 0 AS is_refund,
-       ${PAYERS_JSON}::text AS payers,
+       ${PAYERS_JSON} AS payers,
        (SELECT json_agg(json_build_object('memberId', member_id, 'shareMinor', abs(share_minor)))
-        FROM expense_shares WHERE expense_id = expenses.id)::text AS shares
+        FROM expense_shares WHERE expense_id = expenses.id) AS shares
      FROM expenses WHERE space_id = $1 AND NOT is_deleted
      UNION ALL
      SELECT id, 1, settlement_date, true, sequence_number, NULL, NULL, note,
        amount_minor, false,
-       json_build_array(json_build_object('memberId', from_member, 'paidMinor', amount_minor))::text,
-       json_build_array(json_build_object('memberId', to_member, 'shareMinor', amount_minor))::text
+       json_build_array(json_build_object('memberId', from_member, 'paidMinor', amount_minor)),
+       json_build_array(json_build_object('memberId', to_member, 'shareMinor', amount_minor))
      FROM settlements WHERE space_id = $1 AND deleted_at IS NULL
      ORDER BY date, is_settlement, sequence_number`,
     [space.id],
   );
-  // pg would parse a json column as it arrives, megabytes at a time, and delay other requests.
-  return mapInBatches(rows, (row) => ({
-    ...row,
-    payers: JSON.parse(row.payers),
-    shares: JSON.parse(row.shares),
-  }));
+}
+
+export async function countLedgerEntries(database, spaceId) {
+  const { entryCount } = await queryRow(
+    database,
+    `SELECT (SELECT count(*) FROM expenses WHERE space_id = $1 AND NOT is_deleted)
+       + (SELECT count(*) FROM settlements WHERE space_id = $1 AND deleted_at IS NULL) AS entry_count`,
+    [spaceId],
+  );
+  return entryCount;
+}
+
+/** Lists the departed members whom an entry of the ledger names. */
+export async function listInvolvedDepartedIds(database, spaceId) {
+  const members = await queryRows(
+    database,
+    `SELECT id FROM members
+     WHERE space_id = $1 AND left_at IS NOT NULL AND EXISTS (
+       SELECT FROM expense_shares WHERE member_id = members.id AND NOT is_deleted
+       UNION ALL SELECT FROM expense_payers WHERE member_id = members.id AND NOT is_deleted
+       UNION ALL SELECT FROM settlements WHERE from_member = members.id AND deleted_at IS NULL
+       UNION ALL SELECT FROM settlements WHERE to_member = members.id AND deleted_at IS NULL
+     )`,
+    [spaceId],
+  );
+  return members.map(({ id }) => id);
 }

@@ -1,28 +1,38 @@
 import { rentLedgerFilterSchema } from '@hanjip/domain/schemas/exportSchemas';
 import { Router } from 'express';
 
+import { sendCsv } from '../../csv/sendCsv.js';
 import { requireManager, requireProperty } from '../../http/permissions.js';
+import { createParallelRequestLimit } from '../../http/rateLimits.js';
 import { parseInput } from '../../http/validation.js';
-import { exportRentLedger } from '../rent/rentExports.js';
-import { exportExpenses } from './exportService.js';
+import { iterateRentLedgerRows } from '../rent/rentExports.js';
+import { iterateExpenseRows } from './exportService.js';
 
 export function createExportRouter(context) {
   const router = Router();
+  const limitParallelExports = createParallelRequestLimit(context.limits.parallelExportsPerAccount);
 
-  router.get('/spaces/:spaceId/expenses.csv', async (request, response) => {
-    const csv = await exportExpenses(context, request.membership.space);
-    response.attachment('expenses.csv').send(csv);
+  router.get('/spaces/:spaceId/expenses.csv', limitParallelExports, async (request, response) => {
+    const options = { space: request.membership.space, now: context.clock.now() };
+    await sendCsv(context, response, {
+      fileName: 'expenses.csv',
+      iterateCsvRows: (snapshot) => iterateExpenseRows(snapshot, options),
+    });
   });
 
   router.get(
     '/spaces/:spaceId/rent-ledger.csv',
     requireProperty,
     requireManager,
+    limitParallelExports,
     async (request, response) => {
       const { year } = parseInput(rentLedgerFilterSchema, request.query);
       const { language } = request.profile;
-      const csv = await exportRentLedger(context, request.membership.space, { year, language });
-      response.attachment(`rent-ledger-${year}.csv`).send(csv);
+      const options = { space: request.membership.space, year, language, now: context.clock.now() };
+      await sendCsv(context, response, {
+        fileName: `rent-ledger-${year}.csv`,
+        iterateCsvRows: (snapshot) => iterateRentLedgerRows(snapshot, options),
+      });
     },
   );
 

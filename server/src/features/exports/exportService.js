@@ -3,7 +3,7 @@ import { getSignedAmount } from '@hanjip/domain/expenses';
 import { toDecimalString } from '@hanjip/domain/money';
 import { addNetEffects } from '@hanjip/domain/netEffects';
 
-import { mapInBatches } from '../../csv/batches.js';
+import { combineMembers, planPersonColumns } from '../../csv/personColumns.js';
 import {
   formatPayerMark,
   formatSettlementDescription,
@@ -13,11 +13,16 @@ import {
   PAYMENT_LABEL,
   TOTAL_LABEL,
 } from '../../csv/splitwiseFormat.js';
-import { writeCsv } from '../../csv/writeCsv.js';
 import { listMembers } from '../members/memberQueries.js';
-import { listLedgerEntries } from './exportQueries.js';
+import {
+  countLedgerEntries,
+  iterateLedgerEntries,
+  listInvolvedDepartedIds,
+} from './exportQueries.js';
 
 const BLANK_ROW = [];
+// Above this many person cells, zeros alone would take a large part of MAX_IMPORT_BYTES.
+const MAX_ZERO_FILLED_CELL_COUNT = 500_000;
 
 /** Returns the description and category cells of `entry`. */
 function describeEntry(entry, labelsByMemberId) {
@@ -28,44 +33,45 @@ function describeEntry(entry, labelsByMemberId) {
   return [description, PAYMENT_LABEL];
 }
 
-/** Returns the space's expenses and settlements as CSV text in the format of a Splitwise export. */
-export async function exportExpenses({ pool, clock }, space) {
+function formatPersonCells(entry, { columns, currency, zeroCell }) {
+  const effects = addNetEffects(new Map(), entry);
+  // A settlement within the combined column changes no net either, but is no expense of its sender.
+  const needsPayerMarks = !entry.isSettlement && [...effects.values()].every((net) => net === 0);
+  return columns.map(({ id }) => {
+    if (needsPayerMarks && entry.payers.some(({ memberId }) => memberId === id)) {
+      return formatPayerMark(toDecimalString(0, currency));
+    }
+    return effects.get(id) ? toDecimalString(effects.get(id), currency) : zeroCell;
+  });
+}
+
+/** Yields the CSV rows of the space's expenses and settlements, in the format of a Splitwise export. */
+export async function* iterateExpenseRows(snapshot, { space, now }) {
   const { currency } = space;
-  const entries = await listLedgerEntries(pool, space);
-  // Read second, so that it has every member whom an entry names.
-  const members = await listMembers(pool, space.id);
+  const members = await listMembers(snapshot, space.id);
   const labelsByMemberId = new Map(
     members.map((member) => [member.id, getMemberColumnLabel(member)]),
   );
-  const formatNets = (netsByMemberId) =>
-    members.map(({ id }) => toDecimalString(netsByMemberId.get(id) ?? 0, currency));
+  const involvedIds = new Set(await listInvolvedDepartedIds(snapshot, space.id));
+  const { columns, combination } = planPersonColumns(members, involvedIds);
+  const cellCount = columns.length * (await countLedgerEntries(snapshot, space.id));
+  const zeroCell = cellCount > MAX_ZERO_FILLED_CELL_COUNT ? '' : toDecimalString(0, currency);
 
-  function formatPersonCells(entry) {
-    const effects = addNetEffects(new Map(), entry);
-    const cells = formatNets(effects);
-    if ([...effects.values()].some((netMinor) => netMinor !== 0)) return cells;
-    const isPayer = ({ id }) => entry.payers.some(({ memberId }) => memberId === id);
-    return cells.map((cell, index) => (isPayer(members[index]) ? formatPayerMark(cell) : cell));
-  }
-
-  const totalsByMemberId = new Map();
-  const entryRows = await mapInBatches(entries, (entry) => {
-    addNetEffects(totalsByMemberId, entry);
-    return [
+  yield [...HEADER_LABELS, ...columns.map(({ label }) => label)];
+  yield BLANK_ROW;
+  const totalsByColumnId = new Map();
+  for await (const entry of iterateLedgerEntries(snapshot, space)) {
+    const combinedEntry = combineMembers(entry, combination);
+    addNetEffects(totalsByColumnId, combinedEntry);
+    yield [
       entry.date,
       ...describeEntry(entry, labelsByMemberId),
       toDecimalString(getSignedAmount(entry), currency),
       currency,
-      ...formatPersonCells(entry),
+      ...formatPersonCells(combinedEntry, { columns, currency, zeroCell }),
     ];
-  });
-
-  const today = getLocalDate(clock.now(), space.timeZone);
-  return writeCsv([
-    [...HEADER_LABELS, ...labelsByMemberId.values()],
-    BLANK_ROW,
-    ...entryRows,
-    BLANK_ROW,
-    [today, TOTAL_LABEL, ' ', ' ', currency, ...formatNets(totalsByMemberId)],
-  ]);
+  }
+  yield BLANK_ROW;
+  const totals = columns.map(({ id }) => toDecimalString(totalsByColumnId.get(id) ?? 0, currency));
+  yield [getLocalDate(now, space.timeZone), TOTAL_LABEL, ' ', ' ', currency, ...totals];
 }

@@ -47,7 +47,7 @@ function detectSplitMode(costMinor, orderedParticipants) {
 
 /**
  * Returns the ledger entry of a file row: a result of buildExpense with `date` and `isSettlement`.
- * As in listLedgerEntries, a settlement's sender is the payer and its receiver has the one share.
+ * As in iterateLedgerEntries, a settlement's sender is the payer and its receiver has the one share.
  *
  * @param memberIds The member of each of `row.netsMinor`.
  * @param memberOrders A Map from member id to member order.

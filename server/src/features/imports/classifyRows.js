@@ -1,6 +1,7 @@
 import { MAX_AMOUNT_MINOR } from '@hanjip/domain/money';
 
 import { mapInBatches } from '../../csv/batches.js';
+import { combineMembers } from '../../csv/personColumns.js';
 import { buildEntry, convertCost } from './buildEntry.js';
 import { createFingerprinter, describeEntry, describeRow } from './fingerprints.js';
 
@@ -46,10 +47,13 @@ export function addEntries(rows, { people, members, currency, exchangeRates }) {
  * `importedRows`, whatever became of its entry since, or if `ledgerEntries` hold its entry, which is
  * then its `ledgerEntryId`. The second rule makes importing a space's own export add nothing.
  */
-export async function markDuplicates(rows, { importedRows, ledgerEntries }) {
+export async function markDuplicates(rows, { importedRows, ledgerEntries }, combination) {
   const getFingerprint = createFingerprinter();
   const ledgerIdsByFingerprint = new Map(
-    await mapInBatches(ledgerEntries, (entry) => [getFingerprint(describeEntry(entry)), entry.id]),
+    await mapInBatches(ledgerEntries, (entry) => [
+      getFingerprint(describeEntry(combineMembers(entry, combination))),
+      entry.id,
+    ]),
   );
   const importedFingerprints = new Set(importedRows.map(({ fingerprint }) => fingerprint));
 

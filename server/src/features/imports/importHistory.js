@@ -1,8 +1,9 @@
+import { memoize } from '@hanjip/domain/memoize';
 import { addNetEffects } from '@hanjip/domain/netEffects';
 
 import { mapInBatches } from '../../csv/batches.js';
 import { ApiError } from '../../http/ApiError.js';
-import { listLedgerEntries } from '../exports/exportQueries.js';
+import { iterateLedgerEntries } from '../exports/exportQueries.js';
 import { listMembers } from '../members/memberQueries.js';
 import { listImportedPeople, listImportedRows, listImports } from './importQueries.js';
 
@@ -11,13 +12,24 @@ import { listImportedPeople, listImportedRows, listImports } from './importQueri
 
 const MAX_LISTED_ENTRY_COUNT = 50;
 
-export async function loadHistory(database, space) {
+async function listLedgerEntries(transaction, space) {
+  // A million shares, each with its own copy of a member id, would double the ledger's memory.
+  const internId = memoize((memberId) => memberId);
+  const entries = [];
+  for await (const entry of iterateLedgerEntries(transaction, space)) {
+    for (const part of [...entry.payers, ...entry.shares]) part.memberId = internId(part.memberId);
+    entries.push(entry);
+  }
+  return entries;
+}
+
+export async function loadHistory(transaction, space) {
   return {
-    imports: await listImports(database, space.id),
-    importedRows: await listImportedRows(database, space.id),
-    importedPeople: await listImportedPeople(database, space.id),
-    ledgerEntries: await listLedgerEntries(database, space),
-    members: await listMembers(database, space.id),
+    imports: await listImports(transaction, space.id),
+    importedRows: await listImportedRows(transaction, space.id),
+    importedPeople: await listImportedPeople(transaction, space.id),
+    ledgerEntries: await listLedgerEntries(transaction, space),
+    members: await listMembers(transaction, space.id),
   };
 }
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_MEMBER_COUNT } from '@hanjip/domain/schemas/memberSchemas';
 
 import { iterateBatches, mapInBatches } from '../../csv/batches.js';
+import { withSnapshot } from '../../database/withTransaction.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { withManagerLock } from '../../http/permissions.js';
@@ -10,6 +11,7 @@ import { publishEvent } from '../../realtime/events.js';
 import { insertExpenseBatch, insertPayersAndShares } from '../expenses/expenseQueries.js';
 import { insertNamedMember, markMemberDeparted } from '../members/memberQueries.js';
 import { describeChoice, describePlan } from './describePlan.js';
+import { loadHistory } from './importHistory.js';
 import {
   findImport,
   insertImport,
@@ -53,11 +55,11 @@ async function storeGuests(transaction, { space, now }, guests) {
 }
 
 async function storeExpenses(transaction, expenses) {
-  for await (const batch of iterateBatches(expenses)) {
+  for (const batch of iterateBatches(expenses)) {
     await insertExpenseBatch(transaction, batch);
   }
   if (expenses.length >= LARGE_IMPORT_EXPENSE_COUNT) await refreshExpenseStatistics(transaction);
-  for await (const batch of iterateBatches(expenses)) {
+  for (const batch of iterateBatches(expenses)) {
     await insertPayersAndShares(transaction, batch);
   }
 }
@@ -78,10 +80,10 @@ async function storeRows(transaction, origin, { importId, newRows }) {
   const settlements = entries.filter(({ isSettlement }) => isSettlement);
 
   await storeExpenses(transaction, expenses);
-  for await (const batch of iterateBatches(settlements)) {
+  for (const batch of iterateBatches(settlements)) {
     await insertSettlementBatch(transaction, { space, memberId: member.id }, batch);
   }
-  for await (const batch of iterateBatches(entries)) {
+  for (const batch of iterateBatches(entries)) {
     await insertImportedRows(transaction, { spaceId: space.id, importId }, batch);
   }
   await recordLedgerChange(transaction, origin, { entries });
@@ -115,7 +117,8 @@ async function storePlan(transaction, origin, { importId, plan }) {
 /** Returns the result that createImport would have now, with each person's match and net. */
 export async function previewImport({ pool }, { space }, input) {
   const file = await parseLedgerFile(input.buffer);
-  const plan = await planImport(pool, { space, file, input });
+  const history = await withSnapshot(pool, (snapshot) => loadHistory(snapshot, space));
+  const plan = await planImport(history, { space, file, input });
   const preview = await describePlan(plan, { space, file, input });
   // With the preview, the user can still match people to members and so add fewer guests.
   assertWithinMemberLimit(plan, { preview });
@@ -138,7 +141,11 @@ export async function createImport({ pool, clock }, membership, input) {
         return storedImport?.result;
       },
       async create() {
-        const plan = await planImport(transaction, { space, file, input });
+        const plan = await planImport(await loadHistory(transaction, space), {
+          space,
+          file,
+          input,
+        });
         if (plan.isChoiceRequired)
           throw new ApiError('import_choice_required', describeChoice(plan));
         assertWithinMemberLimit(plan);

@@ -4,8 +4,8 @@ import { findMemberById } from '@hanjip/domain/members';
 import { normalizeName } from '@hanjip/domain/names';
 import { MAX_PERSON_NAME_LENGTH } from '@hanjip/domain/schemas/memberSchemas';
 
+import { COMBINED_COLUMN_LABEL, labelMembers } from '../../csv/personColumns.js';
 import {
-  getMemberColumnLabel,
   hasRemovedSuffix,
   normalizeText,
   stripRemovedSuffix,
@@ -134,15 +134,28 @@ function assignMembers(people, { members, importedPeople, memberMapping }) {
     people.map(({ name }) => name),
     members,
   );
-  const memberKeys = listPersonKeys(members.map(getMemberColumnLabel));
+  const labeledMembers = labelMembers(members);
+  const mapMemberIdsByKey = (labels) =>
+    new Map(listPersonKeys(labels).map((key, index) => [key, members[index].id]));
   const mapping = completeMapping(requestedMapping, people, [
     new Map(importedPeople.map(({ personKey, memberId }) => [personKey, memberId])),
-    new Map(memberKeys.map((key, index) => [key, members[index].id])),
+    mapMemberIdsByKey(labeledMembers.map(({ label }) => label)),
+    mapMemberIdsByKey(labeledMembers.map(({ numberedLabel }) => numberedLabel)),
   ]);
   return people.map((person) => {
     const memberId = mapping.get(person.name);
     return { ...person, memberId: memberId ?? randomUUID(), isNewGuest: !memberId };
   });
+}
+
+/** An export's combined column stands for every departed member who has no column of their own. */
+function getCombination({ personLabels }, { people, members }) {
+  const combinedId = people[personLabels.lastIndexOf(COMBINED_COLUMN_LABEL)]?.memberId;
+  const columnIds = new Set(people.map(({ memberId }) => memberId));
+  const combinedMembers = members.filter(
+    ({ id, leftAt }) => combinedId && leftAt && !columnIds.has(id),
+  );
+  return { combinedId, memberIds: new Set(combinedMembers.map(({ id }) => id)) };
 }
 
 /**
@@ -181,6 +194,7 @@ export function matchPeople({ file, history, memberMapping, currency }) {
       suggestedMemberId:
         suggestedIds.indexOf(suggestedIds[index]) === index ? suggestedIds[index] : null,
     })),
+    combination: getCombination(file, { people, members }),
     missingMembers: members.filter(({ id }) =>
       missingPeople.some(({ memberId }) => memberId === id),
     ),

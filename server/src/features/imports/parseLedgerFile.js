@@ -9,7 +9,7 @@ import { normalizeName } from '@hanjip/domain/names';
 import { MAX_EXPENSE_TITLE_LENGTH } from '@hanjip/domain/schemas/expenseSchemas';
 import { sumIntegers } from '@hanjip/domain/splits';
 
-import { iterateBatches, mapInBatches } from '../../csv/batches.js';
+import { mapInBatches } from '../../csv/batches.js';
 import { HEADER_LABELS, truncateText } from '../../csv/splitwiseFormat.js';
 import { unescapeFormula } from '../../csv/writeCsv.js';
 import { ApiError } from '../../http/ApiError.js';
@@ -101,13 +101,10 @@ async function detectNotation(rows) {
   return { dateOrder: findUniqueValue(dateOrders), decimalMark: findUniqueValue(decimalMarks) };
 }
 
-/** Throws as soon as the sum of `countRow(row)` exceeds `maxCount`. */
+/** Throws if the sum of `countRow(row)` exceeds `maxCount`. */
 async function assertCountAtMost(maxCount, rows, countRow) {
-  let count = 0;
-  for await (const batch of iterateBatches(rows)) {
-    count += sumIntegers(batch.map(countRow));
-    if (count > maxCount) throw new ApiError('import_too_many_shares', { maxCount });
-  }
+  const count = sumIntegers(await mapInBatches(rows, countRow));
+  if (count > maxCount) throw new ApiError('import_too_many_shares', { maxCount });
 }
 
 function countShares({ personCells }) {
@@ -140,8 +137,10 @@ export async function parseLedgerFile(buffer) {
   return {
     personLabels,
     rows,
-    totals: [...totalRows.values()]
-      .filter(({ currency }) => CURRENCY_CODES.includes(currency))
-      .map((totalRow) => parseTotal(totalRow, rows, options)),
+    totals: await Promise.all(
+      [...totalRows.values()]
+        .filter(({ currency }) => CURRENCY_CODES.includes(currency))
+        .map((totalRow) => parseTotal(totalRow, rows, options)),
+    ),
   };
 }

@@ -1,5 +1,6 @@
 import { CURRENCY_CODES, MAX_AMOUNT_MINOR } from '@hanjip/domain/money';
 import { sumIntegers } from '@hanjip/domain/splits';
+import { mapInBatches } from '../../csv/batches.js';
 import {
   isPayerMark,
   isPaymentLabel,
@@ -84,14 +85,14 @@ export function parseRow(row, fileOptions) {
 }
 
 /** Returns the values of a total row. `matchesRows` is whether its currency's `rows` add up to them. */
-export function parseTotal(totalRow, rows, options) {
+export async function parseTotal(totalRow, rows, options) {
   const { lineNumber, currency } = totalRow;
   const totalsMillis = parsePersonCells(totalRow, { ...options, lineNumber, currency });
   const currencyRows = rows.filter((row) => row.currency === currency);
-  const matchesRows = totalsMillis.every((totalMillis, index) => {
+  const columnMatches = await mapInBatches(totalsMillis, (totalMillis, index) => {
     const sumMillis = sumIntegers(currencyRows.map(({ netsMillis }) => netsMillis?.[index] ?? 0));
     return totalMillis === null || roundToMinor(sumMillis - totalMillis) === 0;
   });
   const totalsMinor = totalsMillis.map((millis) => (millis === null ? null : roundToMinor(millis)));
-  return { lineNumber, currency, totalsMinor, matchesRows };
+  return { lineNumber, currency, totalsMinor, matchesRows: columnMatches.every(Boolean) };
 }

@@ -8,7 +8,6 @@ import {
   countEntries,
   getUndoableImport,
   listSeries,
-  loadHistory,
   subtractImports,
 } from './importHistory.js';
 import { matchPeople } from './matchPeople.js';
@@ -26,8 +25,10 @@ function createMissingRowCounter(markedRows) {
  * Compares the file's `rows` with the earlier imports. A series whose entries were all deleted by
  * hand counts as undone, so its imports are among `removedImportIds` without being chosen.
  */
-async function compareWithHistory(history, { rows, replacedImportId }) {
-  const countMissingRows = createMissingRowCounter(await markDuplicates(rows, history));
+async function compareWithHistory(history, { rows, combination, replacedImportId }) {
+  const countMissingRows = createMissingRowCounter(
+    await markDuplicates(rows, history, combination),
+  );
   const ledgerIds = new Set(history.ledgerEntries.map(({ id }) => id));
   const replacedImport = replacedImportId && getUndoableImport(history.imports, replacedImportId);
   const allSeries = listSeries(history).map((series) => ({
@@ -98,18 +99,26 @@ function summarizeRows(rows, entries) {
 }
 
 /** Calculates what importing `file`, a result of parseLedgerFile, would do, without writing. */
-export async function planImport(database, { space, file, input }) {
+export async function planImport(history, { space, file, input }) {
   const { memberMapping, replacedImportId, keepsEarlierImports, exchangeRates = {} } = input;
   const { currency } = space;
-  const history = await loadHistory(database, space);
   const { members } = history;
-  const { people, missingMembers } = matchPeople({ file, history, memberMapping, currency });
+  const { people, missingMembers, combination } = matchPeople({
+    file,
+    history,
+    memberMapping,
+    currency,
+  });
   const fileRows = await addEntries(file.rows, { people, members, currency, exchangeRates });
 
-  const comparison = await compareWithHistory(history, { rows: fileRows, replacedImportId });
+  const comparison = await compareWithHistory(history, {
+    rows: fileRows,
+    combination,
+    replacedImportId,
+  });
   const remainder = subtractImports(history, comparison.removedImportIds);
   const { rows, getNet, returningMembers } = await skipDepartedRows(
-    await markDuplicates(fileRows, remainder),
+    await markDuplicates(fileRows, remainder, combination),
     {
       members,
       ledgerEntries: remainder.ledgerEntries,

@@ -1,3 +1,4 @@
+import { withSnapshot } from '../../database/withTransaction.js';
 import { withManagerLock } from '../../http/permissions.js';
 import { publishEvent, publishEvents } from '../../realtime/events.js';
 import { insertActivity } from '../activities/activityQueries.js';
@@ -68,8 +69,8 @@ export async function listPastImports({ pool }, space) {
     .reverse();
 }
 
-async function planUndo(database, space, importId) {
-  const history = await loadHistory(database, space);
+async function planUndo(transaction, space, importId) {
+  const history = await loadHistory(transaction, space);
   const { createdMemberIds } = getUndoableImport(history.imports, importId);
   const { removedEntries, ledgerEntries } = subtractImports(history, [importId]);
   const getNet = await calculateNets(ledgerEntries);
@@ -80,10 +81,9 @@ async function planUndo(database, space, importId) {
 }
 
 export async function previewUndo({ pool }, space, importId) {
-  const { removedEntries, returningMembers, blockingMembers } = await planUndo(
+  const { removedEntries, returningMembers, blockingMembers } = await withSnapshot(
     pool,
-    space,
-    importId,
+    (snapshot) => planUndo(snapshot, space, importId),
   );
   return {
     ...describeRemoval(removedEntries),

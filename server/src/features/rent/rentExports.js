@@ -2,7 +2,6 @@ import { sumIntegers } from '@hanjip/domain/allocation';
 import { getLocalDate } from '@hanjip/domain/dates';
 import { toDecimalString } from '@hanjip/domain/money';
 import { isVoided } from '@hanjip/domain/rentCharges';
-import { writeCsv } from '../../csv/writeCsv.js';
 import { translate } from '../../i18n/translate.js';
 import { listYearPayments } from '../dashboard/dashboardQueries.js';
 import { listMembers } from '../members/memberQueries.js';
@@ -36,11 +35,12 @@ function getLabel(language, key) {
   return translate(language, `rentLedger.${key}`);
 }
 
-function writeRecords(language, columns, records) {
-  return writeCsv([
-    columns.map((column) => getLabel(language, `columns.${column}`)),
-    ...records.map((record) => columns.map((column) => record[column])),
-  ]);
+function getHeaderRow(language, columns) {
+  return columns.map((column) => getLabel(language, `columns.${column}`));
+}
+
+function toRow(columns, record) {
+  return columns.map((column) => record[column]);
 }
 
 /** Returns the currency, charged, paid and unpaid columns of the sum of `charges`. */
@@ -60,47 +60,48 @@ function formatPaidDates({ allocations }) {
   return [...paidDates].sort().join(' + ') || null;
 }
 
-/** Returns the rent charges of `year` and their total as CSV text, labelled in `language`. */
-export async function exportRentLedger({ pool, clock }, space, { year, language }) {
+/** Yields the CSV rows of the rent charges of `year` and their total, labelled in `language`. */
+export async function* iterateRentLedgerRows(snapshot, { space, year, language, now }) {
   const range = { firstPeriod: `${year}-01`, lastPeriod: `${year}-12` };
-  const yearCharges = await listPeriodCharges(pool, {
-    spaceId: space.id,
-    ...range,
-    now: clock.now(),
-  });
-  const charges = yearCharges.filter((charge) => !isVoided(charge));
-  const members = await listMembers(pool, space.id);
+  const yearCharges = await listPeriodCharges(snapshot, { spaceId: space.id, ...range, now });
+  const members = await listMembers(snapshot, space.id);
+  const indexesByMemberId = new Map(members.map(({ id }, index) => [id, index]));
+  const getMemberIndex = ({ memberId }) => indexesByMemberId.get(memberId);
+  const charges = yearCharges
+    .filter((charge) => !isVoided(charge))
+    .sort(
+      (first, second) =>
+        first.period.localeCompare(second.period) || getMemberIndex(first) - getMemberIndex(second),
+    );
 
-  const records = members
-    .flatMap(({ id, name }) =>
-      charges
-        .filter((charge) => charge.memberId === id)
-        .map((charge) => ({
-          ...charge,
-          ...summarizeCharges([charge], space.currency),
-          tenant: name ?? translate(language, 'formerMember'),
-          status: getLabel(language, `statuses.${charge.isOverdue ? 'overdue' : charge.status}`),
-          confirmedDate: charge.decidedAt && getLocalDate(charge.decidedAt, space.timeZone),
-          paidDate: formatPaidDates(charge),
-        })),
-    )
-    .sort((first, second) => first.period.localeCompare(second.period));
-  const total = {
+  yield getHeaderRow(language, LEDGER_COLUMNS);
+  for (const charge of charges) {
+    yield toRow(LEDGER_COLUMNS, {
+      ...charge,
+      ...summarizeCharges([charge], space.currency),
+      tenant: members[getMemberIndex(charge)].name ?? translate(language, 'formerMember'),
+      status: getLabel(language, `statuses.${charge.isOverdue ? 'overdue' : charge.status}`),
+      confirmedDate: charge.decidedAt && getLocalDate(charge.decidedAt, space.timeZone),
+      paidDate: formatPaidDates(charge),
+    });
+  }
+  yield toRow(LEDGER_COLUMNS, {
     period: getLabel(language, 'total'),
     ...summarizeCharges(charges, space.currency),
-  };
-  return writeRecords(language, LEDGER_COLUMNS, [...records, total]);
+  });
 }
 
-/** Returns the payments of `year` in every property that `profile` manages. A refund is negative. */
-export async function exportRentPayments({ pool, clock }, { id: profileId, language }, year) {
-  const payments = await listYearPayments(pool, { profileId, now: clock.now(), year });
-  const records = payments.map((payment) => ({
-    ...payment,
-    property: payment.spaceName,
-    tenant: payment.tenantName ?? translate(language, 'formerMember'),
-    method: getLabel(language, `methods.${payment.method}`),
-    paid: toDecimalString(payment.amountMinor * (payment.isRefund ? -1 : 1), payment.currency),
-  }));
-  return writeRecords(language, PAYMENT_COLUMNS, records);
+/** Yields the CSV rows of the payments of `year` in every property that `profile` manages. */
+export async function* iterateRentPaymentRows(snapshot, { profile, year, now }) {
+  const { id: profileId, language } = profile;
+  yield getHeaderRow(language, PAYMENT_COLUMNS);
+  for (const payment of await listYearPayments(snapshot, { profileId, now, year })) {
+    yield toRow(PAYMENT_COLUMNS, {
+      ...payment,
+      property: payment.spaceName,
+      tenant: payment.tenantName ?? translate(language, 'formerMember'),
+      method: getLabel(language, `methods.${payment.method}`),
+      paid: toDecimalString(payment.amountMinor * (payment.isRefund ? -1 : 1), payment.currency),
+    });
+  }
 }
