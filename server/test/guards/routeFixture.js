@@ -193,6 +193,7 @@ async function createPopulatedSpace(server) {
     guestMemberId: (await addGuest(landlord, space)).id,
     prepaidMemberId: await addPrepaidTenant(property),
     inviteId: invite.id,
+    sessionId: (await getBody(tenant.get('/auth/sessions'))).items[0].id,
     importId: await addImport(property),
     announcementId: await createResourceId(landlord, `${path}/announcements`, { body: 'Hello' }),
     ...(await addChat(server, property, { tenant, otherTenant })),
@@ -209,7 +210,7 @@ async function createPopulatedSpace(server) {
   };
 }
 
-/** Returns the valid codes and ids that the routes outside a space take. */
+/** Returns the valid codes that the routes outside a space take. */
 async function createCodes(server, tenant) {
   const { space } = await createFriendGroup(server, { memberCount: 1 });
   const email = generateEmail();
@@ -217,13 +218,12 @@ async function createCodes(server, tenant) {
   const verificationCode = server.mailer.getVerificationCode(email);
   const newEmail = generateEmail();
   await getBody(tenant.post('/profile/email-codes', { email: newEmail }));
-  const { items: sessions } = await getBody(tenant.get('/auth/sessions'));
   return {
     inviteCode: space.inviteCode,
     email,
     verificationCode,
-    emailChange: { email: newEmail, verificationCode: server.mailer.getVerificationCode(newEmail) },
-    sessionId: sessions[0].id,
+    newEmail,
+    emailChangeCode: server.mailer.getVerificationCode(newEmail),
   };
 }
 

@@ -131,7 +131,7 @@ const ROWS = [
   ['PUT /profile', SIGNED_IN, 200, { body: PROFILE }],
   ['PATCH /profile', SIGNED_IN, 200, { body: PROFILE }],
   ['POST /profile/email-codes', SIGNED_IN, 202, { body: { email: 'rai@example.com', language: 'ko' } }],
-  ['PUT /profile/email', SIGNED_IN, 200, { body: ({ emailChange }) => ({ ...emailChange }), statusByActor: { otherTenant: 400, manager: 400, nonMember: 400, formerMember: 400, foreignManager: 400 } }],
+  ['PUT /profile/email', SIGNED_IN, 200, { body: ({ newEmail, emailChangeCode }) => ({ email: newEmail, verificationCode: emailChangeCode }), statusByActor: { otherTenant: 400, manager: 400, nonMember: 400, formerMember: 400, foreignManager: 400 } }],
   ['DELETE /profile', SIGNED_IN, 204, { statusByActor: { tenant: 409, manager: 409, foreignManager: 409 } }],
   ['GET /profile/deletion-blockers', SIGNED_IN, 200],
   ['GET /operator', SIGNED_IN, 200],
