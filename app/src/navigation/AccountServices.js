@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 
 import { useLanguageSync, useProfileSync } from '../components/account/useProfileSync';
 import { PushRegistration } from '../components/notifications/PushRegistration';
+import { usePhotoFormRecovery } from '../components/photos/usePhotoForm';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { useRealtime } from '../hooks/useRealtime';
@@ -36,6 +37,7 @@ export function AccountServices() {
   useMidnightRefetch(useSpacesQuery().data);
   useProfileSync();
   useLanguageSync();
+  usePhotoFormRecovery();
   useEffect(() => startOutboxSync(), []);
   return <PushRegistration />;
 }

@@ -26,12 +26,12 @@ function toInputInCurrency(expense, currency) {
   };
 }
 
-function EditExpenseForm({ latestExpense, entry }) {
+function EditExpenseForm({ latestExpense, baseExpense = latestExpense, entry }) {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
   const closeScreen = useCloseScreen();
   // The edit is based on the version that the form started from, whatever is fetched later.
-  const [expense] = useState(latestExpense);
+  const [expense] = useState(baseExpense);
   const { id: spaceId, currency } = space;
 
   async function saveExpense(request, photoChanges) {
@@ -51,20 +51,23 @@ function EditExpenseForm({ latestExpense, entry }) {
       input={toInputInCurrency(expense, currency)}
       expense={latestExpense}
       banner={entry?.status === 'rejected' && <OutboxBanner entry={entry} />}
+      recoveryParams={{ baseExpense: expense }}
       onSubmit={saveExpense}
     />
   );
 }
 
 export function EditExpenseScreen({ route }) {
-  const { spaceId, expenseId } = route.params;
+  const { spaceId, expenseId, baseExpense } = route.params;
   const { t } = useTranslation();
   const entry = useEditedOutboxEntry(expenseId);
   const query = useExpenseQuery(spaceId, expenseId);
 
   return (
     <FormLoader title={t('expenses.edit')} query={query}>
-      {(expense) => <EditExpenseForm latestExpense={expense} entry={entry} />}
+      {(expense) => (
+        <EditExpenseForm latestExpense={expense} baseExpense={baseExpense} entry={entry} />
+      )}
     </FormLoader>
   );
 }

@@ -8,14 +8,9 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MaintenancePhotosField } from '../components/maintenance/MaintenancePhotosField';
+import { usePhotoForm } from '../components/photos/usePhotoForm';
 import { Banner, FormScreen, ProgressBar } from '../components/ui';
-import {
-  FormField,
-  FormTextField,
-  SubmitButton,
-  useCloseScreen,
-  useRequestForm,
-} from '../components/ui/form';
+import { FormField, FormTextField, SubmitButton, useCloseScreen } from '../components/ui/form';
 import { AlreadySavedSheet } from '../modals/AlreadySavedSheet';
 import { DiscardGuard } from '../modals/DiscardGuard';
 import { useCreateMaintenanceRequestMutation } from '../queries/maintenance';
@@ -33,8 +28,9 @@ export function MaintenanceFormScreen({ route }) {
     closeScreen({ nextAction: StackActions.replace('MaintenanceDetail', { spaceId, requestId }) });
   }
 
-  const form = useRequestForm({
+  const { form, pickPhotos } = usePhotoForm({
     defaultValues: { title: '', description: '', photos: [] },
+    addPhotos: (values, photos) => ({ photos: [...values.photos, ...photos] }),
     schema: createMaintenanceRequestSchema,
     async onSubmit(request) {
       await createMutation.mutateAsync({ ...request, photos: form.getFieldValue('photos') });
@@ -79,6 +75,7 @@ export function MaintenanceFormScreen({ route }) {
         {({ value, onChange }) => (
           <MaintenancePhotosField
             photos={value}
+            pickPhotos={pickPhotos}
             onChange={onChange}
             isDisabled={createMutation.isPending}
           />

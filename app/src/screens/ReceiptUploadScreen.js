@@ -6,16 +6,11 @@ import { View } from 'react-native';
 
 import { Photo } from '../components/photos/Photo';
 import { PhotoPicker } from '../components/photos/PhotoPicker';
+import { usePhotoForm } from '../components/photos/usePhotoForm';
 import { ChargeNotice } from '../components/rent/ChargeNotice';
 import { AmountAndDateFields } from '../components/rent/paymentFields';
 import { Banner, Card, FormScreen, Icon, Illustration, ProgressBar, Text } from '../components/ui';
-import {
-  FormField,
-  FormLoader,
-  SubmitButton,
-  useCloseScreen,
-  useRequestForm,
-} from '../components/ui/form';
+import { FormField, FormLoader, SubmitButton, useCloseScreen } from '../components/ui/form';
 import { spacing } from '../config/theme';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useFormatters } from '../hooks/useFormatters';
@@ -96,12 +91,13 @@ function ReceiptUploadForm({ charge }) {
     chargeId: charge.id,
     handledErrorCodes: ['connection_failed'],
   });
-  const form = useRequestForm({
+  const { form, pickPhotos } = usePhotoForm({
     defaultValues: {
       photo: null,
       amountMinor: toAmountInput(charge.outstandingMinor, space.currency),
       paidDate: useSpaceDate(space),
     },
+    addPhotos: (_values, [photo]) => ({ photo }),
     schema: uploadReceiptSchema.omit({ id: true }),
     currency: space.currency,
     buildRequest: ({ paidDate }, { parseAmount }) => ({
@@ -130,12 +126,7 @@ function ReceiptUploadForm({ charge }) {
     );
   }
 
-  function renderPhotoField({ value: photo, onChange }) {
-    function selectPhoto([pickedPhoto]) {
-      mutation.reset();
-      onChange(pickedPhoto);
-    }
-
+  function renderPhotoField({ value: photo }) {
     if (!photo) {
       return (
         <>
@@ -143,7 +134,7 @@ function ReceiptUploadForm({ charge }) {
           <Text color="textSecondary" align="center">
             {charge.status === 'submitted' ? t('receipts.replaceIntro') : t('receipts.intro')}
           </Text>
-          <PhotoPicker onPick={selectPhoto} />
+          <PhotoPicker pickPhotos={pickPhotos} />
           <ReceiptTips amountText={amount} />
         </>
       );
@@ -156,7 +147,12 @@ function ReceiptUploadForm({ charge }) {
           contentFit="contain"
           style={styles.preview}
         />
-        <PhotoPicker onPick={selectPhoto} isCompact isDisabled={mutation.isPending} />
+        <PhotoPicker
+          pickPhotos={pickPhotos}
+          onPick={mutation.reset}
+          isCompact
+          isDisabled={mutation.isPending}
+        />
       </>
     );
   }

@@ -1,12 +1,13 @@
 import { MAX_PHOTO_BYTES, MAX_PHOTO_DIMENSION } from '@hanjip/domain/photoLimits';
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import { photos } from '../../src/services/device/photos';
 
-jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+jest.mock('expo-file-system', () => ({ Directory: jest.fn(), File: jest.fn(), Paths: {} }));
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -22,7 +23,12 @@ const MEGABYTE = 1024 * 1024;
 /** Makes the library return one asset, whose JPEG has `fullSizeBytes` until it is resized. */
 function stubPickedAsset({ fullSizeBytes = MEGABYTE, resizedBytes = MEGABYTE, ...overrides } = {}) {
   const asset = { uri: 'file:///a', mimeType: 'image/jpeg', width: 800, height: 600, ...overrides };
-  const image = { saveAsync: jest.fn(async () => ({ uri: JPEG_URI })), release: jest.fn() };
+  const image = {
+    width: asset.width,
+    height: asset.height,
+    saveAsync: jest.fn(async () => ({ uri: JPEG_URI })),
+    release: jest.fn(),
+  };
   const context = {
     resize: jest.fn(),
     renderAsync: jest.fn(async () => image),
@@ -116,4 +122,73 @@ test('reports a permission that the picker itself was refused', async () => {
   ImagePicker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
 
   expect(await pickPhoto('camera')).toEqual({ errorCode: 'camera_denied' });
+});
+
+describe('after Android stopped the app behind the picker', () => {
+  const LAUNCHED_AT = 1_000_000;
+  const capturedFile = {
+    uri: 'file:///captured.jpg',
+    size: MEGABYTE,
+    lastModified: LAUNCHED_AT + 1,
+  };
+
+  function stubPickerFiles(files) {
+    Directory.mockImplementation(() => ({ list: () => files }));
+  }
+
+  function recoverPhotos(source = 'camera') {
+    return photos.recoverPhotos({ source, selectionLimit: 1, launchedAt: LAUNCHED_AT });
+  }
+
+  test('converts the file that the camera wrote', async () => {
+    stubPickedAsset();
+    stubPickerFiles([capturedFile]);
+
+    expect(await recoverPhotos()).toMatchObject([{ uri: JPEG_URI }]);
+    expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith(capturedFile.uri);
+  });
+
+  test('downscales the file that the camera wrote', async () => {
+    const { context } = stubPickedAsset({ width: 3024, height: 4032 });
+    stubPickerFiles([capturedFile]);
+
+    await recoverPhotos();
+
+    expect(context.resize).toHaveBeenCalledWith({ height: MAX_PHOTO_DIMENSION });
+  });
+
+  test('ignores a photo from before the camera opened', async () => {
+    stubPickedAsset();
+    stubPickerFiles([{ ...capturedFile, lastModified: LAUNCHED_AT - 1 }]);
+
+    expect(await recoverPhotos()).toEqual([]);
+  });
+
+  test('ignores the empty file of a cancelled camera', async () => {
+    stubPickedAsset();
+    stubPickerFiles([{ ...capturedFile, size: 0 }]);
+
+    expect(await recoverPhotos()).toEqual([]);
+  });
+
+  test('has no photo when the file cannot be decoded', async () => {
+    stubPickedAsset().context.renderAsync.mockRejectedValue(new Error('Loading bitmap failed'));
+    stubPickerFiles([capturedFile]);
+
+    expect(await recoverPhotos()).toEqual([]);
+  });
+
+  test('converts the pending result of the library', async () => {
+    stubPickedAsset();
+    const assets = [{ uri: 'file:///a', width: 800, height: 600 }];
+    ImagePicker.getPendingResultAsync.mockResolvedValue({ canceled: false, assets });
+
+    expect(await recoverPhotos('library')).toMatchObject([{ uri: JPEG_URI }]);
+  });
+
+  test('has no photo when the library has no pending result', async () => {
+    ImagePicker.getPendingResultAsync.mockResolvedValue(null);
+
+    expect(await recoverPhotos('library')).toEqual([]);
+  });
 });

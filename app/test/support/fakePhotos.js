@@ -2,6 +2,9 @@
 const JPEG_BASE64 =
   '/9j/2wBDAAYEBQYFBAYGBQYHBwYIChAKCgkJChQODwwQFxQYGBcUFhYaHSUfGhsjHBYWICwgIyYnKSopGR8tMC0oMCUoKSj/2wBDAQcHBwoIChMKChMoGhYaKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCj/wAARCAAIAAgDASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAj/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFAEBAAAAAAAAAAAAAAAAAAAAAP/EABQRAQAAAAAAAAAAAAAAAAAAAAD/2gAMAwEAAhEDEQA/AKpAB//Z';
 
+const RECOVERED_URI = 'file:///cache/recovered.jpg';
+const RECOVERED_PHOTO = { uri: RECOVERED_URI, formDataPart: { uri: RECOVERED_URI } };
+
 function createJpegFile() {
   return new File([Buffer.from(JPEG_BASE64, 'base64')], 'photo.jpg', { type: 'image/jpeg' });
 }
@@ -16,6 +19,7 @@ export function createFakePhotos() {
         photos: [{ uri: `file:///cache/photo-${photoCount}.jpg`, formDataPart: createJpegFile() }],
       };
     }),
+    recoverPhotos: jest.fn(async () => [RECOVERED_PHOTO]),
     clearCache: jest.fn(async () => {}),
   };
 }

@@ -14,14 +14,15 @@ import { DiscardGuard } from '../../modals/DiscardGuard';
 import { FormDateField } from '../../modals/FormDateField';
 import { useExpenseSuggestions, useSameAmountExpenses } from '../../queries/expenseSuggestions';
 import { SpaceSwitcher } from '../home/SpaceSwitcher';
+import { usePhotoForm } from '../photos/usePhotoForm';
 import { SplitEditor } from '../splits/SplitEditor';
 import { SplitSubmitButton } from '../splits/SplitSubmitButton';
 import { useFormValue } from '../splits/useSplitPreview';
 import { Banner, Chip, FormScreen } from '../ui';
-import { FormTextField, useRequestForm } from '../ui/form';
+import { FormTextField } from '../ui/form';
 import { AmountKeys, useAmountKeys } from './AmountKeys';
 import { ExpenseAmountField, PasteButton, useExpenseAmount } from './ExpenseAmountField';
-import { AddPhotoButton, ExpensePhotosField } from './ExpensePhotosField';
+import { addExpensePhotos, AddPhotoButton, ExpensePhotosField } from './ExpensePhotosField';
 import { ExpenseTitleField, RecentTitles } from './ExpenseTitleField';
 import { buildExpenseRequest, createExpenseValues } from './expenseValues';
 import { PayerField } from './PayerField';
@@ -92,16 +93,27 @@ function OptionalFields({ form }) {
  *
  * @param input The expense input, whole or in part, that the form starts from.
  * @param expense The existing expense that the form edits, if any.
+ * @param recoveryParams See usePhotoForm.
  * @param onSubmit Receives the request, and the photo changes as `{ addedPhotos, removedIds }`.
  */
-export function ExpenseForm({ title, input, expense, banner, canSwitchSpace, onSubmit }) {
+export function ExpenseForm({
+  title,
+  input,
+  expense,
+  banner,
+  canSwitchSpace,
+  recoveryParams,
+  onSubmit,
+}) {
   const { t } = useTranslation();
   const currentSpace = useCurrentSpace();
   const { space, members } = currentSpace;
   const suggestions = useExpenseSuggestions(space.id);
   const titleInputRef = useRef(null);
-  const form = useRequestForm({
+  const { form, pickPhotos } = usePhotoForm({
     defaultValues: createExpenseValues(input, currentSpace),
+    addPhotos: addExpensePhotos,
+    recoveryParams,
     schema: createExpenseSchema,
     currency: space.currency,
     buildRequest: (values, parser) => ({
@@ -148,7 +160,7 @@ export function ExpenseForm({ title, input, expense, banner, canSwitchSpace, onS
         <ExpenseTitleField
           ref={titleInputRef}
           form={form}
-          trailing={<AddPhotoButton form={form} expense={expense} />}
+          trailing={<AddPhotoButton form={form} expense={expense} pickPhotos={pickPhotos} />}
         />
         {!input && <RecentTitles form={form} />}
         <ExpensePhotosField form={form} expense={expense} />

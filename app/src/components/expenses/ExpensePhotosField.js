@@ -16,19 +16,20 @@ import { useCloseSheet } from '../ui/form';
 function useFormPhotos(form, expense) {
   const addedPhotos = useFormValue(form, 'addedPhotos');
   const removedPhotoIds = useFormValue(form, 'removedPhotoIds');
-  const keptPhotos = useExpensePhotos(expense).filter(({ id }) => !removedPhotoIds.includes(id));
+  // While the form closes after a save, the outbox already lists the added photos.
+  const excludedIds = [...removedPhotoIds, ...addedPhotos.map(({ id }) => id)];
+  const keptPhotos = useExpensePhotos(expense).filter(({ id }) => !excludedIds.includes(id));
   return [...keptPhotos, ...addedPhotos];
 }
 
-function AddPhotosSheet({ form, selectionLimit, onClose }) {
+/** Returns the form's values that change when `photos` are picked. */
+export function addExpensePhotos({ addedPhotos }, photos) {
+  return { addedPhotos: [...addedPhotos, ...photos.map(({ uri }) => ({ id: randomUUID(), uri }))] };
+}
+
+function AddPhotosSheet({ pickPhotos, selectionLimit, onClose }) {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet(onClose);
-
-  function addPhotos(photos) {
-    const newPhotos = photos.map(({ uri }) => ({ id: randomUUID(), uri }));
-    form.setFieldValue('addedPhotos', (current) => [...current, ...newPhotos]);
-    closeSheet();
-  }
 
   return (
     <Sheet
@@ -37,12 +38,12 @@ function AddPhotosSheet({ form, selectionLimit, onClose }) {
       title={t('expenseForm.addPhoto')}
       subtitle={t('expenseForm.photosHint')}
     >
-      <PhotoPicker selectionLimit={selectionLimit} onPick={addPhotos} />
+      <PhotoPicker pickPhotos={pickPhotos} selectionLimit={selectionLimit} onPick={closeSheet} />
     </Sheet>
   );
 }
 
-export function AddPhotoButton({ form, expense }) {
+export function AddPhotoButton({ form, expense, pickPhotos }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const freeCount = MAX_EXPENSE_PHOTO_COUNT - useFormPhotos(form, expense).length;
@@ -63,7 +64,7 @@ export function AddPhotoButton({ form, expense }) {
       />
       {isSheetOpen && (
         <AddPhotosSheet
-          form={form}
+          pickPhotos={pickPhotos}
           selectionLimit={freeCount}
           onClose={() => setIsSheetOpen(false)}
         />

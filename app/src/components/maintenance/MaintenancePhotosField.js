@@ -7,7 +7,7 @@ import { Photo } from '../photos/Photo';
 import { PhotoPicker } from '../photos/PhotoPicker';
 import { Field, IconButton } from '../ui';
 
-export function MaintenancePhotosField({ photos, onChange, isDisabled }) {
+export function MaintenancePhotosField({ photos, pickPhotos, onChange, isDisabled }) {
   const { t } = useTranslation();
   const remainingCount = MAX_MAINTENANCE_PHOTO_COUNT - photos.length;
 
@@ -39,7 +39,7 @@ export function MaintenancePhotosField({ photos, onChange, isDisabled }) {
             selectionLimit={remainingCount}
             isCompact={photos.length > 0}
             isDisabled={isDisabled}
-            onPick={(pickedPhotos) => onChange([...photos, ...pickedPhotos])}
+            pickPhotos={pickPhotos}
           />
         )}
       </View>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Linking, View } from 'react-native';
 
 import { radii, spacing } from '../../config/theme';
-import { useAdapters } from '../../hooks/useAdapters';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { Banner, Button, IconTile, Text, Touchable } from '../ui';
 
@@ -55,21 +54,31 @@ function PickerError({ errorCode }) {
   );
 }
 
-/** Offers the camera and the photo library. `onPick` receives a non-empty array of photos. */
-export function PhotoPicker({ onPick, selectionLimit = 1, isCompact = false, isDisabled = false }) {
+/**
+ * Offers the camera and the photo library.
+ *
+ * @param pickPhotos From usePhotoForm, which adds the photos to its form.
+ * @param onPick Called after photos were added.
+ */
+export function PhotoPicker({
+  pickPhotos,
+  onPick,
+  selectionLimit = 1,
+  isCompact = false,
+  isDisabled = false,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { photos: photosAdapter } = useAdapters();
   const [activeSource, setActiveSource] = useState(null);
   const [errorCode, setErrorCode] = useState(null);
 
-  async function pickPhotos(source) {
+  async function openSource(source) {
     setActiveSource(source);
     setErrorCode(null);
-    const result = await photosAdapter.pickPhotos({ source, selectionLimit });
+    const result = await pickPhotos({ source, selectionLimit });
     setActiveSource(null);
     if (result.errorCode) setErrorCode(result.errorCode);
-    else if (result.photos.length > 0) onPick(result.photos);
+    else if (result.photos.length > 0) onPick?.();
   }
 
   const SourceControl = isCompact ? SourceButton : SourceTile;
@@ -88,7 +97,7 @@ export function PhotoPicker({ onPick, selectionLimit = 1, isCompact = false, isD
             label={label}
             isBusy={activeSource === source}
             isDisabled={isDisabled || activeSource !== null}
-            onPress={() => pickPhotos(source)}
+            onPress={() => openSource(source)}
           />
         ))}
       </View>

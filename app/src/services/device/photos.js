@@ -1,5 +1,5 @@
 import { fitPhotoSize, MAX_PHOTO_BYTES } from '@hanjip/domain/photoLimits';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
@@ -57,6 +57,36 @@ async function preparePhotos(assets, describeFile) {
   return { photos: preparedPhotos };
 }
 
+async function readImageSize(uri) {
+  const context = ImageManipulator.manipulate(uri);
+  try {
+    const image = await context.renderAsync();
+    const { width, height } = image;
+    image.release();
+    return { width, height };
+  } finally {
+    context.release();
+  }
+}
+
+/**
+ * getPendingResultAsync has no result after Android has killed the process, because Expo stores
+ * the request only in onDestroy. The picker creates an empty file before it opens the camera, and
+ * the camera app fills that file when the user accepts the photo.
+ */
+async function listCapturedAssets(launchedAt) {
+  const file = new Directory(Paths.cache, 'ImagePicker')
+    .list()
+    .find(({ size, lastModified }) => size > 0 && lastModified >= launchedAt);
+  return file ? [{ uri: file.uri, ...(await readImageSize(file.uri)) }] : [];
+}
+
+async function listInterruptedAssets({ source, launchedAt }) {
+  if (source === 'camera') return listCapturedAssets(launchedAt);
+  const result = await ImagePicker.getPendingResultAsync();
+  return result?.assets ?? [];
+}
+
 /** `describeFile(uri)` returns the file's `sizeBytes` and the value to append to a FormData. */
 export function createPhotosAdapter(describeFile) {
   return {
@@ -71,6 +101,18 @@ export function createPhotosAdapter(describeFile) {
       } catch (error) {
         // Before Android 10 the picker also asks for the storage permission, and rejects.
         return error.code === PERMISSION_ERROR_CODE ? denial : { errorCode: 'picker_failed' };
+      }
+    },
+
+    /** Resolves the usable photos of a pickPhotos call during which Android stopped the app. */
+    async recoverPhotos({ source, selectionLimit, launchedAt }) {
+      try {
+        const assets = await listInterruptedAssets({ source, launchedAt });
+        const { photos } = await preparePhotos(assets.slice(0, selectionLimit), describeFile);
+        return photos ?? [];
+      } catch {
+        // The form is still reopened, and says that it has no photo.
+        return [];
       }
     },
 

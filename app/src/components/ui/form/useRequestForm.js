@@ -18,6 +18,7 @@ export function SubmitButton({ form, ...buttonProps }) {
  *
  * @param schema If it declares `id`, the form supplies one UUID, so that a retry is idempotent.
  * @param currency The currency of the form's amounts, which is added to the request.
+ * @param identity The `{ id, currency }` of an earlier form whose values this one continues.
  * @param buildRequest `(values, { parseAmount, parseInteger })` converts the typed values.
  * @param onSubmit Receives the parsed request.
  */
@@ -25,13 +26,14 @@ export function useRequestForm({
   defaultValues,
   schema,
   currency,
+  identity,
   buildRequest = (values) => values,
   onSubmit,
 }) {
   // A refetch must not replace what the user is editing.
   const [initialValues] = useState(defaultValues);
-  const [id] = useState(() => randomUUID());
-  const knownCurrencyRef = useRef(currency);
+  const [id] = useState(() => identity?.id ?? randomUUID());
+  const knownCurrencyRef = useRef(identity?.currency ?? currency);
 
   function validate(values) {
     const buildRequestWithId = (...parameters) => ({ id, ...buildRequest(...parameters) });
