@@ -2,18 +2,15 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
 import { useSpacesQuery } from '../queries/spaces';
-import { invalidateForEvent, refetchQueries } from '../services/invalidation';
 import { createRealtimeClient } from '../services/realtimeClient';
+import {
+  handleEvent,
+  handleSubscription,
+  handleUnavailableSocket,
+} from '../services/realtimeHandlers';
 import { setServerReachable, useConnectionStore } from '../stores/connectionStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { useAdapters } from './useAdapters';
-
-// Events are not replayed, so each subscription starts by refetching what could have changed.
-function handleEvent({ type, spaceId }) {
-  if (type === 'authenticated') refetchQueries({ queryKey: ['account'] });
-  if (type === 'joined') refetchQueries({ queryKey: ['space', spaceId] });
-  invalidateForEvent({ type, spaceId });
-}
 
 /** Keeps the signed-in account's queries current from the server's events. */
 export function useRealtime() {
@@ -21,7 +18,7 @@ export function useRealtime() {
   const token = useSessionStore((state) => state.token);
   const hasNetwork = useConnectionStore((state) => state.hasNetwork);
   const networkType = useConnectionStore((state) => state.networkType);
-  const spaces = useSpacesQuery().data;
+  const { data: spaces, isFetched: areSpacesFetched } = useSpacesQuery();
   const client = useMemo(
     () =>
       createRealtimeClient({
@@ -30,6 +27,8 @@ export function useRealtime() {
         token,
         onOpen: () => setServerReachable(true),
         onEvent: handleEvent,
+        onSubscribed: handleSubscription,
+        onUnavailable: handleUnavailableSocket,
         onForeignFrame: () => setServerReachable(false),
       }),
     [apiUrl, WebSocket, token],
@@ -41,7 +40,8 @@ export function useRealtime() {
 
   // A socket can die without a close event: in the background, and when `networkType` changes.
   useEffect(() => {
-    if (!hasNetwork || !token) return undefined;
+    // Waiting for the spaces makes the account and all of them one subscription, with one refetch.
+    if (!hasNetwork || !token || !areSpacesFetched) return undefined;
     client.connect();
     const unsubscribeFromFocus = focusManager.subscribe(
       (isFocused) => isFocused && client.connect(),
@@ -56,5 +56,5 @@ export function useRealtime() {
       unsubscribeFromConnection();
       client.close();
     };
-  }, [client, hasNetwork, networkType, token]);
+  }, [client, hasNetwork, networkType, token, areSpacesFetched]);
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { apiClient } from '../services/apiClient';
-import { invalidateForEvent } from '../services/invalidation';
+import { invalidateForWrite } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
 import { getExpensePath } from '../utils/apiPaths';
 import { completeCachedBill } from '../utils/bills';
@@ -56,7 +56,7 @@ export function useWaitingPeriodQuery(spaceId, billId, period) {
 
 /** A bill that is due today becomes an expense when it is saved or stopped. */
 function invalidateExpenses(spaceId) {
-  invalidateForEvent({ type: 'expense.changed', spaceId });
+  invalidateForWrite({ type: 'expense.changed', spaceId });
 }
 
 export function useCreateBillMutation(spaceId) {
@@ -94,7 +94,7 @@ export function useStopBillMutation(spaceId, billId, { onSuccess }) {
       onSuccess();
     },
     onError() {
-      invalidateForEvent({ type: 'bill.changed', spaceId });
+      invalidateForWrite({ type: 'bill.changed', spaceId });
     },
     handledErrorCodes: ['bill_periods_waiting'],
   });

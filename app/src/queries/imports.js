@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { apiClient } from '../services/apiClient';
-import { invalidateForEvent } from '../services/invalidation';
+import { invalidateForWrite } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
 import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
@@ -55,7 +55,7 @@ export function usePreviewImportMutation(spaceId) {
 /** Also runs after a failure, because a request whose response was lost may have been applied. */
 function invalidateLedger(spaceId) {
   for (const type of ['expense.changed', 'settlement.changed', 'member.changed']) {
-    invalidateForEvent({ type, spaceId });
+    invalidateForWrite({ type, spaceId });
   }
 }
 

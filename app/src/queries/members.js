@@ -1,7 +1,7 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { apiClient } from '../services/apiClient';
-import { invalidateForEvent } from '../services/invalidation';
+import { invalidateForWrite } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
 import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
@@ -60,7 +60,7 @@ export function useMergeMembersMutation(spaceId, { onSuccess, onError }) {
       apiClient.post(`/spaces/${spaceId}/members/${targetMemberId}/merge`, request),
     onSuccess(member) {
       onSuccess(member);
-      for (const type of MERGE_EVENT_TYPES) invalidateForEvent({ type, spaceId });
+      for (const type of MERGE_EVENT_TYPES) invalidateForWrite({ type, spaceId });
     },
     onError,
   });

@@ -4,7 +4,7 @@ import { useContext, useRef } from 'react';
 
 import { useIsMountedRef } from '../hooks/useIsMountedRef';
 import { showError } from '../services/feedback';
-import { invalidateForEvent } from '../services/invalidation';
+import { invalidateForEvent, invalidateForWrite } from '../services/invalidation';
 
 /**
  * A write to the API. Success outdates the same queries as the realtime event `eventType`, so the
@@ -32,7 +32,7 @@ export function useApiMutation({
     meta: { handledErrorCodes },
     async onSuccess(...results) {
       await onSuccess?.(...results);
-      invalidateForEvent({ type: eventType, spaceId });
+      invalidateForWrite({ type: eventType, spaceId });
     },
     onError(error, ...parameters) {
       if (handledErrorCodes.includes(error.code) && !isCallerVisible()) showError(error);

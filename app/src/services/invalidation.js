@@ -1,48 +1,100 @@
 import { getQueryClient } from '../stores/sessionStore';
+import { isConnectionError } from './apiErrors';
+import { isOutdatedByEvent } from './eventResources';
+import { getLastWriteNumber } from './ownWrites';
 
-const OVERVIEW = ['home', 'dashboard', 'deletionPlan'];
-const STATEMENTS = ['moveOut', 'departureBlockers', 'mergePreview', ...OVERVIEW];
-const LEDGER = ['balances', 'settlementPlan', 'activity', 'space', ...STATEMENTS];
-const MEMBERSHIP = ['spaces', 'space', 'members', 'invites', 'tenancies', 'bankDetails'];
-const RENT = ['tenancies', 'charges', 'deposits', 'rentAccount', 'rentGrid', 'rentCosts'];
-const PRIVATE_RECORDS = [...RENT, 'maintenance'];
+/** For each query, the number of the last own write that its latest refetch includes. */
+const includedWriteNumbers = new WeakMap();
+/** The queries that are refetched when their request in flight has ended. */
+const waitingQueries = new WeakSet();
 
-/** The space and account resources that each realtime event outdates. */
-const RESOURCES_BY_EVENT_TYPE = {
-  joined: OVERVIEW,
-  'space.changed': [...MEMBERSHIP, ...PRIVATE_RECORDS, ...OVERVIEW],
-  'member.changed': [...MEMBERSHIP, ...PRIVATE_RECORDS, ...LEDGER, 'bills'],
-  'membership.changed': ['spaces', 'space', 'notifications', ...OVERVIEW],
-  'invite.changed': ['space', 'invites'],
-  'expense.changed': ['expenses', 'imports', ...LEDGER],
-  'settlement.changed': ['settlements', ...LEDGER],
-  'bill.changed': ['bills', 'moveOut', 'home'],
-  'tenancy.changed': ['members', ...RENT, ...STATEMENTS],
-  'charge.changed': [...RENT, ...STATEMENTS],
-  'deposit.changed': [...RENT, ...STATEMENTS],
-  'announcement.created': ['announcements'],
-  'announcement.changed': ['announcements', 'notifications'],
-  'chat.message': ['messages', 'home', 'notifications'],
-  'maintenance.changed': ['maintenance', 'dashboard'],
-  'notification.created': ['notifications'],
-};
+function listQueries(filters) {
+  return getQueryClient().getQueryCache().findAll(filters);
+}
+
+function listOutdatedQueries(event) {
+  return listQueries({ predicate: (query) => isOutdatedByEvent(query, event) });
+}
+
+/** Resolves when `isDone()` holds, which is checked on each change of the cache. */
+function waitForCache(isDone) {
+  const cache = getQueryClient().getQueryCache();
+  return new Promise((resolve) => {
+    const unsubscribe = cache.subscribe(checkCondition);
+    function checkCondition() {
+      if (!isDone()) return;
+      unsubscribe();
+      resolve();
+    }
+    checkCondition();
+  });
+}
+
+async function refetchListedQueries(queries) {
+  const queryClient = getQueryClient();
+  const querySet = new Set(queries);
+  const filters = { predicate: (query) => querySet.has(query) };
+  for (const query of queries) includedWriteNumbers.set(query, getLastWriteNumber());
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
 
 /**
  * Refetches the matching queries that are on screen and marks the others stale. A request in flight
  * is cancelled first, because its response can predate the change.
  */
-export async function refetchQueries(filters) {
-  const queryClient = getQueryClient();
-  await queryClient.cancelQueries(filters);
-  await queryClient.invalidateQueries(filters);
+export function refetchQueries(filters) {
+  return refetchListedQueries(listQueries(filters));
 }
 
-export function invalidateForEvent({ type, spaceId }) {
-  const resources = RESOURCES_BY_EVENT_TYPE[type] ?? [];
-  return refetchQueries({
-    predicate: ({ queryKey: [scope, ...path] }) =>
-      scope === 'account'
-        ? resources.includes(path[0])
-        : path[0] === spaceId && resources.includes(path[1]),
-  });
+/** Refetches everything that `event` outdates. After a write, call invalidateForWrite. */
+export function invalidateForEvent(event) {
+  return refetchListedQueries(listOutdatedQueries(event));
+}
+
+/**
+ * Refetches what `event` outdates, except the queries that were refetched since the own write
+ * `writeNumber` ended. A write's response and its socket events therefore share one refetch.
+ */
+export function invalidateForWrite(event, writeNumber = getLastWriteNumber()) {
+  const includesWrite = (query) =>
+    query.isActive() && includedWriteNumbers.get(query) >= writeNumber;
+  return refetchListedQueries(listOutdatedQueries(event).filter((query) => !includesWrite(query)));
+}
+
+function isFetching(query) {
+  return query.state.fetchStatus === 'fetching';
+}
+
+async function refetchAfterRequest(query) {
+  if (waitingQueries.has(query)) return;
+  waitingQueries.add(query);
+  await waitForCache(() => !isFetching(query));
+  waitingQueries.delete(query);
+  await refetchListedQueries([query]);
+}
+
+/**
+ * Refetches what an `event` from elsewhere outdates. A request in flight finishes first and is then
+ * repeated once, so that a burst of events neither multiplies the requests nor starves the screen.
+ */
+export function invalidateForRemoteEvent(event) {
+  const queries = listOutdatedQueries(event);
+  return Promise.all([
+    ...queries.filter(isFetching).map(refetchAfterRequest),
+    refetchListedQueries(queries.filter((query) => !isFetching(query))),
+  ]);
+}
+
+/** A query that could not reach the server is refetched when the socket has reconnected. */
+function isAwaitingRefetch(query) {
+  const { isInvalidated, fetchStatus, error } = query.state;
+  const hasFailed = fetchStatus === 'idle' && error !== null && !isConnectionError(error);
+  return query.isActive() && isInvalidated && !hasFailed;
+}
+
+/** Resolves when the queries on screen that `event` outdated have been read again. */
+export function waitForRefetch(event) {
+  const queries = listOutdatedQueries(event);
+  return waitForCache(() => !queries.some(isAwaitingRefetch));
 }

@@ -7,12 +7,15 @@ import { calculateBackoffDelay } from '../utils/backoff';
 import { addAttempt, rejectEntry } from '../utils/outboxEntries';
 import { isPhotoEntry, isWaitingForRemoval } from '../utils/outboxPhotos';
 import { isConnectionError, isTransientError } from './apiErrors';
-import { invalidateForEvent } from './invalidation';
+import { refetchForEntries } from './outboxRefetch';
+import { runWriteBatch } from './ownWrites';
 import { getExpenseQueryKey } from './queryKeys';
 import { sendOutboxEntry } from './outboxSenders';
 
 /** How long an unanswered entry holds up the next one. */
 const MAX_SEND_DELAY_MS = 2000;
+/** How many entries are sent between two refetches. */
+const BATCH_SIZE = 100;
 
 /** Resolves when `promise` settles, or at the latest after `timeoutMs`. */
 function waitWithTimeout(promise, timeoutMs) {
@@ -32,30 +35,10 @@ function updateSentEntry(sentEntry, getNextEntry) {
   );
 }
 
-function refetchLedger({ resourceType, spaceId }) {
-  const type = resourceType === 'settlement' ? 'settlement.changed' : 'expense.changed';
-  return invalidateForEvent({ type, spaceId });
-}
-
-/** The entry stays until the lists contain its result, so that its row does not vanish. */
-async function removeAfterRefetch(sentEntry) {
-  await refetchLedger(sentEntry);
-  await updateSentEntry(sentEntry, () => null);
-}
-
 async function recordAcknowledgement(sentEntry, result) {
   if (result)
     getQueryClient().setQueryData(getExpenseQueryKey(sentEntry.spaceId, result.id), result);
   await updateSentEntry(sentEntry, (entry) => ({ ...entry, status: 'acknowledged', result }));
-  // Not awaited, so that a slow read does not delay the next entry.
-  Promise.allSettled([removeAfterRefetch(sentEntry)]);
-}
-
-async function recordRejection(sentEntry, error) {
-  await updateSentEntry(sentEntry, (entry) => rejectEntry(entry, error));
-  // The cause, such as a changed currency or a departed member, may be missing from the cache.
-  invalidateForEvent({ type: 'member.changed', spaceId: sentEntry.spaceId });
-  refetchLedger(sentEntry);
 }
 
 /** After an error response the write is presumed not stored, so totals keep including the entry. */
@@ -82,7 +65,7 @@ async function syncEntry({ id, sentAt }, signal) {
   } catch (error) {
     if (signal.aborted) throw error;
     const isRejection = error.status >= 400 && error.status !== 401 && !isTransientError(error);
-    if (isRejection) return recordRejection(sentEntry, error);
+    if (isRejection) return updateSentEntry(sentEntry, (entry) => rejectEntry(entry, error));
     await recordFailure(sentEntry, error, sentAt);
     throw error;
   }
@@ -98,6 +81,9 @@ export function startOutboxSync() {
   const failureCounts = new WeakMap();
   const retryTimers = new Map();
   const inFlightIds = new Set();
+  const refetchedEntries = new WeakSet(
+    useOutboxStore.getState().entries.filter(({ status }) => status === 'rejected'),
+  );
   let isSending = false;
 
   const getFailureCount = (operation) => failureCounts.get(operation) ?? 0;
@@ -143,12 +129,32 @@ export function startOutboxSync() {
     sendEntries();
   }
 
+  /** Lists the entries that the server has answered since the last refetch. */
+  function listAnsweredEntries() {
+    if (signal.aborted) return [];
+    const { entries } = useOutboxStore.getState();
+    return entries.filter(
+      (entry) =>
+        ['acknowledged', 'rejected'].includes(entry.status) && !refetchedEntries.has(entry),
+    );
+  }
+
+  async function sendBatch() {
+    for (let sentCount = 0; sentCount < BATCH_SIZE; sentCount += 1) {
+      const entry = findNextEntry();
+      if (!entry) break;
+      await waitWithTimeout(sendEntry(entry), MAX_SEND_DELAY_MS);
+    }
+    const answeredEntries = listAnsweredEntries();
+    for (const entry of answeredEntries) refetchedEntries.add(entry);
+    // Not awaited, so that a slow read does not delay the next entry.
+    refetchForEntries(answeredEntries);
+  }
+
   async function sendEntries() {
     if (isSending) return;
     isSending = true;
-    for (let entry = findNextEntry(); entry; entry = findNextEntry()) {
-      await waitWithTimeout(sendEntry(entry), MAX_SEND_DELAY_MS);
-    }
+    while (findNextEntry() || listAnsweredEntries().length > 0) await runWriteBatch(sendBatch);
     isSending = false;
   }
 

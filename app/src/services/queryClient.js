@@ -1,6 +1,7 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { isAccessError, isTransientError } from './apiErrors';
+import { isRealtimeQuery } from './eventResources';
 import { showError } from './feedback';
 
 const STALE_TIME_MS = 30_000;
@@ -23,7 +24,9 @@ export function createQueryClient() {
         staleTime: STALE_TIME_MS,
         // Visited screens stay readable offline; queryPersistence.js bounds what is stored.
         gcTime: Infinity,
-        refetchOnWindowFocus: 'always',
+        // The socket reconnects at these moments too, and useRealtime then refetches its queries.
+        refetchOnWindowFocus: (query) => !isRealtimeQuery(query) && 'always',
+        refetchOnReconnect: (query) => !isRealtimeQuery(query),
         retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
       },
       // An offline write fails at once instead of waiting for a connection.

@@ -3,6 +3,8 @@ import { calculateBackoffDelay } from '../utils/backoff';
 const CONNECT_TIMEOUT_MS = 15_000;
 /** A socket that lasted this long resets the backoff. */
 const STABLE_CONNECTION_MS = 10_000;
+/** The server answers each frame with one of these. */
+const ANSWER_TYPES = ['authenticated', 'joined', 'error'];
 
 /** Returns null for a frame that is not one of the API's events. */
 function parseEvent(frame) {
@@ -14,13 +16,21 @@ function parseEvent(frame) {
   }
 }
 
-/** Keeps one authenticated socket open, joined to the spaces last given to setSpaceIds. */
+/**
+ * Keeps one authenticated socket open, joined to the spaces last given to setSpaceIds.
+ *
+ * @param onSubscribed Called with `{ spaceIds, isNewSocket }` when the server has answered every
+ *   frame sent so far, from when on no event of the account or of those spaces is missed.
+ * @param onUnavailable Called when the socket that connect() opened fails before that.
+ */
 export function createRealtimeClient({
   apiUrl,
   WebSocket,
   token,
   onOpen,
   onEvent,
+  onSubscribed,
+  onUnavailable,
   onForeignFrame,
 }) {
   let socket = null;
@@ -28,13 +38,27 @@ export function createRealtimeClient({
   let failureCount = 0;
   let openedAt = null;
   let timer;
+  let isFirstAttempt = false;
+  let unansweredFrameCount = 0;
+  /** The next argument of onSubscribed. */
+  let subscription;
 
   function send(message) {
+    unansweredFrameCount += 1;
     socket.send(JSON.stringify(message));
   }
 
   function joinSpaces(ids) {
     for (const spaceId of ids) send({ type: 'join', spaceId });
+    subscription.spaceIds.push(...ids);
+  }
+
+  function handleAnswer() {
+    unansweredFrameCount -= 1;
+    if (unansweredFrameCount > 0) return;
+    isFirstAttempt = false;
+    onSubscribed(subscription);
+    subscription = { spaceIds: [], isNewSocket: false };
   }
 
   function close() {
@@ -49,12 +73,16 @@ export function createRealtimeClient({
   function reconnectWithBackoff() {
     if (openedAt !== null && Date.now() - openedAt >= STABLE_CONNECTION_MS) failureCount = 0;
     close();
-    timer = setTimeout(connect, calculateBackoffDelay(failureCount));
+    timer = setTimeout(openSocket, calculateBackoffDelay(failureCount));
     failureCount += 1;
+    if (isFirstAttempt) onUnavailable();
+    isFirstAttempt = false;
   }
 
-  function connect() {
+  function openSocket() {
     close();
+    unansweredFrameCount = 0;
+    subscription = { spaceIds: [], isNewSocket: true };
     timer = setTimeout(reconnectWithBackoff, CONNECT_TIMEOUT_MS);
     socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/api/realtime`);
     socket.onopen = () => {
@@ -66,12 +94,18 @@ export function createRealtimeClient({
     };
     socket.onmessage = (message) => {
       const event = parseEvent(message.data);
-      if (event) onEvent(event);
-      else onForeignFrame();
+      if (!event) onForeignFrame();
+      else if (ANSWER_TYPES.includes(event.type)) handleAnswer();
+      else onEvent(event);
     };
     socket.onclose = reconnectWithBackoff;
     // Every error is followed by a close event, which reconnects.
     socket.onerror = () => {};
+  }
+
+  function connect() {
+    isFirstAttempt = true;
+    openSocket();
   }
 
   function setSpaceIds(nextSpaceIds) {

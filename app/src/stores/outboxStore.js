@@ -5,7 +5,6 @@ import { getSpaceQueryKey } from '../services/queryKeys';
 import {
   cancelEntry,
   createEntry,
-  isUnsynced,
   migrateQueuedExpense,
   supersedeOperation,
 } from '../utils/outboxEntries';
@@ -56,11 +55,7 @@ async function readEntries(profileId, queryClient) {
   const text = await AsyncStorage.getItem(getStorageKey(profileId));
   if (!text) return [];
   const { version, entries } = JSON.parse(text);
-  if (version === FORMAT_VERSION) {
-    const unsyncedEntries = entries.filter(isUnsynced);
-    await deleteUnusedPhotoFiles(profileId, listPhotoFileIds(entries), unsyncedEntries);
-    return unsyncedEntries;
-  }
+  if (version === FORMAT_VERSION) return entries;
 
   const migratedEntries = entries.map((entry) =>
     migrateQueuedExpense(
@@ -143,6 +138,12 @@ export async function updateOutboxEntry(id, getNextEntry, addedPhotos) {
     return nextEntries.filter(Boolean);
   }, addedPhotos);
   return nextEntry;
+}
+
+/** Removes `removedEntries`, except those whose operation the user has superseded since. */
+export function removeOutboxEntries(removedEntries) {
+  const operations = new Set(removedEntries.map(({ operation }) => operation));
+  return updateEntries((entries) => entries.filter(({ operation }) => !operations.has(operation)));
 }
 
 function toPhotoIdChanges({ addedPhotos, removedIds }) {

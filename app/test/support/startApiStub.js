@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { URL } from 'node:url';
-import { API_RESPONSE_HEADERS } from '@hanjip/domain/apiHeaders';
+import { API_RESPONSE_HEADERS, WRITE_ID_HEADER } from '@hanjip/domain/apiHeaders';
 import { waitFor } from '@testing-library/react-native';
 import { WebSocketServer } from 'ws';
 
@@ -99,7 +99,10 @@ export async function startApiStub(initialRoutes) {
   );
   const socketServer = new WebSocketServer({ server: httpServer });
   socketServer.on('connection', (socket) =>
-    socket.once('message', () => socket.send(JSON.stringify({ type: 'authenticated' }))),
+    socket.on('message', (frame) => {
+      const { type, spaceId } = JSON.parse(frame);
+      socket.send(JSON.stringify({ type: type === 'join' ? 'joined' : 'authenticated', spaceId }));
+    }),
   );
   httpServer.on('connection', (connection) => isReachable || connection.destroy());
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
@@ -116,14 +119,16 @@ export async function startApiStub(initialRoutes) {
       Object.assign(routes, changedRoutes);
     },
 
-    getRequests: (route) =>
+    getRequests: (route = '.*') =>
       requests
         .map((request) => ({ ...request, params: matchRoute(route, request) }))
         .filter(({ params }) => params),
 
-    async emitEvent(event) {
+    /** @param request The write that causes `event`, if that comes from the app under test. */
+    async emitEvent(event, request) {
       await waitFor(() => expect(socketServer.clients.size).toBeGreaterThan(0));
-      for (const socket of socketServer.clients) socket.send(JSON.stringify(event));
+      const frame = JSON.stringify({ ...event, writeId: request?.headers[WRITE_ID_HEADER] });
+      for (const socket of socketServer.clients) socket.send(frame);
     },
 
     setReachable(shouldBeReachable) {
