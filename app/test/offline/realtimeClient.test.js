@@ -13,15 +13,21 @@ function connectClient() {
     }
     close() {}
   }
+  const handlers = { onSubscribed: jest.fn(), onUnavailable: jest.fn() };
   const client = createRealtimeClient({
     apiUrl: 'https://hanjip.test',
     WebSocket: FakeWebSocket,
     token: 'secret',
     onOpen() {},
     onEvent() {},
+    ...handlers,
   });
   client.connect();
-  return { client, sockets };
+  return { client, sockets, ...handlers };
+}
+
+function receiveFrames(socket, types) {
+  for (const type of types) socket.onmessage({ data: JSON.stringify({ type }) });
 }
 
 function measureReconnectDelay(sockets) {
@@ -57,6 +63,37 @@ test('joins its spaces again after a reconnect', () => {
   sockets[1].onopen();
 
   expect(sockets[1].sentMessages).toContainEqual({ type: 'join', spaceId: 'mapo' });
+});
+
+test('reports one subscription once every join is answered', () => {
+  const { client, sockets, onSubscribed } = connectClient();
+  client.setSpaceIds(['mapo', 'closed']);
+  sockets[0].onopen();
+
+  receiveFrames(sockets[0], ['authenticated', 'joined', 'error']);
+
+  expect(onSubscribed.mock.calls).toEqual([[{ spaceIds: ['mapo', 'closed'], isNewSocket: true }]]);
+});
+
+test('reports a later join as a subscription to that space only', () => {
+  const { client, sockets, onSubscribed } = connectClient();
+  client.setSpaceIds(['mapo']);
+  sockets[0].onopen();
+  receiveFrames(sockets[0], ['authenticated', 'joined']);
+
+  client.setSpaceIds(['mapo', 'jeju']);
+  receiveFrames(sockets[0], ['joined']);
+
+  expect(onSubscribed).toHaveBeenLastCalledWith({ spaceIds: ['jeju'], isNewSocket: false });
+});
+
+test('reports an unavailable socket for the first failed attempt only', () => {
+  const { sockets, onUnavailable } = connectClient();
+
+  measureReconnectDelay(sockets);
+  measureReconnectDelay(sockets);
+
+  expect(onUnavailable).toHaveBeenCalledTimes(1);
 });
 
 test('doubles the reconnect delay up to 30 seconds', () => {

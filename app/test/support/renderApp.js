@@ -2,11 +2,25 @@ import { act, renderAsync, screen, waitFor } from '@testing-library/react-native
 
 import { App } from '../../App';
 import { navigationRef } from '../../src/services/navigationRef';
+import { selectIsOnline, useConnectionStore } from '../../src/stores/connectionStore';
+import { useSessionStore } from '../../src/stores/sessionStore';
 import { prepareDevice } from './prepareDevice';
 
-async function startApp(adapters) {
+function canSubscribe() {
+  const connection = useConnectionStore.getState();
+  const isSignedIn = useSessionStore.getState().profile !== null;
+  return isSignedIn && selectIsOnline(connection) && !connection.requiredUpdate;
+}
+
+/** Also waits for the socket's subscription, whose refetch would otherwise race with the test. */
+async function startApp({ adapters, api }) {
+  const previousCount = api.getSubscriptionCount();
   await renderAsync(<App adapters={adapters} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  await waitFor(
+    () => expect(api.getSubscriptionCount() > previousCount || !canSubscribe()).toBe(true),
+    { interval: 10 },
+  );
 }
 
 function navigate(name, params) {
@@ -21,7 +35,7 @@ function navigate(name, params) {
  */
 export async function renderApp({ route, ...deviceOptions } = {}) {
   const device = await prepareDevice(deviceOptions);
-  await startApp(device.adapters);
+  await startApp(device);
   if (route) await navigate(route.name, route.params);
 
   return {
@@ -32,7 +46,7 @@ export async function renderApp({ route, ...deviceOptions } = {}) {
     /** Starts the app again with only what it stored on the device. */
     async restart() {
       await screen.unmountAsync();
-      await startApp(device.adapters);
+      await startApp(device);
     },
   };
 }

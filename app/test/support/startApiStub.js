@@ -70,6 +70,7 @@ export async function startApiStub(initialRoutes) {
   const routes = { ...initialRoutes };
   const requests = [];
   let isReachable = true;
+  let subscriptionCount = 0;
 
   async function resolveReply(request) {
     const route = Object.keys(routes).findLast((candidate) => matchRoute(candidate, request));
@@ -98,12 +99,20 @@ export async function startApiStub(initialRoutes) {
     }),
   );
   const socketServer = new WebSocketServer({ server: httpServer });
-  socketServer.on('connection', (socket) =>
+  socketServer.on('connection', (socket) => {
+    let unconfirmedCount = 0;
     socket.on('message', (frame) => {
       const { type, spaceId } = JSON.parse(frame);
       socket.send(JSON.stringify({ type: type === 'join' ? 'joined' : 'authenticated', spaceId }));
-    }),
-  );
+      // The pong shows that the app has handled the answer.
+      socket.ping();
+      unconfirmedCount += 1;
+    });
+    socket.on('pong', () => {
+      unconfirmedCount -= 1;
+      if (unconfirmedCount === 0) subscriptionCount += 1;
+    });
+  });
   httpServer.on('connection', (connection) => isReachable || connection.destroy());
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
 
@@ -130,6 +139,9 @@ export async function startApiStub(initialRoutes) {
       const frame = JSON.stringify({ ...event, writeId: request?.headers[WRITE_ID_HEADER] });
       for (const socket of socketServer.clients) socket.send(frame);
     },
+
+    /** How often the app has received the answers to all of its socket frames. */
+    getSubscriptionCount: () => subscriptionCount,
 
     setReachable(shouldBeReachable) {
       isReachable = shouldBeReachable;
