@@ -31,6 +31,19 @@ export function markOverdue(charge, today) {
   return isOverdue ? { ...charge, isOverdue } : charge;
 }
 
+export function sumOutstanding(charges) {
+  return sumIntegers(charges.map((charge) => charge.outstandingMinor));
+}
+
+/** Returns the `overdueMinor` and `overdueSinceDate` of a rent account with `charges`. */
+export function summarizeOverdue(charges) {
+  const overdueCharges = charges.filter((charge) => charge.isOverdue).sort(compareByDueDate);
+  return {
+    overdueMinor: sumOutstanding(overdueCharges),
+    overdueSinceDate: overdueCharges[0]?.dueDate ?? null,
+  };
+}
+
 export function isVoided(charge) {
   return charge.status === 'voided';
 }

@@ -1,12 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { getAccountQueryKey } from '../services/queryKeys';
+import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
 import { createQueryFn } from './queryFunctions';
+import { seedQuery } from './seedQuery';
 
 const EMPTY_DASHBOARD = {
   lateTenants: [],
   receiptsToReview: [],
   endingLeases: [],
+  notYetDueCharges: [],
   collections: [],
 };
 
@@ -16,10 +18,20 @@ function toDashboard(data) {
   return { ...EMPTY_DASHBOARD, ...lists, properties: items };
 }
 
+/** Caches each property's reminders of today, so that a late tenant's row needs no request. */
+async function fetchDashboard(context) {
+  const { reminders, ...dashboard } = await createQueryFn('/dashboard')(context);
+  for (const { spaceId } of dashboard.items) {
+    const spaceReminders = reminders.filter((reminder) => reminder.spaceId === spaceId);
+    seedQuery(context.client, getSpaceQueryKey(spaceId, 'reminders'), spaceReminders);
+  }
+  return dashboard;
+}
+
 export function useDashboardQuery() {
   return useQuery({
     queryKey: getAccountQueryKey('dashboard'),
-    queryFn: createQueryFn('/dashboard'),
+    queryFn: fetchDashboard,
     select: toDashboard,
   });
 }

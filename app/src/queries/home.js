@@ -6,14 +6,8 @@ import { apiClient } from '../services/apiClient';
 import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
 import { countUnsyncedEntries, listPendingTerms, sumTerms } from '../utils/pendingLedger';
 import { createQueryFn } from './queryFunctions';
+import { seedQuery } from './seedQuery';
 import { useApiMutation } from './useApiMutation';
-
-/** Caches `data` as stale, unless a screen keeps that query current. */
-function seedQuery(queryClient, queryKey, data) {
-  if (queryClient.getQueryCache().find({ queryKey })?.isActive()) return;
-  queryClient.setQueryData(queryKey, data);
-  queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' });
-}
 
 function listAvatarMembers({ members = [] } = {}) {
   return members

@@ -17,8 +17,8 @@ export function getMembersQueryOptions(spaceId) {
 }
 
 /** All members in member order, including those who have left. */
-export function useMembersQuery(spaceId) {
-  return useQuery(getMembersQueryOptions(spaceId));
+export function useMembersQuery(spaceId, { isCacheOnly = false } = {}) {
+  return useQuery({ ...getMembersQueryOptions(spaceId), enabled: !isCacheOnly });
 }
 
 export function useAddGuestMutation(spaceId) {

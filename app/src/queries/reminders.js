@@ -6,9 +6,10 @@ import { getSpaceQueryKey } from '../services/queryKeys';
 import { createListQueryFn } from './queryFunctions';
 
 /** Whether the user has reminded `debtorMemberId` today, which the server allows only once. */
-export function useIsRemindedToday(space, debtorMemberId) {
+export function useIsRemindedToday(space, debtorMemberId, { isCacheOnly = false } = {}) {
   const today = useSpaceDate(space);
   const { data: reminders = [] } = useQuery({
+    enabled: !isCacheOnly,
     queryKey: getSpaceQueryKey(space.id, 'reminders'),
     queryFn: createListQueryFn(`/spaces/${space.id}/reminders`),
   });

@@ -1,7 +1,10 @@
+import { markOverdue, summarizeOverdue } from '@hanjip/domain/rentCharges';
 import { useQuery } from '@tanstack/react-query';
 
+import { useCurrentTime } from '../hooks/useCurrentTime';
 import { apiClient } from '../services/apiClient';
 import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
+import { getTimeZoneDate } from '../utils/deviceDate';
 import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 
@@ -9,13 +12,22 @@ export function getMemberPath(spaceId, memberId) {
   return `/spaces/${spaceId}/members/${memberId}`;
 }
 
+/** Like markOverdue, for an account and its totals. */
+function markAccountOverdue(account, now) {
+  const today = getTimeZoneDate(now, account.space.timeZone);
+  const charges = account.charges.map((charge) => markOverdue(charge, today));
+  return { ...account, charges, ...summarizeOverdue(charges) };
+}
+
 /** The account of the member's latest tenancy, or of the earlier one that `tenancyId` selects. */
 export function useRentAccountQuery(spaceId, memberId, tenancyId = null) {
+  const now = useCurrentTime();
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'rentAccount', memberId, tenancyId),
     queryFn: createQueryFn(`${getMemberPath(spaceId, memberId)}/rent-account`, {
       params: { tenancyId },
     }),
+    select: (account) => markAccountOverdue(account, now),
   });
 }
 

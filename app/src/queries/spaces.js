@@ -12,8 +12,9 @@ export function useSpacesQuery() {
   });
 }
 
-export function useSpaceQuery(spaceId) {
+export function useSpaceQuery(spaceId, { isCacheOnly = false } = {}) {
   return useQuery({
+    enabled: !isCacheOnly,
     queryKey: getSpaceQueryKey(spaceId, 'space'),
     queryFn: createQueryFn(`/spaces/${spaceId}`),
   });

@@ -9,6 +9,7 @@ import {
   createRentRoutes,
   CURRENT_PERIOD,
 } from '../rent/rentFixtures';
+import { advanceDateInBackground } from '../support/advanceDateInBackground';
 import { buildMember, buildSpace, createSpaceRoutes } from '../support/builders';
 import { pressButton } from '../support/interactions';
 import { landlord, minjun, sita } from '../support/members';
@@ -154,10 +155,24 @@ test('states the first due date of a tenant whose rent starts in a later month',
   expect(await screen.findByText(/^First rent due Feb 25/)).toBeOnTheScreen();
 });
 
+test('a charge shows as overdue once its due date passes offline', async () => {
+  const { setOnline } = await openRentTab({ charges: [buildCharge(sita)] });
+  await screen.findByRole('button', { name: 'Mark Sita as paid' });
+  await setOnline(false);
+
+  await advanceDateInBackground(4);
+
+  expect(await screen.findByText('Overdue')).toBeOnTheScreen();
+});
+
 test('the grid states each cell of a vacant room in words', async () => {
   const cells = [
-    { period: '2026-12', state: 'partly_paid_overdue' },
-    { period: '2027-01', state: 'vacant' },
+    {
+      period: '2026-12',
+      state: 'partly_paid_overdue',
+      entries: [{ state: 'partly_paid_overdue' }],
+    },
+    { period: '2027-01', state: 'vacant', entries: [] },
   ];
   const row = { key: 'room:302', room: '302', memberIds: [sita.id], isVacant: true, cells };
   await openRentTab({ routes: { [GRID_ROUTE]: { periods: ['2026-12', '2027-01'], rows: [row] } } });

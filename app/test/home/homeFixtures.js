@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { getLocalDate } from '@hanjip/domain/dates';
+
 export function buildHomeSpace(overrides) {
   return {
     id: randomUUID(),
@@ -30,6 +32,7 @@ export function buildPropertySummary(overrides) {
     name: 'Mapo House',
     currency: 'KRW',
     period: '2027-01',
+    today: getLocalDate(new Date(), 'Asia/Seoul'),
     tenantCount: 3,
     rentNotSetCount: 0,
     paidCount: 1,
@@ -53,6 +56,8 @@ export function buildDashboard(overrides) {
     lateTenants: [],
     receiptsToReview: [],
     endingLeases: [],
+    notYetDueCharges: [],
+    reminders: [],
     collections: [],
     ...overrides,
   };

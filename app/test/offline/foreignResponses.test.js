@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import { getAccountQueryKey } from '../../src/services/queryKeys';
 import { apiClient } from '../../src/services/apiClient';
+import { getQueryClient } from '../../src/stores/sessionStore';
 import { buildExpense, LIST_ROUTE, openExpensesTab, space } from '../expenses/expenseFixtures';
 import { buildProfile } from '../support/builders';
 import { renderApp } from '../support/renderApp';
@@ -13,7 +14,6 @@ import {
   createReply,
   createTextReply,
   HTML_PAGE_REPLY,
-  PENDING_REPLY,
 } from '../support/startApiStub';
 
 test.each([
@@ -47,8 +47,9 @@ test('an HTML page leaves the cached list under the offline banner', async () =>
 });
 
 test('a socket frame that is not an event shows the offline banner', async () => {
+  const { api } = await renderApp();
   // Any API response would remove the banner.
-  const { api } = await renderApp({ routes: { 'GET /.*': PENDING_REPLY } });
+  await waitFor(() => expect(getQueryClient().isFetching()).toBe(0));
   await api.emitEvent('<html></html>');
 
   expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();

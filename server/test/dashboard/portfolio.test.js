@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { getBody } from '../support/apiClient.js';
 import {
@@ -33,6 +34,35 @@ test("totals a late tenant's overdue months from the oldest due date", async () 
   const [{ name, overdueMinor, lateDayCount }] = (await getDashboard(property)).lateTenants;
 
   assert.deepEqual([name, overdueMinor, lateDayCount], ['Tenant 1', 900_000, 36]);
+});
+
+for (const [today, expectedDueDates] of [
+  ['2027-01-05', ['2027-01-05']],
+  ['2027-01-06', []],
+]) {
+  test(`on ${today} the charges that are not yet due are [${expectedDueDates}]`, async () => {
+    const property = await createTenantAccount(server, { today });
+
+    const { notYetDueCharges } = await getDashboard(property);
+
+    assert.deepEqual(
+      notYetDueCharges.map(({ dueDate }) => dueDate),
+      expectedDueDates,
+    );
+  });
+}
+
+test('lists the reminder that the caller sent today', async () => {
+  const property = await createTenantAccount(server);
+  const debtorMemberId = property.tenant.memberId;
+  const reminder = { id: randomUUID(), kind: 'rent', debtorMemberId };
+  await getBody(property.landlord.post(`${property.path}/reminders`, reminder));
+
+  const { reminders } = await getDashboard(property);
+
+  assert.deepEqual(reminders, [
+    { spaceId: property.space.id, debtorMemberId, reminderDate: '2027-01-10' },
+  ]);
 });
 
 test('lists a charge that awaits review as a receipt, and not as late', async () => {

@@ -33,6 +33,15 @@ test('shows the state of each month from September to February', async () => {
   ]);
 });
 
+test("an entry has its charge's due date", async () => {
+  const terms = { startDate: '2026-12-01', paidThroughPeriod: '2026-12' };
+  const { landlord, path } = await addTenantByName(server, await createEmptyProperty(), terms);
+
+  const { rows } = await getBody(landlord.get(`${path}/rent-grid?period=2027-01`));
+
+  assert.equal(rows[0].cells.at(-1).entries[0].dueDate, '2027-01-05');
+});
+
 test('keeps the room of a tenant who has left, as vacant', async () => {
   const dates = { startDate: '2026-01-01', endDate: '2026-10-31', paidThroughPeriod: '2026-10' };
   const property = await addTenantByName(server, await createEmptyProperty(), {

@@ -1,4 +1,5 @@
 import { addPeriods, getPeriod } from '@hanjip/domain/dates';
+import { markOverdue } from '@hanjip/domain/rentCharges';
 import { getDefaultDueDate, getMonthlyTotal, getRentTerms } from '@hanjip/domain/rentSchedule';
 import { createChargeSchema } from '@hanjip/domain/schemas/rentSchemas';
 import { useNavigation } from '@react-navigation/native';
@@ -142,7 +143,8 @@ export function ManagerRentView({ selectedPeriod, onSelectPeriod }) {
   const { t } = useTranslation();
   const currentSpace = useCurrentSpace();
   const { space } = currentSpace;
-  const currentPeriod = getPeriod(useSpaceDate(space));
+  const today = useSpaceDate(space);
+  const currentPeriod = getPeriod(today);
   const period = selectedPeriod ?? currentPeriod;
   const [tenancyToCharge, setTenancyToCharge] = useState(null);
 
@@ -178,7 +180,8 @@ export function ManagerRentView({ selectedPeriod, onSelectPeriod }) {
     if (section === 'review') {
       return <ReceiptReviewRow charge={charge} isReviewed={row.isReviewed} />;
     }
-    if (charge) return <ChargedTenantRow charge={charge} room={tenancy?.room} />;
+    if (charge)
+      return <ChargedTenantRow charge={markOverdue(charge, today)} room={tenancy?.room} />;
     return (
       <UnchargedTenantRow
         tenancy={tenancy}
@@ -220,7 +223,7 @@ export function ManagerRentView({ selectedPeriod, onSelectPeriod }) {
           query.data && (
             <>
               {(hasTenancies || hasSetupChecklist) && <ManagerActions />}
-              {hasTenancies && <RentGrid query={gridQuery} />}
+              {hasTenancies && <RentGrid query={gridQuery} today={today} />}
               <RentBankDetailsSection />
             </>
           )

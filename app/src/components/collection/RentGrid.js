@@ -1,3 +1,4 @@
+import { markGridOverdue } from '@hanjip/domain/rentGridStates';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -156,9 +157,10 @@ function GridCard({ grid: { periods, rows } }) {
 }
 
 /** Rooms by month, from the `query` of useRentGridQuery. */
-export function RentGrid({ query }) {
+export function RentGrid({ query, today }) {
   const { t } = useTranslation();
-  if (query.data) return query.data.rows.length > 0 && <GridCard grid={query.data} />;
+  if (query.data)
+    return query.data.rows.length > 0 && <GridCard grid={markGridOverdue(query.data, today)} />;
   if (query.isLoading) {
     return (
       <SkeletonGroup>

@@ -3,13 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueries } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useDashboardQuery } from '../../queries/dashboard';
 import { getMembersQueryOptions } from '../../queries/members';
+import { getTimeZoneDate } from '../../utils/deviceDate';
 import { AttentionList } from '../home/AttentionList';
 import { useAttentionItems } from '../home/useAttentionItems';
 import { Button, IconTile, List, ListRow, QueryState, RowGroup, SectionHeader } from '../ui';
 import { SkeletonGroup, SkeletonHeading, SkeletonRows, SkeletonSummary } from '../ui/skeletons';
+import { advanceDashboard } from './advanceDashboard';
 import { CollectionSummary } from './CollectionSummary';
 import { listDashboardTasks } from './dashboardTasks';
 import { LateTenants } from './LateTenants';
@@ -22,7 +25,10 @@ const TASK_ITEM_TYPES = ['receipts_to_review', 'rent_not_set'];
 function useDisplayNames(tenants) {
   const { t } = useTranslation();
   const spaceIds = [...new Set(tenants.map(({ spaceId }) => spaceId))];
-  const queries = useQueries({ queries: spaceIds.map(getMembersQueryOptions) });
+  // Home's response caches the members of every space.
+  const queries = useQueries({
+    queries: spaceIds.map((id) => ({ ...getMembersQueryOptions(id), enabled: false })),
+  });
   const namesById = new Map(queries.flatMap(({ data = [] }) => [...buildDisplayNames(data, t)]));
   return tenants.map((tenant) => ({
     ...tenant,
@@ -97,7 +103,15 @@ function DashboardSkeleton() {
 
 export function DashboardView({ home, onRefresh, onCreateOrJoin }) {
   const { t } = useTranslation();
-  const dashboardQuery = useDashboardQuery();
+  const now = useCurrentTime();
+  const todayBySpaceId = new Map(
+    home.spaces.map(({ id, timeZone }) => [id, getTimeZoneDate(now, timeZone)]),
+  );
+  const storedQuery = useDashboardQuery();
+  const dashboardQuery = {
+    ...storedQuery,
+    data: storedQuery.data && advanceDashboard(storedQuery.data, todayBySpaceId),
+  };
   const attentionItems = useAttentionItems({
     spaces: home.spaces,
     attentionItems: home.attentionItems.filter(({ type }) => !TASK_ITEM_TYPES.includes(type)),

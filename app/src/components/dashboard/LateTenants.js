@@ -32,6 +32,7 @@ function RemindAction({ tenant: { memberId, overdueMinor } }) {
     <>
       <RemindButton
         debtorMemberId={memberId}
+        isCacheOnly
         variant="secondary"
         remindedVariant="neutral"
         size="small"
@@ -68,6 +69,7 @@ function LateTenantRow({ tenant }) {
           !isNarrowWindow && (
             <CurrentSpaceProvider
               spaceId={spaceId}
+              isCacheOnly
               fallback={<Avatar name={name} size={AVATAR_SIZE} />}
             >
               <TenantAvatar memberId={memberId} />
@@ -83,7 +85,7 @@ function LateTenantRow({ tenant }) {
         onPress={() => navigation.navigate('TenantAccount', { spaceId, memberId })}
         style={styles.summary}
       />
-      <CurrentSpaceProvider spaceId={spaceId} fallback={<></>}>
+      <CurrentSpaceProvider spaceId={spaceId} isCacheOnly fallback={<></>}>
         <RemindAction tenant={tenant} />
       </CurrentSpaceProvider>
     </View>

@@ -156,10 +156,16 @@ export function ReminderSheet({ kind, debtorMemberId, amountMinor, transfers = [
 }
 
 /** A Button that reads "Reminded" once the user has notified `debtorMemberId` today. */
-export function RemindButton({ debtorMemberId, variant, remindedVariant = variant, ...props }) {
+export function RemindButton({
+  debtorMemberId,
+  variant,
+  remindedVariant = variant,
+  isCacheOnly,
+  ...props
+}) {
   const { t } = useTranslation();
   const { space, getMemberName } = useCurrentSpace();
-  const isReminded = useIsRemindedToday(space, debtorMemberId);
+  const isReminded = useIsRemindedToday(space, debtorMemberId, { isCacheOnly });
   const name = getMemberName(debtorMemberId);
 
   return (

@@ -59,10 +59,14 @@ function UnloadedSpace({ query, spaceName }) {
 /**
  * Loads a space with its members and then renders `children`, which read them with useCurrentSpace.
  * Until then it renders `fallback`, or a screen with the loading, offline or error state.
+ * With `isCacheOnly` it sends no request, and uses what Home's response has cached.
  */
-export function CurrentSpaceProvider({ spaceId, fallback, children }) {
+export function CurrentSpaceProvider({ spaceId, fallback, isCacheOnly, children }) {
   const { t } = useTranslation();
-  const query = combineQueries(useSpaceQuery(spaceId), useMembersQuery(spaceId));
+  const query = combineQueries(
+    useSpaceQuery(spaceId, { isCacheOnly }),
+    useMembersQuery(spaceId, { isCacheOnly }),
+  );
   const [space, members] = query.data ?? [];
   const value = useMemo(() => space && createCurrentSpace(space, members, t), [space, members, t]);
   const [lastSpaceName, setLastSpaceName] = useState(undefined);

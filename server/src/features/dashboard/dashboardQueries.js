@@ -25,7 +25,7 @@ export function listPropertySummaries(database, { profileId, now }) {
     database,
     `${WITH_PROPERTIES}
      SELECT properties.id AS space_id, properties.name, properties.currency, properties.period,
-            tenant_count, rent_not_set_count,
+            today, tenant_count, rent_not_set_count,
             paid_count, charge_count - paid_count - overdue_count AS pending_count, overdue_count,
             collected_minor, charged_minor,
             review_count, earlier_unpaid_minor, earlier_unpaid_period_count, earliest_unpaid_period,
@@ -91,6 +91,40 @@ export function listLateTenants(database, { profileId, now }) {
      ) AS late
      ${JOIN_TENANT}
      ORDER BY late_day_count DESC, overdue_minor DESC, member_id`,
+    [profileId, now],
+  );
+}
+
+/** The charges that become overdue unless they are paid, earliest due first. */
+export function listNotYetDueCharges(database, { profileId, now }) {
+  return queryRows(
+    database,
+    `${WITH_PROPERTIES}
+     SELECT properties.id AS space_id, member_id, ${TENANT_NAME} AS name,
+       (SELECT room FROM tenancies WHERE id = tenancy_id) AS room, charge.period, due_date,
+       outstanding_minor, paid_minor
+     FROM properties
+     JOIN rent_charges AS charge
+       ON charge.space_id = properties.id AND is_charge_unpaid(status) AND status <> 'submitted'
+         AND due_date >= today
+     ${JOIN_TENANT}
+     ORDER BY due_date, charge.id`,
+    [profileId, now],
+  );
+}
+
+/** The reminders that `profileId` has sent today in the properties that it manages. */
+export function listTodaysReminders(database, { profileId, now }) {
+  return queryRows(
+    database,
+    `${WITH_PROPERTIES}
+     SELECT properties.id AS space_id, debtor_member_id, reminder_date
+     FROM properties
+     JOIN members ON members.space_id = properties.id AND members.profile_id = $1
+     JOIN member_reminders AS reminder
+       ON reminder.space_id = properties.id AND sender_member_id = members.id
+         AND reminder_date = today
+     ORDER BY debtor_member_id`,
     [profileId, now],
   );
 }

@@ -5,10 +5,12 @@ import { buildList } from '../../http/pagination.js';
 import {
   listEndingLeases,
   listLateTenants,
+  listNotYetDueCharges,
   listPropertySummaries,
   listPropertyYears,
   listReceiptsToReview,
   listRecentCollections,
+  listTodaysReminders,
 } from './dashboardQueries.js';
 
 const RECENT_PERIOD_COUNT = 6;
@@ -35,12 +37,22 @@ function fillCollections(summaries, totals) {
 
 export async function getDashboard({ pool, clock }, profileId) {
   const scope = { profileId, now: clock.now() };
-  const [summaries, lateTenants, receiptsToReview, endingLeases, totals] = await Promise.all([
+  const [
+    summaries,
+    lateTenants,
+    receiptsToReview,
+    endingLeases,
+    totals,
+    notYetDueCharges,
+    reminders,
+  ] = await Promise.all([
     listPropertySummaries(pool, scope),
     listLateTenants(pool, scope),
     listReceiptsToReview(pool, scope),
     listEndingLeases(pool, { ...scope, dayCount: Math.max(...LEASE_REMINDER_DAY_COUNTS) }),
     listRecentCollections(pool, { ...scope, periodCount: RECENT_PERIOD_COUNT }),
+    listNotYetDueCharges(pool, scope),
+    listTodaysReminders(pool, scope),
   ]);
   // The statements do not share a snapshot, so a row may name a property that `summaries` lacks.
   const spaceIds = new Set(summaries.map(({ spaceId }) => spaceId));
@@ -50,6 +62,8 @@ export async function getDashboard({ pool, clock }, profileId) {
     lateTenants: lateTenants.filter(isListed),
     receiptsToReview: receiptsToReview.filter(isListed),
     endingLeases: endingLeases.filter(isListed),
+    notYetDueCharges: notYetDueCharges.filter(isListed),
+    reminders: reminders.filter(isListed),
     collections: fillCollections(summaries, totals),
   };
 }

@@ -1,5 +1,4 @@
-import { sumIntegers } from '@hanjip/domain/allocation';
-import { compareByDueDate } from '@hanjip/domain/rentCharges';
+import { summarizeOverdue, sumOutstanding } from '@hanjip/domain/rentCharges';
 import { findAccountUpcomingCharge } from '@hanjip/domain/rentSchedule';
 import { withSnapshot } from '../../database/withTransaction.js';
 import { ApiError } from '../../http/ApiError.js';
@@ -10,10 +9,6 @@ import { findTenancyId, listTenancyDates } from '../tenancies/tenancyQueries.js'
 import { getMemberNames, listPastHomes, listRentAccounts } from './accountQueries.js';
 import { listReceiptsOfCharges } from './receiptQueries.js';
 import { getReceiptPhotoPath } from './receiptService.js';
-
-function sumOutstanding(charges) {
-  return sumIntegers(charges.map((charge) => charge.outstandingMinor));
-}
 
 /** The ids of those who recorded, corrected, decided or undid any of `records`. */
 function listActorIds(records) {
@@ -38,7 +33,6 @@ async function readAccount(database, { clock }, tenancyId) {
   const { entries, deletedEntries } = deposit;
   const records = [charges, payments, refunds, receipts, entries, deletedEntries];
   const actorIds = listActorIds([...records.flat(), moveOutSettlement ?? {}]);
-  const overdueCharges = charges.filter((charge) => charge.isOverdue).sort(compareByDueDate);
   return {
     memberId,
     space,
@@ -49,8 +43,7 @@ async function readAccount(database, { clock }, tenancyId) {
     receipts,
     deposit,
     outstandingMinor: sumOutstanding(charges),
-    overdueMinor: sumOutstanding(overdueCharges),
-    overdueSinceDate: overdueCharges[0]?.dueDate ?? null,
+    ...summarizeOverdue(charges),
     creditMinor,
     nextCharge: findAccountUpcomingCharge(account, today),
     moveOutSettlement,

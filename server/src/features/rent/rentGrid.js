@@ -1,5 +1,6 @@
 import { addPeriods, getLocalDate, getPeriod, listPeriods } from '@hanjip/domain/dates';
 import { isVoided } from '@hanjip/domain/rentCharges';
+import { getCellState } from '@hanjip/domain/rentGridStates';
 import { calculateCharge, getRentTerms, isSettledBefore } from '@hanjip/domain/rentSchedule';
 import { listTenanciesSince } from '../tenancies/tenancyQueries.js';
 import { listPeriodCharges } from './chargeQueries.js';
@@ -8,19 +9,6 @@ const PERIOD_COUNT = 6;
 
 /** A room keeps its row for this long after its last tenant. */
 const VACANT_ROOM_MONTH_COUNT = 24;
-
-/** Most urgent first. */
-const STATES = [
-  'overdue',
-  'partly_paid_overdue',
-  'submitted',
-  'partly_paid',
-  'pending',
-  'paid',
-  'settled_before',
-  'upcoming',
-  'not_charged',
-];
 
 const roomCollator = new Intl.Collator('en', { numeric: true });
 
@@ -45,10 +33,10 @@ function buildCell(tenancies, period, charges) {
     const charge = charges.find((row) => row.tenancyId === terms.id && row.period === period);
     const state = getState(terms, period, charge);
     const { memberId, id: tenancyId } = terms;
-    return state ? { memberId, tenancyId, chargeId: charge?.id ?? null, state } : [];
+    const { id: chargeId = null, dueDate = null } = charge ?? {};
+    return state ? { memberId, tenancyId, chargeId, dueDate, state } : [];
   });
-  const state = STATES.find((candidate) => entries.some((entry) => entry.state === candidate));
-  return { period, state: state ?? 'vacant', entries };
+  return { period, state: getCellState(entries), entries };
 }
 
 function isResident({ hasLeft, startDate, endDate }, today) {
