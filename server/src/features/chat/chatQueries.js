@@ -83,6 +83,11 @@ export function findMessage(database, { spaceId, messageId }) {
   );
 }
 
+export function findMessageLocation(database, messageId) {
+  const sql = 'SELECT space_id, id AS message_id FROM chat_messages WHERE id = $1';
+  return queryRow(database, sql, [messageId]);
+}
+
 export function findOwnMessage(database, { id, memberId }) {
   return queryRow(
     database,
@@ -114,8 +119,8 @@ export function insertMessage(transaction, { id, spaceId, member, body, createdA
 }
 
 /**
- * Erases a message's text; the transaction must hold the space's row lock. The create record goes
- * too, because a short text could be guessed from its hash.
+ * Erases a message's text, and returns 0 if it had none. The transaction must hold the space's row
+ * lock. The create record goes too, because a short text could be guessed from its hash.
  */
 export function eraseMessage(transaction, { spaceId, messageId }) {
   return executeStatement(
@@ -126,7 +131,7 @@ export function eraseMessage(transaction, { spaceId, messageId }) {
      )
      UPDATE chat_messages SET body = NULL, deletion_number =
        (SELECT COALESCE(max(deletion_number), 0) + 1 FROM chat_messages WHERE space_id = $1)
-     WHERE id = $2`,
+     WHERE id = $2 AND body IS NOT NULL`,
     [spaceId, messageId],
   );
 }

@@ -1,3 +1,4 @@
+import { withSpaceTransaction } from '../../database/spaceLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { assertSelfOrManager, withSpaceLock } from '../../http/permissions.js';
@@ -10,6 +11,7 @@ import {
   deleteReadChatNotification,
   eraseMessage,
   findMessage,
+  findMessageLocation,
   findOwnMessage,
   insertMessage,
   listMessages,
@@ -81,20 +83,26 @@ export function createMessage(context, membership, input) {
 }
 
 /** Deleting the notifications also cancels their pending pushes. A repeat changes nothing. */
+async function removeMessage(transaction, { spaceId, messageId }) {
+  if ((await eraseMessage(transaction, { spaceId, messageId })) === 0) return;
+  await deleteNotifications(transaction, { spaceId, type: 'chat_message', params: { messageId } });
+  await publishEvent(transaction, { type: 'chat.message', spaceId });
+}
+
 export function deleteMessage(context, membership, messageId) {
   return withSpaceLock(context.pool, membership, async (transaction, { space, member }) => {
-    const spaceId = space.id;
-    const message = await findMessage(transaction, { spaceId, messageId });
+    const message = await findMessage(transaction, { spaceId: space.id, messageId });
     if (!message) throw new ApiError('message_not_found');
     assertSelfOrManager(member, message.authorMemberId);
-    if (message.body === null) return;
-
-    await eraseMessage(transaction, { spaceId, messageId });
-    await deleteNotifications(transaction, {
-      spaceId,
-      type: 'chat_message',
-      params: { messageId: message.id },
-    });
-    await publishEvent(transaction, { type: 'chat.message', spaceId });
+    await removeMessage(transaction, { spaceId: space.id, messageId: message.id });
   });
+}
+
+/** Deletes a message of any space, without a permission check. */
+export async function deleteMessageAsOperator(pool, messageId) {
+  const location = await findMessageLocation(pool, messageId);
+  if (!location) throw new Error(`No message has messageId=${messageId}`);
+  await withSpaceTransaction(pool, location.spaceId, (transaction) =>
+    removeMessage(transaction, location),
+  );
 }

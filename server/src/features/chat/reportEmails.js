@@ -24,6 +24,7 @@ async function buildReportEmail(database, { space, message, report }) {
     `Author: ${await describeAccount(database, message.authorProfileId)}`,
     `Property: ${JSON.stringify(space.name)} (${space.id})`,
     `Message: ${message.id}, sent at ${message.createdAt.toISOString()}`,
+    `To delete it: npm run delete-message -- ${message.id}`,
     '',
     'Do not tell the author who reported. The text when it was reported:',
     '',
