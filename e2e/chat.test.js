@@ -62,3 +62,21 @@ test('a reconnect after more than a page of missed messages leaves no gap or dup
 
   assert.deepEqual(await page.getByText(/^Message \d+$/).allTextContents(), bodies.toReversed());
 });
+
+test("a manager opens a report from the inbox, and the message leaves the reporter's chat", async () => {
+  const { space, path, landlord, tenants } = await createProperty(server, { tenantCount: 2 });
+  await tenants[0].post(`${path}/messages`, { id: randomUUID(), body: 'Buy coins' }).expect(201);
+  const { page: reporterPage } = await openTab(tenants[1], space, 'Chat');
+  await reporterPage.getByText('Buy coins').click();
+  await reporterPage.getByRole('button', { name: 'Report message' }).click();
+  await reporterPage.getByRole('radio', { name: 'Spam or a scam' }).click();
+  await reporterPage.getByRole('button', { name: 'Send report' }).click();
+  await reporterPage.getByText('Message reported').waitFor();
+
+  const { page: managerPage } = await openApp({ account: landlord, route: { name: 'Inbox' } });
+  await managerPage.getByText('A chat message was reported').click();
+  await managerPage.getByRole('button', { name: 'Delete for everyone' }).click();
+  await managerPage.getByRole('button', { name: 'Delete message' }).click();
+
+  await reporterPage.getByText('Say hello to the house').waitFor();
+});

@@ -5,7 +5,7 @@ import { spacing } from '../config/theme';
 import { Sheet } from './Sheet';
 
 /** A menu. Falsy entries of `actions` are skipped, so an entry can be `isManager && { … }`. */
-export function ActionSheet({ isOpen, onClose, title, subtitle, actions }) {
+export function ActionSheet({ isOpen, onClose, title, subtitle, actions, children }) {
   function runAction(action) {
     onClose();
     action.onPress();
@@ -13,6 +13,7 @@ export function ActionSheet({ isOpen, onClose, title, subtitle, actions }) {
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title} subtitle={subtitle}>
+      {children}
       <View>
         {actions.filter(Boolean).map((action) => (
           <ListRow

@@ -2,19 +2,20 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, Button, EmptyState, List, ListRow, QueryState, Screen } from '../components/ui';
 import { ListSkeleton } from '../components/ui/skeletons';
-import { useInstantLabel } from '../hooks/useInstantLabel';
+import { useDateLabel } from '../hooks/useDateLabel';
 import { useBlocksQuery, useUnblockMutation } from '../queries/messages';
 import { showSuccess } from '../services/feedback';
+import { getDeviceDate } from '../utils/deviceDate';
 
 function BlockRow({ block, isBusy, onUnblock }) {
   const { t } = useTranslation();
-  const getInstantLabel = useInstantLabel();
+  const getDateLabel = useDateLabel();
   const name = block.name ?? t('common.formerMember');
   return (
     <ListRow
       title={name}
       titleLines={2}
-      subtitle={getInstantLabel(block.createdAt)}
+      subtitle={getDateLabel(getDeviceDate(block.createdAt))}
       leading={<Avatar name={block.name} colorKey={0} />}
       trailing={
         <Button

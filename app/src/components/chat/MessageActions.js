@@ -10,6 +10,7 @@ import { copyToClipboard } from '../../services/clipboard';
 import { showSuccess } from '../../services/feedback';
 import { removeOutgoingMessage } from '../../stores/outgoingMessageStore';
 import { DeleteMessageSheet } from './DeleteMessageSheet';
+import { MessageQuote } from './MessageQuote';
 import { ReportMessageSheet } from './ReportMessageSheet';
 
 function BlockAuthorSheet({ message, onClose }) {
@@ -66,7 +67,9 @@ function FailedMessageMenu({ message, onClose, onRetry }) {
           onPress: () => removeOutgoingMessage(message.id),
         },
       ]}
-    />
+    >
+      <MessageQuote message={message} />
+    </ActionSheet>
   );
 }
 
@@ -105,7 +108,9 @@ function MessageMenu({ message, onClose, onChoose }) {
           onPress: () => onChoose('delete'),
         },
       ]}
-    />
+    >
+      <MessageQuote message={message} />
+    </ActionSheet>
   );
 }
 
