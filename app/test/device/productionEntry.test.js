@@ -2,6 +2,7 @@ import { createDefaultRoutes } from '../support/defaultRoutes';
 import './removeUnsupportedIntl';
 
 import { LANGUAGES } from '@hanjip/domain/languages';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { getLocales } from 'expo-localization';
@@ -65,6 +66,8 @@ afterAll(() => api.close());
 async function startSignedIn() {
   const session = { token: 'stored-token', profile };
   const storedValues = { 'hanjip.session': JSON.stringify(session) };
+  // With nothing in AsyncStorage, the session would be from an earlier installation.
+  await AsyncStorage.setItem('hanjip.language', profile.language);
   SecureStore.getItemAsync.mockImplementation(async (key) => storedValues[key] ?? null);
   await renderAsync(<RootComponent />);
 }
