@@ -1,3 +1,4 @@
+import { iterateRows } from '../../database/iterateRows.js';
 import { queryRows } from '../../database/queries.js';
 
 /** The properties that the profile $1 manages, with their date and period at the instant $2. */
@@ -219,9 +220,9 @@ export function listPropertyYears(database, { profileId, now, year }) {
 }
 
 /** The payments and refunds of `year` in every managed property, by their real dates. */
-export function listYearPayments(database, { profileId, now, year }) {
-  return queryRows(
-    database,
+export function iterateYearPayments(transaction, { profileId, now, year }) {
+  return iterateRows(
+    transaction,
     `${WITH_PROPERTIES}
      SELECT paid_date, properties.name AS space_name, room, ${TENANT_NAME} AS tenant_name, is_refund,
        method, currency, amount_minor, note

@@ -9,18 +9,29 @@ import { PAYERS_JSON } from '../expenses/expenseQueries.js';
 export function iterateLedgerEntries(transaction, space) {
   return iterateRows(
     transaction,
-    `SELECT id, version, expense_date AS date, false AS is_settlement, sequence_number, title, category, note,
+    // The JSON is built outside the union, so that it is not sorted and each fetch builds its own.
+    `SELECT id, version, date, is_settlement, title, category, note,
        abs(amount_minor) AS amount_minor, amount_minor < 0 AS is_refund,
-       ${PAYERS_JSON} AS payers,
-       (SELECT json_agg(json_build_object('memberId', member_id, 'shareMinor', abs(share_minor)))
-        FROM expense_shares WHERE expense_id = expenses.id) AS shares
-     FROM expenses WHERE space_id = $1 AND NOT is_deleted
-     UNION ALL
-     SELECT id, 1, settlement_date, true, sequence_number, NULL, NULL, note,
-       amount_minor, false,
-       json_build_array(json_build_object('memberId', from_member, 'paidMinor', amount_minor)),
-       json_build_array(json_build_object('memberId', to_member, 'shareMinor', amount_minor))
-     FROM settlements WHERE space_id = $1 AND deleted_at IS NULL
+       CASE WHEN is_settlement
+         THEN json_build_array(json_build_object('memberId', from_member, 'paidMinor', amount_minor))
+         ELSE ${PAYERS_JSON}
+       END AS payers,
+       CASE WHEN is_settlement
+         THEN json_build_array(json_build_object('memberId', to_member, 'shareMinor', amount_minor))
+         ELSE (
+           SELECT json_agg(json_build_object('memberId', member_id, 'shareMinor', abs(share_minor)))
+           FROM expense_shares WHERE expense_id = expenses.id
+         )
+       END AS shares
+     FROM (
+       SELECT id, version, expense_date AS date, false AS is_settlement, sequence_number, title,
+         category, note, amount_minor, NULL::uuid AS from_member, NULL::uuid AS to_member
+       FROM expenses WHERE space_id = $1 AND NOT is_deleted
+       UNION ALL
+       SELECT id, 1, settlement_date, true, sequence_number, NULL, NULL, note, amount_minor,
+         from_member, to_member
+       FROM settlements WHERE space_id = $1 AND deleted_at IS NULL
+     ) AS expenses
      ORDER BY date, is_settlement, sequence_number`,
     [space.id],
   );

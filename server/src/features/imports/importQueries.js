@@ -30,18 +30,17 @@ export function insertImport(
   );
 }
 
-/** Marks the entries of `importIds` as deleted, and deletes their imported rows. */
+export async function markEntriesDeleted(transaction, entries, now) {
+  const entryIds = entries.map(({ id }) => id);
+  for (const table of ['expenses', 'settlements']) {
+    const sql = `UPDATE ${table} SET deleted_at = $2 WHERE id = ANY ($1)`;
+    await executeStatement(transaction, sql, [entryIds, now]);
+  }
+}
+
+/** Also deletes the imported rows of `importIds`. */
 export async function markImportsUndone(transaction, { spaceId, importIds, now }) {
   if (importIds.length === 0) return;
-  for (const table of ['expenses', 'settlements']) {
-    await executeStatement(
-      transaction,
-      `UPDATE ${table} SET deleted_at = $2
-       WHERE deleted_at IS NULL
-         AND id = ANY (ARRAY(SELECT entry_id FROM imported_rows WHERE import_id = ANY ($1)))`,
-      [importIds, now],
-    );
-  }
   await executeStatement(transaction, 'DELETE FROM imported_rows WHERE import_id = ANY ($1)', [
     importIds,
   ]);

@@ -1,3 +1,4 @@
+import { iterateBatches } from '../../csv/batches.js';
 import { withSnapshot } from '../../database/withTransaction.js';
 import { withManagerLock } from '../../http/permissions.js';
 import { publishEvent, publishEvents } from '../../realtime/events.js';
@@ -13,7 +14,12 @@ import {
   loadHistory,
   subtractImports,
 } from './importHistory.js';
-import { clearMemberDeparture, listImports, markImportsUndone } from './importQueries.js';
+import {
+  clearMemberDeparture,
+  listImports,
+  markEntriesDeleted,
+  markImportsUndone,
+} from './importQueries.js';
 
 // An `origin` is `{ space, member, now }`: where, by whom and when a change is made.
 
@@ -45,6 +51,10 @@ export async function readmitGuests(transaction, spaceId, guests) {
 }
 
 export async function removeImports(transaction, origin, { importIds, removedEntries }) {
+  // One statement over a million shares could exceed the statement timeout.
+  for (const batch of iterateBatches(removedEntries)) {
+    await markEntriesDeleted(transaction, batch, origin.now);
+  }
   await markImportsUndone(transaction, { spaceId: origin.space.id, importIds, now: origin.now });
   if (removedEntries.length === 0) return;
   await recordLedgerChange(transaction, origin, { entries: removedEntries, isUndone: true });

@@ -3,7 +3,7 @@ import { getLocalDate } from '@hanjip/domain/dates';
 import { toDecimalString } from '@hanjip/domain/money';
 import { isVoided } from '@hanjip/domain/rentCharges';
 import { translate } from '../../i18n/translate.js';
-import { listYearPayments } from '../dashboard/dashboardQueries.js';
+import { iterateYearPayments } from '../dashboard/dashboardQueries.js';
 import { listMembers } from '../members/memberQueries.js';
 import { listPeriodCharges } from './chargeQueries.js';
 
@@ -95,7 +95,7 @@ export async function* iterateRentLedgerRows(snapshot, { space, year, language, 
 export async function* iterateRentPaymentRows(snapshot, { profile, year, now }) {
   const { id: profileId, language } = profile;
   yield getHeaderRow(language, PAYMENT_COLUMNS);
-  for (const payment of await listYearPayments(snapshot, { profileId, now, year })) {
+  for await (const payment of iterateYearPayments(snapshot, { profileId, now, year })) {
     yield toRow(PAYMENT_COLUMNS, {
       ...payment,
       property: payment.spaceName,
