@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
+import { refetchProfile } from '../queries/profile';
 import { useSpacesQuery } from '../queries/spaces';
 import { createRealtimeClient } from '../services/realtimeClient';
 import {
@@ -29,6 +30,8 @@ export function useRealtime() {
         onEvent: handleEvent,
         onSubscribed: handleSubscription,
         onUnavailable: handleUnavailableSocket,
+        // The request's 401 signs the app out, as after a sign-out from another phone.
+        onTokenRefused: refetchProfile,
         onForeignFrame: () => setServerReachable(false),
       }),
     [apiUrl, WebSocket, token],

@@ -2,6 +2,8 @@ import { useMutationState, useQuery } from '@tanstack/react-query';
 
 import { useProfile } from '../hooks/useProfile';
 import { apiClient } from '../services/apiClient';
+import { isConnectionError } from '../services/apiErrors';
+import { refetchQueries } from '../services/invalidation';
 import { getAccountQueryKey } from '../services/queryKeys';
 import { saveProfile } from '../services/session';
 import { createQueryFn } from './queryFunctions';
@@ -20,6 +22,10 @@ export function useProfileQuery() {
     // The session holds the profile; a restored copy could be older than that one.
     meta: { isPersisted: false },
   });
+}
+
+export function refetchProfile() {
+  return refetchQueries({ queryKey: getAccountQueryKey('profile') });
 }
 
 export function useCreateProfileMutation() {
@@ -46,6 +52,10 @@ export function useChangeEmailMutation(options) {
     scope: { id: 'profile' },
     mutationFn: (request) => apiClient.put('/profile/email', request),
     onSuccess: (profile) => saveProfile(profile),
+    onError(error) {
+      // The change may be stored although its response was lost.
+      if (isConnectionError(error)) refetchProfile();
+    },
   });
 }
 

@@ -3,6 +3,7 @@ import { calculateBackoffDelay } from '../utils/backoff';
 const CONNECT_TIMEOUT_MS = 15_000;
 /** A socket that lasted this long resets the backoff. */
 const STABLE_CONNECTION_MS = 10_000;
+const UNAUTHENTICATED_CLOSE_CODE = 4401;
 /** The server answers each frame with one of these. */
 const ANSWER_TYPES = ['authenticated', 'joined', 'error'];
 
@@ -22,6 +23,7 @@ function parseEvent(frame) {
  * @param onSubscribed Called with `{ spaceIds, isNewSocket }` when the server has answered every
  *   frame sent so far, from when on no event of the account or of those spaces is missed.
  * @param onUnavailable Called when the socket that connect() opened fails before that.
+ * @param onTokenRefused Called when the server refuses `token` on a new socket.
  */
 export function createRealtimeClient({
   apiUrl,
@@ -31,6 +33,7 @@ export function createRealtimeClient({
   onEvent,
   onSubscribed,
   onUnavailable,
+  onTokenRefused,
   onForeignFrame,
 }) {
   let socket = null;
@@ -98,7 +101,10 @@ export function createRealtimeClient({
       else if (ANSWER_TYPES.includes(event.type)) handleAnswer();
       else onEvent(event);
     };
-    socket.onclose = reconnectWithBackoff;
+    socket.onclose = ({ code }) => {
+      if (code === UNAUTHENTICATED_CLOSE_CODE && subscription.isNewSocket) onTokenRefused();
+      reconnectWithBackoff();
+    };
     // Every error is followed by a close event, which reconnects.
     socket.onerror = () => {};
   }

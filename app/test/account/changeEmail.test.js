@@ -4,7 +4,7 @@ import { useSessionStore } from '../../src/stores/sessionStore';
 import { buildProfile } from '../support/builders';
 import { enterText, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { createErrorReply, createReply } from '../support/startApiStub';
+import { createErrorReply, createReply, HTML_PAGE_REPLY } from '../support/startApiStub';
 
 const NEW_EMAIL = 'new@example.com';
 
@@ -57,12 +57,15 @@ test('returns to the code after a restart', async () => {
 
 test('finishes once a refetch shows a change whose response was lost', async () => {
   let currentProfile = profile;
-  const app = await requestCode({ 'GET /profile': () => currentProfile });
-  await screen.findByLabelText('6-digit code');
-  await app.setOnline(false);
-  currentProfile = { ...profile, email: NEW_EMAIL };
+  const app = await requestCode({
+    'GET /profile': () => currentProfile,
+    'PUT /profile/email'() {
+      currentProfile = { ...profile, email: NEW_EMAIL };
+      return HTML_PAGE_REPLY;
+    },
+  });
 
-  await app.setOnline(true);
+  await enterText('6-digit code', '482916');
 
   await waitFor(() => expect(app.getCurrentRoute().name).toBe('Home'));
   expect(useSessionStore.getState().profile.email).toBe(NEW_EMAIL);
