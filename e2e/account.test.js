@@ -128,3 +128,36 @@ test('shows a deleted account as a former member in an earlier expense', async (
 
   await payerPage.getByText('Former member', { exact: true }).waitFor();
 });
+
+test('changes the email from Settings, and can then start another change', async () => {
+  const account = await signUp(environment.server);
+  const email = generateEmail();
+  const { page } = await environment.openApp({ account, route: { name: 'Settings' } });
+  await page.getByRole('button', { name: 'Change email' }).click();
+  await page.getByRole('textbox', { name: 'New email' }).fill(email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByText('Check your email').waitFor();
+
+  await enterEmailedCode(page, email);
+  await page.getByText('Check your email').waitFor({ state: 'detached' });
+
+  assert.equal((await account.get('/profile')).body.email, email);
+  await page.getByRole('button', { name: 'Change email' }).click();
+  await page.getByRole('textbox', { name: 'New email' }).waitFor();
+});
+
+test('signs a lost phone out from the list of phones', async () => {
+  const account = await signUp(environment.server);
+  const { page: lostPage } = await environment.openApp();
+  await requestCode(lostPage, account.email);
+  await enterEmailedCode(lostPage, account.email);
+  await lostPage.getByRole('button', { name: 'Settings' }).waitFor();
+  const { page } = await environment.openApp({ account, route: { name: 'SignedInPhones' } });
+
+  await page.getByRole('button', { name: 'Sign out Browser preview' }).click();
+  await page.getByText('Sign out Browser preview?').waitFor();
+  await page.getByRole('button', { name: 'Sign out', exact: true }).last().click();
+
+  await page.getByText('You’re not signed in anywhere else.').waitFor();
+  await lostPage.getByRole('button', { name: 'Sign in with email' }).waitFor();
+});

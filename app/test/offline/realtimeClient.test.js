@@ -1,5 +1,7 @@
 import { createRealtimeClient } from '../../src/services/realtimeClient';
 
+const ABNORMAL_CLOSE_CODE = 1006;
+
 function connectClient() {
   const sockets = [];
   class FakeWebSocket {
@@ -32,7 +34,7 @@ function receiveFrames(socket, types) {
 
 function measureReconnectDelay(sockets) {
   const closedAt = Date.now();
-  sockets.at(-1).onclose();
+  sockets.at(-1).onclose({ code: ABNORMAL_CLOSE_CODE });
   jest.advanceTimersToNextTimer();
   return Date.now() - closedAt;
 }
@@ -121,7 +123,7 @@ test('replaces a socket that does not open within the timeout', () => {
 
 test('does not reconnect after close', () => {
   const { client, sockets } = connectClient();
-  sockets[0].onclose();
+  sockets[0].onclose({ code: ABNORMAL_CLOSE_CODE });
   client.close();
   jest.runAllTimers();
 
