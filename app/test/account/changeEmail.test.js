@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { buildProfile } from '../support/builders';
@@ -21,6 +21,11 @@ async function requestCode(routes, email = NEW_EMAIL) {
   return app;
 }
 
+/** One event, because the response can remove the field before a paste has blurred it. */
+async function enterCode() {
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '482916');
+}
+
 test('refuses the current email beside the field', async () => {
   await requestCode({}, profile.email);
 
@@ -30,7 +35,7 @@ test('refuses the current email beside the field', async () => {
 test('stays signed in after a wrong code', async () => {
   await requestCode({ 'PUT /profile/email': createErrorReply(400, 'invalid_email_change_code') });
 
-  await enterText('6-digit code', '482916');
+  await enterCode();
 
   expect(await screen.findByText(/That code is wrong/)).toBeOnTheScreen();
   expect(useSessionStore.getState().token).toBe('test-token');
@@ -38,7 +43,7 @@ test('stays signed in after a wrong code', async () => {
 
 test('offers another email when the address has an account', async () => {
   await requestCode({ 'PUT /profile/email': createErrorReply(409, 'email_taken') });
-  await enterText('6-digit code', '482916');
+  await enterCode();
 
   await pressButton('Use another email');
 
@@ -65,7 +70,7 @@ test('finishes once a refetch shows a change whose response was lost', async () 
     },
   });
 
-  await enterText('6-digit code', '482916');
+  await enterCode();
 
   await waitFor(() => expect(app.getCurrentRoute().name).toBe('Home'));
   expect(useSessionStore.getState().profile.email).toBe(NEW_EMAIL);
