@@ -14,6 +14,14 @@ import { getTimeZoneDate } from '../utils/deviceDate';
 // The phone's clock can be ahead of the server's, which would then still answer for yesterday.
 const CLOCK_SKEW_ALLOWANCE_MS = 5000;
 
+function hasNewDay(spaces, startTime, endTime) {
+  return spaces.some(
+    ({ timeZone }) =>
+      getTimeZoneDate(new Date(endTime), timeZone) !==
+      getTimeZoneDate(new Date(startTime), timeZone),
+  );
+}
+
 /** Refetches when a new day starts in a space, because the server decides what is due or overdue. */
 export function useMidnightRefetch(spaces) {
   const time = useDebouncedValue(useCurrentTime().getTime(), CLOCK_SKEW_ALLOWANCE_MS);
@@ -22,12 +30,12 @@ export function useMidnightRefetch(spaces) {
   useEffect(() => {
     const previousTime = previousTimeRef.current;
     previousTimeRef.current = time;
-    const hasNewDay = spaces?.some(
-      ({ timeZone }) =>
-        getTimeZoneDate(new Date(time), timeZone) !==
-        getTimeZoneDate(new Date(previousTime), timeZone),
-    );
-    if (hasNewDay) refetchQueries();
+    if (!spaces || !hasNewDay(spaces, previousTime, time)) return;
+    // On a return to the foreground, the socket's subscription has already refetched most queries.
+    refetchQueries({
+      predicate: ({ state }) =>
+        hasNewDay(spaces, state.dataUpdatedAt - CLOCK_SKEW_ALLOWANCE_MS, Date.now()),
+    });
   }, [spaces, time]);
 }
 

@@ -41,3 +41,18 @@ test.each([
     unmount();
   },
 );
+
+test.each([
+  ['2027-01-10T18:14:00Z', true],
+  ['2027-01-10T18:15:02Z', true],
+  ['2027-01-10T18:15:30Z', false],
+])('the refetch for midnight at 18:15Z covers a query read at %s: %s', async (readAt, expected) => {
+  const { unmount } = renderHook(() => useMidnightRefetch([space]));
+  await advanceMinutes(20);
+  await advanceMinutes(1);
+
+  const [{ predicate }] = refetchQueries.mock.lastCall;
+
+  expect(predicate({ state: { dataUpdatedAt: Date.parse(readAt) } })).toBe(expected);
+  unmount();
+});
