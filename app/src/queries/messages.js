@@ -38,11 +38,10 @@ function updateHistory(queryClient, spaceId, getNextHistory) {
   queryClient.setQueryData(getHistoryKey(spaceId), (history) => history && getNextHistory(history));
 }
 
-async function fetchHistory(spaceId, { client: queryClient, queryKey, signal }) {
-  const changes = await apiClient.get(`${getMessagesPath(spaceId)}/changes`, {
-    params: { cursor: queryClient.getQueryData(queryKey)?.syncCursor },
-    signal,
-  });
+async function fetchHistory(spaceId, context) {
+  const { client: queryClient, queryKey } = context;
+  const params = { cursor: queryClient.getQueryData(queryKey)?.syncCursor };
+  const changes = await createQueryFn(`${getMessagesPath(spaceId)}/changes`, { params })(context);
   queryClient.removeQueries({ queryKey: getCachedPagesKey(spaceId) });
   // The cache is read again, because an earlier page can arrive during the request.
   return applyChanges(queryClient.getQueryData(queryKey), changes);
