@@ -32,9 +32,13 @@ const SELECT_BILLS = `
     )) AS waiting_occurrences,
     latest.period AS last_period, latest.due_date AS last_due_date,
     (
-      SELECT expenses.amount_minor FROM bill_occurrences JOIN expenses ON expenses.id = expense_id
-      WHERE bill_id = bill.id AND expenses.deleted_at IS NULL AND expenses.amount_minor > 0
-      ORDER BY period DESC LIMIT 1
+      -- OFFSET 0 keeps this an index lookup. As a join, it can scan all expenses for each bill.
+      SELECT expense.amount_minor FROM bill_occurrences, LATERAL (
+        SELECT amount_minor FROM expenses
+        WHERE id = expense_id AND deleted_at IS NULL AND amount_minor > 0
+        OFFSET 0
+      ) AS expense
+      WHERE bill_id = bill.id ORDER BY period DESC LIMIT 1
     ) AS last_amount_minor
   FROM recurring_bills bill
   LEFT JOIN LATERAL (
