@@ -22,7 +22,7 @@ export const DEFAULT_LIMITS = {
   // Imports, dry runs and undos that wait their turn on an instance. Each holds its file in memory.
   waitingLargeImports: 4,
   waitingSmallImports: 100,
-  importWaitMs: 120_000,
+  importWaitMs: 180_000,
   // Per account and instance. A phone has one, and its previous one can linger for a minute.
   socketsPerAccount: 20,
   socketFrameBytes: 1024,
