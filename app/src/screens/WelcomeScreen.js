@@ -32,9 +32,11 @@ export function WelcomeScreen({ navigation }) {
       <SafeAreaView style={styles.fill}>
         <ScrollView contentContainerStyle={styles.content}>
           <View style={styles.intro}>
-            <Logo size={isCompact ? 56 : 84} style={!isCompact && styles.logo} />
             <View>
-              <Wordmark size={isCompact ? 36 : 48} />
+              <View style={isCompact ? styles.compactBrand : styles.brand}>
+                <Logo size={isCompact ? 44 : 84} />
+                <Wordmark size={isCompact ? 36 : 48} />
+              </View>
               <Text variant={isCompact ? 'title' : 'headline'}>{t('welcome.headline')}</Text>
             </View>
             {hasPendingInvite ? (
@@ -87,7 +89,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.lg,
   },
   intro: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
-  logo: { marginBottom: spacing.md },
+  brand: { gap: spacing.xl },
+  compactBrand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   languages: { flexGrow: 0.6, gap: spacing.sm },
   footer: { paddingHorizontal: spacing.xxl, paddingTop: spacing.md },
   hint: { marginTop: spacing.sm },

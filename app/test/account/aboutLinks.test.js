@@ -1,14 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 
+import { pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { PENDING_REPLY } from '../support/startApiStub';
 
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
 const SETTINGS_ROUTE = { name: 'Settings' };
 
-async function pressLink(name) {
-  await fireEvent.press(await screen.findByRole('link', { name }));
+function pressLink(name) {
+  return pressControl('link', name);
 }
 
 test('Welcome opens the terms in the app’s language', async () => {

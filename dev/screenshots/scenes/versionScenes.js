@@ -18,9 +18,8 @@ export const versionScenes = [
     async show({ navigate, page, translate, waitUntilSettled }) {
       await navigate('Settings');
       await waitUntilSettled();
-      await page
-        .getByText(await translate('about.title'))
-        .evaluate((title) => title.scrollIntoView({ block: 'center' }));
+      await page.getByText(await translate('about.title')).hover();
+      await page.mouse.wheel(0, 1000);
     },
   },
   {

@@ -358,3 +358,35 @@ label {
   height: 24px;
   accent-color: var(--danger-fill);
 }
+
+/* Keeps a page's field and button on the first screen of a small phone. */
+@media (max-height: 640px) {
+  body {
+    gap: 12px;
+    padding-top: 12px;
+  }
+
+  header img {
+    width: 40px;
+    height: 40px;
+  }
+
+  h1 {
+    font-size: 1.375rem;
+  }
+
+  .card {
+    padding-top: 20px;
+  }
+
+  .tile {
+    width: 52px;
+    height: 52px;
+    border-radius: 16px;
+  }
+
+  .tile .icon {
+    width: 28px;
+    height: 28px;
+  }
+}
