@@ -51,8 +51,8 @@ function listContentConditions({ category, amountMinor, payerMemberId, memberId,
   ].filter(Boolean);
 }
 
-function buildMatchSource(conditions) {
-  return `expenses WHERE space_id = $1 AND NOT is_deleted AND ${conditions.join(' AND ')}`;
+function buildWhereClause(conditions) {
+  return `WHERE space_id = $1 AND NOT is_deleted AND ${conditions.join(' AND ')}`;
 }
 
 /** Latest date first. `cursor` is the `[expenseDate, sequenceNumber]` to continue after. */
@@ -60,15 +60,18 @@ export function listExpenses(database, filter, { cursor, limit }) {
   const { values, bind } = createParameters(filter.spaceId);
   // The index scan starts at this key, so on a first page it must be the end of the date range.
   const startKey = cursor ?? [filter.toDate ?? 'infinity', Number.MAX_SAFE_INTEGER];
-  const matchSource = buildMatchSource([
+  const whereClause = buildWhereClause([
     buildDateCondition(filter, bind),
     ...listContentConditions(filter, bind),
     `(expense_date, sequence_number) < (${startKey.map(bind).join(', ')})`,
   ]);
-  const order = 'ORDER BY expense_date DESC, sequence_number DESC';
-  // The ids come from the index alone, so only the rows of the page are read from the table.
-  const pageIds = `ARRAY(SELECT id FROM ${matchSource} ${order} LIMIT ${bind(limit)})`;
-  return queryExpenses(database, `${SELECT_EXPENSES} WHERE id = ANY (${pageIds}) ${order}`, values);
+  return queryExpenses(
+    database,
+    `${SELECT_EXPENSES} ${whereClause}
+     ORDER BY expense_date DESC, sequence_number DESC
+     LIMIT ${bind(limit)}`,
+    values,
+  );
 }
 
 /** Returns the totals of every expense that matches `filter`, with the share of `ownMemberId`. */
@@ -83,7 +86,7 @@ export function summarizeExpenses(database, filter, ownMemberId) {
     database,
     `WITH matches AS (
        SELECT id, category, amount_minor
-       FROM ${buildMatchSource([dateCondition, ...contentConditions])}
+       FROM expenses ${buildWhereClause([dateCondition, ...contentConditions])}
      )
      SELECT
        COALESCE(sum(total_minor), 0)::bigint AS total_minor,
