@@ -29,7 +29,13 @@ export function createPool(databaseUrl, logger, timeoutMs = DEFAULT_TIMEOUT_MS) 
     // A database that became unreachable sends neither a reply nor an error.
     query_timeout: timeoutMs + READ_TIMEOUT_MARGIN_MS,
   };
-  const pool = new pg.Pool({ ...connectionOptions, max: MAX_CONNECTION_COUNT, types: typeParsers });
+  const pool = new pg.Pool({
+    ...connectionOptions,
+    max: MAX_CONNECTION_COUNT,
+    types: typeParsers,
+    // Statements that a transaction starts together share one round trip, and run in their order.
+    pipeline: true,
+  });
   // An 'error' event without a listener ends the process. The pool listens to idle clients only;
   // a checked-out client reports the same error through its pending or next query.
   pool.on('error', (error) => logger.warn({ err: error }, 'Idle database connection lost'));

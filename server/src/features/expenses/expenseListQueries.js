@@ -15,8 +15,12 @@ function buildDateCondition({ fromDate, toDate }, bind) {
   return `expense_date BETWEEN ${bind(fromDate ?? '-infinity')} AND ${bind(toDate ?? 'infinity')}`;
 }
 
-function buildMemberCondition(table, memberId) {
-  return `EXISTS (SELECT FROM ${table} WHERE expense_id = expenses.id AND member_id = ${memberId})`;
+/** IS TRUE keeps this a hash lookup. As a join, it can rescan the member's rows for each expense. */
+function buildMemberCondition(tables, memberId) {
+  const subqueries = tables.map(
+    (table) => `SELECT expense_id FROM ${table} WHERE member_id = ${memberId}`,
+  );
+  return `(id IN (${subqueries.join(' UNION ALL ')})) IS TRUE`;
 }
 
 function buildSearchCondition({ text, amountMinor }, bind) {
@@ -43,10 +47,8 @@ function listContentConditions({ category, amountMinor, payerMemberId, memberId,
   return [
     category && `category = ${bind(category)}`,
     amountMinor && `abs(amount_minor) = ${bind(amountMinor)}`,
-    payerMemberId && buildMemberCondition('expense_payers', bind(payerMemberId)),
-    memberId &&
-      `(${buildMemberCondition('expense_shares', bind(memberId))}
-        OR ${buildMemberCondition('expense_payers', bind(memberId))})`,
+    payerMemberId && buildMemberCondition(['expense_payers'], bind(payerMemberId)),
+    memberId && buildMemberCondition(['expense_shares', 'expense_payers'], bind(memberId)),
     search && buildSearchCondition(search, bind),
   ].filter(Boolean);
 }

@@ -97,9 +97,11 @@ async function announceExpenses(transaction, context, { expenses, actorMemberId 
     return [...new Set(listInvolvedMemberIds(expense))].map((memberId) => ({ ...draft, memberId }));
   });
   const events = expenses.map(({ spaceId }) => ({ type: 'expense.changed', spaceId }));
-  await insertActivities(transaction, activities);
-  await publishEvents(transaction, events);
-  await createNotifications(transaction, context, drafts);
+  await Promise.all([
+    insertActivities(transaction, activities),
+    publishEvents(transaction, events),
+    createNotifications(transaction, context, drafts),
+  ]);
 }
 
 export async function getExpense(database, spaceId, expenseId) {
