@@ -5,10 +5,10 @@ import { fileURLToPath } from 'node:url';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-/** Starts the Expo CLI in the directory of `workspace`, set up to need no internet access. */
-export function spawnExpoCli(cliArguments, { workspace = 'dev', environment } = {}) {
+/** Starts the Expo CLI in `directory` or that of `workspace`, set up to need no internet access. */
+export function spawnExpoCli(cliArguments, { workspace = 'dev', directory, environment } = {}) {
   return spawn(process.execPath, [EXPO_CLI_PATH, ...cliArguments], {
-    cwd: fileURLToPath(new URL(`../../${workspace}`, import.meta.url)),
+    cwd: directory ?? fileURLToPath(new URL(`../../${workspace}`, import.meta.url)),
     // Standard output is left to the caller: the benchmark prints its tables there.
     stdio: ['ignore', process.stderr, process.stderr],
     env: {
