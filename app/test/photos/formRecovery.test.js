@@ -10,7 +10,6 @@ import {
 } from '../expenses/expenseFixtures';
 import { buildCharge, createRentRoutes } from '../rent/rentFixtures';
 import { buildProperty } from '../support/buildProperty';
-import { addCleanup } from '../support/cleanups';
 import { enterText, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { listRequestBodies, waitForRequest } from '../support/requests';
@@ -170,10 +169,9 @@ if (Platform.OS === 'android') {
 
     test('does not reopen a form a day later', async () => {
       const app = await fillMaintenanceForm();
-      await openCamera(app);
       const readClock = Date.now;
-      const clockSpy = jest.spyOn(Date, 'now').mockImplementation(() => readClock() + DAY_MS);
-      addCleanup(() => clockSpy.mockRestore());
+      const clockSpy = jest.spyOn(Date, 'now').mockImplementation(() => readClock() - DAY_MS);
+      await openCamera(app).finally(() => clockSpy.mockRestore());
 
       await expectNoRecovery(app);
     });
