@@ -27,12 +27,17 @@ function simulateNetwork(api) {
   };
 }
 
-/** Sets up everything outside the app for one test: server, network, locale and stored session. */
+/**
+ * Sets up everything outside the app for one test: server, network, locale and stored session.
+ *
+ * @param hasNativeNetInfo For a test that runs the real NetInfo, and so has no `setOnline`.
+ */
 export async function prepareDevice({
   routes,
   adapters: adapterOverrides,
   language = 'en',
   isSignedIn = true,
+  hasNativeNetInfo = false,
   profile = buildProfile({ language }),
 }) {
   const api = await startApiStub({ ...createDefaultRoutes(profile), ...routes });
@@ -44,5 +49,5 @@ export async function prepareDevice({
     const session = { token: 'test-token', profile };
     await adapters.secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
   }
-  return { api, adapters, profile, setOnline: simulateNetwork(api) };
+  return { api, adapters, profile, setOnline: hasNativeNetInfo ? undefined : simulateNetwork(api) };
 }
