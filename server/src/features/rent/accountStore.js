@@ -91,6 +91,13 @@ export async function getTenancy(database, { spaceId, memberId }) {
   return tenancy;
 }
 
+async function getChangeableTenancyId(transaction, tenant) {
+  const { id, hasLeft } = await getTenancy(transaction, tenant);
+  // A tenant leaves with a clear account, so nothing may change it afterwards.
+  if (hasLeft || id !== (tenant.tenancyId ?? id)) throw new ApiError('tenancy_ended');
+  return id;
+}
+
 /**
  * Runs `applyChange(account)` on the member's current tenancy, and returns its result. Periods that
  * the job has missed are charged before it, and the payments are allocated again after it.
@@ -98,14 +105,29 @@ export async function getTenancy(database, { spaceId, memberId }) {
  * @param tenant `{ spaceId, memberId }`, and the `tenancyId` of the record to change, if any.
  */
 export async function changeRentAccount(transaction, { clock }, tenant, applyChange) {
-  const { id, hasLeft } = await getTenancy(transaction, tenant);
-  // A tenant leaves with a clear account, so nothing may change it afterwards.
-  if (hasLeft || id !== (tenant.tenancyId ?? id)) throw new ApiError('tenancy_ended');
-
+  const id = await getChangeableTenancyId(transaction, tenant);
   const scope = { tenancyIds: [id], now: clock.now() };
   const [account] = await updateRentAccounts(transaction, scope);
   const result = await applyChange(account);
   await saveGeneratedCharges(transaction, await listRentAccounts(transaction, scope));
   await publishTenantEvent(transaction, 'charge.changed', account);
   return result;
+}
+
+/**
+ * Like changeRentAccount for several tenants, when the change is a pure function: stores
+ * `reviseAccount(account)` for each of them together, and returns those accounts in member order.
+ */
+export async function reviseRentAccounts(transaction, { clock }, tenants, reviseAccount) {
+  const tenancyIds = [];
+  for (const tenant of tenants) tenancyIds.push(await getChangeableTenancyId(transaction, tenant));
+  const storedAccounts = await updateRentAccounts(transaction, { tenancyIds, now: clock.now() });
+  const revisions = storedAccounts.map((storedAccount) => ({
+    storedAccount,
+    account: generateCharges(reviseAccount(storedAccount), storedAccount.today),
+  }));
+  await saveRentAccounts(transaction, revisions);
+  const events = storedAccounts.map((account) => buildTenantEvent('charge.changed', account));
+  await publishEvents(transaction, events);
+  return revisions.map(({ account }) => account);
 }

@@ -6,7 +6,8 @@ import { createOnce } from '../../http/idempotency.js';
 import { withManagerLock } from '../../http/permissions.js';
 import { loadSequencePage } from '../../http/sequencePagination.js';
 import { listMembers } from '../members/memberQueries.js';
-import { changeRentAccount, saveRentAccount } from './accountStore.js';
+import { createNotifications } from '../notifications/notificationService.js';
+import { reviseRentAccounts } from './accountStore.js';
 import {
   findCost,
   insertCost,
@@ -14,32 +15,27 @@ import {
   listCostTenancies,
   markCostDeleted,
 } from './costQueries.js';
-import { notifyTenant } from './rentEvents.js';
 
 export function getCostPage({ pool }, { space }, { cursor }) {
   return loadSequencePage(cursor, (range) => listCosts(pool, { spaceId: space.id, ...range }));
 }
 
-/** Bills one share, and returns the period in which it is or will be charged. */
-function billShare(transaction, context, { membership, cost, share }) {
-  const { memberId, shareMinor: amountMinor } = share;
-  const tenant = { spaceId: membership.space.id, memberId };
-  return changeRentAccount(transaction, context, tenant, async (account) => {
-    const { id: costId, title } = cost;
-    const line = { type: 'extra', costId, title, amountMinor, date: account.today };
-    const billedAccount = addExtraLine(account, line);
-    await saveRentAccount(transaction, account, billedAccount);
-    const params = { title, amountMinor };
-    await notifyTenant(transaction, context, {
-      membership,
-      memberId,
-      type: 'rent_cost_billed',
-      params,
-    });
+/** Tells each tenant of `parts`, which are `{ memberId, amountMinor }`, their part of `cost`. */
+function notifyOfCost(transaction, context, { membership, type, cost, parts }) {
+  const drafts = parts.map(({ memberId, amountMinor }) => ({
+    spaceId: membership.space.id,
+    memberId,
+    actorMemberId: membership.member.id,
+    type,
+    params: { title: cost.title, amountMinor },
+  }));
+  return createNotifications(transaction, context, drafts);
+}
 
-    const charge = billedAccount.charges.find(({ lines }) => lines.includes(line));
-    return (charge ?? findAccountUpcomingCharge(billedAccount, account.today)).period;
-  });
+/** Returns the period in which `account` is or will be charged for the cost. */
+function getBilledPeriod(account, costId) {
+  const charge = account.charges.find(({ lines }) => lines.some((line) => line.costId === costId));
+  return (charge ?? findAccountUpcomingCharge(account, account.today)).period;
 }
 
 async function billCost(transaction, context, membership, input) {
@@ -48,13 +44,32 @@ async function billCost(transaction, context, membership, input) {
   const orderedMemberIds = members.map(({ id }) => id);
   const cost = { ...input, ...normalizeSplit(input, orderedMemberIds) };
 
-  const shares = [];
-  for (const share of calculateShares(cost, orderedMemberIds)) {
-    if (share.shareMinor === 0) continue;
+  const dueShares = calculateShares(cost, orderedMemberIds).filter(
+    ({ shareMinor }) => shareMinor > 0,
+  );
+  const parts = dueShares.map(({ memberId, shareMinor }) => ({
+    spaceId,
+    memberId,
+    amountMinor: shareMinor,
+  }));
+  const accounts = await reviseRentAccounts(transaction, context, parts, (account) => {
+    const { amountMinor } = parts.find(({ memberId }) => memberId === account.tenancy.memberId);
+    const line = {
+      type: 'extra',
+      costId: cost.id,
+      title: cost.title,
+      amountMinor,
+      date: account.today,
+    };
+    return addExtraLine(account, line);
+  });
+  await notifyOfCost(transaction, context, { membership, type: 'rent_cost_billed', cost, parts });
+
+  const shares = dueShares.map((share) => {
     const { weight = null } = cost.participants.find(({ memberId }) => memberId === share.memberId);
-    const period = await billShare(transaction, context, { membership, cost, share });
-    shares.push({ ...share, weight, period });
-  }
+    const account = accounts.find(({ tenancy }) => tenancy.memberId === share.memberId);
+    return { ...share, weight, period: getBilledPeriod(account, cost.id) };
+  });
   await insertCost(transaction, {
     spaceId,
     cost: { ...cost, shares },
@@ -85,19 +100,17 @@ export function deleteCost(context, requestMembership, costId) {
     if (!cost) throw new ApiError('rent_cost_not_found');
     if (cost.deletedAt) return;
 
-    const billedTenancies = await listCostTenancies(transaction, { spaceId, costId });
-    for (const { tenancyId, memberId, amountMinor } of billedTenancies) {
-      await changeRentAccount(transaction, context, { spaceId, memberId, tenancyId }, (account) =>
-        saveRentAccount(transaction, account, removeCostLines(account, costId)),
-      );
-      const params = { title: cost.title, amountMinor };
-      await notifyTenant(transaction, context, {
-        membership,
-        memberId,
-        type: 'rent_cost_removed',
-        params,
-      });
-    }
+    const parts = await listCostTenancies(transaction, { spaceId, costId });
+    const tenants = parts.map(({ memberId, tenancyId }) => ({ spaceId, memberId, tenancyId }));
+    await reviseRentAccounts(transaction, context, tenants, (account) =>
+      removeCostLines(account, costId),
+    );
+    await notifyOfCost(transaction, context, {
+      membership,
+      type: 'rent_cost_removed',
+      cost,
+      parts,
+    });
     await markCostDeleted(transaction, costId, context.clock.now());
   });
 }
