@@ -61,9 +61,12 @@ export function countDaysBetween(fromDate, toDate) {
   return differenceInCalendarDays(parseISO(toDate), parseISO(fromDate));
 }
 
+// A change of rent terms asks for the due date of every month of every tenant.
+const countDaysInPeriod = memoize((period) => getDaysInMonth(parseISO(period)));
+
 /** Returns `dayOfMonth` in `period`, or the period's last day if it is shorter. */
 export function calculateDueDate(period, dayOfMonth) {
-  const day = Math.min(dayOfMonth, getDaysInMonth(parseISO(period)));
+  const day = Math.min(dayOfMonth, countDaysInPeriod(period));
   return `${period}-${String(day).padStart(2, '0')}`;
 }
 

@@ -80,7 +80,7 @@ export function allocateRentPayments(account) {
   const debtsByDueDate = [...debts].sort((first, second) =>
     compareByDueDate(first.charge, second.charge),
   );
-  for (const fund of funds) {
+  for (const fund of funds.filter(({ remainingMinor }) => remainingMinor > 0)) {
     for (const debt of debtsByDueDate) allocate(fund, debt);
   }
 

@@ -69,3 +69,12 @@ test('keeps the sum of the nets at 0 through creates, edits, deletions and settl
 
   await fc.assert(property, { seed: 5, numRuns: 50 });
 });
+
+test('a request for balances sends two statements, authentication included', async (testContext) => {
+  const { path, members } = await createLedger(server);
+  const query = testContext.mock.method(server.pool, 'query');
+
+  await members[0].get(`${path}/balances`).expect(200);
+
+  assert.equal(query.mock.callCount(), 2);
+});

@@ -20,8 +20,11 @@ const SELECT_BILLS = `
         'memberId', member_id, 'basisPoints', basis_points, 'shareMinor', share_minor,
         'weight', weight
       ))
-      FROM recurring_bill_participants JOIN members ON members.id = member_id
-      WHERE bill_id = bill.id ORDER BY member_order
+      FROM recurring_bill_participants WHERE bill_id = bill.id
+      ORDER BY array_position(
+        ARRAY(SELECT id FROM members WHERE space_id = bill.space_id ORDER BY member_order),
+        member_id
+      )
     )) AS participants,
     to_json(ARRAY(
       SELECT json_build_object(

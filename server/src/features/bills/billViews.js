@@ -8,12 +8,23 @@ import {
 import { listMembersWithMoveDates } from '../members/memberQueries.js';
 import { findBillRow, listBillRows } from './billQueries.js';
 
+/** Adds to a bill's row the days that each waiting period covers. */
+function addWaitingPeriods({ waitingOccurrences, ...bill }) {
+  const waitingPeriods = waitingOccurrences.map(({ status, ...dueDates }) => ({
+    ...buildOccurrence(bill, dueDates),
+    status,
+  }));
+  return { ...bill, waitingPeriods };
+}
+
 /** Adds to a bill's row what depends on who lives in the space. */
-function describeBill({ waitingOccurrences, ...bill }, members) {
-  const waitingPeriods = waitingOccurrences.map(({ status, ...dueDates }) => {
-    const occurrence = buildOccurrence(bill, dueDates);
-    return { ...occurrence, status, split: buildBillSplit(bill, members, occurrence) };
-  });
+function describeBill(row, members) {
+  const bill = addWaitingPeriods(row);
+  const waitingPeriods = bill.waitingPeriods.map(({ status, ...occurrence }) => ({
+    ...occurrence,
+    status,
+    split: buildBillSplit(bill, members, occurrence),
+  }));
   const nextOccurrence = bill.isPaused ? null : getNextOccurrence(bill);
   return {
     ...bill,
@@ -48,4 +59,9 @@ export async function listBills(database, spaceId) {
   const rows = await listBillRows(database, spaceId);
   const members = await listMembersWithMoveDates(database, [spaceId]);
   return rows.map((row) => describeBill(row, members));
+}
+
+/** Like listBills, without the members' splits. */
+export async function listBillSchedules(database, spaceId) {
+  return (await listBillRows(database, spaceId)).map(addWaitingPeriods);
 }

@@ -1,12 +1,12 @@
 import { executeStatement, queryRow, queryRows } from '../../database/queries.js';
 
-// The name is null once the member's account is deleted.
+// The name is null once the member's account is deleted. As a join, it can read every profile.
 const SELECT_MEMBERS = `
-  SELECT members.id, space_id, coalesce(display_name, guest_name) AS name, role, is_manager,
-    has_account, member_order, joined_at, left_at,
+  SELECT members.id, space_id, role, is_manager, has_account, member_order, joined_at, left_at,
+    coalesce((SELECT display_name FROM profiles WHERE id = profile_id), guest_name) AS name,
     ARRAY(SELECT source_member_id FROM member_merges WHERE target_member_id = members.id)
       AS merged_member_ids
-  FROM members LEFT JOIN profiles ON profiles.id = members.profile_id`;
+  FROM members`;
 const SELECT_SPACE_MEMBERS = `${SELECT_MEMBERS} WHERE space_id = $1`;
 
 /** Lists the members in member order, departed ones included. */
@@ -25,7 +25,7 @@ export function listMembersWithMoveDates(database, spaceIds) {
     database,
     `SELECT member.*, move_in_date, move_out_date
      FROM (${SELECT_MEMBERS} WHERE space_id = ANY($1)) AS member
-     LEFT JOIN member_residences ON member_id = member.id
+     LEFT JOIN member_residences ON member_id = member.id AND member_residences.space_id = ANY($1)
      ORDER BY member_order`,
     [spaceIds],
   );

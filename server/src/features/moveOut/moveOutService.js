@@ -11,7 +11,7 @@ import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { assertSelfOrManager, withManagerLock } from '../../http/permissions.js';
 import { getNetMinor } from '../balances/balanceQueries.js';
-import { listBills } from '../bills/billViews.js';
+import { listBillSchedules } from '../bills/billViews.js';
 import { findDeposit } from '../deposits/depositQueries.js';
 import { getDepositKey, readDeposit, recordDepositEntry } from '../deposits/depositService.js';
 import { listMembersWithMoveDates } from '../members/memberQueries.js';
@@ -59,7 +59,7 @@ async function listUnbilledBills(database, { spaceId, memberId, today }) {
   const members = await listMembersWithMoveDates(database, [spaceId]);
   const member = members.find(({ id }) => id === memberId);
   const leavingMember = { ...member, moveOutDate: member.moveOutDate ?? today };
-  const bills = await listBills(database, spaceId);
+  const bills = await listBillSchedules(database, spaceId);
   return bills.flatMap((bill) => {
     const unbilledShare = describeUnbilledShare(bill, leavingMember);
     return unbilledShare ? { billId: bill.id, title: bill.title, ...unbilledShare } : [];

@@ -18,7 +18,9 @@ export function findPayment(database, { spaceId, memberId, paymentId }) {
 
 /** Payments and refunds, in the order in which they were recorded. */
 export function listTenancyPayments(database, tenancyIds) {
-  const sql = `${SELECT_PAYMENTS} WHERE tenancy_id = ANY ($1) ORDER BY payment_order`;
+  // PostgreSQL does not carry ANY across a join, and would read every tenancy.
+  const sql = `${SELECT_PAYMENTS}
+    WHERE tenancy_id = ANY ($1) AND tenancies.id = ANY ($1) ORDER BY payment_order`;
   return queryRows(database, sql, [tenancyIds]);
 }
 
