@@ -8,12 +8,14 @@ import {
 import { calculateShares, findSplitIssue } from '@hanjip/domain/splits';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { compareByRoom } from '../components/collection/collectionRows';
 import { buildCostSplit, findCostPeriod, listCostRows } from '../components/collection/costDraft';
 import { joinParts } from '../components/rent/rentLabels';
+import { useFormValue } from '../components/splits/useSplitPreview';
 import { FieldRow, LeaseDateField } from '../components/tenancies/tenancyFields';
 import {
   Amount,
@@ -46,14 +48,18 @@ import { useBillCostMutation } from '../queries/rentCollection';
 import { useTenanciesQuery } from '../queries/tenancies';
 import { showSuccess } from '../services/feedback';
 
-function TenantShareRow({ form, values, row, shareMinor }) {
+function setMemberValue(form, name, memberId, value) {
+  form.setFieldValue(name, (previous) => ({ ...previous, [memberId]: value }));
+}
+
+/** Memoized, because findCostPeriod works through the tenant's whole account. */
+const TenantCheckbox = memo(function TenantCheckbox({ form, tenancy, isIncluded, isBilled }) {
   const { t } = useTranslation();
-  const { space, getMemberLabel, getMemberName } = useCurrentSpace();
+  const { space, getMemberLabel } = useCurrentSpace();
   const { formatMonth } = useFormatters();
   const today = useSpaceDate(space);
-  const { memberId, room } = row.tenancy;
+  const { memberId, room } = tenancy;
   const { data: account } = useRentAccountQuery(space.id, memberId);
-  const isBilled = row.isIncluded && shareMinor !== 0;
 
   function describeBilling() {
     if (!isBilled) return t('split.notIncluded');
@@ -62,34 +68,56 @@ function TenantShareRow({ form, values, row, shareMinor }) {
     );
   }
 
-  function setMemberValue(name, value) {
-    form.setFieldValue(name, (previous) => ({ ...previous, [memberId]: value }));
-  }
+  return (
+    <Checkbox
+      isChecked={isIncluded}
+      onChange={(isChecked) => setMemberValue(form, 'inclusions', memberId, isChecked)}
+      label={getMemberLabel(memberId)}
+      description={joinParts(room, describeBilling())}
+      style={styles.tenant}
+    />
+  );
+});
 
+const DaysField = memo(function DaysField({ form, memberId, text, daysAtHome }) {
+  const { t } = useTranslation();
+  const { getMemberName } = useCurrentSpace();
+  return (
+    <TextField
+      label={t('split.inputLabels.days', { name: getMemberName(memberId) })}
+      isLabelHidden
+      size="small"
+      isNumeric
+      inputMode="numeric"
+      maxLength={3}
+      selectTextOnFocus
+      value={text ?? String(daysAtHome)}
+      placeholder={String(daysAtHome)}
+      onChangeText={(nextText) => setMemberValue(form, 'dayTexts', memberId, nextText)}
+      style={styles.days}
+    />
+  );
+});
+
+function TenantShareRow({ form, values, row: { tenancy, isIncluded, daysAtHome }, shareMinor }) {
+  const { space } = useCurrentSpace();
+  const { memberId } = tenancy;
   return (
     <View style={styles.shareRow}>
-      <Checkbox
-        isChecked={row.isIncluded}
-        onChange={(isChecked) => setMemberValue('inclusions', isChecked)}
-        label={getMemberLabel(memberId)}
-        description={joinParts(room, describeBilling())}
-        style={styles.tenant}
+      <TenantCheckbox
+        form={form}
+        tenancy={tenancy}
+        isIncluded={isIncluded}
+        isBilled={isIncluded && shareMinor !== 0}
       />
-      {row.isIncluded && (
+      {isIncluded && (
         <View style={styles.share}>
           {values.splitMode === 'days' && (
-            <TextField
-              label={t('split.inputLabels.days', { name: getMemberName(memberId) })}
-              isLabelHidden
-              size="small"
-              isNumeric
-              inputMode="numeric"
-              maxLength={3}
-              selectTextOnFocus
-              value={values.dayTexts[memberId] ?? String(row.daysAtHome)}
-              placeholder={String(row.daysAtHome)}
-              onChangeText={(text) => setMemberValue('dayTexts', text)}
-              style={styles.days}
+            <DaysField
+              form={form}
+              memberId={memberId}
+              text={values.dayTexts[memberId]}
+              daysAtHome={daysAtHome}
             />
           )}
           {shareMinor !== undefined && (
@@ -101,9 +129,11 @@ function TenantShareRow({ form, values, row, shareMinor }) {
   );
 }
 
-function TenantShares({ form, values, rows }) {
+function TenantShares({ form, tenancies, today }) {
   const { t } = useTranslation();
   const { space, members } = useCurrentSpace();
+  const values = useStore(form.store, (state) => state.values);
+  const rows = listCostRows(tenancies, values, today);
   const { amountMinor } = parseAmountInput(values.amountMinor, space.currency);
   const split = { ...buildCostSplit(rows, values), amountMinor };
   const memberIds = members.map(({ id }) => id);
@@ -174,7 +204,8 @@ function BillCostForm({ tenancies }) {
       showBilledCosts();
     },
   });
-  const values = useStore(form.store, (state) => state.values);
+  const splitMode = useFormValue(form, 'splitMode');
+  const periodStartDate = useFormValue(form, 'periodStartDate');
 
   return (
     <FormScreen
@@ -202,21 +233,21 @@ function BillCostForm({ tenancies }) {
           value,
           label: t(`split.modes.${value}`),
         }))}
-        value={values.splitMode}
-        onChange={(splitMode) => form.setFieldValue('splitMode', splitMode)}
+        value={splitMode}
+        onChange={(mode) => form.setFieldValue('splitMode', mode)}
       />
-      {values.splitMode === 'days' && (
+      {splitMode === 'days' && (
         <FieldRow>
           <LeaseDateField form={form} name="periodStartDate" label={t('split.firstDay')} />
           <LeaseDateField
             form={form}
             name="periodEndDate"
             label={t('split.lastDay')}
-            minDate={values.periodStartDate}
+            minDate={periodStartDate}
           />
         </FieldRow>
       )}
-      <TenantShares form={form} values={values} rows={listCostRows(tenancies, values, today)} />
+      <TenantShares form={form} tenancies={tenancies} today={today} />
       <ListRow
         leading={<IconTile icon="history" tone="neutral" size={36} />}
         title={t('rentCosts.listTitle')}
