@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { runExpoCli } from './preview/expoCli.js';
@@ -11,11 +11,15 @@ const API_URL = 'https://api.hanjip.example';
 const TEST_LOGIN_DOMAIN = 'hanjip.test';
 const FONT_FILE_PATTERN = /\.(otf|ttf)$/;
 const FONT_CONFIG_URL = new URL('../app/src/config/fonts.js', import.meta.url);
+const BYTES_PER_MB = 1_000_000;
+const MAX_BYTECODE_MB = 7.25;
+const MAX_ASSETS_MB = 7.4;
+// The Hermes compiler has no build for Linux on Arm.
+const HAS_BYTECODE = !(process.platform === 'linux' && process.arch === 'arm64');
 
 async function exportBundles(outputDirectory) {
   const cliArguments = ['export', '--source-maps', '--output-dir', outputDirectory];
-  // The Hermes compiler has no build for Linux on Arm.
-  if (process.platform === 'linux' && process.arch === 'arm64') cliArguments.push('--no-bytecode');
+  if (!HAS_BYTECODE) cliArguments.push('--no-bytecode');
   await runExpoCli(cliArguments, {
     workspace: 'app',
     environment: { EXPO_PUBLIC_API_URL: API_URL },
@@ -58,6 +62,21 @@ async function assertConfiguredFonts(fontPaths, platform) {
   );
 }
 
+async function sumAssetBytes(outputDirectory, platform) {
+  const metadata = JSON.parse(await readFile(path.join(outputDirectory, 'metadata.json'), 'utf8'));
+  const assetPaths = new Set(metadata.fileMetadata[platform].assets.map((asset) => asset.path));
+  const assetStats = await Promise.all(
+    [...assetPaths].map((assetPath) => stat(path.join(outputDirectory, assetPath))),
+  );
+  return assetStats.reduce((byteCount, { size }) => byteCount + size, 0);
+}
+
+function assertSize(name, byteCount, maxMb) {
+  const sizeMb = byteCount / BYTES_PER_MB;
+  console.log(`${name}: ${sizeMb.toFixed(2)} MB of at most ${maxMb} MB`);
+  assert.ok(sizeMb <= maxMb, `${name} exceeds its budget: sizeMb=${sizeMb}, maxMb=${maxMb}`);
+}
+
 const outputDirectory = await mkdtemp(path.join(tmpdir(), 'hanjip-bundles-'));
 try {
   await exportBundles(outputDirectory);
@@ -70,6 +89,8 @@ try {
       `The ${platform} bundle has ${bundle.sources.length} modules, ${fontPaths.length} fonts ` +
         'and no development code.',
     );
+    if (HAS_BYTECODE) assertSize(`${platform} bytecode`, bundle.code.length, MAX_BYTECODE_MB);
+    assertSize(`${platform} assets`, await sumAssetBytes(outputDirectory, platform), MAX_ASSETS_MB);
   }
 } finally {
   await rm(outputDirectory, { recursive: true, force: true });
