@@ -22,9 +22,12 @@ export async function sendCsv({ pool, uploadDirectory }, response, { fileName, i
   try {
     // The open handle keeps the content, and a crash leaves no file behind.
     await unlink(path);
-    await snapshotQueue.add(() =>
-      withSnapshot(pool, (snapshot) => file.writeFile(writeCsv(iterateCsvRows(snapshot)))),
-    );
+    await snapshotQueue.add(async () => {
+      // The client disconnected during the wait.
+      if (response.destroyed) return;
+      await withSnapshot(pool, (snapshot) => file.writeFile(writeCsv(iterateCsvRows(snapshot))));
+    });
+    if (response.destroyed) return;
     const { size } = await file.stat();
     response.attachment(fileName).set('Content-Length', String(size));
     await pipeline(file.createReadStream({ start: 0 }), response);
