@@ -1,6 +1,8 @@
-import { allocateByWeight } from './allocation.js';
+import { allocateByWeight, allocateEqually } from './allocation.js';
 import { buildExpense, toExpenseInput } from './expenses.js';
-import { findSplitIssue, getSplitMode } from './splits.js';
+import { MAX_ITEM_COUNT, MAX_ITEM_TITLE_LENGTH } from './schemas/expenseSchemas.js';
+import { calculateRestMinor } from './splitModes.js';
+import { findSplitIssue, withTypedTotal } from './splits.js';
 
 // A `merge` is `{ sourceMemberId, targetMemberId }`: the source's rows become the target's.
 
@@ -36,15 +38,51 @@ export function mergeParticipants(participants, merge) {
   return mergeRows(participants, merge, Math.max);
 }
 
-/** Whether an equal division in `expense`, of its amount or of an item, includes both members. */
-function dividesEquallyBetween(expense, { sourceMemberId, targetMemberId }) {
-  if (getSplitMode(expense.splitMode).participantField) return false;
-  const { participants, items } = toExpenseInput(expense);
-  const memberIdGroups = [
-    participants.map(({ memberId }) => memberId),
-    ...(items ?? []).map(({ memberIds }) => memberIds),
-  ];
-  return memberIdGroups.some((ids) => ids.includes(sourceMemberId) && ids.includes(targetMemberId));
+function includesBothMembers(memberIds, { sourceMemberId, targetMemberId }) {
+  return memberIds.includes(sourceMemberId) && memberIds.includes(targetMemberId);
+}
+
+/** Returns the part of `item` that the source owes, as an item of the source alone. */
+function getSourceItem({ title, amountMinor, memberIds }, { sourceMemberId }) {
+  const partsMinor = allocateEqually(amountMinor, memberIds.length);
+  const partMinor = partsMinor[memberIds.indexOf(sourceMemberId)];
+  return { title, amountMinor: partMinor, memberIds: [sourceMemberId] };
+}
+
+function separateSourcePart(item, merge) {
+  if (!includesBothMembers(item.memberIds, merge)) return [item];
+  const sourceItem = getSourceItem(item, merge);
+  const othersItem = {
+    title: item.title,
+    amountMinor: item.amountMinor - sourceItem.amountMinor,
+    memberIds: item.memberIds.filter((memberId) => memberId !== merge.sourceMemberId),
+  };
+  return [othersItem, sourceItem];
+}
+
+/** Returns the items of `split` with the source's part of each common one, and of the rest, apart. */
+function separateSourceItems(split, merge) {
+  const items = split.items.flatMap((item) => separateSourcePart(item, merge));
+  const rest = {
+    title: [...split.title].slice(0, MAX_ITEM_TITLE_LENGTH).join('').trim(),
+    amountMinor: calculateRestMinor(withTypedTotal(split)),
+    memberIds: split.participants.map(({ memberId }) => memberId),
+  };
+  if (includesBothMembers(rest.memberIds, merge)) items.push(getSourceItem(rest, merge));
+  return items.filter(({ amountMinor }) => amountMinor > 0);
+}
+
+/** Returns `expense` without an equal division between both members, who would count once in it. */
+function restateEqualDivisions(expense, merge) {
+  if (expense.splitMode === 'items') {
+    return { ...expense, items: separateSourceItems(toExpenseInput(expense), merge) };
+  }
+  const memberIds = expense.shares.map(({ memberId }) => memberId);
+  if (expense.splitMode === 'equal' && includesBothMembers(memberIds, merge)) {
+    const shares = expense.shares.map((share) => ({ ...share, weight: 1 }));
+    return { ...expense, splitMode: 'shares', shares };
+  }
+  return expense;
 }
 
 function toCustomSplit(expense) {
@@ -66,19 +104,21 @@ function toCustomSplit(expense) {
  * again. The split becomes custom if its mode cannot state the target's new share.
  */
 export function mergeExpenseMembers(expense, merge) {
+  const { splitMode, shares, items } = restateEqualDivisions(expense, merge);
   const mergedExpense = {
     ...expense,
     payerMemberId: replaceMemberId(expense.payerMemberId, merge),
     payers: mergeRows(expense.payers, merge),
-    shares: mergeRows(expense.shares, merge),
+    splitMode,
+    shares: mergeRows(shares, merge),
     items:
-      expense.items?.map((item) => ({
+      items?.map((item) => ({
         ...item,
         memberIds: item.memberIds.map((memberId) => replaceMemberId(memberId, merge)),
       })) ?? null,
   };
-  const fitsSplitMode =
-    !dividesEquallyBetween(expense, merge) && !findSplitIssue(toExpenseInput(mergedExpense));
+  const hasTooManyItems = items?.length > MAX_ITEM_COUNT;
+  const fitsSplitMode = !hasTooManyItems && !findSplitIssue(toExpenseInput(mergedExpense));
   return fitsSplitMode ? mergedExpense : toCustomSplit(mergedExpense);
 }
 

@@ -18,7 +18,7 @@ function hasOriginalAmounts(split) {
 }
 
 /** Returns `split` with the total that its own amounts refer to. */
-function withTypedTotal(split) {
+export function withTypedTotal(split) {
   return hasOriginalAmounts(split) ? { ...split, amountMinor: split.original.amountMinor } : split;
 }
 

@@ -54,7 +54,7 @@ test('lists the source only as a merged id of the target', async () => {
   );
 });
 
-test('adds the two shares of an equal split as a custom one', async () => {
+test('adds the two shares of an equal split as a split by shares', async () => {
   const { manager, source, target, addExpense, merge, getExpense } = await createMergeFixture();
   const expense = await addExpense(manager, [manager, source, target]);
 
@@ -63,7 +63,7 @@ test('adds the two shares of an equal split as a custom one', async () => {
   const mergedExpense = await getExpense(expense);
   assert.deepEqual(
     [mergedExpense.splitMode, listShareAmounts(mergedExpense)],
-    ['custom', [3000, 6000]],
+    ['shares', [3000, 6000]],
   );
 });
 
@@ -193,11 +193,25 @@ test('previews the nets and what changes', async () => {
     netMinor: -15_000,
     expenseCount: 2,
     sharedExpenseCount: 1,
-    customSplitCount: 1,
+    customSplitCount: 0,
     removedSettlementCount: 1,
     sharedBills: [],
     rent: null,
   });
+});
+
+test('previews the splits that become custom', async () => {
+  const { path, manager, source, target, addExpense } = await createMergeFixture();
+  await addExpense(manager, [], {
+    splitMode: 'days',
+    periodStartDate: '2027-01-01',
+    periodEndDate: '2027-01-30',
+    participants: [source, target].map(({ memberId }) => ({ memberId, weight: 30 })),
+  });
+
+  const preview = await getBody(getMergePreview(manager, path, { source, target }));
+
+  assert.equal(preview.customSplitCount, 1);
 });
 
 test('the notification of a join offers the merge until it is done', async () => {

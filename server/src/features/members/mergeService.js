@@ -61,6 +61,12 @@ async function listCommonBills(database, merge) {
   return bills.filter(({ participants }) => includesBothMembers(participants, merge));
 }
 
+function becomesCustom(expense, merge) {
+  return (
+    expense.splitMode !== 'custom' && mergeExpenseMembers(expense, merge).splitMode === 'custom'
+  );
+}
+
 /** Returns what mergeMembers would do, for the manager to confirm. */
 export async function previewMerge({ pool }, { space }, targetMemberId, { sourceMemberId }) {
   const merge = { spaceId: space.id, sourceMemberId, targetMemberId };
@@ -77,9 +83,7 @@ export async function previewMerge({ pool }, { space }, targetMemberId, { source
     netMinor: sourceNetMinor + targetNetMinor,
     expenseCount: await countMemberExpenses(pool, sourceMemberId),
     sharedExpenseCount: sharedExpenses.length,
-    customSplitCount: sharedExpenses.filter(
-      (expense) => mergeExpenseMembers(expense, merge).splitMode !== expense.splitMode,
-    ).length,
+    customSplitCount: sharedExpenses.filter((expense) => becomesCustom(expense, merge)).length,
     removedSettlementCount: await countMutualSettlements(pool, merge),
     sharedBills: runningBills.map(({ id, title }) => ({ billId: id, title })),
     rent: await previewRentMerge(pool, merge),
