@@ -54,3 +54,12 @@ test('a printed statement gets its file name before it is shared', async () => {
     failOnCancel: false,
   });
 });
+
+test("prints a PDF at 100%, whatever the phone's font size", async () => {
+  printToFileAsync.mockResolvedValue({ uri: 'file:///cache/Print/random.pdf' });
+  File.mockImplementation(() => ({ move: jest.fn() }));
+
+  await documents.sharePdfFile({ fileName: 'Statement.pdf', html: '<p>Rent</p>' });
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ textZoom: 100 }));
+});

@@ -7,6 +7,8 @@ const CSV_MIME_TYPE = 'text/csv';
 
 // A4, in points. Only iOS reads `margins`; Android takes them from the document's @page rule.
 const PDF_PAGE = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
+// Without a zoom, Android prints at the phone's own font size.
+const PDF_TEXT_ZOOM_PERCENT = 100;
 
 // Android's providers label a .csv file as text/csv, text/comma-separated-values or, for a download
 // or an attachment, whatever its sender declared. The server checks the content.
@@ -41,7 +43,7 @@ export const documents = {
 
   /** Prints `html` and shares it. expo-print gives the file a random name, so it is moved first. */
   async sharePdfFile({ fileName, html }) {
-    const { uri } = await printToFileAsync({ html, ...PDF_PAGE });
+    const { uri } = await printToFileAsync({ html, ...PDF_PAGE, textZoom: PDF_TEXT_ZOOM_PERCENT });
     const file = new File(Paths.cache, fileName);
     await new File(uri).move(file, { overwrite: true });
     await Share.open({ url: file.uri, type: 'application/pdf', failOnCancel: false });
