@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 
 import { getDeviceTimeZone } from '../../src/components/spaces/timeZones';
@@ -5,7 +6,7 @@ import { getDeviceDate, getTimeZoneDate } from '../../src/utils/deviceDate';
 import { openSpaceScreen } from '../members/memberFixtures';
 import { enterText, pressButton } from '../support/interactions';
 import { waitForRequest } from '../support/requests';
-import { PENDING_REPLY } from '../support/startApiStub';
+import { createErrorReply } from '../support/startApiStub';
 
 const UNKNOWN_TIME_ZONES = ['Asia/Kathmandu', 'America/Ciudad_Juarez'];
 const UPDATE_ROUTE = 'PATCH /spaces/:spaceId';
@@ -44,15 +45,16 @@ test('offers the current name of the zone of a phone that knows only the former 
   expect(getDeviceTimeZone()).toBe('Asia/Kathmandu');
 });
 
-test('saves a space whose zone the phone does not know', async () => {
+test('sends the settings of a space whose zone the phone does not know', async () => {
   const { api } = await openSpaceScreen('EditSpace', {
     spaceFields: { timeZone: 'America/Ciudad_Juarez' },
-    routes: { [UPDATE_ROUTE]: PENDING_REPLY },
+    routes: { [UPDATE_ROUTE]: createErrorReply(503, 'service_unavailable') },
   });
   await enterText('Property name', 'Casa Azul');
 
   await pressButton('Save');
 
+  await screen.findByText(/briefly unavailable/);
   const { body } = await waitForRequest(api, UPDATE_ROUTE);
   expect(body.timeZone).toBe('America/Ciudad_Juarez');
 });

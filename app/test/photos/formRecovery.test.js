@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -19,6 +20,7 @@ const REPORT_ROUTE = 'POST /spaces/:spaceId/maintenance-requests';
 const UPLOAD_ROUTE = 'POST /spaces/:spaceId/expenses/:expenseId/photos';
 const RECOVERED_TEXT = 'Hanjip restarted. Your form and photo are back.';
 const UUID_PATTERN = /[0-9a-f]{8}-[0-9a-f-]{27}/;
+const DRAFT_KEY = 'hanjip.sessionValue.photoFormDraft';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Opens a camera that never returns, as when the system stops the app behind it. */
@@ -169,9 +171,8 @@ if (Platform.OS === 'android') {
 
     test('does not reopen a form a day later', async () => {
       const app = await fillMaintenanceForm();
-      const readClock = Date.now;
-      const clockSpy = jest.spyOn(Date, 'now').mockImplementation(() => readClock() - DAY_MS);
-      await openCamera(app).finally(() => clockSpy.mockRestore());
+      await openCamera(app);
+      await AsyncStorage.mergeItem(DRAFT_KEY, JSON.stringify({ launchedAt: Date.now() - DAY_MS }));
 
       await expectNoRecovery(app);
     });
