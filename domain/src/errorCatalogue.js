@@ -239,6 +239,10 @@ export const ERROR_CATALOGUE = {
   },
 
   // Chat
+  chat_suspended: {
+    status: 403,
+    message: 'The operator has barred this account from sending chat messages.',
+  },
   message_not_found: {
     status: 404,
     message: 'messageId names no message that the caller can see.',

@@ -31,12 +31,3 @@ CREATE TABLE chat_reports (
   created_at timestamptz NOT NULL,
   PRIMARY KEY (message_id, reporter_profile_id)
 );
-
--- The operator's unsent emails. There is no foreign key, so that deleting the message, its space or
--- an account cannot withdraw a report.
-CREATE TABLE chat_report_emails (
-  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  subject text NOT NULL,
-  text text NOT NULL,
-  next_attempt_at timestamptz NOT NULL
-);

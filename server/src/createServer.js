@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { startReportEmailWorker } from './features/chat/reportEmails.js';
+import { startEmailWorker } from './emails/emailQueue.js';
 import { startPushWorker } from './features/notifications/pushDelivery.js';
 import { createApp } from './http/createApp.js';
 import { drainHttpServer } from './http/drainHttpServer.js';
@@ -54,7 +54,7 @@ export async function createServer({
     jobQueue: await startJobQueue(pool, logger),
   };
   await startPushWorker(context);
-  await startReportEmailWorker(context);
+  await startEmailWorker(context);
   const realtime = await startRealtime(context);
   let attachedServer;
 

@@ -1,7 +1,7 @@
+import { sendQueuedEmails } from '../emails/emailQueue.js';
 import { deleteExpiredCredentials } from '../features/auth/authService.js';
 import { generateBillExpenses } from '../features/bills/billGeneration.js';
 import { sendBillReminders } from '../features/bills/billReminders.js';
-import { sendReportEmails } from '../features/chat/reportEmails.js';
 import { deleteExpiredInvites } from '../features/invites/inviteService.js';
 import { deleteExpiredNotifications } from '../features/notifications/inboxService.js';
 import { deleteOrphanedPhotos } from '../features/photos/orphanedPhotos.js';
@@ -22,13 +22,13 @@ const DUE_JOBS = [
   // Bills
   generateBillExpenses,
   sendBillReminders,
-  // Chat
-  sendReportEmails,
   // Clean-up
   deleteExpiredCredentials,
   deleteExpiredInvites,
   deleteOrphanedPhotos,
   deleteExpiredNotifications,
+  // Last, because each email can take an SMTP timeout.
+  sendQueuedEmails,
 ];
 
 /** Runs every job in order, and returns the errors. A failure does not stop later jobs. */

@@ -3,6 +3,9 @@ import { test } from 'node:test';
 import { listItems } from '../support/apiClient.js';
 import { assertError, assertStatus } from '../support/assertions.js';
 import { createProperty, generateEmail, signIn, signUp } from '../support/builders.js';
+import { deliverQueuedEmails } from '../support/emailDelivery.js';
+import { listTablesContaining } from '../support/listTablesContaining.js';
+import { holdLock, holdSpaceLock, waitForLockWaiters } from '../support/locks.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -22,7 +25,8 @@ async function changeEmail(user, email) {
 }
 
 /** Lists the messages to `email` that carry no code. */
-function listNotices(email) {
+async function listNotices(email) {
+  await deliverQueuedEmails(server);
   return server.mailer.sentMessages.filter(
     ({ to, subject }) => to === email && !/\d{6}/.test(subject),
   );
@@ -59,18 +63,79 @@ test("notifies the old address in the profile's language, without the whole new 
 
   await changeEmail(user, 'sita.rai@example.org');
 
-  const [notice] = listNotices(user.email);
+  const [notice] = await listNotices(user.email);
   assert.equal(notice.subject, '한집 계정 이메일이 변경됐어요');
   assert.match(notice.text, /s•••@example\.org/);
 });
 
-test('changes the email when the notice cannot be sent', async (context) => {
+/** Returns the user, whose notice has failed once. */
+async function changeEmailDuringOutage() {
   const user = await signUp(server);
   const change = await requestChange(user);
   server.mailer.setFailing(true);
-  context.after(() => server.mailer.setFailing(false));
+  try {
+    assertStatus(await user.put('/profile/email', change), 200);
+    await deliverQueuedEmails(server);
+  } finally {
+    server.mailer.setFailing(false);
+  }
+  return user;
+}
 
-  assert.equal(assertStatus(await user.put('/profile/email', change), 200).email, change.email);
+test('retries a notice that could not be sent', async () => {
+  const user = await changeEmailDuringOutage();
+
+  server.clock.advance({ minutes: 15 });
+
+  assert.equal((await listNotices(user.email)).length, 1);
+});
+
+test('forgets the old address when its notice has failed for a day', async () => {
+  const user = await changeEmailDuringOutage();
+  server.clock.advance({ minutes: 24 * 60 });
+
+  assert.deepEqual(await listNotices(user.email), []);
+  assert.deepEqual(await listTablesContaining(server, user.email), []);
+});
+
+test('a refused notice delays no later email', async (context) => {
+  const [refusedUser, otherUser] = [await signUp(server), await signUp(server)];
+  const { sendMail } = server.mailer;
+  context.mock.method(server.mailer, 'sendMail', (message) =>
+    message.to === refusedUser.email ? Promise.reject(new Error('550')) : sendMail(message),
+  );
+  await changeEmail(refusedUser);
+  server.clock.advance({ minutes: 1 });
+  await changeEmail(otherUser);
+
+  assert.equal((await listNotices(otherUser.email)).length, 1);
+});
+
+test('a deletion that waited during the change ends the sessions of the new address', async () => {
+  const { space, tenants } = await createProperty(server);
+  const releaseLock = await holdSpaceLock(server, space.id);
+  const deletion = tenants[0].delete('/profile').then();
+  await waitForLockWaiters(server, 1);
+  await changeEmail(tenants[0]);
+
+  await releaseLock();
+
+  assertStatus(await deletion, 204);
+  assertError(await tenants[0].get('/profile'), 401, 'unauthenticated');
+});
+
+test('two phones that change to different addresses at once do not deadlock', async () => {
+  const user = await signUp(server);
+  const changes = [await requestChange(user), await requestChange(user)];
+  const releaseLock = await holdLock(server, (transaction) =>
+    transaction.query('SELECT FROM profiles WHERE id = $1 FOR SHARE', [user.profile.id]),
+  );
+  const requests = changes.map((change) => user.put('/profile/email', change).then());
+  await waitForLockWaiters(server, 2);
+
+  await releaseLock();
+
+  assert.ok((await Promise.all(requests)).every(({ status }) => status < 500));
 });
 
 test('answers parallel and later repeats with success, and sends one notice', async () => {
@@ -87,7 +152,7 @@ test('answers parallel and later repeats with success, and sends one notice', as
     responses.map(({ status }) => status),
     [200, 200, 200],
   );
-  assert.equal(listNotices(user.email).length, 1);
+  assert.equal((await listNotices(user.email)).length, 1);
 });
 
 test('refuses a code for the current address', async () => {

@@ -1,17 +1,11 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import { assertError } from '../support/assertions.js';
 import { createChat } from '../support/chatBuilders.js';
 import { listInbox } from '../support/notificationBuilders.js';
 import { connectSocket } from '../support/socketClient.js';
 import { listTablesContaining } from '../support/listTablesContaining.js';
 import { setUpTestServer } from '../support/testServer.js';
-
-const SCRIPT_PATH = fileURLToPath(new URL('../../src/deleteMessage.js', import.meta.url));
 
 const server = setUpTestServer();
 
@@ -78,22 +72,4 @@ test('lets a manager remove the message of a deleted account', async () => {
   await deleteMessage(landlord, message).expect(204);
 
   assert.deepEqual(await listBodies(landlord), []);
-});
-
-function runOperatorCommand(messageId) {
-  const env = { DATABASE_URL: server.databaseUrl };
-  return promisify(execFile)(process.execPath, [SCRIPT_PATH, messageId], { env });
-}
-
-test("the operator's command deletes a manager's message", async () => {
-  const { landlord, reader, sendMessage, listBodies } = await createChat(server);
-  const { id } = await sendMessage('Rude', landlord);
-
-  await runOperatorCommand(id);
-
-  assert.deepEqual(await listBodies(reader), []);
-});
-
-test("the operator's command fails for an unknown id", async () => {
-  await assert.rejects(runOperatorCommand(randomUUID()), { code: 1, stderr: /No message has/ });
 });

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
-import { sendReportEmails } from '../../src/features/chat/reportEmails.js';
 import { getBody } from '../support/apiClient.js';
 import { assertError } from '../support/assertions.js';
 import { joinSpace, signUp } from '../support/builders.js';
 import { createChat } from '../support/chatBuilders.js';
+import { deliverQueuedEmails } from '../support/emailDelivery.js';
 import { listTablesContaining } from '../support/listTablesContaining.js';
 import { listInbox, listPushes, registerDevice } from '../support/notificationBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -31,11 +31,8 @@ function listSentEmails(message) {
   return server.mailer.sentMessages.filter(({ text }) => text.includes(message.id));
 }
 
-/** Sends what is due without waiting for the worker's poll, and waits for a send that it began. */
 async function deliverEmails(message) {
-  await sendReportEmails(server.context);
-  const sql = 'SELECT FROM chat_report_emails WHERE strpos(text, $1) > 0';
-  await waitUntil(async () => (await server.pool.query(sql, [message.id])).rowCount === 0);
+  await deliverQueuedEmails(server);
   return listSentEmails(message);
 }
 
@@ -117,10 +114,7 @@ describe("the operator's email", () => {
     const message = await sendMessage('Evidence');
     server.mailer.setFailing(true);
     await reportMessage(reader, message).expect(204);
-    const { jobQueue } = server.context;
-    await waitUntil(
-      async () => (await jobQueue.getQueueSize('report-emails', { before: 'completed' })) === 0,
-    );
+    await deliverQueuedEmails(server);
     await deleteMessage(author, message).expect(204);
     await author.delete('/profile').expect(204);
 

@@ -9,6 +9,7 @@ import { departMember } from '../members/departureService.js';
 import { detachProfile, listMemberSpaceIds } from '../members/memberQueries.js';
 import { notifyManagers } from '../notifications/notificationService.js';
 import { deleteUnreferencedPhotos } from '../photos/orphanedPhotos.js';
+import { lockProfileEmail } from '../profile/profileQueries.js';
 import { eraseUnverifiedReceipts } from '../rent/receiptService.js';
 import { deleteOrCloseSpace } from '../spaces/spaceDeletion.js';
 import {
@@ -68,8 +69,9 @@ export async function deleteAccount(context, profile) {
   await generateSpaceBills(context, spaceIds);
   const releasedFileNames = await withMultiSpaceTransaction(pool, spaceIds, async (transaction) => {
     // Every write locks its space before it references a profile, so the order is the same here.
-    // Updating the profile waits for joins in progress, whose spaces the second call then locks.
+    // Locking the profile waits for joins in progress, whose spaces the second call then locks.
     await lockProfileSpaces(transaction, profile.id);
+    const email = await lockProfileEmail(transaction, profile.id);
     await anonymizeProfile(transaction, profile.id, context.clock.now());
     await lockProfileSpaces(transaction, profile.id);
 
@@ -87,7 +89,7 @@ export async function deleteAccount(context, profile) {
     }
     await deleteProfileNotifications(transaction, profile.id);
     await deleteProfileBlocks(transaction, profile.id);
-    await endAccountSessions(transaction, { email: profile.email, profileId: profile.id });
+    await endAccountSessions(transaction, { email, profileId: profile.id });
     return fileNames;
   });
   await deleteUnreferencedPhotos(context, releasedFileNames);

@@ -1,5 +1,6 @@
+import { enqueueEmail } from '../../emails/emailQueue.js';
+import { renderEmail } from '../../emails/sendEmail.js';
 import { ApiError } from '../../http/ApiError.js';
-import { sendEmail } from '../../sendEmail.js';
 import { moveSessions } from '../auth/authQueries.js';
 import { endAccountSessions } from '../auth/authService.js';
 import { findProfile, lockProfileEmail, updateProfileEmail } from '../profile/profileQueries.js';
@@ -9,6 +10,9 @@ import {
   redeemVerificationCode,
   sendVerificationCode,
 } from '../verificationCodes/verificationCodeService.js';
+
+// The previous mailbox may be closed for good, so its notice is not retried for longer.
+const NOTICE_LIFETIME_MS = 24 * 60 * 60_000;
 
 /** The previous address may have a new owner by now, who must not learn the new one. */
 function maskEmail(email) {
@@ -37,6 +41,14 @@ async function moveAccount(transaction, { profileId, email }) {
   return previousEmail;
 }
 
+function enqueueNotice(transaction, context, { previousEmail, email, language }) {
+  return enqueueEmail(transaction, context, {
+    ...renderEmail(language, 'emailChangedEmail', { email: maskEmail(email) }),
+    recipient: previousEmail,
+    expiresAt: new Date(context.clock.now().getTime() + NOTICE_LIFETIME_MS),
+  });
+}
+
 /**
  * Returns the profile with its new email. Every phone stays signed in. A repeat finds its code used
  * and the email already changed, and succeeds without a second notice.
@@ -44,18 +56,11 @@ async function moveAccount(transaction, { profileId, email }) {
 export async function changeEmail(context, { id: profileId, language }, request) {
   const { email } = request;
   const attempt = { ...request, purpose: CODE_PURPOSES.emailChange, profileId };
-  const previousEmail = await redeemVerificationCode(context, attempt, (transaction) =>
-    moveAccount(transaction, { profileId, email }),
-  );
-  if (previousEmail) {
-    // The previous mailbox may be closed, so a failure does not undo the change.
-    await sendEmail(context, {
-      to: previousEmail,
-      language,
-      template: 'emailChangedEmail',
-      values: { email: maskEmail(email) },
-    });
-  }
+  await redeemVerificationCode(context, attempt, async (transaction) => {
+    const previousEmail = await moveAccount(transaction, { profileId, email });
+    await enqueueNotice(transaction, context, { previousEmail, email, language });
+    return previousEmail;
+  });
   const profile = await findProfile(context.pool, email);
   if (profile?.id !== profileId) throw new ApiError('invalid_email_change_code');
   return profile;

@@ -17,6 +17,7 @@ import {
   listMessages,
   listNotifiableMemberIds,
 } from './chatQueries.js';
+import { isChatSuspended, updateChatSuspension } from './suspensionQueries.js';
 
 export function getMessagePage({ pool }, membership, { cursor, beforeSequenceNumber }) {
   const sortKey = beforeSequenceNumber ? [beforeSequenceNumber] : cursor;
@@ -65,6 +66,9 @@ export function createMessage(context, membership, input) {
 
       findStored: () => findStoredMessage(transaction, { id, memberId: member.id }),
       create: async () => {
+        if (await isChatSuspended(transaction, member.profileId)) {
+          throw new ApiError('chat_suspended');
+        }
         const message = await insertMessage(transaction, {
           id,
           spaceId: space.id,
@@ -105,4 +109,10 @@ export async function deleteMessageAsOperator(pool, messageId) {
   await withSpaceTransaction(pool, location.spaceId, (transaction) =>
     removeMessage(transaction, location),
   );
+}
+
+/** A suspended account sends no chat message in any space, and can still do everything else. */
+export async function setChatSuspension(pool, { profileId, isSuspended }) {
+  const rowCount = await updateChatSuspension(pool, { profileId, isSuspended });
+  if (rowCount === 0) throw new Error(`No account has profileId=${profileId}`);
 }

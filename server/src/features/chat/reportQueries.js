@@ -33,26 +33,3 @@ export function findContact(database, profileId) {
     [profileId],
   );
 }
-
-export function insertReportEmail(database, { subject, text }, now) {
-  const sql = 'INSERT INTO chat_report_emails (subject, text, next_attempt_at) VALUES ($1, $2, $3)';
-  return executeStatement(database, sql, [subject, text, now]);
-}
-
-/** Returns the email that has been due longest, and reserves it for the caller until `retryAt`. */
-export function claimReportEmail(database, { now, retryAt }) {
-  return queryRow(
-    database,
-    `UPDATE chat_report_emails SET next_attempt_at = $2
-     WHERE id = (
-       SELECT id FROM chat_report_emails WHERE next_attempt_at <= $1
-       ORDER BY next_attempt_at LIMIT 1 FOR UPDATE SKIP LOCKED
-     )
-     RETURNING id, subject, text`,
-    [now, retryAt],
-  );
-}
-
-export function deleteReportEmail(database, id) {
-  return executeStatement(database, 'DELETE FROM chat_report_emails WHERE id = $1', [id]);
-}

@@ -1,10 +1,11 @@
+import { enqueueEmail } from '../../emails/emailQueue.js';
 import { ApiError } from '../../http/ApiError.js';
 import { withSpaceLock } from '../../http/permissions.js';
 import { listManagers } from '../members/memberQueries.js';
 import { notifyMembers } from '../notifications/notificationService.js';
 import { findMessage } from './chatQueries.js';
 import { getReceivedMessage } from './chatService.js';
-import { enqueueReportEmail } from './reportEmails.js';
+import { buildReportEmail } from './reportEmail.js';
 import { hasReported, insertReport, listReportReasons } from './reportQueries.js';
 
 /** The notification has no actor, because no member may learn who reported. */
@@ -36,7 +37,8 @@ export async function reportMessage(context, membership, { messageId, reason }) 
     const report = { ...reportKey, reason, createdAt: context.clock.now() };
     await insertReport(transaction, report);
     await notifyOfReport(transaction, context, { space, member }, message);
-    await enqueueReportEmail(transaction, context, { space, message, report });
+    const email = await buildReportEmail(transaction, { space, message, report });
+    await enqueueEmail(transaction, context, email);
   });
 }
 

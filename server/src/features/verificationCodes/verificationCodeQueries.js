@@ -91,10 +91,18 @@ export function deleteCode(database, id) {
   return queryRow(database, sql, [id]);
 }
 
-/** Deletes the codes that were sent to `email`, and those that the profile sent to other addresses. */
+/**
+ * Deletes the codes that were sent to `email`, and those that the profile sent to other addresses.
+ * It skips a code that is being redeemed, whose transaction may be waiting for the caller's profile.
+ */
 export function deleteAccountCodes(database, { email, profileId }) {
-  const sql = 'DELETE FROM verification_codes WHERE email = $1 OR profile_id = $2';
-  return executeStatement(database, sql, [email, profileId]);
+  return executeStatement(
+    database,
+    `DELETE FROM verification_codes WHERE id IN (
+       SELECT id FROM verification_codes WHERE email = $1 OR profile_id = $2 FOR UPDATE SKIP LOCKED
+     )`,
+    [email, profileId],
+  );
 }
 
 export function deleteExpiredCodes(database, now) {

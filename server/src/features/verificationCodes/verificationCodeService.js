@@ -1,9 +1,9 @@
 import { randomUUID, timingSafeEqual } from 'node:crypto';
 import { VERIFICATION_CODE_LIFETIME_MINUTES } from '@hanjip/domain/schemas/authSchemas';
 import { withTransaction } from '../../database/withTransaction.js';
+import { renderEmail, sendEmail } from '../../emails/sendEmail.js';
 import { ApiError } from '../../http/ApiError.js';
 import { getNetworkKey } from '../../http/networkKey.js';
-import { sendEmail } from '../../sendEmail.js';
 import {
   calculateCodeHmac,
   calculateHmac,
@@ -106,12 +106,9 @@ export async function sendVerificationCode(context, request) {
     });
   });
 
-  const isSent = await sendEmail(context, {
-    to: email,
-    language,
-    template: EMAIL_TEMPLATES[purpose],
-    values: { verificationCode, minuteCount: VERIFICATION_CODE_LIFETIME_MINUTES },
-  });
+  const values = { verificationCode, minuteCount: VERIFICATION_CODE_LIFETIME_MINUTES };
+  const content = renderEmail(language, EMAIL_TEMPLATES[purpose], values);
+  const isSent = await sendEmail(context, { to: email, ...content });
   if (!isSent) {
     await discardUnsentCode(pool, id);
     throw new ApiError('mail_unavailable');
