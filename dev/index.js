@@ -11,6 +11,9 @@ function createAdapters() {
     require('./browser/preview.css');
     require('./browser/polyfillNepaliDates').polyfillNepaliDates();
     require('./browser/exposeAutomationApi').exposeAutomationApi();
+    if (window.hanjipFontScale) {
+      require('./browser/emulateFontScale').emulateFontScale(window.hanjipFontScale);
+    }
     return require('./browser/createBrowserAdapters').createBrowserAdapters({ apiUrl });
   }
   const { createDeviceAdapters } = require('@hanjip/app/src/services/device/createDeviceAdapters');

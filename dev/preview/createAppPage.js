@@ -16,8 +16,9 @@ function getPhoneMetrics(width) {
 }
 
 /** Runs in each new document. The session is stored once, so a sign-out survives a reload. */
-function initializeDocument({ apiUrl, sessionKey, session }) {
+function initializeDocument({ apiUrl, fontScale, sessionKey, session }) {
   window.hanjipApiUrl = apiUrl;
+  window.hanjipFontScale = fontScale;
   if (window.location.protocol === 'http:' && session && !window.sessionStorage.isInitialized) {
     window.sessionStorage.isInitialized = true;
     window.localStorage.setItem(sessionKey, JSON.stringify(session));
@@ -62,6 +63,8 @@ async function assertBundleResponse(response) {
  *
  * @param account `{ token, profile }` to start signed in.
  * @param language The device's language.
+ * @param height The screen's height in points; that of a phone of `width` when omitted.
+ * @param fontScale The device's text size to emulate; the browser's own text when omitted.
  * @param now The instant at which the page's clock starts; the real time when omitted.
  */
 export async function createAppPage(
@@ -73,12 +76,14 @@ export async function createAppPage(
     language = 'en',
     colorScheme = 'light',
     width = 390,
+    height = getPhoneMetrics(width).height,
+    fontScale,
     timeZone = 'Asia/Seoul',
     pixelRatio = 1,
     now,
   },
 ) {
-  const { height, insets } = getPhoneMetrics(width);
+  const { insets } = getPhoneMetrics(width);
   const context = await browser.newContext({
     baseURL: previewUrl,
     viewport: { width, height },
@@ -92,6 +97,7 @@ export async function createAppPage(
   context.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
   await context.addInitScript(initializeDocument, {
     apiUrl,
+    fontScale,
     sessionKey: SESSION_STORAGE_KEY,
     session: account && { token: account.token, profile: account.profile },
   });

@@ -18,6 +18,8 @@ const USAGE = `Usage: npm run screenshots -- [name ...] [options]
   --language <code>  Language of the device and the accounts (default: ${DEFAULT_LANGUAGE})
   --theme <name>     The device's appearance: light or dark (default: light)
   --width <points>   Screen width (default: 390)
+  --height <points>  Screen height, to see a long screen whole (default: a phone's of that width)
+  --font-scale <n>   The device's text size, such as 1.35 or 2 (default: 1)
   --output <path>    Output directory (default: dev/.data/screenshots)
   --sheet            Also write contact sheets
   --list             Print the scene names and exit
@@ -42,6 +44,8 @@ const { values: options, positionals: nameFilters } = parseArgs({
     language: { type: 'string', default: DEFAULT_LANGUAGE },
     theme: { type: 'string', default: 'light' },
     width: { type: 'string', default: '390' },
+    height: { type: 'string' },
+    'font-scale': { type: 'string', default: '1' },
     output: {
       type: 'string',
       default: fileURLToPath(new URL('../.data/screenshots', import.meta.url)),
@@ -51,6 +55,8 @@ const { values: options, positionals: nameFilters } = parseArgs({
     help: { type: 'boolean' },
   },
 });
+
+const fontScale = Number(options['font-scale']);
 
 function reportFailure(name, error) {
   console.error(`FAILED ${name}: ${error.stack}`);
@@ -89,9 +95,10 @@ async function startDemoServer(cleanups) {
 
 function getOutputPath(name) {
   const themeSuffix = options.theme === 'light' ? '' : `-${options.theme}`;
+  const scaleSuffix = fontScale === 1 ? '' : `-x${fontScale}`;
   return path.resolve(
     options.output,
-    `${name}-${options.language}-${options.width}${themeSuffix}.png`,
+    `${name}-${options.language}-${options.width}${themeSuffix}${scaleSuffix}.png`,
   );
 }
 
@@ -108,6 +115,8 @@ async function captureScenes(scenes, cleanups) {
     language: options.language,
     colorScheme: options.theme,
     width: Number(options.width),
+    height: options.height && Number(options.height),
+    fontScale,
     pixelRatio: PIXEL_RATIO,
   };
   const reportedTexts = new Set();
@@ -145,6 +154,9 @@ async function runCommand() {
   }
   if (!THEME_NAMES.includes(options.theme)) {
     throw new Error(`--theme must be light or dark; received "${options.theme}"`);
+  }
+  if (!(fontScale > 0)) {
+    throw new Error(`--font-scale must be a positive number; received "${options['font-scale']}"`);
   }
   const scenes = selectScenes();
   if (scenes.length === 0) {
