@@ -1,7 +1,6 @@
+import { sumIntegers } from '@hanjip/domain/allocation';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-
-import { sumIntegers } from '@hanjip/domain/splits';
 
 import { createProperty } from '../server/test/support/builders.js';
 import { buildEdit, buildExpense, createLedger } from '../server/test/support/ledgerBuilders.js';

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 
+import { sumIntegers } from '../src/allocation.js';
 import {
   buildOccurrence,
   describeUnbilledShare,
@@ -9,7 +10,7 @@ import {
   listBillSplitModes,
 } from '../src/billSplits.js';
 import { addCalendarDays } from '../src/dates.js';
-import { calculateShares, sumIntegers } from '../src/splits.js';
+import { calculateShares } from '../src/splits.js';
 
 const MARCH = buildOccurrence({ dueDay: 25 }, { dueDate: '2027-03-25' });
 

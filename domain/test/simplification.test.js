@@ -3,8 +3,8 @@ import { describe, test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { sumIntegers } from '../src/allocation.js';
 import { doTransfersSettleBalances, simplifyDebts } from '../src/simplification.js';
-import { sumIntegers } from '../src/splits.js';
 
 /** Names the members A, B, C… in member order. */
 function buildBalances(nets) {

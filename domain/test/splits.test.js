@@ -3,8 +3,9 @@ import { describe, test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { sumIntegers } from '../src/allocation.js';
 import { MAX_AMOUNT_MINOR, TOTAL_BASIS_POINTS } from '../src/money.js';
-import { calculateShares, explainShare, findSplitIssue, sumIntegers } from '../src/splits.js';
+import { calculateShares, explainShare, findSplitIssue } from '../src/splits.js';
 
 const PROPERTY_OPTIONS = { seed: 2, numRuns: 2000 };
 

@@ -22,3 +22,15 @@ export function useDateLabel() {
   // A long list asks once per row, and Intl is slow on Hermes.
   return memoize(createLabel);
 }
+
+/** Returns a function that labels an ISO instant "Today · 3:15 PM", in the device's time zone. */
+export function useInstantLabel() {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const getDateLabel = useDateLabel();
+
+  return function getInstantLabel(instant) {
+    const day = getDateLabel(getDeviceDate(instant));
+    return t('instant.dayAndTime', { day, time: formatTime(instant) });
+  };
+}

@@ -12,7 +12,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from '../components/ui';
 import { THEMES } from '../config/theme';
 import { AdaptersContext, useAdapters } from '../hooks/useAdapters';
-import { useDirection } from '../hooks/useDirection';
+import { useDirection } from '../hooks/useLanguage';
 import { useScreenReaderHiddenProps } from '../hooks/useScreenReader';
 import { ThemeContext, useTheme } from '../hooks/useTheme';
 import { navigationRef } from '../services/navigationRef';

@@ -1,7 +1,6 @@
 import { buildEmptyAccount, planTermsChange } from '@hanjip/domain/rentTerms';
 import { createTenantSchema, MAX_PERSON_NAME_LENGTH } from '@hanjip/domain/schemas/memberSchemas';
 import { tenancySchema } from '@hanjip/domain/schemas/rentSchemas';
-import { useStore } from '@tanstack/react-form';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,7 +27,13 @@ import {
   TermsPreview,
 } from '../components/tenancies/TermsPreview';
 import { Button, FormScreen } from '../components/ui';
-import { FormTextField, submitForm, useCloseScreen, useRequestForm } from '../components/ui/form';
+import {
+  FormTextField,
+  submitForm,
+  useCloseScreen,
+  useFormValues,
+  useRequestForm,
+} from '../components/ui/form';
 import { spacing } from '../config/theme';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useSpaceDate } from '../hooks/useSpaceDate';
@@ -124,7 +129,7 @@ function AddTenantForm({ sharedValues, addedCount, onAddAnother }) {
     return submitForm(form);
   }
 
-  const values = useStore(form.store, (state) => state.values);
+  const values = useFormValues(form);
   const draft = planTenancyDraft(account, values, today);
   const hasNoAddedCharge = draft && !draft.plan.issue && draft.plan.addedCharges.length === 0;
 

@@ -7,15 +7,12 @@ import {
 } from '@hanjip/domain/schemas/rentSchemas';
 import { calculateShares, findSplitIssue } from '@hanjip/domain/splits';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useStore } from '@tanstack/react-form';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { compareByRoom } from '../components/collection/collectionRows';
 import { buildCostSplit, findCostPeriod, listCostRows } from '../components/collection/costDraft';
-import { joinParts } from '../components/rent/rentLabels';
-import { useFormValue } from '../components/splits/useSplitPreview';
 import { FieldRow, LeaseDateField } from '../components/tenancies/tenancyFields';
 import {
   Amount,
@@ -35,6 +32,8 @@ import {
   FormTextField,
   SubmitButton,
   useCloseScreen,
+  useFormValue,
+  useFormValues,
   useRequestForm,
 } from '../components/ui/form';
 import { spacing } from '../config/theme';
@@ -47,6 +46,7 @@ import { useRentAccountQuery } from '../queries/rentAccounts';
 import { useBillCostMutation } from '../queries/rentCollection';
 import { useTenanciesQuery } from '../queries/tenancies';
 import { showSuccess } from '../services/feedback';
+import { joinParts } from '../utils/writingDirection';
 
 function setMemberValue(form, name, memberId, value) {
   form.setFieldValue(name, (previous) => ({ ...previous, [memberId]: value }));
@@ -132,7 +132,7 @@ function TenantShareRow({ form, values, row: { tenancy, isIncluded, daysAtHome }
 function TenantShares({ form, tenancies, today }) {
   const { t } = useTranslation();
   const { space, members } = useCurrentSpace();
-  const values = useStore(form.store, (state) => state.values);
+  const values = useFormValues(form);
   const rows = listCostRows(tenancies, values, today);
   const { amountMinor } = parseAmountInput(values.amountMinor, space.currency);
   const split = { ...buildCostSplit(rows, values), amountMinor };

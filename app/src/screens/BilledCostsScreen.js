@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MemberAvatar } from '../components/members/MemberAvatar';
-import { joinParts } from '../components/rent/rentLabels';
 import {
   Amount,
   Button,
@@ -22,6 +21,7 @@ import { Sheet } from '../modals/Sheet';
 import { useRemoveCostMutation, useRentCostsQuery } from '../queries/rentCollection';
 import { showSuccess } from '../services/feedback';
 import { getTimeZoneDate } from '../utils/deviceDate';
+import { joinParts } from '../utils/writingDirection';
 
 function ShareRow({ share: { memberId, shareMinor, weight, period } }) {
   const { t } = useTranslation();

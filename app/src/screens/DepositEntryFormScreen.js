@@ -4,7 +4,6 @@ import {
   DEPOSIT_ENTRY_TYPES,
   MAX_DEPOSIT_NOTE_LENGTH,
 } from '@hanjip/domain/schemas/depositSchemas';
-import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +15,7 @@ import {
   FormTextField,
   SubmitButton,
   useCloseScreen,
+  useFormValue,
   useRequestForm,
 } from '../components/ui/form';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
@@ -135,7 +135,7 @@ function DepositEntryForm({ title, deposit, draft }) {
     entryId: draft.id,
     onSuccess: () => closeScreen(),
   });
-  const type = useStore(form.store, (state) => state.values.type);
+  const type = useFormValue(form, 'type');
   const name = getMemberName(deposit.memberId);
   const typeOptions = DEPOSIT_ENTRY_TYPES.map((value) => ({
     value,

@@ -1,4 +1,4 @@
-import { sumIntegers } from '@hanjip/domain/splits';
+import { sumIntegers } from '@hanjip/domain/allocation';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

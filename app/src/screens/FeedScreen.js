@@ -16,7 +16,7 @@ import {
 } from '../components/ui';
 import { SkeletonCard, SkeletonGroup } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
-import { useInstantLabel } from '../hooks/useInstantLabel';
+import { useInstantLabel } from '../hooks/useDateLabel';
 import { ActionSheet } from '../modals/ActionSheet';
 import { ConfirmSheet } from '../modals/ConfirmSheet';
 import { useAnnouncementsQuery, useDeleteAnnouncementMutation } from '../queries/announcements';

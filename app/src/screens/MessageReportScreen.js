@@ -17,7 +17,7 @@ import {
 } from '../components/ui';
 import { DetailSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
-import { useInstantLabel } from '../hooks/useInstantLabel';
+import { useInstantLabel } from '../hooks/useDateLabel';
 import { useMessageReportQuery } from '../queries/messages';
 
 function Report({ message }) {

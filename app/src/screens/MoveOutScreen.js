@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { UnbilledBills } from '../components/bills/UnbilledBills';
@@ -9,7 +10,6 @@ import {
   PartMonthOffer,
 } from '../components/deposits/MoveOutActions';
 import { MoveOutLines } from '../components/deposits/MoveOutLines';
-import { joinParts, useWording } from '../components/rent/rentLabels';
 import { MoveOutStatementSheet } from '../components/statements/StatementSheets';
 import {
   Banner,
@@ -26,8 +26,10 @@ import {
 import { ListSkeleton } from '../components/ui/skeletons';
 import { spacing } from '../config/theme';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
+import { useWording } from '../hooks/useFormatters';
 import { useSpaceDate } from '../hooks/useSpaceDate';
 import { useMoveOutQuery } from '../queries/moveOut';
+import { joinParts } from '../utils/writingDirection';
 
 /** Once settled, the statement shows the figures as they stood, unless there is more to settle. */
 function getDisplayedFigures(statement) {
@@ -36,7 +38,7 @@ function getDisplayedFigures(statement) {
 
 function MoveOutSummary({ statement }) {
   const { memberId, refundMinor, prepaidRentMinor, canSettle, isClear, endDate } = statement;
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { space, ownMember, getMemberName } = useCurrentSpace();
   const isOwn = memberId === ownMember.id;
   const name = getMemberName(memberId);

@@ -1,7 +1,8 @@
 import { ClosedAccount } from '../components/rent/ClosedAccount';
-import { formatTenancyDates, useWording } from '../components/rent/rentLabels';
+import { formatTenancyDates } from '../components/rent/rentLabels';
 import { EmptyState, IconTile, List, ListRow, QueryState, Screen } from '../components/ui';
 import { ListSkeleton } from '../components/ui/skeletons';
+import { useWording } from '../hooks/useFormatters';
 import { usePastHomeQuery, usePastHomesQuery } from '../queries/rentAccounts';
 
 export function PastHomesScreen({ navigation }) {

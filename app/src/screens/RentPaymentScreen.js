@@ -10,14 +10,13 @@ import {
   createRentRefundSchema,
   MAX_RENT_NOTE_LENGTH,
 } from '@hanjip/domain/schemas/rentSchemas';
-import { useStore } from '@tanstack/react-form';
 
+import { useTranslation } from 'react-i18next';
 import {
   AmountAndDateFields,
   PaymentMethodControl,
   useTypedAmount,
 } from '../components/rent/paymentFields';
-import { useWording } from '../components/rent/rentLabels';
 import {
   Amount,
   DetailRow,
@@ -34,9 +33,11 @@ import {
   FormTextField,
   SubmitButton,
   useCloseScreen,
+  useFormValues,
   useRequestForm,
 } from '../components/ui/form';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
+import { useWording } from '../hooks/useFormatters';
 import { useSpaceDate } from '../hooks/useSpaceDate';
 import { AlreadySavedSheet } from '../modals/AlreadySavedSheet';
 import { DiscardGuard } from '../modals/DiscardGuard';
@@ -53,7 +54,7 @@ function PaymentPreview({ form, account, paymentId, chargeId }) {
   const { t, formatMoney, formatPeriod } = useWording();
   const { currency } = account.space;
   const amountMinor = useTypedAmount(form, currency);
-  const { paidDate, method } = useStore(form.store, (state) => state.values);
+  const { paidDate, method } = useFormValues(form);
   if (!amountMinor) return null;
 
   const preview = previewRentPayment(account, { id: paymentId, amountMinor, paidDate, chargeId });
@@ -176,7 +177,7 @@ function createPaymentDraft(account, chargeId) {
 }
 
 function PaymentForm({ title, account, chargeId, paymentId }) {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { memberId, space } = account;
   const draft =
     account.payments.find(({ id }) => id === paymentId) ?? createPaymentDraft(account, chargeId);
@@ -240,7 +241,7 @@ function RefundForm({ title, account }) {
 /** Records a payment, for `chargeId` first; corrects `paymentId`; or with `isRefund` refunds credit. */
 export function RentPaymentScreen({ route }) {
   const { spaceId, memberId, chargeId, paymentId, isRefund } = route.params;
-  const { t } = useWording();
+  const { t } = useTranslation();
   const query = useRentAccountQuery(spaceId, memberId);
   const paymentTitle = paymentId ? t('rentPayment.correct') : t('rentPayment.record');
   const title = isRefund ? t('rentPayment.refund') : paymentTitle;

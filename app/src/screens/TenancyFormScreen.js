@@ -1,6 +1,5 @@
 import { planTermsChange } from '@hanjip/domain/rentTerms';
 import { tenancySchema } from '@hanjip/domain/schemas/rentSchemas';
-import { useStore } from '@tanstack/react-form';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -28,7 +27,13 @@ import {
   TermsPreview,
 } from '../components/tenancies/TermsPreview';
 import { Banner, FormScreen } from '../components/ui';
-import { FormLoader, SubmitButton, useCloseScreen, useRequestForm } from '../components/ui/form';
+import {
+  FormLoader,
+  SubmitButton,
+  useCloseScreen,
+  useFormValues,
+  useRequestForm,
+} from '../components/ui/form';
 import { useConfirmation } from '../hooks/useConfirmation';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useSpaceDate } from '../hooks/useSpaceDate';
@@ -91,7 +96,7 @@ function TenancyForm({ account }) {
   });
   useLatestTerms(form, tenancy, space.currency);
 
-  const values = useStore(form.store, (state) => state.values);
+  const values = useFormValues(form);
   const draft = planTenancyDraft(account, values, today);
   const isSaving = mutation.isPending || mutation.isSuccess;
   const hasNewVersion = tenancy.version !== openedAccount.tenancy.version && !isSaving;

@@ -2,12 +2,13 @@ import { canSendReminder } from '@hanjip/domain/ledgerPermissions';
 import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AccountFigures, AccountSummary, LeaseDetails } from '../components/rent/AccountOverview';
 import { ClosedAccount } from '../components/rent/ClosedAccount';
 import { RentHistoryList } from '../components/rent/RentHistoryList';
-import { formatTenancyDates, joinParts, useWording } from '../components/rent/rentLabels';
+import { formatTenancyDates } from '../components/rent/rentLabels';
 import { RemindButton, ReminderSheet } from '../components/settlements/ReminderSheet';
 import {
   Button,
@@ -22,7 +23,9 @@ import {
 import { ListSkeleton } from '../components/ui/skeletons';
 import { spacing } from '../config/theme';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
+import { useWording } from '../hooks/useFormatters';
 import { useRentAccountQuery } from '../queries/rentAccounts';
+import { joinParts } from '../utils/writingDirection';
 
 function isAccountOpen({ tenancy }) {
   return tenancy.isCurrent && !tenancy.hasLeft;
@@ -30,7 +33,7 @@ function isAccountOpen({ tenancy }) {
 
 /** The manager's buttons on the summary card. */
 function AccountActions({ account, onRemind }) {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { space, ownMember } = useCurrentSpace();
   const navigation = useNavigation();
   const { memberId, outstandingMinor, creditMinor } = account;
@@ -107,7 +110,7 @@ function EarlierTenancies({ account: { memberId, space, tenancy, otherTenancies 
 }
 
 function OpenAccount({ account, onRefresh }) {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { space, ownMember } = useCurrentSpace();
   const navigation = useNavigation();
   const [isReminding, setIsReminding] = useState(false);

@@ -8,8 +8,8 @@ import { LanguageGrid } from '../components/account/profileFields';
 import { HasPendingInviteContext } from '../components/invites/useInviteLinks';
 import { Banner, Button, Logo, Text, Wordmark } from '../components/ui';
 import { radii, spacing } from '../config/theme';
-import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { createThemedStyles } from '../hooks/useTheme';
+import { useIsShortWindow } from '../hooks/useWindowSize';
 import { pickAccountLanguage } from '../services/language';
 import { loadPendingSignIn } from '../services/pendingSignIn';
 

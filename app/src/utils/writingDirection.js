@@ -1,4 +1,10 @@
-import { DIRECTION_MARKS } from '@hanjip/domain/textDirection';
+import { DIRECTION_MARKS, isolateText } from '@hanjip/domain/textDirection';
+import { i18n } from '../config/i18n';
+
+const PHYSICAL_ALIGNMENTS = {
+  ltr: { start: 'left', center: 'center', end: 'right' },
+  rtl: { start: 'right', center: 'center', end: 'left' },
+};
 
 const ARABIC_LETTER_PATTERN = /[\u0620-\u064a\u066e-\u06d3]/;
 // Latin, Devanagari, Bengali or Hangul before the first Arabic-script letter.
@@ -28,4 +34,27 @@ export function markWritingDirection(text, writingDirection) {
     !text.startsWith(DIRECTION_MARKS.rtl) &&
     LEADING_LEFT_TO_RIGHT_PATTERN.test(text);
   return needsMark ? `${DIRECTION_MARKS.rtl}${text}` : text;
+}
+
+/**
+ * Returns the style that aligns text to the logical `align` side of a `layoutDirection` layout.
+ *
+ * React Native has no `textAlign: 'end'`, and it swaps 'left' and 'right' for a Text whose node is
+ * laid out right to left, but not for a TextInput. Setting the node's own `direction` to 'ltr'
+ * disables the swap, so the physical alignment means the same for both components.
+ */
+export function getTextAlignmentStyle(align, layoutDirection, writingDirection) {
+  return {
+    direction: 'ltr',
+    writingDirection,
+    textAlign: PHYSICAL_ALIGNMENTS[layoutDirection][align],
+  };
+}
+
+/** Joins the parts of a subtitle, each in its own direction. Falsy parts are skipped. */
+export function joinParts(...parts) {
+  return parts
+    .filter(Boolean)
+    .map((part) => isolateText(part, i18n.language))
+    .join(' · ');
 }

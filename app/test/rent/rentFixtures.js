@@ -1,7 +1,7 @@
+import { sumIntegers } from '@hanjip/domain/allocation';
 import { randomUUID } from 'node:crypto';
 
 import { addCalendarDays, getLocalDate, getPeriod } from '@hanjip/domain/dates';
-import { sumIntegers } from '@hanjip/domain/splits';
 
 import { buildList, buildSpace } from '../support/builders';
 import { landlord } from '../support/members';

@@ -1,5 +1,5 @@
+import { sumIntegers } from '@hanjip/domain/allocation';
 import { getLocalDate } from '@hanjip/domain/dates';
-import { sumIntegers } from '@hanjip/domain/splits';
 
 import { openScreen, openTab, pressButton, waitForText } from '../sceneSteps.js';
 

@@ -1,7 +1,7 @@
+import { sumIntegers } from '@hanjip/domain/allocation';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { sumIntegers } from '@hanjip/domain/splits';
 import fc from 'fast-check';
 
 import { buildEdit, createLedger } from '../support/ledgerBuilders.js';

@@ -1,6 +1,6 @@
+import { sumIntegers } from '@hanjip/domain/allocation';
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { sumIntegers } from '@hanjip/domain/splits';
 import { buildExpense, createLedger } from '../support/ledgerBuilders.js';
 import { startProductionServer } from '../support/productionServer.js';
 import { connectSocket } from '../support/socketClient.js';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { useIsShortWindow } from '../../hooks/useWindowSize';
 import { IconTile, Text } from '../ui';
 
 /** The icon, question and explanation that open each sign-in step. */

@@ -13,9 +13,8 @@ import { evaluateSplit } from '../splits/evaluateSplit';
 import { createSplitDraft } from '../splits/splitDraft';
 import { SplitEditor } from '../splits/SplitEditor';
 import { SplitSubmitButton } from '../splits/SplitSubmitButton';
-import { useFormValue } from '../splits/useSplitPreview';
 import { FormScreen, SegmentedControl, SwitchRow, Text } from '../ui';
-import { FormAmountField, FormTextField, useRequestForm } from '../ui/form';
+import { FormAmountField, FormTextField, useFormValue, useRequestForm } from '../ui/form';
 import { BillSaveNotice, NextSplitPreview } from './BillSavePlan';
 import { BillScheduleFields } from './BillScheduleFields';
 

@@ -2,7 +2,6 @@ import { planBillSave } from '@hanjip/domain/bills';
 import { buildOccurrence, findBillSplit } from '@hanjip/domain/billSplits';
 import { getPeriod } from '@hanjip/domain/dates';
 import { getSplitMode } from '@hanjip/domain/splits';
-import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
@@ -11,6 +10,7 @@ import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { useExpenseTexts } from '../expenses/useExpenseTexts';
 import { useSplitPreview } from '../splits/useSplitPreview';
 import { Banner, SectionHeader, Text } from '../ui';
+import { useFormValues } from '../ui/form';
 import { BillShares } from './BillShares';
 
 /**
@@ -20,7 +20,7 @@ import { BillShares } from './BillShares';
 function useBillSavePlan(form, storedBill) {
   const { space, members } = useCurrentSpace();
   const today = useSpaceDate(space);
-  const values = useStore(form.store, (state) => state.values);
+  const values = useFormValues(form);
   const { input, issue, amountMinor } = useSplitPreview(form);
   if (issue) return null;
 

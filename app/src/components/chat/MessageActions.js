@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
-import { useInstantLabel } from '../../hooks/useInstantLabel';
+import { useInstantLabel } from '../../hooks/useDateLabel';
 import { ActionSheet } from '../../modals/ActionSheet';
 import { ConfirmSheet } from '../../modals/ConfirmSheet';
 import { useBlockAuthorMutation } from '../../queries/messages';

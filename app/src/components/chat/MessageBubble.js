@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radii, spacing } from '../../config/theme';
-import { useDirection } from '../../hooks/useDirection';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useDirection } from '../../hooks/useLanguage';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { Icon, Text } from '../ui';

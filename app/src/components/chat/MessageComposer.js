@@ -5,13 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../config/theme';
-import { useDirection } from '../../hooks/useDirection';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useTextStyle } from '../../hooks/useTextStyle';
+import { useDirection } from '../../hooks/useLanguage';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { getTextAlignmentStyle } from '../../utils/textAlignment';
-import { getWritingDirection } from '../../utils/writingDirection';
-import { BaseInput, FieldError, IconButton, ToastObstacle } from '../ui';
+import { getTextAlignmentStyle, getWritingDirection } from '../../utils/writingDirection';
+import { BaseInput, FieldError, IconButton, ToastObstacle, useTextStyle } from '../ui';
 import { validateFormValues } from '../ui/form';
 
 const MAX_INPUT_HEIGHT = 132;

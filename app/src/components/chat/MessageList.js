@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { radii, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useDateLabel } from '../../hooks/useDateLabel';
-import { useTextStyle } from '../../hooks/useTextStyle';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { useLoadEarlierMessagesMutation } from '../../queries/messages';
 import { getDeviceDate } from '../../utils/deviceDate';
-import { Button } from '../ui';
+import { Button, useTextStyle } from '../ui';
 import { MessageBubble, MessageContent } from './MessageBubble';
 
 // A new message moves the list only when the reader is within 80 points of the newest one.

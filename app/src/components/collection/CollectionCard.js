@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { Amount, Card, MonthSwitcher, ProgressBar, Text } from '../ui';
 import { SkeletonBlock, SkeletonGroup } from '../ui/skeletons';
 import { summarizeCollection } from './collectionRows';

@@ -7,15 +7,15 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useFormatters, useWording } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { useMarkPaidMutation } from '../../queries/charges';
 import { useUndoRentPaymentMutation } from '../../queries/rentAccounts';
 import { showSuccess } from '../../services/feedback';
+import { joinParts } from '../../utils/writingDirection';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { describeChargeStatus } from '../rent/ChargeStatusBadge';
-import { joinParts, useWording } from '../rent/rentLabels';
 import { Amount, Icon, Text, Touchable } from '../ui';
 
 const CONTROL_APPEARANCES = {

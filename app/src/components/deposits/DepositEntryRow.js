@@ -2,7 +2,8 @@ import { getHeldChangeMinor } from '@hanjip/domain/deposits';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
-import { joinParts, useWording } from '../rent/rentLabels';
+import { useWording } from '../../hooks/useFormatters';
+import { joinParts } from '../../utils/writingDirection';
 import { Amount, IconTile, ListRow, Text } from '../ui';
 
 const ICON_TILES_BY_TYPE = {

@@ -6,6 +6,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { useWording } from '../../hooks/useFormatters';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { ConfirmSheet } from '../../modals/ConfirmSheet';
 import { Sheet } from '../../modals/Sheet';
@@ -15,7 +16,7 @@ import { showSuccess } from '../../services/feedback';
 import { toAmountInput } from '../../utils/amountInput';
 import { DepartureSheet } from '../members/DepartureSheet';
 import { PaymentMethodControl, useTypedAmount } from '../rent/paymentFields';
-import { formatDateRange, useWording } from '../rent/rentLabels';
+import { formatDateRange } from '../rent/rentLabels';
 import { ChargeChanges, listChargeChanges } from '../tenancies/ChargeChanges';
 import { Button, IconTile, ListRow, RowGroup, Text } from '../ui';
 import { FormAmountField, SubmitButton, useCloseSheet, useRequestForm } from '../ui/form';

@@ -1,6 +1,7 @@
 import { isExtraLine, sumAmounts } from '@hanjip/domain/rentCharges';
 
-import { formatDateRange, useWording } from '../rent/rentLabels';
+import { useWording } from '../../hooks/useFormatters';
+import { formatDateRange } from '../rent/rentLabels';
 import { Amount, DetailRow, RowGroup, Touchable } from '../ui';
 
 function getUpcomingLabel({ period, lines }, wording) {

@@ -20,9 +20,8 @@ import {
 } from '../../utils/amountInput';
 import { getDeviceDate } from '../../utils/deviceDate';
 import { listCurrencyOptions } from '../spaces/currencyOptions';
-import { useFormValue } from '../splits/useSplitPreview';
 import { Chip, HeroAmountInput, TextField } from '../ui';
-import { FormField } from '../ui/form';
+import { FormField, useFormValue } from '../ui/form';
 import { evaluateAmount, resolveRateText } from './expenseValues';
 
 const CURRENCY_CHIP_WIDTH = 100;

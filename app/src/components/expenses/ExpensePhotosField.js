@@ -8,9 +8,8 @@ import { Sheet } from '../../modals/Sheet';
 import { showErrorMessage } from '../../services/feedback';
 import { PhotoStrip, useExpensePhotos } from '../photos/ExpensePhotoStrip';
 import { PhotoPicker } from '../photos/PhotoPicker';
-import { useFormValue } from '../splits/useSplitPreview';
 import { IconButton } from '../ui';
-import { useCloseSheet } from '../ui/form';
+import { useCloseSheet, useFormValue } from '../ui/form';
 
 /** Returns the photos that `expense` will have once `form` is saved. */
 function useFormPhotos(form, expense) {

@@ -1,4 +1,4 @@
-import { sumIntegers } from '@hanjip/domain/splits';
+import { sumIntegers } from '@hanjip/domain/allocation';
 
 /**
  * Sums `amountKeys` separately for each currency, because different currencies are never added.

@@ -6,8 +6,8 @@ import Svg, { Rect } from 'react-native-svg';
 
 import { sizes, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
-import { useDirection } from '../../hooks/useDirection';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useDirection } from '../../hooks/useLanguage';
 import { useTheme } from '../../hooks/useTheme';
 import { CATEGORY_APPEARANCES } from '../expenses/expenseCategories';
 import { useExpenseTexts } from '../expenses/useExpenseTexts';

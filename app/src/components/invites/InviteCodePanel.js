@@ -7,8 +7,8 @@ import { radii, spacing } from '../../config/theme';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { useIsShortWindow } from '../../hooks/useWindowSize';
 import { showError } from '../../services/feedback';
 import { Badge, Button, Card, CopyButton, Text } from '../ui';
 

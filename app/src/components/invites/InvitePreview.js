@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { useIsShortWindow } from '../../hooks/useWindowSize';
 import { getRoleLabel } from '../members/memberRoles';
 import { Banner, Card, DetailRow, IconTile, RowGroup, Text } from '../ui';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { radii, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
-import { useInstantLabel } from '../../hooks/useInstantLabel';
+import { useInstantLabel } from '../../hooks/useDateLabel';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { Card, IconTile, Text } from '../ui';
 import { MAINTENANCE_STATUS_APPEARANCES } from './MaintenanceSummary';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
-import { useInstantLabel } from '../../hooks/useInstantLabel';
+import { useInstantLabel } from '../../hooks/useDateLabel';
 import { getMaintenancePhotoPath } from '../../queries/maintenance';
 import { MemberByline } from '../members/MemberAvatar';
 import { Photo } from '../photos/Photo';

@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../config/theme';
-import { useDirection } from '../../hooks/useDirection';
+import { useDirection } from '../../hooks/useLanguage';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { Badge, IconButton } from '../ui';
 import { ZoomableImage } from './ZoomableImage';

@@ -1,11 +1,14 @@
 import { countDaysBetween, getPeriod } from '@hanjip/domain/dates';
 import { getAccountTerms, getMonthlyTotal } from '@hanjip/domain/rentSchedule';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useWording } from '../../hooks/useFormatters';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
+import { joinParts } from '../../utils/writingDirection';
 import { Amount, Card, DetailRow, RowGroup, SectionHeader, SummaryCard, Text } from '../ui';
-import { getLineLabel, joinParts, useWording } from './rentLabels';
+import { getLineLabel } from './rentLabels';
 
 /** What the tenant owes or has in credit. `isOwn` addresses the tenant. */
 export function AccountSummary({ account, isOwn, actions }) {
@@ -53,7 +56,7 @@ export function AccountSummary({ account, isOwn, actions }) {
 }
 
 function FigureTile({ label, amountMinor, currency, onPress }) {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return (
     <Card onPress={onPress} style={styles.tile}>
       <Text variant="caption" color="textSecondary">
@@ -72,7 +75,7 @@ function FigureTile({ label, amountMinor, currency, onPress }) {
 
 /** The monthly total and the deposit held. */
 export function AccountFigures({ account, onPressTerms, onPressDeposit }) {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { currency } = account.space;
   const period = getPeriod(useSpaceDate(account.space));
   const isRentSet = account.tenancy.monthlyRentMinor !== null;

@@ -3,12 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { useWording } from '../../hooks/useFormatters';
 import { ConfirmSheet } from '../../modals/ConfirmSheet';
 import { useChargeActionMutation } from '../../queries/charges';
 import { showSuccess } from '../../services/feedback';
 import { Banner } from '../ui';
 import { useCloseSheet } from '../ui/form';
-import { useWording } from './rentLabels';
 import { UndoEffects } from './RentRecordSheets';
 
 /** The icon and tone of each action that a manager can take on a rent charge. */

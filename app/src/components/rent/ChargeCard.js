@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { useWording } from '../../hooks/useFormatters';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { Amount, Card, DetailRow, ProgressBar, RowGroup, Text } from '../ui';
 import { ChargeNotice } from './ChargeNotice';
 import { ChargeStatusBadge, isPartlyPaid } from './ChargeStatusBadge';
-import { getLineLabel, useWording } from './rentLabels';
+import { getLineLabel } from './rentLabels';
 
 /** What a charge consists of, and what is left of it if it is partly paid. */
 export function ChargeLines({ charge, currency }) {

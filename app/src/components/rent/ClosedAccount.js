@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { useTranslation } from 'react-i18next';
+import { useWording } from '../../hooks/useFormatters';
 import { Sheet } from '../../modals/Sheet';
 import { DepositEntryRow, listDepositHistory } from '../deposits/DepositEntryRow';
 import { DepositFigures } from '../deposits/DepositFigures';
@@ -7,10 +9,10 @@ import { MoveOutStatementSheet } from '../statements/StatementSheets';
 import { EmptyState, IconTile, ListRow, RowGroup } from '../ui';
 import { AccountSummary, LeaseDetails } from './AccountOverview';
 import { RentHistoryList } from './RentHistoryList';
-import { getAccountMemberName, useWording } from './rentLabels';
+import { getAccountMemberName } from './rentLabels';
 
 function DepositRecordSheet({ account, onClose }) {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { deposit, space } = account;
   const entries = listDepositHistory(deposit);
   return (

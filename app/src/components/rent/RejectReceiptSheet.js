@@ -1,6 +1,5 @@
 import { MAX_REJECT_REASON_LENGTH, REJECT_REASON_PRESETS } from '@hanjip/domain/rentCharges';
 import { rejectReceiptSchema } from '@hanjip/domain/schemas/rentSchemas';
-import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,7 +8,13 @@ import { Sheet } from '../../modals/Sheet';
 import { useDecideReceiptMutation } from '../../queries/charges';
 import { showSuccess } from '../../services/feedback';
 import { RadioOption } from '../ui';
-import { FormTextField, SubmitButton, useCloseSheet, useRequestForm } from '../ui/form';
+import {
+  FormTextField,
+  SubmitButton,
+  useCloseSheet,
+  useFormValue,
+  useRequestForm,
+} from '../ui/form';
 
 const FREE_TEXT_OPTION = 'other';
 const OPTIONS = [...REJECT_REASON_PRESETS, FREE_TEXT_OPTION];
@@ -32,7 +37,7 @@ export function RejectReceiptSheet({ receiptId, onClose }) {
       closeSheet();
     },
   });
-  const selectedOption = useStore(form.store, (state) => state.values.option);
+  const selectedOption = useFormValue(form, 'option');
 
   return (
     <Sheet

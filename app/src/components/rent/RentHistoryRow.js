@@ -1,16 +1,16 @@
 import { isReceiptAwaitingReview, isVoided } from '@hanjip/domain/rentCharges';
 import { StyleSheet } from 'react-native';
 
+import { useWording } from '../../hooks/useFormatters';
+import { joinParts } from '../../utils/writingDirection';
 import { Amount, IconTile, ListRow, Text } from '../ui';
 import { describeChargeStatus } from './ChargeStatusBadge';
 import {
   formatDateRange,
   getAccountMemberName,
   getRejectReasonText,
-  joinParts,
   listLineTexts,
   PAYMENT_METHOD_ICONS,
-  useWording,
 } from './rentLabels';
 
 /** Names what sets this charge apart from an ordinary month, or else its due date. */

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useWording } from '../../hooks/useFormatters';
 import { ConfirmSheet } from '../../modals/ConfirmSheet';
 import { Sheet } from '../../modals/Sheet';
 import { useUndoRentPaymentMutation } from '../../queries/rentAccounts';
@@ -11,7 +12,7 @@ import { Amount, Banner, Button, DetailRow, RowGroup, Text } from '../ui';
 import { useCloseSheet } from '../ui/form';
 import { ChargeLines } from './ChargeCard';
 import { ReceiptPhoto } from './ReceiptPhoto';
-import { getAccountMemberName, useWording } from './rentLabels';
+import { getAccountMemberName } from './rentLabels';
 
 function ReceiptPhotos({ receipts, basePath }) {
   const { t, formatDateTime } = useWording();

@@ -1,16 +1,16 @@
 import { listLinkablePayments } from '@hanjip/domain/rentPayments';
 import { verifyReceiptSchema } from '@hanjip/domain/schemas/rentSchemas';
-import { useStore } from '@tanstack/react-form';
 import { View } from 'react-native';
 
+import { useWording } from '../../hooks/useFormatters';
 import { Sheet } from '../../modals/Sheet';
 import { useDecideReceiptMutation } from '../../queries/charges';
 import { showSuccess } from '../../services/feedback';
 import { toAmountInput } from '../../utils/amountInput';
+import { joinParts } from '../../utils/writingDirection';
 import { RadioOption } from '../ui';
-import { SubmitButton, useCloseSheet, useRequestForm } from '../ui/form';
+import { SubmitButton, useCloseSheet, useFormValue, useRequestForm } from '../ui/form';
 import { AmountAndDateFields } from './paymentFields';
-import { joinParts, useWording } from './rentLabels';
 
 const MAX_LINKABLE_PAYMENT_COUNT = 4;
 
@@ -41,7 +41,7 @@ export function VerifyReceiptSheet({ account, receipt, onClose }) {
       closeSheet();
     },
   });
-  const selectedId = useStore(form.store, (state) => state.values.paymentId);
+  const selectedId = useFormValue(form, 'paymentId');
   const options = [
     { id: null, label: t('receipts.newPayment') },
     ...payments.map(({ id, amountMinor, paidDate }) => ({

@@ -1,16 +1,15 @@
 import { parseAmountInput } from '@hanjip/domain/money';
-import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { FormDateField } from '../../modals/FormDateField';
 import { SegmentedControl } from '../ui';
-import { FormAmountField } from '../ui/form';
+import { FormAmountField, useFormValue } from '../ui/form';
 
 /** Returns the form's `amountMinor` field as a number, or null while it does not parse. */
 export function useTypedAmount(form, currency) {
-  const text = useStore(form.store, (state) => state.values.amountMinor);
+  const text = useFormValue(form, 'amountMinor');
   return parseAmountInput(text, currency).amountMinor ?? null;
 }
 

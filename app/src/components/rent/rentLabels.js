@@ -1,21 +1,10 @@
 import { REJECT_REASON_PRESETS } from '@hanjip/domain/rentCharges';
-import { isolateText } from '@hanjip/domain/textDirection';
-import { useTranslation } from 'react-i18next';
-
-import { i18n } from '../../config/i18n';
-import { useFormatters } from '../../hooks/useFormatters';
 
 export const PAYMENT_METHOD_ICONS = {
   transfer: 'bank-transfer-in',
   cash: 'cash',
   deposit: 'safe-square-outline',
 };
-
-/** Returns the `wording` that label functions take: `t` and the formatters of the app's language. */
-export function useWording() {
-  const { t } = useTranslation();
-  return { t, ...useFormatters() };
-}
 
 /** A preset is translated for its reader; free text stays as the manager wrote it. */
 export function getRejectReasonText(rejectReason, t) {
@@ -52,12 +41,4 @@ export function listLineTexts({ lines }, currency, wording) {
 
 export function getAccountMemberName(account, memberId, t) {
   return account.memberNames[memberId] ?? t('common.formerMember');
-}
-
-/** Joins the parts of a subtitle, each in its own direction. Falsy parts are skipped. */
-export function joinParts(...parts) {
-  return parts
-    .filter(Boolean)
-    .map((part) => isolateText(part, i18n.language))
-    .join(' · ');
 }

@@ -4,7 +4,6 @@ import {
   createSettlementSchema,
   MAX_SETTLEMENT_NOTE_LENGTH,
 } from '@hanjip/domain/schemas/settlementSchemas';
-import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,6 +25,7 @@ import {
   FormTextField,
   SubmitButton,
   useCloseScreen,
+  useFormValues,
   useRequestForm,
 } from '../ui/form';
 import { canUserChangeSettlement } from './settlementLabels';
@@ -56,7 +56,7 @@ function NetChangeRow({ balances, memberId, changeMinor }) {
 function SettlementPreview({ form, balances }) {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
-  const values = useStore(form.store, (state) => state.values);
+  const values = useFormValues(form);
   const { fromMemberId, toMemberId } = values;
   if (!fromMemberId || !toMemberId || fromMemberId === toMemberId) return null;
 

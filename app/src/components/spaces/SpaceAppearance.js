@@ -1,5 +1,4 @@
 import { getSpaceAppearance, SPACE_COLORS, SPACE_ICONS } from '@hanjip/domain/spaceAppearance';
-import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { radii, sizes, spacing } from '../../config/theme';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { Sheet } from '../../modals/Sheet';
 import { Button, Field, Icon, IconTile, SelectField, Touchable } from '../ui';
+import { useFormValue } from '../ui/form';
 
 const ICON_NAMES = {
   home: 'home-outline',
@@ -67,8 +67,8 @@ export function SpaceAppearanceField({ form, kind }) {
   const styles = useStyles();
   const { tones } = useTheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const icon = useStore(form.store, (state) => state.values.icon);
-  const color = useStore(form.store, (state) => state.values.color);
+  const icon = useFormValue(form, 'icon');
+  const color = useFormValue(form, 'color');
   const getIconLabel = (value) => t(`appearance.icons.${value}`);
   const getColorLabel = (value) => t(`appearance.colors.${value}`);
   const closeSheet = () => setIsSheetOpen(false);

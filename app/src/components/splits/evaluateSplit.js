@@ -1,13 +1,8 @@
 import { fillUntypedValues, sumIntegers } from '@hanjip/domain/allocation';
 import { normalizeDigits, parseAmountInput, parsePercentInput } from '@hanjip/domain/money';
 import { countPeriodDays } from '@hanjip/domain/residence';
-import { calculateRestMinor, MAX_WEIGHT } from '@hanjip/domain/splitModes';
-import {
-  calculatePercentShare,
-  calculateShares,
-  findSplitIssue,
-  getSplitMode,
-} from '@hanjip/domain/splits';
+import { calculatePercentShare, calculateRestMinor, MAX_WEIGHT } from '@hanjip/domain/splitModes';
+import { calculateShares, findSplitIssue, getSplitMode } from '@hanjip/domain/splits';
 
 import { i18n } from '../../config/i18n';
 import { getAutomaticWeight, resolveSplitDraft } from './splitDraft';

@@ -1,10 +1,12 @@
-import { useStore } from '@tanstack/react-form';
 import { useCallback, useMemo } from 'react';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useExpenseSuggestions } from '../../queries/expenseSuggestions';
+import { useFormValue } from '../ui/form';
 import { evaluateSplit } from './evaluateSplit';
 import { resolveSplitDraft } from './splitDraft';
+
+export { useFormValue };
 
 /** Returns what a split depends on besides the form's values. */
 export function useSplitContext() {
@@ -12,10 +14,6 @@ export function useSplitContext() {
   const { defaultSplit } = useExpenseSuggestions(space.id);
   const { currency } = space;
   return useMemo(() => ({ members, currency, defaultSplit }), [members, currency, defaultSplit]);
-}
-
-export function useFormValue(form, name) {
-  return useStore(form.store, ({ values }) => values[name]);
 }
 
 /** Returns the result of evaluateSplit. It follows the split's fields of `form`, and no others. */

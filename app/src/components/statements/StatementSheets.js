@@ -2,13 +2,14 @@ import { NATIVE_LANGUAGE_NAMES } from '@hanjip/domain/languages';
 import { buildRentStatement, listStatementYears } from '@hanjip/domain/rentHistory';
 import { useState } from 'react';
 
+import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useWording } from '../../hooks/useFormatters';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { Sheet } from '../../modals/Sheet';
 import { showError } from '../../services/feedback';
 import { MoveOutLines } from '../deposits/MoveOutLines';
-import { useWording } from '../rent/rentLabels';
 import { Button, ChipGroup, DetailRow, RowGroup, SegmentedControl } from '../ui';
 import { renderStatementHtml } from './renderStatementHtml';
 import { buildMoveOutDocument, buildRentDocument } from './statementDocuments';
@@ -25,7 +26,7 @@ function createFileName({ title, tenantName }) {
 
 /** Shares `buildDocument(language)` as a PDF, in the user's language or Korean. */
 function SharePdfSheet({ title, buildDocument, onClose, children }) {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { documents } = useAdapters();
   const ownLanguage = useLanguage();
   const [language, setLanguage] = useState(ownLanguage);
@@ -90,7 +91,7 @@ export function RentStatementSheet({ account, onClose }) {
 
 /** Takes the inputs of buildMoveOutDocument. `hasPreview` also shows the statement's lines. */
 export function MoveOutStatementSheet({ hasPreview = false, onClose, ...inputs }) {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const today = useSpaceDate(inputs.space);
   return (
     <SharePdfSheet

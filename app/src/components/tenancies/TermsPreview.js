@@ -1,5 +1,4 @@
 import { findCharge } from '@hanjip/domain/rentCharges';
-import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,7 +8,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { getAmountInputMode, regroupAmountInput, toAmountInput } from '../../utils/amountInput';
 import { Banner, Card, Checkbox, Field, ListRow, RowGroup, Text, TextField } from '../ui';
-import { FormField } from '../ui/form';
+import { FormField, useFormValues } from '../ui/form';
 import { ChargeChanges, listChargeChanges } from './ChargeChanges';
 import { PART_MONTHS } from './tenancyDraft';
 
@@ -38,7 +37,7 @@ function PartMonthOffer({ form, partMonth, offer }) {
   const { space } = useCurrentSpace();
   const { formatDate, formatMoney } = useFormatters();
   const { field, dateField, acceptedDateField } = partMonth;
-  const values = useStore(form.store, (state) => state.values);
+  const values = useFormValues(form);
   const isAccepted = values[acceptedDateField] === values[dateField];
   const { dayCount, cycleDayCount } = offer;
   const amount = formatMoney(offer.amountMinor, space.currency);

@@ -13,7 +13,7 @@ import { MonthPickerSheet } from '../../modals/DatePickerSheet';
 import { FormDateField } from '../../modals/FormDateField';
 import { FormPickerField } from '../../modals/FormPickerField';
 import { Button, Field, SectionHeader, SelectField } from '../ui';
-import { FormAmountField, FormField, FormTextField } from '../ui/form';
+import { FormAmountField, FormField, FormTextField, useFormValues } from '../ui/form';
 
 const DAYS_OF_MONTH = Array.from({ length: 31 }, (_, index) => index + 1);
 const SHORTEST_MONTH_DAY_COUNT = 28;
@@ -159,7 +159,7 @@ export function RentDayField({ form }) {
 
 export function EndDateField({ form }) {
   const { t } = useTranslation();
-  const { startDate, endDate } = useStore(form.store, (state) => state.values);
+  const { startDate, endDate } = useFormValues(form);
   return (
     <>
       <LeaseDateField
@@ -185,7 +185,7 @@ export function EndDateField({ form }) {
 export function RentChangeFields({ form }) {
   const { t } = useTranslation();
   const nextPeriod = addPeriods(useCurrentPeriod(), 1);
-  const values = useStore(form.store, (state) => state.values);
+  const values = useFormValues(form);
 
   function addRentChange() {
     form.setFieldValue('changedRentMinor', values.monthlyRentMinor);

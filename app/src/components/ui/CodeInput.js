@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../config/theme';
-import { useDirection } from '../../hooks/useDirection';
+import { useDirection } from '../../hooks/useLanguage';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { BaseInput } from './BaseInput';
 import { Field } from './Field';

@@ -5,8 +5,8 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../config/theme';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { createThemedStyles } from '../../hooks/useTheme';
+import { useIsShortWindow } from '../../hooks/useWindowSize';
 import { OfflineBanner } from './Banner';
 import { IsInsideFooterContext } from './contexts';
 import { ScreenHeader } from './ScreenHeader';

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NUMERIC_FONT_FAMILIES } from '../../config/fonts';
 import { sizes, spacing } from '../../config/theme';
-import { useDirection } from '../../hooks/useDirection';
+import { useDirection } from '../../hooks/useLanguage';
 import { estimateAmountWidth } from '../../utils/estimateAmountWidth';
 import { BaseInput } from './BaseInput';
 import { FieldError } from './Field';

@@ -1,7 +1,7 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 import { StyleSheet, View } from 'react-native';
 
-import { useDirection } from '../../hooks/useDirection';
+import { useDirection } from '../../hooks/useLanguage';
 import { useTheme } from '../../hooks/useTheme';
 
 const DIRECTIONAL_NAME_PATTERN =

@@ -2,13 +2,13 @@ import { View } from 'react-native';
 
 import { radii } from '../../config/theme';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
-import { clampProgress } from '../../utils/clampProgress';
 
 /** Without `label` the bar is decorative, and screen readers skip it. */
 export function ProgressBar({ progress, color = 'primary', label, height = 6, style }) {
   const styles = useStyles();
   const { getColor } = useTheme();
-  const percentage = Math.round(clampProgress(progress) * 100);
+  // 0 / 0 is NaN, which counts as 0.
+  const percentage = Math.round(Math.min(Math.max(progress || 0, 0), 1) * 100);
   const accessibilityProps = label && {
     accessible: true,
     role: 'progressbar',

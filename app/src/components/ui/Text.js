@@ -1,16 +1,34 @@
 import { PixelRatio, Platform, StyleSheet, Text as NativeText } from 'react-native';
 
-import { NUMERIC_FONT_FAMILIES, TALL_FONT_HEIGHT_RATIOS } from '../../config/fonts';
+import {
+  NUMERIC_FONT_FAMILIES,
+  TALL_FONT_HEIGHT_RATIOS,
+  TYPEFACES_BY_LANGUAGE,
+} from '../../config/fonts';
 import { textVariants } from '../../config/theme';
-import { useDirection } from '../../hooks/useDirection';
-import { useTextStyle } from '../../hooks/useTextStyle';
+import { useDirection, useLanguage } from '../../hooks/useLanguage';
 import { useTheme } from '../../hooks/useTheme';
-import { getTextAlignmentStyle } from '../../utils/textAlignment';
-import { getWritingDirection, markWritingDirection } from '../../utils/writingDirection';
+import {
+  getTextAlignmentStyle,
+  getWritingDirection,
+  markWritingDirection,
+} from '../../utils/writingDirection';
 
 // The digits are optional: Bengali and Nepali amounts use their own digits beside the won sign.
 const WON_AMOUNT_PATTERN = /(₩(?:\d+(?:,\d+)*)?)/;
 const LARGE_FONT_SIZE = 20;
+
+/** Returns the font of a text variant for `language`, which defaults to the app's language. */
+export function useTextStyle(variant, language) {
+  const appLanguage = useLanguage();
+  const { families, lineHeightRatio } = TYPEFACES_BY_LANGUAGE[language ?? appLanguage];
+  const { fontSize, weight } = textVariants[variant];
+  return {
+    fontFamily: families[weight],
+    fontSize,
+    lineHeight: Math.round(fontSize * lineHeightRatio),
+  };
+}
 
 /** Renders a prop that accepts either a string, which gets `textProps`, or a ready element. */
 export function TextSlot({ content, ...textProps }) {

@@ -4,15 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { NUMERIC_FONT_FAMILIES } from '../../config/fonts';
 import { radii, sizes, spacing } from '../../config/theme';
-import { useDirection } from '../../hooks/useDirection';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useTextStyle } from '../../hooks/useTextStyle';
-import { getTextAlignmentStyle } from '../../utils/textAlignment';
-import { getWritingDirection } from '../../utils/writingDirection';
+import { useDirection } from '../../hooks/useLanguage';
+import { getTextAlignmentStyle, getWritingDirection } from '../../utils/writingDirection';
 import { BaseInput } from './BaseInput';
 import { Field, useFieldBoxStyles } from './Field';
 import { Icon } from './Icon';
-import { TextSlot } from './Text';
+import { TextSlot, useTextStyle } from './Text';
 
 export function TextField({
   label,

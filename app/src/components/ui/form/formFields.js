@@ -1,6 +1,16 @@
+import { useStore } from '@tanstack/react-form';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getAmountInputMode, regroupAmountInput } from '../../../utils/amountInput';
 import { HeroAmountInput, TextField } from '..';
+
+/** Returns one value of `form`. The caller renders again only when that value changes. */
+export function useFormValue(form, name) {
+  return useStore(form.store, ({ values }) => values[name]);
+}
+
+export function useFormValues(form) {
+  return useStore(form.store, ({ values }) => values);
+}
 
 export function FormTextField({ form, name, ...textFieldProps }) {
   return (

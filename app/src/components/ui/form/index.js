@@ -1,4 +1,10 @@
-export { FormAmountField, FormField, FormTextField } from './formFields';
+export {
+  FormAmountField,
+  FormField,
+  FormTextField,
+  useFormValue,
+  useFormValues,
+} from './formFields';
 export { FormLoader } from './FormLoader';
 export { useCloseScreen, useCloseSheet } from './useClose';
 export { SubmitButton, submitForm, useRequestForm } from './useRequestForm';
