@@ -56,6 +56,21 @@ test('the toast of a settled transfer appears above its sheet', async () => {
   await assertToastIsAbove(page, page.getByRole('heading', { name: 'You pay Member 1' }));
 });
 
+test('a hidden toast lets touches through', async () => {
+  const { space, debtor } = await createDebt();
+  const page = await openSpaceFromHome(debtor, space);
+  await page.getByRole('button', { name: 'Settle with Member 1' }).click();
+  await page.getByRole('button', { name: 'Mark settled' }).click();
+
+  // The toast hides itself after a few seconds, and stays mounted.
+  const hiddenText = page.locator('[aria-hidden=true]').getByText('Undo', { exact: true });
+  const pointerEvents = await hiddenText.evaluate(
+    (element) => window.getComputedStyle(element).pointerEvents,
+  );
+
+  assert.equal(pointerEvents, 'none');
+});
+
 test('the toast covers no transfer of a Simplify sheet that fills the screen', async () => {
   const { space, members, setNets } = await createLedger(server, { memberCount: 12 });
   await setNets([11_000, ...Array(11).fill(-1000)]);

@@ -29,14 +29,16 @@ function ToastMessage({ icon, iconColor, text1, props, isVisible, hide }) {
   }
 
   // The library keeps a hidden toast mounted and transparent, so it must take no focus or touch.
+  // On web, the children of a disabled Pressable take touches unless it has this style itself.
+  const hiddenStyle = !isVisible && styles.hidden;
   return (
-    <View aria-hidden={!isVisible} style={[styles.toast, !isVisible && styles.hiddenToast]}>
+    <View aria-hidden={!isVisible} style={[styles.toast, hiddenStyle]}>
       <Icon name={icon} color={iconColor} />
-      <Pressable disabled={!isVisible} onPress={() => hide()} style={styles.body}>
+      <Pressable disabled={!isVisible} onPress={() => hide()} style={[styles.body, hiddenStyle]}>
         <TextSlot content={text1} variant="labelStrong" color="onDark" />
       </Pressable>
       {props.actionLabel ? (
-        <Touchable disabled={!isVisible} onPress={runAction} style={styles.action}>
+        <Touchable disabled={!isVisible} onPress={runAction} style={[styles.action, hiddenStyle]}>
           <Text variant="bodyStrong" color="primary" align="center">
             {props.actionLabel}
           </Text>
@@ -132,7 +134,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.toast,
     ...shadows.card,
   },
-  hiddenToast: { pointerEvents: 'none' },
+  hidden: { pointerEvents: 'none' },
   body: { flex: 1, paddingVertical: spacing.md },
   action: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
 }));
