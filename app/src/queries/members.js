@@ -67,10 +67,11 @@ export function useMergeMembersMutation(spaceId, { onSuccess, onError }) {
 }
 
 /** Never cached, because an outdated empty list would offer a removal that the server refuses. */
+/** Resolves with the blockers as `items`, and with `unbilledBills`. */
 export function useDepartureBlockersQuery(spaceId, memberId) {
   return useQuery({
     queryKey: getSpaceQueryKey(spaceId, 'departureBlockers', memberId),
-    queryFn: createListQueryFn(`/spaces/${spaceId}/members/${memberId}/departure-blockers`),
+    queryFn: createQueryFn(`/spaces/${spaceId}/members/${memberId}/departure-blockers`),
     gcTime: 0,
     meta: { isPersisted: false },
   });

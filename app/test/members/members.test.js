@@ -14,9 +14,12 @@ describe('members', () => {
   const GUEST_ROUTE = 'POST /spaces/:spaceId/guests';
   const REMOVE_ROUTE = 'DELETE /spaces/:spaceId/members/:memberId';
 
-  function createDepartureRoutes(blockers) {
+  function createDepartureRoutes(blockers, unbilledBills = []) {
     return {
-      'GET /spaces/:spaceId/members/:memberId/departure-blockers': buildList(blockers),
+      'GET /spaces/:spaceId/members/:memberId/departure-blockers': {
+        ...buildList(blockers),
+        unbilledBills,
+      },
       [REMOVE_ROUTE]: createReply(204),
     };
   }
@@ -95,6 +98,16 @@ describe('members', () => {
 
     await screen.findByText('Rafi was removed');
     expect(api.getRequests(REMOVE_ROUTE)[0].params.memberId).toBe(guest.id);
+  });
+
+  test('names the days that a removal leaves unbilled', async () => {
+    const bill = { billId: 'bill-1', title: 'Gas', dayCount: 27, waitingPeriods: [] };
+    await openSpaceScreen('Members', { routes: createDepartureRoutes([], [bill]) });
+    await pressButton(/Rafi/);
+
+    await pressButton('Remove');
+
+    expect(await screen.findByText('27 days not billed yet')).toBeOnTheScreen();
   });
 
   test('lists what blocks leaving instead of a Leave button', async () => {

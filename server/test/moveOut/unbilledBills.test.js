@@ -11,10 +11,10 @@ async function createLeavingParticipant(endDate, billFields) {
   const { path, participant, createBill, setMoveDates } = await createBillProperty(server);
   const bill = await createBill(billFields);
   await setMoveDates(participant, { endDate });
-  const statementPath = `${path}/members/${participant.memberId}/move-out`;
+  const memberPath = `${path}/members/${participant.memberId}`;
   const listUnbilledBills = async () =>
-    (await getBody(participant.get(statementPath))).unbilledBills;
-  return { bill, listUnbilledBills };
+    (await getBody(participant.get(`${memberPath}/move-out`))).unbilledBills;
+  return { bill, participant, memberPath, listUnbilledBills };
 }
 
 test('points out the days of a bill by days that are not yet billed', async () => {
@@ -31,6 +31,17 @@ test('points out the days of a bill by days that are not yet billed', async () =
       dayCount: 19,
     },
   ]);
+});
+
+test('a departure points out the same days as the statement', async () => {
+  const { participant, memberPath, listUnbilledBills } = await createLeavingParticipant(null, {
+    splitMode: 'days',
+  });
+
+  const { unbilledBills } = await getBody(participant.get(`${memberPath}/departure-blockers`));
+
+  assert.equal(unbilledBills.length, 1);
+  assert.deepEqual(unbilledBills, await listUnbilledBills());
 });
 
 test('counts the days up to today for a tenant without an end date', async () => {

@@ -6,8 +6,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useExpenseTexts } from '../expenses/useExpenseTexts';
 import { IconTile, ListRow, RowGroup } from '../ui';
 
-/** The `unbilledBills` of a move-out statement. A statement that version 1.0.0 cached has none. */
-export function UnbilledBills({ unbilledBills = [] }) {
+/** The `unbilledBills` of a departure or a move-out statement. A statement that version 1.0.0 cached has none. */
+export function UnbilledBills({ unbilledBills = [], variant, onOpenBill }) {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
   const { formatDate } = useFormatters();
@@ -25,8 +25,13 @@ export function UnbilledBills({ unbilledBills = [] }) {
     return parts.filter(Boolean).join(' · ');
   }
 
+  function openBill({ billId }) {
+    onOpenBill?.();
+    navigation.navigate('BillDetail', { spaceId: space.id, billId });
+  }
+
   return (
-    <RowGroup>
+    <RowGroup variant={variant}>
       <ListRow
         title={t('bills.unbilled.title')}
         subtitle={t('bills.unbilled.hint')}
@@ -39,9 +44,7 @@ export function UnbilledBills({ unbilledBills = [] }) {
           titleLines={2}
           subtitle={describeUnbilled(bill)}
           hasChevron
-          onPress={() =>
-            navigation.navigate('BillDetail', { spaceId: space.id, billId: bill.billId })
-          }
+          onPress={() => openBill(bill)}
         />
       ))}
     </RowGroup>

@@ -9,6 +9,7 @@ import { Sheet } from '../../modals/Sheet';
 import { usePersonalInvitesQuery } from '../../queries/invites';
 import { useDepartureBlockersQuery, useRemoveMemberMutation } from '../../queries/members';
 import { showSuccess } from '../../services/feedback';
+import { UnbilledBills } from '../bills/UnbilledBills';
 import { Banner, Button, IconTile, ListRow, QueryState, Text } from '../ui';
 import { useCloseScreen, useCloseSheet } from '../ui/form';
 import { SkeletonGroup, SkeletonRows } from '../ui/skeletons';
@@ -95,18 +96,23 @@ function RemovalSheet({ member, onClose }) {
     onError: () => blockersQuery.refetch(),
   });
 
-  function renderContent(blockers) {
+  function renderContent({ items: blockers, unbilledBills }) {
+    const billList = (
+      <UnbilledBills unbilledBills={unbilledBills} variant="outlined" onOpenBill={onClose} />
+    );
     if (blockers.length > 0) {
       return (
         <>
           <Text color="textSecondary">{texts.blocked}</Text>
           <MemberBlockerList blockers={blockers} onSelect={openBlockerScreen} />
+          {billList}
         </>
       );
     }
     return (
       <>
         <Text color="textSecondary">{texts.message}</Text>
+        {billList}
         {!isOwnMember && hasAccount(member) && <RevokedInvitesNotice member={member} />}
         <Button
           label={texts.confirm}

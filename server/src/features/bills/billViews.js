@@ -1,6 +1,7 @@
 import {
   buildBillSplit,
   buildOccurrence,
+  describeUnbilledShare,
   findBillSplit,
   getNextOccurrence,
   listBillParticipants,
@@ -61,7 +62,14 @@ export async function listBills(database, spaceId) {
   return rows.map((row) => describeBill(row, members));
 }
 
-/** Like listBills, without the members' splits. */
-export async function listBillSchedules(database, spaceId) {
-  return (await listBillRows(database, spaceId)).map(addWaitingPeriods);
+/** Lists the bills that still have a share for the member, who without an end date leaves today. */
+export async function listUnbilledBills(database, { spaceId, memberId, today }) {
+  const members = await listMembersWithMoveDates(database, [spaceId]);
+  const member = members.find(({ id }) => id === memberId);
+  const leavingMember = { ...member, moveOutDate: member.moveOutDate ?? today };
+  const bills = (await listBillRows(database, spaceId)).map(addWaitingPeriods);
+  return bills.flatMap((bill) => {
+    const unbilledShare = describeUnbilledShare(bill, leavingMember);
+    return unbilledShare ? { billId: bill.id, title: bill.title, ...unbilledShare } : [];
+  });
 }

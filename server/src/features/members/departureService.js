@@ -1,3 +1,4 @@
+import { getLocalDate } from '@hanjip/domain/dates';
 import { canManageInvites, canRemoveMember, isSoleManager } from '@hanjip/domain/memberPermissions';
 import { hasAccount } from '@hanjip/domain/members';
 import { ApiError } from '../../http/ApiError.js';
@@ -5,6 +6,7 @@ import { withSpaceLock } from '../../http/permissions.js';
 import { publishEvent, publishMembershipChange } from '../../realtime/events.js';
 import { getNetMinor } from '../balances/balanceQueries.js';
 import { generateSpaceBills } from '../bills/billGeneration.js';
+import { listUnbilledBills } from '../bills/billViews.js';
 import {
   revokeCreatedInvites,
   revokeSpaceInvites,
@@ -51,9 +53,16 @@ async function getRemovableMember(database, { space, member }, memberId) {
   return targetMember;
 }
 
+/** Returns the `blockers` of a removal, and the `unbilledBills` that it would leave to the others. */
 export async function previewRemoval({ pool, clock }, membership, memberId) {
   await getRemovableMember(pool, membership, memberId);
-  return listDepartureBlockers(pool, { spaceId: membership.space.id, memberId, now: clock.now() });
+  const { id: spaceId, timeZone } = membership.space;
+  const now = clock.now();
+  const today = getLocalDate(now, timeZone);
+  return {
+    blockers: await listDepartureBlockers(pool, { spaceId, memberId, now }),
+    unbilledBills: await listUnbilledBills(pool, { spaceId, memberId, today }),
+  };
 }
 
 /** Voids every code that `removedMember` could use to rejoin. */

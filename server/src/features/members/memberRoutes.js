@@ -60,7 +60,8 @@ export function createMemberRouter(context) {
 
   router.get(`${memberPath}/departure-blockers`, async (request, response) => {
     const memberId = parseId(request.params.memberId);
-    response.json(buildList(await previewRemoval(context, request.membership, memberId)));
+    const { blockers, unbilledBills } = await previewRemoval(context, request.membership, memberId);
+    response.json({ ...buildList(blockers), unbilledBills });
   });
 
   router.delete(memberPath, async (request, response) => {

@@ -1,4 +1,3 @@
-import { describeUnbilledShare } from '@hanjip/domain/billSplits';
 import {
   calculateMoveOut,
   calculatePrepaidRent,
@@ -11,10 +10,9 @@ import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { assertSelfOrManager, withManagerLock } from '../../http/permissions.js';
 import { getNetMinor } from '../balances/balanceQueries.js';
-import { listBillSchedules } from '../bills/billViews.js';
+import { listUnbilledBills } from '../bills/billViews.js';
 import { findDeposit } from '../deposits/depositQueries.js';
 import { getDepositKey, readDeposit, recordDepositEntry } from '../deposits/depositService.js';
-import { listMembersWithMoveDates } from '../members/memberQueries.js';
 import { listRentAccounts } from '../rent/accountQueries.js';
 import { changeRentAccount, saveRentAccount, updateRentAccounts } from '../rent/accountStore.js';
 import { recordPayment, recordRefund } from '../rent/paymentRecords.js';
@@ -52,18 +50,6 @@ async function readFigures(database, account) {
 
 function hasAmountToSettle({ deposit, creditMinor, upcomingRentMinor }) {
   return deposit.heldMinor + creditMinor + upcomingRentMinor > 0;
-}
-
-/** Lists the bills that still have a share for the tenant, who without an end date leaves today. */
-async function listUnbilledBills(database, { spaceId, memberId, today }) {
-  const members = await listMembersWithMoveDates(database, [spaceId]);
-  const member = members.find(({ id }) => id === memberId);
-  const leavingMember = { ...member, moveOutDate: member.moveOutDate ?? today };
-  const bills = await listBillSchedules(database, spaceId);
-  return bills.flatMap((bill) => {
-    const unbilledShare = describeUnbilledShare(bill, leavingMember);
-    return unbilledShare ? { billId: bill.id, title: bill.title, ...unbilledShare } : [];
-  });
 }
 
 /** Everything that a tenant must clear before leaving. */
