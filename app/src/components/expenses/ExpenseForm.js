@@ -26,6 +26,7 @@ import { addExpensePhotos, AddPhotoButton, ExpensePhotosField } from './ExpenseP
 import { ExpenseTitleField, RecentTitles } from './ExpenseTitleField';
 import { buildExpenseRequest, createExpenseValues } from './expenseValues';
 import { PayerField } from './PayerField';
+import { useTripConversion } from './useTripConversion';
 
 const SAME_AMOUNT_DELAY_MS = 400;
 
@@ -109,9 +110,10 @@ export function ExpenseForm({
   const currentSpace = useCurrentSpace();
   const { space, members } = currentSpace;
   const suggestions = useExpenseSuggestions(space.id);
+  const tripConversion = useTripConversion();
   const titleInputRef = useRef(null);
   const { form, pickPhotos } = usePhotoForm({
-    defaultValues: createExpenseValues(input, currentSpace),
+    defaultValues: createExpenseValues(input ?? { original: tripConversion }, currentSpace),
     addPhotos: addExpensePhotos,
     recoveryParams,
     schema: createExpenseSchema,

@@ -21,6 +21,7 @@ export function getCarriedValues(values, space, nextSpace) {
   return {
     amountMinor,
     typedCurrency: isForeign ? currency : null,
+    rate: null,
     title,
     category: listOfferedCategories(nextSpace).includes(category) ? category : null,
     expenseDate,
