@@ -96,7 +96,7 @@ function RentStatus({ memberId }) {
 function MemberRow({ member, onPress }) {
   const { t } = useTranslation();
   const { ownMember, getMemberName } = useCurrentSpace();
-  const { formatFullDate } = useFormatters();
+  const { formatDate, formatFullDate } = useFormatters();
   const isCurrentTenant = member.role === 'tenant' && !member.leftAt;
   const subtitle = member.leftAt
     ? t('members.leftOn', { date: formatFullDate(getDeviceDate(member.leftAt)) })
@@ -111,6 +111,9 @@ function MemberRow({ member, onPress }) {
         <>
           {member.id === ownMember.id && <Badge label={t('common.you')} tone="success" />}
           {isCurrentTenant && member.hasMovedOut && <Badge label={t('members.movedOut')} />}
+          {isCurrentTenant && member.isAwaitingMoveIn && (
+            <Badge label={t('members.movesInOn', { date: formatDate(member.moveInDate) })} />
+          )}
         </>
       }
       subtitle={subtitle}

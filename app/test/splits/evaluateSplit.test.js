@@ -1,6 +1,8 @@
+import { isSameSplit } from '../../src/components/splits/DefaultSplitActions';
 import { evaluateSplit } from '../../src/components/splits/evaluateSplit';
 import {
   createSplitDraft,
+  isSupersededByNewcomer,
   setRowsIncluded,
   setRowText,
   toReusableSplit,
@@ -26,6 +28,65 @@ function evaluateDraft(context, split, amountMinor = '10,000') {
 
 const listValues = ({ input }, field) => input.participants.map((entry) => entry[field]);
 const listShares = ({ shares }) => shares.map(({ shareMinor }) => shareMinor);
+
+describe('a tenant who has yet to move in', () => {
+  const futureTenant = { moveInDate: '2026-12-05', isAwaitingMoveIn: true };
+  const context = createContext('ab', { b: futureTenant });
+  const listIncludedFlags = (draft) => draft.rows.map(({ isIncluded }) => isIncluded);
+
+  test('is left out of a new expense', () => {
+    expect(listIncludedFlags(createSplitDraft(undefined, context))).toEqual([true, false]);
+  });
+
+  test('is included in a new bill', () => {
+    const draft = createSplitDraft(undefined, { ...context, isRecurring: true });
+
+    expect(listIncludedFlags(draft)).toEqual([true, true]);
+  });
+
+  test('is included while nobody has moved in', () => {
+    const draft = createSplitDraft(undefined, createContext('a', { a: futureTenant }));
+
+    expect(listIncludedFlags(draft)).toEqual([true]);
+  });
+
+  test('shares the days of a period from the move-in date', () => {
+    const preview = evaluateDraft(context, createDraft(context, 'days'));
+
+    expect(listValues(preview, 'weight')).toEqual([30, 10]);
+  });
+});
+
+describe('isSupersededByNewcomer', () => {
+  const expense = {
+    createdAt: '2026-12-01T00:00:00.000Z',
+    expenseDate: '2026-12-01',
+    shares: [{ memberId: 'a' }],
+  };
+  const earlierMember = { joinedAt: '2026-11-01T00:00:00.000Z', moveInDate: null };
+  const laterMember = { joinedAt: '2026-12-02T00:00:00.000Z', moveInDate: null };
+
+  test.each([
+    ['someone joined later', { b: laterMember }, true],
+    ['someone moved in later', { b: { ...earlierMember, moveInDate: '2026-12-02' } }, true],
+    ['someone else was left out on purpose', { b: laterMember, c: earlierMember }, false],
+    ['everyone has a share', {}, false],
+  ])('when %s', (_, othersById, expected) => {
+    const { members } = createContext(['a', ...Object.keys(othersById)], othersById);
+
+    expect(isSupersededByNewcomer(expense, members)).toBe(expected);
+  });
+});
+
+test('isSameSplit ignores the order of the participants', () => {
+  const participants = [
+    { memberId: 'a', weight: 2 },
+    { memberId: 'b', weight: 1 },
+  ];
+  const split = { splitMode: 'shares', participants };
+
+  expect(isSameSplit(split, { ...split, participants: participants.toReversed() })).toBe(true);
+});
 
 describe('percentages and custom amounts', () => {
   const context = createContext('abcd');

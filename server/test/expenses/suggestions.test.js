@@ -3,6 +3,7 @@ import { describe, test } from 'node:test';
 
 import { getBody } from '../support/apiClient.js';
 import { assertError } from '../support/assertions.js';
+import { createBillProperty } from '../support/billBuilders.js';
 import { buildPercentSplit, createLedger } from '../support/ledgerBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -110,6 +111,23 @@ describe('the default split', () => {
     const { newMemberIds, isOutdated } = await getDefaultSplit();
 
     assert.deepEqual([newMemberIds, isOutdated], [[memberId], true]);
+  });
+
+  test('counts a tenant as a newcomer from the move-in date', async () => {
+    const { path, payer, participant, nonParticipant, setMoveDates } =
+      await createBillProperty(server);
+    await setMoveDates(nonParticipant, { startDate: '2027-03-11' });
+    const { defaultSplit } = await getBody(
+      payer.put(`${path}/default-split`, buildSharesSplit([payer, participant])),
+    );
+
+    server.clock.set('2027-03-11T03:00:00.000Z');
+
+    const suggestions = await getBody(payer.get(`${path}/expense-suggestions`));
+    assert.deepEqual(
+      [defaultSplit.newMemberIds, suggestions.defaultSplit.newMemberIds],
+      [[], [nonParticipant.memberId]],
+    );
   });
 
   test('can be removed', async () => {

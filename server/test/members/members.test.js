@@ -59,6 +59,19 @@ test('flags a tenant as moved out from the day after the end date', async () => 
   );
 });
 
+test('flags a tenant as awaiting move-in until the start date', async () => {
+  const { path, landlord, tenants } = await createProperty(server, { tenantCount: 2 });
+  await getBody(putTenancy({ path, landlord }, tenants[0], { startDate: '2027-03-11' }));
+  await getBody(putTenancy({ path, landlord }, tenants[1], { startDate: '2027-03-10' }));
+
+  const members = await listItems(tenants[1], `${path}/members`);
+
+  assert.deepEqual(
+    members.map(({ isAwaitingMoveIn }) => isAwaitingMoveIn),
+    [false, true, false],
+  );
+});
+
 test('shows housemates the move-in and move-out dates that the manager entered', async () => {
   const { path, landlord, tenants } = await createProperty(server, { tenantCount: 2 });
   const terms = { startDate: '2026-12-01', endDate: '2027-11-30' };

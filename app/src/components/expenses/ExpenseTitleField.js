@@ -8,7 +8,7 @@ import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { PickerSheet } from '../../modals/PickerSheet';
 import { useExpenseSuggestions } from '../../queries/expenseSuggestions';
-import { toReusableSplit } from '../splits/splitDraft';
+import { isSupersededByNewcomer, toReusableSplit } from '../splits/splitDraft';
 import { useFormValue } from '../splits/useSplitPreview';
 import { ChipGroup, Touchable } from '../ui';
 import { FormTextField } from '../ui/form';
@@ -69,7 +69,10 @@ export function RecentTitles({ form }) {
   function reuseExpense(expenseId) {
     const expense = recentExpenses.find(({ id }) => id === expenseId);
     form.setFieldValue('title', expense.title);
-    form.setFieldValue('suggestedSplit', toReusableSplit(toExpenseInput(expense), members));
+    const split = isSupersededByNewcomer(expense, members)
+      ? null
+      : toReusableSplit(toExpenseInput(expense), members);
+    form.setFieldValue('suggestedSplit', split);
   }
 
   return (

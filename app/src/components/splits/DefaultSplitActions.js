@@ -16,8 +16,11 @@ import { useSplitContext } from './useSplitPreview';
 
 const BUTTON_PROPS = { variant: 'text', size: 'small' };
 
+/** Ignores the order of the participants, which a merge can change. */
 export function isSameSplit(first, second) {
-  return JSON.stringify(normalizeSplit(first)) === JSON.stringify(normalizeSplit(second));
+  const memberIds = first.participants.map(({ memberId }) => memberId);
+  const serializeSplit = (split) => JSON.stringify(normalizeSplit(split, memberIds));
+  return serializeSplit(first) === serializeSplit(second);
 }
 
 /** Applies the last percentage split of the space, if it has one. */

@@ -21,10 +21,15 @@ function describeDays({ t, formatDate }, { member, period, dayCount }) {
   if (moveOutDate && moveOutDate < period.periodEndDate) {
     return t('split.movedOut', { date: formatDate(moveOutDate) });
   }
-  if (moveInDate && moveInDate > period.periodStartDate) {
+  if (moveInDate && moveInDate > period.periodStartDate && !member.isAwaitingMoveIn) {
     return t('split.movedIn', { date: formatDate(moveInDate) });
   }
   return null;
+}
+
+function describeExclusion({ t, formatDate }, { isAwaitingMoveIn, moveInDate }) {
+  if (isAwaitingMoveIn) return t('members.movesInOn', { date: formatDate(moveInDate) });
+  return t('split.notIncluded');
 }
 
 /** Returns the row's `shareText`, its `caption`, and the `placeholder` of its input. */
@@ -34,7 +39,8 @@ function describeRow(row, { preview, member, t, formatters }) {
   const share = shares.find(({ memberId }) => memberId === row.memberId);
   const isShareInInput = participantField === 'shareMinor';
   const shareText = share && !isShareInInput && formatters.formatMoney(share.shareMinor, currency);
-  const statusText = row.isIncluded || share ? null : t('split.notIncluded');
+  const statusText =
+    row.isIncluded || share ? null : describeExclusion({ t, ...formatters }, member);
   if (!participantField) return { shareText, caption: statusText };
 
   const daysText =

@@ -37,10 +37,11 @@ export function createItemDraft({ title = '', amountMinor, memberIds = [] } = {}
   return { key: randomUUID(), title, amountText: toAmountInput(amountMinor, currency), memberIds };
 }
 
-/** A tenant who has moved out is not included by default, but still shares their days at home. */
+/** A tenant who lives elsewhere today is not included by default, but shares their days at home. */
 export function getAutomaticWeight({ splitMode, period }, { isIncluded }, member) {
   if (!getSplitMode(splitMode).hasPeriod) return isIncluded ? 1 : 0;
-  return isIncluded || member.hasMovedOut ? countDaysAtHome(member, period) : 0;
+  const livesElsewhere = member.hasMovedOut || member.isAwaitingMoveIn;
+  return isIncluded || livesElsewhere ? countDaysAtHome(member, period) : 0;
 }
 
 function createStoredRow(draft, { member, participant, currency }) {
@@ -62,6 +63,13 @@ export function isHousemate(member) {
   return member.role !== 'landlord' && !member.leftAt;
 }
 
+/** Those who have yet to move in are included in a bill, or if nobody lives here yet. */
+function listDefaultMembers(members, { isRecurring = false } = {}) {
+  const housemates = members.filter((member) => isHousemate(member) && !member.hasMovedOut);
+  const residents = housemates.filter(({ isAwaitingMoveIn }) => !isAwaitingMoveIn);
+  return isRecurring || residents.length === 0 ? housemates : residents;
+}
+
 /**
  * Returns the draft of `split`, or without one, of an equal split among the current housemates.
  *
@@ -76,9 +84,7 @@ export function createSplitDraft(split, { members, currency, isRecurring = false
   };
   const participants =
     split?.participants ??
-    members
-      .filter((member) => isHousemate(member) && !member.hasMovedOut)
-      .map(({ id }) => ({ memberId: id }));
+    listDefaultMembers(members, { isRecurring }).map(({ id }) => ({ memberId: id }));
   const participantsById = new Map(participants.map((entry) => [entry.memberId, entry]));
   const itemMemberIds = draft.items.flatMap(({ memberIds }) => memberIds);
   const rows = members
@@ -122,6 +128,16 @@ export function setRowText(draft, memberId, text) {
   return updateRows(draft, [memberId], ({ texts }) => ({
     texts: { ...texts, [draft.splitMode]: text },
   }));
+}
+
+/** Whether `expense` was shared by everyone at the time, and a housemate has arrived since. */
+export function isSupersededByNewcomer({ shares, createdAt, expenseDate }, members) {
+  const excludedMembers = listDefaultMembers(members).filter(
+    ({ id }) => !shares.some(({ memberId }) => memberId === id),
+  );
+  const isNewcomer = ({ joinedAt, moveInDate }) =>
+    joinedAt > createdAt || (moveInDate !== null && moveInDate > expenseDate);
+  return excludedMembers.length > 0 && excludedMembers.every(isNewcomer);
 }
 
 /**

@@ -37,7 +37,8 @@ export async function getDefaultSplit(context, space) {
     residents.some(({ id }) => id === memberId),
   );
   const newMemberIds = residents
-    .filter(({ id, role }) => role !== 'landlord' && !stored.residentIds.includes(id))
+    .filter(({ role, isAwaitingMoveIn }) => role !== 'landlord' && !isAwaitingMoveIn)
+    .filter(({ id }) => !stored.residentIds.includes(id))
     .map(({ id }) => id);
   const split = { splitMode: stored.splitMode, participants };
   const isOutdated = newMemberIds.length > 0 || findSplitIssue(split) !== null;
@@ -51,7 +52,10 @@ export async function saveDefaultSplit(context, membership, input) {
     assertNoneDeparted(resolveMembers(members, participantIds));
 
     const memberIds = members.map(({ id }) => id);
-    const residentIds = listResidents(members).map(({ id }) => id);
+    // A tenant who is left out before moving in counts as new on the move-in date.
+    const residentIds = listResidents(members)
+      .filter(({ id, isAwaitingMoveIn }) => !isAwaitingMoveIn || participantIds.includes(id))
+      .map(({ id }) => id);
     const split = normalizeSplit(input, memberIds);
     await upsertDefaultSplit(transaction, space.id, { ...split, residentIds });
     await publishEvent(transaction, { type: 'expense.changed', spaceId: space.id });

@@ -31,11 +31,12 @@ export function listMembersWithMoveDates(database, spaceIds) {
   );
 }
 
-/** Lists each tenant's entered dates. `hasMovedOut` follows today in the space's time zone. */
+/** Lists each tenant's entered dates. The two flags follow today in the space's time zone. */
 export function listResidences(database, spaceIds, now) {
   return queryRows(
     database,
     `SELECT member_id, move_in_date, move_out_date,
+       (move_in_date > ($2::timestamptz AT TIME ZONE time_zone)::date) IS TRUE AS is_awaiting_move_in,
        (move_out_date < ($2::timestamptz AT TIME ZONE time_zone)::date) IS TRUE AS has_moved_out
      FROM member_residences JOIN spaces ON spaces.id = space_id
      WHERE space_id = ANY($1)`,

@@ -19,7 +19,12 @@ import {
   upsertAccountMember,
 } from './memberQueries.js';
 
-const UNKNOWN_RESIDENCE = { moveInDate: null, moveOutDate: null, hasMovedOut: false };
+const UNKNOWN_RESIDENCE = {
+  moveInDate: null,
+  moveOutDate: null,
+  isAwaitingMoveIn: false,
+  hasMovedOut: false,
+};
 
 /** Lists the members with their dates of residence, all that every member may see of a tenancy. */
 export async function describeMembers({ pool, clock }, spaceIds) {
