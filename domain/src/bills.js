@@ -1,5 +1,5 @@
 import { findBillSplit } from './billSplits.js';
-import { addPeriods, calculateDueDate, getPeriod } from './dates.js';
+import { addPeriods, calculateDueDate, getPeriod, listPeriods } from './dates.js';
 import { completeWeights } from './splits.js';
 
 export const MAX_BILL_COUNT = 50;
@@ -38,11 +38,7 @@ function listReopenedPeriods({ endPeriod }, { storedBill, nextDueDate }) {
   if (!storedBill?.endPeriod || storedBill.nextDueDate) return [];
   const lastClosedPeriod = [storedBill.endPeriod, storedBill.lastPeriod ?? ''].sort().at(-1);
   const lastPeriod = nextDueDate ? addPeriods(getPeriod(nextDueDate), -1) : endPeriod;
-  const periods = [];
-  for (let period = lastClosedPeriod; period < lastPeriod; period = periods.at(-1)) {
-    periods.push(addPeriods(period, 1));
-  }
-  return periods;
+  return listPeriods(addPeriods(lastClosedPeriod, 1), lastPeriod);
 }
 
 /**

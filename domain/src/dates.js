@@ -39,6 +39,11 @@ export function getPeriod(date) {
   return date.slice(0, 7);
 }
 
+/** Takes a date or a period. */
+export function getYear(date) {
+  return Number(date.slice(0, 4));
+}
+
 export function addPeriods(period, count) {
   return lightFormat(addMonths(parseISO(period), count), 'yyyy-MM');
 }

@@ -1,11 +1,10 @@
 import { createClockFormatter, getDateTimeSeparator } from './clockTime.js';
 import { getLocalDate } from './dates.js';
 import { memoize } from './memoize.js';
-import { getCurrencyDecimals, toDecimalString } from './money.js';
+import { getCurrencyDecimals, toDecimalString, TOTAL_BASIS_POINTS } from './money.js';
 import { isolateLeftToRight } from './textDirection.js';
 
 const MINUS_SIGN = '\u2212';
-const BASIS_POINTS_PER_UNIT = 10_000;
 
 function getSign(amountMinor, isSigned) {
   if (amountMinor < 0) return MINUS_SIGN;
@@ -18,6 +17,7 @@ function createNumberFormatters(language) {
     style: 'percent',
     maximumFractionDigits: 2,
   });
+  const formatPercentage = (ratio) => isolateLeftToRight(percentFormat.format(ratio), language);
   const getCurrencyFormat = memoize(
     (currency) =>
       new Intl.NumberFormat(language, {
@@ -32,8 +32,8 @@ function createNumberFormatters(language) {
   return {
     isolateLeftToRight: (text) => isolateLeftToRight(text, language),
     formatNumber: (value) => numberFormat.format(value),
-    formatPercent: (basisPoints) =>
-      isolateLeftToRight(percentFormat.format(basisPoints / BASIS_POINTS_PER_UNIT), language),
+    formatPercent: (basisPoints) => formatPercentage(basisPoints / TOTAL_BASIS_POINTS),
+    formatWholePercent: (percent) => formatPercentage(percent / 100),
     formatMoney(amountMinor, currency, { isSigned = false } = {}) {
       const magnitude = toDecimalString(Math.abs(amountMinor), currency);
       const text = getCurrencyFormat(currency).format(magnitude);

@@ -1,7 +1,7 @@
 import { isExists } from 'date-fns/isExists';
 
 import { CURRENCY_MARK } from './currencyMarks.js';
-import { addCalendarDays } from './dates.js';
+import { addCalendarDays, getYear } from './dates.js';
 import { normalizeDigits, parseAmountInput } from './money.js';
 
 // Layouts differ by bank, so each part of a message is recognised on its own. What no pattern
@@ -65,7 +65,7 @@ function findDate(text, today) {
   const [, month, day] = text.match(MONTH_AND_DAY) ?? [];
   if (!month) return undefined;
   const latestDate = addCalendarDays(today, 1);
-  const year = Number(latestDate.slice(0, 4));
+  const year = getYear(latestDate);
   return [year, year - 1]
     .map((candidateYear) => buildDate(candidateYear, month, day))
     .find((date) => date <= latestDate);

@@ -1,5 +1,5 @@
 import { sumIntegers } from './allocation.js';
-import { getLocalDate, getPeriod } from './dates.js';
+import { getLocalDate, getPeriod, getYear } from './dates.js';
 import { isVoided } from './rentCharges.js';
 import { listEffective } from './rentPayments.js';
 
@@ -77,10 +77,6 @@ function listStatementEntries({ charges, payments, refunds }) {
       amountMinor: refund.amountMinor,
     })),
   ]);
-}
-
-function getYear(date) {
-  return Number(date.slice(0, 4));
 }
 
 /** The years with an entry, newest first, or else the year of `today`. */

@@ -1,4 +1,4 @@
-import { addCalendarDays } from '@hanjip/domain/dates';
+import { addCalendarDays, getYear } from '@hanjip/domain/dates';
 import { memoize } from '@hanjip/domain/memoize';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +16,7 @@ export function useDateLabel() {
   function createLabel(date) {
     if (date === today) return t('common.today');
     if (date === yesterday) return t('common.yesterday');
-    return date.slice(0, 4) === today.slice(0, 4) ? formatWeekdayDate(date) : formatFullDate(date);
+    return getYear(date) === getYear(today) ? formatWeekdayDate(date) : formatFullDate(date);
   }
 
   // A long list asks once per row, and Intl is slow on Hermes.

@@ -1,6 +1,6 @@
 import { createFormatters } from '@hanjip/domain/formatting';
-
 import { useTranslation } from 'react-i18next';
+
 import { useLanguage } from './useLanguage';
 
 export function useFormatters() {

@@ -1,21 +1,19 @@
-import { addCalendarDays, addPeriods, getPeriod } from '@hanjip/domain/dates';
+import { addCalendarDays, getPeriod } from '@hanjip/domain/dates';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, IconButton, MonthSwitcher, Text, Touchable } from '../components/ui';
-import { radii, spacing } from '../config/theme';
+import { Button, MonthSwitcher, Text, Touchable } from '../components/ui';
+import { radii } from '../config/theme';
 import { useFormatters } from '../hooks/useFormatters';
 import { createThemedStyles } from '../hooks/useTheme';
 import { getDeviceDate } from '../utils/deviceDate';
+import { GRID_HEIGHT, MonthChooser } from './MonthPickerSheet';
 import { Sheet } from './Sheet';
 
-const MONTHS_PER_YEAR = 12;
 const DAYS_PER_WEEK = 7;
 const MAX_WEEKS_PER_MONTH = 6;
-// The day grid and the month grid are equally high, so that the sheet keeps its height.
-const GRID_HEIGHT = 300;
 
 /** Raises a date or period string to an optional `min` of the same format. */
 function clampToMinimum(value, min) {
@@ -111,65 +109,6 @@ function DayChooser({ period, selectedDate, minDate, maxDate, onSelect }) {
   );
 }
 
-function MonthChooser({ selectedPeriod, initialPeriod = selectedPeriod, minPeriod, onSelect }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { formatPeriod, formatShortMonth, formatYear } = useFormatters();
-  const [year, setYear] = useState(Number(initialPeriod.slice(0, 4)));
-  const periods = Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) =>
-    addPeriods(`${year}-01`, monthIndex),
-  );
-
-  function renderMonth(period) {
-    const isSelected = period === selectedPeriod;
-    const isDisabled = Boolean(minPeriod) && period < minPeriod;
-    return (
-      <View key={period} style={styles.monthCell}>
-        <Touchable
-          aria-label={formatPeriod(period)}
-          aria-selected={isSelected}
-          disabled={isDisabled}
-          onPress={() => onSelect(period)}
-          style={[styles.month, isSelected && styles.selected, isDisabled && styles.disabled]}
-        >
-          <Text
-            variant={isSelected ? 'bodyStrong' : 'body'}
-            color={isSelected ? 'onPrimary' : 'text'}
-            align="center"
-            maxFontSizeMultiplier={1.3}
-          >
-            {formatShortMonth(period)}
-          </Text>
-        </Touchable>
-      </View>
-    );
-  }
-
-  return (
-    <View>
-      <View style={styles.yearSwitcher}>
-        <IconButton
-          icon="chevron-left"
-          variant="plain"
-          label={t('common.previousYear')}
-          isDisabled={Boolean(minPeriod) && periods[0] <= minPeriod}
-          onPress={() => setYear(year - 1)}
-        />
-        <Text variant="bodyStrong" align="center" aria-live="polite" style={styles.year}>
-          {formatYear(year)}
-        </Text>
-        <IconButton
-          icon="chevron-right"
-          variant="plain"
-          label={t('common.nextYear')}
-          onPress={() => setYear(year + 1)}
-        />
-      </View>
-      <View style={styles.monthGrid}>{periods.map(renderMonth)}</View>
-    </View>
-  );
-}
-
 function Calendar({ value, minDate, maxDate, onSelect }) {
   const minPeriod = minDate ? getPeriod(minDate) : undefined;
   const maxPeriod = maxDate ? getPeriod(maxDate) : undefined;
@@ -239,54 +178,7 @@ export function DatePickerSheet({ isOpen, onClose, title, value, onSelect, minDa
   );
 }
 
-/**
- * `value`, `defaultPeriod`, `minPeriod` and the argument of `onSelect` are YYYY-MM strings. Without
- * `value` it opens on the year of `defaultPeriod`. The button `clearLabel` selects null.
- */
-export function MonthPickerSheet({
-  value,
-  defaultPeriod,
-  minPeriod,
-  clearLabel,
-  onSelect,
-  ...sheetProps
-}) {
-  function selectPeriod(period) {
-    sheetProps.onClose();
-    onSelect(period);
-  }
-
-  const clearButton = clearLabel && value && (
-    <Button label={clearLabel} variant="neutral" size="small" onPress={() => selectPeriod(null)} />
-  );
-  return (
-    <Sheet {...sheetProps} headerAction={clearButton}>
-      <MonthChooser
-        selectedPeriod={value}
-        initialPeriod={value ?? defaultPeriod}
-        minPeriod={minPeriod}
-        onSelect={selectPeriod}
-      />
-    </Sheet>
-  );
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
-  yearSwitcher: { flexDirection: 'row', alignItems: 'center' },
-  year: { flex: 1 },
-  monthGrid: {
-    height: GRID_HEIGHT,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    paddingTop: spacing.sm,
-  },
-  monthCell: { width: '33.33%', height: '25%', padding: spacing.xs },
-  month: {
-    flex: 1,
-    justifyContent: 'center',
-    borderRadius: radii.md,
-    backgroundColor: colors.surfaceMuted,
-  },
   dayGrid: { height: GRID_HEIGHT },
   weekdays: { height: 32, flexDirection: 'row' },
   week: { flex: 1, flexDirection: 'row' },

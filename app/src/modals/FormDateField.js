@@ -1,45 +1,20 @@
-import { useState } from 'react';
-
-import { SelectField } from '../components/ui';
-import { FormField } from '../components/ui/form/formFields';
+import { FormSelectField, useFormValue } from '../components/ui/form';
 import { useDateLabel } from '../hooks/useDateLabel';
 import { DatePickerSheet } from './DatePickerSheet';
 
 /** A YYYY-MM-DD date, or null while none is chosen. `formatDate` replaces labels such as "Today". */
-export function FormDateField({
-  form,
-  name,
-  label,
-  minDate,
-  maxDate,
-  formatDate,
-  ...selectFieldProps
-}) {
+export function FormDateField({ form, name, minDate, maxDate, formatDate, ...fieldProps }) {
   const getDateLabel = useDateLabel();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const date = useFormValue(form, name);
+
   return (
-    <FormField form={form} name={name}>
-      {({ value, onChange, error }) => (
-        <>
-          <SelectField
-            label={label}
-            icon="calendar-outline"
-            value={value ? (formatDate ?? getDateLabel)(value) : undefined}
-            error={error}
-            onPress={() => setIsPickerOpen(true)}
-            {...selectFieldProps}
-          />
-          <DatePickerSheet
-            isOpen={isPickerOpen}
-            onClose={() => setIsPickerOpen(false)}
-            title={label}
-            value={value}
-            onSelect={onChange}
-            minDate={minDate}
-            maxDate={maxDate}
-          />
-        </>
-      )}
-    </FormField>
+    <FormSelectField
+      form={form}
+      name={name}
+      icon="calendar-outline"
+      valueLabel={date && (formatDate ?? getDateLabel)(date)}
+      renderPicker={(props) => <DatePickerSheet {...props} minDate={minDate} maxDate={maxDate} />}
+      {...fieldProps}
+    />
   );
 }

@@ -1,37 +1,19 @@
-import { useState } from 'react';
-
-import { SelectField } from '../components/ui';
-import { FormField } from '../components/ui/form/formFields';
+import { FormSelectField, useFormValue } from '../components/ui/form';
 import { PickerSheet } from './PickerSheet';
 
 /** One of `options`: `[{ value, label, selectedLabel?, description?, leading? }]`. */
-export function FormPickerField({ form, name, label, options, ...selectFieldProps }) {
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+export function FormPickerField({ form, name, options, ...fieldProps }) {
+  const value = useFormValue(form, name);
+  const selectedOption = options.find((option) => option.value === value);
+
   return (
-    <FormField form={form} name={name}>
-      {({ value, onChange, error }) => {
-        const selectedOption = options.find((option) => option.value === value);
-        return (
-          <>
-            <SelectField
-              label={label}
-              value={selectedOption?.selectedLabel ?? selectedOption?.label}
-              leading={selectedOption?.leading}
-              error={error}
-              onPress={() => setIsPickerOpen(true)}
-              {...selectFieldProps}
-            />
-            <PickerSheet
-              isOpen={isPickerOpen}
-              onClose={() => setIsPickerOpen(false)}
-              title={label}
-              options={options}
-              value={value}
-              onSelect={onChange}
-            />
-          </>
-        );
-      }}
-    </FormField>
+    <FormSelectField
+      form={form}
+      name={name}
+      valueLabel={selectedOption?.selectedLabel ?? selectedOption?.label}
+      leading={selectedOption?.leading}
+      renderPicker={(props) => <PickerSheet {...props} options={options} />}
+      {...fieldProps}
+    />
   );
 }

@@ -6,7 +6,7 @@ import { isConnectionError } from '../services/apiErrors';
 import { refetchQueries } from '../services/invalidation';
 import { getAccountQueryKey } from '../services/queryKeys';
 import { saveProfile } from '../services/session';
-import { createQueryFn } from './queryFunctions';
+import { createQueryFn, UNCACHED_QUERY_OPTIONS } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
 
 const PROFILE_MUTATION_KEY = ['profile'];
@@ -81,8 +81,7 @@ export function useDeletionPlanQuery() {
   return useQuery({
     queryKey: getAccountQueryKey('deletionPlan'),
     queryFn: fetchDeletionPlan,
-    gcTime: 0,
-    meta: { isPersisted: false },
+    ...UNCACHED_QUERY_OPTIONS,
   });
 }
 

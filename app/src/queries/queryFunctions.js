@@ -15,3 +15,6 @@ export function createListQueryFn(path) {
     return items;
   };
 }
+
+/** For data that must be read anew each time, and so is kept neither in memory nor in storage. */
+export const UNCACHED_QUERY_OPTIONS = { gcTime: 0, meta: { isPersisted: false } };

@@ -17,7 +17,7 @@ export function ActivityScreen({ navigation, route }) {
 
   return (
     <Screen title={t('activity.title')} subtitle={space.name}>
-      <QueryState query={activityQuery} skeleton={<ListSkeleton rowCount={7} leading="tile" />}>
+      <QueryState query={activityQuery} skeleton={<ListSkeleton rowCount={7} />}>
         {({ items }) => (
           <List
             query={activityQuery}

@@ -1,4 +1,4 @@
-import { addPeriods, calculateDueDate, getPeriod } from '@hanjip/domain/dates';
+import { addPeriods, getPeriod, getPeriodRange } from '@hanjip/domain/dates';
 import { parseAmountInput } from '@hanjip/domain/money';
 import {
   createRentCostSchema,
@@ -175,7 +175,7 @@ function BillCostForm({ tenancies }) {
   const closeScreen = useCloseScreen();
   const mutation = useBillCostMutation(space.id);
   const { id: spaceId, currency } = space;
-  const lastPeriod = addPeriods(getPeriod(today), -1);
+  const lastMonth = getPeriodRange(addPeriods(getPeriod(today), -1));
 
   function showBilledCosts() {
     closeScreen({ nextAction: StackActions.replace('BilledCosts', { spaceId }) });
@@ -186,8 +186,8 @@ function BillCostForm({ tenancies }) {
       amountMinor: '',
       title: '',
       splitMode: 'equal',
-      periodStartDate: calculateDueDate(lastPeriod, 1),
-      periodEndDate: calculateDueDate(lastPeriod, 31),
+      periodStartDate: lastMonth.fromDate,
+      periodEndDate: lastMonth.toDate,
       inclusions: {},
       dayTexts: {},
     },

@@ -54,10 +54,7 @@ export function BillsScreen({ navigation, route }) {
         )
       }
     >
-      <QueryState
-        query={billsQuery}
-        skeleton={<ListSkeleton hasSummary rowCount={4} leading="tile" />}
-      >
+      <QueryState query={billsQuery} skeleton={<ListSkeleton hasSummary rowCount={4} />}>
         {(bills) => (
           <List
             items={sortBillsBySection(bills)}

@@ -131,9 +131,9 @@ function HomeSkeleton() {
     <SkeletonGroup>
       <SkeletonSummary />
       <SkeletonHeading />
-      <SkeletonRows rowCount={2} leading="tile" hasTrailing />
+      <SkeletonRows rowCount={2} />
       <SkeletonHeading />
-      <SkeletonRows rowCount={1} leading="tile" hasTrailing />
+      <SkeletonRows rowCount={1} />
     </SkeletonGroup>
   );
 }

@@ -45,7 +45,7 @@ export function InboxScreen({ navigation }) {
         )
       }
     >
-      <QueryState query={inboxQuery} skeleton={<ListSkeleton rowCount={6} leading="tile" />}>
+      <QueryState query={inboxQuery} skeleton={<ListSkeleton rowCount={6} />}>
         {({ items }) => (
           <List
             items={items}

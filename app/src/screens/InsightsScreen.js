@@ -33,16 +33,14 @@ import { useSpaceDate } from '../hooks/useSpaceDate';
 import { useInsightsQuery } from '../queries/expenses';
 import { isUnsynced } from '../utils/outboxEntries';
 
-const BASIS_POINTS_PER_PERCENT = 100;
-
 function ChangeBadge({ insights }) {
   const { t } = useTranslation();
-  const { formatMonth, formatPercent } = useFormatters();
+  const { formatMonth, formatWholePercent } = useFormatters();
   const changePercent = calculateChangePercent(insights);
   if (changePercent === null) return null;
 
   const values = {
-    percent: formatPercent(Math.abs(changePercent) * BASIS_POINTS_PER_PERCENT),
+    percent: formatWholePercent(Math.abs(changePercent)),
     month: formatMonth(addPeriods(insights.period, -1)),
   };
   if (changePercent === 0) return <Badge icon="equal" label={t('insights.same', values)} />;
@@ -82,12 +80,12 @@ function TotalCard({ insights, isOwn, onOpenExpenses }) {
 function CategoryTotals({ categoryTotals, onOpenExpenses }) {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
-  const { formatPercent } = useFormatters();
+  const { formatWholePercent } = useFormatters();
   const spentMinor = sumIntegers(categoryTotals.map(({ totalMinor }) => Math.max(totalMinor, 0)));
 
   function formatPart(totalMinor) {
     if (totalMinor <= 0) return undefined;
-    return formatPercent(Math.round((100 * totalMinor) / spentMinor) * BASIS_POINTS_PER_PERCENT);
+    return formatWholePercent(Math.round((100 * totalMinor) / spentMinor));
   }
 
   return (
@@ -207,7 +205,7 @@ export function InsightsScreen({ navigation, route }) {
       {hasPendingExpenses && <Banner tone="warning" message={t('insights.excludesPending')} />}
       <QueryState
         query={query}
-        skeleton={<ListSkeleton hasSummary summaryHeight={290} rowCount={3} leading="tile" />}
+        skeleton={<ListSkeleton hasSummary summaryHeight={290} rowCount={3} />}
       >
         {renderInsights}
       </QueryState>

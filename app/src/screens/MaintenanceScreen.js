@@ -113,7 +113,7 @@ export function MaintenanceScreen({ navigation, route }) {
           onChange={setStatus}
         />
       </View>
-      <QueryState query={requestsQuery} skeleton={<ListSkeleton rowCount={5} leading="tile" />}>
+      <QueryState query={requestsQuery} skeleton={<ListSkeleton rowCount={5} />}>
         {({ items }) => (
           <List
             key={status}

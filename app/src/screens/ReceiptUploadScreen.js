@@ -22,17 +22,15 @@ import { useChargeQuery, useSubmitReceiptMutation } from '../queries/charges';
 import { showSuccess } from '../services/feedback';
 import { toAmountInput } from '../utils/amountInput';
 
-const BASIS_POINTS_PER_PERCENT = 100;
-
 /** The progress or the failure of `mutation`, from useSubmitReceiptMutation. */
 function UploadStatus({ mutation }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatPercent } = useFormatters();
+  const { formatWholePercent } = useFormatters();
   const isOnline = useIsOnline();
 
   if (mutation.isPending) {
-    const percent = formatPercent(Math.round(mutation.progress * 100) * BASIS_POINTS_PER_PERCENT);
+    const percent = formatWholePercent(Math.round(mutation.progress * 100));
     const label = t('receipts.uploading', { percent });
     return (
       <View style={styles.progress}>

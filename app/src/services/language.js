@@ -23,7 +23,7 @@ export async function restoreLanguage(profileLanguage) {
   await i18n.changeLanguage(chosenLanguage ?? profileLanguage ?? getDeviceLanguage());
 }
 
-export async function changeLanguage(language) {
+async function changeLanguage(language) {
   await i18n.changeLanguage(language);
   await AsyncStorage.setItem(STORAGE_KEY, language);
 }

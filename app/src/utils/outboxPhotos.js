@@ -10,7 +10,7 @@ export function isPhotoEntry({ resourceType }) {
   return resourceType === 'expensePhoto';
 }
 
-export function isPhotoUpload(entry) {
+function isPhotoUpload(entry) {
   return isPhotoEntry(entry) && entry.operation.type === 'save';
 }
 

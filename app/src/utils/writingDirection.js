@@ -1,4 +1,5 @@
 import { DIRECTION_MARKS, isolateText } from '@hanjip/domain/textDirection';
+
 import { i18n } from '../config/i18n';
 
 const PHYSICAL_ALIGNMENTS = {

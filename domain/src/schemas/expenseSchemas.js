@@ -107,8 +107,6 @@ export const partialExpenseEditSchema = z.object({
   cancelsAttempts: z.boolean().optional(),
 });
 
-export const updateExpenseSchema = partialExpenseEditSchema.superRefine(validateExpense);
-
 /** Checks only the sums, of an input whose fields are already valid. */
 export const expenseSumsSchema = z.unknown().superRefine(validateExpense);
 

@@ -11,7 +11,7 @@ import { getErrorMessage } from '../../services/apiErrors';
 import { OutboxBadge } from '../outbox/OutboxBadge';
 import { getSettlementLabel } from '../settlements/settlementLabels';
 import { Amount, Banner, Button, Divider, ListRow, SectionHeader, Text } from '../ui';
-import { SkeletonGroup, SkeletonRows } from '../ui/skeletons';
+import { ListSkeleton } from '../ui/skeletons';
 
 // More rows would push the sheet's buttons below a small phone's screen.
 const COLLAPSED_LINE_COUNT = 5;
@@ -104,11 +104,7 @@ function UnloadedLines({ query }) {
       />
     );
   }
-  return (
-    <SkeletonGroup>
-      <SkeletonRows rowCount={3} />
-    </SkeletonGroup>
-  );
+  return <ListSkeleton rowCount={3} />;
 }
 
 function MoreButton(props) {

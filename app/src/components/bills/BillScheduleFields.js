@@ -1,7 +1,6 @@
 import { calculateNextDueDate } from '@hanjip/domain/bills';
 import { addPeriods, getPeriod } from '@hanjip/domain/dates';
 import { useStore } from '@tanstack/react-form';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,8 +10,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { DayOfMonthSheet } from '../../modals/DayOfMonthSheet';
 import { FormPickerField } from '../../modals/FormPickerField';
-import { Banner, SelectField } from '../ui';
-import { FormField } from '../ui/form';
+import { Banner } from '../ui';
+import { FormSelectField, useFormValue } from '../ui/form';
 
 const END_PERIOD_COUNT = 36;
 
@@ -26,28 +25,17 @@ function listEndPeriods(today, storedEndPeriod) {
 
 function DueDayField({ form }) {
   const { t } = useTranslation();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const day = useFormValue(form, 'dueDay');
+
   return (
-    <FormField form={form} name="dueDay">
-      {({ value, onChange }) => (
-        <>
-          <SelectField
-            label={t('bills.dueDay')}
-            value={t('bills.dueDayValue', { day: value })}
-            onPress={() => setIsPickerOpen(true)}
-            style={styles.dueDay}
-          />
-          <DayOfMonthSheet
-            isOpen={isPickerOpen}
-            onClose={() => setIsPickerOpen(false)}
-            title={t('bills.dueDay')}
-            subtitle={t('bills.dueDayClamped')}
-            value={value}
-            onSelect={onChange}
-          />
-        </>
-      )}
-    </FormField>
+    <FormSelectField
+      form={form}
+      name="dueDay"
+      label={t('bills.dueDay')}
+      valueLabel={t('bills.dueDayValue', { day })}
+      renderPicker={(props) => <DayOfMonthSheet {...props} subtitle={t('bills.dueDayClamped')} />}
+      style={styles.dueDay}
+    />
   );
 }
 

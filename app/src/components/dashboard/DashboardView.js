@@ -1,3 +1,4 @@
+import { getYear } from '@hanjip/domain/dates';
 import { buildDisplayNames } from '@hanjip/domain/memberNames';
 import { useNavigation } from '@react-navigation/native';
 import { useQueries } from '@tanstack/react-query';
@@ -68,7 +69,7 @@ function DashboardOverview({ dashboard, attentionItems }) {
   const navigation = useNavigation();
   const { formatYear } = useFormatters();
   const { properties, collections } = dashboard;
-  const year = Number(properties[0].period.slice(0, 4));
+  const year = getYear(properties[0].period);
   const lateTenants = useDisplayNames(dashboard.lateTenants).map((tenant) => {
     const { name, currency } = properties.find(({ spaceId }) => spaceId === tenant.spaceId);
     return { ...tenant, spaceName: name, currency };

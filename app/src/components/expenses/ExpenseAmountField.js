@@ -74,7 +74,6 @@ export function PasteButton({ form }) {
   return (
     <Chip
       role="button"
-      aria-checked={undefined}
       icon="content-paste"
       label={t('expenseForm.paste')}
       onPress={() => pasteClipboard().catch(showError)}
@@ -102,7 +101,6 @@ const CurrencyChip = memo(function CurrencyChip({ form, currency }) {
     <View style={styles.currency}>
       <Chip
         role="button"
-        aria-checked={undefined}
         aria-label={`${t('spaceForm.currency')}, ${currency}`}
         label={currency}
         trailingIcon="chevron-down"

@@ -1,3 +1,4 @@
+import { getYear } from '@hanjip/domain/dates';
 import { getSignedAmount } from '@hanjip/domain/expenses';
 import { addNetEffects } from '@hanjip/domain/netEffects';
 import { getSplitMode } from '@hanjip/domain/splits';
@@ -118,11 +119,11 @@ function ExpenseRow({ expense }) {
 export function ExpenseList({ query, expenses, header, empty, isSingleMonth = false }) {
   const { t } = useTranslation();
   const { formatYear } = useFormatters();
-  const currentYear = getDeviceDate().slice(0, 4);
+  const currentYear = getYear(getDeviceDate());
 
   function getSectionTitle({ isPinned, expenseDate }) {
     if (isPinned) return t('expenses.notSynced');
-    const year = expenseDate.slice(0, 4);
+    const year = getYear(expenseDate);
     return isSingleMonth || year === currentYear ? undefined : formatYear(year);
   }
 
@@ -134,7 +135,7 @@ export function ExpenseList({ query, expenses, header, empty, isSingleMonth = fa
       getSectionTitle={getSectionTitle}
       header={header}
       footer={
-        <QueryState query={query} skeleton={<ListSkeleton leading="tile" />}>
+        <QueryState query={query} skeleton={<ListSkeleton />}>
           {() => expenses.length === 0 && empty}
         </QueryState>
       }

@@ -1,10 +1,9 @@
-import { calculateDueDate, getPeriod } from '@hanjip/domain/dates';
+import { getPeriod, getPeriodRange, getYear } from '@hanjip/domain/dates';
 import { explainShare, getSplitMode } from '@hanjip/domain/splits';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 
-const MAX_DAY_OF_MONTH = 31;
 const FRACTION_KEYS = {
   2: 'expenses.share.half',
   3: 'expenses.share.third',
@@ -29,10 +28,9 @@ export function createExpenseTexts(t, formatters) {
   function formatDateRange(fromDate, toDate) {
     const period = getPeriod(fromDate);
     if (fromDate === toDate) return formatFullDate(fromDate);
-    if (fromDate === `${period}-01` && toDate === calculateDueDate(period, MAX_DAY_OF_MONTH)) {
-      return formatPeriod(period);
-    }
-    const formatStart = fromDate.slice(0, 4) === toDate.slice(0, 4) ? formatDate : formatFullDate;
+    const month = getPeriodRange(period);
+    if (fromDate === month.fromDate && toDate === month.toDate) return formatPeriod(period);
+    const formatStart = getYear(fromDate) === getYear(toDate) ? formatDate : formatFullDate;
     return t('expenses.detail.dateRange', {
       start: formatStart(fromDate),
       end: formatFullDate(toDate),

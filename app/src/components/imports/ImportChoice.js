@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { radii, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { Banner, Card, Icon, ListRow } from '../ui';
+import { Banner, Card, ListRow, RadioIcon } from '../ui';
 import { useImportDateFormatter } from './PastImports';
 
 function ChoiceRow({ title, description, isSelected, onPress }) {
@@ -14,12 +14,7 @@ function ChoiceRow({ title, description, isSelected, onPress }) {
       aria-checked={isSelected}
       title={title}
       subtitle={description}
-      leading={
-        <Icon
-          name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-          color={isSelected ? 'primaryDark' : 'textSecondary'}
-        />
-      }
+      leading={<RadioIcon isSelected={isSelected} />}
       onPress={onPress}
       style={[styles.choice, isSelected && styles.selectedChoice]}
     />

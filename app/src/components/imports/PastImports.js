@@ -8,7 +8,7 @@ import { useImportsQuery, useUndoImportMutation, useUndoPreviewQuery } from '../
 import { getErrorMessage } from '../../services/apiErrors';
 import { showSuccess } from '../../services/feedback';
 import { Banner, Button, IconTile, ListRow, RowGroup, SectionHeader, Text } from '../ui';
-import { SkeletonGroup, SkeletonRows } from '../ui/skeletons';
+import { ListSkeleton } from '../ui/skeletons';
 import { getTimeZoneDate } from '../../utils/deviceDate';
 import { RemovalDetails, ReturningMembers } from './RemovalDetails';
 
@@ -46,12 +46,7 @@ function UndoConfirmation({ importId, onClose }) {
     );
   }
   // A cached answer may lack an edit that was made since.
-  if (!query.isFetchedAfterMount)
-    return (
-      <SkeletonGroup>
-        <SkeletonRows />
-      </SkeletonGroup>
-    );
+  if (!query.isFetchedAfterMount) return <ListSkeleton rowCount={3} />;
 
   const { blockingMemberIds, returningMemberIds } = query.data;
   if (blockingMemberIds.length > 0) {

@@ -1,3 +1,4 @@
+import { getYear } from '@hanjip/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +15,7 @@ export function RentLedgerExport({ space }) {
   const { t } = useTranslation();
   const { formatYear } = useFormatters();
   const mutation = useShareExportMutation(space, 'rent-ledger');
-  const currentYear = Number(useSpaceDate(space).slice(0, 4));
+  const currentYear = getYear(useSpaceDate(space));
   const [year, setYear] = useState(currentYear);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const years = Array.from({ length: OFFERED_YEAR_COUNT }, (_, index) => currentYear - index);

@@ -9,7 +9,6 @@ import { MemberAvatar } from '../members/MemberAvatar';
 import { Button, Card, FormScreen, IconTile, ProgressBar, Screen, Text } from '../ui';
 
 const STEP_COUNT = 3;
-const BASIS_POINTS_PER_PERCENT = 100;
 
 /** The frame of the import's numbered steps. `isForm` keeps the fields above the keyboard. */
 export function ImportStep({ stepNumber, isForm = false, ...screenProps }) {
@@ -43,9 +42,9 @@ export function PersonAvatar({ memberId, size = 40 }) {
 /** A button that shows the upload of `mutation`, and `processingLabel` once the file is sent. */
 export function UploadButton({ mutation, processingLabel, ...buttonProps }) {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatters();
+  const { formatWholePercent } = useFormatters();
   const { isPending, progress } = mutation;
-  const percent = formatPercent(Math.floor(progress * 100) * BASIS_POINTS_PER_PERCENT);
+  const percent = formatWholePercent(Math.floor(progress * 100));
   const status = progress < 1 ? t('import.progress.uploading', { percent }) : processingLabel;
 
   return (

@@ -1,7 +1,7 @@
 import { isSameName } from '@hanjip/domain/memberNames';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { ConfirmSheet } from '../../modals/ConfirmSheet';
 
 /**
@@ -10,29 +10,26 @@ import { ConfirmSheet } from '../../modals/ConfirmSheet';
  */
 export function useDuplicateNameCheck() {
   const { t } = useTranslation();
-  const [question, setQuestion] = useState(null);
+  const { confirmation, requestConfirmation } = useConfirmation();
 
   async function confirmNames(newNames, existingNames) {
     const name = newNames.find((newName, index) =>
       [...existingNames, ...newNames.slice(0, index)].some((other) => isSameName(other, newName)),
     );
-    if (!name) return true;
-    const isConfirmed = await new Promise((resolve) => setQuestion({ name, resolve }));
-    setQuestion(null);
-    return isConfirmed;
+    return !name || requestConfirmation(name);
   }
 
-  const duplicateNameSheet = question && (
+  const duplicateNameSheet = confirmation && (
     <ConfirmSheet
       isOpen
-      onClose={() => question.resolve(false)}
+      onClose={confirmation.onClose}
       icon="account-multiple-outline"
-      title={t('members.duplicateTitle', { name: question.name })}
+      title={t('members.duplicateTitle', { name: confirmation.subject })}
       message={t('members.duplicateMessage')}
       confirmLabel={t('members.duplicateConfirm')}
       cancelLabel={t('members.changeName')}
       isDestructive={false}
-      onConfirm={() => question.resolve(true)}
+      onConfirm={confirmation.onConfirm}
     />
   );
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-
 import { useTranslation } from 'react-i18next';
+
 import { useWording } from '../../hooks/useFormatters';
 import { Sheet } from '../../modals/Sheet';
 import { DepositEntryRow, listDepositHistory } from '../deposits/DepositEntryRow';

@@ -55,9 +55,9 @@ function RentSkeleton() {
   return (
     <SkeletonGroup>
       <SkeletonCard lineCount={5} />
-      <SkeletonRows rowCount={1} leading="tile" />
+      <SkeletonRows rowCount={1} />
       <SkeletonHeading />
-      <SkeletonRows rowCount={3} leading="none" hasTrailing />
+      <SkeletonRows rowCount={3} leading="none" />
     </SkeletonGroup>
   );
 }

@@ -4,6 +4,7 @@ import {
   createSettlementSchema,
   MAX_SETTLEMENT_NOTE_LENGTH,
 } from '@hanjip/domain/schemas/settlementSchemas';
+import { isSameTransfer } from '@hanjip/domain/simplification';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -101,12 +102,8 @@ function getDefaultValues({ ownMember, space }, balances, prefill) {
 
 /** The settlement settles the prefilled transfer only while it still equals it. */
 function getTransferFields(settlement, prefill) {
-  const isSameTransfer =
-    prefill.transferId &&
-    ['fromMemberId', 'toMemberId', 'amountMinor'].every(
-      (name) => settlement[name] === prefill[name],
-    );
-  return isSameTransfer ? { transferId: prefill.transferId, allowsOutdatedTransfer: true } : {};
+  const settlesTransfer = prefill.transferId && isSameTransfer(settlement, prefill);
+  return settlesTransfer ? { transferId: prefill.transferId, allowsOutdatedTransfer: true } : {};
 }
 
 /** `entry` is the outbox entry that the form corrects. `balances` is undefined if unknown. */

@@ -1,11 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { PickerSheet } from '../../modals/PickerSheet';
-import { SelectField } from '../ui';
-import { FormField, FormTextField } from '../ui/form';
+import { FormSelectField, FormTextField, useFormValue } from '../ui/form';
 import { getCurrencyName, listCurrencyOptions } from './currencyOptions';
 import { getTimeZoneLabel, listTimeZoneOptions } from './timeZones';
 
@@ -16,45 +14,20 @@ const DAY_INPUT_PROPS = {
   isNumeric: true,
 };
 
-/** A choice among hundreds of options, which `listOptions(value)` builds only when they are shown. */
-function SearchableField({ form, name, label, getValueLabel, listOptions, ...fieldProps }) {
-  const [options, setOptions] = useState(null);
-  return (
-    <FormField form={form} name={name}>
-      {({ value, onChange, error }) => (
-        <>
-          <SelectField
-            label={label}
-            value={getValueLabel(value)}
-            error={error}
-            onPress={() => setOptions(listOptions(value))}
-            {...fieldProps}
-          />
-          <PickerSheet
-            isOpen={options !== null}
-            onClose={() => setOptions(null)}
-            title={label}
-            options={options}
-            value={value}
-            onSelect={onChange}
-            isSearchable
-          />
-        </>
-      )}
-    </FormField>
-  );
-}
-
 export function CurrencyField({ form, isLocked = false }) {
   const { t, i18n } = useTranslation();
+  const currency = useFormValue(form, 'currency');
+
   return (
-    <SearchableField
+    <FormSelectField
       form={form}
       name="currency"
       label={t('spaceForm.currency')}
       icon="cash-multiple"
-      getValueLabel={(currency) => `${currency} · ${getCurrencyName(currency, i18n.language)}`}
-      listOptions={() => listCurrencyOptions(i18n.language)}
+      valueLabel={`${currency} · ${getCurrencyName(currency, i18n.language)}`}
+      renderPicker={(props) => (
+        <PickerSheet {...props} options={listCurrencyOptions(i18n.language)} isSearchable />
+      )}
       isDisabled={isLocked}
       hasChevron={!isLocked}
       hint={isLocked ? t('spaceForm.currencyLocked') : undefined}
@@ -64,15 +37,23 @@ export function CurrencyField({ form, isLocked = false }) {
 
 export function TimeZoneField({ form }) {
   const { t, i18n } = useTranslation();
+  const timeZone = useFormValue(form, 'timeZone');
+
   return (
-    <SearchableField
+    <FormSelectField
       form={form}
       name="timeZone"
       label={t('spaceForm.timeZone')}
       hint={t('spaceForm.timeZoneHint')}
       icon="earth"
-      getValueLabel={(timeZone) => getTimeZoneLabel(timeZone, i18n.language)}
-      listOptions={(timeZone) => listTimeZoneOptions(timeZone, i18n.language)}
+      valueLabel={getTimeZoneLabel(timeZone, i18n.language)}
+      renderPicker={(props) => (
+        <PickerSheet
+          {...props}
+          options={listTimeZoneOptions(timeZone, i18n.language)}
+          isSearchable
+        />
+      )}
     />
   );
 }

@@ -1,8 +1,8 @@
 import { NATIVE_LANGUAGE_NAMES } from '@hanjip/domain/languages';
 import { buildRentStatement, listStatementYears } from '@hanjip/domain/rentHistory';
 import { useState } from 'react';
-
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '../../hooks/useAdapters';
 import { useWording } from '../../hooks/useFormatters';
 import { useLanguage } from '../../hooks/useLanguage';

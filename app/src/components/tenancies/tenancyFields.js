@@ -1,7 +1,6 @@
 import { addPeriods, getPeriod } from '@hanjip/domain/dates';
 import { MAX_ROOM_LENGTH } from '@hanjip/domain/schemas/rentSchemas';
-import { useStore } from '@tanstack/react-form';
-import { Children, useState } from 'react';
+import { Children } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -9,11 +8,17 @@ import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
-import { MonthPickerSheet } from '../../modals/DatePickerSheet';
 import { FormDateField } from '../../modals/FormDateField';
 import { FormPickerField } from '../../modals/FormPickerField';
-import { Button, Field, SectionHeader, SelectField } from '../ui';
-import { FormAmountField, FormField, FormTextField, useFormValues } from '../ui/form';
+import { MonthPickerSheet } from '../../modals/MonthPickerSheet';
+import { Button, Field, SectionHeader } from '../ui';
+import {
+  FormAmountField,
+  FormSelectField,
+  FormTextField,
+  useFormValue,
+  useFormValues,
+} from '../ui/form';
 
 const DAYS_OF_MONTH = Array.from({ length: 31 }, (_, index) => index + 1);
 const SHORTEST_MONTH_DAY_COUNT = 28;
@@ -42,32 +47,19 @@ export function SpaceAmountField(fieldProps) {
 }
 
 /** A YYYY-MM period, or null while none is chosen. */
-function FormMonthField({ form, name, label, pickerProps, ...selectFieldProps }) {
+function FormMonthField({ form, name, pickerProps, ...fieldProps }) {
   const { formatPeriod } = useFormatters();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const period = useFormValue(form, name);
+
   return (
-    <FormField form={form} name={name}>
-      {({ value, onChange, error }) => (
-        <>
-          <SelectField
-            label={label}
-            value={value ? formatPeriod(value) : undefined}
-            error={error}
-            hasChevron={!value}
-            onPress={() => setIsPickerOpen(true)}
-            {...selectFieldProps}
-          />
-          <MonthPickerSheet
-            isOpen={isPickerOpen}
-            onClose={() => setIsPickerOpen(false)}
-            title={label}
-            value={value}
-            onSelect={onChange}
-            {...pickerProps}
-          />
-        </>
-      )}
-    </FormField>
+    <FormSelectField
+      form={form}
+      name={name}
+      valueLabel={period && formatPeriod(period)}
+      hasChevron={!period}
+      renderPicker={(props) => <MonthPickerSheet {...props} {...pickerProps} />}
+      {...fieldProps}
+    />
   );
 }
 
@@ -104,7 +96,7 @@ export function RateFields({ form }) {
 export function LeaseDateField({ form, name, ...fieldProps }) {
   const { t } = useTranslation();
   const { formatFullDate } = useFormatters();
-  const hasValue = useStore(form.store, (state) => state.values[name] !== null);
+  const hasValue = useFormValue(form, name) !== null;
   return (
     <FormDateField
       form={form}

@@ -30,6 +30,16 @@ export function Checkbox({ isChecked, onChange, label, description, children, st
   );
 }
 
+export function RadioIcon({ isSelected, size }) {
+  return (
+    <Icon
+      name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+      size={size}
+      color={isSelected ? 'primaryDark' : 'textSecondary'}
+    />
+  );
+}
+
 export function RadioOption({ label, isSelected, onPress }) {
   return (
     <Touchable
@@ -39,10 +49,7 @@ export function RadioOption({ label, isSelected, onPress }) {
       onPress={onPress}
       style={styles.row}
     >
-      <Icon
-        name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-        color={isSelected ? 'primaryDark' : 'textSecondary'}
-      />
+      <RadioIcon isSelected={isSelected} />
       <Text style={styles.body}>{label}</Text>
     </Touchable>
   );

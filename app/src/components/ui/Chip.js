@@ -19,6 +19,7 @@ const APPEARANCES = {
 
 export function Chip({
   variant = 'muted',
+  role = 'radio',
   label,
   icon,
   trailingIcon,
@@ -29,8 +30,8 @@ export function Chip({
   const { fill, border, color } = APPEARANCES[variant][isSelected ? 'selected' : 'idle'];
   return (
     <Touchable
-      role="radio"
-      aria-checked={isSelected}
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
       {...pressableProps}
       style={[styles.chip, { backgroundColor: colors[fill], borderColor: colors[border] }]}
     >
@@ -48,13 +49,7 @@ export function ActionChips({ actions }) {
   return (
     <View style={styles.actions}>
       {actions.filter(Boolean).map((action) => (
-        <Chip
-          key={action.label}
-          variant="surface"
-          role="button"
-          aria-checked={undefined}
-          {...action}
-        />
+        <Chip key={action.label} variant="surface" role="button" {...action} />
       ))}
     </View>
   );

@@ -25,12 +25,6 @@ function extractDigits(text) {
   return normalizeDigits(text).replace(/\D/g, '');
 }
 
-function extractAlphanumerics(text) {
-  return normalizeDigits(text)
-    .toUpperCase()
-    .replace(/[^A-Z0-9]/g, '');
-}
-
 /**
  * One box per character, under a single invisible input so that paste and autofill work. The input
  * has no `maxLength`, which would truncate pasted text before `normalizeText` finds the code in it.
@@ -41,7 +35,7 @@ export function CodeInput({
   value,
   onChangeText,
   isNumeric = false,
-  normalizeText = isNumeric ? extractDigits : extractAlphanumerics,
+  normalizeText = extractDigits,
   error,
   ...inputProps
 }) {

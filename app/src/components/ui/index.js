@@ -6,7 +6,7 @@ export { BaseInput } from './BaseInput';
 export { Button } from './Button';
 export { Card, Divider, RowGroup } from './Card';
 export { CardHeading } from './CardHeading';
-export { Checkbox, RadioOption } from './Checkbox';
+export { Checkbox, RadioIcon, RadioOption } from './Checkbox';
 export { ActionChips, Chip } from './Chip';
 export { ChipGroup } from './ChipGroup';
 export { CodeInput } from './CodeInput';

@@ -12,6 +12,7 @@ import { radii, sizes, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { Card, RowGroup } from './Card';
 
+const FORM_FIELD_COUNT = 4;
 const LEADING_RADII = { circle: radii.pill, tile: 14 };
 
 function renderTimes(count, renderElement) {
@@ -87,16 +88,6 @@ export function SkeletonCard({ lineCount = 3 }) {
   );
 }
 
-export function SkeletonFields({ fieldCount }) {
-  const styles = useStyles();
-  return renderTimes(fieldCount, (index) => (
-    <View key={index} style={styles.field}>
-      <SkeletonBlock width="30%" height={12} />
-      <SkeletonBlock height={sizes.control} radius={radii.md} />
-    </View>
-  ));
-}
-
 export function ListSkeleton({ hasSummary = false, summaryHeight, rowCount = 4, leading }) {
   return (
     <SkeletonGroup>
@@ -118,9 +109,15 @@ export function DetailSkeleton() {
 }
 
 export function FormSkeleton() {
+  const styles = useStyles();
   return (
     <SkeletonGroup>
-      <SkeletonFields fieldCount={4} />
+      {renderTimes(FORM_FIELD_COUNT, (index) => (
+        <View key={index} style={styles.field}>
+          <SkeletonBlock width="30%" height={12} />
+          <SkeletonBlock height={sizes.control} radius={radii.md} />
+        </View>
+      ))}
     </SkeletonGroup>
   );
 }

@@ -1,7 +1,9 @@
 import { useStore } from '@tanstack/react-form';
+import { useState } from 'react';
+
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getAmountInputMode, regroupAmountInput } from '../../../utils/amountInput';
-import { HeroAmountInput, TextField } from '..';
+import { HeroAmountInput, SelectField, TextField } from '..';
 
 /** Returns one value of `form`. The caller renders again only when that value changes. */
 export function useFormValue(form, name) {
@@ -53,6 +55,39 @@ export function FormAmountField({ form, name, currency, isHero = false, ...input
         if (isHero) return <HeroAmountInput symbol={symbol} {...props} />;
         return <TextField prefix={symbol} isNumeric {...props} />;
       }}
+    </FormField>
+  );
+}
+
+/**
+ * A field that displays `valueLabel` and opens a sheet. `renderPicker` receives that sheet's props:
+ * `{ isOpen, onClose, title, value, onSelect }`.
+ */
+export function FormSelectField({
+  form,
+  name,
+  label,
+  valueLabel,
+  renderPicker,
+  ...selectFieldProps
+}) {
+  const [isOpen, setIsOpen] = useState(false);
+  const onClose = () => setIsOpen(false);
+
+  return (
+    <FormField form={form} name={name}>
+      {({ value, onChange, error }) => (
+        <>
+          <SelectField
+            label={label}
+            value={valueLabel}
+            error={error}
+            onPress={() => setIsOpen(true)}
+            {...selectFieldProps}
+          />
+          {isOpen && renderPicker({ isOpen, onClose, title: label, value, onSelect: onChange })}
+        </>
+      )}
     </FormField>
   );
 }

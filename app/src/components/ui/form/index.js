@@ -1,6 +1,7 @@
 export {
   FormAmountField,
   FormField,
+  FormSelectField,
   FormTextField,
   useFormValue,
   useFormValues,
