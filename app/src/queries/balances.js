@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useOutboxEntries } from '../hooks/useOutboxEntries';
@@ -6,13 +5,14 @@ import { getSpaceQueryKey } from '../services/queryKeys';
 import { addTermsToBalances, countUnsyncedEntries, listPendingTerms } from '../utils/pendingLedger';
 import { createListQueryFn } from './queryFunctions';
 import { useSpaceQuery } from './spaces';
+import { useApiQuery } from './useApiQuery';
 
 /**
  * `data` includes the outbox's operations, except the entry `excludedEntryId`. `pendingCount` is
  * how many of those have not synced.
  */
 export function useBalancesQuery(spaceId, { excludedEntryId } = {}) {
-  const query = useQuery({
+  const query = useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'balances'),
     queryFn: createListQueryFn(`/spaces/${spaceId}/balances`),
   });

@@ -1,9 +1,10 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { apiClient } from '../services/apiClient';
 import { getAccountQueryKey } from '../services/queryKeys';
 import { createListQueryFn } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
 
 const QUERY_KEY = getAccountQueryKey('bankDetails');
 
@@ -17,7 +18,7 @@ function writeBankDetails(spaceId, bankDetails) {
  * `{ spaceId, spaceName, bankDetails }`, and the first of those with details as `sourceSpace`.
  */
 export function useOwnBankDetailsQuery(spaceId) {
-  return useQuery({
+  return useApiQuery({
     queryKey: QUERY_KEY,
     queryFn: createListQueryFn('/own-bank-details'),
     select(rows) {

@@ -1,5 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { apiClient } from '../services/apiClient';
 import { invalidateForWrite } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
@@ -7,6 +5,7 @@ import { getExpensePath } from '../utils/apiPaths';
 import { completeCachedBill } from '../utils/bills';
 import { createListQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
 import { useVersionedEdit } from './useVersionedEdit';
 
 function getBillsPath(spaceId) {
@@ -18,7 +17,7 @@ function useBillMutation(spaceId, options) {
 }
 
 export function useBillsQuery(spaceId, { select = (bills) => bills, ...options } = {}) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'bills'),
     queryFn: createListQueryFn(getBillsPath(spaceId)),
     select: (bills) => select(bills.map(completeCachedBill)),

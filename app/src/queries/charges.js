@@ -1,5 +1,5 @@
 import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 
@@ -10,6 +10,7 @@ import { getSpaceQueryKey } from '../services/queryKeys';
 import { getDeviceDate } from '../utils/deviceDate';
 import { createQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
 
 /** The manager's actions that need only a confirmation. */
 const ACTION_REQUESTS = {
@@ -38,7 +39,7 @@ async function fetchCharges(context, spaceId, filters) {
 
 /** `filters` holds `period`, `memberId` or `isUnpaid`. The newest period comes first. */
 export function useChargesQuery(spaceId, filters) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'charges', filters),
     queryFn: (context) => fetchCharges(context, spaceId, filters),
     select: (charges) => charges.map(upgradeCachedCharge),
@@ -75,7 +76,7 @@ export function useCachedOwnCharges(spaceId, memberId) {
 
 /** One charge with its `receipts`, newest first. */
 export function useChargeQuery(spaceId, chargeId) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'charges', chargeId),
     queryFn: createQueryFn(`${getChargesPath(spaceId)}/${chargeId}`),
     select: upgradeCachedCharge,

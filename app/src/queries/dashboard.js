@@ -1,8 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
 import { createQueryFn } from './queryFunctions';
 import { seedQuery } from './seedQuery';
+import { useApiQuery } from './useApiQuery';
 
 const EMPTY_DASHBOARD = {
   lateTenants: [],
@@ -29,7 +28,7 @@ async function fetchDashboard(context) {
 }
 
 export function useDashboardQuery() {
-  return useQuery({
+  return useApiQuery({
     queryKey: getAccountQueryKey('dashboard'),
     queryFn: fetchDashboard,
     select: toDashboard,
@@ -38,7 +37,7 @@ export function useDashboardQuery() {
 
 /** Each managed property's totals for the months of `year`. */
 export function useRentYearQuery(year) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getAccountQueryKey('dashboard', year),
     queryFn: createQueryFn(`/dashboard/years/${year}`),
   });

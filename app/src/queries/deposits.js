@@ -1,16 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { apiClient } from '../services/apiClient';
 import { getSpaceQueryKey } from '../services/queryKeys';
 import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
 
 function getDepositPath(spaceId, memberId) {
   return `/spaces/${spaceId}/members/${memberId}/deposit`;
 }
 
 export function useDepositsQuery(spaceId) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'deposits'),
     queryFn: createListQueryFn(`/spaces/${spaceId}/deposits`),
   });
@@ -23,7 +22,7 @@ function upgradeCachedDeposit(deposit) {
 }
 
 export function useDepositQuery(spaceId, memberId) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'deposits', memberId),
     queryFn: createQueryFn(getDepositPath(spaceId, memberId)),
     select: upgradeCachedDeposit,

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +7,7 @@ import { showSuccess } from '../services/feedback';
 import { getSpaceQueryKey } from '../services/queryKeys';
 import { createQueryFn } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
 
 const SAME_AMOUNT_CACHE_TIME_MS = 60_000;
 
@@ -30,7 +31,7 @@ function getSuggestionsOptions(spaceId) {
 
 /** Returns what the expense form can fill in. It is empty until loaded, so it never blocks the form. */
 export function useExpenseSuggestions(spaceId) {
-  return useQuery(getSuggestionsOptions(spaceId)).data ?? NO_SUGGESTIONS;
+  return useApiQuery(getSuggestionsOptions(spaceId)).data ?? NO_SUGGESTIONS;
 }
 
 /** Caches the suggestions before the form opens, so that it has them at once and offline. */
@@ -42,7 +43,7 @@ export function usePrefetchExpenseSuggestions(spaceId) {
 }
 
 export function useUsualSplitQuery(spaceId) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'expenses', 'usualSplit'),
     queryFn: createQueryFn(`/spaces/${spaceId}/usual-split`),
   });
@@ -52,7 +53,7 @@ export function useUsualSplitQuery(spaceId) {
 export function useSameAmountExpenses(spaceId, { amountMinor, expenseDate }) {
   const queryClient = useQueryClient();
   const params = { amountMinor, fromDate: expenseDate, toDate: expenseDate };
-  const { data } = useQuery({
+  const { data } = useApiQuery({
     enabled: amountMinor > 0,
     queryKey: getSpaceQueryKey(spaceId, 'expenses', 'sameAmount', params),
     queryFn: createQueryFn(`/spaces/${spaceId}/expenses`, { params }),

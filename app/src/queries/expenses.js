@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
@@ -17,6 +17,7 @@ import {
 } from '../utils/pendingLedger';
 import { createQueryFn } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
 import { usePagedQuery } from './usePagedQuery';
 
 const SEARCH_CACHE_TIME_MS = 60_000;
@@ -59,7 +60,7 @@ export function useExpenseList(filter) {
 
 /** `params` is `{ period?, isOwn }`. Without `period`, a friend group gets its whole trip. */
 export function useInsightsQuery(spaceId, params) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'expenses', 'insights', params),
     queryFn: createQueryFn(`/spaces/${spaceId}/insights`, { params }),
   });
@@ -72,7 +73,7 @@ export function useInsightsQuery(spaceId, params) {
 export function useExpenseQuery(spaceId, expenseId) {
   const queryClient = useQueryClient();
   const entry = useOutboxEntry(expenseId);
-  const query = useQuery({
+  const query = useApiQuery({
     enabled: !isUnsynced(entry),
     queryKey: getExpenseQueryKey(spaceId, expenseId),
     queryFn: createQueryFn(getExpensePath(spaceId, expenseId)),

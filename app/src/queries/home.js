@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useOutboxEntries } from '../hooks/useOutboxEntries';
@@ -8,6 +8,7 @@ import { countUnsyncedEntries, listPendingTerms, sumTerms } from '../utils/pendi
 import { createQueryFn } from './queryFunctions';
 import { seedQuery } from './seedQuery';
 import { useApiMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
 
 function listAvatarMembers({ members = [] } = {}) {
   return members
@@ -46,8 +47,12 @@ function addPendingOperations(space, { queryClient, entries, readAt }) {
 }
 
 /** Each space's `netMinor` includes the outbox's operations, `pendingCount` of them unsynced. */
-export function useHomeQuery() {
-  const query = useQuery({ queryKey: getAccountQueryKey('home'), queryFn: fetchHome });
+export function useHomeQuery({ isCacheOnly = false } = {}) {
+  const query = useApiQuery({
+    enabled: !isCacheOnly,
+    queryKey: getAccountQueryKey('home'),
+    queryFn: fetchHome,
+  });
   const queryClient = useQueryClient();
   const entries = useOutboxEntries();
   const { data: home, dataUpdatedAt: readAt } = query;

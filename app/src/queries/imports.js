@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { apiClient } from '../services/apiClient';
@@ -6,6 +6,7 @@ import { invalidateForWrite } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
 import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
 
 // Covers uploading 10 MB on a slow connection and then storing 50,000 rows.
 const IMPORT_TIMEOUT_MS = 5 * 60_000;
@@ -72,7 +73,7 @@ export function useCreateImportMutation(spaceId) {
 }
 
 export function useImportsQuery(spaceId) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'imports'),
     queryFn: createListQueryFn(`/spaces/${spaceId}/imports`),
   });
@@ -80,7 +81,7 @@ export function useImportsQuery(spaceId) {
 
 /** What undoing the import would remove. A confirmation must not show an earlier answer. */
 export function useUndoPreviewQuery(spaceId, importId) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'imports', importId),
     queryFn: createQueryFn(`/spaces/${spaceId}/imports/${importId}/undo`),
     staleTime: 0,

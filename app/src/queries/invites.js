@@ -1,14 +1,15 @@
 import { INVITE_CODE_LENGTH } from '@hanjip/domain/inviteCodes';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { apiClient } from '../services/apiClient';
 import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
 import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
 
 /** Looks up a complete code once: the server rate-limits failed lookups. */
 export function useInvitePreviewQuery(inviteCode) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getAccountQueryKey('invitePreview', inviteCode),
     queryFn: createQueryFn('/invites/preview', { method: 'post', data: { inviteCode } }),
     enabled: inviteCode.length === INVITE_CODE_LENGTH,
@@ -51,7 +52,7 @@ export function useRegenerateInviteMutation(spaceId) {
 }
 
 export function usePersonalInvitesQuery(spaceId, { isEnabled }) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'invites'),
     queryFn: createListQueryFn(`/spaces/${spaceId}/invites`),
     enabled: isEnabled,

@@ -1,10 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { usePhotoUpload } from '../hooks/usePhotoUpload';
 import { apiClient } from '../services/apiClient';
 import { getSpaceQueryKey } from '../services/queryKeys';
 import { createQueryFn } from './queryFunctions';
 import { useCreateMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
 import { usePagedQuery } from './usePagedQuery';
 
 function getRequestsPath(spaceId) {
@@ -25,7 +24,7 @@ export function useMaintenanceRequestsQuery(spaceId, status) {
 }
 
 export function useMaintenanceRequestQuery(spaceId, requestId) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'maintenance', 'detail', requestId),
     queryFn: createQueryFn(`${getRequestsPath(spaceId)}/${requestId}`),
   });

@@ -18,6 +18,7 @@ import {
 } from '../utils/chatHistory';
 import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
 
 const BLOCKS_KEY = getAccountQueryKey('messages', 'blocks');
 
@@ -47,7 +48,10 @@ async function fetchHistory(spaceId, context) {
   return applyChanges(queryClient.getQueryData(queryKey), changes);
 }
 
-/** The history of utils/chatHistory.js. A refetch is one request, however many pages are loaded. */
+/**
+ * The history of utils/chatHistory.js. A refetch is one request, however many pages are loaded, and
+ * is not deferred behind another screen, because updateHistory would clear the query's stale mark.
+ */
 export function useHistoryQuery(spaceId, options) {
   const queryClient = useQueryClient();
   return useQuery({
@@ -91,20 +95,31 @@ export function useLoadEarlierMessagesMutation(spaceId) {
   });
 }
 
-/** Reading the conversation also clears its count on Home and its row in the inbox. */
+/**
+ * Reading the conversation also clears its count on Home and its row in the inbox. The receipt is
+ * also sent when the chat closes because access has ended, which other requests report.
+ */
 export function useMarkMessagesReadMutation(spaceId) {
   const queryClient = useQueryClient();
+
+  function clearUnreadCount(sequenceNumber) {
+    updateHistory(queryClient, spaceId, (history) =>
+      history.lastSequenceNumber > sequenceNumber ? history : { ...history, unreadCount: 0 },
+    );
+  }
+
   return useMutation({
+    networkMode: 'online',
     mutationFn: (sequenceNumber) =>
       apiClient.put(`${getMessagesPath(spaceId)}/read-position`, { sequenceNumber }),
+    onMutate: clearUnreadCount,
     onSuccess(_response, sequenceNumber) {
-      updateHistory(queryClient, spaceId, (history) =>
-        history.lastSequenceNumber > sequenceNumber ? history : { ...history, unreadCount: 0 },
-      );
+      // A concurrent read of the history can have restored the count.
+      clearUnreadCount(sequenceNumber);
       refetchQueries({ queryKey: getAccountQueryKey('home') });
       refetchQueries({ queryKey: getAccountQueryKey('notifications') });
     },
-    meta: { handledErrorCodes: ['connection_failed'] },
+    meta: { handledErrorCodes: ['connection_failed', 'space_not_found', 'unauthenticated'] },
   });
 }
 
@@ -153,7 +168,7 @@ export function useReportMessageMutation(spaceId, messageId) {
 
 /** It is not persisted, because no later change would erase a deleted message's text from it. */
 export function useMessageReportQuery(spaceId, messageId) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'messages', 'report', messageId),
     queryFn: createQueryFn(`${getMessagesPath(spaceId)}/${messageId}/report`),
     gcTime: 0,
@@ -177,7 +192,7 @@ export function useBlockAuthorMutation(spaceId) {
 }
 
 export function useBlocksQuery() {
-  return useQuery({ queryKey: BLOCKS_KEY, queryFn: createListQueryFn('/blocks') });
+  return useApiQuery({ queryKey: BLOCKS_KEY, queryFn: createListQueryFn('/blocks') });
 }
 
 export function useUnblockMutation() {

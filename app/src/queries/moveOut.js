@@ -1,5 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { apiClient } from '../services/apiClient';
 import { isConnectionError } from '../services/apiErrors';
 import { invalidateForEvent } from '../services/invalidation';
@@ -7,10 +5,11 @@ import { getSpaceQueryKey } from '../services/queryKeys';
 import { createQueryFn } from './queryFunctions';
 import { getMemberPath } from './rentAccounts';
 import { useApiMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
 
 /** The key differs from that of version 1.0.0, whose cached statement has no final figure. */
 export function useMoveOutQuery(spaceId, memberId) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'moveOut', 'statement', memberId),
     queryFn: createQueryFn(`${getMemberPath(spaceId, memberId)}/move-out`),
   });

@@ -1,10 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { useLanguage } from '../hooks/useLanguage';
 import { apiClient } from '../services/apiClient';
 import { getAccountQueryKey } from '../services/queryKeys';
 import { createQueryFn } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
 import { usePagedQuery } from './usePagedQuery';
 
 /** The server renders each row in this device's language, which can differ from the profile's. */
@@ -24,7 +23,7 @@ export async function fetchPushedNotifications() {
 }
 
 export function useUnreadNotificationCount() {
-  const { data } = useQuery({
+  const { data } = useApiQuery({
     queryKey: getAccountQueryKey('notifications', 'unreadCount'),
     queryFn: createQueryFn('/notifications/unread-count'),
   });

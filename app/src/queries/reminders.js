@@ -1,14 +1,15 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useSpaceDate } from '../hooks/useSpaceDate';
 import { apiClient } from '../services/apiClient';
 import { getSpaceQueryKey } from '../services/queryKeys';
 import { createListQueryFn } from './queryFunctions';
+import { useApiQuery } from './useApiQuery';
 
 /** Whether the user has reminded `debtorMemberId` today, which the server allows only once. */
 export function useIsRemindedToday(space, debtorMemberId, { isCacheOnly = false } = {}) {
   const today = useSpaceDate(space);
-  const { data: reminders = [] } = useQuery({
+  const { data: reminders = [] } = useApiQuery({
     enabled: !isCacheOnly,
     queryKey: getSpaceQueryKey(space.id, 'reminders'),
     queryFn: createListQueryFn(`/spaces/${space.id}/reminders`),

@@ -1,5 +1,4 @@
 import { markOverdue, summarizeOverdue } from '@hanjip/domain/rentCharges';
-import { useQuery } from '@tanstack/react-query';
 
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { apiClient } from '../services/apiClient';
@@ -7,6 +6,7 @@ import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
 import { getTimeZoneDate } from '../utils/deviceDate';
 import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
 
 export function getMemberPath(spaceId, memberId) {
   return `/spaces/${spaceId}/members/${memberId}`;
@@ -22,7 +22,7 @@ function markAccountOverdue(account, now) {
 /** The account of the member's latest tenancy, or of the earlier one that `tenancyId` selects. */
 export function useRentAccountQuery(spaceId, memberId, tenancyId = null) {
   const now = useCurrentTime();
-  return useQuery({
+  return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'rentAccount', memberId, tenancyId),
     queryFn: createQueryFn(`${getMemberPath(spaceId, memberId)}/rent-account`, {
       params: { tenancyId },
@@ -33,14 +33,14 @@ export function useRentAccountQuery(spaceId, memberId, tenancyId = null) {
 
 /** The ended tenancies of the signed-in user. */
 export function usePastHomesQuery() {
-  return useQuery({
+  return useApiQuery({
     queryKey: getAccountQueryKey('pastHomes'),
     queryFn: createListQueryFn('/past-homes'),
   });
 }
 
 export function usePastHomeQuery(tenancyId) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getAccountQueryKey('pastHomes', tenancyId),
     queryFn: createQueryFn(`/past-homes/${tenancyId}`),
   });

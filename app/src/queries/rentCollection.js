@@ -1,14 +1,15 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 
 import { apiClient } from '../services/apiClient';
 import { getSpaceQueryKey } from '../services/queryKeys';
 import { createQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
 import { usePagedQuery } from './usePagedQuery';
 
 /** The state of each room in the six periods that end with `period`. */
 export function useRentGridQuery(spaceId, period) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'rentGrid', period),
     queryFn: createQueryFn(`/spaces/${spaceId}/rent-grid`, { params: { period } }),
     placeholderData: keepPreviousData,

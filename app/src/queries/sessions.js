@@ -1,16 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { apiClient } from '../services/apiClient';
 import { refetchQueries } from '../services/invalidation';
 import { getAccountQueryKey } from '../services/queryKeys';
 import { createListQueryFn } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
 
 const SESSIONS_QUERY_KEY = getAccountQueryKey('sessions');
 
 /** Never cached, because an outdated list would hide a phone that has signed in since. */
 export function useSessionsQuery() {
-  return useQuery({
+  return useApiQuery({
     queryKey: SESSIONS_QUERY_KEY,
     queryFn: createListQueryFn('/auth/sessions'),
     gcTime: 0,

@@ -1,5 +1,4 @@
 import { doTransfersSettleBalances } from '@hanjip/domain/simplification';
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useOutboxEntries } from '../hooks/useOutboxEntries';
@@ -7,6 +6,7 @@ import { getSpaceQueryKey } from '../services/queryKeys';
 import { useBalancesQuery } from './balances';
 import { createQueryFn } from './queryFunctions';
 import { useSettlementsQuery } from './settlements';
+import { useApiQuery } from './useApiQuery';
 
 const EMPTY_PLAN = { id: null, isMinimal: true, transfers: [] };
 
@@ -64,7 +64,7 @@ function listUncertainEntries(entries, readAt) {
  */
 export function useSettlementPlan(spaceId) {
   // The request is a POST because it can store a plan, but repeating it is as safe as a read.
-  const planQuery = useQuery({
+  const planQuery = useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'settlementPlan'),
     queryFn: createQueryFn(`/spaces/${spaceId}/settlement-plan`, { method: 'post' }),
     staleTime: 0,

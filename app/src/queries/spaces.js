@@ -1,19 +1,20 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { apiClient } from '../services/apiClient';
 import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
 import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
 
 export function useSpacesQuery() {
-  return useQuery({
+  return useApiQuery({
     queryKey: getAccountQueryKey('spaces'),
     queryFn: createListQueryFn('/spaces'),
   });
 }
 
 export function useSpaceQuery(spaceId, { isCacheOnly = false } = {}) {
-  return useQuery({
+  return useApiQuery({
     enabled: !isCacheOnly,
     queryKey: getSpaceQueryKey(spaceId, 'space'),
     queryFn: createQueryFn(`/spaces/${spaceId}`),

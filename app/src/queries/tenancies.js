@@ -1,5 +1,4 @@
 import { findCharge, isVoided } from '@hanjip/domain/rentCharges';
-import { useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import { apiClient } from '../services/apiClient';
@@ -9,11 +8,12 @@ import { getSpaceQueryKey } from '../services/queryKeys';
 import { createListQueryFn } from './queryFunctions';
 import { getMemberPath } from './rentAccounts';
 import { useApiMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
 import { useVersionedEdit } from './useVersionedEdit';
 
 /** Every tenancy for the manager, and only their own for a tenant. */
 export function useTenanciesQuery(spaceId) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'tenancies'),
     queryFn: createListQueryFn(`/spaces/${spaceId}/tenancies`),
   });
@@ -21,7 +21,7 @@ export function useTenanciesQuery(spaceId) {
 
 /** What changing the property's rent day to `rentDay` does to each tenant's charges. Never cached. */
 export function useRentDayPreviewQuery(spaceId, rentDay) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'charges', 'rentDayPreview', rentDay),
     queryFn: createListQueryFn(`/spaces/${spaceId}/rent-day-preview?rentDay=${rentDay}`),
     gcTime: 0,

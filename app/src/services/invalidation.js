@@ -7,6 +7,13 @@ import { getLastWriteNumber } from './ownWrites';
 const includedWriteNumbers = new WeakMap();
 /** The queries that are refetched when their request in flight has ended. */
 const waitingQueries = new WeakSet();
+/** The queries that refetchMountedScreens is waiting for. */
+const awaitedQueries = new WeakSet();
+
+/** Whether `query` is outdated, and its refetch can wait until a screen shows it. */
+export function canDeferRefetch(query) {
+  return query.state.isInvalidated && !awaitedQueries.has(query);
+}
 
 function listQueries(filters) {
   return getQueryClient().getQueryCache().findAll(filters);
@@ -52,14 +59,18 @@ export function invalidateForEvent(event) {
   return refetchListedQueries(listOutdatedQueries(event));
 }
 
+function includesWrite(query, writeNumber) {
+  return query.isActive() && includedWriteNumbers.get(query) >= writeNumber;
+}
+
 /**
  * Refetches what `event` outdates, except the queries that were refetched since the own write
  * `writeNumber` ended. A write's response and its socket events therefore share one refetch.
  */
 export function invalidateForWrite(event, writeNumber = getLastWriteNumber()) {
-  const includesWrite = (query) =>
-    query.isActive() && includedWriteNumbers.get(query) >= writeNumber;
-  return refetchListedQueries(listOutdatedQueries(event).filter((query) => !includesWrite(query)));
+  return refetchListedQueries(
+    listOutdatedQueries(event).filter((query) => !includesWrite(query, writeNumber)),
+  );
 }
 
 function isFetching(query) {
@@ -93,8 +104,15 @@ function isAwaitingRefetch(query) {
   return query.isActive() && isInvalidated && !hasFailed;
 }
 
-/** Resolves when the queries on screen that `event` outdated have been read again. */
-export function waitForRefetch(event) {
-  const queries = listOutdatedQueries(event);
-  return waitForCache(() => !queries.some(isAwaitingRefetch));
+/**
+ * Like invalidateForWrite, for `events` and also on the screens that are not focused. Resolves when
+ * every mounted screen has read its queries again.
+ */
+export async function refetchMountedScreens(events) {
+  const queries = events.flatMap(listOutdatedQueries);
+  const unreadQueries = queries.filter((query) => !includesWrite(query, getLastWriteNumber()));
+  for (const query of queries) awaitedQueries.add(query);
+  await refetchListedQueries(unreadQueries);
+  await waitForCache(() => !queries.some(isAwaitingRefetch));
+  for (const query of queries) awaitedQueries.delete(query);
 }

@@ -1,5 +1,5 @@
 import { removeOutboxEntries } from '../stores/outboxStore';
-import { invalidateForWrite, waitForRefetch } from './invalidation';
+import { refetchMountedScreens } from './invalidation';
 
 function listEventTypes({ resourceType, status }) {
   const ledgerType = resourceType === 'settlement' ? 'settlement.changed' : 'expense.changed';
@@ -9,9 +9,8 @@ function listEventTypes({ resourceType, status }) {
 
 async function refetchSpace(spaceId, entries) {
   const events = [...new Set(entries.flatMap(listEventTypes))].map((type) => ({ type, spaceId }));
-  await Promise.all(events.map((event) => invalidateForWrite(event)));
-  // An entry stays until the lists contain its result, so that its row does not vanish.
-  await Promise.all(events.map(waitForRefetch));
+  // An entry stays until the lists and totals contain its result, so that no screen loses it.
+  await refetchMountedScreens(events);
   await removeOutboxEntries(entries.filter(({ status }) => status === 'acknowledged'));
 }
 

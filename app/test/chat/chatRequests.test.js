@@ -1,8 +1,19 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { navigationRef } from '../../src/services/navigationRef';
 import { getQueryClient } from '../../src/stores/sessionStore';
-import { CHANGES_ROUTE, CHAT_EVENT, PAGE_ROUTE, renderChat, waitUntilAbsent } from './chatFixtures';
+import { addCleanup } from '../support/cleanups';
+import { pressControl } from '../support/interactions';
+import { waitForRequest } from '../support/requests';
+import {
+  CHANGES_ROUTE,
+  CHAT_EVENT,
+  PAGE_ROUTE,
+  READ_ROUTE,
+  renderChat,
+  waitUntilAbsent,
+} from './chatFixtures';
 import { buildChanges, buildMessage } from './messageBuilders';
 
 const STORED_MESSAGE_COUNT = 700;
@@ -22,6 +33,7 @@ function createConversation() {
       isReset: false,
       deletedIds,
       lastSequenceNumber,
+      unreadCount: lastSequenceNumber - STORED_MESSAGE_COUNT,
       syncCursor: String(lastSequenceNumber),
     });
   }
@@ -46,7 +58,7 @@ function getCachedText() {
   return JSON.stringify(queries.map(({ state }) => state.data));
 }
 
-/** Opens the chat and loads all of its messages. `countRequests` counts the reads of it from then on. */
+/** Opens the chat and loads all of its messages. `listRequests` lists every later request. */
 async function scrollBack() {
   const conversation = createConversation();
   const app = await renderChat({
@@ -56,13 +68,45 @@ async function scrollBack() {
   fireEvent.press(screen.getByText(EARLIER_BUTTON));
   await waitUntilAbsent(EARLIER_BUTTON);
   await waitUntilIdle();
-  const listRequests = () => app.api.getRequests('GET /spaces/:spaceId/messages.*');
-  const previousCount = listRequests().length;
-  return { ...app, ...conversation, countRequests: () => listRequests().length - previousCount };
+  const previousCount = app.api.getRequests().length;
+  const listRequests = () => app.api.getRequests().slice(previousCount);
+  return { ...app, ...conversation, listRequests };
 }
 
+/** The server also creates an inbox row for the first unread message. */
+async function receiveMessage(chat, body) {
+  chat.addMessage(body);
+  await chat.api.emitEvent({ type: 'notification.created' });
+  await chat.api.emitEvent(CHAT_EVENT);
+  await screen.findByText(body);
+  await waitUntilIdle();
+}
+
+test('a new message costs one request in all while the chat is open', async () => {
+  const chat = await scrollBack();
+
+  await receiveMessage(chat, 'New');
+
+  expect(chat.listRequests()).toHaveLength(1);
+});
+
 test.each([
-  ['its event', ({ api }) => api.emitEvent(CHAT_EVENT)],
+  ['opens another tab', () => pressControl('tab', 'Feed')],
+  ['leaves the property', () => act(async () => navigationRef.goBack())],
+  ['leaves the app', () => act(async () => focusManager.setFocused(false))],
+])('new messages share one read receipt when the user %s', async (_name, leaveChat) => {
+  addCleanup(() => focusManager.setFocused(undefined));
+  const chat = await scrollBack();
+  await receiveMessage(chat, 'First');
+  await receiveMessage(chat, 'Second');
+
+  await leaveChat();
+
+  const { body } = await waitForRequest(chat.api, READ_ROUTE);
+  expect(body).toEqual({ sequenceNumber: STORED_MESSAGE_COUNT + 2 });
+});
+
+test.each([
   [
     'a reconnect',
     async ({ setOnline }) => {
@@ -77,7 +121,7 @@ test.each([
       await act(async () => focusManager.setFocused(true));
     },
   ],
-])('a new message costs one request after %s', async (_name, triggerSync) => {
+])('the history catches up with one request after %s', async (_name, triggerSync) => {
   const chat = await scrollBack();
   chat.addMessage('New');
 
@@ -85,7 +129,7 @@ test.each([
 
   await screen.findByText('New');
   await waitUntilIdle();
-  expect(chat.countRequests()).toBe(1);
+  expect(chat.listRequests().filter(({ path }) => path.includes('/messages'))).toHaveLength(1);
   expect(getCachedText()).toContain('"Message 1"');
 });
 
@@ -119,5 +163,5 @@ test('a deletion far back leaves the cache with one request', async () => {
   await chat.api.emitEvent(CHAT_EVENT);
 
   await waitFor(() => expect(getCachedText().includes('"Message 5"')).toBe(false));
-  expect(chat.countRequests()).toBe(1);
+  expect(chat.listRequests()).toHaveLength(1);
 });

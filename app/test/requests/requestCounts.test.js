@@ -8,6 +8,7 @@ import { useExpenseSuggestions } from '../../src/queries/expenseSuggestions';
 import { useHomeQuery } from '../../src/queries/home';
 import { useUnreadNotificationCount } from '../../src/queries/notifications';
 import { useSettlementPlan } from '../../src/queries/settlementPlan';
+import { navigationRef } from '../../src/services/navigationRef';
 import { useOutboxStore } from '../../src/stores/outboxStore';
 import { getQueryClient } from '../../src/stores/sessionStore';
 import {
@@ -24,6 +25,8 @@ import {
   buildPropertySummary,
 } from '../home/homeFixtures';
 import { buildList, buildMemberList, buildSpace, createSpaceRoutes } from '../support/builders';
+import { buildProperty } from '../support/buildProperty';
+import { pressControl } from '../support/interactions';
 import { landlord, sita } from '../support/members';
 import { enqueueExpense } from '../support/outbox';
 import { renderApp } from '../support/renderApp';
@@ -32,7 +35,7 @@ import { createReply } from '../support/startApiStub';
 
 const EXPENSE_EVENT = { type: 'expense.changed', spaceId: space.id };
 const OUTBOX_TIMEOUT_MS = 60_000;
-const UNREAD_ROUTE = 'GET /notifications/unread-count';
+const SPACES_ROUTE = 'GET /spaces';
 
 function waitUntilIdle() {
   return waitFor(() => expect(getQueryClient().isFetching()).toBe(0));
@@ -40,9 +43,9 @@ function waitUntilIdle() {
 
 /** Events arrive in order, so the earlier ones are handled once this one has had its effect. */
 async function waitForEvents(api) {
-  const previousCount = api.getRequests(UNREAD_ROUTE).length;
-  await api.emitEvent({ type: 'notification.created' });
-  await waitFor(() => expect(api.getRequests(UNREAD_ROUTE).length).toBeGreaterThan(previousCount));
+  const previousCount = api.getRequests(SPACES_ROUTE).length;
+  await api.emitEvent({ type: 'membership.changed' });
+  await waitFor(() => expect(api.getRequests(SPACES_ROUTE).length).toBeGreaterThan(previousCount));
   await waitUntilIdle();
 }
 
@@ -52,6 +55,13 @@ async function countRequests(api, action, route) {
   await action();
   await waitUntilIdle();
   return api.getRequests(route).length - previousCount;
+}
+
+async function returnToForeground(api) {
+  const previousCount = api.getSubscriptionCount();
+  await act(async () => focusManager.setFocused(false));
+  await act(async () => focusManager.setFocused(true));
+  await waitFor(() => expect(api.getSubscriptionCount()).toBeGreaterThan(previousCount));
 }
 
 describe.each([
@@ -89,13 +99,6 @@ describe.each([
     return app;
   }
 
-  async function returnToForeground(api) {
-    const previousCount = api.getSubscriptionCount();
-    await act(async () => focusManager.setFocused(false));
-    await act(async () => focusManager.setFocused(true));
-    await waitFor(() => expect(api.getSubscriptionCount()).toBeGreaterThan(previousCount));
-  }
-
   test('sends at most 12 requests on start, and again on foreground', async () => {
     const { api } = await openHome();
     const startCount = api.getRequests().length;
@@ -105,6 +108,34 @@ describe.each([
     expect(startCount).toBeLessThanOrEqual(12);
     expect(foregroundCount).toBeGreaterThan(0);
     expect(foregroundCount).toBeLessThanOrEqual(12);
+  });
+});
+
+describe('with every tab visited and a screen above them', () => {
+  async function visitScreens() {
+    const property = buildProperty('tenant');
+    const params = { spaceId: property.space.id };
+    const app = await renderApp({ routes: property.routes, route: { name: 'Space', params } });
+    for (const name of ['Expenses', 'Rent', 'Chat', 'Feed']) await pressControl('tab', name);
+    await app.navigate('Members', params);
+    await waitUntilIdle();
+    return app;
+  }
+
+  test('foreground sends at most 12 requests', async () => {
+    const { api } = await visitScreens();
+
+    expect(await countRequests(api, () => returnToForeground(api))).toBeLessThanOrEqual(12);
+  });
+
+  test('a tab that foreground skipped is read when it is shown', async () => {
+    const { api } = await visitScreens();
+    await returnToForeground(api);
+    await waitUntilIdle();
+
+    const goBack = () => act(async () => navigationRef.goBack());
+
+    expect(await countRequests(api, goBack, 'GET /spaces/:spaceId/announcements')).toBe(1);
   });
 });
 
@@ -167,4 +198,16 @@ test("an expense's response and its event refetch the list once", async () => {
   }
 
   expect(await countRequests(api, addExpense, LIST_ROUTE)).toBe(1);
+});
+
+test('Home, although it is covered, is read before a sent expense leaves the outbox', async () => {
+  const { api } = await openExpensesTab();
+  await waitUntilIdle();
+
+  async function addExpense() {
+    await enqueueExpense(space.id);
+    await waitForEmptyOutbox();
+  }
+
+  expect(await countRequests(api, addExpense, 'GET /home')).toBe(1);
 });

@@ -1,6 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -8,14 +6,14 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useDeviceValue } from '../../queries/deviceValues';
-import { useMarkMessagesReadMutation, useSendMessageMutation } from '../../queries/messages';
+import { useSendMessageMutation } from '../../queries/messages';
 import { removeOutgoingMessage, useOutgoingMessageStore } from '../../stores/outgoingMessageStore';
 import { EmptyState, Text } from '../ui';
 import { MessageActions } from './MessageActions';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
+import { useReadReceipts } from './useReadReceipts';
 
 const ACTIONS_USED_KEY = 'hanjip.hasUsedMessageActions';
 
@@ -67,19 +65,6 @@ function useConversation({ spaceId, ownMemberId, history }) {
   return { messages: [...unlistedMessages, ...history.items], sendMessage, retryMessage };
 }
 
-/** Marks the chat read while its tab is shown and the app is in front. */
-function useMarkMessagesRead(spaceId, { lastSequenceNumber, unreadCount }) {
-  const isScreenFocused = useIsFocused();
-  const isAppFocused = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const isOnline = useIsOnline();
-  const { mutate: markRead } = useMarkMessagesReadMutation(spaceId);
-  const shouldMarkRead = isScreenFocused && isAppFocused && isOnline && unreadCount > 0;
-
-  useEffect(() => {
-    if (shouldMarkRead) markRead(lastSequenceNumber);
-  }, [shouldMarkRead, lastSequenceNumber, markRead]);
-}
-
 export function Conversation({ history }) {
   const { t } = useTranslation();
   const { space, ownMember } = useCurrentSpace();
@@ -92,7 +77,7 @@ export function Conversation({ history }) {
   const [selectedMessage, setSelectedMessage] = useState(null);
   const [hasUsedActions, setHasUsedActions] = useDeviceValue(ACTIONS_USED_KEY);
   const hasMessages = messages.length > 0 || history.earlierBoundary !== null;
-  useMarkMessagesRead(spaceId, history);
+  useReadReceipts(spaceId, history);
 
   function selectMessage(message) {
     setSelectedMessage(message);

@@ -10,7 +10,9 @@ export function useArchiveAction() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, kind, name } = useCurrentSpace().space;
-  const homeSpace = useHomeQuery().data?.spaces.find((space) => space.id === id);
+  const isArchivable = kind === 'friend_group';
+  const homeQuery = useHomeQuery({ isCacheOnly: !isArchivable });
+  const homeSpace = homeQuery.data?.spaces.find((space) => space.id === id);
   const mutation = useArchiveSpaceMutation(id, {
     onSuccess(isArchived) {
       showSuccess(isArchived ? t('archive.archived', { name }) : t('archive.restored', { name }));
@@ -25,7 +27,7 @@ export function useArchiveAction() {
     else mutation.mutate(true);
   }
 
-  if (kind !== 'friend_group') return null;
+  if (!isArchivable) return null;
   if (homeSpace?.isArchived) {
     const onPress = () => mutation.mutate(false);
     return { label: t('archive.restore'), icon: 'archive-arrow-up-outline', tone: 'pink', onPress };

@@ -62,7 +62,10 @@ function Tab({ title, iconName, badgeCount, isSelected, maxLabelScale, onPress }
   );
 }
 
-/** The `tabBar` of a bottom-tabs navigator. `options.tabBarBadge` is an unread count. */
+/**
+ * The `tabBar` of a bottom-tabs navigator. `options.tabBarBadge` is an unread count, which the
+ * selected tab omits.
+ */
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
   const tabWidth = useWindowDimensions().width / state.routes.length;
@@ -88,7 +91,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
               key={route.key}
               title={title}
               iconName={tabBarIconName}
-              badgeCount={tabBarBadge}
+              badgeCount={index === state.index ? undefined : tabBarBadge}
               isSelected={index === state.index}
               maxLabelScale={maxLabelScale}
               onPress={() => selectTab(route)}
