@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, MonthSwitcher, Text, Touchable } from '../components/ui';
-import { radii } from '../config/theme';
+import { radii, sizes } from '../config/theme';
 import { useFormatters } from '../hooks/useFormatters';
 import { createThemedStyles } from '../hooks/useTheme';
 import { getDeviceDate } from '../utils/deviceDate';
-import { GRID_HEIGHT, MonthChooser } from './MonthPickerSheet';
+import { GRID_HEIGHT, isInRange, MAX_GRID_FONT_SCALE, MonthChooser } from './MonthPickerSheet';
 import { Sheet } from './Sheet';
 
 const DAYS_PER_WEEK = 7;
@@ -18,14 +18,6 @@ const MAX_WEEKS_PER_MONTH = 6;
 /** Raises a date or period string to an optional `min` of the same format. */
 function clampToMinimum(value, min) {
   return min && value < min ? min : value;
-}
-
-function clampToMaximum(value, max) {
-  return max && value > max ? max : value;
-}
-
-function isInRange(value, min, max) {
-  return clampToMaximum(clampToMinimum(value, min), max) === value;
 }
 
 /** Returns the dates of six weeks, each from Sunday, the first of which has the start of `period`. */
@@ -54,6 +46,7 @@ function DayChooser({ period, selectedDate, minDate, maxDate, onSelect }) {
           align="center"
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
         >
           {formatWeekday(date)}
         </Text>
@@ -86,7 +79,7 @@ function DayChooser({ period, selectedDate, minDate, maxDate, onSelect }) {
             variant={isSelected ? 'bodyStrong' : 'body'}
             color={isSelected ? 'onPrimary' : 'text'}
             align="center"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
           >
             {formatNumber(Number(date.slice(-2)))}
           </Text>
@@ -118,12 +111,19 @@ function Calendar({ value, minDate, maxDate, onSelect }) {
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
 
   function selectPeriod(selectedPeriod) {
-    setPeriod(clampToMaximum(selectedPeriod, maxPeriod));
+    setPeriod(selectedPeriod);
     setIsChoosingMonth(false);
   }
 
   if (isChoosingMonth) {
-    return <MonthChooser selectedPeriod={period} minPeriod={minPeriod} onSelect={selectPeriod} />;
+    return (
+      <MonthChooser
+        selectedPeriod={period}
+        minPeriod={minPeriod}
+        maxPeriod={maxPeriod}
+        onSelect={selectPeriod}
+      />
+    );
   }
 
   return (
@@ -179,7 +179,13 @@ export function DatePickerSheet({ isOpen, onClose, title, value, onSelect, minDa
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  dayGrid: { height: GRID_HEIGHT },
+  // On a narrow phone the grid extends into the sheet's margins, so that a day stays a full target.
+  dayGrid: {
+    height: GRID_HEIGHT,
+    width: '100%',
+    minWidth: DAYS_PER_WEEK * sizes.touchTarget,
+    alignSelf: 'center',
+  },
   weekdays: { height: 32, flexDirection: 'row' },
   week: { flex: 1, flexDirection: 'row' },
   dayCell: { flex: 1, justifyContent: 'center' },

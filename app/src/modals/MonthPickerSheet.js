@@ -11,11 +11,18 @@ import { Sheet } from './Sheet';
 
 /** The day grid of DatePickerSheet is equally high, so that the sheet keeps its height. */
 export const GRID_HEIGHT = 300;
+export const MAX_GRID_FONT_SCALE = 1.3;
+
+/** Compares date or period strings of one format. `min` and `max` are optional. */
+export function isInRange(value, min, max) {
+  return (!min || value >= min) && (!max || value <= max);
+}
 
 export function MonthChooser({
   selectedPeriod,
   initialPeriod = selectedPeriod,
   minPeriod,
+  maxPeriod,
   onSelect,
 }) {
   const { t } = useTranslation();
@@ -26,7 +33,7 @@ export function MonthChooser({
 
   function renderMonth(period) {
     const isSelected = period === selectedPeriod;
-    const isDisabled = Boolean(minPeriod) && period < minPeriod;
+    const isDisabled = !isInRange(period, minPeriod, maxPeriod);
     return (
       <View key={period} style={styles.monthCell}>
         <Touchable
@@ -40,7 +47,7 @@ export function MonthChooser({
             variant={isSelected ? 'bodyStrong' : 'body'}
             color={isSelected ? 'onPrimary' : 'text'}
             align="center"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
           >
             {formatShortMonth(period)}
           </Text>
@@ -66,6 +73,7 @@ export function MonthChooser({
           icon="chevron-right"
           variant="plain"
           label={t('common.nextYear')}
+          isDisabled={Boolean(maxPeriod) && periods.at(-1) >= maxPeriod}
           onPress={() => setYear(year + 1)}
         />
       </View>

@@ -220,6 +220,16 @@ describe('DatePickerSheet', () => {
     expect(screen.getByRole('button', { name: 'March 2027' })).toBeEnabled();
   });
 
+  test('disables the months after maxDate', async () => {
+    await renderDatePicker({ value: '2027-03-05', maxDate: '2027-05-20' });
+
+    await pressButton('March 2027');
+
+    expect(screen.getByRole('button', { name: 'May 2027' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'June 2027' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Next year' })).toBeDisabled();
+  });
+
   test('disables the days before minDate', async () => {
     await renderDatePicker({ value: '2027-03-25', minDate: '2027-03-20' });
 
