@@ -1,19 +1,24 @@
 import { openScreen } from './sceneSteps.js';
 
+/** Returns the loading and error scenes of the screen that `open` shows and that requests `path`. */
+export function createRequestScenes(name, account, path, open) {
+  return Object.entries({ loading: 'holdRequests', error: 'failRequests' }).map(
+    ([state, method]) => ({
+      name: `${name}-${state}`,
+      account,
+      async show(context) {
+        await context[method](path);
+        await open(context);
+      },
+    }),
+  );
+}
+
 /** Returns the empty, loading and error scenes of the screen that `open` shows. */
 export function createStateScenes(name, path, open) {
   return [
     { name: `${name}-empty`, account: 'arjun', show: (context) => open(context, 'sinchon') },
-    ...Object.entries({ loading: 'holdRequests', error: 'failRequests' }).map(
-      ([state, method]) => ({
-        name: `${name}-${state}`,
-        account: 'sita',
-        async show(context) {
-          await context[method](path);
-          await open(context);
-        },
-      }),
-    ),
+    ...createRequestScenes(name, 'sita', path, open),
   ];
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createStateScenes } from '../sceneBuilders.js';
+import { createRequestScenes, createStateScenes } from '../sceneBuilders.js';
 import { fillField, openScreen, openTab, pressButton, waitForText } from '../sceneSteps.js';
 
 const OWN_TEXT = 'I can let them in';
@@ -41,6 +41,10 @@ async function openReport(context) {
   await accounts.sita.api.put(`${path}/report`, { reason: 'spam' });
   await openScreen(context, 'MessageReport', 'mapo', { messageId: id });
   await context.page.getByText(body).waitFor();
+}
+
+function openBlockedPeople({ navigate }) {
+  return navigate('BlockedPeople');
 }
 
 export const chatScenes = [
@@ -104,11 +108,7 @@ export const chatScenes = [
       await waitForText(context, 'errors.message_not_found');
     },
   },
-  {
-    name: 'chat-blocked-empty',
-    account: 'sita',
-    show: ({ navigate }) => navigate('BlockedPeople'),
-  },
+  { name: 'chat-blocked-empty', account: 'sita', show: openBlockedPeople },
   {
     name: 'chat-blocked',
     account: 'ayesha',
@@ -118,6 +118,10 @@ export const chatScenes = [
       await navigate('BlockedPeople');
     },
   },
+  ...createRequestScenes('chat-reported', 'landlord', /\/report$/, (context) =>
+    openScreen(context, 'MessageReport', 'mapo', { messageId: randomUUID() }),
+  ),
+  ...createRequestScenes('chat-blocked', 'sita', '/blocks', openBlockedPeople),
   ...createStateScenes('chat', '/messages/changes', (context, key) =>
     openTab(context, 'Chat', key),
   ),
