@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles } from '../../hooks/useTheme';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { sumByCurrency } from '../home/currencyTotals';
 import { SUMMARY_TRAILING_WIDTH, SummaryCard, SummaryLine } from '../ui';
 
@@ -10,7 +12,7 @@ const CHART_HEIGHT = 56;
 const MIN_BAR_HEIGHT = 4;
 
 /** One bar per month, as high as its charges and filled as far as they were collected. */
-function CollectionBars({ collections }) {
+function CollectionBars({ collections, isFullWidth }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatMoney, formatMonth } = useFormatters();
@@ -28,7 +30,7 @@ function CollectionBars({ collections }) {
       accessible
       role="img"
       aria-label={collections.map(describeMonth).join('. ')}
-      style={styles.chart}
+      style={[styles.chart, isFullWidth ? styles.fullWidthChart : styles.trailingChart]}
     >
       {collections.map(({ period, collectedMinor, chargedMinor }) => (
         <View key={period} style={[styles.bar, { height: getHeight(chargedMinor) }]}>
@@ -43,6 +45,7 @@ function CollectionBars({ collections }) {
 export function CollectionSummary({ properties, collections }) {
   const { t } = useTranslation();
   const { formatMoney, formatMonth } = useFormatters();
+  const isNarrowWindow = useIsNarrowWindow();
   const [{ period, currency }] = properties;
   // Around the end of a month, properties in different time zones are in different periods.
   const label = properties.every((property) => property.period === period)
@@ -54,7 +57,9 @@ export function CollectionSummary({ properties, collections }) {
       ['collectedMinor', 'chargedMinor'],
     );
   const mainCollections = collections.filter((month) => month.currency === mainTotal.currency);
-  const hasHistory = mainCollections.some((month) => month.chargedMinor > 0);
+  const chart = mainCollections.some((month) => month.chargedMinor > 0) && (
+    <CollectionBars collections={mainCollections} isFullWidth={isNarrowWindow} />
+  );
 
   return (
     <SummaryCard
@@ -68,8 +73,9 @@ export function CollectionSummary({ properties, collections }) {
             })
           : t('dashboard.nothingCharged')
       }
-      trailing={hasHistory && <CollectionBars collections={mainCollections} />}
+      trailing={!isNarrowWindow && chart}
     >
+      {isNarrowWindow && chart}
       {otherTotals.map((total) => (
         <SummaryLine
           key={total.currency}
@@ -85,14 +91,9 @@ export function CollectionSummary({ properties, collections }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  chart: {
-    width: SUMMARY_TRAILING_WIDTH,
-    height: CHART_HEIGHT,
-    alignSelf: 'flex-end',
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: 4,
-  },
+  chart: { height: CHART_HEIGHT, flexDirection: 'row', alignItems: 'flex-end' },
+  trailingChart: { width: SUMMARY_TRAILING_WIDTH, alignSelf: 'flex-end', gap: spacing.xs },
+  fullWidthChart: { gap: spacing.lg },
   bar: {
     flex: 1,
     minHeight: MIN_BAR_HEIGHT,

@@ -68,5 +68,10 @@ export function PhotoViewer({ source, aspectRatio, label, onClose }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   root: { flex: 1, overflow: 'hidden', backgroundColor: colors.photoBackdrop },
   closeButton: { position: 'absolute', start: spacing.screen },
-  hint: { position: 'absolute', alignSelf: 'center', pointerEvents: 'none' },
+  hint: {
+    position: 'absolute',
+    alignSelf: 'center',
+    paddingHorizontal: spacing.screen,
+    pointerEvents: 'none',
+  },
 }));
