@@ -33,10 +33,10 @@ test('sends the app’s version', async () => {
   expect(api.getRequests('GET /home')[0].headers['x-app-version']).toBe(adapters.appVersion);
 });
 
-test('says that the unsent change is kept', async () => {
+test('says that the unsynced change is kept', async () => {
   await openUpdateScreen();
 
-  expect(screen.getByText(/^1 unsent change is kept/)).toBeOnTheScreen();
+  expect(screen.getByText(/^1 unsynced change is kept/)).toBeOnTheScreen();
 });
 
 test('sends the refused expense with the same session after the update', async () => {
