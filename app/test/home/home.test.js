@@ -62,6 +62,21 @@ describe('Home', () => {
     expect(await screen.findByText('Overall, you’re even')).toBeOnTheScreen();
   });
 
+  test('adds up the rent that is due instead of saying that all is settled', async () => {
+    await renderHome({ attentionItems: [buildRentItem(-28), buildRentItem(3)] });
+
+    expect(await screen.findByText('₩900,000')).toBeOnTheScreen();
+    expect(screen.queryByText('All settled up')).toBeNull();
+  });
+
+  test('does not label a home with rent to pay as settled', async () => {
+    const nextCharge = { id: null, period: '2099-01', amountMinor: 450_000, dueDate: '2099-01-25' };
+    await renderHome({ spaces: [buildHomeSpace({ nextCharge })] });
+
+    await screen.findByText('Mapo House');
+    expect(screen.queryByText('settled up')).toBeNull();
+  });
+
   test('shows the next charge', async () => {
     const charge = { id: 'a', period: '2099-01', amountMinor: 450_000, dueDate: '2099-01-25' };
     const nextCharge = { ...charge, status: 'pending', isOverdue: false };
@@ -92,7 +107,7 @@ describe('Home', () => {
   test('asks for what is left of partly paid rent', async () => {
     await renderHome({ attentionItems: [{ ...buildRentItem(3), outstandingMinor: 250_000 }] });
 
-    expect(await screen.findByText(/₩250,000/)).toBeOnTheScreen();
+    expect(await screen.findByText('Mapo House · ₩250,000')).toBeOnTheScreen();
   });
 
   test('counts the days to a due date on the device', async () => {

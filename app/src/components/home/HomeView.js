@@ -8,7 +8,9 @@ import { Button, List, SectionHeader, SummaryCard, SummaryLine } from '../ui';
 import { AttentionList } from './AttentionList';
 import { sumByCurrency } from './currencyTotals';
 import { SpaceCard } from './SpaceCard';
-import { useAttentionItems } from './useAttentionItems';
+import { getDueRentMinor, useAttentionItems } from './useAttentionItems';
+
+const RENT_ITEM_TYPES = ['rent_due', 'rent_overdue', 'rent_rejected'];
 
 /** The spaces that are not archived: properties first, then friend groups. */
 export function listActiveSpaces(spaces) {
@@ -17,16 +19,50 @@ export function listActiveSpaces(spaces) {
   );
 }
 
-/** The user's net across `spaces`: one currency as the main amount, and a line for each other. */
-function OverallBalanceSummary({ spaces }) {
+function describeSpaces(spaces, t) {
+  return spaces.length === 1
+    ? t('home.summary.inSpace', { name: spaces[0].name })
+    : t('home.summary.acrossSpaces', { number: spaces.length });
+}
+
+/** Returns the rent that needs attention in its main currency, with its `spaces`, or null. */
+function summarizeDueRent({ spaces, attentionItems }) {
+  const dueRents = spaces.flatMap((space) =>
+    attentionItems
+      .filter(({ type, spaceId }) => RENT_ITEM_TYPES.includes(type) && spaceId === space.id)
+      .map((item) => ({ space, currency: space.currency, amountMinor: getDueRentMinor(item) })),
+  );
+  const [total] = sumByCurrency(dueRents, ['amountMinor']);
+  if (!total) return null;
+  const countedRents = dueRents.filter(({ currency }) => currency === total.currency);
+  return { ...total, spaces: [...new Set(countedRents.map(({ space }) => space))] };
+}
+
+/**
+ * The user's net across their spaces: one currency as the main amount, and a line for each other.
+ * Without a net it shows the rent that is due, so that it never says "settled" above that.
+ */
+function OverallBalanceSummary({ home }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const name = useProfile().displayName;
-  const unsettledSpaces = spaces.filter((space) => space.netMinor !== 0);
+  const unsettledSpaces = home.spaces.filter((space) => space.netMinor !== 0);
   const [mainTotal, ...otherTotals] = sumByCurrency(unsettledSpaces, ['netMinor']).filter(
     (total) => total.netMinor !== 0,
   );
+  const dueRent = summarizeDueRent(home);
 
+  if (!mainTotal && dueRent) {
+    return (
+      <SummaryCard
+        label={t('home.summary.rentDue', { name })}
+        isOwing
+        amountMinor={dueRent.amountMinor}
+        currency={dueRent.currency}
+        caption={describeSpaces(dueRent.spaces, t)}
+      />
+    );
+  }
   if (!mainTotal) {
     const isSettled = unsettledSpaces.length === 0;
     return (
@@ -39,10 +75,6 @@ function OverallBalanceSummary({ spaces }) {
   }
 
   const mainSpaces = unsettledSpaces.filter(({ currency }) => currency === mainTotal.currency);
-  const caption =
-    mainSpaces.length === 1
-      ? t('home.summary.inSpace', { name: mainSpaces[0].name })
-      : t('home.summary.acrossSpaces', { number: mainSpaces.length });
 
   return (
     <SummaryCard
@@ -50,7 +82,7 @@ function OverallBalanceSummary({ spaces }) {
       isOwing={mainTotal.netMinor < 0}
       amountMinor={Math.abs(mainTotal.netMinor)}
       currency={mainTotal.currency}
-      caption={caption}
+      caption={describeSpaces(mainSpaces, t)}
     >
       {otherTotals.map(({ currency, netMinor }) => (
         <SummaryLine
@@ -97,7 +129,7 @@ export function HomeView({ home, onRefresh, onCreateOrJoin }) {
       onRefresh={onRefresh}
       header={
         <>
-          <OverallBalanceSummary spaces={home.spaces} />
+          <OverallBalanceSummary home={home} />
           {attentionItems.length > 0 && <SectionHeader title={t('home.attention.title')} />}
           <AttentionList items={attentionItems} />
           <SectionHeader

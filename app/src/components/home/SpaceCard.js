@@ -112,8 +112,9 @@ export function SpaceCard({ space }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { currency, netMinor, nextCharge, pendingCount, unreadMessageCount } = space;
-  // To a landlord, "settled up" would read as a statement about rent.
-  const hasBalance = space.role !== 'landlord' || netMinor !== 0;
+  // Where rent is charged, "settled up" would read as a statement about it.
+  const hasRent = space.role === 'landlord' || Boolean(nextCharge);
+  const hasBalance = netMinor !== 0 || !hasRent;
   const hasBadges = Boolean(nextCharge) || pendingCount > 0 || unreadMessageCount > 0;
 
   return (

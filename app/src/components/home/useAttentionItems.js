@@ -8,9 +8,13 @@ import { getEntryRoute } from '../../utils/outboxEntries';
 import { isPhotoEntry } from '../../utils/outboxPhotos';
 import { getTimeZoneDate } from '../../utils/deviceDate';
 
+/** An item that version 1.0.0 cached has no `outstandingMinor`. */
+export function getDueRentMinor(item) {
+  return item.outstandingMinor ?? item.amountMinor;
+}
+
 function describeRentItem(item, { space, t, formatters }) {
-  // An item that version 1.0.0 cached has no `outstandingMinor`.
-  const amount = formatters.formatMoney(item.outstandingMinor ?? item.amountMinor, space.currency);
+  const amount = formatters.formatMoney(getDueRentMinor(item), space.currency);
   return {
     subtitle: t('home.attention.rentDetails', { name: space.name, amount }),
     route: ['Space', { spaceId: space.id, screen: 'Rent' }],
