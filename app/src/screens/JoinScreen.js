@@ -27,19 +27,15 @@ function JoinButton({ inviteCode, previewQuery }) {
   const closeScreen = useCloseScreen();
   const mutation = useAcceptInviteMutation();
   const { data: preview, error, isSuccess } = previewQuery;
-  const openSpace = (member) =>
-    closeScreen({
-      nextAction: StackActions.replace('Space', {
-        spaceId: member.spaceId,
-        screen: getFirstTab(member),
-      }),
-    });
+  const openSpace = (spaceId, screen) =>
+    closeScreen({ nextAction: StackActions.replace('Space', { spaceId, screen }) });
 
   function joinSpace() {
     mutation.mutate(inviteCode, {
       onSuccess(member) {
         showSuccess(t('join.joined', { name: preview.spaceName }));
-        openSpace(member);
+        const hasRent = preview.monthlyRentMinor !== null;
+        openSpace(member.spaceId, hasRent ? 'Rent' : getFirstTab(member));
       },
       onError(acceptError) {
         // The code became invalid after its preview; a new lookup shows why beside the code.
@@ -52,7 +48,7 @@ function JoinButton({ inviteCode, previewQuery }) {
     return (
       <Button
         label={t('join.open', { name: error.details.spaceName })}
-        onPress={() => openSpace(error.details)}
+        onPress={() => openSpace(error.details.spaceId, getFirstTab(error.details))}
       />
     );
   }

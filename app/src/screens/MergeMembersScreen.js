@@ -44,6 +44,11 @@ function getInitialSelection(members, { sourceMemberId, targetMemberId }) {
   };
 }
 
+/** Someone who has just joined with the general code has no rent, so there is nothing to choose. */
+function hasTwoSetsOfTerms({ sourceTerms, targetTerms, requiresTermsChoice }) {
+  return Boolean(sourceTerms) && (requiresTermsChoice || targetTerms.monthlyRentMinor !== null);
+}
+
 function MemberField({ label, member, candidates, onSelect }) {
   const { t } = useTranslation();
   const { getMemberName } = useCurrentSpace();
@@ -131,7 +136,7 @@ function MergeForm({ source, target, isClaim, onSelect }) {
   function renderPreview(preview) {
     return (
       <>
-        {rent?.sourceTerms && (
+        {rent && hasTwoSetsOfTerms(rent) && (
           <KeptTermsField
             rent={rent}
             names={names}

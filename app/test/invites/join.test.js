@@ -31,6 +31,7 @@ function buildPreview(overrides) {
     passesManagement: false,
     needsConfirmation: false,
     monthlyRentMinor: null,
+    maintenanceFeeMinor: 0,
     depositAgreedMinor: null,
     startDate: null,
     guest: null,
@@ -62,6 +63,23 @@ test('shows the rent, due day and deposit of a personal invite', async () => {
   expect(await screen.findByText('₩450,000 a month')).toBeOnTheScreen();
   expect(screen.getByText('the 22nd')).toBeOnTheScreen();
   expect(screen.getByText('₩3,000,000')).toBeOnTheScreen();
+});
+
+test('shows the maintenance fee and its due day in a deposit-only lease', async () => {
+  await openJoin({ preview: buildPreview({ monthlyRentMinor: 0, maintenanceFeeMinor: 70_000 }) });
+
+  expect(await screen.findByText('₩70,000 a month')).toBeOnTheScreen();
+  expect(screen.getByText('the 22nd')).toBeOnTheScreen();
+});
+
+test('opens the Rent tab after joining with a rent', async () => {
+  const { getCurrentRoute } = await openJoin({
+    preview: buildPreview({ monthlyRentMinor: 450_000 }),
+  });
+
+  await pressButton('Join Mapo House');
+
+  await waitFor(() => expect(getCurrentRoute()).toMatchObject({ params: { screen: 'Rent' } }));
 });
 
 test('states that the landlord sets the rent of a general invite', async () => {

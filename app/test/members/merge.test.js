@@ -13,8 +13,8 @@ const MERGE_ROUTE = 'POST /spaces/:spaceId/members/:memberId/merge';
 const tenantByName = buildMember({ name: 'Sita Rai', hasAccount: false });
 const VOIDED_CHARGE = { id: 'charge-id', period: '2027-01', amountMinor: 450_000 };
 const RENT_PREVIEW = {
-  sourceTerms: { monthlyRentMinor: 430_000, depositAgreedMinor: null },
-  targetTerms: { monthlyRentMinor: 450_000, depositAgreedMinor: null },
+  sourceTerms: { monthlyRentMinor: 400_000, maintenanceFeeMinor: 30_000, depositAgreedMinor: null },
+  targetTerms: { monthlyRentMinor: 450_000, maintenanceFeeMinor: 0, depositAgreedMinor: null },
   requiresTermsChoice: true,
   defaultKeptTerms: 'target',
   voidedCharges: { source: [VOIDED_CHARGE], target: [{ ...VOIDED_CHARGE, amountMinor: 430_000 }] },
@@ -56,6 +56,22 @@ test('asks which terms stay before it offers the merge', async () => {
 
   expect(await screen.findByText(/Choose whose terms stay/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Merge for good' })).toBeNull();
+});
+
+test('includes the maintenance fee in the monthly amount of the terms', async () => {
+  await openMerge({ source: tenantByName, rent: RENT_PREVIEW });
+
+  expect(await screen.findByText('₩430,000 a month')).toBeOnTheScreen();
+});
+
+test('does not ask about terms when the member who joined has no rent', async () => {
+  const targetTerms = { ...RENT_PREVIEW.targetTerms, monthlyRentMinor: null };
+  const rent = { ...RENT_PREVIEW, targetTerms, requiresTermsChoice: false };
+
+  await openMerge({ source: tenantByName, rent });
+
+  await screen.findByText('Owes ₩10,000');
+  expect(screen.queryByText('Which terms stay?')).toBeNull();
 });
 
 test('names the charge that the chosen terms void', async () => {

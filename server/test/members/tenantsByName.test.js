@@ -82,6 +82,16 @@ test("the preview of a take-over shows the tenancy's terms", async () => {
   assert.deepEqual([preview.name, preview.monthlyRentMinor, preview.rentDay], ['Kim', 500_000, 25]);
 });
 
+test('the preview of a take-over shows the maintenance fee', async () => {
+  const property = await createNamedTenancy();
+  await getBody(putTenancy(property, property.kim, { maintenanceFeeMinor: 50_000 }));
+  const { inviteCode } = await property.inviteKim();
+
+  const preview = await getBody((await signUp(server)).post('/invites/preview', { inviteCode }));
+
+  assert.equal(preview.maintenanceFeeMinor, 50_000);
+});
+
 test('refuses new terms on the invite for a tenant by name', async () => {
   const { path, landlord, kim } = await createNamedTenancy();
   const request = { id: randomUUID(), guestMemberId: kim.id, monthlyRentMinor: 1000 };

@@ -52,8 +52,12 @@ function getInvitationText({ spaceKind, role }, t) {
 function PreviewDetails({ preview }) {
   const { t } = useTranslation();
   const { formatMoney, formatFullDate, formatNumber } = useFormatters();
-  const { monthlyRentMinor, depositAgreedMinor, startDate, rentDay, currency, managers } = preview;
+  const { monthlyRentMinor, maintenanceFeeMinor, depositAgreedMinor } = preview;
+  const { startDate, rentDay, currency, managers } = preview;
   const hasRent = monthlyRentMinor !== null;
+  const hasFee = hasRent && maintenanceFeeMinor > 0;
+  const formatMonthly = (amountMinor) =>
+    t('members.monthlyRent', { amount: formatMoney(amountMinor, currency) });
 
   return (
     <RowGroup>
@@ -61,10 +65,7 @@ function PreviewDetails({ preview }) {
         <DetailRow label={t('join.invitee')} value={preview.name} />
       )}
       {hasRent ? (
-        <DetailRow
-          label={t('join.rent')}
-          value={t('members.monthlyRent', { amount: formatMoney(monthlyRentMinor, currency) })}
-        />
+        <DetailRow label={t('join.rent')} value={formatMonthly(monthlyRentMinor)} />
       ) : (
         managers.map(({ name, role }, index) => (
           <DetailRow key={index} label={getRoleLabel({ role, isManager: true }, t)} value={name} />
@@ -73,7 +74,8 @@ function PreviewDetails({ preview }) {
       {!hasRent && (
         <DetailRow label={t('join.members')} value={formatNumber(preview.memberCount)} />
       )}
-      {monthlyRentMinor > 0 && (
+      {hasFee && <DetailRow label={t('tenancy.fee')} value={formatMonthly(maintenanceFeeMinor)} />}
+      {(monthlyRentMinor > 0 || hasFee) && (
         <DetailRow
           label={t('join.dueOn')}
           value={t('join.dueDay', { count: rentDay, ordinal: true })}

@@ -40,11 +40,12 @@ export function MergedBalance({ preview, names }) {
   );
 }
 
-function describeTerms({ monthlyRentMinor, depositAgreedMinor }, formatAmount, t) {
+function describeTerms(terms, formatAmount, t) {
+  const { monthlyRentMinor, maintenanceFeeMinor, depositAgreedMinor } = terms;
   const rent =
     monthlyRentMinor === null
       ? t('members.rentNotSet')
-      : t('members.monthlyRent', { amount: formatAmount(monthlyRentMinor) });
+      : t('members.monthlyRent', { amount: formatAmount(monthlyRentMinor + maintenanceFeeMinor) });
   if (!depositAgreedMinor) return rent;
   return `${rent} · ${t('merge.depositAgreed', { amount: formatAmount(depositAgreedMinor) })}`;
 }

@@ -83,7 +83,13 @@ async function getOfferedTerms(database, invite) {
   const { spaceId, guestMemberId: memberId } = invite;
   const tenancy = memberId && (await findTenancy(database, { spaceId, memberId }));
   const { monthlyRentMinor, depositAgreedMinor, startDate, rentDay } = tenancy ?? invite;
-  return { monthlyRentMinor, depositAgreedMinor, startDate, rentDay: rentDay ?? invite.rentDay };
+  return {
+    monthlyRentMinor,
+    maintenanceFeeMinor: tenancy?.maintenanceFeeMinor ?? 0,
+    depositAgreedMinor,
+    startDate,
+    rentDay: rentDay ?? invite.rentDay,
+  };
 }
 
 async function describeGuest(database, invite) {
