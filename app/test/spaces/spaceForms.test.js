@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 
 import { getTimeZoneLabel } from '../../src/components/spaces/timeZones';
 import { navigationRef } from '../../src/services/navigationRef';
-import { buildSpace } from '../support/builders';
+import { buildList, buildSpace } from '../support/builders';
 import { PENDING_SPACE_ROUTES } from '../support/defaultRoutes';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { guest, landlord, sita } from '../support/members';
@@ -192,6 +194,17 @@ describe('the settings of a space', () => {
 
     const bankDetails = { bankName: 'Shinhan', accountNumber: '110-123', accountHolder: 'Sita' };
     expect(await saveChanges(api)).toEqual({ bankDetails });
+  });
+
+  test("fills the account for rent from the landlord's other property", async () => {
+    const bankDetails = { bankName: 'Hana', accountNumber: '110-123', accountHolder: 'Jiyoung' };
+    const otherSpace = buildSpace({ id: randomUUID(), member: landlord, bankDetails });
+
+    await openSpaceScreen('RentBankDetails', {
+      routes: { 'GET /spaces': buildList([otherSpace]) },
+    });
+
+    expect(await screen.findByDisplayValue('110-123')).toBeOnTheScreen();
   });
 
   test('transfers management after confirmation', async () => {
