@@ -20,6 +20,7 @@ import {
 } from '../components/ui/form';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useFormatters } from '../hooks/useFormatters';
+import { useRouteMemberId } from '../hooks/useRouteMemberId';
 import { useSpaceDate } from '../hooks/useSpaceDate';
 import { AlreadySavedSheet } from '../modals/AlreadySavedSheet';
 import { ConfirmSheet } from '../modals/ConfirmSheet';
@@ -204,7 +205,8 @@ function DepositEntryForm({ title, deposit, draft }) {
 /** `entry` is a stored entry to edit, or some fields without an id to prefill a new one. */
 export function DepositEntryFormScreen({ route }) {
   const { t } = useTranslation();
-  const { spaceId, memberId, entry = {} } = route.params;
+  const { spaceId, entry = {} } = route.params;
+  const memberId = useRouteMemberId();
   const query = useDepositQuery(spaceId, memberId);
   const title = entry.id ? t('deposits.form.editTitle') : t('deposits.form.addTitle');
 

@@ -21,6 +21,7 @@ import {
 } from '../components/ui';
 import { ListSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
+import { useRouteMemberId } from '../hooks/useRouteMemberId';
 import { useDepositsQuery } from '../queries/deposits';
 
 function DepositCard({ deposit }) {
@@ -125,8 +126,9 @@ function FormerManagerState() {
   );
 }
 
-export function DepositDetailScreen({ route }) {
-  return <TenantDeposit memberId={route.params.memberId} />;
+export function DepositDetailScreen() {
+  const memberId = useRouteMemberId();
+  return <TenantDeposit memberId={memberId} />;
 }
 
 export function DepositsScreen() {

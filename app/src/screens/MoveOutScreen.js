@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { UnbilledBills } from '../components/bills/UnbilledBills';
+import { EndDateButton } from '../components/deposits/EndDateButton';
+import { FutureEntryNotice } from '../components/deposits/FutureEntryNotice';
 import {
   getMoveOutStep,
   MoveOutAction,
@@ -27,6 +29,7 @@ import { ListSkeleton } from '../components/ui/skeletons';
 import { spacing } from '../config/theme';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useWording } from '../hooks/useFormatters';
+import { useRouteMemberId } from '../hooks/useRouteMemberId';
 import { useSpaceDate } from '../hooks/useSpaceDate';
 import { useMoveOutQuery } from '../queries/moveOut';
 import { joinParts } from '../utils/writingDirection';
@@ -108,6 +111,7 @@ function MoveOutStatement({ statement }) {
   return (
     <>
       <MoveOutSummary statement={statement} />
+      <FutureEntryNotice deposit={deposit} />
       {statement.prepaidRentMinor > 0 && (
         <Banner
           icon="calendar-clock"
@@ -143,6 +147,15 @@ function MoveOutStatement({ statement }) {
           style={[styles.compactButton, styles.link]}
         />
       )}
+      {isEditable && statement.endDate && (
+        <EndDateButton
+          memberId={memberId}
+          label={t('moveOut.changeEndDate')}
+          variant="text"
+          size="small"
+          style={[styles.compactButton, styles.link]}
+        />
+      )}
       {isEditable && statement.moveOutOffer && <PartMonthOffer statement={statement} />}
       <HousemateBalance statement={statement} />
       <UnbilledBills unbilledBills={statement.unbilledBills} />
@@ -151,7 +164,8 @@ function MoveOutStatement({ statement }) {
 }
 
 export function MoveOutScreen({ route }) {
-  const { spaceId, memberId } = route.params;
+  const { spaceId } = route.params;
+  const memberId = useRouteMemberId();
   const { t, formatDate } = useWording();
   const { space, ownMember, getMemberName } = useCurrentSpace();
   const today = useSpaceDate(space);

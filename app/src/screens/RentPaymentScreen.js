@@ -38,6 +38,7 @@ import {
 } from '../components/ui/form';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useWording } from '../hooks/useFormatters';
+import { useRouteMemberId } from '../hooks/useRouteMemberId';
 import { useSpaceDate } from '../hooks/useSpaceDate';
 import { AlreadySavedSheet } from '../modals/AlreadySavedSheet';
 import { DiscardGuard } from '../modals/DiscardGuard';
@@ -240,7 +241,8 @@ function RefundForm({ title, account }) {
 
 /** Records a payment, for `chargeId` first; corrects `paymentId`; or with `isRefund` refunds credit. */
 export function RentPaymentScreen({ route }) {
-  const { spaceId, memberId, chargeId, paymentId, isRefund } = route.params;
+  const { spaceId, chargeId, paymentId, isRefund } = route.params;
+  const memberId = useRouteMemberId();
   const { t } = useTranslation();
   const query = useRentAccountQuery(spaceId, memberId);
   const paymentTitle = paymentId ? t('rentPayment.correct') : t('rentPayment.record');

@@ -36,6 +36,7 @@ import {
 } from '../components/ui/form';
 import { useConfirmation } from '../hooks/useConfirmation';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
+import { useRouteMemberId } from '../hooks/useRouteMemberId';
 import { useSpaceDate } from '../hooks/useSpaceDate';
 import { ConfirmSheet } from '../modals/ConfirmSheet';
 import { DiscardGuard } from '../modals/DiscardGuard';
@@ -159,7 +160,8 @@ function TenancyForm({ account }) {
 }
 
 export function TenancyFormScreen({ route }) {
-  const { spaceId, memberId } = route.params;
+  const { spaceId } = route.params;
+  const memberId = useRouteMemberId();
   const { t } = useTranslation();
   const query = useRentAccountQuery(spaceId, memberId);
 

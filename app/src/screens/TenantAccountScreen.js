@@ -24,6 +24,7 @@ import { ListSkeleton } from '../components/ui/skeletons';
 import { spacing } from '../config/theme';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useWording } from '../hooks/useFormatters';
+import { useRouteMemberId } from '../hooks/useRouteMemberId';
 import { useRentAccountQuery } from '../queries/rentAccounts';
 import { joinParts } from '../utils/writingDirection';
 
@@ -175,7 +176,8 @@ function OpenAccount({ account, onRefresh }) {
 
 /** One tenant's rent account. `tenancyId` selects an earlier tenancy. */
 export function TenantAccountScreen({ navigation, route }) {
-  const { spaceId, memberId, tenancyId } = route.params;
+  const { spaceId, tenancyId } = route.params;
+  const memberId = useRouteMemberId();
   const wording = useWording();
   const { t, formatFullDate } = wording;
   const { ownMember, getMemberName } = useCurrentSpace();

@@ -1,13 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { getMoveOutStep } from '../../src/components/deposits/MoveOutActions';
-import { buildCharge } from '../rent/rentFixtures';
+import { buildCharge, buildRentAccount, buildTenancy } from '../rent/rentFixtures';
 import { pressButton } from '../support/interactions';
 import { landlord, minjun } from '../support/members';
+import { listRequestBodies } from '../support/requests';
 import { createErrorReply, PENDING_REPLY } from '../support/startApiStub';
-import { DEPOSIT, renderDepositRoute } from './depositFixtures';
+import { DEDUCTION, DEPOSIT, renderDepositRoute } from './depositFixtures';
 
-const MOVE_OUT_PATH = '/spaces/:spaceId/members/:memberId/move-out';
+const MEMBER_PATH = '/spaces/:spaceId/members/:memberId';
+const MOVE_OUT_PATH = `${MEMBER_PATH}/move-out`;
+const ACCOUNT_ROUTE = `GET ${MEMBER_PATH}/rent-account`;
+const SAVE_TENANCY_ROUTE = `PUT ${MEMBER_PATH}/tenancy`;
 
 const STATEMENT = {
   memberId: minjun.id,
@@ -16,7 +20,9 @@ const STATEMENT = {
   creditMinor: 0,
   unpaidCharges: [buildCharge(minjun, { id: 'charge', period: '2027-01', paidMinor: 200_000 })],
   unpaidRentMinor: 250_000,
-  upcomingCharges: [{ period: '2027-02', amountMinor: 450_000, lines: [] }],
+  upcomingCharges: [
+    { period: '2027-02', amountMinor: 450_000, lines: [{ type: 'rent', amountMinor: 450_000 }] },
+  ],
   upcomingRentMinor: 450_000,
   rentFromDepositMinor: 700_000,
   refundMinor: 1_250_000,
@@ -32,7 +38,11 @@ const STATEMENT = {
 function renderStatement({ member, routes, ...overrides } = {}) {
   return renderDepositRoute('MoveOut', {
     member,
-    routes: { [`GET ${MOVE_OUT_PATH}`]: { ...STATEMENT, ...overrides }, ...routes },
+    routes: {
+      [`GET ${MOVE_OUT_PATH}`]: { ...STATEMENT, ...overrides },
+      [ACCOUNT_ROUTE]: buildRentAccount(minjun),
+      ...routes,
+    },
   });
 }
 
@@ -52,6 +62,52 @@ test('names rent that is paid ahead while there is no end date', async () => {
   await renderStatement({ endDate: null, canSettle: false, prepaidRentMinor: 450_000 });
 
   expect(await screen.findByText('₩450,000 of rent is paid ahead')).toBeOnTheScreen();
+});
+
+test('warns of a deposit entry that is dated in the future', async () => {
+  const entries = [{ ...DEDUCTION, date: '2099-01-05' }];
+
+  await renderStatement({ deposit: { ...DEPOSIT, entries } });
+
+  expect(await screen.findByText(/₩50,000 is dated Jan 5, 2099/)).toBeOnTheScreen();
+});
+
+describe('an earlier move-out date', () => {
+  async function pickEarlierDate() {
+    const tenancy = buildTenancy(minjun, { endDate: '2090-02-28', nextChargePeriod: '2090-03' });
+    const charges = [buildCharge(minjun, { period: '2090-02', dueDate: '2090-02-25' })];
+    const account = buildRentAccount(minjun, { tenancy, charges });
+    const app = await renderStatement({
+      routes: { [ACCOUNT_ROUTE]: account, [SAVE_TENANCY_ROUTE]: tenancy },
+    });
+    await screen.findByRole('button', { name: 'Change move-out date', disabled: false });
+    await pressButton('Change move-out date');
+    await pressButton('10');
+    return app;
+  }
+
+  test('lists the charge that it voids', async () => {
+    await pickEarlierDate();
+
+    expect(await screen.findByText('February 2090 is voided')).toBeOnTheScreen();
+  });
+
+  test('is saved with the other terms unchanged', async () => {
+    const { api } = await pickEarlierDate();
+
+    await pressButton('Save');
+
+    await screen.findByText('Lease saved');
+    expect(listRequestBodies(api, SAVE_TENANCY_ROUTE)).toMatchObject([
+      { endDate: '2090-02-10', monthlyRentMinor: 450_000, version: 1 },
+    ]);
+  });
+});
+
+test('labels a partly paid month as the rest of its rent', async () => {
+  await renderStatement();
+
+  expect(await screen.findByText('Rest of the rent for January 2027')).toBeOnTheScreen();
 });
 
 test('links an unpaid month to its charge', async () => {
@@ -101,7 +157,7 @@ test('shows a tenant the deductions and the rent still to fall due', async () =>
   await renderStatement({ member: minjun });
 
   expect(await screen.findByText('Broken window')).toBeOnTheScreen();
-  expect(screen.getByText('February 2027, still to fall due')).toBeOnTheScreen();
+  expect(screen.getByText('Rent for February 2027')).toBeOnTheScreen();
 });
 
 test('a billed cost that is still to fall due has its own line', async () => {

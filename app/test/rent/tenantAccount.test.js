@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { findPrimaryCharge } from '../../src/components/rent/TenantRentView';
 import { buildProperty } from '../support/buildProperty';
+import { openSpaceScreen } from '../members/memberFixtures';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { landlord, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
@@ -34,6 +35,20 @@ test.each([
   const charges = statuses.map((status) => ({ status }));
 
   expect(findPrimaryCharge(charges)).toBe(charges[expectedIndex]);
+});
+
+test('the page of a merged tenant shows the account that has their records', async () => {
+  const mergedMemberId = '7d1c9c0e-52b4-4f0a-8f1d-3a6e2b9c4d10';
+  const getAccount = ({ params }) =>
+    buildRentAccount(sita, { creditMinor: params.memberId === sita.id ? 900_000 : 0 });
+
+  await openSpaceScreen('TenantAccount', {
+    members: [landlord, { ...sita, mergedMemberIds: [mergedMemberId] }],
+    params: { memberId: mergedMemberId },
+    routes: { [`GET ${MEMBER_PATH}/rent-account`]: getAccount },
+  });
+
+  expect(await screen.findByText('₩900,000')).toBeOnTheScreen();
 });
 
 test('the history shows who undid a payment and when', async () => {

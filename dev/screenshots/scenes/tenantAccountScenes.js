@@ -18,10 +18,13 @@ async function showPastHome({ demo, navigate }) {
   await navigate('PastHome', { tenancyId: items[0].tenancyId });
 }
 
+function getMoveOutPath({ spaces, members }) {
+  return `/spaces/${spaces.sinchon.id}/members/${members.sinchon.arjun.id}/move-out`;
+}
+
 async function showPartMonth(context) {
   const { demo } = context;
-  const path = `/spaces/${demo.spaces.sinchon.id}/members/${demo.members.sinchon.arjun.id}/move-out`;
-  const { moveOutOffer } = await demo.accounts.landlord.api.get(path);
+  const { moveOutOffer } = await demo.accounts.landlord.api.get(getMoveOutPath(demo));
   await showArjun(context);
   await context.page
     .getByRole('button', { name: `${moveOutOffer.cycleDayCount}` })
@@ -58,6 +61,34 @@ async function showDepositChanges(context) {
   await context.page.getByText(entry.note).last().scrollIntoViewIfNeeded();
 }
 
+/** Shows Arjun's move-out statement with the fields that `getChanges(statement)` returns. */
+function showChangedStatement(getChanges) {
+  return async (context) => {
+    const { demo } = context;
+    const path = getMoveOutPath(demo);
+    const statement = await demo.accounts.landlord.api.get(path);
+    await context.stubRequests(path, { ...statement, ...getChanges(statement) });
+    await showArjun(context);
+  };
+}
+
+const showPaidAhead = showChangedStatement(({ deposit }) => ({
+  endDate: null,
+  unpaidCharges: [],
+  upcomingCharges: [],
+  moveOutOffer: null,
+  canSettle: false,
+  refundMinor: deposit.heldMinor,
+  prepaidRentMinor: 450_000,
+}));
+
+const showFutureEntry = showChangedStatement(({ deposit }) => ({
+  deposit: {
+    ...deposit,
+    entries: deposit.entries.with(0, { ...deposit.entries[0], date: '2030-03-02' }),
+  },
+}));
+
 function createScenes(account, showsByName) {
   return Object.entries(showsByName).map(([name, show]) => ({ name, account, show }));
 }
@@ -74,6 +105,9 @@ export const tenantAccountScenes = [
     'rent-refund': createShowForMember('RentPayment', 'yeonnam', 'wei', { isRefund: true }),
     'deposits-changes': showDepositChanges,
     'move-out-manager': showArjun,
+    'move-out-paid-ahead': showPaidAhead,
+    'move-out-future-entry': showFutureEntry,
+    'move-out-date': pressAfter(showArjun, 'moveOut.changeEndDate', 'common.today'),
     'move-out-part-month': showPartMonth,
     'move-out-settle': pressAfter(showArjun, 'moveOut.deposit.refund'),
     'move-out-settled': createShowForMember('MoveOut', 'yeonnam', 'emma'),

@@ -20,6 +20,7 @@ import { formatDateRange } from '../rent/rentLabels';
 import { ChargeChanges, listChargeChanges } from '../tenancies/ChargeChanges';
 import { Button, IconTile, ListRow, RowGroup, Text } from '../ui';
 import { FormAmountField, SubmitButton, useCloseSheet, useRequestForm } from '../ui/form';
+import { EndDateButton } from './EndDateButton';
 
 function PartMonthSheet({ offer, account, title, onClose }) {
   const { t, formatPeriod } = useWording();
@@ -164,7 +165,6 @@ export function MoveOutAction({ statement, step }) {
   const navigation = useNavigation();
   const [openedStep, setOpenedStep] = useState(null);
   const { memberId, refundMinor, rentFromDepositMinor } = statement;
-  const openScreen = (name) => navigation.navigate(name, { spaceId: space.id, memberId });
   const openSheet = () => setOpenedStep(step);
   const closeSheet = () => setOpenedStep(null);
   const depositText =
@@ -172,16 +172,14 @@ export function MoveOutAction({ statement, step }) {
     rentFromDepositMinor > 0 &&
     t('moveOut.rentFromDeposit', { amount: formatMoney(rentFromDepositMinor, space.currency) });
   const buttonsByStep = {
-    setEndDate: {
-      label: t('moveOut.setEndDate'),
-      icon: 'calendar-outline',
-      onPress: () => openScreen('TenancyForm'),
-    },
     settle: {
       label: refundMinor > 0 ? t('moveOut.deposit.refund') : t('moveOut.settle.label'),
       onPress: openSheet,
     },
-    recordPayment: { label: t('rentPayment.record'), onPress: () => openScreen('RentPayment') },
+    recordPayment: {
+      label: t('rentPayment.record'),
+      onPress: () => navigation.navigate('RentPayment', { spaceId: space.id, memberId }),
+    },
     leave: {
       label:
         memberId === ownMember.id
@@ -191,6 +189,9 @@ export function MoveOutAction({ statement, step }) {
     },
   };
 
+  if (step === 'setEndDate') {
+    return <EndDateButton memberId={memberId} label={t('moveOut.setEndDate')} />;
+  }
   return (
     <>
       {depositText && (

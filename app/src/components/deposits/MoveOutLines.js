@@ -4,27 +4,31 @@ import { useWording } from '../../hooks/useFormatters';
 import { formatDateRange } from '../rent/rentLabels';
 import { Amount, DetailRow, RowGroup, Touchable } from '../ui';
 
-function getUpcomingLabel({ period, lines }, wording) {
+/** Holds before and after settling, so it does not say whether the rent is paid. */
+function getRentLabel({ period, lines }, isWholeCharge, wording) {
   const partLine = lines.find((line) => line.type === 'move_out');
   const dates = partLine ? formatDateRange(partLine, wording) : wording.formatPeriod(period);
-  return wording.t('moveOut.lines.upcoming', { dates });
+  return wording.t(isWholeCharge ? 'moveOut.lines.rent' : 'moveOut.lines.remainingRent', { dates });
 }
 
-/** Lists the rent of a charge that is still to fall due, and each of its billed costs by name. */
-function listUpcomingLines(charge, wording) {
-  // Of a charge that is already stored, `amountMinor` is only the addition, while `lines` has all.
-  const isWholeCharge = sumAmounts(charge.lines) === charge.amountMinor;
+/** Lists `owedMinor` of `charge`: its rent, and if all of it is owed, each billed cost by name. */
+function listChargeLines(charge, owedMinor, wording) {
+  const isWholeCharge = sumAmounts(charge.lines) === owedMinor;
   const extraLines = isWholeCharge ? charge.lines.filter(isExtraLine) : [];
-  const rentMinor = charge.amountMinor - sumAmounts(extraLines);
+  const rentMinor = owedMinor - sumAmounts(extraLines);
   return [
-    rentMinor !== 0 && { label: getUpcomingLabel(charge, wording), amountMinor: -rentMinor },
+    rentMinor !== 0 && {
+      label: getRentLabel(charge, isWholeCharge, wording),
+      amountMinor: -rentMinor,
+      chargeId: charge.id,
+    },
     ...extraLines.map(({ title, amountMinor }) => ({ label: title, amountMinor: -amountMinor })),
   ];
 }
 
 /** Lists the signed amounts that add up to `figures.refundMinor`, as `{ label, amountMinor }`. */
 export function listMoveOutLines(figures, wording) {
-  const { t, formatPeriod } = wording;
+  const { t } = wording;
   const { deposit, creditMinor } = figures;
   const deductions = deposit.entries.filter((entry) => entry.type === 'deduction');
   return [
@@ -38,12 +42,12 @@ export function listMoveOutLines(figures, wording) {
       amountMinor: -deposit.refundedMinor,
     },
     creditMinor > 0 && { label: t('moveOut.lines.credit'), amountMinor: creditMinor },
-    ...figures.unpaidCharges.map(({ id, period, outstandingMinor }) => ({
-      label: t('moveOut.lines.unpaid', { month: formatPeriod(period) }),
-      amountMinor: -outstandingMinor,
-      chargeId: id,
-    })),
-    ...figures.upcomingCharges.flatMap((charge) => listUpcomingLines(charge, wording)),
+    ...figures.unpaidCharges.flatMap((charge) =>
+      listChargeLines(charge, charge.outstandingMinor, wording),
+    ),
+    ...figures.upcomingCharges.flatMap((charge) =>
+      listChargeLines(charge, charge.amountMinor, wording),
+    ),
   ].filter(Boolean);
 }
 

@@ -19,6 +19,7 @@ import {
 import { ListSkeleton } from '../ui/skeletons';
 import { DepositEntryRow, listDepositHistory } from './DepositEntryRow';
 import { DepositFigures, useDepositStatus } from './DepositFigures';
+import { FutureEntryNotice } from './FutureEntryNotice';
 
 /** Prefills a new entry with the part of the agreed deposit that is still to be paid, if any. */
 function createPaymentDraft({ agreedMinor, paidMinor }) {
@@ -40,6 +41,7 @@ function DepositOverview({ deposit, isEditable }) {
         currency={space.currency}
         caption={status.text}
       />
+      <FutureEntryNotice deposit={deposit} />
       <Card>
         <DepositFigures deposit={deposit} currency={space.currency} />
         {isEditable && (
