@@ -27,7 +27,7 @@ test('acceptance check 8: the dashboard counts match 5 charges in 2 properties',
 test('an open dashboard shows a new receipt and opens it for review', async () => {
   const property = await createChargedProperty(server);
   const { page } = await openApp({ account: property.landlord });
-  await page.getByText('Collected in January').waitFor();
+  await page.getByText('Collected for January').waitFor();
 
   await getBody(postReceipt(property));
   await page.getByRole('button', { name: '1 receipt to review' }).click();

@@ -131,7 +131,7 @@ function AddTenantForm({ sharedValues, addedCount, onAddAnother }) {
 
   const values = useFormValues(form);
   const draft = planTenancyDraft(account, values, today);
-  const hasNoAddedCharge = draft && !draft.plan.issue && draft.plan.addedCharges.length === 0;
+  const hasNoListedCharge = draft && !draft.plan.issue && draft.suggestedCharges.length === 0;
 
   return (
     <FormScreen
@@ -175,7 +175,7 @@ function AddTenantForm({ sharedValues, addedCount, onAddAnother }) {
       <SpaceAmountField form={form} name="depositHeldMinor" label={t('tenancy.depositHeld')} />
       {draft && <PartMonthOffers form={form} offers={draft.offers} />}
       {draft && <TermsPreview form={form} draft={draft} />}
-      {hasNoAddedCharge && <NextChargeBanner plan={draft.plan} isFirstCharge />}
+      {hasNoListedCharge && <NextChargeBanner plan={draft.plan} isFirstCharge />}
       <FurtherTerms form={form} />
       {duplicateNameSheet}
       <DiscardGuard form={form} />

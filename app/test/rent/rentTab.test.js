@@ -63,6 +63,13 @@ describe('a tenant', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/The amount isn’t readable/);
   });
 
+  test('is not told of a receipt after reporting a cash payment', async () => {
+    const receipts = [buildReceipt({ method: 'cash', hasPhoto: false })];
+    await openRentTab(sita, { charges: [buildCharge(sita, { status: 'submitted', receipts })] });
+
+    expect(await screen.findByText(/^Cash payment reported\./)).toBeOnTheScreen();
+  });
+
   test('copies the account number', async () => {
     const setString = jest.spyOn(Clipboard, 'setStringAsync');
     const bankDetails = { bankName: 'Hana', accountNumber: '110-123', accountHolder: 'Jiyoung' };

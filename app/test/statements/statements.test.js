@@ -11,11 +11,11 @@ import { buildCharge, buildRentAccount, buildRentPayment } from '../rent/rentFix
 
 const TODAY = '2027-02-01';
 
-function buildDocument({ language = 'en', userText = 'Sita' } = {}) {
+function buildDocument({ language = 'en', userText = 'Sita', dueDate = '2027-01-05' } = {}) {
   const account = buildRentAccount(
     { ...sita, name: userText },
     {
-      charges: [buildCharge(sita, { period: '2027-01', dueDate: '2027-01-05' })],
+      charges: [buildCharge(sita, { period: '2027-01', dueDate, paidMinor: 200_000 })],
       payments: [
         buildRentPayment(sita, { amountMinor: 200_000, paidDate: '2027-01-07', note: userText }),
       ],
@@ -26,6 +26,12 @@ function buildDocument({ language = 'en', userText = 'Sita' } = {}) {
 
 test('a rent statement ends in what is still owed', () => {
   expect(buildDocument().totals.at(-1)).toEqual(['Still owed', '₩250,000']);
+});
+
+test('a rent statement says how much of what is owed is not due yet', () => {
+  expect(buildDocument({ dueDate: '2027-02-05' }).notes).toContain(
+    '₩250,000 of what is owed is not due yet.',
+  );
 });
 
 test("a user's markup stays text", () => {

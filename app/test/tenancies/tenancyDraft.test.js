@@ -66,6 +66,10 @@ describe('a part of a month', () => {
     expect(listAddedCharges(draft)).toEqual([['2027-01', 290_000]]);
   });
 
+  test('has no second amount among the charges to correct', () => {
+    expect(planDraft({ moveInPartDate: TODAY }).suggestedCharges).toEqual([]);
+  });
+
   test('is not offered for moving in once the tenant has paid rent', () => {
     const account = { ...ACCOUNT, payments: [buildRentPayment(sita)] };
 

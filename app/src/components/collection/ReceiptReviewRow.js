@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
+import { joinParts } from '../../utils/writingDirection';
 import { ReceiptDecisionButtons } from '../rent/ReceiptDecisionButtons';
 import { ReceiptPhoto } from '../rent/ReceiptPhoto';
 import { Banner, ListRow } from '../ui';
@@ -51,10 +52,13 @@ export function ReceiptReviewRow({ charge, isReviewed }) {
         />
         <ListRow
           title={getMemberLabel(charge.memberId)}
-          subtitle={t('rent.monthAndAmount', {
-            month: formatMonth(charge.period),
-            amount: formatMoney(receipt.amountMinor, currency),
-          })}
+          subtitle={joinParts(
+            t('rent.monthAndAmount', {
+              month: formatMonth(charge.period),
+              amount: formatMoney(receipt.amountMinor, currency),
+            }),
+            receipt.method === 'cash' && t('rentPayment.methods.cash'),
+          )}
           hasChevron
           onPress={() => navigation.navigate('ChargeDetail', { spaceId, chargeId: charge.id })}
           style={styles.row}

@@ -40,7 +40,7 @@ function describeSetup({ spaceId, name, tenantCount, rentNotSetCount }, { t }) {
       ...task,
       icon: 'account-plus-outline',
       tone: 'success',
-      title: t('dashboard.addFirstTenant'),
+      title: t('addTenant.title'),
       route: ['AddTenant', { spaceId }],
     };
   }

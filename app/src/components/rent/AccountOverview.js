@@ -115,9 +115,12 @@ export function LeaseDetails({ account, title }) {
       t('rentAccount.eachMonthFrom', { month: formatPeriod(rentChange.period) }),
       formatAmount(rentChange.monthlyRentMinor + rentChange.maintenanceFeeMinor),
     ],
+    nextCharge && [
+      t('tenancy.rentDay'),
+      t('tenancy.dayOfMonth', { day: tenancy.rentDay ?? space.rentDay }),
+    ],
     [t('tenancy.startDate'), formatFullDate(tenancy.startDate)],
     endDate && [t('tenancy.endDate'), formatFullDate(endDate)],
-    nextCharge && [t('rent.nextCharge'), formatFullDate(nextCharge.dueDate)],
     ...tenancy.waitingLines.map((line) => [
       t('rentAccount.onNextCharge', { label: getLineLabel(line, wording) }),
       formatAmount(line.amountMinor),

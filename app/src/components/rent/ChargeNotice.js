@@ -21,12 +21,14 @@ function PendingNotice({ charge }) {
   return <Banner tone="warning" icon="calendar-clock-outline" message={message} />;
 }
 
-function SubmittedNotice() {
+function SubmittedNotice({ charge: { latestReceipt } }) {
   const { t } = useTranslation();
   const { ownMember } = useCurrentSpace();
-  const message = ownMember.isManager
-    ? t('rent.notice.awaitingYourReview')
-    : t('rent.notice.awaitingReview');
+  const tenantMessage =
+    latestReceipt.method === 'cash'
+      ? t('rent.notice.awaitingCashReview')
+      : t('rent.notice.awaitingReview');
+  const message = ownMember.isManager ? t('rent.notice.awaitingYourReview') : tenantMessage;
   return <Banner tone="info" icon="file-eye-outline" message={message} />;
 }
 

@@ -1,4 +1,5 @@
 import { createFormatters } from '@hanjip/domain/formatting';
+import { sumOutstanding } from '@hanjip/domain/rentCharges';
 import { buildRentStatement } from '@hanjip/domain/rentHistory';
 
 import { i18n } from '../../config/i18n';
@@ -34,6 +35,8 @@ export function buildRentDocument({ account, year, today }, language) {
   const { openingBalanceMinor, closingBalanceMinor, refundedMinor } = statement;
   const formatAmount = (amountMinor) => formatMoney(amountMinor, space.currency);
   const tenantName = getAccountMemberName(account, account.memberId, t);
+  const futureRows = statement.rows.filter(({ type, date }) => type === 'charge' && date > today);
+  const notYetDueMinor = sumOutstanding(futureRows.map(({ charge }) => charge));
 
   return {
     language,
@@ -72,7 +75,10 @@ export function buildRentDocument({ account, year, today }, language) {
         formatAmount(Math.abs(closingBalanceMinor)),
       ],
     ].filter(Boolean),
-    notes: [getDisclaimer(today, wording)],
+    notes: [
+      notYetDueMinor > 0 && t('rentStatement.notYetDue', { amount: formatAmount(notYetDueMinor) }),
+      getDisclaimer(today, wording),
+    ].filter(Boolean),
   };
 }
 

@@ -114,13 +114,13 @@ function AddedCharges({ form, draft: { plan, suggestedCharges } }) {
       {({ value: texts, onChange, error }) => (
         <Field label={t('tenancy.addedCharges')} hint={t('tenancy.addedChargesHint')} error={error}>
           <RowGroup variant="outlined">
-            {plan.addedCharges.map((charge) => (
+            {suggestedCharges.map(({ period, amountMinor }) => (
               <AddedChargeRow
-                key={charge.period}
-                charge={charge}
-                suggestedMinor={findCharge(suggestedCharges, charge.period).amountMinor}
-                text={texts[charge.period]}
-                onChangeText={(text) => onChange({ ...texts, [charge.period]: text })}
+                key={period}
+                charge={findCharge(plan.addedCharges, period)}
+                suggestedMinor={amountMinor}
+                text={texts[period]}
+                onChangeText={(text) => onChange({ ...texts, [period]: text })}
               />
             ))}
           </RowGroup>
@@ -172,10 +172,10 @@ export function PartMonthOffers({ form, offers }) {
 
 /** The charges that saving `draft` adds, which can be corrected, and those it changes or voids. */
 export function TermsPreview({ form, draft }) {
-  const { plan } = draft;
+  const { plan, suggestedCharges } = draft;
   return (
     <>
-      {plan.addedCharges.length > 0 && <AddedCharges form={form} draft={draft} />}
+      {suggestedCharges.length > 0 && <AddedCharges form={form} draft={draft} />}
       <ChargeChanges changes={listChargeChanges(plan).filter(({ type }) => type !== 'added')} />
     </>
   );

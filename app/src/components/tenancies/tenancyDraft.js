@@ -1,4 +1,5 @@
 import { parseAmountInput } from '@hanjip/domain/money';
+import { isMoveInLine } from '@hanjip/domain/rentCharges';
 import { planTermsChange } from '@hanjip/domain/rentTerms';
 import { tenancySchema } from '@hanjip/domain/schemas/rentSchemas';
 
@@ -130,7 +131,9 @@ export function planTenancyDraft(account, values, today) {
     }
   }
 
-  const suggestedCharges = planTermsChange(account, { ...terms, ...parts }, today).addedCharges;
+  const { addedCharges } = planTermsChange(account, { ...terms, ...parts }, today);
+  // A charge that is only the first part of a month has its amount field in the offer.
+  const suggestedCharges = addedCharges.filter(({ lines }) => !lines.every(isMoveInLine));
   const chargeCorrections = suggestedCharges.flatMap(({ period }) => {
     const amountMinor = readOverride('chargeCorrections', values.chargeCorrections[period]);
     return amountMinor ? { period, amountMinor } : [];
