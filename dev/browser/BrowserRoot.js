@@ -1,4 +1,4 @@
-import { useDirection } from '@hanjip/app/src/hooks/useDirection';
+import { useDirection } from '@hanjip/app/src/hooks/useLanguage';
 import { StyleSheet, View } from 'react-native';
 
 /** react-native-web resolves start and end styles from the `dir` prop, not from `direction`. */
