@@ -1,4 +1,5 @@
 import { profileSchema } from '@hanjip/domain/schemas/profileSchemas';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -74,6 +75,53 @@ function NotificationSettings({ pushEnabled, onChange }) {
   );
 }
 
+function AccountSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionHeader title={t('settings.account')} />
+      <RowGroup>
+        <ListRow
+          title={t('changeEmail.title')}
+          leading={<IconTile icon="email-edit-outline" tone="info" />}
+          hasChevron
+          onPress={() => navigation.navigate('ChangeEmail')}
+        />
+        <ListRow
+          title={t('phones.title')}
+          leading={<IconTile icon="cellphone-key" tone="purple" />}
+          hasChevron
+          onPress={() => navigation.navigate('SignedInPhones')}
+        />
+        <ListRow
+          title={t('pastHomes.title')}
+          leading={<IconTile icon="home-clock-outline" tone="teal" />}
+          hasChevron
+          onPress={() => navigation.navigate('PastHomes')}
+        />
+        <ListRow
+          title={t('chat.block.listTitle')}
+          leading={<IconTile icon="account-cancel-outline" tone="orange" />}
+          hasChevron
+          onPress={() => navigation.navigate('BlockedPeople')}
+        />
+      </RowGroup>
+      <RowGroup>
+        <SignOutRow />
+        <ListRow
+          aria-label={t('deleteAccount.title')}
+          title={t('deleteAccount.title')}
+          titleColor="danger"
+          leading={<IconTile icon="trash-can-outline" tone="danger" />}
+          hasChevron
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
 const displayNameSchema = profileSchema.pick({ displayName: true });
 
 function DisplayNameForm({ displayName, onSaved }) {
@@ -106,7 +154,7 @@ function DisplayNameSheet({ isOpen, onClose, displayName }) {
   );
 }
 
-export function SettingsScreen({ navigation }) {
+export function SettingsScreen() {
   const { t, i18n } = useTranslation();
   const { isolateLeftToRight } = useFormatters();
   const profile = useOptimisticProfile();
@@ -131,19 +179,16 @@ export function SettingsScreen({ navigation }) {
             />
           }
         />
-        <ListRow
-          title={t('changeEmail.title')}
-          leading={<IconTile icon="email-edit-outline" tone="neutral" />}
-          hasChevron
-          onPress={() => navigation.navigate('ChangeEmail')}
-        />
-        <ListRow
-          title={t('phones.title')}
-          leading={<IconTile icon="cellphone-key" tone="neutral" />}
-          hasChevron
-          onPress={() => navigation.navigate('SignedInPhones')}
-        />
       </RowGroup>
+
+      <SectionHeader title={t('settings.language')} />
+      <Card>
+        <LanguageGrid
+          label={t('settings.language')}
+          value={i18n.language}
+          onChange={pickAccountLanguage}
+        />
+      </Card>
 
       <SectionHeader title={t('settings.appearance')} />
       <SegmentedControl
@@ -157,47 +202,12 @@ export function SettingsScreen({ navigation }) {
         onChange={saveThemePreference}
       />
 
-      <SectionHeader title={t('settings.language')} />
-      <Card>
-        <LanguageGrid
-          label={t('settings.language')}
-          value={i18n.language}
-          onChange={pickAccountLanguage}
-        />
-      </Card>
-
       <NotificationSettings
         pushEnabled={profile.pushEnabled}
         onChange={(pushEnabled) => updateProfile({ pushEnabled })}
       />
 
-      <SectionHeader title={t('settings.account')} />
-      <RowGroup>
-        <ListRow
-          title={t('pastHomes.title')}
-          subtitle={t('pastHomes.hint')}
-          leading={<IconTile icon="home-clock-outline" tone="teal" />}
-          hasChevron
-          onPress={() => navigation.navigate('PastHomes')}
-        />
-        <ListRow
-          title={t('chat.block.listTitle')}
-          subtitle={t('chat.block.listHint')}
-          leading={<IconTile icon="account-cancel-outline" tone="orange" />}
-          hasChevron
-          onPress={() => navigation.navigate('BlockedPeople')}
-        />
-        <SignOutRow />
-        <ListRow
-          aria-label={t('deleteAccount.title')}
-          title={t('deleteAccount.title')}
-          titleColor="danger"
-          leading={<IconTile icon="trash-can-outline" tone="danger" />}
-          hasChevron
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
-      </RowGroup>
-
+      <AccountSection />
       <AboutSection />
 
       <DisplayNameSheet

@@ -57,20 +57,21 @@ export function UpdateScreen({ requiredUpdate }) {
           illustration="update"
           title={t('update.title')}
           message={store.url ? t('update.message') : t('update.messageWithoutStore')}
-        />
-        {profile && <KeptDataBanner />}
-        {store.url && (
+        >
+          {profile && <KeptDataBanner />}
+          {store.url && (
+            <Button
+              label={t('update.openStore', { storeName: store.name })}
+              icon={store.icon}
+              onPress={() => openExternalLink(store.url)}
+            />
+          )}
           <Button
-            label={t('update.openStore', { storeName: store.name })}
-            icon={store.icon}
-            onPress={() => openExternalLink(store.url)}
+            label={t('update.checkAgain')}
+            variant={store.url ? 'text' : 'primary'}
+            onPress={checkVersion}
           />
-        )}
-        <Button
-          label={t('update.checkAgain')}
-          variant={store.url ? 'text' : 'primary'}
-          onPress={checkVersion}
-        />
+        </EmptyState>
         <Text variant="caption" color="textSecondary" align="center">
           {t('update.versions', { appVersion, minAppVersion: requiredUpdate.minAppVersion })}
         </Text>

@@ -32,7 +32,7 @@ export function WelcomeScreen({ navigation }) {
       <SafeAreaView style={styles.fill}>
         <ScrollView contentContainerStyle={styles.content}>
           <View style={styles.intro}>
-            <View>
+            <View style={styles.heading}>
               <View style={isCompact ? styles.compactBrand : styles.brand}>
                 <Logo size={isCompact ? 44 : 84} />
                 <Wordmark size={isCompact ? 36 : 48} />
@@ -89,6 +89,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.lg,
   },
   intro: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+  heading: { gap: spacing.md },
   brand: { gap: spacing.xl },
   compactBrand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   languages: { flexGrow: 0.6, gap: spacing.sm },
