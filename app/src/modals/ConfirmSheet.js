@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, IconTile, Text } from '../components/ui';
 import { spacing } from '../config/theme';
+import { useIsLargeText } from '../hooks/useWindowSize';
 import { Sheet } from './Sheet';
 
 /** Stays open after `onConfirm`, so that the caller closes it when its request succeeds. */
@@ -20,7 +21,10 @@ export function ConfirmSheet({
   children,
 }) {
   const { t } = useTranslation();
-  const iconTile = icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'success'} />;
+  const isLargeText = useIsLargeText();
+  const iconTile = icon && !isLargeText && (
+    <IconTile icon={icon} tone={isDestructive ? 'danger' : 'success'} />
+  );
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title} headerAction={iconTile}>

@@ -46,7 +46,7 @@ function DayChooser({ period, selectedDate, minDate, maxDate, onSelect }) {
           align="center"
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          allowFontScaling={false}
         >
           {formatWeekday(date)}
         </Text>

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Dimensions, StyleSheet } from 'react-native';
 
-import { SummaryCard, TabBar } from '../../src/components/ui';
+import { Amount, ListRow, SummaryCard, TabBar, Text } from '../../src/components/ui';
 import { spacing, textVariants } from '../../src/config/theme';
 import { estimateAmountWidth } from '../../src/utils/estimateAmountWidth';
 import { renderComponent } from '../support/renderComponent';
@@ -41,6 +41,26 @@ describe('at a font scale of 2 in a window of 320 points', () => {
     const textWidth = estimateAmountWidth(text) * getScaledFontSize(text);
 
     expect(textWidth).toBeLessThanOrEqual(CARD_CONTENT_WIDTH);
+  });
+
+  test('an amount in a row grows', async () => {
+    await renderComponent(<Amount amountMinor={1_750_000} currency="KRW" />);
+
+    expect(getScaledFontSize('₩1,750,000')).toBeGreaterThan(1.5 * textVariants.bodyStrong.fontSize);
+  });
+
+  test('a row omits its decorative leading element', async () => {
+    await renderComponent(<ListRow title="Rent" leading={<Text>Leading</Text>} />);
+
+    expect(screen.queryByText('Leading')).toBeNull();
+  });
+
+  test('a row keeps a required leading element', async () => {
+    await renderComponent(
+      <ListRow title="Rent" leading={<Text>Leading</Text>} isLeadingRequired />,
+    );
+
+    expect(screen.getByText('Leading')).toBeOnTheScreen();
   });
 
   test('the labels of five tabs keep their unscaled size', async () => {

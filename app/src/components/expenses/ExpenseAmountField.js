@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useWindowSize';
 import { PickerSheet } from '../../modals/PickerSheet';
 import { useExpenseSuggestions } from '../../queries/expenseSuggestions';
 import { showError, showErrorMessage } from '../../services/feedback';
@@ -20,7 +21,7 @@ import {
 } from '../../utils/amountInput';
 import { getDeviceDate } from '../../utils/deviceDate';
 import { listCurrencyOptions } from '../spaces/currencyOptions';
-import { Chip, HeroAmountInput, TextField } from '../ui';
+import { Chip, HeroAmountInput, IconButton, TextField } from '../ui';
 import { FormField, useFormValue } from '../ui/form';
 import { evaluateAmount, resolveRateText } from './expenseValues';
 
@@ -49,6 +50,7 @@ function enterAmount(form, text, space) {
 export function PasteButton({ form }) {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
+  const isLargeText = useIsLargeText();
 
   function enterPayment({ amountMinor, typedCurrency = space.currency, title, date, isRefund }) {
     selectCurrency(form, typedCurrency, space);
@@ -71,9 +73,11 @@ export function PasteButton({ form }) {
     else showErrorMessage(t('expenseForm.noAmountFound'));
   }
 
+  const Control = isLargeText ? IconButton : Chip;
   return (
-    <Chip
+    <Control
       role="button"
+      variant="muted"
       icon="content-paste"
       label={t('expenseForm.paste')}
       onPress={() => pasteClipboard().catch(showError)}
@@ -143,11 +147,12 @@ function ConversionFields({ form }) {
   const { space } = useCurrentSpace();
   const { getCurrencySymbol } = useFormatters();
   const { amountMinor, original, currency, rateText } = useExpenseAmount(form);
+  const isLargeText = useIsLargeText();
   const fieldProps = {
     isNumeric: true,
     selectTextOnFocus: true,
     prefix: getCurrencySymbol(space.currency),
-    style: styles.conversionField,
+    style: isLargeText ? styles.fullWidth : styles.conversionField,
   };
 
   return (
@@ -223,5 +228,6 @@ export function ExpenseAmountField({ form, ...inputProps }) {
 const styles = StyleSheet.create({
   currency: { alignSelf: 'flex-start', marginTop: 10, marginHorizontal: spacing.xs },
   conversion: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  fullWidth: { width: '100%' },
   conversionField: { flexGrow: 1, flexBasis: 130 },
 });

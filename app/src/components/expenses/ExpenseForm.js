@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsLargeText } from '../../hooks/useWindowSize';
 import { DiscardGuard } from '../../modals/DiscardGuard';
 import { FormDateField } from '../../modals/FormDateField';
 import { useExpenseSuggestions, useSameAmountExpenses } from '../../queries/expenseSuggestions';
@@ -128,6 +129,7 @@ export function ExpenseForm({
     },
   });
   const { areKeysVisible, insertKey, inputProps } = useAmountKeys(form);
+  const isLargeText = useIsLargeText();
   const isRefund = useFormValue(form, 'isRefund');
 
   const footer = (
@@ -167,14 +169,14 @@ export function ExpenseForm({
         {!input && <RecentTitles form={form} />}
         <ExpensePhotosField form={form} expense={expense} />
         <View style={styles.pair}>
-          <PayerField form={form} style={styles.payer} />
+          <PayerField form={form} style={isLargeText ? styles.fullWidth : styles.payer} />
           <FormDateField
             form={form}
             name="expenseDate"
             label={t('expenses.date')}
             isLabelHidden
             hasChevron={false}
-            style={styles.date}
+            style={isLargeText ? styles.fullWidth : styles.date}
           />
         </View>
         <SplitEditor form={form} />
@@ -188,6 +190,7 @@ export function ExpenseForm({
 const styles = StyleSheet.create({
   fields: { gap: spacing.sm },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  fullWidth: { width: '100%' },
   payer: { flexGrow: 1, flexBasis: 150 },
   date: { flexGrow: 1, flexBasis: 120 },
 });

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useWindowSize';
 import { getDeviceDate } from '../../utils/deviceDate';
 import { isUnsynced } from '../../utils/outboxEntries';
 import { OutboxBadge } from '../outbox/OutboxBadge';
@@ -65,7 +66,7 @@ function OwnEffect({ expense, currency }) {
 
   const { text, color = 'textSecondary' } = getCaption();
   return (
-    <Text variant="small" color={color} align="end">
+    <Text variant="small" color={color}>
       {text}
     </Text>
   );
@@ -75,6 +76,8 @@ function ExpenseRow({ expense }) {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const lineStyle = [styles.line, isLargeText && styles.largeTextLine];
   // A pending expense keeps the currency that it was typed in.
   const { currency = space.currency, outboxEntry } = expense;
   const iconLabels = [
@@ -92,14 +95,18 @@ function ExpenseRow({ expense }) {
         navigation.navigate('ExpenseDetail', { spaceId: space.id, expenseId: expense.id })
       }
     >
-      <View style={styles.line}>
-        <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
+      <View style={lineStyle}>
+        <Text
+          variant="bodyStrong"
+          numberOfLines={2}
+          style={[styles.title, isLargeText && styles.fullWidth]}
+        >
           {expense.title}
         </Text>
         <Amount amountMinor={getSignedAmount(expense)} currency={currency} align="end" />
       </View>
-      <View style={[styles.line, styles.statusLine]}>
-        <View style={styles.status}>
+      <View style={[lineStyle, styles.statusLine]}>
+        <View style={[styles.status, isLargeText && styles.fullWidth]}>
           {isUnsynced(outboxEntry) ? (
             <OutboxBadge entry={outboxEntry} />
           ) : (
@@ -152,6 +159,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
   },
   title: { flexGrow: 1, flexBasis: 96 },
+  largeTextLine: { justifyContent: 'flex-start' },
+  fullWidth: { flexBasis: '100%' },
   statusLine: { alignItems: 'center' },
   status: { flexGrow: 1, flexShrink: 1 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -14,6 +14,7 @@ function ChoiceRow({ title, description, isSelected, onPress }) {
       aria-checked={isSelected}
       title={title}
       subtitle={description}
+      isLeadingRequired
       leading={<RadioIcon isSelected={isSelected} />}
       onPress={onPress}
       style={[styles.choice, isSelected && styles.selectedChoice]}

@@ -85,6 +85,7 @@ export function KeptTermsField({ rent, names, value, onChange, error }) {
         aria-checked={isSelected}
         title={t('merge.termsOf', { name: names[side] })}
         subtitle={describeTerms(terms, formatAmount, t)}
+        isLeadingRequired
         leading={
           <Icon
             name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}

@@ -32,6 +32,7 @@ function EarlierReceiptRow({ receipt }) {
 
   return (
     <ListRow
+      isLeadingRequired
       leading={
         <ReceiptPhoto
           receipt={receipt}

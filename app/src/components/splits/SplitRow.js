@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
+import { useIsLargeText } from '../../hooks/useWindowSize';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { Badge, Checkbox, FieldError, Text } from '../ui';
 
@@ -23,14 +24,15 @@ export function SplitRow({
 }) {
   const { t } = useTranslation();
   const { getMember, getMemberLabel } = useCurrentSpace();
+  const isLargeText = useIsLargeText();
   const member = getMember(memberId);
   const name = getMemberLabel(memberId);
 
   const memberSummary = (
     <View style={styles.memberSummary}>
-      <MemberAvatar member={member} size={36} />
+      {!isLargeText && <MemberAvatar member={member} size={36} />}
       <View style={styles.labels}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={2}>
           {name}
         </Text>
         {caption}
@@ -41,13 +43,13 @@ export function SplitRow({
 
   return (
     <View>
-      <View style={styles.row}>
+      <View style={[styles.row, isLargeText && styles.wrappingRow]}>
         {onToggle ? (
           <Checkbox
             label={name}
             isChecked={isIncluded}
             onChange={(isChecked) => onToggle([member.id], isChecked)}
-            style={styles.checkbox}
+            style={[styles.checkbox, isLargeText && styles.wideCheckbox]}
           >
             {memberSummary}
           </Checkbox>
@@ -64,6 +66,9 @@ export function SplitRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 52 },
   checkbox: { flex: 1 },
+  // An input or share that would leave the name less than this basis moves below it.
+  wideCheckbox: { flexBasis: '42%' },
+  wrappingRow: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end', rowGap: 0 },
   memberSummary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1, paddingVertical: spacing.xs },
 });

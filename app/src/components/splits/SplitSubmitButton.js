@@ -117,6 +117,7 @@ export function SplitSubmitButton({ form, label, keys }) {
           label={isCompact ? t('common.save') : label}
           aria-label={label}
           size={isCompact ? 'small' : 'large'}
+          isSingleLine={isCompact}
           isDisabled={Boolean(issue)}
           style={keys || !issue ? styles.wideButton : styles.narrowButton}
         />
@@ -128,7 +129,7 @@ export function SplitSubmitButton({ form, label, keys }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: 6 },
   issue: { flex: 1, minHeight: sizes.control },
-  wideButton: { flex: 1 },
+  wideButton: { flex: 1, paddingHorizontal: spacing.xs },
   narrowButton: { minWidth: 72, maxWidth: '40%' },
   dailyAmount: { minHeight: 20 },
   shares: {

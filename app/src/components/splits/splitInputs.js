@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { NUMERIC_FONT_FAMILIES } from '../../config/fonts';
 import { radii, sizes, textVariants } from '../../config/theme';
@@ -7,12 +7,23 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { getAmountInputMode, regroupAmountInput } from '../../utils/amountInput';
 import { BaseInput, Icon, TextField, Touchable } from '../ui';
 
+const PERCENT_INPUT_WIDTH = 96;
+const AMOUNT_INPUT_WIDTH = 132;
+const MAX_FONT_SCALE = 1.5;
+
 const NUMBER_FIELD_PROPS = {
+  maxFontSizeMultiplier: MAX_FONT_SCALE,
   size: 'small',
   isLabelHidden: true,
   isNumeric: true,
   selectTextOnFocus: true,
 };
+
+/** Returns the style of an input that holds as many digits at any font scale as `width` does at 1. */
+function useScaledWidthStyle(width) {
+  const { fontScale } = useWindowDimensions();
+  return { width: width * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE) };
+}
 
 function StepButton({ icon, label, isDisabled, onPress }) {
   const styles = useStyles();
@@ -60,7 +71,7 @@ export function WeightStepper({ label, text, weight, maxWeight, onChangeText }) 
 }
 
 export function PercentInput({ label, text = '', placeholder, onChangeText }) {
-  const styles = useStyles();
+  const widthStyle = useScaledWidthStyle(PERCENT_INPUT_WIDTH);
   return (
     <TextField
       {...NUMBER_FIELD_PROPS}
@@ -70,13 +81,13 @@ export function PercentInput({ label, text = '', placeholder, onChangeText }) {
       suffix="%"
       inputMode="decimal"
       onChangeText={onChangeText}
-      style={styles.percentInput}
+      style={widthStyle}
     />
   );
 }
 
 export function AmountInput({ label, text = '', placeholder, currency, onChangeText, style }) {
-  const styles = useStyles();
+  const widthStyle = useScaledWidthStyle(AMOUNT_INPUT_WIDTH);
   return (
     <TextField
       {...NUMBER_FIELD_PROPS}
@@ -85,14 +96,12 @@ export function AmountInput({ label, text = '', placeholder, currency, onChangeT
       placeholder={placeholder}
       inputMode={getAmountInputMode(currency)}
       onChangeText={(nextText) => onChangeText(regroupAmountInput(nextText, text, currency))}
-      style={style ?? styles.amountInput}
+      style={style ?? widthStyle}
     />
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  percentInput: { width: 96 },
-  amountInput: { width: 132 },
   stepper: { flexDirection: 'row', borderRadius: radii.sm, backgroundColor: colors.surfaceMuted },
   step: {
     width: sizes.touchTarget,

@@ -13,6 +13,13 @@ const MIN_FONT_SIZE = 13;
 // The part of the window's width that an amount may take before its font shrinks.
 const WIDTH_RATIOS = { display: 0.74, headline: 0.48, title: 0.44 };
 const DEFAULT_WIDTH_RATIO = 0.32;
+const OWN_LINE_WIDTH_RATIO = 0.66;
+
+/** The ratio grows with `fontScale`, because a row then moves its amount to a line of its own. */
+function getWidthRatio(variant, fontScale) {
+  const ratio = WIDTH_RATIOS[variant] ?? DEFAULT_WIDTH_RATIO;
+  return Math.max(ratio, Math.min(ratio * fontScale, OWN_LINE_WIDTH_RATIO));
+}
 
 /** Returns the font size and the largest font scale with which `text` fits `availableWidth`. */
 function fitFont(text, variant, availableWidth) {
@@ -67,11 +74,10 @@ function StaticAmount({
   ...textProps
 }) {
   const { formatMoney } = useFormatters();
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const text = formatMoney(amountMinor, currency, { isSigned });
   const hasLatinDigits = /\d/.test(text);
-  const availableWidth =
-    windowWidth * (WIDTH_RATIOS[variant] ?? DEFAULT_WIDTH_RATIO) - reservedWidth;
+  const availableWidth = windowWidth * getWidthRatio(variant, fontScale) - reservedWidth;
   const { fontSize, maxFontScale } = fitFont(text, variant, availableWidth);
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useWindowSize';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAnnouncement } from '../../hooks/useScreenReader';
 import { useTheme } from '../../hooks/useTheme';
@@ -39,18 +40,27 @@ export function Banner({
 }) {
   const { tones } = useTheme();
   const isCompact = useContext(IsInsideFooterContext);
+  const isLargeText = useIsLargeText();
   const textProps = { color: tone, ...(isCompact && FOOTER_TEXT_PROPS) };
+  const isStacked = isLargeText && !isCompact;
   const spokenText = [title, message].filter((part) => typeof part === 'string').join('. ');
   useAnnouncement(tone === 'danger' && spokenText);
 
   return (
-    <View style={[styles.banner, { backgroundColor: tones[tone].background }, style]}>
-      {icon && !isCompact ? <Icon name={icon} size={18} color={tone} /> : null}
+    <View
+      style={[
+        styles.banner,
+        isStacked && styles.stackedBanner,
+        { backgroundColor: tones[tone].background },
+        style,
+      ]}
+    >
+      {icon && !isCompact && !isLargeText ? <Icon name={icon} size={18} color={tone} /> : null}
       <View
         accessible
         role={tone === 'danger' ? 'alert' : undefined}
         aria-live="polite"
-        style={[styles.body, isCompact && styles.compactBody]}
+        style={[styles.body, isCompact && styles.compactBody, isStacked && styles.stackedBody]}
       >
         <View style={styles.texts}>
           <TextSlot content={title} variant="labelStrong" {...textProps} />
@@ -59,7 +69,10 @@ export function Banner({
         <TextSlot content={trailing} variant="labelStrong" {...textProps} />
       </View>
       {actionLabel ? (
-        <Touchable onPress={() => onAction()} style={styles.action}>
+        <Touchable
+          onPress={() => onAction()}
+          style={[styles.action, isStacked && styles.stackedAction]}
+        >
           <Text variant="labelStrong" color={tone} align="center" style={styles.actionLabel}>
             {actionLabel}
           </Text>
@@ -86,6 +99,9 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingVertical: spacing.md,
   },
+  stackedBanner: { flexWrap: 'wrap', rowGap: 0 },
+  stackedBody: { flexBasis: '100%' },
+  stackedAction: { maxWidth: '100%', marginTop: -spacing.md, marginBottom: spacing.xs },
   compactBody: { paddingVertical: 6 },
   // A wide `trailing` wraps below the texts instead of narrowing them past this basis.
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 2 },

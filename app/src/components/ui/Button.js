@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useWindowSize';
 import { usePendingAction } from '../../hooks/usePendingAction';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
@@ -27,13 +28,17 @@ function getAppearance(variant, isDisabled) {
   };
 }
 
-/** While a promise returned by `onPress` is pending, the button is busy and ignores presses. */
+/**
+ * While a promise returned by `onPress` is pending, the button is busy and ignores presses.
+ * With `isSingleLine` the label shrinks instead of wrapping.
+ */
 export function Button({
   label,
   onPress,
   variant = 'primary',
   size = 'large',
   icon,
+  isSingleLine = false,
   isBusy = false,
   isDisabled = false,
   style,
@@ -41,6 +46,7 @@ export function Button({
 }) {
   const { colors, getColor } = useTheme();
   const { isPending, runAction } = usePendingAction(onPress);
+  const isLargeText = useIsLargeText();
   const isInProgress = isBusy || isPending;
   const { fill, color } = getAppearance(variant, isDisabled && !isInProgress);
 
@@ -54,11 +60,13 @@ export function Button({
       style={[styles.button, styles[size], { backgroundColor: colors[fill] }, style]}
     >
       <View style={[styles.content, isInProgress && styles.hidden]}>
-        {icon ? <Icon name={icon} size={20} color={color} /> : null}
+        {icon && !isLargeText ? <Icon name={icon} size={20} color={color} /> : null}
         <Text
           variant={size === 'large' ? 'heading' : 'bodyStrong'}
           color={color}
           align="center"
+          numberOfLines={isSingleLine ? 1 : undefined}
+          adjustsFontSizeToFit={isSingleLine}
           style={styles.label}
         >
           {label}

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useWindowSize';
 import { Text, TextSlot } from './Text';
 
 export function DetailRow({ label, value, isEmphasized = false }) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.wrappingRow]}>
       <Text
         variant={isEmphasized ? 'bodyStrong' : 'body'}
         color={isEmphasized ? 'text' : 'textSecondary'}
@@ -13,7 +15,7 @@ export function DetailRow({ label, value, isEmphasized = false }) {
       >
         {label}
       </Text>
-      <View style={styles.value}>
+      <View style={[styles.value, isLargeText && styles.wideValue]}>
         <TextSlot content={value} variant="bodyStrong" align="end" />
       </View>
     </View>
@@ -31,4 +33,6 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   value: { maxWidth: '62%', alignItems: 'flex-end' },
+  wrappingRow: { flexWrap: 'wrap', rowGap: 0 },
+  wideValue: { maxWidth: '100%', flexGrow: 1 },
 });

@@ -3,13 +3,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useWindowSize';
 import { Icon } from './Icon';
 import { Text, TextSlot } from './Text';
 import { Touchable } from './Touchable';
 
 // Where `trailing` would leave the title less than this, it moves to a line of its own.
 const MIN_BODY_WIDTH = 68;
-// Below this window width, a row with a date omits `leading` to keep its amount on the title's line.
+// Below this window width divided by the font scale, a row with a date omits `leading` to keep its
+// amount on the title's line.
 const MIN_WIDTH_FOR_DATE_AND_LEADING = 360;
 
 function DateColumn({ date }) {
@@ -30,6 +32,7 @@ function DateColumn({ date }) {
 /**
  * `date` is a YYYY-MM-DD string. The title wraps without a limit unless `titleLines` is given,
  * because a truncated Korean, Hindi, Nepali, Bengali or Urdu sentence loses its verb.
+ * With large text `leading` is omitted, unless `isLeadingRequired` says that it is no decoration.
  * Without `title`, `children` lay out the row's text.
  */
 export function ListRow({
@@ -41,6 +44,7 @@ export function ListRow({
   date,
   leading,
   trailing,
+  isLeadingRequired = false,
   isDense = false,
   hasChevron = false,
   children,
@@ -48,12 +52,15 @@ export function ListRow({
   ...containerProps
 }) {
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const isLeadingVisible = !date || windowWidth >= MIN_WIDTH_FOR_DATE_AND_LEADING;
+  const isLargeText = useIsLargeText();
+  const hasRoomForLeading = date
+    ? windowWidth / fontScale >= MIN_WIDTH_FOR_DATE_AND_LEADING
+    : !isLargeText;
   const Container = containerProps.onPress ? Touchable : View;
   return (
     <Container {...containerProps} style={[styles.row, isDense && styles.denseRow, style]}>
       {date ? <DateColumn date={date} /> : null}
-      {isLeadingVisible && leading}
+      {(hasRoomForLeading || isLeadingRequired) && leading}
       <View style={[styles.content, isDense && styles.denseContent]}>
         <View
           style={[
@@ -83,7 +90,13 @@ export function ListRow({
           {children}
         </View>
         {trailing ? (
-          <View style={[styles.trailing, !isDense && styles.spacedLines]}>
+          <View
+            style={[
+              styles.trailing,
+              !isDense && styles.spacedLines,
+              isLargeText && styles.wideTrailing,
+            ]}
+          >
             <TextSlot content={trailing} color="textSecondary" align="end" />
           </View>
         ) : null}
@@ -119,4 +132,5 @@ const styles = StyleSheet.create({
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   title: { flexShrink: 1 },
   trailing: { maxWidth: '75%', alignItems: 'flex-end' },
+  wideTrailing: { maxWidth: '100%' },
 });

@@ -7,6 +7,8 @@ import { TextSlot } from './Text';
 
 // Below this window width, a title beside action buttons needs the smaller font to fit.
 const MIN_WIDTH_FOR_LARGE_TITLE = 360;
+// The header never scrolls away and shares its line with buttons, so its text grows less.
+const MAX_FONT_SCALE = 1.15;
 
 export function ScreenHeader({
   title,
@@ -47,8 +49,15 @@ export function ScreenHeader({
           role="heading"
           variant={titleVariant}
           numberOfLines={subtitle ? 1 : 2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         />
-        <TextSlot content={subtitle} variant="caption" color="textSecondary" numberOfLines={1} />
+        <TextSlot
+          content={subtitle}
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        />
       </View>
       {actions ? <View style={styles.actions}>{actions}</View> : null}
     </View>

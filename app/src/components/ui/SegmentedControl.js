@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useWindowSize';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -11,8 +12,8 @@ function getLabelColor(isSelected) {
 }
 
 /**
- * Segments are equally wide unless `isSizedByLabels`. An option can have a `trailingIcon`,
- * and the `language` of its label.
+ * Segments are equally wide unless `isSizedByLabels`; with large text they wrap onto further rows.
+ * An option can have a `trailingIcon`, and the `language` of its label.
  */
 export function SegmentedControl({
   options,
@@ -24,8 +25,13 @@ export function SegmentedControl({
   style,
 }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, styles[variant], style]}>
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.track, styles[variant], isLargeText && styles.wrappingTrack, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = getLabelColor(isSelected);
@@ -37,7 +43,8 @@ export function SegmentedControl({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              isSizedByLabels ? styles.labelWidth : styles.equalWidth,
+              isSizedByLabels || isLargeText ? styles.labelWidth : styles.equalWidth,
+              isLargeText && styles.paddedSegment,
               isSelected && styles.selected,
             ]}
           >
@@ -60,6 +67,7 @@ export function SegmentedControl({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { flexDirection: 'row', padding: 3, borderRadius: radii.md },
+  wrappingTrack: { flexWrap: 'wrap' },
   muted: { backgroundColor: colors.surfaceMuted },
   surface: { backgroundColor: colors.surface },
   segment: {
@@ -70,6 +78,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.md - 3,
   },
+  paddedSegment: { paddingHorizontal: spacing.md },
   equalWidth: { flex: 1 },
   labelWidth: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1 },

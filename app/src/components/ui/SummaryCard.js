@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { useIsLargeText } from '../../hooks/useWindowSize';
 import { Amount } from './Amount';
 import { Text, TextSlot } from './Text';
 
@@ -26,6 +27,7 @@ export function SummaryCard({
   children,
 }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const appearance = APPEARANCES[isOwing ? 'owing' : 'standard'];
   return (
     <LinearGradient
@@ -35,8 +37,8 @@ export function SummaryCard({
       style={styles.card}
     >
       <View style={[styles.circle, { backgroundColor: colors[appearance.glow] }]} />
-      <View style={styles.summary}>
-        <View style={styles.figures}>
+      <View style={!isLargeText && styles.summary}>
+        <View style={!isLargeText && styles.figures}>
           <TextSlot content={label} color="onDarkSecondary" />
           {title ? (
             <TextSlot content={title} variant="headline" color="onDark" />
@@ -47,7 +49,7 @@ export function SummaryCard({
               variant="display"
               color={appearance.amount}
               isAnimated
-              reservedWidth={trailing ? SUMMARY_TRAILING_WIDTH + spacing.sm : 0}
+              reservedWidth={trailing && !isLargeText ? SUMMARY_TRAILING_WIDTH + spacing.sm : 0}
             />
           )}
           <TextSlot content={caption} color="onDarkSecondary" />

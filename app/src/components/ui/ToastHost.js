@@ -8,6 +8,7 @@ import Toast from 'react-native-toast-message';
 
 import { radii, sizes, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
+import { useIsLargeText } from '../../hooks/useWindowSize';
 import { registerToastObstacle, selectTopSheet, useOverlayStore } from '../../stores/overlayStore';
 import { Icon } from './Icon';
 import { Text, TextSlot } from './Text';
@@ -16,9 +17,12 @@ import { Touchable } from './Touchable';
 const TOAST_MARGIN = spacing.sm;
 // A toast of two lines and its margin, in points.
 const TOAST_AREA_HEIGHT = 72;
+// A toast cannot scroll and covers the screen's content, so its text grows less.
+const MAX_FONT_SCALE = 1.3;
 
 function ToastMessage({ icon, iconColor, text1, props, isVisible, hide }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   useEffect(() => {
     if (isVisible) AccessibilityInfo.announceForAccessibility(text1);
   }, [isVisible, text1]);
@@ -33,13 +37,23 @@ function ToastMessage({ icon, iconColor, text1, props, isVisible, hide }) {
   const hiddenStyle = !isVisible && styles.hidden;
   return (
     <View aria-hidden={!isVisible} style={[styles.toast, hiddenStyle]}>
-      <Icon name={icon} color={iconColor} />
+      {!isLargeText && <Icon name={icon} color={iconColor} />}
       <Pressable disabled={!isVisible} onPress={() => hide()} style={[styles.body, hiddenStyle]}>
-        <TextSlot content={text1} variant="labelStrong" color="onDark" />
+        <TextSlot
+          content={text1}
+          variant="labelStrong"
+          color="onDark"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        />
       </Pressable>
       {props.actionLabel ? (
         <Touchable disabled={!isVisible} onPress={runAction} style={[styles.action, hiddenStyle]}>
-          <Text variant="bodyStrong" color="primary" align="center">
+          <Text
+            variant="bodyStrong"
+            color="primary"
+            align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {props.actionLabel}
           </Text>
         </Touchable>
