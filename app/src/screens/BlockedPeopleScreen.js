@@ -1,6 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Button, EmptyState, List, ListRow, QueryState, Screen } from '../components/ui';
+import {
+  Avatar,
+  Button,
+  EmptyState,
+  List,
+  ListRow,
+  QueryState,
+  Screen,
+  Text,
+} from '../components/ui';
 import { ListSkeleton } from '../components/ui/skeletons';
 import { useDateLabel } from '../hooks/useDateLabel';
 import { useBlocksQuery, useUnblockMutation } from '../queries/messages';
@@ -56,6 +65,13 @@ export function BlockedPeopleScreen() {
                 onUnblock={unblock}
               />
             )}
+            footer={
+              blocks.length > 0 && (
+                <Text variant="caption" color="textSecondary">
+                  {t('chat.block.listHint')}
+                </Text>
+              )
+            }
             empty={
               <EmptyState
                 illustration="chat"

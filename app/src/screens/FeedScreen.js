@@ -45,7 +45,9 @@ function AnnouncementCard({ announcement, isLatest, onOpenMenu }) {
           )
         }
       />
-      <Text selectable>{announcement.body}</Text>
+      <Text selectable align="natural">
+        {announcement.body}
+      </Text>
     </Card>
   );
 }
@@ -106,11 +108,7 @@ export function FeedScreen({ navigation, route }) {
       isTab
       floatingButton={
         isManager && (
-          <FloatingButton
-            icon="bullhorn-outline"
-            label={t('feed.compose')}
-            onPress={() => openForm()}
-          />
+          <FloatingButton icon="plus" label={t('feed.compose')} onPress={() => openForm()} />
         )
       }
     >

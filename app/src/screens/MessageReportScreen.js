@@ -33,7 +33,7 @@ function Report({ message }) {
         {message.body === null ? (
           <Banner tone="success" icon="check" message={t('errors.message_not_found')} />
         ) : (
-          <Text>{message.body}</Text>
+          <Text align="natural">{message.body}</Text>
         )}
       </Card>
       <SectionHeader title={t('chat.report.reasonsTitle')} />
@@ -42,7 +42,7 @@ function Report({ message }) {
           <ListRow
             key={reason}
             title={t(`chat.report.reasons.${reason}`)}
-            subtitle={t('chat.report.reporterCount', { reportCount })}
+            subtitle={t('chat.report.count', { count: reportCount })}
             leading={<IconTile icon="flag-outline" tone="warning" />}
           />
         ))}

@@ -39,6 +39,7 @@ export function markWritingDirection(text, writingDirection) {
 
 /**
  * Returns the style that aligns text to the logical `align` side of a `layoutDirection` layout.
+ * `align` 'natural' is the start of `writingDirection`, for a paragraph that a user wrote.
  *
  * React Native has no `textAlign: 'end'`, and it swaps 'left' and 'right' for a Text whose node is
  * laid out right to left, but not for a TextInput. Setting the node's own `direction` to 'ltr'
@@ -48,7 +49,10 @@ export function getTextAlignmentStyle(align, layoutDirection, writingDirection) 
   return {
     direction: 'ltr',
     writingDirection,
-    textAlign: PHYSICAL_ALIGNMENTS[layoutDirection][align],
+    textAlign:
+      align === 'natural'
+        ? PHYSICAL_ALIGNMENTS[writingDirection].start
+        : PHYSICAL_ALIGNMENTS[layoutDirection][align],
   };
 }
 

@@ -30,6 +30,7 @@ describe('Text', () => {
   test.each([
     ['start', 'right'],
     ['end', 'left'],
+    ['natural', 'left'],
   ])('aligns %s to the physical %s in Urdu', async (align, textAlign) => {
     await renderComponent(<Text align={align}>Mapo</Text>, { language: 'ur' });
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -9,7 +9,7 @@ import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useDeviceValue } from '../../queries/deviceValues';
 import { useSendMessageMutation } from '../../queries/messages';
 import { removeOutgoingMessage, useOutgoingMessageStore } from '../../stores/outgoingMessageStore';
-import { EmptyState, Text } from '../ui';
+import { EmptyState } from '../ui';
 import { MessageActions } from './MessageActions';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
@@ -88,7 +88,12 @@ export function Conversation({ history }) {
     // automaticOffset pads by the keyboard's overlap with this view, which excludes the tab bar.
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.conversation}>
       {hasMessages ? (
-        <MessageList messages={messages} history={history} onMessageSelect={selectMessage} />
+        <MessageList
+          messages={messages}
+          history={history}
+          hasActionsHint={hasUsedActions === null}
+          onMessageSelect={selectMessage}
+        />
       ) : (
         <ScrollView contentContainerStyle={styles.emptyContent}>
           <EmptyState
@@ -97,13 +102,6 @@ export function Conversation({ history }) {
             message={t('chat.emptyMessage')}
           />
         </ScrollView>
-      )}
-      {hasMessages && hasUsedActions === null && (
-        <View style={styles.hint}>
-          <Text variant="small" color="textSecondary" align="center">
-            {t('chat.actionsHint')}
-          </Text>
-        </View>
       )}
       <MessageComposer onSend={sendMessage} />
       <MessageActions
@@ -117,6 +115,5 @@ export function Conversation({ history }) {
 
 const styles = StyleSheet.create({
   conversation: { flex: 1 },
-  hint: { paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
   emptyContent: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.screen },
 });

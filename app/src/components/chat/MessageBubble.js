@@ -52,7 +52,7 @@ export function MessageContent({ message, isOwn, authorName }) {
         </Text>
       )}
       <View style={styles.content}>
-        <Text color={isOnDark ? 'onDark' : 'text'} style={styles.shrinking}>
+        <Text color={isOnDark ? 'onDark' : 'text'} align="natural" style={styles.shrinking}>
           {message.body}
         </Text>
         <DeliveryLine message={message} isOwn={isOwn} />

@@ -1,6 +1,7 @@
 import { Chat, defaultTheme } from '@flyerhq/react-native-chat-ui';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { radii, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
@@ -8,7 +9,7 @@ import { useDateLabel } from '../../hooks/useDateLabel';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { useLoadEarlierMessagesMutation } from '../../queries/messages';
 import { getDeviceDate } from '../../utils/deviceDate';
-import { Button, useTextStyle } from '../ui';
+import { Button, Text, useTextStyle } from '../ui';
 import { MessageBubble, MessageContent } from './MessageBubble';
 
 // A new message moves the list only when the reader is within 80 points of the newest one.
@@ -46,8 +47,20 @@ function useChatUiTheme() {
   };
 }
 
+function ActionsHint() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.hint}>
+      <Text variant="small" color="textSecondary" align="center">
+        {t('chat.actionsHint')}
+      </Text>
+    </View>
+  );
+}
+
 /** `messages` are newest first: `history` and the outgoing ones. */
-export function MessageList({ messages, history, onMessageSelect }) {
+export function MessageList({ messages, history, hasActionsHint, onMessageSelect }) {
   const { t, i18n } = useTranslation();
   const currentSpace = useCurrentSpace();
   const theme = useChatUiTheme();
@@ -118,6 +131,9 @@ export function MessageList({ messages, history, onMessageSelect }) {
         initialNumToRender: 20,
         maintainVisibleContentPosition: VISIBLE_CONTENT_POSITION,
         ListEmptyComponent: null,
+        // The list is inverted, so its header follows the newest message.
+        ListHeaderComponent: <View>{hasActionsHint && <ActionsHint />}</View>,
+        ListHeaderComponentStyle: { minHeight: spacing.xs },
         ListFooterComponent: earlierMessagesButton,
       }}
     />
@@ -125,6 +141,7 @@ export function MessageList({ messages, history, onMessageSelect }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  hint: { paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
   daySeparator: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,

@@ -6,7 +6,9 @@ const MAX_LINE_COUNT = 3;
 export function MessageQuote({ message }) {
   return (
     <Card variant="tinted">
-      <Text numberOfLines={MAX_LINE_COUNT}>{message.body}</Text>
+      <Text align="natural" numberOfLines={MAX_LINE_COUNT}>
+        {message.body}
+      </Text>
     </Card>
   );
 }

@@ -149,7 +149,9 @@ export function ExpenseSummary({ expense }) {
           <Text variant="caption" color="textSecondary">
             {t('expenses.detail.note')}
           </Text>
-          <Text selectable>{expense.note}</Text>
+          <Text selectable align="natural">
+            {expense.note}
+          </Text>
         </Card>
       )}
       <ExpensePhotoStrip expense={expense} />

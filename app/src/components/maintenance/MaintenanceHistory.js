@@ -29,7 +29,9 @@ function HistoryEntry({ tone, icon, title, authorName, createdAt, note, isLast }
             <Text variant="labelStrong" color="textSecondary" numberOfLines={1}>
               {authorName}
             </Text>
-            <Text selectable>{note}</Text>
+            <Text selectable align="natural">
+              {note}
+            </Text>
           </View>
         )}
       </View>

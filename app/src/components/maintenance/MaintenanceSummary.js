@@ -37,7 +37,9 @@ export function MaintenanceSummary({ request }) {
       <Text variant="title" role="heading">
         {request.title}
       </Text>
-      <Text selectable>{request.description}</Text>
+      <Text selectable align="natural">
+        {request.description}
+      </Text>
       {photoPaths.length > 0 && (
         <View style={[styles.row, photoPaths.length === 1 ? styles.singlePhoto : styles.photos]}>
           {photoPaths.map((path, photoIndex) => (
