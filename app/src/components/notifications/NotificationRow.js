@@ -22,12 +22,7 @@ export function NotificationRow({ notification, onPress }) {
     <ListRow
       aria-label={isRead ? t('inbox.readRow', labelValues) : t('inbox.unreadRow', labelValues)}
       title={title}
-      titleLines={3}
-      subtitle={
-        <Text variant="caption" color="textSecondary" numberOfLines={3}>
-          {body}
-        </Text>
-      }
+      subtitle={body}
       leading={<IconTile icon={icon} tone={tone} />}
       trailing={isRead ? null : <View style={styles.unreadDot} />}
       onPress={onPress}
