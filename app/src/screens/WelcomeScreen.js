@@ -9,14 +9,19 @@ import { HasPendingInviteContext } from '../components/invites/useInviteLinks';
 import { Banner, Button, Logo, Text, Wordmark } from '../components/ui';
 import { radii, spacing } from '../config/theme';
 import { createThemedStyles } from '../hooks/useTheme';
-import { useIsShortWindow } from '../hooks/useWindowSize';
+import { useIsLargeText, useIsShortWindow } from '../hooks/useWindowSize';
 import { pickAccountLanguage } from '../services/language';
 import { loadPendingSignIn } from '../services/pendingSignIn';
+
+// The footer does not scroll, and takes its height from the choice of language.
+const MAX_FOOTER_FONT_SCALE = 1.2;
 
 export function WelcomeScreen({ navigation }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
-  const isCompact = useIsShortWindow();
+  const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
+  const isCompact = isShortWindow || isLargeText;
   const hasPendingInvite = useContext(HasPendingInviteContext);
 
   useEffect(() => {
@@ -64,12 +69,18 @@ export function WelcomeScreen({ navigation }) {
             icon="email-outline"
             onPress={() => navigation.navigate('SignIn')}
           />
-          <Text variant="caption" color="textSecondary" align="center" style={styles.hint}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}
+            style={styles.hint}
+          >
             {isCompact
               ? t('welcome.consent')
               : `${t('welcome.signInHint')}\n${t('welcome.consent')}`}
           </Text>
-          <LegalLinks />
+          <LegalLinks maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE} />
         </View>
       </SafeAreaView>
     </View>

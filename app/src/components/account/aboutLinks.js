@@ -75,14 +75,14 @@ export function AboutSection() {
   );
 }
 
-export function LegalLinks() {
+export function LegalLinks(textProps) {
   const { t } = useTranslation();
   const openPage = useOpenPage();
   return (
     <View style={styles.links}>
       {LEGAL_PAGES.map(({ path, labelKey }) => (
         <Touchable key={path} role="link" onPress={() => openPage(path)} style={styles.link}>
-          <Text variant="caption" color="primaryDark" style={styles.linkLabel}>
+          <Text variant="caption" color="primaryDark" {...textProps} style={styles.linkLabel}>
             {t(labelKey)}
           </Text>
         </Touchable>

@@ -45,7 +45,7 @@ export function LanguageGrid({ label, value, onChange }) {
               color={isSelected ? 'primaryDark' : 'text'}
               align="center"
               language={language}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.25}
             >
               {NATIVE_LANGUAGE_NAMES[language]}
             </Text>

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsNarrowWindow } from '../../hooks/useWindowSize';
+import { useIsLargeText, useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { joinParts } from '../../utils/writingDirection';
 import { sumByCurrency } from '../home/currencyTotals';
 import { MemberAvatar } from '../members/MemberAvatar';
@@ -25,6 +25,7 @@ function TenantAvatar({ memberId }) {
 function RemindAction({ tenant: { memberId, overdueMinor } }) {
   const { ownMember, getMember } = useCurrentSpace();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const reminder = { kind: 'rent', debtorMemberId: memberId };
   if (!canSendReminder(ownMember, reminder) || getMember(memberId)?.leftAt) return null;
 
@@ -37,7 +38,7 @@ function RemindAction({ tenant: { memberId, overdueMinor } }) {
         remindedVariant="neutral"
         size="small"
         onPress={() => setIsSheetOpen(true)}
-        style={styles.remindButton}
+        style={isLargeText ? styles.stackedButton : styles.remindButton}
       />
       {isSheetOpen && (
         <ReminderSheet
@@ -54,6 +55,7 @@ function LateTenantRow({ tenant }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isNarrowWindow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   const { spaceId, memberId, name, spaceName, room } = tenant;
   const details = [
     [spaceName, room].filter(Boolean).join(' '),
@@ -62,7 +64,7 @@ function LateTenantRow({ tenant }) {
   ];
 
   return (
-    <View style={styles.row}>
+    <View style={!isLargeText && styles.row}>
       <ListRow
         isDense
         leading={
@@ -83,7 +85,7 @@ function LateTenantRow({ tenant }) {
         }
         subtitle={joinParts(...details)}
         onPress={() => navigation.navigate('TenantAccount', { spaceId, memberId })}
-        style={styles.summary}
+        style={[styles.summary, !isLargeText && styles.fill]}
       />
       <CurrentSpaceProvider spaceId={spaceId} isCacheOnly fallback={<></>}>
         <RemindAction tenant={tenant} />
@@ -128,6 +130,8 @@ export function LateTenants({ tenants }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  summary: { flex: 1, paddingVertical: spacing.md },
+  fill: { flex: 1 },
+  stackedButton: { marginBottom: spacing.md },
+  summary: { paddingVertical: spacing.md },
   remindButton: { maxWidth: '38%' },
 });

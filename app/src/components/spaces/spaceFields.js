@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useWindowSize';
 import { PickerSheet } from '../../modals/PickerSheet';
 import { FormSelectField, FormTextField, useFormValue } from '../ui/form';
 import { getCurrencyName, listCurrencyOptions } from './currencyOptions';
@@ -91,15 +92,17 @@ export function parseRentSchedule({ parseInteger }) {
 
 export function RentScheduleFields({ form }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const fieldStyle = !isLargeText && styles.field;
   return (
-    <View style={styles.row}>
+    <View style={isLargeText ? styles.column : styles.row}>
       <FormTextField
         form={form}
         name="rentDay"
         label={t('spaceForm.rentDay')}
         hint={t('spaceForm.rentDayHint')}
         icon="calendar-sync-outline"
-        style={styles.field}
+        style={fieldStyle}
         {...DAY_INPUT_PROPS}
       />
       <FormTextField
@@ -108,7 +111,7 @@ export function RentScheduleFields({ form }) {
         label={t('spaceForm.reminderLeadDays')}
         hint={t('spaceForm.reminderLeadDaysHint')}
         icon="bell-outline"
-        style={styles.field}
+        style={fieldStyle}
         {...DAY_INPUT_PROPS}
       />
     </View>
@@ -117,5 +120,6 @@ export function RentScheduleFields({ form }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
+  column: { gap: spacing.lg },
   field: { flex: 1 },
 });

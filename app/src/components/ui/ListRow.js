@@ -10,9 +10,17 @@ import { Touchable } from './Touchable';
 
 // Where `trailing` would leave the title less than this, it moves to a line of its own.
 const MIN_BODY_WIDTH = 68;
+// With large text the title's longest word also has to fit, up to this width before scaling.
+const MAX_WORD_WIDTH = 110;
+const LETTER_WIDTH = 9.5;
 // Below this window width divided by the font scale, a row with a date omits `leading` to keep its
 // amount on the title's line.
 const MIN_WIDTH_FOR_DATE_AND_LEADING = 360;
+
+function estimateLongestWordWidth(title) {
+  const wordLengths = typeof title === 'string' ? title.split(' ').map((word) => word.length) : [0];
+  return Math.min(Math.max(...wordLengths) * LETTER_WIDTH, MAX_WORD_WIDTH);
+}
 
 function DateColumn({ date }) {
   const { formatShortMonth, formatNumber } = useFormatters();
@@ -56,6 +64,7 @@ export function ListRow({
   const hasRoomForLeading = date
     ? windowWidth / fontScale >= MIN_WIDTH_FOR_DATE_AND_LEADING
     : !isLargeText;
+  const minBodyWidth = Math.max(MIN_BODY_WIDTH, isLargeText ? estimateLongestWordWidth(title) : 0);
   const Container = containerProps.onPress ? Touchable : View;
   return (
     <Container {...containerProps} style={[styles.row, isDense && styles.denseRow, style]}>
@@ -66,7 +75,7 @@ export function ListRow({
           style={[
             styles.body,
             !isDense && styles.spacedLines,
-            { flexBasis: MIN_BODY_WIDTH * fontScale },
+            { flexBasis: minBodyWidth * fontScale },
           ]}
         >
           {title !== undefined && (

@@ -1,13 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useWindowSize';
 import { Button } from './Button';
 import { Text } from './Text';
 
 export function SectionHeader({ title, actionLabel, actionProps, onAction, style }) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.header, style]}>
-      <Text role="heading" variant="heading" style={styles.title}>
+    <View style={[styles.header, isLargeText && styles.wrappingHeader, style]}>
+      <Text role="heading" variant="heading" style={isLargeText ? styles.wholeTitle : styles.title}>
         {title}
       </Text>
       {actionLabel ? (
@@ -16,7 +18,7 @@ export function SectionHeader({ title, actionLabel, actionProps, onAction, style
           onPress={onAction}
           variant="text"
           size="small"
-          style={styles.action}
+          style={[styles.action, isLargeText && styles.wholeAction]}
           {...actionProps}
         />
       ) : null}
@@ -29,4 +31,7 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   // The negative margin keeps the 44-point target from making the header taller.
   action: { maxWidth: '50%', marginVertical: -10, paddingHorizontal: spacing.xs },
+  wrappingHeader: { flexWrap: 'wrap' },
+  wholeTitle: { flexGrow: 1, flexShrink: 1 },
+  wholeAction: { maxWidth: '100%', marginStart: -spacing.xs },
 });
