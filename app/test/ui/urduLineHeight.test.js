@@ -37,9 +37,13 @@ function measureText(text) {
 
 function renderTabBadge() {
   const options = { title: 'Chat', tabBarIconName: 'chat-outline', tabBarBadge: 7 };
-  const state = { routes: [{ key: 'Chat', name: 'Chat' }], index: 0 };
+  const descriptors = {
+    Feed: { options: { title: 'Feed', tabBarIconName: 'bullhorn-outline' } },
+    Chat: { options },
+  };
+  const state = { routes: Object.keys(descriptors).map((name) => ({ key: name, name })), index: 0 };
   return renderComponent(
-    <TabBar state={state} descriptors={{ Chat: { options } }} insets={{ bottom: 0 }} />,
+    <TabBar state={state} descriptors={descriptors} insets={{ bottom: 0 }} />,
     { language: 'ur' },
   );
 }
