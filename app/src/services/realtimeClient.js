@@ -1,5 +1,6 @@
 import { calculateBackoffDelay } from '../utils/backoff';
 
+/** Until the first subscription, because a proxy can open a socket that the server never answers. */
 const CONNECT_TIMEOUT_MS = 15_000;
 /** A socket that lasted this long resets the backoff. */
 const STABLE_CONNECTION_MS = 10_000;
@@ -59,6 +60,7 @@ export function createRealtimeClient({
   function handleAnswer() {
     unansweredFrameCount -= 1;
     if (unansweredFrameCount > 0) return;
+    clearTimeout(timer);
     isFirstAttempt = false;
     onSubscribed(subscription);
     subscription = { spaceIds: [], isNewSocket: false };
@@ -89,7 +91,6 @@ export function createRealtimeClient({
     timer = setTimeout(reconnectWithBackoff, CONNECT_TIMEOUT_MS);
     socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/api/realtime`);
     socket.onopen = () => {
-      clearTimeout(timer);
       openedAt = Date.now();
       send({ type: 'authenticate', token });
       joinSpaces(spaceIds);

@@ -121,6 +121,23 @@ test('replaces a socket that does not open within the timeout', () => {
   expect(sockets).toHaveLength(2);
 });
 
+test('reports a socket that opens and is never answered as unavailable', () => {
+  const { sockets, onUnavailable } = connectClient();
+  sockets[0].onopen();
+  jest.advanceTimersByTime(16_000);
+
+  expect(onUnavailable).toHaveBeenCalledTimes(1);
+});
+
+test('keeps a subscribed socket past the timeout', () => {
+  const { sockets } = connectClient();
+  sockets[0].onopen();
+  receiveFrames(sockets[0], ['authenticated']);
+  jest.advanceTimersByTime(16_000);
+
+  expect(sockets).toHaveLength(1);
+});
+
 test('does not reconnect after close', () => {
   const { client, sockets } = connectClient();
   sockets[0].onclose({ code: ABNORMAL_CLOSE_CODE });
