@@ -1,15 +1,20 @@
 import { useQueries } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { getMembersQueryOptions } from '../queries/members';
 import { pauseOutboxEntry, useOutboxStore } from '../stores/outboxStore';
+import { throttledOutboxStore } from '../stores/throttledOutboxStore';
 import { listMerges, resolveMergedMembers } from '../utils/mergedMembers';
 import { isUnsynced } from '../utils/outboxEntries';
 import { isPhotoEntry } from '../utils/outboxPhotos';
 
-function useMatchingEntries(isMatch) {
-  return useOutboxStore(useShallow(({ entries }) => entries.filter(isMatch)));
+function useMatchingEntries(isMatch, store = useOutboxStore) {
+  return useStore(
+    store,
+    useShallow(({ entries }) => entries.filter(isMatch)),
+  );
 }
 
 function listCachedMerges(membersQueries) {
@@ -17,8 +22,8 @@ function listCachedMerges(membersQueries) {
 }
 
 /** Like useMatchingEntries, with each member who was merged since replaced by the merge's target. */
-function useResolvedEntries(isMatch) {
-  const entries = useMatchingEntries(isMatch);
+function useResolvedEntries(isMatch, store) {
+  const entries = useMatchingEntries(isMatch, store);
   const spaceIds = [...new Set(entries.map(({ spaceId }) => spaceId))];
   const merges = useQueries({
     queries: spaceIds.map((spaceId) => ({ ...getMembersQueryOptions(spaceId), enabled: false })),
@@ -34,6 +39,7 @@ function useResolvedEntries(isMatch) {
 export function useOutboxEntries(spaceId) {
   return useResolvedEntries(
     (entry) => !isPhotoEntry(entry) && (!spaceId || entry.spaceId === spaceId),
+    throttledOutboxStore,
   );
 }
 
