@@ -1,10 +1,11 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 
 import { apiClient } from '../services/apiClient';
 import { invalidateForWrite } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
 import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
 
 /** A merge changes these besides the members. */
 const MERGE_EVENT_TYPES = ['expense.changed', 'settlement.changed'];
@@ -18,7 +19,7 @@ export function getMembersQueryOptions(spaceId) {
 
 /** All members in member order, including those who have left. */
 export function useMembersQuery(spaceId, { isCacheOnly = false } = {}) {
-  return useQuery({ ...getMembersQueryOptions(spaceId), enabled: !isCacheOnly });
+  return useApiQuery({ ...getMembersQueryOptions(spaceId), enabled: !isCacheOnly });
 }
 
 export function useAddGuestMutation(spaceId) {
@@ -41,7 +42,7 @@ export function useUpdateMemberMutation(spaceId, memberId, options) {
 
 /** Never cached, because the manager decides on these figures and a merge cannot be undone. */
 export function useMergePreviewQuery(spaceId, { sourceMemberId, targetMemberId }) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'mergePreview', sourceMemberId, targetMemberId),
     queryFn: createQueryFn(`/spaces/${spaceId}/members/${targetMemberId}/merge`, {
       params: { sourceMemberId },
@@ -69,7 +70,7 @@ export function useMergeMembersMutation(spaceId, { onSuccess, onError }) {
 /** Never cached, because an outdated empty list would offer a removal that the server refuses. */
 /** Resolves with the blockers as `items`, and with `unbilledBills`. */
 export function useDepartureBlockersQuery(spaceId, memberId) {
-  return useQuery({
+  return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'departureBlockers', memberId),
     queryFn: createQueryFn(`/spaces/${spaceId}/members/${memberId}/departure-blockers`),
     gcTime: 0,
