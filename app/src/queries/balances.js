@@ -2,14 +2,19 @@ import { useMemo } from 'react';
 
 import { useOutboxEntries } from '../hooks/useOutboxEntries';
 import { getSpaceQueryKey } from '../services/queryKeys';
-import { addTermsToBalances, countUnsyncedEntries, listPendingTerms } from '../utils/pendingLedger';
+import {
+  addTermsToBalances,
+  countUnsyncedEntries,
+  listPendingTerms,
+  listUncertainEntries,
+} from '../utils/pendingLedger';
 import { createListQueryFn } from './queryFunctions';
 import { useSpaceQuery } from './spaces';
 import { useApiQuery } from './useApiQuery';
 
 /**
  * `data` includes the outbox's operations, except the entry `excludedEntryId`. `pendingCount` is
- * how many of those have not synced.
+ * how many of those have not synced. With `isUncertain`, it may lack an operation that was sent.
  */
 export function useBalancesQuery(spaceId, { excludedEntryId } = {}) {
   const query = useApiQuery({
@@ -26,6 +31,7 @@ export function useBalancesQuery(spaceId, { excludedEntryId } = {}) {
     return {
       data: balances && addTermsToBalances(balances, terms),
       pendingCount: countUnsyncedEntries(terms),
+      isUncertain: listUncertainEntries(includedEntries, readAt).length > 0,
     };
   }, [balances, readAt, entries, currency, excludedEntryId]);
   return { ...query, ...pendingFields };

@@ -12,6 +12,7 @@ import { isUnsynced } from '../utils/outboxEntries';
 import {
   addTermsToTotals,
   listPendingTerms,
+  listUncertainEntries,
   mergePendingExpenses,
   toPendingResource,
 } from '../utils/pendingLedger';
@@ -53,8 +54,12 @@ export function useExpenseList(filter) {
     query,
     isMatch,
     expenses: mergePendingExpenses(query.data?.items ?? [], entries, isMatch),
-    totals:
-      query.data && addTermsToTotals(query.data, terms, { isMatch, ownMemberId: ownMember.id }),
+    totals: query.data && {
+      ...addTermsToTotals(query.data, terms, { isMatch, ownMemberId: ownMember.id }),
+      isUncertain: listUncertainEntries(entries, query.dataUpdatedAt).some(
+        ({ resourceType }) => resourceType === 'expense',
+      ),
+    },
   };
 }
 

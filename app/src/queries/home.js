@@ -4,7 +4,12 @@ import { useMemo } from 'react';
 import { useOutboxEntries } from '../hooks/useOutboxEntries';
 import { apiClient } from '../services/apiClient';
 import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
-import { countUnsyncedEntries, listPendingTerms, sumTerms } from '../utils/pendingLedger';
+import {
+  countUnsyncedEntries,
+  listPendingTerms,
+  listUncertainEntries,
+  sumTerms,
+} from '../utils/pendingLedger';
 import { createQueryFn } from './queryFunctions';
 import { seedQuery } from './seedQuery';
 import { useApiMutation } from './useApiMutation';
@@ -42,11 +47,11 @@ function addPendingOperations(space, { queryClient, entries, readAt }) {
     netMinor,
     // The server ends the archiving of a group once a change of the user's balance reaches it.
     isArchived: Boolean(space.isArchived) && netMinor === 0,
-    pendingCount: countUnsyncedEntries(terms),
+    pendingCount: countUnsyncedEntries(terms) + listUncertainEntries(spaceEntries, readAt).length,
   };
 }
 
-/** Each space's `netMinor` includes the outbox's operations, `pendingCount` of them unsynced. */
+/** Each space's `netMinor` includes the outbox's operations. `pendingCount` counts the unsynced. */
 export function useHomeQuery({ isCacheOnly = false } = {}) {
   const query = useApiQuery({
     enabled: !isCacheOnly,

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { useOutboxEntries } from '../hooks/useOutboxEntries';
 import { getSpaceQueryKey } from '../services/queryKeys';
+import { listUncertainEntries } from '../utils/pendingLedger';
 import { useBalancesQuery } from './balances';
 import { createQueryFn } from './queryFunctions';
 import { useSettlementsQuery } from './settlements';
@@ -43,21 +44,6 @@ function getTransferStatus({ id, status }, { settlements, entries }) {
 }
 
 /**
- * Returns the entries that were sent before the balances were read at `readAt` and are not yet
- * acknowledged. The balances may or may not include them. A transfer's own settlement is exempt,
- * because the plan accounts for it.
- */
-function listUncertainEntries(entries, readAt) {
-  return entries.filter(
-    ({ status, sentAt, operation }) =>
-      ['queued', 'failed'].includes(status) &&
-      sentAt !== null &&
-      sentAt < readAt &&
-      !operation.request?.transferId,
-  );
-}
-
-/**
  * Returns the space's `plan`: `{ id, isMinimal, transfers }`, where a transfer's `status` is 'open',
  * 'pending' (its settlement is in the outbox) or 'settled'. `plan` is undefined unless its open
  * transfers zero the balances on screen.
@@ -77,7 +63,11 @@ export function useSettlementPlan(spaceId) {
     entries: useOutboxEntries(spaceId),
   };
   const queries = [planQuery, balancesQuery, settlementsQuery];
-  const uncertainEntries = listUncertainEntries(records.entries, balancesQuery.dataUpdatedAt);
+  // A transfer's own settlement is exempt, because the plan accounts for it.
+  const uncertainEntries = listUncertainEntries(
+    records.entries,
+    balancesQuery.dataUpdatedAt,
+  ).filter(({ operation }) => !operation.request?.transferId);
   const isFetching =
     queries.some((query) => query.isFetching) ||
     uncertainEntries.some(({ status }) => status === 'queued');

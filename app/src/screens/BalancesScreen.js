@@ -7,6 +7,7 @@ import { BankDetailsPrompt } from '../components/balances/BankDetailsPrompt';
 import { MemberBalances } from '../components/balances/MemberBalances';
 import { StatementSheet } from '../components/balances/StatementSheet';
 import { AddExpenseButton } from '../components/expenses/AddExpenseButton';
+import { describePendingChanges } from '../components/outbox/describePendingChanges';
 import { ReminderSheet } from '../components/settlements/ReminderSheet';
 import { SettlementRow } from '../components/settlements/SettlementRow';
 import { SimplifySheet } from '../components/settlements/SimplifySheet';
@@ -25,7 +26,7 @@ import { getEntryRoute } from '../utils/outboxEntries';
 import { mergePendingSettlements } from '../utils/pendingLedger';
 
 /** Says which changes the balances include before they have synced, and which they leave out. */
-function PendingChangesBanner({ pendingCount }) {
+function PendingChangesBanner({ pendingMessage }) {
   const { t } = useTranslation();
   const { space } = useCurrentSpace();
   const navigation = useNavigation();
@@ -41,12 +42,8 @@ function PendingChangesBanner({ pendingCount }) {
           onAction={() => navigation.navigate(...getEntryRoute(rejectedEntries[0]))}
         />
       )}
-      {pendingCount > 0 && (
-        <Banner
-          tone="warning"
-          icon="cloud-upload-outline"
-          message={t('outbox.includesPending', { count: pendingCount })}
-        />
+      {pendingMessage && (
+        <Banner tone="warning" icon="cloud-upload-outline" message={pendingMessage} />
       )}
     </>
   );
@@ -107,7 +104,7 @@ function BalanceReminderSheet({ debtorMemberId, balances, openTransfers, onClose
   );
 }
 
-function BalanceList({ balances, pendingCount }) {
+function BalanceList({ balances, pendingMessage }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { space, ownMember } = useCurrentSpace();
@@ -147,7 +144,7 @@ function BalanceList({ balances, pendingCount }) {
                 navigation.navigate('RecordSettlement', { spaceId: space.id })
               }
             />
-            <PendingChangesBanner pendingCount={pendingCount} />
+            <PendingChangesBanner pendingMessage={pendingMessage} />
             <SetupChecklist />
             {netMinor > 0 && <BankDetailsPrompt />}
             {hasEntries ? (
@@ -191,6 +188,7 @@ function BalanceList({ balances, pendingCount }) {
 }
 
 export function BalancesScreen() {
+  const { t } = useTranslation();
   const { space } = useCurrentSpace();
   const balancesQuery = useBalancesQuery(space.id);
 
@@ -201,7 +199,10 @@ export function BalancesScreen() {
         skeleton={<ListSkeleton hasSummary summaryHeight={230} leading="circle" />}
       >
         {(balances) => (
-          <BalanceList balances={balances} pendingCount={balancesQuery.pendingCount} />
+          <BalanceList
+            balances={balances}
+            pendingMessage={describePendingChanges(t, balancesQuery)}
+          />
         )}
       </QueryState>
     </Screen>

@@ -60,6 +60,14 @@ export function listPendingTerms(entries, { currency, readAt }) {
     });
 }
 
+/** Lists the unacknowledged entries that totals read at `readAt` may or may not include. */
+export function listUncertainEntries(entries, readAt) {
+  return entries.filter(
+    ({ status, sentAt }) =>
+      ['queued', 'failed'].includes(status) && sentAt !== null && sentAt < readAt,
+  );
+}
+
 /** Returns what `terms` add to the balance `field` of `memberId`. */
 export function sumTerms(terms, memberId, field) {
   return sumIntegers(

@@ -98,6 +98,22 @@ describe('totals', () => {
 
     expect(await screen.findByText('+₩4,000')).toBeOnTheScreen();
   });
+
+  test.each([
+    ['balances', renderBalancesTab, ledgerSpace],
+    ['expense totals', (routes) => openExpensesTab({ routes }), space],
+  ])(
+    '%s read after an unanswered attempt say that they may lack it',
+    async (_name, open, { id }) => {
+      const { api } = await open({ [CREATE_ROUTE]: PENDING_REPLY });
+      await enqueueExpense(id);
+      await waitForRequest(api, CREATE_ROUTE);
+
+      await api.emitEvent({ type: 'expense.changed', spaceId: id });
+
+      expect(await screen.findByText(/may not be included\.$/)).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('Home', () => {

@@ -13,6 +13,7 @@ import { handleEvent, handleUnavailableSocket } from '../../src/services/realtim
 import { useConnectionStore } from '../../src/stores/connectionStore';
 import { useOutboxStore } from '../../src/stores/outboxStore';
 import { getQueryClient } from '../../src/stores/sessionStore';
+import * as backoff from '../../src/utils/backoff';
 import { addCleanup } from '../support/cleanups';
 import { pressButton } from '../support/interactions';
 import { enqueueExpense } from '../support/outbox';
@@ -25,6 +26,7 @@ const QUERY_KEY = getSpaceQueryKey(SPACE_ID, 'balances');
 const EVENT = { type: 'settlement.changed', spaceId: SPACE_ID };
 const READ_ROUTE = 'GET /counter';
 const WRITE_ROUTE = 'PUT /counter';
+const CREATE_ROUTE = 'POST /spaces/:spaceId/expenses';
 
 function Counter({ eventType }) {
   const { data } = useQuery({ queryKey: QUERY_KEY, queryFn: createQueryFn('/counter') });
@@ -163,9 +165,21 @@ describe('a cancelled read', () => {
   });
 });
 
-describe('an acknowledged entry', () => {
-  const CREATE_ROUTE = 'POST /spaces/:spaceId/expenses';
+test('a successful read retries an entry whose response was lost before its backoff ends', async () => {
+  const calculateDelay = jest.spyOn(backoff, 'calculateBackoffDelay').mockReturnValue(3_600_000);
+  addCleanup(() => calculateDelay.mockRestore());
+  const { api } = await renderCounter({ routes: { [CREATE_ROUTE]: HTML_PAGE_REPLY } });
+  addCleanup(startOutboxSync());
+  await enqueueExpense(SPACE_ID);
+  await waitFor(() => expect(calculateDelay).toHaveBeenCalled());
+  api.setRoutes({ [CREATE_ROUTE]: ({ body }) => body });
 
+  await act(() => refetchQueries());
+
+  await waitFor(() => expect(useOutboxStore.getState().entries).toEqual([]));
+});
+
+describe('an acknowledged entry', () => {
   async function sendExpense(readReply) {
     const routes = { [CREATE_ROUTE]: ({ body }) => body };
     const { api } = await renderCounter({ routes });

@@ -63,6 +63,17 @@ async function rejectSettlement(context) {
   await pressButton(context, 'expenses.needsAttention');
 }
 
+/** Reconnecting reads the totals again while the expense's request is unanswered. */
+async function readDuringAttempt(context) {
+  await queueExpense(context);
+  await context.holdRequests(/\/expenses$/);
+  const attempt = context.page.waitForRequest(/\/expenses$/);
+  await context.setOffline(false);
+  await attempt;
+  await openTab(context, 'Balances');
+  await waitForText(context, 'outbox.mayExcludePending');
+}
+
 function createScene(name, ...steps) {
   return {
     name,
@@ -78,6 +89,7 @@ export const outboxScenes = [
   createScene('outbox-expense-detail', queueExpense, openPendingRow),
   createScene('outbox-home', queueExpense, (context) => pressButton(context, 'common.back')),
   createScene('outbox-balances', queueSettlement),
+  createScene('outbox-uncertain', readDuringAttempt),
   createScene('outbox-settlement', queueSettlement, openPendingRow),
   createScene('outbox-rejected-detail', rejectExpense, (context) =>
     pressControl(context, 'button', 'Gas bill'),

@@ -9,6 +9,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
 import { PickerSheet } from '../../modals/PickerSheet';
 import { getDeviceDate } from '../../utils/deviceDate';
+import { describePendingChanges } from '../outbox/describePendingChanges';
 import { Amount, Card, Icon, MonthSwitcher, Text, Touchable } from '../ui';
 import { SkeletonBlock } from '../ui/skeletons';
 import { CATEGORY_APPEARANCES } from './expenseCategories';
@@ -119,15 +120,16 @@ function CategoryBar({ categoryTotals }) {
 /** `period` is undefined for all time, and `totals` until the list has loaded. */
 export function PeriodSummary({ period, onChangePeriod, totals, isLoading }) {
   const { t } = useTranslation();
+  const pendingMessage = totals && describePendingChanges(t, totals);
   return (
     <Card style={styles.card}>
       <PeriodSwitcher period={period} onChange={onChangePeriod} />
       {isLoading && <SkeletonBlock height={SKELETON_HEIGHT} radius={radii.sm} />}
       {totals && <PeriodTotals totals={totals} />}
       {totals && <CategoryBar categoryTotals={totals.categoryTotals} />}
-      {totals?.pendingCount > 0 && (
+      {pendingMessage && (
         <Text variant="small" color="warning">
-          {t('outbox.includesPending', { count: totals.pendingCount })}
+          {pendingMessage}
         </Text>
       )}
     </Card>
