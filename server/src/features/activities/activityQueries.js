@@ -1,4 +1,5 @@
-import { executeStatement, queryRows } from '../../database/queries.js';
+import { executeStatement } from '../../database/queries.js';
+import { queryPage } from '../../database/queryPage.js';
 
 /** Stores `[{ spaceId, type, actorMemberId, details, createdAt }]` in their order. */
 export function insertActivities(transaction, activities) {
@@ -17,9 +18,9 @@ export function insertActivity(transaction, activity) {
 }
 
 /** Newest first. `expense` is the present state of the expense that `details.expenseId` names. */
-export function listActivities(database, { spaceId, beforeId = Number.MAX_SAFE_INTEGER, limit }) {
-  return queryRows(
-    database,
+export function listActivities(pool, { spaceId, beforeId = Number.MAX_SAFE_INTEGER, limit }) {
+  return queryPage(
+    pool,
     `SELECT id, type, actor_member_id, details, created_at,
        (SELECT json_build_object('isDeleted', is_deleted, 'createdByMemberId', created_by)
         FROM expenses WHERE expenses.id = (details ->> 'expenseId')::uuid) AS expense

@@ -1,11 +1,12 @@
-import { executeStatement, queryRow, queryRows } from '../../database/queries.js';
+import { executeStatement, queryRow } from '../../database/queries.js';
+import { queryPage } from '../../database/queryPage.js';
 
 const ANNOUNCEMENT_COLUMNS =
   'id, sequence_number, author AS author_member_id, body, created_at, edited_at';
 
-export function listAnnouncements(database, { spaceId, beforeSequenceNumber, limit }) {
-  return queryRows(
-    database,
+export function listAnnouncements(pool, { spaceId, beforeSequenceNumber, limit }) {
+  return queryPage(
+    pool,
     `SELECT ${ANNOUNCEMENT_COLUMNS} FROM announcements
      WHERE space_id = $1 AND sequence_number < $2
      ORDER BY sequence_number DESC LIMIT $3`,

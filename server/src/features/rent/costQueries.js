@@ -1,4 +1,5 @@
 import { executeStatement, queryRow, queryRows } from '../../database/queries.js';
+import { queryPage } from '../../database/queryPage.js';
 
 const SELECT_COSTS = `
   SELECT id, sequence_number, title, amount_minor, split_mode, period_start_date, period_end_date,
@@ -9,9 +10,9 @@ export function findCost(database, { spaceId, costId }) {
   return queryRow(database, `${SELECT_COSTS} AND id = $2`, [spaceId, costId]);
 }
 
-export function listCosts(database, { spaceId, beforeSequenceNumber, limit }) {
-  return queryRows(
-    database,
+export function listCosts(pool, { spaceId, beforeSequenceNumber, limit }) {
+  return queryPage(
+    pool,
     `${SELECT_COSTS} AND deleted_at IS NULL AND sequence_number < $2
      ORDER BY sequence_number DESC LIMIT $3`,
     [spaceId, beforeSequenceNumber, limit],

@@ -1,4 +1,5 @@
-import { executeStatement, queryRow, queryRows } from '../../database/queries.js';
+import { executeStatement, queryRow } from '../../database/queries.js';
+import { queryPage } from '../../database/queryPage.js';
 
 const SETTLEMENT_COLUMNS = `
   id, space_id, sequence_number, from_member AS from_member_id, to_member AS to_member_id,
@@ -23,9 +24,9 @@ export function findTransferSettlement(database, spaceId, transferId) {
 }
 
 /** Latest date first. `cursor` is the `[settlementDate, sequenceNumber]` to continue after. */
-export function listSettlements(database, spaceId, { cursor = ['infinity', 0], limit }) {
-  return queryRows(
-    database,
+export function listSettlements(pool, spaceId, { cursor = ['infinity', 0], limit }) {
+  return queryPage(
+    pool,
     `SELECT ${SETTLEMENT_COLUMNS} FROM settlements
      WHERE space_id = $1 AND deleted_at IS NULL AND (settlement_date, sequence_number) < ($2, $3)
      ORDER BY settlement_date DESC, sequence_number DESC
