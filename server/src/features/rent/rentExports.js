@@ -1,5 +1,4 @@
-import { sumIntegers } from '@hanjip/domain/allocation';
-import { getLocalDate } from '@hanjip/domain/dates';
+import { getLocalDate, listPeriods } from '@hanjip/domain/dates';
 import { toDecimalString } from '@hanjip/domain/money';
 import { isVoided } from '@hanjip/domain/rentCharges';
 import { translate } from '../../i18n/translate.js';
@@ -43,15 +42,12 @@ function toRow(columns, record) {
   return columns.map((column) => record[column]);
 }
 
-/** Returns the currency, charged, paid and unpaid columns of the sum of `charges`. */
-function summarizeCharges(charges, currency) {
-  const formatSum = (field) =>
-    toDecimalString(sumIntegers(charges.map((charge) => charge[field])), currency);
+function formatAmountColumns({ amountMinor, paidMinor, outstandingMinor }, currency) {
   return {
     currency,
-    charged: formatSum('amountMinor'),
-    paid: formatSum('paidMinor'),
-    unpaid: formatSum('outstandingMinor'),
+    charged: toDecimalString(amountMinor, currency),
+    paid: toDecimalString(paidMinor, currency),
+    unpaid: toDecimalString(outstandingMinor, currency),
   };
 }
 
@@ -60,25 +56,31 @@ function formatPaidDates({ allocations }) {
   return [...paidDates].sort().join(' + ') || null;
 }
 
+/** Yields the charges of `year` that are not voided. Only one month's are in memory. */
+async function* iterateYearCharges(snapshot, { spaceId, year, now }, getSortKey) {
+  for (const period of listPeriods(`${year}-01`, `${year}-12`)) {
+    const range = { firstPeriod: period, lastPeriod: period };
+    const charges = await listPeriodCharges(snapshot, { spaceId, ...range, now });
+    yield* charges
+      .filter((charge) => !isVoided(charge))
+      .sort((first, second) => getSortKey(first) - getSortKey(second));
+  }
+}
+
 /** Yields the CSV rows of the rent charges of `year` and their total, labelled in `language`. */
 export async function* iterateRentLedgerRows(snapshot, { space, year, language, now }) {
-  const range = { firstPeriod: `${year}-01`, lastPeriod: `${year}-12` };
-  const yearCharges = await listPeriodCharges(snapshot, { spaceId: space.id, ...range, now });
   const members = await listMembers(snapshot, space.id);
   const indexesByMemberId = new Map(members.map(({ id }, index) => [id, index]));
   const getMemberIndex = ({ memberId }) => indexesByMemberId.get(memberId);
-  const charges = yearCharges
-    .filter((charge) => !isVoided(charge))
-    .sort(
-      (first, second) =>
-        first.period.localeCompare(second.period) || getMemberIndex(first) - getMemberIndex(second),
-    );
+  const charges = iterateYearCharges(snapshot, { spaceId: space.id, year, now }, getMemberIndex);
+  const totals = { amountMinor: 0, paidMinor: 0, outstandingMinor: 0 };
 
   yield getHeaderRow(language, LEDGER_COLUMNS);
-  for (const charge of charges) {
+  for await (const charge of charges) {
+    for (const field of Object.keys(totals)) totals[field] += charge[field];
     yield toRow(LEDGER_COLUMNS, {
       ...charge,
-      ...summarizeCharges([charge], space.currency),
+      ...formatAmountColumns(charge, space.currency),
       tenant: members[getMemberIndex(charge)].name ?? translate(language, 'formerMember'),
       status: getLabel(language, `statuses.${charge.isOverdue ? 'overdue' : charge.status}`),
       confirmedDate: charge.decidedAt && getLocalDate(charge.decidedAt, space.timeZone),
@@ -87,7 +89,7 @@ export async function* iterateRentLedgerRows(snapshot, { space, year, language, 
   }
   yield toRow(LEDGER_COLUMNS, {
     period: getLabel(language, 'total'),
-    ...summarizeCharges(charges, space.currency),
+    ...formatAmountColumns(totals, space.currency),
   });
 }
 
