@@ -1,3 +1,5 @@
+import { MAX_IMPORT_BYTES } from '@hanjip/domain/importLimits';
+
 /** `createServer({ limits })` overrides any of these. */
 export const DEFAULT_LIMITS = {
   // Codes of any purpose. At five attempts each, an email takes fewer than 100 guesses an hour.
@@ -10,8 +12,8 @@ export const DEFAULT_LIMITS = {
   messageReportsPerAccountPerHour: 20,
   // Per IP address and instance. Mobile carriers put many phones behind one address.
   requestsPerMinute: 12_000,
-  // Any request: three photos and their text fields.
-  requestBodyBytes: 32 * 1024 * 1024,
+  // Any request: an import's file and its text fields.
+  requestBodyBytes: MAX_IMPORT_BYTES + 1024 * 1024,
   jsonBodyBytes: 100 * 1024,
   // Per account and instance. An upload holds its photos in memory.
   parallelPhotoUploadsPerAccount: 4,
@@ -19,7 +21,7 @@ export const DEFAULT_LIMITS = {
   // Per account and instance.
   parallelImportsPerAccount: 4,
   parallelExportsPerAccount: 10,
-  // Imports, dry runs and undos that wait their turn on an instance. Each holds its file in memory.
+  // Imports, dry runs and undos that wait their turn on an instance.
   waitingLargeImports: 4,
   waitingSmallImports: 100,
   importWaitMs: 180_000,

@@ -8,8 +8,8 @@ import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 
-// Covers uploading 10 MB on a slow connection and then storing 50,000 rows.
-const IMPORT_TIMEOUT_MS = 5 * 60_000;
+// Covers the upload, the server's queue, and storing 50,000 rows that 100 people share.
+const IMPORT_TIMEOUT_MS = 20 * 60_000;
 
 /** Errors that another file would avoid. The screen explains them in place of a toast. */
 export const FILE_ERROR_CODES = [
@@ -20,7 +20,6 @@ export const FILE_ERROR_CODES = [
   'import_date_ambiguous',
   'import_amount_ambiguous',
   'import_too_many_rows',
-  'import_too_many_shares',
   'import_too_many_people',
 ];
 

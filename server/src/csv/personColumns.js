@@ -38,11 +38,15 @@ function labelColumns(members, omittedIds) {
   return columns;
 }
 
-/** Returns `entry` with `combinedId` in place of each member in the Set `memberIds`. */
-export function combineMembers(entry, { memberIds, combinedId }) {
-  if (memberIds.size === 0) return entry;
-  const combine = (part) =>
-    memberIds.has(part.memberId) ? { ...part, memberId: combinedId } : part;
+/** Returns `combinedId` for a member in the Set `memberIds`, and otherwise `memberId`. */
+export function getColumnId(memberId, { memberIds, combinedId }) {
+  return memberIds.has(memberId) ? combinedId : memberId;
+}
+
+/** Returns `entry` with the id of its column in place of each member. */
+export function combineMembers(entry, combination) {
+  if (combination.memberIds.size === 0) return entry;
+  const combine = (part) => ({ ...part, memberId: getColumnId(part.memberId, combination) });
   return { ...entry, payers: entry.payers.map(combine), shares: entry.shares.map(combine) };
 }
 

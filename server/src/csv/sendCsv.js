@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { open, unlink } from 'node:fs/promises';
-import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
 import PQueue from 'p-queue';
 
 import { withSnapshot } from '../database/withTransaction.js';
+import { withTemporaryFile } from './withTemporaryFile.js';
 import { writeCsv } from './writeCsv.js';
 
 // Each export that is being read holds a pool connection.
@@ -16,25 +14,21 @@ const snapshotQueue = new PQueue({ concurrency: 2 });
  * through a temporary file, so a slow client holds neither memory nor a database connection, and a
  * failure gives an error response instead of a truncated file.
  */
-export async function sendCsv({ pool, uploadDirectory }, response, { fileName, iterateCsvRows }) {
-  const path = join(uploadDirectory, `${randomUUID()}.csv`);
-  const file = await open(path, 'wx+', 0o600);
-  try {
-    // The open handle keeps the content, and a crash leaves no file behind.
-    await unlink(path);
+export function sendCsv(context, response, { fileName, iterateCsvRows }) {
+  return withTemporaryFile(context, async (file) => {
     await snapshotQueue.add(async () => {
       // The client disconnected during the wait.
       if (response.destroyed) return;
-      await withSnapshot(pool, (snapshot) => file.writeFile(writeCsv(iterateCsvRows(snapshot))));
+      await withSnapshot(context.pool, (snapshot) =>
+        file.writeFile(writeCsv(iterateCsvRows(snapshot))),
+      );
     });
     if (response.destroyed) return;
     const { size } = await file.stat();
     response.attachment(fileName).set('Content-Length', String(size));
-    await pipeline(file.createReadStream({ start: 0 }), response);
-  } catch (error) {
-    const isCancelledByClient = response.destroyed && error.code === 'ERR_STREAM_PREMATURE_CLOSE';
-    if (!isCancelledByClient) throw error;
-  } finally {
-    await file.close();
-  }
+    await pipeline(file.createReadStream({ start: 0 }), response).catch((error) => {
+      const isCancelledByClient = response.destroyed && error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+      if (!isCancelledByClient) throw error;
+    });
+  });
 }

@@ -34,5 +34,6 @@ export function calculateFingerprint(value) {
  */
 export function calculateRequestFingerprint(input, { body, files = [] }) {
   const { currency, editId, ...fields } = omitDefaults(input, body);
-  return calculateFingerprint([fields, files.map(({ buffer }) => calculateHash(buffer))]);
+  const fileHashes = files.map(({ hash, buffer }) => hash ?? calculateHash(buffer));
+  return calculateFingerprint([fields, fileHashes]);
 }

@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { finished } from 'node:stream';
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from './ApiError.js';
 import { getNetworkKey } from './networkKey.js';
@@ -81,7 +80,10 @@ export function createRequestLimit({ limits }) {
   };
 }
 
-/** Returns middleware that refuses a request while `maxCount` others of its account have passed it. */
+/**
+ * Returns a function that wraps route handlers, so that at most `maxCount` of them run for an account.
+ * A request counts until its handler settles, also after its client has disconnected.
+ */
 export function createParallelRequestLimit(maxCount) {
   const countsByProfileId = new Map();
   function addToCount(profileId, difference) {
@@ -89,13 +91,16 @@ export function createParallelRequestLimit(maxCount) {
     if (count === 0) countsByProfileId.delete(profileId);
     else countsByProfileId.set(profileId, count);
   }
-  return ({ profile }, response, next) => {
-    if (countsByProfileId.get(profile.id) === maxCount) {
+  return (handleRequest) => async (request, response) => {
+    const profileId = request.profile.id;
+    if (countsByProfileId.get(profileId) === maxCount) {
       throw new ApiError('rate_limited', { retryAfterSeconds: 1 });
     }
-    addToCount(profile.id, 1);
-    // Unlike a 'close' listener, this also runs if the client has already disconnected.
-    finished(response, () => addToCount(profile.id, -1));
-    next();
+    addToCount(profileId, 1);
+    try {
+      await handleRequest(request, response);
+    } finally {
+      addToCount(profileId, -1);
+    }
   };
 }

@@ -15,8 +15,8 @@ const BATCH_GUEST_COUNT = 110;
 const server = setUpTestServer();
 
 async function listPersonLabels(csv) {
-  const [header] = await readCsvRows(Buffer.from(csv));
-  return header.cells.slice(5);
+  const [header] = await readCsvRows(Buffer.from(csv), ({ cells }) => cells);
+  return header.slice(5);
 }
 
 /** Returns a row of an import into which the people of `netsByIndex` enter, of `BATCH_GUEST_COUNT + 1`. */

@@ -231,7 +231,7 @@ test('only the manager can import', async () => {
   assertError(await createImporter(members[1], path).postImport(ENGLISH_CSV), 403, 'forbidden');
 });
 
-test('a file above 10 MB gets 413', async () => {
+test('a file above MAX_IMPORT_BYTES gets 413', async () => {
   const group = await createImportGroup(server);
 
   assertError(await group.postImport('x'.repeat(MAX_IMPORT_BYTES + 1)), 413, 'file_too_large');

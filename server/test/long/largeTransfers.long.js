@@ -51,15 +51,13 @@ test('exports 20,000 rows after 1,500 removed guests within a 64 MB heap, and im
   assert.deepEqual(await destination.getNets(), await source.getNets());
 });
 
-test('exports 30,000 rows of 100 members as a file that imports again', async (context) => {
+test('exports 50,000 rows that 100 members share as a file that imports again', async (context) => {
   const instance = await startHeapLimitedServer(context, server, IMPORT_HEAP);
   const group = await createRemoteGroup(server, instance);
-  await group.importCsv(
-    buildLargeCsv({ rowCount: 30_000, personCount: 99, sharerCount: 1, zeroCell: '' }),
-  );
+  await group.importCsv(buildLargeCsv({ rowCount: 50_000, personCount: 99, sharerCount: 98 }));
 
   const preview = await group.previewCsv(await group.exportCsv());
 
-  assert.equal(preview.duplicateCount, 30_000);
+  assert.equal(preview.duplicateCount, 50_000);
   await reportPeakMemory(context, instance);
 });

@@ -21,15 +21,14 @@ export function createDashboardRouter(context) {
 
   router.get(
     '/dashboard/years/:year/payments.csv',
-    limitParallelExports,
-    async (request, response) => {
+    limitParallelExports(async (request, response) => {
       const { year } = parseInput(rentLedgerFilterSchema, request.params);
       const options = { profile: request.profile, year, now: context.clock.now() };
       await sendCsv(context, response, {
         fileName: `rent-payments-${year}.csv`,
         iterateCsvRows: (snapshot) => iterateRentPaymentRows(snapshot, options),
       });
-    },
+    }),
   );
 
   return router;

@@ -3,7 +3,8 @@ import { Router } from 'express';
 
 import { parseDeletionOptions, parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { parseId } from '../../http/validation.js';
-import { acceptPhotos, sendPhoto } from '../photos/photoStorage.js';
+import { sendPhoto } from '../photos/photoStorage.js';
+import { acceptPhotos } from '../photos/photoUploads.js';
 import {
   addExpensePhoto,
   getExpensePhotoFileName,
@@ -21,13 +22,16 @@ export function createExpensePhotoRouter(context) {
 
   router.post(
     PATH,
-    acceptPhotos(context, { fieldName: 'file', minCount: 1, maxCount: 1 }),
-    async (request, response) => {
-      const expenseId = parseId(request.params.expenseId);
-      const input = parseWriteInput(uploadExpensePhotoSchema, request);
-      const upload = { expenseId, input, files: request.files };
-      sendCreateResult(response, await addExpensePhoto(context, request.membership, upload));
-    },
+    acceptPhotos(
+      context,
+      { fieldName: 'file', minCount: 1, maxCount: 1 },
+      async (request, response) => {
+        const expenseId = parseId(request.params.expenseId);
+        const input = parseWriteInput(uploadExpensePhotoSchema, request);
+        const upload = { expenseId, input, files: request.files };
+        sendCreateResult(response, await addExpensePhoto(context, request.membership, upload));
+      },
+    ),
   );
 
   router.get(`${PATH}/:photoId`, async (request, response) => {

@@ -6,7 +6,7 @@ import { withSpaceLock } from '../../http/permissions.js';
 import { findCreateRecord } from '../../http/writeRecordQueries.js';
 import { publishEvent } from '../../realtime/events.js';
 import { deleteUnreferencedPhotos } from '../photos/orphanedPhotos.js';
-import { withStoredPhotos } from '../photos/photoStorage.js';
+import { withUploadedPhotos } from '../photos/photoUploads.js';
 import { deleteExpensePhoto, findExpensePhoto, insertExpensePhoto } from './expensePhotoQueries.js';
 import { getChangeableExpense } from './expenseService.js';
 
@@ -37,7 +37,8 @@ export async function addExpensePhoto(context, membership, { expenseId, input, f
   // Checked first, so that no image is decoded for a caller without the permission.
   await getChangeableExpense(context.pool, membership, expenseId);
 
-  return withStoredPhotos(context, files, ([fileName]) =>
+  const upload = { membership, resourceType: RESOURCE_TYPE, input, files };
+  return withUploadedPhotos(context, upload, ([fileName]) =>
     withSpaceLock(context.pool, membership, (transaction, lockedMembership) =>
       attachPhoto(transaction, lockedMembership, { expenseId, input, fileName }),
     ),

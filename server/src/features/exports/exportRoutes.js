@@ -12,20 +12,22 @@ export function createExportRouter(context) {
   const router = Router();
   const limitParallelExports = createParallelRequestLimit(context.limits.parallelExportsPerAccount);
 
-  router.get('/spaces/:spaceId/expenses.csv', limitParallelExports, async (request, response) => {
-    const options = { space: request.membership.space, now: context.clock.now() };
-    await sendCsv(context, response, {
-      fileName: 'expenses.csv',
-      iterateCsvRows: (snapshot) => iterateExpenseRows(snapshot, options),
-    });
-  });
+  router.get(
+    '/spaces/:spaceId/expenses.csv',
+    limitParallelExports(async (request, response) => {
+      const options = { space: request.membership.space, now: context.clock.now() };
+      await sendCsv(context, response, {
+        fileName: 'expenses.csv',
+        iterateCsvRows: (snapshot) => iterateExpenseRows(snapshot, options),
+      });
+    }),
+  );
 
   router.get(
     '/spaces/:spaceId/rent-ledger.csv',
     requireProperty,
     requireManager,
-    limitParallelExports,
-    async (request, response) => {
+    limitParallelExports(async (request, response) => {
       const { year } = parseInput(rentLedgerFilterSchema, request.query);
       const { language } = request.profile;
       const options = { space: request.membership.space, year, language, now: context.clock.now() };
@@ -33,7 +35,7 @@ export function createExportRouter(context) {
         fileName: `rent-ledger-${year}.csv`,
         iterateCsvRows: (snapshot) => iterateRentLedgerRows(snapshot, options),
       });
-    },
+    }),
   );
 
   return router;

@@ -1,8 +1,9 @@
 import { MAX_AMOUNT_MINOR } from '@hanjip/domain/money';
 
 import { mapInBatches } from '../../csv/batches.js';
-import { combineMembers } from '../../csv/personColumns.js';
+import { getColumnId } from '../../csv/personColumns.js';
 import { buildEntry, convertCost } from './buildEntry.js';
+import { compactEntry } from './compactEntries.js';
 import { createFingerprinter, describeEntry, describeRow } from './fingerprints.js';
 
 function findConversionSkipCode(row, { rate, currency }) {
@@ -22,7 +23,10 @@ function getMemberOrders(members, people) {
   return new Map([...memberIds].map((memberId, index) => [memberId, index]));
 }
 
-/** Adds `fingerprint` to each readable row, and `entry` or else the `skipCode` of its conversion. */
+/**
+ * Adds `fingerprint` to each readable row, and its compact `entry` or else the `skipCode` of its
+ * conversion. `buildFullEntry()` returns the entry with its payers and shares.
+ */
 export function addEntries(rows, { people, members, currency, exchangeRates }) {
   const getRowFingerprint = createFingerprinter();
   const getEntryFingerprint = createFingerprinter();
@@ -36,9 +40,10 @@ export function addEntries(rows, { people, members, currency, exchangeRates }) {
     const rate = row.currency === currency ? undefined : exchangeRates[row.currency];
     const skipCode = findConversionSkipCode(row, { rate, currency });
     if (skipCode) return { ...row, fingerprint, skipCode };
-    const entry = buildEntry(row, { memberIds, memberOrders, rate, currency });
+    const buildFullEntry = () => buildEntry(row, { memberIds, memberOrders, rate, currency });
+    const entry = compactEntry(buildFullEntry());
     const entryFingerprint = getEntryFingerprint(describeEntry(entry));
-    return { ...row, fingerprint, entry, entryFingerprint };
+    return { ...row, fingerprint, entry, entryFingerprint, buildFullEntry };
   });
 }
 
@@ -51,7 +56,7 @@ export async function markDuplicates(rows, { importedRows, ledgerEntries }, comb
   const getFingerprint = createFingerprinter();
   const ledgerIdsByFingerprint = new Map(
     await mapInBatches(ledgerEntries, (entry) => [
-      getFingerprint(describeEntry(combineMembers(entry, combination))),
+      getFingerprint(describeEntry(entry, (memberId) => getColumnId(memberId, combination))),
       entry.id,
     ]),
   );

@@ -1,9 +1,13 @@
 import { createHash } from 'node:crypto';
 
 import { getSignedAmount } from '@hanjip/domain/expenses';
-import { addNetEffects } from '@hanjip/domain/netEffects';
 
 import { normalizeText } from '../../csv/splitwiseFormat.js';
+import { addEntryNets } from './compactEntries.js';
+
+function hashOccurrence(text, occurrenceIndex) {
+  return createHash('sha256').update(`${occurrenceIndex}:${text}`).digest('base64url');
+}
 
 /**
  * Returns a function from JSON content to a hash of that content and its occurrence index, which is
@@ -14,9 +18,10 @@ export function createFingerprinter() {
   const occurrenceCounts = new Map();
   return (content) => {
     const text = JSON.stringify(content);
-    const occurrenceIndex = occurrenceCounts.get(text) ?? 0;
-    occurrenceCounts.set(text, occurrenceIndex + 1);
-    return createHash('sha256').update(`${occurrenceIndex}:${text}`).digest('base64url');
+    const firstHash = hashOccurrence(text, 0);
+    const occurrenceIndex = occurrenceCounts.get(firstHash) ?? 0;
+    occurrenceCounts.set(firstHash, occurrenceIndex + 1);
+    return occurrenceIndex === 0 ? firstHash : hashOccurrence(text, occurrenceIndex);
   };
 }
 
@@ -31,8 +36,9 @@ function describeContent({ date, title, isSettlement }, amount, nets) {
   return [date, isSettlement ? null : normalizeText(title), amount, involvedNets.sort()];
 }
 
-export function describeEntry(entry) {
-  return describeContent(entry, getSignedAmount(entry), [...addNetEffects(new Map(), entry)]);
+/** Describes a compact entry, with each member's net under `getId(memberId)` if that is given. */
+export function describeEntry(entry, getId) {
+  return describeContent(entry, getSignedAmount(entry), [...addEntryNets(new Map(), entry, getId)]);
 }
 
 /**

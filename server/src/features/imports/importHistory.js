@@ -1,10 +1,10 @@
 import { memoize } from '@hanjip/domain/memoize';
-import { addNetEffects } from '@hanjip/domain/netEffects';
 
 import { mapInBatches } from '../../csv/batches.js';
 import { ApiError } from '../../http/ApiError.js';
 import { iterateLedgerEntries } from '../exports/exportQueries.js';
 import { listMembers } from '../members/memberQueries.js';
+import { addEntryNets, compactEntry } from './compactEntries.js';
 import { listImportedPeople, listImportedRows, listImports } from './importQueries.js';
 
 // A `history` is what a space's imports left behind, beside its members and its ledger. A `series` is
@@ -13,12 +13,12 @@ import { listImportedPeople, listImportedRows, listImports } from './importQueri
 const MAX_LISTED_ENTRY_COUNT = 50;
 
 async function listLedgerEntries(transaction, space) {
-  // A million shares, each with its own copy of a member id, would double the ledger's memory.
+  // A copy of the member's id for each share would multiply the ledger's memory.
   const internId = memoize((memberId) => memberId);
   const entries = [];
   for await (const entry of iterateLedgerEntries(transaction, space)) {
     for (const part of [...entry.payers, ...entry.shares]) part.memberId = internId(part.memberId);
-    entries.push(entry);
+    entries.push(compactEntry(entry));
   }
   return entries;
 }
@@ -89,7 +89,7 @@ export function describeRemoval(removedEntries) {
 /** Returns a function from a member id to the net that `entries` alone give that member. */
 export async function calculateNets(entries) {
   const netsByMemberId = new Map();
-  await mapInBatches(entries, (entry) => addNetEffects(netsByMemberId, entry));
+  await mapInBatches(entries, (entry) => addEntryNets(netsByMemberId, entry));
   return (memberId) => netsByMemberId.get(memberId) ?? 0;
 }
 

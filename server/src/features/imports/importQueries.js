@@ -123,3 +123,8 @@ export function refreshExpenseStatistics(transaction) {
     'ANALYZE (SKIP_LOCKED) expenses (id, space_id, expense_date)',
   );
 }
+
+/** Planning the largest import sends no statement for longer than a transaction may usually pause. */
+export function extendIdleTimeout(transaction) {
+  return executeStatement(transaction, "SET LOCAL idle_in_transaction_session_timeout = '5min'");
+}

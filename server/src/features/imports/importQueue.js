@@ -4,7 +4,7 @@ import { ApiError } from '../../http/ApiError.js';
 import { runQueued } from '../../runQueued.js';
 import { countLedgerEntries } from '../exports/exportQueries.js';
 
-// An import, a dry run and an undo hold the file and the space's whole ledger in memory: up to 300 MB.
+// An import, a dry run and an undo hold the file and the space's whole ledger in memory.
 // So an instance runs one large task at a time. Small ones have their own queue, and never wait for it.
 
 const MAX_SMALL_FILE_BYTES = 256 * 1024;

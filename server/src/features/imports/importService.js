@@ -13,6 +13,7 @@ import { insertNamedMember, markMemberDeparted } from '../members/memberQueries.
 import { describeChoice, describePlan } from './describePlan.js';
 import { loadHistory } from './importHistory.js';
 import {
+  extendIdleTimeout,
   findImport,
   insertImport,
   insertImportedRows,
@@ -54,13 +55,18 @@ async function storeGuests(transaction, { space, now }, guests) {
   if (guests.length > 0) await publishEvent(transaction, { type: 'member.changed', spaceId });
 }
 
+function addParts({ buildFullEntry, ...entry }) {
+  const { payers, shares } = buildFullEntry();
+  return { ...entry, payers, shares };
+}
+
 async function storeExpenses(transaction, expenses) {
   for (const batch of iterateBatches(expenses)) {
     await insertExpenseBatch(transaction, batch);
   }
   if (expenses.length >= LARGE_IMPORT_EXPENSE_COUNT) await refreshExpenseStatistics(transaction);
   for (const batch of iterateBatches(expenses)) {
-    await insertPayersAndShares(transaction, batch);
+    await insertPayersAndShares(transaction, await mapInBatches(batch, addParts));
   }
 }
 
@@ -68,8 +74,9 @@ async function storeRows(transaction, origin, { importId, newRows }) {
   const { space, member, now } = origin;
   // Ascending ids keep consecutive inserts on the same index pages.
   const ids = newRows.map(() => randomUUID()).sort();
-  const entries = await mapInBatches(newRows, ({ entry, fingerprint }, index) => ({
+  const entries = await mapInBatches(newRows, ({ entry, fingerprint, buildFullEntry }, index) => ({
     ...entry,
+    buildFullEntry,
     fingerprint,
     id: ids[index],
     spaceId: space.id,
@@ -81,7 +88,7 @@ async function storeRows(transaction, origin, { importId, newRows }) {
 
   await storeExpenses(transaction, expenses);
   for (const batch of iterateBatches(settlements)) {
-    await insertSettlementBatch(transaction, { space, memberId: member.id }, batch);
+    await insertSettlementBatch(transaction, { space, memberId: member.id }, batch.map(addParts));
   }
   for (const batch of iterateBatches(entries)) {
     await insertImportedRows(transaction, { spaceId: space.id, importId }, batch);
@@ -141,6 +148,7 @@ export async function createImport({ pool, clock }, membership, input) {
         return storedImport?.result;
       },
       async create() {
+        await extendIdleTimeout(transaction);
         const plan = await planImport(await loadHistory(transaction, space), {
           space,
           file,

@@ -1,13 +1,7 @@
-import {
-  MAX_IMPORT_PAYER_COUNT,
-  MAX_IMPORT_PERSON_COUNT,
-  MAX_IMPORT_ROW_COUNT,
-  MAX_IMPORT_SHARE_COUNT,
-} from '@hanjip/domain/importLimits';
+import { MAX_IMPORT_PERSON_COUNT, MAX_IMPORT_ROW_COUNT } from '@hanjip/domain/importLimits';
 import { CURRENCY_CODES } from '@hanjip/domain/money';
 import { normalizeName } from '@hanjip/domain/names';
 import { MAX_EXPENSE_TITLE_LENGTH } from '@hanjip/domain/schemas/expenseSchemas';
-import { sumIntegers } from '@hanjip/domain/splits';
 
 import { mapInBatches } from '../../csv/batches.js';
 import { HEADER_LABELS, truncateText } from '../../csv/splitwiseFormat.js';
@@ -18,12 +12,25 @@ import { detectDateOrder } from './parseDates.js';
 import { CURRENCY_CODE, parseRow, parseTotal } from './parseRow.js';
 import { createRowLimitError, readCsvRows } from './readCsvRows.js';
 
-const ZERO_CELL = /^[-0.,]*$/;
 const DIGIT = /\p{Nd}/u;
+// readCsvRows refuses a file that contains it.
+const CELL_SEPARATOR = '\0';
+
+/** A file has up to ten million person cells, which as strings would take ten times its size. */
+function packCells(cells) {
+  return Buffer.from(cells.join(CELL_SEPARATOR));
+}
+
+function getPersonCells({ packedPersonCells }) {
+  return packedPersonCells.length > 0 ? packedPersonCells.toString().split(CELL_SEPARATOR) : [];
+}
 
 /** The header is localised, so columns are read by position. */
 function toNamedCells({ lineNumber, cells }) {
-  const [dateText, description = '', categoryLabel = '', costText = '', currency = ''] = cells;
+  // Copied, because a substring keeps the whole text that it was cut from in memory.
+  const leadingCells = structuredClone(cells.slice(0, HEADER_LABELS.length));
+  const [dateText, description = '', categoryLabel = '', costText = '', currency = ''] =
+    leadingCells;
   return {
     lineNumber,
     dateText,
@@ -32,7 +39,7 @@ function toNamedCells({ lineNumber, cells }) {
     categoryLabel,
     costText,
     currency: currency.normalize('NFKC').replace(/\.$/, '').toUpperCase(),
-    personCells: cells.slice(HEADER_LABELS.length),
+    packedPersonCells: packCells(cells.slice(HEADER_LABELS.length)),
   };
 }
 
@@ -40,16 +47,16 @@ function isDataRow({ dateText, currency }) {
   return DIGIT.test(dateText) && CURRENCY_CODE.test(currency);
 }
 
-function isHeaderRow({ dateText, costText, personCells }) {
+function isHeaderRow({ dateText, costText, packedPersonCells }) {
   const isLabel = (text) => text !== '' && !DIGIT.test(text);
-  return isLabel(dateText) && isLabel(costText) && personCells.length > 0;
+  return isLabel(dateText) && isLabel(costText) && packedPersonCells.length > 0;
 }
 
 /** Returns the people's labels and the rows below the header, which notes may precede. */
 function splitAtHeader(rows) {
   const firstDataIndex = Math.max(rows.findIndex(isDataRow), 0);
   const headerIndex = rows.slice(0, firstDataIndex).findLastIndex(isHeaderRow);
-  const labels = rows[headerIndex]?.personCells;
+  const labels = headerIndex >= 0 && getPersonCells(rows[headerIndex]);
   if (!labels || labels.map(normalizeName).includes('')) {
     throw new ApiError('import_format_invalid');
   }
@@ -62,18 +69,21 @@ function splitAtHeader(rows) {
 /** Removes columns that hold no number in any row, such as notes added in a spreadsheet. */
 async function dropTextColumns({ personLabels, bodyRows }) {
   const isPersonColumn = personLabels.map(() => false);
-  await mapInBatches(bodyRows, ({ personCells }) => {
+  await mapInBatches(bodyRows, (row) => {
+    const personCells = getPersonCells(row);
     for (const index of isPersonColumn.keys()) {
       isPersonColumn[index] ||= isNumberText(personCells[index] ?? '');
     }
   });
+  if (isPersonColumn.every(Boolean)) return { personLabels, bodyRows };
+
   // Cells beyond the header are kept, so that their row is reported.
   const filterCells = (cells) => cells.filter((_, index) => isPersonColumn[index] ?? true);
   return {
     personLabels: filterCells(personLabels),
     bodyRows: await mapInBatches(bodyRows, (row) => ({
       ...row,
-      personCells: filterCells(row.personCells),
+      packedPersonCells: packCells(filterCells(getPersonCells(row))),
     })),
   };
 }
@@ -95,24 +105,15 @@ function findUniqueValue(values) {
 /** A spreadsheet saves a whole file in one notation, so any unambiguous value determines it. */
 async function detectNotation(rows) {
   const dateOrders = await mapInBatches(rows, ({ dateText }) => detectDateOrder(dateText));
-  const decimalMarks = await mapInBatches(rows, ({ costText, personCells }) =>
-    findUniqueValue([costText, ...personCells].map(detectDecimalMark)),
-  );
+  const decimalMarks = await mapInBatches(rows, (row) => {
+    const amountTexts = new Set([row.costText, ...getPersonCells(row)]);
+    return findUniqueValue([...amountTexts].map(detectDecimalMark));
+  });
   return { dateOrder: findUniqueValue(dateOrders), decimalMark: findUniqueValue(decimalMarks) };
 }
 
-/** Throws if the sum of `countRow(row)` exceeds `maxCount`. */
-async function assertCountAtMost(maxCount, rows, countRow) {
-  const count = sumIntegers(await mapInBatches(rows, countRow));
-  if (count > maxCount) throw new ApiError('import_too_many_shares', { maxCount });
-}
-
-function countShares({ personCells }) {
-  return personCells.filter((text) => !ZERO_CELL.test(text)).length;
-}
-
-function countPayers({ netsMinor = [] }) {
-  return netsMinor.filter((netMinor) => netMinor > 0).length;
+function unpackRow(row) {
+  return { ...row, personCells: getPersonCells(row) };
 }
 
 /**
@@ -120,27 +121,25 @@ function countPayers({ netsMinor = [] }) {
  * A row's `netsMinor` and a total's `totalsMinor` are in its own currency and the order of `personLabels`.
  */
 export async function parseLedgerFile(buffer) {
-  const fileRows = await mapInBatches(await readCsvRows(buffer), toNamedCells);
+  const fileRows = await readCsvRows(buffer, toNamedCells);
   const { personLabels, bodyRows } = await dropTextColumns(splitAtHeader(fileRows));
   if (personLabels.length === 0) throw new ApiError('import_format_invalid');
   const totalRows = findTotalRows(bodyRows);
   const entryRows = bodyRows.filter((row) => row !== totalRows.get(row.currency));
   if (entryRows.length > MAX_IMPORT_ROW_COUNT) throw createRowLimitError();
-  await assertCountAtMost(MAX_IMPORT_SHARE_COUNT, entryRows, countShares);
 
   const options = {
     ...(await detectNotation(bodyRows)),
     personCount: personLabels.length,
   };
-  const rows = await mapInBatches(entryRows, (row) => parseRow(row, options));
-  await assertCountAtMost(MAX_IMPORT_PAYER_COUNT, rows, countPayers);
+  const rows = await mapInBatches(entryRows, (row) => parseRow(unpackRow(row), options));
   return {
     personLabels,
     rows,
     totals: await Promise.all(
       [...totalRows.values()]
         .filter(({ currency }) => CURRENCY_CODES.includes(currency))
-        .map((totalRow) => parseTotal(totalRow, rows, options)),
+        .map((totalRow) => parseTotal(unpackRow(totalRow), rows, options)),
     ),
   };
 }

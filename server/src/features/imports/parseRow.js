@@ -1,3 +1,4 @@
+import { memoize } from '@hanjip/domain/memoize';
 import { CURRENCY_CODES, MAX_AMOUNT_MINOR } from '@hanjip/domain/money';
 import { sumIntegers } from '@hanjip/domain/splits';
 import { mapInBatches } from '../../csv/batches.js';
@@ -14,9 +15,10 @@ export const CURRENCY_CODE = /^[A-Z]{3}$/;
 
 /** A blank cell is 0, and so is the dash of a spreadsheet's accounting format. */
 function parsePersonCells(row, options) {
+  const parseCell = memoize((text) => parseMillis(text, options));
   return Array.from({ length: options.personCount }, (_, personIndex) => {
     const text = row.personCells[personIndex] ?? '';
-    return text === '' || text === '-' ? 0 : parseMillis(text, options);
+    return text === '' || text === '-' ? 0 : parseCell(text);
   });
 }
 
@@ -48,11 +50,13 @@ export function parseRow(row, fileOptions) {
 
   const date = parseDate(row.dateText, options);
   const costMillis = parseMillis(row.costText, options);
-  const netsMillis = parsePersonCells(row, options);
-  const skipCode = date ? findAmountSkipCode(costMillis, netsMillis) : 'date_invalid';
+  const cellsMillis = parsePersonCells(row, options);
+  // A typed array is outside the heap. It stores an unreadable cell as 0.
+  const netsMillis = new Float64Array(cellsMillis);
+  const skipCode = date ? findAmountSkipCode(costMillis, cellsMillis) : 'date_invalid';
   if (skipCode) return skipRow(skipCode, netsMillis);
 
-  const netsMinor = roundToZeroSum(netsMillis);
+  const netsMinor = roundToZeroSum(cellsMillis);
   const creditMinor = sumCredits(netsMinor);
 
   // A refund has a negative cost, and its cells already have the right signs. Rounding can lift the

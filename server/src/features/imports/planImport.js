@@ -1,7 +1,6 @@
-import { addNetEffects } from '@hanjip/domain/netEffects';
-
 import { assertNoneDeparted } from '../balances/ledgerMembers.js';
 import { addEntries, markDuplicates } from './classifyRows.js';
+import { addEntryNets } from './compactEntries.js';
 import {
   calculateNets,
   classifyDepartedMembers,
@@ -70,7 +69,7 @@ async function skipDepartedRows(rows, { members, ledgerEntries, createdMemberIds
 
   function isBlocked(row) {
     if (!isNewRow(row)) return false;
-    const effects = addNetEffects(new Map(), row.entry);
+    const effects = addEntryNets(new Map(), row.entry);
     return blockingMembers.some(({ id }) => (effects.get(id) ?? 0) !== 0);
   }
   if (!rows.some(isBlocked)) assertNoneDeparted(blockingMembers);

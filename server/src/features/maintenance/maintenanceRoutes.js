@@ -10,7 +10,8 @@ import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { requireManager, requireProperty } from '../../http/permissions.js';
 import { sequencePageQuerySchema } from '../../http/sequencePagination.js';
 import { parseId, parseInput } from '../../http/validation.js';
-import { acceptPhotos, sendPhoto } from '../photos/photoStorage.js';
+import { sendPhoto } from '../photos/photoStorage.js';
+import { acceptPhotos } from '../photos/photoUploads.js';
 import {
   createRequest,
   createUpdate,
@@ -37,12 +38,15 @@ export function createMaintenanceRouter(context) {
 
   router.post(
     PATH,
-    acceptPhotos(context, { fieldName: 'photos', maxCount: MAX_MAINTENANCE_PHOTO_COUNT }),
-    async (request, response) => {
-      const input = parseWriteInput(createMaintenanceRequestSchema, request);
-      const result = await createRequest(context, request.membership, input, request.files);
-      sendCreateResult(response, result);
-    },
+    acceptPhotos(
+      context,
+      { fieldName: 'photos', maxCount: MAX_MAINTENANCE_PHOTO_COUNT },
+      async (request, response) => {
+        const input = parseWriteInput(createMaintenanceRequestSchema, request);
+        const result = await createRequest(context, request.membership, input, request.files);
+        sendCreateResult(response, result);
+      },
+    ),
   );
 
   router.get(`${PATH}/:requestId`, async (request, response) => {

@@ -5,7 +5,7 @@ import { assertSelfOrManager, withManagerLock, withSpaceLock } from '../../http/
 import { loadSequencePage } from '../../http/sequencePagination.js';
 import { publishEvent } from '../../realtime/events.js';
 import { notifyManagers, notifyMembers } from '../notifications/notificationService.js';
-import { withStoredPhotos } from '../photos/photoStorage.js';
+import { withUploadedPhotos } from '../photos/photoUploads.js';
 import {
   applyUpdateToRequest,
   findOwnRequest,
@@ -18,6 +18,8 @@ import {
   listSpaceRequests,
   listUpdates,
 } from './maintenanceQueries.js';
+
+const RESOURCE_TYPE = 'maintenance_request';
 
 export function getRequestPage(context, { space, member }, { status, cursor }) {
   const statuses = status ? [status] : MAINTENANCE_STATUSES;
@@ -41,10 +43,11 @@ export async function getPhotoFileName(context, membership, requestId, photoInde
 }
 
 export function createRequest(context, membership, input, files) {
-  return withStoredPhotos(context, files, (fileNames) =>
+  const upload = { membership, resourceType: RESOURCE_TYPE, input, files };
+  return withUploadedPhotos(context, upload, (fileNames) =>
     withSpaceLock(context.pool, membership, (transaction, lockedMembership) =>
       createOnce(transaction, {
-        resourceType: 'maintenance_request',
+        resourceType: RESOURCE_TYPE,
         membership: lockedMembership,
         input,
 

@@ -1,31 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { MAX_PHOTO_BYTES } from '@hanjip/domain/photoLimits';
 import { isConnectionError } from '../../database/isConnectionError.js';
 import { ApiError } from '../../http/ApiError.js';
-import { acceptFiles } from '../../http/multipart.js';
 import { normalizePhoto } from './normalizePhoto.js';
 import { deleteUnreferencedPhotos } from './orphanedPhotos.js';
 import { insertPendingUploads } from './photoQueries.js';
 
-/** Returns the middleware that reads a request's photos, within the limits of its account. */
-export function acceptPhotos(context, { fieldName, minCount, maxCount }) {
-  async function limitDailyPhotos({ profile, files }, response, next) {
-    const isAllowed =
-      files.length === 0 ||
-      (await context.rateLimiters.photoByAccount.tryConsume(profile.id, files.length));
-    if (!isAllowed) {
-      const details = { maxCount: context.limits.photosPerAccountPerDay };
-      throw new ApiError('daily_photo_limit_reached', details);
-    }
-    next();
-  }
-  return [
-    context.limitParallelUploads,
-    acceptFiles({ fieldName, minCount, maxCount, maxFileBytes: MAX_PHOTO_BYTES }),
-    limitDailyPhotos,
-  ];
+export function createFileName() {
+  return `${randomUUID()}.jpg`;
 }
 
 function createStorageError({ logger, uploadDirectory }, error) {
@@ -49,9 +32,9 @@ async function writePhoto(context, fileName, jpeg) {
  * referencing column needs a track_photo_references trigger, or every upload is deleted at once.
  */
 export async function withStoredPhotos(context, files, saveReferences) {
-  const fileNames = files.map(() => `${randomUUID()}.jpg`);
+  const fileNames = files.map(createFileName);
   // Recorded before the files exist, so that a crash at any later point leaves none unrecorded.
-  if (fileNames.length > 0) await insertPendingUploads(context.pool, fileNames);
+  await insertPendingUploads(context.pool, fileNames);
   try {
     for (const [index, file] of files.entries()) {
       await writePhoto(context, fileNames[index], await normalizePhoto(file.buffer));

@@ -3,7 +3,8 @@ import { Router } from 'express';
 import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { requireManager, requireProperty } from '../../http/permissions.js';
 import { parseId, parseInput } from '../../http/validation.js';
-import { acceptPhotos, sendPhoto } from '../photos/photoStorage.js';
+import { sendPhoto } from '../photos/photoStorage.js';
+import { acceptPhotos } from '../photos/photoUploads.js';
 import { decideReceipt, getReceiptFilePath, uploadReceipt } from './receiptService.js';
 
 export function createReceiptRouter(context) {
@@ -12,13 +13,16 @@ export function createReceiptRouter(context) {
   router.post(
     '/spaces/:spaceId/rent-charges/:chargeId/receipts',
     requireProperty,
-    acceptPhotos(context, { fieldName: 'file', minCount: 0, maxCount: 1 }),
-    async (request, response) => {
-      const chargeId = parseId(request.params.chargeId);
-      const input = parseWriteInput(uploadReceiptSchema, request);
-      const upload = { chargeId, input, files: request.files };
-      sendCreateResult(response, await uploadReceipt(context, request.membership, upload));
-    },
+    acceptPhotos(
+      context,
+      { fieldName: 'file', minCount: 0, maxCount: 1 },
+      async (request, response) => {
+        const chargeId = parseId(request.params.chargeId);
+        const input = parseWriteInput(uploadReceiptSchema, request);
+        const upload = { chargeId, input, files: request.files };
+        sendCreateResult(response, await uploadReceipt(context, request.membership, upload));
+      },
+    ),
   );
 
   router.get(

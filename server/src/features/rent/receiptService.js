@@ -9,7 +9,7 @@ import {
   withSpaceLock,
 } from '../../http/permissions.js';
 import { notifyManagers } from '../notifications/notificationService.js';
-import { withStoredPhotos } from '../photos/photoStorage.js';
+import { withUploadedPhotos } from '../photos/photoUploads.js';
 import { listTenancyIds } from '../tenancies/tenancyQueries.js';
 import { updateRentAccounts } from './accountStore.js';
 import { assertChargeUnpaid, changeChargeAccount, getCharge } from './chargeService.js';
@@ -24,6 +24,8 @@ import {
   updateReceiptDecision,
 } from './receiptQueries.js';
 import { describeCharge, notifyTenant } from './rentEvents.js';
+
+const RESOURCE_TYPE = 'receipt';
 
 const DECISION_NOTIFICATION_TYPES = { verified: 'receipt_verified', rejected: 'receipt_rejected' };
 
@@ -49,7 +51,7 @@ async function submitReceipt(transaction, context, { membership, chargeId, input
   const storedReceipts = await listReceipts(transaction, chargeId);
 
   return createOnce(transaction, {
-    resourceType: 'receipt',
+    resourceType: RESOURCE_TYPE,
     membership,
     input,
     findStored: () => storedReceipts.find((receipt) => receipt.id === input.id),
@@ -75,7 +77,8 @@ export async function uploadReceipt(context, requestMembership, { chargeId, inpu
   const charge = await getCharge(context.pool, context, requestMembership, chargeId);
   if (charge.memberId !== requestMembership.member.id) throw new ApiError('receipt_upload_denied');
 
-  return withStoredPhotos(context, files, ([filePath]) =>
+  const upload = { membership: requestMembership, resourceType: RESOURCE_TYPE, input, files };
+  return withUploadedPhotos(context, upload, ([filePath]) =>
     withSpaceLock(context.pool, requestMembership, (transaction, membership) =>
       submitReceipt(transaction, context, { membership, chargeId, input, filePath }),
     ),
