@@ -1,9 +1,8 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import path from 'node:path';
 import { servePreview } from '../dev/preview/servePreview.js';
+import { runTestFiles } from '../dev/testing/runTestFiles.js';
 
 const TEST_DIRECTORY = fileURLToPath(new URL('.', import.meta.url));
 
@@ -17,10 +16,8 @@ const requestedFiles = process.argv.slice(2);
 const testFiles = requestedFiles.length > 0 ? requestedFiles : listTestFiles();
 
 const preview = await servePreview();
-const testProcess = spawn(process.execPath, ['--test', '--test-concurrency=2', ...testFiles], {
-  stdio: 'inherit',
-  env: { ...process.env, PREVIEW_URL: preview.url },
+process.exitCode = await runTestFiles(testFiles, {
+  processCount: 2,
+  environment: { PREVIEW_URL: preview.url },
 });
-const [exitCode] = await once(testProcess, 'exit');
 await preview.close();
-process.exitCode = exitCode ?? 1;
