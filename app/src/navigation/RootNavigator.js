@@ -24,8 +24,8 @@ function selectScreens({ token, profile }) {
 }
 
 function renderScreens(screens) {
-  return Object.entries(screens).map(([name, component]) => (
-    <Stack.Screen key={name} name={name} component={component} />
+  return Object.entries(screens).map(([name, getComponent]) => (
+    <Stack.Screen key={name} name={name} getComponent={getComponent} />
   ));
 }
 

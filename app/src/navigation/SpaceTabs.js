@@ -4,23 +4,38 @@ import { useTranslation } from 'react-i18next';
 import { TabBar } from '../components/ui';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useUnreadMessageCount } from '../queries/messages';
-import { BalancesScreen } from '../screens/BalancesScreen';
-import { ChatScreen } from '../screens/ChatScreen';
-import { ExpensesScreen } from '../screens/ExpensesScreen';
-import { FeedScreen } from '../screens/FeedScreen';
-import { RentScreen } from '../screens/RentScreen';
 
 const Tab = createBottomTabNavigator();
 
 const GROUP_TABS = [
-  { name: 'Balances', component: BalancesScreen, icon: 'scale-balance' },
-  { name: 'Expenses', component: ExpensesScreen, icon: 'receipt-text-outline' },
+  {
+    name: 'Balances',
+    getComponent: () => require('../screens/BalancesScreen').BalancesScreen,
+    icon: 'scale-balance',
+  },
+  {
+    name: 'Expenses',
+    getComponent: () => require('../screens/ExpensesScreen').ExpensesScreen,
+    icon: 'receipt-text-outline',
+  },
 ];
 const PROPERTY_TABS = [
   ...GROUP_TABS,
-  { name: 'Rent', component: RentScreen, icon: 'home-outline' },
-  { name: 'Feed', component: FeedScreen, icon: 'bullhorn-outline' },
-  { name: 'Chat', component: ChatScreen, icon: 'chat-outline' },
+  {
+    name: 'Rent',
+    getComponent: () => require('../screens/RentScreen').RentScreen,
+    icon: 'home-outline',
+  },
+  {
+    name: 'Feed',
+    getComponent: () => require('../screens/FeedScreen').FeedScreen,
+    icon: 'bullhorn-outline',
+  },
+  {
+    name: 'Chat',
+    getComponent: () => require('../screens/ChatScreen').ChatScreen,
+    icon: 'chat-outline',
+  },
 ];
 
 function Tabs({ tabs, badges = {} }) {
@@ -32,11 +47,11 @@ function Tabs({ tabs, badges = {} }) {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
-      {tabs.map(({ name, component, icon }) => (
+      {tabs.map(({ name, getComponent, icon }) => (
         <Tab.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getComponent}
           initialParams={{ spaceId: space.id }}
           options={{
             title: t(`space.tabs.${name}`),
