@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 
+import { expectText } from '../support/assertions';
 import { pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { PENDING_REPLY } from '../support/startApiStub';
@@ -46,7 +46,7 @@ test('the contact is copied on a phone without an email app', async () => {
 
   await pressLink(/operator@example.com/);
 
-  expect(await screen.findByText(/we copied the address/)).toBeOnTheScreen();
+  await expectText(/we copied the address/);
   expect(setStringAsync).toHaveBeenLastCalledWith('operator@example.com');
 });
 

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { useSessionStore } from '../../src/stores/sessionStore';
+import { expectText } from '../support/assertions';
 import { buildProfile } from '../support/builders';
 import { enterText, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -23,13 +24,13 @@ async function requestCode(routes, email = NEW_EMAIL) {
 
 /** One event, because the response can remove the field before a paste has blurred it. */
 async function enterCode() {
-  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '482916');
+  await enterText('6-digit code', '482916');
 }
 
 test('refuses the current email beside the field', async () => {
   await requestCode({}, profile.email);
 
-  expect(await screen.findByText('That’s already your email.')).toBeOnTheScreen();
+  await expectText('That’s already your email.');
 });
 
 test('stays signed in after a wrong code', async () => {
@@ -37,7 +38,7 @@ test('stays signed in after a wrong code', async () => {
 
   await enterCode();
 
-  expect(await screen.findByText(/That code is wrong/)).toBeOnTheScreen();
+  await expectText(/That code is wrong/);
   expect(useSessionStore.getState().token).toBe('test-token');
 });
 
@@ -47,7 +48,7 @@ test('offers another email when the address has an account', async () => {
 
   await pressButton('Use another email');
 
-  expect(await screen.findByLabelText('New email')).toHaveDisplayValue(NEW_EMAIL);
+  await waitFor(() => expect(screen.getByLabelText('New email')).toHaveDisplayValue(NEW_EMAIL));
 });
 
 test('returns to the code after a restart', async () => {
@@ -57,7 +58,7 @@ test('returns to the code after a restart', async () => {
   await app.restart();
   await app.navigate('ChangeEmail');
 
-  expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByLabelText('6-digit code')).toBeOnTheScreen());
 });
 
 test('finishes once a refetch shows a change whose response was lost', async () => {

@@ -1,11 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { apiClient } from '../../src/services/apiClient';
 import { navigationRef } from '../../src/services/navigationRef';
 import { loadPendingSignIn, savePendingSignIn } from '../../src/services/pendingSignIn';
+import { expectText } from '../support/assertions';
 import { buildProfile } from '../support/builders';
-import { pressButton } from '../support/interactions';
+import { enterText, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import {
   createErrorReply,
@@ -35,7 +36,7 @@ function submitEmail() {
 }
 
 async function enterCode() {
-  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
+  await enterText('6-digit code', '123456');
 }
 
 describe('an email that is not confirmed', () => {
@@ -45,7 +46,7 @@ describe('an email that is not confirmed', () => {
 
     await submitEmail();
 
-    expect(await screen.findByText(UNCONFIRMED_TEXT)).toBeOnTheScreen();
+    await expectText(UNCONFIRMED_TEXT);
   });
 
   test('offers the code field after a lost response', async () => {
@@ -54,7 +55,7 @@ describe('an email that is not confirmed', () => {
 
     await pressButton('The email arrived? Enter the code');
 
-    expect(await screen.findByText(UNCONFIRMED_TEXT)).toBeOnTheScreen();
+    await expectText(UNCONFIRMED_TEXT);
   });
 
   test('offers no code field when the email failed', async () => {
@@ -103,7 +104,7 @@ describe('a restart during sign-in', () => {
 
     await renderSignedOut('Welcome');
 
-    expect(await screen.findByText(/^You have an invite/)).toBeOnTheScreen();
+    await expectText(/^You have an invite/);
   });
 
   test('opens the invite link after the first sign-in', async () => {
@@ -116,9 +117,9 @@ describe('a restart during sign-in', () => {
 
     await restart();
     await enterCode();
-    fireEvent.changeText(await screen.findByLabelText('Your name'), 'Mira');
+    await enterText('Your name', 'Mira');
     await pressButton('Get started');
 
-    expect(await screen.findByDisplayValue('K7QM2XPD')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByDisplayValue('K7QM2XPD')).toBeOnTheScreen());
   });
 });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { i18n } from '../../src/config/i18n';
+import { expectText } from '../support/assertions';
 import { buildList, buildProfile } from '../support/builders';
 import { PENDING_SPACE_ROUTES } from '../support/defaultRoutes';
 import { pressButton, pressControl } from '../support/interactions';
@@ -40,7 +41,7 @@ describe('Settings', () => {
     fireEvent.changeText(screen.getByLabelText('Your name'), 'Sita Rai');
     await pressButton('Save');
 
-    expect(await screen.findByText('Sita Rai')).toBeOnTheScreen();
+    await expectText('Sita Rai');
   });
 
   test('applies a saved language', async () => {
@@ -182,7 +183,7 @@ describe('DeleteAccount', () => {
 
     await renderDeleteAccount([], { [BLOCKERS_ROUTE]: plan });
 
-    expect(await screen.findByText('₩450,000 of rent unpaid')).toBeOnTheScreen();
+    await expectText('₩450,000 of rent unpaid');
     expect(screen.getByRole('button', { name: 'Delete my account' })).toBeOnTheScreen();
   });
 
@@ -204,6 +205,6 @@ describe('DeleteAccount', () => {
 
     await pressButton('Delete for good');
 
-    expect(await screen.findByText('Pay the ₩3,000 you owe')).toBeOnTheScreen();
+    await expectText('Pay the ₩3,000 you owe');
   });
 });

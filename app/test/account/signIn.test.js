@@ -91,7 +91,9 @@ describe('SignIn', () => {
 
     await submitEmail('mira@');
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/like name@example.com/);
+    await waitFor(() =>
+      expect(screen.getByRole('alert')).toHaveTextContent(/like name@example.com/),
+    );
   });
 
   test('shows an alert and keeps the email when the code cannot be sent', async () => {

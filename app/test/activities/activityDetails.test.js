@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { expectText } from '../support/assertions';
 import { buildList, createSpaceRoutes } from '../support/builders';
 import { minjun, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
@@ -29,15 +30,15 @@ test('an edit shows the value before and after', async () => {
 
   await renderActivity('expense_changed', { ...EXPENSE_DETAILS, changes });
 
-  expect(
-    await screen.findByLabelText('Category changed from Other to Utilities'),
-  ).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByLabelText('Category changed from Other to Utilities')).toBeOnTheScreen(),
+  );
 });
 
 test('a refund has a negative amount', async () => {
   await renderActivity('expense_added', { ...EXPENSE_DETAILS, isRefund: true });
 
-  expect(await screen.findByText('−₩66,000')).toBeOnTheScreen();
+  await expectText('−₩66,000');
 });
 
 test('a payment shows its date and note', async () => {
@@ -49,6 +50,6 @@ test('a payment shows its date and note', async () => {
     note: 'In cash',
   });
 
-  expect(await screen.findByText('Paid on Jan 5, 2027')).toBeOnTheScreen();
+  await expectText('Paid on Jan 5, 2027');
   expect(screen.getByText('In cash')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { expectText } from '../support/assertions';
 import { buildList } from '../support/builders';
 import { buildProperty } from '../support/buildProperty';
 import { pressButton } from '../support/interactions';
@@ -33,7 +34,8 @@ async function renderFeed(ownRole, overrides) {
 
 async function composeAnnouncement(text) {
   await pressButton('New announcement');
-  fireEvent.changeText(await screen.findByPlaceholderText(/What should everyone/), text);
+  await screen.findByPlaceholderText(/What should everyone/);
+  fireEvent.changeText(screen.getByPlaceholderText(/What should everyone/), text);
 }
 
 test('offers a tenant no post, edit or delete action', async () => {
@@ -64,7 +66,7 @@ test('shows a new post when its event arrives', async () => {
 
   await api.emitEvent({ type: 'announcement.created', spaceId: space.id });
 
-  expect(await screen.findByText('The water is back')).toBeOnTheScreen();
+  await expectText('The water is back');
 });
 
 test('counts the characters of the draft', async () => {
@@ -72,7 +74,7 @@ test('counts the characters of the draft', async () => {
 
   await composeAnnouncement('Hello');
 
-  expect(await screen.findByText(/^5\D+2,000$/)).toBeOnTheScreen();
+  await expectText(/^5\D+2,000$/);
 });
 
 test('shows a field error for a blank post', async () => {
@@ -81,7 +83,7 @@ test('shows a field error for a blank post', async () => {
 
   await pressButton('Post announcement');
 
-  expect(await screen.findByText('Fill this in to continue.')).toBeOnTheScreen();
+  await expectText('Fill this in to continue.');
   expect(api.getRequests(CREATE_ROUTE)).toEqual([]);
 });
 
@@ -101,7 +103,8 @@ test('saves an edit to the same post', async () => {
   api.setRoutes({ [UPDATE_ROUTE]: announcement });
   await pressButton('Announcement options');
   await pressButton('Edit');
-  fireEvent.changeText(await screen.findByDisplayValue(announcement.body), 'No water on Saturday');
+  await screen.findByDisplayValue(announcement.body);
+  fireEvent.changeText(screen.getByDisplayValue(announcement.body), 'No water on Saturday');
 
   await pressButton('Save');
 
@@ -120,7 +123,7 @@ test('deletes a post after confirmation', async () => {
 
   await pressButton('Delete announcement');
 
-  expect(await screen.findByText('No announcements yet')).toBeOnTheScreen();
+  await expectText('No announcements yet');
   expect(api.getRequests(DELETE_ROUTE)).toMatchObject([
     { params: { announcementId: announcement.id } },
   ]);

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { expectText } from '../support/assertions';
 import { buildList, createSpaceRoutes } from '../support/builders';
 import { pressButton } from '../support/interactions';
 import { ayesha, minjun, sita } from '../support/members';
@@ -39,7 +40,7 @@ describe('the Balances tab', () => {
 
     await api.emitEvent({ type: 'expense.changed', spaceId: space.id });
 
-    expect(await screen.findByText('You owe')).toBeOnTheScreen();
+    await expectText('You owe');
   });
 
   test('offers no Simplify before the first expense', async () => {
@@ -72,7 +73,7 @@ describe('the Balances tab', () => {
 
     await enqueueExpense(space.id);
 
-    expect(await screen.findByText('+₩35,000')).toBeOnTheScreen();
+    await expectText('+₩35,000');
     expect(screen.getByText('Includes 1 change that hasn’t synced yet.')).toBeOnTheScreen();
   });
 

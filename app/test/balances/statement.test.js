@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { addTermsToStatement } from '../../src/utils/balances';
+import { expectText } from '../support/assertions';
 import { pressButton } from '../support/interactions';
 import { ayesha, sita } from '../support/members';
 import { enqueueExpense } from '../support/outbox';
@@ -76,7 +77,7 @@ describe('a statement', () => {
     await pressButton('Show older history');
     await pressButton(/In cash/);
 
-    expect(await screen.findByText('Jan 2, 2027')).toBeOnTheScreen();
+    await expectText('Jan 2, 2027');
   });
 
   test('ends at the balance that includes a pending expense', async () => {
@@ -85,14 +86,16 @@ describe('a statement', () => {
 
     await enqueueExpense(space.id);
 
-    expect(await screen.findByLabelText('Balance after this: +₩35,000')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByLabelText('Balance after this: +₩35,000')).toBeOnTheScreen(),
+    );
     expect(screen.getByText('You get back ₩35,000')).toBeOnTheScreen();
   });
 
   test('warns when its total differs from the balance', async () => {
     await openOwnStatement({ netMinor: 12_000 });
 
-    expect(await screen.findByText(/aren’t in this list yet/)).toBeOnTheScreen();
+    await expectText(/aren’t in this list yet/);
   });
 });
 

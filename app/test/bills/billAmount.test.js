@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { expectText } from '../support/assertions';
 import { buildList } from '../support/builders';
 import { enterText, pressButton } from '../support/interactions';
 import { minjun, sita } from '../support/members';
@@ -82,7 +83,7 @@ describe('the amount of a variable bill', () => {
     await pressButton('Skip it');
 
     expect((await waitForRequest(api, SKIP_ROUTE)).params.period).toBe('2027-03');
-    expect(await screen.findByText('Nothing to enter')).toBeOnTheScreen();
+    await expectText('Nothing to enter');
   });
 
   test('offline, a cached list without the month does not claim that it is taken care of', async () => {

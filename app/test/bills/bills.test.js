@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { expectText } from '../support/assertions';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { guest, minjun, sita } from '../support/members';
 import { waitForRequest } from '../support/requests';
@@ -26,7 +27,7 @@ describe('the bill list and details', () => {
 
     await renderBillScreen('Bills', { bills });
 
-    expect(await screen.findByText('₩16,500')).toBeOnTheScreen();
+    await expectText('₩16,500');
     expect(screen.getByText('of ₩43,000 in fixed bills. 1 more bill varies.')).toBeOnTheScreen();
   });
 
@@ -35,7 +36,8 @@ describe('the bill list and details', () => {
 
     await renderBillScreen('Bills', { bills });
 
-    const [firstRow, secondRow] = await screen.findAllByRole('button', { name: /You pay/ });
+    await screen.findAllByRole('button', { name: /You pay/ });
+    const [firstRow, secondRow] = screen.getAllByRole('button', { name: /You pay/ });
     expect(firstRow).toHaveTextContent(/Netflix.*Paused/);
     expect(secondRow).toHaveTextContent(/Internet.*Due Apr 25/);
   });
@@ -48,13 +50,15 @@ describe('the bill list and details', () => {
   test('a paused bill marks who has left', async () => {
     await renderPausedBill();
 
-    expect(await screen.findByText('Has left')).toBeOnTheScreen();
+    await expectText('Has left');
   });
 
   test('a paused bill offers to update the split', async () => {
     await renderPausedBill();
 
-    expect(await screen.findByRole('button', { name: 'Update the split' })).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Update the split' })).toBeOnTheScreen(),
+    );
   });
 
   test("another member's bill has no edit or stop button", async () => {
@@ -103,7 +107,7 @@ describe('the bill list and details', () => {
 
     await pressButton('Stop and skip');
 
-    expect(await screen.findByText(/February 2027 and March 2027/)).toBeOnTheScreen();
+    await expectText(/February 2027 and March 2027/);
   });
 
   test('a bill that version 1.0.0 cached shows its month without an amount', async () => {
@@ -112,13 +116,13 @@ describe('the bill list and details', () => {
 
     await renderBillScreen('BillDetail', { bills: [bill] });
 
-    expect(await screen.findByText('March 2027 needs an amount')).toBeOnTheScreen();
+    await expectText('March 2027 needs an amount');
   });
 
   test('a bill that is no longer listed states that it was stopped', async () => {
     await renderBillScreen('BillDetail', { params: { billId: 'stopped-bill' } });
 
-    expect(await screen.findByText('This bill was stopped')).toBeOnTheScreen();
+    await expectText('This bill was stopped');
   });
 });
 
@@ -166,7 +170,7 @@ describe('the bill form', () => {
 
     await pressButton('Save bill');
 
-    expect(await screen.findByText('Enter an amount.')).toBeOnTheScreen();
+    await expectText('Enter an amount.');
     expect(api.getRequests(CREATE_ROUTE)).toEqual([]);
   });
 
@@ -206,11 +210,7 @@ describe('the bill form', () => {
 
     await renderEditForm(buildBill({ isPaused: true, waitingPeriods }));
 
-    expect(
-      await screen.findByText(
-        'March 2027 and April 2027 will be billed with this amount and split.',
-      ),
-    ).toBeOnTheScreen();
+    await expectText('March 2027 and April 2027 will be billed with this amount and split.');
   });
 
   test('a bill for everyone replaces its percentage split', async () => {
@@ -232,7 +232,7 @@ describe('the bill form', () => {
 
     await pressButton('Save bill');
 
-    expect(await screen.findByDisplayValue('Fibre')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByDisplayValue('Fibre')).toBeOnTheScreen());
     expect(screen.getByText(/^Someone else just changed this bill/)).toBeOnTheScreen();
   });
 });

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { startOfToday, startOfTomorrow, subMinutes } from 'date-fns';
 
+import { expectText } from '../support/assertions';
 import { pressButton } from '../support/interactions';
 import { createReply, PENDING_REPLY } from '../support/startApiStub';
 import {
@@ -66,7 +67,7 @@ describe('sending', () => {
 
     sendMessage('Hello');
 
-    expect(await screen.findByText('Sending')).toBeOnTheScreen();
+    await expectText('Sending');
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
   });
 
@@ -85,7 +86,7 @@ describe('sending', () => {
 
     await chooseFailedMessageAction('Delete message');
 
-    expect(await screen.findByText('Say hello to the house')).toBeOnTheScreen();
+    await expectText('Say hello to the house');
   });
 
   test('shows a message once when only its response was lost', async () => {
@@ -117,7 +118,7 @@ describe('sending', () => {
 
     await navigate('Space', { spaceId: space.id, screen: 'Chat' });
 
-    expect(await screen.findByText(NOT_SENT_TEXT)).toBeOnTheScreen();
+    await expectText(NOT_SENT_TEXT);
   });
 
   async function restartInChat({ restart, navigate }) {
@@ -173,7 +174,7 @@ describe('sending', () => {
 
     sendMessage(text);
 
-    expect(await screen.findByText('Use at most 2,000 characters.')).toBeOnTheScreen();
+    await expectText('Use at most 2,000 characters.');
     expect(screen.getByLabelText('Message')).toHaveDisplayValue(text);
   });
 
@@ -183,7 +184,7 @@ describe('sending', () => {
 
     sendMessage('Hello');
 
-    expect(await screen.findByText(/^You’re offline\. Send this/)).toBeOnTheScreen();
+    await expectText(/^You’re offline\. Send this/);
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
   });
 });
@@ -212,7 +213,9 @@ describe('unread messages', () => {
   test('shows the count on the tab', async () => {
     await receiveMessagesOnFeedTab();
 
-    expect(await screen.findByRole('tab', { name: /^Chat, 2 unread/ })).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('tab', { name: /^Chat, 2 unread/ })).toBeOnTheScreen(),
+    );
   });
 
   test('marks nothing read from another tab', async () => {

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '../../src/services/navigationRef';
 import { getQueryClient } from '../../src/stores/sessionStore';
+import { expectText } from '../support/assertions';
 import { addCleanup } from '../support/cleanups';
 import { pressControl } from '../support/interactions';
 import { waitForRequest } from '../support/requests';
@@ -152,7 +153,7 @@ test('shows a message although later ones keep arriving during its request', asy
   }
   responders[0]();
 
-  expect(await screen.findByText('First')).toBeOnTheScreen();
+  await expectText('First');
 });
 
 test('a deletion far back leaves the cache with one request', async () => {

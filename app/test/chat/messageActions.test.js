@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { expectText } from '../support/assertions';
 import { buildList } from '../support/builders';
 import { buildProperty } from '../support/buildProperty';
 import { pressButton, pressControl } from '../support/interactions';
@@ -49,7 +50,7 @@ test("says that a report about the only manager goes to Hanjip's support alone",
 
   await pressButton('Report message');
 
-  expect(await screen.findByText(/^Only Hanjip’s support gets/)).toBeOnTheScreen();
+  await expectText(/^Only Hanjip’s support gets/);
 });
 
 test('keeps the reason of a refused report for the next attempt', async () => {
@@ -93,7 +94,7 @@ test('unblocks a person from the list', async () => {
 
   await pressButton('Unblock Rafi');
 
-  expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
+  await expectText('Nobody is blocked');
 });
 
 test('lets a manager remove a reported message', async () => {
@@ -114,5 +115,5 @@ test('lets a manager remove a reported message', async () => {
   await pressButton('Delete for everyone');
   await pressButton('Delete message');
 
-  expect(await screen.findByText('This message has been deleted.')).toBeOnTheScreen();
+  await expectText('This message has been deleted.');
 });

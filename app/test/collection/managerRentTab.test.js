@@ -1,5 +1,5 @@
 import { addPeriods } from '@hanjip/domain/dates';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildCharge,
@@ -10,6 +10,7 @@ import {
   CURRENT_PERIOD,
 } from '../rent/rentFixtures';
 import { advanceDateInBackground } from '../support/advanceDateInBackground';
+import { expectText } from '../support/assertions';
 import { buildMember, buildSpace, createSpaceRoutes } from '../support/builders';
 import { pressButton } from '../support/interactions';
 import { landlord, minjun, sita } from '../support/members';
@@ -59,7 +60,7 @@ describe('marking a charge as paid', () => {
 
     await pressButton('Mark Sita as paid');
 
-    expect(await screen.findByText('Sita paid ₩250,000')).toBeOnTheScreen();
+    await expectText('Sita paid ₩250,000');
   });
 
   test('is undone by deleting only that payment', async () => {
@@ -96,7 +97,7 @@ describe('marking a charge as paid', () => {
 
     await pressButton('Mark Sita as paid');
 
-    expect(await screen.findByText('₩50,000 left')).toBeOnTheScreen();
+    await expectText('₩50,000 left');
   });
 
   test("works for an organiser's own rent", async () => {
@@ -107,7 +108,7 @@ describe('marking a charge as paid', () => {
 
     await pressButton('Mark Priya as paid');
 
-    expect(await screen.findByText('Priya paid ₩450,000')).toBeOnTheScreen();
+    await expectText('Priya paid ₩450,000');
   });
 
   test('is not offered while a receipt awaits review', async () => {
@@ -127,13 +128,13 @@ test("an earlier month's receipt keeps its row after the review", async () => {
   api.setRoutes(createRentRoutes({ tenancies: [buildTenancy(sita)], charges: [] }));
   await api.emitEvent({ type: 'charge.changed', spaceId: space.id });
 
-  expect(await screen.findByText('Reviewed')).toBeOnTheScreen();
+  await expectText('Reviewed');
 });
 
 test("lists an earlier month's unpaid rent below the current month", async () => {
   await openRentTab({ charges: [buildCharge(sita, { period: LAST_PERIOD, isOverdue: true })] });
 
-  expect(await screen.findByText('Unpaid from earlier months')).toBeOnTheScreen();
+  await expectText('Unpaid from earlier months');
 });
 
 test('a charge added manually includes the fee and is not due before moving in', async () => {
@@ -152,7 +153,7 @@ test('a charge added manually includes the fee and is not due before moving in',
 test('states the first due date of a tenant whose rent starts in a later month', async () => {
   await openRentTab({ tenancies: [buildTenancy(sita, { startDate: '2099-01-26' })] });
 
-  expect(await screen.findByText(/^First rent due Feb 25/)).toBeOnTheScreen();
+  await expectText(/^First rent due Feb 25/);
 });
 
 test('a charge shows as overdue once its due date passes offline', async () => {
@@ -162,7 +163,7 @@ test('a charge shows as overdue once its due date passes offline', async () => {
 
   await advanceDateInBackground(4);
 
-  expect(await screen.findByText('Overdue')).toBeOnTheScreen();
+  await expectText('Overdue');
 });
 
 test('the grid states each cell of a vacant room in words', async () => {
@@ -178,7 +179,7 @@ test('the grid states each cell of a vacant room in words', async () => {
   await openRentTab({ routes: { [GRID_ROUTE]: { periods: ['2026-12', '2027-01'], rows: [row] } } });
 
   const name = 'Room 302. Vacant. December: Partly paid, overdue. January: Vacant';
-  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole('button', { name })).toBeOnTheScreen());
 });
 
 test('an empty property offers to add a tenant', async () => {
@@ -194,5 +195,7 @@ test("a tenant's row opens their account", async () => {
 
   await pressButton(/₩250,000 left/);
 
-  expect(await screen.findByRole('button', { name: 'Record payment' })).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Record payment' })).toBeOnTheScreen(),
+  );
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildDashboard,
@@ -8,6 +8,7 @@ import {
 } from '../home/homeFixtures';
 import { TODAY } from '../rent/rentFixtures';
 import { advanceDateInBackground } from '../support/advanceDateInBackground';
+import { expectText } from '../support/assertions';
 import { buildList, buildMember, buildMemberList } from '../support/builders';
 import { buildProperty } from '../support/buildProperty';
 import { pressButton } from '../support/interactions';
@@ -40,14 +41,14 @@ test('opens first for a manager who rents nowhere', async () => {
   await openDashboard({ properties: [{ paidCount: 1, pendingCount: 2, overdueCount: 3 }] });
 
   const name = 'Mapo House. Paid: 1. Pending: 2. Overdue: 3.';
-  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole('button', { name })).toBeOnTheScreen());
 });
 
 test('totals the rent collected for each currency', async () => {
   const dollarProperty = { currency: 'USD', collectedMinor: 100, chargedMinor: 900 };
   await openDashboard({ properties: [{}, {}, dollarProperty] });
 
-  expect(await screen.findByText('₩1,000,000')).toBeOnTheScreen();
+  await expectText('₩1,000,000');
   expect(screen.getByText('of ₩3,000,000')).toBeOnTheScreen();
   expect(screen.getByText('$1.00 of $9.00')).toBeOnTheScreen();
 });
@@ -56,13 +57,13 @@ test("states the recent months' bars in words", async () => {
   const month = { currency: 'KRW', period: '2026-12', collectedMinor: 400, chargedMinor: 500 };
   await openDashboard({ collections: [month] });
 
-  expect(await screen.findByLabelText('December: ₩400 of ₩500')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByLabelText('December: ₩400 of ₩500')).toBeOnTheScreen());
 });
 
 test('shows the room and the overdue days of a late tenant', async () => {
   await openDashboard({ lateTenants: [buildLateTenant({ paidMinor: 200_000 })] });
 
-  expect(await screen.findByText('Mapo House 201 · 13 days · Partly paid')).toBeOnTheScreen();
+  await expectText('Mapo House 201 · 13 days · Partly paid');
 });
 
 test('reminds a late tenant of what is overdue', async () => {
@@ -70,14 +71,14 @@ test('reminds a late tenant of what is overdue', async () => {
 
   await pressButton('Remind Sita');
 
-  expect(await screen.findByText('₩250,000 of rent to pay')).toBeOnTheScreen();
+  await expectText('₩250,000 of rent to pay');
 });
 
 test('marks a late tenant who was reminded today', async () => {
   const reminders = [{ spaceId: space.id, debtorMemberId: tenant.id, reminderDate: TODAY }];
   await openDashboard({ lateTenants: [buildLateTenant()], reminders });
 
-  expect(await screen.findByText('Reminded')).toBeOnTheScreen();
+  await expectText('Reminded');
 });
 
 test('lists a tenant as late once the due date passes offline', async () => {
@@ -88,21 +89,21 @@ test('lists a tenant as late once the due date passes offline', async () => {
 
   await advanceDateInBackground(2);
 
-  expect(await screen.findByText('Mapo House 201 · 2 days')).toBeOnTheScreen();
+  await expectText('Mapo House 201 · 2 days');
 });
 
 test('tells a late tenant from another with the same name', async () => {
   const members = [tenant, buildMember({ name: tenant.name })];
   await openDashboard({ lateTenants: [buildLateTenant()], members });
 
-  expect(await screen.findByText('Sita (1)')).toBeOnTheScreen();
+  await expectText('Sita (1)');
 });
 
 test('names a lease that ends soon', async () => {
   const lease = { ...TENANT_FIELDS, endDate: '2027-03-31', remainingDayCount: 72 };
   await openDashboard({ endingLeases: [lease] });
 
-  expect(await screen.findByText('Sita’s lease ends Mar 31')).toBeOnTheScreen();
+  await expectText('Sita’s lease ends Mar 31');
 });
 
 test.each([
@@ -125,7 +126,7 @@ test("the year view states each month's charges and payments", async () => {
 
   await pressButton('2027 totals');
 
-  expect(
-    await screen.findByLabelText('Jan: ₩500,000 charged, ₩320,000 received'),
-  ).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByLabelText('Jan: ₩500,000 charged, ₩320,000 received')).toBeOnTheScreen(),
+  );
 });

@@ -5,6 +5,7 @@ import { WebSocket } from 'ws';
 import { photos } from '../../src/services/device/photos';
 import { push } from '../../src/services/device/push';
 import { addExpense, CREATE_ROUTE, openExpensesTab } from '../expenses/expenseFixtures';
+import { expectText } from '../support/assertions';
 import { buildProperty } from '../support/buildProperty';
 import { addCleanup } from '../support/cleanups';
 import { pressButton } from '../support/interactions';
@@ -92,7 +93,7 @@ describe.each(INVITE_LINKS)('the link %s', (url) => {
 
     await startApp({ routes: INVITE_ROUTES });
 
-    expect(await screen.findByDisplayValue(INVITE_CODE)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByDisplayValue(INVITE_CODE)).toBeOnTheScreen());
   });
 
   test('opens Join while the app runs', async () => {
@@ -100,7 +101,7 @@ describe.each(INVITE_LINKS)('the link %s', (url) => {
 
     await emitNativeEvent('url', { url });
 
-    expect(await screen.findByDisplayValue(INVITE_CODE)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByDisplayValue(INVITE_CODE)).toBeOnTheScreen());
   });
 });
 
@@ -129,7 +130,7 @@ describe('a denied permission', () => {
 
     await takePhoto();
 
-    expect(await screen.findByText(/needs your camera/)).toBeOnTheScreen();
+    await expectText(/needs your camera/);
   });
 
   test('for notifications leads from the inbox to the system settings', async () => {
@@ -149,7 +150,7 @@ describe('a change of network', () => {
 
     await changeNetwork('none');
 
-    expect(await screen.findByText(OFFLINE_TEXT)).toBeOnTheScreen();
+    await expectText(OFFLINE_TEXT);
   });
 
   test('from none to mobile data sends a queued expense', async () => {

@@ -107,7 +107,7 @@ describe('the production entry', () => {
 
     await renderAsync(<RootComponent />);
 
-    expect(await screen.findByRole('radio', { name: 'नेपाली' })).toBeChecked();
+    await waitFor(() => expect(screen.getByRole('radio', { name: 'नेपाली' })).toBeChecked());
   });
 
   test('opens Join for the link that launched the app', async () => {
@@ -115,13 +115,13 @@ describe('the production entry', () => {
 
     await startSignedIn();
 
-    expect(await screen.findByDisplayValue('K7QM2XPD')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByDisplayValue('K7QM2XPD')).toBeOnTheScreen());
   });
 
   test('opens Join for a link that arrives while the app runs', async () => {
     await openLinkFromHome(INVITE_LINK);
 
-    expect(await screen.findByDisplayValue('K7QM2XPD')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByDisplayValue('K7QM2XPD')).toBeOnTheScreen());
   });
 
   test('closes the open sheets when a link arrives', async () => {

@@ -3,6 +3,7 @@ import { buildExpense as buildContent, toExpenseInput } from '@hanjip/domain/exp
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { getDeviceDate } from '../../src/utils/deviceDate';
+import { expectText } from '../support/assertions';
 import { buildExpensePage, createSpaceRoutes } from '../support/builders';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { minjun, sita } from '../support/members';
@@ -33,7 +34,7 @@ describe('the Expenses tab', () => {
       expenses: [buildExpense(), buildExpense({ payerMemberId: minjun.id })],
     });
 
-    expect(await screen.findByText('you lent ₩30,000')).toBeOnTheScreen();
+    await expectText('you lent ₩30,000');
     expect(screen.getByText('you owe ₩30,000')).toBeOnTheScreen();
   });
 
@@ -51,7 +52,7 @@ describe('the Expenses tab', () => {
     });
     await pressButton('Previous month');
 
-    expect(await screen.findByText('Old gas')).toBeOnTheScreen();
+    await expectText('Old gas');
   });
 
   test('shows another member’s expense when its event arrives', async () => {
@@ -59,21 +60,23 @@ describe('the Expenses tab', () => {
     api.setRoutes({ [LIST_ROUTE]: buildExpensePage([buildExpense({ title: 'Water' })]) });
     await api.emitEvent({ type: 'expense.changed', spaceId: space.id });
 
-    expect(await screen.findByText('Water')).toBeOnTheScreen();
+    await expectText('Water');
   });
 
   test('shows a refund as a negative amount that its receiver owes', async () => {
     await openExpensesTab({ expenses: [buildExpenseFromInput({ isRefund: true })] });
 
-    expect(await screen.findByRole('button', { name: /Electricity/ })).toHaveTextContent(
-      /−₩60,000You receivedyou owe ₩30,000/,
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: /Electricity/ })).toHaveTextContent(
+        /−₩60,000You receivedyou owe ₩30,000/,
+      ),
     );
   });
 
   test('names both payers', async () => {
     await openExpensesTab({ expenses: [buildExpenseFromInput({ payers: TWO_PAYERS })] });
 
-    expect(await screen.findByText('You and Minjun paid')).toBeOnTheScreen();
+    await expectText('You and Minjun paid');
   });
 
   test('opens on all time in a friend group', async () => {
@@ -88,7 +91,7 @@ describe('the Expenses tab', () => {
       },
     });
 
-    expect(await screen.findByText('Train tickets')).toBeOnTheScreen();
+    await expectText('Train tickets');
   });
 });
 
@@ -100,7 +103,7 @@ describe('search', () => {
     await pressButton('Search expenses');
     await enterText('Search expenses', ' gas ');
 
-    expect(await screen.findByText('Old gas')).toBeOnTheScreen();
+    await expectText('Old gas');
   });
 
   test('filters by category', async () => {
@@ -110,7 +113,7 @@ describe('search', () => {
     await pressButton('Search expenses');
     await pressControl('radio', 'Groceries');
 
-    expect(await screen.findByText('Rice')).toBeOnTheScreen();
+    await expectText('Rice');
   });
 
   test('lists more once a filter that it was opened with is removed', async () => {
@@ -123,7 +126,7 @@ describe('search', () => {
 
     await pressButton('Remove filter: Minjun');
 
-    expect(await screen.findByText('Rice')).toBeOnTheScreen();
+    await expectText('Rice');
   });
 
   test('finds only the pending expenses that match, while offline', async () => {

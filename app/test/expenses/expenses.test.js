@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getDeviceDate } from '../../src/utils/deviceDate';
+import { expectText } from '../support/assertions';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { ayesha, minjun, sita } from '../support/members';
 import { waitForRequest } from '../support/requests';
@@ -101,7 +102,7 @@ describe('adding an expense', () => {
     const { api } = await openExpensesTab();
     await addExpense({ amount: '100.5' });
 
-    expect(await screen.findByText(/no decimals/)).toBeOnTheScreen();
+    await expectText(/no decimals/);
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('100.5');
     expect(api.getRequests(CREATE_ROUTE)).toEqual([]);
   });
@@ -120,7 +121,7 @@ describe('adding an expense', () => {
     const { getCurrentRoute } = await openForm();
     await pressButton('Close');
 
-    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+    await expectText('Discard your changes?');
     expect(getCurrentRoute().name).toBe('AddExpense');
   });
 });
@@ -160,7 +161,7 @@ describe('changing an expense', () => {
     await openDetail(buildExpense());
     await pressButton('Edit expense');
 
-    expect(await screen.findByRole('checkbox', { name: 'Ayesha' })).not.toBeChecked();
+    await waitFor(() => expect(screen.getByRole('checkbox', { name: 'Ayesha' })).not.toBeChecked());
   });
 
   test('sends an offline edit on reconnect', async () => {
@@ -195,6 +196,6 @@ describe('changing an expense', () => {
     await pressButton('Delete');
     await pressButton('Undo');
 
-    expect(await screen.findByText('Expense restored')).toBeOnTheScreen();
+    await expectText('Expense restored');
   });
 });

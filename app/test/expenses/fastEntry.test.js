@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
 import { getDeviceDate } from '../../src/utils/deviceDate';
+import { expectText } from '../support/assertions';
 import { buildExpensePage, createSpaceRoutes } from '../support/builders';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { ayesha, minjun, sita } from '../support/members';
@@ -48,7 +49,7 @@ describe('the amount', () => {
     await enterText('Title', 'Ramen');
     await pressButton('Save expense');
 
-    expect(await screen.findByText('Enter the exchange rate.')).toBeOnTheScreen();
+    await expectText('Enter the exchange rate.');
     expect(screen.getByRole('button', { name: 'Currency, JPY' })).toBeOnTheScreen();
     expect(api.getRequests(CREATE_ROUTE)).toEqual([]);
   });
@@ -105,7 +106,7 @@ describe('Paste', () => {
     await openForm();
     await pressButton('Paste');
 
-    expect(await screen.findByText(/No amount found/)).toBeOnTheScreen();
+    await expectText(/No amount found/);
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
   });
 });

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildBill, buildWaitingPeriod, renderBillScreen } from '../bills/billFixtures';
 import { DEDUCTION, DEPOSIT_PATH, renderDepositRoute } from '../deposits/depositFixtures';
 import { buildCharge, buildTenancy, createRentRoutes } from '../rent/rentFixtures';
 import { buildList, buildSpace } from '../support/builders';
 import { buildProperty } from '../support/buildProperty';
-import { enterText, pressButton } from '../support/interactions';
+import { enterText, pressButton, pressElement } from '../support/interactions';
 import { landlord, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
 import { listRequestBodies, waitForRequest } from '../support/requests';
@@ -150,7 +150,7 @@ test('a charge is corrected with an edit', async () => {
   await pressButton('Add a charge for Sita');
   await enterText('Amount', '45,000');
 
-  await userEvent.press(await screen.findByLabelText('Add charge'));
+  await pressElement(() => screen.findByLabelText('Add charge'));
 
   await screen.findByText('Charge added');
   expect(listRequestBodies(api, updateRoute)).toMatchObject([{ amountMinor: 45_000 }]);

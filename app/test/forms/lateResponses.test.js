@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { expectText } from '../support/assertions';
 import { buildProperty } from '../support/buildProperty';
 import { enterText, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -77,7 +78,7 @@ test('a refusal that a closed form would have displayed becomes a toast', async 
 
   sendReply(createErrorReply(409, 'id_reused', { stored: { body: 'No water' }, isEdited: true }));
 
-  expect(await screen.findByText(/latest changes weren’t saved/)).toBeOnTheScreen();
+  await expectText(/latest changes weren’t saved/);
 });
 
 test('a refusal becomes a toast while its form is mounted but not focused', async () => {
@@ -86,7 +87,7 @@ test('a refusal becomes a toast while its form is mounted but not focused', asyn
 
   sendReply(createErrorReply(409, 'id_reused', { stored: { body: 'No water' }, isEdited: true }));
 
-  expect(await screen.findByText(/^This was already saved with different/)).toBeOnTheScreen();
+  await expectText(/^This was already saved with different/);
 });
 
 test('the response to a closed sheet leaves a reopened sheet open', async () => {

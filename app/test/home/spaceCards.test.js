@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getCarriedValues } from '../../src/components/home/SpaceSwitcher';
+import { expectText } from '../support/assertions';
 import { buildPlan, buildSpace } from '../support/builders';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { minjun, sita } from '../support/members';
@@ -38,7 +39,7 @@ describe('a card', () => {
   ])('shows %i unread messages as "%s"', async (unreadMessageCount, expectedText) => {
     await renderHome([{ ...house, unreadMessageCount }]);
 
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    await expectText(expectedText);
   });
 
   test('of an archived group appears only on request', async () => {
@@ -78,7 +79,7 @@ describe('Add expense on Home', () => {
 
     await pressButton('Close');
 
-    expect(await screen.findByText('Keep editing')).toBeOnTheScreen();
+    await expectText('Keep editing');
   });
 
   test.each([

@@ -1,8 +1,9 @@
 import { MAX_IMPORT_BYTES } from '@hanjip/domain/importLimits';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { expectText } from '../support/assertions';
 import { buildProperty } from '../support/buildProperty';
-import { pressButton, pressControl } from '../support/interactions';
+import { enterText, pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { createErrorReply, createTextReply, PENDING_REPLY } from '../support/startApiStub';
 
@@ -80,7 +81,7 @@ describe('Import', () => {
   test('a member who is not the manager sees who can import', async () => {
     await openImport({ role: 'tenant' });
 
-    expect(await screen.findByText('Only the manager can import')).toBeOnTheScreen();
+    await expectText('Only the manager can import');
   });
 
   test('cancelling the picker sends nothing', async () => {
@@ -99,7 +100,7 @@ describe('Import', () => {
 
     await pressButton('Choose file');
 
-    expect(await screen.findByText(/That file couldn’t be opened/)).toBeOnTheScreen();
+    await expectText(/That file couldn’t be opened/);
   });
 
   test('a file above 10 MB is refused before the upload', async () => {
@@ -108,7 +109,7 @@ describe('Import', () => {
 
     await pressButton('Choose file');
 
-    expect(await screen.findByText(/over 10 MB/)).toBeOnTheScreen();
+    await expectText(/over 10 MB/);
     expect(api.getRequests(IMPORT_ROUTE)).toEqual([]);
   });
 
@@ -118,7 +119,7 @@ describe('Import', () => {
 
     await pressButton('Choose file');
 
-    expect(await screen.findByText(/“01\/02\/2026” on line 3/)).toBeOnTheScreen();
+    await expectText(/“01\/02\/2026” on line 3/);
   });
 
   test('a suggested member is preselected, and anyone else is a new guest', async () => {
@@ -126,7 +127,9 @@ describe('Import', () => {
 
     await pressButton('Choose file');
 
-    expect(await screen.findByRole('button', { name: 'Sita Rai, Sita' })).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Sita Rai, Sita' })).toBeOnTheScreen(),
+    );
     expect(screen.getByRole('button', { name: 'Bora, New guest' })).toBeOnTheScreen();
   });
 
@@ -164,7 +167,7 @@ describe('Import', () => {
     });
     await pressButton('Choose file');
 
-    await fireEvent.changeText(await screen.findByLabelText('Rate from USD to KRW'), '1,400.5');
+    await enterText('Rate from USD to KRW', '1,400.5');
     await pressButton('Preview import');
 
     await screen.findByText('Ready to import');
@@ -177,7 +180,7 @@ describe('Import', () => {
 
     await pressButton('Choose file');
 
-    expect(await screen.findByText('Who is who?')).toBeOnTheScreen();
+    await expectText('Who is who?');
   });
 
   test('a changed file is not added to an import of 1.0.0 without a warning', async () => {
@@ -215,14 +218,14 @@ describe('Import', () => {
 
     await pressButton(/^Undo the import of/);
 
-    expect(await screen.findByText('Blue sofa')).toBeOnTheScreen();
+    await expectText('Blue sofa');
   });
 
   test('the preview shows the line and reason of a skipped row', async () => {
     const skippedRows = [{ lineNumber: 4, code: 'other_currency', title: 'eSIM', currency: 'USD' }];
     await openPreview({ summary: { skippedRows } });
 
-    expect(await screen.findByText('Line 4')).toBeOnTheScreen();
+    await expectText('Line 4');
     expect(screen.getByText('It’s in USD, a different currency.')).toBeOnTheScreen();
   });
 
@@ -238,7 +241,9 @@ describe('Import', () => {
 
     await pressButton('Back');
 
-    expect(await screen.findByRole('button', { name: 'Sita Rai, Sita' })).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Sita Rai, Sita' })).toBeOnTheScreen(),
+    );
   });
 
   test('only the confirmation is not a dry run', async () => {
@@ -256,7 +261,7 @@ describe('Import', () => {
 
     await pressButton('Import 3 entries');
 
-    expect(await screen.findByText('Saving everything…')).toBeOnTheScreen();
+    await expectText('Saving everything…');
   });
 
   test('a failed import can be repeated with the same id', async () => {
@@ -332,6 +337,6 @@ describe('Export', () => {
 
     await pressButton('Share expenses');
 
-    expect(await screen.findByText('The file couldn’t be shared. Try again.')).toBeOnTheScreen();
+    await expectText('The file couldn’t be shared. Try again.');
   });
 });

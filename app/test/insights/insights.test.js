@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   calculateChangePercent,
   layOutBars,
   trimEmptyIntervals,
 } from '../../src/components/insights/chartLayout';
+import { expectText } from '../support/assertions';
 import { createSpaceRoutes } from '../support/builders';
 import { pressButton, pressControl } from '../support/interactions';
 import { minjun, sita } from '../support/members';
@@ -97,7 +98,7 @@ describe('the Insights screen', () => {
   test('describes the change from the previous month in text', async () => {
     await openInsights();
 
-    expect(await screen.findByText('12% more than December')).toBeOnTheScreen();
+    await expectText('12% more than December');
   });
 
   test('a bar, named by its figures, opens the expenses of its month', async () => {
@@ -133,6 +134,8 @@ describe('the Insights screen', () => {
       people: [],
     });
 
-    expect(await screen.findByRole('button', { name: 'Add expense' })).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Add expense' })).toBeOnTheScreen(),
+    );
   });
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { expectText } from '../support/assertions';
 import { buildList } from '../support/builders';
 import { buildProperty } from '../support/buildProperty';
 import { enterText, pressButton } from '../support/interactions';
@@ -49,7 +50,7 @@ describe('list', () => {
 
     fireEvent.press(screen.getByRole('radio', { name: 'Resolved' }));
 
-    expect(await screen.findByText('No requests with this status')).toBeOnTheScreen();
+    await expectText('No requests with this status');
   });
 });
 
@@ -59,7 +60,7 @@ describe('form', () => {
 
     await pressButton('Send request');
 
-    expect(await screen.findAllByText('Fill this in to continue.')).toHaveLength(2);
+    await waitFor(() => expect(screen.getAllByText('Fill this in to continue.')).toHaveLength(2));
   });
 
   test('offers no picker after the third photo', async () => {
@@ -103,7 +104,8 @@ describe('detail', () => {
     ];
     await renderScreen('MaintenanceDetail', 'tenant', { updates });
 
-    const entries = await screen.findAllByText(/Parts ordered|Work started|Problem reported/);
+    await screen.findAllByText(/Parts ordered|Work started|Problem reported/);
+    const entries = screen.getAllByText(/Parts ordered|Work started|Problem reported/);
 
     expect(entries.map(({ props }) => props.children)).toEqual([
       'Parts ordered',
@@ -126,7 +128,7 @@ describe('detail', () => {
 
     await pressButton('Save update');
 
-    expect(await screen.findByText('Choose a new status or write a note.')).toBeOnTheScreen();
+    await expectText('Choose a new status or write a note.');
   });
 
   test('sends a note without a status', async () => {

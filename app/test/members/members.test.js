@@ -2,6 +2,7 @@ import { extractInviteCode } from '@hanjip/domain/inviteCodes';
 import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
+import { expectText } from '../support/assertions';
 import { buildList } from '../support/builders';
 import { enterText, pressButton } from '../support/interactions';
 import { guest, landlord, sita } from '../support/members';
@@ -28,7 +29,7 @@ describe('members', () => {
     const tenancies = buildList([{ memberId: sita.id, monthlyRentMinor: null }]);
     await openSpaceScreen('Members', { routes: { 'GET /spaces/:spaceId/tenancies': tenancies } });
 
-    expect(await screen.findByText('Rent not set')).toBeOnTheScreen();
+    await expectText('Rent not set');
   });
 
   test('shows a managing tenant as the organiser', async () => {
@@ -36,7 +37,7 @@ describe('members', () => {
 
     await openSpaceScreen('Members', { ownMember: organiser, members: [organiser] });
 
-    expect(await screen.findByText('Organiser')).toBeOnTheScreen();
+    await expectText('Organiser');
   });
 
   test('lists a deleted account under former members', async () => {
@@ -44,7 +45,7 @@ describe('members', () => {
 
     await openSpaceScreen('Members', { members: [landlord, formerMember] });
 
-    expect(await screen.findByText('Former members')).toBeOnTheScreen();
+    await expectText('Former members');
     expect(screen.getByText('Former member')).toBeOnTheScreen();
   });
 
@@ -107,7 +108,7 @@ describe('members', () => {
 
     await pressButton('Remove');
 
-    expect(await screen.findByText('27 days not billed yet')).toBeOnTheScreen();
+    await expectText('27 days not billed yet');
   });
 
   test('lists what blocks leaving instead of a Leave button', async () => {
@@ -119,7 +120,7 @@ describe('members', () => {
 
     await pressButton('Leave property');
 
-    expect(await screen.findByText('₩25,000 to pay back')).toBeOnTheScreen();
+    await expectText('₩25,000 to pay back');
     expect(screen.getByText('₩450,000 of rent unpaid')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Leave' })).toBeNull();
   });
@@ -228,14 +229,14 @@ describe('invites', () => {
   test('offers only a new code once the code has expired', async () => {
     await openInviteCode({ spaceFields: { inviteExpiresAt: '2020-01-01T00:00:00.000Z' } });
 
-    expect(await screen.findByText(/Expired on/)).toBeOnTheScreen();
+    await expectText(/Expired on/);
     expect(screen.queryByRole('button', { name: 'Share invite' })).toBeNull();
   });
 
   test('refers a tenant to the manager for a code', async () => {
     await openSpaceScreen('Members', { ownMember: sita });
 
-    expect(await screen.findByText('To invite someone, ask Jiyoung for a code.')).toBeOnTheScreen();
+    await expectText('To invite someone, ask Jiyoung for a code.');
   });
 
   test('creates a personal invite with the typed terms and shows its code', async () => {

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { expectText } from '../support/assertions';
 import { buildList, buildMember, buildSpace } from '../support/builders';
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { guest, landlord, minjun, sita } from '../support/members';
@@ -55,7 +56,7 @@ describe('a member without an account', () => {
 
     await pressButton('Yes, it’s someone else');
 
-    expect(await screen.findByText('Sita was added')).toBeOnTheScreen();
+    await expectText('Sita was added');
   });
 
   test('is renamed', async () => {
@@ -88,9 +89,9 @@ describe('a member without an account', () => {
 
     await openSpaceScreen('AddExpense', { ownMember: sita, members });
 
-    expect(
-      await screen.findByRole('checkbox', { name: /Minjun \(no account\)/ }),
-    ).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('checkbox', { name: /Minjun \(no account\)/ })).toBeOnTheScreen(),
+    );
   });
 
   test('is distinguished from a member of the same name among the payers', async () => {
@@ -99,7 +100,9 @@ describe('a member without an account', () => {
 
     await pressButton(/^Paid by/);
 
-    expect(await screen.findByRole('radio', { name: /Minjun \(no account\)/ })).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('radio', { name: /Minjun \(no account\)/ })).toBeOnTheScreen(),
+    );
   });
 });
 
@@ -109,7 +112,7 @@ describe('landlords', () => {
 
     await pressControl('tab', 'Landlord');
 
-    expect(await screen.findByText('Management passes to the landlord')).toBeOnTheScreen();
+    await expectText('Management passes to the landlord');
   });
 
   test('a landlord invite omits terms that were typed before', async () => {
@@ -130,7 +133,7 @@ describe('landlords', () => {
 
     await openSpaceScreen('Members', { routes });
 
-    expect(await screen.findByText('Invite for Doyun')).toBeOnTheScreen();
+    await expectText('Invite for Doyun');
   });
 
   test('a role change lists what blocks it', async () => {
@@ -143,7 +146,7 @@ describe('landlords', () => {
 
     await pressButton('Change to landlord');
 
-    expect(await screen.findByText('₩50,000 of rent paid ahead')).toBeOnTheScreen();
+    await expectText('₩50,000 of rent paid ahead');
   });
 
   test('removing a landlord states that it cancels the personal invites', async () => {
@@ -158,7 +161,7 @@ describe('landlords', () => {
 
     await pressButton('Remove');
 
-    expect(await screen.findByText(/All unused personal invites are cancelled/)).toBeOnTheScreen();
+    await expectText(/All unused personal invites are cancelled/);
   });
 
   test('a new manager confirms the account for rent', async () => {
@@ -183,6 +186,6 @@ describe('landlords', () => {
       members: [formerManager, organiser],
     });
 
-    expect(await screen.findByText(/Minjun manages this property/)).toBeOnTheScreen();
+    await expectText(/Minjun manages this property/);
   });
 });

@@ -4,6 +4,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { getNotificationType } from '../../src/components/notifications/notificationTypes';
+import { expectText } from '../support/assertions';
 import { buildList, buildSpace } from '../support/builders';
 import { PENDING_SPACE_ROUTES } from '../support/defaultRoutes';
 import { pressButton } from '../support/interactions';
@@ -51,15 +52,15 @@ describe('the inbox', () => {
     api.setRoutes({ [COUNT_ROUTE]: { unreadCount: 1 } });
     await api.emitEvent({ type: 'notification.created', spaceId: randomUUID() });
 
-    expect(
-      await screen.findByRole('button', { name: 'Notifications, 1 unread' }),
-    ).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen(),
+    );
   });
 
   test('an empty inbox shows what will appear in it', async () => {
     await renderInbox([]);
 
-    expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
+    await expectText('You’re all caught up');
   });
 
   test.each([

@@ -6,6 +6,7 @@ import { getAccountQueryKey } from '../../src/services/queryKeys';
 import { apiClient } from '../../src/services/apiClient';
 import { getQueryClient } from '../../src/stores/sessionStore';
 import { buildExpense, LIST_ROUTE, openExpensesTab, space } from '../expenses/expenseFixtures';
+import { expectText } from '../support/assertions';
 import { buildProfile } from '../support/builders';
 import { renderApp } from '../support/renderApp';
 import { renderComponent } from '../support/renderComponent';
@@ -42,7 +43,7 @@ test('an HTML page leaves the cached list under the offline banner', async () =>
   api.setRoutes({ [LIST_ROUTE]: HTML_PAGE_REPLY });
   await api.emitEvent({ type: 'expense.changed', spaceId: space.id });
 
-  expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
+  await expectText(/You’re offline/);
   expect(screen.getByText('Water')).toBeOnTheScreen();
 });
 
@@ -52,7 +53,7 @@ test('a socket frame that is not an event shows the offline banner', async () =>
   await waitFor(() => expect(getQueryClient().isFetching()).toBe(0));
   await api.emitEvent('<html></html>');
 
-  expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
+  await expectText(/You’re offline/);
 });
 
 test.each([
@@ -72,5 +73,7 @@ test.each([
 
   await renderApp({ profile, route: { name: 'Inbox' } });
 
-  expect(await screen.findByRole('heading', { name: 'Notifications' })).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByRole('heading', { name: 'Notifications' })).toBeOnTheScreen(),
+  );
 });

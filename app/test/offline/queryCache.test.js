@@ -4,6 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { MAX_CACHE_BYTES } from '../../src/services/queryPersistence';
 import { getQueryClient } from '../../src/stores/sessionStore';
 import { buildExpense, LIST_ROUTE, openExpensesTab, space } from '../expenses/expenseFixtures';
+import { expectText } from '../support/assertions';
 import { buildProfile } from '../support/builders';
 import { pressButton } from '../support/interactions';
 import { createErrorReply } from '../support/startApiStub';
@@ -31,7 +32,7 @@ test('shows a visited screen under the offline banner after a cold start', async
   await restart();
   await navigate(...EXPENSES_TAB);
 
-  expect(await screen.findByText('Water')).toBeOnTheScreen();
+  await expectText('Water');
   expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
 });
 
@@ -41,8 +42,8 @@ test('shows a visited screen when the network is up but the server is unreachabl
   await restart();
   await navigate(...EXPENSES_TAB);
 
-  expect(await screen.findByText('Water')).toBeOnTheScreen();
-  expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
+  await expectText('Water');
+  await expectText(/You’re offline/);
 });
 
 test('states that a month never visited needs a connection', async () => {
@@ -50,7 +51,7 @@ test('states that a month never visited needs a connection', async () => {
   await setOnline(false);
   await pressButton('Previous month');
 
-  expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  await expectText(/needs a connection/);
 });
 
 test('never shows the cache to another account', async () => {
@@ -61,7 +62,7 @@ test('never shows the cache to another account', async () => {
   await restart();
   await navigate(...EXPENSES_TAB);
 
-  expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  await expectText(/needs a connection/);
   expect(await readStoredText()).not.toContain('Water');
 });
 

@@ -148,7 +148,9 @@ if (Platform.OS === 'android') {
 
       await pressButton('Close');
 
-      expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+      await waitFor(() =>
+        expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen(),
+      );
     });
 
     test('reopens the form and says so when there is no photo', async () => {

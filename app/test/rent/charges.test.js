@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { expectText } from '../support/assertions';
 import { buildProperty } from '../support/buildProperty';
-import { enterText, pressButton, pressControl } from '../support/interactions';
+import { enterText, pressButton, pressControl, pressText } from '../support/interactions';
 import { sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
 import { createErrorReply } from '../support/startApiStub';
@@ -66,7 +67,7 @@ describe('a charge', () => {
 
       await pressButton('Reject receipt');
 
-      expect(await screen.findByText('Fill this in to continue.')).toBeOnTheScreen();
+      await expectText('Fill this in to continue.');
     });
   });
 
@@ -76,7 +77,7 @@ describe('a charge', () => {
 
     await pressButton('Verify');
 
-    expect(await screen.findByText(/A newer receipt has just arrived/)).toBeOnTheScreen();
+    await expectText(/A newer receipt has just arrived/);
   });
 
   test('verifying offline shows a connection error', async () => {
@@ -86,7 +87,7 @@ describe('a charge', () => {
 
     await pressButton('Verify');
 
-    expect(await screen.findByText(/offline\. Connect and try again/)).toBeOnTheScreen();
+    await expectText(/offline\. Connect and try again/);
   });
 
   function buildVoidedCharge(tenant, overrides) {
@@ -106,7 +107,7 @@ describe('a charge', () => {
   ])('"%s" runs after "%s"', async (actionLabel, confirmLabel, createCharge, route, toastText) => {
     const { api } = await openCharge('landlord', createCharge, { [route]: {} });
 
-    await userEvent.press(await screen.findByText(actionLabel));
+    await pressText(actionLabel);
     await pressButton(confirmLabel);
 
     await screen.findByText(toastText);
@@ -139,7 +140,7 @@ describe('a charge', () => {
       const route = `DELETE ${CHARGE_PATH}/payment`;
       const { api } = await openPartlyPaidCharge({ [route]: {} });
 
-      await userEvent.press(await screen.findByText('Undo payment'));
+      await pressText('Undo payment');
       await screen.findByText(/The ₩200,000 from Sita/);
       await pressButton('Mark as unpaid');
 
@@ -150,18 +151,18 @@ describe('a charge', () => {
     test('states before voiding what becomes credit', async () => {
       await openPartlyPaidCharge();
 
-      await userEvent.press(await screen.findByText('Void this charge'));
+      await pressText('Void this charge');
 
-      expect(await screen.findByText(/^₩200,000 already paid will/)).toBeOnTheScreen();
+      await expectText(/^₩200,000 already paid will/);
     });
 
     test('states before a correction below its payments what becomes credit', async () => {
       await openPartlyPaidCharge();
 
-      await userEvent.press(await screen.findByText('Correct this charge'));
+      await pressText('Correct this charge');
       await enterText('Amount', '150000');
 
-      expect(await screen.findByText(/^₩50,000 already paid will/)).toBeOnTheScreen();
+      await expectText(/^₩50,000 already paid will/);
     });
   });
 
@@ -198,7 +199,7 @@ describe('a charge', () => {
     const route = `PATCH ${CHARGE_PATH}`;
     const { api } = await openCharge('landlord', buildCharge, { [route]: {} });
 
-    await userEvent.press(await screen.findByText('Correct this charge'));
+    await pressText('Correct this charge');
     await enterText('Amount', '300000');
     await pressButton('Save');
 
@@ -219,7 +220,7 @@ describe('a charge', () => {
     const receipts = [buildReceipt(), rejectedReceipt];
     await openCharge('tenant', (tenant) => buildSubmittedCharge(tenant, { receipts }));
 
-    expect(await screen.findByText('Wrong account')).toBeOnTheScreen();
+    await expectText('Wrong account');
   });
 
   test("a tenant has none of the manager's actions", async () => {
@@ -262,7 +263,9 @@ describe('uploading a receipt', () => {
   test('nothing can be sent before a photo is chosen', async () => {
     await openUploadForm();
 
-    expect(await screen.findByRole('button', { name: 'Send receipt' })).toBeDisabled();
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Send receipt' })).toBeDisabled(),
+    );
   });
 
   test('a successful upload closes the form', async () => {
@@ -281,7 +284,7 @@ describe('uploading a receipt', () => {
 
     await sendPhoto();
 
-    expect(await screen.findByText(/^Uploading/)).toBeOnTheScreen();
+    await expectText(/^Uploading/);
     finishUpload({});
     await screen.findByText('Receipt sent');
   });
@@ -339,7 +342,7 @@ describe('uploading a receipt', () => {
 
     await setOnline(false);
 
-    expect(await screen.findByText('Sending a receipt needs a connection.')).toBeOnTheScreen();
+    await expectText('Sending a receipt needs a connection.');
   });
 
   test('denied camera access links to the system settings', async () => {
@@ -370,12 +373,12 @@ describe('uploading a receipt', () => {
 
     await pressButton('Close');
 
-    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+    await expectText('Discard your changes?');
   });
 
   test('a paid charge accepts no receipt', async () => {
     await openUploadForm({ createCharge: buildPaidCharge });
 
-    expect(await screen.findByText(/no receipt is needed/)).toBeOnTheScreen();
+    await expectText(/no receipt is needed/);
   });
 });

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { expectText } from '../support/assertions';
 import { buildList } from '../support/builders';
 import { pressButton, pressControl } from '../support/interactions';
 import { waitForRequest } from '../support/requests';
@@ -41,13 +42,15 @@ describe('the bank details form', () => {
 
     await pressButton('Save');
 
-    expect(await screen.findAllByText('Fill this in to continue.')).toHaveLength(2);
+    await waitFor(() => expect(screen.getAllByText('Fill this in to continue.')).toHaveLength(2));
   });
 
   test('is prefilled from another space', async () => {
     await renderForm({ tripDetails: bankDetails });
 
-    expect(await screen.findByLabelText('Account number')).toHaveDisplayValue('1002-345');
+    await waitFor(() =>
+      expect(screen.getByLabelText('Account number')).toHaveDisplayValue('1002-345'),
+    );
   });
 
   test('also saves to a space that the user checks', async () => {
@@ -76,7 +79,7 @@ describe('a user who is owed money and has no bank details', () => {
   test('sees who can read them', async () => {
     await renderBalancesTab(createRoutes({}));
 
-    expect(await screen.findByText(/^Only people who owe you money in Mapo/)).toBeOnTheScreen();
+    await expectText(/^Only people who owe you money in Mapo/);
   });
 
   test("can use another space's account in one tap", async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getDeviceDate } from '../../src/utils/deviceDate';
+import { expectText } from '../support/assertions';
 import { enterText, pressButton } from '../support/interactions';
 import { ayesha, minjun, sita } from '../support/members';
 import { waitForRequest } from '../support/requests';
@@ -56,7 +57,7 @@ describe('Record payment', () => {
   test('previews both balances while the amount is typed', async () => {
     await fillSettlementForm('12000');
 
-    expect(await screen.findByText('−₩28,000')).toBeOnTheScreen();
+    await expectText('−₩28,000');
     expect(screen.getByText('+₩18,000')).toBeOnTheScreen();
   });
 
@@ -95,7 +96,7 @@ describe('Record payment', () => {
 
     await pressButton('Save payment');
 
-    expect(await screen.findByText('Saved on this phone. Not synced yet.')).toBeOnTheScreen();
+    await expectText('Saved on this phone. Not synced yet.');
   });
 
   test.each([

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { useOutboxStore } from '../../src/stores/outboxStore';
+import { expectText } from '../support/assertions';
 import { buildList } from '../support/builders';
 import { pressButton } from '../support/interactions';
 import { ayesha, minjun, sita } from '../support/members';
@@ -141,9 +142,9 @@ describe('the Simplify sheet', () => {
 
     await publishChange(api, ALL_SETTLED_ROUTES);
 
-    expect(
-      await screen.findByTestId('confetti', { includeHiddenElements: true }),
-    ).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByTestId('confetti', { includeHiddenElements: true })).toBeOnTheScreen(),
+    );
   });
 
   test('follows a settlement that it missed while offline', async () => {
@@ -153,9 +154,9 @@ describe('the Simplify sheet', () => {
 
     await setOnline(true);
 
-    expect(
-      await screen.findByTestId('confetti', { includeHiddenElements: true }),
-    ).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByTestId('confetti', { includeHiddenElements: true })).toBeOnTheScreen(),
+    );
   });
 
   test('shares the open transfers with every name written out', async () => {
@@ -189,7 +190,7 @@ describe('an outdated plan', () => {
 
     await pressButton('Update');
 
-    expect(await screen.findByText('Minjun pays you')).toBeOnTheScreen();
+    await expectText('Minjun pays you');
   });
 
   test('checks a transfer that another member settles', async () => {
@@ -202,7 +203,7 @@ describe('an outdated plan', () => {
 
     await publishChange(api, { [SETTLEMENTS_ROUTE]: buildList([settlement]) });
 
-    expect(await screen.findByText('Settled')).toBeOnTheScreen();
+    await expectText('Settled');
   });
 
   test('passes the transfer’s id through Record payment', async () => {
@@ -258,7 +259,7 @@ describe('a cached plan that contradicts the balances', () => {
 
     await pressButton('Simplify');
 
-    expect(await screen.findByText(UNAVAILABLE_TITLE)).toBeOnTheScreen();
+    await expectText(UNAVAILABLE_TITLE);
   });
 
   test('is not shown while the request fails', async () => {
@@ -267,7 +268,7 @@ describe('a cached plan that contradicts the balances', () => {
 
     await pressButton('Simplify');
 
-    expect(await screen.findByText(UNAVAILABLE_TITLE)).toBeOnTheScreen();
+    await expectText(UNAVAILABLE_TITLE);
   });
 
   test('is replaced on Retry', async () => {
@@ -278,7 +279,7 @@ describe('a cached plan that contradicts the balances', () => {
 
     await pressButton('Retry');
 
-    expect(await screen.findByText('2 transfers to go')).toBeOnTheScreen();
+    await expectText('2 transfers to go');
   });
 });
 
@@ -291,5 +292,5 @@ test('shows no plan that a pending expense contradicts', async () => {
 
   await pressButton('Simplify');
 
-  expect(await screen.findByText(UNAVAILABLE_TITLE)).toBeOnTheScreen();
+  await expectText(UNAVAILABLE_TITLE);
 });

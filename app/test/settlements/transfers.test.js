@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { getDeviceDate } from '../../src/utils/deviceDate';
+import { expectText } from '../support/assertions';
 import { buildPlan } from '../support/builders';
 import { pressButton } from '../support/interactions';
 import { minjun, sita } from '../support/members';
@@ -35,7 +36,7 @@ describe('the summary card', () => {
   test("shows only the user's own transfers", async () => {
     await renderBalancesTab({ [PLAN_ROUTE]: defaultPlan });
 
-    expect(await screen.findAllByText(/^(From|To) /)).toHaveLength(1);
+    await waitFor(() => expect(screen.getAllByText(/^(From|To) /)).toHaveLength(1));
     expect(screen.getByText('From Ayesha')).toBeOnTheScreen();
   });
 
@@ -67,7 +68,7 @@ describe('the transfer sheet', () => {
   test('shows a notice when the receiver has no bank account', async () => {
     await openTransfer(null);
 
-    expect(await screen.findByText(/^Minjun hasn’t added an account/)).toBeOnTheScreen();
+    await expectText(/^Minjun hasn’t added an account/);
   });
 
   test('records the transfer with the date of today', async () => {

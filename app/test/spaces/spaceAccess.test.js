@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { expectText } from '../support/assertions';
 import { buildSpace, createSpaceRoutes } from '../support/builders';
 import { pressButton } from '../support/interactions';
 import { landlord, minjun, sita } from '../support/members';
@@ -35,7 +36,7 @@ test('a removed member returns to Home with an explanation', async () => {
   api.setRoutes({ [SPACE_ROUTE]: createErrorReply(404, 'space_not_found') });
   await api.emitEvent({ type: 'membership.changed', spaceId: space.id });
 
-  expect(await screen.findByText('You’re no longer a member of Mapo House.')).toBeOnTheScreen();
+  await expectText('You’re no longer a member of Mapo House.');
   await waitFor(() => expect(getCurrentRoute().name).toBe('Home'));
 });
 
@@ -46,6 +47,6 @@ test('a record that the account may not read offers Go back instead of Retry', a
     { requestId: 'request-id' },
   );
 
-  expect(await screen.findByRole('button', { name: 'Go back' })).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Go back' })).toBeOnTheScreen());
   expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
 });

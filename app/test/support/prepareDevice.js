@@ -6,6 +6,7 @@ import { buildProfile } from './builders';
 import { addCleanup } from './cleanups';
 import { createTestAdapters } from './createTestAdapters';
 import { createDefaultRoutes } from './defaultRoutes';
+import { trackRequests, waitUntilSettled } from './settling';
 import { startApiStub } from './startApiStub';
 
 const SESSION_STORAGE_KEY = 'hanjip.session';
@@ -24,6 +25,7 @@ function simulateNetwork(api) {
     isConnected = isOnline;
     api.setReachable(isOnline);
     await act(async () => listeners.forEach((listener) => listener({ isConnected })));
+    await waitUntilSettled();
   };
 }
 
@@ -42,6 +44,7 @@ export async function prepareDevice({
 }) {
   const api = await startApiStub({ ...createDefaultRoutes(profile), ...routes });
   addCleanup(api.close);
+  trackRequests(api);
   getLocales.mockReturnValue([{ languageCode: language }]);
 
   const adapters = createTestAdapters(api.url, adapterOverrides);

@@ -5,6 +5,7 @@ import { navigationRef } from '../../src/services/navigationRef';
 import { selectIsOnline, useConnectionStore } from '../../src/stores/connectionStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { prepareDevice } from './prepareDevice';
+import { waitUntilSettled } from './settling';
 
 function canSubscribe() {
   const connection = useConnectionStore.getState();
@@ -16,15 +17,17 @@ function canSubscribe() {
 async function startApp({ adapters, api }) {
   const previousCount = api.getSubscriptionCount();
   await renderAsync(<App adapters={adapters} />);
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true), { interval: 10 });
   await waitFor(
     () => expect(api.getSubscriptionCount() > previousCount || !canSubscribe()).toBe(true),
     { interval: 10 },
   );
+  await waitUntilSettled();
 }
 
-function navigate(name, params) {
-  return act(async () => navigationRef.navigate(name, params));
+async function navigate(name, params) {
+  await act(async () => navigationRef.navigate(name, params));
+  await waitUntilSettled();
 }
 
 /**

@@ -5,6 +5,7 @@ import { watchDeviceState } from '../../src/services/deviceState';
 import { restoreSession, unloadSession } from '../../src/services/session';
 import { addCleanup } from './cleanups';
 import { prepareDevice } from './prepareDevice';
+import { waitUntilSettled } from './settling';
 
 /**
  * Renders one element inside the app's providers, without a navigator or the realtime socket.
@@ -21,5 +22,6 @@ export async function renderComponent(element, deviceOptions = {}) {
     return <AppProviders adapters={device.adapters}>{children}</AppProviders>;
   }
   await renderAsync(element, { wrapper: Providers });
+  await waitUntilSettled();
   return device;
 }

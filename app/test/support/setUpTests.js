@@ -1,4 +1,4 @@
-// Automatic cleanup would also turn on act() warnings, which responses from a real socket trigger.
+// Automatic cleanup would also turn the act() warnings on again.
 import '@testing-library/react-native/dont-cleanup-after-each';
 
 import { format } from 'node:util';
@@ -6,6 +6,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 
 import { runCleanups } from './cleanups';
+
+// Responses come from a real socket, so a state update outside act() is not a mistake of the test.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
 configure({ asyncUtilTimeout: 10_000 });
 

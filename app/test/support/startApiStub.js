@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, globalAgent } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { URL } from 'node:url';
 import { API_RESPONSE_HEADERS, WRITE_ID_HEADER } from '@hanjip/domain/apiHeaders';
@@ -69,6 +69,7 @@ async function readRequest(incomingMessage) {
 export async function startApiStub(initialRoutes) {
   const routes = { ...initialRoutes };
   const requests = [];
+  const heldResponses = new Set();
   let isReachable = true;
   let subscriptionCount = 0;
 
@@ -86,7 +87,10 @@ export async function startApiStub(initialRoutes) {
   async function handleRequest(incomingMessage, response) {
     const request = await readRequest(incomingMessage);
     requests.push(request);
+    heldResponses.add(response);
+    response.on('close', () => heldResponses.delete(response));
     const reply = await resolveReply(request);
+    heldResponses.delete(response);
     response.writeHead(reply.status, reply.headers);
     response.end(reply.text);
   }
@@ -121,8 +125,16 @@ export async function startApiStub(initialRoutes) {
     for (const socket of socketServer.clients) socket.terminate();
   }
 
+  const { address, port } = httpServer.address();
+
   return {
-    url: `http://127.0.0.1:${httpServer.address().port}`,
+    url: `http://${address}:${port}`,
+
+    /** Whether the app awaits no response, apart from those that a route's pending promise holds. */
+    isIdle() {
+      const activeSockets = globalAgent.sockets[globalAgent.getName({ host: address, port })] ?? [];
+      return activeSockets.length === heldResponses.size;
+    },
 
     setRoutes(changedRoutes) {
       Object.assign(routes, changedRoutes);

@@ -1,6 +1,7 @@
 import { addPeriods } from '@hanjip/domain/dates';
 import { screen } from '@testing-library/react-native';
 
+import { expectText } from '../support/assertions';
 import { buildProperty } from '../support/buildProperty';
 import { enterText, pressButton } from '../support/interactions';
 import { sita } from '../support/members';
@@ -40,7 +41,7 @@ test('states the first charge and its due date before saving', async () => {
 
   await enterRent('450000');
 
-  expect(await screen.findByText('First charge: ₩450,000')).toBeOnTheScreen();
+  await expectText('First charge: ₩450,000');
   expect(screen.getByText('Due Feb 25, 2099')).toBeOnTheScreen();
 });
 
@@ -49,7 +50,7 @@ test("clamps the previewed due date of the tenancy's own rent day", async () => 
 
   await enterRent('450000');
 
-  expect(await screen.findByText('Due Feb 28, 2099')).toBeOnTheScreen();
+  await expectText('Due Feb 28, 2099');
 });
 
 test('states that a rent of 0 creates no charge', async () => {
@@ -57,7 +58,7 @@ test('states that a rent of 0 creates no charge', async () => {
 
   await enterRent('0');
 
-  expect(await screen.findByText('No new rent will be charged.')).toBeOnTheScreen();
+  await expectText('No new rent will be charged.');
 });
 
 test('saves an empty deposit as not set', async () => {
@@ -140,7 +141,7 @@ test('explains an end date before the start date', async () => {
   await enterRent('450000');
   await pressButton('Save');
 
-  expect(await screen.findByText(/on or after the start date/)).toBeOnTheScreen();
+  await expectText(/on or after the start date/);
 });
 
 test('keeps the typed rent when saving fails', async () => {

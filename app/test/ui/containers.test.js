@@ -72,7 +72,8 @@ describe('List', () => {
   test('shows one heading for consecutive items with the same section title', async () => {
     await renderList({ getSectionTitle: (item) => item.day });
 
-    const headings = await screen.findAllByRole('heading');
+    await screen.findAllByRole('heading');
+    const headings = screen.getAllByRole('heading');
 
     expect(headings.map((heading) => heading.props.children)).toEqual(['Today', 'Yesterday']);
   });
@@ -81,14 +82,16 @@ describe('List', () => {
     const fetchNextPage = jest.fn();
     await renderList({ query: { hasNextPage: true, fetchNextPage } });
 
-    fireEvent(await screen.findByText('soap'), 'endReached');
+    await screen.findByText('soap');
+    fireEvent(screen.getByText('soap'), 'endReached');
 
     expect(fetchNextPage).toHaveBeenCalledWith({ cancelRefetch: false });
   });
 
   test('ignores a layout event of a row that was removed', async () => {
     await renderList();
-    let cell = await screen.findByText('soap');
+    await screen.findByText('soap');
+    let cell = screen.getByText('soap');
     while (!cell.props.onLayout) cell = cell.parent;
     const { onLayout } = cell.props;
 

@@ -123,9 +123,11 @@ describe('theme selection', () => {
 
     await renderApp({ isSignedIn: false });
 
-    expect(await screen.findByText(i18n.t('welcome.headline'))).toHaveStyle({
-      color: THEMES.dark.colors.text,
-    });
+    await waitFor(() =>
+      expect(screen.getByText(i18n.t('welcome.headline'))).toHaveStyle({
+        color: THEMES.dark.colors.text,
+      }),
+    );
   });
 
   test('stores the choice made in Settings', async () => {

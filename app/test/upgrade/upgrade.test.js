@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import device from '../../../server/test/upgrade/1.0.0/device.json';
 import { advanceDateInBackground } from '../support/advanceDateInBackground';
+import { expectText } from '../support/assertions';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { listRequestBodies } from '../support/requests';
@@ -51,7 +52,7 @@ async function expectQueueToBeSent(api) {
 test('opens the cached Home offline', async () => {
   await startUpgradedApp();
 
-  expect(await screen.findByText('Jeju Trip')).toBeOnTheScreen();
+  await expectText('Jeju Trip');
 });
 
 test.each([
@@ -62,14 +63,14 @@ test.each([
 ])('opens the cached %s tab offline', async (tabName, expectedText) => {
   await openTab(tabName);
 
-  expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
+  await waitFor(() => expect(screen.getAllByText(expectedText)).not.toHaveLength(0));
 });
 
 test('lists the unsent, the sent and the rejected queued expense', async () => {
   await openTab('Expenses');
 
   for (const { request } of entries) {
-    expect(await screen.findByText(request.title)).toBeOnTheScreen();
+    await expectText(request.title);
   }
 });
 
@@ -78,7 +79,7 @@ test('shows why the rejected expense was refused', async () => {
 
   await pressButton(/Rice/);
 
-  expect(await screen.findByText(/Rafi.* has left/)).toBeOnTheScreen();
+  await expectText(/Rafi.* has left/);
 });
 
 test('sends the unsent and the sent expense unchanged on reconnect', async () => {
