@@ -279,10 +279,6 @@ export const ERROR_CATALOGUE = {
     message: 'The file does not determine the decimal mark of details.value on details.lineNumber.',
   },
   import_too_many_rows: { status: 413, message: 'file has more than details.maxRowCount rows.' },
-  import_too_many_shares: {
-    status: 413,
-    message: 'The rows of file have more than details.maxCount payers or shares in total.',
-  },
   import_too_many_people: {
     status: 413,
     message: 'file has more than details.maxPersonCount person columns.',

@@ -4,7 +4,7 @@ import { useAdapters } from '../hooks/useAdapters';
 import { apiClient } from '../services/apiClient';
 import { ApiError } from '../services/apiErrors';
 
-const EXPORT_TIMEOUT_MS = 60_000;
+const EXPORT_TIMEOUT_MS = 5 * 60_000;
 const BYTE_ORDER_MARK = '\ufeff';
 
 // ASCII punctuation and spaces, which include every character that a path or a URI reserves.
