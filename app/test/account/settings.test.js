@@ -16,8 +16,10 @@ const PROFILE_ROUTE = 'PATCH /profile';
 const SIGN_OUT_ROUTE = 'DELETE /auth/sessions/current';
 const BLOCKERS_ROUTE = 'GET /profile/deletion-blockers';
 
-function findWelcomeScreen() {
-  return screen.findByRole('button', { name: 'Sign in with email' });
+function expectWelcomeScreen() {
+  return waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Sign in with email' })).toBeOnTheScreen(),
+  );
 }
 
 describe('Settings', () => {
@@ -109,7 +111,7 @@ describe('Settings', () => {
 
     await pressButton('Sign out');
 
-    expect(await findWelcomeScreen()).toBeOnTheScreen();
+    await expectWelcomeScreen();
   });
 
   async function signOutWithUnsentExpense() {
@@ -132,7 +134,7 @@ describe('Settings', () => {
 
     await pressButton('Sign out anyway');
 
-    expect(await findWelcomeScreen()).toBeOnTheScreen();
+    await expectWelcomeScreen();
   });
 });
 
@@ -193,7 +195,7 @@ describe('DeleteAccount', () => {
     await pressButton('Delete my account');
     await pressButton('Delete for good');
 
-    expect(await findWelcomeScreen()).toBeOnTheScreen();
+    await expectWelcomeScreen();
   });
 
   test('shows a blocker that appeared before the confirmation', async () => {
