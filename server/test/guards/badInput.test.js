@@ -18,15 +18,20 @@ const INVALID_VALUES = [
   ['30 February in any date', (value) => /^\d{4}-\d\d-\d\d$/.test(value), '2027-02-30'],
 ];
 
+/** An invalid device name is dropped, so that it cannot prevent a sign-in. */
+const LENIENT_FIELD_NAMES = ['POST /auth/sessions body.device.name'];
+
 /** Returns `{ name, status }` for each matching field of `route`, sent with `invalidValue`. */
 async function sendInvalidFields(route, isReplaced, invalidValue) {
   const { server, space, actors, codes } = fixture;
   const request = buildRequest(route, { ...space.ids, ...codes });
   const results = [];
   for (const { keys } of listFields(request).filter(({ value }) => isReplaced(value))) {
+    const name = `${route.name} ${keys.join('.')}`;
+    if (LENIENT_FIELD_NAMES.includes(name)) continue;
     const invalidRequest = replaceField(request, keys, invalidValue);
     const { status } = await sendRequest(server, actors[route.permittedActors[0]], invalidRequest);
-    results.push({ name: `${route.name} ${keys.join('.')}`, status });
+    results.push({ name, status });
   }
   return results;
 }

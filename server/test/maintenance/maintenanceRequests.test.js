@@ -160,7 +160,7 @@ describe('listing', () => {
   test('continues the second page where the first ended', async () => {
     const { listPath, landlord, createRequest } = await createMaintenanceFixture(server);
     await (await createRequest({ title: 'Oldest' })).postUpdate({ status: 'closed' });
-    await Promise.all(Array.from({ length: 30 }, () => createRequest()));
+    for (let index = 0; index < 30; index += 1) await createRequest();
 
     const { nextCursor } = (await landlord.get(listPath)).body;
 

@@ -11,7 +11,7 @@ const MAX_CHANGE_COUNT = 200;
 export const syncPositionSchema = z.object({
   sequenceNumber: z.int().nonnegative(),
   deletionNumber: z.int().nonnegative(),
-  viewKey: z.string(),
+  viewKey: z.string().regex(/^[\w-]+$/),
 });
 
 /** Returns undefined if the client's messages cannot be updated from `previous` to `current`. */
