@@ -103,13 +103,13 @@ describe('Import', () => {
     await expectText(/That file couldn’t be opened/);
   });
 
-  test('a file above 10 MB is refused before the upload', async () => {
+  test('a file above MAX_IMPORT_BYTES is refused before the upload', async () => {
     const pickCsvFile = async () => ({ name: 'large.csv', sizeBytes: MAX_IMPORT_BYTES + 1 });
     const { api } = await openImport({ documents: { pickCsvFile } });
 
     await pressButton('Choose file');
 
-    await expectText(/over 10 MB/);
+    await expectText(/file is too large/);
     expect(api.getRequests(IMPORT_ROUTE)).toEqual([]);
   });
 
