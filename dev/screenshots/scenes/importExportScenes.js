@@ -99,7 +99,7 @@ async function openPastImports(context) {
 async function openUndo(context, routeUndoPreview) {
   await openPastImports(context);
   await routeUndoPreview('/undo');
-  await context.page.getByRole('button', { name: /2026/ }).click();
+  await context.page.getByText(await context.translate('common.undo'), { exact: true }).click();
 }
 
 function createImportScene(name, show) {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createFormatters } from '@hanjip/domain/formatting';
 import { createShowForMember } from '../sceneBuilders.js';
 import { pressButton } from '../sceneSteps.js';
 
@@ -26,10 +27,11 @@ async function showPartMonth(context) {
   const { demo } = context;
   const { moveOutOffer } = await demo.accounts.landlord.api.get(getMoveOutPath(demo));
   await showArjun(context);
-  await context.page
-    .getByRole('button', { name: `${moveOutOffer.cycleDayCount}` })
-    .first()
-    .click();
+  const amount = createFormatters(context.language).formatMoney(
+    moveOutOffer.amountMinor,
+    demo.spaces.sinchon.currency,
+  );
+  await pressButton(context, 'moveOut.part.hint', { values: { ...moveOutOffer, amount } });
 }
 
 async function showStatementSheet(context) {
