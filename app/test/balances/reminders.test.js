@@ -1,6 +1,7 @@
 import { getLocalDate } from '@hanjip/domain/dates';
 import { screen } from '@testing-library/react-native';
 
+import { expectText } from '../support/assertions';
 import { buildList, createSpaceRoutes } from '../support/builders';
 import { pressButton, pressControl } from '../support/interactions';
 import { ayesha, guest, minjun, sita } from '../support/members';
@@ -62,7 +63,7 @@ test.each([
     [LIST_ROUTE]: buildList([{ debtorMemberId: ayesha.id, reminderDate }]),
   });
 
-  expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+  await expectText(expectedLabel);
 });
 
 test("shares each of the debtor's transfers, with the user's account only", async () => {

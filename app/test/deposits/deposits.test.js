@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { expectText } from '../support/assertions';
 import { buildList } from '../support/builders';
 import { enterText, pressButton } from '../support/interactions';
 import { landlord, minjun } from '../support/members';
@@ -29,7 +30,7 @@ describe('Deposits', () => {
 
     await pressButton('Add tenant');
 
-    expect(await screen.findByLabelText('Tenant’s name')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByLabelText('Tenant’s name')).toBeOnTheScreen());
   });
 
   test('shows the manager what a tenant has still to pay', async () => {
@@ -37,13 +38,13 @@ describe('Deposits', () => {
       routes: { 'GET /spaces/:spaceId/deposits': buildList([DEPOSIT]) },
     });
 
-    expect(await screen.findByText('₩1,000,000 still to pay')).toBeOnTheScreen();
+    await expectText('₩1,000,000 still to pay');
   });
 
   test('shows a tenant their own entries read-only', async () => {
     await renderDepositRoute('Deposits', { member: minjun });
 
-    expect(await screen.findByText('Broken window')).toBeOnTheScreen();
+    await expectText('Broken window');
     expect(screen.queryByRole('button', { name: /Add entry|Broken window/ })).toBeNull();
   });
 
@@ -55,14 +56,14 @@ describe('Deposits', () => {
       routes: { [`GET ${DEPOSIT_PATH}`]: deposit },
     });
 
-    expect(await screen.findByText(/^Deleted by Jiyoung, Jan 9/)).toBeOnTheScreen();
+    await expectText(/^Deleted by Jiyoung, Jan 9/);
   });
 
   test('does not call a wholly deducted deposit returned', async () => {
     const deposit = { ...DEPOSIT, deductedMinor: DEPOSIT.paidMinor, heldMinor: 0 };
     await renderDepositRoute('DepositDetail', { routes: { [`GET ${DEPOSIT_PATH}`]: deposit } });
 
-    expect(await screen.findByText('Fully deducted')).toBeOnTheScreen();
+    await expectText('Fully deducted');
   });
 
   test("does not offer to change a departed tenant's deposit", async () => {
@@ -81,7 +82,7 @@ describe('deposit entry form', () => {
 
     await pressButton('Add entry');
 
-    expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('1,000,000');
+    await waitFor(() => expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1,000,000'));
   });
 
   test('asks what a deduction is for', async () => {
@@ -89,7 +90,7 @@ describe('deposit entry form', () => {
 
     await saveAmount('1000');
 
-    expect(await screen.findByText('Say what the deduction is for.')).toBeOnTheScreen();
+    await expectText('Say what the deduction is for.');
   });
 
   test('shows the amount by which a refund exceeds the deposit', async () => {
@@ -97,7 +98,7 @@ describe('deposit entry form', () => {
 
     await saveAmount('2000000');
 
-    expect(await screen.findByText(/₩50,000 more than the deposit paid/)).toBeOnTheScreen();
+    await expectText(/₩50,000 more than the deposit paid/);
   });
 
   test('does not count the edited entry against its own new amount', async () => {

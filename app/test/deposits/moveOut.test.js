@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getMoveOutStep } from '../../src/components/deposits/MoveOutActions';
 import { buildCharge, buildRentAccount, buildTenancy } from '../rent/rentFixtures';
+import { expectText } from '../support/assertions';
 import { pressButton } from '../support/interactions';
 import { landlord, minjun } from '../support/members';
 import { listRequestBodies } from '../support/requests';
@@ -61,7 +62,7 @@ test.each([
 test('names rent that is paid ahead while there is no end date', async () => {
   await renderStatement({ endDate: null, canSettle: false, prepaidRentMinor: 450_000 });
 
-  expect(await screen.findByText('₩450,000 of rent is paid ahead')).toBeOnTheScreen();
+  await expectText('₩450,000 of rent is paid ahead');
 });
 
 test('warns of a deposit entry that is dated in the future', async () => {
@@ -69,7 +70,7 @@ test('warns of a deposit entry that is dated in the future', async () => {
 
   await renderStatement({ deposit: { ...DEPOSIT, entries } });
 
-  expect(await screen.findByText(/₩50,000 is dated Jan 5, 2099/)).toBeOnTheScreen();
+  await expectText(/₩50,000 is dated Jan 5, 2099/);
 });
 
 describe('an earlier move-out date', () => {
@@ -89,7 +90,7 @@ describe('an earlier move-out date', () => {
   test('lists the charge that it voids', async () => {
     await pickEarlierDate();
 
-    expect(await screen.findByText('February 2090 is voided')).toBeOnTheScreen();
+    await expectText('February 2090 is voided');
   });
 
   test('is saved with the other terms unchanged', async () => {
@@ -107,7 +108,7 @@ describe('an earlier move-out date', () => {
 test('labels a partly paid month as the rest of its rent', async () => {
   await renderStatement();
 
-  expect(await screen.findByText('Rest of the rent for January 2027')).toBeOnTheScreen();
+  await expectText('Rest of the rent for January 2027');
 });
 
 test('links an unpaid month to its charge', async () => {
@@ -127,7 +128,7 @@ test('shows the new figure when settling is refused because it changed', async (
 
   await pressButton('Yes, settle');
 
-  expect(await screen.findByText(/you returned ₩1,200,000 to/)).toBeOnTheScreen();
+  await expectText(/you returned ₩1,200,000 to/);
 });
 
 test('links the balance with housemates to Balances', async () => {
@@ -150,13 +151,13 @@ test('points out the days of a bill that are not billed yet', async () => {
 
   await renderStatement({ unbilledBills: [bill] });
 
-  expect(await screen.findByText('19 days not billed yet · Due Mar 10')).toBeOnTheScreen();
+  await expectText('19 days not billed yet · Due Mar 10');
 });
 
 test('shows a tenant the deductions and the rent still to fall due', async () => {
   await renderStatement({ member: minjun });
 
-  expect(await screen.findByText('Broken window')).toBeOnTheScreen();
+  await expectText('Broken window');
   expect(screen.getByText('Rent for February 2027')).toBeOnTheScreen();
 });
 
@@ -168,7 +169,7 @@ test('a billed cost that is still to fall due has its own line', async () => {
 
   await renderStatement({ upcomingCharges: [{ period: '2027-02', amountMinor: 163_000, lines }] });
 
-  expect(await screen.findByText('Gas')).toBeOnTheScreen();
+  await expectText('Gas');
   expect(screen.getByText(/₩40,000/)).toBeOnTheScreen();
   expect(screen.getByText(/₩123,000/)).toBeOnTheScreen();
 });
@@ -181,6 +182,6 @@ test('a billed cost that is already charged is not listed again', async () => {
 
   await renderStatement({ upcomingCharges: [{ period: '2027-02', amountMinor: 123_000, lines }] });
 
-  expect(await screen.findByText(/₩123,000/)).toBeOnTheScreen();
+  await expectText(/₩123,000/);
   expect(screen.queryByText('Gas')).not.toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
+import { expectText } from '../support/assertions';
 import { PENDING_SPACE_ROUTES } from '../support/defaultRoutes';
 import { enterText, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -60,7 +61,7 @@ test('shows the rent, due day and deposit of a personal invite', async () => {
     preview: buildPreview({ monthlyRentMinor: 450_000, depositAgreedMinor: 3_000_000 }),
   });
 
-  expect(await screen.findByText('₩450,000 a month')).toBeOnTheScreen();
+  await expectText('₩450,000 a month');
   expect(screen.getByText('the 22nd')).toBeOnTheScreen();
   expect(screen.getByText('₩3,000,000')).toBeOnTheScreen();
 });
@@ -68,7 +69,7 @@ test('shows the rent, due day and deposit of a personal invite', async () => {
 test('shows the maintenance fee and its due day in a deposit-only lease', async () => {
   await openJoin({ preview: buildPreview({ monthlyRentMinor: 0, maintenanceFeeMinor: 70_000 }) });
 
-  expect(await screen.findByText('₩70,000 a month')).toBeOnTheScreen();
+  await expectText('₩70,000 a month');
   expect(screen.getByText('the 22nd')).toBeOnTheScreen();
 });
 
@@ -85,27 +86,27 @@ test('opens the Rent tab after joining with a rent', async () => {
 test('states that the landlord sets the rent of a general invite', async () => {
   await openJoin();
 
-  expect(await screen.findByText(/Your landlord will set your rent/)).toBeOnTheScreen();
+  await expectText(/Your landlord will set your rent/);
   expect(screen.queryByText('Your rent')).toBeNull();
 });
 
 test('states the debt that comes with a claimed guest', async () => {
   await openJoin({ preview: buildPreview({ guest: { name: 'Rafi', netMinor: -15_000 } }) });
 
-  expect(await screen.findByText(/so you’ll owe ₩15,000/)).toBeOnTheScreen();
+  await expectText(/so you’ll owe ₩15,000/);
 });
 
 test("states that a take-over awaits the organiser's confirmation", async () => {
   const guest = { name: 'Rafi', netMinor: null };
   await openJoin({ preview: buildPreview({ guest, needsConfirmation: true }) });
 
-  expect(await screen.findByText(/once the organiser confirms/)).toBeOnTheScreen();
+  await expectText(/once the organiser confirms/);
 });
 
 test('shows an invited landlord that management passes to them', async () => {
   await openJoin({ preview: buildPreview({ role: 'landlord', passesManagement: true }) });
 
-  expect(await screen.findByText('Management passes to you')).toBeOnTheScreen();
+  await expectText('Management passes to you');
 });
 
 test.each([
@@ -118,7 +119,7 @@ test.each([
 
   await enterText('Invite code', text);
 
-  expect(await screen.findByDisplayValue('KBCD2345')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByDisplayValue('KBCD2345')).toBeOnTheScreen());
 });
 
 test('looks up a typed code only when it is complete', async () => {
@@ -137,7 +138,7 @@ test('pastes the code out of a whole message', async () => {
 
   await pressButton('Paste code');
 
-  expect(await screen.findByDisplayValue(INVITE_CODE)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByDisplayValue(INVITE_CODE)).toBeOnTheScreen());
 });
 
 test('explains a clipboard without a code', async () => {
@@ -146,7 +147,7 @@ test('explains a clipboard without a code', async () => {
 
   await pressButton('Paste code');
 
-  expect(await screen.findByText(/There’s no invite code to paste/)).toBeOnTheScreen();
+  await expectText(/There’s no invite code to paste/);
 });
 
 test.each([
@@ -155,7 +156,7 @@ test.each([
 ])('explains a %i %s and disables Join', async (status, code, expectedMessage) => {
   await openJoin({ preview: createErrorReply(status, code) });
 
-  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  await expectText(expectedMessage);
   expect(screen.getByRole('button', { name: 'Join' })).toBeDisabled();
 });
 
@@ -175,7 +176,7 @@ test('retries a lookup that failed', async () => {
 
   await pressButton('Retry');
 
-  expect(await screen.findByText('Mapo House')).toBeOnTheScreen();
+  await expectText('Mapo House');
 });
 
 test('opens the property after joining', async () => {

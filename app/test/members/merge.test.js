@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { expectText } from '../support/assertions';
 import { buildList, buildMember } from '../support/builders';
 import { pressButton, pressControl } from '../support/interactions';
 import { guest, landlord, minjun, sita } from '../support/members';
@@ -45,7 +46,7 @@ test('previews the combined net of the chosen member', async () => {
   await pressButton(/^Added by name/);
   await pressControl('radio', /Rafi/);
 
-  expect(await screen.findByText('Owes ₩10,000')).toBeOnTheScreen();
+  await expectText('Owes ₩10,000');
 });
 
 test('asks which terms stay before it offers the merge', async () => {
@@ -54,14 +55,14 @@ test('asks which terms stay before it offers the merge', async () => {
 
   await pressButton('Merge');
 
-  expect(await screen.findByText(/Choose whose terms stay/)).toBeOnTheScreen();
+  await expectText(/Choose whose terms stay/);
   expect(screen.queryByRole('button', { name: 'Merge for good' })).toBeNull();
 });
 
 test('includes the maintenance fee in the monthly amount of the terms', async () => {
   await openMerge({ source: tenantByName, rent: RENT_PREVIEW });
 
-  expect(await screen.findByText('₩430,000 a month')).toBeOnTheScreen();
+  await expectText('₩430,000 a month');
 });
 
 test('does not ask about terms when the member who joined has no rent', async () => {
@@ -79,7 +80,7 @@ test('names the charge that the chosen terms void', async () => {
 
   await pressControl('radio', /Sita Rai’s terms/);
 
-  expect(await screen.findByText(/January 2027 · ₩450,000/)).toBeOnTheScreen();
+  await expectText(/January 2027 · ₩450,000/);
 });
 
 test("names the charge that a guest's earlier tenancy voids", async () => {
@@ -89,7 +90,7 @@ test("names the charge that a guest's earlier tenancy voids", async () => {
 
   await pressButton('Merge');
 
-  expect(await screen.findByText(/January 2027 · ₩430,000/)).toBeOnTheScreen();
+  await expectText(/January 2027 · ₩430,000/);
 });
 
 test('merges with the chosen terms after confirmation', async () => {
@@ -108,7 +109,9 @@ test('merges with the chosen terms after confirmation', async () => {
 test('offers Members when the source has been merged already', async () => {
   await openMerge({ source: guest, members: [landlord, sita, tenantByName] });
 
-  expect(await screen.findByRole('button', { name: 'See members' })).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'See members' })).toBeOnTheScreen(),
+  );
 });
 
 test("counts a queued expense's share of a merged guest for the merge's target", async () => {
@@ -131,5 +134,5 @@ test("counts a queued expense's share of a merged guest for the merge's target",
     participants: [{ memberId: guest.id }, { memberId: minjun.id }],
   });
 
-  expect(await screen.findByText('You owe')).toBeOnTheScreen();
+  await expectText('You owe');
 });

@@ -12,6 +12,7 @@ import {
   space,
   UPDATE_ROUTE,
 } from '../expenses/expenseFixtures';
+import { expectText } from '../support/assertions';
 import { buildProfile } from '../support/builders';
 import { enterText, pressButton } from '../support/interactions';
 import { sita } from '../support/members';
@@ -142,7 +143,8 @@ test('keeps a refused expense with its reason', async () => {
 
   await pressButton(/Needs attention/);
 
-  const banner = await screen.findByRole('alert', { name: 'This expense couldn’t be saved' });
+  await screen.findByRole('alert', { name: 'This expense couldn’t be saved' });
+  const banner = screen.getByRole('alert', { name: 'This expense couldn’t be saved' });
   expect(banner).toHaveTextContent(/Minjun has left/);
 });
 
@@ -179,7 +181,7 @@ test('states that an expense was added only once the server has stored it', asyn
 
   acceptRequest();
 
-  expect(await screen.findByText('Expense added')).toBeOnTheScreen();
+  await expectText('Expense added');
 });
 
 test('an HTML page with status 200 acknowledges nothing', async () => {
@@ -213,16 +215,14 @@ describe('when the server responds with 500 to one expense', () => {
     await addFailingExpense();
     await pressButton(/Rice/);
 
-    expect(
-      await screen.findByText(/went wrong on our side. It’s safe on this phone/),
-    ).toBeOnTheScreen();
+    await expectText(/went wrong on our side. It’s safe on this phone/);
   });
 
   test('sends the next expense', async () => {
     await addFailingExpense();
     await addExpense({ title: 'Eggs' });
 
-    expect(await screen.findByText('Expense added')).toBeOnTheScreen();
+    await expectText('Expense added');
   });
 
   test('sends its correction', async () => {
@@ -263,7 +263,7 @@ test('keeps the form open when the outbox cannot be stored', async () => {
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk is full'));
   await addExpense({ title: 'Rice' });
 
-  expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+  await expectText('Something went wrong. Please try again.');
   expect(getCurrentRoute().name).toBe('AddExpense');
 });
 
@@ -308,7 +308,7 @@ describe('after the session expires', () => {
     await act(() => startSession({ token: 'other-token', profile: buildProfile() }));
     await navigate('Space', { spaceId: space.id, screen: 'Expenses' });
 
-    expect(await screen.findByText(/No expenses in/)).toBeOnTheScreen();
+    await expectText(/No expenses in/);
     expect(getSentTitles(api)).toEqual(['Rice']);
   });
 });

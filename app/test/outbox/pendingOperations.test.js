@@ -19,6 +19,7 @@ import {
   space,
   UPDATE_ROUTE,
 } from '../expenses/expenseFixtures';
+import { expectText } from '../support/assertions';
 import { buildExpensePage } from '../support/builders';
 import { enterText, pressButton } from '../support/interactions';
 import { minjun, sita } from '../support/members';
@@ -58,7 +59,7 @@ describe('totals', () => {
     await setOnline(false);
     await enqueueExpense(space.id);
 
-    expect(await screen.findByText('₩70,000')).toBeOnTheScreen();
+    await expectText('₩70,000');
     expect(screen.getByText('Includes 1 change that hasn’t synced yet.')).toBeOnTheScreen();
   });
 
@@ -72,7 +73,7 @@ describe('totals', () => {
     await editExpense('Amount', '8000');
     await pressButton('Back');
 
-    expect(await screen.findByLabelText('Utilities ₩8,000')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByLabelText('Utilities ₩8,000')).toBeOnTheScreen());
     expect(screen.queryByText('₩60,000')).toBeNull();
   });
 
@@ -85,7 +86,9 @@ describe('totals', () => {
     await setOnline(false);
     await deleteExpense();
 
-    expect(await screen.findByRole('button', { name: /Pending deletion/ })).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: /Pending deletion/ })).toBeOnTheScreen(),
+    );
     expect(screen.getByText('₩3,000')).toBeOnTheScreen();
   });
 
@@ -96,7 +99,7 @@ describe('totals', () => {
     api.setRoutes({ [BALANCES_ROUTE]: buildBalances([0, 35_000, 4000, -39_000]) });
     await api.emitEvent({ type: 'expense.changed', spaceId: ledgerSpace.id });
 
-    expect(await screen.findByText('+₩4,000')).toBeOnTheScreen();
+    await expectText('+₩4,000');
   });
 
   test.each([
@@ -111,7 +114,7 @@ describe('totals', () => {
 
       await api.emitEvent({ type: 'expense.changed', spaceId: id });
 
-      expect(await screen.findByText(/may not be included\.$/)).toBeOnTheScreen();
+      await expectText(/may not be included\.$/);
     },
   );
 });
@@ -135,15 +138,17 @@ describe('Home', () => {
     await pressButton(/Mapo House/);
     await addExpense();
 
-    expect(await screen.findByText('Saved on this phone. Not synced yet.')).toBeOnTheScreen();
+    await expectText('Saved on this phone. Not synced yet.');
   });
 
   test('a space’s net includes a pending expense and is marked', async () => {
     await openHomeOffline();
     await enqueueExpense(space.id);
 
-    expect(await screen.findByRole('button', { name: /Pending sync/ })).toHaveTextContent(
-      /Mapo House.*₩5,000/,
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: /Pending sync/ })).toHaveTextContent(
+        /Mapo House.*₩5,000/,
+      ),
     );
   });
 });
@@ -324,10 +329,12 @@ describe('a settlement', () => {
     await setOnline(false);
     await recordSettlement();
 
-    expect(await screen.findByRole('button', { name: /Pending sync/ })).toHaveTextContent(
-      /Ayesha paid you/,
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: /Pending sync/ })).toHaveTextContent(
+        /Ayesha paid you/,
+      ),
     );
-    expect(await screen.findByText('−₩28,000')).toBeOnTheScreen();
+    await expectText('−₩28,000');
   });
 
   test('is never sent after an offline Undo', async () => {
@@ -350,7 +357,7 @@ describe('a settlement', () => {
     await recordSettlement();
     await pressButton(/Needs attention/);
 
-    expect(await screen.findByText(/^Only the two people in this payment/)).toBeOnTheScreen();
+    await expectText(/^Only the two people in this payment/);
   });
 
   test('that was refused is reachable from Home after its space becomes inaccessible', async () => {
@@ -363,6 +370,8 @@ describe('a settlement', () => {
     await restart();
     await pressButton(/Payment of ₩12,000 wasn’t saved/);
 
-    expect(await screen.findByRole('button', { name: 'Discard payment' })).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Discard payment' })).toBeOnTheScreen(),
+    );
   });
 });

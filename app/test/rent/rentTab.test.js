@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { advanceDateInBackground } from '../support/advanceDateInBackground';
+import { expectText } from '../support/assertions';
 import { buildSpace, createSpaceRoutes } from '../support/builders';
 import { pressButton } from '../support/interactions';
 import { landlord, minjun, sita } from '../support/members';
@@ -33,7 +34,7 @@ describe('a tenant', () => {
   test('sees how soon the rent is due', async () => {
     await openRentTab(sita, { charges: [buildCharge(sita)] });
 
-    expect(await screen.findByText('Due in 3 days')).toBeOnTheScreen();
+    await expectText('Due in 3 days');
   });
 
   test('sees the days counted again when the app returns to the foreground', async () => {
@@ -42,7 +43,7 @@ describe('a tenant', () => {
 
     await advanceDateInBackground(3);
 
-    expect(await screen.findByText('Due today')).toBeOnTheScreen();
+    await expectText('Due today');
   });
 
   test('sees the charge as overdue once its due date passes offline', async () => {
@@ -53,21 +54,23 @@ describe('a tenant', () => {
     await advanceDateInBackground(4);
 
     // The charge's card and its row in the history.
-    expect(await screen.findAllByText('Overdue')).toHaveLength(2);
+    await waitFor(() => expect(screen.getAllByText('Overdue')).toHaveLength(2));
   });
 
   test('reads a preset rejection reason as a sentence', async () => {
     const receipts = [buildReceipt({ decision: 'rejected', rejectReason: 'amount_unreadable' })];
     await openRentTab(sita, { charges: [buildCharge(sita, { status: 'rejected', receipts })] });
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/The amount isn’t readable/);
+    await waitFor(() =>
+      expect(screen.getByRole('alert')).toHaveTextContent(/The amount isn’t readable/),
+    );
   });
 
   test('is not told of a receipt after reporting a cash payment', async () => {
     const receipts = [buildReceipt({ method: 'cash', hasPhoto: false })];
     await openRentTab(sita, { charges: [buildCharge(sita, { status: 'submitted', receipts })] });
 
-    expect(await screen.findByText(/^Cash payment reported\./)).toBeOnTheScreen();
+    await expectText(/^Cash payment reported\./);
   });
 
   test('copies the account number', async () => {
@@ -83,7 +86,7 @@ describe('a tenant', () => {
   test('sees a notice when the rent is not set', async () => {
     await openRentTab(sita, { tenancies: [buildTenancy(sita, { monthlyRentMinor: null })] });
 
-    expect(await screen.findByText('Your rent isn’t set yet')).toBeOnTheScreen();
+    await expectText('Your rent isn’t set yet');
   });
 
   test('sees the charge become paid without refreshing', async () => {
@@ -94,7 +97,7 @@ describe('a tenant', () => {
     api.setRoutes(createRentRoutes({ charges: [paidCharge] }));
     await api.emitEvent({ type: 'charge.changed', spaceId: space.id });
 
-    expect(await screen.findByText('Marked as paid by Jiyoung')).toBeOnTheScreen();
+    await expectText('Marked as paid by Jiyoung');
   });
 
   test('sees the lines of a charge and what is left of it', async () => {
@@ -106,13 +109,13 @@ describe('a tenant', () => {
       charges: [buildCharge(sita, { amountMinor: 500_000, paidMinor: 200_000, lines })],
     });
 
-    expect(await screen.findByText('Maintenance fee')).toBeOnTheScreen();
+    await expectText('Maintenance fee');
     expect(screen.getByText('₩300,000 left')).toBeOnTheScreen();
   });
 
   test('sees their credit', async () => {
     await openRentTab(sita, { tenancies: [buildTenancy(sita, { creditMinor: 900_000 })] });
 
-    expect(await screen.findByText('₩900,000')).toBeOnTheScreen();
+    await expectText('₩900,000');
   });
 });

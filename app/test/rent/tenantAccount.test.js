@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { findPrimaryCharge } from '../../src/components/rent/TenantRentView';
+import { expectText } from '../support/assertions';
 import { buildProperty } from '../support/buildProperty';
 import { openSpaceScreen } from '../members/memberFixtures';
 import { enterText, pressButton, pressControl } from '../support/interactions';
@@ -48,7 +49,7 @@ test('the page of a merged tenant shows the account that has their records', asy
     routes: { [`GET ${MEMBER_PATH}/rent-account`]: getAccount },
   });
 
-  expect(await screen.findByText('₩900,000')).toBeOnTheScreen();
+  await expectText('₩900,000');
 });
 
 test('the history shows who undid a payment and when', async () => {
@@ -56,7 +57,7 @@ test('the history shows who undid a payment and when', async () => {
 
   await openAccount({ payments: [buildRentPayment(sita, undo)] });
 
-  expect(await screen.findByText(/^₩450,000 · Jiyoung · Jan 9/)).toBeOnTheScreen();
+  await expectText(/^₩450,000 · Jiyoung · Jan 9/);
 });
 
 test("the history names a part month's billed cost", async () => {
@@ -67,7 +68,7 @@ test("the history names a part month's billed cost", async () => {
 
   await openAccount({ charges: [buildCharge(sita, { amountMinor: 140_000, lines })] });
 
-  expect(await screen.findByText(/Feb 10.* · With Gas ₩40,000/)).toBeOnTheScreen();
+  await expectText(/Feb 10.* · With Gas ₩40,000/);
 });
 
 test('a payment is undone after confirmation', async () => {
@@ -92,7 +93,7 @@ test('undoing a payment from the deposit says that the amount returns to it', as
   await pressButton(/Paid from the deposit/);
   await pressButton('Undo payment');
 
-  expect(await screen.findByText('₩450,000 goes back into the deposit.')).toBeOnTheScreen();
+  await expectText('₩450,000 goes back into the deposit.');
 });
 
 test("undoing a receipt's payment says that the receipt reopens", async () => {
@@ -103,7 +104,7 @@ test("undoing a receipt's payment says that the receipt reopens", async () => {
   await pressButton(/Paid by transfer/);
   await pressButton('Undo payment');
 
-  expect(await screen.findByText('Its receipt will wait for your review again.')).toBeOnTheScreen();
+  await expectText('Its receipt will wait for your review again.');
 });
 
 test('an earlier tenancy opens with its own records', async () => {
@@ -118,7 +119,7 @@ test('an earlier tenancy opens with its own records', async () => {
 
   await pressButton(/Dec 31, 2018/);
 
-  expect(await screen.findByText('Paid in cash')).toBeOnTheScreen();
+  await expectText('Paid in cash');
 });
 
 test('a corrected payment keeps the charge that it names', async () => {

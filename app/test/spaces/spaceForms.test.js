@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 
 import { getTimeZoneLabel } from '../../src/components/spaces/timeZones';
 import { navigationRef } from '../../src/services/navigationRef';
+import { expectText } from '../support/assertions';
 import { buildList, buildSpace } from '../support/builders';
 import { PENDING_SPACE_ROUTES } from '../support/defaultRoutes';
-import { enterText, pressButton, pressControl } from '../support/interactions';
+import { enterText, pressButton, pressControl, pressElement } from '../support/interactions';
 import { guest, landlord, sita } from '../support/members';
 import { renderApp } from '../support/renderApp';
 import { listRequestBodies, waitForRequest } from '../support/requests';
@@ -86,7 +87,7 @@ describe('creating a space', () => {
 
     await pressButton('Create property');
 
-    expect(await screen.findByText('Fill this in to continue.')).toBeOnTheScreen();
+    await expectText('Fill this in to continue.');
     expect(screen.getByText('Enter 31 or less.')).toBeOnTheScreen();
     expect(api.getRequests(CREATE_ROUTE)).toHaveLength(0);
   });
@@ -122,7 +123,7 @@ describe('creating a space', () => {
 
     await pressButton('Create group');
 
-    expect(await screen.findByText('Tom is already here')).toBeOnTheScreen();
+    await expectText('Tom is already here');
   });
 
   test("opens a landlord's new property on Rent", async () => {
@@ -149,7 +150,7 @@ describe('the settings of a space', () => {
   test('shows the settings to a tenant without controls', async () => {
     await openSpaceScreen('SpaceSettings', { ownMember: sita });
 
-    expect(await screen.findByText('Day 25 of each month')).toBeOnTheScreen();
+    await expectText('Day 25 of each month');
     expect(screen.queryByRole('button', { name: /Edit|Transfer|Delete/ })).toBeNull();
   });
 
@@ -183,7 +184,7 @@ describe('the settings of a space', () => {
   test('disables the currency once it is fixed', async () => {
     await openSpaceScreen('EditSpace', { spaceFields: { isCurrencyLocked: true } });
 
-    expect(await screen.findByRole('button', { name: /^Currency/ })).toBeDisabled();
+    await waitFor(() => expect(screen.getByRole('button', { name: /^Currency/ })).toBeDisabled());
   });
 
   test('saves the account for rent', async () => {
@@ -204,7 +205,7 @@ describe('the settings of a space', () => {
       routes: { 'GET /spaces': buildList([otherSpace]) },
     });
 
-    expect(await screen.findByDisplayValue('110-123')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByDisplayValue('110-123')).toBeOnTheScreen());
   });
 
   test('transfers management after confirmation', async () => {
@@ -212,8 +213,11 @@ describe('the settings of a space', () => {
     await pressButton(/Transfer management/);
     await pressControl('radio', /Sita/);
 
-    const sheet = await screen.findByLabelText('Make Sita the manager?');
-    await userEvent.press(within(sheet).getByRole('button', { name: 'Transfer management' }));
+    await pressElement(() =>
+      within(screen.getByLabelText('Make Sita the manager?')).findByRole('button', {
+        name: 'Transfer management',
+      }),
+    );
 
     await screen.findByText('Sita is now the manager');
     expect(listRequestBodies(api, TRANSFER_ROUTE)).toEqual([{ memberId: sita.id }]);
@@ -224,7 +228,7 @@ describe('the settings of a space', () => {
 
     await pressButton('Leave property');
 
-    expect(await screen.findByText(/hand that to another member/)).toBeOnTheScreen();
+    await expectText(/hand that to another member/);
   });
 
   test('offers no deletion while another member has an account', async () => {

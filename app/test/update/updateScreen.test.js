@@ -3,6 +3,7 @@ import { Linking, Platform } from 'react-native';
 
 import { useOutboxStore } from '../../src/stores/outboxStore';
 import { acceptExpense, CREATE_ROUTE, space } from '../expenses/expenseFixtures';
+import { expectText } from '../support/assertions';
 import { pressButton } from '../support/interactions';
 import { enqueueExpense } from '../support/outbox';
 import { renderApp } from '../support/renderApp';
@@ -74,5 +75,5 @@ test('returns to the app when the server accepts the version again', async () =>
 
   await pressButton('Check again');
 
-  expect(await screen.findByText('Create property')).toBeOnTheScreen();
+  await expectText('Create property');
 });
