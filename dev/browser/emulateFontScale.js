@@ -18,11 +18,11 @@ function scaleTextProps(props, fontScale) {
   return { ...props, style: [style, scaledStyle] };
 }
 
-/** Lowers the font size of `element` from `fontSize` until its text fits its width. */
+/** Lowers the font size of `element` from `fontSize` until its text fits its width, if it has one. */
 function fitFontSize(element, fontSize) {
   for (let size = fontSize; size >= MIN_FITTED_FONT_SIZE; size -= FONT_SIZE_STEP) {
     element.style.fontSize = `${size}px`;
-    if (element.scrollWidth <= element.clientWidth) return;
+    if (element.clientWidth === 0 || element.scrollWidth <= element.clientWidth) return;
   }
 }
 

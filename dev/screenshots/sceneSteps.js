@@ -30,5 +30,8 @@ export async function chooseFile(context, key, file) {
 }
 
 export async function waitForText({ page, translate }, key) {
-  await page.getByText(await translate(key)).waitFor();
+  await page
+    .getByText(await translate(key))
+    .first()
+    .waitFor();
 }

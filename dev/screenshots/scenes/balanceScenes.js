@@ -1,6 +1,7 @@
 import { sumIntegers } from '@hanjip/domain/allocation';
 import { getLocalDate } from '@hanjip/domain/dates';
 
+import { createRequestScenes } from '../sceneBuilders.js';
 import { openScreen, openTab, pressButton, waitForText } from '../sceneSteps.js';
 
 const EMPTY_LIST = { items: [], nextCursor: null };
@@ -186,6 +187,15 @@ export const balanceScenes = [
     prepare: ({ holdRequests }) => holdRequests('/balances'),
     show: openBalances,
   },
+  {
+    name: 'balances-error',
+    account: 'sita',
+    prepare: ({ failRequests }) => failRequests('/balances'),
+    async show(context) {
+      await openBalances(context);
+      await waitForText(context, 'common.loadFailed');
+    },
+  },
   { name: 'simplify', account: 'sita', show: openSimplify },
   { name: 'simplify-bank-details', account: 'ayesha', show: openSimplify },
   {
@@ -277,6 +287,9 @@ export const balanceScenes = [
     prepare: ({ stubRequests }) => stubRequests('/activity', EMPTY_LIST),
     show: (context) => openScreen(context, 'Activity'),
   },
+  ...createRequestScenes('activity', 'sita', '/activity', (context) =>
+    openScreen(context, 'Activity'),
+  ),
   {
     name: 'own-bank-details',
     account: 'sita',

@@ -1,4 +1,4 @@
-import { openScreen, pressButton } from '../sceneSteps.js';
+import { openScreen, pressButton, waitForText } from '../sceneSteps.js';
 
 async function stubSeveralCurrencies({ demo, stubRequests }) {
   const home = await demo.accounts.minjun.api.get('/home');
@@ -75,6 +75,14 @@ export const homeScenes = [
     name: 'dashboard-loading',
     account: 'landlord',
     prepare: (context) => context.holdRequests('/api/dashboard'),
+  },
+  {
+    name: 'dashboard-error',
+    account: 'landlord',
+    prepare: ({ failRequests }) => failRequests('/api/dashboard'),
+    async show(context) {
+      await waitForText(context, 'common.loadFailed');
+    },
   },
   { name: 'dashboard-stress', account: 'stressLandlord' },
 ];

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { toExpenseInput } from '@hanjip/domain/expenses';
 
-import { openScreen, openTab, pressButton } from '../sceneSteps.js';
+import { openScreen, openTab, pressButton, waitForText } from '../sceneSteps.js';
 
 async function findExpense({ demo }, spaceKey, title) {
   const path = `/spaces/${demo.spaces[spaceKey].id}/expenses?search=${encodeURIComponent(title)}`;
@@ -108,6 +108,15 @@ export const ledgerScenes = [
     account: 'sita',
     prepare: ({ holdRequests }) => holdRequests('/insights'),
     show: openInsights,
+  },
+  {
+    name: 'insights-error',
+    account: 'sita',
+    prepare: ({ failRequests }) => failRequests('/insights'),
+    async show(context) {
+      await openInsights(context);
+      await waitForText(context, 'common.loadFailed');
+    },
   },
   {
     name: 'insights-offline',
