@@ -23,6 +23,7 @@ export function ActionSheet({ isOpen, onClose, title, subtitle, actions, childre
             title={action.label}
             titleColor={action.isDestructive ? 'danger' : 'text'}
             subtitle={action.description}
+            isLeadingRequired
             leading={
               <IconTile icon={action.icon} tone={action.isDestructive ? 'danger' : action.tone} />
             }

@@ -5,7 +5,7 @@ import { radii, spacing, textVariants } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { useIsLargeText } from '../../hooks/useWindowSize';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { estimateAmountWidth } from '../../utils/estimateAmountWidth';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { RemindButton } from '../settlements/ReminderSheet';
@@ -24,14 +24,14 @@ function OwnTransferRow({ transfer, onSettle, onRemind }) {
   const otherMemberId = isSender ? transfer.toMemberId : transfer.fromMemberId;
   const name = getMemberName(otherMemberId);
   const { fontScale } = useWindowDimensions();
-  const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   const amountText = useFormatters().formatMoney(transfer.amountMinor, space.currency);
   const amountWidth =
     estimateAmountWidth(amountText) * textVariants.bodyStrong.fontSize * fontScale;
 
   return (
     <View style={styles.transfer}>
-      {!isLargeText && <MemberAvatar member={getMember(otherMemberId)} size={32} />}
+      {!isNarrowWindow && <MemberAvatar member={getMember(otherMemberId)} size={32} />}
       <View style={[styles.transferTexts, { flexBasis: Math.max(amountWidth, MIN_TEXTS_WIDTH) }]}>
         <Text variant="small" color="onDarkSecondary" numberOfLines={2}>
           {isSender ? t('balances.toMember', { name }) : t('balances.fromMember', { name })}

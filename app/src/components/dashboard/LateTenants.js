@@ -133,5 +133,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   stackedButton: { marginBottom: spacing.md },
   summary: { paddingVertical: spacing.md },
-  remindButton: { maxWidth: '38%' },
+  remindButton: { maxWidth: '44%' },
 });

@@ -7,6 +7,7 @@ import { radii, sizes, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { PickerSheet } from '../../modals/PickerSheet';
 import { getDeviceDate } from '../../utils/deviceDate';
 import { describePendingChanges } from '../outbox/describePendingChanges';
@@ -59,6 +60,8 @@ function PeriodSwitcher({ period, onChange }) {
 function PeriodTotals({ totals }) {
   const { t } = useTranslation();
   const { space, ownMember } = useCurrentSpace();
+  // In a narrow window the share can wrap below the total.
+  const shareAlignment = useIsNarrowWindow() ? 'start' : 'end';
   const hasOwnShare = ownMember.role !== 'landlord' || totals.ownShareMinor !== 0;
   return (
     <View style={styles.totals}>
@@ -70,12 +73,12 @@ function PeriodTotals({ totals }) {
       </View>
       {hasOwnShare && (
         <View style={styles.total}>
-          <Text variant="caption" color="textSecondary" align="end">
+          <Text variant="caption" color="textSecondary" align={shareAlignment}>
             {t('expenses.yourShare')}
           </Text>
           <Amount
             variant="heading"
-            align="end"
+            align={shareAlignment}
             amountMinor={totals.ownShareMinor}
             currency={space.currency}
           />

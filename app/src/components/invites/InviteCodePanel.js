@@ -53,6 +53,7 @@ function InviteCodeText({ inviteCode, isExpired = false }) {
       selectable={!isExpired}
       numberOfLines={1}
       adjustsFontSizeToFit
+      maxFontSizeMultiplier={1.1}
       aria-label={[...inviteCode].join(' ')}
       style={[styles.code, isExpired && styles.expiredCode]}
     >

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -27,13 +28,18 @@ export function Chip({
   ...pressableProps
 }) {
   const { colors } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const { fill, border, color } = APPEARANCES[variant][isSelected ? 'selected' : 'idle'];
   return (
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       {...pressableProps}
-      style={[styles.chip, { backgroundColor: colors[fill], borderColor: colors[border] }]}
+      style={[
+        styles.chip,
+        isNarrowWindow && styles.narrowChip,
+        { backgroundColor: colors[fill], borderColor: colors[border] },
+      ]}
     >
       {icon ? <Icon name={icon} size={16} color={color} /> : null}
       <Text variant="label" color={color} style={styles.label}>
@@ -67,6 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: 1.5,
   },
+  narrowChip: { paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -10,16 +10,17 @@ import { Touchable } from './Touchable';
 
 // Where `trailing` would leave the title less than this, it moves to a line of its own.
 const MIN_BODY_WIDTH = 68;
-// With large text the title's longest word also has to fit, up to this width before scaling.
+// The title's longest word also has to fit, up to this width.
 const MAX_WORD_WIDTH = 110;
 const LETTER_WIDTH = 9.5;
 // Below this window width divided by the font scale, a row with a date omits `leading` to keep its
 // amount on the title's line.
 const MIN_WIDTH_FOR_DATE_AND_LEADING = 360;
 
-function estimateLongestWordWidth(title) {
+function getMinBodyWidth(title) {
   const wordLengths = typeof title === 'string' ? title.split(' ').map((word) => word.length) : [0];
-  return Math.min(Math.max(...wordLengths) * LETTER_WIDTH, MAX_WORD_WIDTH);
+  const wordWidth = Math.min(Math.max(...wordLengths) * LETTER_WIDTH, MAX_WORD_WIDTH);
+  return Math.max(wordWidth, MIN_BODY_WIDTH);
 }
 
 function DateColumn({ date }) {
@@ -40,7 +41,7 @@ function DateColumn({ date }) {
 /**
  * `date` is a YYYY-MM-DD string. The title wraps without a limit unless `titleLines` is given,
  * because a truncated Korean, Hindi, Nepali, Bengali or Urdu sentence loses its verb.
- * With large text `leading` is omitted, unless `isLeadingRequired` says that it is no decoration.
+ * With large text `leading` is omitted, unless `isLeadingRequired`.
  * Without `title`, `children` lay out the row's text.
  */
 export function ListRow({
@@ -64,7 +65,6 @@ export function ListRow({
   const hasRoomForLeading = date
     ? windowWidth / fontScale >= MIN_WIDTH_FOR_DATE_AND_LEADING
     : !isLargeText;
-  const minBodyWidth = Math.max(MIN_BODY_WIDTH, isLargeText ? estimateLongestWordWidth(title) : 0);
   const Container = containerProps.onPress ? Touchable : View;
   return (
     <Container {...containerProps} style={[styles.row, isDense && styles.denseRow, style]}>
@@ -75,7 +75,7 @@ export function ListRow({
           style={[
             styles.body,
             !isDense && styles.spacedLines,
-            { flexBasis: minBodyWidth * fontScale },
+            { flexBasis: getMinBodyWidth(title) * fontScale },
           ]}
         >
           {title !== undefined && (

@@ -48,5 +48,5 @@ export function SelectField({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, paddingVertical: spacing.xs },
+  value: { flex: 1, marginVertical: spacing.xs },
 });
