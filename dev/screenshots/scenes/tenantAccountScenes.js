@@ -129,6 +129,7 @@ export const tenantAccountScenes = [
     'past-home-move-out': pressAfter(showPastHome, 'moveOut.title'),
   }),
   ...createScenes('priya', {
+    'home-rent-due': ({ navigate }) => navigate('Home'),
     'rent-tenant-partly-paid': createShowForMember('Space', 'yeonnam', 'priya', { screen: 'Rent' }),
     'rent-tenant-cash': pressAfter(
       createShowForMember('Space', 'yeonnam', 'priya', { screen: 'Rent' }),
