@@ -85,7 +85,9 @@ function RentStatus({ memberId }) {
   if (tenancy.monthlyRentMinor === null) {
     return <Badge label={t('members.rentNotSet')} tone="warning" icon="alert-circle-outline" />;
   }
-  const amount = formatMoney(tenancy.monthlyRentMinor, space.currency);
+  // A tenancy that version 1.0.0 cached has no `maintenanceFeeMinor`.
+  const { monthlyRentMinor, maintenanceFeeMinor = 0 } = tenancy;
+  const amount = formatMoney(monthlyRentMinor + maintenanceFeeMinor, space.currency);
   return (
     <Text variant="label" color="primaryDark">
       {t('members.monthlyRent', { amount })}

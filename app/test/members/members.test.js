@@ -32,6 +32,15 @@ describe('members', () => {
     await expectText('Rent not set');
   });
 
+  test("includes the maintenance fee in a tenant's monthly amount", async () => {
+    const tenancy = { memberId: sita.id, monthlyRentMinor: 450_000, maintenanceFeeMinor: 50_000 };
+    const routes = { 'GET /spaces/:spaceId/tenancies': buildList([tenancy]) };
+
+    await openSpaceScreen('Members', { routes });
+
+    expect(await screen.findByText('₩500,000 a month')).toBeOnTheScreen();
+  });
+
   test('shows a managing tenant as the organiser', async () => {
     const organiser = { ...sita, isManager: true };
 
@@ -133,6 +142,14 @@ describe('members', () => {
     await pressButton(/of rent unpaid/);
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Rent'));
+  });
+
+  test('tells a leaving tenant where their rent records stay', async () => {
+    await openSpaceScreen('Members', { ownMember: sita, routes: createDepartureRoutes([]) });
+
+    await pressButton('Leave property');
+
+    expect(await screen.findByText(/records stay in Settings, under Past homes/)).toBeOnTheScreen();
   });
 
   test('returns to Home after leaving', async () => {

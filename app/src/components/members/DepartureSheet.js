@@ -16,11 +16,13 @@ import { SkeletonGroup, SkeletonRows } from '../ui/skeletons';
 import { MemberBlockerList, useOpenBlockerScreen } from './blockers';
 import { getLeaveLabel } from './memberRoles';
 
-function getLeaveTexts({ name }, t) {
+function getLeaveTexts({ name, member }, t) {
   return {
     title: t('departure.leaveTitle', { name }),
     blocked: t('departure.leaveBlocked'),
-    message: t('departure.leaveMessage'),
+    message: t(
+      member.role === 'tenant' ? 'departure.leaveTenantMessage' : 'departure.leaveMessage',
+    ),
     confirm: t('departure.leave'),
     success: t('departure.left', { name }),
   };
