@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { endSession, signOut, startSession } from '../../src/services/session';
 import {
   acceptExpense,
   addExpense,
@@ -13,7 +12,6 @@ import {
   UPDATE_ROUTE,
 } from '../expenses/expenseFixtures';
 import { expectText } from '../support/assertions';
-import { buildProfile } from '../support/builders';
 import { enterText, pressButton } from '../support/interactions';
 import { sita } from '../support/members';
 import { enqueueExpense } from '../support/outbox';
@@ -24,28 +22,12 @@ import {
   HTML_PAGE_REPLY,
   PENDING_REPLY,
 } from '../support/startApiStub';
-
-async function queueExpensesOffline(titles, options) {
-  const app = await openExpensesTab(options);
-  await app.setOnline(false);
-  for (const title of titles) await addExpense({ title });
-  await screen.findAllByText('Pending sync');
-  return app;
-}
-
-function getSentTitles(api) {
-  return api.getRequests(CREATE_ROUTE).map(({ body }) => body.title);
-}
-
-function waitForSentTitles(api, expectedTitles) {
-  return waitFor(() => expect(getSentTitles(api)).toEqual(expectedTitles));
-}
-
-/** Responds to the first create with `firstReply` and accepts the later ones. */
-function failFirstCreate(firstReply) {
-  const replies = [firstReply];
-  return { routes: { [CREATE_ROUTE]: (request) => replies.shift() ?? acceptExpense(request) } };
-}
+import {
+  failFirstCreate,
+  getSentTitles,
+  queueExpensesOffline,
+  waitForSentTitles,
+} from './outboxFixtures';
 
 const DEPARTED_REPLY = createErrorReply(409, 'member_departed', { name: 'Minjun' });
 
@@ -286,45 +268,4 @@ test('offers on Home to discard an expense of a property that the user can no lo
   await waitFor(() =>
     expect(screen.getByRole('button', { name: 'Discard expense' })).toBeOnTheScreen(),
   );
-});
-
-describe('after the session expires', () => {
-  async function expireSessionWithOutbox() {
-    const app = await openExpensesTab(failFirstCreate(createErrorReply(401, 'unauthenticated')));
-    await addExpense({ title: 'Rice' });
-    await screen.findByText('You’ve been signed out. Sign in again to continue.');
-    return app;
-  }
-
-  test('sends the outbox at the same account’s next sign-in', async () => {
-    const { api, profile } = await expireSessionWithOutbox();
-    await act(() => startSession({ token: 'second-token', profile }));
-
-    await waitForSentTitles(api, ['Rice', 'Rice']);
-  });
-
-  test('hides the outbox from another account', async () => {
-    const { api, navigate } = await expireSessionWithOutbox();
-    await act(() => startSession({ token: 'other-token', profile: buildProfile() }));
-    await navigate('Space', { spaceId: space.id, screen: 'Expenses' });
-
-    await expectText(/No expenses in/);
-    expect(getSentTitles(api)).toEqual(['Rice']);
-  });
-});
-
-test('signing out removes the outbox and the cache from the device', async () => {
-  await queueExpensesOffline(['Rice']);
-  await act(() => endSession());
-
-  expect(await AsyncStorage.getAllKeys()).toEqual([]);
-});
-
-test('signing out removes the outbox when the server has already ended the session', async () => {
-  const { api, profile } = await queueExpensesOffline(['Rice']);
-  api.setReachable(true);
-  api.setRoutes({ 'DELETE /auth/sessions/current': createErrorReply(401, 'unauthenticated') });
-  await act(() => signOut());
-
-  expect(await AsyncStorage.getItem(`hanjip.expenseQueue.${profile.id}`)).toBeNull();
 });

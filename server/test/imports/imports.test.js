@@ -127,49 +127,6 @@ test('memberMapping distinguishes equal names by number', async () => {
   assert.deepEqual(await group.getNets(), [-300, 300]);
 });
 
-test('a similar name is suggested but not matched', async () => {
-  const group = await createImportGroup(server);
-  const guest = await addGuest(group.members[0], group.space, 'Asha Rai');
-
-  const [person] = (await group.previewCsv(ENGLISH_CSV)).people;
-
-  assert.deepEqual([person.memberId, person.suggestedMemberId], [null, guest.id]);
-});
-
-test('a name that is similar to two members gets no suggestion', async () => {
-  const group = await createImportGroup(server);
-  await addGuest(group.members[0], group.space, 'Asha Rai');
-  await addGuest(group.members[0], group.space, 'Asha Kim');
-
-  const [person] = (await group.previewCsv(ENGLISH_CSV)).people;
-
-  assert.equal(person.suggestedMemberId, null);
-});
-
-test("a preview shows the resulting nets beside the file's totals", async () => {
-  const group = await createImportGroup(server);
-  await group.importCsv(buildCsv(['2026-10-01,Tea,General,2.00,USD,1.00,-1.00,0.00']));
-
-  const { people } = await group.previewCsv(ENGLISH_CSV);
-
-  assert.deepEqual(
-    people.map(({ name, netMinor, fileTotalMinor }) => [name, netMinor, fileTotalMinor]),
-    [
-      ['Asha', 6354, 6254],
-      ['Bora', -407, -307],
-      ['Chandra', -5947, -5947],
-    ],
-  );
-});
-
-test('a preview stores nothing', async () => {
-  const group = await createImportGroup(server);
-
-  await group.previewCsv(ENGLISH_CSV);
-
-  assert.deepEqual(await group.getNets(), [0]);
-});
-
 test('a row that would change the net of a departed member is skipped', async () => {
   const group = await createImportGroup(server);
   const guest = await addGuest(group.members[0], group.space, 'Chandra');
@@ -253,16 +210,6 @@ for (const [expectedCode, buildMapping] of Object.entries(INVALID_MAPPINGS)) {
   });
 }
 
-test('a dry run is refused at the member limit', async () => {
-  const group = await createImportGroup(server);
-  const names = Array.from({ length: MAX_MEMBER_COUNT }, (_, index) => `Person ${index}`);
-  const row = `2026-11-02,Tea,General,2,USD,1,-1${',0'.repeat(names.length - 2)}`;
-
-  const response = await group.postImport(buildCsv([row], names), { isDryRun: true });
-
-  assertError(response, 409, 'member_limit_reached');
-});
-
 async function findMember(group, expectedName) {
   return (await group.listItems('members')).find(({ name }) => name === expectedName);
 }
@@ -281,14 +228,6 @@ test('a removed person whose net is not 0 is imported as a current guest', async
   await group.importCsv(SPANISH_CSV, { exchangeRates: { USD: '1400' } });
 
   assert.equal((await findMember(group, 'Chandra')).leftAt, null);
-});
-
-test('a preview lists the currencies that need a rate', async () => {
-  const group = await createImportGroup(server, { currency: 'KRW' });
-
-  const { otherCurrencies } = await group.previewCsv(SPANISH_CSV);
-
-  assert.deepEqual(otherCurrencies, [{ currency: 'USD', rowCount: 1 }]);
 });
 
 test('a row in another currency is converted and keeps its original amount', async () => {
@@ -316,24 +255,4 @@ test('a rate of 0 is refused', async () => {
   const response = await group.postImport(SPANISH_CSV, { exchangeRates: { USD: '0' } });
 
   assertError(response, 400, 'validation_failed');
-});
-
-test('a preview names a total row that disagrees with the rows', async () => {
-  const group = await createImportGroup(server);
-
-  const { mismatchedTotals } = await group.previewCsv(ENGLISH_CSV.replace('62.54', '72.54'));
-
-  assert.deepEqual(mismatchedTotals, [{ lineNumber: 10, currency: 'USD' }]);
-});
-
-test('a preview of a first import matches the file', async () => {
-  const group = await createImportGroup(server);
-
-  const { people, mismatchedTotals } = await group.previewCsv(ENGLISH_CSV);
-
-  assert.deepEqual(
-    people.map(({ matchesFile }) => matchesFile),
-    [true, true, true],
-  );
-  assert.deepEqual(mismatchedTotals, []);
 });

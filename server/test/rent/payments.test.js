@@ -4,12 +4,10 @@ import { describe, test } from 'node:test';
 import { buildRentHistory } from '@hanjip/domain/rentHistory';
 import { getBody, listItems } from '../support/apiClient.js';
 import { assertError, assertStatus } from '../support/assertions.js';
-import { addDepositEntry } from '../support/depositBuilders.js';
 import { raceForSpaceLock } from '../support/locks.js';
 import { listInbox } from '../support/notificationBuilders.js';
 import {
   addRentPayment,
-  buildRentPayment,
   createTenantAccount,
   deleteRentPayment,
   getAccount,
@@ -17,15 +15,12 @@ import {
   getPeriodCharge,
   postRentPayment,
   postRentRefund,
+  putRentPayment,
 } from '../support/rentAccountBuilders.js';
 import { listRentNotifications, runRentJobs } from '../support/rentBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
-
-function putPayment({ landlord, memberPath }, payment, fields) {
-  return landlord.put(`${memberPath}/rent-payments/${payment.id}`, buildRentPayment(fields));
-}
 
 describe('half of January', () => {
   test('leaves it pending and overdue, with 250,000 left', async () => {
@@ -226,7 +221,7 @@ describe('correcting a payment', () => {
     const property = await createTenantAccount(server);
     const payment = await addRentPayment(property);
 
-    await getBody(putPayment(property, payment, { amountMinor: 400_000 }));
+    await getBody(putRentPayment(property, payment, { amountMinor: 400_000 }));
 
     assert.deepEqual(await getOutstandingByPeriod(property), { '2027-01': 100_000 });
   });
@@ -234,9 +229,11 @@ describe('correcting a payment', () => {
   test('twice alike keeps the previous values once, with who changed them', async () => {
     const property = await createTenantAccount(server);
     const payment = await addRentPayment(property);
-    await getBody(putPayment(property, payment, { amountMinor: 400_000 }));
+    await getBody(putRentPayment(property, payment, { amountMinor: 400_000 }));
 
-    const { corrections } = await getBody(putPayment(property, payment, { amountMinor: 400_000 }));
+    const { corrections } = await getBody(
+      putRentPayment(property, payment, { amountMinor: 400_000 }),
+    );
 
     assert.deepEqual(
       corrections.map((entry) => [entry.previous.amountMinor, entry.correctedByMemberId]),
@@ -249,113 +246,6 @@ describe('correcting a payment', () => {
     const payment = await addRentPayment(property);
     await getBody(deleteRentPayment(property, payment));
 
-    assertError(await putPayment(property, payment), 409, 'rent_payment_undone');
+    assertError(await putRentPayment(property, payment), 409, 'rent_payment_undone');
   });
-});
-
-describe('a payment from the deposit', () => {
-  async function createAccountWithDeposit(amountMinor) {
-    const property = await createTenantAccount(server);
-    await addDepositEntry(property, property.tenant, { amountMinor, date: '2027-01-01' });
-    return property;
-  }
-
-  test('is also a deduction', async () => {
-    const property = await createAccountWithDeposit(3_000_000);
-
-    await addRentPayment(property, { method: 'deposit' });
-
-    const { deposit } = await getAccount(property);
-    assert.deepEqual([deposit.heldMinor, deposit.entries[0].type], [2_750_000, 'deduction']);
-  });
-
-  test('is undone together with its deduction', async () => {
-    const property = await createAccountWithDeposit(3_000_000);
-    const { id } = await addRentPayment(property, { method: 'deposit' });
-
-    await getBody(property.landlord.delete(`${property.memberPath}/deposit/entries/${id}`));
-
-    const { deposit, outstandingMinor } = await getAccount(property);
-    assert.deepEqual([deposit.heldMinor, outstandingMinor], [3_000_000, 500_000]);
-  });
-
-  test('cannot exceed the deposit held', async () => {
-    const property = await createAccountWithDeposit(100_000);
-
-    assertError(await postRentPayment(property, { method: 'deposit' }), 409, 'deposit_exceeded');
-  });
-
-  test('cannot exceed the rent left', async () => {
-    const property = await createAccountWithDeposit(3_000_000);
-
-    const response = await postRentPayment(property, { method: 'deposit', amountMinor: 500_001 });
-
-    assertError(response, 409, 'deposit_payment_exceeds_rent');
-  });
-
-  test('cannot come to exceed the deposit through a correction', async () => {
-    const property = await createAccountWithDeposit(100_000);
-    const payment = await addRentPayment(property);
-
-    assertError(
-      await putPayment(property, payment, { method: 'deposit' }),
-      409,
-      'deposit_exceeded',
-    );
-  });
-});
-
-describe('ticking a half-paid month', () => {
-  async function createHalfPaidCharge() {
-    const property = await createTenantAccount(server);
-    await addRentPayment(property, { amountMinor: 200_000 });
-    const charge = await getPeriodCharge(property, '2027-01');
-    return { property, landlord: property.landlord, paymentPath: `${charge.path}/payment` };
-  }
-
-  test('records what is left', async () => {
-    const { property, landlord, paymentPath } = await createHalfPaidCharge();
-
-    await getBody(landlord.put(paymentPath));
-
-    const { payments } = await getAccount(property);
-    assert.deepEqual([payments[1].amountMinor, payments[1].paidDate], [300_000, '2027-01-10']);
-  });
-
-  test('is refused if the amount shown is outdated', async () => {
-    const { landlord, paymentPath } = await createHalfPaidCharge();
-
-    assertError(await landlord.put(paymentPath, { amountMinor: 500_000 }), 409, 'charge_changed');
-  });
-
-  test('and unticking it keeps the payment that named no charge', async () => {
-    const { landlord, paymentPath } = await createHalfPaidCharge();
-    await getBody(landlord.put(paymentPath));
-
-    const charge = await getBody(landlord.delete(paymentPath));
-
-    assert.equal(charge.outstandingMinor, 300_000);
-  });
-
-  test('is not applied again by a retry that arrives after its undo', async () => {
-    const { property, landlord, paymentPath } = await createHalfPaidCharge();
-    const paymentId = randomUUID();
-    await getBody(landlord.put(paymentPath, { paymentId }));
-    await getBody(deleteRentPayment(property, { id: paymentId }));
-
-    const charge = await getBody(landlord.put(paymentPath, { paymentId }));
-
-    assert.equal(charge.outstandingMinor, 300_000);
-  });
-});
-
-test('unticking a month lists the payment that also pays other months', async () => {
-  const property = await createTenantAccount(server, { date: '2026-12-01' });
-  const charge = await getPeriodCharge(property, '2027-01');
-  const payment = await addRentPayment(property, { amountMinor: 700_000, chargeId: charge.id });
-
-  const response = await property.landlord.delete(`${charge.path}/payment`);
-
-  assertError(response, 409, 'charge_paid_by_other_payments');
-  assert.deepEqual(response.body.error.details.payments, [payment]);
 });

@@ -95,3 +95,7 @@ export async function settleMoveOut(property) {
   const { refundMinor } = await getMoveOut(property);
   return getBody(postMoveOut(property, { refundMinor }));
 }
+
+export function putRentPayment({ landlord, memberPath }, payment, fields) {
+  return landlord.put(`${memberPath}/rent-payments/${payment.id}`, buildRentPayment(fields));
+}
