@@ -2,7 +2,6 @@ import { apiClient } from '../services/apiClient';
 import { invalidateForWrite } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
 import { getExpensePath } from '../utils/apiPaths';
-import { completeCachedBill } from '../utils/bills';
 import { createListQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
@@ -16,11 +15,10 @@ function useBillMutation(spaceId, options) {
   return useApiMutation({ spaceId, eventType: 'bill.changed', ...options });
 }
 
-export function useBillsQuery(spaceId, { select = (bills) => bills, ...options } = {}) {
+export function useBillsQuery(spaceId, options) {
   return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'bills'),
     queryFn: createListQueryFn(getBillsPath(spaceId)),
-    select: (bills) => select(bills.map(completeCachedBill)),
     ...options,
   });
 }

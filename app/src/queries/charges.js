@@ -1,4 +1,3 @@
-import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
@@ -7,7 +6,6 @@ import { usePhotoUpload } from '../hooks/usePhotoUpload';
 import { apiClient } from '../services/apiClient';
 import { invalidateForEvent } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
-import { getDeviceDate } from '../utils/deviceDate';
 import { createQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
@@ -42,36 +40,13 @@ export function useChargesQuery(spaceId, filters) {
   return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'charges', filters),
     queryFn: (context) => fetchCharges(context, spaceId, filters),
-    select: (charges) => charges.map(upgradeCachedCharge),
   });
-}
-
-/** A charge that version 1.0.0 cached is rent only, and is paid wholly or not at all. */
-function upgradeCachedCharge(charge) {
-  if (charge.lines) return charge;
-  const { amountMinor } = charge;
-  const receipts = (charge.receipts ?? [charge.latestReceipt].filter(Boolean)).map((receipt) => ({
-    ...receipt,
-    amountMinor,
-    paidDate: getDeviceDate(receipt.uploadedAt),
-    method: 'transfer',
-    hasPhoto: true,
-  }));
-  return {
-    ...charge,
-    lines: [{ type: 'rent', amountMinor }],
-    paidMinor: charge.status === 'paid' ? amountMinor : 0,
-    outstandingMinor: isChargeUnpaid(charge) ? amountMinor : 0,
-    allocations: [],
-    receipts,
-    latestReceipt: receipts[0] ?? null,
-  };
 }
 
 /** The member's own charges as version 1.0.0 cached them, oldest first, or undefined. */
 export function useCachedOwnCharges(spaceId, memberId) {
   const charges = useQueryClient().getQueryData(getSpaceQueryKey(spaceId, 'charges', { memberId }));
-  return charges?.map(upgradeCachedCharge).reverse();
+  return charges && [...charges].reverse();
 }
 
 /** One charge with its `receipts`, newest first. */
@@ -79,7 +54,6 @@ export function useChargeQuery(spaceId, chargeId) {
   return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'charges', chargeId),
     queryFn: createQueryFn(`${getChargesPath(spaceId)}/${chargeId}`),
-    select: upgradeCachedCharge,
   });
 }
 

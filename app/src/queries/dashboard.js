@@ -3,20 +3,6 @@ import { createQueryFn } from './queryFunctions';
 import { seedQuery } from './seedQuery';
 import { useApiQuery } from './useApiQuery';
 
-const EMPTY_DASHBOARD = {
-  lateTenants: [],
-  receiptsToReview: [],
-  endingLeases: [],
-  notYetDueCharges: [],
-  collections: [],
-};
-
-/** Version 1.0.0 cached only the array of properties. */
-function toDashboard(data) {
-  const { items, ...lists } = Array.isArray(data) ? { items: data } : data;
-  return { ...EMPTY_DASHBOARD, ...lists, properties: items };
-}
-
 /** Caches each property's reminders of today, so that a late tenant's row needs no request. */
 async function fetchDashboard(context) {
   const { reminders, ...dashboard } = await createQueryFn('/dashboard')(context);
@@ -31,7 +17,7 @@ export function useDashboardQuery() {
   return useApiQuery({
     queryKey: getAccountQueryKey('dashboard'),
     queryFn: fetchDashboard,
-    select: toDashboard,
+    select: ({ items, ...lists }) => ({ ...lists, properties: items }),
   });
 }
 

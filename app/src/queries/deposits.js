@@ -15,17 +15,10 @@ export function useDepositsQuery(spaceId) {
   });
 }
 
-/** A deposit that version 1.0.0 cached has no corrections or deleted entries. */
-function upgradeCachedDeposit(deposit) {
-  const entries = deposit.entries.map((entry) => ({ corrections: [], ...entry }));
-  return { deletedEntries: [], ...deposit, entries };
-}
-
 export function useDepositQuery(spaceId, memberId) {
   return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'deposits', memberId),
     queryFn: createQueryFn(getDepositPath(spaceId, memberId)),
-    select: upgradeCachedDeposit,
   });
 }
 

@@ -3,19 +3,13 @@ import { useEffect } from 'react';
 
 import { apiClient } from '../services/apiClient';
 import { refetchQueries } from '../services/invalidation';
-import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
+import { getAccountQueryKey, getHistoryQueryKey, getSpaceQueryKey } from '../services/queryKeys';
 import {
   addOutgoingMessage,
   patchOutgoingMessage,
   removeOutgoingMessage,
 } from '../stores/outgoingMessageStore';
-import {
-  appendEarlierPage,
-  applyChanges,
-  applyDeletions,
-  convertCachedPages,
-  trimHistory,
-} from '../utils/chatHistory';
+import { appendEarlierPage, applyChanges, applyDeletions, trimHistory } from '../utils/chatHistory';
 import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
@@ -26,24 +20,17 @@ function getMessagesPath(spaceId) {
   return `/spaces/${spaceId}/messages`;
 }
 
-function getHistoryKey(spaceId) {
-  return getSpaceQueryKey(spaceId, 'messages', 'conversation');
-}
-
-/** The key under which version 1.0.0 cached the history, as pages. */
-function getCachedPagesKey(spaceId) {
-  return getSpaceQueryKey(spaceId, 'messages', 'history');
-}
-
 function updateHistory(queryClient, spaceId, getNextHistory) {
-  queryClient.setQueryData(getHistoryKey(spaceId), (history) => history && getNextHistory(history));
+  queryClient.setQueryData(
+    getHistoryQueryKey(spaceId),
+    (history) => history && getNextHistory(history),
+  );
 }
 
 async function fetchHistory(spaceId, context) {
   const { client: queryClient, queryKey } = context;
   const params = { cursor: queryClient.getQueryData(queryKey)?.syncCursor };
   const changes = await createQueryFn(`${getMessagesPath(spaceId)}/changes`, { params })(context);
-  queryClient.removeQueries({ queryKey: getCachedPagesKey(spaceId) });
   // The cache is read again, because an earlier page can arrive during the request.
   return applyChanges(queryClient.getQueryData(queryKey), changes);
 }
@@ -53,14 +40,9 @@ async function fetchHistory(spaceId, context) {
  * is not deferred behind another screen, because updateHistory would clear the query's stale mark.
  */
 export function useHistoryQuery(spaceId, options) {
-  const queryClient = useQueryClient();
   return useQuery({
-    queryKey: getHistoryKey(spaceId),
+    queryKey: getHistoryQueryKey(spaceId),
     queryFn: (context) => fetchHistory(spaceId, context),
-    initialData() {
-      const cachedPages = queryClient.getQueryData(getCachedPagesKey(spaceId));
-      return cachedPages && convertCachedPages(cachedPages);
-    },
     ...options,
   });
 }

@@ -2,6 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { removeDepartedMembers } from '../components/bills/billSummaries';
 import { ExpenseForm } from '../components/expenses/ExpenseForm';
 import { Banner, EmptyState, FormScreen } from '../components/ui';
 import { FormLoader, useCloseScreen } from '../components/ui/form';
@@ -16,7 +17,6 @@ import {
 } from '../queries/bills';
 import { showSuccess } from '../services/feedback';
 import { enqueuePhotoChanges } from '../stores/outboxStore';
-import { removeDepartedMembers } from '../utils/bills';
 
 /** Names the month whose amount is being entered, and offers to skip it. */
 function BillPeriodBanner({ bill, period, onSkipped }) {

@@ -2,6 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { BillRow } from '../components/bills/BillRow';
 import {
+  getBillSection,
+  sortBillsBySection,
+  summarizeBills,
+} from '../components/bills/billSummaries';
+import {
   EmptyState,
   FloatingButton,
   List,
@@ -13,7 +18,6 @@ import { ListSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useFormatters } from '../hooks/useFormatters';
 import { useBillsQuery } from '../queries/bills';
-import { getBillSection, sortBillsBySection, summarizeBills } from '../utils/bills';
 
 function BillsSummary({ bills }) {
   const { t } = useTranslation();

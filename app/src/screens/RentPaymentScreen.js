@@ -10,8 +10,8 @@ import {
   createRentRefundSchema,
   MAX_RENT_NOTE_LENGTH,
 } from '@hanjip/domain/schemas/rentSchemas';
-
 import { useTranslation } from 'react-i18next';
+
 import {
   AmountAndDateFields,
   PaymentMethodControl,

@@ -11,3 +11,7 @@ export function getAccountQueryKey(resource, ...parameters) {
 export function getExpenseQueryKey(spaceId, expenseId) {
   return getSpaceQueryKey(spaceId, 'expenses', 'detail', expenseId);
 }
+
+export function getHistoryQueryKey(spaceId) {
+  return getSpaceQueryKey(spaceId, 'messages', 'conversation');
+}

@@ -3,14 +3,19 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
 import { getQueryClient, useSessionStore } from '../stores/sessionStore';
+import { migrateQueries } from './cacheMigration';
 import { createQueryClient } from './queryClient';
 
 const STORAGE_KEY = 'hanjip.queryCache';
 /** Increment when a cached response changes shape incompatibly. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 // On Android, AsyncStorage holds 6 MB in total and cannot read a row over 2 MB.
 export const MAX_CACHE_BYTES = 4_000_000;
 const ROW_CHARACTER_COUNT = 500_000;
+
+function getBuster(profileId) {
+  return `${CACHE_VERSION}:${profileId}`;
+}
 
 /** Writes JSON Lines: a header, then the most recently fetched queries that fit MAX_CACHE_BYTES. */
 function serialize({ clientState, ...header }) {
@@ -31,14 +36,13 @@ function serialize({ clientState, ...header }) {
   return lines.join('\n');
 }
 
-/** Version 1.0.0 cached a proxy's page as if it were the response, or one page of a list. */
-function hasApiData({ state: { data } }) {
-  return (data?.pages ?? [data]).every((body) => typeof body !== 'string');
-}
-
+/** The cache of version 1 is migrated. The library discards one of any other earlier version. */
 function deserialize(text) {
   const [header, ...queries] = text.split('\n').map((line) => JSON.parse(line));
-  return { ...header, clientState: { queries: queries.filter(hasApiData), mutations: [] } };
+  const [version, profileId] = header.buster.split(':');
+  if (version !== '1') return { ...header, clientState: { queries, mutations: [] } };
+  const clientState = { queries: migrateQueries(queries), mutations: [] };
+  return { ...header, buster: getBuster(profileId), clientState };
 }
 
 async function getRowKeys(key) {
@@ -88,7 +92,7 @@ export async function openQueryCache(profileId) {
       serialize,
       deserialize,
     }),
-    buster: `${CACHE_VERSION}:${profileId}`,
+    buster: getBuster(profileId),
     maxAge: Infinity,
     dehydrateOptions: {
       shouldDehydrateQuery: (query) =>

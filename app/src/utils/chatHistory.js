@@ -51,9 +51,3 @@ export function trimHistory(history) {
   const items = history.items.slice(0, RETAINED_MESSAGE_COUNT);
   return { ...history, items, earlierBoundary: items.at(-1).sequenceNumber, deletedIds: [] };
 }
-
-/** Converts the pages that version 1.0.0 cached. Without a `syncCursor`, the next changes reset it. */
-export function convertCachedPages({ pages }) {
-  const items = pages.flatMap((page) => page.items);
-  return { items, earlierBoundary: null, deletedIds: [], unreadCount: 0 };
-}

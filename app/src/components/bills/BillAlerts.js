@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getBillStatus } from '../../utils/bills';
 import { Banner, Button, Card, EmptyState, IconTile, ListRow } from '../ui';
+import { getBillStatus } from './billSummaries';
 
 export function StoppedBillState() {
   const { t } = useTranslation();

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getEveryoneLabel } from '../../utils/bills';
 import { CategoryTile } from '../expenses/CategoryTile';
 import { useExpenseTexts } from '../expenses/useExpenseTexts';
 import { Amount, Badge, Card, DetailRow, RowGroup, SectionHeader, Text } from '../ui';
 import { BillShares } from './BillShares';
+import { getEveryoneLabel } from './billSummaries';
 
 function BillHeading({ bill }) {
   const { t } = useTranslation();

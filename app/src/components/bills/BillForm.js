@@ -6,7 +6,6 @@ import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { DiscardGuard } from '../../modals/DiscardGuard';
 import { FormPickerField } from '../../modals/FormPickerField';
 import { toAmountInput } from '../../utils/amountInput';
-import { getBillPayerLabel, getEveryoneLabel, removeDepartedMembers } from '../../utils/bills';
 import { CategoryField } from '../expenses/CategoryField';
 import { createMemberOption } from '../members/MemberAvatar';
 import { evaluateSplit } from '../splits/evaluateSplit';
@@ -17,6 +16,7 @@ import { FormScreen, SegmentedControl, SwitchRow, Text } from '../ui';
 import { FormAmountField, FormTextField, useFormValue, useRequestForm } from '../ui/form';
 import { BillSaveNotice, NextSplitPreview } from './BillSavePlan';
 import { BillScheduleFields } from './BillScheduleFields';
+import { getBillPayerLabel, getEveryoneLabel, removeDepartedMembers } from './billSummaries';
 
 function listOfferedSplitModes({ amountType, isForEveryone }) {
   return listBillSplitModes({ amountMinor: amountType === 'variable' ? null : 0, isForEveryone });

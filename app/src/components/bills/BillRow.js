@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getBillPayerLabel, getBillStatus } from '../../utils/bills';
 import { CategoryTile } from '../expenses/CategoryTile';
 import { Amount, Badge, ListRow, Text } from '../ui';
+import { getBillPayerLabel, getBillStatus } from './billSummaries';
 
 const STATUS_BADGES = {
   stopped: { tone: 'warning', icon: 'stop' },

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getBillShare } from '../../utils/bills';
 import { ShareRow } from '../expenses/ShareRow';
 import { useExpenseTexts } from '../expenses/useExpenseTexts';
 import { Badge, RowGroup } from '../ui';
+import { getBillShare } from './billSummaries';
 
 /** A participant's part on the next due date, or the reason why they have none. */
 function BillShareRow({ bill, participant: { memberId, basisPoints } }) {

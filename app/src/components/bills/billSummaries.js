@@ -1,23 +1,7 @@
 import { sumIntegers } from '@hanjip/domain/allocation';
-import { calculateShares, normalizeSplit } from '@hanjip/domain/splits';
+import { calculateShares } from '@hanjip/domain/splits';
 
 const SECTION_ORDER = ['attention', 'upcoming', 'ended'];
-
-/** Adds the fields that a bill lacks if version 1.0.0 cached it. */
-export function completeCachedBill(bill) {
-  if (bill.waitingPeriods) return bill;
-  const split = { payerMemberId: bill.payerMemberId, ...normalizeSplit(bill) };
-  return {
-    ...bill,
-    isForEveryone: false,
-    nextSplit: bill.nextDueDate && !bill.isPaused ? split : null,
-    waitingPeriods: bill.amountRequests.map((request) => ({
-      ...request,
-      status: 'awaiting_amount',
-      split,
-    })),
-  };
-}
 
 /** Returns 'stopped', 'paused', 'amountNeeded', 'ended' or 'running'. */
 export function getBillStatus(bill) {
