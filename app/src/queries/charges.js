@@ -1,8 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
 
-import { usePhotoUpload } from '../hooks/usePhotoUpload';
 import { apiClient } from '../services/apiClient';
 import { invalidateForEvent } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
@@ -18,7 +15,7 @@ const ACTION_REQUESTS = {
   restore: { method: 'delete', subresource: 'void' },
 };
 
-function getChargesPath(spaceId) {
+export function getChargesPath(spaceId) {
   return `/spaces/${spaceId}/rent-charges`;
 }
 
@@ -57,7 +54,7 @@ export function useChargeQuery(spaceId, chargeId) {
   });
 }
 
-function useChargeMutation(spaceId, options) {
+export function useChargeMutation(spaceId, options) {
   return useApiMutation({ spaceId, eventType: 'charge.changed', ...options });
 }
 
@@ -104,38 +101,4 @@ export function useMarkPaidMutation({ spaceId, chargeId, onSuccess }) {
       onSuccess(paidCharge, request);
     },
   });
-}
-
-export function useDecideReceiptMutation({ spaceId, receiptId, onSuccess }) {
-  return useChargeMutation(spaceId, {
-    mutationFn: (request) =>
-      apiClient.post(`/spaces/${spaceId}/receipts/${receiptId}/decision`, request),
-    onSuccess,
-  });
-}
-
-const RECEIPT_CONTENT_KEYS = ['photo', 'amountMinor', 'paidDate'];
-
-/**
- * Submits a receipt, with or without `photo`, and also returns the upload's `progress`, from 0 to 1.
- * A retry repeats the previous id. Changed content is a new receipt, which replaces a stored one.
- */
-export function useSubmitReceiptMutation({ spaceId, chargeId, handledErrorCodes }) {
-  const { uploadPhotos, progress } = usePhotoUpload();
-  const lastAttemptRef = useRef(null);
-  const path = `${getChargesPath(spaceId)}/${chargeId}/receipts`;
-
-  function submitReceipt(receipt) {
-    const isRetry = RECEIPT_CONTENT_KEYS.every(
-      (key) => lastAttemptRef.current?.[key] === receipt[key],
-    );
-    lastAttemptRef.current = { ...receipt, id: isRetry ? lastAttemptRef.current.id : randomUUID() };
-    const { photo, ...request } = lastAttemptRef.current;
-    if (!photo) return apiClient.post(path, request);
-    const fields = { ...request, amountMinor: String(request.amountMinor) };
-    return uploadPhotos({ path, fields, fieldName: 'file', photos: [photo] });
-  }
-
-  const mutation = useChargeMutation(spaceId, { handledErrorCodes, mutationFn: submitReceipt });
-  return { ...mutation, progress };
 }

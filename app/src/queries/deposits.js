@@ -1,11 +1,12 @@
 import { apiClient } from '../services/apiClient';
 import { getSpaceQueryKey } from '../services/queryKeys';
+import { getMemberPath } from '../utils/apiPaths';
 import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 
 function getDepositPath(spaceId, memberId) {
-  return `/spaces/${spaceId}/members/${memberId}/deposit`;
+  return `${getMemberPath(spaceId, memberId)}/deposit`;
 }
 
 export function useDepositsQuery(spaceId) {

@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { apiClient } from '../services/apiClient';
 import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
-import { createListQueryFn, createQueryFn } from './queryFunctions';
+import { createListQueryFn, createQueryFn, UNCACHED_QUERY_OPTIONS } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 
@@ -17,8 +17,7 @@ export function useInvitePreviewQuery(inviteCode) {
     networkMode: 'always',
     retry: false,
     refetchOnWindowFocus: false,
-    gcTime: 0,
-    meta: { isPersisted: false },
+    ...UNCACHED_QUERY_OPTIONS,
   });
 }
 

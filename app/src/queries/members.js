@@ -3,7 +3,8 @@ import { queryOptions } from '@tanstack/react-query';
 import { apiClient } from '../services/apiClient';
 import { invalidateForWrite } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
-import { createListQueryFn, createQueryFn } from './queryFunctions';
+import { getMemberPath } from '../utils/apiPaths';
+import { createListQueryFn, createQueryFn, UNCACHED_QUERY_OPTIONS } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 
@@ -44,12 +45,11 @@ export function useUpdateMemberMutation(spaceId, memberId, options) {
 export function useMergePreviewQuery(spaceId, { sourceMemberId, targetMemberId }) {
   return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'mergePreview', sourceMemberId, targetMemberId),
-    queryFn: createQueryFn(`/spaces/${spaceId}/members/${targetMemberId}/merge`, {
+    queryFn: createQueryFn(`${getMemberPath(spaceId, targetMemberId)}/merge`, {
       params: { sourceMemberId },
     }),
     enabled: Boolean(sourceMemberId && targetMemberId),
-    gcTime: 0,
-    meta: { isPersisted: false },
+    ...UNCACHED_QUERY_OPTIONS,
   });
 }
 
@@ -58,7 +58,7 @@ export function useMergeMembersMutation(spaceId, { onSuccess, onError }) {
     spaceId,
     eventType: 'member.changed',
     mutationFn: ({ targetMemberId, ...request }) =>
-      apiClient.post(`/spaces/${spaceId}/members/${targetMemberId}/merge`, request),
+      apiClient.post(`${getMemberPath(spaceId, targetMemberId)}/merge`, request),
     onSuccess(member) {
       onSuccess(member);
       for (const type of MERGE_EVENT_TYPES) invalidateForWrite({ type, spaceId });
@@ -72,9 +72,8 @@ export function useMergeMembersMutation(spaceId, { onSuccess, onError }) {
 export function useDepartureBlockersQuery(spaceId, memberId) {
   return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'departureBlockers', memberId),
-    queryFn: createQueryFn(`/spaces/${spaceId}/members/${memberId}/departure-blockers`),
-    gcTime: 0,
-    meta: { isPersisted: false },
+    queryFn: createQueryFn(`${getMemberPath(spaceId, memberId)}/departure-blockers`),
+    ...UNCACHED_QUERY_OPTIONS,
   });
 }
 

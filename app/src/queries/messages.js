@@ -3,24 +3,21 @@ import { useEffect } from 'react';
 
 import { apiClient } from '../services/apiClient';
 import { refetchQueries } from '../services/invalidation';
-import { getAccountQueryKey, getHistoryQueryKey, getSpaceQueryKey } from '../services/queryKeys';
+import { getAccountQueryKey, getHistoryQueryKey } from '../services/queryKeys';
 import {
   addOutgoingMessage,
   patchOutgoingMessage,
   removeOutgoingMessage,
 } from '../stores/outgoingMessageStore';
 import { appendEarlierPage, applyChanges, applyDeletions, trimHistory } from '../utils/chatHistory';
-import { createListQueryFn, createQueryFn } from './queryFunctions';
+import { createQueryFn } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
-import { useApiQuery } from './useApiQuery';
 
-const BLOCKS_KEY = getAccountQueryKey('messages', 'blocks');
-
-function getMessagesPath(spaceId) {
+export function getMessagesPath(spaceId) {
   return `/spaces/${spaceId}/messages`;
 }
 
-function updateHistory(queryClient, spaceId, getNextHistory) {
+export function updateHistory(queryClient, spaceId, getNextHistory) {
   queryClient.setQueryData(
     getHistoryQueryKey(spaceId),
     (history) => history && getNextHistory(history),
@@ -138,48 +135,5 @@ export function useDeleteMessageMutation(spaceId) {
     mutationFn: (messageId) => apiClient.delete(`${getMessagesPath(spaceId)}/${messageId}`),
     onSuccess: (_response, messageId) =>
       updateHistory(queryClient, spaceId, (history) => applyDeletions(history, [messageId])),
-  });
-}
-
-export function useReportMessageMutation(spaceId, messageId) {
-  return useMutation({
-    mutationFn: (request) =>
-      apiClient.put(`${getMessagesPath(spaceId)}/${messageId}/report`, request),
-  });
-}
-
-/** It is not persisted, because no later change would erase a deleted message's text from it. */
-export function useMessageReportQuery(spaceId, messageId) {
-  return useApiQuery({
-    queryKey: getSpaceQueryKey(spaceId, 'messages', 'report', messageId),
-    queryFn: createQueryFn(`${getMessagesPath(spaceId)}/${messageId}/report`),
-    gcTime: 0,
-    meta: { isPersisted: false },
-  });
-}
-
-/** Takes a message. Its author's messages are hidden at once, before the refetch that follows. */
-export function useBlockAuthorMutation(spaceId) {
-  const queryClient = useQueryClient();
-  return useApiMutation({
-    spaceId,
-    eventType: 'chat.message',
-    mutationFn: ({ id }) => apiClient.put(`${getMessagesPath(spaceId)}/${id}/author-block`),
-    onSuccess: (_response, { authorMemberId }) =>
-      updateHistory(queryClient, spaceId, (history) => ({
-        ...history,
-        items: history.items.filter((message) => message.authorMemberId !== authorMemberId),
-      })),
-  });
-}
-
-export function useBlocksQuery() {
-  return useApiQuery({ queryKey: BLOCKS_KEY, queryFn: createListQueryFn('/blocks') });
-}
-
-export function useUnblockMutation() {
-  return useApiMutation({
-    eventType: 'chat.message',
-    mutationFn: (blockId) => apiClient.delete(`/blocks/${blockId}`),
   });
 }

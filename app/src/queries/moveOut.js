@@ -2,8 +2,8 @@ import { apiClient } from '../services/apiClient';
 import { isConnectionError } from '../services/apiErrors';
 import { invalidateForEvent } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
+import { getMemberPath } from '../utils/apiPaths';
 import { createQueryFn } from './queryFunctions';
-import { getMemberPath } from './rentAccounts';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 

@@ -3,14 +3,11 @@ import { markOverdue, summarizeOverdue } from '@hanjip/domain/rentCharges';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { apiClient } from '../services/apiClient';
 import { getAccountQueryKey, getSpaceQueryKey } from '../services/queryKeys';
+import { getMemberPath } from '../utils/apiPaths';
 import { getTimeZoneDate } from '../utils/deviceDate';
 import { createListQueryFn, createQueryFn } from './queryFunctions';
 import { useApiMutation, useCreateMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
-
-export function getMemberPath(spaceId, memberId) {
-  return `/spaces/${spaceId}/members/${memberId}`;
-}
 
 /** Like markOverdue, for an account and its totals. */
 function markAccountOverdue(account, now) {

@@ -1,7 +1,7 @@
 import { apiClient } from '../services/apiClient';
 import { refetchQueries } from '../services/invalidation';
 import { getAccountQueryKey } from '../services/queryKeys';
-import { createListQueryFn } from './queryFunctions';
+import { createListQueryFn, UNCACHED_QUERY_OPTIONS } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 
@@ -12,8 +12,7 @@ export function useSessionsQuery() {
   return useApiQuery({
     queryKey: SESSIONS_QUERY_KEY,
     queryFn: createListQueryFn('/auth/sessions'),
-    gcTime: 0,
-    meta: { isPersisted: false },
+    ...UNCACHED_QUERY_OPTIONS,
   });
 }
 

@@ -1,5 +1,6 @@
 import { useOutboxEntries } from '../hooks/useOutboxEntries';
 import { getSpaceQueryKey } from '../services/queryKeys';
+import { getMemberPath } from '../utils/apiPaths';
 import { addTermsToStatement } from '../utils/balances';
 import { listPendingTerms } from '../utils/pendingLedger';
 import { usePagedQuery } from './usePagedQuery';
@@ -8,7 +9,7 @@ import { usePagedQuery } from './usePagedQuery';
 function useStatementPages(spaceId, memberId, { isEarlier, enabled }) {
   return usePagedQuery({
     queryKey: getSpaceQueryKey(spaceId, 'balances', 'statement', memberId, { isEarlier }),
-    path: `/spaces/${spaceId}/members/${memberId}/statement`,
+    path: `${getMemberPath(spaceId, memberId)}/statement`,
     params: { isEarlier },
     staleTime: 0,
     enabled,

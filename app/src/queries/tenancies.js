@@ -5,8 +5,8 @@ import { apiClient } from '../services/apiClient';
 import { isTransientError } from '../services/apiErrors';
 import { invalidateForEvent } from '../services/invalidation';
 import { getSpaceQueryKey } from '../services/queryKeys';
-import { createListQueryFn } from './queryFunctions';
-import { getMemberPath } from './rentAccounts';
+import { getMemberPath } from '../utils/apiPaths';
+import { createListQueryFn, UNCACHED_QUERY_OPTIONS } from './queryFunctions';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 import { useVersionedEdit } from './useVersionedEdit';
@@ -24,8 +24,7 @@ export function useRentDayPreviewQuery(spaceId, rentDay) {
   return useApiQuery({
     queryKey: getSpaceQueryKey(spaceId, 'charges', 'rentDayPreview', rentDay),
     queryFn: createListQueryFn(`/spaces/${spaceId}/rent-day-preview?rentDay=${rentDay}`),
-    gcTime: 0,
-    meta: { isPersisted: false },
+    ...UNCACHED_QUERY_OPTIONS,
   });
 }
 

@@ -12,7 +12,7 @@ import {
 } from '../components/ui';
 import { ListSkeleton } from '../components/ui/skeletons';
 import { useDateLabel } from '../hooks/useDateLabel';
-import { useBlocksQuery, useUnblockMutation } from '../queries/messages';
+import { useBlocksQuery, useUnblockMutation } from '../queries/moderation';
 import { showSuccess } from '../services/feedback';
 import { getDeviceDate } from '../utils/deviceDate';
 
@@ -45,7 +45,7 @@ export function BlockedPeopleScreen() {
   const query = useBlocksQuery();
   const unblockMutation = useUnblockMutation();
 
-  function unblock(blockId, name) {
+  function unblockPerson(blockId, name) {
     unblockMutation.mutate(blockId, {
       onSuccess: () => showSuccess(t('chat.block.unblocked', { name })),
     });
@@ -62,7 +62,7 @@ export function BlockedPeopleScreen() {
               <BlockRow
                 block={block}
                 isBusy={unblockMutation.isPending && unblockMutation.variables === block.id}
-                onUnblock={unblock}
+                onUnblock={unblockPerson}
               />
             )}
             footer={

@@ -13,7 +13,7 @@ import { ReceiptDecisionButtons } from '../components/rent/ReceiptDecisionButton
 import { ReceiptHistory } from '../components/rent/ReceiptHistory';
 import { RentBankDetailsCard } from '../components/rent/RentBankDetailsCard';
 import { PAYMENT_METHOD_ICONS } from '../components/rent/rentLabels';
-import { PaymentSheet } from '../components/rent/RentRecordSheets';
+import { RentPaymentSheet } from '../components/rent/RentRecordSheets';
 import {
   Amount,
   Button,
@@ -62,7 +62,7 @@ function ChargePayments({ charge, account, isEditable }) {
         ))}
       </RowGroup>
       {openedId && account && (
-        <PaymentSheet
+        <RentPaymentSheet
           account={account}
           paymentId={openedId}
           isEditable={isEditable}

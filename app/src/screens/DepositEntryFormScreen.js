@@ -1,4 +1,5 @@
 import { getHeldChangeMinor } from '@hanjip/domain/deposits';
+import { describeIssue } from '@hanjip/domain/schemas/commonSchemas';
 import {
   createDepositEntrySchema,
   DEPOSIT_ENTRY_TYPES,
@@ -58,8 +59,9 @@ function useDepositEntryForm({ space, deposit, draft, today }) {
     context.addIssue({
       code: 'custom',
       path: ['amountMinor'],
-      message: 'Deductions plus refunds exceed the deposit paid.',
-      params: { code: 'deposit_excess', amount: formatMoney(-heldMinor, space.currency) },
+      ...describeIssue('deposit_excess', 'Deductions plus refunds exceed the deposit paid', {
+        amount: formatMoney(-heldMinor, space.currency),
+      }),
     });
   }
 

@@ -71,7 +71,7 @@ function InvitePreviewSkeleton() {
           <SkeletonBlock width={150} height={20} />
           <SkeletonBlock width={110} />
         </View>
-        <SkeletonRows rowCount={2} leading="none" hasTrailing />
+        <SkeletonRows rowCount={2} leading="none" />
       </Card>
     </SkeletonGroup>
   );

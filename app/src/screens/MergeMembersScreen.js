@@ -25,7 +25,7 @@ import {
   Text,
 } from '../components/ui';
 import { FormLoader, useCloseScreen } from '../components/ui/form';
-import { SkeletonGroup, SkeletonRows } from '../components/ui/skeletons';
+import { ListSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { ConfirmSheet } from '../modals/ConfirmSheet';
 import { PickerSheet } from '../modals/PickerSheet';
@@ -181,14 +181,7 @@ function MergeForm({ source, target, isClaim, onSelect }) {
         onSelect={(targetMemberId) => selectMember({ targetMemberId })}
       />
       {source && target && (
-        <QueryState
-          query={previewQuery}
-          skeleton={
-            <SkeletonGroup>
-              <SkeletonRows rowCount={3} leading="tile" />
-            </SkeletonGroup>
-          }
-        >
+        <QueryState query={previewQuery} skeleton={<ListSkeleton rowCount={3} />}>
           {renderPreview}
         </QueryState>
       )}

@@ -18,7 +18,7 @@ import {
 import { DetailSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useInstantLabel } from '../hooks/useDateLabel';
-import { useMessageReportQuery } from '../queries/messages';
+import { useMessageReportQuery } from '../queries/moderation';
 
 function Report({ message }) {
   const { t } = useTranslation();

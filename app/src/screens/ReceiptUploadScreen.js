@@ -18,7 +18,8 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { useSpaceDate } from '../hooks/useSpaceDate';
 import { createThemedStyles } from '../hooks/useTheme';
 import { DiscardGuard } from '../modals/DiscardGuard';
-import { useChargeQuery, useSubmitReceiptMutation } from '../queries/charges';
+import { useChargeQuery } from '../queries/charges';
+import { useSubmitReceiptMutation } from '../queries/receipts';
 import { showSuccess } from '../services/feedback';
 import { toAmountInput } from '../utils/amountInput';
 

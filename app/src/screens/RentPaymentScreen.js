@@ -101,7 +101,7 @@ function PaymentPreview({ form, account, paymentId, chargeId }) {
   );
 }
 
-function useRentTransferForm({ draft, schema, mutation, successMessage }) {
+function useRentPaymentForm({ draft, schema, mutation, successMessage }) {
   const { space } = useCurrentSpace();
   const closeScreen = useCloseScreen();
   const today = useSpaceDate(space);
@@ -128,7 +128,7 @@ function useRentTransferForm({ draft, schema, mutation, successMessage }) {
 }
 
 /** The screen that a payment and a refund share. `children` say what saving will do. */
-function RentTransferScreen({ title, memberId, form, mutation, methods, children }) {
+function RentPaymentLayout({ title, memberId, form, mutation, methods, children }) {
   const { t, formatMoney, formatFullDate } = useWording();
   const { space, getMemberName } = useCurrentSpace();
   const closeScreen = useCloseScreen();
@@ -183,7 +183,7 @@ function PaymentForm({ title, account, chargeId, paymentId }) {
   const draft =
     account.payments.find(({ id }) => id === paymentId) ?? createPaymentDraft(account, chargeId);
   const mutation = useSaveRentPaymentMutation({ spaceId: space.id, memberId, paymentId });
-  const form = useRentTransferForm({
+  const form = useRentPaymentForm({
     draft,
     schema: createRentPaymentSchema,
     mutation,
@@ -192,7 +192,7 @@ function PaymentForm({ title, account, chargeId, paymentId }) {
   const isDepositOffered = draft.method === 'deposit' || getMaxDepositPayment(account) > 0;
 
   return (
-    <RentTransferScreen
+    <RentPaymentLayout
       title={title}
       memberId={memberId}
       form={form}
@@ -206,7 +206,7 @@ function PaymentForm({ title, account, chargeId, paymentId }) {
         paymentId={paymentId ?? mutation.variables?.id}
         chargeId={draft.chargeId}
       />
-    </RentTransferScreen>
+    </RentPaymentLayout>
   );
 }
 
@@ -214,7 +214,7 @@ function RefundForm({ title, account }) {
   const { t, formatMoney } = useWording();
   const { memberId, space, creditMinor } = account;
   const mutation = useRefundCreditMutation(space.id, memberId);
-  const form = useRentTransferForm({
+  const form = useRentPaymentForm({
     draft: { amountMinor: creditMinor },
     schema: createRentRefundSchema,
     mutation,
@@ -222,7 +222,7 @@ function RefundForm({ title, account }) {
   });
 
   return (
-    <RentTransferScreen
+    <RentPaymentLayout
       title={title}
       memberId={memberId}
       form={form}
@@ -235,7 +235,7 @@ function RefundForm({ title, account }) {
           value={formatMoney(creditMinor, space.currency)}
         />
       </RowGroup>
-    </RentTransferScreen>
+    </RentPaymentLayout>
   );
 }
 

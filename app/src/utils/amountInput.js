@@ -57,6 +57,11 @@ export function insertAmountKey(key, { text, selection, currency }) {
   return { nextText, cursorIndex: findIndexAfter(nextText, head.replaceAll(',', '').length) };
 }
 
-export function getAmountInputMode(currency) {
-  return getCurrencyDecimals(currency) > 0 ? 'decimal' : 'numeric';
+/** Returns the props of an input that holds the amount `text` in `currency`. */
+export function getAmountInputProps(text, currency, onChange) {
+  return {
+    value: text,
+    inputMode: getCurrencyDecimals(currency) > 0 ? 'decimal' : 'numeric',
+    onChangeText: (nextText) => onChange(regroupAmountInput(nextText, text, currency)),
+  };
 }

@@ -1,4 +1,4 @@
-import { SPLIT_MODE_TABLE } from '@hanjip/domain/splitModes';
+import { getSplitMode } from '@hanjip/domain/splits';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,7 +19,7 @@ const COLLAPSED_LINE_COUNT = 5;
 function describeExpenseLine(t, line, formatAmount) {
   if (line.isRefund) return t('statement.refund', { amount: formatAmount(line.amountMinor) });
   if (line.paidMinor > 0) return t('statement.paid', { amount: formatAmount(line.paidMinor) });
-  if (SPLIT_MODE_TABLE[line.splitMode]?.hasPeriod) {
+  if (getSplitMode(line.splitMode)?.hasPeriod) {
     return t('statement.days', { dayCount: line.weight, totalDayCount: line.totalWeight });
   }
   return t('statement.share', { amount: formatAmount(line.amountMinor) });

@@ -24,12 +24,13 @@ export function StopBillButton({ bill }) {
   });
   const isSkipping = Boolean(stopMutation.variables?.skippedPeriods);
 
-  function askAgain({ code, details }) {
+  function updateNamedPeriods({ code, details }) {
     if (code === 'bill_periods_waiting') setNamedPeriods(details.periods);
   }
 
   function stopBill(skippedPeriods) {
-    if (!stopMutation.isPending) stopMutation.mutate({ skippedPeriods }, { onError: askAgain });
+    if (!stopMutation.isPending)
+      stopMutation.mutate({ skippedPeriods }, { onError: updateNamedPeriods });
   }
 
   return (

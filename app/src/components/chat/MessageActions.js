@@ -5,7 +5,7 @@ import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useInstantLabel } from '../../hooks/useDateLabel';
 import { ActionSheet } from '../../modals/ActionSheet';
 import { ConfirmSheet } from '../../modals/ConfirmSheet';
-import { useBlockAuthorMutation } from '../../queries/messages';
+import { useBlockAuthorMutation } from '../../queries/moderation';
 import { copyToClipboard } from '../../services/clipboard';
 import { showSuccess } from '../../services/feedback';
 import { removeOutgoingMessage } from '../../stores/outgoingMessageStore';

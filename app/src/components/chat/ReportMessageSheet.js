@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { Sheet } from '../../modals/Sheet';
-import { useReportMessageMutation } from '../../queries/messages';
+import { useReportMessageMutation } from '../../queries/moderation';
 import { showSuccess } from '../../services/feedback';
 import { Button, RadioOption, Text } from '../ui';
 import { MessageQuote } from './MessageQuote';

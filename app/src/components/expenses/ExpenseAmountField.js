@@ -13,12 +13,7 @@ import { useIsLargeText } from '../../hooks/useWindowSize';
 import { PickerSheet } from '../../modals/PickerSheet';
 import { useExpenseSuggestions } from '../../queries/expenseSuggestions';
 import { showError, showErrorMessage } from '../../services/feedback';
-import {
-  getAmountInputMode,
-  hasOperator,
-  regroupAmountInput,
-  toAmountInput,
-} from '../../utils/amountInput';
+import { getAmountInputProps, hasOperator, toAmountInput } from '../../utils/amountInput';
 import { getDeviceDate } from '../../utils/deviceDate';
 import { listCurrencyOptions } from '../spaces/currencyOptions';
 import { Chip, HeroAmountInput, IconButton, TextField } from '../ui';
@@ -178,11 +173,10 @@ function ConversionFields({ form }) {
           <TextField
             {...fieldProps}
             label={t('expenseForm.chargedAmount')}
-            value={value}
+            {...getAmountInputProps(value, space.currency, onChange)}
             placeholder={original ? toAmountInput(amountMinor, space.currency) : ''}
-            inputMode={getAmountInputMode(space.currency)}
+
             error={error}
-            onChangeText={(text) => onChange(regroupAmountInput(text, value, space.currency))}
           />
         )}
       </FormField>
@@ -205,11 +199,9 @@ export function ExpenseAmountField({ form, ...inputProps }) {
         label={t('expenses.amount')}
         leading={<CurrencyChip form={form} currency={currency} />}
         leadingWidth={CURRENCY_CHIP_WIDTH}
-        value={value}
         result={hasOperator(value) ? toAmountInput(amountMinor, currency) : undefined}
         error={hasTypingError ? t(`errors.${errorCode}`, { currency }) : error}
-        inputMode={getAmountInputMode(currency)}
-        onChangeText={(text) => enterAmount(form, regroupAmountInput(text, value, currency), space)}
+        {...getAmountInputProps(value, currency, (text) => enterAmount(form, text, space))}
         {...inputProps}
       />
     );

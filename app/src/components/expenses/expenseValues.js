@@ -101,10 +101,10 @@ export function evaluateAmount(values, context) {
 
   const typedOriginal = { currency, amountMinor: typedMinor };
   const { field, errorCode, ...conversion } = convertOriginal(typedOriginal, values, context);
-  const fail = (code) => ({ typedMinor, error: { field, code } });
-  if (errorCode) return fail(errorCode);
-  if (conversion.amountMinor === 0) return fail('amount_not_positive');
-  if (conversion.amountMinor > MAX_AMOUNT_MINOR) return fail('amount_too_large');
+  const toFailure = (code) => ({ typedMinor, error: { field, code } });
+  if (errorCode) return toFailure(errorCode);
+  if (conversion.amountMinor === 0) return toFailure('amount_not_positive');
+  if (conversion.amountMinor > MAX_AMOUNT_MINOR) return toFailure('amount_too_large');
   return { typedMinor, ...conversion };
 }
 

@@ -12,7 +12,7 @@ import { showSuccess } from '../../services/feedback';
 import { UnbilledBills } from '../bills/UnbilledBills';
 import { Banner, Button, IconTile, ListRow, QueryState, Text } from '../ui';
 import { useCloseScreen, useCloseSheet } from '../ui/form';
-import { SkeletonGroup, SkeletonRows } from '../ui/skeletons';
+import { ListSkeleton } from '../ui/skeletons';
 import { MemberBlockerList, useOpenBlockerScreen } from './blockers';
 import { getLeaveLabel } from './memberRoles';
 
@@ -128,14 +128,7 @@ function RemovalSheet({ member, onClose }) {
 
   return (
     <Sheet isOpen onClose={onClose} title={texts.title}>
-      <QueryState
-        query={blockersQuery}
-        skeleton={
-          <SkeletonGroup>
-            <SkeletonRows rowCount={2} leading="tile" />
-          </SkeletonGroup>
-        }
-      >
+      <QueryState query={blockersQuery} skeleton={<ListSkeleton rowCount={2} />}>
         {renderContent}
       </QueryState>
       <Button label={t('common.cancel')} variant="neutral" onPress={onClose} />

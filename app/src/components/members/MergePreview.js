@@ -7,9 +7,9 @@ import {
   Banner,
   DetailRow,
   FieldError,
-  Icon,
   IconTile,
   ListRow,
+  RadioIcon,
   RowGroup,
   SectionHeader,
 } from '../ui';
@@ -86,13 +86,7 @@ export function KeptTermsField({ rent, names, value, onChange, error }) {
         title={t('merge.termsOf', { name: names[side] })}
         subtitle={describeTerms(terms, formatAmount, t)}
         isLeadingRequired
-        leading={
-          <Icon
-            name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-            size={26}
-            color={isSelected ? 'primaryDark' : 'textSecondary'}
-          />
-        }
+        leading={<RadioIcon isSelected={isSelected} size={26} />}
         onPress={() => onChange(side)}
       />
     );

@@ -8,7 +8,7 @@ import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { Sheet } from '../../modals/Sheet';
-import { useSubmitReceiptMutation } from '../../queries/charges';
+import { useSubmitReceiptMutation } from '../../queries/receipts';
 import { showSuccess } from '../../services/feedback';
 import { toAmountInput } from '../../utils/amountInput';
 import { Button } from '../ui';

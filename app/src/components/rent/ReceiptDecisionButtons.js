@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useDecideReceiptMutation } from '../../queries/charges';
+import { useDecideReceiptMutation } from '../../queries/receipts';
 import { useRentAccountQuery } from '../../queries/rentAccounts';
 import { showError, showSuccess } from '../../services/feedback';
 import { Button } from '../ui';

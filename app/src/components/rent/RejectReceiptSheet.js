@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { Sheet } from '../../modals/Sheet';
-import { useDecideReceiptMutation } from '../../queries/charges';
+import { useDecideReceiptMutation } from '../../queries/receipts';
 import { showSuccess } from '../../services/feedback';
 import { RadioOption } from '../ui';
 import {

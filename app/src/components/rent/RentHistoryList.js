@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { RentStatementSheet } from '../statements/StatementSheets';
 import { List, SectionHeader } from '../ui';
 import { RentHistoryRow } from './RentHistoryRow';
-import { ChargeRecordSheet, PaymentSheet } from './RentRecordSheets';
+import { ChargeRecordSheet, RentPaymentSheet } from './RentRecordSheets';
 
 /**
  * A scrolling page of `header`, the history of `account` and `footer`.
@@ -63,7 +63,11 @@ export function RentHistoryList({
       />
       {openedEntry?.charge && <ChargeRecordSheet charge={openedEntry.charge} {...sheetProps} />}
       {openedEntry?.payment && (
-        <PaymentSheet paymentId={openedEntry.payment.id} isEditable={isEditable} {...sheetProps} />
+        <RentPaymentSheet
+          paymentId={openedEntry.payment.id}
+          isEditable={isEditable}
+          {...sheetProps}
+        />
       )}
       {isSharing && <RentStatementSheet account={account} onClose={() => setIsSharing(false)} />}
     </>

@@ -65,7 +65,7 @@ export function UndoEffects({ account, payments }) {
   );
 }
 
-function UndoPaymentSheet({ account, payment, isRefund, onClose }) {
+function UndoRentPaymentSheet({ account, payment, isRefund, onClose }) {
   const { t, formatMoney, formatFullDate } = useWording();
   const closeSheet = useCloseSheet(onClose);
   const mutation = useUndoRentPaymentMutation(account.space.id);
@@ -98,7 +98,7 @@ function UndoPaymentSheet({ account, payment, isRefund, onClose }) {
 }
 
 /** A payment or a refund of `account`, with what it paid. `isEditable` adds Correct and Undo. */
-export function PaymentSheet({ account, paymentId, basePath, isEditable, onClose }) {
+export function RentPaymentSheet({ account, paymentId, basePath, isEditable, onClose }) {
   const { t, formatMoney, formatPeriod, formatFullDate, formatDateTime } = useWording();
   const navigation = useNavigation();
   const [isUndoing, setIsUndoing] = useState(false);
@@ -124,7 +124,7 @@ export function PaymentSheet({ account, paymentId, basePath, isEditable, onClose
   if (!payment) return null;
   if (isUndoing) {
     return (
-      <UndoPaymentSheet
+      <UndoRentPaymentSheet
         account={account}
         payment={payment}
         isRefund={Boolean(refund)}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useWording } from '../../hooks/useFormatters';
 import { Sheet } from '../../modals/Sheet';
-import { useDecideReceiptMutation } from '../../queries/charges';
+import { useDecideReceiptMutation } from '../../queries/receipts';
 import { showSuccess } from '../../services/feedback';
 import { toAmountInput } from '../../utils/amountInput';
 import { joinParts } from '../../utils/writingDirection';

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { NUMERIC_FONT_FAMILIES } from '../../config/fonts';
 import { radii, sizes, textVariants } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { getAmountInputMode, regroupAmountInput } from '../../utils/amountInput';
+import { getAmountInputProps } from '../../utils/amountInput';
 import { BaseInput, Icon, TextField, Touchable } from '../ui';
 
 const PERCENT_INPUT_WIDTH = 96;
@@ -92,10 +92,8 @@ export function AmountInput({ label, text = '', placeholder, currency, onChangeT
     <TextField
       {...NUMBER_FIELD_PROPS}
       label={label}
-      value={text}
       placeholder={placeholder}
-      inputMode={getAmountInputMode(currency)}
-      onChangeText={(nextText) => onChangeText(regroupAmountInput(nextText, text, currency))}
+      {...getAmountInputProps(text, currency, onChangeText)}
       style={style ?? widthStyle}
     />
   );

@@ -6,7 +6,7 @@ import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
-import { getAmountInputMode, regroupAmountInput, toAmountInput } from '../../utils/amountInput';
+import { getAmountInputProps, toAmountInput } from '../../utils/amountInput';
 import { Banner, Card, Checkbox, Field, ListRow, RowGroup, Text, TextField } from '../ui';
 import { FormField, useFormValues } from '../ui/form';
 import { ChargeChanges, listChargeChanges } from './ChargeChanges';
@@ -17,16 +17,14 @@ function SuggestedAmountField({ text, suggestedMinor, onChangeText, ...textField
   const { currency } = useCurrentSpace().space;
   const { getCurrencySymbol } = useFormatters();
   const suggestedText = toAmountInput(suggestedMinor, currency);
-  const value = text ?? suggestedText;
+
   return (
     <TextField
-      value={value}
       placeholder={suggestedText}
       prefix={getCurrencySymbol(currency)}
       isNumeric
       selectTextOnFocus
-      inputMode={getAmountInputMode(currency)}
-      onChangeText={(nextText) => onChangeText(regroupAmountInput(nextText, value, currency))}
+      {...getAmountInputProps(text ?? suggestedText, currency, onChangeText)}
       {...textFieldProps}
     />
   );

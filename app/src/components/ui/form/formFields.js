@@ -2,7 +2,7 @@ import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 
 import { useFormatters } from '../../../hooks/useFormatters';
-import { getAmountInputMode, regroupAmountInput } from '../../../utils/amountInput';
+import { getAmountInputProps } from '../../../utils/amountInput';
 import { HeroAmountInput, SelectField, TextField } from '..';
 
 /** Returns one value of `form`. The caller renders again only when that value changes. */
@@ -45,13 +45,7 @@ export function FormAmountField({ form, name, currency, isHero = false, ...input
   return (
     <FormField form={form} name={name}>
       {({ value, onChange, error }) => {
-        const props = {
-          value,
-          error,
-          inputMode: getAmountInputMode(currency),
-          onChangeText: (text) => onChange(regroupAmountInput(text, value, currency)),
-          ...inputProps,
-        };
+        const props = { ...getAmountInputProps(value, currency, onChange), error, ...inputProps };
         if (isHero) return <HeroAmountInput symbol={symbol} {...props} />;
         return <TextField prefix={symbol} isNumeric {...props} />;
       }}
