@@ -5,6 +5,7 @@ import globals from 'globals';
 
 const STYLE_SHEET_CALL =
   "CallExpression:matches([callee.object.name='StyleSheet'], [callee.name='createThemedStyles'])";
+const FIND_QUERY_CALL = 'CallExpression[callee.property.name=/^find(All)?By/]';
 const PHYSICAL_STYLE_PROPERTY =
   '/^(left|right|(margin|padding)(Left|Right)|border(Top|Bottom)?(Left|Right)(Width|Color|Radius))$/';
 
@@ -105,5 +106,18 @@ export default defineConfig([
     },
   },
   { files: ['app/src/utils/deviceDate.js'], rules: restrictWorkspaceImports(['server', 'dev']) },
-  { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['app/test/**'],
+    languageOptions: { globals: globals.jest },
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `:not(ExpressionStatement) > AwaitExpression > ${FIND_QUERY_CALL}`,
+          message:
+            'A render can replace the result of a findBy query. Use expectText, waitFor with a getBy query, or support/interactions.js.',
+        },
+      ],
+    },
+  },
 ]);

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 import express from 'express';
 import { runExpoCli } from './expoCli.js';
@@ -16,7 +16,9 @@ async function startHttpServer(app) {
 
 async function serveExport() {
   const buildDirectory = await mkdtemp(path.join(tmpdir(), 'hanjip-preview-'));
-  await runExpoCli(['export', '--platform', 'web', '--output-dir', buildDirectory]);
+  // Metro's default is one worker on two cores.
+  const workerOption = `--max-workers=${availableParallelism()}`;
+  await runExpoCli(['export', '--platform', 'web', workerOption, '--output-dir', buildDirectory]);
   const server = await startHttpServer(
     express()
       .use(express.static(buildDirectory))

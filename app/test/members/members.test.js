@@ -38,7 +38,7 @@ describe('members', () => {
 
     await openSpaceScreen('Members', { routes });
 
-    expect(await screen.findByText('₩500,000 a month')).toBeOnTheScreen();
+    await expectText('₩500,000 a month');
   });
 
   test('shows a managing tenant as the organiser', async () => {
@@ -149,7 +149,7 @@ describe('members', () => {
 
     await pressButton('Leave property');
 
-    expect(await screen.findByText(/records stay in Settings, under Past homes/)).toBeOnTheScreen();
+    await expectText(/records stay in Settings, under Past homes/);
   });
 
   test('returns to Home after leaving', async () => {
