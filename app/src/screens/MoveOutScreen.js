@@ -29,6 +29,7 @@ import { ListSkeleton } from '../components/ui/skeletons';
 import { spacing } from '../config/theme';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useWording } from '../hooks/useFormatters';
+import { useIsNarrowWindow } from '../hooks/useWindowSize';
 import { useRouteMemberId } from '../hooks/useRouteMemberId';
 import { useSpaceDate } from '../hooks/useSpaceDate';
 import { useMoveOutQuery } from '../queries/moveOut';
@@ -67,6 +68,7 @@ function HousemateBalance({ statement: { memberId, netMinor } }) {
   const { t, formatMoney } = useWording();
   const { space, ownMember } = useCurrentSpace();
   const navigation = useNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
   const isOwn = memberId === ownMember.id;
   const owingKey = isOwn ? 'moveOut.housemates.youOwe' : 'moveOut.housemates.owes';
   const owedKey = isOwn ? 'moveOut.housemates.youGetBack' : 'moveOut.housemates.getsBack';
@@ -82,7 +84,7 @@ function HousemateBalance({ statement: { memberId, netMinor } }) {
           <ListRow
             title={t(netMinor < 0 ? owingKey : owedKey, { amount })}
             subtitle={t('moveOut.housemates.hint')}
-            leading={<IconTile icon="scale-balance" tone="warning" size={40} />}
+            leading={!isNarrowWindow && <IconTile icon="scale-balance" tone="warning" size={40} />}
             trailing={
               <Button
                 variant="secondary"

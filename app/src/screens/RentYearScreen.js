@@ -20,6 +20,7 @@ import {
 import { ListSkeleton } from '../components/ui/skeletons';
 import { spacing } from '../config/theme';
 import { useFormatters } from '../hooks/useFormatters';
+import { useIsLargeText } from '../hooks/useWindowSize';
 import { useRentYearQuery } from '../queries/dashboard';
 import { useShareExportMutation, useShareYearPaymentsMutation } from '../queries/exports';
 
@@ -51,12 +52,16 @@ function YearSummary({ year, properties }) {
   );
 }
 
+/** With large text `label` takes a line of its own, so that each amount stays under its heading. */
 function TableRow({ label, charged, received, ...viewProps }) {
+  const isStacked = useIsLargeText();
   return (
-    <View {...viewProps} style={styles.tableRow}>
-      <View style={styles.labelColumn}>{label}</View>
-      <View style={styles.amountColumn}>{charged}</View>
-      <View style={styles.amountColumn}>{received}</View>
+    <View {...viewProps} style={!isStacked && styles.inlineRow}>
+      <View style={!isStacked && styles.inlineLabel}>{label}</View>
+      <View style={[styles.amounts, !isStacked && styles.inlineAmounts]}>
+        <View style={styles.amountColumn}>{charged}</View>
+        <View style={styles.amountColumn}>{received}</View>
+      </View>
     </View>
   );
 }
@@ -212,14 +217,9 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1 },
-  // An amount that is too long for its column moves to the next line.
-  tableRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    alignItems: 'center',
-    columnGap: spacing.xs,
-  },
-  labelColumn: { flexGrow: 1 },
-  amountColumn: { minWidth: '38%', flexDirection: 'row', justifyContent: 'flex-end' },
+  inlineRow: { flexDirection: 'row', alignItems: 'center' },
+  inlineLabel: { flex: 1 },
+  amounts: { flexDirection: 'row', gap: spacing.sm },
+  inlineAmounts: { width: '76%' },
+  amountColumn: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsNarrowWindow } from '../../hooks/useWindowSize';
+import { useIsLargeText, useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { Amount, Card, MonthSwitcher, ProgressBar, Text } from '../ui';
 import { SkeletonBlock, SkeletonGroup } from '../ui/skeletons';
 import { summarizeCollection } from './collectionRows';
@@ -21,6 +21,7 @@ function CollectionFigures({ charges }) {
   const totalText = t('dashboard.ofTotal', { amount: formatMoney(chargedMinor, currency) });
   // Independent of collectedMinor, so that a payment never changes the card's height.
   const isStacked = useIsNarrowWindow() || totalText.length > MAX_INLINE_TOTAL_LENGTH;
+  const amountVariant = useIsLargeText() ? 'display' : 'headline';
 
   if (chargeCount === 0) {
     return (
@@ -32,7 +33,12 @@ function CollectionFigures({ charges }) {
   return (
     <>
       <View style={!isStacked && styles.inlineAmounts}>
-        <Amount amountMinor={collectedMinor} currency={currency} variant="headline" isAnimated />
+        <Amount
+          amountMinor={collectedMinor}
+          currency={currency}
+          variant={amountVariant}
+          isAnimated
+        />
         <Text variant="caption" color="textSecondary">
           {totalText}
         </Text>

@@ -8,6 +8,7 @@ import { sizes, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { ActionSheet } from '../../modals/ActionSheet';
 import { Banner, Card, Divider, Icon, Text, Touchable } from '../ui';
 import { SkeletonCard, SkeletonGroup } from '../ui/skeletons';
@@ -38,22 +39,33 @@ function StateCell({ state }) {
   );
 }
 
+/** On a narrow window `label` takes a line of its own, which leaves room for the months' names. */
+function GridLine({ label, children }) {
+  const isStacked = useIsNarrowWindow();
+  return (
+    <View style={!isStacked && styles.inlineParts}>
+      <View style={[styles.label, !isStacked && styles.inlineLabel]}>{label}</View>
+      <View style={[styles.columns, !isStacked && styles.inlineColumns]}>{children}</View>
+    </View>
+  );
+}
+
 function HeaderRow({ periods, hasRooms }) {
   const { t } = useTranslation();
   const { formatShortMonth } = useFormatters();
   const textProps = { variant: 'small', color: 'textSecondary', numberOfLines: 1 };
+  const heading = hasRooms ? t('tenancy.room') : t('members.roles.tenant');
   return (
-    <View aria-hidden style={styles.header}>
-      <View style={styles.label}>
-        <Text {...textProps}>{hasRooms ? t('tenancy.room') : t('members.roles.tenant')}</Text>
-      </View>
-      {periods.map((period) => (
-        <View key={period} style={styles.column}>
-          <Text {...textProps} align="center" adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
-            {formatShortMonth(period)}
-          </Text>
-        </View>
-      ))}
+    <View aria-hidden>
+      <GridLine label={<Text {...textProps}>{heading}</Text>}>
+        {periods.map((period) => (
+          <View key={period} style={styles.column}>
+            <Text {...textProps} align="center" adjustsFontSizeToFit allowFontScaling={false}>
+              {formatShortMonth(period)}
+            </Text>
+          </View>
+        ))}
+      </GridLine>
     </View>
   );
 }
@@ -73,25 +85,30 @@ function GridRow({ row: { room, memberIds, isVacant, cells }, onPress }) {
     ),
   ];
 
+  const label = (
+    <>
+      <Text variant={room ? 'bodyStrong' : 'labelStrong'} numberOfLines={2} style={styles.room}>
+        {room ?? names}
+      </Text>
+      {isVacantRoom && (
+        <Text variant="small" color="textSecondary">
+          {t('collection.states.vacant')}
+        </Text>
+      )}
+    </>
+  );
+
   return (
     <Touchable
       aria-label={sentences.filter(Boolean).join('. ')}
       onPress={onPress}
       style={styles.row}
     >
-      <View style={[styles.label, styles.rowLabel]}>
-        <Text variant={room ? 'bodyStrong' : 'labelStrong'} numberOfLines={2} style={styles.room}>
-          {room ?? names}
-        </Text>
-        {isVacantRoom && (
-          <Text variant="small" color="textSecondary">
-            {t('collection.states.vacant')}
-          </Text>
-        )}
-      </View>
-      {cells.map(({ period, state }) => (
-        <StateCell key={period} state={state} />
-      ))}
+      <GridLine label={label}>
+        {cells.map(({ period, state }) => (
+          <StateCell key={period} state={state} />
+        ))}
+      </GridLine>
     </Touchable>
   );
 }
@@ -181,14 +198,16 @@ export function RentGrid({ query, today }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
-  header: { flexDirection: 'row' },
-  row: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
-  label: { flex: 2.2, paddingEnd: spacing.xs },
-  rowLabel: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  row: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.xs },
+  inlineParts: { flexDirection: 'row', alignItems: 'center' },
+  label: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  inlineLabel: { flex: 1, paddingEnd: spacing.xs },
+  columns: { flexDirection: 'row', gap: 2 },
+  inlineColumns: { width: '74%' },
   room: { flexShrink: 1 },
   column: { flex: 1 },
   cell: {
-    width: '84%',
+    width: '88%',
     aspectRatio: 1,
     alignSelf: 'center',
     alignItems: 'center',

@@ -9,7 +9,7 @@ import { radii, sizes, spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters, useWording } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
-import { useIsNarrowWindow } from '../../hooks/useWindowSize';
+import { useIsLargeText, useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { useMarkPaidMutation } from '../../queries/charges';
 import { useUndoRentPaymentMutation } from '../../queries/rentAccounts';
 import { showSuccess } from '../../services/feedback';
@@ -47,11 +47,15 @@ function RowControl({ appearance, label, isBusy = false, onPress }) {
   );
 }
 
-/** `status` shares its line only with text that truncates, so a payment keeps the row's height. */
+/**
+ * `status` shares its line only with text that truncates, so a payment keeps the row's height. On
+ * a narrow window it has a line of its own.
+ */
 function RowLayout({ memberId, room, note, amountMinor, status, routeName, control }) {
   const navigation = useNavigation();
   const { space, getMember, getMemberLabel } = useCurrentSpace();
   const isNarrowWindow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.row}>
@@ -63,8 +67,8 @@ function RowLayout({ memberId, room, note, amountMinor, status, routeName, contr
       >
         {!isNarrowWindow && <MemberAvatar member={getMember(memberId)} size={36} />}
         <View style={styles.fill}>
-          <View style={styles.line}>
-            <View style={styles.fill}>
+          <View style={!isLargeText && styles.line}>
+            <View style={!isLargeText && styles.fill}>
               <Text variant="bodyStrong" numberOfLines={2}>
                 {getMemberLabel(memberId)}
               </Text>
@@ -73,12 +77,12 @@ function RowLayout({ memberId, room, note, amountMinor, status, routeName, contr
               <Amount amountMinor={amountMinor} currency={space.currency} style={styles.figure} />
             )}
           </View>
-          <View style={styles.line}>
+          <View style={!isNarrowWindow && styles.line}>
             <Text
               variant="small"
               color="textSecondary"
-              numberOfLines={status ? 1 : undefined}
-              style={styles.fill}
+              numberOfLines={status && !isNarrowWindow ? 1 : undefined}
+              style={!isNarrowWindow && styles.fill}
             >
               {joinParts(room, note)}
             </Text>

@@ -5,6 +5,7 @@ import { spacing } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useWording } from '../../hooks/useFormatters';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { Amount, Card, DetailRow, ProgressBar, RowGroup, Text } from '../ui';
 import { ChargeNotice } from './ChargeNotice';
 import { ChargeStatusBadge, isPartlyPaid } from './ChargeStatusBadge';
@@ -39,13 +40,14 @@ export function ChargeCard({ charge, children }) {
   const { space } = useCurrentSpace();
   const { currency } = space;
   const today = useSpaceDate(space);
+  const isNarrowWindow = useIsNarrowWindow();
   const hasDetails = isPartlyPaid(charge) || charge.lines.some((line) => line.type !== 'rent');
 
   return (
     <Card padding={spacing.xl}>
       <View>
-        <View style={styles.heading}>
-          <Text color="textSecondary" style={styles.caption}>
+        <View style={[styles.heading, isNarrowWindow && styles.stackedHeading]}>
+          <Text color="textSecondary" style={!isNarrowWindow && styles.caption}>
             {t('rent.monthAndDueDate', {
               month: formatMonth(charge.period),
               date: formatDate(charge.dueDate),
@@ -77,6 +79,7 @@ export function ChargeCard({ charge, children }) {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  stackedHeading: { flexDirection: 'column-reverse' },
   caption: { flex: 1 },
   progress: { marginTop: spacing.sm },
 });

@@ -2,6 +2,7 @@ import { isReceiptAwaitingReview, isVoided } from '@hanjip/domain/rentCharges';
 import { StyleSheet } from 'react-native';
 
 import { useWording } from '../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { joinParts } from '../../utils/writingDirection';
 import { Amount, IconTile, ListRow, Text } from '../ui';
 import { describeChargeStatus } from './ChargeStatusBadge';
@@ -171,12 +172,13 @@ function EntryAmount({ description, currency }) {
 export function RentHistoryRow({ entry, account, onPress }) {
   const description = DESCRIBERS_BY_TYPE[entry.type](entry, account, useWording());
   const { icon, tone = 'neutral', title, subtitle, note, amountMinor } = description;
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
-      leading={<IconTile icon={icon} tone={tone} size={40} />}
+      leading={!isNarrowWindow && <IconTile icon={icon} tone={tone} size={40} />}
       trailing={
         amountMinor !== undefined && (
           <EntryAmount description={description} currency={account.space.currency} />

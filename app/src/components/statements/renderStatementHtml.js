@@ -13,12 +13,14 @@ const STYLES = `
   table { width: 100%; border-collapse: collapse; }
   tr { break-inside: avoid; }
   th, td { padding: 8px; border-bottom: 1px solid #e2e8f0; text-align: start; vertical-align: top; }
+  th:first-child, td:first-child { padding-inline-start: 0; }
+  th:last-child, td:last-child { padding-inline-end: 0; }
   th { border-bottom-color: #94a3b8; color: #55647a; font-size: 12px; }
   .date { white-space: nowrap; }
   .amount { text-align: end; white-space: nowrap; font-variant-numeric: tabular-nums; }
   .detail, footer { color: #55647a; font-size: 11px; }
   .totals { width: 55%; margin-top: 12px; margin-inline-start: auto; break-inside: avoid; }
-  .totals tr:last-child td { border: 0; color: #047857; font-size: 17px; font-weight: 700; }
+  .totals tr:last-child td { border: 0; font-size: 17px; font-weight: 700; }
   footer { margin-top: 24px; }
 `;
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useWindowSize';
 import { Text } from './Text';
 
 /** The first row of a card: `leading`, a title above a subtitle, and `trailing`. */
@@ -11,9 +12,10 @@ export function CardHeading({
   subtitleColor = 'textSecondary',
   trailing,
 }) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.body}>
         <View style={styles.texts}>
           <Text variant="bodyStrong" numberOfLines={2}>
