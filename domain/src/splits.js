@@ -1,9 +1,6 @@
 import { allocateByWeight } from './allocation.js';
 import { createIssue, SPLIT_MODE_TABLE } from './splitModes.js';
 
-export { sumIntegers } from './allocation.js';
-export { calculatePercentShare } from './splitModes.js';
-
 // A split has `amountMinor`, `payerMemberId`, `splitMode` and `participants`, and where they apply
 // `periodStartDate`, `periodEndDate`, `items` and `original`.
 

@@ -21,7 +21,6 @@ import {
 } from '../components/ui';
 import { ListSkeleton } from '../components/ui/skeletons';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
-import { useRouteMemberId } from '../hooks/useRouteMemberId';
 import { useDepositsQuery } from '../queries/deposits';
 
 function DepositCard({ deposit }) {
@@ -124,11 +123,6 @@ function FormerManagerState() {
       onAction={() => navigation.goBack()}
     />
   );
-}
-
-export function DepositDetailScreen() {
-  const memberId = useRouteMemberId();
-  return <TenantDeposit memberId={memberId} />;
 }
 
 export function DepositsScreen() {

@@ -1,9 +1,8 @@
-import { ClosedAccount } from '../components/rent/ClosedAccount';
 import { formatTenancyDates } from '../components/rent/rentLabels';
 import { EmptyState, IconTile, List, ListRow, QueryState, Screen } from '../components/ui';
 import { ListSkeleton } from '../components/ui/skeletons';
 import { useWording } from '../hooks/useFormatters';
-import { usePastHomeQuery, usePastHomesQuery } from '../queries/rentAccounts';
+import { usePastHomesQuery } from '../queries/rentAccounts';
 
 export function PastHomesScreen({ navigation }) {
   const wording = useWording();
@@ -35,31 +34,6 @@ export function PastHomesScreen({ navigation }) {
                 message={t('pastHomes.emptyMessage')}
               />
             }
-          />
-        )}
-      </QueryState>
-    </Screen>
-  );
-}
-
-/** A former tenant's own records of one home. */
-export function PastHomeScreen({ route }) {
-  const { tenancyId } = route.params;
-  const wording = useWording();
-  const query = usePastHomeQuery(tenancyId);
-
-  return (
-    <Screen
-      title={query.data?.space.name ?? wording.t('pastHomes.title')}
-      subtitle={query.data && formatTenancyDates(query.data.tenancy, wording)}
-    >
-      <QueryState query={query} skeleton={<ListSkeleton hasSummary />}>
-        {(account) => (
-          <ClosedAccount
-            account={account}
-            isOwn
-            pastHomePath={`/past-homes/${tenancyId}`}
-            onRefresh={query.refetch}
           />
         )}
       </QueryState>

@@ -15,11 +15,11 @@ function EditableSettlement({ entry, onEdit }) {
   const settlement = entry.operation.request;
   return (
     <EntryOverview
-      screenTitle={t('outbox.paymentTitle')}
+      screenTitle={t('outbox.settlementTitle')}
       subtitle={currentSpace.space.name}
       entry={entry}
       resource={{ ...settlement, title: getSettlementLabel(t, currentSpace, settlement) }}
-      editLabel={t('outbox.editPayment')}
+      editLabel={t('outbox.editSettlement')}
       onEdit={onEdit}
     />
   );
@@ -31,7 +31,7 @@ export function PendingSettlementScreen({ navigation, route }) {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const entry = useOutboxEntry(entryId);
-  const title = t('outbox.paymentTitle');
+  const title = t('outbox.settlementTitle');
 
   useEffect(() => {
     if (!entry) closeScreen();

@@ -175,7 +175,6 @@ function ConversionFields({ form }) {
             label={t('expenseForm.chargedAmount')}
             {...getAmountInputProps(value, space.currency, onChange)}
             placeholder={original ? toAmountInput(amountMinor, space.currency) : ''}
-
             error={error}
           />
         )}

@@ -24,7 +24,7 @@ function NewEntriesCard({ summary }) {
       caption={
         <>
           <Text variant="heading" color="onDark">
-            {t('import.preview.paymentCount', { count: summary.settlementCount })}
+            {t('import.preview.settlementCount', { count: summary.settlementCount })}
           </Text>
           <Text color="onDarkSecondary">
             {firstDate === lastDate

@@ -52,7 +52,7 @@ export function RemovalDetails({ removal }) {
           value={formatNumber(removal.expenseCount)}
         />
         <DetailRow
-          label={t('import.removal.payments')}
+          label={t('import.removal.settlements')}
           value={formatNumber(removal.settlementCount)}
         />
       </View>

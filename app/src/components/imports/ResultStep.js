@@ -12,7 +12,7 @@ export function ResultStep({ flow: { summary, importMutation } }) {
   const { formatNumber } = useFormatters();
   const counts = [
     [t('import.result.expenses'), summary.expenseCount],
-    [t('import.result.payments'), summary.settlementCount],
+    [t('import.result.settlements'), summary.settlementCount],
     [t('import.result.guests'), summary.guestCount],
     [t('import.result.duplicates'), summary.duplicateCount],
     [t('import.result.skipped'), summary.skippedRows.length],

@@ -21,9 +21,9 @@ function getDiscardTexts(t, { resourceType, stored, operation }) {
   }
   if (resourceType === 'settlement') {
     return {
-      label: t('outbox.discardPayment'),
-      title: t('outbox.discardPaymentTitle'),
-      confirmation: t('outbox.paymentDiscarded'),
+      label: t('outbox.discardSettlement'),
+      title: t('outbox.discardSettlementTitle'),
+      confirmation: t('outbox.settlementDiscarded'),
     };
   }
   return {

@@ -16,7 +16,7 @@ function RejectionBanner({ entry }) {
       return stored.deletedAt ? t('outbox.deletedConflictMessage') : t('outbox.conflictMessage');
     }
     if (error.code === 'forbidden' && entry.resourceType === 'settlement') {
-      return t('outbox.forbiddenPaymentMessage');
+      return t('outbox.forbiddenSettlementMessage');
     }
     if (error.code !== 'currency_changed') return getErrorMessage(error);
     return t('outbox.currencyChangedMessage', {
@@ -29,7 +29,7 @@ function RejectionBanner({ entry }) {
     if (stored || operation.type !== 'save') return t('outbox.rejectedChangeTitle');
     return entry.resourceType === 'expense'
       ? t('expenses.rejectedTitle')
-      : t('outbox.rejectedPaymentTitle');
+      : t('outbox.rejectedSettlementTitle');
   }
 
   return <Banner tone="danger" title={getTitle()} message={getMessage()} />;

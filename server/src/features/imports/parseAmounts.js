@@ -1,5 +1,5 @@
+import { sumIntegers } from '@hanjip/domain/allocation';
 import { getCurrencyDecimals, normalizeDigits } from '@hanjip/domain/money';
-import { sumIntegers } from '@hanjip/domain/splits';
 
 import { ApiError } from '../../http/ApiError.js';
 

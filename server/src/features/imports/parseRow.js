@@ -1,6 +1,7 @@
+import { sumIntegers } from '@hanjip/domain/allocation';
 import { memoize } from '@hanjip/domain/memoize';
 import { CURRENCY_CODES, MAX_AMOUNT_MINOR } from '@hanjip/domain/money';
-import { sumIntegers } from '@hanjip/domain/splits';
+
 import { mapInBatches } from '../../csv/batches.js';
 import {
   isPayerMark,
