@@ -81,7 +81,12 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: { justifyContent: 'center', paddingVertical: spacing.xs },
-  large: { minHeight: sizes.control, borderRadius: radii.md, paddingHorizontal: spacing.xl },
+  large: {
+    minHeight: sizes.control,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+    paddingHorizontal: spacing.xl,
+  },
   small: { minHeight: sizes.touchTarget, borderRadius: radii.sm, paddingHorizontal: spacing.md },
   content: {
     flexDirection: 'row',
