@@ -1,3 +1,5 @@
+import { addCalendarDays, getLocalDate } from '@hanjip/domain/dates';
+
 import { fillField, pressButton, pressControl } from '../sceneSteps.js';
 
 /** Creates a scene that opens a screen, then presses each step's control or types its `input`. */
@@ -94,6 +96,15 @@ const openGeneralJoin = openJoin(({ mapo }) => mapo.generalInvite);
 const LANDLORD_ROLE_STEP = { key: 'roleChange.actions.landlord' };
 const INVITE_CODE_STEP = { key: 'invites.showCode' };
 
+/** Scenes share one database, so the last tenant's move-in date is stubbed. */
+async function stubFutureTenant({ demo, stubRequests }) {
+  const list = await demo.accounts.sita.api.get(`/spaces/${demo.spaces.mapo.id}/members`);
+  const tenant = list.items.findLast(({ role, leftAt }) => role === 'tenant' && !leftAt);
+  const moveInDate = addCalendarDays(getLocalDate(new Date()), 14);
+  Object.assign(tenant, { moveInDate, isAwaitingMoveIn: true });
+  await stubRequests('/members', list);
+}
+
 export const membershipScenes = [
   createScene('create-property', 'newcomer', openCreateProperty),
   createScene('create-property-error', 'newcomer', openCreateProperty, {
@@ -162,6 +173,11 @@ export const membershipScenes = [
   createScene('members-landlord', 'landlord', openMapoMembers),
   createScene('members-tenant', 'sita', openMapoMembers),
   createScene('members-organiser', 'organiser', openInSpace('Members', 'mangwon')),
+  { ...createScene('members-moving-in', 'sita', openMapoMembers), prepare: stubFutureTenant },
+  {
+    ...createScene('expense-moving-in', 'sita', openInSpace('AddExpense', 'mapo')),
+    prepare: stubFutureTenant,
+  },
   createScene('members-group', 'sita', openInSpace('Members', 'busan')),
   createScene('members-stress', 'stressLandlord', openInSpace('Members', 'stress')),
   createScene('members-actions', 'landlord', openMapoMembers, { text: 'Sita' }),
