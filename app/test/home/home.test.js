@@ -154,6 +154,16 @@ describe('Home', () => {
     expect(getCurrentRoute()).toMatchObject({ name: 'BillAmount', params });
   });
 
+  test('opens a bill that is paused', async () => {
+    const params = { spaceId: TENANT_SPACE.id, billId: 'bill' };
+    const attentionItems = [{ type: 'bill_paused', title: 'Gas', ...params }];
+    const { getCurrentRoute } = await renderHome({ attentionItems });
+
+    await pressButton(/Gas is paused/);
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'BillDetail', params });
+  });
+
   test('opens Join from the "Create or join" sheet', async () => {
     const { getCurrentRoute } = await renderHome({});
 

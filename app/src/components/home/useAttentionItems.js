@@ -93,11 +93,11 @@ const DESCRIBERS_BY_TYPE = {
     }),
     route: ['BillAmount', { spaceId, billId, period }],
   }),
-  bill_paused: ({ spaceId, title }, { t }) => ({
+  bill_paused: ({ spaceId, billId, title }, { t }) => ({
     icon: 'pause-circle-outline',
     tone: 'warning',
     title: t('home.attention.billPaused', { title }),
-    route: ['Bills', { spaceId }],
+    route: ['BillDetail', { spaceId, billId }],
   }),
   entry_rejected: ({ entry }, context) => ({
     icon: 'cloud-alert-outline',
