@@ -51,6 +51,7 @@ function getSourceItem({ title, amountMinor, memberIds }, { sourceMemberId }) {
 
 function separateSourcePart(item, merge) {
   if (!includesBothMembers(item.memberIds, merge)) return [item];
+  if (item.memberIds.length === 2) return [{ ...item, memberIds: [merge.targetMemberId] }];
   const sourceItem = getSourceItem(item, merge);
   const othersItem = {
     title: item.title,

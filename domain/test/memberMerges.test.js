@@ -56,6 +56,15 @@ for (const original of [null, { currency: 'JPY', amountMinor: 4000 }]) {
   });
 }
 
+test('an item of only the two members stays one item', () => {
+  const { items } = buildMergedExpense({
+    amountMinor: 3001,
+    items: [{ ...BEER, memberIds: ['source', 'target'] }],
+  });
+
+  assert.deepEqual(items, [{ ...BEER, memberIds: ['target'] }]);
+});
+
 test('a part of 0 adds no item', () => {
   const { items } = buildMergedExpense({ amountMinor: 1, items: [{ ...BEER, amountMinor: 1 }] });
 
