@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { compareByRoom } from '../components/collection/collectionRows';
 import { buildCostSplit, findCostPeriod, listCostRows } from '../components/collection/costDraft';
+import { NUMBER_FIELD_PROPS, useScaledWidthStyle } from '../components/splits/splitInputs';
 import { FieldRow, LeaseDateField } from '../components/tenancies/tenancyFields';
 import {
   Amount,
@@ -48,6 +49,8 @@ import { useTenanciesQuery } from '../queries/tenancies';
 import { showSuccess } from '../services/feedback';
 import { joinParts } from '../utils/writingDirection';
 
+const DAYS_INPUT_WIDTH = 64;
+
 function setMemberValue(form, name, memberId, value) {
   form.setFieldValue(name, (previous) => ({ ...previous, [memberId]: value }));
 }
@@ -82,19 +85,17 @@ const TenantCheckbox = memo(function TenantCheckbox({ form, tenancy, isIncluded,
 const DaysField = memo(function DaysField({ form, memberId, text, daysAtHome }) {
   const { t } = useTranslation();
   const { getMemberName } = useCurrentSpace();
+  const widthStyle = useScaledWidthStyle(DAYS_INPUT_WIDTH);
   return (
     <TextField
+      {...NUMBER_FIELD_PROPS}
       label={t('split.inputLabels.days', { name: getMemberName(memberId) })}
-      isLabelHidden
-      size="small"
-      isNumeric
       inputMode="numeric"
       maxLength={3}
-      selectTextOnFocus
       value={text ?? String(daysAtHome)}
       placeholder={String(daysAtHome)}
       onChangeText={(nextText) => setMemberValue(form, 'dayTexts', memberId, nextText)}
-      style={styles.days}
+      style={widthStyle}
     />
   );
 });
@@ -290,5 +291,4 @@ const styles = StyleSheet.create({
   },
   tenant: { flex: 1 },
   share: { alignItems: 'flex-end', gap: 2 },
-  days: { width: 64 },
 });

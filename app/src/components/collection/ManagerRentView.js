@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { AlreadySavedSheet } from '../../modals/AlreadySavedSheet';
 import { useAddChargeMutation, useChargesQuery } from '../../queries/charges';
 import { combineQueries } from '../../queries/combineQueries';
@@ -80,12 +81,13 @@ function ArrearsRow({ row: { memberId, firstPeriod, periodCount, outstandingMino
   const { space, getMember, getMemberLabel } = useCurrentSpace();
   const { formatPeriod } = useFormatters();
   const openScreen = useOpenScreen();
+  const isNarrowWindow = useIsNarrowWindow();
   const month = formatPeriod(firstPeriod);
 
   return (
     <ListRow
       isDense
-      leading={<MemberAvatar member={getMember(memberId)} size={36} />}
+      leading={!isNarrowWindow && <MemberAvatar member={getMember(memberId)} size={36} />}
       title={getMemberLabel(memberId)}
       titleLines={2}
       subtitle={periodCount > 1 ? t('collection.sinceMonth', { month }) : month}

@@ -11,7 +11,7 @@ const PERCENT_INPUT_WIDTH = 96;
 const AMOUNT_INPUT_WIDTH = 132;
 const MAX_FONT_SCALE = 1.5;
 
-const NUMBER_FIELD_PROPS = {
+export const NUMBER_FIELD_PROPS = {
   maxFontSizeMultiplier: MAX_FONT_SCALE,
   size: 'small',
   isLabelHidden: true,
@@ -20,7 +20,7 @@ const NUMBER_FIELD_PROPS = {
 };
 
 /** Returns the style of an input that holds as many digits at any font scale as `width` does at 1. */
-function useScaledWidthStyle(width) {
+export function useScaledWidthStyle(width) {
   const { fontScale } = useWindowDimensions();
   return { width: width * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE) };
 }

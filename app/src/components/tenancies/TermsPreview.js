@@ -1,16 +1,21 @@
 import { findCharge } from '@hanjip/domain/rentCharges';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../config/theme';
+import { spacing, textVariants } from '../../config/theme';
 import { useCurrentSpace } from '../../hooks/useCurrentSpace';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSpaceDate } from '../../hooks/useSpaceDate';
 import { getAmountInputProps, toAmountInput } from '../../utils/amountInput';
+import { estimateAmountWidth } from '../../utils/estimateAmountWidth';
+import { NUMBER_FIELD_PROPS, useScaledWidthStyle } from '../splits/splitInputs';
 import { Banner, Card, Checkbox, Field, ListRow, RowGroup, Text, TextField } from '../ui';
 import { FormField, useFormValues } from '../ui/form';
 import { ChargeChanges, listChargeChanges } from './ChargeChanges';
 import { PART_MONTHS } from './tenancyDraft';
+
+// The padding and currency symbol of an amount input, and room for one more digit.
+const AMOUNT_INPUT_EXTRA_WIDTH = 64;
+const MIN_AMOUNT_INPUT_WIDTH = 128;
 
 /** Shows `suggestedMinor` until the user types `text`, and as the placeholder of an emptied field. */
 function SuggestedAmountField({ text, suggestedMinor, onChangeText, ...textFieldProps }) {
@@ -75,8 +80,15 @@ function PartMonthOffer({ form, partMonth, offer }) {
 
 function AddedChargeRow({ charge, suggestedMinor, text, onChangeText }) {
   const { t } = useTranslation();
-  const today = useSpaceDate(useCurrentSpace().space);
+  const { space } = useCurrentSpace();
+  const today = useSpaceDate(space);
   const { formatDate, formatPeriod } = useFormatters();
+  const textWidth =
+    estimateAmountWidth(toAmountInput(suggestedMinor, space.currency)) *
+    textVariants.bodyStrong.fontSize;
+  const inputStyle = useScaledWidthStyle(
+    Math.max(textWidth + AMOUNT_INPUT_EXTRA_WIDTH, MIN_AMOUNT_INPUT_WIDTH),
+  );
   const month = formatPeriod(charge.period);
   const isOverdue = charge.dueDate < today && charge.status !== 'paid';
   const date = formatDate(charge.dueDate);
@@ -92,13 +104,12 @@ function AddedChargeRow({ charge, suggestedMinor, text, onChangeText }) {
       }
       trailing={
         <SuggestedAmountField
+          {...NUMBER_FIELD_PROPS}
           label={t('tenancy.chargeAmount', { month })}
-          isLabelHidden
-          size="small"
           text={text}
           suggestedMinor={suggestedMinor}
           onChangeText={onChangeText}
-          style={styles.chargeAmount}
+          style={inputStyle}
         />
       }
     />
@@ -178,7 +189,3 @@ export function TermsPreview({ form, draft }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chargeAmount: { width: 128 },
-});
