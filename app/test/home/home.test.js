@@ -41,7 +41,7 @@ describe('Home', () => {
     await renderHome({ spaces: MIXED_CURRENCY_SPACES });
 
     expect(await screen.findByText('₩18,000')).toBeOnTheScreen();
-    expect(screen.getByText('Hi Sita. Overall, you get back')).toBeOnTheScreen();
+    expect(screen.getByText('Overall, you get back')).toBeOnTheScreen();
   });
 
   test('names the only space with an open balance', async () => {

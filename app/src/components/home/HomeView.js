@@ -78,7 +78,7 @@ function OverallBalanceSummary({ home }) {
 
   return (
     <SummaryCard
-      label={t(mainTotal.netMinor > 0 ? 'home.summary.getBack' : 'home.summary.owe', { name })}
+      label={t(mainTotal.netMinor > 0 ? 'home.summary.getBack' : 'home.summary.owe')}
       isOwing={mainTotal.netMinor < 0}
       amountMinor={Math.abs(mainTotal.netMinor)}
       currency={mainTotal.currency}
