@@ -88,7 +88,9 @@ export function useMarkMessagesReadMutation(spaceId) {
   }
 
   return useMutation({
+    // Waits for a network. With the default gcTime of 0, the waiting mutation would poll a 0 ms timer.
     networkMode: 'online',
+    gcTime: Infinity,
     mutationFn: (sequenceNumber) =>
       apiClient.put(`${getMessagesPath(spaceId)}/read-position`, { sequenceNumber }),
     onMutate: clearUnreadCount,
