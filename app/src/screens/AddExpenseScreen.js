@@ -3,6 +3,7 @@ import { toExpenseInput } from '@hanjip/domain/expenses';
 import { useTranslation } from 'react-i18next';
 
 import { ExpenseForm } from '../components/expenses/ExpenseForm';
+import { useTripConversion } from '../components/expenses/useTripConversion';
 import { FormLoader, useCloseScreen } from '../components/ui/form';
 import { useCurrentSpace } from '../hooks/useCurrentSpace';
 import { useFormatters } from '../hooks/useFormatters';
@@ -43,6 +44,8 @@ export function AddExpenseScreen({ route }) {
   const { formatPeriod } = useFormatters();
   const closeScreen = useCloseScreen();
   const [, setLastSpaceId] = useLastSpaceId();
+  const { space } = useCurrentSpace();
+  const { rememberExpense } = useTripConversion(spaceId);
 
   function getConfirmation(period) {
     if (period === getPeriod(getDeviceDate())) return t('expenses.added');
@@ -54,6 +57,7 @@ export function AddExpenseScreen({ route }) {
     const entry = await enqueueOperation(target, { type: 'save', request }, photoChanges);
     reportOutcome(entry, { storedMessage: getConfirmation(getPeriod(request.expenseDate)) });
     setLastSpaceId(spaceId);
+    rememberExpense(request, space);
     closeScreen();
   }
 

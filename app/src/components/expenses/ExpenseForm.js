@@ -111,10 +111,10 @@ export function ExpenseForm({
   const currentSpace = useCurrentSpace();
   const { space, members } = currentSpace;
   const suggestions = useExpenseSuggestions(space.id);
-  const tripConversion = useTripConversion();
+  const { conversion } = useTripConversion(space.id);
   const titleInputRef = useRef(null);
   const { form, pickPhotos } = usePhotoForm({
-    defaultValues: createExpenseValues(input ?? { original: tripConversion }, currentSpace),
+    defaultValues: createExpenseValues(input ?? { original: conversion }, currentSpace),
     addPhotos: addExpensePhotos,
     recoveryParams,
     schema: createExpenseSchema,

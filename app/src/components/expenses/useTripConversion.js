@@ -1,35 +1,29 @@
 import { addCalendarDays } from '@hanjip/domain/dates';
 import { getExchangeRate } from '@hanjip/domain/exchangeRates';
 
-import { useCurrentSpace } from '../../hooks/useCurrentSpace';
-import { useOutboxEntries } from '../../hooks/useOutboxEntries';
-import { useExpenseSuggestions } from '../../queries/expenseSuggestions';
+import { useSessionValue } from '../../queries/deviceValues';
 import { getDeviceDate } from '../../utils/deviceDate';
 
-function isNewExpense({ resourceType, operation, stored }) {
-  return resourceType === 'expense' && operation.type === 'save' && !stored;
+/** Only a friend group's expense in another currency has a conversion to remember. */
+export function serializeConversion(expense, space) {
+  const { original, expenseDate } = expense;
+  if (space.kind !== 'friend_group' || !original) return '';
+  const rate = getExchangeRate(expense, space.currency);
+  return JSON.stringify({ currency: original.currency, rate, expenseDate });
 }
 
-/**
- * Returns `{ currency, rate }` of the user's last expense in a friend group, queued ones included,
- * if it is in another currency and dated yesterday or later. Otherwise returns null.
- */
-export function findTripConversion({ space, ownMember, recentExpenses, entries, today }) {
-  const lastExpense =
-    entries.findLast(isNewExpense)?.operation.request ??
-    recentExpenses.find(({ createdByMemberId }) => createdByMemberId === ownMember.id);
+/** Returns `{ currency, rate }` until the day after the expense's date, and otherwise null. */
+export function parseConversion(storedText, today) {
+  if (!storedText) return null;
+  const { expenseDate, ...conversion } = JSON.parse(storedText);
+  return today <= addCalendarDays(expenseDate, 1) ? conversion : null;
+}
 
-  if (space.kind !== 'friend_group' || !lastExpense?.original) return null;
-  if (lastExpense.expenseDate < addCalendarDays(today, -1)) return null;
+/** Remembers the conversion of the last expense that this device added to `spaceId`. */
+export function useTripConversion(spaceId) {
+  const [storedText, setStoredText] = useSessionValue(`tripConversion.${spaceId}`);
   return {
-    currency: lastExpense.original.currency,
-    rate: getExchangeRate(lastExpense, space.currency),
+    conversion: parseConversion(storedText, getDeviceDate()),
+    rememberExpense: (expense, space) => setStoredText(serializeConversion(expense, space)),
   };
-}
-
-export function useTripConversion() {
-  const { space, ownMember } = useCurrentSpace();
-  const { recentExpenses } = useExpenseSuggestions(space.id);
-  const entries = useOutboxEntries(space.id);
-  return findTripConversion({ space, ownMember, recentExpenses, entries, today: getDeviceDate() });
 }
