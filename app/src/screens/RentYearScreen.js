@@ -20,7 +20,7 @@ import {
 import { ListSkeleton } from '../components/ui/skeletons';
 import { spacing } from '../config/theme';
 import { useFormatters } from '../hooks/useFormatters';
-import { useIsLargeText } from '../hooks/useWindowSize';
+import { useIsNarrowWindow } from '../hooks/useWindowSize';
 import { useRentYearQuery } from '../queries/dashboard';
 import { useShareExportMutation, useShareYearPaymentsMutation } from '../queries/exports';
 
@@ -52,9 +52,9 @@ function YearSummary({ year, properties }) {
   );
 }
 
-/** With large text `label` takes a line of its own, so that each amount stays under its heading. */
+/** On a narrow window `label` takes a line of its own, which leaves room for both amounts. */
 function TableRow({ label, charged, received, ...viewProps }) {
-  const isStacked = useIsLargeText();
+  const isStacked = useIsNarrowWindow();
   return (
     <View {...viewProps} style={!isStacked && styles.inlineRow}>
       <View style={!isStacked && styles.inlineLabel}>{label}</View>
