@@ -68,7 +68,13 @@ const styles = StyleSheet.create({
   checkbox: { flex: 1 },
   // An input or share that would leave the name less than this basis moves below it.
   wideCheckbox: { flexBasis: '42%' },
-  wrappingRow: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end', rowGap: 0 },
+  wrappingRow: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    paddingBottom: spacing.sm,
+  },
   memberSummary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1, paddingVertical: spacing.xs },
 });
