@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { expectText } from '../support/assertions';
 import { buildProfile } from '../support/builders';
-import { enterText, pressButton } from '../support/interactions';
+import { enterText, enterVerificationCode, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { createErrorReply, createReply, HTML_PAGE_REPLY } from '../support/startApiStub';
 
@@ -22,11 +22,6 @@ async function requestCode(routes, email = NEW_EMAIL) {
   return app;
 }
 
-/** One event, because the response can remove the field before a paste has blurred it. */
-async function enterCode() {
-  await enterText('6-digit code', '482916');
-}
-
 test('refuses the current email beside the field', async () => {
   await requestCode({}, profile.email);
 
@@ -36,7 +31,7 @@ test('refuses the current email beside the field', async () => {
 test('stays signed in after a wrong code', async () => {
   await requestCode({ 'PUT /profile/email': createErrorReply(400, 'invalid_email_change_code') });
 
-  await enterCode();
+  await enterVerificationCode('482916');
 
   await expectText(/That code is wrong/);
   expect(useSessionStore.getState().token).toBe('test-token');
@@ -44,7 +39,7 @@ test('stays signed in after a wrong code', async () => {
 
 test('offers another email when the address has an account', async () => {
   await requestCode({ 'PUT /profile/email': createErrorReply(409, 'email_taken') });
-  await enterCode();
+  await enterVerificationCode('482916');
 
   await pressButton('Use another email');
 
@@ -71,7 +66,7 @@ test('finishes once a refetch shows a change whose response was lost', async () 
     },
   });
 
-  await enterCode();
+  await enterVerificationCode('482916');
 
   await waitFor(() => expect(app.getCurrentRoute().name).toBe('Home'));
   expect(useSessionStore.getState().profile.email).toBe(NEW_EMAIL);

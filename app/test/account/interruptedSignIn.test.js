@@ -6,7 +6,7 @@ import { navigationRef } from '../../src/services/navigationRef';
 import { loadPendingSignIn, savePendingSignIn } from '../../src/services/pendingSignIn';
 import { expectText } from '../support/assertions';
 import { buildProfile } from '../support/builders';
-import { enterText, pressButton } from '../support/interactions';
+import { enterText, enterVerificationCode, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import {
   createErrorReply,
@@ -33,10 +33,6 @@ function renderSignedOut(routeName, routes) {
 function submitEmail() {
   fireEvent.changeText(screen.getByLabelText('Email'), EMAIL);
   return pressButton('Send code');
-}
-
-async function enterCode() {
-  await enterText('6-digit code', '123456');
 }
 
 describe('an email that is not confirmed', () => {
@@ -73,11 +69,11 @@ describe('a restart during sign-in', () => {
     const { api, restart } = await renderSignedOut('VerifyCode', {
       [SESSION_ROUTE]: HTML_PAGE_REPLY,
     });
-    await enterCode();
+    await enterVerificationCode('123456');
     await screen.findByRole('button', { name: 'Retry' });
 
     await restart();
-    await enterCode();
+    await enterVerificationCode('123456');
 
     await screen.findByRole('button', { name: 'Retry' });
     const [firstRequest, secondRequest] = api.getRequests(SESSION_ROUTE);
@@ -116,7 +112,7 @@ describe('a restart during sign-in', () => {
     });
 
     await restart();
-    await enterCode();
+    await enterVerificationCode('123456');
     await enterText('Your name', 'Mira');
     await pressButton('Get started');
 

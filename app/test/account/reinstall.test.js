@@ -81,7 +81,7 @@ test('keeps a sign-in that follows a reinstall', async () => {
 
 test.each([
   ['hanjip.language', 'en'],
-  ['hanjip.queryCache.000', '{}'],
+  ['hanjip.queryCache.000', JSON.stringify({ buster: '1:profile-id', timestamp: 0 })],
 ])('stays signed in after an update from 1.0.0 that stored only %s', async (key, value) => {
   const phone = await prepareIphone({ token: 'released-token', profile: buildProfile() });
   await AsyncStorage.setItem(key, value);

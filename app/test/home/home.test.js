@@ -1,7 +1,8 @@
 import { addCalendarDays, getLocalDate } from '@hanjip/domain/dates';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { advanceDateInBackground } from '../support/advanceDateInBackground';
+import { expectText } from '../support/assertions';
 import { PENDING_SPACE_ROUTES } from '../support/defaultRoutes';
 import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -27,7 +28,7 @@ describe('Home', () => {
     await renderHome({ spaces: [] });
 
     for (const name of [/Create property/, /Join with code/, /New friend group/]) {
-      expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+      await waitFor(() => expect(screen.getByRole('button', { name })).toBeOnTheScreen());
     }
   });
 
@@ -40,32 +41,32 @@ describe('Home', () => {
   test('adds the nets of one currency', async () => {
     await renderHome({ spaces: MIXED_CURRENCY_SPACES });
 
-    expect(await screen.findByText('₩18,000')).toBeOnTheScreen();
+    await expectText('₩18,000');
     expect(screen.getByText('Overall, you get back')).toBeOnTheScreen();
   });
 
   test('names the only space with an open balance', async () => {
     await renderHome({ spaces: [buildHomeSpace({ netMinor: 30_000 })] });
 
-    expect(await screen.findByText('in Mapo House')).toBeOnTheScreen();
+    await expectText('in Mapo House');
   });
 
   test('shows the net of another currency on its own line', async () => {
     await renderHome({ spaces: MIXED_CURRENCY_SPACES });
 
-    expect(await screen.findByText('In USD, you owe')).toBeOnTheScreen();
+    await expectText('In USD, you owe');
   });
 
   test('does not label nets that sum to zero as settled', async () => {
     await renderHome({ spaces: [5000, -5000].map((netMinor) => buildHomeSpace({ netMinor })) });
 
-    expect(await screen.findByText('Overall, you’re even')).toBeOnTheScreen();
+    await expectText('Overall, you’re even');
   });
 
   test('adds up the rent that is due instead of saying that all is settled', async () => {
     await renderHome({ attentionItems: [buildRentItem(-28), buildRentItem(3)] });
 
-    expect(await screen.findByText('₩900,000')).toBeOnTheScreen();
+    await expectText('₩900,000');
     expect(screen.queryByText('All settled up')).toBeNull();
   });
 
@@ -82,7 +83,7 @@ describe('Home', () => {
     const nextCharge = { ...charge, status: 'pending', isOverdue: false };
     await renderHome({ spaces: [buildHomeSpace({ nextCharge })] });
 
-    expect(await screen.findByText('Next: ₩450,000 on Jan 25')).toBeOnTheScreen();
+    await expectText('Next: ₩450,000 on Jan 25');
   });
 
   test('shows the next charge as overdue once its due date passes offline', async () => {
@@ -93,7 +94,7 @@ describe('Home', () => {
 
     await advanceDateInBackground(1);
 
-    expect(await screen.findByText('Overdue')).toBeOnTheScreen();
+    await expectText('Overdue');
   });
 
   test('shows what is left of a partly paid next charge', async () => {
@@ -101,19 +102,19 @@ describe('Home', () => {
     const nextCharge = { ...charge, status: 'pending', outstandingMinor: 250_000 };
     await renderHome({ spaces: [buildHomeSpace({ nextCharge })] });
 
-    expect(await screen.findByText('Next: ₩250,000 on Jan 25')).toBeOnTheScreen();
+    await expectText('Next: ₩250,000 on Jan 25');
   });
 
   test('asks for what is left of partly paid rent', async () => {
     await renderHome({ attentionItems: [{ ...buildRentItem(3), outstandingMinor: 250_000 }] });
 
-    expect(await screen.findByText('Mapo House · ₩250,000')).toBeOnTheScreen();
+    await expectText('Mapo House · ₩250,000');
   });
 
   test('counts the days to a due date on the device', async () => {
     await renderHome({ attentionItems: [-1, 0, 3].map(buildRentItem) });
 
-    expect(await screen.findByText('January rent is overdue')).toBeOnTheScreen();
+    await expectText('January rent is overdue');
     expect(screen.getByText('Rent is due today')).toBeOnTheScreen();
     expect(screen.getByText('Rent is due in 3 days')).toBeOnTheScreen();
   });
@@ -124,7 +125,7 @@ describe('Home', () => {
 
     await advanceDateInBackground(2);
 
-    expect(await screen.findByText('Rent is due tomorrow')).toBeOnTheScreen();
+    await expectText('Rent is due tomorrow');
   });
 
   test("opens a landlord's property on the Rent tab", async () => {
@@ -183,6 +184,6 @@ describe('Home', () => {
   test('opens on Home for a manager who also rents', async () => {
     await renderHome({ spaces: [MANAGED_SPACE, TENANT_SPACE] });
 
-    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+    await waitFor(() => expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected());
   });
 });

@@ -19,6 +19,8 @@ function renderHome(spaces) {
   return renderApp({
     routes: {
       'GET /home': buildHome({ spaces, spacesWithMembers }),
+      'GET /spaces/:spaceId': ({ params }) =>
+        spacesWithMembers.find(({ space }) => space.id === params.spaceId).space,
       'POST /spaces/:spaceId/settlement-plan': buildPlan(),
     },
   });

@@ -23,6 +23,7 @@ export function buildMember(overrides) {
     mergedMemberIds: [],
     moveInDate: null,
     moveOutDate: null,
+    isAwaitingMoveIn: false,
     hasMovedOut: false,
     ...overrides,
   };

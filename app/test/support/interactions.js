@@ -47,3 +47,11 @@ export function enterText(label, text) {
     (input) => userEvent.paste(input, text),
   );
 }
+
+/** One event, because the response to a complete code can remove the input during a paste. */
+export function enterVerificationCode(code) {
+  return interactWith(
+    () => screen.findByLabelText('6-digit code'),
+    (input) => void fireEvent.changeText(input, code),
+  );
+}
