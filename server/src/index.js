@@ -2,10 +2,10 @@ import { mkdir } from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
 import { readConfig } from './config.js';
 import { createLogger } from './createLogger.js';
-import { createMailer } from './createMailer.js';
 import { createServer } from './createServer.js';
 import { createPool } from './database/createPool.js';
 import { assertMigrated } from './database/runMigrations.js';
+import { createMailer } from './emails/createMailer.js';
 
 // Above the 15 s that requests, and then jobs, get to finish.
 const SHUTDOWN_TIMEOUT_MS = 35_000;

@@ -1,7 +1,7 @@
 import { readDatabaseUrl } from './config.js';
 import { createLogger } from './createLogger.js';
 import { createPool } from './database/createPool.js';
-import { deleteMessageAsOperator, setChatSuspension } from './features/chat/chatService.js';
+import { deleteMessageAsOperator, setChatSuspension } from './features/chat/operatorCommands.js';
 
 const USAGE =
   'Usage: npm run moderate -- delete-message MESSAGE_ID | suspend PROFILE_ID | unsuspend PROFILE_ID';

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { setChatSuspension } from '../../src/features/chat/chatService.js';
+import { setChatSuspension } from '../../src/features/chat/operatorCommands.js';
 import { assertError, assertStatus } from '../support/assertions.js';
 import { createChat } from '../support/chatBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';

@@ -30,7 +30,7 @@ function renderField({ t }, { label, error, attributes }) {
     ${error && html`<p id="error" class="error" role="alert">${t(`errors.${error.name}`, error)}</p>`}`;
 }
 
-function renderEmail(email) {
+function renderEmailAddress(email) {
   return html`<p class="address"><bdi>${email}</bdi></p>`;
 }
 
@@ -61,7 +61,7 @@ function renderCodeStep(texts, { email, error }) {
     autocomplete="one-time-code"`,
   });
   return renderNotice({ iconName: 'mail', ...t('verify') }, [
-    renderEmail(email),
+    renderEmailAddress(email),
     renderForm({ action: 'verifyCode', label: t('continue'), variant: 'primary' }, field),
     renderForm(
       { action: 'requestCode', label: t('resend'), variant: 'text' },
@@ -73,7 +73,7 @@ function renderCodeStep(texts, { email, error }) {
 
 function renderNoAccountStep({ t }, { email }) {
   return renderNotice({ iconName: 'mail', ...t('noAccount') }, [
-    renderEmail(email),
+    renderEmailAddress(email),
     renderForm({ action: 'cancel', label: t('otherEmail'), variant: 'primary' }),
   ]);
 }
@@ -81,7 +81,7 @@ function renderNoAccountStep({ t }, { email }) {
 function renderBlockedStep(texts, { email, plan }) {
   const { t, language } = texts;
   return [
-    renderNotice({ iconName: 'lock', tone: 'warning', ...t('blocked') }, renderEmail(email)),
+    renderNotice({ iconName: 'lock', tone: 'warning', ...t('blocked') }, renderEmailAddress(email)),
     renderBlockers(texts, plan.blockers),
     html`<div class="section">
       <a class="button primary" href="?lang=${language}">${t('checkAgain')}</a>
@@ -98,7 +98,7 @@ function renderConfirmStep(texts, { email, profileId, plan }) {
       ${t('acknowledge')}
     </label>`;
   return [
-    renderNotice({ iconName: 'trash', tone: 'danger', ...t('confirm') }, renderEmail(email)),
+    renderNotice({ iconName: 'trash', tone: 'danger', ...t('confirm') }, renderEmailAddress(email)),
     renderEffects(texts, plan),
     html`<div class="card stack">
       ${renderForm({ action: 'confirmDeletion', label: t('submit'), variant: 'danger' }, fields)}

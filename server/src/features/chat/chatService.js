@@ -1,4 +1,3 @@
-import { withSpaceTransaction } from '../../database/spaceLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { assertSelfOrManager, withSpaceLock } from '../../http/permissions.js';
@@ -11,13 +10,12 @@ import {
   deleteReadChatNotification,
   eraseMessage,
   findMessage,
-  findMessageLocation,
   findOwnMessage,
   insertMessage,
   listMessages,
   listNotifiableMemberIds,
 } from './chatQueries.js';
-import { isChatSuspended, updateChatSuspension } from './suspensionQueries.js';
+import { isChatSuspended } from './suspensionQueries.js';
 
 export function getMessagePage({ pool }, membership, { cursor, beforeSequenceNumber }) {
   const sortKey = beforeSequenceNumber ? [beforeSequenceNumber] : cursor;
@@ -87,7 +85,7 @@ export function createMessage(context, membership, input) {
 }
 
 /** Deleting the notifications also cancels their pending pushes. A repeat changes nothing. */
-async function removeMessage(transaction, { spaceId, messageId }) {
+export async function removeMessage(transaction, { spaceId, messageId }) {
   if ((await eraseMessage(transaction, { spaceId, messageId })) === 0) return;
   await deleteNotifications(transaction, { spaceId, type: 'chat_message', params: { messageId } });
   await publishEvent(transaction, { type: 'chat.message', spaceId });
@@ -100,19 +98,4 @@ export function deleteMessage(context, membership, messageId) {
     assertSelfOrManager(member, message.authorMemberId);
     await removeMessage(transaction, { spaceId: space.id, messageId: message.id });
   });
-}
-
-/** Deletes a message of any space, without a permission check. */
-export async function deleteMessageAsOperator(pool, messageId) {
-  const location = await findMessageLocation(pool, messageId);
-  if (!location) throw new Error(`No message has messageId=${messageId}`);
-  await withSpaceTransaction(pool, location.spaceId, (transaction) =>
-    removeMessage(transaction, location),
-  );
-}
-
-/** A suspended account sends no chat message in any space, and can still do everything else. */
-export async function setChatSuspension(pool, { profileId, isSuspended }) {
-  const rowCount = await updateChatSuspension(pool, { profileId, isSuspended });
-  if (rowCount === 0) throw new Error(`No account has profileId=${profileId}`);
 }

@@ -3,7 +3,7 @@ import { Router } from 'express';
 import { sendCsv } from '../../csv/sendCsv.js';
 import { createParallelRequestLimit } from '../../http/rateLimits.js';
 import { parseInput } from '../../http/validation.js';
-import { iterateRentPaymentRows } from '../rent/rentExports.js';
+import { iterateRentPaymentRows } from '../exports/rentExports.js';
 import { getDashboard, getYearTotals } from './dashboardService.js';
 
 export function createDashboardRouter(context) {

@@ -198,3 +198,11 @@ export function setExpenseDeletedAt(transaction, expenseId, deletedAt) {
     deletedAt,
   ]);
 }
+
+export function listExpensesByIds(database, spaceId, expenseIds) {
+  return queryExpenses(
+    database,
+    `${SELECT_EXPENSES} WHERE space_id = $1 AND id = ANY ($2) ORDER BY sequence_number DESC`,
+    [spaceId, expenseIds],
+  );
+}

@@ -1,4 +1,4 @@
-import { executeStatement, queryRow, queryRows } from '../../database/queries.js';
+import { queryRows } from '../../database/queries.js';
 import { queryExpenses, SELECT_EXPENSES } from './expenseQueries.js';
 
 /** Lists the latest expense of each title among the latest `expenseCount` expenses, latest first. */
@@ -17,14 +17,6 @@ export function listLatestTitleUses(database, spaceId, expenseCount) {
      ) AS title_uses
      ORDER BY sequence_number DESC`,
     [spaceId, expenseCount],
-  );
-}
-
-export function listExpensesByIds(database, spaceId, expenseIds) {
-  return queryExpenses(
-    database,
-    `${SELECT_EXPENSES} WHERE space_id = $1 AND id = ANY ($2) ORDER BY sequence_number DESC`,
-    [spaceId, expenseIds],
   );
 }
 
@@ -53,26 +45,4 @@ export async function findLastPercentExpense(database, spaceId) {
     [spaceId],
   );
   return expense;
-}
-
-export function findDefaultSplit(database, spaceId) {
-  return queryRow(
-    database,
-    'SELECT split_mode, participants, resident_ids FROM default_splits WHERE space_id = $1',
-    [spaceId],
-  );
-}
-
-export function upsertDefaultSplit(transaction, spaceId, { splitMode, participants, residentIds }) {
-  return executeStatement(
-    transaction,
-    `INSERT INTO default_splits (space_id, split_mode, participants, resident_ids)
-     VALUES ($1, $2, $3, $4)
-     ON CONFLICT (space_id) DO UPDATE SET split_mode = $2, participants = $3, resident_ids = $4`,
-    [spaceId, splitMode, JSON.stringify(participants), residentIds],
-  );
-}
-
-export function deleteDefaultSplit(transaction, spaceId) {
-  return executeStatement(transaction, 'DELETE FROM default_splits WHERE space_id = $1', [spaceId]);
 }

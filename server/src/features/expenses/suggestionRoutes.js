@@ -2,13 +2,8 @@ import { defaultSplitSchema } from '@hanjip/domain/schemas/expenseSchemas';
 import { Router } from 'express';
 
 import { parseInput } from '../../http/validation.js';
-import {
-  getDefaultSplit,
-  getExpenseSuggestions,
-  listUsualSplitParticipants,
-  removeDefaultSplit,
-  saveDefaultSplit,
-} from './suggestionService.js';
+import { getDefaultSplit, removeDefaultSplit, saveDefaultSplit } from './defaultSplitService.js';
+import { getExpenseSuggestions, listUsualSplitParticipants } from './suggestionService.js';
 
 export function createSuggestionRouter(context) {
   const router = Router();

@@ -5,8 +5,8 @@ import { sendCsv } from '../../csv/sendCsv.js';
 import { requireManager, requireProperty } from '../../http/permissions.js';
 import { createParallelRequestLimit } from '../../http/rateLimits.js';
 import { parseInput } from '../../http/validation.js';
-import { iterateRentLedgerRows } from '../rent/rentExports.js';
-import { iterateExpenseRows } from './exportService.js';
+import { iterateExpenseRows } from './expenseExport.js';
+import { iterateRentLedgerRows } from './rentExports.js';
 
 export function createExportRouter(context) {
   const router = Router();

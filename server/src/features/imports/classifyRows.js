@@ -1,10 +1,10 @@
 import { MAX_AMOUNT_MINOR } from '@hanjip/domain/money';
 
-import { mapInBatches } from '../../csv/batches.js';
 import { getColumnId } from '../../csv/personColumns.js';
+import { mapInBatches } from './batches.js';
 import { buildEntry, convertCost } from './buildEntry.js';
 import { compactEntry } from './compactEntries.js';
-import { createFingerprinter, describeEntry, describeRow } from './fingerprints.js';
+import { createFingerprinter, describeEntry, describeRow } from './rowFingerprints.js';
 
 function findConversionSkipCode(row, { rate, currency }) {
   if (row.currency === currency) return null;

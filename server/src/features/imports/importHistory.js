@@ -1,9 +1,9 @@
 import { memoize } from '@hanjip/domain/memoize';
 
-import { mapInBatches } from '../../csv/batches.js';
 import { ApiError } from '../../http/ApiError.js';
 import { iterateLedgerEntries } from '../exports/exportQueries.js';
 import { listMembers } from '../members/memberQueries.js';
+import { mapInBatches } from './batches.js';
 import { addEntryNets, compactEntry } from './compactEntries.js';
 import { listImportedPeople, listImportedRows, listImports } from './importQueries.js';
 

@@ -89,12 +89,6 @@ export function upsertImportedPeople(transaction, spaceId, people) {
   );
 }
 
-export function clearMemberDeparture(transaction, memberId) {
-  return executeStatement(transaction, 'UPDATE members SET left_at = NULL WHERE id = $1', [
-    memberId,
-  ]);
-}
-
 /** A file has no time of day, so each settlement is recorded at noon in the space's time zone. */
 export function insertSettlementBatch(transaction, { space, memberId }, settlements) {
   return executeStatement(

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { MAX_MEMBER_COUNT } from '@hanjip/domain/schemas/memberSchemas';
 
-import { iterateBatches, mapInBatches } from '../../csv/batches.js';
 import { withSnapshot } from '../../database/withTransaction.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
@@ -10,6 +9,7 @@ import { withManagerLock } from '../../http/permissions.js';
 import { publishEvent } from '../../realtime/events.js';
 import { insertExpenseBatch, insertPayersAndShares } from '../expenses/expenseQueries.js';
 import { insertNamedMember, markMemberDeparted } from '../members/memberQueries.js';
+import { iterateBatches, mapInBatches } from './batches.js';
 import { describeChoice, describePlan } from './describePlan.js';
 import { loadHistory } from './importHistory.js';
 import {

@@ -13,7 +13,7 @@ import {
 } from '../../csv/splitwiseFormat.js';
 import { ApiError } from '../../http/ApiError.js';
 import { resolveMembers } from '../balances/ledgerMembers.js';
-import { createFingerprinter, describeRow } from './fingerprints.js';
+import { createFingerprinter, describeRow } from './rowFingerprints.js';
 
 /** A key survives a change of letter case and a removal, and differs between equal names. */
 function listPersonKeys(labels) {

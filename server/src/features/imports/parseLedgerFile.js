@@ -3,10 +3,10 @@ import { CURRENCY_CODES } from '@hanjip/domain/money';
 import { normalizeName } from '@hanjip/domain/names';
 import { MAX_EXPENSE_TITLE_LENGTH } from '@hanjip/domain/schemas/expenseSchemas';
 
-import { mapInBatches } from '../../csv/batches.js';
 import { HEADER_LABELS, truncateText } from '../../csv/splitwiseFormat.js';
 import { unescapeFormula } from '../../csv/writeCsv.js';
 import { ApiError } from '../../http/ApiError.js';
+import { mapInBatches } from './batches.js';
 import { detectDecimalMark, isNumberText } from './parseAmounts.js';
 import { detectDateOrder } from './parseDates.js';
 import { CURRENCY_CODE, parseRow, parseTotal } from './parseRow.js';

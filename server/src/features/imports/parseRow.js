@@ -2,13 +2,13 @@ import { sumIntegers } from '@hanjip/domain/allocation';
 import { memoize } from '@hanjip/domain/memoize';
 import { CURRENCY_CODES, MAX_AMOUNT_MINOR } from '@hanjip/domain/money';
 
-import { mapInBatches } from '../../csv/batches.js';
 import {
   isPayerMark,
   isPaymentLabel,
   parseCategory,
   parseSettlementNote,
 } from '../../csv/splitwiseFormat.js';
+import { mapInBatches } from './batches.js';
 import { MILLIS_PER_MINOR, parseMillis, roundToMinor, roundToZeroSum } from './parseAmounts.js';
 import { parseDate } from './parseDates.js';
 

@@ -1,10 +1,11 @@
-import { iterateBatches } from '../../csv/batches.js';
 import { withSnapshot } from '../../database/withTransaction.js';
 import { withManagerLock } from '../../http/permissions.js';
 import { publishEvent, publishEvents } from '../../realtime/events.js';
 import { insertActivity } from '../activities/activityQueries.js';
 import { assertNoneDeparted } from '../balances/ledgerMembers.js';
+import { clearMemberDeparture } from '../members/memberQueries.js';
 import { assertBelowMemberLimit } from '../members/memberService.js';
+import { iterateBatches } from './batches.js';
 import {
   calculateNets,
   classifyDepartedMembers,
@@ -14,12 +15,7 @@ import {
   loadHistory,
   subtractImports,
 } from './importHistory.js';
-import {
-  clearMemberDeparture,
-  listImports,
-  markEntriesDeleted,
-  markImportsUndone,
-} from './importQueries.js';
+import { listImports, markEntriesDeleted, markImportsUndone } from './importQueries.js';
 
 // An `origin` is `{ space, member, now }`: where, by whom and when a change is made.
 

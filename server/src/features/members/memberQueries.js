@@ -170,3 +170,9 @@ export function markMemberDeparted(transaction, memberId, now) {
   const sql = 'UPDATE members SET left_at = $2 WHERE id = $1 RETURNING profile_id';
   return queryRow(transaction, sql, [memberId, now]);
 }
+
+export function clearMemberDeparture(transaction, memberId) {
+  return executeStatement(transaction, 'UPDATE members SET left_at = NULL WHERE id = $1', [
+    memberId,
+  ]);
+}

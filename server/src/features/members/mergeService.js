@@ -5,12 +5,8 @@ import { withManagerLock } from '../../http/permissions.js';
 import { publishEvents } from '../../realtime/events.js';
 import { getNetMinor } from '../balances/balanceQueries.js';
 import { listMemberBillRows, replaceBillParticipants } from '../bills/billQueries.js';
-import { replaceExpenses } from '../expenses/expenseQueries.js';
-import {
-  findDefaultSplit,
-  listExpensesByIds,
-  upsertDefaultSplit,
-} from '../expenses/suggestionQueries.js';
+import { findDefaultSplit, upsertDefaultSplit } from '../expenses/defaultSplitQueries.js';
+import { listExpensesByIds, replaceExpenses } from '../expenses/expenseQueries.js';
 import { revokeTakeOverInvites } from '../invites/inviteQueries.js';
 import { updateNotifications } from '../notifications/notificationQueries.js';
 import { notifyMembers } from '../notifications/notificationService.js';

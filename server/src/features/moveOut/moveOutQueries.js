@@ -9,21 +9,21 @@ function toSettlement({ statement, ...settlement }) {
   return { ...settlement, ...statement };
 }
 
-export async function findSettlement(database, { spaceId, memberId, settlementId }) {
+export async function findMoveOutSettlement(database, { spaceId, memberId, settlementId }) {
   const sql = `${SELECT_SETTLEMENTS} AND member_id = $2 AND settlement.id = $3`;
   const row = await queryRow(database, sql, [spaceId, memberId, settlementId]);
   return row && toSettlement(row);
 }
 
 /** Returns null if the tenancy has not been settled. */
-export async function findLatestSettlement(database, { spaceId, tenancyId }) {
+export async function findLatestMoveOutSettlement(database, { spaceId, tenancyId }) {
   const sql = `${SELECT_SETTLEMENTS} AND tenancy_id = $2 ORDER BY sequence_number DESC LIMIT 1`;
   const row = await queryRow(database, sql, [spaceId, tenancyId]);
   return row ? toSettlement(row) : null;
 }
 
 /** Inserts nothing if the id is taken. */
-export function insertSettlement(transaction, { space, tenancy, now }, settlement) {
+export function insertMoveOutSettlement(transaction, { space, tenancy, now }, settlement) {
   const { id, statement, settledBy } = settlement;
   return executeStatement(
     transaction,

@@ -13,12 +13,20 @@ import { getNetMinor } from '../balances/balanceQueries.js';
 import { listUnbilledBills } from '../bills/billViews.js';
 import { findDeposit } from '../deposits/depositQueries.js';
 import { getDepositKey, readDeposit, recordDepositEntry } from '../deposits/depositService.js';
-import { listRentAccounts } from '../rent/accountQueries.js';
-import { changeRentAccount, saveRentAccount, updateRentAccounts } from '../rent/accountStore.js';
 import { recordPayment, recordRefund } from '../rent/paymentRecords.js';
+import { listRentAccounts } from '../rent/rentAccountQueries.js';
+import {
+  changeRentAccount,
+  saveRentAccount,
+  updateRentAccounts,
+} from '../rent/rentAccountStore.js';
 import { notifyTenant } from '../rent/rentEvents.js';
 import { findTenancyId } from '../tenancies/tenancyQueries.js';
-import { findLatestSettlement, findSettlement, insertSettlement } from './moveOutQueries.js';
+import {
+  findLatestMoveOutSettlement,
+  findMoveOutSettlement,
+  insertMoveOutSettlement,
+} from './moveOutQueries.js';
 
 function listBlockers({ unpaidRentMinor, upcomingRentMinor, creditMinor }, heldMinor) {
   return [
@@ -73,7 +81,7 @@ export function getMoveOutStatement({ pool, clock }, { space, member }, memberId
       moveOutOffer: account.tenancy.moveOutPart ? null : getMoveOutOffer(account),
       isClear: netMinor === 0 && prepaidRentMinor === 0 && blockers.length === 0,
       canSettle: figures.endDate !== null && hasAmountToSettle(figures),
-      settlement: await findLatestSettlement(snapshot, { spaceId, tenancyId }),
+      settlement: await findLatestMoveOutSettlement(snapshot, { spaceId, tenancyId }),
     };
   });
 }
@@ -111,7 +119,7 @@ async function settleAccount(transaction, context, { membership, account }, inpu
   }
   await closeAccount(transaction, { membership, account }, { figures, method: input.method });
   const settlement = { id: input.id, statement: figures, settledBy: membership.member.id };
-  await insertSettlement(transaction, account, settlement);
+  await insertMoveOutSettlement(transaction, account, settlement);
 
   const { memberId } = account.tenancy;
   const { refundMinor } = figures;
@@ -127,7 +135,8 @@ async function settleAccount(transaction, context, { membership, account }, inpu
 export function settleMoveOut(context, requestMembership, memberId, input) {
   return withManagerLock(context.pool, requestMembership, (transaction, membership) => {
     const tenant = { spaceId: membership.space.id, memberId };
-    const findStored = () => findSettlement(transaction, { ...tenant, settlementId: input.id });
+    const findStored = () =>
+      findMoveOutSettlement(transaction, { ...tenant, settlementId: input.id });
     return createOnce(transaction, {
       resourceType: 'move_out',
       membership,

@@ -9,7 +9,6 @@ import {
   assertSpaceCurrency,
   withManagerLock,
 } from '../../http/permissions.js';
-import { changeRentAccount, saveRentAccount } from './accountStore.js';
 import {
   findStoredCharge,
   insertCharge,
@@ -17,6 +16,7 @@ import {
   markChargeDuplicate,
 } from './chargeQueries.js';
 import { listReceipts } from './receiptQueries.js';
+import { changeRentAccount, saveRentAccount } from './rentAccountStore.js';
 import { describeCharge, notifyTenant } from './rentEvents.js';
 
 const PAGE_SIZE = 100;

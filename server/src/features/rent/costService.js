@@ -7,7 +7,6 @@ import { withManagerLock } from '../../http/permissions.js';
 import { loadSequencePage } from '../../http/sequencePagination.js';
 import { listMembers } from '../members/memberQueries.js';
 import { createNotifications } from '../notifications/notificationService.js';
-import { reviseRentAccounts } from './accountStore.js';
 import {
   findCost,
   insertCost,
@@ -15,6 +14,7 @@ import {
   listCostTenancies,
   markCostDeleted,
 } from './costQueries.js';
+import { reviseRentAccounts } from './rentAccountStore.js';
 
 export function getCostPage({ pool }, { space }, { cursor }) {
   return loadSequencePage(cursor, (range) => listCosts(pool, { spaceId: space.id, ...range }));

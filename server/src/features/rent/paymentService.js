@@ -4,7 +4,6 @@ import { ApiError } from '../../http/ApiError.js';
 import { createOnce } from '../../http/idempotency.js';
 import { assertSpaceCurrency, withManagerLock } from '../../http/permissions.js';
 import { findDeposit } from '../deposits/depositQueries.js';
-import { changeRentAccount } from './accountStore.js';
 import { assertChargeNotVoided } from './chargeService.js';
 import { findPayment, updatePayment } from './paymentQueries.js';
 import {
@@ -13,6 +12,7 @@ import {
   recordRefund,
   reversePayment,
 } from './paymentRecords.js';
+import { changeRentAccount } from './rentAccountStore.js';
 import { notifyTenant, publishTenantEvent } from './rentEvents.js';
 
 function getCorrectableValues({ amountMinor, paidDate, method, note, chargeId }) {

@@ -11,7 +11,6 @@ import {
 import { notifyManagers } from '../notifications/notificationService.js';
 import { withUploadedPhotos } from '../photos/photoUploads.js';
 import { listTenancyIds } from '../tenancies/tenancyQueries.js';
-import { updateRentAccounts } from './accountStore.js';
 import { assertChargeUnpaid, changeChargeAccount, getCharge } from './chargeService.js';
 import { findPayment } from './paymentQueries.js';
 import { assertNotInFuture, recordPayment } from './paymentRecords.js';
@@ -23,6 +22,7 @@ import {
   listReceipts,
   updateReceiptDecision,
 } from './receiptQueries.js';
+import { updateRentAccounts } from './rentAccountStore.js';
 import { describeCharge, notifyTenant } from './rentEvents.js';
 
 const RESOURCE_TYPE = 'receipt';

@@ -4,9 +4,9 @@ import { ApiError } from '../../http/ApiError.js';
 import { publishEvents } from '../../realtime/events.js';
 import { findDeposit } from '../deposits/depositQueries.js';
 import { findTenancy, listTenancyIds } from '../tenancies/tenancyQueries.js';
-import { updateRentAccounts } from './accountStore.js';
 import { markChargeDuplicate } from './chargeQueries.js';
 import { listCommonCosts, updateCostShares } from './costQueries.js';
+import { updateRentAccounts } from './rentAccountStore.js';
 import { absorbTenancy, listChargePairs, moveChargeRecords } from './rentMergeQueries.js';
 
 // A `merge` is `{ spaceId, sourceMemberId, targetMemberId }`, and `keptTerms` is 'source' or 'target'.

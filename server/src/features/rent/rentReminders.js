@@ -1,7 +1,7 @@
 import { sumAmounts } from '@hanjip/domain/rentCharges';
 import { processSpaceBatches } from '../../jobs/spaceBatches.js';
 import { createNotifications } from '../notifications/notificationService.js';
-import { HAS_UNSENT_REMINDER, insertUnsentReminders } from './reminderQueries.js';
+import { HAS_UNSENT_RENT_REMINDER, insertUnsentRentReminders } from './rentReminderQueries.js';
 
 const NOTIFICATION_TYPES = { before_due: 'rent_due_soon', overdue: 'rent_overdue' };
 
@@ -27,10 +27,10 @@ function combineOverdueReminders(reminders) {
 export function sendRentReminders(context) {
   const now = context.clock.now();
   return processSpaceBatches(context, {
-    dueCondition: HAS_UNSENT_REMINDER,
+    dueCondition: HAS_UNSENT_RENT_REMINDER,
     now,
     processSpaces: async (transaction, spaceIds) => {
-      const reminders = await insertUnsentReminders(transaction, { spaceIds, now });
+      const reminders = await insertUnsentRentReminders(transaction, { spaceIds, now });
       await createNotifications(
         transaction,
         context,

@@ -6,7 +6,7 @@ import { parseWriteInput } from '../../http/idempotency.js';
 import { buildList } from '../../http/pagination.js';
 import { assertSelfOrManager, requireManager, requireProperty } from '../../http/permissions.js';
 import { parseId, parseInput } from '../../http/validation.js';
-import { getTenancy } from '../rent/accountStore.js';
+import { getTenancy } from '../rent/rentAccountStore.js';
 import { listTenancies } from './tenancyQueries.js';
 import { previewRentDayChange, saveTenancy } from './tenancyService.js';
 

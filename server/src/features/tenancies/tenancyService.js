@@ -5,13 +5,13 @@ import { assertSpaceCurrency, withManagerLock } from '../../http/permissions.js'
 import { editOnce } from '../../http/versionedEdits.js';
 import { publishEvent } from '../../realtime/events.js';
 import { recordOpeningDeposit } from '../deposits/depositService.js';
-import { listRentAccounts } from '../rent/accountQueries.js';
+import { listRentAccounts } from '../rent/rentAccountQueries.js';
 import {
   changeRentAccount,
   getTenancy,
   saveRentAccount,
   updateRentAccounts,
-} from '../rent/accountStore.js';
+} from '../rent/rentAccountStore.js';
 import { notifyTenant, publishTenantEvent } from '../rent/rentEvents.js';
 import { lockSpace } from '../spaces/spaceQueries.js';
 import { closeTenancy, findTenancy, insertTenancy, listTenancies } from './tenancyQueries.js';

@@ -11,9 +11,9 @@ import { buildList } from '../../http/pagination.js';
 import { requireManager, requireProperty, withManagerLock } from '../../http/permissions.js';
 import { parseId, parseInput } from '../../http/validation.js';
 import { sendPhoto } from '../photos/photoStorage.js';
-import { listPastHomes } from './accountQueries.js';
-import { getPastAccount, getPastReceiptPath, getRentAccount } from './accountService.js';
 import { correctPayment, createPayment, createRefund, undoPayment } from './paymentService.js';
+import { listPastHomes } from './rentAccountQueries.js';
+import { getPastAccount, getPastReceiptPath, getRentAccount } from './rentAccountService.js';
 import { getRentGrid } from './rentGrid.js';
 
 const MEMBER_PATH = '/spaces/:spaceId/members/:memberId';

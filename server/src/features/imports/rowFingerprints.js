@@ -1,7 +1,5 @@
 import { createHash } from 'node:crypto';
-
 import { getSignedAmount } from '@hanjip/domain/expenses';
-
 import { normalizeText } from '../../csv/splitwiseFormat.js';
 import { addEntryNets } from './compactEntries.js';
 

@@ -21,10 +21,10 @@ const UNSENT_REMINDERS = `
       WHERE reminders.rent_charge_id = rent_charges.id AND reminders.kind = reminder.kind
     )`;
 
-export const HAS_UNSENT_REMINDER = `(SELECT true FROM (${UNSENT_REMINDERS}) AS unsent LIMIT 1)`;
+export const HAS_UNSENT_RENT_REMINDER = `(SELECT true FROM (${UNSENT_REMINDERS}) AS unsent LIMIT 1)`;
 
 /** Records the reminders as sent, and returns each with its charge and tenant. */
-export function insertUnsentReminders(transaction, { spaceIds, now }) {
+export function insertUnsentRentReminders(transaction, { spaceIds, now }) {
   return queryRows(
     transaction,
     `WITH inserted_reminders AS (

@@ -2,7 +2,6 @@ import { getLocalDate } from '@hanjip/domain/dates';
 import { getSignedAmount } from '@hanjip/domain/expenses';
 import { toDecimalString } from '@hanjip/domain/money';
 import { addNetEffects } from '@hanjip/domain/netEffects';
-
 import { combineMembers, planPersonColumns } from '../../csv/personColumns.js';
 import {
   formatPayerMark,

@@ -4,7 +4,7 @@ import { isVoided } from '@hanjip/domain/rentCharges';
 import { translate } from '../../i18n/translate.js';
 import { iterateYearPayments } from '../dashboard/dashboardQueries.js';
 import { listMembers } from '../members/memberQueries.js';
-import { listPeriodCharges } from './chargeQueries.js';
+import { listPeriodCharges } from '../rent/chargeQueries.js';
 
 const LEDGER_COLUMNS = [
   'period',

@@ -7,8 +7,8 @@ import { TERM_FIELDS } from '@hanjip/domain/rentTerms';
 import { ApiError } from '../../http/ApiError.js';
 import { publishEvents } from '../../realtime/events.js';
 import { findTenancy, updateTenancies } from '../tenancies/tenancyQueries.js';
-import { listRentAccounts } from './accountQueries.js';
 import { upsertCharges } from './chargeQueries.js';
+import { listRentAccounts } from './rentAccountQueries.js';
 import { buildTenantEvent, publishTenantEvent } from './rentEvents.js';
 
 // Every write to charges and tenancies passes through this file, under the space's lock.

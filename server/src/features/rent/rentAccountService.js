@@ -4,11 +4,11 @@ import { withSnapshot } from '../../database/withTransaction.js';
 import { ApiError } from '../../http/ApiError.js';
 import { assertSelfOrManager } from '../../http/permissions.js';
 import { readDeposit } from '../deposits/depositService.js';
-import { findLatestSettlement } from '../moveOut/moveOutQueries.js';
+import { findLatestMoveOutSettlement } from '../moveOut/moveOutQueries.js';
 import { findTenancyId, listTenancyDates } from '../tenancies/tenancyQueries.js';
-import { getMemberNames, listPastHomes, listRentAccounts } from './accountQueries.js';
 import { listReceiptsOfCharges } from './receiptQueries.js';
 import { getReceiptPhotoPath } from './receiptService.js';
+import { getMemberNames, listPastHomes, listRentAccounts } from './rentAccountQueries.js';
 
 /** The ids of those who recorded, corrected, decided or undid any of `records`. */
 function listActorIds(records) {
@@ -27,7 +27,10 @@ async function readAccount(database, { clock }, tenancyId) {
   const chargeIds = charges.map(({ id }) => id);
   const receipts = await listReceiptsOfCharges(database, chargeIds);
   const deposit = await readDeposit(database, { spaceId: space.id, tenancyId });
-  const moveOutSettlement = await findLatestSettlement(database, { spaceId: space.id, tenancyId });
+  const moveOutSettlement = await findLatestMoveOutSettlement(database, {
+    spaceId: space.id,
+    tenancyId,
+  });
   const tenancyDates = await listTenancyDates(database, memberId);
 
   const { entries, deletedEntries } = deposit;
