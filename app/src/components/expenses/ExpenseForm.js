@@ -18,9 +18,8 @@ import { SpaceSwitcher } from '../home/SpaceSwitcher';
 import { usePhotoForm } from '../photos/usePhotoForm';
 import { SplitEditor } from '../splits/SplitEditor';
 import { SplitSubmitButton } from '../splits/SplitSubmitButton';
-import { useFormValue } from '../splits/useSplitPreview';
 import { Banner, Chip, FormScreen } from '../ui';
-import { FormTextField } from '../ui/form';
+import { FormTextField, useFormValue } from '../ui/form';
 import { AmountKeys, useAmountKeys } from './AmountKeys';
 import { ExpenseAmountField, PasteButton, useExpenseAmount } from './ExpenseAmountField';
 import { addExpensePhotos, AddPhotoButton, ExpensePhotosField } from './ExpensePhotosField';
@@ -36,13 +35,13 @@ function SameAmountWarning({ form }) {
   const { t } = useTranslation();
   const { space, ownMember, getMemberName } = useCurrentSpace();
   const { amountMinor } = useExpenseAmount(form);
-  const settledMinor = useDebouncedValue(amountMinor, SAME_AMOUNT_DELAY_MS);
+  const debouncedMinor = useDebouncedValue(amountMinor, SAME_AMOUNT_DELAY_MS);
   const expenseDate = useFormValue(form, 'expenseDate');
   const isRefund = useFormValue(form, 'isRefund');
-  const match = useSameAmountExpenses(space.id, { amountMinor: settledMinor, expenseDate }).find(
+  const match = useSameAmountExpenses(space.id, { amountMinor: debouncedMinor, expenseDate }).find(
     (other) => other.createdByMemberId !== ownMember.id && Boolean(other.isRefund) === isRefund,
   );
-  if (!match || settledMinor !== amountMinor) return null;
+  if (!match || debouncedMinor !== amountMinor) return null;
 
   const values = { name: getMemberName(match.createdByMemberId), title: match.title };
   return <Banner tone="warning" message={t('expenseForm.sameAmount', values)} />;
@@ -67,7 +66,6 @@ function OptionalFields({ form }) {
         {!hasNote && (
           <Chip
             role="button"
-            aria-checked={undefined}
             icon="note-text-outline"
             label={t('expenseForm.addNote')}
             onPress={() => form.setFieldValue('note', '')}

@@ -49,7 +49,7 @@ function describeDueRent(item, context) {
 function getRejectionTitle({ resourceType, stored, operation: { request } }, { t, formatters }) {
   if (resourceType === 'settlement') {
     const amount = formatters.formatMoney(request.amountMinor, request.currency);
-    return t('outbox.rejectedPayment', { amount });
+    return t('outbox.rejectedSettlement', { amount });
   }
   if (resourceType === 'expensePhoto') return t('outbox.rejectedPhoto');
   if (stored) return t('outbox.rejectedChange', { title: stored.title });

@@ -40,7 +40,7 @@ function describeCharge({ charge }, { space: { currency } }, wording) {
   };
 }
 
-function describeTransfer({ payment }, { t, formatFullDate }) {
+function describePaymentOrRefund({ payment }, { t, formatFullDate }) {
   return {
     subtitle: formatFullDate(payment.paidDate),
     note: payment.note,
@@ -53,7 +53,7 @@ function describePayment(entry, _account, wording) {
   const { payment, receipts } = entry;
   const hasPhoto = receipts.some((receipt) => receipt.hasPhoto);
   return {
-    ...describeTransfer(entry, wording),
+    ...describePaymentOrRefund(entry, wording),
     icon: hasPhoto ? 'file-check-outline' : PAYMENT_METHOD_ICONS[payment.method],
     tone: payment.undoneAt ? 'neutral' : 'success',
     title: wording.t(hasPhoto ? 'receipts.verified' : `rentPayment.paidBy.${payment.method}`),
@@ -64,7 +64,7 @@ function describePayment(entry, _account, wording) {
 
 function describeRefund(entry, _account, wording) {
   return {
-    ...describeTransfer(entry, wording),
+    ...describePaymentOrRefund(entry, wording),
     icon: 'cash-refund',
     tone: 'info',
     title: wording.t('rentPayment.refunded'),

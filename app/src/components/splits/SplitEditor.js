@@ -9,11 +9,12 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { DatePickerSheet } from '../../modals/DatePickerSheet';
 import { PickerSheet } from '../../modals/PickerSheet';
 import { IconTile, SegmentedControl, SelectField, Text } from '../ui';
+import { useFormValue } from '../ui/form';
 import { DefaultSplitActions, isSameSplit } from './DefaultSplitActions';
 import { addItem, ItemList } from './ItemList';
 import { ParticipantList } from './ParticipantList';
 import { createMonthPeriod } from './splitDraft';
-import { useDraftUpdater, useFormValue, useSplitContext, useSplitPreview } from './useSplitPreview';
+import { useDraftUpdater, useSplitContext, useSplitPreview } from './useSplitPreview';
 
 const MORE_TAB = 'more';
 

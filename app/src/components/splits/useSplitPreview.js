@@ -6,8 +6,6 @@ import { useFormValue } from '../ui/form';
 import { evaluateSplit } from './evaluateSplit';
 import { resolveSplitDraft } from './splitDraft';
 
-export { useFormValue };
-
 /** Returns what a split depends on besides the form's values. */
 export function useSplitContext() {
   const { space, members } = useCurrentSpace();
