@@ -21,7 +21,7 @@ export const DEFAULT_LIMITS = {
   // Per account and instance.
   parallelImportsPerAccount: 4,
   parallelExportsPerAccount: 10,
-  // Imports, dry runs and undos that wait their turn on an instance.
+  // Imports, dry runs and undos that are queued on an instance.
   waitingLargeImports: 4,
   waitingSmallImports: 100,
   importWaitMs: 180_000,

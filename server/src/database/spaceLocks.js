@@ -49,6 +49,10 @@ async function retryUntilLocked(deadlineMs, runAttempt) {
   }
 }
 
+export function lockSpace(transaction, spaceId) {
+  return executeStatement(transaction, LOCK_SPACE, [spaceId]);
+}
+
 function runIfUnlocked(pool, spaceId, action) {
   return withTransaction(pool, async (transaction) => {
     await executeStatement(transaction, `${LOCK_SPACE} NOWAIT`, [spaceId]);
@@ -61,7 +65,7 @@ function runAfterShortWait(pool, spaceId, action) {
   return runQueued(waitingConnections, { timeoutMs, createTimeoutError }, () =>
     withTransaction(pool, async (transaction) => {
       await transaction.query(SET_LOCK_TIMEOUT);
-      await executeStatement(transaction, LOCK_SPACE, [spaceId]);
+      await lockSpace(transaction, spaceId);
       await transaction.query('SET LOCAL lock_timeout TO DEFAULT');
       return action(transaction);
     }),

@@ -65,3 +65,5 @@ export function requireProperty(request, response, next) {
   assertProperty(request.membership.space);
   next();
 }
+
+export const requirePropertyManager = [requireProperty, requireManager];

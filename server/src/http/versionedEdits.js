@@ -51,7 +51,7 @@ export async function assertCurrentVersion(transaction, edit) {
  * The retry of an applied edit returns `stored` as it is, whatever has happened to it since.
  *
  * @param input A result of parseWriteInput.
- * @param assertEditable Throws if the state of `stored` permits no edit.
+ * @param assertEditable Optional. Throws if the state of `stored` permits no edit.
  * @param applyEdit Saves the edit and returns the resource.
  */
 export async function editOnce(transaction, { assertEditable, applyEdit, ...edit }) {
@@ -59,7 +59,7 @@ export async function editOnce(transaction, { assertEditable, applyEdit, ...edit
   assertSpaceCurrency(membership.space, input);
   const isOutdated = input.version !== stored.version;
   if (isOutdated && (await isAlreadyApplied(transaction, edit))) return stored;
-  assertEditable();
+  assertEditable?.();
   await assertCurrentVersion(transaction, edit);
 
   const resource = await applyEdit();

@@ -18,7 +18,7 @@ function createConnectionIndex() {
   };
 }
 
-/** Only the author's sockets get `writeId`, so that nobody else can pass off a write as theirs. */
+/** Only the author's sockets get `writeId`, so that no other account can spoof the author's writes. */
 function sendEvent(connection, { event, origin }) {
   const writeId = origin?.profileId === connection.profileId ? origin.writeId : undefined;
   connection.socket.send(JSON.stringify({ ...event, writeId }));

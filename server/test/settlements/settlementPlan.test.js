@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 
+import { lockSpace } from '../../src/database/spaceLocks.js';
 import { withTransaction } from '../../src/database/withTransaction.js';
-import { lockSpace } from '../../src/features/spaces/spaceQueries.js';
 import { assertError } from '../support/assertions.js';
 import { createLedger } from '../support/ledgerBuilders.js';
 import { setUpTestServer } from '../support/testServer.js';

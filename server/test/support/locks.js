@@ -1,4 +1,4 @@
-import { lockSpace } from '../../src/features/spaces/spaceQueries.js';
+import { lockSpace } from '../../src/database/spaceLocks.js';
 import { waitUntil } from './waitUntil.js';
 
 /** Runs `acquireLock(transaction)` and returns the function that releases the lock. */

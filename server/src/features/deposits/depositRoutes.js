@@ -5,7 +5,7 @@ import {
 import { Router } from 'express';
 import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { buildList } from '../../http/pagination.js';
-import { requireManager, requireProperty } from '../../http/permissions.js';
+import { requireProperty, requirePropertyManager } from '../../http/permissions.js';
 import { parseId, parseInput } from '../../http/validation.js';
 import {
   createDepositEntry,
@@ -31,7 +31,7 @@ export function createDepositRouter(context) {
     response.json(await getDeposit(context, request.membership, memberId));
   });
 
-  router.post(ENTRIES_PATH, requireProperty, requireManager, async (request, response) => {
+  router.post(ENTRIES_PATH, requirePropertyManager, async (request, response) => {
     const result = await createDepositEntry(context, request.membership, {
       memberId: parseId(request.params.memberId),
       entry: parseWriteInput(createDepositEntrySchema, request),
@@ -39,7 +39,7 @@ export function createDepositRouter(context) {
     sendCreateResult(response, result);
   });
 
-  router.put(ENTRY_PATH, requireProperty, requireManager, async (request, response) => {
+  router.put(ENTRY_PATH, requirePropertyManager, async (request, response) => {
     const entry = await updateDepositEntry(context, request.membership, {
       memberId: parseId(request.params.memberId),
       entryId: parseId(request.params.entryId),
@@ -48,7 +48,7 @@ export function createDepositRouter(context) {
     response.json(entry);
   });
 
-  router.delete(ENTRY_PATH, requireProperty, requireManager, async (request, response) => {
+  router.delete(ENTRY_PATH, requirePropertyManager, async (request, response) => {
     await deleteDepositEntry(context, request.membership, {
       memberId: parseId(request.params.memberId),
       entryId: parseId(request.params.entryId),

@@ -10,7 +10,7 @@ import {
 } from '../../http/permissions.js';
 import { publishEvent } from '../../realtime/events.js';
 import { assertNotInFuture } from '../rent/paymentRecords.js';
-import { undoPayment } from '../rent/paymentService.js';
+import { undoStoredPayment } from '../rent/paymentService.js';
 import { notifyTenant } from '../rent/rentEvents.js';
 import { findTenancyId } from '../tenancies/tenancyQueries.js';
 import {
@@ -187,7 +187,7 @@ export function deleteDepositEntry(context, requestMembership, { memberId, entry
       const entry = await getEntry(transaction, { ...depositKey, entryId });
       if (entry.deletedAt) return;
       if (entry.isRentPayment) {
-        await undoPayment(transaction, context, membership, { memberId, paymentId: entryId });
+        await undoStoredPayment(transaction, context, membership, { memberId, paymentId: entryId });
         return;
       }
       const deletion = { deletedBy: membership.member.id, deletedAt: context.clock.now() };

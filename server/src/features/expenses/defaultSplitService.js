@@ -2,7 +2,7 @@ import { findSplitIssue, normalizeSplit } from '@hanjip/domain/splits';
 import { withSpaceLock } from '../../http/permissions.js';
 import { publishEvent } from '../../realtime/events.js';
 import { assertNoneDeparted, resolveMembers } from '../balances/ledgerMembers.js';
-import { listSpaceMembers } from '../members/memberService.js';
+import { listMembersWithResidence } from '../members/memberService.js';
 import { deleteDefaultSplit, findDefaultSplit, upsertDefaultSplit } from './defaultSplitQueries.js';
 
 function listResidents(members) {
@@ -17,7 +17,9 @@ export async function getDefaultSplit(context, space) {
   const stored = await findDefaultSplit(context.pool, space.id);
   if (!stored) return null;
 
-  const residents = listResidents(await listSpaceMembers(context, space));
+  const residents = listResidents(
+    await listMembersWithResidence(context.pool, context, [space.id]),
+  );
   const participants = stored.participants.filter(({ memberId }) =>
     residents.some(({ id }) => id === memberId),
   );
@@ -32,7 +34,7 @@ export async function getDefaultSplit(context, space) {
 
 export async function saveDefaultSplit(context, membership, input) {
   await withSpaceLock(context.pool, membership, async (transaction, { space }) => {
-    const members = await listSpaceMembers({ ...context, pool: transaction }, space);
+    const members = await listMembersWithResidence(transaction, context, [space.id]);
     const participantIds = input.participants.map(({ memberId }) => memberId);
     assertNoneDeparted(resolveMembers(members, participantIds));
 

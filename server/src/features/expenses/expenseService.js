@@ -16,7 +16,7 @@ import { insertActivities, insertActivity } from '../activities/activityQueries.
 import { assertNoneDeparted, resolveMembers } from '../balances/ledgerMembers.js';
 import { listMembers } from '../members/memberQueries.js';
 import { createNotifications } from '../notifications/notificationService.js';
-import { lockSpace } from '../spaces/spaceQueries.js';
+import { getSpaceSettings } from '../spaces/spaceQueries.js';
 import { buildContent, listInvolvedMemberIds } from './expenseContent.js';
 import {
   findExpense,
@@ -123,7 +123,7 @@ export async function getChangeableExpense(database, { space, member }, expenseI
  */
 export async function addExpense(transaction, context, input) {
   const { spaceId, actorMemberId } = input;
-  if (input.original) assertSumsMatch(input, await lockSpace(transaction, spaceId));
+  if (input.original) assertSumsMatch(input, await getSpaceSettings(transaction, spaceId));
   const members = await listMembers(transaction, spaceId);
   const content = await buildContent(transaction, input, members);
   const memberIds = listInvolvedMemberIds(content);

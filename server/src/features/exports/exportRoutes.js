@@ -2,7 +2,7 @@ import { rentLedgerFilterSchema } from '@hanjip/domain/schemas/exportSchemas';
 import { Router } from 'express';
 
 import { sendCsv } from '../../csv/sendCsv.js';
-import { requireManager, requireProperty } from '../../http/permissions.js';
+import { requirePropertyManager } from '../../http/permissions.js';
 import { createParallelRequestLimit } from '../../http/rateLimits.js';
 import { parseInput } from '../../http/validation.js';
 import { iterateExpenseRows } from './expenseExport.js';
@@ -25,8 +25,7 @@ export function createExportRouter(context) {
 
   router.get(
     '/spaces/:spaceId/rent-ledger.csv',
-    requireProperty,
-    requireManager,
+    requirePropertyManager,
     limitParallelExports(async (request, response) => {
       const { year } = parseInput(rentLedgerFilterSchema, request.query);
       const { language } = request.profile;

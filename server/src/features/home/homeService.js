@@ -1,7 +1,7 @@
 import { countDaysBetween, getLocalDate } from '@hanjip/domain/dates';
 import { isChargeUnpaid } from '@hanjip/domain/rentCharges';
 import { findAccountUpcomingCharge } from '@hanjip/domain/rentSchedule';
-import { describeMembers } from '../members/memberService.js';
+import { listMembersWithResidence } from '../members/memberService.js';
 import { listSpaces } from '../spaces/spaceService.js';
 import { listProfileTenancies } from '../tenancies/tenancyQueries.js';
 import {
@@ -73,7 +73,8 @@ function buildRentAttentionItems({ space, charges, today }) {
 /** Returns each space with its members, which the app caches to add an expense offline. */
 async function listSpacesWithMembers(context, profileId) {
   const spaces = await listSpaces(context.pool, profileId);
-  const members = await describeMembers(
+  const members = await listMembersWithResidence(
+    context.pool,
     context,
     spaces.map(({ id }) => id),
   );

@@ -34,7 +34,7 @@ export function createImportQueue({ pool, limits }) {
     if (queue.size >= maxWaitingCount) throw createBusyError();
 
     return runQueued(queue, waitOptions, () => {
-      // The client has given up, so the ledger must not change unnoticed minutes later.
+      // The client has disconnected, so the ledger must not change unnoticed minutes later.
       if (request.socket.destroyed) throw createBusyError();
       return task();
     });

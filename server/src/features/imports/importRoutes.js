@@ -24,7 +24,7 @@ export function createImportRouter(context) {
   const queueImportTask = createImportQueue(context);
   const limitParallelImports = createParallelRequestLimit(context.limits.parallelImportsPerAccount);
 
-  /** The upload waits for its turn in `fileHandle`, and is in memory only while its task runs. */
+  /** The upload stays in `fileHandle` while it is queued, and is in memory only while its task runs. */
   async function handleUpload(request, response, fileHandle) {
     await readFiles(request, response, { ...FILE_OPTIONS, storage: createFileStorage(fileHandle) });
     const { isDryRun, ...fields } = parseWriteInput(createImportSchema, request);

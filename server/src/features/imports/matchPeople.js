@@ -63,7 +63,7 @@ function areNamesSimilar(firstName, secondName) {
   return shorterWords.every((word) => longerWords.includes(word));
 }
 
-/** Returns the id of the one member who isSimilar `person` and no other unmatched person. */
+/** Returns the id of the one member whose name resembles that of `person` and of no other. */
 function suggestMemberId(person, unmatchedPeople, unmatchedMembers) {
   const isSimilar = (member, { guestName }) => areNamesSimilar(member.name, guestName);
   const candidates = unmatchedMembers.filter((member) => isSimilar(member, person));

@@ -9,11 +9,11 @@ import {
 import { Router } from 'express';
 import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { buildList } from '../../http/pagination.js';
-import { requireManager, requireProperty } from '../../http/permissions.js';
+import { requireManager, requirePropertyManager } from '../../http/permissions.js';
 import { parseId, parseInput } from '../../http/validation.js';
 import { previewRemoval, removeMember } from './departureService.js';
 import { transferManagement } from './managementService.js';
-import { createGuest, createTenant, listSpaceMembers } from './memberService.js';
+import { createGuest, createTenant, listMembersWithResidence } from './memberService.js';
 import { updateMember } from './memberUpdateService.js';
 import { mergeMembers, previewMerge } from './mergeService.js';
 
@@ -22,7 +22,10 @@ export function createMemberRouter(context) {
   const memberPath = '/spaces/:spaceId/members/:memberId';
 
   router.get('/spaces/:spaceId/members', async (request, response) => {
-    response.json(buildList(await listSpaceMembers(context, request.membership.space)));
+    const members = await listMembersWithResidence(context.pool, context, [
+      request.membership.space.id,
+    ]);
+    response.json(buildList(members));
   });
 
   router.post('/spaces/:spaceId/guests', async (request, response) => {
@@ -30,15 +33,10 @@ export function createMemberRouter(context) {
     sendCreateResult(response, await createGuest(context, request.membership, input));
   });
 
-  router.post(
-    '/spaces/:spaceId/tenants',
-    requireProperty,
-    requireManager,
-    async (request, response) => {
-      const input = parseWriteInput(createTenantSchema, request);
-      sendCreateResult(response, await createTenant(context, request.membership, input));
-    },
-  );
+  router.post('/spaces/:spaceId/tenants', requirePropertyManager, async (request, response) => {
+    const input = parseWriteInput(createTenantSchema, request);
+    sendCreateResult(response, await createTenant(context, request.membership, input));
+  });
 
   router.patch(memberPath, async (request, response) => {
     const memberId = parseId(request.params.memberId);

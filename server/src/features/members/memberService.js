@@ -27,18 +27,14 @@ const UNKNOWN_RESIDENCE = {
 };
 
 /** Lists the members with their dates of residence, all that every member may see of a tenancy. */
-export async function describeMembers({ pool, clock }, spaceIds) {
-  const members = await listMembersOfSpaces(pool, spaceIds);
-  const residences = await listResidences(pool, spaceIds, clock.now());
+export async function listMembersWithResidence(database, { clock }, spaceIds) {
+  const members = await listMembersOfSpaces(database, spaceIds);
+  const residences = await listResidences(database, spaceIds, clock.now());
   const residencesById = new Map(residences.map(({ memberId, ...dates }) => [memberId, dates]));
   return members.map((member) => ({
     ...member,
     ...(residencesById.get(member.id) ?? UNKNOWN_RESIDENCE),
   }));
-}
-
-export function listSpaceMembers(context, space) {
-  return describeMembers(context, [space.id]);
 }
 
 export async function assertBelowMemberLimit(database, spaceId) {

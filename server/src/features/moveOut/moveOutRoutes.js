@@ -1,7 +1,7 @@
 import { settleMoveOutSchema } from '@hanjip/domain/schemas/rentSchemas';
 import { Router } from 'express';
 import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
-import { requireManager, requireProperty } from '../../http/permissions.js';
+import { requireProperty, requirePropertyManager } from '../../http/permissions.js';
 import { parseId } from '../../http/validation.js';
 import { getMoveOutStatement, settleMoveOut } from './moveOutService.js';
 
@@ -15,7 +15,7 @@ export function createMoveOutRouter(context) {
     response.json(await getMoveOutStatement(context, request.membership, memberId));
   });
 
-  router.post(MOVE_OUT_PATH, requireProperty, requireManager, async (request, response) => {
+  router.post(MOVE_OUT_PATH, requirePropertyManager, async (request, response) => {
     const memberId = parseId(request.params.memberId);
     const input = parseWriteInput(settleMoveOutSchema, request);
     sendCreateResult(response, await settleMoveOut(context, request.membership, memberId, input));

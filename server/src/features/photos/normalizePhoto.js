@@ -3,6 +3,7 @@ import {
   MAX_PHOTO_DIMENSION,
   MAX_PHOTO_PIXEL_COUNT,
 } from '@hanjip/domain/photoLimits';
+import PQueue from 'p-queue';
 import sharp from 'sharp';
 import { ApiError } from '../../http/ApiError.js';
 
@@ -14,6 +15,9 @@ const PNG_SIGNATURE = Buffer.from([0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0
 
 // Each upload is decoded once, so libvips' operation cache would only hold memory.
 sharp.cache(false);
+
+// An interlaced image is decoded whole, at up to 8 bytes per pixel.
+const largeImageQueue = new PQueue({ concurrency: 1 });
 
 function hasAcceptedSignature(buffer) {
   return [JPEG_SIGNATURE, PNG_SIGNATURE].some((signature) =>
@@ -33,15 +37,6 @@ function encodeJpeg(image) {
     .catch(rejectInvalidPhoto);
 }
 
-let largeImageQueue = Promise.resolve();
-
-/** Decodes one at a time: an interlaced image is held whole, at up to 8 bytes per pixel. */
-function encodeLargeJpeg(image) {
-  const encoding = largeImageQueue.then(() => encodeJpeg(image));
-  largeImageQueue = Promise.allSettled([encoding]);
-  return encoding;
-}
-
 /** Returns `buffer` as an upright JPEG of bounded size. sharp copies no metadata, which removes the GPS position. */
 export async function normalizePhoto(buffer) {
   if (!hasAcceptedSignature(buffer)) rejectInvalidPhoto();
@@ -56,5 +51,6 @@ export async function normalizePhoto(buffer) {
 
   image.resize({ ...fitPhotoSize(uprightSize), fit: 'fill' });
   // The app shrinks its photos before it sends them, so only a long screenshot waits in the queue.
-  return width * height > MAX_PHOTO_DIMENSION ** 2 ? encodeLargeJpeg(image) : encodeJpeg(image);
+  const isLarge = width * height > MAX_PHOTO_DIMENSION ** 2;
+  return isLarge ? largeImageQueue.add(() => encodeJpeg(image)) : encodeJpeg(image);
 }

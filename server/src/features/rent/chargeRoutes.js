@@ -8,7 +8,7 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { createCursorSchema } from '../../http/pagination.js';
-import { requireManager, requireProperty } from '../../http/permissions.js';
+import { requireProperty, requirePropertyManager } from '../../http/permissions.js';
 import { parseId, parseInput } from '../../http/validation.js';
 import {
   addCharge,
@@ -31,7 +31,6 @@ export function createChargeRouter(context) {
   const router = Router();
   const chargesPath = '/spaces/:spaceId/rent-charges';
   const chargePath = `${chargesPath}/:chargeId`;
-  const managerOnly = [requireProperty, requireManager];
 
   /** Builds the handler of a route whose only input is the chargeId. */
   function createChargeHandler(runOperation) {
@@ -46,27 +45,31 @@ export function createChargeRouter(context) {
     response.json(await getChargePage(context, request.membership, filters));
   });
 
-  router.post(chargesPath, managerOnly, async (request, response) => {
+  router.post(chargesPath, requirePropertyManager, async (request, response) => {
     const input = parseWriteInput(createChargeSchema, request);
     sendCreateResult(response, await addCharge(context, request.membership, input));
   });
 
-  router.patch(chargePath, managerOnly, async (request, response) => {
+  router.patch(chargePath, requirePropertyManager, async (request, response) => {
     const chargeId = parseId(request.params.chargeId);
     const input = parseInput(correctChargeSchema, request.body);
     response.json(await correctCharge(context, request.membership, chargeId, input));
   });
 
-  router.put(`${chargePath}/payment`, managerOnly, async (request, response) => {
+  router.put(`${chargePath}/payment`, requirePropertyManager, async (request, response) => {
     const chargeId = parseId(request.params.chargeId);
     const input = parseInput(markPaidSchema, request.body ?? {});
     response.json(await markChargePaid(context, request.membership, chargeId, input));
   });
 
   router.get(chargePath, requireProperty, createChargeHandler(getChargeWithReceipts));
-  router.delete(`${chargePath}/payment`, managerOnly, createChargeHandler(undoChargePayment));
-  router.put(`${chargePath}/void`, managerOnly, createChargeHandler(voidCharge));
-  router.delete(`${chargePath}/void`, managerOnly, createChargeHandler(restoreCharge));
+  router.delete(
+    `${chargePath}/payment`,
+    requirePropertyManager,
+    createChargeHandler(undoChargePayment),
+  );
+  router.put(`${chargePath}/void`, requirePropertyManager, createChargeHandler(voidCharge));
+  router.delete(`${chargePath}/void`, requirePropertyManager, createChargeHandler(restoreCharge));
 
   return router;
 }

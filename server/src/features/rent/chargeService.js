@@ -72,11 +72,8 @@ export function changeChargeAccount(transaction, context, { space, charge }, app
 /** Runs a manager's `action(transaction, membership, charge)`, and returns the charge after it. */
 export function withManagedCharge(context, requestMembership, chargeId, action) {
   return withManagerLock(context.pool, requestMembership, async (transaction, membership) => {
-    await action(
-      transaction,
-      membership,
-      await getCharge(transaction, context, membership, chargeId),
-    );
+    const charge = await getCharge(transaction, context, membership, chargeId);
+    await action(transaction, membership, charge);
     return getCharge(transaction, context, membership, chargeId);
   });
 }

@@ -6,7 +6,7 @@ import { insertPayment, markPaymentUndone } from './paymentQueries.js';
 import { reopenReceipts } from './receiptQueries.js';
 import { notifyTenant, publishTenantEvent } from './rentEvents.js';
 
-// The steps that payments, ticks, receipts and moving out share. Each runs inside changeRentAccount.
+// The steps that payments, markChargePaid, receipts and move-outs share, inside changeRentAccount.
 
 /** A phone east of the property may already be on the next day. */
 export function assertNotInFuture(date, today) {

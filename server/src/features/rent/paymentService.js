@@ -133,12 +133,18 @@ export function correctPayment(context, requestMembership, { memberId, paymentId
 }
 
 /** The caller holds the manager's lock. Undoing an undone payment or refund changes nothing. */
-export async function undoPayment(transaction, context, membership, { memberId, paymentId }) {
+export async function undoStoredPayment(transaction, context, membership, { memberId, paymentId }) {
   const tenant = { spaceId: membership.space.id, memberId };
   const payment = await getPayment(transaction, { ...tenant, paymentId });
   if (payment.undoneAt) return;
   const { tenancyId } = payment;
   await changeRentAccount(transaction, context, { ...tenant, tenancyId }, (account) =>
     reversePayment(transaction, context, { membership, account }, payment),
+  );
+}
+
+export function undoPayment(context, requestMembership, paymentKey) {
+  return withManagerLock(context.pool, requestMembership, (transaction, membership) =>
+    undoStoredPayment(transaction, context, membership, paymentKey),
   );
 }

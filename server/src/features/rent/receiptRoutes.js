@@ -1,7 +1,7 @@
 import { decideReceiptSchema, uploadReceiptSchema } from '@hanjip/domain/schemas/rentSchemas';
 import { Router } from 'express';
 import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
-import { requireManager, requireProperty } from '../../http/permissions.js';
+import { requireProperty, requirePropertyManager } from '../../http/permissions.js';
 import { parseId, parseInput } from '../../http/validation.js';
 import { sendPhoto } from '../photos/photoStorage.js';
 import { acceptPhotos } from '../photos/photoUploads.js';
@@ -37,8 +37,7 @@ export function createReceiptRouter(context) {
 
   router.post(
     '/spaces/:spaceId/receipts/:receiptId/decision',
-    requireProperty,
-    requireManager,
+    requirePropertyManager,
     async (request, response) => {
       const receiptId = parseId(request.params.receiptId);
       const input = parseInput(decideReceiptSchema, request.body);

@@ -8,7 +8,7 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { parseWriteInput, sendCreateResult } from '../../http/idempotency.js';
 import { buildList } from '../../http/pagination.js';
-import { requireManager, requireProperty, withManagerLock } from '../../http/permissions.js';
+import { requireProperty, requirePropertyManager } from '../../http/permissions.js';
 import { parseId, parseInput } from '../../http/validation.js';
 import { sendPhoto } from '../photos/photoStorage.js';
 import { correctPayment, createPayment, createRefund, undoPayment } from './paymentService.js';
@@ -28,7 +28,6 @@ function parsePaymentKey({ params }) {
 
 export function createRentAccountRouter(context) {
   const router = Router();
-  const managerOnly = [requireProperty, requireManager];
 
   router.get(`${MEMBER_PATH}/rent-account`, requireProperty, async (request, response) => {
     const memberId = parseId(request.params.memberId);
@@ -36,33 +35,30 @@ export function createRentAccountRouter(context) {
     response.json(await getRentAccount(context, request.membership, { memberId, tenancyId }));
   });
 
-  router.post(`${MEMBER_PATH}/rent-payments`, managerOnly, async (request, response) => {
+  router.post(`${MEMBER_PATH}/rent-payments`, requirePropertyManager, async (request, response) => {
     const memberId = parseId(request.params.memberId);
     const input = parseWriteInput(createRentPaymentSchema, request);
     sendCreateResult(response, await createPayment(context, request.membership, memberId, input));
   });
 
-  router.post(`${MEMBER_PATH}/rent-refunds`, managerOnly, async (request, response) => {
+  router.post(`${MEMBER_PATH}/rent-refunds`, requirePropertyManager, async (request, response) => {
     const memberId = parseId(request.params.memberId);
     const input = parseWriteInput(createRentRefundSchema, request);
     sendCreateResult(response, await createRefund(context, request.membership, memberId, input));
   });
 
-  router.put(PAYMENT_PATH, managerOnly, async (request, response) => {
+  router.put(PAYMENT_PATH, requirePropertyManager, async (request, response) => {
     const paymentKey = parsePaymentKey(request);
     const input = parseInput(rentPaymentSchema, request.body);
     response.json(await correctPayment(context, request.membership, { ...paymentKey, input }));
   });
 
-  router.delete(PAYMENT_PATH, managerOnly, async (request, response) => {
-    const paymentKey = parsePaymentKey(request);
-    await withManagerLock(context.pool, request.membership, (transaction, membership) =>
-      undoPayment(transaction, context, membership, paymentKey),
-    );
+  router.delete(PAYMENT_PATH, requirePropertyManager, async (request, response) => {
+    await undoPayment(context, request.membership, parsePaymentKey(request));
     response.status(204).end();
   });
 
-  router.get('/spaces/:spaceId/rent-grid', managerOnly, async (request, response) => {
+  router.get('/spaces/:spaceId/rent-grid', requirePropertyManager, async (request, response) => {
     const { period } = parseInput(gridFilterSchema, request.query);
     response.json(await getRentGrid(context, request.membership.space, period));
   });

@@ -37,7 +37,7 @@ function listChanges({ storedAccount, account }) {
   const version = storedTenancy.version + (areTermsChanged ? 1 : 0);
   const tenancy = { ...account.tenancy, creditMinor, version };
   const leaseReminderDate = findLeaseReminderDate(tenancy.endDate, today);
-  const isTenancyNews = differsIn(
+  const isTenancyVisiblyChanged = differsIn(
     ['version', 'creditMinor', 'waitingLines'],
     tenancy,
     storedTenancy,
@@ -47,7 +47,7 @@ function listChanges({ storedAccount, account }) {
     tenancies: isDeepStrictEqual(tenancy, storedTenancy) ? [] : [{ ...tenancy, leaseReminderDate }],
     events: [
       changedCharges.length > 0 && buildTenantEvent('charge.changed', account),
-      isTenancyNews && buildTenantEvent('tenancy.changed', account),
+      isTenancyVisiblyChanged && buildTenantEvent('tenancy.changed', account),
     ].filter(Boolean),
   };
 }

@@ -26,14 +26,8 @@ export function findCreatedSpace(database, profileId, spaceId) {
   return queryRow(database, sql, [profileId, spaceId]);
 }
 
-/** Locks the space until the transaction ends. NO KEY still lets others insert rows that refer to it. */
-export function lockSpace(transaction, spaceId) {
-  return queryRow(
-    transaction,
-    `SELECT id, kind, name, currency, rent_day, reminder_lead_days, time_zone
-     FROM spaces WHERE id = $1 FOR NO KEY UPDATE`,
-    [spaceId],
-  );
+export function getSpaceSettings(database, spaceId) {
+  return queryRow(database, 'SELECT currency, time_zone FROM spaces WHERE id = $1', [spaceId]);
 }
 
 /** Returns `{ id }`, or undefined if the id is taken. */

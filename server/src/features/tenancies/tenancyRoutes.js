@@ -4,7 +4,11 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { parseWriteInput } from '../../http/idempotency.js';
 import { buildList } from '../../http/pagination.js';
-import { assertSelfOrManager, requireManager, requireProperty } from '../../http/permissions.js';
+import {
+  assertSelfOrManager,
+  requireProperty,
+  requirePropertyManager,
+} from '../../http/permissions.js';
 import { parseId, parseInput } from '../../http/validation.js';
 import { getTenancy } from '../rent/rentAccountStore.js';
 import { listTenancies } from './tenancyQueries.js';
@@ -17,7 +21,6 @@ const rentDayFilterSchema = z.object({
 export function createTenancyRouter(context) {
   const router = Router();
   const tenancyPath = '/spaces/:spaceId/members/:memberId/tenancy';
-  const managerOnly = [requireProperty, requireManager];
 
   router.get('/spaces/:spaceId/tenancies', requireProperty, async (request, response) => {
     const { space, member } = request.membership;
@@ -32,18 +35,22 @@ export function createTenancyRouter(context) {
     response.json(await getTenancy(context.pool, { spaceId: space.id, memberId }));
   });
 
-  router.put(tenancyPath, managerOnly, async (request, response) => {
+  router.put(tenancyPath, requirePropertyManager, async (request, response) => {
     const memberId = parseId(request.params.memberId);
     const input = parseWriteInput(tenancySchema, request);
     response.json(await saveTenancy(context, request.membership, memberId, input));
   });
 
-  router.get('/spaces/:spaceId/rent-day-preview', managerOnly, async (request, response) => {
-    const { rentDay } = parseInput(rentDayFilterSchema, request.query);
-    response.json(
-      buildList(await previewRentDayChange(context, request.membership.space, rentDay)),
-    );
-  });
+  router.get(
+    '/spaces/:spaceId/rent-day-preview',
+    requirePropertyManager,
+    async (request, response) => {
+      const { rentDay } = parseInput(rentDayFilterSchema, request.query);
+      response.json(
+        buildList(await previewRentDayChange(context, request.membership.space, rentDay)),
+      );
+    },
+  );
 
   return router;
 }

@@ -13,7 +13,7 @@ import {
   updateRentAccounts,
 } from '../rent/rentAccountStore.js';
 import { notifyTenant, publishTenantEvent } from '../rent/rentEvents.js';
-import { lockSpace } from '../spaces/spaceQueries.js';
+import { getSpaceSettings } from '../spaces/spaceQueries.js';
 import { closeTenancy, findTenancy, insertTenancy, listTenancies } from './tenancyQueries.js';
 
 async function applyTerms(transaction, context, { membership, account, input }) {
@@ -43,16 +43,21 @@ export function saveTenancy(context, requestMembership, memberId, input) {
     return changeRentAccount(transaction, context, tenant, (account) => {
       const applyEdit = () => applyTerms(transaction, context, { membership, account, input });
       if (input.version === undefined) return applyEdit();
-      const edit = { resourceType: 'tenancy', membership, stored: account.tenancy, input };
-      return editOnce(transaction, { ...edit, assertEditable: () => {}, applyEdit });
+      return editOnce(transaction, {
+        resourceType: 'tenancy',
+        membership,
+        stored: account.tenancy,
+        input,
+        applyEdit,
+      });
     });
   });
 }
 
-/** Opens a new tenancy for a member who has no current one. */
+/** Opens a new tenancy for a member who has no current one. Requires the space's lock. */
 export async function startTenancy(transaction, { spaceId, memberId, now, ...invitedTerms }) {
   const { monthlyRentMinor, depositAgreedMinor, startDate } = invitedTerms;
-  const { timeZone } = await lockSpace(transaction, spaceId);
+  const { timeZone } = await getSpaceSettings(transaction, spaceId);
   const today = getLocalDate(now, timeZone);
   await insertTenancy(transaction, { spaceId, memberId, startDate, today, now });
 

@@ -48,7 +48,7 @@ function getWindowStart(now) {
   return new Date(now.getTime() - REQUEST_WINDOW_MS);
 }
 
-/** Returns the time until `requests`, oldest first, has room for another. 0 if it has room now. */
+/** Returns the time until `requests`, oldest first, is below `maxRequestCount`, or 0. */
 function calculateWaitMs(requests, maxRequestCount, now) {
   const blockingRequest = requests.at(-maxRequestCount);
   return blockingRequest ? blockingRequest.requestedAt - getWindowStart(now) : 0;
@@ -121,7 +121,7 @@ export async function sendVerificationCode(context, request) {
  * stays usable.
  *
  * A phone can change its network after the request, so a guess is tried against the codes of other
- * networks too. That ends after a few wrong guesses, so that a stranger cannot keep using up the
+ * networks too. That ends after a few wrong guesses, so that an attacker cannot keep exhausting the
  * attempts of the owner's codes.
  */
 export async function redeemVerificationCode(context, attempt, action) {
