@@ -11,7 +11,8 @@ import {
 } from '../server/test/support/builders.js';
 import { addDebt, listNets } from '../server/test/support/ledgerBuilders.js';
 import { listManagerNames } from '../server/test/support/memberBuilders.js';
-import { clickButton, enterInviteCode, readInviteCode } from './support/inviteSteps.js';
+import { clickButton } from './support/clickButton.js';
+import { enterInviteCode, readInviteCode } from './support/inviteSteps.js';
 import { setUpEndToEnd } from './support/setUpEndToEnd.js';
 
 const environment = setUpEndToEnd();

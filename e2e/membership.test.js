@@ -8,13 +8,9 @@ import {
   signUp,
 } from '../server/test/support/builders.js';
 import { addDebt } from '../server/test/support/ledgerBuilders.js';
+import { clickButton } from './support/clickButton.js';
 import { fillExpenseForm, saveExpense } from './support/expenseSteps.js';
-import {
-  clickButton,
-  enterInviteCode,
-  readCodeFromChecklist,
-  readInviteCode,
-} from './support/inviteSteps.js';
+import { enterInviteCode, readCodeFromChecklist, readInviteCode } from './support/inviteSteps.js';
 import { setUpEndToEnd } from './support/setUpEndToEnd.js';
 
 const environment = setUpEndToEnd();

@@ -1,10 +1,7 @@
 import { signUp } from '../../server/test/support/builders.js';
+import { clickButton } from './clickButton.js';
 
 const DISPLAYED_CODE = /^[A-Z2-9]{4}-[A-Z2-9]{4}$/;
-
-export function clickButton(scope, name) {
-  return scope.getByRole('button', { name, exact: typeof name === 'string' }).click();
-}
 
 export function readInviteCode(page) {
   return page.getByRole('dialog').getByText(DISPLAYED_CODE).textContent();
