@@ -8,9 +8,11 @@ import { promisify } from 'node:util';
 import { getLocalDate, getPeriod } from '@hanjip/domain/dates';
 import pg from 'pg';
 import { createTemporaryDatabase } from '../../../dev/databases.js';
+import { createFakeClock } from '../../../dev/fakes/createFakeClock.js';
 import { DUE_JOBS_QUEUE } from '../../src/jobs/jobQueue.js';
 import { getBody, listItems } from '../support/apiClient.js';
 import { assertStatus } from '../support/assertions.js';
+import { signIn } from '../support/builders.js';
 import { addDebt, buildSettlement, listNets } from '../support/ledgerBuilders.js';
 import { startProductionServer } from '../support/productionServer.js';
 import { createChargedProperty, postReceipt } from '../support/rentBuilders.js';
@@ -24,6 +26,8 @@ let restoredDatabase;
 /** The settings of the restored copy, in the form that startProductionServer reads. */
 let restoredCopy;
 let space;
+/** The landlord's session on the restored copy. */
+let landlordSession;
 
 /** The tenant owes the landlord 7,000, and has uploaded a receipt. */
 async function createPopulatedSpace(server) {
@@ -48,8 +52,19 @@ async function restoreBackup({ databaseUrl, uploadDirectory }) {
   const options = { cwd: workDirectory };
   const flags = ['--single-transaction', '--no-owner', `--dbname=${databaseUrl}`];
   await runCommand('pg_restore', [...flags, 'hanjip.dump'], options);
+  await runCommand('psql', ['--command=DELETE FROM sessions', databaseUrl]);
   await mkdir(uploadDirectory);
   await runCommand('tar', ['-xf', 'uploads.tar', '-C', uploadDirectory], options);
+}
+
+/** Signs in through a test server, because the production entry cannot send the code. */
+async function signInToRestoredCopy(email) {
+  const server = await startTestServer({ ...restoredCopy, clock: createFakeClock() });
+  try {
+    return await signIn(server, email);
+  } finally {
+    await server.stop();
+  }
 }
 
 before(async () => {
@@ -69,6 +84,7 @@ before(async () => {
     authSecret: original.authSecret,
   };
   await restoreBackup(restoredCopy);
+  landlordSession = await signInToRestoredCopy(space.landlord.email);
 });
 
 after(async () => {
@@ -76,11 +92,17 @@ after(async () => {
   await rm(workDirectory, { recursive: true });
 });
 
-/** Starts a server on the restored copy, and returns a client with the landlord's old session. */
+/** Starts a server on the restored copy, and returns a client for the landlord. */
 async function connectLandlord(testContext) {
   const instance = await startProductionServer(testContext, restoredCopy);
-  return { ...space.landlord, ...instance.createClient(space.landlord) };
+  return { ...space.landlord, ...instance.createClient(landlordSession) };
 }
+
+test('the restored copy refuses a session of the dump', async (context) => {
+  const instance = await startProductionServer(context, restoredCopy);
+
+  assertStatus(await instance.createClient(space.landlord).get('/profile'), 401);
+});
 
 test('the restored copy serves the balances', async (context) => {
   assert.deepEqual(await listNets(await connectLandlord(context), space.path), [7000, -7000]);
