@@ -60,22 +60,3 @@ export function anonymizeProfile(transaction, profileId, now) {
     [profileId, now],
   );
 }
-
-export function deleteProfileNotifications(transaction, profileId) {
-  return executeStatement(transaction, 'DELETE FROM notifications WHERE profile_id = $1', [
-    profileId,
-  ]);
-}
-
-/** Returns the changed requests as `{ spaceId, memberId, photos }`, with their previous photos. */
-export function eraseMaintenancePhotos(transaction, memberIds) {
-  return queryRows(
-    transaction,
-    `UPDATE maintenance_requests SET photos = '{}'
-     FROM maintenance_requests AS previous
-     WHERE previous.id = maintenance_requests.id
-       AND previous.reporter = ANY ($1) AND previous.photos <> '{}'
-     RETURNING previous.space_id, previous.reporter AS member_id, previous.photos`,
-    [memberIds],
-  );
-}

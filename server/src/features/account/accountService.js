@@ -5,19 +5,16 @@ import { endAccountSessions } from '../auth/authService.js';
 import { deleteBankDetails, eraseRentBankDetails } from '../bankDetails/bankDetailsQueries.js';
 import { generateSpaceBills } from '../bills/billGeneration.js';
 import { deleteProfileBlocks } from '../chat/blockQueries.js';
+import { eraseMaintenancePhotos } from '../maintenance/maintenanceQueries.js';
 import { departMember } from '../members/departureService.js';
 import { detachProfile, listMemberSpaceIds } from '../members/memberQueries.js';
+import { deleteProfileNotifications } from '../notifications/notificationQueries.js';
 import { notifyManagers } from '../notifications/notificationService.js';
 import { deleteUnreferencedPhotos } from '../photos/orphanedPhotos.js';
 import { lockProfileEmail } from '../profile/profileQueries.js';
 import { eraseUnverifiedReceipts } from '../rent/receiptService.js';
 import { deleteOrCloseSpace } from '../spaces/spaceDeletion.js';
-import {
-  anonymizeProfile,
-  deleteProfileNotifications,
-  eraseMaintenancePhotos,
-  lockProfileSpaces,
-} from './accountQueries.js';
+import { anonymizeProfile, lockProfileSpaces } from './accountQueries.js';
 import { planAccountDeletion } from './deletionPlan.js';
 
 async function convertToTenantByName(transaction, context, { profile, spaceId, memberId }) {

@@ -1,4 +1,5 @@
 import { executeStatement, queryRows } from '../../database/queries.js';
+import { IS_REMINDER_TIME, LOCAL_CLOCK } from '../../jobs/reminderClock.js';
 import { selectPreviousDueDate } from './billQueries.js';
 
 /**
@@ -29,14 +30,14 @@ const DUE_REMINDERS = `
   SELECT CASE WHEN today > due_date THEN 'overdue' ELSE 'amount_request' END, due_date
   FROM latest WHERE status = 'awaiting_amount'`;
 
-/** The unsent reminders of the row `spaces` at the instant $1. None is due before 09:00 there. */
+/** The unsent reminders of the row `spaces` at the instant $1. */
 const UNSENT_REMINDERS = `
   SELECT bill.id AS bill_id, get_period(due.due_date) AS period, due.kind, due.due_date
   FROM recurring_bills bill,
-    LATERAL (SELECT $1::timestamptz AT TIME ZONE spaces.time_zone AS local_time) AS clock,
+    ${LOCAL_CLOCK},
     LATERAL (SELECT local_time::date AS today) AS calendar,
     LATERAL (${DUE_REMINDERS}) AS due
-  WHERE bill.space_id = spaces.id AND bill.stopped_at IS NULL AND local_time::time >= '09:00'
+  WHERE bill.space_id = spaces.id AND bill.stopped_at IS NULL AND ${IS_REMINDER_TIME}
     AND NOT EXISTS (
       SELECT FROM bill_reminders sent
       WHERE (sent.bill_id, sent.period, sent.kind) = (bill.id, get_period(due.due_date), due.kind)

@@ -21,9 +21,9 @@ import {
   refreshExpenseStatistics,
   upsertImportedPeople,
 } from './importQueries.js';
+import { readmitGuests, recordLedgerChange, removeImports } from './ledgerChanges.js';
 import { parseLedgerFile } from './parseLedgerFile.js';
 import { planImport } from './planImport.js';
-import { readmitGuests, recordLedgerChange, removeImports } from './undoService.js';
 
 const LARGE_IMPORT_EXPENSE_COUNT = 1000;
 

@@ -13,7 +13,7 @@ import {
   markNotificationRead,
   markNotificationsRead,
 } from './inboxService.js';
-import { registerDeviceToken } from './notificationService.js';
+import { registerDeviceToken } from './pushDelivery.js';
 
 const inboxQuerySchema = sequencePageQuerySchema.extend({ language: z.enum(LANGUAGES).optional() });
 

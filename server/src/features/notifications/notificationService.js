@@ -1,5 +1,5 @@
 import { listManagers } from '../members/memberQueries.js';
-import { insertNotifications, upsertDeviceToken } from './notificationQueries.js';
+import { insertNotifications } from './notificationQueries.js';
 import { PUSH_TOGGLE_BY_TYPE } from './notificationTypes.js';
 import { enqueuePushes } from './pushDelivery.js';
 
@@ -32,8 +32,4 @@ export async function notifyManagers(transaction, context, draft) {
   const managers = await listManagers(transaction, draft.spaceId);
   const memberIds = managers.map(({ id }) => id);
   await notifyMembers(transaction, context, { ...draft, memberIds });
-}
-
-export function registerDeviceToken({ pool }, { profile, session }, { platform, token }) {
-  return upsertDeviceToken(pool, { token, platform, profileId: profile.id, sessionId: session.id });
 }

@@ -1,5 +1,6 @@
 import { enqueueJobs } from '../../jobs/jobQueue.js';
-import { deleteDeviceToken, listPushNotifications } from './notificationQueries.js';
+import { deleteDeviceToken, upsertDeviceToken } from './deviceTokenQueries.js';
+import { listPushNotifications } from './notificationQueries.js';
 import { renderNotifications } from './renderNotification.js';
 
 const PUSH_QUEUE = 'push';
@@ -80,4 +81,8 @@ export async function startPushWorker(context) {
   if (!context.pushSender) return;
   await context.jobQueue.createQueue(PUSH_QUEUE);
   await context.jobQueue.work(PUSH_QUEUE, WORK_OPTIONS, (jobs) => processPushJobs(context, jobs));
+}
+
+export function registerDeviceToken({ pool }, { profile, session }, { platform, token }) {
+  return upsertDeviceToken(pool, { token, platform, profileId: profile.id, sessionId: session.id });
 }

@@ -1,20 +1,18 @@
 import { queryRows } from '../../database/queries.js';
+import { IS_REMINDER_TIME, LOCAL_CLOCK } from '../../jobs/reminderClock.js';
 
-/**
- * The unsent reminders of the row `spaces` at the instant $1. A submitted charge has none, and
- * none is due before 09:00 in the space's time zone.
- */
+/** The unsent reminders of the row `spaces` at the instant $1. A submitted charge has none. */
 const UNSENT_REMINDERS = `
   SELECT rent_charges.id AS rent_charge_id, reminder.kind
   FROM rent_charges,
-    LATERAL (SELECT $1::timestamptz AT TIME ZONE spaces.time_zone AS local_time) AS clock,
+    ${LOCAL_CLOCK},
     LATERAL (
       SELECT CASE WHEN is_charge_overdue(status, due_date, local_time::date)
         THEN 'overdue' ELSE 'before_due' END AS kind
     ) AS reminder
   WHERE rent_charges.space_id = spaces.id
     AND status IN ('pending', 'rejected')
-    AND local_time::time >= '09:00'
+    AND ${IS_REMINDER_TIME}
     AND local_time::date >= due_date - spaces.reminder_lead_days
     AND NOT EXISTS (
       SELECT FROM reminders

@@ -1,14 +1,15 @@
 import { addCalendarDays } from '@hanjip/domain/dates';
 import { findLeaseReminderDate } from '@hanjip/domain/moveOut';
 import { executeStatement, queryRows } from '../../database/queries.js';
+import { IS_REMINDER_TIME, LOCAL_CLOCK } from '../../jobs/reminderClock.js';
 
-/** The tenancies of the row `spaces` whose reminder is due at the instant $1: from 09:00 local time. */
+/** The tenancies of the row `spaces` whose reminder is due at the instant $1. */
 const DUE_TENANCIES = `
   SELECT tenancies.id, space_id, member_id, end_date, local_time::date AS today
   FROM tenancies,
-    LATERAL (SELECT $1::timestamptz AT TIME ZONE spaces.time_zone AS local_time) AS clock
+    ${LOCAL_CLOCK}
   WHERE space_id = spaces.id AND lease_reminder_date <= local_time::date
-    AND local_time::time >= '09:00'`;
+    AND ${IS_REMINDER_TIME}`;
 
 export const HAS_DUE_LEASE_REMINDER = `(SELECT true FROM (${DUE_TENANCIES}) AS due LIMIT 1)`;
 
