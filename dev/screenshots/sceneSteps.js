@@ -32,6 +32,7 @@ export async function chooseFile(context, key, file) {
 export async function waitForText({ page, translate }, key) {
   await page
     .getByText(await translate(key))
+    .filter({ visible: true })
     .first()
     .waitFor();
 }
