@@ -37,6 +37,7 @@ test("previews the property without another tenant's rent", async () => {
     passesManagement: false,
     needsConfirmation: false,
     monthlyRentMinor: null,
+    maintenanceFeeMinor: 0,
     depositAgreedMinor: null,
     startDate: null,
     guest: null,
