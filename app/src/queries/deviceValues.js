@@ -9,7 +9,7 @@ export const DEVICE_QUERY_OPTIONS = { networkMode: 'always', meta: { isPersisted
 
 /**
  * Returns `[value, setValue]` for a string that this device keeps under `storageKey`. `value` is
- * undefined while it is being read, and null if none is stored.
+ * undefined while it is being read, and null if none is stored. Setting null deletes it.
  */
 export function useDeviceValue(storageKey) {
   const queryClient = useQueryClient();
@@ -25,7 +25,10 @@ export function useDeviceValue(storageKey) {
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, newValue);
     },
-    mutationFn: (newValue) => AsyncStorage.setItem(storageKey, newValue),
+    mutationFn: (newValue) =>
+      newValue === null
+        ? AsyncStorage.removeItem(storageKey)
+        : AsyncStorage.setItem(storageKey, newValue),
   });
   return [value, setValue];
 }

@@ -7,7 +7,7 @@ import { getDeviceDate } from '../../utils/deviceDate';
 /** Only a friend group's expense in another currency has a conversion to remember. */
 export function serializeConversion(expense, space) {
   const { original, expenseDate } = expense;
-  if (space.kind !== 'friend_group' || !original) return '';
+  if (space.kind !== 'friend_group' || !original) return null;
   const rate = getExchangeRate(expense, space.currency);
   return JSON.stringify({ currency: original.currency, rate, expenseDate });
 }
