@@ -10,7 +10,8 @@ import { runCleanups } from './cleanups';
 // Responses come from a real socket, so a state update outside act() is not a mistake of the test.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
-configure({ asyncUtilTimeout: 10_000 });
+// With a cold cache, a screen's first render also transforms its modules.
+configure({ asyncUtilTimeout: 30_000 });
 
 /** React Native logs this when @react-navigation/stack is imported. */
 const LIBRARY_WARNING_PATTERN = /InteractionManager has been deprecated/;
