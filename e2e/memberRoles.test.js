@@ -41,9 +41,9 @@ test('a tenant by name is charged, is claimed, and then sees their whole history
   const tenant = await enterInviteCode(environment, 'Tanvir Hasan', await readInviteCode(page));
   await clickButton(tenant.page, 'Join Mapo House');
 
-  await tenant.page.getByText('₩15,000').filter({ visible: true }).first().waitFor();
-  await tenant.page.getByRole('tab', { name: 'Rent' }).click();
   await tenant.page.getByText('Paid', { exact: true }).filter({ visible: true }).first().waitFor();
+  await tenant.page.getByRole('tab', { name: 'Balances' }).click();
+  await tenant.page.getByRole('button', { name: /^You owe.*₩15,000/ }).waitFor();
   const [tenantCharge] = await listItems(tenant.account, `${path}/rent-charges`);
   assert.equal(tenantCharge.id, charge.id);
 });
